@@ -1,0 +1,97 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+const REACT = ['react', 'react-native'];
+const SCREENS = ['@/app/**'];
+const VIEWS = [...SCREENS, '@/components/**', '@/contexts/**', '@/hooks/**'];
+const HOOKS = [...VIEWS, '@/lib/hooks/**'];
+
+/** Imports run one way; docs/architecture.md draws the order. */
+const layer = (files, group) => ({
+  files,
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          { group, message: 'This layer sits below that one.' },
+          {
+            group: ['../../**', '**/testing/**'],
+            message: 'Use @/ or @psf/core, and no test support.',
+          },
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', '**/.cache', '**/.expo', 'mobile/{android,ios}'] },
+  expo,
+  prettier,
+  {
+    settings: { react: { version: '19' } },
+    rules: {
+      'arrow-body-style': 'error',
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-console': 'error',
+      'no-else-return': 'error',
+      'no-lonely-if': 'error',
+      'no-multi-assign': 'error',
+      'no-param-reassign': 'error',
+      'no-plusplus': ['error', { allowForLoopAfterthoughts: true }],
+      'no-unneeded-ternary': 'error',
+      'no-useless-catch': 'error',
+      'no-var': 'error',
+      'object-shorthand': 'error',
+      'prefer-const': 'error',
+      'prefer-template': 'error',
+      // The compiler checks these, far faster.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['{core,backend,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: {
+      parser: typescript.parser,
+      parserOptions: { projectService: true, tsconfigRootDir: __dirname },
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  layer(['core/**'], [...REACT, 'node:*', 'expo*', '@/**']),
+  layer(['backend/**'], [...REACT, 'expo*', '@/**']),
+  layer(['mobile/{components,contexts,hooks}/**'], SCREENS),
+  layer(['mobile/components/ui/**'], [...SCREENS, '@psf/core', '@/lib/**']),
+  layer(['mobile/lib/hooks/**'], [...SCREENS, '@/components/**']),
+  layer(['mobile/lib/sync/**'], [...HOOKS, ...REACT, 'expo*']),
+  layer(['mobile/lib/{api,services,storage}/**'], [...HOOKS, '@/lib/sync/**']),
+  {
+    files: ['**/*.{js,mjs}', 'bench/**', 'e2e/**', 'scripts/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['backend/cli/**', 'bench/**', 'bin/**', 'scripts/**'],
+    rules: { 'no-console': 'off' },
+  },
+  {
+    // Playwright's `use` is no React hook.
+    files: ['bench/**', 'e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

@@ -1,0 +1,14 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+// `.test.ts` runs here, on Node. `.test.tsx` runs under Jest's phone presets.
+export default defineConfig({
+  resolve: {
+    alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) },
+  },
+  test: {
+    include: ['{core,backend,mobile,scripts}/**/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
