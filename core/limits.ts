@@ -1,0 +1,12 @@
+/** Input past these is refused, by the forms and by the backend alike. */
+export const LIMITS = {
+  textLength: 500,
+  notesLength: 10_000,
+  photosPerAttempt: 20,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  jsonBytes: 256 * 1024,
+  documentsPerJob: 50,
+  fieldsPerRule: 50,
+  passwordMinLength: 10,
+} as const;
