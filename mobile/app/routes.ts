@@ -1,0 +1,30 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Attempt } from '@psf/core';
+
+export type Routes = {
+  SignIn: undefined;
+  SyncProgress: undefined;
+  JobList: undefined;
+  JobDetail: { jobId: string };
+  /** With `attemptId`, edits an attempt that has not been sent. */
+  NewAttempt: { jobId: string; attemptId?: string };
+  AttemptHistory: { jobId: string };
+  /** A record from the backend, or the id of one on this phone. */
+  AttemptRecord: { attempt: Attempt } | { attemptId: string };
+  PhotoHistory: { jobId: string };
+  Unsent: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  JobEditor: { jobId?: string };
+  Incoming: undefined;
+  Rules: undefined;
+  RuleEditor: { ruleId?: string };
+  Clients: undefined;
+  Users: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;

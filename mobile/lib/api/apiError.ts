@@ -1,0 +1,27 @@
+import type { Problem } from '@psf/core';
+
+/**
+ * - `unavailable`: no answer, a timeout, 5xx, 408, 429, or a reply that is not
+ *   our JSON. The backend may still have acted on the request.
+ * - `unauthorized`: the API's own 401.
+ * - `refused`: any other 4xx from the API.
+ */
+export type FailureKind = 'unavailable' | 'unauthorized' | 'refused';
+
+export class ApiError extends Error {
+  readonly kind: FailureKind;
+  readonly status: number | null;
+  readonly problem: Problem | null;
+
+  constructor(
+    kind: FailureKind,
+    status: number | null = null,
+    problem: Problem | null = null
+  ) {
+    super(problem?.message ?? kind);
+    this.name = 'ApiError';
+    this.kind = kind;
+    this.status = status;
+    this.problem = problem;
+  }
+}

@@ -1,0 +1,57 @@
+/** A phone streams a file by its address; a browser sends a Blob. */
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+/**
+ * The app's own folder, which the system never purges. Files go by relative
+ * name, because the folder's path changes when the app is updated. A call
+ * resolves once its change is stored, and rejects when it was not.
+ */
+export interface FileStore {
+  /** Moves a new photo in, leaving no other copy. Resolves to its SHA-256. */
+  adopt(temporaryUri: string, name: string): Promise<string>;
+  /** Replaces the whole file or, if interrupted, none of it. */
+  writeText(name: string, text: string): Promise<void>;
+  /** Null when there is no such file. */
+  readText(name: string): Promise<string | null>;
+  /** Null when there is no such file. */
+  uploadPart(name: string): Promise<UploadPart | null>;
+  /** An address to show the image by. Null when there is no such file. */
+  viewUri(name: string): Promise<string | null>;
+  /** Removing a file that is gone is no error. */
+  remove(name: string): Promise<void>;
+  list(): Promise<string[]>;
+}
+
+export interface SecretStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** A call resolves once its change is stored, and rejects when it was not. */
+export interface KeyValueStore extends SecretStore {
+  keys(): Promise<readonly string[]>;
+  /** Values in the order of `keys`. */
+  getMany(keys: readonly string[]): Promise<(string | null)[]>;
+}
+
+type Unsubscribe = () => void;
+
+export interface Connectivity {
+  /** True only when the device knows it has no network. False proves nothing. */
+  isOffline(): boolean;
+  onChange(listener: () => void): Unsubscribe;
+}
+
+/** Why an upload failed, in terms that say nothing of the people involved. */
+export interface UploadFailureReport {
+  step: 'health' | 'photo' | 'attempt';
+  cause: string;
+  status: number | null;
+}
+
+export interface CrashLog {
+  identify(userId: string | null): void;
+  reportError(error: unknown): void;
+  reportUploadFailure(report: UploadFailureReport): void;
+}
