@@ -1,0 +1,4 @@
+export default {
+  title: 'New Attempt',
+  editTitle: 'Edit Attempt',
+} as const;
