@@ -55,3 +55,9 @@ export interface CrashLog {
   reportError(error: unknown): void;
   reportUploadFailure(report: UploadFailureReport): void;
 }
+
+/**
+ * Resolves once this is the only running copy of the app, since two would
+ * overwrite each other's records. Calls `onWaiting` if another must end first.
+ */
+export type ClaimInstance = (onWaiting: () => void) => Promise<void>;

@@ -1,0 +1,1 @@
+export { silentCrashLog as crashLog } from './silentCrashLog';

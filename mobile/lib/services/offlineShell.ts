@@ -1,0 +1,2 @@
+/** A phone already holds the app's code. */
+export function installOfflineShell(): void {}
