@@ -1,0 +1,86 @@
+import { searchWords, stateName } from '@psf/core';
+
+import { type County, countiesIn } from './countyAtlas';
+import { GeocodingError } from './geocodingError';
+import { listChoices, suggest } from './suggestions';
+
+const SHORT_WORDS = new Map([
+  ['saint', 'st'],
+  ['sainte', 'ste'],
+  ['fort', 'ft'],
+  ['co', 'county'],
+  ['cnty', 'county'],
+  ['cty', 'county'],
+  ['par', 'parish'],
+]);
+
+const KIND =
+  'county|parish|city and (?:borough|county)|borough|census area|municipality|municipio|city';
+const KIND_FIRST = new RegExp(`^(?:the )?(${KIND}) (?:of|de) (.+)`);
+const KIND_LAST = new RegExp(`^(.+?) (${KIND})$`);
+
+/** Words in one spelling, with `County of Harris` turned round. */
+const plainWords = (text: string) =>
+  searchWords(text.replaceAll('&', ' and '))
+    .map((word) => SHORT_WORDS.get(word) ?? word)
+    .join(' ')
+    .replace(KIND_FIRST, '$2 $1');
+
+/** Without spaces, since `De Kalb` and `DeKalb` are one county. */
+const squeeze = (words: string) => words.replaceAll(' ', '');
+const keyOf = (name: string) => squeeze(plainWords(name));
+
+/** The counties that fit the strictest reading that any fits. */
+function candidatesFor(words: string, counties: County[]) {
+  const key = squeeze(words);
+  const bareKey = squeeze(words.replace(KIND_LAST, '$1'));
+  const readings: ((county: County) => boolean)[] = [
+    ({ name }) => keyOf(name) === key,
+    ({ shortName }) => keyOf(shortName) === key,
+    // `Orleans County` can only be the parish. But a city is often outside
+    // the county of its name, as Houston is, so that word is never dropped.
+    ({ shortName, formerNames }) =>
+      !words.endsWith(' city') &&
+      [shortName, ...formerNames].some((name) => keyOf(name) === bareKey),
+  ];
+  return readings.map((fits) => counties.filter(fits)).find((c) => c.length);
+}
+
+const sortedNames = (counties: County[]) =>
+  counties.map(({ name }) => name).sort(new Intl.Collator('en-US').compare);
+
+/** The full names of a state's counties, in alphabetical order. */
+export const countiesOf = (stateCode: string): string[] =>
+  sortedNames(countiesIn(stateCode));
+
+/** A county's full name, such as `Harris County`, however it is typed. */
+export function canonicalCounty(stateCode: string, text: string): string {
+  const counties = countiesIn(stateCode);
+  if (counties.some(({ name }) => name === text)) return text;
+
+  const state = stateName(stateCode);
+  const words = plainWords(text);
+  const withoutState = words.replace(
+    new RegExp(` (${plainWords(stateCode)}|${plainWords(state)})$`),
+    ''
+  );
+  const names = sortedNames(
+    candidatesFor(words, counties) ??
+      candidatesFor(withoutState, counties) ??
+      []
+  );
+  const [only, another] = names;
+  if (only && !another) return only;
+
+  const advice = only
+    ? `Choose ${listChoices(names)}.`
+    : (suggest(
+        squeeze(withoutState.replace(KIND_LAST, '$1')),
+        counties.map(({ name, shortName }) => ({ name, key: keyOf(shortName) }))
+      ) ?? 'Choose one from the list.');
+  const problem = only ? 'fits more than one county' : 'is not a county';
+  throw new GeocodingError(
+    'county',
+    `"${text.trim()}" ${problem} in ${state}. ${advice}`
+  );
+}

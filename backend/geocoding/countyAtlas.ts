@@ -1,0 +1,95 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+import { findStateCode } from './states';
+
+export interface County {
+  /** As people read it: `Harris County`, `Orleans Parish`, `Baltimore city`. */
+  name: string;
+  /** Without the kind: `Harris`. */
+  shortName: string;
+  /** Names that it, or a county it was formed from, once had. */
+  formerNames: string[];
+}
+
+interface Area {
+  /** The FIPS code: two digits for a state, five for a county. */
+  id: string;
+  properties: { name: string };
+}
+
+interface Atlas {
+  objects: Record<'states' | 'counties', { geometries: Area[] }>;
+}
+
+/** The atlas predates Alaska's split of Valdez-Cordova in 2019. */
+const VALDEZ_CORDOVA = '02261';
+const ITS_SUCCESSORS: Area[] = [
+  { id: '02063', properties: { name: 'Chugach' } },
+  { id: '02066', properties: { name: 'Copper River' } },
+];
+
+const FORMER_NAMES: Record<string, string[]> = {
+  '02063': ['Valdez-Cordova'],
+  '02066': ['Valdez-Cordova'],
+  '02105': ['Skagway-Hoonah-Angoon'],
+  '02158': ['Wade Hampton'],
+  '02195': ['Wrangell-Petersburg'],
+  '02198': ['Prince of Wales-Outer Ketchikan'],
+  '02230': ['Skagway-Hoonah-Angoon'],
+  '02275': ['Wrangell-Petersburg'],
+  '11001': ['Washington', 'DC'],
+  '12086': ['Dade'],
+  '36047': ['Brooklyn'],
+  '36061': ['Manhattan'],
+  '36085': ['Staten Island'],
+  '46102': ['Shannon'],
+};
+
+/** The atlas has short names only. The first pattern that fits a code wins. */
+const KINDS: [RegExp, string][] = [
+  [/^(11001|32510|66010)$/, ''],
+  [/^(24|29|51)[5-9]/, 'city'],
+  [/^02(020|230)$|^69/, 'Municipality'],
+  [/^02(110|220|275|282)$/, 'City and Borough'],
+  [/^02(016|050|063|066|070|105|158|180|198|240|290)$/, 'Census Area'],
+  [/^02/, 'Borough'],
+  [/^22/, 'Parish'],
+  [/^60/, 'District'],
+  [/^72/, 'Municipio'],
+  [/^78/, 'Island'],
+];
+
+function toCounty({ id, properties }: Area): County {
+  const kind = KINDS.find(([codes]) => codes.test(id))?.[1] ?? 'County';
+  return {
+    name: `${properties.name} ${kind}`.trim(),
+    shortName: properties.name,
+    formerNames: FORMER_NAMES[id] ?? [],
+  };
+}
+
+function readAtlas() {
+  // Read, not imported: the module cache would keep every boundary in memory.
+  const path = createRequire(import.meta.url).resolve(
+    'us-atlas/counties-10m.json'
+  );
+  const { objects } = JSON.parse(readFileSync(path, 'utf8')) as Atlas;
+  const areas = objects.counties.geometries
+    .filter(({ id }) => id !== VALDEZ_CORDOVA)
+    .concat(ITS_SUCCESSORS);
+  return objects.states.geometries.map((state) => ({
+    fips: state.id,
+    code: findStateCode(state.properties.name),
+    counties: areas.filter(({ id }) => id.startsWith(state.id)).map(toCounty),
+  }));
+}
+
+let states: ReturnType<typeof readAtlas> | undefined;
+const atlas = () => (states ??= readAtlas());
+
+export const countiesIn = (stateCode: string) =>
+  atlas().find(({ code }) => code === stateCode)?.counties ?? [];
+
+export const stateOfFips = (countyFips: string) =>
+  atlas().find(({ fips }) => countyFips.startsWith(fips))?.code;
