@@ -1,0 +1,40 @@
+import { Kysely } from 'kysely';
+import { mkdir } from 'node:fs/promises';
+
+import { type Config, sqliteFileIn } from '../config';
+import { migrate } from './migrations';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
+import type { Tables } from './tables';
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
+async function dialectFor({ dataDir, databaseUrl }: Location) {
+  if (databaseUrl) return postgresDialect(databaseUrl);
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  return sqliteDialect(sqliteFileIn(dataDir));
+}
+
+/** Opens and migrates the database. Close it with `destroy()`. */
+export async function openDatabase(location: Location): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect: await dialectFor(location) });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}
+
+/**
+ * Runs `work` in a transaction, or in the one that `db` already is. Use only
+ * the handle that it is given: on SQLite the outer one would wait for ever.
+ */
+export const inTransaction = <Result>(
+  db: Db,
+  work: (trx: Db) => Promise<Result>
+) => (db.isTransaction ? work(db) : db.transaction().execute(work));

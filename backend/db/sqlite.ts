@@ -1,0 +1,67 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+class Driver extends SqliteDriver {
+  readonly #file: Sqlite.Database;
+
+  constructor(file: Sqlite.Database) {
+    const statements = new LRUCache<string, Sqlite.Statement>({
+      max: 300,
+      memoMethod: (text) => file.prepare(text),
+    });
+    super({
+      database: {
+        prepare: (text) => statements.memo(text),
+        close: () => file.close(),
+      },
+    });
+    this.#file = file;
+  }
+
+  // A deferred transaction fails, rather than waits, if another process writes.
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // A full disk rolls back by itself, and a second rollback would hide why.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.#file.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+class Compiler extends SqliteQueryCompiler {
+  // Drops `for update`: a transaction here already locks every row.
+  protected override visitSelectModifier(
+    node: Parameters<SqliteQueryCompiler['visitSelectModifier']>[0]
+  ) {
+    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
+  }
+}
+
+class Adapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(path: string): Dialect {
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('fullfsync = ON');
+  return {
+    createDriver: () => new Driver(file),
+    createQueryCompiler: () => new Compiler(),
+    createAdapter: () => new Adapter(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}

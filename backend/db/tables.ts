@@ -1,0 +1,117 @@
+import type { Generated } from 'kysely';
+
+import type { JobStatus, PinSource, Role } from '@psf/core';
+
+// Columns are text, integer or double precision, which both databases return
+// alike. Times that are only compared are milliseconds since 1970.
+
+type Bit = 0 | 1;
+
+export interface UsersTable {
+  id: string;
+  email: string;
+  name: string;
+  role: Role;
+  active: Bit;
+  passwordHash: string;
+}
+
+export interface SessionsTable {
+  tokenHash: string;
+  userId: string;
+  /** 0 once ended: the row stays, to tell a deactivated user why. */
+  usedAt: number;
+}
+
+export interface ClientsTable {
+  id: string;
+  name: string;
+  /** The name without case or spacing, which is unique. */
+  nameKey: string;
+}
+
+export interface RulesTable {
+  id: string;
+  updatedAt: string;
+  /** The `Rule`, as JSON. */
+  record: string;
+}
+
+export interface JobsTable {
+  /** The order of creation. */
+  seq: Generated<number>;
+  id: string;
+  caseNumber: string;
+  recipientName: string;
+  /** A JSON list of strings. */
+  documents: string;
+  instructions: string;
+  addressLine: string;
+  city: string;
+  state: string;
+  county: string;
+  postcode: string;
+  lat: number;
+  lon: number;
+  pinSource: PinSource;
+  clientId: string;
+  assignedUserId: string;
+  dueDate: string;
+  /** A deleted job is kept, because a phone may still hold an attempt on it. */
+  status: JobStatus | 'deleted';
+  attemptCount: number;
+  updatedAt: string;
+  /** When the job leaves its assignee's list. */
+  listedUntil: number;
+  /** Random, and renewed by every change. ETags are sums of these. */
+  revision: number;
+  /** The job's search words, each after a space. */
+  searchText: string;
+}
+
+export interface JobWordsTable {
+  word: string;
+  jobSeq: number;
+}
+
+/** Everyone to whom a job was ever assigned. */
+export interface AssignmentsTable {
+  userId: string;
+  jobId: string;
+}
+
+export interface AttemptsTable {
+  /** The order of arrival. */
+  seq: Generated<number>;
+  id: string;
+  jobId: string;
+  userId: string;
+  attemptedAt: number;
+  /** SHA-256 of the fields as submitted, by which a replay is known. */
+  digest: string;
+  /** The `Attempt`, as JSON. */
+  record: string;
+}
+
+export interface PhotosTable {
+  id: string;
+  attemptId: string;
+  jobId: string | null;
+  userId: string;
+  takenAt: string;
+  lat: number | null;
+  lon: number | null;
+  sha256: string;
+}
+
+export interface Tables {
+  users: UsersTable;
+  sessions: SessionsTable;
+  clients: ClientsTable;
+  rules: RulesTable;
+  jobs: JobsTable;
+  jobWords: JobWordsTable;
+  assignments: AssignmentsTable;
+  attempts: AttemptsTable;
+  photos: PhotosTable;
+}

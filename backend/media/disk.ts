@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import {
+  mkdir,
+  open,
+  readFile,
+  readdir,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+import type { MediaStore } from './types';
+
+/** Inside the photo folder. It holds nothing that was acknowledged. */
+export const PARTIAL_FOLDER = '.partial';
+
+const ABANDONED_AFTER_MS = 60 * 60 * 1000;
+
+async function flush(path: string, bytes?: Buffer) {
+  const handle = await open(path, bytes ? 'wx' : 'r', 0o600);
+  try {
+    if (bytes) await handle.writeFile(bytes);
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+// Windows cannot open a folder to flush it, and journals its names anyway.
+const flushFolder = async (path: string) =>
+  process.platform === 'win32' ? undefined : flush(path);
+
+async function makeFolder(path: string) {
+  await mkdir(path, { recursive: true, mode: 0o700 });
+  await flushFolder(dirname(path));
+}
+
+/** Removes what a crash left. A young file may be another process's. */
+async function sweep(folder: string) {
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    const file = await stat(path).catch(() => null);
+    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) {
+      await rm(path, { force: true });
+    }
+  }
+}
+
+export async function openDiskStore(root: string): Promise<MediaStore> {
+  const partials = join(root, PARTIAL_FOLDER);
+  await makeFolder(root);
+  await makeFolder(partials);
+  await sweep(partials);
+  const madeFolders = new Set<string>();
+
+  return {
+    async put(key, bytes) {
+      const path = join(root, key);
+      const folder = dirname(path);
+      const partial = join(partials, randomUUID());
+      try {
+        if (!madeFolders.has(folder)) await makeFolder(folder);
+        madeFolders.add(folder);
+        await flush(partial, bytes);
+        await rename(partial, path);
+        await flushFolder(folder);
+      } catch (error) {
+        madeFolders.delete(folder);
+        await rm(partial, { force: true });
+        throw error;
+      }
+    },
+    get: (key) => readFile(join(root, key)),
+  };
+}

@@ -1,0 +1,10 @@
+/** Where photos are kept: a folder or a bucket. */
+export interface MediaStore {
+  /** Resolves only once the bytes would survive a power cut. */
+  put(key: string, bytes: Buffer): Promise<void>;
+  get(key: string): Promise<Buffer>;
+}
+
+/** The hash is part of the key, so no upload can replace another's bytes. */
+export const photoKey = ({ id, sha256 }: { id: string; sha256: string }) =>
+  `${id.slice(0, 2)}/${id}-${sha256.slice(0, 16)}.jpg`;
