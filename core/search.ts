@@ -8,3 +8,9 @@ export const searchWords = (text: string): string[] =>
 
 /** A text with nothing but its letters and digits: `2026-CV-01` is `2026cv01`. */
 export const searchKey = (text: string) => searchWords(text).join('');
+
+/** Builds a test for keys (see `searchKey`) that hold every word of a query. */
+export function keyMatcher(query: string) {
+  const words = searchWords(query);
+  return (key: string) => words.every((word) => key.includes(word));
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+
+import { Modal, ScrollView, View } from 'react-native';
+
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+import { KeyboardAvoidingView } from './keyboard';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** The safe choice first, as an outline; the committing one last. */
+  actions: ButtonProps[];
+  /** Android's back button and the Escape key. A tap outside does nothing. */
+  onDismiss?: () => void;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  title,
+  message,
+  children,
+  actions,
+  onDismiss,
+}: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onDismiss?.()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1 }}
+      >
+        <View
+          className="flex-1 items-center justify-center bg-scrim px-5"
+          style={{ paddingTop: top + 20, paddingBottom: bottom + 20 }}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="w-full max-w-[500px] grow-0 rounded-md border border-line bg-page"
+            contentContainerClassName="gap-3 p-6"
+          >
+            <Text
+              role="heading"
+              variant="header"
+              tone="strong"
+            >
+              {title}
+            </Text>
+            {message !== undefined && <Text tone="muted">{message}</Text>}
+            {children}
+            <View className="mt-3 flex-row flex-wrap justify-end gap-3">
+              {actions.map((action, index) => (
+                <Button
+                  key={action.label}
+                  size="small"
+                  className="min-w-24"
+                  variant={index === actions.length - 1 ? 'primary' : 'outline'}
+                  {...action}
+                />
+              ))}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

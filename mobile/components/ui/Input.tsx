@@ -1,0 +1,60 @@
+import { type ReactNode, type Ref, useState } from 'react';
+
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { clsx } from 'clsx';
+
+import { usePalette } from '@/hooks/usePalette';
+
+import { Field, type FieldProps, underline } from './Field';
+
+export interface InputProps extends TextInputProps, FieldProps {
+  ref?: Ref<TextInput>;
+  trailing?: ReactNode;
+}
+
+export function Input({
+  label,
+  hint,
+  error,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+    >
+      <View className={underline(error, isFocused)}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.edge}
+          cursorColor={palette.accent}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          className={clsx(
+            'min-w-0 flex-1 px-0 py-2 font-regular text-large text-strong web:outline-none',
+            props.multiline ? 'min-h-22 web:[field-sizing:content]' : 'min-h-12'
+          )}
+          {...props}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

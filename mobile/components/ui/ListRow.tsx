@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+
+import { Pressable, View } from 'react-native';
+
+import { Glyph, type GlyphName } from './Glyph';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  /** Grey lines under the title. */
+  lines?: string[];
+  glyph?: GlyphName;
+  /** Tags, on a wrapping line of their own. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW = 'min-h-16 flex-row items-center gap-3 border-b border-line py-3';
+
+export function ListRow({
+  title,
+  lines = [],
+  glyph,
+  children,
+  trailing,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {glyph && (
+        <View className="size-12 items-center justify-center rounded-full bg-soft">
+          <Glyph name={glyph} />
+        </View>
+      )}
+      <View className="flex-1 gap-1">
+        <Text variant="strong">{title}</Text>
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            tone="muted"
+          >
+            {line}
+          </Text>
+        ))}
+        {children ? (
+          <View className="flex-row flex-wrap gap-1">{children}</View>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`${ROW} active:opacity-70`}
+    >
+      {content}
+      <Glyph
+        name="forward"
+        color="muted"
+        size={20}
+      />
+    </Pressable>
+  );
+}

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import { Fact, type FactProps } from './Fact';
+
+/** A soft strip of figures, which wraps when the text is large. */
+export function Metrics({ items }: { items: FactProps[] }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-md bg-soft px-4 py-3">
+      {items.map((item) => (
+        <View
+          key={item.label}
+          className="max-w-full grow"
+        >
+          <Fact {...item} />
+        </View>
+      ))}
+    </View>
+  );
+}

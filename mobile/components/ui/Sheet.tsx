@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+
+import { Modal, Pressable, View, useWindowDimensions } from 'react-native';
+
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, GUTTER, RADII } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+
+import { GlyphButton } from './GlyphButton';
+import { Text } from './Text';
+
+const MOST_OF_THE_SCREEN = 0.9;
+
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+  onClose: () => void;
+  /** Keeps one height, for content that is filtered as the user types. */
+  isTall?: boolean;
+  /** False leaves drags on the content to the content, as a wheel needs. */
+  isDraggable?: boolean;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({
+  title,
+  children,
+  onClose,
+  isTall,
+  isDraggable = true,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const tallest = height * MOST_OF_THE_SCREEN;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="flex-1 bg-scrim"
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={isDraggable}
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? [tallest] : undefined}
+          maxDynamicContentSize={tallest}
+          onClose={onClose}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={{
+            marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+            backgroundColor: palette.page,
+            borderTopLeftRadius: RADII.sheet,
+            borderTopRightRadius: RADII.sheet,
+          }}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              gap: 12,
+              paddingHorizontal: GUTTER,
+              paddingBottom: GUTTER + bottom,
+            }}
+          >
+            <View className="flex-row items-center gap-3">
+              <Text
+                role="heading"
+                variant="heading"
+                className="flex-1"
+              >
+                {title}
+              </Text>
+              <GlyphButton
+                label={t('common.close')}
+                glyph="close"
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Handle() {
+  return (
+    <View className="items-center py-3">
+      <View className="h-1 w-10 rounded-full bg-edge" />
+    </View>
+  );
+}

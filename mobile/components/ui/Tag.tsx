@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { clsx } from 'clsx';
+
+import { Text } from './Text';
+
+/** Tinted and solid fills, each with the ink that reads on it. */
+export const FILLS = {
+  plain: { fill: 'bg-soft', tone: 'ink' },
+  success: { fill: 'bg-successWash', tone: 'success' },
+  warning: { fill: 'bg-warningWash', tone: 'warning' },
+  danger: { fill: 'bg-dangerWash', tone: 'danger' },
+  open: { fill: 'bg-open', tone: 'onSolid' },
+  served: { fill: 'bg-served', tone: 'onSolid' },
+  alert: { fill: 'bg-alert', tone: 'onSolid' },
+  neutral: { fill: 'bg-neutral', tone: 'onSolid' },
+} as const;
+
+export type Fill = keyof typeof FILLS;
+
+interface TagProps {
+  label: string;
+  variant?: Fill;
+  /** Hangs from the top edge of a card. */
+  isRibbon?: boolean;
+}
+
+export function Tag({ label, variant = 'plain', isRibbon = false }: TagProps) {
+  const { fill, tone } = FILLS[variant];
+  return (
+    <View
+      className={clsx(
+        'max-w-full self-start',
+        isRibbon ? 'rounded-b-sm px-4 py-1.5' : 'rounded-sm px-2 py-1',
+        fill
+      )}
+    >
+      <Text
+        variant={isRibbon ? 'strong' : 'tag'}
+        tone={tone}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { type VariantProps, cva } from 'class-variance-authority';
+
+const classesFor = cva('', {
+  variants: {
+    variant: {
+      display: 'font-semibold text-display',
+      title: 'font-bold text-title',
+      header: 'font-semibold text-header',
+      heading: 'font-semibold text-large',
+      large: 'font-regular text-large',
+      strong: 'font-semibold text-body',
+      value: 'font-medium text-body',
+      body: 'font-regular text-body',
+      tag: 'font-semibold text-caption',
+      label: 'font-medium text-caption',
+      caption: 'font-regular text-caption',
+    },
+    tone: {
+      ink: 'text-ink',
+      strong: 'text-strong',
+      muted: 'text-muted',
+      accent: 'text-accent',
+      danger: 'text-danger',
+      warning: 'text-warning',
+      success: 'text-success',
+      onLime: 'text-onLime',
+      onSolid: 'text-onSolid',
+      onDanger: 'text-onDanger',
+    },
+  },
+  defaultVariants: { variant: 'body', tone: 'ink' },
+});
+
+type Variants = VariantProps<typeof classesFor>;
+export type Tone = NonNullable<Variants['tone']>;
+
+/** `className` is for layout only: size and color come from the variants. */
+export function Text({
+  variant,
+  tone,
+  className,
+  ...props
+}: TextProps & Variants) {
+  return (
+    <NativeText
+      className={classesFor({ variant, tone, className })}
+      maxFontSizeMultiplier={2}
+      {...props}
+    />
+  );
+}

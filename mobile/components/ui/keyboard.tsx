@@ -1,0 +1,46 @@
+import type { ReactNode, Ref } from 'react';
+
+import type { ScrollView, ScrollViewProps } from 'react-native';
+
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export {
+  KeyboardAvoidingView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';
+
+export interface FormScrollProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** The height of whatever rides on top of the keyboard. */
+  footerHeight: number;
+}
+
+/** Room for the error line under a field. */
+const CLEARANCE = 40;
+
+/** Keeps the focused field above the keyboard and the footer. */
+export function FormScroll({ ref, footerHeight, ...props }: FormScrollProps) {
+  return (
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={footerHeight + CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...props}
+    />
+  );
+}
+
+export function AboveKeyboard({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }}>
+      {children}
+    </KeyboardStickyView>
+  );
+}

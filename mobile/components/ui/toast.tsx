@@ -1,0 +1,49 @@
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Glyph } from './Glyph';
+import { Text } from './Text';
+
+/** For confirmations only: a failure stays on the screen where it happened. */
+export function confirmBriefly(message: string) {
+  Toast.show({ type: 'success', text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) =>
+    isVisible && (
+      // Leaves the back button uncovered.
+      <View className="pointer-events-none w-full max-w-column pl-22 pr-4">
+        <View
+          role="status"
+          className="min-h-14 flex-row items-center gap-3 rounded-md bg-served px-4 py-2"
+        >
+          <Glyph
+            name="tick"
+            color="onSolid"
+          />
+          <Text
+            variant="value"
+            tone="onSolid"
+            className="flex-1"
+          >
+            {text1}
+          </Text>
+        </View>
+      </View>
+    ),
+};
+
+export function ToastHost() {
+  return (
+    <Toast
+      config={CONFIG}
+      swipeable={false}
+      visibilityTime={3000}
+      topOffset={useSafeAreaInsets().top + 10}
+    />
+  );
+}

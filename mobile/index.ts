@@ -1,0 +1,8 @@
+import './global.css';
+import './translation';
+
+import { registerRootComponent } from 'expo';
+
+import App from './app/App';
+
+registerRootComponent(App);

@@ -1,0 +1,23 @@
+import attempts from './attempts';
+import auth from './auth';
+import common from './common';
+import fields from './fields';
+import history from './history';
+import jobs from './jobs';
+import office from './office';
+import rules from './rules';
+import settings from './settings';
+import sync from './sync';
+
+export default {
+  attempts,
+  auth,
+  common,
+  fields,
+  history,
+  jobs,
+  office,
+  rules,
+  settings,
+  sync,
+};
