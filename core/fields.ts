@@ -125,3 +125,11 @@ const OWN_QUESTION: FieldSpec = { kind: 'text', suits: [] };
 /** A name outside the catalogue is a coordinator's own question. */
 export const specOf = (field: string): FieldSpec =>
   isCatalogueField(field) ? FIELD_CATALOGUE[field] : OWN_QUESTION;
+
+/** What can be tapped as a field's answer. Empty when it is typed. */
+export function choicesOf(field: string): readonly Choice[] {
+  if (!isCatalogueField(field)) return [];
+  const spec = FIELD_CATALOGUE[field];
+  if (spec.kind === 'yesNo') return YES_NO;
+  return spec.kind === 'choice' ? spec.choices : [];
+}

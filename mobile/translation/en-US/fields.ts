@@ -117,8 +117,6 @@ export default {
   } satisfies Record<Flag, string>,
   outcomeWithReason: '{{outcome}}: {{reason}}',
   source: {
-    county: '{{county}} County',
-    parish: '{{county}} Parish',
     client: 'the client',
     default: 'the default rules',
   },

@@ -1,0 +1,58 @@
+import {
+  LOW_ACCURACY_NOTE,
+  findConcerns,
+  hasEditedTime,
+  hasPoorFix,
+} from './attemptCheck';
+import { answerTo, planForm, shownFields } from './attemptForm';
+import type { AttemptInput, PhoneFlag } from './schemas/attempt';
+import type { Draft } from './schemas/draft';
+
+/** Answers that have a place of their own in an attempt, outside `details`. */
+const OWN_COLUMNS = ['personServed', 'description', 'notes'];
+
+/**
+ * The record that a checked draft becomes. `knownFlags` are those that the
+ * draft alone cannot show, such as the age of its fix when it was first saved.
+ */
+export function buildAttempt(
+  draft: Draft,
+  knownFlags: readonly PhoneFlag[] = []
+): AttemptInput {
+  const { fix, outcome } = draft;
+  if (!fix || !outcome) throw new Error('An attempt needs a fix and outcome');
+
+  const plan = planForm(draft.basis.rules, outcome);
+  const answers = shownFields(plan)
+    .map((field) => ({ field, value: answerTo(draft, field) }))
+    .filter(({ value }) => value !== '');
+  const shown = (field: string) => answerTo({ answers }, field);
+
+  const flags = new Set(knownFlags);
+  if (hasPoorFix(draft, plan)) flags.add('lowAccuracy');
+  if (fix.isMocked) flags.add('mockLocation');
+  if (hasEditedTime(draft)) flags.add('timeEdited');
+  for (const { flag } of findConcerns(draft, plan)) flags.add(flag);
+
+  return {
+    id: draft.id,
+    jobId: draft.jobId,
+    outcome,
+    nonServiceReason: outcome === 'nonservice' ? draft.nonServiceReason : null,
+    attemptedAt: draft.attemptedAt,
+    lat: fix.lat,
+    lon: fix.lon,
+    accuracyM: fix.accuracyM,
+    fixAt: fix.at,
+    personServed: shown('personServed') || null,
+    description: shown('description') || null,
+    notes: [shown('notes'), flags.has('lowAccuracy') && LOW_ACCURACY_NOTE]
+      .filter(Boolean)
+      .join('\n'),
+    details: answers.filter(({ field }) => !OWN_COLUMNS.includes(field)),
+    photoIds: draft.photos.map(({ id }) => id),
+    flags: [...flags],
+    basis: draft.basis,
+    createdAt: draft.createdAt,
+  };
+}
