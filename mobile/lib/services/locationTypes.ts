@@ -1,0 +1,20 @@
+export type LocationAccess = 'granted' | 'approximate' | 'denied' | 'off';
+
+/** A position that the device has just measured. */
+export interface Reading {
+  lat: number;
+  lon: number;
+  accuracyM: number | null;
+  isMocked: boolean;
+}
+
+export interface LocationWatcher {
+  /** Whether the system's permission prompt may appear. */
+  shouldAsk: boolean;
+  /** Called at the start, and whenever access may have changed. */
+  onAccess(access: LocationAccess): void;
+  onReading(reading: Reading): void;
+}
+
+/** Watches until the returned function is called. It may never report. */
+export type WatchLocation = (watcher: LocationWatcher) => () => void;
