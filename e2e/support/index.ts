@@ -1,0 +1,76 @@
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+  test as base,
+  expect,
+} from '@playwright/test';
+
+import { Backend } from './backend';
+import { Guard } from './guard';
+import { type Account, Office } from './office';
+
+interface Fixtures {
+  /** Running, with one coordinator and nothing else. */
+  backend: Backend;
+  office: Office;
+  /** A process server with no jobs yet. */
+  server: Account;
+  guard: Guard;
+  /** A page in another browser, with storage of its own. */
+  newDevice(options?: BrowserContextOptions): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern
+  backend: async ({}, use, info) => {
+    const backend = await Backend.create();
+    await use(backend);
+    if (info.status !== info.expectedStatus) {
+      await info.attach('backend.log', { body: backend.log });
+    }
+    await backend.dispose();
+  },
+
+  office: [
+    async ({ backend }, use) => {
+      const office = new Office(backend);
+      await office.open();
+      await use(office);
+    },
+    { auto: true },
+  ],
+
+  server: async ({ office }, use) => use(await office.addServer()),
+
+  // Naming `office` makes it wait for the backend to have an address.
+  baseURL: async ({ backend, office: _ }, use) => use(backend.url),
+
+  // eslint-disable-next-line no-empty-pattern
+  guard: async ({}, use) => {
+    const guard = new Guard();
+    await use(guard);
+    expect(guard.violations).toEqual([]);
+  },
+
+  context: async ({ context, guard }, use) => {
+    guard.watch(context);
+    await use(context);
+  },
+
+  newDevice: async ({ browser, guard }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      guard.watch(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };
+export type { Account, Office };
+export * from './places';
+export * from './steps';
