@@ -1,3 +1,7 @@
+export * from './attemptBody';
+export * from './attemptCheck';
+export * from './attemptForm';
+export * from './coordinates';
 export * from './distance';
 export * from './fields';
 export * from './jobProgress';

@@ -1,1 +1,31 @@
-export default {} as const;
+export default {
+  needsConnection: 'History needs a connection',
+  empty: 'No attempts yet',
+  photoCount_zero: 'No photos',
+  photoCount_one: '1 photo',
+  photoCount_other: '{{count}} photos',
+  record: {
+    title: 'Attempt',
+    gone: 'This attempt has reached the office',
+    goneDetail: 'Open Attempt History to see the whole record.',
+    deleted: 'This attempt is no longer on this device',
+    readOnly: 'The office has this attempt. It can no longer be changed.',
+    time: 'Date and time',
+    server: 'Recorded by',
+    position: 'GPS fix',
+    fixAt: 'Fix taken',
+    distance: 'Distance',
+    recipient: 'Recorded against',
+    photos: 'Photos',
+    started: 'Form opened',
+    received: 'Reached the office',
+  },
+  photos: {
+    needsConnection: 'Photos need a connection',
+    empty: 'No photos yet',
+    numbered: 'Photo {{number}}',
+    taken: 'Taken',
+    position: 'Coordinates',
+    noPosition: 'Not known',
+  },
+} as const;

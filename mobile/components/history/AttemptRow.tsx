@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import type { Attempt } from '@psf/core';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { distanceText, outcomeText } from '@/lib/attempts/wording';
+import { recordedTime } from '@/lib/jobs/timeText';
+
+import { FlagTags } from './FlagTags';
+
+interface AttemptRowProps {
+  attempt: Pick<
+    Attempt,
+    | 'outcome'
+    | 'nonServiceReason'
+    | 'attemptedAt'
+    | 'distanceM'
+    | 'photoIds'
+    | 'flags'
+    | 'basis'
+  >;
+  /** Lines under the outcome, such as the job, in a list that spans jobs. */
+  context?: string[];
+  /** A tag ahead of the flags. */
+  tag?: ReactNode;
+  onPress: () => void;
+}
+
+export function AttemptRow({
+  attempt,
+  context = [],
+  tag,
+  onPress,
+}: AttemptRowProps) {
+  const { t } = useTranslation();
+  const distance = distanceText(attempt.distanceM, attempt.basis?.pinSource);
+  const photos = t('history.photoCount', { count: attempt.photoIds.length });
+  return (
+    <ListRow
+      title={outcomeText(attempt)}
+      lines={[
+        ...context,
+        recordedTime(attempt.attemptedAt),
+        `${distance} · ${photos}`,
+      ]}
+      onPress={onPress}
+    >
+      {(tag || attempt.flags.length > 0) && (
+        <>
+          {tag}
+          <FlagTags flags={attempt.flags} />
+        </>
+      )}
+    </ListRow>
+  );
+}

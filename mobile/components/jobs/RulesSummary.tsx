@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { type JobScope, type Rule, rulesInScope } from '@psf/core';
+
+import { Metrics } from '@/components/ui/Metrics';
+import { Text } from '@/components/ui/Text';
+import { outlineRules } from '@/lib/jobs/rulesOutline';
+
+interface RulesSummaryProps {
+  rules: readonly Rule[];
+  job: JobScope & { clientName?: string };
+}
+
+export function RulesSummary({ rules, job }: RulesSummaryProps) {
+  return (
+    <View className="gap-4">
+      {outlineRules(rulesInScope(rules, job), job.clientName).map((outline) => (
+        <View
+          key={outline.title}
+          className="gap-1.5"
+        >
+          <Text variant="strong">{outline.title}</Text>
+          <Metrics items={outline.figures} />
+          {outline.lines.map((line) => (
+            <Text
+              key={line}
+              tone="strong"
+            >
+              {line}
+            </Text>
+          ))}
+          <Text
+            variant="caption"
+            tone="muted"
+          >
+            {outline.sources}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

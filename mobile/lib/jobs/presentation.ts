@@ -1,0 +1,32 @@
+import { format, parseISO } from 'date-fns';
+import { t } from 'i18next';
+
+import type { Address, Job, Point } from '@psf/core';
+
+export const addressText = (place: Address) =>
+  `${place.addressLine}, ${place.city}, ${place.state} ${place.postcode}`;
+
+/** Six places are about a tenth of a meter. */
+export const coordinatesText = ({ lat, lon }: Point) =>
+  `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
+
+export const weekdayName = (day: number) =>
+  t('common.weekdays', { returnObjects: true })[day] ?? '';
+
+export const dayText = (day: string) =>
+  format(parseISO(day), t('common.patterns.date'));
+
+type Dated = Pick<Job, 'status' | 'dueDate'>;
+
+export function urgencyOf({ status, dueDate }: Dated, today: string) {
+  if (status !== 'open' || dueDate > today) return 'on';
+  return dueDate === today ? 'today' : 'overdue';
+}
+
+export function dueText(job: Dated, today: string) {
+  const isThisYear = job.dueDate.slice(0, 4) === today.slice(0, 4);
+  const pattern = isThisYear ? 'shortDate' : 'shortDateWithYear';
+  return t(`jobs.due.${urgencyOf(job, today)}`, {
+    date: format(parseISO(job.dueDate), t(`common.patterns.${pattern}`)),
+  });
+}
