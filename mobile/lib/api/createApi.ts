@@ -1,0 +1,166 @@
+import { type Schema, string } from 'yup';
+
+import {
+  attemptReceiptSchema,
+  attemptSchema,
+  clientSchema,
+  grantSchema,
+  incomingAttemptSchema,
+  jobSchema,
+  photoReceiptSchema,
+  photoSchema,
+  pinSchema,
+  ruleSchema,
+  userSchema,
+} from '@psf/core';
+
+import { ApiError } from './apiError';
+import {
+  type Reader,
+  doneSchema,
+  download,
+  healthSchema,
+  page,
+  record,
+} from './replies';
+import type { Transport, WireRequest } from './transport';
+import type { Api } from './types';
+
+const CALL_TIMEOUT_MS = 15_000;
+const PHOTO_TIMEOUT_MS = 5 * 60_000;
+const MINE = { assigned: 'me' };
+
+export interface Caller {
+  token(): string | null;
+  now(): number;
+  /** Wraps every call, so that a session can watch and cut off its replies. */
+  supervise?<Value>(call: () => Promise<Value>): Promise<Value>;
+}
+
+type Extras = Partial<Omit<WireRequest, 'method' | 'path'>>;
+
+const at = (collection: string, id: string) =>
+  `/${collection}/${encodeURIComponent(id)}`;
+
+export function createApi(transport: Transport, caller: Caller): Api {
+  function authorization(): Record<string, string> {
+    const token = caller.token();
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  function call<Value>(
+    method: WireRequest['method'],
+    path: string,
+    read: Reader<Value>,
+    extras: Extras = {}
+  ) {
+    const exchange = () =>
+      transport
+        .send({
+          method,
+          path,
+          timeoutMs: CALL_TIMEOUT_MS,
+          ...extras,
+          headers: { ...authorization(), ...extras.headers },
+        })
+        .then(read, () => {
+          // The transport's error holds the token, so it goes no further.
+          throw new ApiError('unavailable');
+        });
+    return caller.supervise?.(exchange) ?? exchange();
+  }
+
+  const post = <Value>(path: string, schema: Schema<Value>, body: object) =>
+    call('POST', path, record(schema), { body });
+
+  const put = <Value>(path: string, schema: Schema<Value>, body: object) =>
+    call('PUT', path, record(schema), { body });
+
+  async function remove(path: string) {
+    await call('DELETE', path, record(doneSchema));
+  }
+
+  async function listAll<Item>(
+    path: string,
+    schema: Schema<Item>,
+    query: WireRequest['query'] = {}
+  ): Promise<Item[]> {
+    const { items, nextCursor } = await call('GET', path, page(schema), {
+      query,
+    });
+    if (nextCursor === null) return items;
+    const rest = await listAll(path, schema, { ...query, cursor: nextCursor });
+    return [...items, ...rest];
+  }
+
+  const ifChanged =
+    <Item>(path: string, schema: Schema<Item>, query?: WireRequest['query']) =>
+    (etag: string | null) =>
+      call('GET', path, download(schema, etag), {
+        query,
+        headers: etag === null ? {} : { 'If-None-Match': etag },
+      });
+
+  return {
+    async checkHealth() {
+      await call('GET', '/health', record(healthSchema));
+    },
+    signIn: (credentials) => post('/auth/login', grantSchema, credentials),
+    async signOut() {
+      await post('/auth/logout', doneSchema, {});
+    },
+    whoAmI: () => call('GET', '/auth/me', record(userSchema)),
+    changePassword: (change) => post('/auth/password', grantSchema, change),
+
+    downloadJobs: ifChanged('/jobs', jobSchema, MINE),
+    downloadRules: ifChanged('/rules', ruleSchema),
+    downloadHistory: ifChanged('/attempts', attemptSchema, MINE),
+    uploadPhoto(photo, file) {
+      const { id, sha256 } = photo;
+      const echo = sha256 ? { id, sha256 } : { id };
+      return call('POST', '/photos', record(photoReceiptSchema, echo), {
+        body: photo,
+        file,
+        timeoutMs: PHOTO_TIMEOUT_MS,
+      });
+    },
+    uploadAttempt: (body) =>
+      call('POST', '/attempts', record(attemptReceiptSchema, { id: body.id }), {
+        body,
+        headers: { 'X-Sent-At': new Date(caller.now()).toISOString() },
+      }),
+    listJobAttempts: (id) =>
+      listAll(`${at('jobs', id)}/attempts`, attemptSchema),
+    listJobPhotos: (id) => listAll(`${at('jobs', id)}/photos`, photoSchema),
+    imageRequest: (path) => ({
+      // Always below our own address, since the token goes with it.
+      uri: `${transport.baseUrl}/${path.replace(/^\/api\//, '')}`,
+      headers: authorization(),
+    }),
+
+    searchJobs: (search) =>
+      call('GET', '/jobs', page(jobSchema), { query: { ...search } }),
+    readJob: (id) => call('GET', at('jobs', id), record(jobSchema)),
+    createJob: (job) => post('/jobs', jobSchema, job),
+    updateJob: (id, job) => put(at('jobs', id), jobSchema, job),
+    deleteJob: (id) => remove(at('jobs', id)),
+    setJobStatus: (id, change) =>
+      post(`${at('jobs', id)}/status`, jobSchema, change),
+    findPin: (address) => post('/pins', pinSchema, address),
+    listIncoming: (cursor) =>
+      call('GET', '/attempts', page(incomingAttemptSchema), {
+        query: { cursor },
+      }),
+    createRule: (rule) => post('/rules', ruleSchema, rule),
+    updateRule: (id, rule) => put(at('rules', id), ruleSchema, rule),
+    deleteRule: (id) => remove(at('rules', id)),
+    listCounties: (state) =>
+      listAll('/counties', string().required(), { state }),
+    listClients: () => listAll('/clients', clientSchema),
+    addClient: (client) => post('/clients', clientSchema, client),
+    renameClient: (id, client) => put(at('clients', id), clientSchema, client),
+    listUsers: () => listAll('/users', userSchema),
+    addUser: (user) => post('/users', userSchema, user),
+    changeUser: (id, change) => put(at('users', id), userSchema, change),
+  };
+}

@@ -1,0 +1,73 @@
+import { type Schema, boolean, object, string } from 'yup';
+
+import { type Page, problemSchema } from '@psf/core';
+
+import { ApiError } from './apiError';
+import type { WireReply } from './transport';
+import type { Download } from './types';
+
+/** Turns a reply into its value, or throws the `ApiError` that it stands for. */
+export type Reader<Value> = (reply: WireReply) => Value;
+
+const PASSING_STATUSES = [408, 429];
+
+export const healthSchema = object({
+  service: string().oneOf(['process-server-field']).required(),
+});
+export const doneSchema = object({ ok: boolean().isTrue().required() });
+
+const fits = <Value>(schema: Schema<Value>, value: unknown): value is Value =>
+  value != null && schema.isValidSync(value, { strict: true });
+
+/** Only the API's own JSON can refuse a request or end a session. */
+function failureOf({ status, body }: WireReply) {
+  const problem = status >= 400 && fits(problemSchema, body) ? body : null;
+  if (!problem || status >= 500 || PASSING_STATUSES.includes(status)) {
+    return new ApiError('unavailable', status, problem);
+  }
+  const kind = status === 401 ? 'unauthorized' : 'refused';
+  return new ApiError(kind, status, problem);
+}
+
+const isSuccess = ({ status }: WireReply) => status === 200 || status === 201;
+
+/** `echo` holds values that the reply must repeat to count as confirmation. */
+export const record =
+  <Value>(schema: Schema<Value>, echo: Partial<Value> = {}): Reader<Value> =>
+  (reply) => {
+    const { body } = reply;
+    const names = Object.keys(echo) as (keyof Value)[];
+    if (
+      isSuccess(reply) &&
+      fits(schema, body) &&
+      names.every((name) => body[name] === echo[name])
+    ) {
+      return body;
+    }
+    throw failureOf(reply);
+  };
+
+/**
+ * Checks the envelope and the first record, which tells the backend from
+ * anything else. Checking thousands would take a phone seconds.
+ */
+export const page =
+  <Item>(schema: Schema<Item>): Reader<Page<Item>> =>
+  (reply) => {
+    const { items, nextCursor } = (reply.body ?? {}) as Partial<Page<Item>>;
+    if (
+      isSuccess(reply) &&
+      Array.isArray(items) &&
+      (items.length === 0 || fits(schema, items[0]))
+    ) {
+      return { items, nextCursor: nextCursor ?? null };
+    }
+    throw failureOf(reply);
+  };
+
+export const download =
+  <Item>(schema: Schema<Item>, etag: string | null): Reader<Download<Item>> =>
+  (reply) =>
+    etag !== null && reply.status === 304
+      ? null
+      : { items: page(schema)(reply).items, etag: reply.etag };

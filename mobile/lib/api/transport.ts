@@ -1,0 +1,27 @@
+import type { UploadPart } from '@/lib/services/types';
+
+export interface WireRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** Below `/api`. */
+  path: string;
+  query?: Record<string, string | undefined>;
+  headers: Record<string, string>;
+  /** JSON, or with `file` the text parts that go before it. */
+  body?: object;
+  file?: UploadPart;
+  timeoutMs: number;
+}
+
+/** Whatever answered, which need not be the backend. */
+export interface WireReply {
+  status: number;
+  body: unknown;
+  etag: string | null;
+}
+
+/** Carries requests to a backend: over HTTP, or to the in-memory fake. */
+export interface Transport {
+  baseUrl: string;
+  /** Rejects when nothing answered in time. */
+  send(request: WireRequest): Promise<WireReply>;
+}
