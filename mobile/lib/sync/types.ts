@@ -1,9 +1,47 @@
-import type { AttemptInput, Draft, Outcome } from '@psf/core';
+import type {
+  AttemptInput,
+  AttemptReceipt,
+  Draft,
+  Job,
+  Outcome,
+} from '@psf/core';
+
+import type { Transport } from '@/lib/api/transport';
+import type {
+  Connectivity,
+  CrashLog,
+  FileStore,
+  KeyValueStore,
+  SecretStore,
+} from '@/lib/services/types';
+
+export interface Clock {
+  /** Epoch milliseconds, which jump when someone sets the phone's clock. */
+  now(): number;
+  /** Calls back after that much real time. Returns the way to cancel. */
+  after(ms: number, callback: () => void): () => void;
+}
+
+/** Everything that the engine knows of the world outside it. */
+export interface Device {
+  clock: Clock;
+  keyValue: KeyValueStore;
+  files: FileStore;
+  secrets: SecretStore;
+  connectivity: Connectivity;
+  crashLog: CrashLog;
+  transport: Transport;
+  randomId(): string;
+  /** A slow hash, for checking a password while offline. */
+  stretch(password: string, salt: string): Promise<string>;
+}
 
 export type SyncState = 'pending' | 'uploading' | 'synced' | 'failed';
 
 export interface UploadFailure {
-  cause: 'unavailable' | 'refused' | 'photoMissing' | 'photoRefused';
+  /** The first two pass, and are retried. The rest wait for the user. */
+  cause:
+    'unavailable' | 'storage' | 'refused' | 'photoMissing' | 'photoRefused';
   /** The backend's own words, when it gave any. */
   message: string | null;
   photoId: string | null;
@@ -21,10 +59,15 @@ export interface LocalAttempt {
    * synced record has shrunk to the fields above.
    */
   content: { form: Draft; body: AttemptInput } | null;
+  /** The job as the phone knew it, which outlives a reassignment. */
+  job: Job | null;
+  /** The backend's confirmation, until the record shrinks. */
+  receipt: AttemptReceipt | null;
   /** The backend may hold it, so it can no longer be edited or deleted. */
   isLocked: boolean;
   /** Epoch milliseconds. */
   nextRetryAt: number | null;
+  /** Why it failed or, while a retry waits, why the last try did. */
   failure: UploadFailure | null;
 }
 
@@ -39,7 +82,8 @@ export interface OutboxSnapshot {
 
 /**
  * One user's attempts and drafts. A call resolves once its change is stored,
- * and otherwise rejects having changed nothing.
+ * and otherwise rejects having changed nothing: with an `OutboxError` when it
+ * is not allowed, or with the storage's own error.
  */
 export interface Outbox {
   snapshot(): OutboxSnapshot;
@@ -58,6 +102,7 @@ export interface Outbox {
   /**
    * Turns a draft pending, or stores an edit, and erases the photos that it no
    * longer names. Rejects a body that the backend would refuse as invalid.
+   * Saving an edit also ends it.
    */
   save(form: Draft, body: AttemptInput): Promise<void>;
   /** Holds an attempt back from the uploader. Rejects when it is locked. */

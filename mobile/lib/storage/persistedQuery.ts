@@ -1,0 +1,101 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type QueryClient, hydrate } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { Mutex } from 'async-mutex';
+
+import type { KeyValueStore } from '@/lib/services/types';
+
+import { chunkedStorage } from './chunkedStorage';
+import type { Watchable } from './observable';
+
+const FORMAT_VERSION = '1';
+
+/** The first part of the key of every query that is kept on the device. */
+export const STORED = 'stored';
+
+/**
+ * One query that outlives the app. Nothing else reaches the persister, and
+ * nothing here expires. It has no fetcher, so no failed refetch can drop it.
+ */
+export class PersistedQuery<Value> implements Watchable<Value> {
+  private readonly writing = new Mutex();
+  private readonly queryClient: QueryClient;
+  private readonly storage: ReturnType<typeof chunkedStorage>;
+  private readonly key: string;
+  private readonly empty: Value;
+  private written: Value;
+
+  constructor(
+    queryClient: QueryClient,
+    store: KeyValueStore,
+    key: string,
+    empty: Value
+  ) {
+    this.queryClient = queryClient;
+    this.storage = chunkedStorage(store);
+    this.key = key;
+    this.empty = empty;
+    this.written = empty;
+    queryClient.setQueryDefaults([STORED], { gcTime: Infinity });
+  }
+
+  get = () =>
+    this.queryClient.getQueryData<Value>([STORED, this.key]) ?? this.empty;
+
+  subscribe = (listener: () => void) =>
+    this.queryClient.getQueryCache().subscribe(({ query }) => {
+      if (query.queryKey[1] === this.key) listener();
+    });
+
+  /** Unlike the persister's own restore, a failed read deletes nothing. */
+  async restore() {
+    const { storage, key } = this;
+    const persister = createAsyncStoragePersister({ storage, key });
+    const stored = await persister.restoreClient();
+    if (stored?.buster !== FORMAT_VERSION) return;
+    hydrate(this.queryClient, stored.clientState);
+    this.written = this.get();
+  }
+
+  /** Takes effect at once, and rejects if it could not also be stored. */
+  set(value: Value) {
+    this.queryClient.setQueryData<Value>([STORED, this.key], () => value);
+    return this.writing.runExclusive(() => this.write());
+  }
+
+  patch(change: Partial<Value>) {
+    return this.set({ ...this.get(), ...change });
+  }
+
+  clear() {
+    this.queryClient.removeQueries({ queryKey: [STORED, this.key] });
+    return this.writing.runExclusive(() => {
+      this.written = this.empty;
+      return this.storage.removeItem(this.key);
+    });
+  }
+
+  private async write() {
+    const { queryClient, storage, key } = this;
+    const value = this.get();
+    if (value === this.written) return;
+    let failure: Error | undefined;
+    await persistQueryClientSave({
+      queryClient,
+      buster: FORMAT_VERSION,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ queryKey }) => queryKey[1] === key,
+        shouldDehydrateMutation: () => false,
+      },
+      // A new persister writes at once, and `retry` alone hears of a failure.
+      persister: createAsyncStoragePersister({
+        storage,
+        key,
+        retry: ({ error }) => void (failure = error),
+      }),
+    });
+    if (failure) throw failure;
+    this.written = value;
+  }
+}

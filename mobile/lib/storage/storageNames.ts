@@ -1,0 +1,25 @@
+/** Every key and file name that the app stores. docs/sync.md describes them. */
+export const SESSION_KEY = 'session';
+
+export const namesFor = (userId: string) => ({
+  settings: `settings/${userId}`,
+  caseload: `downloads/${userId}/caseload`,
+  history: `downloads/${userId}/history`,
+  record: (id: string) => `outbox/${userId}/${id}`,
+  damagedRecord: (id: string) => `damaged/${userId}/${id}`,
+  photoFile: (id: string) => `${userId}_${id}.jpg`,
+  copyFile: (id: string) => `${userId}_${id}.json`,
+});
+
+export type StorageNames = ReturnType<typeof namesFor>;
+
+/** The ids in those of `names` that `nameOf` could have made. */
+export function idsIn(
+  names: readonly string[],
+  nameOf: (id: string) => string
+) {
+  const [prefix = '', suffix = ''] = nameOf('*').split('*');
+  return names
+    .filter((name) => name.startsWith(prefix) && name.endsWith(suffix))
+    .map((name) => name.slice(prefix.length, name.length - suffix.length));
+}

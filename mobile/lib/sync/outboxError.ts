@@ -1,0 +1,18 @@
+/**
+ * - `locked`: the backend may hold the attempt.
+ * - `gone`: it was deleted or discarded.
+ * - `invalid`, `tooLarge`: the backend, or the phone's storage, would refuse it.
+ * - `draftExists`: the job already has another draft.
+ */
+export type OutboxRefusal =
+  'locked' | 'gone' | 'invalid' | 'tooLarge' | 'draftExists';
+
+export class OutboxError extends Error {
+  readonly reason: OutboxRefusal;
+
+  constructor(reason: OutboxRefusal, detail: string = reason) {
+    super(detail);
+    this.name = 'OutboxError';
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,55 @@
+import type { User } from '@psf/core';
+
+import { ApiError } from '@/lib/api/apiError';
+
+/** Why Skip is unavailable. */
+export type SkipBlocker = 'noSession' | 'otherEmail' | 'wrongPassword';
+
+export type SessionEnding =
+  { reason: 'expired' } | { reason: 'deactivated'; waitingCount: number };
+
+export interface SignInError {
+  cause: 'wrongCredentials' | 'tooManyLogins' | 'refused' | 'storage';
+  /** The backend's own words, when it gave any. */
+  message: string | null;
+}
+
+export interface SessionState {
+  phase: 'signedOut' | 'loginSync' | 'ready';
+  /** Null while signed out. */
+  user: User | null;
+  lastEmail: string;
+  /** Who may come back in with one tap. */
+  continueAs: User | null;
+  /** Why the backend ended the last session, or refused a deactivated user. */
+  ending: SessionEnding | null;
+  /** Sign in, Continue or Skip is under way. */
+  isSigningIn: boolean;
+  signInError: SignInError | null;
+  /** Null when closed. It opens over both Sign-in and the login sync. */
+  skipDialog: { blocker: SkipBlocker | null } | null;
+}
+
+export const SIGNED_OUT: SessionState = {
+  phase: 'signedOut',
+  user: null,
+  lastEmail: '',
+  continueAs: null,
+  ending: null,
+  isSigningIn: false,
+  signInError: null,
+  skipDialog: null,
+};
+
+/** Null for a failure that opens the skip dialog, or that ends a session. */
+export function signInErrorOf(error: unknown): SignInError | null {
+  if (!(error instanceof ApiError)) return { cause: 'storage', message: null };
+  const { kind, problem, message } = error;
+  if (
+    problem?.code === 'wrongCredentials' ||
+    problem?.code === 'tooManyLogins'
+  ) {
+    return { cause: problem.code, message };
+  }
+  return kind === 'refused' ? { cause: 'refused', message } : null;
+}

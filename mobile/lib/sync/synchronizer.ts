@@ -1,0 +1,199 @@
+import { ApiError, type FailureKind } from '@/lib/api/apiError';
+import type { Api, Download, Tagged } from '@/lib/api/types';
+import { Observable } from '@/lib/storage/observable';
+
+import type { Device } from './types';
+import type { Uploader } from './uploader';
+import type { Workspace } from './workspace';
+
+export type StepName = 'uploads' | 'jobs' | 'rules' | 'history';
+
+export interface SyncStep {
+  name: StepName;
+  status: 'waiting' | 'running' | 'done' | 'failed';
+  /** Attempts sent so far, or records now on the phone. */
+  count: number;
+  /** Attempts to send. Null for a download. */
+  total: number | null;
+}
+
+export type SyncFailure = FailureKind | 'storage';
+
+export interface SyncProgress {
+  /** In the order that they run. History is there only when it is wanted. */
+  steps: readonly SyncStep[];
+  isRunning: boolean;
+  /** Why the last sync did not finish. */
+  failure: SyncFailure | null;
+}
+
+export const NO_PROGRESS: SyncProgress = {
+  steps: [],
+  isRunning: false,
+  failure: null,
+};
+
+/** A session's full sync: uploads, then jobs, rules and, if wanted, history. */
+export class Synchronizer {
+  readonly progress = new Observable(NO_PROGRESS);
+  private readonly device: Device;
+  private readonly api: Api;
+  private readonly workspace: Workspace;
+  private readonly uploader: Uploader;
+  private running: Promise<SyncFailure | null> | null = null;
+
+  constructor(
+    device: Device,
+    api: Api,
+    workspace: Workspace,
+    uploader: Uploader
+  ) {
+    this.device = device;
+    this.api = api;
+    this.workspace = workspace;
+    this.uploader = uploader;
+  }
+
+  /** Joins a sync that is running. Resolves to its failure; never rejects. */
+  run = () => {
+    this.running ??= this.runSteps()
+      .then(
+        () => null,
+        (error) => this.failureOf(error)
+      )
+      .then((failure) => {
+        this.running = null;
+        this.progress.patch({ isRunning: false, failure });
+        return failure;
+      });
+    return this.running;
+  };
+
+  /** For after an edit, which a sync that is already running could miss. */
+  runAfresh = async () => {
+    await this.running;
+    return this.run();
+  };
+
+  /** Turning it on downloads the history, and turning it off deletes it. */
+  setHistoryDownload = async (isOn: boolean) => {
+    const { settings, history } = this.workspace;
+    try {
+      await settings.patch({ downloadAttemptHistory: isOn });
+    } catch (error) {
+      await settings.patch({ downloadAttemptHistory: !isOn }).catch(() => {});
+      throw error;
+    }
+    if (!isOn) await history.clear();
+    // Until this or a later sync succeeds, history is fetched on demand.
+    else void this.fetchHistory().catch((error) => this.failureOf(error));
+  };
+
+  private failureOf(error: unknown): SyncFailure {
+    if (error instanceof ApiError) return error.kind;
+    this.device.crashLog.reportError(error);
+    return 'storage';
+  }
+
+  private async runSteps() {
+    const { settings, caseload, history, queue } = this.workspace;
+    const hasHistory = settings.get().downloadAttemptHistory;
+    const names: StepName[] = ['uploads', 'jobs', 'rules'];
+    if (hasHistory) names.push('history');
+    this.progress.set({
+      steps: names.map((name) => ({
+        name,
+        status: 'waiting',
+        count: 0,
+        total: null,
+      })),
+      isRunning: true,
+      failure: null,
+    });
+
+    await this.upload();
+    const covered = queue.saved();
+    const [jobIds] = await allOrFirstFailure(
+      this.fetchCaseload(),
+      hasHistory ? this.fetchHistory() : null
+    );
+    // Signing out has wiped what this sync brought.
+    if (!caseload.get()) return;
+    // Turning it off may have been cut short.
+    if (!settings.get().downloadAttemptHistory) await history.clear();
+    await settings.patch({
+      offlineMode: false,
+      lastSyncAt: new Date(this.device.clock.now()).toISOString(),
+    });
+    queue.prune(covered, jobIds).catch(this.device.crashLog.reportError);
+  }
+
+  private async upload() {
+    const { queue } = this.workspace;
+    const ids = queue
+      .saved()
+      .filter((record) => record.stage === 'unsent' && !record.rejection)
+      .map(({ id }) => id);
+    const countOf = (stage: string) =>
+      ids.filter((id) => queue.ledger.records.get(id)?.stage === stage).length;
+
+    this.update('uploads', { status: 'running', total: ids.length });
+    const unsubscribe = queue.view.subscribe(() =>
+      this.update('uploads', { count: countOf('synced') })
+    );
+    await this.uploader.restart();
+    unsubscribe();
+    this.update('uploads', { status: countOf('unsent') ? 'failed' : 'done' });
+  }
+
+  private async fetchCaseload() {
+    const { caseload } = this.workspace;
+    const held = caseload.get();
+    const [jobs, rules] = await allOrFirstFailure(
+      this.fetch('jobs', this.api.downloadJobs, held?.jobs),
+      this.fetch('rules', this.api.downloadRules, held?.rules)
+    );
+    await caseload.set({ jobs, rules });
+    return new Set(jobs.items.map(({ id }) => id));
+  }
+
+  private async fetchHistory() {
+    const { settings, history } = this.workspace;
+    const { downloadHistory } = this.api;
+    const fetched = await this.fetch('history', downloadHistory, history.get());
+    if (settings.get().downloadAttemptHistory) await history.set(fetched);
+  }
+
+  private async fetch<Item>(
+    name: StepName,
+    download: (etag: string | null) => Promise<Download<Item>>,
+    held: Tagged<Item> | null | undefined
+  ) {
+    this.update(name, { status: 'running' });
+    try {
+      const isOffline = this.device.connectivity.isOffline();
+      const list = !isOffline && ((await download(held?.etag ?? null)) ?? held);
+      if (!list) throw new ApiError('unavailable');
+      this.update(name, { status: 'done', count: list.items.length });
+      return list;
+    } catch (error) {
+      this.update(name, { status: 'failed' });
+      throw error;
+    }
+  }
+
+  private update(name: StepName, change: Partial<SyncStep>) {
+    const { steps } = this.progress.get();
+    const next = steps.map((it) =>
+      it.name === name ? { ...it, ...change } : it
+    );
+    if (JSON.stringify(next) === JSON.stringify(steps)) return;
+    this.progress.patch({ steps: next });
+  }
+}
+
+/** Unlike `Promise.all`, leaves nothing running when it rejects. */
+async function allOrFirstFailure<A, B>(a: A, b: B) {
+  await Promise.allSettled([a, b]);
+  return Promise.all([a, b]);
+}
