@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Rule } from '@psf/core';
+
+import { useWatched, useWorkspace } from './useWatched';
+
+const NO_RULES: readonly Rule[] = [];
+
+/** The jobs on this phone, unsorted. A job that did not change keeps its identity. */
+export const useJobs = () => useWatched(useWorkspace().jobs.view);
+
+/** Undefined when the job is not on this phone. */
+export function useJob(id: string) {
+  const { jobs } = useWorkspace();
+  return useSyncExternalStore(jobs.view.subscribe, () => jobs.find(id));
+}
+
+/** Every rule, as of the last sync. */
+export function useRules(): readonly Rule[] {
+  const { subscribe, get } = useWorkspace().caseload;
+  return useSyncExternalStore(subscribe, () => get()?.rules.items ?? NO_RULES);
+}

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import { useOpenSession, useWatched } from './useWatched';
+
+/** `setHistoryDownload` rejects when the change could not be stored. */
+export function useSettings() {
+  const { workspace, synchronizer } = useOpenSession();
+  const settings = useWatched(workspace.settings);
+  const { setHistoryDownload } = synchronizer;
+  return useMemo(
+    () => ({ ...settings, setHistoryDownload }),
+    [settings, setHistoryDownload]
+  );
+}

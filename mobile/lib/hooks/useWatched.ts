@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+
+import { useEngine } from '@/contexts/EngineContext';
+import type { Watchable } from '@/lib/storage/observable';
+
+export const useWatched = <Value>({ subscribe, get }: Watchable<Value>) =>
+  useSyncExternalStore(subscribe, get);
+
+/** The session behind a signed-in screen, also while that screen closes. */
+export function useOpenSession() {
+  const session = useWatched(useEngine().session);
+  if (!session) throw new Error('This screen needs a signed-in user');
+  return session;
+}
+
+export const useWorkspace = () => useOpenSession().workspace;
