@@ -15,6 +15,7 @@ export function useSession() {
       continueSession: engine.continueSession,
       skipSync: engine.skipSync,
       retrySignIn: engine.retrySignIn,
+      editCredentials: engine.editCredentials,
       leaveSyncRunning: engine.leaveSyncRunning,
       lock: engine.lock,
       signOut: engine.signOut,

@@ -98,6 +98,13 @@ export class Engine {
     else if (this.stalledEntry) await this.enter(this.stalledEntry);
   };
 
+  /** Without Skip, this is the only way back to correct a typing mistake. */
+  editCredentials = () => {
+    if (!this.state.get().skipDialog?.blocker) return;
+    this.stalledEntry = null;
+    this.showSignIn();
+  };
+
   skipSync = async () => {
     const { cached } = this.vault;
     if (this.state.get().skipDialog?.blocker !== null || !cached?.keys) return;
