@@ -1,18 +1,113 @@
 import type { ExpoConfig } from 'expo/config';
 
+import type { BuildExtra } from './lib/services/buildSettings';
+import { apiUrl, firebaseFiles, setting } from './plugins/buildEnvironment';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const FOREST = '#064E3B';
+
+const appId = setting('PSF_APP_ID') ?? 'com.processserverfield.app';
+const firebase = firebaseFiles();
+const androidGoogleMapsApiKey = setting('GOOGLE_MAPS_ANDROID_KEY');
+const iosGoogleMapsApiKey = setting('GOOGLE_MAPS_IOS_KEY');
+
+const extra: BuildExtra = {
+  apiUrl: apiUrl(),
+  hasFirebase: firebase !== null,
+  hasMapsKey: {
+    android: Boolean(androidGoogleMapsApiKey),
+    ios: Boolean(iosGoogleMapsApiKey),
+  },
+};
+
+// `false` takes out a permission that the plugin would otherwise ask for.
+const permissionPlugins: Plugins = [
+  [
+    'expo-camera',
+    {
+      cameraPermission:
+        'The camera takes the photos that go into the record of a service attempt.',
+      microphonePermission: false,
+      recordAudioAndroid: false,
+      barcodeScannerEnabled: false,
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission:
+        'Your location is recorded with each service attempt, to show where it was made. It is read only while an attempt is open.',
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  // Its backup rules also keep records out of Android's phone-to-phone copy,
+  // which ignores `allowBackup`.
+  ['expo-secure-store', { faceIDPermission: false }],
+];
+
+const firebasePlugins: Plugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    {
+      ios: {
+        useFrameworks: 'static',
+        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+      },
+    },
+  ],
+];
+
 const config: ExpoConfig = {
   name: 'Process Server Field',
   slug: 'process-server-field',
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  experiments: { reactCompiler: true },
-  extra: {
-    apiUrl: process.env.PSF_API_URL ?? 'http://localhost:4000/api',
-    hasMapsKey: false,
-    hasFirebase: false,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    googleServicesFile: firebase?.ios,
+    config: { usesNonExemptEncryption: false },
   },
+  android: {
+    package: appId,
+    allowBackup: false,
+    predictiveBackGestureEnabled: false,
+    googleServicesFile: firebase?.android,
+    adaptiveIcon: {
+      backgroundColor: FOREST,
+      foregroundImage: './assets/adaptiveIcon.png',
+      monochromeImage: './assets/adaptiveIcon.png',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ...permissionPlugins,
+    ...(firebase ? firebasePlugins : []),
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 140,
+        backgroundColor: FOREST,
+      },
+    ],
+    './plugins/withOutboxStorage',
+  ],
+  experiments: { reactCompiler: true },
+  extra: { ...extra, eas: { projectId: setting('EAS_PROJECT_ID') } },
 };
 
 export default config;

@@ -30,7 +30,7 @@ jest.mock('expo-constants', () => ({
       version: '1.0.0',
       extra: {
         apiUrl: 'http://127.0.0.1:4000/api',
-        hasMapsKey: true,
+        hasMapsKey: { android: true, ios: true },
         hasFirebase: false,
       },
     },

@@ -1,12 +1,19 @@
+import { Platform } from 'react-native';
+
 import Constants from 'expo-constants';
 
 /** What app.config.ts fixes when a phone build is made. */
-export interface BuildSettings {
+export interface BuildExtra {
   apiUrl: string;
-  /** Without a key, Google's map crashes an Android app. iOS needs none. */
-  hasMapsKey: boolean;
   /** Without its files, Firebase is not linked and must not be imported. */
   hasFirebase: boolean;
+  /** Without a key, showing Google's map crashes the app. */
+  hasMapsKey: Partial<Record<typeof Platform.OS, boolean>>;
 }
 
-export const buildSettings = Constants.expoConfig?.extra as BuildSettings;
+const extra = Constants.expoConfig?.extra as BuildExtra;
+
+export const buildSettings = {
+  ...extra,
+  hasMapsKey: extra.hasMapsKey[Platform.OS] ?? false,
+};

@@ -1,1 +1,12 @@
-export { silentCrashLog as crashLog } from './silentCrashLog';
+import { buildSettings } from './buildSettings';
+import type * as Firebase from './firebaseCrashLog';
+import { silentCrashLog } from './silentCrashLog';
+import type { CrashLog } from './types';
+
+// Loaded only when it was linked, since importing it reaches for native code.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadFirebase = () => require('./firebaseCrashLog') as typeof Firebase;
+
+export const crashLog: CrashLog = buildSettings.hasFirebase
+  ? loadFirebase().startFirebaseCrashLog()
+  : silentCrashLog;

@@ -7,6 +7,6 @@ export const keyValue: KeyValueStore = {
   set: (key, value) => AsyncStorage.setItem(key, value),
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
-  // Not `multiGet`, which on iOS can report a failed read as a missing value.
-  getMany: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
+  getMany: async (keys) =>
+    (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
 };
