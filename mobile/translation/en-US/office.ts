@@ -1,1 +1,172 @@
-export default {} as const;
+import type { CoordinatesProblem, Role } from '@psf/core';
+
+export default {
+  form: {
+    required: 'Required',
+    optional: 'Optional',
+    check: 'Check: {{fields}}',
+    offline: 'Saving needs a connection',
+    kept: 'What you typed stays here.',
+    stale: 'Someone else changed this meanwhile',
+    staleDetail:
+      'The form now has their changes, except in fields that you changed. Check it, then save again.',
+    stateFirst: 'Choose a state first',
+    choicesFailed: 'The choices did not load',
+    choicesOffline: 'The choices need a connection',
+  },
+  goBack: 'Go back',
+  notDone: 'That did not go through',
+  unknownOffline: 'Needs a connection',
+  outdated: 'This list may be out of date',
+  job: {
+    add: 'New job',
+    edit: 'Edit job',
+    offline: 'Editing a job needs a connection',
+    saved: 'Job saved',
+    deleted: 'Job deleted',
+    delete: 'Delete job',
+    deleteTitle: 'Delete {{caseNumber}}?',
+    deleteDetail: 'It leaves the server’s list at their next sync.',
+    undeletable:
+      'A job with attempts cannot be deleted. Cancel or close it from its page.',
+    section: {
+      address: 'Address',
+      assignment: 'Assignment',
+      rules: 'Rules for this job',
+    },
+    label: {
+      caseNumber: 'Case number',
+      recipientName: 'Recipient',
+      clientId: 'Client',
+      documents: 'Documents',
+      addressLine: 'Street address',
+      city: 'City',
+      state: 'State',
+      county: 'County',
+      postcode: 'ZIP code',
+      coordinates: 'Exact coordinates',
+      acceptedPin: 'Pin',
+      assignedUserId: 'Assigned server',
+      dueDate: 'Due date',
+      instructions: 'Instructions',
+    },
+    documentsHint: 'One on each line',
+    rulesPending: 'Choose a state, a county and a client to see them.',
+  },
+  pin: {
+    pending: 'The pin appears once the address is complete.',
+    failed: 'The pin could not be looked up',
+    renew: 'Look up again',
+    placeholder: 'Paste from a map app',
+    zipCenter: {
+      warning:
+        'This is the middle of the ZIP code, often 1 to 3 km from the door. Paste exact coordinates below, or accept it.',
+      accept: 'Use the ZIP center',
+      fault: 'Paste exact coordinates, or accept the ZIP center',
+    },
+    oldCoordinates: {
+      warning:
+        'The address has changed, but these coordinates have not. Replace them, clear them to look the address up, or keep them.',
+      accept: 'Keep these coordinates',
+      fault: 'Replace, clear or keep the coordinates',
+    },
+    fault: {
+      unreadable: 'Give latitude and longitude, such as 29.7604, -95.3698',
+      outOfRange:
+        'That is outside the United States. West longitudes need a minus sign.',
+      swapped: 'Put the latitude first, then the longitude',
+      shortLink:
+        'A short link holds no coordinates. Open it, then copy the numbers or the full link.',
+    } satisfies Record<CoordinatesProblem, string>,
+  },
+  status: {
+    section: 'Office',
+    assignedTo: 'Assigned to',
+    nonserved: {
+      action: 'Close as non-served',
+      title: 'Close as non-served?',
+      detail:
+        'It leaves the server’s open jobs at their next sync. You can reopen it.',
+      confirm: 'Close job',
+      done: 'Job closed as non-served',
+    },
+    cancelled: {
+      action: 'Cancel job',
+      title: 'Cancel this job?',
+      detail:
+        'The server learns of it at their next sync, so call them if it is urgent. Its attempts are kept.',
+      confirm: 'Cancel job',
+      done: 'Job cancelled',
+    },
+    open: {
+      action: 'Reopen job',
+      title: 'Reopen this job?',
+      detail:
+        'It returns to the server’s open jobs at their next sync. Its attempts are kept.',
+      confirm: 'Reopen',
+      done: 'Job reopened',
+    },
+  },
+  incoming: {
+    title: 'Incoming',
+    subtitle: 'Newest first. Refreshes by itself.',
+    empty: 'No attempts yet',
+    emptyDetail: 'They appear here as servers send them.',
+    offline: 'Incoming attempts need a connection',
+    older: 'Show older',
+  },
+  clients: {
+    title: 'Clients',
+    add: 'New client',
+    rename: 'Rename client',
+    label: { name: 'Client name' },
+    empty: 'No clients yet',
+    emptyDetail: 'Add the firms and people who send you papers.',
+    offline: 'Clients need a connection',
+    saved: 'Client saved',
+  },
+  users: {
+    title: 'Users',
+    add: 'New user',
+    addServer: 'New server',
+    edit: 'Edit details',
+    offline: 'Users need a connection',
+    saved: 'User saved',
+    you: 'You',
+    deactivatedTag: 'Deactivated',
+    deactivatedName: '{{name}} (deactivated)',
+    coordinatorName: '{{name}} (coordinator)',
+    label: {
+      name: 'Name',
+      email: 'Email',
+      role: 'Role',
+      password: 'Password',
+    },
+    role: {
+      server: 'Server',
+      coordinator: 'Coordinator',
+    } satisfies Record<Role, string>,
+    passwordHint: 'At least {{count}} characters',
+    passwordDetail: 'Give them this password yourself. No email is sent.',
+    ownPassword: 'Change password',
+    reset: 'Reset password',
+    resetDetail:
+      '{{name}} is signed out everywhere, and needs a connection to sign in again. Unsent attempts stay on their phone.',
+    newPassword: 'New password',
+    resetDone: 'Password reset',
+    deactivate: {
+      action: 'Deactivate',
+      title: 'Deactivate {{name}}?',
+      detail:
+        'They are signed out at once. Attempts still waiting on their phone cannot be sent until you reactivate them, so ask them to sync first. Their jobs stay assigned to them.',
+      done: 'User deactivated',
+    },
+    reactivate: {
+      action: 'Reactivate',
+      title: 'Reactivate {{name}}?',
+      detail:
+        'They can sign in with their password again, and send any attempts waiting on their phone.',
+      done: 'User reactivated',
+    },
+  },
+} as const;

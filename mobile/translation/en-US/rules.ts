@@ -1,1 +1,68 @@
-export default {} as const;
+import type { RuleTarget } from '@psf/core';
+
+export default {
+  title: 'Rules',
+  add: 'New rule',
+  edit: 'Edit rule',
+  empty: 'No rules yet',
+  emptyDetail:
+    'Where no rule applies, an attempt needs 1 photo and GPS within 100 m.',
+  offline: 'Rules need a connection',
+  gone: 'This rule has been deleted.',
+  saved: 'Rule saved',
+  deleted: 'Rule deleted',
+  delete: 'Delete rule',
+  deleteTitle: 'Delete this rule?',
+  deleteDetail:
+    'Servers stop being asked for it after their next sync. Attempts already recorded do not change.',
+  takesEffect: 'Servers get this rule at their next sync.',
+  section: {
+    scope: 'Where it applies',
+    proof: 'Photos and GPS',
+    fields: 'Required fields',
+    limits: 'Limits on service',
+  },
+  label: {
+    state: 'State',
+    county: 'County',
+    clientId: 'Client',
+    appliesTo: 'Applies to',
+    minPhotos: 'Minimum photos',
+    maxAccuracyM: 'Maximum GPS accuracy',
+    maxDistanceM: 'Maximum distance',
+    fields: 'Required fields',
+    questions: 'Your own questions',
+    noServiceDays: 'No-service days',
+    minRecipientAge: 'Minimum age of a substitute',
+  },
+  hint: {
+    meters: 'Meters',
+    maxDistanceM: 'Meters, optional',
+    questions: 'One on each line',
+    minRecipientAge: 'Years, optional',
+  },
+  anyCounty: 'Any county',
+  anyClient: 'Any client',
+  target: {
+    any: 'Any outcome',
+    service: 'Any service',
+    nonservice: 'Non-service',
+    personal: 'Served personally',
+    substitute: 'Substitute',
+    posted: 'Posted',
+  } satisfies Record<RuleTarget, string>,
+  askedOfNobody: 'Also required when nobody is served: {{fields}}',
+  askedOfNobodyDetail:
+    'To ask only when papers are served, choose “Any service” under Applies to.',
+  notWhole: 'Type a whole number',
+  notMeters: 'Type whole meters, such as 200',
+  summary: {
+    photos_zero: 'No photo needed',
+    photos_one: '{{count}} photo',
+    photos_other: '{{count}} photos',
+    accuracy: 'GPS ±{{meters}}\u00a0m',
+    distance: 'Within {{meters}}\u00a0m',
+    days: 'No service on {{days}}',
+    age: 'Substitute {{age}} or older',
+  },
+} as const;

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { Job, StatusChange } from '@psf/core';
+
+import { Button } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Fact';
+import { Section } from '@/components/ui/Section';
+import { useJobStore } from '@/lib/hooks/office/useJobStore';
+import { useUsers } from '@/lib/hooks/office/useOfficeJobs';
+import { assigneeLabel } from '@/lib/office/people';
+
+import { Confirmation } from './Confirmation';
+
+type Status = StatusChange['status'];
+
+/** What only a coordinator sees of a job, and can do to it. */
+export function JobOfficeActions({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const users = useUsers();
+  const store = useJobStore();
+  const [asked, setAsked] = useState<Status | null>(null);
+  const assignee = users.data?.find(({ id }) => id === job.assignedUserId);
+  const unnamed = t(users.isError ? 'office.unknownOffline' : 'common.loading');
+  const offered: Status[] =
+    job.status === 'open' ? ['nonserved', 'cancelled'] : ['open'];
+
+  return (
+    <Section title={t('office.status.section')}>
+      <Fact
+        label={t('office.status.assignedTo')}
+        value={assignee ? assigneeLabel(assignee) : unnamed}
+      />
+      <View className="flex-row flex-wrap gap-3">
+        {offered.map((status) => (
+          <Button
+            key={status}
+            label={t(`office.status.${status}.action`)}
+            variant="outline"
+            size="small"
+            onPress={() => setAsked(status)}
+          />
+        ))}
+      </View>
+      {asked && (
+        <Confirmation
+          title={t(`office.status.${asked}.title`)}
+          message={t(`office.status.${asked}.detail`)}
+          label={t(`office.status.${asked}.confirm`)}
+          isDestructive={asked === 'cancelled'}
+          act={() => store.setStatus(job, { status: asked })}
+          doneMessage={t(`office.status.${asked}.done`)}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { Job, JobInput, StatusChange } from '@psf/core';
+
+import { useApi } from '@/lib/hooks/useApi';
+import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
+import { unlessGone } from '@/lib/office/refusals';
+
+import { officeKeys } from './officeKeys';
+import { useCreation } from './useCreation';
+import type { JobPages } from './useOfficeJobs';
+
+/** Shows a job's new state, or with null its deletion, wherever it is held. */
+function useShowJob() {
+  const queries = useQueryClient();
+  const refreshDownloads = useRefreshDownloads();
+  return (id: string, job: Job | null) => {
+    void queries.cancelQueries({ queryKey: officeKeys.job(id) });
+    if (job) queries.setQueryData(officeKeys.job(id), job);
+    queries.setQueriesData<JobPages>(
+      { queryKey: officeKeys.searches },
+      (data) =>
+        data && {
+          ...data,
+          pages: data.pages.map((page) => ({
+            ...page,
+            items: page.items.flatMap((row) =>
+              row.id === id ? (job ?? []) : row
+            ),
+          })),
+        }
+    );
+    void queries.invalidateQueries({ queryKey: officeKeys.searches });
+    void refreshDownloads();
+  };
+}
+
+export function useJobStore() {
+  const api = useApi();
+  const show = useShowJob();
+  const create = useCreation(api.createJob, api.updateJob);
+  return {
+    /** Creates a job, or changes the one given if nobody else has since. */
+    save: async (input: JobInput, opened?: Job) => {
+      const job = await (opened
+        ? api.updateJob(opened.id, { ...input, updatedAt: opened.updatedAt })
+        : create(input));
+      show(job.id, job);
+      return job;
+    },
+    reread: async ({ id }: Job) => {
+      const job = await api.readJob(id);
+      show(id, job);
+      return job;
+    },
+    remove: async ({ id }: Job) => {
+      await api.deleteJob(id).catch(unlessGone);
+      show(id, null);
+    },
+    setStatus: async ({ id }: Job, change: StatusChange) =>
+      show(id, await api.setJobStatus(id, change)),
+  };
+}

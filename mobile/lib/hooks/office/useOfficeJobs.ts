@@ -1,0 +1,83 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import type { Job, JobStatus, Page, Rule, User } from '@psf/core';
+
+import { useApi } from '@/lib/hooks/useApi';
+
+import { officeKeys } from './officeKeys';
+import {
+  BY_CURSOR,
+  rowsOf,
+  useOfficeQuery,
+  useRetryOnReconnect,
+} from './useOfficeQuery';
+import { useSettled } from './useSettled';
+
+export type JobPages = InfiniteData<Page<Job>>;
+
+interface OfficeJobsFilter {
+  status?: JobStatus;
+  q: string;
+}
+
+/** All of the company's jobs, a page at a time. */
+export function useOfficeJobs({ status, q }: OfficeJobsFilter, enabled = true) {
+  const api = useApi();
+  const words = useSettled(q.trim());
+  const query = useInfiniteQuery({
+    queryKey: officeKeys.search(status, words),
+    queryFn: ({ pageParam: cursor }) =>
+      api.searchJobs({ status, q: words || undefined, cursor }),
+    placeholderData: keepPreviousData,
+    enabled,
+    ...BY_CURSOR,
+  });
+  useRetryOnReconnect(enabled && query.isError, query.refetch);
+  // A job whose status has just changed leaves the filter before the refetch.
+  const jobs = rowsOf(query.data).filter(
+    (job) => status === undefined || job.status === status
+  );
+  return { ...query, jobs };
+}
+
+/** Starts from the job's row in a list, if one has loaded. */
+export function useOfficeJob(id: string, enabled = true) {
+  const api = useApi();
+  const queries = useQueryClient();
+  return useOfficeQuery<Job>({
+    queryKey: officeKeys.job(id),
+    queryFn: () => api.readJob(id),
+    initialData: () =>
+      queries
+        .getQueriesData<JobPages>({ queryKey: officeKeys.searches })
+        .flatMap(([, data]) => rowsOf(data))
+        .filter((job) => job.id === id)
+        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0],
+    initialDataUpdatedAt: 0,
+    enabled,
+  });
+}
+
+/** The rules as the backend has them now, not as of the last sync. */
+export function useOfficeRules(enabled = true) {
+  const api = useApi();
+  return useOfficeQuery<Rule[]>({
+    queryKey: officeKeys.rules,
+    queryFn: async () => (await api.downloadRules(null))?.items ?? [],
+    enabled,
+  });
+}
+
+export function useUsers(enabled = true) {
+  const api = useApi();
+  return useOfficeQuery<User[]>({
+    queryKey: officeKeys.users,
+    queryFn: () => api.listUsers(),
+    enabled,
+  });
+}

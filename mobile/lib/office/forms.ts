@@ -1,0 +1,69 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from 'i18next';
+import type { FieldErrors, FieldValues, Resolver } from 'react-hook-form';
+import type { AnyObjectSchema } from 'yup';
+
+/** Form fields that go by another name in the API. */
+const FIELD_NAMES: Record<string, string> = {
+  lat: 'coordinates',
+  lon: 'coordinates',
+  requiredFields: 'questions',
+};
+
+/** The form field that answers for an API path, such as `documents[2]`. */
+export function fieldAt(path: string) {
+  const name = path.replace(/[.[].*/, '');
+  return FIELD_NAMES[name] ?? name;
+}
+
+const messageOf = (error: FieldErrors[string]): unknown =>
+  Array.isArray(error) ? messageOf(error.find(Boolean)) : error?.message;
+
+/**
+ * Holds the body that a form would send to the backend's own schema.
+ * `unreadable` words, by field, the text that could not become part of a body.
+ */
+export function resolverFor<Values extends FieldValues>(
+  schema: AnyObjectSchema,
+  toInput: (values: Values) => FieldValues,
+  unreadable?: (values: Values) => Record<string, string>
+): Resolver<Values> {
+  const validate = yupResolver<FieldValues, unknown, FieldValues>(schema);
+  return async (values) => {
+    const { errors } = await validate(toInput(values), undefined, {
+      fields: {},
+      shouldUseNativeValidation: false,
+    });
+    const faults = [
+      ...Object.entries<FieldErrors[string]>(errors).map(([path, error]) => [
+        fieldAt(path),
+        values[path] === '' ? t('office.form.required') : messageOf(error),
+      ]),
+      ...Object.entries(unreadable?.(values) ?? {}),
+    ];
+    if (faults.length === 0) return { values, errors: {} };
+    return {
+      values: {},
+      errors: Object.fromEntries(
+        faults.map(([field, message]) => [field, { type: 'validate', message }])
+      ),
+    };
+  };
+}
+
+/** For form values, whose keys always come in one order. */
+export const isSame = (a: unknown, b: unknown) =>
+  JSON.stringify(a) === JSON.stringify(b);
+
+/** Someone else's newer values, except in the fields that this user changed. */
+export function keepMine<Values extends object>(
+  opened: Values,
+  mine: Values,
+  theirs: Values
+): Values {
+  const merged = { ...theirs };
+  for (const field of Object.keys(opened) as (keyof Values)[]) {
+    if (!isSame(mine[field], opened[field])) merged[field] = mine[field];
+  }
+  return merged;
+}

@@ -1,0 +1,134 @@
+import { t } from 'i18next';
+
+import {
+  type Address,
+  type Job,
+  type JobInput,
+  type Pin,
+  jobInputSchema,
+  parseCoordinates,
+} from '@psf/core';
+
+import { resolverFor } from './forms';
+import { readLines } from './typedText';
+
+export interface JobValues extends Address {
+  caseNumber: string;
+  recipientName: string;
+  county: string;
+  /** An exact position, as typed or pasted. Blank leaves it to the backend. */
+  coordinates: string;
+  /** Names the doubtful pin that the coordinator has accepted, if any. */
+  acceptedPin: string;
+  /** Replaces a stored pin although the address is as it was. */
+  isPinRenewed: boolean;
+  clientId: string;
+  /** One on each line. */
+  documents: string;
+  dueDate: string;
+  assignedUserId: string;
+  instructions: string;
+}
+
+export const jobValuesOf = (job?: Job): JobValues => ({
+  caseNumber: job?.caseNumber ?? '',
+  recipientName: job?.recipientName ?? '',
+  addressLine: job?.addressLine ?? '',
+  city: job?.city ?? '',
+  postcode: job?.postcode ?? '',
+  state: job?.state ?? '',
+  county: job?.county ?? '',
+  coordinates: job?.pinSource === 'manual' ? `${job.lat}, ${job.lon}` : '',
+  acceptedPin: '',
+  isPinRenewed: false,
+  clientId: job?.clientId ?? '',
+  documents: job?.documents.join('\n') ?? '',
+  dueDate: job?.dueDate ?? '',
+  assignedUserId: job?.assignedUserId ?? '',
+  instructions: job?.instructions ?? '',
+});
+
+export const addressOf = (values: Address): Address => ({
+  addressLine: values.addressLine.trim(),
+  city: values.city.trim(),
+  state: values.state,
+  postcode: values.postcode.trim(),
+});
+
+export type PinValues = Address &
+  Pick<JobValues, 'coordinates' | 'isPinRenewed'>;
+
+export const addressKey = (values: Address) =>
+  Object.values(addressOf(values)).join('\n').toLowerCase();
+
+/** The pin that a save would send. Null has the backend find one. */
+export function givenPin(values: PinValues, job?: Job): Pin | null {
+  const typed = parseCoordinates(values.coordinates);
+  if (typed.ok) return { ...typed.point, pinSource: 'manual' };
+  if (!job || job.pinSource === 'manual' || values.isPinRenewed) return null;
+  const { lat, lon, pinSource } = job;
+  return addressKey(values) === addressKey(job)
+    ? { lat, lon, pinSource }
+    : null;
+}
+
+export interface PinDoubt {
+  kind: 'zipCenter' | 'oldCoordinates';
+  /** What `acceptedPin` holds once the coordinator has accepted it. */
+  key: string;
+}
+
+/** Why a pin may not be saved until the coordinator accepts it, if it may not. */
+export function doubtAbout(
+  values: PinValues,
+  job: Job | undefined,
+  found: Pin | undefined
+): PinDoubt | null {
+  const given = givenPin(values, job);
+  if (!given) {
+    return found?.pinSource === 'zip'
+      ? { kind: 'zipCenter', key: `${found.lat},${found.lon}` }
+      : null;
+  }
+  const isLeftBehind =
+    given.lat === job?.lat &&
+    given.lon === job.lon &&
+    addressKey(values) !== addressKey(job);
+  return isLeftBehind
+    ? { kind: 'oldCoordinates', key: addressKey(values) }
+    : null;
+}
+
+export function toJobInput(values: JobValues, job?: Job): JobInput {
+  const pin = givenPin(values, job);
+  return {
+    ...addressOf(values),
+    caseNumber: values.caseNumber.trim(),
+    recipientName: values.recipientName.trim(),
+    county: values.county,
+    lat: pin?.lat ?? null,
+    lon: pin?.lon ?? null,
+    clientId: values.clientId,
+    documents: readLines(values.documents),
+    dueDate: values.dueDate,
+    assignedUserId: values.assignedUserId,
+    instructions: values.instructions.trim(),
+  };
+}
+
+/** What is wrong with typed coordinates. Blank ones are fine. */
+export function coordinatesFault(coordinates: string): string | undefined {
+  const typed = parseCoordinates(coordinates);
+  return typed.ok || coordinates.trim() === ''
+    ? undefined
+    : t(`office.pin.fault.${typed.reason}`);
+}
+
+export const jobResolver = resolverFor<JobValues>(
+  jobInputSchema,
+  toJobInput,
+  (values): Record<string, string> => {
+    const coordinates = coordinatesFault(values.coordinates);
+    return coordinates ? { coordinates } : {};
+  }
+);

@@ -1,0 +1,16 @@
+import { ApiError } from '@/lib/api/apiError';
+
+const problemOf = (error: unknown) =>
+  error instanceof ApiError ? error.problem : null;
+
+export const isRefusedAs = (code: string, error: unknown) =>
+  problemOf(error)?.code === code;
+
+/** What the backend found wrong, as pairs of an API path and its words. */
+export const refusedPaths = (error: unknown) =>
+  Object.entries(problemOf(error)?.fields ?? {});
+
+/** For a delete, which has its way if the record has already gone. */
+export function unlessGone(error: unknown) {
+  if (!isRefusedAs('notFound', error)) throw error;
+}
