@@ -18,8 +18,8 @@ export interface Config {
   /** Null means photos on disk, in `dataDir`. */
   s3: BucketConfig | null;
   tls: { certFile: string; keyFile: string } | null;
-  /** The proxies' addresses, or how many stand in front. */
-  trustProxy: string | number | false;
+  /** The addresses or ranges of the proxies that stand in front. */
+  trustProxy: string | false;
   webDir: string;
   logLevel: string;
 }
@@ -34,8 +34,7 @@ export const photoFolderIn = (dataDir: string) => join(dataDir, 'photos');
 function readProxy(value: string | undefined): Config['trustProxy'] {
   if (!value || /^(false|no|off|0)$/i.test(value)) return false;
   // Trusting every hop would let a client name its own address.
-  if (/^(true|yes|on)$/i.test(value)) return 1;
-  return /^\d+$/.test(value) ? Number(value) : value;
+  return /^(true|yes|on|1)$/i.test(value) ? 'loopback,uniquelocal' : value;
 }
 
 /** Reads the settings, and throws an error that names any wrong one. */

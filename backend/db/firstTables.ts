@@ -1,4 +1,4 @@
-import { type ColumnDefinitionBuilder, type Migration, sql } from 'kysely';
+import { type ColumnDefinitionBuilder, type Migration } from 'kysely';
 
 import { byteOrderedText, countingKey, storedByKey } from './portable';
 
@@ -70,11 +70,7 @@ export const firstTables: Migration = {
         .addColumn('searchText', 'text', required),
       index('jobsByAssignee', 'jobs', ['assignedUserId', 'listedUntil']),
       index('jobsByStatus', 'jobs', ['status', 'seq']),
-      index('openJobsByDueDate', 'jobs', ['dueDate', 'seq']).where(
-        sql.ref('status'),
-        '=',
-        'open'
-      ),
+      index('jobsByDueDate', 'jobs', ['status', 'dueDate', 'seq']),
       schema
         .createTable('jobWords')
         .addColumn('word', ascii, required)

@@ -1,11 +1,13 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
 
+import { geocodingMigration } from '../geocoding/migration';
 import { firstTables } from './firstTables';
 import type { Tables } from './tables';
 
 /** Listed here, not read from a folder, so that they are bundled. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-first-tables': firstTables,
+  '0002-addresses': geocodingMigration,
 };
 
 /** All or nothing, and safe when two processes start together. */

@@ -2,6 +2,8 @@ import type { Generated } from 'kysely';
 
 import type { JobStatus, PinSource, Role } from '@psf/core';
 
+import type { GeocodingTables } from '../geocoding/tables';
+
 // Columns are text, integer or double precision, which both databases return
 // alike. Times that are only compared are milliseconds since 1970.
 
@@ -104,7 +106,7 @@ export interface PhotosTable {
   sha256: string;
 }
 
-export interface Tables {
+export interface Tables extends GeocodingTables {
   users: UsersTable;
   sessions: SessionsTable;
   clients: ClientsTable;

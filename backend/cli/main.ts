@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+
+import { addServeCommand } from './serveCommand';
+import { addUserCommand } from './userCommand';
+
+const program = new Command('psf').description(
+  'The backend of Process Server Field. Settings come from the environment.'
+);
+
+addServeCommand(program);
+addUserCommand(program);
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // A refused connection to a name with two addresses has only a code.
+  console.error(`psf: ${error.message || error.code}`);
+  process.exitCode = 1;
+});

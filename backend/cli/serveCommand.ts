@@ -1,0 +1,58 @@
+import type { Command } from 'commander';
+
+import { randomPassword } from '../auth/passwords';
+import { type Config, readConfig } from '../config';
+import type { Db } from '../db';
+import { Refusal } from '../refusal';
+import { startBackend } from '../server';
+import { addUser, listUsers } from '../users/users';
+
+const FIRST_EMAIL = 'coordinator@example.com';
+
+async function welcomeFirstUser(db: Db) {
+  if ((await listUsers(db)).length > 0) return;
+  const password = randomPassword();
+  try {
+    await addUser(db, {
+      email: FIRST_EMAIL,
+      name: 'Coordinator',
+      role: 'coordinator',
+      password,
+    });
+  } catch (error) {
+    // Another process started at the same moment, and prints its own password.
+    if (error instanceof Refusal) return;
+    throw error;
+  }
+  console.log(
+    'Created the first coordinator. The password is shown only once.'
+  );
+  console.log(`  Email:    ${FIRST_EMAIL}\n  Password: ${password}`);
+}
+
+/** Starts serving, prints the address, and stops cleanly on a signal. */
+export async function serve(config: Config) {
+  // A log on a full disk must not take the backend down with it.
+  process.stderr.on('error', () => undefined);
+  const backend = await startBackend(config);
+  let closing: Promise<void> | undefined;
+  const stop = () => (closing ??= backend.close());
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  try {
+    await welcomeFirstUser(backend.db);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  console.log(`Process Server Field is at ${backend.url}`);
+  return backend;
+}
+
+export function addServeCommand(program: Command) {
+  program
+    .command('serve')
+    .description('serve the API and the web app')
+    .action(async () => {
+      await serve(readConfig());
+    });
+}

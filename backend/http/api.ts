@@ -1,0 +1,56 @@
+import compress from '@fastify/compress';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+
+import { attemptRoutes } from '../attempts/routes';
+import { ANYONE, guardRoutes } from '../auth/guard';
+import { authRoutes } from '../auth/routes';
+import { clientRoutes } from '../clients/routes';
+import { jobRoutes } from '../jobs/routes';
+import { photoRoutes } from '../photos/routes';
+import { placeRoutes } from '../places/routes';
+import { notFound } from '../refusal';
+import { ruleRoutes } from '../rules/routes';
+import type { Stores } from '../stores';
+import { userRoutes } from '../users/routes';
+
+const RESOURCES = [
+  authRoutes,
+  userRoutes,
+  clientRoutes,
+  ruleRoutes,
+  placeRoutes,
+  jobRoutes,
+  attemptRoutes,
+  photoRoutes,
+];
+
+export async function api(app: FastifyInstance, { db, media }: Stores) {
+  // Below a few packets, compressing costs more than it saves.
+  await app.register(compress, { threshold: 4096, globalDecompression: false });
+
+  // Many clients label even an empty POST or DELETE as JSON.
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null)
+  );
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  guardRoutes(app, db);
+
+  app.get('/health', ANYONE, async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok', service: 'process-server-field' };
+  });
+  for (const routes of RESOURCES) await app.register(routes, { db, media });
+  app.all('/*', ANYONE, () => {
+    throw notFound('route');
+  });
+}

@@ -1,0 +1,54 @@
+import type { ExpressionBuilder } from 'kysely';
+
+import type { User } from '@psf/core';
+
+import type { Db } from '../db';
+import type { Tables } from '../db/tables';
+import { Refusal, notFound } from '../refusal';
+import { selectJobs, toJob } from './jobRow';
+
+/** A user's open jobs, and those closed lately. */
+export const onListOf =
+  (userId: string) => (eb: ExpressionBuilder<Tables, 'jobs'>) =>
+    eb('assignedUserId', '=', userId).and('listedUntil', '>', Date.now());
+
+export async function listAssignedJobs(db: Db, userId: string) {
+  const rows = await selectJobs(db)
+    .where(onListOf(userId))
+    .orderBy('dueDate')
+    .orderBy('seq')
+    .execute();
+  return rows.map(toJob);
+}
+
+/**
+ * Changes whenever a user's jobs or their attempts do. Read it before the list:
+ * a change in between then costs one more download, and is never missed.
+ */
+export async function versionOfList(db: Db, userId: string) {
+  const { count, sum } = await db
+    .selectFrom('jobs')
+    .select(({ fn }) => [
+      fn.countAll().as('count'),
+      fn.sum('revision').as('sum'),
+    ])
+    .where(onListOf(userId))
+    .executeTakeFirstOrThrow();
+  return `${count}-${sum ?? 0}`;
+}
+
+/** A job's history is for its present assignee and for coordinators. */
+export async function requireJobReader(db: Db, caller: User, jobId: string) {
+  const { assignedUserId } = await db
+    .selectFrom('jobs')
+    .select('assignedUserId')
+    .where('id', '=', jobId)
+    .where('status', '!=', 'deleted')
+    .executeTakeFirstOrThrow(() => notFound('job'));
+  if (caller.role !== 'coordinator' && caller.id !== assignedUserId) {
+    throw new Refusal('forbidden', 'This job is not assigned to you.');
+  }
+}
+
+export const neverAssigned = () =>
+  new Refusal('forbidden', 'This job was never assigned to you.');

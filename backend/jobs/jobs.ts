@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Job, JobInput, StatusChange } from '@psf/core';
+
+import { type Db, inTransaction } from '../db';
+import { type Created, holds, nextUpdatedAt, requireCurrent } from '../edits';
+import { Refusal, idTaken, notFound } from '../refusal';
+import { listedUntil, movedTo, newRevision, selectJobs, toJob } from './jobRow';
+import { indexJob, searchTextOf } from './jobWords';
+import { choosePin, particularsOf, requireParties } from './particulars';
+
+const liveJob = (db: Db, id: string) =>
+  selectJobs(db).where('jobs.id', '=', id).where('status', '!=', 'deleted');
+
+export const readJob = async (db: Db, id: string) =>
+  toJob(await liveJob(db, id).executeTakeFirstOrThrow(() => notFound('job')));
+
+const lockJob = (trx: Db, id: string) =>
+  trx
+    .selectFrom('jobs')
+    .select(['seq', 'status', 'attemptCount', 'updatedAt', 'searchText'])
+    .where('id', '=', id)
+    .where('status', '!=', 'deleted')
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => notFound('job'));
+
+const recordAssignment = (trx: Db, jobId: string, userId: string) =>
+  trx
+    .insertInto('assignments')
+    .values({ jobId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+/** Geocodes, which is too slow to do inside a transaction. */
+async function columnsOf(db: Db, input: JobInput, before?: Job) {
+  const particulars = particularsOf(input);
+  await requireParties(db, input, before);
+  const { lat, lon, pinSource } = await choosePin(
+    db,
+    input,
+    particulars,
+    before
+  );
+  return {
+    ...particulars,
+    lat,
+    lon,
+    pinSource,
+    documents: JSON.stringify(particulars.documents),
+    searchText: searchTextOf(particulars),
+    revision: newRevision(),
+  };
+}
+
+export async function createJob(
+  db: Db,
+  input: JobInput
+): Promise<Created<Job>> {
+  const { id = randomUUID() } = input;
+  const columns = await columnsOf(db, input);
+  return inTransaction(db, async (trx) => {
+    const [added] = await trx
+      .insertInto('jobs')
+      .values({
+        ...columns,
+        id,
+        status: 'open',
+        listedUntil: listedUntil('open'),
+        attemptCount: 0,
+        updatedAt: new Date().toISOString(),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('seq')
+      .execute();
+    if (added) {
+      await recordAssignment(trx, id, input.assignedUserId);
+      await indexJob(trx, added.seq, '', columns.searchText);
+    }
+    const record = toJob(
+      await liveJob(trx, id).executeTakeFirstOrThrow(() => idTaken('job'))
+    );
+    const { lat, lon, pinSource } = columns;
+    const isAsAsked =
+      holds(record, particularsOf(input)) &&
+      (pinSource !== 'manual' || holds(record, { lat, lon }));
+    if (!added && !isAsAsked) throw idTaken('job');
+    return { record, isNew: Boolean(added) };
+  });
+}
+
+export async function updateJob(db: Db, id: string, input: JobInput) {
+  const before = await readJob(db, id);
+  requireCurrent('job', before.updatedAt, input.updatedAt);
+  const columns = await columnsOf(db, input, before);
+  return inTransaction(db, async (trx) => {
+    const { seq, updatedAt, searchText } = await lockJob(trx, id);
+    requireCurrent('job', updatedAt, before.updatedAt);
+    await trx
+      .updateTable('jobs')
+      .set({ ...columns, updatedAt: nextUpdatedAt(updatedAt) })
+      .where('id', '=', id)
+      .execute();
+    await recordAssignment(trx, id, input.assignedUserId);
+    await indexJob(trx, seq, searchText, columns.searchText);
+    return readJob(trx, id);
+  });
+}
+
+export const setJobStatus = (db: Db, id: string, { status }: StatusChange) =>
+  inTransaction(db, async (trx) => {
+    const job = await lockJob(trx, id);
+    // The service may have arrived after the coordinator's screen was drawn.
+    if (job.status === 'served' && status === 'nonserved') {
+      throw new Refusal(
+        'conflict',
+        'This job has been served. Reopen it before closing it as non-served.'
+      );
+    }
+    if (job.status !== status) {
+      await trx
+        .updateTable('jobs')
+        .set(movedTo(status, job.updatedAt))
+        .where('id', '=', id)
+        .execute();
+    }
+    return readJob(trx, id);
+  });
+
+export const deleteJob = (db: Db, id: string) =>
+  inTransaction(db, async (trx) => {
+    const job = await lockJob(trx, id);
+    if (job.attemptCount > 0) {
+      throw new Refusal(
+        'conflict',
+        'A job with attempts cannot be deleted. Cancel it instead.'
+      );
+    }
+    await trx
+      .updateTable('jobs')
+      .set(movedTo('deleted', job.updatedAt))
+      .where('id', '=', id)
+      .execute();
+  });

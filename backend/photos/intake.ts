@@ -1,0 +1,80 @@
+import type { PhotoInput, PhotoReceipt, User } from '@psf/core';
+
+import type { Db } from '../db';
+import { batched } from '../db/batched';
+import type { PhotosTable } from '../db/tables';
+import { sha256Of } from '../digest';
+import { type Created, holds } from '../edits';
+import { neverAssigned } from '../jobs/assigned';
+import { photoKey } from '../media';
+import { idTaken, invalid, notFound } from '../refusal';
+import type { Stores } from '../stores';
+import { requireWholeJpeg } from './jpeg';
+
+/** A photo that names no job is taken from anyone who ever had one. */
+async function requireAssignment(db: Db, { userId, jobId }: PhotosTable) {
+  const assignment = await db
+    .selectFrom('assignments')
+    .select('jobId')
+    .where((eb) => eb.and(jobId ? { userId, jobId } : { userId }))
+    .limit(1)
+    .executeTakeFirst();
+  if (assignment) return;
+  if (jobId) {
+    await db
+      .selectFrom('jobs')
+      .select('id')
+      .where('id', '=', jobId)
+      .executeTakeFirstOrThrow(() => notFound('job'));
+  }
+  throw neverAssigned();
+}
+
+/** Says of each row whether it is new. */
+async function insertRows(db: Db, rows: PhotosTable[]) {
+  // In one order, so that two processes cannot wait on each other.
+  const sorted = rows.toSorted((a, b) => a.id.localeCompare(b.id));
+  const added = await db
+    .insertInto('photos')
+    .values(sorted)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  const newIds = new Set(added.map(({ id }) => id));
+  return rows.map(({ id }) => newIds.delete(id));
+}
+
+/** Gives the function that stores a photo: its bytes first, then its row. */
+export function photoIntake({ db, media }: Stores) {
+  const insertRow = batched<PhotosTable, boolean>((rows) =>
+    insertRows(db, rows)
+  );
+
+  return async (
+    user: User,
+    input: PhotoInput,
+    bytes: Buffer
+  ): Promise<Created<PhotoReceipt>> => {
+    const { id, attemptId, jobId = null, takenAt, lat, lon } = input;
+    const sha256 = sha256Of(bytes);
+    const userId = user.id;
+    const row = { id, attemptId, jobId, userId, takenAt, lat, lon, sha256 };
+    await requireAssignment(db, row);
+    requireWholeJpeg(bytes);
+    if ((input.sha256 ?? sha256) !== sha256) {
+      throw invalid({ sha256: 'Not the hash of the file that arrived' });
+    }
+
+    await media.put(photoKey(row), bytes);
+    const isNew = await insertRow(row);
+    if (!isNew) {
+      const earlier = await db
+        .selectFrom('photos')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      if (!holds(earlier, row)) throw idTaken('photo');
+    }
+    return { record: { id, remoteId: id, sha256 }, isNew };
+  };
+}

@@ -1,0 +1,24 @@
+import { type Address, type Pin, searchWords } from '@psf/core';
+
+import type { Db } from '../db';
+import { findPin } from '../geocoding';
+import { invalid } from '../refusal';
+
+/** Case, accents and punctuation make no other name or place. */
+export const sameWords = (a: string, b: string) =>
+  a === b || searchWords(a).join() === searchWords(b).join();
+
+export const sameAddress = (a: Address, b: Address) =>
+  sameWords(a.addressLine, b.addressLine) &&
+  sameWords(a.city, b.city) &&
+  sameWords(a.state, b.state) &&
+  sameWords(a.postcode.slice(0, 5), b.postcode.slice(0, 5));
+
+export async function requirePin(db: Db, address: Address): Promise<Pin> {
+  const pin = await findPin(db, address);
+  if (pin) return pin;
+  throw invalid({
+    postcode:
+      'No location is known for this ZIP code in this state. Check both, or give coordinates.',
+  });
+}

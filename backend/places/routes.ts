@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+
+import { addressSchema, filledText } from '@psf/core';
+
+import { canonicalState, countiesOf } from '../geocoding';
+import { wholeList } from '../http/replies';
+import { readInput } from '../input';
+import type { Stores } from '../stores';
+import { requirePin } from './pins';
+
+const countyQuerySchema = object({ state: filledText() });
+
+export async function placeRoutes(app: FastifyInstance, { db }: Stores) {
+  app.get('/counties', async ({ query }) => {
+    const { state } = readInput(countyQuerySchema, query);
+    return wholeList(countiesOf(canonicalState(state)));
+  });
+
+  // A POST, so that no proxy logs the address.
+  app.post('/pins', async ({ body }) =>
+    requirePin(db, readInput(addressSchema, body))
+  );
+}

@@ -1,0 +1,53 @@
+import type { AddressInfo } from 'node:net';
+
+import { buildApp } from './app';
+import type { Config } from './config';
+import { type Stores, openStores } from './stores';
+
+export interface RunningBackend extends Stores {
+  /** The origin, such as `http://127.0.0.1:4000`. */
+  url: string;
+  /** Lets running requests finish, for a while, and closes the database. */
+  close(): Promise<void>;
+}
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
+/** Inside the ten seconds that most supervisors allow before they kill. */
+const CLOSING_GRACE_MS = 8000;
+
+export async function startBackend(config: Config): Promise<RunningBackend> {
+  const { host, port, tls, trustProxy } = config;
+  if (!LOOPBACK.test(host) && !tls && !trustProxy) {
+    throw new Error(
+      `On HOST=${host}, passwords would cross the network unencrypted. ` +
+        'Set TLS_CERT and TLS_KEY, or TRUST_PROXY behind an HTTPS proxy.'
+    );
+  }
+  const stores = await openStores(config);
+  try {
+    const app = buildApp(config, stores);
+    await app.listen({ host, port });
+    const bound = (app.server.address() as AddressInfo).port;
+    const name = host.includes(':') ? `[${host}]` : host;
+    return {
+      ...stores,
+      url: `${tls ? 'https' : 'http'}://${name}:${bound}`,
+      async close() {
+        const { server } = app;
+        // A kept-alive connection turns idle when its last request ends.
+        const sweep = setInterval(() => server.closeIdleConnections(), 50);
+        const cutOff = setTimeout(
+          () => server.closeAllConnections(),
+          CLOSING_GRACE_MS
+        );
+        await app.close();
+        clearInterval(sweep);
+        clearTimeout(cutOff);
+        await stores.db.destroy();
+      },
+    };
+  } catch (error) {
+    await stores.db.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
+
+export async function askPostgres(query: string) {
+  const client = new pg.Client(TEST_DATABASE_URL);
+  await client.connect();
+  try {
+    return (await client.query(query)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/**
+ * Empty storage, as the settings that name it: SQLite and a folder, or the
+ * PostgreSQL and bucket that the TEST_ variables name, unless `embedded`.
+ */
+export async function makeStorage({ embedded = false } = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'psf-'));
+  const env: Record<string, string> = {
+    DATA_DIR: dataDir,
+    WEB_DIR: join(dataDir, 'web'),
+    PORT: '0',
+    LOG_LEVEL: 'silent',
+  };
+  const database =
+    TEST_DATABASE_URL && !embedded
+      ? `psf_${randomUUID().replaceAll('-', '')}`
+      : null;
+  if (database) {
+    await askPostgres(`create database ${database}`);
+    const url = new URL(TEST_DATABASE_URL!);
+    url.pathname = database;
+    env.DATABASE_URL = url.href;
+  }
+  if (TEST_S3_ENDPOINT && !embedded) {
+    for (const name of [
+      'ENDPOINT',
+      'BUCKET',
+      'ACCESS_KEY_ID',
+      'SECRET_ACCESS_KEY',
+    ]) {
+      env[`S3_${name}`] = process.env[`TEST_S3_${name}`] ?? '';
+    }
+  }
+  return {
+    env,
+    dataDir,
+    database,
+    async remove() {
+      await rm(dataDir, { recursive: true, force: true });
+      if (database) await askPostgres(`drop database ${database} with (force)`);
+    },
+  };
+}
