@@ -1,0 +1,101 @@
+import { FakeBackend } from '@/lib/api/fake/fakeBackend';
+import { Engine } from '@/lib/sync/engine';
+
+import {
+  CLIENT,
+  COORDINATOR,
+  OTHER_SERVER,
+  PASSWORD,
+  SERVER,
+  aDraft,
+  aShot,
+  bodyOf,
+} from './fixtures';
+import { manualClock, memoryDevice } from './memoryDevice';
+
+// Taken early, so that it still works under Jest's fake timers.
+const { setImmediate } = globalThis;
+
+/** Resolves once everything that waits on no timer has finished. */
+export const settle = () => new Promise<void>((done) => setImmediate(done));
+
+/** A fake backend with three accounts, a client, and these jobs and rules. */
+export function fakeOffice(clock, { jobs = [], rules = [] } = {}) {
+  const backend = new FakeBackend(clock);
+  const { data } = backend;
+  for (const user of [SERVER, OTHER_SERVER, COORDINATOR]) {
+    data.putUser(user, PASSWORD);
+  }
+  data.clients.set(CLIENT.id, CLIENT);
+  for (const job of jobs) data.putJob(job);
+  for (const rule of rules) data.rules.set(rule.id, rule);
+  return backend;
+}
+
+/** The real engine on in-memory services and the fake backend, at Sign-in. */
+export async function startPhone(office = {}) {
+  const clock = manualClock(settle);
+  const backend = fakeOffice(clock, office);
+  const device = memoryDevice(clock, backend);
+  const phone = {
+    clock,
+    backend,
+    device,
+    engine: new Engine(device),
+    get state() {
+      return phone.engine.state.get();
+    },
+    get session() {
+      return phone.engine.session.get();
+    },
+    get workspace() {
+      return phone.session.workspace;
+    },
+    get outbox() {
+      return phone.workspace.outbox;
+    },
+
+    async signIn({ email } = SERVER, password = PASSWORD) {
+      await phone.engine.signIn({ email, password });
+      await settle();
+    },
+
+    /** Airplane mode. */
+    async setOffline(isOffline = true) {
+      backend.isUnreachable = isOffline;
+      device.connectivity.setOffline(isOffline);
+      await settle();
+    },
+
+    /** Saves a "no answer" attempt, unless `change` says otherwise. */
+    async saveAttempt(job, { photoCount = 1, ...change } = {}) {
+      const photos = [];
+      while (photos.length < photoCount) photos.push(await aShot(phone.outbox));
+      const form = aDraft(job, { photos, ...change });
+      await phone.outbox.save(form, bodyOf(form));
+      await settle();
+      return form;
+    },
+
+    attempt: (id) =>
+      phone.outbox.snapshot().attempts.find((attempt) => attempt.id === id),
+
+    /** Closes the app and opens it again on the same storage. */
+    async relaunch() {
+      phone.session?.end();
+      phone.engine = new Engine(device);
+      await phone.engine.start();
+      await settle();
+    },
+  };
+  await phone.engine.start();
+  return phone;
+}
+
+/** The same, signed in and synced, with no requests on record. */
+export async function signedInPhone({ user = SERVER, ...office } = {}) {
+  const phone = await startPhone(office);
+  await phone.signIn(user);
+  phone.backend.requests.length = 0;
+  return phone;
+}
