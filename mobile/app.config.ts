@@ -40,7 +40,9 @@ const permissionPlugins: Plugins = [
         'Your location is recorded with each service attempt, to show where it was made. It is read only while an attempt is open.',
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never asked for. The library links Core Motion regardless, and the App
+      // Store refuses such a build unless it has this text.
+      motionUsagePermission: 'This app does not read your motion or fitness.',
     },
   ],
   // Its backup rules also keep records out of Android's phone-to-phone copy,
