@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-import { fromRoot, runExpo } from './run.mjs';
+import { exportApp } from './run.mjs';
 
 const COMPRESSIBLE = /\.(js|css|html|ttf|json|ico)$/;
 const ENCODERS = {
@@ -24,8 +24,6 @@ async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // The default would leave out the fonts, whose path has node_modules in it.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 20e6,
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     navigateFallback: '/index.html',
@@ -56,10 +54,7 @@ async function precompress(folder) {
 
 export default async function buildWeb(output) {
   // Built aside, so that a failed build leaves the last one serving.
-  const staging = fromRoot('mobile', '.expo', 'web-export');
-  runExpo(['export', '--platform', 'web', '--output-dir', staging], {
-    env: { NODE_ENV: 'production' },
-  });
+  const staging = exportApp('web-export', ['--platform', 'web']);
   await rm(path.join(staging, 'metadata.json'), { force: true });
   await writeServiceWorker(staging);
   await precompress(staging);

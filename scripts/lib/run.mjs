@@ -18,18 +18,28 @@ export function run(command, args, { env, ...options } = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Runs a package's command through Node, which needs no shell on Windows. */
-export function runTool(packageName, args, options) {
+/** The script behind a package's command. */
+export function toolPath(packageName) {
   const require = createRequire(fromRoot('mobile', 'package.json'));
   const manifest = require.resolve(`${packageName}/package.json`);
-  const { bin } = require(manifest);
-  const script = path.join(path.dirname(manifest), Object.values(bin)[0]);
-  run(process.execPath, [script, ...args], options);
+  const [script] = Object.values(require(manifest).bin);
+  return path.join(path.dirname(manifest), script);
 }
 
-export const runExpo = (args, { env, ...options } = {}) =>
-  runTool('expo', args, {
+/** Runs it through Node, which needs no shell on Windows. */
+export const runTool = (packageName, args, options) =>
+  run(process.execPath, [toolPath(packageName), ...args], options);
+
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Bundles the app for production into a folder of that name, and returns it. */
+export function exportApp(name, args) {
+  const folder = fromRoot('mobile', '.expo', name);
+  runTool('expo', ['export', '--output-dir', folder, ...args], {
     cwd: fromRoot('mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    ...options,
+    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+    // Standard output belongs to `npm pack`, which prints the tarball's name.
+    stdio: ['ignore', process.stderr, 'inherit'],
   });
+  return folder;
+}

@@ -1,0 +1,119 @@
+// Installs the root package as a company would, away from the checkout.
+import { execSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
+
+import { Backend } from '../../e2e/support/backend';
+import { Office } from '../../e2e/support/office';
+import { ROOT } from '../lib/run.mjs';
+
+// `npm run` hands its own settings down, the checkout's path among them.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) =>
+      !/^(npm_(config_local_prefix|package_|lifecycle_)|NODE_(ENV|PATH)$)/.test(
+        name
+      )
+  )
+);
+const npm = (command, cwd) =>
+  execSync(`npm ${command}`, { cwd, env, stdio: 'pipe' });
+
+const SOURCES = {
+  'npm pack': (folder) => {
+    npm(`pack --pack-destination "${folder}"`, ROOT);
+    return path.join(folder, readdirSync(folder)[0]);
+  },
+  // This installs the last commit, not the working tree.
+  'a git URL': () => `git+${pathToFileURL(ROOT)}`,
+};
+
+describe.each(Object.keys(SOURCES))('installed from %s', (source) => {
+  let folder;
+
+  async function installedBackend() {
+    const backend = await Backend.create(path.join(folder, 'bin', 'psf'));
+    onTestFinished(() => backend.dispose());
+    return backend;
+  }
+
+  async function expectWebBuild({ url }) {
+    const text = async (file) => (await fetch(new URL(file, url))).text();
+    expect(await text('/')).toContain('<title>Process Server Field</title>');
+
+    const files = [...(await text('/sw.js')).matchAll(/url:"([^"]+)"/g)]
+      .map(([, file]) => file)
+      .filter((file) => file !== 'index.html');
+    expect(files.join()).toMatch(/\.js\b/);
+    expect(files.join()).toMatch(/\.ttf\b/);
+    for (const file of files) {
+      const { ok, headers } = await fetch(new URL(file, url), {
+        method: 'HEAD',
+      });
+      expect([file, ok, /html/.test(headers.get('content-type'))]).toEqual([
+        file,
+        true,
+        false,
+      ]);
+    }
+  }
+
+  beforeAll(() => {
+    folder = mkdtempSync(path.join(tmpdir(), 'psf-install-'));
+    const spec = SOURCES[source](folder);
+    npm(
+      `install --global --prefix "${folder}" --allow-scripts=better-sqlite3 "${spec}"`,
+      folder
+    );
+  });
+
+  afterAll(() => rmSync(folder, { recursive: true, force: true }));
+
+  test("brings none of Expo's toolchain", () => {
+    const has = (name) =>
+      existsSync(
+        path.join(
+          folder,
+          'lib/node_modules/process-server-field/node_modules',
+          name
+        )
+      );
+    expect(
+      ['fastify', 'expo', 'react-native', 'metro', 'esbuild'].filter(has)
+    ).toEqual(['fastify']);
+  });
+
+  test('psf serve takes a job, pins it, and serves the web build', async () => {
+    const backend = await installedBackend();
+    const office = new Office(backend);
+    await office.open();
+    const job = await office.addJob(await office.addServer(), {
+      lat: null,
+      lon: null,
+    });
+
+    expect(job.pinSource).toBe('zip');
+    await expectWebBuild(backend);
+  });
+
+  test('psf demo serves the sample company', async () => {
+    const backend = await installedBackend();
+    await backend.start('demo');
+
+    await expect
+      .poll(() => backend.log, { timeout: 60_000 })
+      .toMatch(/coordinator/i);
+    expect((await fetch(`${backend.url}/api/health`)).status).toBe(200);
+    await expectWebBuild(backend);
+  });
+});

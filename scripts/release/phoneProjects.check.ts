@@ -1,0 +1,206 @@
+// Generates the Android and iOS projects as EAS would, and reads them. Prebuild
+// only writes text and pictures, so this needs neither platform's SDK.
+import { execFileSync } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { EXPO_ENV, fromRoot, toolPath } from '../lib/run.mjs';
+
+const SOURCES = [
+  'app.config.ts',
+  'assets',
+  'package.json',
+  'plugins',
+  'react-native.config.js',
+];
+const IOS = 'ios/ProcessServerField';
+const RELEASE = {
+  PSF_BUILD: 'production',
+  PSF_API_URL: 'https://field.example.com',
+  PSF_APP_ID: 'com.example.field',
+};
+const GOOGLE = {
+  GOOGLE_SERVICES_JSON: './google-services.json',
+  GOOGLE_SERVICE_INFO_PLIST: './GoogleService-Info.plist',
+  GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+  GOOGLE_MAPS_IOS_KEY: 'ios-key',
+};
+const NO_GOOGLE = Object.fromEntries(
+  Object.keys(GOOGLE).map((name) => [name, ''])
+);
+
+const matches = (text, pattern) =>
+  [...text.matchAll(pattern)].map(([, found]) => found);
+
+describe.each([
+  ['without', false],
+  ['with', true],
+])('%s Firebase and Maps', (_, hasGoogle) => {
+  let folder;
+  const read = (file) => readFileSync(path.join(folder, file), 'utf8');
+  const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+  const plist = () => read(`${IOS}/Info.plist`);
+  const tool = (name, args) =>
+    execFileSync(process.execPath, [toolPath(name), ...args], {
+      cwd: folder,
+      encoding: 'utf8',
+      maxBuffer: 50e6,
+      env: {
+        ...process.env,
+        ...EXPO_ENV,
+        ...RELEASE,
+        ...(hasGoogle ? GOOGLE : NO_GOOGLE),
+      },
+    });
+  const linked = (platform) =>
+    ['resolve', 'react-native-config'].map((command) =>
+      JSON.parse(
+        tool('expo-modules-autolinking', [
+          command,
+          '--json',
+          '--platform',
+          platform,
+        ])
+      )
+    );
+
+  beforeAll(() => {
+    // A copy, because prebuild rewrites package.json. It stays inside the
+    // checkout to find node_modules.
+    mkdirSync(fromRoot('.cache'), { recursive: true });
+    folder = mkdtempSync(fromRoot('.cache', 'prebuild-'));
+    for (const name of SOURCES) {
+      cpSync(fromRoot('mobile', name), path.join(folder, name), {
+        recursive: true,
+      });
+    }
+    writeFileSync(path.join(folder, GOOGLE.GOOGLE_SERVICES_JSON), '{}');
+    writeFileSync(
+      path.join(folder, GOOGLE.GOOGLE_SERVICE_INFO_PLIST),
+      '<plist version="1.0"><dict></dict></plist>'
+    );
+    tool('expo', ['prebuild', '--no-install']);
+  });
+
+  afterAll(() => rmSync(folder, { recursive: true, force: true }));
+
+  test('the app is told its backend and what it was built with', () => {
+    const { extra } = JSON.parse(
+      tool('expo', ['config', '--type', 'public', '--json'])
+    );
+    expect(extra).toMatchObject({
+      apiUrl: 'https://field.example.com/api',
+      hasFirebase: hasGoogle,
+      hasMapsKey: { android: hasGoogle, ios: hasGoogle },
+    });
+  });
+
+  test('Android asks only for the camera and foreground location', () => {
+    // Gradle merges in each library's manifest, less what ours removes.
+    const [{ modules }, { dependencies }] = linked('android');
+    const libraries = [
+      ...modules.flatMap(({ projects }) => projects),
+      ...Object.values(dependencies).map(({ platforms }) => platforms.android),
+    ]
+      .map(({ sourceDir }) =>
+        path.join(sourceDir, 'src/main/AndroidManifest.xml')
+      )
+      .filter(existsSync)
+      .map((file) => readFileSync(file, 'utf8'));
+    const removed = matches(
+      manifest(),
+      /permission\.(\w+)"[^>]*tools:node="remove"/g
+    );
+    const asked = matches(
+      [manifest(), ...libraries].join(),
+      /<uses-permission\s+android:name="[\w.]+\.(\w+)"/g
+    ).filter((name) => !removed.includes(name));
+
+    expect(libraries.length).toBeGreaterThan(10);
+    expect(new Set(asked)).toEqual(
+      new Set([
+        'CAMERA',
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_FINE_LOCATION',
+        // Android grants the rest at install, without asking.
+        'ACCESS_NETWORK_STATE',
+        'ACCESS_WIFI_STATE',
+        'INTERNET',
+        'VIBRATE',
+      ])
+    );
+  });
+
+  test('iOS explains the camera and while-in-use location, and runs nothing in the background', () => {
+    expect(matches(plist(), /<key>NS(\w+)UsageDescription/g).sort()).toEqual([
+      'Camera',
+      // The development client's; its build phase strips it from a release.
+      'LocalNetwork',
+      'LocationWhenInUse',
+      // Needed by the App Store, and never asked for.
+      'Motion',
+    ]);
+    expect(plist()).not.toMatch(/UIBackgroundModes|Allow \$\(PRODUCT_NAME\)/);
+  });
+
+  test('neither platform allows plain HTTP', () => {
+    expect(manifest()).not.toContain('usesCleartextTraffic');
+    expect(plist()).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  });
+
+  test('records stay out of backups, and have room', () => {
+    expect(manifest()).toContain('android:allowBackup="false"');
+    expect(manifest()).toContain('@xml/secure_store_data_extraction_rules');
+    expect(read('android/gradle.properties')).toMatch(
+      /^AsyncStorage_db_size_in_MB=1024$/m
+    );
+    expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
+      /isExcludedFromBackup = true[^]*startReactNative/
+    );
+  });
+
+  test('the app has its own id, icon and orientation', () => {
+    expect(read('android/app/build.gradle')).toContain(
+      "applicationId 'com.example.field'"
+    );
+    expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain(
+      'com.example.field'
+    );
+    expect(manifest()).toContain('android:screenOrientation="portrait"');
+    expect(read('android/app/src/main/res/values/colors.xml')).toContain(
+      '"iconBackground">#064E3B'
+    );
+  });
+
+  test('Firebase is linked and started only when it has its files', () => {
+    const isLinked = (platform) =>
+      '@react-native-firebase/crashlytics' in linked(platform)[1].dependencies;
+    expect([
+      isLinked('android'),
+      isLinked('ios'),
+      read('android/app/build.gradle').includes(
+        'com.google.firebase.crashlytics'
+      ),
+      read(`${IOS}/AppDelegate.swift`).includes('FirebaseApp.configure()'),
+      read('ios/Podfile').includes('$RNFirebaseDisableSPM = true'),
+      read('ios/Podfile.properties.json').includes('"static"'),
+    ]).toEqual(Array(6).fill(hasGoogle));
+  });
+
+  test('each platform gets its own Maps key, or none', () => {
+    expect([
+      manifest().includes('geo.API_KEY" android:value="android-key"'),
+      read(`${IOS}/AppDelegate.swift`).includes('provideAPIKey("ios-key")'),
+      read('ios/Podfile').includes('react-native-maps/Google'),
+    ]).toEqual(Array(3).fill(hasGoogle));
+  });
+});
