@@ -11,13 +11,10 @@ import type { Draft } from './schemas/draft';
 /** Answers that have a place of their own in an attempt, outside `details`. */
 const OWN_COLUMNS = ['personServed', 'description', 'notes'];
 
-/**
- * The record that a checked draft becomes. `knownFlags` are those that the
- * draft alone cannot show, such as the age of its fix when it was first saved.
- */
+/** The record that a checked draft becomes. */
 export function buildAttempt(
   draft: Draft,
-  knownFlags: readonly PhoneFlag[] = []
+  { isFixStale = false } = {}
 ): AttemptInput {
   const { fix, outcome } = draft;
   if (!fix || !outcome) throw new Error('An attempt needs a fix and outcome');
@@ -28,7 +25,8 @@ export function buildAttempt(
     .filter(({ value }) => value !== '');
   const shown = (field: string) => answerTo({ answers }, field);
 
-  const flags = new Set(knownFlags);
+  const flags = new Set<PhoneFlag>();
+  if (isFixStale) flags.add('staleFix');
   if (hasPoorFix(draft, plan)) flags.add('lowAccuracy');
   if (fix.isMocked) flags.add('mockLocation');
   if (hasEditedTime(draft)) flags.add('timeEdited');

@@ -24,11 +24,11 @@ type AnswerFault =
   | { fault: 'tooLong'; excess: number };
 
 /** Something that blocks Save. */
-export type Problem =
+export type FormProblem =
   | { part: 'fix'; fault: 'missing' | 'imprecise' }
   | { part: 'outcome' | 'reason'; fault: 'missing' }
   | { part: 'photos'; fault: 'missing'; count: number }
-  | { part: 'time'; fault: 'future' }
+  | { part: 'time'; fault: 'missing' | 'future' }
   | ({ part: 'answer'; field: string } & AnswerFault);
 
 export const hasPoorFix = ({ fix }: Pick<Draft, 'fix'>, plan: FormPlan) =>
@@ -114,8 +114,8 @@ export function findProblems(
   draft: Draft,
   plan: FormPlan,
   { now, isPoorFixAllowed }: Circumstances
-): Problem[] {
-  const problems: Problem[] = [];
+): FormProblem[] {
+  const problems: FormProblem[] = [];
 
   if (!draft.fix) problems.push({ part: 'fix', fault: 'missing' });
   if (hasPoorFix(draft, plan) && !isPoorFixAllowed) {

@@ -1,1 +1,3 @@
-export const attemptScreens = {};
+import NewAttemptScreen from './NewAttemptScreen';
+
+export const attemptScreens = { NewAttempt: NewAttemptScreen };

@@ -85,6 +85,13 @@ export const stopWaiting = (tracker: Tracker): Tracker =>
     ? { ...tracker, mode: 'seeking' }
     : tracker;
 
+/** How far a good live reading is from the fix, when that is far enough to say. */
+export function movedSinceFix({ fix, live }: Tracker, limitM: number) {
+  if (!fix || !live || live.accuracyM > limitM) return null;
+  const movedM = distanceBetween(fix, live);
+  return movedM > MOVED_AFTER_M ? movedM : null;
+}
+
 /** Why the server should say, at Save, which position to keep. */
 export interface FixDoubt {
   fix: Fix;
@@ -102,7 +109,7 @@ export function doubtFix(
   if (!fix) return null;
   const live = currentPosition(tracker, now);
   const here = live && live.accuracyM <= limitM ? live : null;
-  const hasMoved = here !== null && distanceBetween(fix, here) > MOVED_AFTER_M;
+  const hasMoved = here !== null && movedSinceFix(tracker, limitM) !== null;
   const doubt = { fix, here, isStale: isStale(fix, now) };
   return doubt.isStale || hasMoved ? doubt : null;
 }

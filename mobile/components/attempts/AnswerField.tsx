@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+
+import type { TextInputProps } from 'react-native';
+
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { type CatalogueField, choicesOf, isCatalogueField } from '@psf/core';
+
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { Input } from '@/components/ui/Input';
+import { choiceLabel, fieldLabel } from '@/lib/attempts/wording';
+
+import { Anchor } from './Anchor';
+import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+
+// Autocorrect would turn an unusual name into a common word.
+const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
+
+const KEYBOARDS: Partial<Record<CatalogueField, TextInputProps>> = {
+  personServed: NAME,
+  spokeWith: NAME,
+  age: { inputMode: 'numeric' },
+  description: { multiline: true },
+  notes: { multiline: true },
+};
+
+interface AnswerFieldProps {
+  field: string;
+  hint?: string;
+  /** What the answer is about, which a blocked Save scrolls to along with it. */
+  above?: ReactNode;
+}
+
+/** One field of the catalogue, or a coordinator's own question. */
+export function AnswerField({ field, hint, above }: AnswerFieldProps) {
+  const { t } = useTranslation();
+  const { control, slots } = useOpenAttempt();
+  const { value, onChange } = useController({
+    control,
+    name: `answers.${slots.indexOf(field)}.value`,
+  }).field;
+  const error = useErrorAt(`answer:${field}`);
+  const recipient = useAttemptState(({ draft }) =>
+    field === 'personServed' && draft.outcome === 'personal'
+      ? draft.basis.recipientName
+      : null
+  );
+  const label = fieldLabel(field);
+  const choices = choicesOf(field);
+
+  return (
+    <Anchor place={`answer:${field}`}>
+      {above}
+      {choices.length > 0 ? (
+        <Field
+          label={label}
+          hint={hint}
+          error={error}
+        >
+          <ChipGroup label={label}>
+            {choices.map((choice) => (
+              <Chip
+                key={choice}
+                label={choiceLabel(choice)}
+                isChosen={choice === value}
+                hasError={error !== undefined}
+                // A second tap takes back an answer given by mistake.
+                onPress={() => onChange(choice === value ? '' : choice)}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      ) : (
+        <Input
+          label={label}
+          hint={hint}
+          error={error}
+          value={value}
+          onChangeText={onChange}
+          autoComplete="off"
+          {...(isCatalogueField(field) && KEYBOARDS[field])}
+        />
+      )}
+      {recipient !== null && value === '' && (
+        <Button
+          label={t('attempts.fillRecipient', { name: recipient })}
+          variant="secondary"
+          size="small"
+          glyph="plus"
+          className="self-start"
+          onPress={() => onChange(recipient)}
+        />
+      )}
+    </Anchor>
+  );
+}

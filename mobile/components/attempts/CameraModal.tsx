@@ -1,0 +1,141 @@
+import { useRef, useState } from 'react';
+
+import { ActivityIndicator, Modal, Pressable, View } from 'react-native';
+
+import { StatusBar } from 'expo-status-bar';
+
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LIMITS } from '@psf/core';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/hooks/usePalette';
+import { photoCountText } from '@/lib/attempts/problemWording';
+import { CameraPreview } from '@/lib/services/cameraPreview';
+import type { Shutter } from '@/lib/services/cameraTypes';
+import { haptics } from '@/lib/services/haptics';
+
+import { useAttemptState, useOpenAttempt } from './AttemptContext';
+
+type Phase = 'starting' | 'ready' | 'busy' | 'failed' | 'shotFailed';
+
+/** Takes shot after shot, and closes itself on the one that meets the minimum. */
+export function CameraModal({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { store } = useOpenAttempt();
+  const { top, bottom } = useSafeAreaInsets();
+  const palette = usePalette();
+  const countText = useAttemptState(photoCountText);
+  const shutter = useRef<Shutter>(null);
+  const [phase, setPhase] = useState<Phase>('starting');
+  const [torch, setTorch] = useState<'absent' | 'off' | 'on'>('absent');
+  const canShoot = phase === 'ready' || phase === 'shotFailed';
+
+  function handleKept() {
+    const { draft, plan } = store.current();
+    const enough = [plan.minPhotos.value, LIMITS.photosPerAttempt];
+    if (enough.includes(draft.photos.length)) onClose();
+    else setPhase('ready');
+  }
+
+  function handleShutter() {
+    if (!shutter.current) return;
+    setPhase('busy');
+    haptics.shutter();
+    store
+      .addPhoto(shutter.current.capture)
+      .then(handleKept, () => setPhase('shotFailed'));
+  }
+
+  // Closing the camera in mid-shot would lose the picture.
+  const handleClose = () => phase !== 'busy' && onClose();
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('attempts.camera.title')}
+      onRequestClose={handleClose}
+    >
+      <StatusBar style="light" />
+      <View
+        className="flex-1 bg-night"
+        style={{ paddingTop: top, paddingBottom: bottom }}
+      >
+        <Text
+          role="status"
+          variant="heading"
+          tone="onSolid"
+          className="px-6 py-4 text-center"
+        >
+          {countText}
+        </Text>
+        <View className="flex-1 justify-end">
+          <CameraPreview
+            ref={shutter}
+            isTorchOn={torch === 'on'}
+            onReady={({ hasTorch }) => {
+              setPhase((now) => (now === 'starting' ? 'ready' : now));
+              if (hasTorch && torch === 'absent') setTorch('off');
+            }}
+            onError={() => setPhase('failed')}
+          />
+          {(phase === 'failed' || phase === 'shotFailed') && (
+            <View className="p-4">
+              <Banner
+                variant="danger"
+                title={t(`attempts.camera.${phase}`)}
+                detail={t(`attempts.camera.${phase}Detail`)}
+              />
+            </View>
+          )}
+        </View>
+        <View className="w-full max-w-column flex-row items-center gap-2 self-center px-4 py-6">
+          <View className="flex-1 items-center">
+            <Button
+              label={t('common.done')}
+              variant="secondary"
+              size="small"
+              onPress={handleClose}
+            />
+          </View>
+          <Pressable
+            role="button"
+            aria-label={t('attempts.camera.shutter')}
+            disabled={!canShoot}
+            onPress={handleShutter}
+            className="size-21 rounded-full border-4 border-onSolid p-1 active:opacity-70"
+          >
+            <View
+              className={clsx(
+                'flex-1 items-center justify-center rounded-full',
+                canShoot ? 'bg-lime' : 'bg-neutral'
+              )}
+            >
+              {(phase === 'starting' || phase === 'busy') && (
+                <ActivityIndicator
+                  aria-hidden
+                  color={palette.onSolid}
+                />
+              )}
+            </View>
+          </Pressable>
+          <View className="flex-1 items-center">
+            {torch !== 'absent' && (
+              <Button
+                label={t(`attempts.camera.torch.${torch}`)}
+                variant={torch === 'on' ? 'primary' : 'secondary'}
+                size="small"
+                onPress={() => setTorch(torch === 'on' ? 'off' : 'on')}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,169 @@
+import { View } from 'react-native';
+
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+
+import { distanceBetween, formatWallClock, hasPoorFix } from '@psf/core';
+
+import { Button } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Fact';
+import { ErrorLine } from '@/components/ui/Field';
+import { Glyph } from '@/components/ui/Glyph';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { movedSinceFix } from '@/lib/attempts/fixTracker';
+import { type GpsStatus, gpsStatusOf } from '@/lib/attempts/gpsStatus';
+import { accuracyText, lengthText } from '@/lib/attempts/wording';
+import { coordinatesText } from '@/lib/jobs/presentation';
+
+import { Anchor } from './Anchor';
+import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+
+const isTrouble = (status: GpsStatus) => status === 'none' || status === 'poor';
+
+function StatusMark({ status }: { status: GpsStatus }) {
+  if (isTrouble(status)) {
+    return (
+      <Glyph
+        name="warning"
+        color="warning"
+      />
+    );
+  }
+  if (status !== 'good' && status !== 'recorded') return <Spinner isInline />;
+  return (
+    <Glyph
+      name="tick"
+      color="success"
+    />
+  );
+}
+
+function Figures() {
+  const { t } = useTranslation();
+  const fix = useAttemptState(({ draft }) => draft.fix);
+  const pin = useAttemptState(({ draft }) => draft.basis);
+  const plan = useAttemptState((state) => state.plan);
+  const distanceM = fix && distanceBetween(fix, pin);
+  const maxDistanceM = plan.maxDistanceM?.value ?? null;
+  const isFar = (distanceM ?? 0) > (maxDistanceM ?? Infinity);
+
+  const labelled = (label: string, limitM: number | null) =>
+    limitM === null
+      ? label
+      : t('attempts.gps.withLimit', { label, limit: lengthText(limitM) });
+  const origin = pin.pinSource === 'zip' ? 'fromZipCenter' : 'distance';
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+      <Fact
+        label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
+        value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
+        tone={hasPoorFix({ fix }, plan) ? 'warning' : 'strong'}
+      />
+      <Fact
+        label={labelled(t(`attempts.gps.${origin}`), maxDistanceM)}
+        value={
+          distanceM === null ? t('attempts.gps.unknown') : lengthText(distanceM)
+        }
+        tone={isFar ? 'warning' : 'strong'}
+      />
+    </View>
+  );
+}
+
+function Advice({ status }: { status: GpsStatus }) {
+  const { t } = useTranslation();
+  const { store } = useOpenAttempt();
+  const isAccepted = useAttemptState((state) => state.isPoorFixAccepted);
+  const isMocked = useAttemptState(({ draft }) => draft.fix?.isMocked);
+  const movedM = useAttemptState(({ gps, plan, isEdit }) =>
+    isEdit ? null : movedSinceFix(gps, plan.maxAccuracyM.value)
+  );
+  const lines = [
+    status === 'none' && t('attempts.gps.noneAdvice'),
+    status === 'poor' &&
+      t(isAccepted ? 'attempts.gps.poorAccepted' : 'attempts.gps.poorAdvice'),
+    movedM !== null &&
+      t('attempts.gps.moved', { distance: lengthText(movedM) }),
+    isMocked && t('attempts.gps.mocked'),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {lines.length > 0 && (
+        <Text
+          variant="label"
+          tone="warning"
+        >
+          {lines.join(' ')}
+        </Text>
+      )}
+      {status === 'poor' && !isAccepted && (
+        <Button
+          label={t('attempts.gps.acceptPoor')}
+          variant="outline"
+          size="small"
+          onPress={store.acceptPoorFix}
+        />
+      )}
+    </>
+  );
+}
+
+/** The fix that Save would record, against the limits that the rules set. */
+export function GpsPanel() {
+  const { t } = useTranslation();
+  const { store } = useOpenAttempt();
+  const status = useAttemptState(gpsStatusOf);
+  const fix = useAttemptState(({ draft }) => draft.fix);
+  const isEdit = useAttemptState((state) => state.isEdit);
+  const error = useErrorAt('fix');
+  const time = fix ? formatWallClock(fix.at, t('common.patterns.time')) : '';
+
+  return (
+    <Anchor place="fix">
+      <View
+        className={clsx(
+          'gap-2 rounded-md border-[1.5px] px-3 py-2',
+          isTrouble(status) ? 'bg-warningWash' : 'bg-soft',
+          error ? 'border-danger' : 'border-transparent'
+        )}
+      >
+        <View className="min-h-12 flex-row flex-wrap items-center gap-2">
+          <View className="w-6 items-center">
+            <StatusMark status={status} />
+          </View>
+          <View className="shrink grow basis-[7rem]">
+            <Text
+              role="status"
+              variant="strong"
+              tone={isTrouble(status) ? 'warning' : 'ink'}
+            >
+              {t(`attempts.gps.${status}`, { time })}
+            </Text>
+            <Text
+              selectable
+              variant="caption"
+              tone="muted"
+            >
+              {fix ? coordinatesText(fix) : t('attempts.gps.noCoordinates')}
+            </Text>
+          </View>
+          {!isEdit && (
+            <Button
+              label={t(
+                isTrouble(status) ? 'common.retry' : 'attempts.gps.refresh'
+              )}
+              variant="outline"
+              size="small"
+              onPress={store.refreshFix}
+            />
+          )}
+        </View>
+        <Figures />
+        <Advice status={status} />
+      </View>
+      <ErrorLine>{error}</ErrorLine>
+    </Anchor>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { type Draft, answerTo, formatWallClock } from '@psf/core';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { ErrorLine } from '@/components/ui/Field';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { outcomeText } from '@/lib/attempts/wording';
+
+interface ResumeOfferProps {
+  draft: Draft;
+  onResume: () => void;
+  onDiscard: () => Promise<void>;
+}
+
+/** Shows what an unfinished attempt holds before asking what to do with it. */
+export function ResumeOffer({ draft, onResume, onDiscard }: ResumeOfferProps) {
+  const { t } = useTranslation();
+  const [discard, setDiscard] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const { outcome, nonServiceReason, basis } = draft;
+  const notes = answerTo(draft, 'notes');
+
+  function handleDiscard() {
+    setDiscard('busy');
+    onDiscard().catch(() => setDiscard('failed'));
+  }
+
+  return (
+    <Screen
+      title={t('attempts.title')}
+      subtitle={`${basis.recipientName} · ${basis.addressLine}`}
+      footer={
+        <Button
+          label={t('attempts.resume.resume')}
+          disabled={discard === 'busy'}
+          onPress={onResume}
+        />
+      }
+    >
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="title"
+        tone="strong"
+      >
+        {t('attempts.resume.title')}
+      </Text>
+      <Card>
+        <Fact
+          label={t('attempts.resume.started')}
+          value={formatWallClock(
+            draft.createdAt,
+            t('common.patterns.datetime')
+          )}
+        />
+        <Fact
+          label={t('attempts.outcome')}
+          value={
+            outcome
+              ? outcomeText({ outcome, nonServiceReason })
+              : t('attempts.resume.noOutcome')
+          }
+        />
+        <Fact
+          label={t('attempts.photos.label')}
+          value={t('attempts.photos.countPastMin', {
+            count: draft.photos.length,
+          })}
+        />
+        {notes !== '' && (
+          <Fact
+            label={t('fields.label.notes')}
+            value={notes}
+          />
+        )}
+      </Card>
+      <Text tone="muted">{t('attempts.resume.discardDetail')}</Text>
+      <Button
+        label={t('attempts.resume.discard')}
+        variant="outline"
+        size="small"
+        className="self-start"
+        loading={discard === 'busy'}
+        onPress={handleDiscard}
+      />
+      {discard === 'failed' && (
+        <ErrorLine>{t('attempts.resume.discardFailed')}</ErrorLine>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ComponentProps } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { type Fix, distanceBetween, formatWallClock } from '@psf/core';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { Fact } from '@/components/ui/Fact';
+import type { Question } from '@/lib/attempts/saveSteps';
+import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
+
+import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { ConcernBanners } from './ConcernBanners';
+
+/**
+ * Whatever Save must ask first. One dialog serves each question in turn,
+ * because iOS drops a modal that opens while another is closing.
+ */
+export function SaveQuestions() {
+  const { t } = useTranslation();
+  const { store } = useOpenAttempt();
+  const question = useAttemptState((state) => state.question);
+  const pin = useAttemptState(({ draft }) => draft.basis);
+  const limitM = useAttemptState(({ plan }) => plan.maxAccuracyM.value);
+  const isEdit = useAttemptState((state) => state.isEdit);
+  if (!question) return null;
+
+  const goBack = {
+    label: t('attempts.goBack'),
+    onPress: store.dismissQuestion,
+  };
+  const choose = (fix: Fix) => () => {
+    store.chooseFix(fix);
+    void store.save();
+  };
+  const describe = (fix: Fix) =>
+    `${distanceText(distanceBetween(fix, pin), pin.pinSource)}, ${accuracyText(fix.accuracyM)}`;
+
+  function contentOf(asked: Question): ComponentProps<typeof Dialog> {
+    if (asked.about === 'concerns') {
+      return {
+        title: t('attempts.concern.title'),
+        message: t('attempts.concern.detail'),
+        children: <ConcernBanners />,
+        actions: [
+          goBack,
+          {
+            label: t('attempts.concern.confirm'),
+            onPress: () => void store.save({ isConfirmed: true }),
+          },
+        ],
+      };
+    }
+
+    if (asked.about === 'lowAccuracy') {
+      const retry = { label: t('common.retry'), onPress: store.refreshFix };
+      return {
+        title: t('attempts.poorFix.title'),
+        message: t('attempts.poorFix.detail', {
+          accuracy: accuracyText(asked.accuracyM),
+          limit: lengthText(limitM),
+        }),
+        actions: [
+          isEdit ? goBack : retry,
+          {
+            label: t('attempts.poorFix.save'),
+            onPress() {
+              store.acceptPoorFix();
+              void store.save();
+            },
+          },
+        ],
+      };
+    }
+
+    const { fix, here, isStale } = asked;
+    const keep = { label: t('attempts.whichFix.keep'), onPress: choose(fix) };
+    const renew = here
+      ? { label: t('attempts.whichFix.useHere'), onPress: choose(here) }
+      : { label: t('attempts.gps.refresh'), onPress: store.refreshFix };
+    const isHereNearer =
+      here !== null && distanceBetween(here, pin) < distanceBetween(fix, pin);
+    return {
+      title: t(`attempts.whichFix.${isStale ? 'staleTitle' : 'title'}`),
+      message: t(`attempts.whichFix.${isStale ? 'staleDetail' : 'detail'}`),
+      children: (
+        <>
+          <Fact
+            label={t('attempts.whichFix.earlier', {
+              time: formatWallClock(fix.at, t('common.patterns.time')),
+            })}
+            value={describe(fix)}
+          />
+          {here && (
+            <Fact
+              label={t('attempts.whichFix.here')}
+              value={describe(here)}
+            />
+          )}
+        </>
+      ),
+      // The one nearer the address is the likelier, so it gets the main button.
+      actions: [goBack, ...(isHereNearer ? [keep, renew] : [renew, keep])],
+    };
+  }
+
+  return (
+    <Dialog
+      {...contentOf(question)}
+      onDismiss={store.dismissQuestion}
+    />
+  );
+}

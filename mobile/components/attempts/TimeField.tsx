@@ -1,0 +1,37 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { formatWallClock, hasEditedTime } from '@psf/core';
+
+import { DateField } from '@/components/ui/DateField';
+
+import { Anchor } from './Anchor';
+import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+
+export function TimeField() {
+  const { t } = useTranslation();
+  const { control } = useOpenAttempt();
+  const { field } = useController({ control, name: 'wallClock' });
+  const changedFrom = useAttemptState(({ draft }) =>
+    hasEditedTime(draft) ? draft.createdAt : null
+  );
+  const error = useErrorAt('time');
+  return (
+    <Anchor place="time">
+      <DateField
+        mode="datetime"
+        label={t('attempts.time')}
+        hint={
+          changedFrom === null
+            ? undefined
+            : t('attempts.timeChanged', {
+                time: formatWallClock(changedFrom, t('common.patterns.time')),
+              })
+        }
+        error={error}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Anchor>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Fix } from '@psf/core';
+
+import type {
+  LocationAccess,
+  WatchLocation,
+} from '@/lib/services/locationTypes';
+
+import {
+  FIX_WAIT_MS,
+  type Tracker,
+  refresh,
+  renew,
+  startTracker,
+  stopWaiting,
+  takeReading,
+  toFix,
+} from './fixTracker';
+
+export interface Gps extends Tracker {
+  /** Null until the device has answered. */
+  access: LocationAccess | null;
+  /** The wait for a fix within the limit has run out. */
+  isWaitOver: boolean;
+}
+
+interface FixWatchOptions {
+  fix: Fix | null;
+  watchLocation: WatchLocation;
+  limitM(): number;
+  onChange(): void;
+}
+
+/** Feeds the tracker from the device, and keeps the time that the device won't. */
+export function createFixWatch(options: FixWatchOptions) {
+  const { fix, watchLocation, limitM, onChange } = options;
+  let gps: Gps = { ...startTracker(fix), access: null, isWaitOver: !!fix };
+  let stopWatch: (() => void) | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function update(change: Partial<Gps>) {
+    gps = { ...gps, ...change };
+    onChange();
+  }
+
+  function wait() {
+    clearTimeout(timer);
+    timer = setTimeout(
+      () => update({ ...stopWaiting(gps), isWaitOver: true }),
+      FIX_WAIT_MS
+    );
+  }
+
+  function handleAccess(access: LocationAccess) {
+    if (access === gps.access) return;
+    // Time at a permission prompt or in settings was not spent on the search.
+    const isSearchNew = gps.mode !== 'held';
+    if (isSearchNew) wait();
+    update({ access, isWaitOver: gps.isWaitOver && !isSearchNew });
+  }
+
+  function watch(shouldAsk: boolean) {
+    stopWatch?.();
+    stopWatch = watchLocation({
+      shouldAsk,
+      onAccess: handleAccess,
+      onReading(reading) {
+        const live = toFix(reading, Date.now());
+        if (live) update(takeReading(gps, live, limitM()));
+      },
+    });
+  }
+
+  return {
+    current: () => gps,
+    /** Starts, or starts again after the server has seen to the permission. */
+    start(shouldAsk: boolean) {
+      wait();
+      watch(shouldAsk);
+    },
+    stop() {
+      clearTimeout(timer);
+      stopWatch?.();
+    },
+    refresh() {
+      wait();
+      update({ ...refresh(gps), isWaitOver: false });
+      watch(true);
+    },
+    renew() {
+      wait();
+      update(renew(gps, limitM(), Date.now()));
+    },
+    hold: (chosen: Fix) => update({ fix: chosen, mode: 'held' }),
+  };
+}

@@ -1,0 +1,101 @@
+import { t } from 'i18next';
+
+import { type Concern, type FormProblem, OLDEST_AGE } from '@psf/core';
+
+import { weekdayName } from '@/lib/jobs/presentation';
+
+import { type AttemptState, type Place, placeOf } from './attemptState';
+import { demandSource, distanceText, fieldLabel, lengthText } from './wording';
+
+const MOST_NAMED = 3;
+
+/** The line under a field. */
+function errorText(problem: FormProblem): string {
+  switch (problem.part) {
+    case 'fix':
+      return t(`attempts.error.fix.${problem.fault}`);
+    case 'time':
+      return t(`attempts.error.time.${problem.fault}`);
+    case 'photos':
+      return t('attempts.error.photos', { count: problem.count });
+    case 'answer':
+      return problem.fault === 'tooLong'
+        ? t('attempts.error.tooLong', { count: problem.excess })
+        : t(`attempts.error.answer.${problem.fault}`, { oldest: OLDEST_AGE });
+    default:
+      return t(`attempts.error.${problem.part}`);
+  }
+}
+
+const isBlank = ({ fault }: FormProblem) =>
+  fault === 'missing' || fault === 'unexplained' || fault === 'imprecise';
+
+/** A wrong entry is pointed out at once; a blank one only after Save. */
+export function errorAt(state: AttemptState, place: Place) {
+  const problem = state.problems.find((found) => placeOf(found) === place);
+  const isShown = problem && (state.blockedSaves > 0 || !isBlank(problem));
+  return isShown ? errorText(problem) : undefined;
+}
+
+function shortName(problem: FormProblem): string {
+  if (problem.part === 'answer') return fieldLabel(problem.field);
+  if (problem.part === 'photos') {
+    return t('attempts.needed.photos', { count: problem.count });
+  }
+  const name = problem.fault === 'imprecise' ? 'betterFix' : problem.part;
+  return t(`attempts.needed.${name}`);
+}
+
+/** The line above Save. It stays short, since it shares the keyboard's screen. */
+export function missingLine(
+  { problems, lacks }: AttemptState,
+  most = MOST_NAMED
+) {
+  if (lacks) return t(`attempts.needed.${lacks}Permission`);
+  if (problems.length === 0) return t('attempts.needed.nothing');
+
+  const names = [...new Set(problems.map(shortName))];
+  const list = names.slice(0, most).join(', ');
+  return names.length > most
+    ? t('attempts.needed.listAndMore', { list, count: names.length - most })
+    : t('attempts.needed.list', { list });
+}
+
+/** What the attempt does, and the rule that it breaks. */
+export function concernText(
+  { flag, found, limit }: Concern,
+  clientName?: string
+) {
+  const source = demandSource(limit, clientName);
+  switch (flag) {
+    case 'noServiceDay':
+      return {
+        title: t('attempts.concern.day', {
+          day: weekdayName(found),
+        }),
+        detail: t('attempts.concern.dayRule', { source }),
+      };
+    case 'underAge':
+      return {
+        title: t('attempts.concern.age', { age: found }),
+        detail: t('attempts.concern.ageRule', { source, age: limit.value }),
+      };
+    default:
+      return {
+        title: distanceText(found, flag === 'tooFar' ? undefined : 'zip'),
+        detail: t(`attempts.concern.${flag}Rule`, {
+          source,
+          limit: lengthText(limit.value),
+        }),
+      };
+  }
+}
+
+/** "1 of 2 taken", and past the minimum "3 taken". */
+export function photoCountText({ draft, plan }: AttemptState): string {
+  const count = draft.photos.length;
+  const min = plan.minPhotos.value;
+  return min > 0 && count <= min
+    ? t('attempts.photos.count', { count, min })
+    : t('attempts.photos.countPastMin', { count });
+}

@@ -1,0 +1,35 @@
+import type { Concern, FormProblem } from '@psf/core';
+
+import type { FixDoubt } from './fixTracker';
+
+/** What Save asks before it stores anything. */
+export type Question =
+  | ({ about: 'whichFix' } & FixDoubt)
+  | { about: 'lowAccuracy'; accuracyM: number }
+  | { about: 'concerns'; concerns: Concern[] };
+
+/** What the server has yet to put right or agree to. */
+interface Unsettled {
+  problems: FormProblem[];
+  doubt: FixDoubt | null;
+  poorAccuracyM: number | null;
+  concerns: Concern[];
+}
+
+/** The next thing between the server and a saved attempt, if any. */
+export function nextHurdle({
+  problems,
+  doubt,
+  poorAccuracyM,
+  concerns,
+}: Unsettled): Question | 'blocked' | null {
+  // A fix from the car may be all that makes the attempt too far, so the fix
+  // is settled before a note is demanded.
+  if (problems.some(({ fault }) => fault !== 'unexplained')) return 'blocked';
+  if (doubt) return { about: 'whichFix', ...doubt };
+  if (poorAccuracyM !== null) {
+    return { about: 'lowAccuracy', accuracyM: poorAccuracyM };
+  }
+  if (problems.length > 0) return 'blocked';
+  return concerns.length > 0 ? { about: 'concerns', concerns } : null;
+}

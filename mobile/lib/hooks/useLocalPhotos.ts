@@ -1,0 +1,21 @@
+import { useQueries } from '@tanstack/react-query';
+
+import type { Shot } from '@psf/core';
+
+import { useOutbox } from './useOutbox';
+
+/** Photos that are still on this phone, each with a source to show it by. */
+export function useLocalPhotos(shots: readonly Shot[]) {
+  const outbox = useOutbox();
+  const uris = useQueries({
+    queries: shots.map(({ id }) => ({
+      queryKey: ['localPhoto', id],
+      queryFn: () => outbox.photoUri(id),
+      gcTime: 0,
+    })),
+  });
+  return shots.map((shot, index) => {
+    const uri = uris[index]?.data;
+    return { ...shot, source: uri ? { uri } : null };
+  });
+}
