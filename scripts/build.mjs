@@ -19,6 +19,10 @@ const TARGETS = {
   },
 };
 
+const NO_TOOLS = `The build tools are not installed. In a checkout, run "npm ci" first.
+npm leaves them out when it installs a git URL with --global: run
+"npm pack URL" instead, and install the file that it writes.`;
+
 async function buildIfStale(name) {
   const { inputs, output, load } = TARGETS[name];
   const stampFile = fromRoot('.cache', `${name}.stamp`);
@@ -26,6 +30,10 @@ async function buildIfStale(name) {
   const built = await readFile(stampFile, 'utf8').catch(() => null);
   if (built === stamp && existsSync(output)) return;
 
+  if (!existsSync(fromRoot('node_modules', 'esbuild'))) {
+    console.error(NO_TOOLS);
+    process.exit(1);
+  }
   console.error(`Building the ${name}…`);
   await mkdir(fromRoot('dist'), { recursive: true });
   await mkdir(fromRoot('.cache'), { recursive: true });

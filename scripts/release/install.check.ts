@@ -1,6 +1,12 @@
 // Installs the root package as a company would, away from the checkout.
 import { execSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -29,20 +35,34 @@ const env = Object.fromEntries(
 const npm = (command, cwd) =>
   execSync(`npm ${command}`, { cwd, env, stdio: 'pipe' });
 
-const SOURCES = {
-  'npm pack': (folder) => {
-    npm(`pack --pack-destination "${folder}"`, ROOT);
-    return path.join(folder, readdirSync(folder)[0]);
+const INSTALLS = {
+  'npm pack, globally': {
+    command: 'bin/psf',
+    modules: 'lib/node_modules/process-server-field/node_modules',
+    install(folder) {
+      npm(`pack --pack-destination "${folder}"`, ROOT);
+      const [tarball] = readdirSync(folder);
+      npm(`install --global --prefix . ./${tarball}`, folder);
+    },
   },
-  // This installs the last commit, not the working tree.
-  'a git URL': () => `git+${pathToFileURL(ROOT)}`,
+  // Not globally, where npm cannot build any git package. This installs the
+  // last commit, not the working tree.
+  'a git URL': {
+    command: 'node_modules/.bin/psf',
+    modules: 'node_modules',
+    install(folder) {
+      writeFileSync(path.join(folder, 'package.json'), '{}');
+      npm(`install "git+${pathToFileURL(ROOT)}"`, folder);
+    },
+  },
 };
 
-describe.each(Object.keys(SOURCES))('installed from %s', (source) => {
+describe.each(Object.keys(INSTALLS))('installed from %s', (source) => {
+  const { command, modules, install } = INSTALLS[source];
   let folder;
 
   async function installedBackend() {
-    const backend = await Backend.create(path.join(folder, 'bin', 'psf'));
+    const backend = await Backend.create(path.join(folder, command));
     onTestFinished(() => backend.dispose());
     return backend;
   }
@@ -70,24 +90,13 @@ describe.each(Object.keys(SOURCES))('installed from %s', (source) => {
 
   beforeAll(() => {
     folder = mkdtempSync(path.join(tmpdir(), 'psf-install-'));
-    const spec = SOURCES[source](folder);
-    npm(
-      `install --global --prefix "${folder}" --allow-scripts=better-sqlite3 "${spec}"`,
-      folder
-    );
+    install(folder);
   });
 
   afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
   test("brings none of Expo's toolchain", () => {
-    const has = (name) =>
-      existsSync(
-        path.join(
-          folder,
-          'lib/node_modules/process-server-field/node_modules',
-          name
-        )
-      );
+    const has = (name) => existsSync(path.join(folder, modules, name));
     expect(
       ['fastify', 'expo', 'react-native', 'metro', 'esbuild'].filter(has)
     ).toEqual(['fastify']);

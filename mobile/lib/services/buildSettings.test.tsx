@@ -2,7 +2,10 @@ import { Platform } from 'react-native';
 
 function build(extra, isDevelopment = true) {
   jest.resetModules();
-  Object.assign(require('expo-constants').default.expoConfig.extra, extra);
+  Object.assign(
+    jest.requireMock('expo-constants').default.expoConfig.extra,
+    extra
+  );
   globalThis.__DEV__ = isDevelopment;
 }
 
@@ -12,17 +15,23 @@ afterEach(() => {
 
 test('only a development build may call a backend without HTTPS', () => {
   build({ apiUrl: 'http://localhost:4000/api' });
-  expect(require('./apiUrl').apiUrl).toBe('http://localhost:4000/api');
+  expect(jest.requireActual('./apiUrl').apiUrl).toBe(
+    'http://localhost:4000/api'
+  );
 
   build({ apiUrl: 'https://field.example.com/api' }, false);
-  expect(require('./apiUrl').apiUrl).toBe('https://field.example.com/api');
+  expect(jest.requireActual('./apiUrl').apiUrl).toBe(
+    'https://field.example.com/api'
+  );
 
   build({ apiUrl: 'http://localhost:4000/api' }, false);
-  expect(() => require('./apiUrl')).toThrow('PSF_API_URL');
+  expect(() => jest.requireActual('./apiUrl')).toThrow('PSF_API_URL');
 });
 
 test("one platform's Maps key does not count for the other", () => {
   const isAndroid = Platform.OS === 'android';
   build({ hasMapsKey: { android: true, ios: false } });
-  expect(require('./buildSettings').buildSettings.hasMapsKey).toBe(isAndroid);
+  expect(jest.requireActual('./buildSettings').buildSettings.hasMapsKey).toBe(
+    isAndroid
+  );
 });

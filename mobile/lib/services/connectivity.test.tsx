@@ -5,10 +5,10 @@ const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 function launch(firstAnswer) {
   jest.resetModules();
-  const network = require('expo-network');
-  const { AppState } = require('react-native');
+  const network = jest.requireMock('expo-network');
+  const { AppState } = jest.requireActual('react-native');
   network.getNetworkStateAsync.mockImplementationOnce(firstAnswer);
-  const { connectivity } = require('./connectivity');
+  const { connectivity } = jest.requireActual('./connectivity');
   const listener = jest.fn();
   return {
     connectivity,

@@ -34,7 +34,7 @@ function launch({ hasFirebase = true } = {}) {
       recordErrorPromise: record('error'),
     },
   };
-  const { TurboModuleRegistry } = require('react-native');
+  const { TurboModuleRegistry } = jest.requireActual('react-native');
   const { get } = TurboModuleRegistry;
   jest
     .spyOn(TurboModuleRegistry, 'get')
@@ -51,10 +51,11 @@ function launch({ hasFirebase = true } = {}) {
   const enablePromiseRejectionTracker = jest.fn();
   globalThis.HermesInternal = { enablePromiseRejectionTracker };
   globalThis.__DEV__ = false;
-  require('expo-constants').default.expoConfig.extra.hasFirebase = hasFirebase;
+  jest.requireMock('expo-constants').default.expoConfig.extra.hasFirebase =
+    hasFirebase;
 
   return {
-    crashLog: require('./crashLog').crashLog,
+    crashLog: jest.requireActual('./crashLog').crashLog,
     sent,
     throwUncaught: (error) => handler(error, true),
     rejectUnhandled: (reason) =>
