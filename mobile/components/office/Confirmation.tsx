@@ -6,7 +6,7 @@ import { FailureBanner } from '@/components/sync/Failure';
 import { Dialog } from '@/components/ui/Dialog';
 import { confirmBriefly } from '@/components/ui/toast';
 
-interface ConfirmationProps {
+export interface ConfirmationProps {
   title: string;
   message: string;
   label: string;

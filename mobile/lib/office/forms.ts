@@ -52,7 +52,7 @@ export function resolverFor<Values extends FieldValues>(
 }
 
 /** For form values, whose keys always come in one order. */
-export const isSame = (a: unknown, b: unknown) =>
+const isSame = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
 /** Someone else's newer values, except in the fields that this user changed. */
@@ -67,3 +67,24 @@ export function keepMine<Values extends object>(
   }
   return merged;
 }
+
+/** Whether someone else changed a field to anything but what this user has. */
+export const hasNews = <Values extends object>(
+  opened: Values,
+  mine: Values,
+  theirs: Values
+) =>
+  (Object.keys(opened) as (keyof Values)[]).some(
+    (field) =>
+      !isSame(theirs[field], opened[field]) &&
+      !isSame(theirs[field], mine[field])
+  );
+
+/** The labels of the fields that hold an error, in the order of `labels`. */
+export const faultyLabels = (
+  state: { errors: object },
+  labels: Record<string, string>
+) =>
+  Object.entries(labels)
+    .filter(([field]) => field in state.errors)
+    .map(([, label]) => label);

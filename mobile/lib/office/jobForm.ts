@@ -58,6 +58,12 @@ export const addressOf = (values: Address): Address => ({
 export type PinValues = Address &
   Pick<JobValues, 'coordinates' | 'isPinRenewed'>;
 
+export const pinValuesOf = (values: JobValues): PinValues => ({
+  ...addressOf(values),
+  coordinates: values.coordinates,
+  isPinRenewed: values.isPinRenewed,
+});
+
 export const addressKey = (values: Address) =>
   Object.values(addressOf(values)).join('\n').toLowerCase();
 
@@ -117,7 +123,7 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
 }
 
 /** What is wrong with typed coordinates. Blank ones are fine. */
-export function coordinatesFault(coordinates: string): string | undefined {
+function coordinatesFault(coordinates: string): string | undefined {
   const typed = parseCoordinates(coordinates);
   return typed.ok || coordinates.trim() === ''
     ? undefined

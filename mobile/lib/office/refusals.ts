@@ -14,3 +14,14 @@ export const refusedPaths = (error: unknown) =>
 export function unlessGone(error: unknown) {
   if (!isRefusedAs('notFound', error)) throw error;
 }
+
+/** A fault in one field, found only while saving. */
+export class FieldFault extends Error {
+  readonly field: string;
+
+  constructor(field: string, message: string) {
+    super(message);
+    this.name = 'FieldFault';
+    this.field = field;
+  }
+}

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { type Client, type Rule, stateName } from '@psf/core';
+import { type Rule, stateName } from '@psf/core';
 
 import { fieldLabel } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/jobs/presentation';
@@ -8,9 +8,6 @@ import { weekdayName } from '@/lib/jobs/presentation';
 /** "Harris County, Texas", or "Texas". */
 export const rulePlace = ({ state, county }: Rule) =>
   county === null ? stateName(state) : `${county}, ${stateName(state)}`;
-
-export const ruleClient = ({ clientId }: Rule, clients: Client[]) =>
-  clients.find(({ id }) => id === clientId)?.name;
 
 /** By state, and within it the broadest first. */
 export const byPlace = (a: Rule, b: Rule) =>

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { EditorGate } from '@/components/office/EditorGate';
+import { JobForm } from '@/components/office/JobForm';
+import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
+
+export default function JobEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'JobEditor'>) {
+  const { t } = useTranslation();
+  const { jobId = '' } = route.params;
+  const query = useOfficeJob(jobId, jobId !== '');
+  const exits = {
+    saved: () => navigation.goBack(),
+    deleted: () => navigation.popTo('JobList'),
+  };
+
+  if (!jobId) return <JobForm exits={exits} />;
+  return (
+    <EditorGate
+      title={t('office.job.edit')}
+      record={query.data}
+      query={query}
+      offlineMessage={t('office.job.offline')}
+    >
+      {(job) => (
+        <JobForm
+          job={job}
+          exits={exits}
+        />
+      )}
+    </EditorGate>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { EditorGate } from '@/components/office/EditorGate';
+import { RuleForm } from '@/components/rules/RuleForm';
+import { useOfficeRules } from '@/lib/hooks/office/useOfficeJobs';
+
+export default function RuleEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'RuleEditor'>) {
+  const { t } = useTranslation();
+  const { ruleId } = route.params;
+  const rules = useOfficeRules(ruleId !== undefined);
+  const handleDone = () => navigation.goBack();
+
+  if (ruleId === undefined) return <RuleForm onDone={handleDone} />;
+  return (
+    <EditorGate
+      title={t('rules.edit')}
+      record={rules.data?.find(({ id }) => id === ruleId)}
+      query={rules}
+      offlineMessage={t('rules.offline')}
+      goneMessage={t('rules.gone')}
+    >
+      {(rule) => (
+        <RuleForm
+          rule={rule}
+          onDone={handleDone}
+        />
+      )}
+    </EditorGate>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Client } from '@psf/core';
+
+import { FormInput } from '@/components/ui/FormInput';
+import { useSaveClient } from '@/lib/hooks/office/useClients';
+import { useEditor } from '@/lib/hooks/office/useEditor';
+import { clientResolver, toClientInput } from '@/lib/office/peopleForms';
+
+import { FormDialog } from './FormDialog';
+
+interface ClientDialogProps {
+  /** The client to rename. Without one it adds a client. */
+  client?: Client;
+  suggestedName?: string;
+  onSaved: (client: Client) => void;
+  onClose: () => void;
+}
+
+export function ClientDialog({
+  client,
+  suggestedName = '',
+  onSaved,
+  onClose,
+}: ClientDialogProps) {
+  const { t } = useTranslation();
+  const saveClient = useSaveClient();
+  const editor = useEditor({
+    record: client,
+    valuesOf: (opened) => ({ name: opened?.name ?? suggestedName }),
+    resolver: clientResolver,
+    save: (values, opened) => saveClient(toClientInput(values), opened),
+    onSaved,
+  });
+  return (
+    <FormDialog
+      title={t(client ? 'office.clients.rename' : 'office.clients.add')}
+      editor={editor}
+      onClose={onClose}
+    >
+      <FormInput
+        control={editor.form.control}
+        name="name"
+        label={t('office.clients.name')}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={editor.submit}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+import { Confirmation, type ConfirmationProps } from './Confirmation';
+
+type DeleteButtonProps = Omit<ConfirmationProps, 'isDestructive' | 'onClose'>;
+
+export function DeleteButton({ label, ...question }: DeleteButtonProps) {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        label={label}
+        variant="outline"
+        className="mt-3"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <Confirmation
+          {...question}
+          label={t('common.delete')}
+          isDestructive
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { Screen } from '@/components/ui/Screen';
+
+import { NoRows } from './NoRows';
+
+interface EditorGateProps<Saved> {
+  title: string;
+  record: Saved | undefined;
+  query: UseQueryResult;
+  offlineMessage: string;
+  /** Shown if the query answers without the record. */
+  goneMessage?: string;
+  children: (record: Saved) => ReactNode;
+}
+
+/** Waits for a record, then keeps its form open whatever becomes of it. */
+export function EditorGate<Saved>({
+  title,
+  record,
+  query,
+  offlineMessage,
+  goneMessage,
+  children,
+}: EditorGateProps<Saved>) {
+  const [first, setFirst] = useState(record);
+  if (!first && record) setFirst(record);
+  if (first) return children(first);
+  return (
+    <Screen title={title}>
+      <NoRows
+        query={query}
+        offlineMessage={offlineMessage}
+        emptyMessage={goneMessage}
+      />
+    </Screen>
+  );
+}

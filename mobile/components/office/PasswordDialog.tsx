@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS, type User } from '@psf/core';
+
+import { FormInput } from '@/components/ui/FormInput';
+import { useEditor } from '@/lib/hooks/office/useEditor';
+import { useUserStore } from '@/lib/hooks/office/useUserStore';
+import { passwordResolver } from '@/lib/office/peopleForms';
+
+import { FormDialog } from './FormDialog';
+
+interface PasswordDialogProps {
+  user: User;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+/** Gives someone else a new password. */
+export function PasswordDialog({
+  user,
+  onSaved,
+  onClose,
+}: PasswordDialogProps) {
+  const { t } = useTranslation();
+  const store = useUserStore();
+  const editor = useEditor({
+    record: user,
+    valuesOf: () => ({ password: '' }),
+    resolver: passwordResolver,
+    save: (values) => store.change(user, values),
+    onSaved,
+  });
+  return (
+    <FormDialog
+      title={t('office.users.reset')}
+      message={t('office.users.resetDetail', { name: user.name })}
+      editor={editor}
+      onClose={onClose}
+    >
+      <FormInput
+        control={editor.form.control}
+        name="password"
+        label={t('office.users.newPassword')}
+        hint={t('office.users.passwordHint', {
+          count: LIMITS.passwordMinLength,
+        })}
+        isPassword
+        autoFocus
+        autoComplete="new-password"
+        onSubmitEditing={editor.submit}
+      />
+    </FormDialog>
+  );
+}

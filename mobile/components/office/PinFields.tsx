@@ -1,0 +1,113 @@
+import { useEffect } from 'react';
+
+import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Job } from '@psf/core';
+
+import { failureText } from '@/components/sync/Failure';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Fact } from '@/components/ui/Fact';
+import { ErrorLine } from '@/components/ui/Field';
+import { FormInput } from '@/components/ui/FormInput';
+import { Text } from '@/components/ui/Text';
+import { useFoundPin } from '@/lib/hooks/office/usePin';
+import { coordinatesText } from '@/lib/jobs/presentation';
+import {
+  type JobValues,
+  doubtAbout,
+  givenPin,
+  pinValuesOf,
+} from '@/lib/office/jobForm';
+import { refusedPaths } from '@/lib/office/refusals';
+
+interface PinFieldsProps {
+  form: UseFormReturn<JobValues>;
+  job: Job | undefined;
+}
+
+/** The pin that saving would give a job, and the ways to make it exact. */
+export function PinFields({ form, job }: PinFieldsProps) {
+  const { t } = useTranslation();
+  const { control, setValue, clearErrors, trigger } = form;
+  const values = useWatch({ control, compute: pinValuesOf });
+  const { field: accepted, fieldState } = useController({
+    control,
+    name: 'acceptedPin',
+  });
+  const given = givenPin(values, job);
+  const { query, isComplete } = useFoundPin(values, given === null);
+  const pin = given ?? query.data;
+  const doubt = doubtAbout(values, job, query.data);
+  const fault = fieldState.error?.message;
+
+  const isInDoubt = doubt !== null;
+  useEffect(() => {
+    if (!isInDoubt) clearErrors('acceptedPin');
+  }, [isInDoubt, clearErrors]);
+
+  const failure =
+    query.error &&
+    (refusedPaths(query.error)[0]?.[1] ?? failureText(query.error));
+  const waiting = t(isComplete ? 'office.pin.finding' : 'office.pin.pending');
+
+  return (
+    <>
+      <Card variant="soft">
+        {pin ? (
+          <Fact
+            label={t(`jobs.pin.${pin.pinSource}`)}
+            value={coordinatesText(pin)}
+          />
+        ) : (
+          <Fact
+            label={t(failure ? 'office.pin.none' : 'jobs.pin.title')}
+            value={failure ?? waiting}
+            tone={failure ? 'warning' : 'muted'}
+          />
+        )}
+        {doubt && (
+          <>
+            <Text variant="caption">
+              {t(`office.pin.${doubt.kind}.warning`)}
+            </Text>
+            <ChoiceRow
+              role="checkbox"
+              label={t(`office.pin.${doubt.kind}.accept`)}
+              isChosen={accepted.value === doubt.key}
+              hasError={fault !== undefined}
+              onPress={() =>
+                accepted.onChange(accepted.value === doubt.key ? '' : doubt.key)
+              }
+            />
+          </>
+        )}
+        <ErrorLine>{fault}</ErrorLine>
+        {given && given.pinSource !== 'manual' && (
+          <Button
+            label={t('office.pin.renew')}
+            variant="outline"
+            size="small"
+            className="self-start"
+            onPress={() =>
+              setValue('isPinRenewed', true, { shouldDirty: true })
+            }
+          />
+        )}
+      </Card>
+      <FormInput
+        control={control}
+        name="coordinates"
+        label={t('office.job.label.coordinates')}
+        hint={t('office.form.optional')}
+        placeholder={t('office.pin.placeholder')}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        onBlur={() => void trigger('coordinates')}
+      />
+    </>
+  );
+}

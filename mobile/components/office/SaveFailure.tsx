@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { FailureBanner } from '@/components/sync/Failure';
+import { Banner } from '@/components/ui/Banner';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import { isRefusedAs } from '@/lib/office/refusals';
+
+export function SaveFailure({ failure }: { failure: unknown }) {
+  const { t } = useTranslation();
+  if (!isRefusedAs('stale', failure)) return <FailureBanner error={failure} />;
+  return (
+    <Banner
+      title={t('office.form.stale')}
+      detail={t('office.form.staleDetail')}
+    />
+  );
+}
+
+/** Says so before anything is typed. Save can still be tried. */
+export function OfflineWarning() {
+  const { t } = useTranslation();
+  if (!useIsOffline()) return null;
+  return (
+    <Banner
+      title={t('office.form.offline')}
+      detail={t('office.form.kept')}
+    />
+  );
+}

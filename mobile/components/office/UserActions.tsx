@@ -1,0 +1,105 @@
+import { useState } from 'react';
+
+import { View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { User } from '@psf/core';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { confirmBriefly } from '@/components/ui/toast';
+import { useUserStore } from '@/lib/hooks/office/useUserStore';
+
+import { Confirmation } from './Confirmation';
+import { PasswordDialog } from './PasswordDialog';
+import { UserDialog } from './UserDialog';
+
+interface UserActionsProps {
+  user: User;
+  /** Coordinators cannot lock themselves out here: another one must do it. */
+  isSelf: boolean;
+  onOwnPassword: () => void;
+  onClose: () => void;
+}
+
+/** A sheet of what can be done to a user, and the dialog that each opens. */
+export function UserActions({
+  user,
+  isSelf,
+  onOwnPassword,
+  onClose,
+}: UserActionsProps) {
+  const { t } = useTranslation();
+  const store = useUserStore();
+  const [step, setStep] = useState<'edit' | 'password' | 'access' | null>(null);
+  const access = user.active ? 'deactivate' : 'reactivate';
+  const finish = (message: string) => {
+    confirmBriefly(message);
+    onClose();
+  };
+
+  switch (step) {
+    case 'edit':
+      return (
+        <UserDialog
+          title={t('office.users.edit')}
+          user={user}
+          offersRole={!isSelf}
+          onSaved={() => finish(t('office.users.saved'))}
+          onClose={onClose}
+        />
+      );
+    case 'password':
+      return (
+        <PasswordDialog
+          user={user}
+          onSaved={() => finish(t('office.users.resetDone'))}
+          onClose={onClose}
+        />
+      );
+    case 'access':
+      return (
+        <Confirmation
+          title={t(`office.users.${access}.title`, { name: user.name })}
+          message={t(`office.users.${access}.detail`)}
+          label={t(`office.users.${access}.action`)}
+          isDestructive={user.active}
+          act={() => store.change(user, { active: !user.active })}
+          doneMessage={t(`office.users.${access}.done`)}
+          onClose={onClose}
+        />
+      );
+    default:
+      return (
+        <Sheet
+          title={user.name}
+          onClose={onClose}
+        >
+          <View>
+            <ListRow
+              title={t('office.users.edit')}
+              onPress={() => setStep('edit')}
+            />
+            {isSelf ? (
+              <ListRow
+                title={t('office.users.ownPassword')}
+                onPress={onOwnPassword}
+              />
+            ) : (
+              <>
+                <ListRow
+                  title={t('office.users.reset')}
+                  onPress={() => setStep('password')}
+                />
+                <ListRow
+                  title={t(`office.users.${access}.action`)}
+                  onPress={() => setStep('access')}
+                />
+              </>
+            )}
+          </View>
+        </Sheet>
+      );
+  }
+}

@@ -1,0 +1,49 @@
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CATALOGUE_FIELDS, specOf } from '@psf/core';
+
+import { Banner } from '@/components/ui/Banner';
+import { FormInput } from '@/components/ui/FormInput';
+import { fieldLabel } from '@/lib/attempts/wording';
+import type { RuleValues } from '@/lib/office/ruleForm';
+
+import { CheckChips } from './CheckChips';
+
+/** The field catalogue, and the coordinator's own questions. */
+export function RequiredFields({ control }: { control: Control<RuleValues> }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'fields' });
+  const target = useWatch({ control, name: 'appliesTo' });
+  const unanswerable = field.value.filter(
+    (name) =>
+      (target === 'any' || target === 'nonservice') &&
+      !specOf(name).suits.includes('nonservice')
+  );
+  return (
+    <>
+      <CheckChips
+        label={t('rules.section.fields')}
+        items={CATALOGUE_FIELDS}
+        labelOf={fieldLabel}
+        chosen={field.value}
+        onChange={field.onChange}
+      />
+      {unanswerable.length > 0 && (
+        <Banner
+          title={t('rules.askedOfNobody', {
+            fields: unanswerable.map(fieldLabel).join(', '),
+          })}
+          detail={t('rules.askedOfNobodyDetail')}
+        />
+      )}
+      <FormInput
+        control={control}
+        name="questions"
+        label={t('rules.label.questions')}
+        hint={t('office.form.oneEachLine')}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { RULE_TARGETS, type Rule } from '@psf/core';
+
+import { ClientPicker } from '@/components/office/ClientPicker';
+import { DeleteButton } from '@/components/office/DeleteButton';
+import { EditorFrame } from '@/components/office/EditorFrame';
+import { FormSection } from '@/components/office/FormSection';
+import { FormSelect } from '@/components/office/FormSelect';
+import { PlacePickers } from '@/components/office/PlacePickers';
+import { FormInput } from '@/components/ui/FormInput';
+import { Text } from '@/components/ui/Text';
+import { confirmBriefly } from '@/components/ui/toast';
+import { useEditor } from '@/lib/hooks/office/useEditor';
+import { useRuleStore } from '@/lib/hooks/office/useRuleStore';
+import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
+
+import { RequiredFields } from './RequiredFields';
+import { ServiceLimits } from './ServiceLimits';
+
+const FIGURES = ['minPhotos', 'maxAccuracyM', 'maxDistanceM'] as const;
+
+interface RuleFormProps {
+  /** The rule to edit. Without one it creates a rule. */
+  rule?: Rule;
+  onDone: () => void;
+}
+
+export function RuleForm({ rule, onDone }: RuleFormProps) {
+  const { t } = useTranslation();
+  const store = useRuleStore();
+  const [isDone, setIsDone] = useState(false);
+  const editor = useEditor({
+    record: rule,
+    valuesOf: ruleValuesOf,
+    resolver: ruleResolver,
+    save: (values, opened) => store.save(toRuleInput(values), opened),
+    reread: store.reread,
+    onSaved: () => {
+      confirmBriefly(t('rules.saved'));
+      setIsDone(true);
+    },
+  });
+  const { control } = editor.form;
+  const labels = t('rules.label', { returnObjects: true });
+
+  return (
+    <EditorFrame
+      title={t(rule ? 'rules.edit' : 'rules.add')}
+      editor={editor}
+      labels={labels}
+      exit={isDone ? onDone : undefined}
+    >
+      <PlacePickers
+        control={control}
+        stateField="state"
+        countyField="county"
+        anyCountyLabel={t('rules.anyCounty')}
+      />
+      <ClientPicker
+        control={control}
+        name="clientId"
+        label={labels.clientId}
+        blankLabel={t('rules.anyClient')}
+      />
+      <FormSelect
+        control={control}
+        name="appliesTo"
+        label={labels.appliesTo}
+        options={RULE_TARGETS.map((value) => ({
+          value,
+          label: t(`rules.target.${value}`),
+        }))}
+      />
+
+      <FormSection title={t('rules.section.proof')}>
+        {FIGURES.map((name) => (
+          <FormInput
+            key={name}
+            control={control}
+            name={name}
+            label={labels[name]}
+            hint={t(`rules.hint.${name}`)}
+            inputMode="numeric"
+            autoComplete="off"
+          />
+        ))}
+      </FormSection>
+
+      <FormSection title={t('rules.section.fields')}>
+        <RequiredFields control={control} />
+      </FormSection>
+
+      <ServiceLimits control={control} />
+
+      <Text
+        variant="caption"
+        tone="muted"
+      >
+        {t('rules.takesEffect')}
+      </Text>
+      {rule && (
+        <DeleteButton
+          label={t('rules.delete')}
+          title={t('rules.deleteTitle')}
+          message={t('rules.deleteDetail')}
+          act={() => store.remove(rule)}
+          doneMessage={t('rules.deleted')}
+          onDone={() => setIsDone(true)}
+        />
+      )}
+    </EditorFrame>
+  );
+}

@@ -1,0 +1,15 @@
+import { useApi } from '@/lib/hooks/useApi';
+
+import { officeKeys } from './officeKeys';
+import { useOfficeQuery } from './useOfficeQuery';
+
+/** The full names of a state's counties. Asks nothing for a blank state. */
+export function useCounties(state: string) {
+  const api = useApi();
+  return useOfficeQuery<string[]>({
+    queryKey: officeKeys.counties(state),
+    queryFn: () => api.listCounties(state),
+    enabled: state !== '',
+    staleTime: Infinity,
+  });
+}

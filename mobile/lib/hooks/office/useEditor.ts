@@ -1,0 +1,110 @@
+import { useEffect, useState } from 'react';
+
+import { useMutation } from '@tanstack/react-query';
+
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  useForm,
+  useFormState,
+} from 'react-hook-form';
+
+import { fieldAt, hasNews, keepMine } from '@/lib/office/forms';
+import { FieldFault, isRefusedAs, refusedPaths } from '@/lib/office/refusals';
+
+interface EditorOptions<Values extends FieldValues, Saved> {
+  /** Undefined for a new record. Only the first render's counts. */
+  record: Saved | undefined;
+  valuesOf: (record?: Saved) => Values;
+  resolver: Resolver<Values>;
+  save: (values: Values, opened?: Saved) => Promise<Saved>;
+  /** For a record that the backend refuses to change once it is stale. */
+  reread?: (opened: Saved) => Promise<Saved>;
+  onSaved: (saved: Saved) => void;
+}
+
+/** A form over one record at the backend. No failure loses what was typed. */
+export function useEditor<Values extends FieldValues, Saved>({
+  record,
+  valuesOf,
+  resolver,
+  save,
+  reread,
+  onSaved,
+}: EditorOptions<Values, Saved>) {
+  const [opened, setOpened] = useState(record);
+  const [failure, setFailure] = useState<unknown>(null);
+  const form = useForm<Values>({
+    defaultValues: valuesOf(opened) as DefaultValues<Values>,
+    resolver,
+  });
+  const { isDirty } = useFormState({ control: form.control });
+
+  // A failure's banner makes way for the keyboard once typing resumes.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setFailure(null),
+      }),
+    [form]
+  );
+
+  const saveOverNewer = async (values: Values, error: unknown) => {
+    if (!opened || !reread || !isRefusedAs('stale', error)) throw error;
+    const newer = await reread(opened);
+    const [before, theirs] = [valuesOf(opened), valuesOf(newer)];
+    // An attempt arriving, or our own save whose reply was lost, is no news.
+    if (!hasNews(before, values, theirs)) return save(values, newer);
+    const merged = keepMine(before, form.getValues(), theirs);
+    setOpened(newer);
+    form.reset(theirs);
+    form.reset(merged, { keepDefaultValues: true });
+    throw error;
+  };
+
+  const showFailure = (error: unknown) => {
+    const faults =
+      error instanceof FieldFault
+        ? [[error.field, error.message] as const]
+        : refusedPaths(error);
+    const placed = faults.filter(([path]) => fieldAt(path) in form.getValues());
+    for (const [path, message] of placed) {
+      const field = fieldAt(path) as Path<Values>;
+      form.setError(field, { message }, { shouldFocus: true });
+    }
+    if (placed.length === 0) setFailure(error);
+  };
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: (values: Values) =>
+      save(values, opened).catch((error) => saveOverNewer(values, error)),
+    // The values may hold a password.
+    gcTime: 0,
+  });
+
+  return {
+    form,
+    opened,
+    isDirty,
+    isSaving: isPending,
+    failure,
+    submit: () => {
+      if (isPending) return;
+      setFailure(null);
+      void form.handleSubmit((values) =>
+        mutate(values, {
+          onSuccess: (saved) => onSaved(saved),
+          onError: showFailure,
+        })
+      )();
+    },
+  };
+}
+
+export type Editor<Values extends FieldValues> = Omit<
+  ReturnType<typeof useEditor<Values, unknown>>,
+  'opened'
+>;

@@ -1,0 +1,54 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { t } from 'i18next';
+
+import { type Address, type Job, type Pin, addressSchema } from '@psf/core';
+
+import type { Api } from '@/lib/api/types';
+import { useApi } from '@/lib/hooks/useApi';
+import {
+  type JobValues,
+  addressKey,
+  addressOf,
+  doubtAbout,
+  givenPin,
+} from '@/lib/office/jobForm';
+import { FieldFault } from '@/lib/office/refusals';
+
+import { officeKeys } from './officeKeys';
+import { useOfficeQuery } from './useOfficeQuery';
+import { useSettled } from './useSettled';
+
+const lookUp = (api: Api, address: Address) => ({
+  queryKey: officeKeys.pin(address),
+  queryFn: () => api.findPin(address),
+});
+
+/** The pin that the backend would give an address, once typing has paused. */
+export function useFoundPin(typed: Address, isWanted: boolean) {
+  const api = useApi();
+  const address = addressOf(typed);
+  const key = addressKey(address);
+  const isSettled = useSettled(key) === key;
+  const isComplete = addressSchema.isValidSync(address);
+  const query = useOfficeQuery<Pin>({
+    ...lookUp(api, address),
+    enabled: isWanted && isComplete && isSettled,
+  });
+  return { query, isComplete };
+}
+
+/** Rejects unless the job's pin is exact or has been accepted as it is. */
+export function usePinCheck() {
+  const api = useApi();
+  const queries = useQueryClient();
+  return async (values: JobValues, job?: Job) => {
+    const found = givenPin(values, job)
+      ? undefined
+      : await queries.fetchQuery(lookUp(api, addressOf(values)));
+    const doubt = doubtAbout(values, job, found);
+    if (doubt && doubt.key !== values.acceptedPin) {
+      throw new FieldFault('acceptedPin', t(`office.pin.${doubt.kind}.fault`));
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  type ClientInput,
+  type NewUser,
+  type User,
+  type UserChange,
+  canonicalEmail,
+  clientInputSchema,
+  newUserSchema,
+  userChangeSchema,
+} from '@psf/core';
+
+import { resolverFor } from './forms';
+
+export type UserValues = Omit<NewUser, 'id'>;
+
+export const userValuesOf = (user?: Partial<User>): UserValues => ({
+  name: user?.name ?? '',
+  email: user?.email ?? '',
+  role: user?.role ?? 'server',
+  password: '',
+});
+
+const profileOf = ({ name, email, role }: Omit<UserValues, 'password'>) => ({
+  name: name.trim(),
+  email: canonicalEmail(email),
+  role,
+});
+
+export const toNewUser = (values: UserValues): NewUser => ({
+  ...profileOf(values),
+  password: values.password,
+});
+
+/** Only what changed, so that another coordinator's change is not undone. */
+export function toUserChange(values: UserValues, user: User): UserChange {
+  const { name, email, role } = profileOf(values);
+  return {
+    ...(name !== user.name && { name }),
+    ...(email !== user.email && { email }),
+    ...(role !== user.role && { role }),
+  };
+}
+
+export const newUserResolver = resolverFor(newUserSchema, toNewUser);
+
+export const profileResolver = resolverFor<UserValues>(
+  userChangeSchema,
+  profileOf
+);
+
+export const passwordResolver = resolverFor(
+  newUserSchema.pick(['password']),
+  (values: Pick<UserValues, 'password'>) => values
+);
+
+export type ClientValues = Pick<ClientInput, 'name'>;
+
+export const toClientInput = ({ name }: ClientValues): ClientInput => ({
+  name: name.trim(),
+});
+
+export const clientResolver = resolverFor(clientInputSchema, toClientInput);
