@@ -1,0 +1,179 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { gpsStatusOf } from './gpsStatus';
+import { JOB, north, openPosted } from './testing/openForm';
+
+const pass = (seconds) => vi.advanceTimersByTime(seconds * 1000);
+const fixOf = (form) => form.state.draft.fix;
+
+beforeEach(() => {
+  vi.useFakeTimers({ toFake: ['Date', 'setTimeout', 'clearTimeout'] });
+});
+afterEach(() => vi.useRealTimers());
+
+describe('the fix', () => {
+  it('is the best reading, and is held once it meets the limit', async () => {
+    const form = await openPosted({ maxAccuracyM: 20 });
+    form.standAt(30, 60);
+    form.standAt(40, 90);
+    expect(fixOf(form).accuracyM).toBe(60);
+    form.standAt(2, 15);
+    form.standAt(45, 3);
+    expect(fixOf(form)).toMatchObject({ lat: north(2), accuracyM: 15 });
+  });
+
+  it('gives up a poor reading for a poorer one that rules it out', async () => {
+    const form = await openPosted({ maxAccuracyM: 20 });
+    form.standAt(900, 30);
+    form.standAt(0, 50);
+    expect(fixOf(form).lat).toBe(north(0));
+  });
+
+  it('ignores no accuracy and 0,0, and takes an accuracy of 0', async () => {
+    const form = await openPosted();
+    for (const accuracyM of [null, NaN, -1]) form.standAt(0, accuracyM);
+    form.report({ lat: 0, lon: 0, accuracyM: 5, isMocked: false });
+    expect(fixOf(form)).toBeNull();
+    form.standAt(0, 0);
+    expect(fixOf(form).accuracyM).toBe(0);
+  });
+
+  it('is flagged when it is mocked', async () => {
+    const form = await openPosted();
+    form.standAt(0, 5, true);
+    await form.store.save();
+    expect(form.saved.flags).toEqual(['mockLocation']);
+  });
+
+  it('stays through a Refresh until there is a new one', async () => {
+    const form = await openPosted();
+    form.standAt(80);
+    form.store.refreshFix();
+    expect(fixOf(form).lat).toBe(north(80));
+    form.standAt(0, 40);
+    expect(fixOf(form).lat).toBe(north(0));
+  });
+
+  it('is not moved from the road by a Refresh that timed out', async () => {
+    const form = await openPosted();
+    form.standAt(0);
+    form.store.refreshFix();
+    pass(30);
+    form.standAt(400);
+    expect(fixOf(form).lat).toBe(north(0));
+  });
+});
+
+describe('a form opened in the car, a street away', () => {
+  it('moves to the door with the first photo, and with no other', async () => {
+    const form = await openPosted();
+    form.standAt(150);
+    form.standAt(3, 12);
+    await form.shoot();
+    form.standAt(60);
+    await form.shoot();
+    expect(fixOf(form).lat).toBe(north(3));
+    expect(form.state.draft.photos).toMatchObject([
+      { lat: north(3) },
+      { lat: north(60) },
+    ]);
+  });
+
+  it('waits for a reading when the last one is old, and gives the photo none', async () => {
+    const form = await openPosted();
+    form.standAt(150);
+    pass(90);
+    await form.shoot();
+    form.standAt(3);
+    expect(fixOf(form).lat).toBe(north(3));
+    expect(form.state.draft.photos).toMatchObject([{ lat: null, lon: null }]);
+  });
+
+  it('keeps a good fix when the porch roof only blurs it', async () => {
+    const form = await openPosted();
+    form.standAt(3);
+    form.standAt(40, 300);
+    await form.shoot();
+    expect(fixOf(form).accuracyM).toBe(8);
+  });
+
+  it('asks which to keep before it asks why it is too far', async () => {
+    const form = await openPosted({ maxDistanceM: 100 });
+    form.standAt(150);
+    form.standAt(0);
+    await form.store.save();
+    expect(form.state.question.about).toBe('whichFix');
+
+    form.store.chooseFix(form.state.question.here);
+    await form.store.save();
+    expect(form.saved).toMatchObject({ lat: JOB.lat, flags: [] });
+  });
+});
+
+describe('waiting', () => {
+  it('never saves when the location call never returns, and keeps the draft', async () => {
+    const form = await openPosted();
+    pass(30);
+    await form.store.save();
+    expect(gpsStatusOf(form.state)).toBe('none');
+    expect(form.saved).toBeUndefined();
+    expect(form.phone.outbox.snapshot().drafts).toHaveLength(1);
+  });
+
+  it('offers a poor fix after 30 s, and waits again on Retry', async () => {
+    const form = await openPosted();
+    form.standAt(0, 250);
+    pass(29);
+    await form.store.save();
+    expect(form.state).toMatchObject({ blockedSaves: 1, question: null });
+
+    pass(1);
+    await form.store.save();
+    expect(form.state.question.about).toBe('lowAccuracy');
+
+    form.store.refreshFix();
+    await form.store.save();
+    expect(form.state).toMatchObject({ blockedSaves: 2, question: null });
+
+    pass(30);
+    form.store.acceptPoorFix();
+    await form.store.save();
+    expect(form.saved).toMatchObject({
+      notes: 'lowAccuracy',
+      flags: ['lowAccuracy'],
+    });
+  });
+
+  it('does not count time spent in the settings', async () => {
+    const form = await openPosted();
+    form.setAccess('denied');
+    pass(60);
+    form.setAccess('granted');
+    expect(gpsStatusOf(form.state)).toBe('searching');
+  });
+
+  it('asks about a fix over 10 minutes old, and flags it if kept', async () => {
+    const form = await openPosted();
+    form.standAt(0);
+    pass(601);
+    await form.store.save();
+    expect(form.state.question).toMatchObject({ isStale: true, here: null });
+
+    form.store.chooseFix(form.state.question.fix);
+    await form.store.save();
+    expect(form.saved.flags).toEqual(['staleFix']);
+  });
+
+  it('stops Save when permission is withdrawn, and loses nothing', async () => {
+    const form = await openPosted();
+    form.standAt(0);
+    await form.note('Taped to the door');
+    form.setAccess('denied');
+    await form.store.save();
+    expect(form.saved).toBeUndefined();
+
+    form.setAccess('granted');
+    await form.store.save();
+    expect(form.saved.notes).toBe('Taped to the door');
+  });
+});
