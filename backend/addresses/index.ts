@@ -1,0 +1,119 @@
+import { stat } from 'node:fs/promises';
+
+import type { Db } from '../db';
+import type { AddressFile, PointEntry, RangeEntry } from './addressFile';
+import { readOpenAddresses } from './openAddresses';
+import {
+  abandonSources,
+  addEntries,
+  beginSource,
+  keepSources,
+  publishSources,
+  sweepSources,
+} from './sources';
+import { readTiger } from './tiger';
+
+export { listSources, retireSource, sweepSources } from './sources';
+
+const ROWS_IN_MEMORY = 50_000;
+
+export interface ImportedFile {
+  path: string;
+  name: string;
+  kind: 'points' | 'ranges';
+  count: number;
+  skips: { reason: string; count: number; first: string }[];
+  replaced: boolean;
+}
+
+type Progress = (path: string, count: number) => void;
+
+export const describeSkips = (skips: ImportedFile['skips']) =>
+  skips.map(
+    ({ reason, count, first }) =>
+      `${count.toLocaleString('en-US')} with ${reason} (first at ${first})`
+  );
+
+async function load(
+  file: AddressFile,
+  store: (entries: (PointEntry | RangeEntry)[], count: number) => Promise<void>
+) {
+  const skips: ImportedFile['skips'] = [];
+  const held: (PointEntry | RangeEntry)[] = [];
+  let count = 0;
+  let next = await file.next();
+  for (; !next.done; next = await file.next()) {
+    const entry = next.value;
+    if ('skipped' in entry) {
+      const known = skips.find(({ reason }) => reason === entry.skipped);
+      if (known) known.count += 1;
+      else skips.push({ reason: entry.skipped, count: 1, first: entry.where });
+      continue;
+    }
+    count += 1;
+    if (held.push(entry) === ROWS_IN_MEMORY) await store(held.splice(0), count);
+  }
+  if (count === 0) {
+    const found = describeSkips(skips).join('; ') || 'it has no rows';
+    throw new Error(`it holds no usable address: ${found}.`);
+  }
+  await store(held, count);
+  return { name: next.value, count, skips };
+}
+
+async function loadAll(
+  db: Db,
+  paths: string[],
+  ids: string[],
+  onProgress: Progress
+) {
+  const loaded: (Omit<ImportedFile, 'replaced'> & { id: string })[] = [];
+  for (const path of paths) {
+    const id = await beginSource(db);
+    ids.push(id);
+    const kind = /\.zip$/i.test(path) ? 'ranges' : 'points';
+    const file = kind === 'ranges' ? readTiger(path) : readOpenAddresses(path);
+    try {
+      const read = await load(file, async (entries, count) => {
+        await addEntries(db, id, entries);
+        await keepSources(db, ids);
+        onProgress(path, count);
+      });
+      const twin = loaded.find(({ name }) => name === read.name);
+      if (twin)
+        throw new Error(`it would replace ${twin.path}. Give only one.`);
+      loaded.push({ id, path, kind, ...read });
+    } catch (cause) {
+      await file.return('');
+      const { message } = cause as Error;
+      throw new Error(`${path}: ${message} Nothing was imported.`, { cause });
+    }
+  }
+  return loaded;
+}
+
+/** Imports every file or none, each in place of its earlier import. */
+export async function importAddresses(
+  db: Db,
+  paths: string[],
+  onProgress: Progress = () => undefined
+): Promise<ImportedFile[]> {
+  // Checked first, so that a slip in the last name wastes no minutes.
+  for (const path of paths) {
+    if (!(await stat(path).catch(() => null))?.isFile()) {
+      throw new Error(`${path} is not a file. Nothing was imported.`);
+    }
+  }
+  const ids: string[] = [];
+  try {
+    const loaded = await loadAll(db, paths, ids, onProgress);
+    const replaced = await publishSources(db, loaded);
+    return loaded.map(({ id: _id, ...file }) => ({
+      ...file,
+      replaced: replaced.includes(file.name),
+    }));
+  } finally {
+    await abandonSources(db, ids);
+    await sweepSources(db);
+  }
+}
