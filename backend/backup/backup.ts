@@ -1,0 +1,66 @@
+import Sqlite from 'better-sqlite3';
+import { existsSync } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+
+import { photoFolderIn, sqliteFileIn } from '../config';
+import {
+  type Manifest,
+  type Storage,
+  copyPhotos,
+  manifestIn,
+  namesIn,
+  requireEmbedded,
+  seal,
+  sha256OfFile,
+} from './files';
+
+/** One read transaction: it sees one moment, and holds up no upload. */
+function snapshot(from: string, to: string) {
+  const database = new Sqlite(from, { fileMustExist: true });
+  try {
+    database.prepare('vacuum into ?').run(to);
+  } finally {
+    database.close();
+  }
+}
+
+/** Copies the database and its photos into a new or empty folder. */
+export async function backUp(storage: Storage, folder: string) {
+  requireEmbedded(storage);
+  const source = sqliteFileIn(storage.dataDir);
+  if (!existsSync(source)) {
+    throw new Error(
+      `There is no database in ${storage.dataDir}. Set DATA_DIR to the backend's data folder.`
+    );
+  }
+  if ((await namesIn(folder)).length > 0) {
+    throw new Error(`${folder} is not empty. Give each backup a new folder.`);
+  }
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const [copy, manifestFile] = [sqliteFileIn(folder), manifestIn(folder)];
+  // Claims the folder, so that a second backup cannot clear it on failing.
+  await writeFile(copy, '', { flag: 'wx', mode: 0o600 });
+
+  try {
+    const createdAt = new Date().toISOString();
+    // A photo is stored before its row and never removed, so with the database
+    // copied first, every photo that the copy names is there to be read.
+    snapshot(source, copy);
+    await seal(copy);
+    const manifest: Manifest = {
+      version: 1,
+      createdAt,
+      databaseSha256: await sha256OfFile(copy),
+      ...(await copyPhotos(storage.dataDir, folder)),
+    };
+    // Written last: a folder without it is not taken for a backup.
+    await writeFile(manifestFile, `${JSON.stringify(manifest, null, 2)}\n`);
+    await seal(manifestFile);
+    return manifest;
+  } catch (error) {
+    for (const path of [manifestFile, copy, photoFolderIn(folder)]) {
+      await rm(path, { recursive: true, force: true });
+    }
+    throw error;
+  }
+}
