@@ -1,5 +1,8 @@
 import { Command } from 'commander';
 
+import { addAddressesCommand } from './addressesCommand';
+import { addBackupCommands } from './backupCommand';
+import { addDemoCommand } from './demoCommand';
 import { addServeCommand } from './serveCommand';
 import { addUserCommand } from './userCommand';
 
@@ -8,7 +11,10 @@ const program = new Command('psf').description(
 );
 
 addServeCommand(program);
+addDemoCommand(program);
 addUserCommand(program);
+addAddressesCommand(program);
+addBackupCommands(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a name with two addresses has only a code.
