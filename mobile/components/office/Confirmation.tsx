@@ -32,6 +32,7 @@ export function Confirmation({
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({
     mutationFn: act,
+    gcTime: 0,
     onSuccess: () => {
       confirmBriefly(doneMessage);
       onClose();

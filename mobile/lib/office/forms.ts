@@ -16,6 +16,9 @@ export function fieldAt(path: string) {
   return FIELD_NAMES[name] ?? name;
 }
 
+const isBlank = (value: unknown) =>
+  typeof value === 'string' && value.trim() === '';
+
 const messageOf = (error: FieldErrors[string]): unknown =>
   Array.isArray(error) ? messageOf(error.find(Boolean)) : error?.message;
 
@@ -37,7 +40,7 @@ export function resolverFor<Values extends FieldValues>(
     const faults = [
       ...Object.entries<FieldErrors[string]>(errors).map(([path, error]) => [
         fieldAt(path),
-        values[path] === '' ? t('office.form.required') : messageOf(error),
+        isBlank(values[path]) ? t('office.form.required') : messageOf(error),
       ]),
       ...Object.entries(unreadable?.(values) ?? {}),
     ];

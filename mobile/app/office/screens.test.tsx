@@ -1,0 +1,165 @@
+import { Platform } from 'react-native';
+
+import {
+  NavigationContainer,
+  createNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { EngineProvider } from '@/contexts/EngineContext';
+import { CLIENT, COORDINATOR, SERVER, aJob, aRule } from '@/testing/fixtures';
+import { signedInPhone } from '@/testing/testPhone';
+
+import '@/translation';
+
+import { officeScreens } from './screens';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+const Stack = createNativeStackNavigator();
+const Blank = () => null;
+let phone;
+let navigation;
+
+async function open(name, params, office = {}) {
+  phone = await signedInPhone({ user: COORDINATOR, ...office });
+  // The cache's timers would keep Jest from ending.
+  const { queryClient } = phone.workspace;
+  queryClient.setQueryDefaults(['office'], { gcTime: Infinity });
+  navigation = createNavigationContainerRef();
+  render(
+    <EngineProvider engine={phone.engine}>
+      <NavigationContainer
+        ref={navigation}
+        initialState={{ routes: [{ name: 'JobList' }, { name, params }] }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries({ JobList: Blank, ...officeScreens }).map(
+            ([route, component]) => (
+              <Stack.Screen
+                key={route}
+                name={route}
+                component={component}
+              />
+            )
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </EngineProvider>
+  );
+}
+
+const press = async (name, role = 'button') => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+};
+const type = async (label, text) => {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+const choose = async (label, option) => {
+  await press(new RegExp(`^${label}: (Choose|Any)`));
+  await press(option, 'radio');
+};
+const backAtTheList = () =>
+  waitFor(() => expect(navigation.getCurrentRoute().name).toBe('JobList'));
+
+async function pickDueDate(date) {
+  await press('Due date: Choose');
+  if (Platform.OS === 'android') {
+    const [{ onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
+    await act(async () => onValueChange({}, date));
+  } else {
+    const wheel = screen.UNSAFE_getByProps({ display: 'spinner' });
+    fireEvent(wheel, 'valueChange', {}, date);
+    await press('Done');
+  }
+}
+
+it('creates a job, and holds one assigned to the coordinator at once', async () => {
+  await open('JobEditor', {});
+  await type('Case number', 'CV-7');
+  await type('Recipient', 'Ana Ruiz');
+  await choose('Client', CLIENT.name);
+  await type('Street address', '1001 Preston St');
+  await type('City', 'Houston');
+  await choose('State', 'Texas');
+  await choose('County', /^Harris/);
+  await type('ZIP code', '77002');
+  await choose('Assigned server', 'Lee Tran (coordinator)');
+  // Late in the evening, when the day in UTC may already be the next.
+  await pickDueDate(new Date(2099, 2, 31, 23, 30));
+
+  await press('Save');
+  await screen.findByText('Paste exact coordinates, or accept the ZIP center');
+  expect(phone.backend.data.jobs.size).toBe(0);
+  await press('Use the ZIP center', 'checkbox');
+  await press('Save');
+
+  await backAtTheList();
+  await waitFor(() =>
+    expect(phone.workspace.jobs.view.get()).toMatchObject([
+      { caseNumber: 'CV-7', dueDate: '2099-03-31', pinSource: 'zip' },
+    ])
+  );
+});
+
+it('keeps an edit while offline, and asks before dropping it', async () => {
+  const job = aJob();
+  await open('JobEditor', { jobId: job.id }, { jobs: [job] });
+  await type('Recipient', 'Maria Alvarez-Li');
+  await act(() => phone.setOffline());
+  await press('Save');
+  await screen.findByText('Not saved');
+  expect(screen.getByText('Saving needs a connection')).toBeTruthy();
+
+  await press('Back');
+  await press('Keep editing');
+  await act(() => phone.setOffline(false));
+  await press('Save');
+
+  await backAtTheList();
+  expect(phone.backend.data.jobs.get(job.id).recipientName).toBe(
+    'Maria Alvarez-Li'
+  );
+});
+
+it('edits a rule, which this phone then uses', async () => {
+  const rule = aRule();
+  await open('RuleEditor', { ruleId: rule.id }, { rules: [rule] });
+  await type('Maximum distance', '1,000 m');
+  await press('Description', 'checkbox');
+  await press('Sunday', 'checkbox');
+  await press('Save');
+
+  await backAtTheList();
+  await waitFor(() =>
+    expect(phone.workspace.caseload.get().rules.items).toMatchObject([
+      {
+        maxDistanceM: 1000,
+        requiredFields: ['description'],
+        noServiceDays: [0],
+      },
+    ])
+  );
+});
+
+it('warns of unsent attempts before deactivating a server', async () => {
+  await open('Users');
+  await press(new RegExp(SERVER.name));
+  await press('Deactivate');
+  expect(screen.getByText(/cannot be sent until you reactivate/)).toBeTruthy();
+  await press('Deactivate');
+  await screen.findByText('Deactivated');
+  expect(phone.backend.data.users.get(SERVER.id).active).toBe(false);
+});

@@ -1,0 +1,123 @@
+import { describe, expect, it } from 'vitest';
+
+import { aJob } from '@/testing/fixtures';
+
+import '@/translation';
+
+import { hasNews, keepMine } from './forms';
+import { doubtAbout, jobResolver, jobValuesOf, toJobInput } from './jobForm';
+
+const ZIP_CENTER = { lat: 29.7594, lon: -95.3594, pinSource: 'zip' };
+const manual = aJob();
+const geocoded = aJob({ pinSource: 'range' });
+
+const edited = (job, change = {}) => ({ ...jobValuesOf(job), ...change });
+const pinSent = (job, change) => {
+  const { lat, lon } = toJobInput(edited(job, change), job);
+  return [lat, lon];
+};
+
+async function faultsOf(values) {
+  const { errors } = await jobResolver(values, undefined, {});
+  return Object.fromEntries(
+    Object.entries(errors).map(([field, { message }]) => [field, message])
+  );
+}
+
+describe('the body', () => {
+  it('repeats a job that was not touched', () => {
+    const job = aJob({ lat: 29.760212345678, instructions: 'Gate 4\nDog' });
+    expect(job).toMatchObject(toJobInput(jobValuesOf(job), job));
+  });
+
+  it('is trimmed, with a document for each line', () => {
+    const values = edited(manual, {
+      caseNumber: ' CV-1 ',
+      postcode: '77002 ',
+      documents: 'Citation\n\n  Petition, amended\n',
+    });
+    expect(toJobInput(values)).toMatchObject({
+      caseNumber: 'CV-1',
+      postcode: '77002',
+      documents: ['Citation', 'Petition, amended'],
+    });
+  });
+});
+
+describe('the pin', () => {
+  it('is taken from a pasted link', () => {
+    const coordinates = 'https://www.google.com/maps/@29.75,-95.36,17z';
+    expect(pinSent(geocoded, { coordinates })).toEqual([29.75, -95.36]);
+  });
+
+  it('stays while the address does', () => {
+    const kept = [geocoded.lat, geocoded.lon];
+    expect(pinSent(geocoded, { city: ' HOUSTON' })).toEqual(kept);
+  });
+
+  it.each([
+    ['a new address', geocoded, { addressLine: '2 Elm St' }],
+    ['a request', geocoded, { isPinRenewed: true }],
+    ['cleared coordinates', manual, { coordinates: ' ' }],
+  ])('is looked up again after %s', (_, job, change) => {
+    expect(pinSent(job, change)).toEqual([null, null]);
+  });
+
+  it('is in doubt as a new ZIP center, and not as a stored one', () => {
+    const job = aJob(ZIP_CENTER);
+    const values = jobValuesOf(job);
+    expect(doubtAbout(values, undefined, ZIP_CENTER).kind).toBe('zipCenter');
+    expect(doubtAbout(values, job, ZIP_CENTER)).toBeNull();
+    expect(doubtAbout(values, undefined, geocoded)).toBeNull();
+  });
+
+  it('is in doubt anew each time the address moves from under it', () => {
+    const doubt = (change) => doubtAbout(edited(manual, change), manual);
+    const moved = doubt({ addressLine: '2 Elm St' });
+    expect(moved.kind).toBe('oldCoordinates');
+    expect(doubt({ addressLine: '9 Oak St' }).key).not.toBe(moved.key);
+    expect(doubt({ city: 'Katy', coordinates: '29.7, -95.8' })).toBeNull();
+    expect(doubt({})).toBeNull();
+  });
+});
+
+describe('validation', () => {
+  it('calls every blank field required', async () => {
+    const required = [
+      ...['caseNumber', 'recipientName', 'addressLine', 'city', 'state'],
+      ...['county', 'postcode', 'clientId', 'assignedUserId', 'dueDate'],
+    ];
+    expect(await faultsOf(jobValuesOf())).toEqual(
+      Object.fromEntries(required.map((field) => [field, 'Required']))
+    );
+  });
+
+  it('puts each fault on the field that was typed in', async () => {
+    const values = edited(manual, {
+      documents: `Summons\n${'x'.repeat(501)}`,
+      postcode: '7700',
+      coordinates: '-95.36, 29.75',
+    });
+    expect(await faultsOf(values)).toEqual({
+      documents: 'Use at most 500 characters',
+      postcode: 'Use five digits, or ZIP+4',
+      coordinates: 'Put the latitude first, then the longitude',
+    });
+  });
+});
+
+describe('two coordinators editing at once', () => {
+  const opened = jobValuesOf(manual);
+  const mine = { ...opened, recipientName: 'Mine', documents: '' };
+
+  it('keeps my fields and takes their others', () => {
+    const theirs = { ...opened, recipientName: 'Theirs', city: 'Katy' };
+    expect(hasNews(opened, mine, theirs)).toBe(true);
+    expect(keepMine(opened, mine, theirs)).toEqual({ ...mine, city: 'Katy' });
+  });
+
+  it('finds no news in an unchanged job, or in my own save', () => {
+    expect(hasNews(opened, mine, opened)).toBe(false);
+    expect(hasNews(opened, mine, mine)).toBe(false);
+  });
+});

@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+
+import { aRule } from '@/testing/fixtures';
+
+import '@/translation';
+
+import { ruleResolver, ruleValuesOf, toRuleInput } from './ruleForm';
+import { ruleLines } from './ruleWording';
+
+const typed = (change) => ({ ...ruleValuesOf(), state: 'TX', ...change });
+
+const strict = aRule({
+  requiredFields: ['personServed', 'description', 'Gate code [if "any"]?'],
+  minPhotos: 0,
+  maxDistanceM: 1049,
+  noServiceDays: [0, 6],
+  minRecipientAge: 16,
+});
+
+describe('the body', () => {
+  it('starts from the defaults, for every county and client', () => {
+    expect(toRuleInput(typed({}))).toEqual({
+      state: 'TX',
+      county: null,
+      clientId: null,
+      appliesTo: 'any',
+      requiredFields: [],
+      minPhotos: 1,
+      maxAccuracyM: 100,
+      maxDistanceM: null,
+      noServiceDays: [],
+      minRecipientAge: null,
+    });
+  });
+
+  it('repeats a rule that was not touched', () => {
+    expect(strict).toMatchObject(toRuleInput(ruleValuesOf(strict)));
+  });
+
+  it('asks each question once', () => {
+    const values = typed({ fields: ['age'], questions: 'Dog?\n\n Dog? \nage' });
+    expect(toRuleInput(values).requiredFields).toEqual(['age', 'Dog?']);
+  });
+
+  it('leaves out an age that the form no longer shows', () => {
+    const values = typed({ appliesTo: 'posted', minRecipientAge: 'abc' });
+    expect(toRuleInput(values).minRecipientAge).toBeNull();
+  });
+});
+
+it.each([
+  ['minPhotos', '', 'Required'],
+  ['minPhotos', 'two', 'Type a whole number'],
+  ['minPhotos', '1.5', 'Must be a whole number'],
+  ['minPhotos', '21', 'Must be at most 20'],
+  ['maxAccuracyM', ' ', 'Required'],
+  ['maxAccuracyM', '0', 'Must be at least 1'],
+  ['maxDistanceM', '500 ft', 'Type whole meters, such as 200'],
+  ['minRecipientAge', '121', 'Must be at most 120'],
+  ['questions', 'x'.repeat(501), 'Use at most 500 characters'],
+])('refuses a bad %s (%#)', async (field, text, message) => {
+  const values = typed({ [field]: text });
+  const { errors } = await ruleResolver(values, undefined, {});
+  expect(errors).toEqual({ [field]: { type: 'validate', message } });
+});
+
+it('sums a rule up with its exact figures', () => {
+  expect(ruleLines(strict)).toEqual([
+    'No photo needed · GPS ±100\u00a0m · Within 1049\u00a0m',
+    'Person served, Description, Gate code [if "any"]?',
+    'No service on Sunday, Saturday · Substitute 16 or older',
+  ]);
+});

@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+
+import { METERS, PHOTOS, YEARS, readLines, readNumber } from './typedText';
+
+describe('readNumber', () => {
+  it.each([
+    ['200', 200],
+    [' 200 m', 200],
+    ['200M', 200],
+    ['200 Meters.', 200],
+    ['1,000', 1000],
+    ['1 000 m', 1000],
+    ['1\u00a0000', 1000],
+    ['２００', 200],
+    ['200.0', 200],
+    ['1.5 km', 1500],
+    ['2.01km', 2010],
+    ['0', 0],
+    ['', null],
+    ['  ', null],
+  ])('reads %j as %j meters', (typed, meters) => {
+    expect(readNumber(typed, METERS)).toBe(meters);
+  });
+
+  it.each([
+    '1,5',
+    '1.000',
+    '0,200',
+    '10 20',
+    '500 ft',
+    '1 mile',
+    '-5',
+    '1e3',
+    '0x10',
+    'm',
+    '100-200',
+  ])('does not guess at %j', (typed) => {
+    expect(readNumber(typed, METERS)).toBeNaN();
+  });
+
+  it('takes only the unit that the field is in', () => {
+    expect(readNumber('2 photos', PHOTOS)).toBe(2);
+    expect(readNumber('18+', YEARS)).toBe(18);
+    expect(readNumber('16 years old', YEARS)).toBe(16);
+    expect(readNumber('2 m', PHOTOS)).toBeNaN();
+  });
+});
+
+describe('readLines', () => {
+  it('drops blank lines, padding and bullets', () => {
+    expect(readLines(' Summons \r\n\r\n• Complaint\r- Exhibit A\n-\n')).toEqual(
+      ['Summons', 'Complaint', 'Exhibit A']
+    );
+  });
+
+  it('leaves the punctuation of a title alone', () => {
+    const title = '*Amended* Petition, Exhibits A-C; Order';
+    expect(readLines(title)).toEqual([title]);
+  });
+});
