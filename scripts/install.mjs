@@ -10,11 +10,11 @@ const packagesIn = (file) =>
 const wanted = packagesIn(fromRoot('package-lock.json'));
 const installed = packagesIn(fromRoot('node_modules', '.package-lock.json'));
 const isCurrent = Object.entries(wanted).every(
-  ([location, { version, optional, devOptional }]) =>
+  ([location, { version, optional, devOptional, extraneous }]) =>
     !location.includes('node_modules/') ||
     (installed[location]
       ? installed[location].version === version
-      : optional || devOptional)
+      : optional || devOptional || extraneous)
 );
 
 if (!isCurrent) {
