@@ -24,9 +24,9 @@ import { gps } from './fakeLocation';
 
 export { JOB, gps, lens };
 
-jest.mock('expo-location', () => require('./fakeLocation'));
-jest.mock('expo-camera', () => require('./fakeCamera'));
-jest.mock('expo-image-manipulator', () => require('./fakeCamera'));
+jest.mock('expo-location', () => jest.requireActual('./fakeLocation'));
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeCamera'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 // Its usual timer would fire after a step's `act` has ended.
