@@ -15,7 +15,8 @@ import { readTiger } from './tiger';
 
 export { listSources, retireSource, sweepSources } from './sources';
 
-const ROWS_IN_MEMORY = 50_000;
+/** More rows sort into faster writes. A range is several times a point's size. */
+const ROWS_IN_MEMORY = { points: 50_000, ranges: 20_000 };
 
 export interface ImportedFile {
   path: string;
@@ -36,6 +37,7 @@ export const describeSkips = (skips: ImportedFile['skips']) =>
 
 async function load(
   file: AddressFile,
+  rowsInMemory: number,
   store: (entries: (PointEntry | RangeEntry)[], count: number) => Promise<void>
 ) {
   const skips: ImportedFile['skips'] = [];
@@ -51,7 +53,7 @@ async function load(
       continue;
     }
     count += 1;
-    if (held.push(entry) === ROWS_IN_MEMORY) await store(held.splice(0), count);
+    if (held.push(entry) === rowsInMemory) await store(held.splice(0), count);
   }
   if (count === 0) {
     const found = describeSkips(skips).join('; ') || 'it has no rows';
@@ -74,11 +76,15 @@ async function loadAll(
     const kind = /\.zip$/i.test(path) ? 'ranges' : 'points';
     const file = kind === 'ranges' ? readTiger(path) : readOpenAddresses(path);
     try {
-      const read = await load(file, async (entries, count) => {
-        await addEntries(db, id, entries);
-        await keepSources(db, ids);
-        onProgress(path, count);
-      });
+      const read = await load(
+        file,
+        ROWS_IN_MEMORY[kind],
+        async (entries, count) => {
+          await addEntries(db, id, entries);
+          await keepSources(db, ids);
+          onProgress(path, count);
+        }
+      );
       const twin = loaded.find(({ name }) => name === read.name);
       if (twin)
         throw new Error(`it would replace ${twin.path}. Give only one.`);
@@ -86,7 +92,7 @@ async function loadAll(
     } catch (cause) {
       await file.return('');
       const { message } = cause as Error;
-      throw new Error(`${path}: ${message} Nothing was imported.`, { cause });
+      throw new Error(`${path}: ${message}\nNothing was imported.`, { cause });
     }
   }
   return loaded;

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import type { Db } from '../db';
+import { isPostgres } from '../db/portable';
 import type { PointEntry, RangeEntry } from './addressFile';
 
 // Rows are written and removed in many short transactions, unseen by lookups.
@@ -124,10 +125,9 @@ async function eraseSource(db: Db, id: string) {
       .where('sourceId', '=', id)
       .orderBy('street')
       .limit(ROWS_PER_WRITE);
-    const erase = db
-      .deleteFrom(table)
-      .where('sourceId', '=', id)
-      .where('street', 'in', someStreets);
+    const all = db.deleteFrom(table).where('sourceId', '=', id);
+    // PostgreSQL blocks no other writer, and would scan the table for each part.
+    const erase = isPostgres(db) ? all : all.where('street', 'in', someStreets);
     let erased;
     do {
       erased = await takingTurns(() => erase.executeTakeFirstOrThrow());
