@@ -45,7 +45,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
 
   subscribe = (listener: () => void) =>
     this.queryClient.getQueryCache().subscribe(({ query }) => {
-      if (query.queryKey[1] === this.key) listener();
+      if (this.owns(query)) listener();
     });
 
   /** Unlike the persister's own restore, a failed read deletes nothing. */
@@ -76,6 +76,10 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     });
   }
 
+  private owns({ queryKey }: { queryKey: readonly unknown[] }) {
+    return queryKey[0] === STORED && queryKey[1] === this.key;
+  }
+
   private async write() {
     const { queryClient, storage, key } = this;
     const value = this.get();
@@ -85,7 +89,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
       queryClient,
       buster: FORMAT_VERSION,
       dehydrateOptions: {
-        shouldDehydrateQuery: ({ queryKey }) => queryKey[1] === key,
+        shouldDehydrateQuery: (query) => this.owns(query),
         shouldDehydrateMutation: () => false,
       },
       // A new persister writes at once, and `retry` alone hears of a failure.

@@ -86,8 +86,4 @@ export class SessionVault {
       await this.keyValue.set(SESSION_KEY, encodeStored({ user, usedAt }));
     });
   }
-
-  async amend(change: Partial<CachedSession>) {
-    if (this.cached) await this.keep({ ...this.cached, ...change });
-  }
 }

@@ -7,19 +7,13 @@ import {
 
 import { ApiError } from '@/lib/api/apiError';
 import { Observable } from '@/lib/storage/observable';
-import { SessionVault, type Verifier } from '@/lib/storage/sessionVault';
+import type { Verifier } from '@/lib/storage/sessionVault';
 
+import { Keyring } from './keyring';
 import { Session, apiWith } from './session';
-import {
-  SIGNED_OUT,
-  type SessionState,
-  type SkipBlocker,
-  signInErrorOf,
-} from './sessionState';
+import { SIGNED_OUT, type SessionState, signInErrorOf } from './sessionState';
 import type { Device } from './types';
 import { Workspace } from './workspace';
-
-const CONTINUE_WITHIN_MS = 12 * 60 * 60_000;
 
 /** A way in: typed credentials, or Continue. */
 interface Entry {
@@ -34,7 +28,7 @@ export class Engine {
   readonly state = new Observable(SIGNED_OUT);
   /** An ended session stays here, inert, for screens that are still closing. */
   readonly session = new Observable<Session | null>(null);
-  private readonly vault: SessionVault;
+  private readonly keyring: Keyring;
   /** Kept for good: two outboxes over the same records would corrupt them. */
   private readonly workspaces = new Map<string, Workspace>();
   /** Held only while the skip dialog is open, for Retry. */
@@ -42,85 +36,76 @@ export class Engine {
 
   constructor(device: Device) {
     this.device = device;
-    this.vault = new SessionVault(device.keyValue, device.secrets);
+    this.keyring = new Keyring(device);
   }
 
   /** Resolves when the stored session has been read. */
   async start() {
-    await this.quietly(this.vault.load());
+    await this.keyring.load();
     this.showSignIn();
     // Read while the user signs in, so that their jobs are ready.
-    const user = this.vault.cached?.user;
-    if (user) void this.quietly(this.workspaceOf(user.id).load());
+    const user = this.keyring.lastUser;
+    if (user) void this.workspaceOf(user.id).tryLoad();
   }
 
   /** To be called when the app comes to the front, and when it leaves. */
   noteActivity = () => {
     const session = this.live();
-    if (!session) return this.state.patch({ continueAs: this.continuable() });
+    if (!session) return this.offerContinue();
     session.workspace.queue.retries.catchUp();
-    void this.markUsed();
+    void this.keyring.markUsed();
   };
 
   signIn = async ({ email: typed, password }: Credentials) => {
-    if (!this.isIdle()) return;
     const email = canonicalEmail(typed);
-    // With the stored salt, one slow hash both checks and renews the verifier.
-    const salt = this.cachedFor(email)?.keys?.verifier.salt;
-    await this.enter({
+    await this.enter(() => ({
       email,
       authenticate: () =>
         apiWith(this.device, null).signIn({ email, password }),
-      verifier: this.verifierOf(password, salt),
-    });
+      verifier: this.keyring.verifierOf(email, password),
+    }));
   };
 
   continueSession = async () => {
-    if (!this.isIdle()) return;
-    const user = this.continuable();
-    const keys = this.vault.cached?.keys;
-    if (!user || !keys) return this.state.patch({ continueAs: null });
-    const { token, verifier } = keys;
-    await this.enter({
+    const pass = this.keyring.recentPass;
+    if (!pass) return this.offerContinue();
+    const { user, token, verifier } = pass;
+    await this.enter(() => ({
       email: user.email,
       authenticate: async () => ({
         token,
         user: await apiWith(this.device, token).whoAmI(),
       }),
       verifier: Promise.resolve(verifier),
-    });
+    }));
   };
 
   retrySignIn = async () => {
-    if (!this.state.get().skipDialog) return;
+    const { stalledEntry } = this;
     const session = this.live();
+    if (!this.state.get().skipDialog) return;
     if (session) await this.syncAtLogin(session);
-    else if (this.stalledEntry) await this.enter(this.stalledEntry);
+    else if (stalledEntry) await this.enter(() => stalledEntry);
   };
 
   /** Without Skip, this is the only way back to correct a typing mistake. */
   editCredentials = () => {
-    if (!this.state.get().skipDialog?.blocker) return;
-    this.stalledEntry = null;
-    this.showSignIn();
+    if (this.state.get().skipDialog?.blocker) this.showSignIn();
   };
 
   skipSync = async () => {
-    const { cached } = this.vault;
-    if (this.state.get().skipDialog?.blocker !== null || !cached?.keys) return;
+    const { pass } = this.keyring;
+    if (this.state.get().skipDialog?.blocker !== null || !pass) return;
     let session = this.live();
-    this.stalledEntry = null;
-    this.state.patch({ skipDialog: null, isSigningIn: !session });
-    try {
-      const { user, keys } = cached;
-      session ??= await this.open({ user, token: keys.token });
-    } catch (error) {
-      return this.fail(error);
+    if (!session) {
+      this.showSignIn({ isSigningIn: true });
+      session = await this.open(pass);
+      if (!session) return;
+      void session.uploader.restart();
     }
-    const stored = Promise.all([this.markUsed(), this.markUnsynced(session)]);
+    const marking = session.workspace.markUnsynced();
     this.show(session, 'ready');
-    void session.uploader.restart();
-    await stored;
+    await Promise.all([marking, this.keyring.markUsed()]);
   };
 
   /** Opens the Job List while a slow login sync goes on behind it. */
@@ -130,19 +115,17 @@ export class Engine {
   };
 
   lock = async () => {
-    if (this.live()) await this.leave({ usedAt: null });
+    if (this.live()) await this.leave(this.keyring.lock());
   };
 
   signOut = async () => {
     const session = this.live();
     if (!session) return;
     // Offline the token cannot be revoked, but no copy of it remains.
-    apiWith(this.device, session.token)
-      .signOut()
-      .catch(() => {});
+    void Promise.allSettled([apiWith(this.device, session.token).signOut()]);
     await Promise.all([
-      this.leave({ keys: null }),
-      this.quietly(session.workspace.forgetDownloads()),
+      this.leave(this.keyring.revoke()),
+      session.workspace.forgetDownloads(),
     ]);
   };
 
@@ -150,58 +133,45 @@ export class Engine {
   changePassword = async (change: PasswordChange) => {
     const session = this.live();
     if (!session) throw new ApiError('unauthorized');
-    const [verifier] = await Promise.all([
-      this.verifierOf(change.newPassword),
-      session.changePassword(change),
-    ]);
-    await this.remember(session, verifier);
+    const { email } = session.user;
+    const verifier = this.keyring.verifierOf(email, change.newPassword);
+    await session.changePassword(change);
+    await this.keyring.admit(session, verifier);
   };
 
-  private async enter(entry: Entry) {
-    this.stalledEntry = null;
+  private async enter(makeEntry: () => Entry) {
+    if (this.live() || this.state.get().isSigningIn) return;
+    const entry = makeEntry();
     this.showSignIn({ isSigningIn: true });
-    let session: Session;
-    try {
-      if (this.device.connectivity.isOffline()) {
-        throw new ApiError('unavailable');
-      }
-      const grant = await entry.authenticate();
-      const verifier = await entry.verifier;
-      const previous = this.vault.cached?.user;
-      session = await this.open(grant);
-      if (previous && previous.id !== grant.user.id) {
-        void this.quietly(this.workspaceOf(previous.id).forgetDownloads());
-      }
-      await this.remember(session, verifier);
-    } catch (error) {
-      return this.fail(error, entry);
+    const grant = this.device.connectivity.isOffline()
+      ? new ApiError('unavailable')
+      : await entry.authenticate().catch((error: ApiError) => error);
+    if (grant instanceof Error) return this.turnAway(grant, entry);
+    const session = await this.open(grant);
+    if (!session) return;
+    const previous = this.keyring.lastUser;
+    if (previous && previous.id !== session.user.id) {
+      void this.workspaceOf(previous.id).forgetDownloads();
     }
-    await this.syncAtLogin(session);
+    await this.syncAtLogin(session, this.keyring.admit(grant, entry.verifier));
   }
 
-  private async fail(error: unknown, entry?: Entry) {
-    if (!(error instanceof ApiError)) this.device.crashLog.reportError(error);
+  /** Shows why there is no way in, or offers to skip. */
+  private async turnAway(error: ApiError, entry: Entry) {
     const signInError = signInErrorOf(error);
-    if (signInError || !entry) return this.showSignIn({ signInError });
-    if (error instanceof ApiError && error.kind === 'unauthorized') {
-      return this.expel(error, entry.email);
-    }
-    const blocker = await this.blockerFor(entry);
-    this.stalledEntry = entry;
+    if (signInError) return this.showSignIn({ signInError });
+    if (error.kind === 'unauthorized') return this.expel(error, entry.email);
+    const blocker = await this.keyring.skipBlocker(entry.email, entry.verifier);
     this.showSignIn({ skipDialog: { blocker } });
-  }
-
-  private async blockerFor(entry: Entry): Promise<SkipBlocker | null> {
-    const keys = this.vault.cached?.keys;
-    if (!keys) return 'noSession';
-    if (!this.cachedFor(entry.email)) return 'otherEmail';
-    const { hash } = await entry.verifier;
-    return hash === keys.verifier.hash ? null : 'wrongPassword';
+    this.stalledEntry = entry;
   }
 
   private async open(grant: Grant) {
     const workspace = this.workspaceOf(grant.user.id);
-    await workspace.load();
+    if (!(await workspace.tryLoad())) {
+      this.showSignIn({ signInError: { cause: 'storage', message: null } });
+      return null;
+    }
     const session = new Session(this.device, workspace, grant, (error) => {
       void this.expel(error, grant.user.email);
     });
@@ -210,90 +180,62 @@ export class Engine {
     return session;
   }
 
-  private async syncAtLogin(session: Session) {
+  private async syncAtLogin(session: Session, admitting?: Promise<void>) {
     const syncing = session.synchronizer.run();
     this.show(session, 'loginSync');
-    const failure = await syncing;
+    const [failure] = await Promise.all([syncing, admitting]);
     if (session.hasEnded) return;
     if (failure === 'unavailable' && this.state.get().phase === 'loginSync') {
       return this.state.patch({ skipDialog: { blocker: null } });
     }
-    if (failure) void this.markUnsynced(session);
+    if (failure) void session.workspace.markUnsynced();
     this.show(session, 'ready');
   }
 
-  /** The backend's 401: the keys are dead, and the outbox stays. */
-  private async expel(error: ApiError, email: string) {
-    const user = this.cachedFor(email)?.user;
-    const workspace = user && this.workspaceOf(user.id);
-    const change = user ? { keys: null } : {};
-    if (error.problem?.code !== 'deactivated') {
-      return this.leave(change, { ending: { reason: 'expired' } });
+  /** The backend's 401: the token is dead, and the outbox stays. */
+  private async expel({ problem }: ApiError, email: string) {
+    const user = this.keyring.lastUser;
+    const workspace = user?.email === email ? this.workspaceOf(user.id) : null;
+    const revoking = workspace && this.keyring.revoke();
+    if (problem?.code !== 'deactivated') {
+      return this.leave(revoking, { reason: 'expired' });
     }
-    if (workspace && !this.live()) await this.quietly(workspace.load());
+    if (!this.live()) await workspace?.tryLoad();
     const waitingCount = workspace?.unsentCount() ?? 0;
     await Promise.all([
-      this.leave(change, { ending: { reason: 'deactivated', waitingCount } }),
-      workspace && this.quietly(workspace.forgetDownloads()),
+      this.leave(revoking, { reason: 'deactivated', waitingCount }),
+      workspace?.forgetDownloads(),
     ]);
   }
 
-  private leave(
-    change: Parameters<SessionVault['amend']>[0],
-    shown: Partial<SessionState> = {}
+  private async leave(
+    storing: Promise<void> | null,
+    ending: SessionState['ending'] = null
   ) {
     this.live()?.end();
     this.device.crashLog.identify(null);
-    const stored = this.quietly(this.vault.amend(change));
-    this.showSignIn(shown);
-    return stored;
+    this.showSignIn({ ending });
+    await storing;
   }
 
   private showSignIn(change: Partial<SessionState> = {}) {
+    const { lastUser, recentPass } = this.keyring;
+    this.stalledEntry = null;
     this.state.set({
       ...SIGNED_OUT,
-      lastEmail: this.vault.cached?.user.email ?? '',
-      continueAs: this.continuable(),
+      lastEmail: lastUser?.email ?? '',
+      continueAs: recentPass?.user ?? null,
       ...change,
     });
+  }
+
+  private offerContinue() {
+    this.state.patch({ continueAs: this.keyring.recentPass?.user ?? null });
   }
 
   private show({ user, hasEnded }: Session, phase: SessionState['phase']) {
     if (hasEnded) return;
     this.state.set({ ...SIGNED_OUT, phase, user, lastEmail: user.email });
-  }
-
-  private continuable() {
-    const { user = null, keys, usedAt } = this.vault.cached ?? {};
-    if (!keys || usedAt == null) return null;
-    const age = Math.abs(this.device.clock.now() - usedAt);
-    return age < CONTINUE_WITHIN_MS ? user : null;
-  }
-
-  private cachedFor(email: string) {
-    const { cached } = this.vault;
-    return cached?.user.email === email ? cached : null;
-  }
-
-  private async verifierOf(password: string, salt = this.device.randomId()) {
-    return { salt, hash: await this.device.stretch(password, salt) };
-  }
-
-  private async remember(session: Session, verifier: Verifier) {
-    if (session.hasEnded) return;
-    const { user, token } = session;
-    const usedAt = this.device.clock.now();
-    await this.quietly(
-      this.vault.keep({ user, keys: { token, verifier }, usedAt })
-    );
-  }
-
-  private markUsed() {
-    return this.quietly(this.vault.amend({ usedAt: this.device.clock.now() }));
-  }
-
-  private markUnsynced({ workspace }: Session) {
-    return this.quietly(workspace.settings.patch({ offlineMode: true }));
   }
 
   private workspaceOf(userId: string) {
@@ -306,14 +248,5 @@ export class Engine {
   private live() {
     const session = this.session.get();
     return session && !session.hasEnded ? session : null;
-  }
-
-  private isIdle() {
-    return !this.live() && !this.state.get().isSigningIn;
-  }
-
-  /** For a write whose failure loses no work, and must lock nobody out. */
-  private quietly(work: Promise<void>) {
-    return work.catch(this.device.crashLog.reportError);
   }
 }

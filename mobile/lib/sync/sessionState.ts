@@ -1,6 +1,6 @@
 import type { User } from '@psf/core';
 
-import { ApiError } from '@/lib/api/apiError';
+import type { ApiError } from '@/lib/api/apiError';
 
 /** Why Skip is unavailable. */
 export type SkipBlocker = 'noSession' | 'otherEmail' | 'wrongPassword';
@@ -42,8 +42,7 @@ export const SIGNED_OUT: SessionState = {
 };
 
 /** Null for a failure that opens the skip dialog, or that ends a session. */
-export function signInErrorOf(error: unknown): SignInError | null {
-  if (!(error instanceof ApiError)) return { cause: 'storage', message: null };
+export function signInErrorOf(error: ApiError): SignInError | null {
   const { kind, problem, message } = error;
   if (
     problem?.code === 'wrongCredentials' ||

@@ -50,7 +50,7 @@ export class Workspace {
   readonly jobs: JobList;
   readonly outbox: Outbox;
   private readonly device: Device;
-  private loading: Promise<void> | null = null;
+  private loading: Promise<boolean> | null = null;
 
   constructor(device: Device, userId: string) {
     const names = namesFor(userId);
@@ -67,12 +67,16 @@ export class Workspace {
     );
   }
 
-  /** Rejects when the outbox cannot be read, and may then be called again. */
-  load() {
-    this.loading ??= this.read().catch((error) => {
-      this.loading = null;
-      throw error;
-    });
+  /** False when the outbox could not be read. It may then be tried again. */
+  tryLoad() {
+    this.loading ??= this.read().then(
+      () => true,
+      (error) => {
+        this.device.crashLog.reportError(error);
+        this.loading = null;
+        return false;
+      }
+    );
     return this.loading;
   }
 
@@ -94,6 +98,13 @@ export class Workspace {
     return this.queue.saved().filter(({ stage }) => stage === 'unsent').length;
   }
 
+  /** Shows "Not synced" at once, even if that cannot be stored. */
+  markUnsynced() {
+    return this.settings
+      .patch({ offlineMode: true })
+      .catch(this.device.crashLog.reportError);
+  }
+
   /** Drops what was fetched on demand, when a session ends. */
   forgetFetches() {
     this.queryClient.removeQueries({
@@ -103,12 +114,12 @@ export class Workspace {
 
   /** Leaves only unsent attempts, drafts and settings. */
   async forgetDownloads() {
-    await this.load();
+    await this.tryLoad();
     await Promise.all([
       this.caseload.clear(),
       this.history.clear(),
       this.settings.patch({ lastSyncAt: null }),
       this.queue.prune(this.queue.saved(), new Set()),
-    ]);
+    ]).catch(this.device.crashLog.reportError);
   }
 }
