@@ -35,7 +35,7 @@ export const aJob = (change = {}) => ({
   addressLine: '901 Bagby St',
   city: 'Houston',
   state: 'TX',
-  county: 'Harris',
+  county: 'Harris County',
   postcode: '77002',
   lat: 29.7602,
   lon: -95.3694,
@@ -55,7 +55,7 @@ export const aJob = (change = {}) => ({
 export const aRule = (change = {}) => ({
   id: testId(),
   state: 'TX',
-  county: 'Harris',
+  county: 'Harris County',
   clientId: null,
   appliesTo: 'any',
   requiredFields: [],
