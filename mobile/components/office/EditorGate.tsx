@@ -16,7 +16,10 @@ interface EditorGateProps<Saved> {
   children: (record: Saved) => ReactNode;
 }
 
-/** Waits for a record, then keeps its form open whatever becomes of it. */
+/**
+ * Waits for a fresh copy of a record, or settles for the cached one if none
+ * comes. Its form then stays open, whatever becomes of the record.
+ */
 export function EditorGate<Saved>({
   title,
   record,
@@ -25,15 +28,15 @@ export function EditorGate<Saved>({
   goneMessage,
   children,
 }: EditorGateProps<Saved>) {
-  const [first, setFirst] = useState(record);
-  if (!first && record) setFirst(record);
+  const [first, setFirst] = useState<Saved>();
+  if (!first && record && !query.isFetching) setFirst(record);
   if (first) return children(first);
   return (
     <Screen title={title}>
       <NoRows
         query={query}
         offlineMessage={offlineMessage}
-        emptyMessage={goneMessage}
+        emptyMessage={query.isFetching ? undefined : goneMessage}
       />
     </Screen>
   );

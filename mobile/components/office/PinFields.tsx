@@ -31,7 +31,7 @@ interface PinFieldsProps {
 /** The pin that saving would give a job, and the ways to make it exact. */
 export function PinFields({ form, job }: PinFieldsProps) {
   const { t } = useTranslation();
-  const { control, setValue, clearErrors, trigger } = form;
+  const { control, setValue, setFocus, clearErrors, trigger } = form;
   const values = useWatch({ control, compute: pinValuesOf });
   const { field: accepted, fieldState } = useController({
     control,
@@ -42,6 +42,12 @@ export function PinFields({ form, job }: PinFieldsProps) {
   const pin = given ?? query.data;
   const doubt = doubtAbout(values, job, query.data);
   const fault = fieldState.error?.message;
+
+  // A save that the pin holds up scrolls here, by way of the nearest input.
+  const { ref: setFocusTarget } = accepted;
+  useEffect(() => {
+    setFocusTarget({ focus: () => setFocus('coordinates') });
+  }, [setFocusTarget, setFocus]);
 
   const isInDoubt = doubt !== null;
   useEffect(() => {
@@ -101,8 +107,7 @@ export function PinFields({ form, job }: PinFieldsProps) {
         control={control}
         name="coordinates"
         label={t('office.job.label.coordinates')}
-        hint={t('office.form.optional')}
-        placeholder={t('office.pin.placeholder')}
+        hint={t('office.pin.hint')}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -59,10 +59,10 @@ export default {
     finding: 'Looking it up',
     none: 'No pin yet',
     renew: 'Look up again',
-    placeholder: 'Paste from a map app',
+    hint: 'Optional, from a map app',
     zipCenter: {
       warning:
-        'This is the middle of the ZIP code, often 1 to 3 km from the door. Paste exact coordinates below, or accept it.',
+        'This is the middle of the ZIP code, often 1 to 3\u00a0km from the door. Paste exact coordinates below, or accept it.',
       accept: 'Use the ZIP center',
       fault: 'Paste exact coordinates, or accept the ZIP center',
     },
@@ -111,7 +111,7 @@ export default {
   },
   incoming: {
     title: 'Incoming',
-    subtitle: 'Newest first. Refreshes by itself.',
+    subtitle: 'Refreshes by itself',
     empty: 'No attempts yet',
     emptyDetail: 'They appear here as servers send them.',
     offline: 'Incoming attempts need a connection',
@@ -150,7 +150,7 @@ export default {
       coordinator: 'Coordinator',
     } satisfies Record<Role, string>,
     passwordHint: 'At least {{count}} characters',
-    passwordDetail: 'Give them this password yourself. No email is sent.',
+    passwordDetail: 'No email is sent, so tell them their password yourself.',
     ownPassword: 'Change password',
     reset: 'Reset password',
     resetDetail:
