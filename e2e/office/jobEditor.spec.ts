@@ -1,0 +1,240 @@
+import { expect, expectAccessible, signIn, test } from '../support';
+import {
+  addAttempt,
+  button,
+  choose,
+  dialog,
+  editJob,
+  fill,
+  fillJob,
+  input,
+  loseReply,
+  row,
+  save,
+  text,
+  tick,
+} from './desk';
+
+async function startJob(page, office) {
+  await office.addClient('Lone Star Law');
+  await signIn(page, office.coordinator);
+  await button(page, 'New job').click();
+  await fillJob(page);
+  await choose(page, 'Client', 'Lone Star Law');
+  await choose(page, 'Assigned server', 'Sam Ortega');
+}
+
+const allJobs = async (office) => (await office.get('/jobs')).items;
+
+test('acceptance check 2: coordinator creates a job', async ({
+  page,
+  office,
+  server,
+  newDevice,
+}) => {
+  const phone = await newDevice();
+  await signIn(phone, server);
+  await expect(text(phone, 'No jobs assigned. Pull to sync.')).toBeVisible();
+
+  await office.addRule({ minPhotos: 2, requiredFields: ['description'] });
+  await startJob(page, office);
+  await expect(text(page, 'Record: Description').first()).toBeVisible();
+  await expect(text(page, /from ZIP center/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Check: Map pin')).toBeVisible();
+  await expect(input(page, 'Exact coordinates')).toBeInViewport();
+  await expectAccessible(page);
+  await tick(page, 'Use the ZIP center');
+  await save(page);
+  await expect(row(page, 'María Núñez')).toBeVisible();
+
+  await button(phone, 'Sync').click();
+  await expect(row(phone, 'María Núñez')).toContainText('2027-CV-0311');
+  expect(await allJobs(office)).toMatchObject([
+    {
+      state: 'TX',
+      county: 'Harris County',
+      clientName: 'Lone Star Law',
+      documents: ['Citation', 'Original Petition'],
+      dueDate: '2099-03-31',
+      pinSource: 'zip',
+    },
+  ]);
+});
+
+test('a blank job names what is missing', async ({ page, office }) => {
+  await signIn(page, office.coordinator);
+  await button(page, 'New job').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Required')).toHaveCount(9);
+  await expect(input(page, 'Case number')).toBeFocused();
+  await expectAccessible(page);
+  await fill(page, { 'Case number': 'CV-1' });
+  await expect(
+    text(page, 'Check: Recipient, Client, Street address and 6 more')
+  ).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(input(page, 'Case number')).toHaveValue('CV-1');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'New job')).toBeVisible();
+});
+
+test('refusals stand beside their fields, and coordinates rescue an unknown ZIP', async ({
+  page,
+  office,
+  server,
+}) => {
+  await startJob(page, office);
+  await fill(page, { 'ZIP code': '00001' });
+  await expect(text(page, /^No location is known/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Check: ZIP code')).toBeVisible();
+
+  await fill(page, { 'Exact coordinates': '29.7615, 95.3602' });
+  await button(page, 'Save').click();
+  await expect(text(page, /West longitudes need a minus sign/)).toBeVisible();
+  await fill(page, { 'Exact coordinates': `29°45'41.4"N 95°21'36.7"W` });
+  await expect(text(page, '29.761500, -95.360194')).toBeVisible();
+
+  await office.call('PUT', `/users/${server.id}`, { active: false });
+  await button(page, 'Save').click();
+  await expect(text(page, 'This user is deactivated')).toBeVisible();
+  await choose(page, 'Assigned server', 'Dana Whitfield (coordinator)');
+  await save(page);
+  expect(await allJobs(office)).toMatchObject([{ pinSource: 'manual' }]);
+
+  // It is on the coordinator's own list, with no sync asked for.
+  await row(page, 'María Núñez').click();
+  await expect(button(page, 'New Attempt')).toBeVisible();
+});
+
+test('offline, then with a lost reply, one job is made', async ({
+  page,
+  context,
+  office,
+  server: _,
+}) => {
+  await startJob(page, office);
+  await tick(page, 'Use the ZIP center');
+  await context.setOffline(true);
+  await expect(text(page, 'Saving needs a connection')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Not saved')).toBeVisible();
+  await context.setOffline(false);
+
+  await loseReply(page, '/jobs');
+  await button(page, 'Save').click();
+  await expect.poll(() => allJobs(office)).toHaveLength(1);
+  await expect(text(page, 'Not saved')).toBeVisible();
+  await fill(page, { Recipient: 'María Núñez Jr.' });
+  await save(page);
+  expect(await allJobs(office)).toMatchObject([
+    { recipientName: 'María Núñez Jr.' },
+  ]);
+});
+
+test('an edit keeps both its own changes and a colleague’s', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { Recipient: 'Jordan B. Avery' });
+  await office.call('PUT', `/jobs/${job.id}`, {
+    ...job,
+    dueDate: '2099-07-04',
+  });
+
+  await button(page, 'Save').click();
+  await expect(text(page, /^Someone else changed/)).toBeVisible();
+  await expect(input(page, 'Due date')).toHaveValue('2099-07-04');
+  await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
+  await save(page);
+
+  await expect(text(page, 'Jordan B. Avery')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Jordan B. Avery')).toContainText('Jul 4');
+});
+
+test('a new address never keeps the old coordinates unasked', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { 'Street address': '6100 Main St', 'ZIP code': '77005' });
+  await button(page, 'Save').click();
+  await expect(text(page, /^Replace, clear or keep/)).toBeVisible();
+
+  await fill(page, { 'Exact coordinates': '' });
+  await tick(page, 'Use the ZIP center');
+  await save(page);
+  const [moved] = await allJobs(office);
+  expect(moved.pinSource).toBe('zip');
+  expect(moved.lon).not.toBe(job.lon);
+});
+
+test('only a job with no attempts is deleted', async ({
+  page,
+  office,
+  server,
+}) => {
+  await office.addJob(server);
+  const visited = await office.addJob(office.coordinator, {
+    recipientName: 'Pat Visited',
+  });
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { City: 'An edit that a delete need not ask about' });
+  await button(page, 'Delete job').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(row(page, 'Pat Visited')).toBeVisible();
+  await expect(row(page, 'Jordan Avery')).toBeHidden();
+
+  await editJob(page, 'Pat Visited');
+  await addAttempt(office, visited);
+  await button(page, 'Delete job').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(dialog(page)).toContainText('cannot be deleted');
+  await button(page, 'Go back').click();
+  await button(page, 'Back').click();
+  await button(page, /^Edit/).click();
+  await expect(text(page, /^A job with attempts cannot/)).toBeVisible();
+  await expect(button(page, 'Delete job')).toBeHidden();
+});
+
+test('a job is closed, reopened and cancelled', async ({
+  page,
+  context,
+  office,
+  server,
+}) => {
+  await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await row(page, 'Jordan Avery').click();
+  await expect(text(page, 'Sam Ortega')).toBeVisible();
+
+  await button(page, 'Close as non-served').click();
+  await context.setOffline(true);
+  await button(dialog(page), 'Close job').click();
+  await expect(dialog(page)).toContainText('needs a connection');
+  await expectAccessible(page);
+  await context.setOffline(false);
+  await button(dialog(page), 'Close job').click();
+  await expect(text(page, 'Non-served')).toBeVisible();
+
+  await button(page, 'Reopen job').click();
+  await button(dialog(page), 'Reopen').click();
+  await button(page, 'Cancel job').click();
+  await button(dialog(page), 'Cancel job').click();
+  await expect(button(page, 'Reopen job')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Jordan Avery')).toContainText('Cancelled');
+});

@@ -1,0 +1,122 @@
+import { expect, expectAccessible, signIn, test } from '../support';
+import {
+  button,
+  choose,
+  chooseHarris,
+  dialog,
+  fill,
+  input,
+  row,
+  save,
+  text,
+  tick,
+} from './desk';
+
+const allRules = async (office) => (await office.get('/rules')).items;
+
+async function openRules(page, office) {
+  await signIn(page, office.coordinator);
+  await button(page, 'Rules').click();
+}
+
+test('a rule is created, edited and deleted', async ({ page, office }) => {
+  const client = await office.addClient('Lone Star Law');
+  await openRules(page, office);
+  await expect(text(page, 'No rules yet')).toBeVisible();
+  await button(page, 'New rule').click();
+  await chooseHarris(page);
+  await choose(page, 'Client', 'Lone Star Law');
+  await tick(page, 'Description');
+  await expect(text(page, /^Also required when nobody/)).toBeVisible();
+  await choose(page, 'Applies to', 'Any service');
+  await expect(text(page, /^Also required when nobody/)).toBeHidden();
+  await tick(page, 'Sunday');
+  await fill(page, {
+    'Minimum photos': '2',
+    'Maximum GPS accuracy': ' 50 m',
+    'Maximum distance': '500 ft',
+    'Your own questions': 'Gate code [if any]?\n',
+    'Minimum age of a substitute': '16',
+  });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Type whole meters, such as 200')).toBeVisible();
+  await expectAccessible(page);
+  await fill(page, { 'Maximum distance': '1,000' });
+  await save(page);
+
+  expect(await allRules(office)).toMatchObject([
+    {
+      state: 'TX',
+      county: 'Harris County',
+      clientId: client.id,
+      appliesTo: 'service',
+      requiredFields: ['description', 'Gate code [if any]?'],
+      minPhotos: 2,
+      maxAccuracyM: 50,
+      maxDistanceM: 1000,
+      noServiceDays: [0],
+      minRecipientAge: 16,
+    },
+  ]);
+  await expect(row(page, 'Harris County, Texas')).toContainText('Lone Star');
+  await expectAccessible(page);
+
+  await row(page, 'Harris County, Texas').click();
+  await choose(page, 'State', 'Ohio', 'ohio');
+  await choose(page, 'Client', 'Any client');
+  await fill(page, { 'Maximum distance': '' });
+  await save(page);
+  expect(await allRules(office)).toMatchObject([
+    { state: 'OH', county: null, clientId: null, maxDistanceM: null },
+  ]);
+
+  await row(page, 'Ohio').click();
+  await button(page, 'Delete rule').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(text(page, 'No rules yet')).toBeVisible();
+  expect(await allRules(office)).toEqual([]);
+});
+
+test('an edit outlasts a colleague’s change, and their delete', async ({
+  page,
+  office,
+}) => {
+  const rule = await office.addRule();
+  const path = `/rules/${rule.id}`;
+  await openRules(page, office);
+  await row(page, 'Harris County').click();
+  await fill(page, { 'Minimum photos': '3' });
+
+  await office.call('PUT', path, { ...rule, maxDistanceM: 200 });
+  await button(page, 'Save').click();
+  await expect(text(page, /^Someone else changed/)).toBeVisible();
+  await expect(input(page, 'Maximum distance')).toHaveValue('200');
+
+  await office.call('DELETE', path);
+  await button(page, 'Save').click();
+  await expect(text(page, 'No such rule.')).toBeVisible();
+  await expect(input(page, 'Minimum photos')).toHaveValue('3');
+});
+
+test('offline, the rules say so and a form is kept', async ({
+  page,
+  context,
+  office,
+}) => {
+  await signIn(page, office.coordinator);
+  await context.setOffline(true);
+  await button(page, 'Rules').click();
+  await expect(text(page, 'Rules need a connection')).toBeVisible();
+  await button(page, 'New rule').click();
+  await choose(page, 'State', 'Texas', 'tex');
+  await fill(page, { 'Minimum photos': '4' });
+  await expect(text(page, 'The choices need a connection')).toHaveCount(2);
+  await button(page, 'Save').click();
+  await expect(text(page, 'Not saved')).toBeVisible();
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await expect(text(page, 'The choices need a connection')).toHaveCount(0);
+  await save(page);
+  await expect(row(page, 'Texas')).toContainText('4 photos');
+});
