@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type QueryClient, hydrate } from '@tanstack/react-query';
+import { type QueryClient, hashKey, hydrate } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { Mutex } from 'async-mutex';
@@ -23,6 +23,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
   private readonly queryClient: QueryClient;
   private readonly storage: ReturnType<typeof chunkedStorage>;
   private readonly key: string;
+  private readonly hash: string;
   private readonly empty: Value;
   private written: Value;
 
@@ -35,17 +36,20 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     this.queryClient = queryClient;
     this.storage = chunkedStorage(store);
     this.key = key;
+    this.hash = hashKey([STORED, key]);
     this.empty = empty;
     this.written = empty;
     queryClient.setQueryDefaults([STORED], { gcTime: Infinity });
   }
 
+  // Every render reads this, and `getQueryData` would hash the key each time.
   get = () =>
-    this.queryClient.getQueryData<Value>([STORED, this.key]) ?? this.empty;
+    this.queryClient.getQueryCache().get<Value>(this.hash)?.state.data ??
+    this.empty;
 
   subscribe = (listener: () => void) =>
     this.queryClient.getQueryCache().subscribe(({ query }) => {
-      if (this.owns(query)) listener();
+      if (query.queryHash === this.hash) listener();
     });
 
   /** Unlike the persister's own restore, a failed read deletes nothing. */
@@ -76,10 +80,6 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     });
   }
 
-  private owns({ queryKey }: { queryKey: readonly unknown[] }) {
-    return queryKey[0] === STORED && queryKey[1] === this.key;
-  }
-
   private async write() {
     const { queryClient, storage, key } = this;
     const value = this.get();
@@ -89,7 +89,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
       queryClient,
       buster: FORMAT_VERSION,
       dehydrateOptions: {
-        shouldDehydrateQuery: (query) => this.owns(query),
+        shouldDehydrateQuery: (query) => query.queryHash === this.hash,
         shouldDehydrateMutation: () => false,
       },
       // A new persister writes at once, and `retry` alone hears of a failure.
