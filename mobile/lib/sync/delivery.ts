@@ -41,7 +41,8 @@ export class Delivery {
    */
   async run(confirmedPhotoIds = this.record.sentPhotoIds): Promise<void> {
     const { queue, record } = this;
-    const badPhoto = await this.sendPhotos(confirmedPhotoIds);
+    const { isWithdrawn, badPhoto } = await this.sendPhotos(confirmedPhotoIds);
+    if (isWithdrawn) return;
     // The backend may already hold a locked attempt, and only it can say.
     if (badPhoto && !record.isLocked) return this.reject(badPhoto);
 
@@ -76,7 +77,7 @@ export class Delivery {
     let sentPhotoIds = confirmedIds;
     let badPhoto: UploadFailure | null = null;
     for (const shot of form.photos) {
-      if (!queue.stillAs(record)) break;
+      if (!queue.stillAs(record)) return { isWithdrawn: true, badPhoto };
       if (sentPhotoIds.includes(shot.id)) continue;
       if (!body.photoIds.includes(shot.id)) continue;
       const failure = await this.sendPhoto(shot);
@@ -85,7 +86,7 @@ export class Delivery {
       sentPhotoIds = [...sentPhotoIds, shot.id];
       await queue.note(record, { sentPhotoIds });
     }
-    return badPhoto;
+    return { isWithdrawn: false, badPhoto };
   }
 
   private async sendPhoto(shot: Shot): Promise<UploadFailure | null> {
