@@ -37,6 +37,10 @@ export const hasPoorFix = ({ fix }: Pick<Draft, 'fix'>, plan: FormPlan) =>
 export const hasEditedTime = (draft: Draft) =>
   Date.parse(draft.attemptedAt) !== Date.parse(draft.createdAt);
 
+/** "Other" says nothing by itself, so it needs a note. */
+export const hasOtherReason = (draft: Draft) =>
+  draft.outcome === 'nonservice' && draft.nonServiceReason === 'other';
+
 const ageIn = (answer: string) =>
   /^\d+$/.test(answer) && Number(answer) <= OLDEST_AGE ? Number(answer) : null;
 
@@ -93,10 +97,8 @@ function findAnswerFault(
   }
 
   if (answer.replaceAll(LOW_ACCURACY_NOTE, '').trim() === '') {
-    const isOtherReason =
-      draft.outcome === 'nonservice' && draft.nonServiceReason === 'other';
     if (findConcerns(draft, plan).length > 0) return { fault: 'unexplained' };
-    if (isRequired || isOtherReason) return { fault: 'missing' };
+    if (isRequired || hasOtherReason(draft)) return { fault: 'missing' };
   }
   const reserved = hasPoorFix(draft, plan) ? LOW_ACCURACY_NOTE.length + 1 : 0;
   return findTypingFault(field, answer, LIMITS.notesLength - reserved);

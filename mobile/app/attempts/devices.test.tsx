@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   choose,
@@ -76,6 +76,20 @@ describe('location', () => {
     Object.assign(gps, { isOn: false, permission: DENIED });
     await openScreen();
     expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+
+    await press('Save');
+    expect(screen.getByText('Wait for a GPS fix')).toBeOnTheScreen();
+    expect(screen.getByText(/Turn on Location/)).toBeOnTheScreen();
+  });
+
+  it('waits for the prompt’s answer, even if the app returns first', async () => {
+    let allow;
+    gps.answer = new Promise((resolve) => (allow = resolve));
+    await openScreen();
+    await returnFromSettings();
+    await act(async () => allow({ granted: true }));
+    await standAt(0);
+    expect(screen.getByText('GPS fix held')).toBeOnTheScreen();
   });
 });
 

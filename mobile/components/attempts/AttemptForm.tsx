@@ -28,9 +28,11 @@ function FormScreen() {
   const scroll = useRef<ScrollView>(null);
   const basis = useAttemptState(({ draft }) => draft.basis);
   const isEdit = useAttemptState((state) => state.isEdit);
-  const obstacle = useAttemptState(({ gps }) =>
-    isEdit || gps.access === 'granted' ? null : gps.access
-  );
+  const obstacle = useAttemptState(({ gps: { access }, blockedSaves }) => {
+    if (isEdit || access === 'granted') return null;
+    // A blocked Save has fields to point at, so it needs the form.
+    return access === 'denied' || blockedSaves === 0 ? access : null;
+  });
   const [waived, setWaived] = useState<typeof obstacle>(null);
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Demand } from '@psf/core';
+import { type Demand, hasOtherReason } from '@psf/core';
 
 import { demandSource } from '@/lib/attempts/wording';
 
@@ -15,9 +15,7 @@ export function RuleFields() {
   const fields = useAttemptState(({ plan }) => plan.fields);
   const ownNotesHint = useAttemptState(({ draft, concerns }) => {
     if (concerns.length > 0) return 'required';
-    const isOtherReason =
-      draft.outcome === 'nonservice' && draft.nonServiceReason === 'other';
-    return isOtherReason ? 'requiredForOther' : 'optional';
+    return hasOtherReason(draft) ? 'requiredForOther' : 'optional';
   });
 
   const requiredBy = (demand: Demand<string>) =>

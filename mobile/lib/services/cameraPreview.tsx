@@ -58,6 +58,7 @@ export function CameraPreview({
       ref={camera}
       style={StyleSheet.absoluteFill}
       facing="back"
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       onCameraReady={() => onReady({ hasTorch: true })}
       onMountError={onError}

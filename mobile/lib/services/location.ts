@@ -35,15 +35,15 @@ async function readAccess(shouldAsk: boolean): Promise<LocationAccess> {
 
 function watchOnce({ shouldAsk, onAccess, onReading }: LocationWatcher) {
   let isStopped = false;
+  let isAsking = shouldAsk;
 
   async function reportAccess(mayAsk: boolean) {
-    const access = await readAccess(mayAsk);
+    const access = await readAccess(mayAsk).finally(() => (isAsking = false));
     if (!isStopped) onAccess(access);
     return access;
   }
 
-  async function subscribe() {
-    const access = await reportAccess(shouldAsk);
+  async function subscribe(access: LocationAccess) {
     if (isStopped || access === 'denied' || access === 'off') return null;
 
     const isFresh = createFreshnessCheck(Date.now());
@@ -63,23 +63,29 @@ function watchOnce({ shouldAsk, onAccess, onReading }: LocationWatcher) {
   }
 
   // A watch that fails is one that never reports: the form offers Retry.
-  const subscription = subscribe().catch(() => null);
-  return () => {
-    isStopped = true;
-    void subscription.then((active) => active?.remove());
+  const subscription = reportAccess(shouldAsk)
+    .then(subscribe)
+    .catch(() => null);
+  return {
+    isAsking: () => isAsking,
+    stop() {
+      isStopped = true;
+      void subscription.then((active) => active?.remove());
+    },
   };
 }
 
 export const watchLocation: WatchLocation = (watcher) => {
-  let stop = watchOnce(watcher);
-  // Access may have changed in the device's settings.
+  let watch = watchOnce(watcher);
+  // Access may have changed in the device's settings. The system's prompt also
+  // counts as leaving the app, and its answer can come after the return.
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    stop();
-    stop = watchOnce({ ...watcher, shouldAsk: false });
+    if (state !== 'active' || watch.isAsking()) return;
+    watch.stop();
+    watch = watchOnce({ ...watcher, shouldAsk: false });
   });
   return () => {
     foreground.remove();
-    stop();
+    watch.stop();
   };
 };

@@ -14,7 +14,7 @@ export const hasServicesEnabledAsync = async () => gps.isOn;
 export const getForegroundPermissionsAsync = async () => gps.permission;
 
 export async function requestForegroundPermissionsAsync() {
-  gps.permission = gps.answer;
+  gps.permission = await gps.answer;
   return gps.permission;
 }
 
