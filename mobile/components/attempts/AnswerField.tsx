@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { TextInputProps } from 'react-native';
 
+import type { TFunction } from 'i18next';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,13 +20,23 @@ import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
 // Autocorrect would turn an unusual name into a common word.
 const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
 
-const KEYBOARDS: Partial<Record<CatalogueField, TextInputProps>> = {
-  personServed: NAME,
+const typingAids = (
+  t: TFunction
+): Partial<Record<CatalogueField, TextInputProps>> => ({
+  personServed: {
+    ...NAME,
+    placeholder: t('attempts.placeholder.personServed'),
+  },
   spokeWith: NAME,
   age: { inputMode: 'numeric' },
-  description: { multiline: true },
-  notes: { multiline: true },
-};
+  features: { placeholder: t('attempts.placeholder.features') },
+  vehicles: { placeholder: t('attempts.placeholder.vehicles') },
+  description: {
+    multiline: true,
+    placeholder: t('attempts.placeholder.description'),
+  },
+  notes: { multiline: true, placeholder: t('attempts.placeholder.notes') },
+});
 
 interface AnswerFieldProps {
   field: string;
@@ -81,7 +92,7 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
           value={value}
           onChangeText={onChange}
           autoComplete="off"
-          {...(isCatalogueField(field) && KEYBOARDS[field])}
+          {...(isCatalogueField(field) && typingAids(t)[field])}
         />
       )}
       {recipient !== null && value === '' && (

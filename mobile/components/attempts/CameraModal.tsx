@@ -12,9 +12,11 @@ import { LIMITS } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { photoCountText } from '@/lib/attempts/problemWording';
+import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { CameraPreview } from '@/lib/services/cameraPreview';
 import type { Shutter } from '@/lib/services/cameraTypes';
 import { haptics } from '@/lib/services/haptics';
@@ -23,13 +25,41 @@ import { useAttemptState, useOpenAttempt } from './AttemptContext';
 
 type Phase = 'starting' | 'ready' | 'busy' | 'failed' | 'shotFailed';
 
+/** The count against the minimum, beside the last photo taken. */
+function Tally() {
+  const { t } = useTranslation();
+  const countText = useAttemptState(photoCountText);
+  const photos = useAttemptState(({ draft }) => draft.photos);
+  const [last] = useLocalPhotos(photos.slice(-1));
+  return (
+    <View className="min-h-18 flex-row items-center justify-center gap-3 px-6">
+      {last && (
+        <View className="size-12 overflow-hidden rounded-sm">
+          <Picture
+            source={last.source}
+            alt={t('attempts.camera.lastShot')}
+            contentFit="cover"
+          />
+        </View>
+      )}
+      <Text
+        role="status"
+        variant="heading"
+        tone="onSolid"
+        className="shrink"
+      >
+        {countText}
+      </Text>
+    </View>
+  );
+}
+
 /** Takes shot after shot, and closes itself on the one that meets the minimum. */
 export function CameraModal({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { store } = useOpenAttempt();
   const { top, bottom } = useSafeAreaInsets();
   const palette = usePalette();
-  const countText = useAttemptState(photoCountText);
   const shutter = useRef<Shutter>(null);
   const [phase, setPhase] = useState<Phase>('starting');
   const [torch, setTorch] = useState<'absent' | 'off' | 'on'>('absent');
@@ -66,14 +96,7 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
         className="flex-1 bg-night"
         style={{ paddingTop: top, paddingBottom: bottom }}
       >
-        <Text
-          role="status"
-          variant="heading"
-          tone="onSolid"
-          className="px-6 py-4 text-center"
-        >
-          {countText}
-        </Text>
+        <Tally />
         <View className="flex-1 justify-end">
           <CameraPreview
             ref={shutter}

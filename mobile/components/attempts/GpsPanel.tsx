@@ -1,9 +1,9 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
-import { distanceBetween, formatWallClock, hasPoorFix } from '@psf/core';
+import { distanceBetween, hasPoorFix } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
@@ -15,9 +15,14 @@ import { movedSinceFix } from '@/lib/attempts/fixTracker';
 import { type GpsStatus, gpsStatusOf } from '@/lib/attempts/gpsStatus';
 import { accuracyText, lengthText } from '@/lib/attempts/wording';
 import { coordinatesText } from '@/lib/jobs/presentation';
+import { recordedTime } from '@/lib/jobs/timeText';
 
 import { Anchor } from './Anchor';
 import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+
+/** With less room than this, the button drops below the status. */
+const STATUS_WIDTH = 136;
+const FIGURE = 'min-w-[45%] max-w-full grow';
 
 const isTrouble = (status: GpsStatus) => status === 'none' || status === 'poor';
 
@@ -54,19 +59,25 @@ function Figures() {
       : t('attempts.gps.withLimit', { label, limit: lengthText(limitM) });
   const origin = pin.pinSource === 'zip' ? 'fromZipCenter' : 'distance';
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-      <Fact
-        label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
-        value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
-        tone={hasPoorFix({ fix }, plan) ? 'warning' : 'strong'}
-      />
-      <Fact
-        label={labelled(t(`attempts.gps.${origin}`), maxDistanceM)}
-        value={
-          distanceM === null ? t('attempts.gps.unknown') : lengthText(distanceM)
-        }
-        tone={isFar ? 'warning' : 'strong'}
-      />
+    <View className="flex-row flex-wrap gap-x-2 gap-y-2">
+      <View className={FIGURE}>
+        <Fact
+          label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
+          value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
+          tone={hasPoorFix({ fix }, plan) ? 'warning' : 'strong'}
+        />
+      </View>
+      <View className={FIGURE}>
+        <Fact
+          label={labelled(t(`attempts.gps.${origin}`), maxDistanceM)}
+          value={
+            distanceM === null
+              ? t('attempts.gps.unknown')
+              : lengthText(distanceM)
+          }
+          tone={isFar ? 'warning' : 'strong'}
+        />
+      </View>
     </View>
   );
 }
@@ -79,8 +90,13 @@ function Advice({ status }: { status: GpsStatus }) {
   const movedM = useAttemptState(({ gps, plan, isEdit }) =>
     isEdit ? null : movedSinceFix(gps, plan.maxAccuracyM.value)
   );
+  const access = useAttemptState(({ gps, isEdit }) =>
+    isEdit ? null : gps.access
+  );
   const lines = [
-    status === 'none' && t('attempts.gps.noneAdvice'),
+    (access === 'off' || access === 'approximate') &&
+      `${t(`attempts.access.${access}.title`)}. ${t(`attempts.access.${access}.steps`)}`,
+    status === 'none' && access !== 'off' && t('attempts.gps.noneAdvice'),
     status === 'poor' &&
       t(isAccepted ? 'attempts.gps.poorAccepted' : 'attempts.gps.poorAdvice'),
     movedM !== null &&
@@ -118,7 +134,8 @@ export function GpsPanel() {
   const fix = useAttemptState(({ draft }) => draft.fix);
   const isEdit = useAttemptState((state) => state.isEdit);
   const error = useErrorAt('fix');
-  const time = fix ? formatWallClock(fix.at, t('common.patterns.time')) : '';
+  const { fontScale } = useWindowDimensions();
+  const time = fix ? recordedTime(fix.at, 'time') : '';
 
   return (
     <Anchor place="fix">
@@ -130,24 +147,29 @@ export function GpsPanel() {
         )}
       >
         <View className="min-h-12 flex-row flex-wrap items-center gap-2">
-          <View className="w-6 items-center">
-            <StatusMark status={status} />
-          </View>
-          <View className="shrink grow basis-[7rem]">
-            <Text
-              role="status"
-              variant="strong"
-              tone={isTrouble(status) ? 'warning' : 'ink'}
-            >
-              {t(`attempts.gps.${status}`, { time })}
-            </Text>
-            <Text
-              selectable
-              variant="caption"
-              tone="muted"
-            >
-              {fix ? coordinatesText(fix) : t('attempts.gps.noCoordinates')}
-            </Text>
+          <View
+            className="shrink grow basis-[8.5rem] flex-row items-center gap-2"
+            style={{ minWidth: STATUS_WIDTH * Math.min(fontScale, 1.75) }}
+          >
+            <View className="w-6 items-center">
+              <StatusMark status={status} />
+            </View>
+            <View className="flex-1">
+              <Text
+                role="status"
+                variant="strong"
+                tone={isTrouble(status) ? 'warning' : 'ink'}
+              >
+                {t(`attempts.gps.${status}`, { time })}
+              </Text>
+              <Text
+                selectable
+                variant="caption"
+                tone="muted"
+              >
+                {fix ? coordinatesText(fix) : t('attempts.gps.noCoordinates')}
+              </Text>
+            </View>
           </View>
           {!isEdit && (
             <Button

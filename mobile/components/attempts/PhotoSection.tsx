@@ -102,7 +102,13 @@ export function PhotoSection() {
               <Text variant="heading">{t('attempts.photos.take')}</Text>
               <Text
                 variant="value"
-                tone={error ? 'danger' : 'muted'}
+                tone={
+                  error
+                    ? 'danger'
+                    : count < minPhotos.value
+                      ? 'muted'
+                      : 'success'
+                }
               >
                 {countText}
               </Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Draft, answerTo, formatWallClock } from '@psf/core';
+import { type Draft, answerTo } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +11,7 @@ import { ErrorLine } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
+import { recordedTime } from '@/lib/jobs/timeText';
 
 interface ResumeOfferProps {
   draft: Draft;
@@ -53,10 +54,7 @@ export function ResumeOffer({ draft, onResume, onDiscard }: ResumeOfferProps) {
       <Card>
         <Fact
           label={t('attempts.resume.started')}
-          value={formatWallClock(
-            draft.createdAt,
-            t('common.patterns.datetime')
-          )}
+          value={recordedTime(draft.createdAt)}
         />
         <Fact
           label={t('attempts.outcome')}

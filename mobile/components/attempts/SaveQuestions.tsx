@@ -2,12 +2,13 @@ import type { ComponentProps } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Fix, distanceBetween, formatWallClock } from '@psf/core';
+import { type Fix, distanceBetween } from '@psf/core';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Fact } from '@/components/ui/Fact';
 import type { Question } from '@/lib/attempts/saveSteps';
 import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
+import { recordedTime } from '@/lib/jobs/timeText';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
 import { ConcernBanners } from './ConcernBanners';
@@ -87,7 +88,7 @@ export function SaveQuestions() {
         <>
           <Fact
             label={t('attempts.whichFix.earlier', {
-              time: formatWallClock(fix.at, t('common.patterns.time')),
+              time: recordedTime(fix.at, 'time'),
             })}
             value={describe(fix)}
           />
@@ -100,7 +101,9 @@ export function SaveQuestions() {
         </>
       ),
       // The one nearer the address is the likelier, so it gets the main button.
-      actions: [goBack, ...(isHereNearer ? [keep, renew] : [renew, keep])],
+      actions: [goBack, ...(isHereNearer ? [keep, renew] : [renew, keep])].map(
+        (action) => ({ ...action, className: 'w-full' })
+      ),
     };
   }
 

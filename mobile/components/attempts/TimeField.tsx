@@ -1,9 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatWallClock, hasEditedTime } from '@psf/core';
+import { hasEditedTime } from '@psf/core';
 
 import { DateField } from '@/components/ui/DateField';
+import { recordedTime } from '@/lib/jobs/timeText';
 
 import { Anchor } from './Anchor';
 import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
@@ -25,7 +26,7 @@ export function TimeField() {
           changedFrom === null
             ? undefined
             : t('attempts.timeChanged', {
-                time: formatWallClock(changedFrom, t('common.patterns.time')),
+                time: recordedTime(changedFrom, 'time'),
               })
         }
         error={error}
