@@ -1,5 +1,15 @@
 import { CompiledQuery, type Dialect, PostgresDialect } from 'kysely';
+import { Socket } from 'node:net';
 import pg from 'pg';
+
+/** After this long without a word, each side takes the other for gone. */
+const SILENCE_MS = 120_000;
+
+// With `synchronous_commit` off, a commit is reported before it is on disk.
+const SESSION_SETTINGS = `
+  select set_config('idle_in_transaction_session_timeout', '${SILENCE_MS}', false),
+    case when current_setting('synchronous_commit') = 'off'
+      then set_config('synchronous_commit', 'on', false) end`;
 
 const ignore = () => undefined;
 
@@ -7,7 +17,11 @@ export function postgresDialect(url: string): Dialect {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 5000,
-    keepAlive: true,
+    // A query timeout would return the connection to the pool mid-transaction.
+    stream: () => {
+      const socket = new Socket();
+      return socket.setTimeout(SILENCE_MS, () => socket.destroy());
+    },
   });
   // A lost connection fails its own query and leaves the pool. Unheard, its
   // error event would end the process too.
@@ -15,14 +29,8 @@ export function postgresDialect(url: string): Dialect {
   pool.on('connect', (client) => client.on('error', ignore));
   return new PostgresDialect({
     pool,
-    // With this off, a commit is reported before it is on disk.
     onCreateConnection: async (connection) => {
-      await connection.executeQuery(
-        CompiledQuery.raw(
-          `select set_config('synchronous_commit', 'on', false)
-           where current_setting('synchronous_commit') = 'off'`
-        )
-      );
+      await connection.executeQuery(CompiledQuery.raw(SESSION_SETTINGS));
     },
   });
 }

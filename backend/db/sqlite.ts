@@ -9,9 +9,11 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { statSync } from 'node:fs';
 
 class Driver extends SqliteDriver {
   readonly #file: Sqlite.Database;
+  readonly #inode: number;
 
   constructor(file: Sqlite.Database) {
     const statements = new LRUCache<string, Sqlite.Statement>({
@@ -25,6 +27,15 @@ class Driver extends SqliteDriver {
       },
     });
     this.#file = file;
+    this.#inode = statSync(file.name).ino;
+  }
+
+  // SQLite would go on committing to a file that has been deleted.
+  override async acquireConnection() {
+    if (statSync(this.#file.name).ino !== this.#inode) {
+      throw new Error('The database file was replaced while it was open.');
+    }
+    return super.acquireConnection();
   }
 
   // A deferred transaction fails, rather than waits, if another process writes.

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import { isUtf8 } from 'node:buffer';
 
 import { attemptRoutes } from '../attempts/routes';
 import { ANYONE, guardRoutes } from '../auth/guard';
@@ -9,7 +10,7 @@ import { clientRoutes } from '../clients/routes';
 import { jobRoutes } from '../jobs/routes';
 import { photoRoutes } from '../photos/routes';
 import { placeRoutes } from '../places/routes';
-import { notFound } from '../refusal';
+import { Refusal, notFound } from '../refusal';
 import { ruleRoutes } from '../rules/routes';
 import type { Stores } from '../stores';
 import { userRoutes } from '../users/routes';
@@ -29,14 +30,17 @@ export async function api(app: FastifyInstance, { db, media }: Stores) {
   // Below a few packets, compressing costs more than it saves.
   await app.register(compress, { threshold: 4096, globalDecompression: false });
 
-  // Many clients label even an empty POST or DELETE as JSON.
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, body, done) =>
-      body ? parseJson(request, body, done) : done(null)
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      // Many clients label even an empty POST or DELETE as JSON.
+      if (body.length === 0) done(null);
+      else if (isUtf8(body)) void parseJson(request, body.toString(), done);
+      else done(new Refusal('malformed', 'The body is not valid UTF-8.'));
+    }
   );
 
   app.addHook('onRequest', (_request, reply, done) => {

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, it } from 'vitest';
+
+import { buildApp } from '../app';
+import { startTestBackend } from '../testing';
+import {
+  PASSWORD,
+  attemptOn,
+  callerAt,
+  makeJpeg,
+  openOffice,
+  photoFor,
+  ruleInput,
+  signInAt,
+} from '../testing/office';
+
+const backend = await startTestBackend();
+afterAll(backend.close);
+const { office, server, client, hire, addJob, jobInput } = await openOffice(
+  backend.url
+);
+
+const [expired, deactivated, unrelated, former, coordinator] = [
+  await hire('coordinator'),
+  await hire('coordinator'),
+  await hire(),
+  await hire(),
+  await hire('coordinator'),
+];
+await backend.db
+  .updateTable('sessions')
+  .set({ usedAt: Date.now() - 31 * 86_400_000 })
+  .where('userId', '=', expired.id)
+  .execute();
+await office.put(`/users/${deactivated.id}`, { active: false });
+await addJob({ assignedUserId: unrelated.id });
+
+const job = await addJob({ assignedUserId: former.id });
+await office.put(`/jobs/${job.id}`, jobInput());
+const jpeg = await makeJpeg();
+const attempt = attemptOn(job);
+const photo = photoFor(attempt, jpeg);
+await server.post('/photos', photo.form);
+await server.post('/attempts', { ...attempt, photoIds: [photo.id] });
+
+const newRule = async () => (await office.post('/rules', ruleInput())).body;
+const newUser = () => ({
+  email: `${randomUUID()}@example.com`,
+  name: 'New',
+  role: 'server',
+  password: PASSWORD,
+});
+
+const CALLERS = {
+  nobody: callerAt(backend.url),
+  expired,
+  deactivated,
+  unrelated,
+  former,
+  assignee: server,
+  coordinator,
+};
+const TURNED_AWAY = {
+  nobody: '401 sessionEnded',
+  expired: '401 sessionEnded',
+  deactivated: '401 deactivated',
+};
+
+const ANYONE = Object.keys(CALLERS);
+const SIGNED_IN = ['unrelated', 'former', 'assignee', 'coordinator'];
+const EVER_ASSIGNED = ['former', 'assignee'];
+const READERS = ['assignee', 'coordinator'];
+const OFFICE = ['coordinator'];
+
+/** The route, who gets through, and the id and body of a sound request. */
+const DOORS: [string, string[], (() => unknown)?][] = [
+  ['GET /health', ANYONE],
+  [
+    'POST /auth/login',
+    ANYONE,
+    () => ({ body: { email: server.email, password: PASSWORD } }),
+  ],
+  ['GET /auth/me', SIGNED_IN],
+  ['POST /auth/logout', SIGNED_IN],
+  [
+    'POST /auth/password',
+    SIGNED_IN,
+    () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
+  ],
+  ['GET /users', OFFICE],
+  ['POST /users', OFFICE, () => ({ body: newUser() })],
+  ['PUT /users/:id', OFFICE, () => ({ id: server.id, body: { name: 'Sam' } })],
+  ['GET /clients', OFFICE],
+  ['POST /clients', OFFICE, () => ({ body: { name: randomUUID() } })],
+  ['PUT /clients/:id', OFFICE, () => ({ id: client.id, body: client })],
+  ['GET /rules', SIGNED_IN],
+  ['POST /rules', OFFICE, () => ({ body: ruleInput() })],
+  [
+    'PUT /rules/:id',
+    OFFICE,
+    async () => ({ ...(await newRule()), body: ruleInput() }),
+  ],
+  ['DELETE /rules/:id', OFFICE, newRule],
+  ['GET /counties?state=TX', OFFICE],
+  ['POST /pins', OFFICE, () => ({ body: jobInput() })],
+  ['GET /jobs', OFFICE],
+  ['GET /jobs?assigned=me', SIGNED_IN],
+  ['POST /jobs', OFFICE, () => ({ body: jobInput() })],
+  ['GET /jobs/:id', OFFICE, () => job],
+  ['PUT /jobs/:id', OFFICE, () => ({ id: job.id, body: jobInput() })],
+  [
+    'POST /jobs/:id/status',
+    OFFICE,
+    () => ({ id: job.id, body: { status: 'open' } }),
+  ],
+  ['DELETE /jobs/:id', OFFICE, addJob],
+  ['POST /attempts', EVER_ASSIGNED, () => ({ body: attemptOn(job) })],
+  ['GET /attempts', OFFICE],
+  ['GET /attempts?assigned=me', SIGNED_IN],
+  ['GET /jobs/:id/attempts', READERS, () => job],
+  [
+    'POST /photos',
+    EVER_ASSIGNED,
+    () => ({ body: photoFor(attemptOn(job), jpeg).form }),
+  ],
+  ['GET /jobs/:id/photos', READERS, () => job],
+  ['GET /photos/:id', READERS, () => photo],
+  ['GET /photos/:id/thumbnail', READERS, () => photo],
+];
+
+it('has every route in the table', async () => {
+  const app = buildApp(backend.config, backend);
+  const routes: string[] = [];
+  app.addHook('onRoute', ({ method, url }) => {
+    const isCatchAll = ['/*', '/api/*'].includes(url);
+    if (method !== 'HEAD' && !isCatchAll) routes.push(`${method} ${url}`);
+  });
+  await app.ready();
+  await app.close();
+  const listed = DOORS.map(
+    ([door]) => door.replace(' ', ' /api').split('?')[0]
+  );
+  expect(routes.sort()).toEqual([...new Set(listed)].sort());
+});
+
+it.each(DOORS)('%s admits only %j', async (door, admitted, prepare) => {
+  const [method, pattern] = door.split(' ');
+  const answers = {};
+  const expected = {};
+  for (const [name, caller] of Object.entries(CALLERS)) {
+    const { id, body } = (await prepare?.()) ?? {};
+    const reply = await caller.send(method, pattern.replace(':id', id), body);
+    expect(reply.headers.get('cache-control')).toBe('no-store');
+    answers[name] =
+      reply.status < 300 ? 'in' : `${reply.status} ${reply.body.code}`;
+    expected[name] = admitted.includes(name)
+      ? 'in'
+      : (TURNED_AWAY[name] ?? '403 forbidden');
+    if (/logout|password/.test(door) && SIGNED_IN.includes(name)) {
+      Object.assign(caller, await signInAt(backend.url, caller.email));
+    }
+  }
+  expect(answers).toEqual(expected);
+});

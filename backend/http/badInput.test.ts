@@ -1,0 +1,284 @@
+import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, it } from 'vitest';
+
+import { problemSchema } from '@psf/core';
+
+import { startTestBackend } from '../testing';
+import {
+  PASSWORD,
+  attemptOn,
+  makeJpeg,
+  openOffice,
+  photoFor,
+  ruleInput,
+} from '../testing/office';
+
+const backend = await startTestBackend();
+afterAll(backend.close);
+const { office, server, client, addJob, jobInput } = await openOffice(
+  backend.url
+);
+
+// The coordinator holds the job, so that one caller gets past every door.
+const mine = { assignedUserId: office.id };
+const job = await addJob(mine);
+const rule = (await office.post('/rules', ruleInput())).body;
+const jpeg = await makeJpeg();
+const long = (length) => 'x'.repeat(length);
+
+const SOUND_BODIES = {
+  'POST /attempts': () =>
+    attemptOn(job, {
+      userId: office.id,
+      details: [{ field: 'age', value: '40' }],
+      flags: ['tooFar'],
+      fixAt: job.updatedAt,
+      basis: { ...job, rules: [rule] },
+    }),
+  'POST /jobs': () => jobInput({ id: randomUUID(), instructions: 'Side gate' }),
+  [`PUT /jobs/${job.id}`]: () => jobInput(mine),
+  [`POST /jobs/${job.id}/status`]: () => ({ status: 'open' }),
+  'POST /pins': () => jobInput(),
+  'POST /rules': () =>
+    ruleInput({ county: 'Harris', noServiceDays: [0], minRecipientAge: 16 }),
+  [`PUT /rules/${rule.id}`]: () => ruleInput(),
+  'POST /clients': () => ({ id: randomUUID(), name: randomUUID() }),
+  [`PUT /clients/${client.id}`]: () => client,
+  'POST /users': () => ({
+    email: `${randomUUID()}@x`,
+    name: 'A',
+    role: 'server',
+    password: PASSWORD,
+  }),
+  [`PUT /users/${server.id}`]: () => ({
+    email: 'b@x',
+    name: 'B',
+    active: true,
+    password: PASSWORD,
+  }),
+  'POST /auth/login': () => ({ email: 'b@x', password: PASSWORD }),
+  'POST /auth/password': () => ({
+    currentPassword: 'wrong',
+    newPassword: PASSWORD,
+  }),
+};
+
+it.each([
+  ['/attempts', { notes: long(10_001) }, 'notes'],
+  ['/attempts', { personServed: long(501) }, 'personServed'],
+  [
+    '/attempts',
+    { photoIds: Array.from({ length: 21 }, () => randomUUID()) },
+    'photoIds',
+  ],
+  ['/attempts', { notes: 'a\0b' }, 'notes'],
+  [
+    '/attempts',
+    { details: [{ field: 'age', value: '\ud83d' }] },
+    'details[0].value',
+  ],
+  ['/attempts', { lat: 90.1 }, 'lat'],
+  ['/attempts', { lon: '-95' }, 'lon'],
+  ['/attempts', { lat: 0, lon: 0 }, 'lat'],
+  ['/attempts', { attemptedAt: '2027-02-29T10:00:00Z' }, 'attemptedAt'],
+  ['/attempts', { attemptedAt: '2027-02-01T10:00:00' }, 'attemptedAt'],
+  ['/attempts', { nonServiceReason: null }, 'nonServiceReason'],
+  ['/attempts', { flags: ['jobClosed'] }, 'flags[0]'],
+  ['/jobs', { dueDate: '2027-04-31' }, 'dueDate'],
+  ['/jobs', { recipientName: '  ' }, 'recipientName'],
+  ['/rules', { minPhotos: 21 }, 'minPhotos'],
+  ['/users', { password: 'short' }, 'password'],
+])('names the fault in a POST to %s (%#)', async (path, changes, field) => {
+  const { status, body } = await office.post(path, {
+    ...SOUND_BODIES[`POST ${path}`](),
+    ...changes,
+  });
+  expect([status, body.code, Object.keys(body.fields)]).toEqual([
+    422,
+    'invalid',
+    [field],
+  ]);
+});
+
+it('takes text at its limit, in any script', async () => {
+  const notes = '語'.repeat(10_000);
+  expect(
+    (await office.post('/attempts', attemptOn(job, { notes }))).body.notes
+  ).toBe(notes);
+  // Incompressible, and longer than PostgreSQL could index as it is.
+  const name = Array.from({ length: 500 }, (_, n) =>
+    String.fromCodePoint(0x4e00 + ((n * 7919) % 20_000))
+  ).join('');
+  expect((await office.post('/clients', { name })).status).toBe(201);
+  expect(
+    (await addJob({ caseNumber: name, recipientName: '\ufdfa'.repeat(500) }))
+      .caseNumber
+  ).toBe(name);
+});
+
+it.each([
+  ['broken JSON', '{"id":', {}, 400, 'malformed'],
+  [
+    'bytes that are not UTF-8',
+    Buffer.from('{"notes":"\xe9"}', 'latin1'),
+    {},
+    400,
+    'malformed',
+  ],
+  ['no body', undefined, {}, 422, 'invalid'],
+  ['a list', [], {}, 422, 'invalid'],
+  [
+    'deep nesting',
+    `{"notes":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
+    {},
+    422,
+    'invalid',
+  ],
+  ['too much JSON', { notes: long(256 * 1024) }, {}, 413, 'tooLarge'],
+  ['a vast list', { details: Array(100_000).fill(1) }, {}, 413, 'tooLarge'],
+  [
+    'another type',
+    'a=1',
+    { 'content-type': 'text/plain' },
+    415,
+    'unsupportedType',
+  ],
+])('refuses %s', async (_name, body, headers, status, code) => {
+  const reply = await office.post('/attempts', body, headers);
+  expect([reply.status, reply.body.code]).toEqual([status, code]);
+});
+
+it.each([
+  ['/jobs/1', 422],
+  ['/jobs/%00', 422],
+  ['/jobs/%zz', 400],
+  [`/jobs/${randomUUID()}`, 404],
+  ['/jobs?q=a&q=b', 422],
+  ['/jobs?cursor=1', 422],
+  ['/jobs?assigned=you', 422],
+  ['/attempts?cursor=99999999999', 422],
+  ['/nothing', 404],
+])('answers GET %s with a %i problem', async (path, status) => {
+  const reply = await office.get(path);
+  expect([reply.status, problemSchema.isValidSync(reply.body)]).toEqual([
+    status,
+    true,
+  ]);
+});
+
+const odd = fc.oneof(
+  fc.jsonValue({ maxDepth: 2 }),
+  fc.string({ unit: 'binary', maxLength: 600, size: 'max' }),
+  fc.constantFrom(
+    undefined,
+    null,
+    '',
+    ' ',
+    '\0',
+    '\ud800',
+    '%',
+    '\\',
+    '---',
+    '__proto__',
+    'constructor',
+    -1,
+    0,
+    0.5,
+    2 ** 31,
+    1e308,
+    5e-324,
+    [],
+    [null],
+    {},
+    { length: 1 },
+    { toString: 1 },
+    job.id,
+    client.id,
+    '1000-01-01',
+    '2999-12-31T23:59:59.999999999+14:00',
+    '1000-01-01T00:00Z'
+  )
+);
+
+/** The body with one value, at any depth, replaced. */
+function spoil(body, place: number, value) {
+  const copy = { body: structuredClone(body) };
+  const places = [];
+  (function walk(parent) {
+    for (const key of Object.keys(parent)) {
+      places.push([parent, key]);
+      if (parent[key] && typeof parent[key] === 'object') walk(parent[key]);
+    }
+  })(copy);
+  const [parent, key] = places[place % places.length];
+  parent[key] = value;
+  return copy.body;
+}
+
+const neverFails = (numRuns, send) =>
+  fc.assert(
+    fc.asyncProperty(fc.noBias(fc.nat()), odd, async (place, value) => {
+      const { status, body } = await send(place, value);
+      expect(status).toBeLessThan(500);
+      if (status >= 400) problemSchema.validateSync(body);
+    }),
+    { seed: 20_270_106, numRuns }
+  );
+
+it.each(
+  Object.keys(SOUND_BODIES).map((route) => [
+    route.replace(/[\w-]{36}/, ':id'),
+    route,
+  ])
+)('has no body for %s that gives a 5xx', (_name, route) => {
+  const [method, path] = route.split(' ');
+  // Hashing a password is slow on purpose.
+  return neverFails(/user|auth/.test(path) ? 60 : 300, (place, value) =>
+    office.send(method, path, spoil(SOUND_BODIES[route](), place, value))
+  );
+});
+
+const asText = (value) =>
+  typeof value === 'string' ? value : JSON.stringify(value);
+
+it('has no query that gives a 5xx', () => {
+  const queries = [
+    'jobs?q',
+    'jobs?status',
+    'jobs?cursor',
+    'attempts?cursor',
+    'counties?state',
+  ];
+  return neverFails(300, (place, value) => {
+    const [path, name] = queries[place % queries.length].split('?');
+    return office.get(
+      `/${path}?${new URLSearchParams({ [name]: asText(value) })}`
+    );
+  });
+});
+
+it('has no photo that gives a 5xx', () => {
+  const parts = [
+    'id',
+    'attemptId',
+    'jobId',
+    'takenAt',
+    'lat',
+    'lon',
+    'sha256',
+    'constructor',
+  ];
+  return neverFails(300, (place, value) => {
+    const bytes = Buffer.from(
+      jpeg.subarray(0, place % 3 ? undefined : place % 700)
+    );
+    bytes[place % 400] = place % 256;
+    const changes =
+      place % 2 ? { [parts[(place >> 1) % parts.length]]: asText(value) } : {};
+    return office.post(
+      '/photos',
+      photoFor(attemptOn(job), bytes, changes).form
+    );
+  });
+});

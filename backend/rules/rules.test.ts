@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, it } from 'vitest';
+
+import { ruleSchema } from '@psf/core';
+
+import { startTestBackend } from '../testing';
+import { openOffice, ruleInput } from '../testing/office';
+
+const backend = await startTestBackend();
+afterAll(backend.close);
+const { office, server, addJob } = await openOffice(backend.url);
+
+const add = (changes = {}) => office.post('/rules', ruleInput(changes));
+
+it('spells a place as jobs do, and fills in what was left out', async () => {
+  const { state, county } = await addJob();
+  const { body } = await add({
+    state: ' texas',
+    county: 'harris county',
+    requiredFields: ['age', ' Gate code? ', 'age'],
+  });
+  expect(ruleSchema.validateSync(body, { strict: true })).toMatchObject({
+    state,
+    county,
+    requiredFields: ['age', 'Gate code?'],
+    noServiceDays: [],
+    minRecipientAge: null,
+  });
+  expect((await add({ county: ' ' })).body.county).toBeNull();
+  expect((await office.get('/counties?state=texas')).body.items).toContain(
+    county
+  );
+});
+
+it.each([
+  [{ state: 'Atlantis' }, 'state'],
+  [{ state: 'MD', county: 'Baltimore' }, 'county'],
+  [{ clientId: randomUUID() }, 'clientId'],
+])('refuses %j, which no job could match', async (changes, field) => {
+  const { status, body } = await add(changes);
+  expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+});
+
+it('takes a retried create once', async () => {
+  const id = randomUUID();
+  const replies = [
+    await add({ id }),
+    await add({ id }),
+    await add({ id, minPhotos: 3 }),
+  ];
+  expect(replies.map(({ status }) => status)).toEqual([201, 200, 409]);
+});
+
+it('lets only one of two edits of the same version through', async () => {
+  const rule = (await add()).body;
+  const replies = await Promise.all(
+    [3, 4].map((minPhotos) =>
+      office.put(`/rules/${rule.id}`, { ...rule, minPhotos })
+    )
+  );
+  expect(replies.map(({ body }) => body.code).sort()).toEqual([
+    'stale',
+    undefined,
+  ]);
+});
+
+it('answers 304 until a rule is added, edited or deleted', async () => {
+  let etag = '';
+  async function expectNews() {
+    const list = () => server.get('/rules', { 'if-none-match': etag });
+    const fresh = await list();
+    expect(fresh.status).toBe(200);
+    etag = fresh.headers.get('etag');
+    expect((await list()).status).toBe(304);
+    return fresh.body.items;
+  }
+  await expectNews();
+  const rule = (await add()).body;
+  expect(await expectNews()).toContainEqual(rule);
+  const edited = (
+    await office.put(`/rules/${rule.id}`, ruleInput({ minPhotos: 0 }))
+  ).body;
+  expect(await expectNews()).toContainEqual(edited);
+  expect((await office.delete(`/rules/${rule.id}`)).body).toEqual({ ok: true });
+  expect(await expectNews()).not.toContainEqual(edited);
+});
