@@ -4,19 +4,22 @@ import { inTransaction } from '../db';
 import { startTestBackend } from '../testing';
 import { openOffice } from '../testing/office';
 import { createJob, deleteJob, setJobStatus } from './jobs';
+import { searchJobs } from './search';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
 const { office, addJob, jobInput } = await openOffice(backend.url);
 
-async function found(search) {
+const overHttp = async (search) =>
+  (await office.get(`/jobs?${new URLSearchParams(search)}`)).body;
+
+async function found(search, ask = overHttp) {
   const ids = [];
   let cursor;
   do {
-    const query = new URLSearchParams({ ...search, ...(cursor && { cursor }) });
-    const { body } = await office.get(`/jobs?${query}`);
-    ids.push(...body.items.map(({ id }) => id));
-    cursor = body.nextCursor;
+    const page = await ask({ ...search, ...(cursor && { cursor }) });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
   } while (cursor);
   return ids;
 }
@@ -67,11 +70,11 @@ describe('a search', async () => {
 it('pages through common and rare words alike, in order', async () => {
   const jobs = [];
   await inTransaction(backend.db, async (trx) => {
-    for (let n = 0; n < 2200; n++) {
+    for (let n = 0; n < 500; n++) {
       const { record } = await createJob(
         trx,
         jobInput({
-          recipientName: `Many ${n % 13 === 0 ? 'Few' : 'Others'}`,
+          recipientName: `Many ${n % 7 === 0 ? 'Few' : 'Others'} ${n < 200 ? 'Early' : ''}`,
           dueDate: `2027-03-${10 + ((n * 7) % 19)}`,
         })
       );
@@ -82,17 +85,23 @@ it('pages through common and rare words alike, in order', async () => {
     }
   });
   const ids = (list) => list.map(({ id }) => id);
-  for (const q of ['many', 'few', 'many few', 'many others']) {
+  for (const q of ['many', 'few', 'early', 'many few', 'others early']) {
     const matches = jobs.filter((job) =>
       job.recipientName.toLowerCase().includes(q)
     );
     const open = matches.filter(({ isOpen }) => isOpen);
-    expect(await found({ q })).toEqual(ids(matches).reverse());
-    expect(await found({ q, status: 'cancelled' })).toEqual(
-      ids(matches.filter(({ isOpen }) => !isOpen)).reverse()
-    );
-    expect(await found({ q, status: 'open' })).toEqual(
-      ids(open.sort((a, b) => a.dueDate.localeCompare(b.dueDate)))
-    );
+    // With words counted as common from 100 matches, each way of finding runs.
+    for (const ask of [
+      overHttp,
+      (search) => searchJobs(backend.db, search, 100),
+    ]) {
+      expect(await found({ q }, ask)).toEqual(ids(matches).reverse());
+      expect(await found({ q, status: 'cancelled' }, ask)).toEqual(
+        ids(matches.filter(({ isOpen }) => !isOpen)).reverse()
+      );
+      expect(await found({ q, status: 'open' }, ask)).toEqual(
+        ids(open.toSorted((a, b) => a.dueDate.localeCompare(b.dueDate)))
+      );
+    }
   }
 });

@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { type InferType, object, string } from 'yup';
 
 import { JOB_STATUSES, type Job, type Page, text } from '@psf/core';
 
 import type { Db } from '../db';
+import type { Tables } from '../db/tables';
 import { PAGE_SIZE, pageOf } from '../http/replies';
 import { selectJobs, toJob } from './jobRow';
 import { termsIn } from './jobWords';
@@ -18,24 +19,48 @@ export const jobSearchSchema = object({
 });
 
 /** A term with this many matches fills a page sooner by reading jobs in order. */
-const COMMON_TERM = 2000;
+const COMMON_FROM = 5000;
+const NEWEST_JOBS = 200;
 
-const jobsWith = (db: Db, term: string) =>
+const wordsStarting = (db: Db, term: string) =>
   db
     .selectFrom('jobWords')
-    .select('jobSeq')
     .where('word', '>=', term)
     .where('word', '<', `${term}\u{10ffff}`);
 
-async function isRare(db: Db, term: string) {
-  const past = jobsWith(db, term).limit(1).offset(COMMON_TERM);
-  return !(await past.executeTakeFirst());
+/** The condition for one term. Each form finds the same jobs, at another cost. */
+async function matching(db: Db, term: string, commonFrom: number) {
+  const eb = expressionBuilder<Tables, 'jobs'>();
+  const indexed = wordsStarting(db, term).select('jobSeq');
+  if (!(await indexed.limit(1).offset(commonFrom).executeTakeFirst())) {
+    return eb('seq', 'in', indexed);
+  }
+
+  const inText = eb('searchText', 'like', `% ${term}%`);
+  const newest = db
+    .selectFrom('jobs')
+    .select('searchText')
+    .orderBy('seq', 'desc')
+    .limit(NEWEST_JOBS);
+  const recent = db
+    .selectFrom(newest.as('jobs'))
+    .selectAll()
+    .where(inText)
+    .limit(1);
+  if (await recent.executeTakeFirst()) return inText;
+
+  // Common once but not now, like a past year: start from its last job.
+  const { last } = await wordsStarting(db, term)
+    .select(({ fn }) => fn.max('jobSeq').as('last'))
+    .executeTakeFirstOrThrow();
+  return eb.and([eb('seq', '<=', last), inText]);
 }
 
 /** Open jobs come soonest due first, and any other list newest first. */
 export async function searchJobs(
   db: Db,
-  { status, q = '', cursor }: InferType<typeof jobSearchSchema>
+  { status, q = '', cursor }: InferType<typeof jobSearchSchema>,
+  commonFrom = COMMON_FROM
 ): Promise<Page<Job>> {
   let query = selectJobs(db)
     .select('seq')
@@ -43,9 +68,7 @@ export async function searchJobs(
     .limit(PAGE_SIZE + 1);
 
   for (const term of termsIn(q)) {
-    query = (await isRare(db, term))
-      ? query.where('seq', 'in', jobsWith(db, term))
-      : query.where('searchText', 'like', `% ${term}%`);
+    query = query.where(await matching(db, term, commonFrom));
   }
 
   const [seq, dueDate] = cursor?.split('_') ?? [];
