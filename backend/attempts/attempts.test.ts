@@ -85,6 +85,24 @@ describe('uploading an attempt', () => {
     expect(body.distanceM).toBe(0);
   });
 
+  it('checks a rule again when it differs from the last with its id', async () => {
+    const job = await addJob();
+    const rule = (await office.post('/rules', ruleInput())).body;
+    const under = (rules) => attemptOn(job, { basis: basisOf(job, rules) });
+    const attempt = under([rule]);
+    expect((await upload(attempt)).status).toBe(201);
+    const reordered = Object.fromEntries(Object.entries(rule).reverse());
+    const replay = { ...attempt, basis: basisOf(job, [reordered]) };
+    expect((await upload(replay)).status).toBe(200);
+    expect((await upload(under([{ ...rule, minPhotos: -1 }]))).status).toBe(
+      422
+    );
+    const edited = [{ ...rule, minPhotos: 5 }];
+    for (const rules of [edited, edited, [rule], [rule, ...edited]]) {
+      expect((await upload(under(rules))).body.basis.rules).toEqual(rules);
+    }
+  });
+
   it('counts twenty identical uploads at once as one', async () => {
     const job = await addJob();
     const attempt = attemptOn(job);

@@ -5,6 +5,8 @@ interface Waiter<Input, Output> {
 }
 
 const LARGEST_BATCH = 64;
+/** While one batch waits on a remote database, the next can be on its way. */
+const BATCHES_AT_ONCE = 2;
 
 /**
  * Lets concurrent callers share one run, and so one commit. Nobody waits for a
@@ -15,9 +17,18 @@ export function batched<Input, Output>(
   run: (inputs: Input[]) => Promise<(Output | Error)[]>
 ) {
   const waiting: Waiter<Input, Output>[] = [];
-  let isRunning = false;
+  let running = 0;
+  let isScheduled = false;
+
+  function schedule() {
+    if (isScheduled || running === BATCHES_AT_ONCE || !waiting.length) return;
+    isScheduled = true;
+    setImmediate(runNext);
+  }
 
   async function runNext() {
+    isScheduled = false;
+    running += 1;
     const batch = waiting.splice(0, LARGEST_BATCH);
     try {
       const outputs = await run(batch.map(({ input }) => input));
@@ -28,14 +39,13 @@ export function batched<Input, Output>(
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }
-    isRunning = waiting.length > 0;
-    if (isRunning) setImmediate(runNext);
+    running -= 1;
+    schedule();
   }
 
   return (input: Input) =>
     new Promise<Output>((resolve, reject) => {
       waiting.push({ input, resolve, reject });
-      if (!isRunning) setImmediate(runNext);
-      isRunning = true;
+      schedule();
     });
 }

@@ -54,8 +54,11 @@ export const sendCreated = <Item>(
   { record, isNew }: Created<Item>
 ) => reply.code(isNew ? 201 : 200).send(record);
 
+export const setVersion = (reply: FastifyReply, version: string) =>
+  reply.header('etag', `W/"${version}"`);
+
 /** Sets the ETag, and says whether the caller has this version already. */
 export function callerHas(reply: FastifyReply, version: string) {
-  reply.header('etag', `W/"${version}"`);
+  setVersion(reply, version);
   return reply.request.headers['if-none-match']?.includes(`"${version}"`);
 }

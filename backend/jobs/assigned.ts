@@ -12,13 +12,27 @@ export const onListOf =
   (userId: string) => (eb: ExpressionBuilder<Tables, 'jobs'>) =>
     eb('assignedUserId', '=', userId).and('listedUntil', '>', Date.now());
 
+const versionOf = (count: unknown, sum: unknown) => `${count}-${sum ?? 0}`;
+
 export async function listAssignedJobs(db: Db, userId: string) {
   const rows = await selectJobs(db)
+    .select('revision')
     .where(onListOf(userId))
     .orderBy('dueDate')
     .orderBy('seq')
     .execute();
-  return rows.map(toJob);
+  const sum = rows.reduce((total, row) => total + row.revision, 0);
+  return {
+    version: versionOf(rows.length, sum),
+    // JSON leaves out what is undefined, far sooner than a copy without it.
+    jobs: rows.map((row) =>
+      toJob(
+        Object.assign<Omit<typeof row, 'revision'>, object>(row, {
+          revision: undefined,
+        })
+      )
+    ),
+  };
 }
 
 /**
@@ -34,7 +48,7 @@ export async function versionOfList(db: Db, userId: string) {
     ])
     .where(onListOf(userId))
     .executeTakeFirstOrThrow();
-  return `${count}-${sum ?? 0}`;
+  return versionOf(count, sum);
 }
 
 /** A job's history is for its present assignee and for coordinators. */

@@ -54,6 +54,7 @@ export const selectJobs = (db: Db) =>
     ])
     .$narrowType<{ status: Job['status'] }>();
 
+/** Reuses the row. */
 export const toJob = (
   row: Omit<Job, 'documents'> & { documents: string }
-): Job => ({ ...row, documents: JSON.parse(row.documents) });
+): Job => Object.assign(row, { documents: JSON.parse(row.documents) });

@@ -4,7 +4,14 @@ import { object, string } from 'yup';
 import { jobInputSchema, statusChangeSchema } from '@psf/core';
 
 import { SIGNED_IN, requireCoordinator } from '../auth/guard';
-import { OK, callerHas, idIn, sendCreated, wholeList } from '../http/replies';
+import {
+  OK,
+  callerHas,
+  idIn,
+  sendCreated,
+  setVersion,
+  wholeList,
+} from '../http/replies';
 import { readInput } from '../input';
 import type { Stores } from '../stores';
 import { listAssignedJobs, versionOfList } from './assigned';
@@ -26,9 +33,15 @@ export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
       return searchJobs(db, readInput(jobSearchSchema, request.query));
     }
     const { id } = request.caller;
-    return callerHas(reply, await versionOfList(db, id))
-      ? reply.code(304).send()
-      : wholeList(await listAssignedJobs(db, id));
+    if (
+      request.headers['if-none-match'] &&
+      callerHas(reply, await versionOfList(db, id))
+    ) {
+      return reply.code(304).send();
+    }
+    const { version, jobs } = await listAssignedJobs(db, id);
+    setVersion(reply, version);
+    return wholeList(jobs);
   });
 
   app.post('/jobs', async ({ body }, reply) =>
