@@ -8,6 +8,7 @@ import {
   DOOR,
   SERVED,
   attemptOn,
+  basisOf,
   makeJpeg,
   openOffice,
   photoFor,
@@ -24,21 +25,6 @@ const upload = (attempt, headers?) =>
   server.post('/attempts', attempt, headers);
 const historyOf = async (job) =>
   (await office.get(`/jobs/${job.id}/attempts`)).body.items;
-const basisOf = (job, rules = []) => {
-  const { recipientName, addressLine, city, state, postcode } = job;
-  const { lat, lon, pinSource } = job;
-  return {
-    recipientName,
-    addressLine,
-    city,
-    state,
-    postcode,
-    lat,
-    lon,
-    pinSource,
-    rules,
-  };
-};
 
 describe('uploading an attempt', () => {
   it('stores the evidence exactly as submitted', async () => {

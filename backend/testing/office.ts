@@ -122,6 +122,22 @@ export const attemptOn = (job, changes = {}) => ({
   ...changes,
 });
 
+export const basisOf = (job, rules = []) => {
+  const { recipientName, addressLine, city, state, postcode } = job;
+  const { lat, lon, pinSource } = job;
+  return {
+    recipientName,
+    addressLine,
+    city,
+    state,
+    postcode,
+    lat,
+    lon,
+    pinSource,
+    rules,
+  };
+};
+
 export const SERVED = { outcome: 'personal', nonServiceReason: null };
 
 /** A JPEG of noise, so no two are alike. */
