@@ -1,23 +1,123 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { View } from 'react-native';
+
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { Notice } from '@/components/ui/Notice';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost } from '@/components/ui/toast';
+import { EngineProvider } from '@/contexts/EngineContext';
+import { createDeviceEngine } from '@/contexts/deviceEngine';
+import { crashLog } from '@/lib/services/crashLog';
+import { installOfflineShell } from '@/lib/services/offlineShell';
+import { claimInstance } from '@/lib/services/soleInstance';
+import type { Engine } from '@/lib/sync/engine';
+
+import { RootNavigator } from './RootNavigator';
+
+const INTER = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+let launching: Promise<Engine> | undefined;
+
+async function launch(onOtherTab: () => void) {
+  installOfflineShell();
+  await claimInstance(onOtherTab);
+  const engine = createDeviceEngine();
+  await engine.start();
+  return engine;
+}
+
+function useLaunch() {
+  const [state, setState] = useState<Engine | 'otherTab' | 'failed'>();
+  useEffect(() => {
+    // Android can mount the app again in a process that is still running.
+    launching ??= launch(() => setState('otherTab'));
+    launching.then(setState, (error) => {
+      crashLog.reportError(error);
+      setState('failed');
+    });
+  }, []);
+  return state;
+}
+
+function Centered({ children }: { children: ReactNode }) {
+  return (
+    <View
+      role="main"
+      className="flex-1 justify-center bg-page px-6"
+    >
+      {children}
+    </View>
+  );
+}
 
 export default function App() {
-  useFonts({
-    Inter_400Regular,
-    Inter_500Medium,
-    Inter_600SemiBold,
-    Inter_700Bold,
-  });
+  const { t } = useTranslation();
+  const launched = useLaunch();
+  const [hasFonts, fontError] = useFonts(INTER);
+  const isReady = launched !== undefined && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return <View className="flex-1 bg-page" />;
+  if (typeof launched === 'string') {
+    return (
+      <Centered>
+        <Notice
+          message={t(`common.launch.${launched}.title`)}
+          detail={t(`common.launch.${launched}.detail`)}
+        />
+      </Centered>
+    );
+  }
   return (
-    <SafeAreaProvider>
-      <ToastHost />
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <EngineProvider engine={launched}>
+            <StatusBar style="auto" />
+            <ErrorBoundary
+              onError={(error) => crashLog.reportError(error)}
+              fallbackRender={({ resetErrorBoundary }) => (
+                <Centered>
+                  <Notice
+                    message={t('common.crash.title')}
+                    detail={t('common.crash.detail')}
+                    action={{
+                      label: t('common.retry'),
+                      onPress: resetErrorBoundary,
+                    }}
+                  />
+                </Centered>
+              )}
+            >
+              <RootNavigator />
+            </ErrorBoundary>
+            <ToastHost />
+          </EngineProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -28,3 +28,11 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
 >;
+
+// Types `useNavigation` for components, which may not import this folder.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -2,25 +2,15 @@ import type { ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import type { Attempt } from '@psf/core';
-
 import { ListRow } from '@/components/ui/ListRow';
 import { distanceText, outcomeText } from '@/lib/attempts/wording';
+import type { AttemptFacts } from '@/lib/jobs/attemptFacts';
 import { recordedTime } from '@/lib/jobs/timeText';
 
 import { FlagTags } from './FlagTags';
 
 interface AttemptRowProps {
-  attempt: Pick<
-    Attempt,
-    | 'outcome'
-    | 'nonServiceReason'
-    | 'attemptedAt'
-    | 'distanceM'
-    | 'photoIds'
-    | 'flags'
-    | 'basis'
-  >;
+  attempt: AttemptFacts;
   /** Lines under the outcome, such as the job, in a list that spans jobs. */
   context?: string[];
   /** A tag ahead of the flags. */
@@ -47,7 +37,7 @@ export function AttemptRow({
       ]}
       onPress={onPress}
     >
-      {(tag || attempt.flags.length > 0) && (
+      {(tag || Boolean(attempt.flags?.length)) && (
         <>
           {tag}
           <FlagTags flags={attempt.flags} />

@@ -20,7 +20,11 @@ const classesFor = cva(
         // Stays legible, where half opacity would vanish in sunlight.
         disabled: 'border border-dashed border-edge',
       },
-      size: { large: 'min-h-14 px-6', small: 'min-h-12 min-w-12 px-4' },
+      size: {
+        large: 'min-h-14 px-6',
+        small: 'min-h-12 min-w-12 px-4',
+        snug: 'min-h-12 min-w-12 px-2.5',
+      },
     },
     defaultVariants: { size: 'large' },
   }
@@ -42,6 +46,7 @@ export interface ButtonProps {
   spokenLabel?: string;
   variant?: Exclude<keyof typeof TONES, 'disabled'>;
   size?: VariantProps<typeof classesFor>['size'];
+  /** An arrow follows the label; any other glyph leads it. */
   glyph?: GlyphName;
   loading?: boolean;
   disabled?: boolean;
@@ -77,7 +82,7 @@ export function Button({
           color={palette[tone]}
         />
       )}
-      {glyph && !loading && (
+      {glyph && glyph !== 'arrow' && !loading && (
         <Glyph
           name={glyph}
           color={tone}
@@ -91,6 +96,12 @@ export function Button({
       >
         {label}
       </Text>
+      {glyph === 'arrow' && !loading && (
+        <Glyph
+          name={glyph}
+          color={tone}
+        />
+      )}
     </Pressable>
   );
 }

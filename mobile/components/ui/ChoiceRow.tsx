@@ -13,13 +13,22 @@ export interface ChoiceProps {
   hasError?: boolean;
 }
 
+interface ChoiceRowProps extends ChoiceProps {
+  /** Shares a wrapping line with another row. */
+  isCompact?: boolean;
+}
+
 export function ChoiceRow({
   label,
   isChosen,
   onPress,
   role = 'radio',
   hasError = false,
-}: ChoiceProps) {
+  isCompact = false,
+}: ChoiceRowProps) {
+  const [plain, chosen] = isCompact
+    ? (['value', 'strong'] as const)
+    : (['large', 'heading'] as const);
   return (
     <Pressable
       role={role}
@@ -27,7 +36,8 @@ export function ChoiceRow({
       aria-checked={isChosen}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-14 flex-row items-center gap-3 rounded-md border-[1.5px] px-4 py-2 active:opacity-70',
+        'min-h-14 flex-row items-center rounded-md border-[1.5px] active:opacity-70',
+        isCompact ? 'grow basis-[9rem] gap-2 px-3 py-1' : 'gap-3 px-4 py-2',
         isChosen
           ? 'border-accent bg-chosen'
           : hasError
@@ -36,7 +46,7 @@ export function ChoiceRow({
       )}
     >
       <Text
-        variant={isChosen ? 'heading' : 'large'}
+        variant={isChosen ? chosen : plain}
         className="flex-1"
       >
         {label}

@@ -23,6 +23,12 @@ export function urgencyOf({ status, dueDate }: Dated, today: string) {
   return dueDate === today ? 'today' : 'overdue';
 }
 
+export const DUE_TONES = {
+  on: 'strong',
+  today: 'warning',
+  overdue: 'danger',
+} as const;
+
 export function dueText(job: Dated, today: string) {
   const isThisYear = job.dueDate.slice(0, 4) === today.slice(0, 4);
   const pattern = isThisYear ? 'shortDate' : 'shortDateWithYear';
@@ -30,3 +36,7 @@ export function dueText(job: Dated, today: string) {
     date: format(parseISO(job.dueDate), t(`common.patterns.${pattern}`)),
   });
 }
+
+/** A map app finds a door better from its address than from an estimate. */
+export const destinationOf = (job: Job) =>
+  job.pinSource === 'manual' ? `${job.lat},${job.lon}` : addressText(job);

@@ -1,1 +1,32 @@
-export default {} as const;
+export default {
+  headline: 'Every attempt, on the record.',
+  email: 'Email',
+  password: 'Password',
+  signIn: 'Sign in',
+  continueAs: 'Continue as {{name}}',
+  error: {
+    wrongCredentials: 'Wrong email or password',
+    storage: 'This device’s storage could not be read. Nothing was erased.',
+  },
+  expired: 'Your session has ended',
+  expiredDetail: 'Sign in again. Your unsent attempts and drafts are kept.',
+  deactivated: 'This account has been deactivated',
+  deactivatedDetail_zero: 'Ask the office to reactivate it.',
+  deactivatedDetail_one:
+    '1 attempt waits on this device. The office must reactivate you before it can be sent.',
+  deactivatedDetail_other:
+    '{{count}} attempts wait on this device. The office must reactivate you before they can be sent.',
+  skip: {
+    title: 'Server unavailable. Skip sync and work offline?',
+    skip: 'Skip',
+    back: 'Back to sign-in',
+    possible:
+      'You can work with the jobs on this device. Attempts are sent when the connection returns.',
+    noSession:
+      'Skip needs an earlier online sign-in on this device, and there is none.',
+    otherEmail:
+      'Skip works only for the last person who signed in on this device, and this email is not theirs.',
+    wrongPassword:
+      'Skip needs the password that you last signed in with, and this one does not match.',
+  },
+} as const;

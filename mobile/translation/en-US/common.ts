@@ -48,12 +48,14 @@ export default {
     title: 'Something went wrong',
     detail: 'Your saved attempts and drafts are still on this device.',
   },
-  storageFailed: {
-    title: 'This device’s storage could not be read',
-    detail: 'Nothing was erased. Free some space, then try again.',
-  },
-  otherTab: {
-    title: 'The app is open in another tab',
-    detail: 'Close that tab and this one will start.',
+  launch: {
+    failed: {
+      title: 'The app could not start',
+      detail: 'Nothing was erased. Close it and open it again.',
+    },
+    otherTab: {
+      title: 'The app is open in another tab',
+      detail: 'Close that tab and this one will start.',
+    },
   },
 } as const;

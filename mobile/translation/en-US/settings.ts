@@ -1,1 +1,27 @@
-export default {} as const;
+export default {
+  title: 'Settings',
+  role: { server: 'Process server', coordinator: 'Coordinator' },
+  history: 'Download attempt history',
+  historyHint: 'Off gives faster login',
+  lastSync: 'Last sync',
+  synced: 'Up to date',
+  lock: 'Lock',
+  lockHint:
+    'Lock keeps your jobs on this device, and opens with your password even offline.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutDetail:
+    'Your jobs are removed from this device, and signing in again needs a connection.',
+  pending_one: '1 attempt is still pending',
+  pending_other: '{{count}} attempts are still pending',
+  pendingDetail:
+    'Unsent work stays on this device, and reaches the office only after you sign in here again.',
+  password: {
+    title: 'Change password',
+    hint: 'Signs you out on your other devices.',
+    current: 'Current password',
+    next: 'New password',
+    rule: 'At least {{count}} characters',
+    changed: 'Password changed',
+  },
+} as const;

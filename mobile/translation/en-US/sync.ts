@@ -1,1 +1,70 @@
-export default {} as const;
+export default {
+  title: 'Syncing',
+  sync: 'Sync',
+  leave: 'Open jobs while it syncs',
+  step: {
+    uploads: 'Upload attempts and photos',
+    jobs: 'Download jobs',
+    rules: 'Download rules',
+    history: 'Download attempt history',
+  },
+  stepStatus: {
+    waiting: 'Waiting',
+    running: 'In progress',
+    done: 'Done',
+    failed: 'Not finished',
+  },
+  countOf: '{{done}} of {{total}}',
+  notSynced: 'Not synced',
+  failed: 'Sync failed',
+  failure: {
+    unavailable: 'The office could not be reached.',
+    unauthorized: 'Sign in again.',
+    refused: 'The office refused the request.',
+    storage: 'This device’s storage may be full.',
+  },
+  lastSync: 'Last sync: {{time}}',
+  never: 'Never',
+  state: {
+    pending: 'Pending',
+    uploading: 'Uploading',
+    synced: 'Synced',
+    failed: 'Failed',
+  },
+  unsent: {
+    title: 'Unsent attempts',
+    count_one: '1 unsent attempt',
+    count_other: '{{count}} unsent attempts',
+    failedCount_one: '1 needs your attention',
+    failedCount_other: '{{count}} need your attention',
+    empty: 'Everything has reached the office',
+    unreadable_one: '1 stored record cannot be read',
+    unreadable_other: '{{count}} stored records cannot be read',
+    unreadableDetail:
+      'Nothing was erased. Tell the office, and do not remove the app.',
+  },
+  attempt: {
+    offline: 'Saved on this device. It is sent when the connection returns.',
+    queued: 'Saved on this device, and waiting its turn.',
+    nextRetry: 'Next try at {{time}}.',
+    locked:
+      'The office may already have it, so it cannot be edited or deleted.',
+    cause: {
+      unavailable: 'The office could not be reached.',
+      storage: 'This device’s storage may be full.',
+      refused: 'The office refused it.',
+      photoMissing: 'A photo is no longer on this device.',
+      photoRefused: 'The office refused a photo.',
+    },
+    notDone: 'That did not work',
+    sendWithout: 'Send without that photo',
+    sendWithoutTitle: 'Send without that photo?',
+    sendWithoutDetail:
+      'The office will see a flag that says a photo is missing.',
+    send: 'Send',
+    deleteTitle: 'Delete this attempt?',
+    deleteDetail:
+      'The office does not have it. The record and its photos will be erased for good.',
+    deleted: 'Attempt deleted',
+  },
+} as const;

@@ -1,0 +1,93 @@
+import type { ComponentType } from 'react';
+
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useTranslation } from 'react-i18next';
+
+import { SkipDialog } from '@/components/sync/SkipDialog';
+import { usePalette, useScheme } from '@/hooks/usePalette';
+import { useSession } from '@/lib/hooks/useSession';
+
+import { attemptScreens } from './attempts/screens';
+import SignInScreen from './auth/SignInScreen';
+import AttemptHistoryScreen from './history/AttemptHistoryScreen';
+import AttemptRecordScreen from './history/AttemptRecordScreen';
+import PhotoHistoryScreen from './history/PhotoHistoryScreen';
+import JobDetailScreen from './jobs/JobDetailScreen';
+import JobListScreen from './jobs/JobListScreen';
+import { officeScreens } from './office/screens';
+import type { Routes, ScreenProps } from './routes';
+import ChangePasswordScreen from './settings/ChangePasswordScreen';
+import SettingsScreen from './settings/SettingsScreen';
+import SyncProgressScreen from './sync/SyncProgressScreen';
+import UnsentScreen from './sync/UnsentScreen';
+
+type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+
+const SERVER_SCREENS: Screens = {
+  JobList: JobListScreen,
+  JobDetail: JobDetailScreen,
+  ...attemptScreens,
+  AttemptHistory: AttemptHistoryScreen,
+  AttemptRecord: AttemptRecordScreen,
+  PhotoHistory: PhotoHistoryScreen,
+  Unsent: UnsentScreen,
+  Settings: SettingsScreen,
+  ChangePassword: ChangePasswordScreen,
+};
+
+/** Only these exist in each state, and the first is where it opens. */
+const SCREENS = {
+  signedOut: { SignIn: SignInScreen },
+  loginSync: { SyncProgress: SyncProgressScreen },
+  server: SERVER_SCREENS,
+  coordinator: { ...SERVER_SCREENS, ...officeScreens },
+} satisfies Record<string, Screens>;
+
+// Gives a browser's Back button the stack, and keeps case data out of its
+// history. No link opens a screen: every launch goes through Sign-in.
+const LINKING = {
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const { phase, user } = useSession();
+  const palette = usePalette();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const screens = SCREENS[phase === 'ready' ? (user?.role ?? 'server') : phase];
+
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
+      linking={LINKING}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: phase === 'ready' ? 'slide_from_right' : 'fade',
+        }}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            component={component as ComponentType}
+            options={name === 'JobList' ? { animation: 'fade' } : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+      <SkipDialog />
+    </NavigationContainer>
+  );
+}

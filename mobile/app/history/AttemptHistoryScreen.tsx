@@ -1,0 +1,60 @@
+import { FlatList } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { AttemptRow } from '@/components/history/AttemptRow';
+import { FetchNotice } from '@/components/history/FetchNotice';
+import { SyncStateTag } from '@/components/sync/SyncStateTag';
+import { SCROLL_CONTENT, Screen } from '@/components/ui/Screen';
+import { useAttemptHistory } from '@/lib/hooks/useAttemptHistory';
+import { useShownJob } from '@/lib/hooks/useShownJob';
+import { factsOf } from '@/lib/jobs/attemptFacts';
+
+export default function AttemptHistoryScreen({
+  route,
+  navigation,
+}: ScreenProps<'AttemptHistory'>) {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const { rows, status, reload } = useAttemptHistory(jobId);
+
+  return (
+    <Screen
+      isList
+      title={t('jobs.detail.attemptHistory')}
+      subtitle={useShownJob(jobId).job?.recipientName}
+    >
+      <FlatList
+        data={rows}
+        tabIndex={0}
+        contentContainerStyle={SCROLL_CONTENT}
+        ListHeaderComponent={
+          <FetchNotice
+            status={status}
+            offlineMessage={t('history.needsConnection')}
+            emptyMessage={rows.length === 0 ? t('history.empty') : undefined}
+            onRetry={reload}
+          />
+        }
+        renderItem={({ item: { id, attempt, unsent, syncState } }) => {
+          const facts = unsent ? factsOf(unsent) : attempt;
+          return (
+            facts && (
+              <AttemptRow
+                attempt={facts}
+                tag={<SyncStateTag state={syncState} />}
+                onPress={() =>
+                  navigation.navigate(
+                    'AttemptRecord',
+                    attempt ? { attempt } : { attemptId: id }
+                  )
+                }
+              />
+            )
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { Shot } from '@psf/core';
+
+import type { ScreenProps } from '@/app/routes';
+import { FlagTags } from '@/components/history/FlagTags';
+import { ShotGallery } from '@/components/history/ShotGallery';
+import { StoredPhotos } from '@/components/history/StoredPhotos';
+import { SyncStateTag } from '@/components/sync/SyncStateTag';
+import { UnsentControls } from '@/components/sync/UnsentControls';
+import { Fact, type FactProps } from '@/components/ui/Fact';
+import { Metrics } from '@/components/ui/Metrics';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { outcomeText } from '@/lib/attempts/wording';
+import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
+import { useOutboxValue } from '@/lib/hooks/useOutbox';
+import { type AttemptFacts, factsOf } from '@/lib/jobs/attemptFacts';
+import { recordFacts } from '@/lib/jobs/recordFacts';
+import { recordedTime } from '@/lib/jobs/timeText';
+import type { LocalAttempt } from '@/lib/sync/types';
+
+const listed = (facts: FactProps[]) =>
+  facts.map((fact, index) => (
+    <Fact
+      key={index}
+      {...fact}
+    />
+  ));
+
+function LocalPhotos({ shots }: { shots: Shot[] }) {
+  return (
+    <ShotGallery
+      shots={useLocalPhotos(shots)}
+      isDated
+    />
+  );
+}
+
+interface RecordProps {
+  attempt: AttemptFacts;
+  unsent?: LocalAttempt;
+}
+
+function WholeRecord({ attempt, unsent }: RecordProps) {
+  const { t } = useTranslation();
+  const { place, answers, trail } = recordFacts(attempt);
+  return (
+    <>
+      <View className="gap-2">
+        <Text
+          variant="title"
+          tone="strong"
+        >
+          {outcomeText(attempt)}
+        </Text>
+        <Text variant="large">{recordedTime(attempt.attemptedAt)}</Text>
+        <View className="flex-row flex-wrap gap-1">
+          <SyncStateTag state={unsent?.syncState ?? 'synced'} />
+          <FlagTags flags={attempt.flags} />
+        </View>
+        {unsent ? (
+          <UnsentControls attempt={unsent} />
+        ) : (
+          <Text
+            variant="caption"
+            tone="muted"
+          >
+            {t('history.record.readOnly')}
+          </Text>
+        )}
+      </View>
+      <Metrics items={place} />
+      {listed(answers)}
+      {attempt.photoIds.length > 0 && (
+        <Section title={t('history.record.photos')}>
+          {unsent?.content ? (
+            <LocalPhotos shots={unsent.content.form.photos} />
+          ) : (
+            <StoredPhotos
+              jobId={attempt.jobId}
+              attemptId={attempt.id}
+            />
+          )}
+        </Section>
+      )}
+      <Section title={t('history.record.trail')}>{listed(trail)}</Section>
+    </>
+  );
+}
+
+export default function AttemptRecordScreen({
+  route: { params },
+}: ScreenProps<'AttemptRecord'>) {
+  const { t } = useTranslation();
+  const local = useOutboxValue(({ attempts }) =>
+    attempts.find(({ id }) => 'attemptId' in params && id === params.attemptId)
+  );
+  const attempt =
+    'attempt' in params ? params.attempt : local && factsOf(local);
+
+  return (
+    <Screen
+      title={t('history.record.title')}
+      subtitle={attempt?.basis?.recipientName}
+    >
+      {attempt ? (
+        <WholeRecord
+          attempt={attempt}
+          unsent={local?.syncState === 'synced' ? undefined : local}
+        />
+      ) : (
+        <Notice
+          message={t('history.record.gone')}
+          detail={t('history.record.goneDetail')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { JobSummary } from '@/components/jobs/JobSummary';
+import { JobTiles } from '@/components/jobs/JobTiles';
+import { JobWarnings } from '@/components/jobs/JobWarnings';
+import { LocalWork } from '@/components/jobs/LocalWork';
+import { PinMap } from '@/components/jobs/PinMap';
+import { RulesSummary } from '@/components/jobs/RulesSummary';
+import { JobOfficeActions } from '@/components/office/JobOfficeActions';
+import { FailureNotice } from '@/components/sync/Failure';
+import { Button } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Fact';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Spinner } from '@/components/ui/Spinner';
+import { useOfficeRules } from '@/lib/hooks/office/useOfficeJobs';
+import { useRules } from '@/lib/hooks/useJobs';
+import { useIsCoordinator, useShownJob } from '@/lib/hooks/useShownJob';
+import { coordinatesText } from '@/lib/jobs/presentation';
+
+export default function JobDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'JobDetail'>) {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const isCoordinator = useIsCoordinator();
+  const { job, fetched } = useShownJob(jobId);
+  const syncedRules = useRules();
+  const officeRules = useOfficeRules(fetched !== null).data;
+  // A job on this device keeps the rules of the last sync.
+  const rules = (fetched && officeRules) ?? syncedRules;
+
+  if (!job) {
+    return (
+      <Screen title={t('jobs.detail.title')}>
+        {!fetched && <Notice message={t('jobs.detail.gone')} />}
+        {fetched?.isPending && <Spinner />}
+        {fetched?.isError && (
+          <FailureNotice
+            error={fetched.error}
+            onRetry={() => void fetched.refetch()}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={job.caseNumber}
+      action={
+        isCoordinator && (
+          <Button
+            label={t('common.edit')}
+            spokenLabel={t('jobs.detail.edit')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('JobEditor', { jobId })}
+          />
+        )
+      }
+      footer={
+        !fetched && (
+          <Button
+            label={t('jobs.detail.newAttempt')}
+            onPress={() => navigation.navigate('NewAttempt', { jobId })}
+          />
+        )
+      }
+    >
+      <JobSummary job={job} />
+      <JobWarnings
+        job={job}
+        rules={rules}
+      />
+      <LocalWork jobId={jobId} />
+      {job.instructions !== '' && (
+        <Fact
+          label={t('jobs.detail.instructions')}
+          value={job.instructions}
+        />
+      )}
+      <JobTiles job={job} />
+      {isCoordinator && <JobOfficeActions job={job} />}
+      <Fact
+        label={t('jobs.detail.documents')}
+        value={job.documents.join('\n') || t('jobs.detail.noDocuments')}
+      />
+      <Fact
+        label={t('jobs.detail.client')}
+        value={job.clientName}
+      />
+      <Fact
+        label={t(`jobs.pin.${job.pinSource}`)}
+        value={coordinatesText(job)}
+      />
+      <PinMap pin={job} />
+      <Section title={t('jobs.rules.title')}>
+        <RulesSummary
+          rules={rules}
+          job={job}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,161 @@
+import { useCallback, useState } from 'react';
+
+import { View } from 'react-native';
+
+import { useFocusEffect } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { JobCard } from '@/components/jobs/JobCard';
+import { JobFinder } from '@/components/jobs/JobFinder';
+import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
+import {
+  NotSyncedBanner,
+  UnreadableBanner,
+  UnsentBanner,
+} from '@/components/sync/SyncBanners';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { Notice } from '@/components/ui/Notice';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { useJobListing } from '@/lib/hooks/useJobListing';
+import { useIsCoordinator } from '@/lib/hooks/useShownJob';
+import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
+import type { JobFilter } from '@/lib/jobs/listing';
+
+export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isCoordinator = useIsCoordinator();
+  const [filter, setFilter] = useState<JobFilter>(
+    isCoordinator ? 'all' : 'open'
+  );
+  const [query, setQuery] = useState('');
+  const [isPulled, setIsPulled] = useState(false);
+  const { jobs, hasNoJobs, office } = useJobListing(filter, query);
+  const { isRunning, syncNow } = useSyncStatus();
+
+  const refetch = office?.refetch;
+  useFocusEffect(
+    useCallback(() => void refetch?.({ cancelRefetch: false }), [refetch])
+  );
+  const sync = () => syncNow().then(() => refetch?.());
+  const handlePull = () => {
+    setIsPulled(true);
+    void sync().finally(() => setIsPulled(false));
+  };
+  const handleOpen = useCallback(
+    (jobId: string) => navigation.navigate('JobDetail', { jobId }),
+    [navigation]
+  );
+
+  const noMatch = (
+    <Notice
+      message={t('jobs.noMatch')}
+      action={
+        filter === 'all'
+          ? undefined
+          : { label: t('jobs.showAll'), onPress: () => setFilter('all') }
+      }
+    />
+  );
+  const empty = hasNoJobs ? <Notice message={t('jobs.empty')} /> : noMatch;
+
+  return (
+    <Screen
+      isRoot
+      isList
+      footer={
+        isCoordinator && (
+          <Button
+            label={t('jobs.newJob')}
+            glyph="plus"
+            onPress={() => navigation.navigate('JobEditor', {})}
+          />
+        )
+      }
+    >
+      <View className="w-full max-w-column flex-row flex-wrap items-center gap-2 self-center px-6 pb-1 pt-4">
+        <View className="grow flex-row gap-2">
+          <Text
+            role="heading"
+            variant="title"
+          >
+            {t('jobs.title')}
+          </Text>
+          <Text
+            variant="title"
+            tone="muted"
+          >
+            {office?.hasNextPage ? `${jobs.length}+` : jobs.length}
+          </Text>
+        </View>
+        <Button
+          label={t('sync.sync')}
+          variant="secondary"
+          size="small"
+          loading={isRunning}
+          onPress={() => void sync()}
+        />
+        <Button
+          label={t('settings.title')}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      <CardList
+        data={jobs}
+        renderItem={({ item }) => (
+          <JobCard
+            job={item}
+            today={today}
+            onOpen={handleOpen}
+          />
+        )}
+        refreshControl={
+          <PullToRefresh
+            refreshing={isPulled}
+            onRefresh={handlePull}
+          />
+        }
+        ListHeaderComponent={
+          <View className="gap-3 pb-4">
+            {isCoordinator && <OfficeShortcuts />}
+            <NotSyncedBanner />
+            <UnreadableBanner />
+            <UnsentBanner />
+            {office?.isError && (
+              <Banner
+                title={t('jobs.officeUnreachable')}
+                detail={t('jobs.officeUnreachableDetail')}
+                actionLabel={t('common.retry')}
+                onPress={() => void office.refetch()}
+              />
+            )}
+            <JobFinder
+              filter={filter}
+              onFilter={setFilter}
+              onSearch={setQuery}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          office?.isPending || office?.isPlaceholderData ? <Spinner /> : empty
+        }
+        ListFooterComponent={office?.isFetchingNextPage ? <Spinner /> : null}
+        onEndReached={() => {
+          if (office?.hasNextPage && !office.isError) {
+            void office.fetchNextPage({ cancelRefetch: false });
+          }
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS, passwordChangeSchema } from '@psf/core';
+
+import type { ScreenProps } from '@/app/routes';
+import { FailureBanner } from '@/components/sync/Failure';
+import { Button } from '@/components/ui/Button';
+import { FormInput } from '@/components/ui/FormInput';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { confirmBriefly } from '@/components/ui/toast';
+import { ApiError } from '@/lib/api/apiError';
+import { useSession } from '@/lib/hooks/useSession';
+
+export default function ChangePasswordScreen({
+  navigation,
+}: ScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation();
+  const { changePassword } = useSession();
+  const [failure, setFailure] = useState<unknown>();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: yupResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  const save = handleSubmit(async (change) => {
+    setFailure(undefined);
+    try {
+      await changePassword(change);
+    } catch (error) {
+      const message =
+        error instanceof ApiError && error.problem?.fields?.currentPassword;
+      if (message) setError('currentPassword', { message });
+      else setFailure(error);
+      return;
+    }
+    confirmBriefly(t('settings.password.changed'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('settings.password.title')}
+      footer={
+        <>
+          <FailureBanner error={failure} />
+          <Button
+            label={t('common.save')}
+            loading={formState.isSubmitting}
+            onPress={() => void save()}
+          />
+        </>
+      }
+    >
+      <Text tone="muted">{t('settings.password.hint')}</Text>
+      <FormInput
+        isPassword
+        control={control}
+        name="currentPassword"
+        label={t('settings.password.current')}
+        autoComplete="current-password"
+      />
+      <FormInput
+        isPassword
+        control={control}
+        name="newPassword"
+        label={t('settings.password.next')}
+        hint={t('settings.password.rule', { count: LIMITS.passwordMinLength })}
+        autoComplete="new-password"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+
+import { View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { FailureBanner } from '@/components/sync/Failure';
+import { SignOutDialog } from '@/components/sync/SignOutDialog';
+import { UnsentBanner, useLastSyncText } from '@/components/sync/SyncBanners';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { ErrorLine } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { confirmBriefly } from '@/components/ui/toast';
+import { useSession } from '@/lib/hooks/useSession';
+import { useSettings } from '@/lib/hooks/useSettings';
+import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
+
+export default function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { user, lock } = useSession();
+  const { downloadAttemptHistory, setHistoryDownload } = useSettings();
+  const { isRunning, failure, syncNow } = useSyncStatus();
+  const lastSync = useLastSyncText();
+  const [toggleError, setToggleError] = useState<unknown>();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  const handleToggle = (isOn: boolean) => {
+    setToggleError(undefined);
+    setHistoryDownload(isOn).catch(setToggleError);
+  };
+  const handleSync = async () => {
+    if (!(await syncNow())) confirmBriefly(t('settings.synced'));
+  };
+
+  return (
+    <Screen
+      title={t('settings.title')}
+      subtitle={user?.email}
+    >
+      <Card variant="soft">
+        <View className="flex-row flex-wrap items-center justify-between gap-3">
+          <Fact
+            label={t('settings.lastSync')}
+            value={lastSync}
+          />
+          <Button
+            label={t('sync.sync')}
+            size="small"
+            className="min-w-24"
+            loading={isRunning}
+            onPress={() => void handleSync()}
+          />
+        </View>
+        {failure && <ErrorLine>{t(`sync.failure.${failure}`)}</ErrorLine>}
+      </Card>
+      <UnsentBanner />
+      <Card variant="soft">
+        <Toggle
+          label={t('settings.history')}
+          hint={t('settings.historyHint')}
+          isOn={downloadAttemptHistory}
+          onChange={handleToggle}
+        />
+        <FailureBanner error={toggleError} />
+      </Card>
+      <View>
+        {user && (
+          <ListRow
+            title={user.name}
+            lines={[t(`settings.role.${user.role}`)]}
+          />
+        )}
+        <ListRow
+          title={t('settings.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </View>
+      <View className="mt-auto gap-3">
+        <Text
+          variant="caption"
+          tone="muted"
+        >
+          {t('settings.lockHint')}
+        </Text>
+        <Button
+          label={t('settings.lock')}
+          variant="outline"
+          onPress={() => void lock()}
+        />
+        <Button
+          label={t('settings.signOut')}
+          variant="secondary"
+          onPress={() => setIsSigningOut(true)}
+        />
+      </View>
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
+import { CardList } from '@/components/ui/CardList';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useLocalAttempts } from '@/lib/hooks/useOutbox';
+
+export default function UnsentScreen() {
+  const { t } = useTranslation();
+  const attempts = useLocalAttempts();
+  const unsent = attempts.filter(({ syncState }) => syncState !== 'synced');
+  return (
+    <Screen
+      isList
+      title={t('sync.unsent.title')}
+    >
+      <CardList
+        data={unsent}
+        renderItem={({ item }) => (
+          <LocalAttemptCard
+            attempt={item}
+            showsJob
+          />
+        )}
+        ListEmptyComponent={<Notice message={t('sync.unsent.empty')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
+
+import { FetchNotice } from './FetchNotice';
+import { ShotGallery } from './ShotGallery';
+
+interface StoredPhotosProps {
+  jobId: string;
+  /** Narrows the photos to one attempt's. */
+  attemptId?: string;
+}
+
+/** The photos that the backend holds, fetched now and kept only in memory. */
+export function StoredPhotos({ jobId, attemptId }: StoredPhotosProps) {
+  const { t } = useTranslation();
+  const { photos, status, reload } = useJobPhotos(jobId);
+  const shots = photos.filter(
+    (photo) => attemptId === undefined || photo.attemptId === attemptId
+  );
+  if (shots.length > 0)
+    return (
+      <ShotGallery
+        shots={shots}
+        isDated
+      />
+    );
+  return (
+    <FetchNotice
+      status={status}
+      offlineMessage={t('history.photos.needsConnection')}
+      emptyMessage={t('history.photos.empty')}
+      onRetry={reload}
+    />
+  );
+}

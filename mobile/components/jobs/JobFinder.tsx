@@ -1,0 +1,42 @@
+import { startTransition, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { JOB_FILTERS, type JobFilter } from '@/lib/jobs/listing';
+
+interface JobFinderProps {
+  filter: JobFilter;
+  onFilter: (filter: JobFilter) => void;
+  onSearch: (query: string) => void;
+}
+
+export function JobFinder({ filter, onFilter, onSearch }: JobFinderProps) {
+  const { t } = useTranslation();
+  // Kept here, so that a keystroke shows before the list is filtered.
+  const [typed, setTyped] = useState('');
+  return (
+    <>
+      <SearchBox
+        label={t('jobs.search')}
+        placeholder={t('jobs.searchPlaceholder')}
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          startTransition(() => onSearch(text));
+        }}
+      />
+      <ChipGroup label={t('jobs.filterLabel')}>
+        {JOB_FILTERS.map((name) => (
+          <Chip
+            key={name}
+            label={t(`jobs.filter.${name}`)}
+            isChosen={name === filter}
+            onPress={() => onFilter(name)}
+          />
+        ))}
+      </ChipGroup>
+    </>
+  );
+}

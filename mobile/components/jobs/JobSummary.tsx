@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { Job } from '@psf/core';
+
+import { Metrics } from '@/components/ui/Metrics';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import {
+  DUE_TONES,
+  addressText,
+  dayText,
+  urgencyOf,
+} from '@/lib/jobs/presentation';
+
+import { useUnsentOn } from './JobCard';
+import { StatusTag } from './StatusTag';
+
+/** The card at the head of Job Detail, with its status as a ribbon. */
+export function JobSummary({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const urgency = urgencyOf(job, useToday());
+  const attemptCount = job.attemptCount + useUnsentOn(job.id).length;
+  return (
+    <View className="gap-3 rounded-lg border border-line px-4 pb-4">
+      <StatusTag
+        status={job.status}
+        isRibbon
+      />
+      <View className="gap-1">
+        <Text
+          selectable
+          variant="title"
+          tone="strong"
+        >
+          {job.recipientName}
+        </Text>
+        <Text
+          selectable
+          variant="large"
+        >
+          {addressText(job)}
+        </Text>
+        <Text
+          variant="caption"
+          tone="muted"
+        >
+          {job.county}
+        </Text>
+      </View>
+      <Metrics
+        items={[
+          {
+            label: t(`jobs.detail.due.${urgency}`),
+            value: dayText(job.dueDate),
+            tone: DUE_TONES[urgency],
+          },
+          { label: t('jobs.detail.attemptCount'), value: `${attemptCount}` },
+        ]}
+      />
+    </View>
+  );
+}

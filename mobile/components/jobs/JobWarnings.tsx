@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
+
+import { Banner } from '@/components/ui/Banner';
+import { useToday } from '@/hooks/useToday';
+import { demandSource } from '@/lib/attempts/wording';
+import { weekdayName } from '@/lib/jobs/presentation';
+import { serviceBanOn } from '@/lib/jobs/rulesOutline';
+import type { PhoneJob } from '@/lib/sync/jobList';
+
+interface JobWarningsProps {
+  job: PhoneJob;
+  rules: readonly Rule[];
+}
+
+/** What a server should know before knocking. */
+export function JobWarnings({ job, rules }: JobWarningsProps) {
+  const { t } = useTranslation();
+  const ban = serviceBanOn(rulesInScope(rules, job), weekdayOf(useToday()));
+  if (job.hasDeparted) {
+    return (
+      <Banner
+        title={t('jobs.detail.departed')}
+        detail={t('jobs.detail.departedDetail')}
+      />
+    );
+  }
+  if (job.status === 'cancelled' || job.status === 'nonserved') {
+    return (
+      <Banner
+        title={t('jobs.detail.closed')}
+        detail={t('jobs.detail.closedDetail')}
+      />
+    );
+  }
+  if (!ban || job.status === 'served') return null;
+  return (
+    <Banner
+      title={t('jobs.detail.noServiceToday')}
+      detail={t('jobs.detail.noServiceTodayDetail', {
+        day: weekdayName(ban.value),
+        source: demandSource(ban, job.clientName),
+      })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
+import { Banner } from '@/components/ui/Banner';
+import { useLocalAttempts, useOutboxValue } from '@/lib/hooks/useOutbox';
+import { recordedTime } from '@/lib/jobs/timeText';
+
+const SYNCED_SHOWN = 2;
+
+/** A job's draft and the attempts saved on this device, newest first. */
+export function LocalWork({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draftStart = useOutboxValue(
+    ({ drafts }) => drafts.find((draft) => draft.jobId === jobId)?.createdAt
+  );
+  // Older synced attempts are for Attempt History.
+  const attempts = [...useLocalAttempts(jobId)]
+    .reverse()
+    .filter(({ syncState }, at) => syncState !== 'synced' || at < SYNCED_SHOWN);
+  if (!draftStart && attempts.length === 0) return null;
+
+  return (
+    <View className="gap-3">
+      {draftStart && (
+        <Banner
+          title={t('jobs.detail.draftWaiting')}
+          detail={t('jobs.detail.draftStarted', {
+            time: recordedTime(draftStart, 'shortDatetime'),
+          })}
+          onPress={() => navigation.navigate('NewAttempt', { jobId })}
+        />
+      )}
+      {attempts.map((attempt) => (
+        <LocalAttemptCard
+          key={attempt.id}
+          attempt={attempt}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+const PLACES = ['Incoming', 'Rules', 'Clients', 'Users'] as const;
+
+export function OfficeShortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {PLACES.map((place) => (
+        <Button
+          key={place}
+          label={t(`jobs.office.${place}`)}
+          variant="secondary"
+          size="snug"
+          className="grow"
+          onPress={() => navigation.navigate(place)}
+        />
+      ))}
+    </View>
+  );
+}

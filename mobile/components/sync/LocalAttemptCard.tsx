@@ -1,0 +1,68 @@
+import { Pressable, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '@/components/ui/Card';
+import { Glyph } from '@/components/ui/Glyph';
+import { Text } from '@/components/ui/Text';
+import { outcomeText } from '@/lib/attempts/wording';
+import { recordedTime } from '@/lib/jobs/timeText';
+import type { LocalAttempt } from '@/lib/sync/types';
+
+import { SyncStateTag } from './SyncStateTag';
+import { UnsentControls } from './UnsentControls';
+
+interface LocalAttemptCardProps {
+  attempt: LocalAttempt;
+  /** For a list that spans jobs. */
+  showsJob?: boolean;
+}
+
+export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
+  const navigation = useNavigation();
+  const { id, jobId, job, content, syncState } = attempt;
+  const open = () =>
+    content
+      ? navigation.navigate('AttemptRecord', { attemptId: id })
+      : navigation.navigate('AttemptHistory', { jobId });
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        onPress={open}
+        className="min-h-12 flex-row items-center gap-2 active:opacity-70"
+      >
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+          <View className="shrink">
+            <Text variant="strong">
+              {outcomeText(content?.body ?? attempt)}
+            </Text>
+            {showsJob && (
+              <Text tone="strong">
+                {[content?.form.basis.recipientName, job?.caseNumber]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            )}
+            <Text
+              variant="caption"
+              tone="muted"
+            >
+              {recordedTime(attempt.attemptedAt, 'shortDatetime')}
+            </Text>
+          </View>
+          <View aria-live="polite">
+            <SyncStateTag state={syncState} />
+          </View>
+        </View>
+        <Glyph
+          name="forward"
+          color="muted"
+          size={20}
+        />
+      </Pressable>
+      {syncState !== 'synced' && <UnsentControls attempt={attempt} />}
+    </Card>
+  );
+}

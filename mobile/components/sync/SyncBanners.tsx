@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { useOutboxValue, useUnsentCount } from '@/lib/hooks/useOutbox';
+import { useSettings } from '@/lib/hooks/useSettings';
+import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
+import { localTime } from '@/lib/jobs/timeText';
+
+export function useLastSyncText() {
+  const { t } = useTranslation();
+  const { lastSyncAt } = useSettings();
+  return lastSyncAt ? localTime(lastSyncAt, 'shortDatetime') : t('sync.never');
+}
+
+/** Shown while the jobs on this device may be out of date. */
+export function NotSyncedBanner() {
+  const { t } = useTranslation();
+  const { offlineMode } = useSettings();
+  const { failure, isRunning, syncNow } = useSyncStatus();
+  const lastSync = t('sync.lastSync', { time: useLastSyncText() });
+  if (!offlineMode && !failure) return null;
+  return (
+    <Banner
+      title={t(offlineMode ? 'sync.notSynced' : 'sync.failed')}
+      detail={
+        failure ? `${t(`sync.failure.${failure}`)} ${lastSync}` : lastSync
+      }
+      actionLabel={t(isRunning ? 'sync.title' : 'sync.sync')}
+      onPress={() => void syncNow()}
+    />
+  );
+}
+
+export function UnsentBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnsentCount();
+  const failed = useOutboxValue(
+    ({ attempts }) => attempts.filter((it) => it.syncState === 'failed').length
+  );
+  if (count === 0) return null;
+  return (
+    <Banner
+      variant={failed > 0 ? 'danger' : 'warning'}
+      title={t('sync.unsent.count', { count })}
+      detail={
+        failed > 0 ? t('sync.unsent.failedCount', { count: failed }) : undefined
+      }
+      onPress={() => navigation.navigate('Unsent')}
+    />
+  );
+}
+
+export function UnreadableBanner() {
+  const { t } = useTranslation();
+  const count = useOutboxValue(({ unreadableCount }) => unreadableCount);
+  if (count === 0) return null;
+  return (
+    <Banner
+      variant="danger"
+      title={t('sync.unsent.unreadable', { count })}
+      detail={t('sync.unsent.unreadableDetail')}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { type JobFilter, findJobs, soonestDueFirst } from '@/lib/jobs/listing';
+
+import { useOfficeJobs } from './office/useOfficeJobs';
+import { useJobs } from './useJobs';
+import { useIsCoordinator } from './useShownJob';
+
+/**
+ * The jobs on this device or, for a coordinator who can reach the backend, all
+ * of the company's.
+ */
+export function useJobListing(filter: JobFilter, query: string) {
+  const isCoordinator = useIsCoordinator();
+  const held = useJobs();
+  const sorted = useMemo(() => soonestDueFirst(held), [held]);
+  const found = useMemo(
+    () => findJobs(sorted, filter, query),
+    [sorted, filter, query]
+  );
+  const status = filter === 'all' ? undefined : filter;
+  const office = useOfficeJobs({ status, q: query }, isCoordinator);
+
+  if (!isCoordinator || (office.isError && !office.data)) {
+    return {
+      jobs: found,
+      hasNoJobs: held.length === 0,
+      office: isCoordinator ? office : null,
+    };
+  }
+  const isUnfiltered = filter === 'all' && query.trim() === '';
+  return { jobs: office.jobs, hasNoJobs: isUnfiltered, office };
+}

@@ -1,0 +1,18 @@
+import { type Attempt, type AttemptInput, distanceBetween } from '@psf/core';
+
+import type { LocalAttempt } from '@/lib/sync/types';
+
+/** What can be shown of an attempt, whether or not the office has it yet. */
+export type AttemptFacts = Omit<AttemptInput, 'flags'> &
+  Pick<Attempt, 'distanceM'> &
+  Partial<Pick<Attempt, 'flags' | 'userName' | 'receivedAt'>>;
+
+/** Null once a synced record has shrunk. */
+export function factsOf({
+  receipt,
+  content,
+}: LocalAttempt): AttemptFacts | null {
+  if (receipt || !content) return receipt;
+  const { body, form } = content;
+  return { ...body, distanceM: distanceBetween(body, form.basis) };
+}
