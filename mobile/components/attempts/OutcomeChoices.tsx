@@ -1,9 +1,10 @@
+import { View, useWindowDimensions } from 'react-native';
+
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NON_SERVICE_REASONS, OUTCOMES } from '@psf/core';
 
-import { ChipGroup } from '@/components/ui/Chip';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 
@@ -27,6 +28,8 @@ function Rows<Value extends string>({
 }: RowsProps<Value>) {
   const { t } = useTranslation();
   const error = useErrorAt(place);
+  // Two to a line spares a scroll, until larger text would split a word.
+  const isCompact = useWindowDimensions().fontScale <= 1.1;
   const label = t(`attempts.${place}`);
   return (
     <Anchor place={place}>
@@ -34,17 +37,22 @@ function Rows<Value extends string>({
         label={label}
         error={error}
       >
-        <ChipGroup label={label}>
+        <View
+          role="radiogroup"
+          aria-label={label}
+          className={isCompact ? 'flex-row flex-wrap gap-2' : 'gap-2'}
+        >
           {options.map((option) => (
             <ChoiceRow
               key={option}
+              isCompact={isCompact}
               label={labelOf(option)}
               isChosen={option === chosen}
               hasError={error !== undefined}
               onPress={() => onChoose(option)}
             />
           ))}
-        </ChipGroup>
+        </View>
       </Field>
     </Anchor>
   );

@@ -2,14 +2,9 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { formatWallClock } from '@psf/core';
-
+import { ShotGallery } from '@/components/history/ShotGallery';
 import { Dialog } from '@/components/ui/Dialog';
-import { Metrics } from '@/components/ui/Metrics';
-import { PhotoGrid } from '@/components/ui/PhotoGrid';
-import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
-import { coordinatesText } from '@/lib/jobs/presentation';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
 
@@ -17,58 +12,19 @@ import { useAttemptState, useOpenAttempt } from './AttemptContext';
 export function Thumbnails() {
   const { t } = useTranslation();
   const { store } = useOpenAttempt();
-  const photos = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
-  const [picked, setPicked] = useState<{
-    index: number;
-    to: 'view' | 'remove';
-  } | null>(null);
-  const photo = picked && photos[picked.index];
-  const number = (picked?.index ?? 0) + 1;
-  const close = () => setPicked(null);
+  const shots = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
+  const [leaving, setLeaving] = useState<{ id: string; number: number }>();
+  const close = () => setLeaving(undefined);
 
   return (
     <>
-      <PhotoGrid
-        photos={photos.map(({ id, source }, index) => ({
-          id,
-          source,
-          label: t('attempts.photos.name', { number: index + 1 }),
-          onPress: () => setPicked({ index, to: 'view' }),
-          removal: {
-            label: t('attempts.photos.remove', { number: index + 1 }),
-            onPress: () => setPicked({ index, to: 'remove' }),
-          },
-        }))}
+      <ShotGallery
+        shots={shots}
+        onRemove={({ id }, number) => setLeaving({ id, number })}
       />
-      {photo && picked.to === 'view' && (
-        <PhotoViewer
-          title={t('attempts.photos.name', { number })}
-          source={photo.source}
-          onClose={close}
-        >
-          <Metrics
-            items={[
-              {
-                label: t('attempts.photos.takenAt'),
-                value: formatWallClock(
-                  photo.takenAt,
-                  t('common.patterns.shortDatetime')
-                ),
-              },
-              {
-                label: t('attempts.photos.position'),
-                value:
-                  photo.lat === null || photo.lon === null
-                    ? t('attempts.photos.noPosition')
-                    : coordinatesText({ lat: photo.lat, lon: photo.lon }),
-              },
-            ]}
-          />
-        </PhotoViewer>
-      )}
-      {photo && picked.to === 'remove' && (
+      {leaving && (
         <Dialog
-          title={t('attempts.photos.removeTitle', { number })}
+          title={t('attempts.photos.removeTitle', { number: leaving.number })}
           message={t('attempts.photos.removeDetail')}
           actions={[
             { label: t('attempts.photos.keepAction'), onPress: close },
@@ -77,7 +33,7 @@ export function Thumbnails() {
               variant: 'danger',
               onPress() {
                 close();
-                void store.removePhoto(photo.id);
+                void store.removePhoto(leaving.id);
               },
             },
           ]}

@@ -1,0 +1,87 @@
+import {
+  arrived,
+  button,
+  choice,
+  expectFix,
+  field,
+  openJob,
+  openNewAttempt,
+  takePhotos,
+} from './attemptSteps';
+import { expect, metresAway, signIn, test } from './support';
+
+/** Whether any record in the browser's databases holds this text. */
+const isStored = (page, text) =>
+  page
+    .context()
+    .storageState({ indexedDB: true })
+    .then((state) => JSON.stringify(state).includes(text));
+
+test('a kill after two photos and half a note loses nothing', async ({
+  page,
+  office,
+  server,
+}) => {
+  const other = await office.addJob(server, { recipientName: 'Casey Lund' });
+  const job = await openNewAttempt({ page, office, server }, { minPhotos: 2 });
+  await choice(page, 'Posted').click();
+  await takePhotos(page, 2);
+  await expect(button(page, 'Photo 2')).toBeVisible();
+  await field(page, 'Notes').pressSequentially('Taped to the fro');
+  await expect.poll(() => isStored(page, 'Taped to the fro')).toBe(true);
+  const killedAt = Date.now();
+  await page.close();
+
+  const again = await page.context().newPage();
+  await again.context().setGeolocation(metresAway(9000));
+  await signIn(again, server);
+  await openJob(again, other);
+  await button(again, 'New Attempt').click();
+  await expect(field(again, 'Notes')).toHaveValue('');
+  await button(again, 'Back').click();
+  await button(again, 'Back').click();
+
+  await openJob(again, job);
+  await button(again, 'New Attempt').click();
+  await button(again, 'Resume').click();
+  await expect(field(again, 'Notes')).toHaveValue('Taped to the fro');
+  await expect(again.getByText(/You are now 9 km/)).toBeVisible();
+  await button(again, 'Save').click();
+  await button(again, 'Keep earlier fix').click();
+
+  const attempt = await arrived(office, job);
+  expect(attempt).toMatchObject({ outcome: 'posted', distanceM: 0, flags: [] });
+  expect(Date.parse(attempt.attemptedAt)).toBeLessThan(killedAt);
+  expect(await office.photosOf(job)).toHaveLength(2);
+});
+
+test('an edit from across town keeps the fix', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await openNewAttempt(
+    { page, office, server },
+    { maxDistanceM: 200 }
+  );
+  await expectFix(page);
+  await page.context().setOffline(true);
+  await choice(page, 'Non-service').click();
+  await choice(page, 'No answer').click();
+  await button(page, 'Save').click();
+
+  await page.context().setGeolocation(metresAway(9000));
+  await page.getByRole('button', { name: /No answer/ }).click();
+  await button(page, 'Edit').click();
+  await choice(page, 'Vacant').click();
+  await expect(button(page, 'Refresh')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Edit Attempt')).toBeHidden();
+
+  await page.context().setOffline(false);
+  expect(await arrived(office, job)).toMatchObject({
+    nonServiceReason: 'vacant',
+    distanceM: 0,
+    flags: [],
+  });
+});

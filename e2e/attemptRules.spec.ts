@@ -1,0 +1,174 @@
+import {
+  arrived,
+  button,
+  choice,
+  expectFix,
+  field,
+  openJob,
+  openNewAttempt,
+  takePhotos,
+} from './attemptSteps';
+import { expect, metresAway, signIn, test } from './support';
+
+test('acceptance 3: rule-driven photo minimum', async ({
+  page,
+  office,
+  server,
+}) => {
+  const rule = { minPhotos: 2, requiredFields: ['description'] };
+  const job = await openNewAttempt({ page, office, server }, rule);
+  await choice(page, 'Served personally').click();
+  await takePhotos(page);
+  await expect(page.getByRole('dialog')).toContainText('1 of 2 taken');
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toHaveText([
+    'Take 1 more photo',
+    'Required',
+  ]);
+  await expect(field(page, 'Description')).toHaveAttribute(
+    'aria-invalid',
+    'true'
+  );
+  await expect(
+    page.getByText('Still needed: 1 photo, Description')
+  ).toBeVisible();
+  expect(await office.attemptsOf(job)).toEqual([]);
+
+  await takePhotos(page);
+  await field(page, 'Description').fill('Tall, gray beard');
+  await button(page, 'Save').click();
+  expect(await arrived(office, job)).toMatchObject({
+    description: 'Tall, gray beard',
+    photoIds: [expect.any(String), expect.any(String)],
+  });
+});
+
+test('acceptance 9: distance warning', async ({ page, office, server }) => {
+  await page.context().setGeolocation(metresAway(500));
+  const job = await openNewAttempt(
+    { page, office, server },
+    { maxDistanceM: 200 }
+  );
+  await expectFix(page);
+  await choice(page, 'Posted').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('500 m from the address')).toBeInViewport();
+  await expect(page.getByRole('alert')).toHaveText(/Write a note/);
+
+  await field(page, 'Notes').fill('Ranch gate is locked');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'Harris County is 200 m'
+  );
+  expect(await office.attemptsOf(job)).toEqual([]);
+  await button(page, 'Confirm and save').click();
+
+  const attempt = await arrived(office, job);
+  expect(attempt.distanceM).toBeCloseTo(500, 0);
+  expect(attempt).toMatchObject({
+    notes: 'Ranch gate is locked',
+    flags: ['tooFar'],
+  });
+});
+
+test('a no answer takes six taps from Job Detail, with no scrolling or typing', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  await signIn(page, server);
+  await openJob(page, job);
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+
+  for (const target of [
+    button(page, 'New Attempt'),
+    choice(page, 'Non-service'),
+    choice(page, 'No answer'),
+    button(page, 'Take photo'),
+    button(page, 'Shutter'),
+    button(page, 'Save'),
+  ]) {
+    await expect(target).toBeInViewport({ ratio: 1 });
+    await target.tap();
+  }
+
+  expect(await arrived(office, job)).toMatchObject({
+    nonServiceReason: 'noAnswer',
+    flags: [],
+  });
+  expect(await page.evaluate(() => window.taps)).toBe(6);
+  const [photo] = await office.photosOf(job);
+  expect(photo.lat).toBeCloseTo(job.lat, 5);
+  expect((await office.download(photo.fullUrl)).length).toBeLessThan(620_000);
+});
+
+test('a blocked Save scrolls to the first thing missing', async ({
+  page,
+  office,
+  server,
+}) => {
+  const question = 'Dog? [a.b] "$t(x)"';
+  const requiredFields = ['identifiedBy', 'race', 'height', 'hair', question];
+  const job = await openNewAttempt(
+    { page, office, server },
+    { requiredFields }
+  );
+  await expectFix(page);
+  for (const name of [
+    'Served personally',
+    'Photo ID',
+    'Not sure',
+    'Over 6′0″',
+    'Bald',
+  ]) {
+    await choice(page, name).click();
+  }
+  await choice(page, 'Substitute').click();
+  await expect(field(page, question)).not.toBeInViewport();
+  await button(page, 'Save').click();
+  await expect(field(page, question)).toBeInViewport({ ratio: 1 });
+
+  await field(page, question).fill('Two');
+  await button(page, 'Save').click();
+  expect((await arrived(office, job)).details).toContainEqual({
+    field: question,
+    value: 'Two',
+  });
+});
+
+test.describe('on a phone in another time zone', () => {
+  test.use({ timezoneId: 'Pacific/Honolulu' });
+
+  test('the day is the phone’s, and a future time is refused', async ({
+    page,
+    office,
+    server,
+  }) => {
+    const job = await openNewAttempt(
+      { page, office, server },
+      { noServiceDays: [6] }
+    );
+    await expectFix(page);
+    await choice(page, 'Posted').click();
+    const time = page.getByLabel('Date and time', { exact: true });
+    await time.fill('2099-01-01T10:00');
+    await expect(page.getByText('This time has not come yet')).toBeVisible();
+
+    // Already Sunday at the office.
+    await time.fill('2025-01-04T21:30');
+    await expect(page.getByText('Saturday is a no-service day')).toBeVisible();
+    await field(page, 'Notes').fill('The court allowed it');
+    await button(page, 'Save').click();
+    await button(page, 'Confirm and save').click();
+    expect(await arrived(office, job)).toMatchObject({
+      attemptedAt: '2025-01-04T21:30:00.000-10:00',
+      flags: ['timeEdited', 'noServiceDay'],
+    });
+  });
+});
