@@ -1,0 +1,208 @@
+import {
+  arrived,
+  button,
+  choice,
+  expectFix,
+  openJob,
+  takePhotos,
+} from './attemptSteps';
+import { expect, signIn, test, waitForOfflineShell } from './support';
+
+const shown = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** From Job Detail, and back to it. */
+async function recordAttempt(page) {
+  await button(page, 'New Attempt').click();
+  await choice(page, 'Posted').click();
+  await expectFix(page);
+  await takePhotos(page);
+  await button(page, 'Save').click();
+  await expect(button(page, 'New Attempt')).toBeVisible();
+}
+
+/** Signs in, loses the network, and saves an attempt on a new job. */
+async function saveOffline(page, office, server) {
+  const job = await office.addJob(server);
+  await signIn(page, server);
+  await waitForOfflineShell(page);
+  await page.context().setOffline(true);
+  await openJob(page, job);
+  await recordAttempt(page);
+  await expect(shown(page, 'Pending')).toBeVisible();
+  return job;
+}
+
+/** The bytes of each photo in the browser's file store. */
+async function storedPhotos(page) {
+  const photos = await page.evaluate(async () => {
+    const result = (request) =>
+      new Promise(
+        (resolve) => (request.onsuccess = () => resolve(request.result))
+      );
+    const database = await result(indexedDB.open('psf-files'));
+    const [name] = database.objectStoreNames;
+    const files = await result(
+      database.transaction(name).objectStore(name).getAll()
+    );
+    return files
+      .filter((file) => file instanceof Uint8Array)
+      .map((bytes) => [...bytes]);
+  });
+  return photos.map((bytes) => Buffer.from(bytes));
+}
+
+test('acceptance check 4, offline save', async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const job = await saveOffline(page, office, server);
+  expect(await office.attemptsOf(job)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(shown(page, 'Synced')).toBeVisible();
+  await expect(shown(page, 'Served')).toBeVisible();
+  expect(await arrived(office, job)).toMatchObject({
+    outcome: 'posted',
+    userId: server.id,
+  });
+});
+
+test('an attempt survives an offline reload, and arrives with the same photo bytes', async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const job = await saveOffline(page, office, server);
+  const [bytes] = await storedPhotos(page);
+  await page.reload();
+  await button(page, /^Continue as/).click();
+  await button(page, 'Skip').click();
+  await expect(shown(page, '1 unsent attempt')).toBeVisible();
+  await openJob(page, job);
+  await expect(shown(page, 'Pending')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(shown(page, 'Synced')).toBeVisible();
+  const [photo] = await office.photosOf(job);
+  expect((await office.download(photo.fullUrl)).equals(bytes)).toBe(true);
+  expect((await office.get(`/jobs/${job.id}`)).status).toBe('served');
+  await expect.poll(() => storedPhotos(page)).toHaveLength(0);
+});
+
+test('a lost reply locks the attempt, and Retry stores it once', async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const job = await saveOffline(page, office, server);
+  await page.route(
+    '**/api/attempts',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 }
+  );
+  await context.setOffline(false);
+  await expect(
+    page.getByText(/Next try at.*cannot be edited or deleted/)
+  ).toBeVisible();
+
+  await button(page, /^Retry/).click();
+  await expect(shown(page, 'Synced')).toBeVisible();
+  expect(await office.attemptsOf(job)).toHaveLength(1);
+});
+
+test('a second tab waits for the first, and then takes over its outbox', async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const job = await saveOffline(page, office, server);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(
+    second.getByText('The app is open in another tab')
+  ).toBeVisible();
+
+  await page.close();
+  await context.setOffline(false);
+  await button(second, /^Continue as/).click();
+  await arrived(office, job);
+});
+
+test('a 401 in mid-queue returns to sign-in and loses nothing', async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const job = await saveOffline(page, office, server);
+  await recordAttempt(page);
+  const password = 'a password set by the office';
+  await page.route(
+    '**/api/attempts',
+    async (route) => {
+      const response = await route.fetch();
+      await office.call('PUT', `/users/${server.id}`, { password });
+      await route.fulfill({ response });
+    },
+    { times: 1 }
+  );
+  await context.setOffline(false);
+  await expect(shown(page, 'Your session has ended')).toBeVisible();
+  expect(await office.attemptsOf(job)).toHaveLength(1);
+
+  await signIn(page, { ...server, password });
+  expect(await office.attemptsOf(job)).toHaveLength(2);
+});
+
+test("a second user neither sees nor sends the first one's work", async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const other = await office.addServer();
+  const job = await saveOffline(page, office, server);
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(shown(page, '1 attempt is still pending')).toBeVisible();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  await context.setOffline(false);
+  await signIn(page, other);
+  await expect(shown(page, 'No jobs assigned. Pull to sync.')).toBeVisible();
+  await expect(page.getByText(/unsent/)).toHaveCount(0);
+  expect(await office.attemptsOf(job)).toEqual([]);
+
+  await page.reload();
+  await signIn(page, server);
+  expect((await arrived(office, job)).userId).toBe(server.id);
+});
+
+test('a reassigned job stays until its attempt is sent, and then leaves', async ({
+  page,
+  office,
+  server,
+  context,
+}) => {
+  const job = await saveOffline(page, office, server);
+  const { id: assignedUserId } = await office.addServer();
+  await office.call('PUT', `/jobs/${job.id}`, { ...job, assignedUserId });
+  await page.route('**/api/health', (route) => route.abort());
+  await context.setOffline(false);
+  await button(page, 'Back').click();
+  await button(page, 'Sync').click();
+  await expect(shown(page, 'No longer yours')).toBeVisible();
+
+  await page.unroute('**/api/health');
+  await button(page, 'Sync').click();
+  await expect(shown(page, 'No jobs assigned. Pull to sync.')).toBeVisible();
+  expect((await arrived(office, job)).userId).toBe(server.id);
+});
