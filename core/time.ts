@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
 import { format, parseISO } from 'date-fns';
 
 /** The moment as ISO 8601 with this device's UTC offset. */
@@ -14,7 +14,7 @@ export const calendarDayOf = (moment: Date | number) =>
  * zone: Saturday 21:30 in Houston is never Sunday.
  */
 export function formatWallClock(stamp: string, pattern: string) {
-  return format(parseISO(`${stamp.slice(0, 16)}Z`), pattern, { in: tz('UTC') });
+  return format(parseISO(`${stamp.slice(0, 16)}Z`), pattern, { in: utc });
 }
 
 /** The day of the week where the stamp was made. 0 is Sunday. */
