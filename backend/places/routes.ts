@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
-import { addressSchema, filledText } from '@psf/core';
+import { filledText, streetAddressSchema } from '@psf/core';
 
 import { canonicalState, countiesOf } from '../geocoding';
 import { wholeList } from '../http/replies';
@@ -19,6 +19,6 @@ export async function placeRoutes(app: FastifyInstance, { db }: Stores) {
 
   // A POST, so that no proxy logs the address.
   app.post('/pins', async ({ body }) =>
-    requirePin(db, readInput(addressSchema, body))
+    requirePin(db, readInput(streetAddressSchema, body))
   );
 }

@@ -1,7 +1,7 @@
 import { type InferType, array, object, string } from 'yup';
 
 import { LIMITS } from '../limits';
-import { addressSchema, jobProgressSchema, pinSchema } from './job';
+import { jobProgressSchema, pinSchema, streetAddressSchema } from './job';
 import {
   filledText,
   id,
@@ -53,7 +53,7 @@ export const detailSchema = object({
 /** One answer: a catalogue key or a coordinator's question, and its text. */
 export type Detail = InferType<typeof detailSchema>;
 
-export const basisSchema = addressSchema.concat(pinSchema).shape({
+export const basisSchema = streetAddressSchema.concat(pinSchema).shape({
   recipientName: filledText(),
   rules: array(ruleSchema.required()).required(),
 });

@@ -23,7 +23,7 @@ export type JobStatus = (typeof JOB_STATUSES)[number];
 export const PIN_SOURCES = ['manual', 'point', 'range', 'zip'] as const;
 export type PinSource = (typeof PIN_SOURCES)[number];
 
-export const addressSchema = object({
+export const streetAddressSchema = object({
   addressLine: filledText(),
   city: filledText(),
   state: filledText(),
@@ -32,7 +32,7 @@ export const addressSchema = object({
     'Use five digits, or ZIP+4'
   ),
 });
-export type Address = InferType<typeof addressSchema>;
+export type Address = InferType<typeof streetAddressSchema>;
 
 export const pinSchema = object({
   lat: latitude().required(),
@@ -52,7 +52,7 @@ const particulars = {
 };
 
 /** With `lat` and `lon` the pin is manual; without, the backend geocodes. */
-export const jobInputSchema = addressSchema.shape(particulars).shape({
+export const jobInputSchema = streetAddressSchema.shape(particulars).shape({
   id: id(),
   instructions: text(LIMITS.notesLength),
   lat: latitude().nullable(),
@@ -67,7 +67,7 @@ export const jobProgressSchema = object({
 });
 export type JobProgress = InferType<typeof jobProgressSchema>;
 
-export const jobSchema = addressSchema
+export const jobSchema = streetAddressSchema
   .shape(particulars)
   .concat(pinSchema)
   .concat(jobProgressSchema)

@@ -10,6 +10,7 @@ import { failureText } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SCROLL_CONTENT } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 
@@ -58,8 +59,12 @@ export function OfficeList<Row extends { id: string }>({
       renderItem={({ item }) => renderRow(item)}
       contentContainerStyle={SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
-      refreshing={isPulled}
-      onRefresh={() => void handlePull()}
+      refreshControl={
+        <PullToRefresh
+          refreshing={isPulled}
+          onRefresh={() => void handlePull()}
+        />
+      }
       ListHeaderComponent={
         <View className="gap-2">
           {query.error && rows.length > 0 && (

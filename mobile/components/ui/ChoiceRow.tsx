@@ -37,7 +37,9 @@ export function ChoiceRow({
       onPress={() => onPress()}
       className={clsx(
         'min-h-14 flex-row items-center rounded-md border-[1.5px] active:opacity-70',
-        isCompact ? 'grow basis-[9rem] gap-2 px-3 py-1' : 'gap-3 px-4 py-2',
+        isCompact
+          ? 'max-w-full grow basis-[9rem] gap-2 px-3 py-1'
+          : 'gap-3 px-4 py-2',
         isChosen
           ? 'border-accent bg-chosen'
           : hasError

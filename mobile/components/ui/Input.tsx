@@ -48,7 +48,7 @@ export function Input({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 px-0 py-2 font-regular text-large text-strong web:outline-none',
+            'min-w-0 flex-1 px-0 py-2 font-regular text-large text-strong web:outline-none web:placeholder:text-edge web:placeholder-shown:text-edge',
             props.multiline ? 'min-h-22 web:[field-sizing:content]' : 'min-h-12'
           )}
           {...props}

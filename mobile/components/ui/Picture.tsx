@@ -5,6 +5,7 @@ export function Picture(props: Omit<ImageProps, 'cachePolicy' | 'style'>) {
   return (
     <Image
       {...props}
+      accessibilityLabel={props.alt}
       cachePolicy="memory"
       style={{ width: '100%', height: '100%' }}
     />

@@ -39,7 +39,7 @@ export function SearchBox({
         enterKeyHint="search"
         maxLength={200}
         maxFontSizeMultiplier={2}
-        className="min-h-12 min-w-0 flex-1 font-regular text-body text-strong web:outline-none"
+        className="min-h-12 min-w-0 flex-1 font-regular text-body text-strong web:outline-none web:placeholder:text-edge web:placeholder-shown:text-edge"
       />
       {value !== '' && (
         <Pressable

@@ -2,7 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { t } from 'i18next';
 
-import { type Address, type Job, type Pin, addressSchema } from '@psf/core';
+import {
+  type Address,
+  type Job,
+  type Pin,
+  streetAddressSchema,
+} from '@psf/core';
 
 import type { Api } from '@/lib/api/types';
 import { useApi } from '@/lib/hooks/useApi';
@@ -30,7 +35,7 @@ export function useFoundPin(typed: Address, isWanted: boolean) {
   const address = addressOf(typed);
   const key = addressKey(address);
   const isSettled = useSettled(key) === key;
-  const isComplete = addressSchema.isValidSync(address);
+  const isComplete = streetAddressSchema.isValidSync(address);
   const query = useOfficeQuery<Pin>({
     ...lookUp(api, address),
     enabled: isWanted && isComplete && isSettled,
