@@ -67,27 +67,34 @@ export function RootNavigator() {
   const screens = SCREENS[phase === 'ready' ? (user?.role ?? 'server') : phase];
 
   return (
-    <NavigationContainer
-      theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
-      linking={LINKING}
-      documentTitle={{ formatter: () => t('common.appName') }}
-    >
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          animation: phase === 'ready' ? 'slide_from_right' : 'fade',
+    <>
+      <NavigationContainer
+        // A browser's history must not bring back the last user's screens.
+        key={user?.id}
+        theme={{
+          ...base,
+          colors: { ...base.colors, background: palette.page },
         }}
+        linking={LINKING}
+        documentTitle={{ formatter: () => t('common.appName') }}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen
-            key={name}
-            name={name as keyof Routes}
-            component={component as ComponentType}
-            options={name === 'JobList' ? { animation: 'fade' } : undefined}
-          />
-        ))}
-      </Stack.Navigator>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: phase === 'ready' ? 'slide_from_right' : 'fade',
+          }}
+        >
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof Routes}
+              component={component as ComponentType}
+              options={name === 'JobList' ? { animation: 'fade' } : undefined}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
       <SkipDialog />
-    </NavigationContainer>
+    </>
   );
 }
