@@ -76,3 +76,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+
+// Its pause on iOS would make a test depend on how fast the last dialog closed.
+jest.mock('@/components/ui/Overlay', () => ({
+  Overlay: require('react-native').Modal,
+}));

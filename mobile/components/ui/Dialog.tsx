@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { KeyboardAvoidingView } from './keyboard';
 
@@ -28,12 +29,9 @@ export function Dialog({
 }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onDismiss?.()}
+    <Overlay
+      title={title}
+      onClose={() => onDismiss?.()}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -71,6 +69,6 @@ export function Dialog({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ImageSource } from 'expo-image';
 
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GlyphButton } from './GlyphButton';
 import { Notice } from './Notice';
+import { Overlay } from './Overlay';
 import { Picture } from './Picture';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -32,12 +33,9 @@ export function PhotoViewer({
   const { top, bottom } = useSafeAreaInsets();
   const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+    <Overlay
+      title={title}
+      onClose={onClose}
     >
       <View
         className="flex-1 items-center bg-scrim px-3"
@@ -83,6 +81,6 @@ export function PhotoViewer({
           {children}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Modal, Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, View, useWindowDimensions } from 'react-native';
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { COLUMN_WIDTH, GUTTER, RADII } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 import { GlyphButton } from './GlyphButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const MOST_OF_THE_SCREEN = 0.9;
@@ -39,12 +40,9 @@ export function Sheet({
   const { bottom } = useSafeAreaInsets();
   const tallest = height * MOST_OF_THE_SCREEN;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+    <Overlay
+      title={title}
+      onClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <Pressable
@@ -98,7 +96,7 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,0 +1,51 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { Modal, Platform } from 'react-native';
+
+// iOS drops a modal that opens while another is still closing.
+const HANDOVER_MS = 300;
+
+const others = { openCount: 0, closedAt: -Infinity };
+
+const mustWait = () =>
+  Platform.OS === 'ios' &&
+  (others.openCount > 0 || Date.now() - others.closedAt < HANDOVER_MS);
+
+function countAsOpen() {
+  others.openCount += 1;
+  return () => {
+    others.openCount -= 1;
+    others.closedAt = Date.now();
+  };
+}
+
+interface OverlayProps {
+  title: string;
+  children: ReactNode;
+  /** Android's back button and the Escape key. */
+  onClose: () => void;
+}
+
+/** The layer under every dialog, sheet and viewer. */
+export function Overlay({ title, children, onClose }: OverlayProps) {
+  const [isWaiting, setIsWaiting] = useState(mustWait);
+  useEffect(() => countAsOpen(), []);
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setIsWaiting(false), HANDOVER_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting]);
+
+  if (isWaiting) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
