@@ -8,6 +8,8 @@ import {
 
 import { useTranslation } from 'react-i18next';
 
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
+
 import { Dialog } from './Dialog';
 
 /**
@@ -20,6 +22,7 @@ export function useLeaveGuard(isDirty: boolean) {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const isLeaving = useRef(false);
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, ({ data }) =>
     isLeaving.current
       ? navigation.dispatch(data.action)
