@@ -55,6 +55,8 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
     [navigation]
   );
 
+  const isLoading =
+    office?.isPending || office?.isPlaceholderData || (hasNoJobs && isRunning);
   const noMatch = (
     <Notice
       message={t('jobs.noMatch')}
@@ -146,9 +148,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
             />
           </View>
         }
-        ListEmptyComponent={
-          office?.isPending || office?.isPlaceholderData ? <Spinner /> : empty
-        }
+        ListEmptyComponent={isLoading ? <Spinner /> : empty}
         ListFooterComponent={office?.isFetchingNextPage ? <Spinner /> : null}
         onEndReached={() => {
           if (office?.hasNextPage && !office.isError) {

@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { confirmBriefly } from '@/components/ui/toast';
+import { useOutbox } from '@/lib/hooks/useOutbox';
 import { useSession } from '@/lib/hooks/useSession';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
@@ -28,6 +29,7 @@ export default function SettingsScreen({
   const { user, lock } = useSession();
   const { downloadAttemptHistory, setHistoryDownload } = useSettings();
   const { isRunning, failure, syncNow } = useSyncStatus();
+  const outbox = useOutbox();
   const lastSync = useLastSyncText();
   const [toggleError, setToggleError] = useState<unknown>();
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -37,7 +39,11 @@ export default function SettingsScreen({
     setHistoryDownload(isOn).catch(setToggleError);
   };
   const handleSync = async () => {
-    if (!(await syncNow())) confirmBriefly(t('settings.synced'));
+    const hasFailed = await syncNow();
+    const { attempts } = outbox.snapshot();
+    if (!hasFailed && attempts.every((it) => it.syncState === 'synced')) {
+      confirmBriefly(t('settings.synced'));
+    }
   };
 
   return (

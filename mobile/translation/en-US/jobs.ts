@@ -76,6 +76,7 @@ export default {
     accuracy: 'GPS within',
     distance: 'Distance',
     atLeast_zero: 'Optional',
+    atLeast_one: '1 or more',
     atLeast_other: '{{count}} or more',
     upTo: 'Up to {{distance}}',
     anyDistance: 'Any',
