@@ -7,12 +7,11 @@ import type { ImageSource } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GlyphButton } from './GlyphButton';
+import { ClosableTitle } from './ClosableTitle';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
 import { Picture } from './Picture';
 import { Spinner } from './Spinner';
-import { Text } from './Text';
 
 interface PhotoViewerProps {
   title: string;
@@ -42,20 +41,10 @@ export function PhotoViewer({
         style={{ paddingTop: top + 20, paddingBottom: bottom + 20 }}
       >
         <View className="w-full max-w-[1000px] flex-1 gap-3 rounded-lg border border-line bg-page p-4">
-          <View className="flex-row items-center gap-3">
-            <Text
-              role="heading"
-              variant="heading"
-              className="flex-1"
-            >
-              {title}
-            </Text>
-            <GlyphButton
-              label={t('common.close')}
-              glyph="close"
-              onPress={onClose}
-            />
-          </View>
+          <ClosableTitle
+            title={title}
+            onClose={onClose}
+          />
           <View className="flex-1 justify-center overflow-hidden rounded-sm bg-soft">
             {state === 'loading' && <Spinner />}
             {state === 'failed' ? (

@@ -3,16 +3,14 @@ import type { ReactNode } from 'react';
 import { Pressable, View, useWindowDimensions } from 'react-native';
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, GUTTER, RADII } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
-import { GlyphButton } from './GlyphButton';
+import { ClosableTitle } from './ClosableTitle';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 const MOST_OF_THE_SCREEN = 0.9;
 
@@ -34,7 +32,6 @@ export function Sheet({
   isTall,
   isDraggable = true,
 }: SheetProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -78,20 +75,10 @@ export function Sheet({
               paddingBottom: GUTTER + bottom,
             }}
           >
-            <View className="flex-row items-center gap-3">
-              <Text
-                role="heading"
-                variant="heading"
-                className="flex-1"
-              >
-                {title}
-              </Text>
-              <GlyphButton
-                label={t('common.close')}
-                glyph="close"
-                onPress={onClose}
-              />
-            </View>
+            <ClosableTitle
+              title={title}
+              onClose={onClose}
+            />
             {children}
           </BottomSheetScrollView>
         </BottomSheet>

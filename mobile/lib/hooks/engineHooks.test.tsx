@@ -110,7 +110,7 @@ describe('attempt history', () => {
     const view = mount(phone, () => useAttemptHistory(job.id));
     expect(view.result.current).toMatchObject({
       status: 'offline',
-      rows: [{ id, syncState: 'pending', photoCount: 1, distanceM: 0 }],
+      rows: [{ id, syncState: 'pending', attempt: null }],
     });
 
     await act(() => phone.setOffline(false));
