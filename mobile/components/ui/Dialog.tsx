@@ -50,6 +50,7 @@ export function Dialog({
               role="heading"
               variant="header"
               tone="strong"
+              maxFontSizeMultiplier={1.4}
             >
               {title}
             </Text>
