@@ -89,8 +89,13 @@ it('confirms nothing while the database is lost, and recovers', async () => {
 
 it("never passes a bucket's refusal off as the phone's fault", async () => {
   let status = 403;
+  const passingFaults = [];
   const bucket = createServer((request, response) =>
-    request.resume().on('end', () => response.writeHead(status).end())
+    request
+      .resume()
+      .on('end', () =>
+        response.writeHead(passingFaults.shift() ?? status).end()
+      )
   );
   await once(bucket.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void bucket.close());
@@ -106,5 +111,6 @@ it("never passes a bucket's refusal off as the phone's fault", async () => {
     expect([await sendPhoto(), await sendAttempt()]).toEqual([503, 422]);
   }
   status = 200;
+  passingFaults.push(500, 503);
   expect([await sendPhoto(), await sendAttempt()]).toEqual([201, 201]);
 });

@@ -1,32 +1,31 @@
-import { AwsV4Signer } from 'aws4fetch';
+import { AwsClient } from 'aws4fetch';
 import { createHash } from 'node:crypto';
 
 import type { BucketConfig } from '../config';
 import type { MediaStore } from './types';
 
 const TIMEOUT_MS = 60_000;
+// A busy bucket answers 500 or 503 now and then, and expects to be asked again.
+const RETRIES = 7;
 
 export function openBucketStore(config: BucketConfig): MediaStore {
   const { endpoint, bucket, ...credentials } = config;
   const base = `${endpoint.replace(/\/+$/, '')}/${encodeURIComponent(bucket)}`;
-  const cache = new Map<string, ArrayBuffer>();
+  const client = new AwsClient({
+    ...credentials,
+    service: 's3',
+    retries: RETRIES,
+  });
 
   async function call(key: string, body?: Buffer) {
-    const { method, url, headers } = await new AwsV4Signer({
-      ...credentials,
-      service: 's3',
-      cache,
-      url: `${base}/photos/${key}`,
-      method: body ? 'PUT' : 'GET',
+    const method = body ? 'PUT' : 'GET';
+    const reply = await client.fetch(`${base}/photos/${key}`, {
+      method,
       headers: body && {
         'content-type': 'image/jpeg',
         // The bucket refuses bytes that were damaged on the way.
         'content-md5': createHash('md5').update(body).digest('base64'),
       },
-    }).sign();
-    const reply = await fetch(url, {
-      method,
-      headers,
       body,
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
