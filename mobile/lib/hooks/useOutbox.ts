@@ -27,9 +27,6 @@ function selectorFor(jobId: string | undefined) {
 export const useLocalAttempts = (jobId?: string) =>
   useOutboxValue(useMemo(() => selectorFor(jobId), [jobId]));
 
-export const useDraft = (jobId: string) =>
-  useOutboxValue(({ drafts }) => drafts.find((it) => it.jobId === jobId));
-
 /** For a screen that should not follow each keystroke of the draft. */
 export const useHasDraft = (jobId: string) =>
   useOutboxValue(({ drafts }) => drafts.some((it) => it.jobId === jobId));
