@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { clsx } from 'clsx';
 
 import { Text } from './Text';
+import { pressOnSpace } from './spaceKey';
 
 interface ToggleProps {
   label: string;
@@ -13,13 +14,15 @@ interface ToggleProps {
 
 /** The whole row is the switch, which a bare platform switch is too small for. */
 export function Toggle({ label, hint, isOn, onChange }: ToggleProps) {
+  const flip = () => onChange(!isOn);
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={hint}
-      onPress={() => onChange(!isOn)}
+      onPress={flip}
+      {...pressOnSpace(flip)}
       className="min-h-12 flex-row items-center gap-4 active:opacity-70"
     >
       <View className="flex-1">
