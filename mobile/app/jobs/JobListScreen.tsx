@@ -114,6 +114,8 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
       </View>
       <CardList
         data={jobs}
+        // By position, so that a search rewrites the cards instead of remaking them.
+        keyExtractor={(_, position) => `${position}`}
         renderItem={({ item }) => (
           <JobCard
             job={item}

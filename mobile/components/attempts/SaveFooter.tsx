@@ -5,9 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { missingLine } from '@/lib/attempts/problemWording';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
+
+// A spinner drawn at once would flicker, and drawing it delays a quick save.
+const SPINNER_DELAY_MS = 300;
 
 function MissingLine() {
   const line = useAttemptState(missingLine);
@@ -50,6 +54,7 @@ export function SaveFooter() {
   const { store } = useOpenAttempt();
   const isDisabled = useAttemptState(({ lacks }) => lacks !== null);
   const isSaving = useAttemptState(({ progress }) => progress !== 'open');
+  const isSlow = useHasLasted(isSaving, SPINNER_DELAY_MS);
   return (
     <View className="gap-2">
       <StorageTrouble />
@@ -57,7 +62,7 @@ export function SaveFooter() {
       <Button
         label={t('common.save')}
         disabled={isDisabled}
-        loading={isSaving}
+        loading={isSlow}
         onPress={store.save}
       />
     </View>

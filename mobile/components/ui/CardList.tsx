@@ -1,6 +1,6 @@
 import { FlatList, type FlatListProps, View } from 'react-native';
 
-import { SCROLL_CONTENT } from './Screen';
+import { SCROLLER, SCROLL_CONTENT } from './Screen';
 
 const Gap = () => <View className="h-3" />;
 
@@ -11,11 +11,12 @@ export function CardList<Item extends { id: string }>(
   return (
     <FlatList
       ItemSeparatorComponent={Gap}
+      className={SCROLLER}
       contentContainerStyle={SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       {...props}
     />
   );

@@ -24,6 +24,12 @@ export const SCROLL_CONTENT = {
   paddingBottom: GUTTER,
 } as const;
 
+/**
+ * The class of a scroller that is typed in. A browser lays all of a flex item
+ * out again at each keystroke, but of a block only what changed.
+ */
+export const SCROLLER = 'web:block web:*:mx-auto web:*:min-h-full';
+
 interface HeaderProps {
   title?: string;
   subtitle?: string;
@@ -102,6 +108,7 @@ export function Screen({
       ) : (
         <FormScroll
           ref={scrollRef}
+          className={SCROLLER}
           footerHeight={footer ? footerHeight : 0}
           contentContainerStyle={[SCROLL_CONTENT, { gap: 20 }]}
         >

@@ -1,7 +1,10 @@
 import { AccessibilityInfo, View } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastAnimationConfig,
+  type ToastConfig,
+} from 'react-native-toast-message';
 
 import { Glyph } from './Glyph';
 import { Text } from './Text';
@@ -37,10 +40,17 @@ const CONFIG: ToastConfig = {
     ),
 };
 
+// It runs on the JavaScript thread, where each frame can delay a tap.
+const ANIMATION: ToastAnimationConfig = {
+  enter: { type: 'timing', duration: 150 },
+  exit: { type: 'timing', duration: 0 },
+};
+
 export function ToastHost() {
   return (
     <Toast
       config={CONFIG}
+      animationConfig={ANIMATION}
       swipeable={false}
       visibilityTime={3000}
       topOffset={useSafeAreaInsets().top + 10}

@@ -11,6 +11,11 @@ import type { Device, LocalAttempt, OutboxSnapshot, SyncState } from './types';
 
 type SavedRecord = UnsentRecord | SyncedRecord;
 
+function factsOf(record: SavedRecord) {
+  const { stage, sequence, sentPhotoIds, rejection, ...facts } = record;
+  return facts;
+}
+
 /**
  * The state that the user's changes and the uploader share, under one lock:
  * the records, which are open for editing, and which is being sent.
@@ -126,7 +131,7 @@ export class AttemptQueue {
   }
 
   private show(record: SavedRecord): LocalAttempt {
-    const { stage, sequence, sentPhotoIds, rejection, ...facts } = record;
+    const { stage, rejection } = record;
     const setback = stage === 'unsent' ? this.retries.of(record.id) : undefined;
     const failure = rejection ?? setback?.failure ?? null;
     const nextRetryAt = setback?.retryAt ?? null;
@@ -144,7 +149,7 @@ export class AttemptQueue {
     ) {
       return before;
     }
-    const attempt = { ...facts, syncState, nextRetryAt, failure };
+    const attempt = { ...factsOf(record), syncState, nextRetryAt, failure };
     this.shown.set(record, attempt);
     return attempt;
   }
