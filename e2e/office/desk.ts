@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Job } from '@psf/core';
 
-import { type Office, expect } from '../support';
+import { type Office, expect, signIn } from '../support';
 
 type Scope = Page | Locator;
 
@@ -32,13 +32,8 @@ export async function fill(scope: Scope, values: Record<string, string>) {
 export const tick = (page: Page, name: string) =>
   page.getByRole('checkbox', { name, exact: true }).click();
 
-/** Opens a picker, trying again while its choices are still loading. */
 export const openPicker = (page: Page, label: string) =>
-  expect(async () => {
-    if (await dialog(page).isVisible()) return;
-    await button(page, new RegExp(`^${label}: `)).click();
-    await expect(dialog(page)).toBeVisible({ timeout: 1000 });
-  }).toPass();
+  button(page, new RegExp(`^${label}: `)).click();
 
 export async function choose(
   page: Page,
@@ -81,6 +76,21 @@ export async function save(page: Page) {
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
 }
+
+/** Tries to save, and waits for the words that say why not. */
+export async function failToSave(page: Page, words: string | RegExp) {
+  await button(page, 'Save').last().click();
+  await expect(text(page, words)).toBeVisible();
+}
+
+/** Signs the coordinator in, and presses these buttons in turn. */
+export async function goTo(page: Page, office: Office, ...names: string[]) {
+  await signIn(page, office.coordinator);
+  for (const name of names) await button(page, name).click();
+}
+
+export const allJobs = async (office: Office) =>
+  (await office.get('/jobs')).items;
 
 /** Lets the next such request reach the backend, and drops its reply. */
 export const loseReply = (page: Page, path: string) =>

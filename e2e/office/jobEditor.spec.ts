@@ -1,12 +1,15 @@
 import { expect, expectAccessible, signIn, test } from '../support';
 import {
   addAttempt,
+  allJobs,
   button,
   choose,
   dialog,
   editJob,
+  failToSave,
   fill,
   fillJob,
+  goTo,
   input,
   loseReply,
   row,
@@ -17,14 +20,11 @@ import {
 
 async function startJob(page, office) {
   await office.addClient('Lone Star Law');
-  await signIn(page, office.coordinator);
-  await button(page, 'New job').click();
+  await goTo(page, office, 'New job');
   await fillJob(page);
   await choose(page, 'Client', 'Lone Star Law');
   await choose(page, 'Assigned server', 'Sam Ortega');
 }
-
-const allJobs = async (office) => (await office.get('/jobs')).items;
 
 test('acceptance check 2: coordinator creates a job', async ({
   page,
@@ -40,8 +40,7 @@ test('acceptance check 2: coordinator creates a job', async ({
   await startJob(page, office);
   await expect(text(page, 'Record: Description').first()).toBeVisible();
   await expect(text(page, /from ZIP center/)).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Check: Map pin')).toBeVisible();
+  await failToSave(page, 'Check: Map pin');
   await expect(input(page, 'Exact coordinates')).toBeInViewport();
   await expectAccessible(page);
   await tick(page, 'Use the ZIP center');
@@ -63,10 +62,10 @@ test('acceptance check 2: coordinator creates a job', async ({
 });
 
 test('a blank job names what is missing', async ({ page, office }) => {
-  await signIn(page, office.coordinator);
-  await button(page, 'New job').click();
+  await goTo(page, office, 'New job');
   await button(page, 'Save').click();
   await expect(text(page, 'Required')).toHaveCount(9);
+  await expect(text(page, /^Give a real date/)).toBeVisible();
   await expect(input(page, 'Case number')).toBeFocused();
   await expectAccessible(page);
   await fill(page, { 'Case number': 'CV-1' });
@@ -90,18 +89,15 @@ test('refusals stand beside their fields, and coordinates rescue an unknown ZIP'
   await startJob(page, office);
   await fill(page, { 'ZIP code': '00001' });
   await expect(text(page, /^No location is known/)).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Check: ZIP code')).toBeVisible();
+  await failToSave(page, 'Check: ZIP code');
 
   await fill(page, { 'Exact coordinates': '29.7615, 95.3602' });
-  await button(page, 'Save').click();
-  await expect(text(page, /West longitudes need a minus sign/)).toBeVisible();
+  await failToSave(page, /West longitudes need a minus sign/);
   await fill(page, { 'Exact coordinates': `29°45'41.4"N 95°21'36.7"W` });
   await expect(text(page, '29.761500, -95.360194')).toBeVisible();
 
   await office.call('PUT', `/users/${server.id}`, { active: false });
-  await button(page, 'Save').click();
-  await expect(text(page, 'This user is deactivated')).toBeVisible();
+  await failToSave(page, 'This user is deactivated');
   await choose(page, 'Assigned server', 'Dana Whitfield (coordinator)');
   await save(page);
   expect(await allJobs(office)).toMatchObject([{ pinSource: 'manual' }]);
@@ -121,8 +117,7 @@ test('offline, then with a lost reply, one job is made', async ({
   await tick(page, 'Use the ZIP center');
   await context.setOffline(true);
   await expect(text(page, 'Saving needs a connection')).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Not saved')).toBeVisible();
+  await failToSave(page, 'Not saved');
   await context.setOffline(false);
 
   await loseReply(page, '/jobs');
@@ -150,8 +145,7 @@ test('an edit keeps both its own changes and a colleague’s', async ({
     dueDate: '2099-07-04',
   });
 
-  await button(page, 'Save').click();
-  await expect(text(page, /^Someone else changed/)).toBeVisible();
+  await failToSave(page, /^Someone else changed/);
   await expect(input(page, 'Due date')).toHaveValue('2099-07-04');
   await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
   await save(page);
@@ -170,8 +164,7 @@ test('a new address never keeps the old coordinates unasked', async ({
   await signIn(page, office.coordinator);
   await editJob(page);
   await fill(page, { 'Street address': '6100 Main St', 'ZIP code': '77005' });
-  await button(page, 'Save').click();
-  await expect(text(page, /^Replace, clear or keep/)).toBeVisible();
+  await failToSave(page, /^Replace, clear or keep/);
 
   await fill(page, { 'Exact coordinates': '' });
   await tick(page, 'Use the ZIP center');

@@ -1,19 +1,115 @@
-import { button, field } from '../attemptSteps';
-import { expect, signIn, test } from '../support';
+import { expect, expectAccessible, signIn, test } from '../support';
+import {
+  allJobs,
+  button,
+  choose,
+  editJob,
+  failToSave,
+  fill,
+  fillJob,
+  goTo,
+  input,
+  openPicker,
+  row,
+  save,
+  tick,
+} from './desk';
 
-test('the browser’s Back and reload ask before dropping an edit', async ({
-  page,
-  office,
-}) => {
-  await signIn(page, office.coordinator);
-  await button(page, 'New job').click();
-  const caseNumber = field(page, 'Case number');
-  await caseNumber.fill('CV-77');
-
-  await page.goBack();
-  await button(page, 'Keep editing').click();
+/** Reloads, and refuses the browser's question. Fails if it asks none. */
+async function refuseReload(page) {
   const asked = page.waitForEvent('dialog');
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await (await asked).dismiss();
-  await expect(caseNumber).toHaveValue('CV-77');
+}
+
+/** Another coordinator, whose session the first can end. */
+async function openAsKim(page, office) {
+  const kim = await office.addServer({ name: 'Kim Park', role: 'coordinator' });
+  await signIn(page, kim);
+  return kim;
+}
+
+async function saveAfterSessionEnds(page, office, user) {
+  await office.call('PUT', `/users/${user.id}`, { password: user.password });
+  await button(page, 'Save').last().click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
+
+for (const [form, path, label] of [
+  ['a screen', ['New job'], 'Case number'],
+  ['a dialog', ['Clients', 'New client'], 'Client name'],
+] as const) {
+  test(`the browser’s Back and reload ask before dropping ${form}`, async ({
+    page,
+    office,
+  }) => {
+    await goTo(page, office, ...path);
+    await fill(page, { [label]: 'Typed' });
+    await page.goBack();
+    await button(page, 'Keep editing').click();
+    await refuseReload(page);
+    await expect(input(page, label)).toHaveValue('Typed');
+  });
+}
+
+test('forms outlast the end of a session, for their own user only', async ({
+  page,
+  office,
+  server: _,
+}) => {
+  const kim = await openAsKim(page, office);
+  await button(page, 'New job').click();
+  await fillJob(page);
+  await choose(page, 'Assigned server', 'Sam Ortega');
+  await tick(page, 'Use the ZIP center');
+  await openPicker(page, 'Client');
+  await button(page, 'New client').click();
+  await fill(page, { 'Client name': 'Lone Star Law' });
+  await saveAfterSessionEnds(page, office, kim);
+  await refuseReload(page);
+
+  await goTo(page, office, 'New job');
+  await expect(input(page, 'Recipient')).toHaveValue('');
+  await button(page, 'Back').click();
+  await expect(row(page, 'Unsaved')).toHaveCount(0);
+  await button(page, 'Settings').click();
+  await button(page, 'Lock').click();
+
+  await signIn(page, kim);
+  await expect(row(page, 'Unsaved')).toHaveCount(2);
+  await expectAccessible(page);
+  await row(page, 'Unsaved client').click();
+  await save(page);
+  await row(page, 'Unsaved job').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await choose(page, 'Client', 'Lone Star Law');
+  await save(page);
+  await expect(row(page, 'Unsaved')).toHaveCount(0);
+  expect(await allJobs(office)).toMatchObject([
+    { recipientName: 'María Núñez', county: 'Harris County' },
+  ]);
+});
+
+test('a resumed edit notices what changed meanwhile, and can be discarded', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  const kim = await openAsKim(page, office);
+  await editJob(page);
+  await fill(page, { Recipient: 'Jordan B. Avery' });
+  await saveAfterSessionEnds(page, office, kim);
+  await office.call('PUT', `/jobs/${job.id}`, { ...job, caseNumber: 'CV-9' });
+
+  await signIn(page, kim);
+  await row(page, 'Unsaved job').click();
+  await failToSave(page, /^Someone else changed/);
+  await expect(input(page, 'Case number')).toHaveValue('CV-9');
+  await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(row(page, 'Jordan Avery')).toBeVisible();
+  await expect(row(page, 'Unsaved')).toHaveCount(0);
 });

@@ -9,7 +9,9 @@ import {
   addAttempt,
   button,
   dialog,
+  failToSave,
   fill,
+  goTo,
   input,
   row,
   save,
@@ -33,20 +35,17 @@ test('clients are added and renamed', async ({
   server,
 }) => {
   await office.addJob(server);
-  await signIn(page, office.coordinator);
-  await button(page, 'Clients').click();
+  await goTo(page, office, 'Clients');
   await button(page, 'New client').click();
   await fill(page, { 'Client name': ' bayou legal' });
-  await button(page, 'Save').click();
-  await expect(text(page, 'Another client has this name')).toBeVisible();
+  await failToSave(page, 'Another client has this name');
   await expectAccessible(page);
 
   await fill(page, { 'Client name': 'Abbott & Sons' });
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await context.setOffline(true);
-  await button(page, 'Save').click();
-  await expect(dialog(page)).toContainText('Not saved');
+  await failToSave(page, 'Not saved');
   await context.setOffline(false);
   await save(page);
   await expect(row(page, 'Abbott & Sons')).toBeVisible();
@@ -69,15 +68,12 @@ test('users are added, edited, locked out and let back in', async ({
     await row(page, 'kim@example.com').click();
     await button(page, action).click();
   };
-  await signIn(page, office.coordinator);
-  await button(page, 'Users').click();
+  await goTo(page, office, 'Users');
   await button(page, 'New user').click();
   await fill(page, { Name: 'Kim', Email: 'Dana@example.com', Password: 'abc' });
-  await button(page, 'Save').click();
-  await expect(text(page, 'Use at least 10 characters')).toBeVisible();
+  await failToSave(page, 'Use at least 10 characters');
   await fill(page, { Password: 'first password' });
-  await button(page, 'Save').click();
-  await expect(text(page, 'Another user has this email')).toBeVisible();
+  await failToSave(page, 'Another user has this email');
   await expectAccessible(page);
   await fill(page, { Email: 'Kim@Example.com' });
   await save(page);
@@ -123,8 +119,7 @@ test('incoming attempts arrive by themselves, and are paged', async ({
   const job = await office.addJob(office.coordinator);
   await addAttempt(office, job, { nonServiceReason: 'vacant' });
   for (let count = 0; count < 50; count++) await addAttempt(office, job);
-  await signIn(page, office.coordinator);
-  await button(page, 'Incoming').click();
+  await goTo(page, office, 'Incoming');
   const rows = row(page, 'By Dana Whitfield');
   await expect(rows.first()).toContainText('Jordan Avery · CV-1001');
 

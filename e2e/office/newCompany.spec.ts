@@ -6,6 +6,7 @@ import {
   dialog,
   fill,
   fillJob,
+  goTo,
   input,
   openPicker,
   row,
@@ -24,9 +25,7 @@ test('a new company gets to a served job through the screens alone', async ({
     hasTouch: false,
   });
   const hire = { email: 'rae@example.com', password: 'a long first password' };
-  await signIn(desk, office.coordinator);
-
-  await button(desk, 'Rules').click();
+  await goTo(desk, office, 'Rules');
   await button(desk, 'New rule').click();
   await chooseHarris(desk);
   await choose(desk, 'Applies to', 'Any service');
@@ -46,7 +45,7 @@ test('a new company gets to a served job through the screens alone', async ({
   await button(dialog(desk), 'Save').click();
   await expect(button(desk, 'Client: Lone Star Law')).toBeVisible();
   await openPicker(desk, 'Assigned server');
-  await button(desk, 'New server').click();
+  await button(desk, 'New user').click();
   await fill(desk, {
     Name: 'Rae Kim',
     Email: hire.email,

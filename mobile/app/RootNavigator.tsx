@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SkipDialog } from '@/components/sync/SkipDialog';
 import { usePalette, useScheme } from '@/hooks/usePalette';
+import { useKeptFormsWarning } from '@/lib/hooks/office/useKeptForms';
 import { useSession } from '@/lib/hooks/useSession';
 
 import { attemptScreens } from './attempts/screens';
@@ -62,6 +63,7 @@ const Stack = createNativeStackNavigator<Routes>();
 export function RootNavigator() {
   const { t } = useTranslation();
   const { phase, user } = useSession();
+  useKeptFormsWarning();
   const palette = usePalette();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const screens = SCREENS[phase === 'ready' ? (user?.role ?? 'server') : phase];

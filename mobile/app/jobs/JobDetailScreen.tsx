@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
-import { useOfficeRules } from '@/lib/hooks/office/useOfficeJobs';
+import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import { useRules } from '@/lib/hooks/useJobs';
 import { useIsCoordinator, useShownJob } from '@/lib/hooks/useShownJob';
 import { coordinatesText } from '@/lib/jobs/presentation';

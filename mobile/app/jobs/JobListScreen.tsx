@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/app/routes';
 import { JobCard } from '@/components/jobs/JobCard';
 import { JobFinder } from '@/components/jobs/JobFinder';
 import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
+import { KeptForms } from '@/components/office/KeptForms';
 import {
   NotSyncedBanner,
   UnreadableBanner,
@@ -132,6 +133,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         ListHeaderComponent={
           <View className="gap-3 pb-4">
             {isCoordinator && <OfficeShortcuts />}
+            {isCoordinator && <KeptForms />}
             <NotSyncedBanner />
             <UnreadableBanner />
             <UnsentBanner />

@@ -20,6 +20,8 @@ export default function JobEditorScreen({
   if (!jobId) return <JobForm exits={exits} />;
   return (
     <EditorGate
+      kind="job"
+      id={jobId}
       title={t('office.job.edit')}
       record={query.data}
       query={query}

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { confirmBriefly } from '@/components/ui/toast';
-import { useUsers } from '@/lib/hooks/office/useOfficeJobs';
+import { useUsers } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import { serversFirst } from '@/lib/office/people';
 
@@ -55,8 +55,6 @@ export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
       />
       {isAdding && (
         <UserDialog
-          title={t('office.users.add')}
-          offersRole
           onSaved={() => {
             confirmBriefly(t('office.users.saved'));
             setIsAdding(false);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { EditorGate } from '@/components/office/EditorGate';
 import { RuleForm } from '@/components/rules/RuleForm';
-import { useOfficeRules } from '@/lib/hooks/office/useOfficeJobs';
+import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 
 export default function RuleEditorScreen({
   route,
@@ -17,6 +17,8 @@ export default function RuleEditorScreen({
   if (ruleId === undefined) return <RuleForm onDone={handleDone} />;
   return (
     <EditorGate
+      kind="rule"
+      id={ruleId}
       title={t('rules.edit')}
       record={rules.data?.find(({ id }) => id === ruleId)}
       query={rules}

@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { useClients } from '@/lib/hooks/office/useClients';
-import { useOfficeRules } from '@/lib/hooks/office/useOfficeJobs';
-import { byPlace, ruleLines, rulePlace } from '@/lib/office/ruleWording';
+import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
+import { byPlace, ruleLines, ruleTitle } from '@/lib/office/ruleWording';
 
 export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
   const { t } = useTranslation();
@@ -29,16 +29,15 @@ export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
       <OfficeList
         query={rules}
         rows={[...(rules.data ?? [])].sort(byPlace)}
-        textOf={(rule) => `${rulePlace(rule)} ${rule.state} ${clientOf(rule)}`}
+        textOf={(rule) => `${ruleTitle(rule)} ${rule.state} ${clientOf(rule)}`}
         renderRow={(rule) => (
           <ListRow
-            title={rulePlace(rule)}
+            title={ruleTitle(rule)}
             lines={ruleLines(rule)}
             onPress={() =>
               navigation.navigate('RuleEditor', { ruleId: rule.id })
             }
           >
-            <Tag label={t(`rules.target.${rule.appliesTo}`)} />
             {rule.clientId !== null && (
               <Tag
                 label={clientOf(rule)}

@@ -8,6 +8,7 @@ import { useEditor } from '@/lib/hooks/office/useEditor';
 import { clientResolver, toClientInput } from '@/lib/office/peopleForms';
 
 import { FormDialog } from './FormDialog';
+import { PROPER_NAME } from './typing';
 
 interface ClientDialogProps {
   /** The client to rename. Without one it adds a client. */
@@ -26,10 +27,11 @@ export function ClientDialog({
   const { t } = useTranslation();
   const saveClient = useSaveClient();
   const editor = useEditor({
+    kind: 'client',
     record: client,
     valuesOf: (opened) => ({ name: opened?.name ?? suggestedName }),
     resolver: clientResolver,
-    save: (values, opened) => saveClient(toClientInput(values), opened),
+    save: (values, target) => saveClient(toClientInput(values), target),
     onSaved,
   });
   return (
@@ -43,9 +45,7 @@ export function ClientDialog({
         name="name"
         label={t('office.clients.name')}
         autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...PROPER_NAME}
         onSubmitEditing={editor.submit}
       />
     </FormDialog>

@@ -1,4 +1,9 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import {
+  type ReactNode,
+  createContext,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +15,12 @@ import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import type { Editor } from '@/lib/hooks/office/useEditor';
 import { faultyLabels } from '@/lib/office/forms';
 
-import { OfflineWarning, SaveFailure } from './SaveFailure';
+import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
 
 const MOST_NAMED = 3;
+
+/** Whether the form around a dialog already asks before its screen is left. */
+export const FrameAsks = createContext(false);
 
 interface FooterProps<Values extends FieldValues> {
   editor: Editor<Values>;
@@ -64,7 +72,8 @@ export function EditorFrame<Values extends FieldValues>({
   ...footer
 }: EditorFrameProps<Values>) {
   const isOver = exit !== undefined;
-  const { question } = useLeaveGuard(footer.editor.isDirty && !isOver);
+  const asks = footer.editor.isDirty && !isOver;
+  const question = useLeaveGuard(asks);
   const leave = useEffectEvent(() => exit?.());
   useEffect(() => {
     if (isOver) leave();
@@ -76,7 +85,8 @@ export function EditorFrame<Values extends FieldValues>({
       footer={<Footer {...footer} />}
     >
       <OfflineWarning />
-      {children}
+      {footer.editor.isResumed && <ResumedNote />}
+      <FrameAsks value={asks}>{children}</FrameAsks>
       {question}
     </Screen>
   );

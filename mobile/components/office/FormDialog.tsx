@@ -1,14 +1,20 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 
 import { View } from 'react-native';
+
+import { usePreventRemove } from '@react-navigation/native';
 
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
+import { DiscardQuestion } from '@/components/ui/useLeaveGuard';
+import { useFocusReturn } from '@/components/ui/webFocus';
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import type { Editor } from '@/lib/hooks/office/useEditor';
 
-import { OfflineWarning, SaveFailure } from './SaveFailure';
+import { FrameAsks } from './EditorFrame';
+import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
 
 interface FormDialogProps<Values extends FieldValues> {
   title: string;
@@ -28,23 +34,19 @@ export function FormDialog<Values extends FieldValues>({
 }: FormDialogProps<Values>) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const stay = () => setIsAsking(false);
   const cancel = () => (editor.isDirty ? setIsAsking(true) : onClose());
+  const frameAsks = use(FrameAsks);
+  useFocusReturn();
+  useUnloadWarning(editor.isDirty);
+  // A browser's Back button would take the screen from under the dialog.
+  usePreventRemove(editor.isDirty && !frameAsks, cancel);
 
-  // One dialog changes its content: iOS will not show two side by side.
+  // In the form's place: iOS will not show two dialogs side by side.
   if (isAsking) {
     return (
-      <Dialog
-        title={t('common.leave.title')}
-        onDismiss={stay}
-        actions={[
-          { label: t('common.leave.stay'), onPress: stay },
-          {
-            label: t('common.leave.discard'),
-            variant: 'danger',
-            onPress: onClose,
-          },
-        ]}
+      <DiscardQuestion
+        onStay={() => setIsAsking(false)}
+        onDiscard={onClose}
       />
     );
   }
@@ -62,6 +64,7 @@ export function FormDialog<Values extends FieldValues>({
         },
       ]}
     >
+      {editor.isResumed && <ResumedNote />}
       <View className="gap-5">{children}</View>
       {editor.failure ? (
         <SaveFailure failure={editor.failure} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 
 import { View } from 'react-native';
 
@@ -16,6 +16,17 @@ export function FormSection({ title, children }: FormSectionProps) {
       <Section title={title}>
         <View className="gap-5">{children}</View>
       </Section>
+    </View>
+  );
+}
+
+/** Fields that share a line at a desk, and stand one above another on a phone. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-6 gap-y-5">
+      {Children.map(children, (field) => (
+        <View className="max-w-full grow basis-[17rem]">{field}</View>
+      ))}
     </View>
   );
 }

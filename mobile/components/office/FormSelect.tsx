@@ -1,3 +1,5 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
@@ -8,33 +10,41 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { keyMatcher, searchKey } from '@psf/core';
-
-import { failureText, isUnreachable } from '@/components/sync/Failure';
-import { PickerField } from '@/components/ui/PickerField';
+import { Notice } from '@/components/ui/Notice';
+import type { FocusRef } from '@/components/ui/PickerField';
 import { type Option, Select } from '@/components/ui/Select';
+import { findOptions } from '@/lib/office/choiceSearch';
+
+import { NoRows } from './NoRows';
 
 export interface BoundProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
-  label: string;
+  /** Makes blank a choice of its own, under this label. */
+  blankLabel?: string;
+  /** The chosen value's name, for when the options have not loaded. */
+  knownName?: string;
+}
+
+interface AdditionProps {
+  suggestedName: string;
+  onSaved: (record: { id: string }) => void;
+  onClose: () => void;
 }
 
 interface FormSelectProps<
   Values extends FieldValues,
 > extends BoundProps<Values> {
+  label: string;
   options: Option[];
-  /** Makes blank a choice of its own, under this label. */
-  blankLabel?: string;
-  /** Where the options come from, and what to show until they have. */
-  source?: { query: UseQueryResult; meanwhile?: string };
-  addition?: { label: string; onPress: (query: string) => void };
+  /** Where the options come from. */
+  source?: UseQueryResult;
+  /** What must be done before there are options. */
+  awaited?: string;
+  /** A dialog that makes a new option, which is then chosen. */
+  addition?: { label: string; Dialog: (props: AdditionProps) => ReactNode };
   onChanged?: () => void;
 }
-
-// A state is also found by its postal code.
-const matches = ({ label, value }: Option, query: string) =>
-  keyMatcher(query)(searchKey(label)) || value === query.trim().toUpperCase();
 
 /** A picker bound to one field of a form. */
 export function FormSelect<Values extends FieldValues>({
@@ -43,48 +53,71 @@ export function FormSelect<Values extends FieldValues>({
   label,
   options,
   blankLabel,
+  knownName,
   source,
+  awaited,
   addition,
   onChanged,
 }: FormSelectProps<Values>) {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const error = fieldState.error?.message;
+  const [newName, setNewName] = useState<string | null>(null);
+  const isWaiting = source !== undefined && source.data === undefined;
 
-  if (source && source.query.data === undefined) {
-    const { error: failure, refetch } = source.query;
-    const reason = isUnreachable(failure)
-      ? t('office.form.choicesOffline')
-      : failureText(failure);
-    return (
-      <PickerField
-        label={label}
-        hint={failure ? reason : undefined}
-        error={error}
-        shown={value === '' ? blankLabel : source.meanwhile}
-        placeholder={t(failure ? 'common.retry' : 'common.loading')}
-        onPress={() => void refetch()}
-      />
-    );
-  }
+  // The row that opened the dialog has gone, so the focus comes back here.
+  const picker = useRef<Parameters<FocusRef>[0]>(null);
+  useEffect(() => {
+    if (newName !== null) return () => picker.current?.focus();
+  }, [newName]);
+
   return (
-    <Select
-      label={label}
-      error={error}
-      options={
-        blankLabel ? [{ value: '', label: blankLabel }, ...options] : options
-      }
-      value={value}
-      matches={matches}
-      addition={addition}
-      onChange={(chosen) => {
-        if (chosen === value) return;
-        onChange(chosen);
-        onChanged?.();
-      }}
-    />
+    <>
+      <Select
+        field={{
+          ref: (node) => {
+            picker.current = node;
+            ref(node);
+          },
+          label,
+          placeholder: awaited,
+          error: fieldState.error?.message,
+          shown: value ? (knownName ?? t('office.form.chosen')) : undefined,
+        }}
+        options={
+          blankLabel ? [{ value: '', label: blankLabel }, ...options] : options
+        }
+        value={value}
+        find={findOptions}
+        notice={
+          isWaiting ? (
+            <NoRows
+              query={source}
+              offlineMessage={t('office.form.choicesOffline')}
+            />
+          ) : (
+            awaited && <Notice message={awaited} />
+          )
+        }
+        addition={addition && { label: addition.label, onPress: setNewName }}
+        onChange={(chosen) => {
+          if (chosen === value) return;
+          onChange(chosen);
+          onChanged?.();
+        }}
+      />
+      {addition && newName !== null && (
+        <addition.Dialog
+          suggestedName={newName}
+          onSaved={({ id }) => {
+            onChange(id);
+            setNewName(null);
+          }}
+          onClose={() => setNewName(null)}
+        />
+      )}
+    </>
   );
 }

@@ -10,23 +10,22 @@ import { confirmBriefly } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useJobStore } from '@/lib/hooks/office/useJobStore';
 import { usePinCheck } from '@/lib/hooks/office/usePin';
-import { jobResolver, jobValuesOf, toJobInput } from '@/lib/office/jobForm';
+import {
+  jobResolver,
+  jobValuesOf,
+  spreadAddress,
+  toJobInput,
+} from '@/lib/office/jobForm';
 
+import { AddressFields } from './AddressFields';
 import { AssignmentFields } from './AssignmentFields';
 import { ClientPicker } from './ClientPicker';
 import { DeleteButton } from './DeleteButton';
 import { EditorFrame } from './EditorFrame';
-import { FormSection } from './FormSection';
+import { FieldRow, FormSection } from './FormSection';
 import { PinFields } from './PinFields';
-import { PlacePickers } from './PlacePickers';
 import { RulesPreview } from './RulesPreview';
-
-// A browser would offer the coordinator's own name and address.
-const PROPER_NAME = {
-  autoCapitalize: 'words',
-  autoComplete: 'off',
-  autoCorrect: false,
-} as const;
+import { PROPER_NAME, VERBATIM } from './typing';
 
 interface JobFormProps {
   /** The job to edit. Without one it creates a job. */
@@ -40,12 +39,14 @@ export function JobForm({ job, exits }: JobFormProps) {
   const checkPin = usePinCheck();
   const [ending, setEnding] = useState<keyof typeof exits>();
   const { opened, ...editor } = useEditor({
+    kind: 'job',
     record: job,
     valuesOf: jobValuesOf,
+    tidied: spreadAddress,
     resolver: jobResolver,
-    save: async (values, base) => {
-      await checkPin(values, base);
-      return store.save(toJobInput(values, base), base);
+    save: async (values, target) => {
+      await checkPin(values, target.opened);
+      return store.save(toJobInput(values, target.opened), target);
     },
     reread: store.reread,
     onSaved: () => {
@@ -63,23 +64,25 @@ export function JobForm({ job, exits }: JobFormProps) {
       labels={labels}
       exit={ending && exits[ending]}
     >
-      <FormInput
-        control={control}
-        name="caseNumber"
-        label={labels.caseNumber}
-        {...PROPER_NAME}
-        autoCapitalize="characters"
-      />
-      <FormInput
-        control={control}
-        name="recipientName"
-        label={labels.recipientName}
-        {...PROPER_NAME}
-      />
+      <FieldRow>
+        <FormInput
+          control={control}
+          name="caseNumber"
+          label={labels.caseNumber}
+          autoFocus={!job}
+          {...VERBATIM}
+          autoCapitalize="characters"
+        />
+        <FormInput
+          control={control}
+          name="recipientName"
+          label={labels.recipientName}
+          {...PROPER_NAME}
+        />
+      </FieldRow>
       <ClientPicker
         control={control}
         name="clientId"
-        label={labels.clientId}
         knownName={opened?.clientName}
       />
       <FormInput
@@ -91,30 +94,7 @@ export function JobForm({ job, exits }: JobFormProps) {
       />
 
       <FormSection title={t('office.job.section.address')}>
-        <FormInput
-          control={control}
-          name="addressLine"
-          label={labels.addressLine}
-          {...PROPER_NAME}
-        />
-        <FormInput
-          control={control}
-          name="city"
-          label={labels.city}
-          {...PROPER_NAME}
-        />
-        <PlacePickers
-          control={control}
-          stateField="state"
-          countyField="county"
-        />
-        <FormInput
-          control={control}
-          name="postcode"
-          label={labels.postcode}
-          inputMode="numeric"
-          autoComplete="off"
-        />
+        <AddressFields editor={editor} />
         <PinFields
           form={editor.form}
           job={opened}

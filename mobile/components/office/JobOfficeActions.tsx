@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { Section } from '@/components/ui/Section';
 import { useJobStore } from '@/lib/hooks/office/useJobStore';
-import { useUsers } from '@/lib/hooks/office/useOfficeJobs';
+import { useUsers } from '@/lib/hooks/office/useUsers';
 import { assigneeLabel } from '@/lib/office/people';
 
 import { Confirmation } from './Confirmation';

@@ -4,7 +4,7 @@ import { LIMITS, type User } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useUserStore } from '@/lib/hooks/office/useUserStore';
+import { useUserStore } from '@/lib/hooks/office/useUsers';
 import { passwordResolver } from '@/lib/office/peopleForms';
 
 import { FormDialog } from './FormDialog';
@@ -24,6 +24,7 @@ export function PasswordDialog({
   const { t } = useTranslation();
   const store = useUserStore();
   const editor = useEditor({
+    kind: 'password',
     record: user,
     valuesOf: () => ({ password: '' }),
     resolver: passwordResolver,

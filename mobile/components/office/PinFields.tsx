@@ -23,6 +23,8 @@ import {
 } from '@/lib/office/jobForm';
 import { refusedPaths } from '@/lib/office/refusals';
 
+import { VERBATIM } from './typing';
+
 interface PinFieldsProps {
   form: UseFormReturn<JobValues>;
   job: Job | undefined;
@@ -108,9 +110,7 @@ export function PinFields({ form, job }: PinFieldsProps) {
         name="coordinates"
         label={t('office.job.label.coordinates')}
         hint={t('office.pin.hint')}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
+        {...VERBATIM}
         onBlur={() => void trigger('coordinates')}
       />
     </>

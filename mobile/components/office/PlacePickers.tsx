@@ -1,10 +1,8 @@
-import { type FieldValues, useController, useWatch } from 'react-hook-form';
+import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { STATE_NAMES } from '@psf/core';
 
-import { Field } from '@/components/ui/Field';
-import { Text } from '@/components/ui/Text';
 import { useCounties } from '@/lib/hooks/office/useCounties';
 
 import { type BoundProps, FormSelect } from './FormSelect';
@@ -14,57 +12,37 @@ const STATES = Object.entries(STATE_NAMES).map(([value, label]) => ({
   label,
 }));
 
-interface PlacePickersProps<Values extends FieldValues> {
-  control: BoundProps<Values>['control'];
-  stateField: BoundProps<Values>['name'];
-  countyField: BoundProps<Values>['name'];
-  /** Makes the county optional, under this label. */
-  anyCountyLabel?: string;
+/** `onChanged` is to clear the county. */
+export function StatePicker<Values extends FieldValues>(
+  select: BoundProps<Values> & { onChanged: () => void }
+) {
+  const { t } = useTranslation();
+  return (
+    <FormSelect
+      {...select}
+      label={t('office.job.label.state')}
+      options={STATES}
+    />
+  );
 }
 
-/** A state, and one of its counties. A new state clears the county. */
-export function PlacePickers<Values extends FieldValues>({
-  control,
-  stateField,
-  countyField,
-  anyCountyLabel,
-}: PlacePickersProps<Values>) {
+export function CountyPicker<Values extends FieldValues>({
+  stateName,
+  ...select
+}: BoundProps<Values> & { stateName: BoundProps<Values>['name'] }) {
   const { t } = useTranslation();
-  const state: string = useWatch({ control, name: stateField });
-  const { field: county } = useController({ control, name: countyField });
+  const { control, name } = select;
+  const state: string = useWatch({ control, name: stateName });
+  const county: string = useWatch({ control, name });
   const counties = useCounties(state);
   return (
-    <>
-      <FormSelect
-        control={control}
-        name={stateField}
-        label={t('office.job.label.state')}
-        options={STATES}
-        onChanged={() => county.onChange('')}
-      />
-      {state === '' ? (
-        <Field label={t('office.job.label.county')}>
-          <Text
-            variant="large"
-            tone="muted"
-            className="py-3"
-          >
-            {t('office.form.stateFirst')}
-          </Text>
-        </Field>
-      ) : (
-        <FormSelect
-          control={control}
-          name={countyField}
-          label={t('office.job.label.county')}
-          options={(counties.data ?? []).map((name) => ({
-            value: name,
-            label: name,
-          }))}
-          blankLabel={anyCountyLabel}
-          source={{ query: counties, meanwhile: county.value }}
-        />
-      )}
-    </>
+    <FormSelect
+      {...select}
+      label={t('office.job.label.county')}
+      options={(counties.data ?? []).map((value) => ({ value, label: value }))}
+      source={state === '' ? undefined : counties}
+      knownName={county}
+      awaited={state === '' ? t('office.form.stateFirst') : undefined}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RulesSummary } from '@/components/jobs/RulesSummary';
 import { Text } from '@/components/ui/Text';
 import { useClients } from '@/lib/hooks/office/useClients';
-import { useOfficeRules } from '@/lib/hooks/office/useOfficeJobs';
+import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import type { JobValues } from '@/lib/office/jobForm';
 
 import { NoRows } from './NoRows';

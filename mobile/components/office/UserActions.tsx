@@ -9,7 +9,7 @@ import type { User } from '@psf/core';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { confirmBriefly } from '@/components/ui/toast';
-import { useUserStore } from '@/lib/hooks/office/useUserStore';
+import { useUserStore } from '@/lib/hooks/office/useUsers';
 
 import { Confirmation } from './Confirmation';
 import { PasswordDialog } from './PasswordDialog';
@@ -43,9 +43,7 @@ export function UserActions({
     case 'edit':
       return (
         <UserDialog
-          title={t('office.users.edit')}
           user={user}
-          offersRole={!isSelf}
           onSaved={() => finish(t('office.users.saved'))}
           onClose={onClose}
         />

@@ -7,7 +7,8 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormInput } from '@/components/ui/FormInput';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useUserStore } from '@/lib/hooks/office/useUserStore';
+import { useUserStore } from '@/lib/hooks/office/useUsers';
+import { useSession } from '@/lib/hooks/useSession';
 import {
   newUserResolver,
   profileResolver,
@@ -17,36 +18,34 @@ import {
 } from '@/lib/office/peopleForms';
 
 import { FormDialog } from './FormDialog';
+import { PROPER_NAME, VERBATIM } from './typing';
 
 interface UserDialogProps {
-  title: string;
   /** The user to edit. Without one it adds a user. */
   user?: User;
   suggestedName?: string;
-  /** False keeps the role as it is, and makes a new user a server. */
-  offersRole: boolean;
   onSaved: (user: User) => void;
   onClose: () => void;
 }
 
 export function UserDialog({
-  title,
   user,
   suggestedName,
-  offersRole,
   onSaved,
   onClose,
 }: UserDialogProps) {
   const { t } = useTranslation();
   const store = useUserStore();
+  const isSelf = useSession().user?.id === user?.id;
   const editor = useEditor({
+    kind: 'user',
     record: user,
     valuesOf: (opened) => userValuesOf(opened ?? { name: suggestedName }),
     resolver: user ? profileResolver : newUserResolver,
-    save: (values, opened) =>
-      opened
-        ? store.change(opened, toUserChange(values, opened))
-        : store.add(toNewUser(values)),
+    save: (values, target) =>
+      target.opened
+        ? store.change(target.opened, toUserChange(values, target.opened))
+        : store.add(toNewUser(values), target),
     onSaved,
   });
   const { control } = editor.form;
@@ -54,7 +53,7 @@ export function UserDialog({
 
   return (
     <FormDialog
-      title={title}
+      title={t(user ? 'office.users.edit' : 'office.users.add')}
       message={user ? undefined : t('office.users.passwordDetail')}
       editor={editor}
       onClose={onClose}
@@ -64,18 +63,16 @@ export function UserDialog({
         name="name"
         label={t('office.users.label.name')}
         autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...PROPER_NAME}
+        onSubmitEditing={editor.submit}
       />
       <FormInput
         control={control}
         name="email"
         label={t('office.users.label.email')}
         inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
+        {...VERBATIM}
+        onSubmitEditing={editor.submit}
       />
       {!user && (
         <FormInput
@@ -90,7 +87,7 @@ export function UserDialog({
           onSubmitEditing={editor.submit}
         />
       )}
-      {offersRole && (
+      {!isSelf && (
         <Controller
           control={control}
           name="role"

@@ -6,7 +6,7 @@ import { CATALOGUE_FIELDS, specOf } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { FormInput } from '@/components/ui/FormInput';
 import { fieldLabel } from '@/lib/attempts/wording';
-import type { RuleValues } from '@/lib/office/ruleForm';
+import { FIELD_GROUPS, type RuleValues } from '@/lib/office/ruleForm';
 
 import { CheckChips } from './CheckChips';
 
@@ -22,13 +22,17 @@ export function RequiredFields({ control }: { control: Control<RuleValues> }) {
   );
   return (
     <>
-      <CheckChips
-        label={t('rules.section.fields')}
-        items={CATALOGUE_FIELDS}
-        labelOf={fieldLabel}
-        chosen={field.value}
-        onChange={field.onChange}
-      />
+      {FIELD_GROUPS.map(({ name, fields }) => (
+        <CheckChips
+          key={name}
+          label={t(`rules.group.${name}`)}
+          items={fields}
+          order={CATALOGUE_FIELDS}
+          labelOf={fieldLabel}
+          chosen={field.value}
+          onChange={field.onChange}
+        />
+      ))}
       {unanswerable.length > 0 && (
         <Banner
           title={t('rules.askedOfNobody', {

@@ -7,14 +7,14 @@ import { RULE_TARGETS, type Rule } from '@psf/core';
 import { ClientPicker } from '@/components/office/ClientPicker';
 import { DeleteButton } from '@/components/office/DeleteButton';
 import { EditorFrame } from '@/components/office/EditorFrame';
-import { FormSection } from '@/components/office/FormSection';
+import { FieldRow, FormSection } from '@/components/office/FormSection';
 import { FormSelect } from '@/components/office/FormSelect';
-import { PlacePickers } from '@/components/office/PlacePickers';
+import { CountyPicker, StatePicker } from '@/components/office/PlacePickers';
 import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
 import { confirmBriefly } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useRuleStore } from '@/lib/hooks/office/useRuleStore';
+import { useRuleStore } from '@/lib/hooks/office/useOfficeRules';
 import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
 
 import { RequiredFields } from './RequiredFields';
@@ -33,17 +33,18 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
   const store = useRuleStore();
   const [isDone, setIsDone] = useState(false);
   const editor = useEditor({
+    kind: 'rule',
     record: rule,
     valuesOf: ruleValuesOf,
     resolver: ruleResolver,
-    save: (values, opened) => store.save(toRuleInput(values), opened),
+    save: (values, target) => store.save(toRuleInput(values), target),
     reread: store.reread,
     onSaved: () => {
       confirmBriefly(t('rules.saved'));
       setIsDone(true);
     },
   });
-  const { control } = editor.form;
+  const { control, setValue } = editor.form;
   const labels = t('rules.label', { returnObjects: true });
 
   return (
@@ -53,40 +54,50 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
       labels={labels}
       exit={isDone ? onDone : undefined}
     >
-      <PlacePickers
-        control={control}
-        stateField="state"
-        countyField="county"
-        anyCountyLabel={t('rules.anyCounty')}
-      />
-      <ClientPicker
-        control={control}
-        name="clientId"
-        label={labels.clientId}
-        blankLabel={t('rules.anyClient')}
-      />
-      <FormSelect
-        control={control}
-        name="appliesTo"
-        label={labels.appliesTo}
-        options={RULE_TARGETS.map((value) => ({
-          value,
-          label: t(`rules.target.${value}`),
-        }))}
-      />
+      <FieldRow>
+        <StatePicker
+          control={control}
+          name="state"
+          onChanged={() => setValue('county', '', { shouldDirty: true })}
+        />
+        <CountyPicker
+          control={control}
+          name="county"
+          stateName="state"
+          blankLabel={t('rules.anyCounty')}
+        />
+      </FieldRow>
+      <FieldRow>
+        <ClientPicker
+          control={control}
+          name="clientId"
+          blankLabel={t('rules.anyClient')}
+        />
+        <FormSelect
+          control={control}
+          name="appliesTo"
+          label={labels.appliesTo}
+          options={RULE_TARGETS.map((value) => ({
+            value,
+            label: t(`rules.target.${value}`),
+          }))}
+        />
+      </FieldRow>
 
       <FormSection title={t('rules.section.proof')}>
-        {FIGURES.map((name) => (
-          <FormInput
-            key={name}
-            control={control}
-            name={name}
-            label={labels[name]}
-            hint={t(`rules.hint.${name}`)}
-            inputMode="numeric"
-            autoComplete="off"
-          />
-        ))}
+        <FieldRow>
+          {FIGURES.map((name) => (
+            <FormInput
+              key={name}
+              control={control}
+              name={name}
+              label={labels[name]}
+              hint={t(`rules.hint.${name}`)}
+              inputMode="numeric"
+              autoComplete="off"
+            />
+          ))}
+        </FieldRow>
       </FormSection>
 
       <FormSection title={t('rules.section.fields')}>

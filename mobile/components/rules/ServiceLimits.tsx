@@ -2,7 +2,6 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSection } from '@/components/office/FormSection';
-import { Field } from '@/components/ui/Field';
 import { FormInput } from '@/components/ui/FormInput';
 import { weekdayName } from '@/lib/jobs/presentation';
 import { type RuleValues, coversSubstitute } from '@/lib/office/ruleForm';
@@ -16,18 +15,15 @@ export function ServiceLimits({ control }: { control: Control<RuleValues> }) {
   const { t } = useTranslation();
   const { field: days } = useController({ control, name: 'noServiceDays' });
   const target = useWatch({ control, name: 'appliesTo' });
-  const daysLabel = t('rules.label.noServiceDays');
   return (
     <FormSection title={t('rules.section.limits')}>
-      <Field label={daysLabel}>
-        <CheckChips
-          label={daysLabel}
-          items={WEEK}
-          labelOf={weekdayName}
-          chosen={days.value}
-          onChange={days.onChange}
-        />
-      </Field>
+      <CheckChips
+        label={t('rules.label.noServiceDays')}
+        items={WEEK}
+        labelOf={weekdayName}
+        chosen={days.value}
+        onChange={days.onChange}
+      />
       {coversSubstitute(target) && (
         <FormInput
           control={control}

@@ -4,22 +4,14 @@ import { Pressable, View } from 'react-native';
 
 import { clsx } from 'clsx';
 
-import type { ChoiceProps } from './ChoiceRow';
+import { type ChoiceProps, asChoice } from './ChoiceRow';
 import { Text } from './Text';
 
-export function Chip({
-  label,
-  isChosen,
-  onPress,
-  role = 'radio',
-  hasError = false,
-}: ChoiceProps) {
+export function Chip(choice: ChoiceProps) {
+  const { label, isChosen, hasError } = choice;
   return (
     <Pressable
-      role={role}
-      aria-label={label}
-      aria-checked={isChosen}
-      onPress={() => onPress()}
+      {...asChoice(choice)}
       className={clsx(
         'min-h-12 min-w-12 max-w-full items-center justify-center rounded-sheet py-1 active:opacity-70',
         isChosen

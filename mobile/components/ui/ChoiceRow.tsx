@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 
 import { Glyph } from './Glyph';
 import { Text } from './Text';
+import { pressOnSpace } from './spaceKey';
 
 export interface ChoiceProps {
   label: string;
@@ -13,28 +14,33 @@ export interface ChoiceProps {
   hasError?: boolean;
 }
 
+/** What makes a Pressable a radio or a checkbox. */
+export const asChoice = ({
+  label,
+  isChosen,
+  onPress,
+  role = 'radio',
+}: ChoiceProps) => ({
+  role,
+  'aria-label': label,
+  'aria-checked': isChosen,
+  onPress: () => onPress(),
+  ...pressOnSpace(onPress),
+});
+
 interface ChoiceRowProps extends ChoiceProps {
   /** Shares a wrapping line with another row. */
   isCompact?: boolean;
 }
 
-export function ChoiceRow({
-  label,
-  isChosen,
-  onPress,
-  role = 'radio',
-  hasError = false,
-  isCompact = false,
-}: ChoiceRowProps) {
+export function ChoiceRow({ isCompact, ...choice }: ChoiceRowProps) {
+  const { label, isChosen, role, hasError } = choice;
   const [plain, chosen] = isCompact
     ? (['value', 'strong'] as const)
     : (['large', 'heading'] as const);
   return (
     <Pressable
-      role={role}
-      aria-label={label}
-      aria-checked={isChosen}
-      onPress={() => onPress()}
+      {...asChoice(choice)}
       className={clsx(
         'min-h-14 flex-row items-center rounded-md border-[1.5px] active:opacity-70',
         isCompact
@@ -56,7 +62,7 @@ export function ChoiceRow({
       <View
         className={clsx(
           'size-6 items-center justify-center border-[1.5px]',
-          role === 'radio' ? 'rounded-full' : 'rounded-[4px]',
+          role === 'checkbox' ? 'rounded-[4px]' : 'rounded-full',
           isChosen ? 'border-accent bg-lime' : 'border-edge'
         )}
       >

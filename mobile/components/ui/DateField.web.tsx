@@ -1,21 +1,44 @@
+import { useState } from 'react';
+
 import { View } from 'react-native';
 
 import { useScheme } from '@/hooks/usePalette';
 
 import { Field, underline } from './Field';
-import type { DateFieldProps } from './dateValue';
+import { type DateFieldProps, readDay, withCentury } from './dateValue';
 
-export function DateField({ mode, value, onChange, ...field }: DateFieldProps) {
+// Without a limit, the year takes six digits.
+const LATEST = { date: '9999-12-31', datetime: '9999-12-31T23:59' };
+
+export function DateField({
+  ref,
+  mode,
+  value,
+  onChange,
+  ...field
+}: DateFieldProps) {
   const colorScheme = useScheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...field}>
-      <View className={underline(field.error)}>
+      <View className={underline(field.error, isFocused)}>
         <input
+          ref={ref}
+          max={LATEST[mode]}
           type={mode === 'date' ? 'date' : 'datetime-local'}
           aria-label={field.label}
           aria-invalid={Boolean(field.error)}
           value={value}
           onChange={(event) => onChange(event.target.value)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            if (withCentury(value) !== value) onChange(withCentury(value));
+          }}
+          onPaste={({ clipboardData }) => {
+            const day = readDay(clipboardData.getData('text'));
+            if (day && mode === 'date') onChange(day);
+          }}
           style={{ colorScheme }}
           className="min-h-12 min-w-0 flex-1 border-0 bg-transparent p-0 font-regular text-large text-strong outline-none"
         />

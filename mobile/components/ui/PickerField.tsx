@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Pressable } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
@@ -6,7 +8,11 @@ import { Field, type FieldProps, underline } from './Field';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 
-interface PickerFieldProps extends FieldProps {
+/** What a form needs of a control, to bring its error into view. */
+export type FocusRef = (control: { focus(): void } | null) => void;
+
+export interface PickerFieldProps extends FieldProps {
+  ref?: FocusRef;
   /** The chosen value as people read it. */
   shown: string | undefined;
   placeholder?: string;
@@ -15,21 +21,26 @@ interface PickerFieldProps extends FieldProps {
 
 /** An underlined value that opens a picker. */
 export function PickerField({
+  ref,
   shown,
   placeholder,
   onPress,
   ...field
 }: PickerFieldProps) {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   const text = shown ?? placeholder ?? t('common.choose');
   return (
     <Field {...field}>
       <Pressable
+        ref={ref}
         role="button"
         aria-label={`${field.label}: ${text}`}
         accessibilityHint={field.error}
         onPress={() => onPress()}
-        className={`${underline(field.error)} min-h-12.5 active:opacity-70`}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        className={`${underline(field.error, isFocused)} min-h-[51px] active:opacity-70 web:outline-none`}
       >
         <Text
           variant="large"

@@ -1,3 +1,5 @@
+import type { Ref } from 'react';
+
 import { Pressable, TextInput, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
@@ -7,10 +9,12 @@ import { usePalette } from '@/hooks/usePalette';
 import { Glyph } from './Glyph';
 
 interface SearchBoxProps {
+  ref?: Ref<TextInput>;
   label: string;
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
 }
 
 export function SearchBox({
@@ -18,6 +22,7 @@ export function SearchBox({
   placeholder = label,
   value,
   onChangeText,
+  ...input
 }: SearchBoxProps) {
   const { t } = useTranslation();
   return (
@@ -28,6 +33,7 @@ export function SearchBox({
         size={20}
       />
       <TextInput
+        {...input}
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}

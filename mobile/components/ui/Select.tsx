@@ -1,16 +1,16 @@
-import { useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
-import type { FieldProps } from './Field';
 import { ListRow } from './ListRow';
 import { Notice } from './Notice';
-import { PickerField } from './PickerField';
+import { PickerField, type PickerFieldProps } from './PickerField';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
+import { focusForTyping } from './webFocus';
 
 const FEW = 8;
 const MOST_SHOWN = 60;
@@ -20,89 +20,121 @@ export interface Option {
   label: string;
 }
 
-interface SelectProps extends FieldProps {
+interface ChoicesProps {
   options: readonly Option[];
-  value: string | null;
+  value: string;
   onChange: (value: string) => void;
-  /** Decides what a search finds. */
-  matches: (option: Option, query: string) => boolean;
-  placeholder?: string;
+  /** The options that a search finds, best first. Enter takes the first. */
+  find: (options: readonly Option[], query: string) => readonly Option[];
+  /** Says why there is nothing, or not everything, to choose from. */
+  notice?: ReactNode;
   /** A first row that makes a new option, given what was searched for. */
   addition?: { label: string; onPress: (query: string) => void };
 }
 
-export function Select({
+function Choices({
+  title,
   options,
   value,
   onChange,
-  matches,
+  find,
+  notice,
   addition,
-  ...field
-}: SelectProps) {
+  onClose,
+}: ChoicesProps & { title: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState<string | null>(null);
-  const close = () => setQuery(null);
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const found = isSearching ? find(options, query) : options;
   const isLong = options.length > FEW;
-  const found = query
-    ? options.filter((option) => matches(option, query))
-    : options;
 
+  const search = useRef<TextInput>(null);
+  useEffect(() => {
+    if (isLong) focusForTyping(search.current);
+  }, [isLong]);
+
+  const choose = (option: Option) => {
+    onClose();
+    onChange(option.value);
+  };
+
+  return (
+    <Sheet
+      title={title}
+      isTall={isLong}
+      onClose={onClose}
+      pinned={
+        isLong && (
+          <SearchBox
+            ref={search}
+            label={t('common.search')}
+            value={query}
+            onChangeText={setQuery}
+            onSubmitEditing={() => isSearching && found[0] && choose(found[0])}
+          />
+        )
+      }
+    >
+      {addition && (
+        <ListRow
+          glyph="plus"
+          title={addition.label}
+          onPress={() => {
+            onClose();
+            addition.onPress(query);
+          }}
+        />
+      )}
+      <View
+        role="radiogroup"
+        aria-label={title}
+        className="gap-2"
+      >
+        {found.slice(0, MOST_SHOWN).map((option) => (
+          <ChoiceRow
+            key={option.value}
+            label={option.label}
+            isChosen={option.value === value}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </View>
+      {notice}
+      {isSearching && found.length === 0 && (
+        <Notice message={t('common.nothingFound')} />
+      )}
+      {found.length > MOST_SHOWN && (
+        <Notice
+          message={t('common.searchForMore', {
+            count: found.length - MOST_SHOWN,
+          })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+interface SelectProps extends ChoicesProps {
+  /** Its `shown` stands in for a value that is not among the options. */
+  field: Omit<PickerFieldProps, 'onPress'>;
+}
+
+export function Select({ field, ...choices }: SelectProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = choices.options.find(({ value }) => value === choices.value);
   return (
     <>
       <PickerField
         {...field}
-        shown={options.find((option) => option.value === value)?.label}
-        onPress={() => setQuery('')}
+        shown={chosen?.label ?? field.shown}
+        onPress={() => setIsOpen(true)}
       />
-      {query !== null && (
-        <Sheet
+      {isOpen && (
+        <Choices
+          {...choices}
           title={field.label}
-          isTall={isLong}
-          onClose={close}
-        >
-          {isLong && (
-            <SearchBox
-              label={t('common.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
-          )}
-          {addition && (
-            <ListRow
-              glyph="plus"
-              title={addition.label}
-              onPress={() => {
-                close();
-                addition.onPress(query);
-              }}
-            />
-          )}
-          <View
-            role="radiogroup"
-            aria-label={field.label}
-            className="gap-2"
-          >
-            {found.slice(0, MOST_SHOWN).map((option) => (
-              <ChoiceRow
-                key={option.value}
-                label={option.label}
-                isChosen={option.value === value}
-                onPress={() => {
-                  close();
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </View>
-          {found.length === 0 && <Notice message={t('common.nothingFound')} />}
-          {found.length > MOST_SHOWN && (
-            <Notice
-              message={t('common.searchForMore', {
-                count: found.length - MOST_SHOWN,
-              })}
-            />
-          )}
-        </Sheet>
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

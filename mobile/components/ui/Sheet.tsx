@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Pressable, View, useWindowDimensions } from 'react-native';
+import { Pressable, ScrollView, View, useWindowDimensions } from 'react-native';
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ const MOST_OF_THE_SCREEN = 0.9;
 
 interface SheetProps {
   title: string;
+  /** Stays under the title while the rest scrolls. */
+  pinned?: ReactNode;
   children: ReactNode;
   onClose: () => void;
   /** Keeps one height, for content that is filtered as the user types. */
@@ -24,9 +26,13 @@ interface SheetProps {
   isDraggable?: boolean;
 }
 
-/** Open for as long as it is rendered. */
+/**
+ * Open for as long as it is rendered: at the bottom of a phone, and in the
+ * middle of a wider screen.
+ */
 export function Sheet({
   title,
+  pinned,
   children,
   onClose,
   isTall,
@@ -36,52 +42,73 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const tallest = height * MOST_OF_THE_SCREEN;
+  const scrolling = {
+    keyboardShouldPersistTaps: 'handled' as const,
+    stickyHeaderIndices: [0],
+    contentContainerStyle: {
+      paddingHorizontal: GUTTER,
+      paddingBottom: GUTTER + bottom,
+    },
+    children: [
+      <View key="head">
+        <View className="gap-3 bg-page pb-3">
+          <ClosableTitle
+            title={title}
+            onClose={onClose}
+          />
+          {pinned}
+        </View>
+      </View>,
+      <View
+        key="body"
+        className="gap-3"
+      >
+        {children}
+      </View>,
+    ],
+  };
+
   return (
     <Overlay
       title={title}
       onClose={onClose}
     >
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureHandlerRootView style={{ flex: 1, justifyContent: 'center' }}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          className="flex-1 bg-scrim"
+          className="absolute inset-0 bg-scrim"
         />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableContentPanningGesture={isDraggable}
-          enableDynamicSizing={!isTall}
-          snapPoints={isTall ? [tallest] : undefined}
-          maxDynamicContentSize={tallest}
-          onClose={onClose}
-          handleComponent={Handle}
-          backgroundComponent={null}
-          style={{
-            marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
-            backgroundColor: palette.page,
-            borderTopLeftRadius: RADII.sheet,
-            borderTopRightRadius: RADII.sheet,
-          }}
-        >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              gap: 12,
-              paddingHorizontal: GUTTER,
-              paddingBottom: GUTTER + bottom,
+        {width > COLUMN_WIDTH ? (
+          <View
+            className="w-[500px] self-center overflow-hidden rounded-md border border-line bg-page pt-4"
+            style={isTall ? { height: tallest } : { maxHeight: tallest }}
+          >
+            <ScrollView {...scrolling} />
+          </View>
+        ) : (
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableContentPanningGesture={isDraggable}
+            enableDynamicSizing={!isTall}
+            snapPoints={isTall ? [tallest] : undefined}
+            maxDynamicContentSize={tallest}
+            onClose={onClose}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            style={{
+              backgroundColor: palette.page,
+              borderTopLeftRadius: RADII.sheet,
+              borderTopRightRadius: RADII.sheet,
             }}
           >
-            <ClosableTitle
-              title={title}
-              onClose={onClose}
-            />
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView {...scrolling} />
+          </BottomSheet>
+        )}
       </GestureHandlerRootView>
     </Overlay>
   );

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import {
   type NavigationAction,
@@ -12,45 +12,45 @@ import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { Dialog } from './Dialog';
 
-/**
- * Asks before typed text is dropped. Render `question`, and call `leave` to go
- * back unasked after a save.
- */
-export function useLeaveGuard(isDirty: boolean) {
+interface DiscardQuestionProps {
+  onStay: () => void;
+  onDiscard: () => void;
+}
+
+export function DiscardQuestion({ onStay, onDiscard }: DiscardQuestionProps) {
   const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('common.leave.title')}
+      onDismiss={onStay}
+      actions={[
+        { label: t('common.leave.stay'), onPress: onStay },
+        {
+          label: t('common.leave.discard'),
+          variant: 'danger',
+          onPress: onDiscard,
+        },
+      ]}
+    />
+  );
+}
+
+/** Asks before a screen's typed text is dropped. Render what it returns. */
+export function useLeaveGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  const isLeaving = useRef(false);
-
   useUnloadWarning(isDirty);
-  usePreventRemove(isDirty, ({ data }) =>
-    isLeaving.current
-      ? navigation.dispatch(data.action)
-      : setHeldAction(data.action)
-  );
+  usePreventRemove(isDirty, ({ data }) => setHeldAction(data.action));
 
-  const stay = () => setHeldAction(null);
-  return {
-    leave: () => {
-      isLeaving.current = true;
-      navigation.goBack();
-    },
-    question: heldAction && (
-      <Dialog
-        title={t('common.leave.title')}
-        onDismiss={stay}
-        actions={[
-          { label: t('common.leave.stay'), onPress: stay },
-          {
-            label: t('common.leave.discard'),
-            variant: 'danger',
-            onPress: () => {
-              stay();
-              navigation.dispatch(heldAction);
-            },
-          },
-        ]}
+  return (
+    heldAction && (
+      <DiscardQuestion
+        onStay={() => setHeldAction(null)}
+        onDiscard={() => {
+          setHeldAction(null);
+          navigation.dispatch(heldAction);
+        }}
       />
-    ),
-  };
+    )
+  );
 }

@@ -5,7 +5,13 @@ import { aJob } from '@/testing/fixtures';
 import '@/translation';
 
 import { hasNews, keepMine } from './forms';
-import { doubtAbout, jobResolver, jobValuesOf, toJobInput } from './jobForm';
+import {
+  doubtAbout,
+  jobResolver,
+  jobValuesOf,
+  spreadAddress,
+  toJobInput,
+} from './jobForm';
 
 const ZIP_CENTER = { lat: 29.7594, lon: -95.3594, pinSource: 'zip' };
 const manual = aJob();
@@ -41,6 +47,25 @@ describe('the body', () => {
       postcode: '77002',
       documents: ['Citation', 'Petition, amended'],
     });
+  });
+});
+
+describe('a whole address in the street’s field', () => {
+  const spread = (addressLine, job = manual) =>
+    spreadAddress(edited(manual, { addressLine }), job);
+
+  it('keeps the county and ZIP code that it does not contradict', () => {
+    expect(spread('2 Elm St, Katy, TX')).toMatchObject({
+      city: 'Katy',
+      county: manual.county,
+      postcode: manual.postcode,
+    });
+    expect(spread('2 Elm St, Ada, OK 74820').county).toBe('');
+  });
+
+  it('stays as it is in a stored job', () => {
+    const addressLine = '2 Elm St, Katy, TX 77449';
+    expect(spread(addressLine, aJob({ addressLine }))).toEqual({});
   });
 });
 
@@ -85,21 +110,24 @@ describe('validation', () => {
   it('calls every blank field required', async () => {
     const required = [
       ...['caseNumber', 'recipientName', 'addressLine', 'city', 'state'],
-      ...['county', 'postcode', 'clientId', 'assignedUserId', 'dueDate'],
+      ...['county', 'postcode', 'clientId', 'assignedUserId'],
     ];
-    expect(await faultsOf(jobValuesOf())).toEqual(
-      Object.fromEntries(required.map((field) => [field, 'Required']))
-    );
+    expect(await faultsOf(jobValuesOf())).toEqual({
+      ...Object.fromEntries(required.map((field) => [field, 'Required'])),
+      dueDate: 'Give a real date, with its month, day and year',
+    });
   });
 
   it('puts each fault on the field that was typed in', async () => {
     const values = edited(manual, {
       documents: `Summons\n${'x'.repeat(501)}`,
+      addressLine: '1 Elm St Waco TX 76701',
       postcode: '7700',
       coordinates: '-95.36, 29.75',
     });
     expect(await faultsOf(values)).toEqual({
       documents: 'Use at most 500 characters',
+      addressLine: 'Put a comma before the city, or give only the street here',
       postcode: 'Use five digits, or ZIP+4',
       coordinates: 'Put the latitude first, then the longitude',
     });

@@ -10,6 +10,7 @@ import {
 } from '@psf/core';
 
 import { resolverFor } from './forms';
+import { oneLine, splitAddress } from './typedAddress';
 import { readLines } from './typedText';
 
 export interface JobValues extends Address {
@@ -49,11 +50,26 @@ export const jobValuesOf = (job?: Job): JobValues => ({
 });
 
 export const addressOf = (values: Address): Address => ({
-  addressLine: values.addressLine.trim(),
+  addressLine: oneLine(values.addressLine),
   city: values.city.trim(),
   state: values.state,
   postcode: values.postcode.trim(),
 });
+
+/** Moves the parts of a whole address out of the street's field, into theirs. */
+export function spreadAddress(
+  values: JobValues,
+  job?: Job
+): Partial<JobValues> {
+  const whole = splitAddress(values.addressLine);
+  if (!whole || whole === 'unclear' || values.addressLine === job?.addressLine)
+    return {};
+  return {
+    ...whole,
+    postcode: whole.postcode || values.postcode,
+    county: whole.state === values.state ? values.county : '',
+  };
+}
 
 export type PinValues = Address &
   Pick<JobValues, 'coordinates' | 'isPinRenewed'>;
@@ -122,19 +138,26 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
   };
 }
 
-/** What is wrong with typed coordinates. Blank ones are fine. */
-function coordinatesFault(coordinates: string): string | undefined {
+/** What is wrong with text that the schema never sees, or words badly. */
+function typingFaults({ addressLine, coordinates, dueDate }: JobValues) {
   const typed = parseCoordinates(coordinates);
-  return typed.ok || coordinates.trim() === ''
-    ? undefined
-    : t(`office.pin.fault.${typed.reason}`);
+  return {
+    ...(splitAddress(addressLine) === 'unclear' && {
+      addressLine: t('office.job.unclearAddress'),
+    }),
+    ...(!typed.ok &&
+      coordinates.trim() !== '' && {
+        coordinates: t(`office.pin.fault.${typed.reason}`),
+      }),
+    // A date box reports February 30 as blank.
+    ...(!jobInputSchema.pick(['dueDate']).isValidSync({ dueDate }) && {
+      dueDate: t('office.job.notADay'),
+    }),
+  };
 }
 
 export const jobResolver = resolverFor<JobValues>(
   jobInputSchema,
   toJobInput,
-  (values): Record<string, string> => {
-    const coordinates = coordinatesFault(values.coordinates);
-    return coordinates ? { coordinates } : {};
-  }
+  typingFaults
 );

@@ -1,10 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
+import { CATALOGUE_FIELDS } from '@psf/core';
+
 import { aRule } from '@/testing/fixtures';
 
 import '@/translation';
 
-import { ruleResolver, ruleValuesOf, toRuleInput } from './ruleForm';
+import {
+  FIELD_GROUPS,
+  ruleResolver,
+  ruleValuesOf,
+  toRuleInput,
+} from './ruleForm';
 import { ruleLines } from './ruleWording';
 
 const typed = (change) => ({ ...ruleValuesOf(), state: 'TX', ...change });
@@ -42,6 +49,14 @@ describe('the body', () => {
     expect(toRuleInput(values).requiredFields).toEqual(['age', 'Dog?']);
   });
 
+  it('takes a catalogue field’s label for that field', () => {
+    const values = typed({ questions: 'person SERVED\nPerson served twice?' });
+    expect(toRuleInput(values).requiredFields).toEqual([
+      'personServed',
+      'Person served twice?',
+    ]);
+  });
+
   it('leaves out an age that the form no longer shows', () => {
     const values = typed({ appliesTo: 'posted', minRecipientAge: 'abc' });
     expect(toRuleInput(values).minRecipientAge).toBeNull();
@@ -62,6 +77,12 @@ it.each([
   const values = typed({ [field]: text });
   const { errors } = await ruleResolver(values, undefined, {});
   expect(errors).toEqual({ [field]: { type: 'validate', message } });
+});
+
+it('offers each field of the catalogue in one group', () => {
+  expect(FIELD_GROUPS.flatMap(({ fields }) => fields)).toEqual(
+    CATALOGUE_FIELDS
+  );
 });
 
 it('sums a rule up with its exact figures', () => {

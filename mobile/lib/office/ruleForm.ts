@@ -11,6 +11,8 @@ import {
   ruleInputSchema,
 } from '@psf/core';
 
+import { fieldLabel } from '@/lib/attempts/wording';
+
 import { resolverFor } from './forms';
 import { METERS, PHOTOS, YEARS, readLines, readNumber } from './typedText';
 
@@ -50,6 +52,23 @@ export function ruleValuesOf(rule?: Rule): RuleValues {
   };
 }
 
+/** Where each group begins in the catalogue, whose order they keep. */
+const GROUP_STARTS = [
+  ['person', 'personServed'],
+  ['appearance', 'description'],
+  ['posting', 'postedWhere'],
+  ['other', 'spokeWith'],
+] as const;
+
+export const FIELD_GROUPS = GROUP_STARTS.map(([name, first], index) => {
+  const next = GROUP_STARTS[index + 1]?.[1];
+  const fields = CATALOGUE_FIELDS.slice(
+    CATALOGUE_FIELDS.indexOf(first),
+    next && CATALOGUE_FIELDS.indexOf(next)
+  );
+  return { name, fields };
+});
+
 /** A minimum age is only ever checked for a substitute. */
 export const coversSubstitute = (target: RuleTarget) =>
   target === 'any' || target === 'service' || target === 'substitute';
@@ -63,6 +82,12 @@ const numbersOf = (values: RuleValues) => ({
     : null,
 });
 
+/** A question that repeats a catalogue field would have it asked twice. */
+const asField = (question: string) =>
+  CATALOGUE_FIELDS.find(
+    (field) => fieldLabel(field).toLowerCase() === question.toLowerCase()
+  ) ?? question;
+
 export function toRuleInput(values: RuleValues): RuleInput {
   const numbers = numbersOf(values);
   return {
@@ -71,7 +96,10 @@ export function toRuleInput(values: RuleValues): RuleInput {
     clientId: values.clientId || null,
     appliesTo: values.appliesTo,
     requiredFields: [
-      ...new Set([...values.fields, ...readLines(values.questions)]),
+      ...new Set([
+        ...values.fields,
+        ...readLines(values.questions).map(asField),
+      ]),
     ],
     noServiceDays: values.noServiceDays,
     ...numbers,

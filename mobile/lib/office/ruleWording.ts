@@ -1,20 +1,24 @@
 import { t } from 'i18next';
 
-import { type Rule, stateName } from '@psf/core';
+import { RULE_TARGETS, type Rule, stateName } from '@psf/core';
 
 import { fieldLabel } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/jobs/presentation';
 
 /** "Harris County, Texas", or "Texas". */
-export const rulePlace = ({ state, county }: Rule) =>
+const rulePlace = ({ state, county }: Rule) =>
   county === null ? stateName(state) : `${county}, ${stateName(state)}`;
+
+/** A state has a rule for each outcome, so the place alone tells none apart. */
+export const ruleTitle = (rule: Rule) =>
+  `${rulePlace(rule)} · ${t(`rules.target.${rule.appliesTo}`)}`;
 
 /** By state, and within it the broadest first. */
 export const byPlace = (a: Rule, b: Rule) =>
   stateName(a.state).localeCompare(stateName(b.state)) ||
   (a.county ?? '').localeCompare(b.county ?? '') ||
   (a.clientId ?? '').localeCompare(b.clientId ?? '') ||
-  a.appliesTo.localeCompare(b.appliesTo) ||
+  RULE_TARGETS.indexOf(a.appliesTo) - RULE_TARGETS.indexOf(b.appliesTo) ||
   a.id.localeCompare(b.id);
 
 /** What a rule asks for, in up to three short lines. */

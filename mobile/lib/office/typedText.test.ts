@@ -53,6 +53,12 @@ describe('readLines', () => {
     );
   });
 
+  it('drops the numbers of a list, and not those of a title', () => {
+    expect(
+      readLines('1. Summons\n2)\tOrder\n(3) Notice\n30 Day Notice\n1.5 Form')
+    ).toEqual(['Summons', 'Order', 'Notice', '30 Day Notice', '1.5 Form']);
+  });
+
   it('leaves the punctuation of a title alone', () => {
     const title = '*Amended* Petition, Exhibits A-C; Order';
     expect(readLines(title)).toEqual([title]);

@@ -25,9 +25,9 @@ export function readNumber(typed: string, units: Units): number | null {
   return (Math.round(Number(amount.replace(/[, ]/g, '')) * 100) * factor) / 100;
 }
 
-/** The lines that hold something, without the bullets of a pasted list. */
+/** The lines that hold something, without a pasted list's bullets or numbers. */
 export const readLines = (typed: string): string[] =>
   typed
     .split(/[\r\n\u2028\u2029]/)
-    .map((line) => line.replace(/^\s*[•*–-](\s|$)/, '').trim())
+    .map((line) => line.replace(/^\s*([•*–-]|\(?\d{1,2}[.)])(\s|$)/, '').trim())
     .filter((line) => line !== '');

@@ -21,6 +21,12 @@ export default {
     fields: 'Required fields',
     limits: 'Limits on service',
   },
+  group: {
+    person: 'Who took the papers',
+    appearance: 'Their appearance',
+    posting: 'Posting',
+    other: 'Other details',
+  },
   label: {
     state: 'State',
     county: 'County',

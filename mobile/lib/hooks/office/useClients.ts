@@ -4,9 +4,9 @@ import type { Client, ClientInput } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
+import { type Target, saveOnce } from '@/lib/office/saveOnce';
 
 import { officeKeys } from './officeKeys';
-import { useCreation } from './useCreation';
 import { useHeldList } from './useHeldList';
 import { useOfficeQuery } from './useOfficeQuery';
 
@@ -18,20 +18,17 @@ export function useClients() {
   });
 }
 
-/** Adds a client, or renames the one given. */
 export function useSaveClient() {
   const api = useApi();
   const queries = useQueryClient();
   const list = useHeldList<Client>(officeKeys.clients);
   const refreshDownloads = useRefreshDownloads();
-  const create = useCreation(api.addClient, api.renameClient);
-  return async (input: ClientInput, opened?: Client) => {
-    const client = await (opened
-      ? api.renameClient(opened.id, input)
-      : create(input));
+  return async (input: ClientInput, target: Target<Client>) => {
+    const calls = { create: api.addClient, update: api.renameClient };
+    const client = await saveOnce(calls, input, target);
     list.put(client);
     // Jobs carry their client's name.
-    if (opened) {
+    if (target.opened) {
       void queries.invalidateQueries({ queryKey: officeKeys.jobs });
       void refreshDownloads();
     }

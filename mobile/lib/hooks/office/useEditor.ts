@@ -12,35 +12,63 @@ import {
 } from 'react-hook-form';
 
 import { fieldAt, hasNews, keepMine } from '@/lib/office/forms';
+import type { Edited, FormKind } from '@/lib/office/keptForms';
 import { FieldFault, isRefusedAs, refusedPaths } from '@/lib/office/refusals';
+import type { Target } from '@/lib/office/saveOnce';
+import { randomId } from '@/lib/services/randomId';
 
-interface EditorOptions<Values extends FieldValues, Saved> {
+import { useKeeping, useKeptForm } from './useKeptForms';
+
+interface EditorOptions<Values extends FieldValues, Kind, Saved> {
+  kind: Kind;
   /** Undefined for a new record. Only the first render's counts. */
   record: Saved | undefined;
   valuesOf: (record?: Saved) => Values;
+  /** The fields that typed text should be moved to, or respelled in. */
+  tidied?: (values: Values, opened?: Saved) => Partial<Values>;
   resolver: Resolver<Values>;
-  save: (values: Values, opened?: Saved) => Promise<Saved>;
+  save: (values: Values, target: Target<Saved>) => Promise<Saved>;
   /** For a record that the backend refuses to change once it is stale. */
   reread?: (opened: Saved) => Promise<Saved>;
   onSaved: (saved: Saved) => void;
 }
 
 /** A form over one record at the backend. No failure loses what was typed. */
-export function useEditor<Values extends FieldValues, Saved>({
+export function useEditor<Values extends FieldValues, Kind extends FormKind>({
+  kind,
   record,
   valuesOf,
+  tidied,
   resolver,
   save,
   reread,
   onSaved,
-}: EditorOptions<Values, Saved>) {
-  const [opened, setOpened] = useState(record);
+}: EditorOptions<Values, Kind, Edited[Kind]>) {
+  const resumed = useKeptForm(kind, record?.id);
+  const [opened, setOpened] = useState(resumed?.record ?? record);
+  const [newId] = useState(() => resumed?.newId ?? randomId());
   const [failure, setFailure] = useState<unknown>(null);
   const form = useForm<Values>({
     defaultValues: valuesOf(opened) as DefaultValues<Values>,
     resolver,
   });
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted } = useFormState({ control: form.control });
+
+  useEffect(() => {
+    if (!resumed) return;
+    form.reset(resumed.values as Values, { keepDefaultValues: true });
+  }, [form, resumed]);
+  useKeeping(resumed, () =>
+    isDirty ? { kind, record: opened, newId, values: form.getValues() } : null
+  );
+
+  const tidy = () => {
+    const changes = Object.entries(tidied?.(form.getValues(), opened) ?? {});
+    for (const [field, value] of changes) {
+      form.setValue(field as Path<Values>, value, { shouldDirty: true });
+    }
+    if (isSubmitted && changes.length > 0) void form.trigger();
+  };
 
   // A failure's banner makes way for the keyboard once typing resumes.
   useEffect(
@@ -57,7 +85,8 @@ export function useEditor<Values extends FieldValues, Saved>({
     const newer = await reread(opened);
     const [before, theirs] = [valuesOf(opened), valuesOf(newer)];
     // An attempt arriving, or our own save whose reply was lost, is no news.
-    if (!hasNews(before, values, theirs)) return save(values, newer);
+    if (!hasNews(before, values, theirs))
+      return save(values, { opened: newer, newId });
     const merged = keepMine(before, form.getValues(), theirs);
     setOpened(newer);
     form.reset(theirs);
@@ -80,7 +109,9 @@ export function useEditor<Values extends FieldValues, Saved>({
 
   const { mutate, isPending } = useMutation({
     mutationFn: (values: Values) =>
-      save(values, opened).catch((error) => saveOverNewer(values, error)),
+      save(values, { opened, newId }).catch((error) =>
+        saveOverNewer(values, error)
+      ),
     // The values may hold a password.
     gcTime: 0,
   });
@@ -89,11 +120,14 @@ export function useEditor<Values extends FieldValues, Saved>({
     form,
     opened,
     isDirty,
+    isResumed: resumed !== undefined,
+    tidy,
     isSaving: isPending,
     failure,
     submit: () => {
       if (isPending) return;
       setFailure(null);
+      tidy();
       void form.handleSubmit((values) =>
         mutate(values, {
           onSuccess: (saved) => onSaved(saved),
@@ -105,6 +139,6 @@ export function useEditor<Values extends FieldValues, Saved>({
 }
 
 export type Editor<Values extends FieldValues> = Omit<
-  ReturnType<typeof useEditor<Values, unknown>>,
+  ReturnType<typeof useEditor<Values, FormKind>>,
   'opened'
 >;

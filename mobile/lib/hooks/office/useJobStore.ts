@@ -5,9 +5,9 @@ import type { Job, JobInput, StatusChange } from '@psf/core';
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
 import { unlessGone } from '@/lib/office/refusals';
+import { type Target, saveOnce } from '@/lib/office/saveOnce';
 
 import { officeKeys } from './officeKeys';
-import { useCreation } from './useCreation';
 import type { JobPages } from './useOfficeJobs';
 
 /** Shows a job's new state, or with null its deletion, wherever it is held. */
@@ -38,13 +38,10 @@ function useShowJob() {
 export function useJobStore() {
   const api = useApi();
   const show = useShowJob();
-  const create = useCreation(api.createJob, api.updateJob);
   return {
-    /** Creates a job, or changes the one given if nobody else has since. */
-    save: async (input: JobInput, opened?: Job) => {
-      const job = await (opened
-        ? api.updateJob(opened.id, { ...input, updatedAt: opened.updatedAt })
-        : create(input));
+    save: async (input: JobInput, target: Target<Job>) => {
+      const calls = { create: api.createJob, update: api.updateJob };
+      const job = await saveOnce(calls, input, target);
       show(job.id, job);
       return job;
     },

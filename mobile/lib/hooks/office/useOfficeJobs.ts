@@ -5,7 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import type { Job, JobStatus, Page, Rule, User } from '@psf/core';
+import type { Job, JobStatus, Page } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 
@@ -59,25 +59,6 @@ export function useOfficeJob(id: string, enabled = true) {
         .filter((job) => job.id === id)
         .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0],
     initialDataUpdatedAt: 0,
-    enabled,
-  });
-}
-
-/** The rules as the backend has them now, not as of the last sync. */
-export function useOfficeRules(enabled = true) {
-  const api = useApi();
-  return useOfficeQuery<Rule[]>({
-    queryKey: officeKeys.rules,
-    queryFn: async () => (await api.downloadRules(null))?.items ?? [],
-    enabled,
-  });
-}
-
-export function useUsers(enabled = true) {
-  const api = useApi();
-  return useOfficeQuery<User[]>({
-    queryKey: officeKeys.users,
-    queryFn: () => api.listUsers(),
     enabled,
   });
 }

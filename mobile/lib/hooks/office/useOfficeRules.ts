@@ -5,22 +5,30 @@ import type { Rule, RuleInput } from '@psf/core';
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
 import { unlessGone } from '@/lib/office/refusals';
+import { type Target, saveOnce } from '@/lib/office/saveOnce';
 
 import { officeKeys } from './officeKeys';
-import { useCreation } from './useCreation';
 import { useHeldList } from './useHeldList';
+import { useOfficeQuery } from './useOfficeQuery';
+
+/** The rules as the backend has them now, not as of the last sync. */
+export function useOfficeRules(enabled = true) {
+  const api = useApi();
+  return useOfficeQuery<Rule[]>({
+    queryKey: officeKeys.rules,
+    queryFn: async () => (await api.downloadRules(null))?.items ?? [],
+    enabled,
+  });
+}
 
 export function useRuleStore() {
   const api = useApi();
   const list = useHeldList<Rule>(officeKeys.rules);
   const refreshDownloads = useRefreshDownloads();
-  const create = useCreation(api.createRule, api.updateRule);
   return {
-    /** Creates a rule, or changes the one given if nobody else has since. */
-    save: async (input: RuleInput, opened?: Rule) => {
-      const rule = await (opened
-        ? api.updateRule(opened.id, { ...input, updatedAt: opened.updatedAt })
-        : create(input));
+    save: async (input: RuleInput, target: Target<Rule>) => {
+      const calls = { create: api.createRule, update: api.updateRule };
+      const rule = await saveOnce(calls, input, target);
       list.put(rule);
       void refreshDownloads();
       return rule;

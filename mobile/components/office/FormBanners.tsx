@@ -16,6 +16,16 @@ export function SaveFailure({ failure }: { failure: unknown }) {
   );
 }
 
+export function ResumedNote() {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      variant="success"
+      title={t('office.kept.resumed')}
+    />
+  );
+}
+
 /** Says so before anything is typed. Save can still be tried. */
 export function OfflineWarning() {
   const { t } = useTranslation();

@@ -1,0 +1,127 @@
+import { expect, expectAccessible, test } from '../support';
+import {
+  allJobs,
+  button,
+  choose,
+  dialog,
+  failToSave,
+  fill,
+  fillJob,
+  goTo,
+  input,
+  openPicker,
+  row,
+  text,
+} from './desk';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+async function press(page, ...keys: string[]) {
+  for (const key of keys) await page.keyboard.press(key);
+}
+
+async function paste(page, words: string) {
+  await page.evaluate((copied) => navigator.clipboard.writeText(copied), words);
+  await press(page, 'ControlOrMeta+v');
+}
+
+async function enter(page, words: string, ...keys: string[]) {
+  await page.keyboard.type(words);
+  await press(page, ...keys);
+}
+
+const search = (page) => dialog(page).getByRole('searchbox');
+
+test('at a desk, a job is entered with the keyboard alone', async ({
+  page,
+  office,
+  server: _,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await goTo(page, office, 'New job');
+  await expect(input(page, 'Case number')).toBeFocused();
+  await enter(page, 'CV-7', 'Tab');
+  await enter(page, 'Ana Ruiz', 'Tab', 'Enter');
+  await expect(button(page, 'New client')).toBeVisible();
+  await press(page, 'Tab', 'Tab', 'Enter');
+  await expect(input(page, 'Client name')).toBeFocused();
+  await enter(page, 'Lone Star Law', 'Enter');
+  await expect(button(page, 'Client: Lone Star Law')).toBeFocused();
+
+  await press(page, 'Tab');
+  await enter(page, '1. Citation\n2. Petition', 'Tab');
+  await paste(page, '1001 Preston St\nSuite 4\nHouston, Texas 77002\n');
+  await press(page, 'Tab', 'Tab', 'Tab', 'Tab', 'Enter');
+  await expect(search(page)).toBeFocused();
+  await expectAccessible(page);
+  await enter(page, 'harris', 'Enter');
+  await expect(button(page, 'County: Harris County')).toBeFocused();
+
+  await expect(text(page, 'Use the ZIP center')).toBeVisible();
+  await press(page, 'Tab', 'Space', 'Tab', 'Tab', 'Enter');
+  await expect(text(page, 'Sam Ortega')).toBeVisible();
+  await press(page, 'Tab', 'Tab', 'Tab', 'Space');
+  await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
+  await press(page, 'Tab');
+  await enter(page, '3/4/99', 'Tab', 'Tab', 'Tab');
+  await expect(button(page, 'Save')).toBeFocused();
+  await press(page, 'Enter');
+
+  await expect
+    .poll(() => allJobs(office))
+    .toMatchObject([
+      {
+        documents: ['Citation', 'Petition'],
+        addressLine: '1001 Preston St, Suite 4',
+        city: 'Houston',
+        state: 'TX',
+        postcode: '77002',
+        dueDate: '2099-03-04',
+      },
+    ]);
+});
+
+test('on a phone’s width, a picker takes typing at once', async ({
+  page,
+  office,
+}) => {
+  await goTo(page, office, 'Rules', 'New rule');
+  await openPicker(page, 'State');
+  await expect(search(page)).toBeFocused();
+  await text(page, 'Wyoming').scrollIntoViewIfNeeded();
+  await expect(search(page)).toBeInViewport();
+  await enter(page, 'in', 'Enter');
+  await expect(button(page, 'State: Indiana')).toBeFocused();
+});
+
+test('Save goes to the first fault, in a picker or a date too', async ({
+  page,
+  office,
+  server: _,
+}) => {
+  await office.addClient('Lone Star Law');
+  await goTo(page, office, 'New job');
+  await fillJob(page);
+  await fill(page, { 'Due date': '' });
+  await failToSave(page, 'Check: Client, Assigned server, Due date');
+  await expect(button(page, 'Client: Choose')).toBeFocused();
+
+  await choose(page, 'Client', 'Lone Star Law');
+  await choose(page, 'Assigned server', 'Sam Ortega');
+  await failToSave(page, 'Check: Due date');
+  await expect(input(page, 'Due date')).toBeFocused();
+  await paste(page, 'Tuesday, March 31st, 2099');
+  await expect(input(page, 'Due date')).toHaveValue('2099-03-31');
+});
+
+test('Enter saves a dialog, and the focus returns to its row', async ({
+  page,
+  office,
+}) => {
+  await goTo(page, office, 'Users', 'New user');
+  await fill(page, { Password: 'first password', Name: 'Kim' });
+  await input(page, 'Email').fill('kim@example.com');
+  await press(page, 'Enter');
+  await expect(row(page, 'kim@example.com')).toBeVisible();
+  await expect(button(page, 'New user')).toBeFocused();
+});

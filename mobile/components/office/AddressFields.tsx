@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormInput } from '@/components/ui/FormInput';
+import type { Editor } from '@/lib/hooks/office/useEditor';
+import type { JobValues } from '@/lib/office/jobForm';
+
+import { FieldRow } from './FormSection';
+import { CountyPicker, StatePicker } from './PlacePickers';
+import { PROPER_NAME } from './typing';
+
+export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
+  const { t } = useTranslation();
+  const { control, setValue } = editor.form;
+  return (
+    <>
+      <FormInput
+        control={control}
+        name="addressLine"
+        label={t('office.job.label.addressLine')}
+        hint={t('office.job.wholeAddress')}
+        {...PROPER_NAME}
+        // A one-line box would drop the break between a pasted street and city.
+        multiline
+        style={{ minHeight: 48 }}
+        onBlur={editor.tidy}
+      />
+      <FieldRow>
+        <FormInput
+          control={control}
+          name="city"
+          label={t('office.job.label.city')}
+          {...PROPER_NAME}
+        />
+        <StatePicker
+          control={control}
+          name="state"
+          onChanged={() => setValue('county', '', { shouldDirty: true })}
+        />
+      </FieldRow>
+      <FieldRow>
+        <FormInput
+          control={control}
+          name="postcode"
+          label={t('office.job.label.postcode')}
+          inputMode="numeric"
+          autoComplete="off"
+        />
+        <CountyPicker
+          control={control}
+          name="county"
+          stateName="state"
+        />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { confirmBriefly } from '@/components/ui/toast';
+import { useKeptForms } from '@/lib/hooks/office/useKeptForms';
+import { type KeptForm, isKind } from '@/lib/office/keptForms';
+
+import { ClientDialog } from './ClientDialog';
+import { PasswordDialog } from './PasswordDialog';
+import { UserDialog } from './UserDialog';
+
+/** Offers back each form that the end of the last session closed. */
+export function KeptForms() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const forms = useKeptForms();
+  const [open, setOpen] = useState<KeptForm>();
+
+  const resume = (form: KeptForm) => {
+    const id = form.record?.id;
+    if (form.kind === 'job') navigation.navigate('JobEditor', { jobId: id });
+    else if (form.kind === 'rule')
+      navigation.navigate('RuleEditor', { ruleId: id });
+    else setOpen(form);
+  };
+  const onClose = () => setOpen(undefined);
+  const exits = {
+    onClose,
+    onSaved: () => {
+      confirmBriefly(t('office.kept.saved'));
+      onClose();
+    },
+  };
+
+  return (
+    <>
+      {forms.map((form) => (
+        <Banner
+          key={form.newId}
+          title={t(`office.kept.${form.kind}`)}
+          detail={t('office.kept.detail')}
+          actionLabel={t('office.kept.resume')}
+          onPress={() => resume(form)}
+        />
+      ))}
+      {open && isKind(open, 'client') && (
+        <ClientDialog
+          client={open.record}
+          {...exits}
+        />
+      )}
+      {open && isKind(open, 'user') && (
+        <UserDialog
+          user={open.record}
+          {...exits}
+        />
+      )}
+      {open && isKind(open, 'password') && open.record && (
+        <PasswordDialog
+          user={open.record}
+          {...exits}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { TextInput } from 'react-native';
+
+/** On a phone, a keyboard that nobody asked for would cover the choices. */
+export const focusForTyping: (input: TextInput | null) => void = () => {};
+
+/** A phone has no tab order to return to. */
+export const useFocusReturn = () => {};

@@ -1,0 +1,41 @@
+import type { FieldValues } from 'react-hook-form';
+
+import type { Client, Job, Rule, User } from '@psf/core';
+
+import { Observable } from '@/lib/storage/observable';
+import type { Workspace } from '@/lib/sync/workspace';
+
+/** What each of the coordinator's forms edits. */
+export interface Edited {
+  job: Job;
+  rule: Rule;
+  client: Client;
+  user: User;
+  password: User;
+}
+
+export type FormKind = keyof Edited;
+
+/** A form that held unsaved text when its user's session ended. */
+export interface KeptForm<Kind extends FormKind = FormKind> {
+  kind: Kind;
+  /** As it was opened, so that a change since then is noticed. */
+  record: Edited[Kind] | undefined;
+  /** The id that a new record is created under, on every try. */
+  newId: string;
+  values: FieldValues;
+}
+
+// A workspace is one user's. Only memory holds these: some have a password.
+const shelves = new WeakMap<Workspace, Observable<KeptForm[]>>();
+
+export function keptFormsOf(workspace: Workspace) {
+  const shelf = shelves.get(workspace) ?? new Observable<KeptForm[]>([]);
+  shelves.set(workspace, shelf);
+  return shelf;
+}
+
+export const isKind = <Kind extends FormKind>(
+  form: KeptForm,
+  kind: Kind
+): form is KeptForm<Kind> => form.kind === kind;
