@@ -14,7 +14,7 @@ import { usePalette, useScheme } from '@/hooks/usePalette';
 import { useKeptFormsWarning } from '@/lib/hooks/office/useKeptForms';
 import { useSession } from '@/lib/hooks/useSession';
 
-import { attemptScreens } from './attempts/screens';
+import NewAttemptScreen from './attempts/NewAttemptScreen';
 import SignInScreen from './auth/SignInScreen';
 import AttemptHistoryScreen from './history/AttemptHistoryScreen';
 import AttemptRecordScreen from './history/AttemptRecordScreen';
@@ -33,7 +33,7 @@ type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 const SERVER_SCREENS: Screens = {
   JobList: JobListScreen,
   JobDetail: JobDetailScreen,
-  ...attemptScreens,
+  NewAttempt: NewAttemptScreen,
   AttemptHistory: AttemptHistoryScreen,
   AttemptRecord: AttemptRecordScreen,
   PhotoHistory: PhotoHistoryScreen,

@@ -7,9 +7,9 @@ import { AttemptRow } from '@/components/history/AttemptRow';
 import { FetchNotice } from '@/components/history/FetchNotice';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { SCROLL_CONTENT, Screen } from '@/components/ui/Screen';
+import { factsOf } from '@/lib/history/attemptFacts';
 import { useAttemptHistory } from '@/lib/hooks/useAttemptHistory';
 import { useShownJob } from '@/lib/hooks/useShownJob';
-import { factsOf } from '@/lib/jobs/attemptFacts';
 
 export default function AttemptHistoryScreen({
   route,

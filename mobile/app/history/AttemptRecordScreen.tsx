@@ -17,12 +17,12 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
+import { type AttemptFacts, factsOf } from '@/lib/history/attemptFacts';
+import { recordFacts } from '@/lib/history/recordFacts';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
-import { type AttemptFacts, factsOf } from '@/lib/jobs/attemptFacts';
-import { recordFacts } from '@/lib/jobs/recordFacts';
-import { recordedTime } from '@/lib/jobs/timeText';
 import type { LocalAttempt } from '@/lib/sync/types';
+import { recordedTime } from '@/lib/utils/timeText';
 
 const listed = (facts: FactProps[]) =>
   facts.map((fact, index) => (

@@ -15,7 +15,7 @@ import { movedSinceFix } from '@/lib/attempts/fixTracker';
 import { type GpsStatus, gpsStatusOf } from '@/lib/attempts/gpsStatus';
 import { accuracyText, lengthText } from '@/lib/attempts/wording';
 import { coordinatesText } from '@/lib/jobs/presentation';
-import { recordedTime } from '@/lib/jobs/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 import { Anchor } from './Anchor';
 import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';

@@ -11,7 +11,7 @@ import { ErrorLine } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
-import { recordedTime } from '@/lib/jobs/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 interface ResumeOfferProps {
   draft: Draft;

@@ -8,7 +8,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Fact } from '@/components/ui/Fact';
 import type { Question } from '@/lib/attempts/saveSteps';
 import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
-import { recordedTime } from '@/lib/jobs/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
 import { ConcernBanners } from './ConcernBanners';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { hasEditedTime } from '@psf/core';
 
 import { DateField } from '@/components/ui/DateField';
-import { recordedTime } from '@/lib/jobs/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 import { Anchor } from './Anchor';
 import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';

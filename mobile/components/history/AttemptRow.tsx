@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { distanceText, outcomeText } from '@/lib/attempts/wording';
-import type { AttemptFacts } from '@/lib/jobs/attemptFacts';
-import { recordedTime } from '@/lib/jobs/timeText';
+import type { AttemptFacts } from '@/lib/history/attemptFacts';
+import { recordedTime } from '@/lib/utils/timeText';
 
 import { FlagTags } from './FlagTags';
 

@@ -10,7 +10,7 @@ import { Metrics } from '@/components/ui/Metrics';
 import { PhotoGrid } from '@/components/ui/PhotoGrid';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
 import { coordinatesText } from '@/lib/jobs/presentation';
-import { recordedTime } from '@/lib/jobs/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 /** A file on this device, or a pair of images at the backend. */
 type ShownShot = Shot &

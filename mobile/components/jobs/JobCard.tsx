@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useHasDraft, useLocalAttempts } from '@/lib/hooks/useOutbox';
+import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
 import {
   DUE_TONES,
   addressText,
@@ -17,9 +17,6 @@ import {
 import type { PhoneJob } from '@/lib/sync/jobList';
 
 import { StatusTag } from './StatusTag';
-
-export const useUnsentOn = (jobId: string) =>
-  useLocalAttempts(jobId).filter(({ syncState }) => syncState !== 'synced');
 
 interface JobCardProps {
   job: PhoneJob;
@@ -33,7 +30,7 @@ export const JobCard = memo(function JobCard({
   onOpen,
 }: JobCardProps) {
   const { t } = useTranslation();
-  const unsentCount = useUnsentOn(job.id).length;
+  const unsentCount = useUnsentCount(job.id);
   const hasDraft = useHasDraft(job.id);
   return (
     <Card onPress={() => onOpen(job.id)}>

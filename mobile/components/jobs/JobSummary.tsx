@@ -7,6 +7,7 @@ import type { Job } from '@psf/core';
 import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
+import { useUnsentCount } from '@/lib/hooks/useOutbox';
 import {
   DUE_TONES,
   addressText,
@@ -14,14 +15,13 @@ import {
   urgencyOf,
 } from '@/lib/jobs/presentation';
 
-import { useUnsentOn } from './JobCard';
 import { StatusTag } from './StatusTag';
 
 /** The card at the head of Job Detail, with its status as a ribbon. */
 export function JobSummary({ job }: { job: Job }) {
   const { t } = useTranslation();
   const urgency = urgencyOf(job, useToday());
-  const attemptCount = job.attemptCount + useUnsentOn(job.id).length;
+  const attemptCount = job.attemptCount + useUnsentCount(job.id);
   return (
     <View className="gap-3 rounded-lg border border-line px-4 pb-4">
       <StatusTag

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
 import { Banner } from '@/components/ui/Banner';
 import { useLocalAttempts, useOutboxValue } from '@/lib/hooks/useOutbox';
-import { recordedTime } from '@/lib/jobs/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 const SYNCED_SHOWN = 2;
 

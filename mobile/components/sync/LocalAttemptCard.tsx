@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Glyph } from '@/components/ui/Glyph';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
-import { recordedTime } from '@/lib/jobs/timeText';
 import type { LocalAttempt } from '@/lib/sync/types';
+import { recordedTime } from '@/lib/utils/timeText';
 
 import { SyncStateTag } from './SyncStateTag';
 import { UnsentControls } from './UnsentControls';

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useOutboxValue, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
-import { localTime } from '@/lib/jobs/timeText';
+import { localTime } from '@/lib/utils/timeText';
 
 export function useLastSyncText() {
   const { t } = useTranslation();

@@ -13,9 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { confirmBriefly } from '@/components/ui/toast';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useOutbox } from '@/lib/hooks/useOutbox';
-import { localTime } from '@/lib/jobs/timeText';
 import { OutboxError } from '@/lib/sync/outboxError';
 import type { LocalAttempt } from '@/lib/sync/types';
+import { localTime } from '@/lib/utils/timeText';
 
 import { FailureBanner } from './Failure';
 

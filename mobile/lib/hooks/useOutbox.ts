@@ -31,7 +31,6 @@ export const useLocalAttempts = (jobId?: string) =>
 export const useHasDraft = (jobId: string) =>
   useOutboxValue(({ drafts }) => drafts.some((it) => it.jobId === jobId));
 
-export const useUnsentCount = () =>
-  useOutboxValue(
-    ({ attempts }) => attempts.filter((it) => it.syncState !== 'synced').length
-  );
+/** Of all the attempts on this phone, or of one job's. */
+export const useUnsentCount = (jobId?: string) =>
+  useLocalAttempts(jobId).filter((it) => it.syncState !== 'synced').length;

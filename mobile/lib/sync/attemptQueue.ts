@@ -11,7 +11,7 @@ import type { Device, LocalAttempt, OutboxSnapshot, SyncState } from './types';
 
 type SavedRecord = UnsentRecord | SyncedRecord;
 
-function factsOf(record: SavedRecord) {
+function withoutBookkeeping(record: SavedRecord) {
   const { stage, sequence, sentPhotoIds, rejection, ...facts } = record;
   return facts;
 }
@@ -149,7 +149,12 @@ export class AttemptQueue {
     ) {
       return before;
     }
-    const attempt = { ...factsOf(record), syncState, nextRetryAt, failure };
+    const attempt = {
+      ...withoutBookkeeping(record),
+      syncState,
+      nextRetryAt,
+      failure,
+    };
     this.shown.set(record, attempt);
     return attempt;
   }

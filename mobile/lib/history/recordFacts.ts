@@ -6,10 +6,10 @@ import {
   distanceText,
   fieldLabel,
 } from '@/lib/attempts/wording';
+import { addressText, coordinatesText } from '@/lib/jobs/presentation';
+import { localTime, recordedTime } from '@/lib/utils/timeText';
 
 import type { AttemptFacts } from './attemptFacts';
-import { addressText, coordinatesText } from './presentation';
-import { localTime, recordedTime } from './timeText';
 
 type Line = [label: string, value: string | null | undefined];
 

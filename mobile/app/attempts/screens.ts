@@ -1,3 +1,0 @@
-import NewAttemptScreen from './NewAttemptScreen';
-
-export const attemptScreens = { NewAttempt: NewAttemptScreen };
