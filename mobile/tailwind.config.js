@@ -5,7 +5,7 @@ const theme = require('./constants/theme.ts');
 const mapEntries = (object, change) =>
   Object.fromEntries(Object.entries(object).map(change));
 const variablesOf = (palette) =>
-  mapEntries(palette, ([name, color]) => [`--${name.toLowerCase()}`, color]);
+  mapEntries(palette, ([name, color]) => [theme.cssVariableOf(name), color]);
 const rem = (points) => `${points / 16}rem`;
 
 module.exports = {
@@ -16,10 +16,7 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
-      ...mapEntries(theme.PALETTES.light, ([name]) => [
-        name,
-        `var(--${name.toLowerCase()})`,
-      ]),
+      ...theme.CSS_PALETTE,
     },
     fontFamily: theme.FONTS,
     // Text is in rem and space in px, so that a browser's text size acts like

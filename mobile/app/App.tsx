@@ -17,7 +17,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
 import { KeyboardProvider } from '@/components/ui/keyboard';
-import { ToastHost } from '@/components/ui/toast';
+import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
 import { EngineProvider } from '@/contexts/EngineContext';
 import { createDeviceEngine } from '@/contexts/deviceEngine';
 import { crashLog } from '@/lib/services/crashLog';
@@ -92,7 +92,7 @@ export default function App() {
     );
   }
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={dismissConfirmation}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <EngineProvider engine={launched}>

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import { useColorScheme } from 'react-native';
+
 import {
   DarkTheme,
   DefaultTheme,
@@ -10,7 +12,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { SkipDialog } from '@/components/sync/SkipDialog';
-import { usePalette, useScheme } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/usePalette';
 import { useKeptFormsWarning } from '@/lib/hooks/office/useKeptForms';
 import { useSession } from '@/lib/hooks/useSession';
 
@@ -65,7 +67,7 @@ export function RootNavigator() {
   const { phase, user } = useSession();
   useKeptFormsWarning();
   const palette = usePalette();
-  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const screens = SCREENS[phase === 'ready' ? (user?.role ?? 'server') : phase];
 
   return (

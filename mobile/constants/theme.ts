@@ -55,6 +55,13 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
+export const cssVariableOf = (color: string) => `--${color.toLowerCase()}`;
+
+/** Each color as the CSS variable that holds it. */
+export const CSS_PALETTE = Object.fromEntries(
+  Object.keys(light).map((color) => [color, `var(${cssVariableOf(color)})`])
+) as Palette;
+
 export const FONTS = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

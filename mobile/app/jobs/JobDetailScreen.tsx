@@ -1,3 +1,7 @@
+import { useEffect, useRef } from 'react';
+
+import type { ScrollView } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
@@ -17,6 +21,7 @@ import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import { useRules } from '@/lib/hooks/useJobs';
+import { useHasDraft } from '@/lib/hooks/useOutbox';
 import { useIsCoordinator, useShownJob } from '@/lib/hooks/useShownJob';
 import { coordinatesText } from '@/lib/jobs/presentation';
 
@@ -32,6 +37,13 @@ export default function JobDetailScreen({
   const officeRules = useOfficeRules(fetched !== null).data;
   // A job on this device keeps the rules of the last sync.
   const rules = (fetched && officeRules) ?? syncedRules;
+
+  // Back from the form, its draft or its saved attempt must be in view.
+  const scroll = useRef<ScrollView>(null);
+  const hasDraft = useHasDraft(jobId);
+  useEffect(() => {
+    if (hasDraft) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [hasDraft]);
 
   if (!job) {
     return (
@@ -51,6 +63,7 @@ export default function JobDetailScreen({
   return (
     <Screen
       title={job.caseNumber}
+      scrollRef={scroll}
       action={
         isCoordinator && (
           <Button

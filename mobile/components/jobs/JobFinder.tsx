@@ -31,6 +31,7 @@ export function JobFinder({ filter, onFilter, onSearch }: JobFinderProps) {
         {JOB_FILTERS.map((name) => (
           <Chip
             key={name}
+            isStretched
             label={t(`jobs.filter.${name}`)}
             isChosen={name === filter}
             onPress={() => onFilter(name)}

@@ -7,7 +7,12 @@ import { clsx } from 'clsx';
 import { type ChoiceProps, asChoice } from './ChoiceRow';
 import { Text } from './Text';
 
-export function Chip(choice: ChoiceProps) {
+interface ChipProps extends ChoiceProps {
+  /** Shares one whole line with the rest of its group. */
+  isStretched?: boolean;
+}
+
+export function Chip({ isStretched = false, ...choice }: ChipProps) {
   const { label, isChosen, hasError } = choice;
   return (
     <Pressable
@@ -15,8 +20,12 @@ export function Chip(choice: ChoiceProps) {
       className={clsx(
         'min-h-12 min-w-12 max-w-full items-center justify-center rounded-sheet py-1 active:opacity-70',
         isChosen
-          ? 'border-2 border-accent bg-chosen px-[11px]'
-          : ['border px-3', hasError ? 'border-danger' : 'border-edge']
+          ? 'border-2 border-accent bg-chosen'
+          : ['border', hasError ? 'border-danger' : 'border-edge'],
+        // A thicker border takes its room from the padding.
+        isStretched
+          ? ['grow', isChosen ? 'px-[5px]' : 'px-1.5']
+          : [isChosen ? 'px-[11px]' : 'px-3']
       )}
     >
       <Text

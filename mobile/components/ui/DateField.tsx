@@ -3,8 +3,6 @@ import { useState } from 'react';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useTranslation } from 'react-i18next';
 
-import { useScheme } from '@/hooks/usePalette';
-
 import { Button } from './Button';
 import { PickerField } from './PickerField';
 import { Sheet } from './Sheet';
@@ -13,7 +11,6 @@ import { type DateFieldProps, showValue, toDate, toValue } from './dateValue';
 /** On iOS: a wheel in a sheet. */
 export function DateField({ mode, value, onChange, ...field }: DateFieldProps) {
   const { t } = useTranslation();
-  const scheme = useScheme();
   const [wheel, setWheel] = useState<Date | null>(null);
   return (
     <>
@@ -31,7 +28,6 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps) {
           <DateTimePicker
             mode={mode}
             display="spinner"
-            themeVariant={scheme}
             value={wheel}
             onValueChange={(_, date) => setWheel(date)}
             style={{ alignSelf: 'center' }}

@@ -2,8 +2,6 @@ import { useState } from 'react';
 
 import { View } from 'react-native';
 
-import { useScheme } from '@/hooks/usePalette';
-
 import { Field, underline } from './Field';
 import { type DateFieldProps, readDay, withCentury } from './dateValue';
 
@@ -17,7 +15,6 @@ export function DateField({
   onChange,
   ...field
 }: DateFieldProps) {
-  const colorScheme = useScheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...field}>
@@ -39,7 +36,6 @@ export function DateField({
             const day = readDay(clipboardData.getData('text'));
             if (day && mode === 'date') onChange(day);
           }}
-          style={{ colorScheme }}
           className="min-h-12 min-w-0 flex-1 border-0 bg-transparent p-0 font-regular text-large text-strong outline-none"
         />
       </View>

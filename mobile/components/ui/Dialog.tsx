@@ -56,12 +56,12 @@ export function Dialog({
             </Text>
             {message !== undefined && <Text tone="muted">{message}</Text>}
             {children}
-            <View className="mt-3 flex-row flex-wrap justify-end gap-3">
+            <View className="mt-3 flex-row flex-wrap gap-3">
               {actions.map((action, index) => (
                 <Button
                   key={action.label}
                   size="small"
-                  className="min-w-24"
+                  className="min-w-24 grow"
                   variant={index === actions.length - 1 ? 'primary' : 'outline'}
                   {...action}
                 />

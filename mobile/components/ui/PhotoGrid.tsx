@@ -1,7 +1,12 @@
+import { useState } from 'react';
+
 import { Pressable, View } from 'react-native';
 
 import type { ImageSource } from 'expo-image';
 
+import { useTranslation } from 'react-i18next';
+
+import { Glyph } from './Glyph';
 import { GlyphButton } from './GlyphButton';
 import { Picture } from './Picture';
 import { Text } from './Text';
@@ -14,6 +19,36 @@ export interface GridPhoto {
   caption?: string;
   onPress: () => void;
   removal?: { label: string; onPress: () => void };
+}
+
+function Thumbnail({ label, source }: Pick<GridPhoto, 'label' | 'source'>) {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!hasFailed) {
+    return (
+      <Picture
+        source={source}
+        alt={label}
+        contentFit="cover"
+        onError={() => setHasFailed(true)}
+      />
+    );
+  }
+  return (
+    <View className="flex-1 items-center justify-center gap-1 p-2">
+      <Glyph
+        name="warning"
+        color="muted"
+      />
+      <Text
+        variant="caption"
+        tone="muted"
+        className="text-center"
+      >
+        {t('common.photoFailed')}
+      </Text>
+    </View>
+  );
 }
 
 export function PhotoGrid({ photos }: { photos: GridPhoto[] }) {
@@ -30,10 +65,9 @@ export function PhotoGrid({ photos }: { photos: GridPhoto[] }) {
             onPress={() => onPress()}
             className="aspect-square overflow-hidden rounded-sm bg-soft active:opacity-70"
           >
-            <Picture
+            <Thumbnail
+              label={label}
               source={source}
-              alt={label}
-              contentFit="cover"
             />
           </Pressable>
           {caption !== undefined && (

@@ -15,6 +15,9 @@ export function confirmBriefly(message: string) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** For any touch, so that a toast never hides what the user turns to next. */
+export const dismissConfirmation = () => Toast.hide();
+
 const CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && (

@@ -21,6 +21,9 @@ export interface RulesOutline {
 
 const SERVICE_MANNERS = OUTCOMES.filter((outcome) => outcome !== 'nonservice');
 
+// A comma would make one place of "Harris County, Texas".
+const SEPARATOR = ' · ';
+
 function sourcesOf(needs: FormPlan, clientName?: string) {
   const names = [
     needs.minPhotos,
@@ -32,14 +35,16 @@ function sourcesOf(needs: FormPlan, clientName?: string) {
   ]
     .filter((demand) => demand !== null)
     .map((demand) => demandSource(demand, clientName));
-  return [...new Set(names)].join(', ');
+  return [...new Set(names)].join(SEPARATOR);
 }
 
 function describe(
   needs: FormPlan,
   clientName?: string
 ): Omit<RulesOutline, 'title'> {
-  const fields = needs.fields.map(({ value }) => fieldLabel(value)).join(', ');
+  const fields = needs.fields
+    .map(({ value }) => fieldLabel(value))
+    .join(SEPARATOR);
   const days = needs.noServiceDays.map(({ value }) => weekdayName(value));
   return {
     figures: [

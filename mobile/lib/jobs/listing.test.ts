@@ -1,0 +1,42 @@
+import { describe, expect, it } from 'vitest';
+
+import { aJob } from '@/testing/fixtures';
+
+import { findJobs, soonestDueFirst } from './listing';
+
+const names = (jobs) => jobs.map((job) => job.recipientName);
+
+describe('the order', () => {
+  it('is open jobs first, then the due date, then the case number', () => {
+    const jobs = [
+      aJob({ recipientName: 'Done', status: 'served', dueDate: '2020-01-01' }),
+      aJob({ recipientName: 'Later', dueDate: '2027-02-01' }),
+      aJob({ recipientName: 'B', dueDate: '2027-01-09', caseNumber: 'B-1' }),
+      aJob({ recipientName: 'A', dueDate: '2027-01-09', caseNumber: 'A-9' }),
+    ];
+    expect(names(soonestDueFirst(jobs))).toEqual(['A', 'B', 'Later', 'Done']);
+    expect(jobs[0].recipientName).toBe('Done');
+  });
+});
+
+describe('a search', () => {
+  const jobs = [
+    aJob({ recipientName: 'José O’Núñez', caseNumber: '2027-CV-0142' }),
+    aJob({ recipientName: 'Ann Lee', caseNumber: '19/77', status: 'served' }),
+    aJob({ recipientName: 'Cy Lee', caseNumber: 'X', status: 'cancelled' }),
+  ];
+
+  it.each([
+    ['all', '', ['José O’Núñez', 'Ann Lee', 'Cy Lee']],
+    ['all', '  ', ['José O’Núñez', 'Ann Lee', 'Cy Lee']],
+    ['all', "O'NUNEZ, jose", ['José O’Núñez']],
+    ['all', '2027 cv 0142', ['José O’Núñez']],
+    ['all', '2027cv', ['José O’Núñez']],
+    ['all', 'lee 77', ['Ann Lee']],
+    ['served', 'lee', ['Ann Lee']],
+    ['open', 'lee', []],
+    ['nonserved', '', []],
+  ])('of %s jobs for "%s"', (filter, query, found) => {
+    expect(names(findJobs(jobs, filter, query))).toEqual(found);
+  });
+});
