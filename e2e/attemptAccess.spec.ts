@@ -1,12 +1,15 @@
 import {
   button,
   choice,
+  expect,
+  expectAccessible,
   expectFix,
   field,
+  metresAway,
   openNewAttempt,
   takePhotos,
-} from './attemptSteps';
-import { expect, expectAccessible, metresAway, test } from './support';
+  test,
+} from './support';
 
 const RULE = {
   minPhotos: 2,

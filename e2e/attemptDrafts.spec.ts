@@ -2,20 +2,17 @@ import {
   arrived,
   button,
   choice,
+  expect,
   expectFix,
   field,
+  metresAway,
   openJob,
   openNewAttempt,
+  signIn,
+  storedValues,
   takePhotos,
-} from './attemptSteps';
-import { expect, metresAway, signIn, test } from './support';
-
-/** Whether any record in the browser's databases holds this text. */
-const isStored = (page, text) =>
-  page
-    .context()
-    .storageState({ indexedDB: true })
-    .then((state) => JSON.stringify(state).includes(text));
+  test,
+} from './support';
 
 test('a kill after two photos and half a note loses nothing', async ({
   page,
@@ -28,7 +25,9 @@ test('a kill after two photos and half a note loses nothing', async ({
   await takePhotos(page, 2);
   await expect(button(page, 'Photo 2')).toBeVisible();
   await field(page, 'Notes').pressSequentially('Taped to the fro');
-  await expect.poll(() => isStored(page, 'Taped to the fro')).toBe(true);
+  await expect
+    .poll(async () => Object.values(await storedValues(page)).join())
+    .toContain('Taped to the fro');
   const killedAt = Date.now();
   await page.close();
 

@@ -2,14 +2,21 @@ import {
   arrived,
   button,
   choice,
+  expect,
+  expectAccessible,
   expectFix,
   field,
+  metresAway,
   openNewAttempt,
   takePhotos,
-} from './attemptSteps';
-import { expect, expectAccessible, metresAway, test } from './support';
+  test,
+} from './support';
 
-test('acceptance 10: location denied', async ({ page, office, server }) => {
+test('acceptance check 10: location denied', async ({
+  page,
+  office,
+  server,
+}) => {
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
   await openNewAttempt({ page, office, server });

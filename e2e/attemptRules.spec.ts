@@ -2,15 +2,18 @@ import {
   arrived,
   button,
   choice,
+  expect,
   expectFix,
   field,
+  metresAway,
   openJob,
   openNewAttempt,
+  signIn,
   takePhotos,
-} from './attemptSteps';
-import { expect, metresAway, signIn, test } from './support';
+  test,
+} from './support';
 
-test('acceptance 3: rule-driven photo minimum', async ({
+test('acceptance check 3: rule-driven photo minimum', async ({
   page,
   office,
   server,
@@ -45,7 +48,11 @@ test('acceptance 3: rule-driven photo minimum', async ({
   });
 });
 
-test('acceptance 9: distance warning', async ({ page, office, server }) => {
+test('acceptance check 9: distance warning', async ({
+  page,
+  office,
+  server,
+}) => {
   await page.context().setGeolocation(metresAway(500));
   const job = await openNewAttempt(
     { page, office, server },

@@ -1,27 +1,26 @@
 import {
-  arrived,
   button,
-  choice,
-  expectFix,
+  cachedPaths,
+  expect,
+  expectAccessible,
   openJob,
-  openNewAttempt,
-  takePhotos,
-} from './attemptSteps';
-import { expect, expectAccessible, signIn, test } from './support';
+  recordAttempt,
+  shown,
+  signIn,
+  storedValues,
+  test,
+} from './support';
 
-/** Records a "no answer" with one photo, and waits until it is synced. */
-async function recordAttempt(fixtures) {
-  const { page, office } = fixtures;
-  const job = await openNewAttempt(fixtures);
-  await choice(page, 'Non-service').click();
-  await choice(page, 'No answer').click();
-  await expectFix(page);
-  await takePhotos(page);
-  await button(page, 'Save').click();
-  await arrived(office, job);
-  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
-  return job;
-}
+let job;
+
+// Each test starts on Job Detail, with one attempt synced.
+test.beforeEach(async ({ page, office, server }) => {
+  job = await office.addJob(server);
+  await signIn(page, server);
+  await openJob(page, job);
+  await recordAttempt(page, ['Non-service', 'No answer']);
+  await expect(shown(page, 'Synced')).toBeVisible();
+});
 
 function watchHistoryRequests(page) {
   const paths = [];
@@ -35,38 +34,16 @@ function watchHistoryRequests(page) {
 const row = (page) =>
   button(page, /^Non-service: No answer.*0 m from the address · 1 photo/);
 
-/** The size of each value that the origin stores, by where it is stored. */
-const storedSizes = (page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    const sizes = { localStorage: JSON.stringify(localStorage).length };
-    for (const { name } of await indexedDB.databases()) {
-      const db = await result(indexedDB.open(name));
-      for (const table of db.objectStoreNames) {
-        const store = () => db.transaction(table).objectStore(table);
-        for (const key of await result(store().getAllKeys())) {
-          const value = await result(store().get(key));
-          sizes[`${name}/${key}`] =
-            value.length ?? value.size ?? value.byteLength;
-        }
-      }
-    }
-    for (const name of await caches.keys()) {
-      for (const { url } of await (await caches.open(name)).keys()) {
-        if (url.includes('/api/')) sizes[url] = 1;
-      }
-    }
-    return sizes;
-  });
+const everythingStored = async (page) => [
+  await storedValues(page),
+  await page.evaluate(() => JSON.stringify(localStorage)),
+  (await cachedPaths(page)).filter((path) => path.startsWith('/api/')),
+];
 
 test('acceptance check 6: history setting off', async ({
-  page,
-  office,
   server,
   newDevice,
 }) => {
-  const job = await recordAttempt({ page, office, server });
   const phone = await newDevice();
   const requests = watchHistoryRequests(phone);
   await signIn(phone, server);
@@ -98,7 +75,6 @@ test('Forward never shows the next user a record of the last', async ({
   office,
   server,
 }) => {
-  await recordAttempt({ page, office, server });
   await button(page, 'Attempt History').click();
   await row(page).click();
   await expect(button(page, 'Photo 1')).toBeVisible();
@@ -119,12 +95,9 @@ test('Forward never shows the next user a record of the last', async ({
 });
 
 test('acceptance check 7: history setting on', async ({
-  page,
-  office,
   server,
   newDevice,
 }) => {
-  const job = await recordAttempt({ page, office, server });
   const phone = await newDevice();
   await signIn(phone, server);
   await button(phone, 'Settings').click();
@@ -150,16 +123,14 @@ test('acceptance check 7: history setting on', async ({
 });
 
 test('acceptance check 8: Photo History not cached', async ({
-  page,
   office,
   server,
   newDevice,
 }) => {
-  const job = await recordAttempt({ page, office, server });
   const phone = await newDevice();
   await signIn(phone, server);
   await openJob(phone, job);
-  const before = await storedSizes(phone);
+  const before = await everythingStored(phone);
 
   await button(phone, 'Photo History').click();
   const [photo] = await office.photosOf(job);
@@ -173,7 +144,7 @@ test('acceptance check 8: Photo History not cached', async ({
   await expect
     .poll(() => viewer.locator('img').evaluate((image) => image.naturalWidth))
     .toBeGreaterThan(0);
-  expect(await storedSizes(phone)).toEqual(before);
+  expect(await everythingStored(phone)).toEqual(before);
 
   await button(phone, 'Close').click();
   await button(phone, 'Back').click();

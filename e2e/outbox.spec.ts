@@ -1,56 +1,33 @@
 import {
   arrived,
   button,
-  choice,
-  expectFix,
+  expect,
   openJob,
-  takePhotos,
-} from './attemptSteps';
-import { expect, signIn, test, waitForOfflineShell } from './support';
+  recordAttempt,
+  shown,
+  signIn,
+  storedValues,
+  test,
+  waitForOfflineShell,
+} from './support';
 
-const shown = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+let job;
 
-/** From Job Detail, and back to it. */
-async function recordAttempt(page) {
-  await button(page, 'New Attempt').click();
-  await choice(page, 'Posted').click();
-  await expectFix(page);
-  await takePhotos(page);
-  await button(page, 'Save').click();
-  await expect(button(page, 'New Attempt')).toBeVisible();
-}
-
-/** Signs in, loses the network, and saves an attempt on a new job. */
-async function saveOffline(page, office, server) {
-  const job = await office.addJob(server);
+// Each test starts offline, on Job Detail, with one attempt pending.
+test.beforeEach(async ({ page, office, server }) => {
+  job = await office.addJob(server);
   await signIn(page, server);
   await waitForOfflineShell(page);
   await page.context().setOffline(true);
   await openJob(page, job);
   await recordAttempt(page);
   await expect(shown(page, 'Pending')).toBeVisible();
-  return job;
-}
+});
 
-/** The bytes of each photo in the browser's file store. */
-async function storedPhotos(page) {
-  const photos = await page.evaluate(async () => {
-    const result = (request) =>
-      new Promise(
-        (resolve) => (request.onsuccess = () => resolve(request.result))
-      );
-    const database = await result(indexedDB.open('psf-files'));
-    const [name] = database.objectStoreNames;
-    const files = await result(
-      database.transaction(name).objectStore(name).getAll()
-    );
-    return files
-      .filter((file) => file instanceof Uint8Array)
-      .map((bytes) => [...bytes]);
-  });
-  return photos.map((bytes) => Buffer.from(bytes));
-}
+const storedPhotos = async (page) =>
+  Object.values(await storedValues(page)).filter(
+    (value) => typeof value !== 'string'
+  );
 
 test('acceptance check 4, offline save', async ({
   page,
@@ -58,7 +35,6 @@ test('acceptance check 4, offline save', async ({
   server,
   context,
 }) => {
-  const job = await saveOffline(page, office, server);
   expect(await office.attemptsOf(job)).toEqual([]);
 
   await context.setOffline(false);
@@ -73,10 +49,8 @@ test('acceptance check 4, offline save', async ({
 test('an attempt survives an offline reload, and arrives with the same photo bytes', async ({
   page,
   office,
-  server,
   context,
 }) => {
-  const job = await saveOffline(page, office, server);
   const [bytes] = await storedPhotos(page);
   await page.reload();
   await button(page, /^Continue as/).click();
@@ -96,10 +70,8 @@ test('an attempt survives an offline reload, and arrives with the same photo byt
 test('a lost reply locks the attempt, and Retry stores it once', async ({
   page,
   office,
-  server,
   context,
 }) => {
-  const job = await saveOffline(page, office, server);
   await page.route(
     '**/api/attempts',
     (route) => route.fetch().then(() => route.abort()),
@@ -118,15 +90,14 @@ test('a lost reply locks the attempt, and Retry stores it once', async ({
 test('a second tab waits for the first, and then takes over its outbox', async ({
   page,
   office,
-  server,
   context,
 }) => {
-  const job = await saveOffline(page, office, server);
   const second = await context.newPage();
   await second.goto('/');
   await expect(
     second.getByText('The app is open in another tab')
   ).toBeVisible();
+  await expect(button(second, 'Sign in')).toHaveCount(0);
 
   await page.close();
   await context.setOffline(false);
@@ -140,7 +111,6 @@ test('a 401 in mid-queue returns to sign-in and loses nothing', async ({
   server,
   context,
 }) => {
-  const job = await saveOffline(page, office, server);
   await recordAttempt(page);
   const password = 'a password set by the office';
   await page.route(
@@ -167,7 +137,6 @@ test("a second user neither sees nor sends the first one's work", async ({
   context,
 }) => {
   const other = await office.addServer();
-  const job = await saveOffline(page, office, server);
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
@@ -192,7 +161,6 @@ test('a reassigned job stays until its attempt is sent, and then leaves', async 
   server,
   context,
 }) => {
-  const job = await saveOffline(page, office, server);
   const { id: assignedUserId } = await office.addServer();
   await office.call('PUT', `/jobs/${job.id}`, { ...job, assignedUserId });
   await page.route('**/api/health', (route) => route.abort());

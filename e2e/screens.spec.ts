@@ -1,12 +1,14 @@
 import {
   button,
   choice,
+  expect,
   expectFix,
   openJob,
   openNewAttempt,
+  signIn,
   takePhotos,
-} from './attemptSteps';
-import { expect, signIn, test } from './support';
+  test,
+} from './support';
 
 async function savePosted(page) {
   await choice(page, 'Posted').click();

@@ -1,7 +1,10 @@
-import { button, field, openJob } from './attemptSteps';
 import {
+  button,
   expect,
   expectAccessible,
+  field,
+  jobCard,
+  openJob,
   signIn,
   submitSignIn,
   test,
@@ -15,8 +18,6 @@ const dialog = (page) =>
     .getByRole('dialog')
     .filter({ hasText: 'Server unavailable. Skip sync and work offline?' });
 const banner = (page) => page.getByRole('button', { name: /Not synced/ });
-const jobCard = (page, job) =>
-  page.getByRole('button', { name: job.recipientName });
 
 /** One online sign-in, which caches the session and a job. */
 async function cacheSession(page, office, server) {

@@ -72,5 +72,8 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 export type { Account, Office };
+export * from './attemptSteps';
+export * from './locators';
 export * from './places';
 export * from './steps';
+export * from './storage';

@@ -3,18 +3,20 @@ import { type Page, expect } from '@playwright/test';
 
 import type { Credentials } from '@psf/core';
 
+import { button } from './locators';
+
 /** Fills in Sign-in and presses its button, opening the app first if needed. */
 export async function submitSignIn(page: Page, account: Credentials) {
   if (page.url() === 'about:blank') await page.goto('/');
   await page.getByLabel('Email', { exact: true }).fill(account.email);
   await page.getByLabel('Password', { exact: true }).fill(account.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await button(page, 'Sign in').click();
 }
 
 /** Signs in, and waits through the login sync for the Job List. */
 export async function signIn(page: Page, account: Credentials) {
   await submitSignIn(page, account);
-  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await expect(button(page, 'Settings')).toBeVisible();
 }
 
 /** Waits until the page could be reloaded with no network. */

@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
+import { type Page, expect } from '@playwright/test';
 
-import { expect, signIn } from './support';
+import { button, choice, jobCard } from './locators';
+import { signIn } from './steps';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-export const choice = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true });
-
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const openJob = (page: Page, job) =>
-  page.getByRole('button', { name: job.recipientName }).click();
+export const openJob = (page: Page, job) => jobCard(page, job).click();
 
 /** Makes a job under these rules, signs in, and opens New Attempt on it. */
 export async function openNewAttempt({ page, office, server }, ...rules) {
@@ -34,6 +25,16 @@ export async function takePhotos(page: Page, count = 1) {
 
 export const expectFix = (page: Page) =>
   expect(page.getByText('GPS fix held')).toBeVisible();
+
+/** From Job Detail and back to it: these choices, and one photo. */
+export async function recordAttempt(page: Page, choices = ['Posted']) {
+  await button(page, 'New Attempt').click();
+  for (const name of choices) await choice(page, name).click();
+  await expectFix(page);
+  await takePhotos(page);
+  await button(page, 'Save').click();
+  await expect(button(page, 'New Attempt')).toBeVisible();
+}
 
 /** The one attempt that the office holds for a job, once it has arrived. */
 export async function arrived(office, job) {
