@@ -5,7 +5,8 @@ import { startTestBackend } from '../../../backend/testing';
 import { AttemptQueue } from './attemptQueue';
 import { Delivery } from './delivery';
 import { photoIdsOf } from './records';
-import { anyEvents, simulate } from './testing/scenario';
+import { anyEvents } from './testing/events';
+import { simulate } from './testing/scenario';
 import { realOffice, simulatedOffice } from './testing/simulatedOffices';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);

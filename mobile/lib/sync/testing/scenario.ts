@@ -1,48 +1,10 @@
-import fc from 'fast-check';
-
 import { OutboxError } from '@/lib/sync/outboxError';
 import { PASSWORD, aDraft, aShot, bodyOf } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 
+import { DAY, MINUTE, USER_ACTIONS } from './events';
 import { Invariants } from './invariants';
 import { NETWORK_FAULTS, World } from './simulatedWorld';
-
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
-
-/** How often each event is drawn. `Scenario` has a method for each. */
-const USER_ACTIONS = {
-  record: 8,
-  edit: 4,
-  remove: 3,
-  retry: 1,
-  sync: 2,
-  foreground: 1,
-  switchUser: 2,
-};
-const WEIGHTS = {
-  ...USER_ACTIONS,
-  coordinate: 2,
-  toggleOffline: 2,
-  toggleBackend: 1,
-  breakRequest: 7,
-  killSoon: 4,
-  failWrites: 3,
-  wipe: 1,
-  setClock: 1,
-};
-const PAUSES = [0, 0, 60, 170, 280, 2000, 20_000, 7 * MINUTE, 3 * DAY];
-
-export const anyEvents = fc.array(
-  fc.record({
-    name: fc.constantFrom(
-      ...Object.entries(WEIGHTS).flatMap(([name, n]) => Array(n).fill(name))
-    ),
-    pick: fc.nat(719),
-    pause: fc.constantFrom(...PAUSES),
-  }),
-  { minLength: 1, maxLength: 24, size: 'max' }
-);
 
 const among = (items, pick) => items[pick % items.length];
 
