@@ -11,7 +11,10 @@ import { Text } from './Text';
 
 /** For confirmations only: a failure stays on the screen where it happened. */
 export function confirmBriefly(message: string) {
-  Toast.show({ type: 'success', text1: message });
+  // It fades in, so the screen that it confirms is drawn first.
+  requestAnimationFrame(() =>
+    setTimeout(() => Toast.show({ type: 'success', text1: message }))
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 
