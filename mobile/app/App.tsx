@@ -92,7 +92,10 @@ export default function App() {
     );
   }
   return (
-    <GestureHandlerRootView onTouchStart={dismissConfirmation}>
+    <GestureHandlerRootView
+      onTouchStart={dismissConfirmation}
+      onPointerDown={dismissConfirmation}
+    >
       <SafeAreaProvider>
         <KeyboardProvider>
           <EngineProvider engine={launched}>

@@ -68,7 +68,14 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
       }
     />
   );
-  const empty = hasNoJobs ? <Notice message={t('jobs.empty')} /> : noMatch;
+  const empty = hasNoJobs ? (
+    <Notice
+      message={t('jobs.empty')}
+      detail={isCoordinator ? t('jobs.emptyOffice') : undefined}
+    />
+  ) : (
+    noMatch
+  );
 
   return (
     <Screen
@@ -102,14 +109,14 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         <Button
           label={t('sync.sync')}
           variant="secondary"
-          size="small"
+          size="snug"
           loading={isRunning}
           onPress={() => void sync()}
         />
         <Button
           label={t('settings.title')}
           variant="secondary"
-          size="small"
+          size="snug"
           onPress={() => navigation.navigate('Settings')}
         />
       </View>

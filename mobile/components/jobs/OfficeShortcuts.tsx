@@ -6,22 +6,33 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 
-const PLACES = ['Incoming', 'Rules', 'Clients', 'Users'] as const;
+// In pairs, so that a narrow screen wraps them two by two.
+const PAIRS = [
+  ['Incoming', 'Rules'],
+  ['Clients', 'Users'],
+] as const;
 
 export function OfficeShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {PLACES.map((place) => (
-        <Button
-          key={place}
-          label={t(`jobs.office.${place}`)}
-          variant="secondary"
-          size="snug"
-          className="grow"
-          onPress={() => navigation.navigate(place)}
-        />
+      {PAIRS.map((pair) => (
+        <View
+          key={pair[0]}
+          className="max-w-full grow flex-row flex-wrap gap-1.5"
+        >
+          {pair.map((place) => (
+            <Button
+              key={place}
+              label={t(`jobs.office.${place}`)}
+              variant="secondary"
+              size="snug"
+              className="grow"
+              onPress={() => navigation.navigate(place)}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );

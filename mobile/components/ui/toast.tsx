@@ -18,7 +18,7 @@ export function confirmBriefly(message: string) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** For any touch, so that a toast never hides what the user turns to next. */
+/** For any touch or click, so that a toast never hides what the user turns to next. */
 export const dismissConfirmation = () => Toast.hide();
 
 const CONFIG: ToastConfig = {

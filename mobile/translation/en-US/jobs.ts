@@ -1,6 +1,7 @@
 export default {
   title: 'Jobs',
   empty: 'No jobs assigned. Pull to sync.',
+  emptyOffice: 'Choose New job to add the first one.',
   noMatch: 'No jobs match',
   showAll: 'Show all jobs',
   search: 'Search by recipient or case number',
