@@ -49,7 +49,7 @@ export function memoryFiles(
   };
 }
 
-export function switchableConnectivity(isOffline = false) {
+function switchableConnectivity(isOffline = false) {
   const listeners = new Set<() => void>();
   let offline = isOffline;
   return {
@@ -66,7 +66,7 @@ export function switchableConnectivity(isOffline = false) {
   };
 }
 
-export function recordingCrashLog() {
+function recordingCrashLog() {
   const log = {
     userId: null,
     errors: [],

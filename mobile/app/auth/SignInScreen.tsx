@@ -40,6 +40,19 @@ function SessionNotice() {
   );
 }
 
+function WaitingNotice() {
+  const { t } = useTranslation();
+  const { waitingCount, lastEmail, ending } = useSession();
+  // An ending's own notice speaks of them.
+  if (waitingCount === 0 || ending) return null;
+  return (
+    <Banner
+      title={t('sync.unsent.count', { count: waitingCount })}
+      detail={t('auth.waiting', { email: lastEmail })}
+    />
+  );
+}
+
 export default function SignInScreen() {
   const { t } = useTranslation();
   const { lastEmail, continueAs, isSigningIn, signIn, continueSession } =
@@ -119,6 +132,7 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={handleSignIn}
       />
+      <WaitingNotice />
     </Screen>
   );
 }

@@ -1,39 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/Field';
 import { useSession } from '@/lib/hooks/useSession';
 
 export function SkipDialog() {
   const { t } = useTranslation();
-  const { skipDialog, skipSync, retrySignIn, editCredentials } = useSession();
+  const { skipDialog, hasRetried, skipSync, retrySignIn, editCredentials } =
+    useSession();
   if (!skipDialog) return null;
 
   const { blocker } = skipDialog;
+  const retry = { label: t('common.retry'), onPress: () => void retrySignIn() };
+  const skip = { label: t('auth.skip.skip'), onPress: () => void skipSync() };
   // Retry repeats what was typed, so a typo needs a way back to the form.
-  const goBack = blocker ? editCredentials : undefined;
+  const goBack = { label: t('auth.skip.back'), onPress: editCredentials };
+  const withoutSkip = [{ ...skip, disabled: true }, goBack, retry].map(
+    (action) => ({ ...action, className: 'w-full' })
+  );
   return (
     <Dialog
       title={t('auth.skip.title')}
       message={t(`auth.skip.${blocker ?? 'possible'}`)}
-      onDismiss={goBack}
-      actions={[
-        { label: t('common.retry'), onPress: () => void retrySignIn() },
-        {
-          label: t('auth.skip.skip'),
-          disabled: blocker !== null,
-          onPress: () => void skipSync(),
-        },
-      ]}
+      onDismiss={blocker ? editCredentials : undefined}
+      actions={blocker ? withoutSkip : [retry, skip]}
     >
-      {goBack && (
-        <Button
-          label={t('auth.skip.back')}
-          variant="secondary"
-          size="small"
-          onPress={goBack}
-        />
-      )}
+      {hasRetried && <ErrorLine>{t('auth.skip.retried')}</ErrorLine>}
     </Dialog>
   );
 }

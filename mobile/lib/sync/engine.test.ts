@@ -153,6 +153,21 @@ describe('with work on the phone', () => {
     expect(phone.outbox.snapshot().drafts).toEqual([draft]);
   });
 
+  it.each(['lock', 'signOut'])(
+    'Sign-in counts what waits after %s, and at the next launch',
+    async (leave) => {
+      await phone.engine[leave]();
+      expect(phone.state.waitingCount).toBe(1);
+      await phone.relaunch();
+      expect(phone.state.waitingCount).toBe(1);
+
+      await phone.setOffline(false);
+      await phone.signIn();
+      await phone.engine[leave]();
+      expect(phone.state.waitingCount).toBe(0);
+    }
+  );
+
   it('a deactivated user is told how much waits, and can no longer skip', async () => {
     backend.data.putUser({ ...SERVER, active: false });
     await phone.relaunch();

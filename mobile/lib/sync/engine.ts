@@ -1,26 +1,14 @@
-import {
-  type Credentials,
-  type Grant,
-  type PasswordChange,
-  canonicalEmail,
-} from '@psf/core';
+import type { Credentials, Grant, PasswordChange } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
 import { Observable } from '@/lib/storage/observable';
-import type { Verifier } from '@/lib/storage/sessionVault';
 
+import { type Entry, cachedEntry, typedEntry } from './entry';
 import { Keyring } from './keyring';
 import { Session, apiWith } from './session';
 import { SIGNED_OUT, type SessionState, signInErrorOf } from './sessionState';
 import type { Device } from './types';
 import { Workspace } from './workspace';
-
-/** A way in: typed credentials, or Continue. */
-interface Entry {
-  email: string;
-  authenticate(): Promise<Grant>;
-  verifier: Promise<Verifier>;
-}
 
 /** Signs users in and out, and gives each session its outbox and its sync. */
 export class Engine {
@@ -45,39 +33,25 @@ export class Engine {
     this.showSignIn();
     // Read while the user signs in, so that their jobs are ready.
     const user = this.keyring.lastUser;
-    if (user) void this.workspaceOf(user.id).tryLoad();
+    const loading = user && this.workspaceOf(user.id).tryLoad();
+    void loading?.then(() => this.refreshSignIn());
   }
 
   /** To be called when the app comes to the front, and when it leaves. */
   noteActivity = () => {
     const session = this.live();
-    if (!session) return this.offerContinue();
+    if (!session) return this.refreshSignIn();
     session.workspace.queue.retries.catchUp();
     void this.keyring.markUsed();
   };
 
-  signIn = async ({ email: typed, password }: Credentials) => {
-    const email = canonicalEmail(typed);
-    await this.enter(() => ({
-      email,
-      authenticate: () =>
-        apiWith(this.device, null).signIn({ email, password }),
-      verifier: this.keyring.verifierOf(email, password),
-    }));
-  };
+  signIn = (credentials: Credentials) =>
+    this.enter(() => typedEntry(this.device, this.keyring, credentials));
 
   continueSession = async () => {
     const pass = this.keyring.recentPass;
-    if (!pass) return this.offerContinue();
-    const { user, token, verifier } = pass;
-    await this.enter(() => ({
-      email: user.email,
-      authenticate: async () => ({
-        token,
-        user: await apiWith(this.device, token).whoAmI(),
-      }),
-      verifier: Promise.resolve(verifier),
-    }));
+    if (pass) await this.enter(() => cachedEntry(this.device, pass));
+    else this.refreshSignIn();
   };
 
   retrySignIn = async () => {
@@ -86,6 +60,7 @@ export class Engine {
     if (!this.state.get().skipDialog) return;
     if (session) await this.syncAtLogin(session);
     else if (stalledEntry) await this.enter(() => stalledEntry);
+    if (this.state.get().skipDialog) this.state.patch({ hasRetried: true });
   };
 
   /** Without Skip, this is the only way back to correct a typing mistake. */
@@ -219,18 +194,21 @@ export class Engine {
   }
 
   private showSignIn(change: Partial<SessionState> = {}) {
-    const { lastUser, recentPass } = this.keyring;
     this.stalledEntry = null;
-    this.state.set({
-      ...SIGNED_OUT,
-      lastEmail: lastUser?.email ?? '',
-      continueAs: recentPass?.user ?? null,
-      ...change,
-    });
+    this.state.set({ ...SIGNED_OUT, ...this.aboutLastUser(), ...change });
   }
 
-  private offerContinue() {
-    this.state.patch({ continueAs: this.keyring.recentPass?.user ?? null });
+  private refreshSignIn() {
+    if (!this.live()) this.state.patch(this.aboutLastUser());
+  }
+
+  private aboutLastUser() {
+    const { lastUser, recentPass } = this.keyring;
+    return {
+      lastEmail: lastUser?.email ?? '',
+      continueAs: recentPass?.user ?? null,
+      waitingCount: lastUser ? this.workspaceOf(lastUser.id).unsentCount() : 0,
+    };
   }
 
   private show({ user, hasEnded }: Session, phase: SessionState['phase']) {

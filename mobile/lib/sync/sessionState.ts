@@ -5,10 +5,10 @@ import type { ApiError } from '@/lib/api/apiError';
 /** Why Skip is unavailable. */
 export type SkipBlocker = 'noSession' | 'otherEmail' | 'wrongPassword';
 
-export type SessionEnding =
+type SessionEnding =
   { reason: 'expired' } | { reason: 'deactivated'; waitingCount: number };
 
-export interface SignInError {
+interface SignInError {
   cause: 'wrongCredentials' | 'tooManyLogins' | 'refused' | 'storage';
   /** The backend's own words, when it gave any. */
   message: string | null;
@@ -21,6 +21,8 @@ export interface SessionState {
   lastEmail: string;
   /** Who may come back in with one tap. */
   continueAs: User | null;
+  /** At Sign-in, the last user's unsent attempts. */
+  waitingCount: number;
   /** Why the backend ended the last session, or refused a deactivated user. */
   ending: SessionEnding | null;
   /** Sign in, Continue or Skip is under way. */
@@ -28,6 +30,8 @@ export interface SessionState {
   signInError: SignInError | null;
   /** Null when closed. It opens over both Sign-in and the login sync. */
   skipDialog: { blocker: SkipBlocker | null } | null;
+  /** The dialog is back because Retry failed too. */
+  hasRetried: boolean;
 }
 
 export const SIGNED_OUT: SessionState = {
@@ -35,10 +39,12 @@ export const SIGNED_OUT: SessionState = {
   user: null,
   lastEmail: '',
   continueAs: null,
+  waitingCount: 0,
   ending: null,
   isSigningIn: false,
   signInError: null,
   skipDialog: null,
+  hasRetried: false,
 };
 
 /** Null for a failure that opens the skip dialog, or that ends a session. */

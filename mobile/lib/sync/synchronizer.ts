@@ -27,7 +27,7 @@ export interface SyncProgress {
   failure: SyncFailure | null;
 }
 
-export const NO_PROGRESS: SyncProgress = {
+const NO_PROGRESS: SyncProgress = {
   steps: [],
   isRunning: false,
   failure: null,

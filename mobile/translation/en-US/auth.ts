@@ -8,6 +8,7 @@ export default {
     wrongCredentials: 'Wrong email or password',
     storage: 'This device’s storage could not be read. Nothing was erased.',
   },
+  waiting: 'Nothing is sent until {{email}} signs in.',
   expired: 'Your session has ended',
   expiredDetail: 'Sign in again. Your unsent attempts and drafts are kept.',
   deactivated: 'This account has been deactivated',
@@ -20,6 +21,7 @@ export default {
     title: 'Server unavailable. Skip sync and work offline?',
     skip: 'Skip',
     back: 'Back to sign-in',
+    retried: 'Tried again, and it is still unavailable.',
     possible:
       'You can work with the jobs on this device. Attempts are sent when the connection returns.',
     noSession:
