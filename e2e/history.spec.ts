@@ -122,6 +122,49 @@ test('acceptance check 7: history setting on', async ({
   expect(requests).toEqual(['/api/attempts']);
 });
 
+test('history turned on offline says that it has not come yet', async ({
+  page,
+  context,
+}) => {
+  await context.setOffline(true);
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await page.getByRole('switch').click();
+  await expect(shown(page, /^Not downloaded yet/)).toBeVisible();
+
+  await context.setOffline(false);
+  await button(page, 'Sync').click();
+  await expect(shown(page, /^Not downloaded yet/)).toHaveCount(0);
+});
+
+test('history that the office does not answer offers Retry, and offline it waits', async ({
+  page,
+  context,
+}) => {
+  await page.route('**/attempts', (route) => route.abort(), { times: 1 });
+  await button(page, 'Attempt History').click();
+  await expect(shown(page, 'The office could not be reached.')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(shown(page, /^This loads by itself/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(row(page)).toBeVisible();
+});
+
+test('a record opened from Incoming names its case and leads to its job', async ({
+  office,
+  newDevice,
+}) => {
+  const desk = await newDevice();
+  await signIn(desk, office.coordinator);
+  await button(desk, 'Incoming').click();
+  await button(desk, /^Non-service: No answer/).click();
+  await expect(shown(desk, `Jordan Avery · ${job.caseNumber}`)).toBeVisible();
+  await button(desk, 'Open job').click();
+  await expect(button(desk, 'Edit job')).toBeVisible();
+});
+
 test('acceptance check 8: Photo History not cached', async ({
   office,
   server,

@@ -52,7 +52,7 @@ test('jobs come soonest due first, and are filtered and searched', async ({
   await search.fill('2019cv77');
   await expect(cards(page)).toHaveText([/Ann Late/]);
   await search.fill('closed');
-  await button(page, 'Show all jobs').click();
+  await button(page, 'Look in all jobs').click();
   await expect(cards(page)).toHaveText([/Cy Closed.*Non-served/]);
 });
 
@@ -110,10 +110,11 @@ test('a pending attempt shows in history, warns at sign-out and can be deleted',
   await button(page, 'Cancel').click();
 
   await button(page, '1 unsent attempt').click();
+  await button(page, /^Posted/).click();
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(
-    page.getByText('Everything has reached the office')
+    page.getByText('No attempts are waiting to be sent')
   ).toBeVisible();
   expect(await office.attemptsOf(job)).toEqual([]);
 });
@@ -130,7 +131,9 @@ test('a server changes their own password', async ({ page, server }) => {
   await expect(current).toHaveAttribute('aria-invalid', 'true');
 
   await current.fill(server.password);
-  await button(page, 'Save').click();
+  await current.press('Enter');
+  await expect(page.getByLabel('New password')).toBeFocused();
+  await page.keyboard.press('Enter');
   await button(page, 'Lock').click();
   await signIn(page, { ...server, password });
 });

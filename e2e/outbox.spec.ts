@@ -79,12 +79,43 @@ test('a lost reply locks the attempt, and Retry stores it once', async ({
   );
   await context.setOffline(false);
   await expect(
-    page.getByText(/Next try at.*cannot be edited or deleted/)
+    page.getByText(/Next try at.*cannot be edited or deleted/s)
   ).toBeVisible();
 
   await button(page, /^Retry/).click();
   await expect(shown(page, 'Synced')).toBeVisible();
   expect(await office.attemptsOf(job)).toHaveLength(1);
+});
+
+test('Sign-in says what waits while the app is locked', async ({ page }) => {
+  for (const name of ['Back', 'Settings', 'Lock'])
+    await button(page, name).click();
+  await expect(shown(page, /^Nothing is sent until server1@/)).toBeVisible();
+  await expect(shown(page, '1 unsent attempt')).toBeVisible();
+});
+
+test('a refused attempt says that it is kept, and its job leaves only once it is sent', async ({
+  page,
+  office,
+  context,
+}) => {
+  const { id: assignedUserId } = await office.addServer();
+  await office.call('PUT', `/jobs/${job.id}`, { ...job, assignedUserId });
+  const json = { code: 'forbidden', message: 'Not now' };
+  await page.route(
+    '**/api/attempts',
+    (route) => route.fulfill({ status: 403, json }),
+    { times: 1 }
+  );
+  await context.setOffline(false);
+  await expect(shown(page, /Not now\s+It is still saved/)).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Sync').click();
+  await button(page, /No longer yours/).click();
+
+  await button(page, 'Retry').click();
+  await expect(shown(page, /none of your work on it is unsent/)).toBeVisible();
+  await arrived(office, job);
 });
 
 test('a second tab waits for the first, and then takes over its outbox', async ({

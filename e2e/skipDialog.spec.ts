@@ -123,6 +123,9 @@ test('with no cached session Skip is unavailable, and Retry signs in', async ({
   await submitSignIn(page, server);
   await expect(dialog(page)).toContainText('needs an earlier online sign-in');
   await expect(button(page, 'Skip')).toBeDisabled();
+  await expect(dialog(page)).not.toContainText('Tried again');
+  await button(page, 'Retry').click();
+  await expect(dialog(page)).toContainText('Tried again');
 
   await backend.start();
   await button(page, 'Retry').click();
@@ -157,6 +160,19 @@ for (const [name, typed, reason] of [
     await expect(jobCard(page, job)).toBeVisible();
   });
 }
+
+test('a download shows its count only once it has one', async ({
+  page,
+  office,
+  server,
+}) => {
+  await office.addJob(server);
+  await page.route('**/api/rules', () => {});
+  await submitSignIn(page, server);
+  await expect(page.getByRole('main')).toContainText(
+    /Download jobsDone1Download rulesIn progressOpen jobs/
+  );
+});
 
 test('a wrong password opens no dialog while the backend answers', async ({
   page,

@@ -97,7 +97,7 @@ describe('the camera', () => {
   it('takes shots in a row, and closes itself at the minimum', async () => {
     await openScreen({ minPhotos: 2 });
     await press('Take photo');
-    await press('Torch');
+    await press('Light on');
     expect(screen.getByTestId('lit')).toBeOnTheScreen();
     await press('Shutter');
     await press('Shutter');

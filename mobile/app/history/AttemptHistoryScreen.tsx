@@ -31,9 +31,9 @@ export default function AttemptHistoryScreen({
         contentContainerStyle={SCROLL_CONTENT}
         ListHeaderComponent={
           <FetchNotice
+            subject="attempts"
             status={status}
-            offlineMessage={t('history.needsConnection')}
-            emptyMessage={rows.length === 0 ? t('history.empty') : undefined}
+            isEmpty={rows.length === 0}
             onRetry={reload}
           />
         }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { Shot } from '@psf/core';
+import type { IncomingAttempt, Shot } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { FlagTags } from '@/components/history/FlagTags';
@@ -10,6 +10,7 @@ import { ShotGallery } from '@/components/history/ShotGallery';
 import { StoredPhotos } from '@/components/history/StoredPhotos';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
+import { Button } from '@/components/ui/Button';
 import { Fact, type FactProps } from '@/components/ui/Fact';
 import { Metrics } from '@/components/ui/Metrics';
 import { Notice } from '@/components/ui/Notice';
@@ -19,6 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
 import { type AttemptFacts, factsOf } from '@/lib/history/attemptFacts';
 import { recordFacts } from '@/lib/history/recordFacts';
+import { useKeptReceipts } from '@/lib/hooks/useKeptReceipts';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
 import type { LocalAttempt } from '@/lib/sync/types';
@@ -44,9 +46,10 @@ function LocalPhotos({ shots }: { shots: Shot[] }) {
 interface RecordProps {
   attempt: AttemptFacts;
   unsent?: LocalAttempt;
+  onDeleted: () => void;
 }
 
-function WholeRecord({ attempt, unsent }: RecordProps) {
+function WholeRecord({ attempt, unsent, onDeleted }: RecordProps) {
   const { t } = useTranslation();
   const { place, answers, trail } = recordFacts(attempt);
   return (
@@ -64,7 +67,10 @@ function WholeRecord({ attempt, unsent }: RecordProps) {
           <FlagTags flags={attempt.flags} />
         </View>
         {unsent ? (
-          <UnsentControls attempt={unsent} />
+          <UnsentControls
+            attempt={unsent}
+            onDeleted={onDeleted}
+          />
         ) : (
           <Text
             variant="caption"
@@ -95,23 +101,43 @@ function WholeRecord({ attempt, unsent }: RecordProps) {
 
 export default function AttemptRecordScreen({
   route: { params },
+  navigation,
 }: ScreenProps<'AttemptRecord'>) {
   const { t } = useTranslation();
   const local = useOutboxValue(({ attempts }) =>
     attempts.find(({ id }) => 'attemptId' in params && id === params.attemptId)
   );
+  const [receipt] = useKeptReceipts(local ? [local] : []);
   const attempt =
-    'attempt' in params ? params.attempt : local && factsOf(local);
+    'attempt' in params
+      ? params.attempt
+      : (receipt ?? (local && factsOf(local)));
+  // Only a coordinator's feed names the case, and it does not come from the job.
+  const { caseNumber, jobId }: Partial<IncomingAttempt> =
+    'attempt' in params ? params.attempt : {};
+  const names = [attempt?.basis?.recipientName, caseNumber].filter(Boolean);
 
   return (
     <Screen
       title={t('history.record.title')}
-      subtitle={attempt?.basis?.recipientName}
+      subtitle={names.join(' · ') || undefined}
+      action={
+        caseNumber && jobId ? (
+          <Button
+            label={t('jobs.detail.title')}
+            spokenLabel={t('history.record.openJob')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('JobDetail', { jobId })}
+          />
+        ) : null
+      }
     >
       {attempt ? (
         <WholeRecord
           attempt={attempt}
           unsent={local?.syncState === 'synced' ? undefined : local}
+          onDeleted={navigation.goBack}
         />
       ) : (
         <Notice

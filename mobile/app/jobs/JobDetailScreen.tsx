@@ -48,7 +48,12 @@ export default function JobDetailScreen({
   if (!job) {
     return (
       <Screen title={t('jobs.detail.title')}>
-        {!fetched && <Notice message={t('jobs.detail.gone')} />}
+        {!fetched && (
+          <Notice
+            message={t('jobs.detail.gone')}
+            detail={t('jobs.detail.goneDetail')}
+          />
+        )}
         {fetched?.isPending && <Spinner />}
         {fetched?.isError && (
           <FailureNotice

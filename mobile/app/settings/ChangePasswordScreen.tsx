@@ -22,7 +22,7 @@ export default function ChangePasswordScreen({
   const { t } = useTranslation();
   const { changePassword } = useSession();
   const [failure, setFailure] = useState<unknown>();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: yupResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
@@ -41,6 +41,10 @@ export default function ChangePasswordScreen({
     confirmBriefly(t('settings.password.changed'));
     navigation.goBack();
   });
+  // The keyboard's key still works while the button is busy.
+  const handleSave = () => {
+    if (!formState.isSubmitting) void save();
+  };
 
   return (
     <Screen
@@ -51,7 +55,7 @@ export default function ChangePasswordScreen({
           <Button
             label={t('common.save')}
             loading={formState.isSubmitting}
-            onPress={() => void save()}
+            onPress={handleSave}
           />
         </>
       }
@@ -63,6 +67,9 @@ export default function ChangePasswordScreen({
         name="currentPassword"
         label={t('settings.password.current')}
         autoComplete="current-password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
       />
       <FormInput
         isPassword
@@ -71,6 +78,8 @@ export default function ChangePasswordScreen({
         label={t('settings.password.next')}
         hint={t('settings.password.rule', { count: LIMITS.passwordMinLength })}
         autoComplete="new-password"
+        enterKeyHint="done"
+        onSubmitEditing={handleSave}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { FailureBanner } from '@/components/sync/Failure';
 import { SignOutDialog } from '@/components/sync/SignOutDialog';
-import { UnsentBanner, useLastSyncText } from '@/components/sync/SyncBanners';
+import { UnsentBanner } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
@@ -17,9 +17,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { confirmBriefly } from '@/components/ui/toast';
+import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { useSession } from '@/lib/hooks/useSession';
-import { useSettings } from '@/lib/hooks/useSettings';
+import { useHasStoredHistory, useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 
 export default function SettingsScreen({
@@ -29,6 +30,7 @@ export default function SettingsScreen({
   const { user, lock } = useSession();
   const { downloadAttemptHistory, setHistoryDownload } = useSettings();
   const { isRunning, failure, syncNow } = useSyncStatus();
+  const hasHistory = useHasStoredHistory();
   const outbox = useOutbox();
   const lastSync = useLastSyncText();
   const [toggleError, setToggleError] = useState<unknown>();
@@ -75,6 +77,15 @@ export default function SettingsScreen({
           isOn={downloadAttemptHistory}
           onChange={handleToggle}
         />
+        {downloadAttemptHistory && !hasHistory && (
+          <Text
+            role="status"
+            variant="label"
+            tone="warning"
+          >
+            {t('settings.historyAwaited')}
+          </Text>
+        )}
         <FailureBanner error={toggleError} />
       </Card>
       <View>

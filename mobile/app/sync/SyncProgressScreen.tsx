@@ -19,15 +19,19 @@ const fractionOf = ({ status, count, total }: SyncStep) =>
 function StepRow({ step }: { step: SyncStep }) {
   const { t } = useTranslation();
   const { name, status, count, total } = step;
+  // A download has no count until it ends, and 0 would read as "none".
+  const isCounted = status === 'done' || total !== null;
   return (
     <ListRow
       title={t(`sync.step.${name}`)}
       lines={[t(`sync.stepStatus.${status}`)]}
       trailing={
         <>
-          <Text variant="heading">
-            {total ? t('sync.countOf', { done: count, total }) : count}
-          </Text>
+          {isCounted && (
+            <Text variant="heading">
+              {total ? t('sync.countOf', { done: count, total }) : count}
+            </Text>
+          )}
           <View className="w-6 items-center">
             {status === 'running' && <Spinner isInline />}
             {status === 'done' && (

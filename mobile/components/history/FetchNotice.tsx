@@ -5,34 +5,39 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { FetchStatus } from '@/lib/hooks/useOnDemand';
 
 interface FetchNoticeProps {
+  subject: 'attempts' | 'photos';
   status: FetchStatus;
-  offlineMessage: string;
-  /** Shown once the fetch is done; leave it out when there is content. */
-  emptyMessage?: string;
+  isEmpty: boolean;
   onRetry: () => void;
 }
 
-/** Stands in for a list that is fetched on demand. */
+/** Says why a list that is fetched on demand is missing or empty. */
 export function FetchNotice({
+  subject,
   status,
-  offlineMessage,
-  emptyMessage,
+  isEmpty,
   onRetry,
 }: FetchNoticeProps) {
   const { t } = useTranslation();
-  switch (status) {
-    case 'loading':
-      return <Spinner />;
-    case 'refused':
-      return <Notice message={t('history.refused')} />;
-    case 'offline':
-      return (
-        <Notice
-          message={offlineMessage}
-          action={{ label: t('common.retry'), onPress: onRetry }}
-        />
-      );
-    case 'ready':
-      return emptyMessage ? <Notice message={emptyMessage} /> : null;
-  }
+  if (status === 'loading') return <Spinner />;
+  if (status === 'ready' && !isEmpty) return null;
+
+  const needsConnection = t(`history.${subject}.needsConnection`);
+  const notice = {
+    ready: {
+      message: t(`history.${subject}.empty`),
+      detail: t(`history.${subject}.emptyDetail`),
+    },
+    offline: { message: needsConnection, detail: t('history.offline') },
+    unreachable: {
+      message: needsConnection,
+      detail: t('sync.failure.unavailable'),
+      action: { label: t('common.retry'), onPress: onRetry },
+    },
+    refused: {
+      message: t('history.refused'),
+      detail: t('history.refusedDetail'),
+    },
+  }[status];
+  return <Notice {...notice} />;
 }

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
 
 import { FetchNotice } from './FetchNotice';
@@ -13,23 +11,23 @@ interface StoredPhotosProps {
 
 /** The photos that the backend holds, fetched now and kept only in memory. */
 export function StoredPhotos({ jobId, attemptId }: StoredPhotosProps) {
-  const { t } = useTranslation();
   const { photos, status, reload } = useJobPhotos(jobId);
   const shots = photos.filter(
     (photo) => attemptId === undefined || photo.attemptId === attemptId
   );
-  if (shots.length > 0)
+  if (shots.length > 0) {
     return (
       <ShotGallery
         shots={shots}
         isDated
       />
     );
+  }
   return (
     <FetchNotice
+      isEmpty
+      subject="photos"
       status={status}
-      offlineMessage={t('history.photos.needsConnection')}
-      emptyMessage={t('history.photos.empty')}
       onRetry={reload}
     />
   );

@@ -21,6 +21,7 @@ interface LocalAttemptCardProps {
 export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
   const navigation = useNavigation();
   const { id, jobId, job, content, syncState } = attempt;
+  const time = recordedTime(attempt.attemptedAt, 'shortDatetime');
   const open = () =>
     content
       ? navigation.navigate('AttemptRecord', { attemptId: id })
@@ -39,17 +40,13 @@ export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
               {outcomeText(content?.body ?? attempt)}
             </Text>
             {showsJob && (
-              <Text tone="strong">
-                {[content?.form.basis.recipientName, job?.caseNumber]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </Text>
+              <Text tone="strong">{content?.form.basis.recipientName}</Text>
             )}
             <Text
               variant="caption"
               tone="muted"
             >
-              {recordedTime(attempt.attemptedAt, 'shortDatetime')}
+              {showsJob && job ? `${job.caseNumber}\n${time}` : time}
             </Text>
           </View>
           <View aria-live="polite">

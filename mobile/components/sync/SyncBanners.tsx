@@ -3,16 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutboxValue, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
-import { localTime } from '@/lib/utils/timeText';
-
-export function useLastSyncText() {
-  const { t } = useTranslation();
-  const { lastSyncAt } = useSettings();
-  return lastSyncAt ? localTime(lastSyncAt, 'shortDatetime') : t('sync.never');
-}
 
 /** Shown while the jobs on this device may be out of date. */
 export function NotSyncedBanner() {

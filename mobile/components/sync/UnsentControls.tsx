@@ -26,15 +26,20 @@ function explain(attempt: LocalAttempt, isOffline: boolean) {
   const why = failure
     ? [t(`sync.attempt.cause.${failure.cause}`), failure.message]
     : [];
-  if (syncState === 'failed') return why;
+  if (syncState === 'failed') return [...why, t('sync.attempt.kept')];
   if (isOffline) return [t('sync.attempt.offline')];
   if (nextRetryAt === null) return [t('sync.attempt.queued')];
   const time = localTime(nextRetryAt, 'time');
   return [...why, t('sync.attempt.nextRetry', { time })];
 }
 
+interface UnsentControlsProps {
+  attempt: LocalAttempt;
+  onDeleted?: () => void;
+}
+
 /** What holds an unsent attempt up, and all that can be done about it. */
-export function UnsentControls({ attempt }: { attempt: LocalAttempt }) {
+export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const outbox = useOutbox();
@@ -45,6 +50,7 @@ export function UnsentControls({ attempt }: { attempt: LocalAttempt }) {
   const { id, jobId, syncState, failure, isLocked } = attempt;
   const isFailed = syncState === 'failed';
   const isWaiting = syncState === 'pending' && attempt.nextRetryAt !== null;
+  const canRetry = isFailed || (isWaiting && !isOffline);
   const sentences = [
     ...explain(attempt, isOffline),
     isLocked && t('sync.attempt.locked'),
@@ -61,8 +67,11 @@ export function UnsentControls({ attempt }: { attempt: LocalAttempt }) {
       if (!isExplained) setError(cause);
     });
   };
-  const remove = () =>
-    outbox.remove(id).then(() => confirmBriefly(t('sync.attempt.deleted')));
+  const remove = async () => {
+    await outbox.remove(id);
+    confirmBriefly(t('sync.attempt.deleted'));
+    onDeleted?.();
+  };
 
   return (
     <View className="gap-3">
@@ -71,49 +80,51 @@ export function UnsentControls({ attempt }: { attempt: LocalAttempt }) {
           variant="caption"
           tone={isFailed ? 'danger' : 'muted'}
         >
-          {sentences.join(' ')}
+          {sentences.join('\n')}
         </Text>
       )}
       <FailureBanner
         error={error}
         title={t('sync.attempt.notDone')}
       />
-      <View className="flex-row flex-wrap gap-2">
-        {(isFailed || (isWaiting && !isOffline)) && (
-          <Button
-            label={t('common.retry')}
-            variant="outline"
-            size="small"
-            onPress={() => run(outbox.retry(id))}
-          />
-        )}
-        {isFailed && failure?.photoId && (
-          <Button
-            label={t('sync.attempt.sendWithout')}
-            variant="outline"
-            size="small"
-            onPress={() => setQuestion('sendWithout')}
-          />
-        )}
-        {!isLocked && (
-          <>
+      {(canRetry || !isLocked) && (
+        <View className="flex-row flex-wrap gap-2">
+          {canRetry && (
             <Button
-              label={t('common.edit')}
-              variant="secondary"
+              label={t('common.retry')}
+              variant="outline"
               size="small"
-              onPress={() =>
-                navigation.navigate('NewAttempt', { jobId, attemptId: id })
-              }
+              onPress={() => run(outbox.retry(id))}
             />
+          )}
+          {isFailed && failure?.photoId && (
             <Button
-              label={t('common.delete')}
-              variant="secondary"
+              label={t('sync.attempt.sendWithout')}
+              variant="outline"
               size="small"
-              onPress={() => setQuestion('delete')}
+              onPress={() => setQuestion('sendWithout')}
             />
-          </>
-        )}
-      </View>
+          )}
+          {!isLocked && (
+            <>
+              <Button
+                label={t('common.edit')}
+                variant="secondary"
+                size="small"
+                onPress={() =>
+                  navigation.navigate('NewAttempt', { jobId, attemptId: id })
+                }
+              />
+              <Button
+                label={t('common.delete')}
+                variant="secondary"
+                size="small"
+                onPress={() => setQuestion('delete')}
+              />
+            </>
+          )}
+        </View>
+      )}
       {question && (
         <Dialog
           title={t(`sync.attempt.${question}Title`)}

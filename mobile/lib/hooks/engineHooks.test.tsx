@@ -125,12 +125,28 @@ describe('attempt history', () => {
     const { phone } = await phoneWithPast();
     phone.backend.isFailing = true;
     const view = mount(phone, () => useAttemptHistory(job.id));
-    await hasStatus(view, 'offline');
+    await hasStatus(view, 'unreachable');
     expect(phone.backend.requests).toEqual([HISTORY_REQUEST]);
 
     phone.backend.isFailing = false;
     act(() => view.result.current.reload());
     await hasStatus(view, 'ready');
+  });
+
+  it('keeps a row that syncs while the list is missing, also through a full sync', async () => {
+    const { phone } = await phoneWithPast();
+    phone.backend.isFailing = true;
+    const { id } = await phone.saveAttempt(job);
+    const view = mount(phone, () => useAttemptHistory(job.id));
+    await hasStatus(view, 'unreachable');
+
+    phone.backend.isFailing = false;
+    await act(() => phone.outbox.retry(id).then(settle));
+    await act(() => phone.session.synchronizer.run().then(settle));
+    expect(phone.attempt(id).receipt).toBeNull();
+    expect(view.result.current.rows).toMatchObject([
+      { id, syncState: 'synced' },
+    ]);
   });
 
   it('reads stored history offline, with attempts synced since', async () => {

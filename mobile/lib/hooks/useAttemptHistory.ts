@@ -1,24 +1,25 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { historyRows } from '@/lib/sync/historyRows';
 
 import { useApi } from './useApi';
 import { useJob } from './useJobs';
+import { useKeptReceipts } from './useKeptReceipts';
 import { useOnDemand } from './useOnDemand';
 import { useLocalAttempts } from './useOutbox';
 import { useWatched, useWorkspace } from './useWatched';
 
-/** Whatever the status, `rows` holds this phone's unsent attempts. */
+/** Whatever the status, `rows` holds the attempts that were unsent on opening. */
 export function useAttemptHistory(jobId: string) {
   const api = useApi();
   const job = useJob(jobId);
   const local = useLocalAttempts(jobId);
   const history = useWatched(useWorkspace().history);
-
-  const receipts = useMemo(
-    () => local.flatMap(({ receipt }) => receipt ?? []),
-    [local]
+  const receipts = useKeptReceipts(local);
+  const [unsentAtFirst] = useState(() =>
+    local.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id)
   );
+
   const stored = useMemo(
     () =>
       history &&
@@ -37,9 +38,9 @@ export function useAttemptHistory(jobId: string) {
     () => api.listJobAttempts(jobId),
     !isWhole
   );
-  const rows = useMemo(
-    () => historyRows(data ? [...receipts, ...data] : (stored ?? []), local),
-    [data, receipts, stored, local]
-  );
+  const rows = useMemo(() => {
+    const sentSince = receipts.filter(({ id }) => unsentAtFirst.includes(id));
+    return historyRows([...sentSince, ...(data ?? stored ?? [])], local);
+  }, [receipts, unsentAtFirst, data, stored, local]);
   return { rows, status, reload };
 }

@@ -6,8 +6,9 @@ import { ApiError } from '@/lib/api/apiError';
 
 import { useIsOffline } from './useIsOffline';
 
-/** `offline` also covers a backend that cannot be reached. */
-export type FetchStatus = 'loading' | 'ready' | 'offline' | 'refused';
+/** An `offline` fetch starts by itself once the device has a network. */
+export type FetchStatus =
+  'loading' | 'ready' | 'offline' | 'unreachable' | 'refused';
 
 /** One request for each opening of a screen: no retry, refetch or cache. */
 export function useOnDemand<Value>(
@@ -32,7 +33,7 @@ export function useOnDemand<Value>(
   else if (isOffline) status = 'offline';
   else if (error && !isFetching) {
     const isRefusal = error instanceof ApiError && error.kind === 'refused';
-    status = isRefusal ? 'refused' : 'offline';
+    status = isRefusal ? 'refused' : 'unreachable';
   }
   return { data, status, reload };
 }

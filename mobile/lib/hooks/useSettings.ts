@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useOpenSession, useWatched } from './useWatched';
+import { useOpenSession, useWatched, useWorkspace } from './useWatched';
 
 /** `setHistoryDownload` rejects when the change could not be stored. */
 export function useSettings() {
@@ -12,3 +12,6 @@ export function useSettings() {
     [settings, setHistoryDownload]
   );
 }
+
+export const useHasStoredHistory = () =>
+  useWatched(useWorkspace().history) !== null;

@@ -84,7 +84,7 @@ export default {
     acceptPoor: 'Accept low accuracy',
     noneAdvice: 'Move into the open and retry. What you enter is kept.',
     poorAdvice: 'Retry in the open, or accept it and the office will be told.',
-    poorAccepted: 'It will be saved as lowAccuracy.',
+    poorAccepted: 'It will be saved with a low accuracy flag.',
     moved:
       'You are now {{distance}} from this fix. Refresh if you are at the door.',
     mocked: 'Another app is simulating this location. The office will be told.',
@@ -99,7 +99,7 @@ export default {
     approximate: {
       title: 'Precise location is off',
       detail:
-        'An approximate position can be a mile out, so it cannot show that you were at the door.',
+        'An approximate position can be a mile off, so it cannot show that you were at the door.',
       steps: 'In settings, open Location and turn on Precise location.',
     },
     off: {
@@ -136,7 +136,7 @@ export default {
     title: 'Camera',
     shutter: 'Shutter',
     lastShot: 'The last photo taken',
-    torch: { off: 'Torch', on: 'Torch off' },
+    torch: { off: 'Light on', on: 'Light off' },
     failed: 'The camera did not start',
     failedDetail: 'Close any other app that is using it, then try again.',
     shotFailed: 'The photo was not kept',

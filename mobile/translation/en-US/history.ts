@@ -1,12 +1,18 @@
 export default {
-  needsConnection: 'History needs a connection',
-  refused: 'The office no longer shares this job with you',
-  empty: 'No attempts yet',
+  offline: 'This loads by itself when the connection returns.',
+  refused: 'This job is no longer yours',
+  refusedDetail: 'Go back and sync to bring your list up to date.',
+  attempts: {
+    needsConnection: 'History needs a connection',
+    empty: 'No attempts yet',
+    emptyDetail: 'Each attempt is listed here once it is saved.',
+  },
   photoCount_zero: 'No photos',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',
   record: {
     title: 'Attempt',
+    openJob: 'Open job',
     gone: 'This attempt is no longer on this device',
     goneDetail: 'If it was synced, Attempt History has the whole record.',
     readOnly: 'The office has this attempt. It can no longer be changed.',
@@ -24,6 +30,7 @@ export default {
   photos: {
     needsConnection: 'Photos need a connection',
     empty: 'No photos yet',
+    emptyDetail: 'Photos appear here once their attempt is synced.',
     numbered: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
     taken: 'Taken',

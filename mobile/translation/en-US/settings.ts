@@ -3,6 +3,7 @@ export default {
   role: { server: 'Process server', coordinator: 'Coordinator' },
   history: 'Download attempt history',
   historyHint: 'Off gives faster login',
+  historyAwaited: 'Not downloaded yet. It needs a sync, with a connection.',
   lastSync: 'Last sync',
   synced: 'Up to date',
   lock: 'Lock',

@@ -37,7 +37,7 @@ export default {
     count_other: '{{count}} unsent attempts',
     failedCount_one: '1 needs your attention',
     failedCount_other: '{{count}} need your attention',
-    empty: 'Everything has reached the office',
+    empty: 'No attempts are waiting to be sent',
     unreadable_one: '1 stored record cannot be read',
     unreadable_other: '{{count}} stored records cannot be read',
     unreadableDetail:
@@ -46,6 +46,7 @@ export default {
   attempt: {
     offline: 'Saved on this device. It is sent when the connection returns.',
     queued: 'Saved on this device, and waiting its turn.',
+    kept: 'It is still saved on this device.',
     nextRetry: 'Next try at {{time}}.',
     locked:
       'The office may already have it, so it cannot be edited or deleted.',
