@@ -70,7 +70,7 @@ test('a blank job names what is missing', async ({ page, office }) => {
   await expectAccessible(page);
   await fill(page, { 'Case number': 'CV-1' });
   await expect(
-    text(page, 'Check: Recipient, Client, Street address and 6 more')
+    text(page, 'Check: Client, Recipient, Street address and 6 more')
   ).toBeVisible();
 
   await button(page, 'Back').click();
@@ -172,6 +172,22 @@ test('a new address never keeps the old coordinates unasked', async ({
   const [moved] = await allJobs(office);
   expect(moved.pinSource).toBe('zip');
   expect(moved.lon).not.toBe(job.lon);
+});
+
+test('coordinates from another city wait to be accepted', async ({
+  page,
+  office,
+  server,
+}) => {
+  await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { 'Exact coordinates': '32.7767, -96.797' });
+  await failToSave(page, /more than 30.km from this address/);
+  await expect(text(page, 'Check: Map pin')).toBeVisible();
+  await tick(page, 'Keep these coordinates');
+  await save(page);
+  expect(await allJobs(office)).toMatchObject([{ lat: 32.7767 }]);
 });
 
 test('only a job with no attempts is deleted', async ({

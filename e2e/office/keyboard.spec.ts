@@ -40,8 +40,7 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await page.setViewportSize({ width: 1280, height: 800 });
   await goTo(page, office, 'New job');
   await expect(input(page, 'Case number')).toBeFocused();
-  await enter(page, 'CV-7', 'Tab');
-  await enter(page, 'Ana Ruiz', 'Tab', 'Enter');
+  await enter(page, 'CV-7', 'Tab', 'Enter');
   await expect(button(page, 'New client')).toBeVisible();
   await press(page, 'Tab', 'Tab', 'Enter');
   await expect(input(page, 'Client name')).toBeFocused();
@@ -49,8 +48,10 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await expect(button(page, 'Client: Lone Star Law')).toBeFocused();
 
   await press(page, 'Tab');
+  await enter(page, 'Ana Ruiz', 'Tab');
   await enter(page, '1. Citation\n2. Petition', 'Tab');
   await paste(page, '1001 Preston St\nSuite 4\nHouston, Texas 77002\n');
+  await expect(input(page, 'City')).toHaveValue('Houston');
   await press(page, 'Tab', 'Tab', 'Tab', 'Tab', 'Enter');
   await expect(search(page)).toBeFocused();
   await expectAccessible(page);
@@ -92,6 +93,17 @@ test('on a phone’s width, a picker takes typing at once', async ({
   await expect(search(page)).toBeInViewport();
   await enter(page, 'in', 'Enter');
   await expect(button(page, 'State: Indiana')).toBeFocused();
+});
+
+test('a whole address that is typed out is spread on leaving it', async ({
+  page,
+  office,
+}) => {
+  await goTo(page, office, 'New job');
+  await input(page, 'Street address').focus();
+  await enter(page, '1 Elm St, Waco, tx 76701-1234', 'Tab');
+  await expect(input(page, 'Street address')).toHaveValue('1 Elm St');
+  await expect(input(page, 'ZIP code')).toHaveValue('76701-1234');
 });
 
 test('Save goes to the first fault, in a picker or a date too', async ({

@@ -1,3 +1,4 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormInput } from '@/components/ui/FormInput';
@@ -11,6 +12,12 @@ import { PROPER_NAME } from './typing';
 export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
   const { t } = useTranslation();
   const { control, setValue } = editor.form;
+  const { field: street } = useController({ control, name: 'addressLine' });
+  const handleStreet = (text: string) => {
+    const isPasted = text.length > street.value.length + 1;
+    street.onChange(text);
+    if (isPasted) editor.tidy();
+  };
   return (
     <>
       <FormInput
@@ -22,6 +29,7 @@ export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
         // A one-line box would drop the break between a pasted street and city.
         multiline
         style={{ minHeight: 48 }}
+        onChangeText={handleStreet}
         onBlur={editor.tidy}
       />
       <FieldRow>

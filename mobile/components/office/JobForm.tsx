@@ -73,17 +73,17 @@ export function JobForm({ job, exits }: JobFormProps) {
           {...VERBATIM}
           autoCapitalize="characters"
         />
-        <FormInput
+        <ClientPicker
           control={control}
-          name="recipientName"
-          label={labels.recipientName}
-          {...PROPER_NAME}
+          name="clientId"
+          knownName={opened?.clientName}
         />
       </FieldRow>
-      <ClientPicker
+      <FormInput
         control={control}
-        name="clientId"
-        knownName={opened?.clientName}
+        name="recipientName"
+        label={labels.recipientName}
+        {...PROPER_NAME}
       />
       <FormInput
         control={control}

@@ -16,9 +16,11 @@ import { Text } from '@/components/ui/Text';
 import { useFoundPin } from '@/lib/hooks/office/usePin';
 import { coordinatesText } from '@/lib/jobs/presentation';
 import {
+  FAR_KM,
   type JobValues,
   doubtAbout,
   givenPin,
+  needsLookUp,
   pinValuesOf,
 } from '@/lib/office/jobForm';
 import { refusedPaths } from '@/lib/office/refusals';
@@ -40,7 +42,7 @@ export function PinFields({ form, job }: PinFieldsProps) {
     name: 'acceptedPin',
   });
   const given = givenPin(values, job);
-  const { query, isComplete } = useFoundPin(values, given === null);
+  const { query, isComplete } = useFoundPin(values, needsLookUp(values, job));
   const pin = given ?? query.data;
   const doubt = doubtAbout(values, job, query.data);
   const fault = fieldState.error?.message;
@@ -79,7 +81,7 @@ export function PinFields({ form, job }: PinFieldsProps) {
         {doubt && (
           <>
             <Text variant="caption">
-              {t(`office.pin.${doubt.kind}.warning`)}
+              {t(`office.pin.${doubt.kind}.warning`, { km: FAR_KM })}
             </Text>
             <ChoiceRow
               role="checkbox"

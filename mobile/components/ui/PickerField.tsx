@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Pressable } from 'react-native';
 
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
 import { Field, type FieldProps, underline } from './Field';
@@ -40,7 +41,12 @@ export function PickerField({
         onPress={() => onPress()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className={`${underline(field.error, isFocused)} min-h-[51px] active:opacity-70 web:outline-none`}
+        className={clsx(
+          underline(field.error, isFocused),
+          'min-h-[51px] active:opacity-70',
+          // A red rule looks the same with the focus as without.
+          !field.error && 'web:outline-none'
+        )}
       >
         <Text
           variant="large"

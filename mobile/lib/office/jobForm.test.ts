@@ -96,6 +96,15 @@ describe('the pin', () => {
     expect(doubtAbout(values, undefined, geocoded)).toBeNull();
   });
 
+  it('is in doubt when new coordinates are in another city', () => {
+    const doubt = (coordinates, job?) =>
+      doubtAbout(edited(manual, { coordinates }), job, ZIP_CENTER);
+    expect(doubt('32.78, -96.80').kind).toBe('farAway');
+    expect(doubt('29.80, -95.45')).toBeNull();
+    const stored = { ...manual, lat: 32.78, lon: -96.8 };
+    expect(doubt('32.78, -96.80', stored)).toBeNull();
+  });
+
   it('is in doubt anew each time the address moves from under it', () => {
     const doubt = (change) => doubtAbout(edited(manual, change), manual);
     const moved = doubt({ addressLine: '2 Elm St' });

@@ -5,6 +5,7 @@ import {
   type Job,
   type JobInput,
   type Pin,
+  distanceBetween,
   jobInputSchema,
   parseCoordinates,
 } from '@psf/core';
@@ -94,8 +95,20 @@ export function givenPin(values: PinValues, job?: Job): Pin | null {
     : null;
 }
 
-export interface PinDoubt {
-  kind: 'zipCenter' | 'oldCoordinates';
+/** Further than the edge of all but the largest ZIP codes. */
+export const FAR_KM = 30;
+
+const isStored = (pin: Pin, job?: Job) =>
+  pin.lat === job?.lat && pin.lon === job.lon;
+
+/** The address's own pin is wanted as the job's, or to check a new one against. */
+export function needsLookUp(values: PinValues, job?: Job) {
+  const given = givenPin(values, job);
+  return !given || !isStored(given, job);
+}
+
+interface PinDoubt {
+  kind: 'zipCenter' | 'oldCoordinates' | 'farAway';
   /** What `acceptedPin` holds once the coordinator has accepted it. */
   key: string;
 }
@@ -112,12 +125,15 @@ export function doubtAbout(
       ? { kind: 'zipCenter', key: `${found.lat},${found.lon}` }
       : null;
   }
-  const isLeftBehind =
-    given.lat === job?.lat &&
-    given.lon === job.lon &&
-    addressKey(values) !== addressKey(job);
-  return isLeftBehind
-    ? { kind: 'oldCoordinates', key: addressKey(values) }
+  const address = addressKey(values);
+  if (job && isStored(given, job)) {
+    return address === addressKey(job)
+      ? null
+      : { kind: 'oldCoordinates', key: address };
+  }
+  // Most often the last job's, still on the clipboard.
+  return found && distanceBetween(given, found) > FAR_KM * 1000
+    ? { kind: 'farAway', key: `${given.lat},${given.lon} ${address}` }
     : null;
 }
 

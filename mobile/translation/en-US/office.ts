@@ -40,7 +40,8 @@ export default {
     deleted: 'Job deleted',
     delete: 'Delete job',
     deleteTitle: 'Delete {{caseNumber}}?',
-    deleteDetail: 'It leaves the server’s list at their next sync.',
+    deleteDetail:
+      'It leaves the server’s list at their next sync. You cannot undo this.',
     undeletable:
       'A job with attempts cannot be deleted. Cancel or close it from its page.',
     section: {
@@ -50,8 +51,8 @@ export default {
     },
     label: {
       caseNumber: 'Case number',
-      recipientName: 'Recipient',
       clientId: 'Client',
+      recipientName: 'Recipient',
       documents: 'Documents',
       addressLine: 'Street address',
       city: 'City',
@@ -84,6 +85,12 @@ export default {
     oldCoordinates: {
       warning:
         'The address has changed, but these coordinates have not. Replace them, clear them to look the address up, or keep them.',
+      accept: 'Keep these coordinates',
+      fault: 'Replace, clear or keep the coordinates',
+    },
+    farAway: {
+      warning:
+        'These coordinates are more than {{km}}\u00a0km from this address. Check that they are this job’s.',
       accept: 'Keep these coordinates',
       fault: 'Replace, clear or keep the coordinates',
     },

@@ -17,8 +17,9 @@ import {
   addressOf,
   doubtAbout,
   givenPin,
+  needsLookUp,
 } from '@/lib/office/jobForm';
-import { FieldFault } from '@/lib/office/refusals';
+import { FieldFault, isRefusedAs } from '@/lib/office/refusals';
 
 import { officeKeys } from './officeKeys';
 import { useOfficeQuery } from './useOfficeQuery';
@@ -48,9 +49,16 @@ export function usePinCheck() {
   const api = useApi();
   const queries = useQueryClient();
   return async (values: JobValues, job?: Job) => {
-    const found = givenPin(values, job)
-      ? undefined
-      : await queries.fetchQuery(lookUp(api, addressOf(values)));
+    const found = needsLookUp(values, job)
+      ? await queries
+          .fetchQuery(lookUp(api, addressOf(values)))
+          .catch((error: unknown) => {
+            // Coordinates are how an address that has no pin gets one.
+            if (givenPin(values, job) && isRefusedAs('invalid', error))
+              return undefined;
+            throw error;
+          })
+      : undefined;
     const doubt = doubtAbout(values, job, found);
     if (doubt && doubt.key !== values.acceptedPin) {
       throw new FieldFault('acceptedPin', t(`office.pin.${doubt.kind}.fault`));
