@@ -68,7 +68,7 @@ const type = async (label, text) => {
   await act(async () => fireEvent.changeText(input, text));
 };
 const choose = async (label, option) => {
-  await press(new RegExp(`^${label}: (Choose$|Any)`));
+  await press(new RegExp(`^${label}: `));
   await press(option, 'radio');
 };
 const backAtTheList = () =>

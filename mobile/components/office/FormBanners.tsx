@@ -20,7 +20,7 @@ export function ResumedNote() {
   const { t } = useTranslation();
   return (
     <Banner
-      variant="success"
+      variant="plain"
       title={t('office.kept.resumed')}
     />
   );

@@ -14,6 +14,7 @@ import { useUsers } from '@/lib/hooks/office/useUsers';
 import { assigneeLabel } from '@/lib/office/people';
 
 import { Confirmation } from './Confirmation';
+import { unloadedName } from './NoRows';
 
 type Status = StatusChange['status'];
 
@@ -24,7 +25,6 @@ export function JobOfficeActions({ job }: { job: Job }) {
   const store = useJobStore();
   const [asked, setAsked] = useState<Status | null>(null);
   const assignee = users.data?.find(({ id }) => id === job.assignedUserId);
-  const unnamed = t(users.isError ? 'office.unknownOffline' : 'common.loading');
   const offered: Status[] =
     job.status === 'open' ? ['nonserved', 'cancelled'] : ['open'];
 
@@ -32,7 +32,7 @@ export function JobOfficeActions({ job }: { job: Job }) {
     <Section title={t('office.status.section')}>
       <Fact
         label={t('office.status.assignedTo')}
-        value={assignee ? assigneeLabel(assignee) : unnamed}
+        value={assignee ? assigneeLabel(assignee) : unloadedName(users)}
       />
       <View className="flex-row flex-wrap gap-3">
         {offered.map((status) => (

@@ -1,8 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { t } from 'i18next';
+
 import { FailureNotice } from '@/components/sync/Failure';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
+
+/** Stands in for a name that is in a list which has not loaded. */
+export const unloadedName = (list?: UseQueryResult) =>
+  t(list?.isError ? 'office.unknownOffline' : 'common.loading');
 
 export interface NoRowsProps {
   query: Pick<UseQueryResult, 'isPending' | 'error'> & { refetch(): unknown };

@@ -13,7 +13,6 @@ export default {
     stale: 'Someone else changed this meanwhile',
     staleDetail:
       'The form now has their changes, except in fields that you changed. Check it, then save again.',
-    chosen: 'Already chosen',
     stateFirst: 'Choose a state first',
     choicesOffline: 'The choices need a connection',
   },
