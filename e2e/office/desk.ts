@@ -3,19 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Job } from '@psf/core';
 
-import { type Office, expect, signIn } from '../support';
+import { type Office, button, choice, expect, shown, signIn } from '../support';
 
 type Scope = Page | Locator;
 
-export const button = (scope: Scope, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
-
 export const input = (scope: Scope, label: string) =>
   scope.getByLabel(label, { exact: true }).and(scope.locator('input,textarea'));
-
-/** Screens further down the stack stay in the page, hidden. */
-export const text = (scope: Scope, words: string | RegExp) =>
-  scope.getByText(words, { exact: true }).filter({ visible: true });
 
 /** A list's row or card, by some of its words. */
 export const row = (page: Page, words: string) =>
@@ -43,7 +36,7 @@ export async function choose(
 ) {
   await openPicker(page, label);
   if (search) await dialog(page).getByRole('searchbox').fill(search);
-  await page.getByRole('radio', { name: option, exact: true }).click();
+  await choice(page, option).click();
 }
 
 export async function chooseHarris(page: Page) {
@@ -80,7 +73,7 @@ export async function save(page: Page) {
 /** Tries to save, and waits for the words that say why not. */
 export async function failToSave(page: Page, words: string | RegExp) {
   await button(page, 'Save').last().click();
-  await expect(text(page, words)).toBeVisible();
+  await expect(shown(page, words)).toBeVisible();
 }
 
 /** Signs the coordinator in, and presses these buttons in turn. */

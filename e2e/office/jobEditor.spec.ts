@@ -1,8 +1,14 @@
-import { expect, expectAccessible, signIn, test } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  shown,
+  signIn,
+  test,
+} from '../support';
 import {
   addAttempt,
   allJobs,
-  button,
   choose,
   dialog,
   editJob,
@@ -14,7 +20,6 @@ import {
   loseReply,
   row,
   save,
-  text,
   tick,
 } from './desk';
 
@@ -34,12 +39,12 @@ test('acceptance check 2: coordinator creates a job', async ({
 }) => {
   const phone = await newDevice();
   await signIn(phone, server);
-  await expect(text(phone, 'No jobs assigned. Pull to sync.')).toBeVisible();
+  await expect(shown(phone, 'No jobs assigned. Pull to sync.')).toBeVisible();
 
   await office.addRule({ minPhotos: 2, requiredFields: ['description'] });
   await startJob(page, office);
-  await expect(text(page, 'Record: Description').first()).toBeVisible();
-  await expect(text(page, /from ZIP center/)).toBeVisible();
+  await expect(shown(page, 'Record: Description').first()).toBeVisible();
+  await expect(shown(page, /from ZIP center/)).toBeVisible();
   await failToSave(page, 'Check: Map pin');
   await expect(input(page, 'Exact coordinates')).toBeInViewport();
   await expectAccessible(page);
@@ -64,13 +69,13 @@ test('acceptance check 2: coordinator creates a job', async ({
 test('a blank job names what is missing', async ({ page, office }) => {
   await goTo(page, office, 'New job');
   await button(page, 'Save').click();
-  await expect(text(page, 'Required')).toHaveCount(9);
-  await expect(text(page, /^Give a real date/)).toBeVisible();
+  await expect(shown(page, 'Required')).toHaveCount(9);
+  await expect(shown(page, /^Give a real date/)).toBeVisible();
   await expect(input(page, 'Case number')).toBeFocused();
   await expectAccessible(page);
   await fill(page, { 'Case number': 'CV-1' });
   await expect(
-    text(page, 'Check: Client, Recipient, Street address and 6 more')
+    shown(page, 'Check: Client, Recipient, Street address and 6 more')
   ).toBeVisible();
 
   await button(page, 'Back').click();
@@ -88,13 +93,13 @@ test('refusals stand beside their fields, and coordinates rescue an unknown ZIP'
 }) => {
   await startJob(page, office);
   await fill(page, { 'ZIP code': '00001' });
-  await expect(text(page, /^No location is known/)).toBeVisible();
+  await expect(shown(page, /^No location is known/)).toBeVisible();
   await failToSave(page, 'Check: ZIP code');
 
   await fill(page, { 'Exact coordinates': '29.7615, 95.3602' });
   await failToSave(page, /West longitudes need a minus sign/);
   await fill(page, { 'Exact coordinates': `29°45'41.4"N 95°21'36.7"W` });
-  await expect(text(page, '29.761500, -95.360194')).toBeVisible();
+  await expect(shown(page, '29.761500, -95.360194')).toBeVisible();
 
   await office.call('PUT', `/users/${server.id}`, { active: false });
   await failToSave(page, 'This user is deactivated');
@@ -116,14 +121,14 @@ test('offline, then with a lost reply, one job is made', async ({
   await startJob(page, office);
   await tick(page, 'Use the ZIP center');
   await context.setOffline(true);
-  await expect(text(page, 'Saving needs a connection')).toBeVisible();
+  await expect(shown(page, 'Saving needs a connection')).toBeVisible();
   await failToSave(page, 'Not saved');
   await context.setOffline(false);
 
   await loseReply(page, '/jobs');
   await button(page, 'Save').click();
   await expect.poll(() => allJobs(office)).toHaveLength(1);
-  await expect(text(page, 'Not saved')).toBeVisible();
+  await expect(shown(page, 'Not saved')).toBeVisible();
   await fill(page, { Recipient: 'María Núñez Jr.' });
   await save(page);
   expect(await allJobs(office)).toMatchObject([
@@ -150,7 +155,7 @@ test('an edit keeps both its own changes and a colleague’s', async ({
   await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
   await save(page);
 
-  await expect(text(page, 'Jordan B. Avery')).toBeVisible();
+  await expect(shown(page, 'Jordan B. Avery')).toBeVisible();
   await button(page, 'Back').click();
   await expect(row(page, 'Jordan B. Avery')).toContainText('Jul 4');
 });
@@ -184,7 +189,7 @@ test('coordinates from another city wait to be accepted', async ({
   await editJob(page);
   await fill(page, { 'Exact coordinates': '32.7767, -96.797' });
   await failToSave(page, /more than 30.km from this address/);
-  await expect(text(page, 'Check: Map pin')).toBeVisible();
+  await expect(shown(page, 'Check: Map pin')).toBeVisible();
   await tick(page, 'Keep these coordinates');
   await save(page);
   expect(await allJobs(office)).toMatchObject([{ lat: 32.7767 }]);
@@ -215,7 +220,7 @@ test('only a job with no attempts is deleted', async ({
   await button(page, 'Go back').click();
   await button(page, 'Back').click();
   await button(page, /^Edit/).click();
-  await expect(text(page, /^A job with attempts cannot/)).toBeVisible();
+  await expect(shown(page, /^A job with attempts cannot/)).toBeVisible();
   await expect(button(page, 'Delete job')).toBeHidden();
 });
 
@@ -228,7 +233,7 @@ test('a job is closed, reopened and cancelled', async ({
   await office.addJob(server);
   await signIn(page, office.coordinator);
   await row(page, 'Jordan Avery').click();
-  await expect(text(page, 'Sam Ortega')).toBeVisible();
+  await expect(shown(page, 'Sam Ortega')).toBeVisible();
 
   await button(page, 'Close as non-served').click();
   await context.setOffline(true);
@@ -237,7 +242,7 @@ test('a job is closed, reopened and cancelled', async ({
   await expectAccessible(page);
   await context.setOffline(false);
   await button(dialog(page), 'Close job').click();
-  await expect(text(page, 'Non-served')).toBeVisible();
+  await expect(shown(page, 'Non-served')).toBeVisible();
 
   await button(page, 'Reopen job').click();
   await button(dialog(page), 'Reopen').click();

@@ -1,7 +1,6 @@
-import { expect, expectAccessible, test } from '../support';
+import { button, expect, expectAccessible, shown, test } from '../support';
 import {
   allJobs,
-  button,
   choose,
   dialog,
   failToSave,
@@ -11,7 +10,6 @@ import {
   input,
   openPicker,
   row,
-  text,
 } from './desk';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -58,9 +56,9 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await enter(page, 'harris', 'Enter');
   await expect(button(page, 'County: Harris County')).toBeFocused();
 
-  await expect(text(page, 'Use the ZIP center')).toBeVisible();
+  await expect(shown(page, 'Use the ZIP center')).toBeVisible();
   await press(page, 'Tab', 'Space', 'Tab', 'Tab', 'Enter');
-  await expect(text(page, 'Sam Ortega')).toBeVisible();
+  await expect(shown(page, 'Sam Ortega')).toBeVisible();
   await press(page, 'Tab', 'Tab', 'Tab', 'Space');
   await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
   await press(page, 'Tab');
@@ -89,7 +87,7 @@ test('on a phone’s width, a picker takes typing at once', async ({
   await goTo(page, office, 'Rules', 'New rule');
   await openPicker(page, 'State');
   await expect(search(page)).toBeFocused();
-  await text(page, 'Wyoming').scrollIntoViewIfNeeded();
+  await shown(page, 'Wyoming').scrollIntoViewIfNeeded();
   await expect(search(page)).toBeInViewport();
   await enter(page, 'in', 'Enter');
   await expect(button(page, 'State: Indiana')).toBeFocused();
@@ -136,4 +134,10 @@ test('Enter saves a dialog, and the focus returns to its row', async ({
   await press(page, 'Enter');
   await expect(row(page, 'kim@example.com')).toBeVisible();
   await expect(button(page, 'New user')).toBeFocused();
+});
+
+test('Space flips a switch', async ({ page, office }) => {
+  await goTo(page, office, 'Settings');
+  await page.getByRole('switch').press('Space');
+  await expect(page.getByRole('switch')).toBeChecked();
 });

@@ -1,7 +1,6 @@
-import { expect, expectAccessible, signIn, test } from '../support';
+import { button, expect, expectAccessible, signIn, test } from '../support';
 import {
   allJobs,
-  button,
   choose,
   editJob,
   failToSave,
@@ -51,6 +50,30 @@ for (const [form, path, label] of [
     await expect(input(page, label)).toHaveValue('Typed');
   });
 }
+
+test('what is typed during a slow save is not dropped with the form', async ({
+  page,
+  office,
+  server,
+}) => {
+  await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { Recipient: 'Jordan B. Avery' });
+  await page.route(
+    '**/api/jobs/*',
+    async (route) => {
+      await fill(page, { Recipient: 'Jordan C. Avery' });
+      await route.continue();
+    },
+    { times: 1 }
+  );
+  await failToSave(page, 'Your last changes are not saved yet');
+  await save(page);
+  expect(await allJobs(office)).toMatchObject([
+    { recipientName: 'Jordan C. Avery' },
+  ]);
+});
 
 test('forms outlast the end of a session, for their own user only', async ({
   page,

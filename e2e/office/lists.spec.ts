@@ -1,13 +1,15 @@
 import {
+  button,
+  choice,
   expect,
   expectAccessible,
+  shown,
   signIn,
   submitSignIn,
   test,
 } from '../support';
 import {
   addAttempt,
-  button,
   dialog,
   failToSave,
   fill,
@@ -15,7 +17,6 @@ import {
   input,
   row,
   save,
-  text,
 } from './desk';
 
 test('a server sees none of the office', async ({ page, office, server }) => {
@@ -56,7 +57,7 @@ test('clients are added and renamed', async ({
   await expectAccessible(page);
   await button(page, 'Back').click();
   await row(page, 'Jordan Avery').click();
-  await expect(text(page, 'Bayou Legal LLP')).toBeVisible();
+  await expect(shown(page, 'Bayou Legal LLP')).toBeVisible();
 });
 
 test('users are added, edited, locked out and let back in', async ({
@@ -80,7 +81,7 @@ test('users are added, edited, locked out and let back in', async ({
 
   await act('Edit details');
   await fill(page, { Name: 'Kim Park' });
-  await page.getByRole('radio', { name: 'Coordinator' }).click();
+  await choice(page, 'Coordinator').click();
   await save(page);
   await expect(row(page, 'Kim Park')).toContainText('Coordinator');
 
@@ -96,7 +97,7 @@ test('users are added, edited, locked out and let back in', async ({
   await expectAccessible(page);
   const phone = await newDevice();
   await submitSignIn(phone, kim);
-  await expect(text(phone, /deactivated/).first()).toBeVisible();
+  await expect(shown(phone, /deactivated/).first()).toBeVisible();
 
   await act('Reactivate');
   await button(dialog(page), 'Reactivate').click();
@@ -132,10 +133,10 @@ test('incoming attempts arrive by themselves, and are paged', async ({
   await expectAccessible(page);
 
   await context.setOffline(true);
-  await expect(text(page, 'This list may be out of date')).toBeVisible();
+  await expect(shown(page, 'This list may be out of date')).toBeVisible();
   await expect(rows.first()).toContainText('Posted');
   await context.setOffline(false);
-  await expect(text(page, 'This list may be out of date')).toBeHidden();
+  await expect(shown(page, 'This list may be out of date')).toBeHidden();
 
   await expect(row(page, 'Vacant')).toBeHidden();
   await button(page, 'Show older').click();
@@ -144,5 +145,5 @@ test('incoming attempts arrive by themselves, and are paged', async ({
     await expect(rows.last()).toContainText('Vacant', { timeout: 500 });
   }).toPass();
   await rows.last().click();
-  await expect(text(page, 'Non-service: Vacant')).toBeVisible();
+  await expect(shown(page, 'Non-service: Vacant')).toBeVisible();
 });

@@ -1,6 +1,13 @@
-import { HARRIS_ADDRESS, expect, signIn, test } from '../support';
 import {
+  HARRIS_ADDRESS,
   button,
+  choice,
+  expect,
+  shown,
+  signIn,
+  test,
+} from '../support';
+import {
   choose,
   chooseHarris,
   dialog,
@@ -11,7 +18,6 @@ import {
   openPicker,
   row,
   save,
-  text,
   tick,
 } from './desk';
 
@@ -56,23 +62,23 @@ test('a new company gets to a served job through the screens alone', async ({
   await expect(input(desk, 'Recipient')).toHaveValue('María Núñez');
   await save(desk);
   await button(desk, 'Incoming').click();
-  await expect(text(desk, 'No attempts yet')).toBeVisible();
+  await expect(shown(desk, 'No attempts yet')).toBeVisible();
 
   await signIn(phone, hire);
   await row(phone, 'María Núñez').click();
   await button(phone, 'New Attempt').click();
-  await phone.getByRole('radio', { name: 'Served personally' }).click();
+  await choice(phone, 'Served personally').click();
   await fill(phone, {
     'Person served': 'María Núñez',
     'Was there a dog?': 'A beagle',
   });
   await button(phone, 'Take photo').click();
   await button(phone, 'Shutter').click();
-  await expect(text(phone, 'Ready to save')).toBeVisible();
+  await expect(shown(phone, 'Ready to save')).toBeVisible();
   await save(phone);
 
   await row(desk, 'By Rae Kim').click({ timeout: 60_000 });
-  await expect(text(desk, 'A beagle')).toBeVisible();
+  await expect(shown(desk, 'A beagle')).toBeVisible();
   await button(desk, 'Back').click();
   await button(desk, 'Back').click();
   await expect(row(desk, 'María Núñez')).toContainText(/Served.*1 attempt/);

@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { isRefusedAs } from '@/lib/office/refusals';
+import { TypedSince, isRefusedAs } from '@/lib/office/refusals';
 
 export function SaveFailure({ failure }: { failure: unknown }) {
   const { t } = useTranslation();
-  if (!isRefusedAs('stale', failure)) return <FailureBanner error={failure} />;
+  const cause =
+    failure instanceof TypedSince
+      ? 'typedSince'
+      : isRefusedAs('stale', failure) && 'stale';
+  if (!cause) return <FailureBanner error={failure} />;
   return (
     <Banner
-      title={t('office.form.stale')}
-      detail={t('office.form.staleDetail')}
+      title={t(`office.form.${cause}`)}
+      detail={t(`office.form.${cause}Detail`)}
     />
   );
 }

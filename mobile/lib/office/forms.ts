@@ -55,7 +55,7 @@ export function resolverFor<Values extends FieldValues>(
 }
 
 /** For form values, whose keys always come in one order. */
-const isSame = (a: unknown, b: unknown) =>
+export const isSame = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
 /** Someone else's newer values, except in the fields that this user changed. */

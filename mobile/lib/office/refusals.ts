@@ -25,3 +25,6 @@ export class FieldFault extends Error {
     this.field = field;
   }
 }
+
+/** A save went through, but the form was changed while it did. */
+export class TypedSince extends Error {}

@@ -13,6 +13,9 @@ export default {
     stale: 'Someone else changed this meanwhile',
     staleDetail:
       'The form now has their changes, except in fields that you changed. Check it, then save again.',
+    typedSince: 'Your last changes are not saved yet',
+    typedSinceDetail:
+      'You made them while the rest was being saved. Save again.',
     stateFirst: 'Choose a state first',
     choicesOffline: 'The choices need a connection',
   },

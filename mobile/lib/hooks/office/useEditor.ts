@@ -11,9 +11,14 @@ import {
   useFormState,
 } from 'react-hook-form';
 
-import { fieldAt, hasNews, keepMine } from '@/lib/office/forms';
+import { fieldAt, hasNews, isSame, keepMine } from '@/lib/office/forms';
 import type { Edited, FormKind } from '@/lib/office/keptForms';
-import { FieldFault, isRefusedAs, refusedPaths } from '@/lib/office/refusals';
+import {
+  FieldFault,
+  TypedSince,
+  isRefusedAs,
+  refusedPaths,
+} from '@/lib/office/refusals';
 import type { Target } from '@/lib/office/saveOnce';
 import { randomId } from '@/lib/services/randomId';
 
@@ -80,6 +85,20 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     [form]
   );
 
+  const rebase = (newer: Edited[Kind], values: Values) => {
+    setOpened(newer);
+    form.reset(valuesOf(newer));
+    form.reset(values, { keepDefaultValues: true });
+  };
+
+  const finish = (saved: Edited[Kind], sent: Values) => {
+    const typed = form.getValues();
+    if (isSame(sent, typed)) return onSaved(saved);
+    // Only a record that can go stale needs its new version.
+    if (reread) rebase(saved, typed);
+    setFailure(new TypedSince());
+  };
+
   const saveOverNewer = async (values: Values, error: unknown) => {
     if (!opened || !reread || !isRefusedAs('stale', error)) throw error;
     const newer = await reread(opened);
@@ -87,10 +106,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     // An attempt arriving, or our own save whose reply was lost, is no news.
     if (!hasNews(before, values, theirs))
       return save(values, { opened: newer, newId });
-    const merged = keepMine(before, form.getValues(), theirs);
-    setOpened(newer);
-    form.reset(theirs);
-    form.reset(merged, { keepDefaultValues: true });
+    rebase(newer, keepMine(before, form.getValues(), theirs));
     throw error;
   };
 
@@ -130,7 +146,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
       tidy();
       void form.handleSubmit((values) =>
         mutate(values, {
-          onSuccess: (saved) => onSaved(saved),
+          onSuccess: finish,
           onError: showFailure,
         })
       )();
