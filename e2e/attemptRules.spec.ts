@@ -6,9 +6,8 @@ import {
   expectFix,
   field,
   metresAway,
-  openJob,
   openNewAttempt,
-  signIn,
+  openNewJob,
   takePhotos,
   test,
 } from './support';
@@ -85,9 +84,7 @@ test('a no answer takes six taps from Job Detail, with no scrolling or typing', 
   office,
   server,
 }) => {
-  const job = await office.addJob(server);
-  await signIn(page, server);
-  await openJob(page, job);
+  const job = await openNewJob({ page, office, server });
   await page.evaluate(() => {
     window.taps = 0;
     addEventListener('pointerdown', () => (window.taps += 1), true);

@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   openJob,
+  openNewJob,
   recordAttempt,
   shown,
   signIn,
@@ -15,9 +16,7 @@ let job;
 
 // Each test starts on Job Detail, with one attempt synced.
 test.beforeEach(async ({ page, office, server }) => {
-  job = await office.addJob(server);
-  await signIn(page, server);
-  await openJob(page, job);
+  job = await openNewJob({ page, office, server });
   await recordAttempt(page, ['Non-service', 'No answer']);
   await expect(shown(page, 'Synced')).toBeVisible();
 });

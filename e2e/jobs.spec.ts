@@ -3,6 +3,7 @@ import {
   expect,
   expectAccessible,
   openJob,
+  openNewJob,
   recordAttempt,
   signIn,
   test,
@@ -92,9 +93,7 @@ test('a pending attempt shows in history, warns at sign-out and can be deleted',
   office,
   server,
 }) => {
-  const job = await office.addJob(server);
-  await signIn(page, server);
-  await openJob(page, job);
+  const job = await openNewJob({ page, office, server });
   await context.setOffline(true);
   await recordAttempt(page);
 

@@ -3,6 +3,7 @@ import {
   button,
   expect,
   openJob,
+  openNewJob,
   recordAttempt,
   shown,
   signIn,
@@ -15,11 +16,9 @@ let job;
 
 // Each test starts offline, on Job Detail, with one attempt pending.
 test.beforeEach(async ({ page, office, server }) => {
-  job = await office.addJob(server);
-  await signIn(page, server);
+  job = await openNewJob({ page, office, server });
   await waitForOfflineShell(page);
   await page.context().setOffline(true);
-  await openJob(page, job);
   await recordAttempt(page);
   await expect(shown(page, 'Pending')).toBeVisible();
 });

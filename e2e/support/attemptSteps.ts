@@ -5,12 +5,18 @@ import { signIn } from './steps';
 
 export const openJob = (page: Page, job) => jobCard(page, job).click();
 
-/** Makes a job under these rules, signs in, and opens New Attempt on it. */
-export async function openNewAttempt({ page, office, server }, ...rules) {
+/** Makes a job under these rules, signs in, and opens it. */
+export async function openNewJob({ page, office, server }, ...rules) {
   const job = await office.addJob(server);
   for (const rule of rules) await office.addRule(rule);
   await signIn(page, server);
   await openJob(page, job);
+  return job;
+}
+
+/** The same, and then opens New Attempt. */
+export async function openNewAttempt({ page, office, server }, ...rules) {
+  const job = await openNewJob({ page, office, server }, ...rules);
   await button(page, 'New Attempt').click();
   return job;
 }
