@@ -1,6 +1,6 @@
 export default {
   offline: 'This loads by itself when the connection returns.',
-  refused: 'This job is no longer yours',
+  refused: 'This job is no longer available to you',
   refusedDetail: 'Go back and sync to bring your list up to date.',
   attempts: {
     needsConnection: 'History needs a connection',
