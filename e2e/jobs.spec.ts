@@ -2,9 +2,11 @@ import {
   button,
   expect,
   expectAccessible,
+  field,
   openJob,
   openNewJob,
   recordAttempt,
+  shown,
   signIn,
   test,
 } from './support';
@@ -116,6 +118,23 @@ test('a pending attempt shows in history, warns at sign-out and can be deleted',
     page.getByText('No attempts are waiting to be sent')
   ).toBeVisible();
   expect(await office.attemptsOf(job)).toEqual([]);
+});
+
+test('Settings and Sign-in follow a coordinator’s new email', async ({
+  page,
+  office,
+}) => {
+  await signIn(page, office.coordinator);
+  await button(page, 'Users').click();
+  await button(page, /^Dana Whitfield/).click();
+  await button(page, 'Edit details').click();
+  await field(page, 'Email').fill('dw@example.com');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await expect(shown(page, 'dw@example.com')).toBeVisible();
+  await button(page, 'Lock').click();
+  await expect(field(page, 'Email')).toHaveValue('dw@example.com');
 });
 
 test('a server changes their own password', async ({ page, server }) => {

@@ -183,6 +183,32 @@ describe('with work on the phone', () => {
   });
 });
 
+describe('after a change to their own profile', () => {
+  const renamed = { ...SERVER, name: 'Dana Cruz', email: 'cruz@example.com' };
+  beforeEach(() => {
+    phone.engine.noteProfile(backend.data.putUser(renamed));
+    phone.engine.noteProfile(OTHER_SERVER);
+  });
+
+  it('a user is shown by it, and skips with the new email', async () => {
+    expect(phone.state.user).toEqual(renamed);
+    await phone.engine.lock();
+    await phone.relaunch();
+    expect(phone.state.lastEmail).toBe(renamed.email);
+    await phone.setOffline();
+    await phone.signIn(renamed);
+    expect(phone.state.skipDialog).toEqual(CAN_SKIP);
+  });
+
+  it('a 401 still erases the token', async () => {
+    backend.refusesTokens = true;
+    await phone.session.synchronizer.run();
+    await settle();
+    expect(phone.state.lastEmail).toBe(renamed.email);
+    expect(phone.device.secrets.values.size).toBe(0);
+  });
+});
+
 it('ignores a 401 that answers an ended session', async () => {
   Object.assign(backend, { delayMs: 5000, refusesTokens: true });
   const late = phone.session.api.whoAmI().catch(({ kind }) => kind);

@@ -1,4 +1,4 @@
-import type { Credentials, Grant, PasswordChange } from '@psf/core';
+import type { Credentials, Grant, PasswordChange, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
 import { Observable } from '@/lib/storage/observable';
@@ -114,6 +114,15 @@ export class Engine {
     await this.keyring.admit(session, verifier);
   };
 
+  /** Follows a change to the signed-in user's own name or email. */
+  noteProfile = ({ id, name, email }: User) => {
+    const session = this.live();
+    if (session?.user.id !== id) return;
+    session.user = { ...session.user, name, email };
+    this.state.patch({ user: session.user });
+    void this.keyring.rename(session.user);
+  };
+
   private async enter(makeEntry: () => Entry) {
     if (this.live() || this.state.get().isSigningIn) return;
     const entry = makeEntry();
@@ -148,7 +157,7 @@ export class Engine {
       return null;
     }
     const session = new Session(this.device, workspace, grant, (error) => {
-      void this.expel(error, grant.user.email);
+      void this.expel(error, session.user.email);
     });
     this.device.crashLog.identify(grant.user.id);
     this.session.set(session);

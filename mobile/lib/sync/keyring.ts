@@ -1,4 +1,4 @@
-import type { Grant } from '@psf/core';
+import type { Grant, User } from '@psf/core';
 
 import {
   type CachedSession,
@@ -74,6 +74,10 @@ export class Keyring {
     // Signing out, or a 401, while the hash was made must not be undone.
     if (revocations !== this.revocations || this.lastUser !== user) return;
     await this.amend({ keys: { token, verifier } });
+  }
+
+  rename(user: User) {
+    return this.amend({ user });
   }
 
   markUsed() {

@@ -15,11 +15,11 @@ export const apiWith = (device: Device, token: string | null) =>
 
 /** One user's time between signing in and leaving. */
 export class Session {
-  readonly user: User;
   readonly workspace: Workspace;
   readonly api: Api;
   readonly uploader: Uploader;
   readonly synchronizer: Synchronizer;
+  user: User;
   token: string;
   hasEnded = false;
   private readonly device: Device;

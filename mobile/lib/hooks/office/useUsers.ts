@@ -1,5 +1,6 @@
 import type { NewUser, User, UserChange } from '@psf/core';
 
+import { useEngine } from '@/contexts/EngineContext';
 import { useApi } from '@/lib/hooks/useApi';
 import { type Target, saveOnce } from '@/lib/office/saveOnce';
 
@@ -17,9 +18,11 @@ export function useUsers() {
 
 export function useUserStore() {
   const api = useApi();
+  const { noteProfile } = useEngine();
   const list = useHeldList<User>(officeKeys.users);
   const show = (user: User) => {
     list.put(user);
+    noteProfile(user);
     return user;
   };
   return {
