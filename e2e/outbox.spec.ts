@@ -107,13 +107,15 @@ test('a refused attempt says that it is kept, and its job leaves only once it is
     { times: 1 }
   );
   await context.setOffline(false);
-  await expect(shown(page, /Not now\s+It is still saved/)).toBeVisible();
+  await expect(
+    shown(page, /Not now\s+The attempt is still saved/)
+  ).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Sync').click();
   await button(page, /No longer yours/).click();
 
   await button(page, 'Retry').click();
-  await expect(shown(page, /none of your work on it is unsent/)).toBeVisible();
+  await expect(shown(page, /attempt you saved on it was sent/)).toBeVisible();
   await arrived(office, job);
 });
 

@@ -43,7 +43,8 @@ export default {
     title: 'Job',
     edit: 'Edit job',
     gone: 'This job is no longer on this device',
-    goneDetail: 'It has left your list, and none of your work on it is unsent.',
+    goneDetail:
+      'It has left your list. Every attempt you saved on it was sent.',
     client: 'Client',
     documents: 'Documents to serve',
     noDocuments: 'None listed',

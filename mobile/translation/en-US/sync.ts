@@ -46,7 +46,7 @@ export default {
   attempt: {
     offline: 'Saved on this device. It is sent when the connection returns.',
     queued: 'Saved on this device, and waiting its turn.',
-    kept: 'It is still saved on this device.',
+    kept: 'The attempt is still saved on this device.',
     nextRetry: 'Next try at {{time}}.',
     locked:
       'The office may already have it, so it cannot be edited or deleted.',
