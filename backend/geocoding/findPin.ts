@@ -7,6 +7,7 @@ import {
 } from '@psf/core';
 
 import type { Db } from '../db';
+import { GeocodingError } from './geocodingError';
 import { interpolate } from './interpolation';
 import { canonicalState } from './states';
 import {
@@ -19,7 +20,7 @@ import {
   streetKey,
 } from './streetAddress';
 import { STREET_TYPES } from './streetWords';
-import { findZipCentre } from './zipCentres';
+import { findZipCentre, isFarFromTown } from './zipCentres';
 
 /** Matches further than this from their middle are not one property. */
 const SAME_PROPERTY_M = 150;
@@ -149,5 +150,12 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
     centre,
   };
   const imported = await findImported(db, area, address.addressLine);
-  return imported ?? (centre && { ...centre, pinSource: 'zip' });
+  if (imported || !zip || !centre) return imported;
+  if (await isFarFromTown(zip, address.city)) {
+    throw new GeocodingError(
+      'postcode',
+      `${postcode} is the ZIP code of ${zip.town}, far from ${address.city.trim()}. Check both, or give coordinates.`
+    );
+  }
+  return { ...centre, pinSource: 'zip' };
 }

@@ -1,7 +1,7 @@
 /** A place that cannot be told from what was typed into `field`. */
 export class GeocodingError extends Error {
   constructor(
-    readonly field: 'state' | 'county',
+    readonly field: 'state' | 'county' | 'postcode',
     message: string
   ) {
     super(message);

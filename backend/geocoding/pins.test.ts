@@ -83,6 +83,17 @@ describe('with nothing imported', () => {
     );
   });
 
+  it("refuses a ZIP code from the state's other end", async () => {
+    await expect(pinFor('901 Bagby St', { postcode: '75201' })).rejects.toThrow(
+      '75201 is the ZIP code of Dallas, far from Houston.'
+    );
+  });
+
+  it.each(['Katy', 'BELLAIRE', 'Hunters Creek Village'])(
+    'takes a Houston ZIP code for %s',
+    async (city) => expect(await sourceFor('1 A St', { city })).toBe('zip')
+  );
+
   it.each(['10001', '00000', '09012'])(
     'gives Texas no pin in %s',
     async (zip) => {

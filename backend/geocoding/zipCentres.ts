@@ -2,11 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
-import type { Point } from '@psf/core';
+import { type Point, distanceBetween, searchKey } from '@psf/core';
 
 export interface ZipCentre extends Point {
   state: string;
+  town: string;
 }
+
+/** Well past the reach of one ZIP code, in all but the emptiest country. */
+const ANOTHER_TOWN_M = 80_000;
 
 let table: Buffer | undefined;
 
@@ -17,12 +21,39 @@ function readTable() {
   return readFile(join(dirname(entry), '../data/US.txt'));
 }
 
+function rowAt(rows: Buffer, at: number): ZipCentre {
+  const [start, end] = [rows.lastIndexOf('\n', at) + 1, rows.indexOf('\n', at)];
+  const cells = rows.toString('utf8', start, end).split('\t');
+  const [, , town = '', , state = '', , , , , lat, lon] = cells;
+  return { state, town, lat: Number(lat), lon: Number(lon) };
+}
+
 /** The centre of a five-digit ZIP code. Military ones have no state. */
 export async function findZipCentre(zip: string): Promise<ZipCentre | null> {
   table ??= await readTable();
   const start = table.indexOf(`US\t${zip}\t`);
-  if (start < 0) return null;
-  const row = table.toString('utf8', start, table.indexOf('\n', start));
-  const [, , , , state = '', , , , , lat, lon] = row.split('\t');
-  return { state, lat: Number(lat), lon: Number(lon) };
+  return start < 0 ? null : rowAt(table, start);
+}
+
+/**
+ * Whether the state has a postal town of this name, and only far from the ZIP
+ * code. Many towns get their mail under a neighbour's name, which proves nothing.
+ */
+export async function isFarFromTown(zip: ZipCentre, town: string) {
+  const key = searchKey(town);
+  if (key === searchKey(zip.town)) return false;
+  table ??= await readTable();
+  const mark = `\t${zip.state}\t`;
+  let isKnown = false;
+  for (
+    let at = table.indexOf(mark);
+    at >= 0;
+    at = table.indexOf(mark, at + 1)
+  ) {
+    const other = rowAt(table, at);
+    if (searchKey(other.town) !== key) continue;
+    if (distanceBetween(other, zip) <= ANOTHER_TOWN_M) return false;
+    isKnown = true;
+  }
+  return isKnown;
 }
