@@ -1,4 +1,7 @@
 import { createHash } from 'node:crypto';
 
-export const sha256Of = (content: string | Buffer) =>
-  createHash('sha256').update(content).digest('hex');
+export function sha256Of(content: string | Buffer | Buffer[]) {
+  const hash = createHash('sha256');
+  for (const piece of [content].flat()) hash.update(piece);
+  return hash.digest('hex');
+}

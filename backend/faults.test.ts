@@ -39,17 +39,22 @@ it('confirms nothing while the database is full, and recovers', async () => {
   expect([await sendAttempt(), await count()]).toEqual([201, 1]);
 });
 
-it.each(['writeFile', 'sync'])(
-  'confirms no photo whose %s fails, and recovers',
-  async (step) => {
+const noSpace = () =>
+  Promise.reject(Object.assign(new Error('No space left'), { code: 'ENOSPC' }));
+
+it.each([
+  ['writev', 'fails', noSpace],
+  ['writev', 'stops short', async () => ({ bytesWritten: 100 })],
+  ['sync', 'fails', noSpace],
+])(
+  'confirms no photo whose %s %s, and recovers',
+  async (step, _how, failing) => {
     const { config, sendPhoto, sendAttempt } = await setUp({ embedded: true });
     const handle = await open(new URL(import.meta.url));
     await handle.close();
     const fault = vi
       .spyOn(Object.getPrototypeOf(handle), step)
-      .mockRejectedValue(
-        Object.assign(new Error('No space left'), { code: 'ENOSPC' })
-      );
+      .mockImplementation(failing);
     onTestFinished(() => fault.mockRestore());
     expect([await sendPhoto(), await sendAttempt()]).toEqual([503, 422]);
     expect(

@@ -1,18 +1,23 @@
 import type { Insertable } from 'kysely';
 
 import type { Db } from '../db';
+import { isOneOf } from '../db/portable';
+import { prepared } from '../db/prepared';
 import type { AttemptsTable } from '../db/tables';
-import { movedTo, newRevision } from '../jobs/jobRow';
+import { moveJob, newRevision } from '../jobs/jobRow';
 import type { Submission } from './submission';
 
 const byId = <Row extends { id: string }>(rows: Row[]) =>
   new Map(rows.map((row) => [row.id, row]));
 
+const byIds = prepared<{ ids: string[] }>();
+
 /** Locked in one order, so that two processes cannot wait on each other. */
-async function lockJobs(trx: Db, ids: string[]) {
-  const rows = await trx
+const lockJobs = byIds((db, slot) =>
+  db
     .selectFrom('jobs')
     .select([
+      'seq',
       'id',
       'recipientName',
       'addressLine',
@@ -25,19 +30,40 @@ async function lockJobs(trx: Db, ids: string[]) {
       'status',
       'attemptCount',
       'updatedAt',
+      'searchText',
     ])
-    .where('id', 'in', ids)
+    .where(isOneOf(db, 'id', slot('ids')))
     .orderBy('id')
     .forUpdate()
-    .execute();
-  return byId(
-    rows.map((row) => ({
-      ...row,
-      stored: row,
-      assignees: new Set([row.assignedUserId]),
+);
+
+const findAttempts = byIds((db, slot) =>
+  db
+    .selectFrom('attempts')
+    .select(['id', 'digest', 'record'])
+    .where(isOneOf(db, 'id', slot('ids')))
+);
+
+const findPhotos = byIds((db, slot) =>
+  db
+    .selectFrom('photos')
+    .select(['id', 'attemptId', 'jobId', 'userId'])
+    .where(isOneOf(db, 'id', slot('ids')))
+);
+
+const countAttempts = prepared<{
+  seqs: number[];
+  gain: number;
+  revision: number;
+}>()((db, slot) =>
+  db
+    .updateTable('jobs')
+    .set((eb) => ({
+      attemptCount: eb('attemptCount', '+', slot('gain')),
+      revision: slot('revision'),
     }))
-  );
-}
+    .where(isOneOf(db, 'seq', slot('seqs')))
+);
 
 /**
  * Reads all that a batch of attempts depends on, in a fixed few queries. The
@@ -45,13 +71,18 @@ async function lockJobs(trx: Db, ids: string[]) {
  */
 export async function openLedger(trx: Db, submissions: Submission[]) {
   const all = submissions.map(({ fields }) => fields);
-  const jobs = await lockJobs(
-    trx,
-    all.map(({ jobId }) => jobId)
+  const locked = await lockJobs(trx, { ids: all.map(({ jobId }) => jobId) });
+  const jobs = byId(
+    locked.map((stored) =>
+      Object.assign(
+        { stored, assignees: new Set([stored.assignedUserId]) },
+        stored
+      )
+    )
   );
 
   const reassigned = all.filter(
-    ({ jobId, userId }) => jobs.get(jobId)?.assignedUserId !== userId
+    ({ jobId, userId }) => !jobs.get(jobId)?.assignees.has(userId)
   );
   if (reassigned.length > 0) {
     const assignments = await trx
@@ -66,56 +97,28 @@ export async function openLedger(trx: Db, submissions: Submission[]) {
     }
   }
 
-  const attemptIds = all.map(({ id }) => id);
-  const attempts = await trx
-    .selectFrom('attempts')
-    .select(['id', 'digest', 'record'])
-    .where('id', 'in', attemptIds)
-    .execute();
-
-  const photoIds = all.flatMap((fields) => fields.photoIds);
-  const photos =
-    photoIds.length === 0
-      ? []
-      : await trx
-          .selectFrom('photos')
-          .select(['id', 'attemptId', 'jobId', 'userId'])
-          .where('id', 'in', photoIds)
-          .execute();
+  const attempts = await findAttempts(trx, { ids: all.map(({ id }) => id) });
+  const ids = all.flatMap(({ photoIds }) => photoIds);
+  const photos = ids.length === 0 ? [] : await findPhotos(trx, { ids });
 
   const added: Insertable<AttemptsTable>[] = [];
   return { jobs, attempts: byId(attempts), photos: byId(photos), added };
 }
 
 export type Ledger = Awaited<ReturnType<typeof openLedger>>;
-type LedgerJob = NonNullable<ReturnType<Ledger['jobs']['get']>>;
-
-const gainOf = (job: LedgerJob) => job.attemptCount - job.stored.attemptCount;
-const hasMoved = (job: LedgerJob) => job.status !== job.stored.status;
 
 export async function saveLedger(trx: Db, { added, jobs }: Ledger) {
   if (added.length === 0) return;
   await trx.insertInto('attempts').values(added).execute();
 
-  // Jobs that changed in the same way share one statement.
-  const groups = new Map<string, [LedgerJob, ...LedgerJob[]]>();
-  for (const job of jobs.values()) {
-    if (gainOf(job) === 0) continue;
-    const change = `${gainOf(job)} ${hasMoved(job) && job.status}`;
-    groups.set(change, [job, ...(groups.get(change) ?? [])]);
+  // Jobs that gained as many attempts share one statement.
+  const seqsByGain = new Map<number, number[]>();
+  for (const { seq, status, attemptCount, stored } of jobs.values()) {
+    if (status !== stored.status) await moveJob(trx, stored, status);
+    const gain = attemptCount - stored.attemptCount;
+    if (gain > 0) seqsByGain.set(gain, [seq, ...(seqsByGain.get(gain) ?? [])]);
   }
-  for (const group of groups.values()) {
-    const ids = group.map(({ id }) => id);
-    const latest = group.reduce((a, b) => (a.updatedAt > b.updatedAt ? a : b));
-    await trx
-      .updateTable('jobs')
-      .set((eb) => ({
-        attemptCount: eb('attemptCount', '+', gainOf(latest)),
-        ...(hasMoved(latest)
-          ? movedTo(latest.status, latest.updatedAt)
-          : { revision: newRevision() }),
-      }))
-      .where('id', 'in', ids)
-      .execute();
+  for (const [gain, seqs] of seqsByGain) {
+    await countAttempts(trx, { seqs, gain, revision: newRevision() });
   }
 }

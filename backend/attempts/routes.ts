@@ -1,9 +1,12 @@
 import type { FastifyInstance } from 'fastify';
-import { object, string } from 'yup';
+import { object } from 'yup';
+
+import { attemptInputSchema } from '@psf/core';
 
 import { SIGNED_IN } from '../auth/guard';
 import {
   callerHas,
+  cursorText,
   idIn,
   sendJson,
   sendRecords,
@@ -13,16 +16,10 @@ import { readInput } from '../input';
 import { requireJobReader, versionOfList } from '../jobs/assigned';
 import { asksForOwn } from '../jobs/routes';
 import type { Stores } from '../stores';
-import { readAttempt } from './attemptInput';
 import { historyOfJob, historyOfList, incomingAttempts } from './history';
 import { attemptIntake } from './intake';
 
-const feedQuerySchema = object({
-  cursor: string().matches(
-    /^\d{1,9}$/,
-    'Must be the nextCursor of an earlier page'
-  ),
-});
+const feedQuerySchema = object({ cursor: cursorText(/^\d{1,9}$/) });
 
 export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
   const storeAttempt = attemptIntake(db);
@@ -30,7 +27,7 @@ export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
   app.post('/attempts', SIGNED_IN, async (request, reply) => {
     const { record, job, isNew } = await storeAttempt({
       user: request.caller,
-      input: readAttempt(request.body),
+      input: readInput(attemptInputSchema, request.body),
       sentAt: request.headers['x-sent-at']?.toString(),
     });
     return sendJson(reply.code(isNew ? 201 : 200), withFields(record, { job }));

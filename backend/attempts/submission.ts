@@ -86,11 +86,11 @@ export function recordOf(submission: Submission, job: JobNow): Attempt {
   ) {
     flags.push('jobChanged');
   }
-  return {
-    ...fields,
+  // Several times faster than a spread that adds fields.
+  return Object.assign({}, fields, {
     flags,
     userName,
     distanceM: distanceBetween(fields, basis ?? job),
     receivedAt: new Date(receivedAt).toISOString(),
-  };
+  });
 }

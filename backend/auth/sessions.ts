@@ -8,6 +8,8 @@ import {
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
+import { isOneOf } from '../db/portable';
+import { prepared } from '../db/prepared';
 import { sha256Of } from '../digest';
 import { Refusal } from '../refusal';
 import { USER_COLUMNS, toUser } from '../users/userRow';
@@ -66,18 +68,21 @@ export async function signIn(db: Db, credentials: Credentials): Promise<Grant> {
   });
 }
 
+const findSessions = prepared<{ hashes: string[] }>()((db, slot) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select([...USER_COLUMNS, 'tokenHash', 'usedAt'])
+    .where(isOneOf(db, 'tokenHash', slot('hashes')))
+);
+
 /** Never cached, so that ending a session holds at once in every process. */
 export async function findCallers(
   db: Db,
   tokens: string[]
 ): Promise<(User | Refusal)[]> {
   const hashes = tokens.map(sha256Of);
-  const rows = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'userId')
-    .select([...USER_COLUMNS, 'tokenHash', 'usedAt'])
-    .where('tokenHash', 'in', [...new Set(hashes)])
-    .execute();
+  const rows = await findSessions(db, { hashes: [...new Set(hashes)] });
 
   const now = Date.now();
   const callers = new Map<string, User | Refusal>();

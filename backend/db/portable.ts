@@ -1,7 +1,7 @@
-import { type Kysely, PostgresIntrospector, sql } from 'kysely';
+import { type Expression, type Kysely, PostgresAdapter, sql } from 'kysely';
 
 export const isPostgres = <Schema>(db: Kysely<Schema>) =>
-  db.introspection instanceof PostgresIntrospector;
+  db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** A text column that sorts by bytes, so that an index can find a prefix. */
 export const byteOrderedText = <Schema>(db: Kysely<Schema>) =>
@@ -16,3 +16,13 @@ export const countingKey = <Schema>(db: Kysely<Schema>) =>
 /** Ends a `create table` whose primary key is all that it is read by. */
 export const storedByKey = <Schema>(db: Kysely<Schema>) =>
   isPostgres(db) ? sql`` : sql`without rowid`;
+
+/** `column in (…)` with the list as one value, so that its length makes no new statement. */
+export const isOneOf = <Schema>(
+  db: Kysely<Schema>,
+  column: string,
+  values: (string | number)[] | Expression<(string | number)[]>
+) =>
+  isPostgres(db)
+    ? sql<boolean>`${sql.ref(column)} = any(${values})`
+    : sql<boolean>`${sql.ref(column)} in (select value from json_each(${values}))`;

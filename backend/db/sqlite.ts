@@ -7,18 +7,30 @@ import {
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { statSync } from 'node:fs';
+
+const asJson = (values: readonly unknown[]) =>
+  values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+
+/** SQLite has no arrays, so a list is bound as JSON. See `isOneOf`. */
+const takingLists = (statement: Sqlite.Statement): SqliteStatement => ({
+  reader: statement.reader,
+  all: (values) => statement.all(asJson(values)),
+  run: (values) => statement.run(asJson(values)),
+  iterate: (values) => statement.iterate(asJson(values)),
+});
 
 class Driver extends SqliteDriver {
   readonly #file: Sqlite.Database;
   readonly #inode: number;
 
   constructor(file: Sqlite.Database) {
-    const statements = new LRUCache<string, Sqlite.Statement>({
+    const statements = new LRUCache<string, SqliteStatement>({
       max: 300,
-      memoMethod: (text) => file.prepare(text),
+      memoMethod: (text) => takingLists(file.prepare(text)),
     });
     super({
       database: {

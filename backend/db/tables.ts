@@ -71,7 +71,9 @@ export interface JobsTable {
   searchText: string;
 }
 
-export interface JobWordsTable {
+/** The search index: see `jobs/searchIndex.ts`. */
+export interface JobKeysTable {
+  heading: string;
   word: string;
   jobSeq: number;
 }
@@ -112,7 +114,7 @@ export interface Tables extends GeocodingTables {
   clients: ClientsTable;
   rules: RulesTable;
   jobs: JobsTable;
-  jobWords: JobWordsTable;
+  jobKeys: JobKeysTable;
   assignments: AssignmentsTable;
   attempts: AttemptsTable;
   photos: PhotosTable;

@@ -1,9 +1,19 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+/** The lines of one turn of the event loop share one system call. */
+function writeLine(line: string) {
+  const { stderr } = process;
+  if (!stderr.writableCorked) {
+    stderr.cork();
+    setImmediate(() => stderr.uncork());
+  }
+  stderr.write(line);
+}
+
 /** Logs go to standard error, as lines of JSON. */
 export const loggerOptions = (level: string) => ({
   level,
-  stream: process.stderr,
+  stream: { write: writeLine },
   serializers: {
     // A database error's other fields can quote the row that failed.
     err: ({ name, code, message, stack = '', cause }: FastifyError) => ({

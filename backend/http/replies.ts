@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { object } from 'yup';
+import { object, string } from 'yup';
 
 import { type Page, id } from '@psf/core';
 
@@ -13,6 +13,9 @@ const idParamSchema = object({ id: id().required() });
 
 export const idIn = (request: FastifyRequest) =>
   readInput(idParamSchema, request.params).id;
+
+export const cursorText = (form: RegExp) =>
+  string().matches(form, 'Must be the nextCursor of an earlier page');
 
 export const wholeList = <Item>(items: Item[]): Page<Item> => ({
   items,

@@ -24,14 +24,7 @@ export async function listAssignedJobs(db: Db, userId: string) {
   const sum = rows.reduce((total, row) => total + row.revision, 0);
   return {
     version: versionOf(rows.length, sum),
-    // JSON leaves out what is undefined, far sooner than a copy without it.
-    jobs: rows.map((row) =>
-      toJob(
-        Object.assign<Omit<typeof row, 'revision'>, object>(row, {
-          revision: undefined,
-        })
-      )
-    ),
+    jobs: rows.map((row) => toJob(row, 'revision')),
   };
 }
 

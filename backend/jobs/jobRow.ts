@@ -5,6 +5,7 @@ import type { Job } from '@psf/core';
 import type { Db } from '../db';
 import type { JobsTable } from '../db/tables';
 import { nextUpdatedAt } from '../edits';
+import { type IndexedJob, reindexJob } from './searchIndex';
 
 type Status = JobsTable['status'];
 
@@ -17,13 +18,24 @@ export function listedUntil(status: Status) {
   return status === 'deleted' ? 0 : Date.now() + CLOSED_JOBS_LISTED_MS;
 }
 
-/** The columns that change with a job's status. */
-export const movedTo = (status: Status, lastUpdatedAt: string) => ({
-  status,
-  listedUntil: listedUntil(status),
-  updatedAt: nextUpdatedAt(lastUpdatedAt),
-  revision: newRevision(),
-});
+/** Changes the status of a job that the transaction has locked. */
+export async function moveJob(
+  trx: Db,
+  job: IndexedJob & { updatedAt: string },
+  status: Status
+) {
+  await trx
+    .updateTable('jobs')
+    .set({
+      status,
+      listedUntil: listedUntil(status),
+      updatedAt: nextUpdatedAt(job.updatedAt),
+      revision: newRevision(),
+    })
+    .where('seq', '=', job.seq)
+    .execute();
+  await reindexJob(trx, job, { status });
+}
 
 /** Selects a `Job`'s fields. The caller leaves out deleted jobs. */
 export const selectJobs = (db: Db) =>
@@ -54,7 +66,16 @@ export const selectJobs = (db: Db) =>
     ])
     .$narrowType<{ status: Job['status'] }>();
 
-/** Reuses the row. */
+/**
+ * Reuses the row, and blanks a column that a list selected for its own use.
+ * JSON leaves that out, at a fraction of the cost of a copy without it.
+ */
 export const toJob = (
-  row: Omit<Job, 'documents'> & { documents: string }
-): Job => Object.assign(row, { documents: JSON.parse(row.documents) });
+  row: Omit<Job, 'documents'> & { documents: string },
+  extra?: 'seq' | 'revision'
+): Job =>
+  Object.assign(
+    row,
+    { documents: JSON.parse(row.documents) },
+    extra && { [extra]: undefined }
+  );

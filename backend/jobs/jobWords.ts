@@ -1,11 +1,12 @@
 import { type Job, searchKey, searchWords } from '@psf/core';
 
-import type { Db } from '../db';
-
 const LONGEST_WORD = 40;
 const MOST_TERMS = 8;
 
-const clip = (word: string) => [...word].slice(0, LONGEST_WORD).join('');
+export const firstChars = (word: string, count: number) =>
+  [...word].slice(0, count).join('');
+
+const clip = (word: string) => firstChars(word, LONGEST_WORD);
 
 /** `2026-CV-01` gives `2026cv01`, `cv01` and `01`. */
 const tails = (text: string) =>
@@ -18,40 +19,19 @@ export function searchTextOf(job: Pick<Job, 'caseNumber' | 'recipientName'>) {
   return [...words].map((word) => ` ${word}`).join('');
 }
 
-/** Each of these must begin one of a job's words. */
-export const termsIn = (query: string) =>
-  [
-    ...new Set(
-      query
-        .split(/[\s,]+/)
-        .map(searchKey)
-        .map(clip)
-    ),
-  ]
-    .filter(Boolean)
-    .slice(0, MOST_TERMS);
-
 export const wordsIn = (searchText: string) => searchText.split(' ').slice(1);
 
-/** Moves the index from a job's old search text to its new one. */
-export async function indexJob(
-  db: Db,
-  jobSeq: number,
-  before: string,
-  after: string
-) {
-  if (before === after) return;
-  if (before) {
-    await db
-      .deleteFrom('jobWords')
-      .where('word', 'in', wordsIn(before))
-      .where('jobSeq', '=', jobSeq)
-      .execute();
-  }
-  if (after) {
-    await db
-      .insertInto('jobWords')
-      .values(wordsIn(after).map((word) => ({ word, jobSeq })))
-      .execute();
-  }
+/**
+ * Each of these must begin one of a job's words. They come longest first, and
+ * none begins another, so each needs a word of its own.
+ */
+export function termsIn(query: string) {
+  const terms = query
+    .split(/[\s,]+/)
+    .map((piece) => clip(searchKey(piece)))
+    .filter(Boolean)
+    .sort((a, b) => b.length - a.length);
+  return terms
+    .filter((term, at) => terms.findIndex((t) => t.startsWith(term)) === at)
+    .slice(0, MOST_TERMS);
 }

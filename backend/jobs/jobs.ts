@@ -5,9 +5,10 @@ import type { Job, JobInput, StatusChange } from '@psf/core';
 import { type Db, inTransaction } from '../db';
 import { type Created, holds, nextUpdatedAt, requireCurrent } from '../edits';
 import { Refusal, idTaken, notFound } from '../refusal';
-import { listedUntil, movedTo, newRevision, selectJobs, toJob } from './jobRow';
-import { indexJob, searchTextOf } from './jobWords';
+import { listedUntil, moveJob, newRevision, selectJobs, toJob } from './jobRow';
+import { searchTextOf } from './jobWords';
 import { choosePin, particularsOf, requireParties } from './particulars';
+import { indexJobs, reindexJob } from './searchIndex';
 
 const liveJob = (db: Db, id: string) =>
   selectJobs(db).where('jobs.id', '=', id).where('status', '!=', 'deleted');
@@ -70,11 +71,11 @@ export async function createJob(
         updatedAt: new Date().toISOString(),
       })
       .onConflict((conflict) => conflict.doNothing())
-      .returning('seq')
+      .returning(['seq', 'status', 'searchText'])
       .execute();
     if (added) {
       await recordAssignment(trx, id, input.assignedUserId);
-      await indexJob(trx, added.seq, '', columns.searchText);
+      await indexJobs(trx, [added]);
     }
     const record = toJob(
       await liveJob(trx, id).executeTakeFirstOrThrow(() => idTaken('job'))
@@ -93,15 +94,15 @@ export async function updateJob(db: Db, id: string, input: JobInput) {
   requireCurrent('job', before.updatedAt, input.updatedAt);
   const columns = await columnsOf(db, input, before);
   return inTransaction(db, async (trx) => {
-    const { seq, updatedAt, searchText } = await lockJob(trx, id);
-    requireCurrent('job', updatedAt, before.updatedAt);
+    const job = await lockJob(trx, id);
+    requireCurrent('job', job.updatedAt, before.updatedAt);
     await trx
       .updateTable('jobs')
-      .set({ ...columns, updatedAt: nextUpdatedAt(updatedAt) })
+      .set({ ...columns, updatedAt: nextUpdatedAt(job.updatedAt) })
       .where('id', '=', id)
       .execute();
     await recordAssignment(trx, id, input.assignedUserId);
-    await indexJob(trx, seq, searchText, columns.searchText);
+    await reindexJob(trx, job, { searchText: columns.searchText });
     return readJob(trx, id);
   });
 }
@@ -116,13 +117,7 @@ export const setJobStatus = (db: Db, id: string, { status }: StatusChange) =>
         'This job has been served. Reopen it before closing it as non-served.'
       );
     }
-    if (job.status !== status) {
-      await trx
-        .updateTable('jobs')
-        .set(movedTo(status, job.updatedAt))
-        .where('id', '=', id)
-        .execute();
-    }
+    if (job.status !== status) await moveJob(trx, job, status);
     return readJob(trx, id);
   });
 
@@ -135,9 +130,5 @@ export const deleteJob = (db: Db, id: string) =>
         'A job with attempts cannot be deleted. Cancel it instead.'
       );
     }
-    await trx
-      .updateTable('jobs')
-      .set(movedTo('deleted', job.updatedAt))
-      .where('id', '=', id)
-      .execute();
+    await moveJob(trx, job, 'deleted');
   });

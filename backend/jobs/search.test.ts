@@ -2,13 +2,14 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { inTransaction } from '../db';
 import { startTestBackend } from '../testing';
-import { openOffice } from '../testing/office';
-import { createJob, deleteJob, setJobStatus } from './jobs';
+import { SERVED, attemptOn, openOffice } from '../testing/office';
+import { searchTextOf } from './jobWords';
+import { createJob, deleteJob, setJobStatus, updateJob } from './jobs';
 import { searchJobs } from './search';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, addJob, jobInput } = await openOffice(backend.url);
+const { office, server, addJob, jobInput } = await openOffice(backend.url);
 
 const overHttp = async (search) =>
   (await office.get(`/jobs?${new URLSearchParams(search)}`)).body;
@@ -67,41 +68,74 @@ describe('a search', async () => {
   });
 });
 
-it('pages through common and rare words alike, in order', async () => {
+it('agrees with a plain reading of every job, by each way of finding', async () => {
+  const NAMES = ['Maria Martin', 'Mark Garcia', 'Li Mar', 'Ana Garcia-Marsh'];
   const jobs = [];
-  await inTransaction(backend.db, async (trx) => {
-    for (let n = 0; n < 500; n++) {
-      const { record } = await createJob(
-        trx,
-        jobInput({
-          recipientName: `Many ${n % 7 === 0 ? 'Few' : 'Others'} ${n < 200 ? 'Early' : ''}`,
-          dueDate: `2027-03-${10 + ((n * 7) % 19)}`,
-        })
-      );
-      if (n % 5 === 0)
-        await setJobStatus(trx, record.id, { status: 'cancelled' });
-      if (n % 100 === 1) await deleteJob(trx, record.id);
-      else jobs.push({ ...record, isOpen: n % 5 !== 0 });
+  const create = async (trx, n) => {
+    const input = jobInput({
+      caseNumber: `${n < 150 ? 1991 : 1992}-K-${n}`,
+      recipientName: `${NAMES[n % 7] ?? 'Marta Many'} Zed`,
+      dueDate: `2027-03-${10 + ((n * 7) % 19)}`,
+    });
+    let { record } = await createJob(trx, input);
+    const { id } = record;
+    if (n % 11 === 0) {
+      record = await updateJob(trx, id, {
+        ...input,
+        recipientName: 'Garcia Maria Zed',
+      });
     }
+    if (n % 5 === 0)
+      record = await setJobStatus(trx, id, { status: 'cancelled' });
+    if (n % 20 === 0) record = await setJobStatus(trx, id, { status: 'open' });
+    if (n % 100 === 1) await deleteJob(trx, id);
+    else jobs.push(record);
+  };
+  await inTransaction(backend.db, async (trx) => {
+    for (let n = 0; n < 500; n++) await create(trx, n);
   });
-  const ids = (list) => list.map(({ id }) => id);
-  for (const q of ['many', 'few', 'early', 'many few', 'others early']) {
+  const served = jobs.filter(
+    ({ status }, n) => n % 4 === 0 && status === 'open'
+  );
+  await Promise.all(
+    served.map((job) => server.post('/attempts', attemptOn(job, SERVED)))
+  );
+  for (const job of served) job.status = 'served';
+  for (const job of served.slice(0, 9)) {
+    await office.post(`/jobs/${job.id}/status`, { status: 'open' });
+    job.status = 'open';
+  }
+
+  const queries = [
+    ...['zed', 'mar', 'maria', 'garcia', '1991', '199', '1991k1', 'k4 z'],
+    ...[
+      'maria martin',
+      'mar maria',
+      'garcia ma',
+      'li ma',
+      'marsh garcia',
+      '1991 zed',
+    ],
+  ];
+  for (const q of queries) {
     const matches = jobs.filter((job) =>
-      job.recipientName.toLowerCase().includes(q)
+      q.split(' ').every((term) => searchTextOf(job).includes(` ${term}`))
     );
-    const open = matches.filter(({ isOpen }) => isOpen);
-    // With words counted as common from 100 matches, each way of finding runs.
-    for (const ask of [
-      overHttp,
-      (search) => searchJobs(backend.db, search, 100),
-    ]) {
-      expect(await found({ q }, ask)).toEqual(ids(matches).reverse());
-      expect(await found({ q, status: 'cancelled' }, ask)).toEqual(
-        ids(matches.filter(({ isOpen }) => !isOpen)).reverse()
+    expect(matches.length).toBeGreaterThan(0);
+    for (const status of [undefined, 'open', 'served', 'cancelled']) {
+      const listed = matches.filter(
+        (job) => (status ?? job.status) === job.status
       );
-      expect(await found({ q, status: 'open' }, ask)).toEqual(
-        ids(open.toSorted((a, b) => a.dueDate.localeCompare(b.dueDate)))
-      );
+      if (status === 'open')
+        listed.sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+      else listed.reverse();
+      for (const most of [undefined, { open: 20, other: 20 }]) {
+        const ask = (search) => searchJobs(backend.db, search, most);
+        expect(await found({ q, status }, ask), `${q}, ${status}`).toEqual(
+          listed.map(({ id }) => id)
+        );
+      }
     }
   }
+  expect(await found({ q: 'zed' })).toHaveLength(jobs.length);
 });

@@ -1,89 +1,110 @@
-import { expressionBuilder, sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { type InferType, object, string } from 'yup';
 
-import { JOB_STATUSES, type Job, type Page, text } from '@psf/core';
+import {
+  JOB_STATUSES,
+  type Job,
+  type JobStatus,
+  type Page,
+  text,
+} from '@psf/core';
 
 import type { Db } from '../db';
-import type { Tables } from '../db/tables';
-import { PAGE_SIZE, pageOf } from '../http/replies';
+import { isOneOf } from '../db/portable';
+import { PAGE_SIZE, cursorText, pageOf } from '../http/replies';
+import { hasTerms, jobsInShortRun, lastJobWith } from './candidates';
 import { selectJobs, toJob } from './jobRow';
 import { termsIn } from './jobWords';
+import { runsFor } from './searchIndex';
 
 export const jobSearchSchema = object({
   status: string().oneOf(JOB_STATUSES),
   q: text(),
-  cursor: string().matches(
-    /^\d{1,9}_\d{4}-\d\d-\d\d$/,
-    'Must be the nextCursor of an earlier page'
-  ),
+  cursor: cursorText(/^\d{1,9}_\d{4}-\d\d-\d\d$/),
 });
+type Search = InferType<typeof jobSearchSchema>;
 
-/** A term with this many matches fills a page sooner by reading jobs in order. */
-const COMMON_FROM = 5000;
-const NEWEST_JOBS = 200;
+/**
+ * Past this many candidates, a page fills sooner by reading the jobs in order.
+ * It is lower for open jobs, where every candidate is read for its due date.
+ */
+const MOST_CANDIDATES = { open: 600, other: 5000 };
+/** As a rule, this many of the newest candidates fill a page. */
+const FIRST_CANDIDATES = 64;
 
-const wordsStarting = (db: Db, term: string) =>
-  db
-    .selectFrom('jobWords')
-    .where('word', '>=', term)
-    .where('word', '<', `${term}\u{10ffff}`);
+/** A page and one more of the matches, in the list's order. */
+function matchesOf(db: Db, terms: string[], { status, cursor }: Search) {
+  const [seq, dueDate] = cursor?.split('_') ?? [];
+  const matches = selectJobs(db)
+    .select('seq')
+    .where(hasTerms(terms))
+    .limit(PAGE_SIZE + 1);
+  const isLater = sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`;
+  return status === 'open'
+    ? (seq ? matches.where(isLater) : matches).orderBy('dueDate').orderBy('seq')
+    : (seq ? matches.where('seq', '<', Number(seq)) : matches).orderBy(
+        'seq',
+        'desc'
+      );
+}
 
-/** The condition for one term. Each form finds the same jobs, at another cost. */
-async function matching(db: Db, term: string, commonFrom: number) {
-  const eb = expressionBuilder<Tables, 'jobs'>();
-  const indexed = wordsStarting(db, term).select('jobSeq');
-  if (!(await indexed.limit(1).offset(commonFrom).executeTakeFirst())) {
-    return eb('seq', 'in', indexed);
+const isListed = (column: Expression<string>, status?: JobStatus) =>
+  status
+    ? sql<boolean>`${column} = ${status}`
+    : sql<boolean>`${column} != 'deleted'`;
+
+async function readInOrder(db: Db, terms: string[], search: Search) {
+  const { status } = search;
+  let matches = matchesOf(db, terms, search).where(
+    isListed(sql`status`, status)
+  );
+  for (const term of status === 'open' ? [] : terms) {
+    const last = await lastJobWith(db, term);
+    if (last) matches = matches.where('seq', '<=', last);
   }
+  return matches.execute();
+}
 
-  const inText = eb('searchText', 'like', `% ${term}%`);
-  const newest = db
-    .selectFrom('jobs')
-    .select('searchText')
-    .orderBy('seq', 'desc')
-    .limit(NEWEST_JOBS);
-  const recent = db
-    .selectFrom(newest.as('jobs'))
-    .selectAll()
-    .where(inText)
-    .limit(1);
-  if (await recent.executeTakeFirst()) return inText;
+async function readCandidates(
+  db: Db,
+  terms: string[],
+  search: Search,
+  newestFirst: Int32Array
+) {
+  const { status, cursor } = search;
+  const among = (seqs: Int32Array) =>
+    matchesOf(db, terms, search)
+      // Given the bare column, a database may walk its index instead.
+      .where(isListed(sql`status || ''`, status))
+      .where(isOneOf(db, 'seq', [...seqs]))
+      .execute();
+  if (status === 'open') return among(newestFirst);
 
-  // Common once but not now, like a past year: start from its last job.
-  const { last } = await wordsStarting(db, term)
-    .select(({ fn }) => fn.max('jobSeq').as('last'))
-    .executeTakeFirstOrThrow();
-  return eb.and([eb('seq', '<=', last), inText]);
+  const rows = [];
+  let before = cursor ? parseInt(cursor) : Infinity;
+  for (let size = FIRST_CANDIDATES; rows.length <= PAGE_SIZE; size *= 4) {
+    const from = newestFirst.findIndex((seq) => seq < before);
+    if (from < 0) break;
+    const seqs = newestFirst.subarray(from, from + size);
+    rows.push(...(await among(seqs)));
+    before = Math.min(...seqs);
+  }
+  return rows;
 }
 
 /** Open jobs come soonest due first, and any other list newest first. */
 export async function searchJobs(
   db: Db,
-  { status, q = '', cursor }: InferType<typeof jobSearchSchema>,
-  commonFrom = COMMON_FROM
+  search: Search,
+  most = MOST_CANDIDATES
 ): Promise<Page<Job>> {
-  let query = selectJobs(db)
-    .select('seq')
-    .where('status', status ? '=' : '!=', status ?? 'deleted')
-    .limit(PAGE_SIZE + 1);
-
-  for (const term of termsIn(q)) {
-    query = query.where(await matching(db, term, commonFrom));
-  }
-
-  const [seq, dueDate] = cursor?.split('_') ?? [];
-  if (status === 'open') {
-    query = query.orderBy('dueDate').orderBy('seq');
-    if (seq) {
-      query = query.where(
-        sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`
-      );
-    }
-  } else {
-    query = query.orderBy('seq', 'desc');
-    if (seq) query = query.where('seq', '<', Number(seq));
-  }
-
-  const page = pageOf(await query.execute(), (j) => `${j.seq}_${j.dueDate}`);
-  return { ...page, items: page.items.map(({ seq, ...row }) => toJob(row)) };
+  const { status, q = '' } = search;
+  const terms = termsIn(q);
+  const limit = status === 'open' ? most.open : most.other;
+  const candidates = await jobsInShortRun(db, runsFor(terms, status), limit);
+  const rows = candidates
+    ? await readCandidates(db, terms, search, candidates)
+    : await readInOrder(db, terms, search);
+  const page = pageOf(rows, ({ seq, dueDate }) => `${seq}_${dueDate}`);
+  return { ...page, items: page.items.map((row) => toJob(row, 'seq')) };
 }

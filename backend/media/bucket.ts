@@ -39,8 +39,8 @@ export function openBucketStore(config: BucketConfig): MediaStore {
   }
 
   return {
-    async put(key, bytes) {
-      await call(key, bytes);
+    async put(key, chunks) {
+      await call(key, Buffer.concat(chunks));
     },
     get: (key) => call(key),
   };

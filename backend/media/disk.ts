@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  type FileHandle,
   mkdir,
   open,
   readFile,
@@ -17,10 +18,18 @@ export const PARTIAL_FOLDER = '.partial';
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
-async function flush(path: string, bytes?: Buffer) {
-  const handle = await open(path, bytes ? 'wx' : 'r', 0o600);
+async function writeAll(handle: FileHandle, chunks: Buffer[]) {
+  const { bytesWritten } = await handle.writev(chunks);
+  // A disk that fills midway gives a short count, and no error.
+  if (bytesWritten < chunks.reduce((sum, { length }) => sum + length, 0)) {
+    throw new Error('The disk took only part of a photo. It may be full.');
+  }
+}
+
+async function flush(path: string, chunks?: Buffer[]) {
+  const handle = await open(path, chunks ? 'wx' : 'r', 0o600);
   try {
-    if (bytes) await handle.writeFile(bytes);
+    if (chunks) await writeAll(handle, chunks);
     await handle.sync();
   } finally {
     await handle.close();
@@ -55,14 +64,14 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   const madeFolders = new Set<string>();
 
   return {
-    async put(key, bytes) {
+    async put(key, chunks) {
       const path = join(root, key);
       const folder = dirname(path);
       const partial = join(partials, randomUUID());
       try {
         if (!madeFolders.has(folder)) await makeFolder(folder);
         madeFolders.add(folder);
-        await flush(partial, bytes);
+        await flush(partial, chunks);
         await rename(partial, path);
         await flushFolder(folder);
       } catch (error) {

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { PhotoInput, PhotoReceipt, User } from '@psf/core';
 
 import type { Db } from '../db';
@@ -49,23 +51,27 @@ export function photoIntake({ db, media }: Stores) {
   const insertRow = batched<PhotosTable, boolean>((rows) =>
     insertRows(db, rows)
   );
+  // Having been assigned cannot be undone, so a yes is remembered.
+  const everAssigned = new LRUCache<string, true>({ max: 2000 });
 
   return async (
     user: User,
     input: PhotoInput,
-    bytes: Buffer
+    chunks: Buffer[]
   ): Promise<Created<PhotoReceipt>> => {
     const { id, attemptId, jobId = null, takenAt, lat, lon } = input;
-    const sha256 = sha256Of(bytes);
+    const sha256 = sha256Of(chunks);
     const userId = user.id;
     const row = { id, attemptId, jobId, userId, takenAt, lat, lon, sha256 };
-    await requireAssignment(db, row);
-    requireWholeJpeg(bytes);
+    const pair = `${userId} ${jobId}`;
+    if (!everAssigned.get(pair)) await requireAssignment(db, row);
+    everAssigned.set(pair, true);
+    requireWholeJpeg(chunks);
     if ((input.sha256 ?? sha256) !== sha256) {
       throw invalid({ sha256: 'Not the hash of the file that arrived' });
     }
 
-    await media.put(photoKey(row), bytes);
+    await media.put(photoKey(row), chunks);
     const isNew = await insertRow(row);
     if (!isNew) {
       const earlier = await db

@@ -27,8 +27,8 @@ export async function photoRoutes(app: FastifyInstance, { db, media }: Stores) {
     photoKey(await findPhotoFor(db, request.caller, idIn(request)));
 
   app.post('/photos', SIGNED_IN, async (request, reply) => {
-    const { input, bytes } = await readUpload(request);
-    return sendCreated(reply, await storePhoto(request.caller, input, bytes));
+    const { input, chunks } = await readUpload(request);
+    return sendCreated(reply, await storePhoto(request.caller, input, chunks));
   });
 
   app.get('/jobs/:id/photos', SIGNED_IN, async (request) => {

@@ -29,12 +29,13 @@ function coordinate(part: unknown) {
 
 async function readParts(request: FastifyRequest) {
   const fields: Record<string, unknown> = {};
-  let bytes: Buffer | undefined;
+  // Left as they arrived: joining them would double what each upload holds.
+  let chunks: Buffer[] | undefined;
   try {
     for await (const part of request.parts()) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
       else {
-        bytes = await part.toBuffer();
+        chunks = await part.file.toArray();
         if (part.file.truncated) throw tooLarge();
       }
     }
@@ -45,7 +46,7 @@ async function readParts(request: FastifyRequest) {
       'The multipart body is cut short or damaged.'
     );
   }
-  return { fields, bytes };
+  return { fields, chunks };
 }
 
 export async function readUpload(request: FastifyRequest) {
@@ -58,12 +59,12 @@ export async function readUpload(request: FastifyRequest) {
   const declaredBytes = Number(request.headers['content-length']);
   if (declaredBytes > LIMITS.photoBytes + FORM_BYTES) throw tooLarge();
 
-  const { fields, bytes } = await readParts(request);
+  const { fields, chunks } = await readParts(request);
   const input = readInput(photoInputSchema, {
     ...fields,
     lat: coordinate(fields.lat),
     lon: coordinate(fields.lon),
   });
-  if (!bytes) throw invalid({ file: 'Required' });
-  return { input, bytes };
+  if (!chunks) throw invalid({ file: 'Required' });
+  return { input, chunks };
 }

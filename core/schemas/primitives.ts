@@ -1,4 +1,3 @@
-import { isValid, parseISO } from 'date-fns';
 import { number, setLocale, string } from 'yup';
 
 import { LIMITS } from '../limits';
@@ -33,8 +32,17 @@ const INSTANT =
 // A database would reject NUL, and silently replace half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+/** A day that its month does not have rolls over into another month. */
+function startsWithRealDay(text: string) {
+  const [year = 0, month = 0, day = 0] = text
+    .slice(0, 10)
+    .split('-')
+    .map(Number);
+  return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+}
+
 const isRealDate = (pattern: RegExp) => (value?: string | null) =>
-  value == null || (pattern.test(value) && isValid(parseISO(value)));
+  value == null || (pattern.test(value) && startsWithRealDay(value));
 
 export const id = () => string().matches(UUID, 'Must be a lower-case UUID');
 

@@ -10,7 +10,7 @@ const streetTable = (db: Kysely<unknown>, name: string) =>
     .addColumn('state', 'text', required)
     .addColumn('postcode', 'text', required);
 
-export const geocodingMigration: Migration = {
+export const addressTables: Migration = {
   async up(db: Kysely<unknown>) {
     await db.schema
       .createTable('addressSources')
