@@ -7,45 +7,34 @@ set -euo pipefail
 
 [ $# -gt 0 ] || { echo "Usage: $0 COMMAND [ARGUMENT...]" >&2; exit 2; }
 
-# Debian keeps PostgreSQL's own programs off the PATH.
-for folder in /usr/lib/postgresql/*/bin; do PATH=$PATH:$folder; done
-for program in initdb pg_ctl weed curl; do
+for program in weed curl; do
   command -v $program >/dev/null || { echo "Install $program first." >&2; exit 2; }
 done
 
 work=$(mktemp -d)
 weed_pid=
 
-# PostgreSQL refuses to run as root.
-as_postgres() (
-  cd "$work"
-  if [ "$(id -u)" = 0 ]; then runuser -u postgres -- "$@"; else "$@"; fi
-)
-
 stop() {
   [ -z "$weed_pid" ] || { kill -KILL "$weed_pid" && wait "$weed_pid"; } 2>/dev/null || true
-  as_postgres "$(command -v pg_ctl)" -D pg -m immediate stop >/dev/null 2>&1 || true
   rm -rf "$work"
 }
 trap stop EXIT
 
-read -r pg_port s3_port s3_rpc master master_rpc volume volume_rpc filer filer_rpc < <(
+read -r s3_port s3_rpc master master_rpc volume volume_rpc filer filer_rpc < <(
   node -e '
-    const servers = Array.from({ length: 9 }, () => net.createServer());
+    const servers = Array.from({ length: 8 }, () => net.createServer());
     Promise.all(servers.map((s) => events.once(s.listen(0, "127.0.0.1"), "listening")))
       .then(() => console.log(servers.map((s) => s.address().port).join(" ")))
       .then(() => servers.forEach((s) => s.close()));'
 )
 secret=$(node -p 'crypto.randomUUID()')
 
-export TEST_DATABASE_URL=postgres://psf:$secret@127.0.0.1:$pg_port/postgres
 export TEST_S3_ENDPOINT=http://127.0.0.1:$s3_port
 export TEST_S3_BUCKET=psf-test
 export TEST_S3_ACCESS_KEY_ID=psf
 export TEST_S3_SECRET_ACCESS_KEY=$secret
 
 mkdir "$work/s3"
-echo "$secret" >"$work/secret"
 cat >"$work/s3.json" <<JSON
 {"identities": [{"name": "psf", "actions": ["Admin", "Read", "Write"],
   "credentials": [{"accessKey": "psf", "secretKey": "$secret"}]}]}
@@ -57,12 +46,6 @@ weed server -dir="$work/s3" -ip=127.0.0.1 -ip.bind=127.0.0.1 \
   -s3 -s3.port="$s3_port" -s3.port.grpc="$s3_rpc" -s3.port.iceberg=0 \
   -s3.config="$work/s3.json" -s3.localSocket="$work/s3.sock" >"$work/s3.log" 2>&1 &
 weed_pid=$!
-
-[ "$(id -u)" != 0 ] || chown postgres "$work" "$work/secret"
-as_postgres "$(command -v initdb)" -D pg -U psf --pwfile=secret -A scram-sha-256 \
-  -E UTF8 --locale=C --no-sync >/dev/null
-as_postgres "$(command -v pg_ctl)" -D pg -l pg.log -w start \
-  -o "-p $pg_port -c listen_addresses=127.0.0.1 -c unix_socket_directories=" >/dev/null
 
 s3_put() {
   curl -fs -m 20 -o /dev/null -X PUT --noproxy '*' --aws-sigv4 aws:amz:us-east-1:s3 \
@@ -81,4 +64,4 @@ do
   sleep 0.5
 done
 
-"$@"
+"$(dirname "$0")/with-postgres.sh" "$@"
