@@ -1,7 +1,12 @@
-import { type Expression, type Kysely, PostgresAdapter, sql } from 'kysely';
+import {
+  type Expression,
+  type Kysely,
+  PostgresIntrospector,
+  sql,
+} from 'kysely';
 
 export const isPostgres = <Schema>(db: Kysely<Schema>) =>
-  db.getExecutor().adapter instanceof PostgresAdapter;
+  db.introspection instanceof PostgresIntrospector;
 
 /** A text column that sorts by bytes, so that an index can find a prefix. */
 export const byteOrderedText = <Schema>(db: Kysely<Schema>) =>

@@ -25,10 +25,11 @@ export const prepared =
   <Row>(build: (db: Db, slot: Slots<Values>) => Compilable<Row>) => {
     const byDialect = new Map<boolean, CompiledQuery<Row>>();
     return async (db: Db, values: Values) => {
+      const dialect = isPostgres(db);
       const query =
-        byDialect.get(isPostgres(db)) ??
+        byDialect.get(dialect) ??
         build(db, (name) => sql`${new Slot(name)}`).compile();
-      byDialect.set(isPostgres(db), query);
+      byDialect.set(dialect, query);
       const parameters = query.parameters.map((value) =>
         value instanceof Slot ? values[value.name] : value
       );

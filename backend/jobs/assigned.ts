@@ -16,15 +16,19 @@ const versionOf = (count: unknown, sum: unknown) => `${count}-${sum ?? 0}`;
 
 export async function listAssignedJobs(db: Db, userId: string) {
   const rows = await selectJobs(db)
-    .select('revision')
+    .select(['seq', 'revision'])
     .where(onListOf(userId))
-    .orderBy('dueDate')
-    .orderBy('seq')
     .execute();
+  // Sorted here, so that rows are read while the database is still sending.
+  rows.sort(
+    (a, b) =>
+      Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate) ||
+      a.seq - b.seq
+  );
   const sum = rows.reduce((total, row) => total + row.revision, 0);
   return {
     version: versionOf(rows.length, sum),
-    jobs: rows.map((row) => toJob(row, 'revision')),
+    jobs: rows.map(toJob),
   };
 }
 

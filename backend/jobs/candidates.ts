@@ -26,22 +26,16 @@ const keysIn = (db: Db, { heading, term }: Run) =>
 /** The jobs of the first run that is shorter than `limit`, newest first. */
 export async function jobsInShortRun(db: Db, runs: Run[], limit: number) {
   for (const run of runs) {
-    // One string costs a tenth of what as many rows would.
-    const joined = sql<string>`string_agg(cast("jobSeq" as text), ',')`;
+    // One string is read several times faster than as many rows.
+    const joined = sql<string | null>`case when count(*) < ${limit}
+      then coalesce(string_agg(cast("jobSeq" as text), ','), '') end`;
     const { list } = await db
       .selectFrom(keysIn(db, run).limit(limit).as('keys'))
-      .select(
-        sql<
-          string | null
-        >`case when count(*) < ${limit} then coalesce(${joined}, '') end`.as(
-          'list'
-        )
-      )
+      .select(joined.as('list'))
       .executeTakeFirstOrThrow();
-    if (list !== null)
-      return new Int32Array(JSON.parse(`[${list}]`) as number[])
-        .sort()
-        .reverse();
+    if (list === null) continue;
+    const seqs: number[] = JSON.parse(`[${list}]`);
+    return new Int32Array(seqs).sort().reverse();
   }
   return null;
 }

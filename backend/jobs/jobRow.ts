@@ -67,15 +67,17 @@ export const selectJobs = (db: Db) =>
     .$narrowType<{ status: Job['status'] }>();
 
 /**
- * Reuses the row, and blanks a column that a list selected for its own use.
- * JSON leaves that out, at a fraction of the cost of a copy without it.
+ * Reuses the row, and blanks the columns that a list selected for its own use.
+ * JSON leaves those out, at a fraction of the cost of a copy without them.
  */
-export const toJob = (
-  row: Omit<Job, 'documents'> & { documents: string },
-  extra?: 'seq' | 'revision'
-): Job =>
-  Object.assign(
-    row,
-    { documents: JSON.parse(row.documents) },
-    extra && { [extra]: undefined }
-  );
+export function toJob(
+  row: Omit<Job, 'documents'> & {
+    documents: string;
+    seq?: number;
+    revision?: number;
+  }
+): Job {
+  if (row.seq !== undefined) row.seq = undefined;
+  if (row.revision !== undefined) row.revision = undefined;
+  return Object.assign(row, { documents: JSON.parse(row.documents) });
+}

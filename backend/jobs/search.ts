@@ -39,13 +39,14 @@ function matchesOf(db: Db, terms: string[], { status, cursor }: Search) {
     .select('seq')
     .where(hasTerms(terms))
     .limit(PAGE_SIZE + 1);
-  const isLater = sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`;
-  return status === 'open'
-    ? (seq ? matches.where(isLater) : matches).orderBy('dueDate').orderBy('seq')
-    : (seq ? matches.where('seq', '<', Number(seq)) : matches).orderBy(
-        'seq',
-        'desc'
-      );
+  const isOpen = status === 'open';
+  const ordered = isOpen
+    ? matches.orderBy('dueDate').orderBy('seq')
+    : matches.orderBy('seq', 'desc');
+  const isLater = isOpen
+    ? sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`
+    : sql<boolean>`seq < ${Number(seq)}`;
+  return cursor ? ordered.where(isLater) : ordered;
 }
 
 const isListed = (column: Expression<string>, status?: JobStatus) =>
@@ -106,5 +107,5 @@ export async function searchJobs(
     ? await readCandidates(db, terms, search, candidates)
     : await readInOrder(db, terms, search);
   const page = pageOf(rows, ({ seq, dueDate }) => `${seq}_${dueDate}`);
-  return { ...page, items: page.items.map((row) => toJob(row, 'seq')) };
+  return { ...page, items: page.items.map(toJob) };
 }

@@ -53,15 +53,14 @@ export const detailSchema = object({
 /** One answer: a catalogue key or a coordinator's question, and its text. */
 export type Detail = InferType<typeof detailSchema>;
 
-export const basisSchema = streetAddressSchema.concat(pinSchema).shape({
-  recipientName: filledText(),
-  rules: array(ruleSchema.required()).required(),
-});
 /**
  * What an attempt was recorded against. The rules are unmerged, because an
  * edit can change the outcome.
  */
-export type Basis = InferType<typeof basisSchema>;
+export const basisSchema = streetAddressSchema.concat(pinSchema).shape({
+  recipientName: filledText(),
+  rules: array(ruleSchema.required()).required(),
+});
 
 const reason = string().oneOf(NON_SERVICE_REASONS).nullable();
 const details = array(detailSchema.required());
