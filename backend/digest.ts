@@ -1,7 +1,8 @@
-import { createHash } from 'node:crypto';
+import { createHash, hash } from 'node:crypto';
 
 export function sha256Of(content: string | Buffer | Buffer[]) {
-  const hash = createHash('sha256');
-  for (const piece of [content].flat()) hash.update(piece);
-  return hash.digest('hex');
+  if (!Array.isArray(content)) return hash('sha256', content);
+  const sum = createHash('sha256');
+  for (const chunk of content) sum.update(chunk);
+  return sum.digest('hex');
 }
