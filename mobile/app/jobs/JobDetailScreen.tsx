@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
 import type { ScrollView } from 'react-native';
 
@@ -21,7 +21,6 @@ import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import { useRules } from '@/lib/hooks/useJobs';
-import { useHasDraft } from '@/lib/hooks/useOutbox';
 import { useIsCoordinator, useShownJob } from '@/lib/hooks/useShownJob';
 import { coordinatesText } from '@/lib/jobs/presentation';
 
@@ -37,13 +36,7 @@ export default function JobDetailScreen({
   const officeRules = useOfficeRules(fetched !== null).data;
   // A job on this device keeps the rules of the last sync.
   const rules = (fetched && officeRules) ?? syncedRules;
-
-  // Back from the form, its draft or its saved attempt must be in view.
   const scroll = useRef<ScrollView>(null);
-  const hasDraft = useHasDraft(jobId);
-  useEffect(() => {
-    if (hasDraft) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [hasDraft]);
 
   if (!job) {
     return (
@@ -94,7 +87,10 @@ export default function JobDetailScreen({
         job={job}
         rules={rules}
       />
-      <LocalWork jobId={jobId} />
+      <LocalWork
+        jobId={jobId}
+        scroll={scroll}
+      />
       {job.instructions !== '' && (
         <Fact
           label={t('jobs.detail.instructions')}

@@ -1,4 +1,6 @@
-import { View } from 'react-native';
+import { type RefObject, useEffect } from 'react';
+
+import { type ScrollView, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
@@ -11,13 +13,23 @@ import { recordedTime } from '@/lib/utils/timeText';
 
 const SYNCED_SHOWN = 2;
 
+interface LocalWorkProps {
+  jobId: string;
+  scroll: RefObject<ScrollView | null>;
+}
+
 /** A job's draft and the attempts saved on this device, newest first. */
-export function LocalWork({ jobId }: { jobId: string }) {
+export function LocalWork({ jobId, scroll }: LocalWorkProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftStart = useOutboxValue(
     ({ drafts }) => drafts.find((draft) => draft.jobId === jobId)?.createdAt
   );
+  // Back from the form, its draft or its saved attempt must be in view.
+  useEffect(() => {
+    if (draftStart) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [draftStart, scroll]);
+
   // Older synced attempts are for Attempt History.
   const attempts = [...useLocalAttempts(jobId)]
     .reverse()
