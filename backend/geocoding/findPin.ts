@@ -154,7 +154,7 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   if (await isFarFromTown(zip, address.city)) {
     throw new GeocodingError(
       'postcode',
-      `${postcode} is the ZIP code of ${zip.town}, far from ${address.city.trim()}. Check both, or give coordinates.`
+      `${postcode} is the ZIP code of ${zip.town}, far from ${address.city.trim()}. Check both. If they are right, give ${zip.town} as the city, or give coordinates.`
     );
   }
   return { ...centre, pinSource: 'zip' };

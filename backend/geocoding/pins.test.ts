@@ -94,6 +94,14 @@ describe('with nothing imported', () => {
     async (city) => expect(await sourceFor('1 A St', { city })).toBe('zip')
   );
 
+  it.each([
+    ['Brentwood', 'CA', '90049'],
+    ['Clinton', 'MI', '48038'],
+    ['Washington', 'NJ', '08080'],
+  ])('takes %s, %s despite a distant namesake', async (city, state, postcode) =>
+    expect(await sourceFor('1 A St', { city, state, postcode })).toBe('zip')
+  );
+
   it.each(['10001', '00000', '09012'])(
     'gives Texas no pin in %s',
     async (zip) => {

@@ -12,6 +12,9 @@ export interface ZipCentre extends Point {
 /** Well past the reach of one ZIP code, in all but the emptiest country. */
 const ANOTHER_TOWN_M = 80_000;
 
+/** A smaller town may have a namesake, as Brentwood has in Los Angeles. */
+const CITY_FROM_ZIP_CODES = 3;
+
 let table: Buffer | undefined;
 
 // Importing the package builds 41,000 objects and adds 100 MB to the process.
@@ -36,15 +39,15 @@ export async function findZipCentre(zip: string): Promise<ZipCentre | null> {
 }
 
 /**
- * Whether the state has a postal town of this name, and only far from the ZIP
- * code. Many towns get their mail under a neighbour's name, which proves nothing.
+ * Whether the state has a city of this name, and only far from the ZIP code.
+ * Many towns get their mail under a neighbour's name, which proves nothing.
  */
 export async function isFarFromTown(zip: ZipCentre, town: string) {
   const key = searchKey(town);
   if (key === searchKey(zip.town)) return false;
   table ??= await readTable();
   const mark = `\t${zip.state}\t`;
-  let isKnown = false;
+  let zipCodes = 0;
   for (
     let at = table.indexOf(mark);
     at >= 0;
@@ -53,7 +56,7 @@ export async function isFarFromTown(zip: ZipCentre, town: string) {
     const other = rowAt(table, at);
     if (searchKey(other.town) !== key) continue;
     if (distanceBetween(other, zip) <= ANOTHER_TOWN_M) return false;
-    isKnown = true;
+    zipCodes += 1;
   }
-  return isKnown;
+  return zipCodes >= CITY_FROM_ZIP_CODES;
 }

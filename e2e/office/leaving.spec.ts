@@ -75,6 +75,31 @@ test('what is typed during a slow save is not dropped with the form', async ({
   ]);
 });
 
+test('a change that is undone during a slow save is undone at the office', async ({
+  page,
+  office,
+  server,
+}) => {
+  await signIn(page, office.coordinator);
+  await button(page, 'Users').click();
+  await button(page, /Sam Ortega/).click();
+  await button(page, 'Edit details').click();
+  await page.getByRole('radio', { name: 'Coordinator' }).click();
+  await page.route(
+    '**/api/users/*',
+    async (route) => {
+      await page.getByRole('radio', { name: 'Server' }).click();
+      await route.continue();
+    },
+    { times: 1 }
+  );
+  await failToSave(page, 'Your last changes are not saved yet');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const { items } = await office.get('/users');
+  expect(items.find(({ id }) => id === server.id).role).toBe('server');
+});
+
 test('forms outlast the end of a session, for their own user only', async ({
   page,
   office,

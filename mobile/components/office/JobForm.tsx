@@ -11,7 +11,7 @@ import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useJobStore } from '@/lib/hooks/office/useJobStore';
 import { usePinCheck } from '@/lib/hooks/office/usePin';
 import {
-  jobResolver,
+  jobResolverFor,
   jobValuesOf,
   spreadAddress,
   toJobInput,
@@ -43,7 +43,7 @@ export function JobForm({ job, exits }: JobFormProps) {
     record: job,
     valuesOf: jobValuesOf,
     tidied: spreadAddress,
-    resolver: jobResolver,
+    resolver: jobResolverFor(job),
     save: async (values, target) => {
       await checkPin(values, target.opened);
       return store.save(toJobInput(values, target.opened), target);

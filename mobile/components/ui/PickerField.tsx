@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Field, type FieldProps, underline } from './Field';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
+import { canFocusButtons } from './webFocus';
 
 /** What a form needs of a control, to bring its error into view. */
 export type FocusRef = (control: { focus(): void } | null) => void;
@@ -34,7 +35,7 @@ export function PickerField({
   return (
     <Field {...field}>
       <Pressable
-        ref={ref}
+        ref={canFocusButtons ? ref : undefined}
         role="button"
         aria-label={`${field.label}: ${text}`}
         accessibilityHint={field.error}

@@ -14,3 +14,5 @@ export function useFocusReturn() {
     [opener]
   );
 }
+
+export const canFocusButtons = true;

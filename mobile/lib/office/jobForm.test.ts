@@ -7,7 +7,7 @@ import '@/translation';
 import { hasNews, keepMine } from './forms';
 import {
   doubtAbout,
-  jobResolver,
+  jobResolverFor,
   jobValuesOf,
   spreadAddress,
   toJobInput,
@@ -24,7 +24,7 @@ const pinSent = (job, change) => {
 };
 
 async function faultsOf(values) {
-  const { errors } = await jobResolver(values, undefined, {});
+  const { errors } = await jobResolverFor()(values, undefined, {});
   return Object.fromEntries(
     Object.entries(errors).map(([field, { message }]) => [field, message])
   );
@@ -157,4 +157,12 @@ describe('two coordinators editing at once', () => {
     expect(hasNews(opened, mine, opened)).toBe(false);
     expect(hasNews(opened, mine, mine)).toBe(false);
   });
+});
+
+it('does not question a stored street, however it was written', async () => {
+  const stored = aJob({ addressLine: '350 5th Ave, New York 10118' });
+  const errorsWith = async (job) =>
+    (await jobResolverFor(job)(jobValuesOf(stored), undefined, {})).errors;
+  expect(await errorsWith(stored)).toEqual({});
+  expect(await errorsWith(undefined)).toHaveProperty('addressLine');
 });

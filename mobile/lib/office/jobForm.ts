@@ -155,12 +155,15 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
 }
 
 /** What is wrong with text that the schema never sees, or words badly. */
-function typingFaults({ addressLine, coordinates, dueDate }: JobValues) {
+function typingFaults(values: JobValues, job?: Job) {
+  const { addressLine, coordinates, dueDate } = values;
+  const isStreetNew = addressLine !== job?.addressLine;
   const typed = parseCoordinates(coordinates);
   return {
-    ...(splitAddress(addressLine) === 'unclear' && {
-      addressLine: t('office.job.unclearAddress'),
-    }),
+    ...(isStreetNew &&
+      splitAddress(addressLine) === 'unclear' && {
+        addressLine: t('office.job.unclearAddress'),
+      }),
     ...(!typed.ok &&
       coordinates.trim() !== '' && {
         coordinates: t(`office.pin.fault.${typed.reason}`),
@@ -172,8 +175,7 @@ function typingFaults({ addressLine, coordinates, dueDate }: JobValues) {
   };
 }
 
-export const jobResolver = resolverFor<JobValues>(
-  jobInputSchema,
-  toJobInput,
-  typingFaults
-);
+export const jobResolverFor = (job?: Job) =>
+  resolverFor<JobValues>(jobInputSchema, toJobInput, (values) =>
+    typingFaults(values, job)
+  );

@@ -13,6 +13,11 @@ it.each([
   ['1 Elm St\nWaco TX 76701\nUnited States', '1 Elm St|Waco|TX|76701'],
   ['1 Elm St, Wheeling, West Virginia 26003', '1 Elm St|Wheeling|WV|26003'],
   ['300 E St NW, Washington, D.C. 20001', '300 E St NW|Washington|DC|20001'],
+  [
+    '1 Elm St, Houston, Harris County, Texas 77002',
+    '1 Elm St|Houston|TX|77002',
+  ],
+  ['1 Elm St, Ste. Genevieve, MO 63670', '1 Elm St|Ste. Genevieve|MO|63670'],
   ['9 Calle Niño, Cañon City, CO', '9 Calle Niño|Cañon City|CO|'],
 ])('splits %j', (typed, parts) => {
   expect(Object.values(splitAddress(typed)).join('|')).toBe(parts);
@@ -34,6 +39,9 @@ it.each([
   '1001 Preston St Houston, TX 77002',
   '1001 Preston St Houston TX 77002',
   '1 Elm St, Apt B Waco, TX 76701',
+  '1 Elm St, Ste B Waco, TX 76701',
+  '1 Elm St, #B Waco TX 76701',
+  '1 Elm St, Harris County, TX 77002',
 ])('does not guess where the city begins in %j', (typed) => {
   expect(splitAddress(typed)).toBe('unclear');
 });

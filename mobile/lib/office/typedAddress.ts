@@ -13,7 +13,9 @@ const STATE = new RegExp(
   `(,?) ([a-z]\\.?[a-z]|${Object.values(STATE_NAMES).join('|')})\\.?$`,
   'i'
 );
-const NO_CITY = /\d|^(apt|apartment|suite|unit)\b/i;
+const NO_CITY = /\d|^#|^(apt|apartment|suite|unit|ste\.? \w)\b/i;
+// A petition names it between the city and the state.
+const COUNTY = /, [^,\d]+ (county|parish)$/i;
 
 /** On one line, with a comma where each line ended. */
 export const oneLine = (typed: string) =>
@@ -35,7 +37,7 @@ export function splitAddress(typed: string): Address | 'unclear' | null {
   const state = STATE_CODES.get(searchKey(named?.[2] ?? ''));
   if (!named || !state) return null;
 
-  const parts = beforeZip.slice(0, named.index).split(', ');
+  const parts = beforeZip.slice(0, named.index).replace(COUNTY, '').split(', ');
   const city = parts.pop() ?? '';
   // With no ZIP code, "12 Oak Ct" is a street and not in Connecticut.
   const hasCity = parts.length > 0 && !NO_CITY.test(city);

@@ -94,8 +94,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   const finish = (saved: Edited[Kind], sent: Values) => {
     const typed = form.getValues();
     if (isSame(sent, typed)) return onSaved(saved);
-    // Only a record that can go stale needs its new version.
-    if (reread) rebase(saved, typed);
+    // The next save is compared with this one. A new user's still creates.
+    if (reread || opened) rebase(saved, typed);
     setFailure(new TypedSince());
   };
 
