@@ -1,10 +1,6 @@
-import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { basename, extname, join } from 'node:path';
-import { ReadableStream } from 'node:stream/web';
-import type * as Shapefile from 'shapefile';
 
 import { isInUnitedStates } from '@psf/core';
 
@@ -55,14 +51,10 @@ function toRange(
 }
 
 async function* readRanges(folder: string, state: string) {
-  // The package's Node build decodes text in JavaScript, with far more garbage.
-  const shapefile = createRequire(import.meta.url)(
-    'shapefile/dist/shapefile.js'
-  ) as typeof Shapefile;
-  const part = (extension: string) =>
-    ReadableStream.from(createReadStream(join(folder, `part.${extension}`)));
-  const shapes = await shapefile.openShp(part('shp'));
-  const table = await shapefile.openDbf(part('dbf'), { encoding: 'utf-8' });
+  // Loaded here, since a serving backend has no use for its encoding tables.
+  const { openDbf, openShp } = await import('shapefile');
+  const shapes = await openShp(join(folder, 'part.shp'));
+  const table = await openDbf(join(folder, 'part.dbf'), { encoding: 'utf-8' });
   try {
     for (let record = 1; ; record++) {
       const [shape, row] = [await shapes.read(), await table.read()];

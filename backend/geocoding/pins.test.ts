@@ -174,6 +174,12 @@ describe('address ranges', () => {
     expect(await pinFor(line)).toEqual({ lat, lon, pinSource: 'range' });
   });
 
+  it('keep the accents of a street', async () => {
+    const fields = { ...ELM.fields, FULLNAME: 'Cañon Dr' };
+    await load({ 'a.zip': tigerZip([{ ...ELM, fields }]) });
+    expect(await sourceFor('151 Canon Dr')).toBe('range');
+  });
+
   it('hold only their own numbers', async () => {
     const odd = { LFROMHN: '37-01', LTOHN: '37-99', RFROMHN: '' };
     const fields = { ...ELM.fields, ...odd };
