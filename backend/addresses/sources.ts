@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import type { Db } from '../db';
+import { inChunks } from '../db/batched';
 import { isPostgres } from '../db/portable';
 import type { PointEntry, RangeEntry } from './addressFile';
 
@@ -52,10 +53,8 @@ export async function addEntries(
 ) {
   // In the index's order, each write dirties a few pages and not thousands.
   entries.sort(({ street: a }, { street: b }) => Number(a > b) - Number(a < b));
-  for (let at = 0; at < entries.length; at += ROWS_PER_WRITE) {
-    const rows = entries
-      .slice(at, at + ROWS_PER_WRITE)
-      .map((entry) => ({ sourceId, ...entry }));
+  for (const chunk of inChunks(entries, ROWS_PER_WRITE)) {
+    const rows = chunk.map((entry) => ({ sourceId, ...entry }));
     const points = rows.filter((row) => 'house' in row);
     const ranges = rows.filter((row) => 'path' in row);
     const insert = (
