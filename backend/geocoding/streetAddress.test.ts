@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -7,6 +8,7 @@ import {
   splitAddressLine,
   streetKey,
 } from './streetAddress';
+import { SHORT_SPELLINGS } from './streetWords';
 
 function keyOf(line: string) {
   const parts = splitAddressLine(line);
@@ -81,4 +83,16 @@ describe('an address line', () => {
   ])('%j names no one door', (line) => {
     expect(splitAddressLine(line)).toBeUndefined();
   });
+});
+
+// A change here needs a migration of the streets that are already imported.
+it('shortens every word as stored street keys have it', () => {
+  const pairs = [...SHORT_SPELLINGS]
+    .filter(([word, short]) => word !== short)
+    .map((pair) => pair.join(' '))
+    .sort();
+  expect([pairs.length, hash('sha256', pairs.join('\n'))]).toEqual([
+    366,
+    '6ca037e80868f567fcc3ae27536470627081aa0ecdd0a88ea3f7c37c422aa7b4',
+  ]);
 });

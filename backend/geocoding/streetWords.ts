@@ -1,4 +1,9 @@
-import { streetTypeMap } from '@sroussey/parse-address/dist/maps/us/street-type.js';
+import uspsSuffixes from 'street-types';
+
+import { searchKey } from '@psf/core';
+
+// Imported streets are stored in these spellings, and would stop matching if
+// one changed. So package.json names one exact version of the list.
 
 /** The words that end a street's name, and that people often leave off. */
 export const STREET_TYPES = (
@@ -9,13 +14,37 @@ export const STREET_TYPES = (
 /** These are named for directions, never letters: `E Fwy` is East Freeway. */
 export const THROUGH_ROADS = 'byp expy fwy hwy loop pkwy tpke'.split(' ');
 
-/** The package would make one street of Bay and Bayou, or Ben and Bend. */
-const NAMES_IN_THEIR_OWN_RIGHT =
-  /^(allee|ally|bay|bea|ben|bergs?|blak|blank|bran|burgs?|cent|cr|express|la|villa)$/;
+/** USPS would make one street of Ally and Alley, or Cent and Center. */
+const KEPT_AS_WRITTEN =
+  /^(allee|ally|bluffs|brooks|burgs?|cent|express|falls|mdw|trailer)$/;
 
 /** Nor is Brooks Street the same as Brook Street. */
 const losesPlural = (word: string, short: string) =>
   /[^s]s$/.test(word) && !short.endsWith('s');
+
+/** In common use, though not on the USPS list. */
+const OTHER_SPELLINGS = {
+  bgs: 'brg',
+  bldg: 'bld building buildng',
+  blf: 'bl',
+  blvd: 'boulev boulevd boulvd bvd',
+  bnd: 'bd',
+  cres: 'crecent cresent crscnt',
+  crk: 'ck',
+  cswy: 'causway',
+  ct: 'crt',
+  falls: 'fls',
+  hts: 'height hgts',
+  hvn: 'havn',
+  park: 'pk',
+  plns: 'plaines',
+  pr: 'prarie',
+  stra: 'strave',
+  ter: 'te',
+  tpke: 'tpk trpk',
+  trl: 'tr',
+  xing: 'crssing',
+};
 
 const ORDINALS =
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh ' +
@@ -24,9 +53,18 @@ const ORDINALS =
 
 /** Each spelling of a word, and the one that stands for them all. */
 export const SHORT_SPELLINGS = new Map<string, string>([
-  ...Object.entries(streetTypeMap).filter(
-    ([word, short]) =>
-      !NAMES_IN_THEIR_OWN_RIGHT.test(word) && !losesPlural(word, short)
+  ...uspsSuffixes
+    .flatMap(({ suffix, abbrs, standardAbbr }) =>
+      [suffix, ...abbrs].map(
+        (word) => [searchKey(word), searchKey(standardAbbr)] as const
+      )
+    )
+    .filter(
+      ([word, short]) =>
+        !KEPT_AS_WRITTEN.test(word) && !losesPlural(word, short)
+    ),
+  ...Object.entries(OTHER_SPELLINGS).flatMap(([short, words]) =>
+    words.split(' ').map((word) => [word, short] as const)
   ),
   ...ORDINALS.split(' ').map((word, at) => [word, `${at + 1}`] as const),
   ['saint', 'st'],
