@@ -102,6 +102,15 @@ describe('with nothing imported', () => {
     expect(await sourceFor('1 A St', { city, state, postcode })).toBe('zip')
   );
 
+  it.each([
+    ['Lehi', 'UT', '84048', 40.4086, -111.9308],
+    ['Honolulu', 'HI', '96860', 21.316, -157.8677],
+    ['Kailua', 'HI', '96863', 21.316, -157.8677],
+  ])('knows %s, %s %s', async (city, state, postcode, lat, lon) => {
+    const pin = await pinFor('1 A St', { city, state, postcode });
+    expect(pin).toEqual({ lat, lon, pinSource: 'zip' });
+  });
+
   it.each(['10001', '00000', '09012'])(
     'gives Texas no pin in %s',
     async (zip) => {
