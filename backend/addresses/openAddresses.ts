@@ -148,7 +148,7 @@ export async function* readOpenAddresses(path: string): AddressFile {
     } else {
       state ||= point.state;
       if (!state && point.postcode) {
-        state = (await findZipCentre(point.postcode))?.state;
+        state = findZipCentre(point.postcode)?.state;
       }
       yield point;
     }

@@ -1,18 +1,9 @@
-import { searchWords, stateName } from '@psf/core';
+import { stateName } from '@psf/core';
 
 import { type County, countiesIn } from './countyAtlas';
 import { GeocodingError } from './geocodingError';
+import { placeWords } from './placeWords';
 import { listChoices, suggest } from './suggestions';
-
-const SHORT_WORDS = new Map([
-  ['saint', 'st'],
-  ['sainte', 'ste'],
-  ['fort', 'ft'],
-  ['co', 'county'],
-  ['cnty', 'county'],
-  ['cty', 'county'],
-  ['par', 'parish'],
-]);
 
 const KIND =
   'county|parish|city and (?:borough|county)|borough|census area|municipality|municipio|city';
@@ -21,10 +12,7 @@ const KIND_LAST = new RegExp(`^(.+?) (${KIND})$`);
 
 /** Words in one spelling, with `County of Harris` turned round. */
 const plainWords = (text: string) =>
-  searchWords(text.replaceAll('&', ' and '))
-    .map((word) => SHORT_WORDS.get(word) ?? word)
-    .join(' ')
-    .replace(KIND_FIRST, '$2 $1');
+  placeWords(text).join(' ').replace(KIND_FIRST, '$2 $1');
 
 /** Without spaces, since `De Kalb` and `DeKalb` are one county. */
 const squeeze = (words: string) => words.replaceAll(' ', '');

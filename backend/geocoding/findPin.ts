@@ -141,7 +141,7 @@ async function findImported(
 export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   const state = canonicalState(address.state);
   const postcode = address.postcode.trim().slice(0, 5);
-  const zip = await findZipCentre(postcode);
+  const zip = findZipCentre(postcode);
   const centre = zip?.state === state ? { lat: zip.lat, lon: zip.lon } : null;
   const area = {
     states: centre ? [state, ''] : [state],
@@ -151,7 +151,7 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   };
   const imported = await findImported(db, area, address.addressLine);
   if (imported || !zip || !centre) return imported;
-  if (await isFarFromTown(zip, address.city)) {
+  if (isFarFromTown(zip, address.city)) {
     throw new GeocodingError(
       'postcode',
       `${postcode} is the ZIP code of ${zip.town}, far from ${address.city.trim()}. Check both. If they are right, give ${zip.town} as the city, or give coordinates.`

@@ -89,6 +89,18 @@ describe('with nothing imported', () => {
     );
   });
 
+  it.each([
+    ['Saint Louis', 'MO', '63101', '64101'],
+    ['St. Louis', 'MO', '63101', '64101'],
+    ['ST PAUL', 'MN', '55401', '55802'],
+    ['Ft Worth', 'TX', '76102', '77002'],
+    ['Mt. Vernon', 'NY', '10550', '14202'],
+  ])('takes %s, %s in %s, but not %s', async (city, state, near, far) => {
+    const source = (postcode) => sourceFor('1 A St', { city, state, postcode });
+    expect(await source(near)).toBe('zip');
+    await expect(source(far)).rejects.toThrow(`far from ${city}.`);
+  });
+
   it.each(['Katy', 'BELLAIRE', 'Hunters Creek Village'])(
     'takes a Houston ZIP code for %s',
     async (city) => expect(await sourceFor('1 A St', { city })).toBe('zip')

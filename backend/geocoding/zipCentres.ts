@@ -1,7 +1,10 @@
-import { readFile } from 'node:fs/promises';
+import { LRUCache } from 'lru-cache';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Point, distanceBetween, searchKey } from '@psf/core';
+import { type Point, distanceBetween } from '@psf/core';
+
+import { placeWords } from './placeWords';
 
 export interface ZipCentre extends Point {
   state: string;
@@ -14,11 +17,13 @@ const ANOTHER_TOWN_M = 80_000;
 /** A smaller town may have a namesake, as Brentwood has in Los Angeles. */
 const CITY_FROM_ZIP_CODES = 3;
 
-let table: Buffer | undefined;
+let file: Buffer | undefined;
 
-/** A row for each ZIP code, which the build writes. It is searched as it stands. */
-const readTable = () =>
-  readFile(createRequire(import.meta.url).resolve('#zip-centres'));
+/** A row for each ZIP code, written by the build and searched as it stands. */
+const zipTable = () =>
+  (file ??= readFileSync(
+    createRequire(import.meta.url).resolve('#zip-centres')
+  ));
 
 function rowAt(rows: Buffer, at: number): ZipCentre {
   const [start, end] = [rows.lastIndexOf('\n', at) + 1, rows.indexOf('\n', at)];
@@ -28,31 +33,43 @@ function rowAt(rows: Buffer, at: number): ZipCentre {
 }
 
 /** The centre of a five-digit ZIP code. Military ones have no state. */
-export async function findZipCentre(zip: string): Promise<ZipCentre | null> {
-  table ??= await readTable();
+export function findZipCentre(zip: string): ZipCentre | null {
+  const table = zipTable();
   const start = table.indexOf(`\n${zip}\t`);
   return start < 0 ? null : rowAt(table, start + 1);
 }
 
-/**
- * Whether the state has a city of this name, and only far from the ZIP code.
- * Many towns get their mail under a neighbour's name, which proves nothing.
- */
-export async function isFarFromTown(zip: ZipCentre, town: string) {
-  const key = searchKey(town);
-  if (key === searchKey(zip.town)) return false;
-  table ??= await readTable();
-  const mark = `\t${zip.state}\t`;
-  let zipCodes = 0;
+const townKey = (town: string) => placeWords(town).join('');
+
+function readTowns(state: string) {
+  const table = zipTable();
+  const towns = new Map<string, Point[]>();
+  const mark = `\t${state}\t`;
   for (
     let at = table.indexOf(mark);
     at >= 0;
     at = table.indexOf(mark, at + 1)
   ) {
-    const other = rowAt(table, at);
-    if (searchKey(other.town) !== key) continue;
-    if (distanceBetween(other, zip) <= ANOTHER_TOWN_M) return false;
-    zipCodes += 1;
+    const { town, lat, lon } = rowAt(table, at);
+    const key = townKey(town);
+    towns.set(key, [...(towns.get(key) ?? []), { lat, lon }]);
   }
-  return zipCodes >= CITY_FROM_ZIP_CODES;
+  return towns;
+}
+
+/** The centres of each town's ZIP codes. A company works in a few states. */
+const townsByState = new LRUCache({ max: 8, memoMethod: readTowns });
+
+/**
+ * Whether the state has a city of this name, and only far from the ZIP code.
+ * Many towns get their mail under a neighbour's name, which proves nothing.
+ */
+export function isFarFromTown(zip: ZipCentre, town: string) {
+  const key = townKey(town);
+  if (key === townKey(zip.town)) return false;
+  const centres = townsByState.memo(zip.state).get(key) ?? [];
+  return (
+    centres.length >= CITY_FROM_ZIP_CODES &&
+    centres.every((centre) => distanceBetween(centre, zip) > ANOTHER_TOWN_M)
+  );
 }
