@@ -49,7 +49,9 @@ export function addAddressesCommand(program: Command) {
     .command('import')
     .description('import Census TIGER ADDRFEAT zips or OpenAddresses CSV files')
     .argument('<files...>')
-    .action((paths: string[]) => withDatabase((db) => importFiles(db, paths)));
+    .action((paths: string[]) =>
+      withDatabase((db) => importFiles(db, paths), { mayCreate: true })
+    );
   addresses
     .command('list')
     .description('list what is imported')

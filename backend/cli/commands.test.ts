@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { get } from 'node:https';
 import { join } from 'node:path';
@@ -188,5 +188,40 @@ describe('psf user', () => {
         expect.stringMatching(cause),
       ]);
     }
+  });
+});
+
+describe('a command that finds no database', () => {
+  it.each([
+    'user list',
+    'user password a@example.com',
+    'user activate a@example.com',
+    'user deactivate a@example.com',
+    'addresses list',
+    'addresses remove TX/a.csv',
+  ])('refuses to %s, and leaves nothing', async (command) => {
+    const DATA_DIR = join((await emptyStorage()).DATA_DIR, 'data');
+    const { code, stderr } = await psf.run(command.split(' '), { DATA_DIR });
+    expect(stderr).toContain(`There is no database in ${DATA_DIR}.`);
+    expect([code, existsSync(DATA_DIR)]).toEqual([1, false]);
+  });
+
+  function importOne(env) {
+    const file = join(env.DATA_DIR, 'a.csv');
+    writeFileSync(file, 'LON,LAT,ADDRESS,ZIP\n-95.36,29.76,1 Elm St,77002\n');
+    return psf.run(['addresses', 'import', file], env);
+  }
+
+  it.each([
+    ['user add', psf.addCoordinator],
+    ['addresses import', importOne],
+  ])('says where %s created one', async (_command, run) => {
+    const { DATA_DIR } = await emptyStorage();
+    const { code, stderr } = await run({ DATA_DIR });
+    expect(code).toBe(0);
+    expect(stderr).toContain(
+      `Created a new database at ${join(DATA_DIR, 'psf.sqlite')}.`
+    );
+    expect((await run({ DATA_DIR })).stderr).not.toContain('Created');
   });
 });

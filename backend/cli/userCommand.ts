@@ -65,7 +65,9 @@ export function addUserCommand(program: Command) {
     .action((options: Options) =>
       withPassword(options, async (password) => {
         const input = readInput(newUserSchema, { ...options, password });
-        const { record } = await withDatabase((db) => addUser(db, input));
+        const { record } = await withDatabase((db) => addUser(db, input), {
+          mayCreate: true,
+        });
         console.log(`Added ${record.role} ${record.email}`);
       })
     );

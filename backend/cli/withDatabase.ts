@@ -1,12 +1,32 @@
-import { readConfig } from '../config';
+import { existsSync } from 'node:fs';
+
+import { readConfig, sqliteFileIn } from '../config';
 import { type Db, openDatabase } from '../db';
 
 /** Runs one command against the database that the environment names. */
-export async function withDatabase<Result>(work: (db: Db) => Promise<Result>) {
-  const db = await openDatabase(readConfig());
+export async function withDatabase<Result>(
+  work: (db: Db) => Promise<Result>,
+  { mayCreate = false } = {}
+) {
+  const config = readConfig();
+  const file = sqliteFileIn(config.dataDir);
+  // As likely a forgotten setting as a first run.
+  const isNew = !config.databaseUrl && !existsSync(file);
+  if (isNew && !mayCreate) {
+    throw new Error(
+      `There is no database in ${config.dataDir}. Give this command the backend's DATA_DIR or DATABASE_URL.`
+    );
+  }
+  const db = await openDatabase(config);
   try {
     return await work(db);
   } finally {
     await db.destroy();
+    // Last, or an import's progress would scroll it away.
+    if (isNew) {
+      console.error(
+        `Created a new database at ${file}. If the backend uses another, run this again with its DATA_DIR or DATABASE_URL.`
+      );
+    }
   }
 }
