@@ -85,6 +85,14 @@ function readDegrees(cells: Cells, column: Column, line: number) {
   );
 }
 
+/** A spreadsheet writes `12,345`, or `12.345` where it has decimal commas. */
+function ungroupedNumber(cells: Cells) {
+  const grouped = cells('lat').includes(',')
+    ? /^(\d{1,3})\.(\d{3})$/
+    : /^(\d{1,3}),(\d{3})(?:\.0+)?$/;
+  return cells('number').replace(grouped, '$1$2');
+}
+
 // A county's million rows share a few thousand streets and towns.
 const remembered = (read: (text: string) => string) => {
   const known = new LRUCache<string, string>({ max: 50_000, memoMethod: read });
@@ -108,7 +116,7 @@ function toPoint(cells: Cells, line: number): PointEntry | string {
       : 'coordinates outside the United States';
   }
   const parts = cells('number')
-    ? { house: cells('number'), street: cells('street') }
+    ? { house: ungroupedNumber(cells), street: cells('street') }
     : splitAddressLine(cells('address'));
   const house = parts && readHouse(parts.house);
   const street = parts && toStreet(parts.street);

@@ -239,6 +239,18 @@ describe('importing', () => {
     expect(await sourceFor('1 Beacon St', boston)).toBe('point');
   });
 
+  it.each([
+    ['12,345', '-95.36;29.76', 12345],
+    ['2,000.00', '-95.36;29.76', 2000],
+    ['2.000', '-95,36;29,76', 2000],
+    ['2.000', '-95.36;29.76', 2],
+  ])('reads house %s beside %s as %i', async (number, place, house) => {
+    await load({
+      'a.csv': `LON;LAT;NUMBER;STREET;ZIP\n${place};${number};A ST;77002`,
+    });
+    expect(await sourceFor(`${house} A St`)).toBe('point');
+  });
+
   it('counts the rows that name no door', async () => {
     const rows = [MAIN, MAIN.replace('100', ''), '0,0,1,A ST,,,,,77002'];
     const [{ count, skips }] = await load({ 'a.csv': csv(...rows) });
