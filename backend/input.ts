@@ -6,13 +6,10 @@ import {
   ValidationError,
 } from 'yup';
 
-import { quickCheck } from './quickCheck';
 import { Refusal, invalid } from './refusal';
 
 const MOST_LIST_ITEMS = 2000;
 const MOST_FAULTS = 20;
-
-const quickChecks = new WeakMap<object, (value: unknown) => boolean>();
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -49,12 +46,8 @@ export function readInput<Schema extends AnyObjectSchema>(
   input: unknown
 ): InferType<Schema> {
   if (!isRecord(input)) throw invalid({ body: 'Must be a JSON object' });
-  const known = knownFields(schema, input);
-  const passes = quickChecks.get(schema) ?? quickCheck(schema);
-  quickChecks.set(schema, passes);
-  if (passes(known)) return known as InferType<Schema>;
   try {
-    return schema.validateSync(known, {
+    return schema.validateSync(knownFields(schema, input), {
       strict: true,
       abortEarly: false,
       disableStackTrace: true,

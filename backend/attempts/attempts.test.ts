@@ -83,6 +83,10 @@ describe('uploading an attempt', () => {
     expect((await upload(under([{ ...rule, minPhotos: -1 }]))).status).toBe(
       422
     );
+    const astray = { basis: { ...basisOf(job, [rule]), lat: 91 } };
+    expect((await upload(attemptOn(job, astray))).body.fields).toEqual({
+      'basis.lat': 'Must be at most 90',
+    });
     const edited = [{ ...rule, minPhotos: 5 }];
     for (const rules of [edited, edited, [rule], [rule, ...edited]]) {
       expect((await upload(under(rules))).body.basis.rules).toEqual(rules);

@@ -1,8 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
-import { attemptInputSchema } from '@psf/core';
-
 import { SIGNED_IN } from '../auth/guard';
 import {
   callerHas,
@@ -18,6 +16,7 @@ import { asksForOwn } from '../jobs/routes';
 import type { Stores } from '../stores';
 import { historyOfJob, historyOfList, incomingAttempts } from './history';
 import { attemptIntake } from './intake';
+import { readAttempt } from './readAttempt';
 
 const feedQuerySchema = object({ cursor: cursorText(/^\d{1,9}$/) });
 
@@ -27,7 +26,7 @@ export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
   app.post('/attempts', SIGNED_IN, async (request, reply) => {
     const { record, job, isNew } = await storeAttempt({
       user: request.caller,
-      input: readInput(attemptInputSchema, request.body),
+      input: readAttempt(request.body),
       sentAt: request.headers['x-sent-at']?.toString(),
     });
     return sendJson(reply.code(isNew ? 201 : 200), withFields(record, { job }));
