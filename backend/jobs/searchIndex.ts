@@ -6,6 +6,9 @@
 //   ''        every word
 //   'open'    the words of open jobs, and so for each status but served
 //   'mar'     the other words of jobs that have a Maria, a Mark or a Martin
+//
+// The migration in db/searchHeadings.ts files old jobs with this code. Before
+// changing the columns, leave it a copy.
 import type { Db } from '../db';
 import { inChunks } from '../db/batched';
 import type { JobKeysTable, JobsTable } from '../db/tables';
@@ -70,7 +73,12 @@ const keysOf = (jobSeq: number, filed: Iterable<[string, string[]]>) =>
 
 async function addKeys(db: Db, keys: JobKeysTable[]) {
   for (const chunk of inChunks(keys, ROWS_PER_INSERT)) {
-    await db.insertInto('jobKeys').values(chunk).execute();
+    await db
+      .insertInto('jobKeys')
+      .values(chunk)
+      // A stray key must not block a job, or the attempt that changes it.
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
 }
 
