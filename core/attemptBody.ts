@@ -5,8 +5,8 @@ import {
   hasPoorFix,
 } from './attemptCheck';
 import { answerTo, planForm, shownFields } from './attemptForm';
+import type { Draft } from './draft';
 import type { AttemptInput, PhoneFlag } from './schemas/attempt';
-import type { Draft } from './schemas/draft';
 
 /** Answers that have a place of their own in an attempt, outside `details`. */
 const OWN_COLUMNS = ['personServed', 'description', 'notes'];

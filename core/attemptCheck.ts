@@ -1,9 +1,9 @@
 import { type FormPlan, answerTo, shownFields } from './attemptForm';
 import { distanceBetween } from './distance';
+import type { Draft } from './draft';
 import { specOf } from './fields';
 import { LIMITS } from './limits';
 import type { Demand } from './ruleMerge';
-import type { Draft } from './schemas/draft';
 import { text } from './schemas/primitives';
 import { weekdayOf } from './time';
 
@@ -34,8 +34,9 @@ export type FormProblem =
 export const hasPoorFix = ({ fix }: Pick<Draft, 'fix'>, plan: FormPlan) =>
   fix !== null && fix.accuracyM > plan.maxAccuracyM.value;
 
-export const hasEditedTime = (draft: Draft) =>
-  Date.parse(draft.attemptedAt) !== Date.parse(draft.createdAt);
+/** The app itself vouches for two times: the form's start, and the fix's. */
+export const hasEditedTime = ({ attemptedAt, createdAt, fix }: Draft) =>
+  Date.parse(attemptedAt) !== Date.parse(createdAt) && attemptedAt !== fix?.at;
 
 /** "Other" says nothing by itself, so it needs a note. */
 export const hasOtherReason = (draft: Draft) =>

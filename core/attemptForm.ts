@@ -1,7 +1,7 @@
+import type { Draft } from './draft';
 import { CATALOGUE_FIELDS, specOf } from './fields';
 import { type Demand, type Requirements, mergeRules } from './ruleMerge';
 import { OUTCOMES, type Outcome } from './schemas/attempt';
-import type { Draft } from './schemas/draft';
 import type { Job } from './schemas/job';
 import type { Rule } from './schemas/rule';
 

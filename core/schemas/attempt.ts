@@ -61,6 +61,7 @@ export const basisSchema = streetAddressSchema.concat(pinSchema).shape({
   recipientName: filledText(),
   rules: array(ruleSchema.required()).required(),
 });
+export type Basis = InferType<typeof basisSchema>;
 
 const reason = string().oneOf(NON_SERVICE_REASONS).nullable();
 const details = array(detailSchema.required());

@@ -1,15 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/Dialog';
 import { confirmBriefly } from '@/components/ui/toast';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { haptics } from '@/lib/services/haptics';
 
 import { useAttemptState } from './AttemptContext';
@@ -22,10 +18,17 @@ export function LeaveGuard() {
   const isEdit = useAttemptState((state) => state.isEdit);
   const hasInput = useAttemptState((state) => state.hasInput);
   const isAtRisk = useAttemptState((state) => state.isDraftAtRisk);
-  const [exit, setExit] = useState<NavigationAction | null>(null);
 
   const wouldLose = !isSaved && (isEdit ? hasInput : isAtRisk);
-  usePreventRemove(wouldLose, ({ data }) => setExit(data.action));
+  const question = useLeaveGuard(
+    wouldLose,
+    isEdit
+      ? { message: t('attempts.leave.editDetail') }
+      : {
+          title: t('attempts.leave.riskTitle'),
+          message: t('attempts.leave.riskDetail'),
+        }
+  );
 
   useEffect(() => {
     if (!isSaved) return;
@@ -41,24 +44,5 @@ export function LeaveGuard() {
     );
   }, [isSaved, wouldLose, hasInput, navigation, t]);
 
-  if (!exit) return null;
-  const loss = isEdit ? 'edit' : 'risk';
-  return (
-    <Dialog
-      title={t(`attempts.leave.${loss}Title`)}
-      message={t(`attempts.leave.${loss}Detail`)}
-      actions={[
-        { label: t('attempts.leave.stay'), onPress: () => setExit(null) },
-        {
-          label: t('attempts.leave.discard'),
-          variant: 'danger',
-          onPress() {
-            setExit(null);
-            navigation.dispatch(exit);
-          },
-        },
-      ]}
-      onDismiss={() => setExit(null)}
-    />
-  );
+  return question;
 }

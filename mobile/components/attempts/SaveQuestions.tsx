@@ -1,11 +1,14 @@
 import type { ComponentProps } from 'react';
 
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Fix, distanceBetween } from '@psf/core';
 
+import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Fact } from '@/components/ui/Fact';
+import { wallClockOf } from '@/lib/attempts/entries';
 import type { Question } from '@/lib/attempts/saveSteps';
 import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
@@ -19,7 +22,9 @@ import { ConcernBanners } from './ConcernBanners';
  */
 export function SaveQuestions() {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
+  const { store, control } = useOpenAttempt();
+  const wallClock = useController({ control, name: 'wallClock' }).field;
+  const startedAt = useAttemptState(({ draft }) => draft.createdAt);
   const question = useAttemptState((state) => state.question);
   const pin = useAttemptState(({ draft }) => draft.basis);
   const limitM = useAttemptState(({ plan }) => plan.maxAccuracyM.value);
@@ -34,6 +39,13 @@ export function SaveQuestions() {
     store.chooseFix(fix);
     void store.save();
   };
+  const chooseTime = (stamp: string) => () => {
+    store.chooseTime(stamp);
+    wallClock.onChange(wallClockOf(stamp));
+    void store.save();
+  };
+  const stacked = (...choices: ButtonProps[]) =>
+    [goBack, ...choices].map((action) => ({ ...action, className: 'w-full' }));
   const describe = (fix: Fix) =>
     `${distanceText(distanceBetween(fix, pin), pin.pinSource)}, ${accuracyText(fix.accuracyM)}`;
 
@@ -74,6 +86,35 @@ export function SaveQuestions() {
       };
     }
 
+    if (asked.about === 'whichTime') {
+      return {
+        title: t('attempts.whichTime.title'),
+        message: t('attempts.whichTime.detail'),
+        children: (
+          <>
+            <Fact
+              label={t('attempts.whichTime.started')}
+              value={recordedTime(startedAt)}
+            />
+            <Fact
+              label={t('attempts.whichTime.fixed')}
+              value={recordedTime(asked.fixAt)}
+            />
+          </>
+        ),
+        actions: stacked(
+          {
+            label: t('attempts.whichTime.keep'),
+            onPress: chooseTime(startedAt),
+          },
+          {
+            label: t('attempts.whichTime.useFix'),
+            onPress: chooseTime(asked.fixAt),
+          }
+        ),
+      };
+    }
+
     const { fix, here, isStale } = asked;
     const keep = { label: t('attempts.whichFix.keep'), onPress: choose(fix) };
     const renew = here
@@ -101,9 +142,7 @@ export function SaveQuestions() {
         </>
       ),
       // The one nearer the address is the likelier, so it gets the main button.
-      actions: [goBack, ...(isHereNearer ? [keep, renew] : [renew, keep])].map(
-        (action) => ({ ...action, className: 'w-full' })
-      ),
+      actions: isHereNearer ? stacked(keep, renew) : stacked(renew, keep),
     };
   }
 

@@ -12,16 +12,27 @@ import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { Dialog } from './Dialog';
 
-interface DiscardQuestionProps {
+interface Wording {
+  title?: string;
+  message?: string;
+}
+
+interface DiscardQuestionProps extends Wording {
   onStay: () => void;
   onDiscard: () => void;
 }
 
-export function DiscardQuestion({ onStay, onDiscard }: DiscardQuestionProps) {
+export function DiscardQuestion({
+  title,
+  message,
+  onStay,
+  onDiscard,
+}: DiscardQuestionProps) {
   const { t } = useTranslation();
   return (
     <Dialog
-      title={t('common.leave.title')}
+      title={title ?? t('common.leave.title')}
+      message={message}
       onDismiss={onStay}
       actions={[
         { label: t('common.leave.stay'), onPress: onStay },
@@ -36,7 +47,7 @@ export function DiscardQuestion({ onStay, onDiscard }: DiscardQuestionProps) {
 }
 
 /** Asks before a screen's typed text is dropped. Render what it returns. */
-export function useLeaveGuard(isDirty: boolean) {
+export function useLeaveGuard(isDirty: boolean, wording?: Wording) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   useUnloadWarning(isDirty);
@@ -45,6 +56,7 @@ export function useLeaveGuard(isDirty: boolean) {
   return (
     heldAction && (
       <DiscardQuestion
+        {...wording}
         onStay={() => setHeldAction(null)}
         onDiscard={() => {
           setHeldAction(null);

@@ -50,6 +50,43 @@ describe('a draft', () => {
   });
 });
 
+describe('a draft resumed two days later', () => {
+  async function resumed() {
+    const form = await openPosted();
+    form.standAt(0);
+    vi.advanceTimersByTime(48 * HOUR_MS);
+    const again = await form.relaunchAndResume();
+    again.standAt(2);
+    return again;
+  }
+
+  it.each([
+    ['the start', (draft) => draft.createdAt],
+    ['the new fix', (draft) => draft.fix.at],
+  ])('asks for its time, and takes that of %s unflagged', async (_, timeOf) => {
+    const form = await resumed();
+    await form.shoot();
+    await form.store.save();
+    const { draft, question } = form.state;
+    expect(question).toEqual({ about: 'whichTime', fixAt: draft.fix.at });
+
+    form.store.chooseTime(timeOf(draft));
+    await form.store.save();
+    expect(form.saved).toMatchObject({
+      attemptedAt: timeOf(draft),
+      createdAt: draft.createdAt,
+      flags: [],
+    });
+  });
+
+  it('keeps its time unasked along with its old fix', async () => {
+    const form = await resumed();
+    form.store.chooseFix(form.state.draft.fix);
+    await form.store.save();
+    expect(form.saved.attemptedAt).toBe(form.saved.createdAt);
+  });
+});
+
 describe('Save', () => {
   it('makes one attempt of a double tap', async () => {
     const form = await openPosted();

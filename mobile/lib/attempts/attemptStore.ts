@@ -17,7 +17,7 @@ import { type FormFacts, review } from './attemptState';
 import { type Entries, stampAt } from './entries';
 import { currentPosition, doubtFix, isStale } from './fixTracker';
 import { createFixWatch } from './fixWatch';
-import { nextHurdle } from './saveSteps';
+import { doubtTime, nextHurdle } from './saveSteps';
 
 /** How a form came to be open. An edit brings the flags it was saved with. */
 export type Opening =
@@ -42,6 +42,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
   const savedFlags = isEdit ? opening.flags : [];
   const listeners = new Set<() => void>();
   let chosenFix: Fix | null = null;
+  let timeChosenFor: Fix | null = null;
 
   let facts: FormFacts = {
     draft: opening.draft,
@@ -119,6 +120,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
     if (facts.progress !== 'open' || lacks) return;
 
     const isFixSettled = isEdit || draft.fix === chosenFix;
+    const isTimeSettled = isEdit || draft.fix === timeChosenFor;
     const isPoor = hasPoorFix(draft, plan) && !facts.isPoorFixAccepted;
     const hurdle = nextHurdle({
       problems,
@@ -126,6 +128,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
         ? null
         : doubtFix(gps.current(), limitM(), Date.now()),
       poorAccuracyM: isPoor && draft.fix ? draft.fix.accuracyM : null,
+      laterFixAt: isTimeSettled ? null : doubtTime(draft),
       concerns: isConfirmed
         ? []
         : concerns.filter(({ flag }) => !savedFlags.includes(flag)),
@@ -174,7 +177,14 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
       chosenFix = fix;
       gps.hold(fix);
     },
-    acceptPoorFix: () => update({ isPoorFixAccepted: true }),
+    acceptPoorFix() {
+      if (facts.draft.fix) gps.hold(facts.draft.fix);
+      update({ isPoorFixAccepted: true });
+    },
+    chooseTime(attemptedAt: string) {
+      timeChosenFor = facts.draft.fix;
+      void changeDraft({ attemptedAt });
+    },
 
     setCameraDenied: (isCameraDenied: boolean) => update({ isCameraDenied }),
     /** Rejects, adding nothing, when the picture was not taken or not stored. */

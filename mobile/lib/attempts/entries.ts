@@ -17,7 +17,7 @@ export interface Entries extends Pick<
   wallClock: string;
 }
 
-const wallClockOf = (stamp: string) => stamp.slice(0, 16);
+export const wallClockOf = (stamp: string) => stamp.slice(0, 16);
 
 /**
  * Every field that any outcome could show. The form names an answer by its

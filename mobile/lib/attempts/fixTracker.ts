@@ -79,11 +79,11 @@ export function renew(tracker: Tracker, limitM: number, now: number): Tracker {
   return live ? takeReading(renewing, live, limitM) : renewing;
 }
 
-/** Ends a wait, so that a reading from the road cannot move a fix later. */
-export const stopWaiting = (tracker: Tracker): Tracker =>
-  tracker.mode === 'refreshing' || tracker.mode === 'renewing'
-    ? { ...tracker, mode: 'seeking' }
-    : tracker;
+/** Holds even a poor fix, so that a reading from the road cannot replace it. */
+export const stopWaiting = ({ fix, live }: Tracker): Tracker => ({
+  ...startTracker(fix),
+  live,
+});
 
 /** How far a good live reading is from the fix, when that is far enough to say. */
 export function movedSinceFix({ fix, live }: Tracker, limitM: number) {

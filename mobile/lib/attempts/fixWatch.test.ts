@@ -64,6 +64,27 @@ describe('the fix', () => {
   });
 });
 
+describe.each([
+  ['accepted', (form) => form.store.acceptPoorFix(), 0],
+  ['left for 30 s', () => pass(30), 0],
+  ['slow to come, and left for 30 s', () => pass(30), 45],
+])('a poor fix at the door, %s', (_, settle, delay) => {
+  it('is not replaced from the road', async () => {
+    const form = await openPosted();
+    pass(delay);
+    form.standAt(0, 150);
+    settle(form);
+    form.standAt(1000, 400);
+    form.standAt(2000);
+    await form.store.save();
+    expect(form.state.question).toMatchObject({
+      about: 'whichFix',
+      fix: { lat: north(0) },
+      here: { lat: north(2000) },
+    });
+  });
+});
+
 describe('a form opened in the car, a street away', () => {
   it('moves to the door with the first photo, and with no other', async () => {
     const form = await openPosted();

@@ -65,7 +65,10 @@ export function createFixWatch(options: FixWatchOptions) {
       onAccess: handleAccess,
       onReading(reading) {
         const live = toFix(reading, Date.now());
-        if (live) update(takeReading(gps, live, limitM()));
+        if (!live) return;
+        // A first fix that comes late gets its own time to improve.
+        if (!gps.fix && gps.isWaitOver) wait();
+        update(takeReading(gps, live, limitM()));
       },
     });
   }

@@ -1,11 +1,12 @@
-import type { Concern, FormProblem } from '@psf/core';
+import type { Concern, Draft, FormProblem } from '@psf/core';
 
-import type { FixDoubt } from './fixTracker';
+import { type FixDoubt, isStale } from './fixTracker';
 
 /** What Save asks before it stores anything. */
 export type Question =
   | ({ about: 'whichFix' } & FixDoubt)
   | { about: 'lowAccuracy'; accuracyM: number }
+  | { about: 'whichTime'; fixAt: string }
   | { about: 'concerns'; concerns: Concern[] };
 
 /** What the server has yet to put right or agree to. */
@@ -13,23 +14,32 @@ interface Unsettled {
   problems: FormProblem[];
   doubt: FixDoubt | null;
   poorAccuracyM: number | null;
+  laterFixAt: string | null;
   concerns: Concern[];
 }
+
+/** The fix's time, if the time filled in at the start is too old to go with it. */
+export const doubtTime = ({ fix, attemptedAt, createdAt }: Draft) =>
+  fix && attemptedAt === createdAt && isStale(fix, Date.parse(attemptedAt))
+    ? fix.at
+    : null;
 
 /** The next thing between the server and a saved attempt, if any. */
 export function nextHurdle({
   problems,
   doubt,
   poorAccuracyM,
+  laterFixAt,
   concerns,
 }: Unsettled): Question | 'blocked' | null {
   // A fix from the car may be all that makes the attempt too far, so the fix
-  // is settled before a note is demanded.
+  // and its time are settled before a note is demanded.
   if (problems.some(({ fault }) => fault !== 'unexplained')) return 'blocked';
   if (doubt) return { about: 'whichFix', ...doubt };
   if (poorAccuracyM !== null) {
     return { about: 'lowAccuracy', accuracyM: poorAccuracyM };
   }
+  if (laterFixAt) return { about: 'whichTime', fixAt: laterFixAt };
   if (problems.length > 0) return 'blocked';
   return concerns.length > 0 ? { about: 'concerns', concerns } : null;
 }

@@ -171,6 +171,14 @@ export default {
     keep: 'Keep earlier fix',
     useHere: 'Use current position',
   },
+  whichTime: {
+    title: 'When was this attempt made?',
+    detail: 'The form was started well before its GPS fix.',
+    started: 'Form started',
+    fixed: 'GPS fix taken',
+    keep: 'Keep start time',
+    useFix: 'Use time of GPS fix',
+  },
   resume: {
     title: 'You have an unfinished attempt',
     started: 'Started',
@@ -181,11 +189,8 @@ export default {
     discardFailed: 'The draft could not be discarded. Try again.',
   },
   leave: {
-    editTitle: 'Discard your changes?',
     editDetail: 'The attempt stays as it was last saved.',
     riskTitle: 'Leave and lose your latest entries?',
     riskDetail: 'They could not be stored on this device.',
-    stay: 'Keep editing',
-    discard: 'Discard',
   },
 } as const;
