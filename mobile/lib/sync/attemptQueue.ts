@@ -69,6 +69,16 @@ export class AttemptQueue {
       .filter((record) => record?.stage === 'unsent');
   }
 
+  /** Runs `work` now or, with an edit open, once that is saved or dropped. */
+  afterEdits(work: () => void) {
+    if (this.edits.size === 0) return work();
+    const unsubscribe = this.view.subscribe(() => {
+      if (this.edits.size > 0) return;
+      unsubscribe();
+      work();
+    });
+  }
+
   markUploading(id: string | null) {
     this.uploadingId = id;
     this.publish();

@@ -66,6 +66,7 @@ export class JobList {
           progress.set(jobId, reported);
         }
       } else if (job && !this.downloaded.has(jobId)) {
+        this.known.set(jobId, job);
         amended.set(jobId, { ...job, hasDeparted: !!this.download });
       }
     }

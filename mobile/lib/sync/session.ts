@@ -84,7 +84,11 @@ export class Session {
       if (this.isRenewing || token !== this.token) {
         throw new ApiError('unavailable');
       }
-      this.onRefused(error);
+      this.uploader.stop();
+      // An edit is no draft: leaving for Sign-in now would drop its changes.
+      this.workspace.queue.afterEdits(() => {
+        if (!this.hasEnded) this.onRefused(error);
+      });
     }
     throw error;
   }

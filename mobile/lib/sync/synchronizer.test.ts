@@ -55,6 +55,16 @@ it('is the sign-in and two requests when nothing is queued', async () => {
   expect(write.mock.calls.join()).not.toContain('caseload');
 });
 
+it('starts no step before the one above it has ended', async () => {
+  failOn('/jobs');
+  await sync();
+  expect(steps()).toEqual([
+    'uploads done 0',
+    'jobs failed 0',
+    'rules waiting 0',
+  ]);
+});
+
 it('uploads first, and downloads even if that fails', async () => {
   await phone.setOffline();
   await phone.saveAttempt(job);
@@ -164,6 +174,17 @@ describe.each([
     expect(jobs()).toEqual([{ ...job, hasDeparted: true }]);
     await phone.outbox.discardDraft(draft.id);
     expect(jobs()).toEqual([]);
+  });
+
+  it('stays for a draft that replaces the first after a relaunch', async () => {
+    const first = aDraft(job);
+    await phone.outbox.keepDraft(first);
+    takeAway();
+    await sync();
+    await reopenOffline();
+    await phone.outbox.discardDraft(first.id);
+    await phone.outbox.keepDraft(aDraft(job));
+    expect(jobs()).toEqual([{ ...job, hasDeparted: true }]);
   });
 
   it('takes an attempt from a form that was open, and then leaves', async () => {

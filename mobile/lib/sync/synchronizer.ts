@@ -113,10 +113,8 @@ export class Synchronizer {
 
     await this.upload();
     const covered = queue.saved();
-    const [jobIds] = await allOrFirstFailure(
-      this.fetchCaseload(),
-      hasHistory ? this.fetchHistory() : null
-    );
+    const jobIds = await this.fetchCaseload();
+    if (hasHistory) await this.fetchHistory();
     // Signing out has wiped what this sync brought.
     if (!caseload.get()) return;
     // Turning it off may have been cut short.
@@ -149,10 +147,9 @@ export class Synchronizer {
   private async fetchCaseload() {
     const { caseload } = this.workspace;
     const held = caseload.get();
-    const [jobs, rules] = await allOrFirstFailure(
-      this.fetch('jobs', this.api.downloadJobs, held?.jobs),
-      this.fetch('rules', this.api.downloadRules, held?.rules)
-    );
+    const { downloadJobs, downloadRules } = this.api;
+    const jobs = await this.fetch('jobs', downloadJobs, held?.jobs);
+    const rules = await this.fetch('rules', downloadRules, held?.rules);
     await caseload.set({ jobs, rules });
     return new Set(jobs.items.map(({ id }) => id));
   }
@@ -190,10 +187,4 @@ export class Synchronizer {
     if (JSON.stringify(next) === JSON.stringify(steps)) return;
     this.progress.patch({ steps: next });
   }
-}
-
-/** Unlike `Promise.all`, leaves nothing running when it rejects. */
-async function allOrFirstFailure<A, B>(a: A, b: B) {
-  await Promise.allSettled([a, b]);
-  return Promise.all([a, b]);
 }
