@@ -54,9 +54,13 @@ describe('a whole address in the street’s field', () => {
   const spread = (addressLine, job = manual) =>
     spreadAddress(edited(manual, { addressLine }), job);
 
-  it('keeps the county and ZIP code that it does not contradict', () => {
-    expect(spread('2 Elm St, Katy, TX')).toMatchObject({
-      city: 'Katy',
+  it('keeps the county and ZIP code only within the same city', () => {
+    expect(spread('2 Elm St, Dallas, TX')).toMatchObject({
+      city: 'Dallas',
+      county: '',
+      postcode: '',
+    });
+    expect(spread('2 Elm St, HOUSTON, TX')).toMatchObject({
       county: manual.county,
       postcode: manual.postcode,
     });

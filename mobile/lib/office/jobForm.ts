@@ -8,6 +8,7 @@ import {
   distanceBetween,
   jobInputSchema,
   parseCoordinates,
+  searchKey,
 } from '@psf/core';
 
 import { resolverFor } from './forms';
@@ -65,10 +66,14 @@ export function spreadAddress(
   const whole = splitAddress(values.addressLine);
   if (!whole || whole === 'unclear' || values.addressLine === job?.addressLine)
     return {};
+  // Left from another city, a county would bring the wrong rules.
+  const fits = (part: 'city' | 'state') =>
+    values[part] === '' || searchKey(values[part]) === searchKey(whole[part]);
+  const kept = fits('city') && fits('state') ? values : undefined;
   return {
     ...whole,
-    postcode: whole.postcode || values.postcode,
-    county: whole.state === values.state ? values.county : '',
+    postcode: whole.postcode || (kept?.postcode ?? ''),
+    county: kept?.county ?? '',
   };
 }
 

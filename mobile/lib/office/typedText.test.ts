@@ -59,6 +59,13 @@ describe('readLines', () => {
     ).toEqual(['Summons', 'Order', 'Notice', '30 Day Notice', '1.5 Form']);
   });
 
+  it('keeps a quantity', () => {
+    expect(readLines('Summons\n(2) Subpoenas')).toEqual([
+      'Summons',
+      '(2) Subpoenas',
+    ]);
+  });
+
   it('leaves the punctuation of a title alone', () => {
     const title = '*Amended* Petition, Exhibits A-C; Order';
     expect(readLines(title)).toEqual([title]);

@@ -25,9 +25,19 @@ export function readNumber(typed: string, units: Units): number | null {
   return (Math.round(Number(amount.replace(/[, ]/g, '')) * 100) * factor) / 100;
 }
 
+const LIST_MARK = /^\s*(?:[•*–-]|\(?(\d{1,2})[.)])(?:\s|$)/;
+
 /** The lines that hold something, without a pasted list's bullets or numbers. */
-export const readLines = (typed: string): string[] =>
-  typed
+export function readLines(typed: string): string[] {
+  let nextNumber = 1;
+  const dropMark = (mark: string, number?: string) => {
+    // A number out of turn may be a quantity, as in "(2) Subpoenas".
+    if (number && Number(number) !== nextNumber) return mark;
+    if (number) nextNumber += 1;
+    return '';
+  };
+  return typed
     .split(/[\r\n\u2028\u2029]/)
-    .map((line) => line.replace(/^\s*([•*–-]|\(?\d{1,2}[.)])(\s|$)/, '').trim())
+    .map((line) => line.replace(LIST_MARK, dropMark).trim())
     .filter((line) => line !== '');
+}
