@@ -9,7 +9,7 @@ import { Text } from './Text';
 interface BannerProps {
   title: string;
   detail?: string;
-  variant?: 'warning' | 'danger' | 'success' | 'plain';
+  variant?: 'warning' | 'danger' | 'plain';
   /** Makes the whole strip a button, with a chevron or `actionLabel`. */
   onPress?: () => void;
   actionLabel?: string;
@@ -30,7 +30,7 @@ export function Banner({
   const content = (
     <>
       <Glyph
-        name={variant === 'success' ? 'tick' : 'warning'}
+        name="warning"
         color={tone}
       />
       <View className="flex-1">

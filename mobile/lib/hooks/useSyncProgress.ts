@@ -2,14 +2,13 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { useOpenSession, useWatched } from './useWatched';
 
-/** `syncNow` resolves to the sync's failure, or null; it never rejects. */
-export function useSyncProgress() {
-  const { progress, run } = useOpenSession().synchronizer;
-  const state = useWatched(progress);
-  return useMemo(() => ({ ...state, syncNow: run }), [state, run]);
-}
+export const useSyncProgress = () =>
+  useWatched(useOpenSession().synchronizer.progress);
 
-/** The same without the steps, for a screen that should not follow each one. */
+/**
+ * For a screen that should not follow each step. `syncNow` resolves to the
+ * sync's failure, or null; it never rejects.
+ */
 export function useSyncStatus() {
   const { progress, run } = useOpenSession().synchronizer;
   const { subscribe, get } = progress;
