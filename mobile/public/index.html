@@ -33,14 +33,6 @@
       #root {
         display: flex;
       }
-      /* The navigator hides a covered screen with `display: none`, which throws
-         its layout away. This hides it as fully, and going back is quicker. */
-      @supports (content-visibility: hidden) {
-        #root [aria-hidden='true'][style*='display: none'] {
-          display: flex !important;
-          content-visibility: hidden;
-        }
-      }
     </style>
   </head>
   <body>
