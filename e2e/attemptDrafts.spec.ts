@@ -54,6 +54,31 @@ test('a kill after two photos and half a note loses nothing', async ({
   expect(await office.photosOf(job)).toHaveLength(2);
 });
 
+test('a draft finished on a later visit takes the time of that visit', async ({
+  page,
+  office,
+  server,
+}) => {
+  const now = Date.now();
+  await page.clock.install({ time: now - 2 * 86_400_000 });
+  const job = await openNewAttempt({ page, office, server });
+  await expectFix(page);
+  await choice(page, 'Posted').click();
+  await button(page, 'Back').click();
+
+  await page.clock.setSystemTime(now);
+  await button(page, 'New Attempt').click();
+  await button(page, 'Resume').click();
+  await takePhotos(page);
+  await button(page, 'Save').click();
+  await button(page, 'Use time of GPS fix').click();
+
+  const { attemptedAt, fixAt, createdAt, flags } = await arrived(office, job);
+  expect([attemptedAt, flags]).toEqual([fixAt, []]);
+  expect(Date.parse(attemptedAt)).toBeGreaterThanOrEqual(now);
+  expect(Date.parse(createdAt)).toBeLessThan(now - 86_400_000);
+});
+
 test('an edit from across town keeps the fix', async ({
   page,
   office,
@@ -74,6 +99,11 @@ test('an edit from across town keeps the fix', async ({
   await button(page, 'Edit').click();
   await choice(page, 'Vacant').click();
   await expect(button(page, 'Refresh')).toBeHidden();
+  const warning = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await warning).dismiss();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Edit Attempt')).toBeHidden();
 
