@@ -38,6 +38,7 @@ export type AttemptStore = ReturnType<typeof createAttemptStore>;
  */
 export function createAttemptStore(opening: Opening, devices: Devices) {
   const { outbox } = devices;
+  const { basis } = opening.draft;
   const isEdit = opening.as === 'edit';
   const savedFlags = isEdit ? opening.flags : [];
   const listeners = new Set<() => void>();
@@ -46,7 +47,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
 
   let facts: FormFacts = {
     draft: opening.draft,
-    plan: planForm(opening.draft.basis.rules, opening.draft.outcome),
+    plan: planForm(basis.rules, opening.draft.outcome),
     isEdit,
     hasInput: opening.as === 'resumed',
     isTimeIncomplete: false,
@@ -63,7 +64,10 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
   const gps = createFixWatch({
     fix: opening.draft.fix,
     watchLocation: devices.watchLocation,
-    limitM,
+    aim: () => ({
+      limitM: limitM(),
+      door: basis.pinSource === 'zip' ? null : basis,
+    }),
     onChange() {
       const { fix } = gps.current();
       if (fix === facts.draft.fix) update({});

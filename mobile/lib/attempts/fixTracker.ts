@@ -1,4 +1,9 @@
-import { type Fix, distanceBetween, stampWithOffset } from '@psf/core';
+import {
+  type Fix,
+  type Point,
+  distanceBetween,
+  stampWithOffset,
+} from '@psf/core';
 
 import type { Reading } from '@/lib/services/locationTypes';
 
@@ -18,9 +23,17 @@ export interface Tracker {
    * - `seeking`: improves it until it meets the limit.
    * - `held`: nothing.
    * - `refreshing`: replaces it.
-   * - `renewing`: replaces it, unless it is a worse reading of the same spot.
+   * - `renewing`: replaces it, unless it is a worse reading of the same spot
+   *   or leads away from the door.
    */
   mode: 'seeking' | 'held' | 'refreshing' | 'renewing';
+}
+
+/** What a fix is judged by. */
+export interface Aim {
+  limitM: number;
+  /** Null when the job's pin is only a ZIP center. */
+  door: Point | null;
 }
 
 /** A fix from an earlier sitting is held, however poor: it was at the door. */
@@ -51,17 +64,22 @@ const improves = (reading: Fix, fix: Fix) =>
   reading.accuracyM <= fix.accuracyM ||
   distanceBetween(reading, fix) > reading.accuracyM + fix.accuracyM;
 
+const leadsAway = (reading: Fix, fix: Fix, door: Point | null) =>
+  door !== null &&
+  distanceBetween(reading, door) - distanceBetween(fix, door) > MOVED_AFTER_M;
+
 export function takeReading(
   { fix, mode }: Tracker,
   live: Fix,
-  limitM: number
+  { limitM, door }: Aim
 ): Tracker {
   const taken: Tracker = { fix: live, live, mode: 'seeking' };
   if (!fix || mode === 'refreshing') return taken;
 
   const isWanted =
     mode === 'renewing'
-      ? live.accuracyM <= limitM || improves(live, fix)
+      ? (live.accuracyM <= limitM || improves(live, fix)) &&
+        !leadsAway(live, fix, door)
       : mode === 'seeking' && fix.accuracyM > limitM && improves(live, fix);
   return isWanted ? taken : { fix, live, mode };
 }
@@ -73,10 +91,10 @@ export const refresh = (tracker: Tracker): Tracker => ({
 });
 
 /** The first photo is taken at the door; the form may have opened in the car. */
-export function renew(tracker: Tracker, limitM: number, now: number): Tracker {
+export function renew(tracker: Tracker, aim: Aim, now: number): Tracker {
   const live = currentPosition(tracker, now);
   const renewing: Tracker = { ...tracker, mode: 'renewing' };
-  return live ? takeReading(renewing, live, limitM) : renewing;
+  return live ? takeReading(renewing, live, aim) : renewing;
 }
 
 /** Holds even a poor fix, so that a reading from the road cannot replace it. */

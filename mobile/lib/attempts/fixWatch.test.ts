@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { gpsStatusOf } from './gpsStatus';
-import { JOB, north, openPosted } from './testing/openForm';
+import { JOB, north, openOn, openPosted } from './testing/openForm';
 
 const pass = (seconds) => vi.advanceTimersByTime(seconds * 1000);
 const fixOf = (form) => form.state.draft.fix;
@@ -128,6 +128,37 @@ describe('a form opened in the car, a street away', () => {
     form.store.chooseFix(form.state.question.here);
     await form.store.save();
     expect(form.saved).toMatchObject({ lat: JOB.lat, flags: [] });
+  });
+});
+
+describe('a first photo taken after leaving the door', () => {
+  it.each([
+    ['before', (form) => form.standAt(400)],
+    ['after', () => pass(90)],
+  ])(
+    'leaves the fix, with a reading %s it, and Save asks',
+    async (_, leave) => {
+      const form = await openPosted();
+      form.standAt(0);
+      leave(form);
+      await form.shoot();
+      form.standAt(400);
+      await form.store.save();
+      expect(form.state.question).toMatchObject({
+        fix: { lat: north(0) },
+        here: { lat: north(400) },
+      });
+    }
+  );
+
+  it('cannot be told from a ZIP center, so it moves the fix', async () => {
+    const { phone, state } = await openPosted();
+    const basis = { ...state.draft.basis, pinSource: 'zip' };
+    const form = openOn(phone, { as: 'new', draft: { ...state.draft, basis } });
+    form.standAt(0);
+    form.standAt(400);
+    await form.shoot();
+    expect(fixOf(form).lat).toBe(north(400));
   });
 });
 

@@ -6,6 +6,7 @@ import type {
 } from '@/lib/services/locationTypes';
 
 import {
+  type Aim,
   FIX_WAIT_MS,
   type Tracker,
   refresh,
@@ -26,13 +27,13 @@ export interface Gps extends Tracker {
 interface FixWatchOptions {
   fix: Fix | null;
   watchLocation: WatchLocation;
-  limitM(): number;
+  aim(): Aim;
   onChange(): void;
 }
 
 /** Feeds the tracker from the device, and keeps the time that the device won't. */
 export function createFixWatch(options: FixWatchOptions) {
-  const { fix, watchLocation, limitM, onChange } = options;
+  const { fix, watchLocation, aim, onChange } = options;
   let gps: Gps = { ...startTracker(fix), access: null, isWaitOver: !!fix };
   let stopWatch: (() => void) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -68,7 +69,7 @@ export function createFixWatch(options: FixWatchOptions) {
         if (!live) return;
         // A first fix that comes late gets its own time to improve.
         if (!gps.fix && gps.isWaitOver) wait();
-        update(takeReading(gps, live, limitM()));
+        update(takeReading(gps, live, aim()));
       },
     });
   }
@@ -91,7 +92,7 @@ export function createFixWatch(options: FixWatchOptions) {
     },
     renew() {
       wait();
-      update(renew(gps, limitM(), Date.now()));
+      update(renew(gps, aim(), Date.now()));
     },
     hold: (chosen: Fix) => update({ fix: chosen, mode: 'held' }),
   };
