@@ -21,6 +21,7 @@ import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
 import { EngineProvider } from '@/contexts/EngineContext';
 import { createDeviceEngine } from '@/contexts/deviceEngine';
 import { crashLog } from '@/lib/services/crashLog';
+import { keepListsDrawing } from '@/lib/services/listScheduling';
 import { installOfflineShell } from '@/lib/services/offlineShell';
 import { claimInstance } from '@/lib/services/soleInstance';
 import type { Engine } from '@/lib/sync/engine';
@@ -40,6 +41,7 @@ let launching: Promise<Engine> | undefined;
 
 async function launch(onOtherTab: () => void) {
   installOfflineShell();
+  keepListsDrawing();
   await claimInstance(onOtherTab);
   const engine = createDeviceEngine();
   await engine.start();

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 
 import { type ScrollView, View } from 'react-native';
 
@@ -26,9 +26,14 @@ export function LocalWork({ jobId, scroll }: LocalWorkProps) {
     ({ drafts }) => drafts.find((draft) => draft.jobId === jobId)?.createdAt
   );
   // Back from the form, its draft or its saved attempt must be in view.
+  const hadDraft = useRef(false);
   useEffect(() => {
-    if (draftStart) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [draftStart, scroll]);
+    if (draftStart) hadDraft.current = true;
+    return navigation.addListener('focus', () => {
+      if (hadDraft.current) scroll.current?.scrollTo({ y: 0, animated: false });
+      hadDraft.current = Boolean(draftStart);
+    });
+  }, [draftStart, navigation, scroll]);
 
   // Older synced attempts are for Attempt History.
   const attempts = [...useLocalAttempts(jobId)]
