@@ -90,3 +90,11 @@ describe('parseCoordinates', () => {
     );
   });
 });
+
+it('rounds minutes and seconds, and leaves decimals as they were typed', () => {
+  expect(parseCoordinates(`29°45'37"N 95°22'11"W`).point).toEqual({
+    lat: 29.760278,
+    lon: -95.369722,
+  });
+  expect(parseCoordinates('29.76027777, -95.3').point.lat).toBe(29.76027777);
+});

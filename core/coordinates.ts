@@ -47,7 +47,9 @@ function toDegrees(numbers: string[]) {
     minutes < 60 &&
     seconds < 60;
   const sign = numbers[0]?.startsWith('-') ? -1 : 1;
-  return wellFormed ? sign * (degrees + minutes / 60 + seconds / 3600) : NaN;
+  // Six places are 11 cm, and a division would leave fifteen.
+  const sum = Number((degrees + minutes / 60 + seconds / 3600).toFixed(6));
+  return wellFormed ? sign * (numbers.length > 1 ? sum : degrees) : NaN;
 }
 
 /** Two angles, each with a compass letter before it or each with one after. */

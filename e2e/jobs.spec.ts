@@ -1,9 +1,12 @@
 import {
   button,
+  choice,
   expect,
   expectAccessible,
+  expectFix,
   field,
   openJob,
+  openNewAttempt,
   openNewJob,
   recordAttempt,
   shown,
@@ -57,6 +60,62 @@ test('jobs come soonest due first, and are filtered and searched', async ({
   await search.fill('closed');
   await button(page, 'Look in all jobs').click();
   await expect(cards(page)).toHaveText([/Cy Closed.*Non-served/]);
+});
+
+test('a long list scrolls to its end with no idle time, and keeps its place', async ({
+  page,
+  office,
+  server,
+}) => {
+  for (let count = 1; count <= 25; count++) {
+    await office.addJob(server, { dueDate: `${2100 + count}-01-01` });
+  }
+  await page.addInitScript('window.requestIdleCallback = () => 1');
+  await signIn(page, server);
+  const last = button(page, /Jan 1, 2125/);
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(last).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 30_000, intervals: [100] });
+
+  await last.click();
+  await button(page, 'Attempt History').click();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
+});
+
+test('a double tap on Save leaves the saved attempt in view', async ({
+  page,
+  office,
+  server,
+}) => {
+  await page.clock.install();
+  await openNewAttempt({ page, office, server }, {});
+  await choice(page, 'Posted').click();
+  await expectFix(page);
+  const { x, y, width, height } = await button(page, 'Save').boundingBox();
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.pauseAt(Date.now() + 5000);
+  await tap();
+  await expect(button(page, 'New Attempt')).toBeVisible();
+  await tap();
+  await page.clock.resume();
+  await expect(shown(page, /Another attempt is flagged/)).toBeVisible();
+
+  await button(page, 'New Attempt').click();
+  await expect(button(page, 'Save')).toBeVisible();
+});
+
+test('a coordinator who cannot reach the office is not told it has no jobs', async ({
+  page,
+  office,
+}) => {
+  await page.route(/\/api\/jobs$/, (route) => route.abort());
+  await signIn(page, office.coordinator);
+  await expect(shown(page, /list needs a connection/)).toBeVisible();
+  await expect(page.getByText(/No jobs|^0$/)).toHaveCount(0);
 });
 
 test('Job Detail gives the rules before the knock', async ({

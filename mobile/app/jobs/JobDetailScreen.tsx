@@ -9,6 +9,7 @@ import { JobSummary } from '@/components/jobs/JobSummary';
 import { JobTiles } from '@/components/jobs/JobTiles';
 import { JobWarnings } from '@/components/jobs/JobWarnings';
 import { LocalWork } from '@/components/jobs/LocalWork';
+import { NewAttemptButton } from '@/components/jobs/NewAttemptButton';
 import { PinMap } from '@/components/jobs/PinMap';
 import { RulesSummary } from '@/components/jobs/RulesSummary';
 import { JobOfficeActions } from '@/components/office/JobOfficeActions';
@@ -73,14 +74,7 @@ export default function JobDetailScreen({
           />
         )
       }
-      footer={
-        !fetched && (
-          <Button
-            label={t('jobs.detail.newAttempt')}
-            onPress={() => navigation.navigate('NewAttempt', { jobId })}
-          />
-        )
-      }
+      footer={!fetched && <NewAttemptButton job={job} />}
     >
       <JobSummary job={job} />
       <JobWarnings

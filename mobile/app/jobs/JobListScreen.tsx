@@ -99,12 +99,14 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
           >
             {t('jobs.title')}
           </Text>
-          <Text
-            variant="title"
-            tone="muted"
-          >
-            {office?.hasNextPage ? `${jobs.length}+` : jobs.length}
-          </Text>
+          {!office?.isError && (
+            <Text
+              variant="title"
+              tone="muted"
+            >
+              {office?.hasNextPage ? `${jobs.length}+` : jobs.length}
+            </Text>
+          )}
         </View>
         <Button
           label={t('sync.sync')}
@@ -159,7 +161,9 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
             />
           </View>
         }
-        ListEmptyComponent={isLoading ? <Spinner /> : empty}
+        ListEmptyComponent={
+          isLoading ? <Spinner /> : office?.isError ? null : empty
+        }
         ListFooterComponent={office?.isFetchingNextPage ? <Spinner /> : null}
         onEndReached={() => {
           if (office?.hasNextPage && !office.isError) {

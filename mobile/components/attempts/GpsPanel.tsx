@@ -26,6 +26,11 @@ const FIGURE = 'min-w-[45%] max-w-full grow';
 
 const isTrouble = (status: GpsStatus) => status === 'none' || status === 'poor';
 
+const useIsFar = () =>
+  useAttemptState(({ concerns }) =>
+    concerns.some(({ flag }) => flag === 'tooFar' || flag === 'approximatePin')
+  );
+
 function StatusMark({ status }: { status: GpsStatus }) {
   if (isTrouble(status)) {
     return (
@@ -51,7 +56,7 @@ function Figures() {
   const plan = useAttemptState((state) => state.plan);
   const distanceM = fix && distanceBetween(fix, pin);
   const maxDistanceM = plan.maxDistanceM?.value ?? null;
-  const isFar = (distanceM ?? 0) > (maxDistanceM ?? Infinity);
+  const isFar = useIsFar();
 
   const labelled = (label: string, limitM: number | null) =>
     limitM === null
@@ -87,6 +92,7 @@ function Advice({ status }: { status: GpsStatus }) {
   const { store } = useOpenAttempt();
   const isAccepted = useAttemptState((state) => state.isPoorFixAccepted);
   const isMocked = useAttemptState(({ draft }) => draft.fix?.isMocked);
+  const isFar = useIsFar();
   const movedM = useAttemptState(({ gps, plan, isEdit }) =>
     isEdit ? null : movedSinceFix(gps, plan.maxAccuracyM.value)
   );
@@ -101,6 +107,7 @@ function Advice({ status }: { status: GpsStatus }) {
       t(isAccepted ? 'attempts.gps.poorAccepted' : 'attempts.gps.poorAdvice'),
     movedM !== null &&
       t('attempts.gps.moved', { distance: lengthText(movedM) }),
+    isFar && movedM === null && t('attempts.gps.tooFar'),
     isMocked && t('attempts.gps.mocked'),
   ].filter(Boolean);
 

@@ -93,11 +93,11 @@ export function SaveQuestions() {
         children: (
           <>
             <Fact
-              label={t('attempts.whichTime.started')}
+              label={t('history.record.started')}
               value={recordedTime(startedAt)}
             />
             <Fact
-              label={t('attempts.whichTime.fixed')}
+              label={t('history.record.fixAt')}
               value={recordedTime(asked.fixAt)}
             />
           </>

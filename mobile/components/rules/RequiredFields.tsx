@@ -1,7 +1,9 @@
+import { Fragment } from 'react';
+
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CATALOGUE_FIELDS, specOf } from '@psf/core';
+import { CATALOGUE_FIELDS, type CatalogueField, specOf } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { FormInput } from '@/components/ui/FormInput';
@@ -9,6 +11,19 @@ import { fieldLabel } from '@/lib/attempts/wording';
 import { FIELD_GROUPS, type RuleValues } from '@/lib/office/ruleForm';
 
 import { CheckChips } from './CheckChips';
+
+function AskedOfNobody({ fields }: { fields: CatalogueField[] }) {
+  const { t } = useTranslation();
+  if (fields.length === 0) return null;
+  return (
+    <Banner
+      title={t('rules.askedOfNobody', {
+        fields: fields.map(fieldLabel).join(', '),
+      })}
+      detail={t('rules.askedOfNobodyDetail')}
+    />
+  );
+}
 
 /** The field catalogue, and the coordinator's own questions. */
 export function RequiredFields({ control }: { control: Control<RuleValues> }) {
@@ -23,24 +38,20 @@ export function RequiredFields({ control }: { control: Control<RuleValues> }) {
   return (
     <>
       {FIELD_GROUPS.map(({ name, fields }) => (
-        <CheckChips
-          key={name}
-          label={t(`rules.group.${name}`)}
-          items={fields}
-          order={CATALOGUE_FIELDS}
-          labelOf={fieldLabel}
-          chosen={field.value}
-          onChange={field.onChange}
-        />
+        <Fragment key={name}>
+          <CheckChips
+            label={t(`rules.group.${name}`)}
+            items={fields}
+            order={CATALOGUE_FIELDS}
+            labelOf={fieldLabel}
+            chosen={field.value}
+            onChange={field.onChange}
+          />
+          <AskedOfNobody
+            fields={unanswerable.filter((it) => fields.includes(it))}
+          />
+        </Fragment>
       ))}
-      {unanswerable.length > 0 && (
-        <Banner
-          title={t('rules.askedOfNobody', {
-            fields: unanswerable.map(fieldLabel).join(', '),
-          })}
-          detail={t('rules.askedOfNobodyDetail')}
-        />
-      )}
       <FormInput
         control={control}
         name="questions"

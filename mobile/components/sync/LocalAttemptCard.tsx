@@ -35,7 +35,7 @@ export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
         className="min-h-12 flex-row items-center gap-2 active:opacity-70"
       >
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
-          <View className="shrink">
+          <View className="shrink grow basis-[9rem]">
             <Text variant="strong">
               {outcomeText(content?.body ?? attempt)}
             </Text>

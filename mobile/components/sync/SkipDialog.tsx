@@ -15,9 +15,11 @@ export function SkipDialog() {
   const skip = { label: t('auth.skip.skip'), onPress: () => void skipSync() };
   // Retry repeats what was typed, so a typo needs a way back to the form.
   const goBack = { label: t('auth.skip.back'), onPress: editCredentials };
-  const withoutSkip = [{ ...skip, disabled: true }, goBack, retry].map(
-    (action) => ({ ...action, className: 'w-full' })
-  );
+  const ways = blocker === 'noSession' ? [goBack, retry] : [retry, goBack];
+  const withoutSkip = [{ ...skip, disabled: true }, ...ways].map((action) => ({
+    ...action,
+    className: 'w-full',
+  }));
   return (
     <Dialog
       title={t('auth.skip.title')}

@@ -25,7 +25,7 @@ const CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && (
       // Leaves the back button uncovered.
-      <View className="pointer-events-none w-full max-w-column pl-22 pr-4">
+      <View className="pointer-events-none w-full max-w-column pl-22 pr-6">
         <View
           role="status"
           className="min-h-14 flex-row items-center gap-3 rounded-md bg-served px-4 py-2"

@@ -187,6 +187,15 @@ describe.each([
     expect(jobs()).toEqual([{ ...job, hasDeparted: true }]);
   });
 
+  it('still counts an attempt that was synced since its download', async () => {
+    await phone.saveAttempt(job);
+    await phone.outbox.keepDraft(aDraft(job));
+    takeAway();
+    await sync();
+    await reopenOffline();
+    expect(jobs()).toMatchObject([{ hasDeparted: true, attemptCount: 1 }]);
+  });
+
   it('takes an attempt from a form that was open, and then leaves', async () => {
     takeAway();
     await sync();

@@ -62,8 +62,10 @@ export class Workspace {
     this.history = persisted<Tagged<Attempt> | null>(names.history, null);
     this.queue = new AttemptQueue(device, userId);
     this.jobs = new JobList(this.caseload, this.queue);
-    this.outbox = createOutbox(this.queue, device.files, (id) =>
-      this.jobs.known.get(id)
+    this.outbox = createOutbox(
+      this.queue,
+      device.files,
+      (id) => this.jobs.find(id) ?? this.jobs.known.get(id)
     );
   }
 

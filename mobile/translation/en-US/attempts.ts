@@ -87,6 +87,7 @@ export default {
     poorAccepted: 'It will be saved with a low accuracy flag.',
     moved:
       'You are now {{distance}} from this fix. Refresh if you are at the door.',
+    tooFar: 'Past the distance limit: a note is needed.',
     mocked: 'Another app is simulating this location. The office will be told.',
   },
   access: {
@@ -157,7 +158,7 @@ export default {
   poorFix: {
     title: 'Save with low accuracy?',
     detail:
-      'The fix is {{accuracy}} and the limit is {{limit}}. The notes will say lowAccuracy.',
+      'The fix is {{accuracy}} and the limit is {{limit}}. The office will see it flagged.',
     save: 'Save with low accuracy',
   },
   whichFix: {
@@ -173,10 +174,8 @@ export default {
   },
   whichTime: {
     title: 'When was this attempt made?',
-    detail: 'The form was started well before its GPS fix.',
-    started: 'Form started',
-    fixed: 'GPS fix taken',
-    keep: 'Keep start time',
+    detail: 'The form was opened well before its GPS fix.',
+    keep: 'Keep time of opening',
     useFix: 'Use time of GPS fix',
   },
   resume: {

@@ -112,7 +112,7 @@ export default {
     underAge: 'Under the minimum age',
     photoMissing: 'Sent without a photo',
     clockSkew: 'Phone clock was off',
-    jobClosed: 'Job was already closed',
+    jobClosed: 'Arrived after the job closed',
     jobChanged: 'Job changed since',
   } satisfies Record<Flag, string>,
   outcomeWithReason: '{{outcome}}: {{reason}}',

@@ -44,8 +44,7 @@ export default {
     deleteTitle: 'Delete {{caseNumber}}?',
     deleteDetail:
       'It leaves the server’s list at their next sync. You cannot undo this.',
-    undeletable:
-      'A job with attempts cannot be deleted. Cancel or close it from its page.',
+    undeletable: 'A job with attempts cannot be deleted.',
     section: {
       address: 'Address',
       assignment: 'Assignment',

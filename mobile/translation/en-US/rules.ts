@@ -6,7 +6,7 @@ export default {
   edit: 'Edit rule',
   empty: 'No rules yet',
   emptyDetail:
-    'Where no rule applies, an attempt needs 1 photo and GPS within 100 m.',
+    'Where no rule applies, an attempt needs 1 photo and a GPS accuracy of 100 m.',
   offline: 'Rules need a connection',
   gone: 'This rule has been deleted.',
   saved: 'Rule saved',
@@ -57,7 +57,7 @@ export default {
   } satisfies Record<RuleTarget, string>,
   askedOfNobody: 'Also required when nobody is served: {{fields}}',
   askedOfNobodyDetail:
-    'To ask only when papers are served, choose “Any service” under Applies to.',
+    'To ask only when someone takes the papers, choose “Served personally” or “Substitute” under Applies to.',
   notWhole: 'Type a whole number',
   notMeters: 'Type whole meters, such as 200',
   summary: {
