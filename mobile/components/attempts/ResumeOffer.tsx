@@ -80,7 +80,7 @@ export function ResumeOffer({ draft, onResume, onDiscard }: ResumeOfferProps) {
       <Text tone="muted">{t('attempts.resume.discardDetail')}</Text>
       <Button
         label={t('attempts.resume.discard')}
-        variant="outline"
+        variant="danger"
         size="small"
         className="self-start"
         loading={discard === 'busy'}

@@ -158,7 +158,7 @@ export default {
   poorFix: {
     title: 'Save with low accuracy?',
     detail:
-      'The fix is {{accuracy}} and the limit is {{limit}}. The office will see it flagged.',
+      'The fix is {{accuracy}}, and the rules ask for {{limit}}. The office will see it flagged.',
     save: 'Save with low accuracy',
   },
   whichFix: {

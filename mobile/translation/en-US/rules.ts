@@ -57,7 +57,7 @@ export default {
   } satisfies Record<RuleTarget, string>,
   askedOfNobody: 'Also required when nobody is served: {{fields}}',
   askedOfNobodyDetail:
-    'To ask only when someone takes the papers, choose “Served personally” or “Substitute” under Applies to.',
+    'To ask only where it fits, choose that outcome under Applies to.',
   notWhole: 'Type a whole number',
   notMeters: 'Type whole meters, such as 200',
   summary: {
