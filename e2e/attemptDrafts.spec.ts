@@ -61,7 +61,11 @@ test('a draft finished on a later visit takes the time of that visit', async ({
 }) => {
   const now = Date.now();
   await page.clock.install({ time: now - 2 * 86_400_000 });
-  const job = await openNewAttempt({ page, office, server });
+  await page.context().setGeolocation(metresAway(500));
+  const job = await openNewAttempt(
+    { page, office, server },
+    { minPhotos: 1, maxDistanceM: 200 }
+  );
   await expectFix(page);
   await choice(page, 'Posted').click();
   await button(page, 'Back').click();
@@ -72,9 +76,12 @@ test('a draft finished on a later visit takes the time of that visit', async ({
   await takePhotos(page);
   await button(page, 'Save').click();
   await button(page, 'Use time of GPS fix').click();
+  await field(page, 'Notes').fill('Gate locked');
+  await button(page, 'Save').click();
+  await button(page, 'Confirm and save').click();
 
   const { attemptedAt, fixAt, createdAt, flags } = await arrived(office, job);
-  expect([attemptedAt, flags]).toEqual([fixAt, []]);
+  expect([attemptedAt, flags]).toEqual([fixAt, ['tooFar']]);
   expect(Date.parse(attemptedAt)).toBeGreaterThanOrEqual(now);
   expect(Date.parse(createdAt)).toBeLessThan(now - 86_400_000);
 });

@@ -1,6 +1,5 @@
 import type { ComponentProps } from 'react';
 
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Fix, distanceBetween } from '@psf/core';
@@ -8,7 +7,6 @@ import { type Fix, distanceBetween } from '@psf/core';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Fact } from '@/components/ui/Fact';
-import { wallClockOf } from '@/lib/attempts/entries';
 import type { Question } from '@/lib/attempts/saveSteps';
 import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
@@ -22,8 +20,7 @@ import { ConcernBanners } from './ConcernBanners';
  */
 export function SaveQuestions() {
   const { t } = useTranslation();
-  const { store, control } = useOpenAttempt();
-  const wallClock = useController({ control, name: 'wallClock' }).field;
+  const { store } = useOpenAttempt();
   const startedAt = useAttemptState(({ draft }) => draft.createdAt);
   const question = useAttemptState((state) => state.question);
   const pin = useAttemptState(({ draft }) => draft.basis);
@@ -41,7 +38,6 @@ export function SaveQuestions() {
   };
   const chooseTime = (stamp: string) => () => {
     store.chooseTime(stamp);
-    wallClock.onChange(wallClockOf(stamp));
     void store.save();
   };
   const stacked = (...choices: ButtonProps[]) =>

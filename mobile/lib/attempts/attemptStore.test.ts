@@ -79,6 +79,28 @@ describe('a draft resumed two days later', () => {
     });
   });
 
+  it('asks again when the fix whose time it took is replaced', async () => {
+    const form = await resumed();
+    await form.shoot();
+    form.store.chooseTime(form.state.draft.fix.at);
+    vi.advanceTimersByTime(5000);
+    form.store.refreshFix();
+    form.standAt(1);
+    await form.store.save();
+    expect(form.state.question.fixAt).toBe(form.state.draft.fix.at);
+  });
+
+  it('is not flagged for a time that is changed and put back', async () => {
+    const form = await resumed();
+    await form.shoot();
+    const { at } = form.state.draft.fix;
+    form.store.chooseTime(at);
+    await form.enter({ wallClock: '2020-01-01T10:00' });
+    await form.enter({ wallClock: at.slice(0, 16) });
+    await form.store.save();
+    expect(form.saved).toMatchObject({ attemptedAt: at, flags: [] });
+  });
+
   it('keeps its time unasked along with its old fix', async () => {
     const form = await resumed();
     form.store.chooseFix(form.state.draft.fix);

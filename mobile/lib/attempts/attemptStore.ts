@@ -14,10 +14,10 @@ import type { WatchLocation } from '@/lib/services/locationTypes';
 import type { Outbox } from '@/lib/sync/types';
 
 import { type FormFacts, review } from './attemptState';
-import { type Entries, stampAt } from './entries';
+import { type Entries, laterFixTime, stampAt } from './entries';
 import { currentPosition, doubtFix, isStale } from './fixTracker';
 import { createFixWatch } from './fixWatch';
-import { doubtTime, nextHurdle } from './saveSteps';
+import { nextHurdle } from './saveSteps';
 
 /** How a form came to be open. An edit brings the flags it was saved with. */
 export type Opening =
@@ -65,13 +65,23 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
     fix: opening.draft.fix,
     watchLocation: devices.watchLocation,
     aim: () => ({
-      limitM: limitM(),
-      door: basis.pinSource === 'zip' ? null : basis,
+      // A fix that was accepted as poor is sought no further.
+      limitM: Math.max(
+        limitM(),
+        (facts.isPoorFixAccepted && facts.draft.fix?.accuracyM) || 0
+      ),
+      door: ['manual', 'point'].includes(basis.pinSource) ? basis : null,
     }),
     onChange() {
       const { fix } = gps.current();
-      if (fix === facts.draft.fix) update({});
-      else void changeDraft({ fix }, { hasInput: facts.hasInput });
+      const { draft, hasInput } = facts;
+      if (fix === draft.fix) return update({});
+      // A time taken from the old fix goes with it, and Save asks again.
+      const attemptedAt =
+        draft.attemptedAt === draft.fix?.at
+          ? draft.createdAt
+          : draft.attemptedAt;
+      void changeDraft({ fix, attemptedAt }, { hasInput });
     },
   });
   let state = review(facts, gps.current());
@@ -124,7 +134,10 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
     if (facts.progress !== 'open' || lacks) return;
 
     const isFixSettled = isEdit || draft.fix === chosenFix;
-    const isTimeSettled = isEdit || draft.fix === timeChosenFor;
+    const isTimeSettled =
+      isEdit ||
+      draft.fix === timeChosenFor ||
+      draft.attemptedAt !== draft.createdAt;
     const isPoor = hasPoorFix(draft, plan) && !facts.isPoorFixAccepted;
     const hurdle = nextHurdle({
       problems,
@@ -132,7 +145,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
         ? null
         : doubtFix(gps.current(), limitM(), Date.now()),
       poorAccuracyM: isPoor && draft.fix ? draft.fix.accuracyM : null,
-      laterFixAt: isTimeSettled ? null : doubtTime(draft),
+      laterFixAt: isTimeSettled ? null : laterFixTime(draft),
       concerns: isConfirmed
         ? []
         : concerns.filter(({ flag }) => !savedFlags.includes(flag)),
@@ -181,10 +194,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
       chosenFix = fix;
       gps.hold(fix);
     },
-    acceptPoorFix() {
-      if (facts.draft.fix) gps.hold(facts.draft.fix);
-      update({ isPoorFixAccepted: true });
-    },
+    acceptPoorFix: () => update({ isPoorFixAccepted: true }),
     chooseTime(attemptedAt: string) {
       timeChosenFor = facts.draft.fix;
       void changeDraft({ attemptedAt });

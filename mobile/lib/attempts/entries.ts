@@ -8,6 +8,8 @@ import {
   zoneOf,
 } from '@psf/core';
 
+import { isStale } from './fixTracker';
+
 /** What the server taps and types, as the form library holds it. */
 export interface Entries extends Pick<
   Draft,
@@ -40,13 +42,19 @@ export const entriesOf = (draft: Draft): Entries => ({
   })),
 });
 
+/** The fix's time, if the form was opened too long before to share it. */
+export const laterFixTime = ({ fix, createdAt }: Draft) =>
+  fix && isStale(fix, Date.parse(createdAt)) ? fix.at : null;
+
 const anInstant = instant();
 
 /** The moment that a wall clock means where the attempt was made, if any. */
 export function stampAt(wallClock: string, draft: Draft): string | null {
-  const unchanged = [draft.createdAt, draft.attemptedAt].find(
-    (stamp) => wallClockOf(stamp) === wallClock
-  );
+  const unchanged = [
+    draft.createdAt,
+    laterFixTime(draft),
+    draft.attemptedAt,
+  ].find((stamp) => stamp && wallClockOf(stamp) === wallClock);
   if (unchanged) return unchanged;
   if (!anInstant.isValidSync(`${wallClock}Z`)) return null;
 

@@ -32,7 +32,7 @@ export interface Tracker {
 /** What a fix is judged by. */
 export interface Aim {
   limitM: number;
-  /** Null when the job's pin is only a ZIP center. */
+  /** Null when the job's pin is only an estimate. */
   door: Point | null;
 }
 
@@ -66,7 +66,8 @@ const improves = (reading: Fix, fix: Fix) =>
 
 const leadsAway = (reading: Fix, fix: Fix, door: Point | null) =>
   door !== null &&
-  distanceBetween(reading, door) - distanceBetween(fix, door) > MOVED_AFTER_M;
+  distanceBetween(reading, door) - distanceBetween(fix, door) >
+    MOVED_AFTER_M + fix.accuracyM;
 
 export function takeReading(
   { fix, mode }: Tracker,

@@ -66,6 +66,11 @@ describe('the fix', () => {
 
 describe.each([
   ['accepted', (form) => form.store.acceptPoorFix(), 0],
+  [
+    'accepted before a photo',
+    (form) => (form.store.acceptPoorFix(), form.shoot()),
+    0,
+  ],
   ['left for 30 s', () => pass(30), 0],
   ['slow to come, and left for 30 s', () => pass(30), 45],
 ])('a poor fix at the door, %s', (_, settle, delay) => {
@@ -73,7 +78,7 @@ describe.each([
     const form = await openPosted();
     pass(delay);
     form.standAt(0, 150);
-    settle(form);
+    await settle(form);
     form.standAt(1000, 400);
     form.standAt(2000);
     await form.store.save();
@@ -151,15 +156,30 @@ describe('a first photo taken after leaving the door', () => {
     }
   );
 
-  it('cannot be told from a ZIP center, so it moves the fix', async () => {
-    const { phone, state } = await openPosted();
-    const basis = { ...state.draft.basis, pinSource: 'zip' };
-    const form = openOn(phone, { as: 'new', draft: { ...state.draft, basis } });
-    form.standAt(0);
+  it('replaces a fix too vague to have been the door', async () => {
+    const form = await openPosted();
+    form.standAt(0, 1500);
+    pass(30);
     form.standAt(400);
     await form.shoot();
     expect(fixOf(form).lat).toBe(north(400));
   });
+
+  it.each(['zip', 'range'])(
+    'moves the fix when the pin is a %s estimate',
+    async (pinSource) => {
+      const { phone, state } = await openPosted();
+      const basis = { ...state.draft.basis, pinSource };
+      const form = openOn(phone, {
+        as: 'new',
+        draft: { ...state.draft, basis },
+      });
+      form.standAt(0);
+      form.standAt(400);
+      await form.shoot();
+      expect(fixOf(form).lat).toBe(north(400));
+    }
+  );
 });
 
 describe('waiting', () => {
@@ -194,6 +214,16 @@ describe('waiting', () => {
       notes: 'lowAccuracy',
       flags: ['lowAccuracy'],
     });
+  });
+
+  it('seeks again once precise location is turned on', async () => {
+    const form = await openPosted();
+    form.setAccess('approximate');
+    form.standAt(1500, 3000);
+    pass(60);
+    form.setAccess('granted');
+    form.standAt(0);
+    expect(fixOf(form).lat).toBe(north(0));
   });
 
   it('does not count time spent in the settings', async () => {

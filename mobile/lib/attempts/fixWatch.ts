@@ -53,10 +53,13 @@ export function createFixWatch(options: FixWatchOptions) {
 
   function handleAccess(access: LocationAccess) {
     if (access === gps.access) return;
+    // Precise location is turned on to better this sitting's fix.
+    const isSharper = gps.access === 'approximate' && access === 'granted';
+    const mode = isSharper && gps.fix !== fix ? 'seeking' : gps.mode;
     // Time at a permission prompt or in settings was not spent on the search.
-    const isSearchNew = gps.mode !== 'held';
+    const isSearchNew = mode !== 'held';
     if (isSearchNew) wait();
-    update({ access, isWaitOver: gps.isWaitOver && !isSearchNew });
+    update({ access, mode, isWaitOver: gps.isWaitOver && !isSearchNew });
   }
 
   function watch(shouldAsk: boolean) {

@@ -1,6 +1,6 @@
-import type { Concern, Draft, FormProblem } from '@psf/core';
+import type { Concern, FormProblem } from '@psf/core';
 
-import { type FixDoubt, isStale } from './fixTracker';
+import type { FixDoubt } from './fixTracker';
 
 /** What Save asks before it stores anything. */
 export type Question =
@@ -17,12 +17,6 @@ interface Unsettled {
   laterFixAt: string | null;
   concerns: Concern[];
 }
-
-/** The fix's time, if the time filled in at the start is too old to go with it. */
-export const doubtTime = ({ fix, attemptedAt, createdAt }: Draft) =>
-  fix && attemptedAt === createdAt && isStale(fix, Date.parse(attemptedAt))
-    ? fix.at
-    : null;
 
 /** The next thing between the server and a saved attempt, if any. */
 export function nextHurdle({
