@@ -1,11 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import { subtle } from 'node:crypto';
 
 import type { PhotoInput, PhotoReceipt, User } from '@psf/core';
 
 import type { Db } from '../db';
 import { batched } from '../db/batched';
 import type { PhotosTable } from '../db/tables';
+import { sha256Of } from '../digest';
 import { type Created, holds } from '../edits';
 import { neverAssigned } from '../jobs/assigned';
 import { photoKey } from '../media';
@@ -14,7 +14,7 @@ import type { Stores } from '../stores';
 import { requireWholeJpeg } from './jpeg';
 
 /** A photo that names no job is taken from anyone who ever had one. */
-async function requireAssignment(db: Db, userId: string, jobId: string | null) {
+async function requireAssignment(db: Db, { userId, jobId }: PhotosTable) {
   const assignment = await db
     .selectFrom('assignments')
     .select('jobId')
@@ -30,16 +30,6 @@ async function requireAssignment(db: Db, userId: string, jobId: string | null) {
       .executeTakeFirstOrThrow(() => notFound('job'));
   }
   throw neverAssigned();
-}
-
-/**
- * Hashes off the main thread. It awaits nothing, so that the joined copy is
- * garbage at once: held for a whole upload, it costs a fifth of the rate.
- */
-function checkAndHash(chunks: Buffer[]) {
-  const bytes = Buffer.concat(chunks);
-  requireWholeJpeg(bytes);
-  return subtle.digest('SHA-256', bytes);
 }
 
 /** Says of each row whether it is new. */
@@ -70,16 +60,17 @@ export function photoIntake({ db, media }: Stores) {
     chunks: Buffer[]
   ): Promise<Created<PhotoReceipt>> => {
     const { id, attemptId, jobId = null, takenAt, lat, lon } = input;
+    const sha256 = sha256Of(chunks);
     const userId = user.id;
+    const row = { id, attemptId, jobId, userId, takenAt, lat, lon, sha256 };
     const pair = `${userId} ${jobId}`;
-    if (!everAssigned.get(pair)) await requireAssignment(db, userId, jobId);
+    if (!everAssigned.get(pair)) await requireAssignment(db, row);
     everAssigned.set(pair, true);
-    const sha256 = Buffer.from(await checkAndHash(chunks)).toString('hex');
+    requireWholeJpeg(chunks);
     if ((input.sha256 ?? sha256) !== sha256) {
       throw invalid({ sha256: 'Not the hash of the file that arrived' });
     }
 
-    const row = { id, attemptId, jobId, userId, takenAt, lat, lon, sha256 };
     await media.put(photoKey(row), chunks);
     const isNew = await insertRow(row);
     if (!isNew) {

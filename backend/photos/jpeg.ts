@@ -30,14 +30,20 @@ function readHeader(bytes: Buffer) {
 }
 
 /** Checks the frame of a JPEG. Decoding it would take longer than storing it. */
-export function requireWholeJpeg(bytes: Buffer) {
+export function requireWholeJpeg(chunks: Buffer[]) {
+  const [first, ...rest] = chunks;
+  // As a rule the header is in the first chunk, and the end marker in the last.
+  const isPlain =
+    first && readHeader(first) && (rest.at(-1)?.lastIndexOf(END) ?? -1) >= 0;
+  const bytes = isPlain ? first : Buffer.concat(chunks);
+
   if (bytes.length === 0) throw invalid({ file: 'The photo is empty' });
   if (!bytes.subarray(0, 3).equals(START)) {
     throw invalid({ file: 'Not a JPEG image' });
   }
   const header = readHeader(bytes);
   // Some cameras write more after the end marker, so it need not be last.
-  if (!header || bytes.lastIndexOf(END) < header.scanAt) {
+  if (!header || !(isPlain || bytes.lastIndexOf(END) >= header.scanAt)) {
     throw invalid({ file: 'The JPEG is cut short or damaged' });
   }
   if (header.pixels > LIMITS.photoPixels) {
