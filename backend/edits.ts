@@ -1,4 +1,4 @@
-import { stale } from './refusal';
+import { stale } from './http/errors';
 
 /** A create that brought its own id may be a retry, which makes nothing. */
 export interface Created<Item> {

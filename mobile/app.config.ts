@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import type { BuildExtra } from './lib/services/buildSettings';
+import type { BuildExtra } from './lib/services/config/buildSettings';
 import { apiUrl, firebaseFiles, setting } from './plugins/buildEnvironment';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;

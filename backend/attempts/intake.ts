@@ -2,8 +2,8 @@ import { type JobProgress, statusAfterAttempt } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
 import { batched } from '../db/batched';
+import { HttpError, idTaken, notFound } from '../http/errors';
 import { neverAssigned } from '../jobs/assigned';
-import { Refusal, idTaken, notFound } from '../refusal';
 import { type Ledger, openLedger, saveLedger } from './ledger';
 import {
   type Arrival,
@@ -30,11 +30,13 @@ function photoNotHeld(ledger: Ledger, { fields }: Submission) {
   });
   if (index < 0) return null;
   const fault = `Photo ${fields.photoIds[index]} was not uploaded for this attempt.`;
-  return new Refusal('photoNotHeld', fault, { [`photoIds[${index}]`]: fault });
+  return new HttpError('photoNotHeld', fault, {
+    [`photoIds[${index}]`]: fault,
+  });
 }
 
 /** Evidence is taken whatever the job's state, the rules or the clock say now. */
-function admit(ledger: Ledger, submission: Submission): Receipt | Refusal {
+function admit(ledger: Ledger, submission: Submission): Receipt | HttpError {
   const { fields, digest } = submission;
   const earlier = ledger.attempts.get(fields.id);
   if (earlier && earlier.digest !== digest) return idTaken('attempt');

@@ -4,7 +4,7 @@ import type { Db } from '../db';
 import { isOneOf } from '../db/portable';
 import { prepared } from '../db/prepared';
 import type { AttemptsTable } from '../db/tables';
-import { moveJob, newRevision } from '../jobs/jobRow';
+import { changeJobStatus, newRevision } from '../jobs/jobRow';
 import type { Submission } from './submission';
 
 const byId = <Row extends { id: string }>(rows: Row[]) =>
@@ -114,7 +114,7 @@ export async function saveLedger(trx: Db, { added, jobs }: Ledger) {
   // Jobs that gained as many attempts share one statement.
   const seqsByGain = new Map<number, number[]>();
   for (const { seq, status, attemptCount, stored } of jobs.values()) {
-    if (status !== stored.status) await moveJob(trx, stored, status);
+    if (status !== stored.status) await changeJobStatus(trx, stored, status);
     const gain = attemptCount - stored.attemptCount;
     if (gain > 0) seqsByGain.set(gain, [seq, ...(seqsByGain.get(gain) ?? [])]);
   }

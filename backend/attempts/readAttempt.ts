@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { type AttemptInput, type Rule, attemptInputSchema } from '@psf/core';
 
-import { readInput } from '../input';
+import { readInput } from '../http/validation';
 
 const passedRules = new LRUCache<string, Rule>({ max: 500 });
 

@@ -3,14 +3,14 @@ import { object } from 'yup';
 
 import { SIGNED_IN } from '../auth/guard';
 import {
-  callerHas,
   cursorText,
+  etagMatches,
   idIn,
   sendJson,
   sendRecords,
   withFields,
 } from '../http/replies';
-import { readInput } from '../input';
+import { readInput } from '../http/validation';
 import { requireJobReader, versionOfList } from '../jobs/assigned';
 import { asksForOwn } from '../jobs/routes';
 import type { Stores } from '../stores';
@@ -39,7 +39,7 @@ export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
       return sendRecords(reply, items, nextCursor);
     }
     const { id } = request.caller;
-    return callerHas(reply, await versionOfList(db, id))
+    return etagMatches(reply, await versionOfList(db, id))
       ? reply.code(304).send()
       : sendRecords(reply, await historyOfList(db, id));
   });

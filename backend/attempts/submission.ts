@@ -10,8 +10,8 @@ import {
 
 import type { JobsTable } from '../db/tables';
 import { sha256Of } from '../digest';
+import { HttpError } from '../http/errors';
 import { sameAddress, sameWords } from '../places/pins';
-import { Refusal } from '../refusal';
 
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
@@ -31,7 +31,7 @@ export function submissionOf({
   receivedAt = Date.now(),
 }: Arrival) {
   if ((input.userId ?? user.id) !== user.id) {
-    throw new Refusal('forbidden', 'This attempt was made by another user.');
+    throw new HttpError('forbidden', 'This attempt was made by another user.');
   }
   // Stored digests depend on this order: add a field only when it is present.
   const fields = {

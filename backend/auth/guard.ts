@@ -4,7 +4,7 @@ import type { User } from '@psf/core';
 
 import type { Db } from '../db';
 import { batched } from '../db/batched';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http/errors';
 import { findCallers, sessionEnded } from './sessions';
 
 declare module 'fastify' {
@@ -29,7 +29,7 @@ export function tokenIn(request: FastifyRequest) {
 
 export function requireCoordinator(caller: User) {
   if (caller.role !== 'coordinator') {
-    throw new Refusal('forbidden', 'Only a coordinator may do this.');
+    throw new HttpError('forbidden', 'Only a coordinator may do this.');
   }
 }
 

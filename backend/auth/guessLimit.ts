@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { canonicalEmail } from '@psf/core';
 
-import { Refusal } from '../refusal';
+import { HttpError } from '../http/errors';
 
 const WINDOW_MS = 15 * 60 * 1000;
 const GUESSES_PER_ACCOUNT = 10;
@@ -40,7 +40,7 @@ export async function limitGuesses(app: FastifyInstance) {
       for (const count of counts) {
         if (count.isAllowed || !count.isExceeded) continue;
         reply.header('retry-after', count.ttlInSeconds);
-        throw new Refusal(
+        throw new HttpError(
           'tooManyLogins',
           `Too many wrong passwords. Try again in ${Math.ceil(count.ttlInSeconds / 60)} min.`
         );
@@ -48,7 +48,7 @@ export async function limitGuesses(app: FastifyInstance) {
       return await guess();
     } catch (error) {
       wasWrong =
-        error instanceof Refusal &&
+        error instanceof HttpError &&
         ['wrongCredentials', 'invalid'].includes(error.code);
       throw error;
     } finally {

@@ -2,9 +2,9 @@ import type { FastifyInstance } from 'fastify';
 
 import { credentialsSchema, passwordChangeSchema } from '@psf/core';
 
+import { invalid } from '../http/errors';
 import { OK } from '../http/replies';
-import { readInput } from '../input';
-import { invalid } from '../refusal';
+import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { changeUser } from '../users/users';
 import { ANYONE, SIGNED_IN, tokenIn } from './guard';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import {
   type Credentials,
-  type Grant,
+  type SignInResult,
   type User,
   canonicalEmail,
 } from '@psf/core';
@@ -11,7 +11,7 @@ import { type Db, inTransaction } from '../db';
 import { isOneOf } from '../db/portable';
 import { prepared } from '../db/prepared';
 import { sha256Of } from '../digest';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http/errors';
 import { USER_COLUMNS, toUser } from '../users/userRow';
 import { hashPassword, passwordMatches } from './passwords';
 
@@ -19,11 +19,11 @@ const HOUR_MS = 60 * 60 * 1000;
 const IDLE_LIMIT_MS = 30 * 24 * HOUR_MS;
 
 const wrongCredentials = () =>
-  new Refusal('wrongCredentials', 'Wrong email or password.');
+  new HttpError('wrongCredentials', 'Wrong email or password.');
 const deactivated = () =>
-  new Refusal('deactivated', 'The office has deactivated this account.');
+  new HttpError('deactivated', 'The office has deactivated this account.');
 export const sessionEnded = () =>
-  new Refusal('sessionEnded', 'Sign in to go on.');
+  new HttpError('sessionEnded', 'Sign in to go on.');
 
 /** The user's row, if the password is theirs. */
 export async function checkPassword(db: Db, { email, password }: Credentials) {
@@ -40,7 +40,10 @@ export async function checkPassword(db: Db, { email, password }: Credentials) {
   return null;
 }
 
-export async function signIn(db: Db, credentials: Credentials): Promise<Grant> {
+export async function signIn(
+  db: Db,
+  credentials: Credentials
+): Promise<SignInResult> {
   const checked = await checkPassword(db, credentials);
   if (!checked) throw wrongCredentials();
   const token = randomBytes(32).toString('base64url');
@@ -80,12 +83,12 @@ const findSessions = prepared<{ hashes: string[] }>()((db, slot) =>
 export async function findCallers(
   db: Db,
   tokens: string[]
-): Promise<(User | Refusal)[]> {
+): Promise<(User | HttpError)[]> {
   const hashes = tokens.map(sha256Of);
   const rows = await findSessions(db, { hashes: [...new Set(hashes)] });
 
   const now = Date.now();
-  const callers = new Map<string, User | Refusal>();
+  const callers = new Map<string, User | HttpError>();
   for (const row of rows) {
     const idleMs = now - row.usedAt;
     if (!row.active) callers.set(row.tokenHash, deactivated());

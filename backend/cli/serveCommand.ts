@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import { randomPassword } from '../auth/passwords';
 import { type Config, readConfig } from '../config';
 import type { Db } from '../db';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http/errors';
 import { startBackend } from '../server';
 import { addUser, listUsers } from '../users/users';
 
@@ -21,7 +21,7 @@ async function welcomeFirstUser(db: Db) {
     });
   } catch (error) {
     // Another process started at the same moment, and prints its own password.
-    if (error instanceof Refusal) return;
+    if (error instanceof HttpError) return;
     throw error;
   }
   console.log(

@@ -10,7 +10,7 @@ import {
 } from '@psf/core';
 
 import { randomPassword } from '../auth/passwords';
-import { readInput } from '../input';
+import { readInput } from '../http/validation';
 import { addUser, changeUser, listUsers } from '../users/users';
 import { withDatabase } from './withDatabase';
 

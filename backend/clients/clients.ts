@@ -4,9 +4,9 @@ import type { Client, ClientInput } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
 import type { Created } from '../edits';
-import { tidy } from '../input';
+import { idTaken, invalid, notFound } from '../http/errors';
+import { tidy } from '../http/validation';
 import { newRevision } from '../jobs/jobRow';
-import { idTaken, invalid, notFound } from '../refusal';
 
 const nameTaken = () => invalid({ name: 'Another client has this name' });
 

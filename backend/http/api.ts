@@ -10,10 +10,10 @@ import { clientRoutes } from '../clients/routes';
 import { jobRoutes } from '../jobs/routes';
 import { photoRoutes } from '../photos/routes';
 import { placeRoutes } from '../places/routes';
-import { Refusal, notFound } from '../refusal';
 import { ruleRoutes } from '../rules/routes';
 import type { Stores } from '../stores';
 import { userRoutes } from '../users/routes';
+import { HttpError, notFound } from './errors';
 
 const RESOURCES = [
   authRoutes,
@@ -48,7 +48,7 @@ export async function api(app: FastifyInstance, { db, media }: Stores) {
       // Many clients label even an empty POST or DELETE as JSON.
       if (body.length === 0) done(null);
       else if (isUtf8(body)) void parseJson(request, body.toString(), done);
-      else done(new Refusal('malformed', 'The body is not valid UTF-8.'));
+      else done(new HttpError('malformed', 'The body is not valid UTF-8.'));
     }
   );
 

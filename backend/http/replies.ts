@@ -4,7 +4,7 @@ import { object, string } from 'yup';
 import { type Page, id } from '@psf/core';
 
 import type { Created } from '../edits';
-import { readInput } from '../input';
+import { readInput } from './validation';
 
 export const OK = { ok: true };
 export const PAGE_SIZE = 50;
@@ -61,7 +61,7 @@ export const setVersion = (reply: FastifyReply, version: string) =>
   reply.header('etag', `W/"${version}"`);
 
 /** Sets the ETag, and says whether the caller has this version already. */
-export function callerHas(reply: FastifyReply, version: string) {
+export function etagMatches(reply: FastifyReply, version: string) {
   setVersion(reply, version);
   return reply.request.headers['if-none-match']?.includes(`"${version}"`);
 }

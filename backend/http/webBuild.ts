@@ -3,7 +3,7 @@ import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { relative } from 'node:path';
 
-import { notFound } from '../refusal';
+import { notFound } from './errors';
 
 const SELF = ["'self'"];
 const NONE = ["'none'"];

@@ -4,7 +4,7 @@ import type { User } from '@psf/core';
 
 import type { Db } from '../db';
 import type { Tables } from '../db/tables';
-import { Refusal, notFound } from '../refusal';
+import { HttpError, notFound } from '../http/errors';
 import { selectJobs, toJob } from './jobRow';
 
 /** A user's open jobs, and those closed lately. */
@@ -57,9 +57,9 @@ export async function requireJobReader(db: Db, caller: User, jobId: string) {
     .where('status', '!=', 'deleted')
     .executeTakeFirstOrThrow(() => notFound('job'));
   if (caller.role !== 'coordinator' && caller.id !== assignedUserId) {
-    throw new Refusal('forbidden', 'This job is not assigned to you.');
+    throw new HttpError('forbidden', 'This job is not assigned to you.');
   }
 }
 
 export const neverAssigned = () =>
-  new Refusal('forbidden', 'This job was never assigned to you.');
+  new HttpError('forbidden', 'This job was never assigned to you.');

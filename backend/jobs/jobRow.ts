@@ -19,7 +19,7 @@ export function listedUntil(status: Status) {
 }
 
 /** Changes the status of a job that the transaction has locked. */
-export async function moveJob(
+export async function changeJobStatus(
   trx: Db,
   job: IndexedJob & { updatedAt: string },
   status: Status

@@ -4,10 +4,16 @@ import type { Job, JobInput, StatusChange } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
 import { type Created, holds, nextUpdatedAt, requireCurrent } from '../edits';
-import { Refusal, idTaken, notFound } from '../refusal';
-import { listedUntil, moveJob, newRevision, selectJobs, toJob } from './jobRow';
+import { HttpError, idTaken, notFound } from '../http/errors';
+import { choosePin, jobFields, requireParties } from './jobFields';
+import {
+  changeJobStatus,
+  listedUntil,
+  newRevision,
+  selectJobs,
+  toJob,
+} from './jobRow';
 import { searchTextOf } from './jobWords';
-import { choosePin, particularsOf, requireParties } from './particulars';
 import { indexJobs, reindexJob } from './searchIndex';
 
 const liveJob = (db: Db, id: string) =>
@@ -34,7 +40,7 @@ const recordAssignment = (trx: Db, jobId: string, userId: string) =>
 
 /** Geocodes, which is too slow to do inside a transaction. */
 async function columnsOf(db: Db, input: JobInput, before?: Job) {
-  const particulars = particularsOf(input);
+  const particulars = jobFields(input);
   await requireParties(db, input, before);
   const { lat, lon, pinSource } = await choosePin(
     db,
@@ -82,7 +88,7 @@ export async function createJob(
     );
     const { lat, lon, pinSource } = columns;
     const isAsAsked =
-      holds(record, particularsOf(input)) &&
+      holds(record, jobFields(input)) &&
       (pinSource !== 'manual' || holds(record, { lat, lon }));
     if (!added && !isAsAsked) throw idTaken('job');
     return { record, isNew: Boolean(added) };
@@ -112,12 +118,12 @@ export const setJobStatus = (db: Db, id: string, { status }: StatusChange) =>
     const job = await lockJob(trx, id);
     // The service may have arrived after the coordinator's screen was drawn.
     if (job.status === 'served' && status === 'nonserved') {
-      throw new Refusal(
+      throw new HttpError(
         'conflict',
         'This job has been served. Reopen it before closing it as non-served.'
       );
     }
-    if (job.status !== status) await moveJob(trx, job, status);
+    if (job.status !== status) await changeJobStatus(trx, job, status);
     return readJob(trx, id);
   });
 
@@ -125,10 +131,10 @@ export const deleteJob = (db: Db, id: string) =>
   inTransaction(db, async (trx) => {
     const job = await lockJob(trx, id);
     if (job.attemptCount > 0) {
-      throw new Refusal(
+      throw new HttpError(
         'conflict',
         'A job with attempts cannot be deleted. Cancel it instead.'
       );
     }
-    await moveJob(trx, job, 'deleted');
+    await changeJobStatus(trx, job, 'deleted');
   });

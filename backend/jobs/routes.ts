@@ -6,13 +6,13 @@ import { jobInputSchema, statusChangeSchema } from '@psf/core';
 import { SIGNED_IN, requireCoordinator } from '../auth/guard';
 import {
   OK,
-  callerHas,
+  etagMatches,
   idIn,
   sendCreated,
   setVersion,
   wholeList,
 } from '../http/replies';
-import { readInput } from '../input';
+import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { listAssignedJobs, versionOfList } from './assigned';
 import { createJob, deleteJob, readJob, setJobStatus, updateJob } from './jobs';
@@ -35,7 +35,7 @@ export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
     const { id } = request.caller;
     if (
       request.headers['if-none-match'] &&
-      callerHas(reply, await versionOfList(db, id))
+      etagMatches(reply, await versionOfList(db, id))
     ) {
       return reply.code(304).send();
     }

@@ -2,8 +2,8 @@ import type { Attempt, Photo, User } from '@psf/core';
 
 import { historyOfJob } from '../attempts/history';
 import type { Db } from '../db';
+import { notFound } from '../http/errors';
 import { requireJobReader } from '../jobs/assigned';
-import { notFound } from '../refusal';
 
 // A photo is shown only once a stored attempt names it: until then the server
 // may still remove it, or delete the whole attempt.

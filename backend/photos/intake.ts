@@ -7,9 +7,9 @@ import { batched } from '../db/batched';
 import type { PhotosTable } from '../db/tables';
 import { sha256Of } from '../digest';
 import { type Created, holds } from '../edits';
+import { idTaken, invalid, notFound } from '../http/errors';
 import { neverAssigned } from '../jobs/assigned';
 import { photoKey } from '../media';
-import { idTaken, invalid, notFound } from '../refusal';
 import type { Stores } from '../stores';
 import { requireWholeJpeg } from './jpeg';
 

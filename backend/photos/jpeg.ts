@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { LIMITS } from '@psf/core';
 
-import { Refusal, invalid } from '../refusal';
+import { HttpError, invalid } from '../http/errors';
 
 const START = Buffer.from([0xff, 0xd8, 0xff]);
 const END = Buffer.from([0xff, 0xd9]);
@@ -47,7 +47,7 @@ export function requireWholeJpeg(chunks: Buffer[]) {
     throw invalid({ file: 'The JPEG is cut short or damaged' });
   }
   if (header.pixels > LIMITS.photoPixels) {
-    throw new Refusal(
+    throw new HttpError(
       'tooLarge',
       `A photo may be at most ${LIMITS.photoPixels / 1e6} megapixels.`
     );

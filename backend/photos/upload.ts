@@ -2,8 +2,8 @@ import type { FastifyRequest } from 'fastify';
 
 import { LIMITS, photoInputSchema } from '@psf/core';
 
-import { readInput } from '../input';
-import { Refusal, invalid } from '../refusal';
+import { HttpError, invalid } from '../http/errors';
+import { readInput } from '../http/validation';
 
 /** Room for the text parts and their boundaries. */
 const FORM_BYTES = 64 * 1024;
@@ -16,7 +16,7 @@ export const FORM_LIMITS = {
 };
 
 const tooLarge = () =>
-  new Refusal(
+  new HttpError(
     'tooLarge',
     `Send one photo of at most ${LIMITS.photoBytes / 2 ** 20} MB.`
   );
@@ -40,8 +40,8 @@ async function readParts(request: FastifyRequest) {
       }
     }
   } catch (error) {
-    if ((error as Partial<Refusal>).statusCode === 413) throw tooLarge();
-    throw new Refusal(
+    if ((error as Partial<HttpError>).statusCode === 413) throw tooLarge();
+    throw new HttpError(
       'malformed',
       'The multipart body is cut short or damaged.'
     );
@@ -51,7 +51,7 @@ async function readParts(request: FastifyRequest) {
 
 export async function readUpload(request: FastifyRequest) {
   if (!request.isMultipart()) {
-    throw new Refusal(
+    throw new HttpError(
       'unsupportedType',
       'Send a photo as multipart/form-data.'
     );

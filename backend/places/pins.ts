@@ -2,7 +2,7 @@ import { type Address, type Pin, searchWords } from '@psf/core';
 
 import type { Db } from '../db';
 import { findPin } from '../geocoding';
-import { invalid } from '../refusal';
+import { invalid } from '../http/errors';
 
 /** Case, accents and punctuation make no other name or place. */
 export const sameWords = (a: string, b: string) =>

@@ -5,7 +5,7 @@ import { filledText, streetAddressSchema } from '@psf/core';
 
 import { canonicalState, countiesOf } from '../geocoding';
 import { wholeList } from '../http/replies';
-import { readInput } from '../input';
+import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { requirePin } from './pins';
 

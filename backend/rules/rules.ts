@@ -6,7 +6,7 @@ import { requireClient } from '../clients/clients';
 import type { Db } from '../db';
 import { type Created, holds, nextUpdatedAt, requireCurrent } from '../edits';
 import { canonicalCounty, canonicalState } from '../geocoding';
-import { idTaken, notFound, stale } from '../refusal';
+import { idTaken, notFound, stale } from '../http/errors';
 
 /** A rule's terms in the one spelling that phones compare. */
 async function termsOf(db: Db, input: RuleInput) {

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { newUserSchema, userChangeSchema } from '@psf/core';
 
 import { idIn, sendCreated, wholeList } from '../http/replies';
-import { readInput } from '../input';
+import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { addUser, changeUser, listUsers } from './users';
 

@@ -11,8 +11,8 @@ import { hashPassword, passwordMatches } from '../auth/passwords';
 import { endSessionsOf } from '../auth/sessions';
 import { type Db, inTransaction } from '../db';
 import { type Created, holds } from '../edits';
-import { tidy } from '../input';
-import { Refusal, idTaken, invalid, notFound } from '../refusal';
+import { HttpError, idTaken, invalid, notFound } from '../http/errors';
+import { tidy } from '../http/validation';
 import { USER_COLUMNS, toUser } from './userRow';
 
 const emailTaken = () => invalid({ email: 'Another user has this email' });
@@ -74,7 +74,7 @@ export async function changeUser(db: Db, id: string, change: UserChange) {
     };
     if (others.some(({ email }) => email === user.email)) throw emailTaken();
     if (coordinates(before) && ![user, ...others].some(coordinates)) {
-      throw new Refusal(
+      throw new HttpError(
         'conflict',
         'This is the last active coordinator. Add another first.'
       );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { startDraft } from '../attemptForm';
+import { startDraft } from '../evidence/attemptForm';
 
 /** A Saturday evening in Houston, which is Sunday in UTC. */
 export const OPENED_AT = '2027-01-09T21:30:12.000-06:00';

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { crashLog } from '@/lib/services/crashLog';
+import { crashLog } from '@/lib/services/crashLog/crashLog';
 
 import '@/translation';
 

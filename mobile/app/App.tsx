@@ -18,13 +18,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/Notice';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
-import { EngineProvider } from '@/contexts/EngineContext';
-import { createDeviceEngine } from '@/contexts/deviceEngine';
-import { crashLog } from '@/lib/services/crashLog';
-import { keepListsDrawing } from '@/lib/services/listScheduling';
-import { installOfflineShell } from '@/lib/services/offlineShell';
-import { claimInstance } from '@/lib/services/soleInstance';
-import type { Engine } from '@/lib/sync/engine';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
+import type { AuthController } from '@/lib/auth/authController';
+import { createRuntime } from '@/lib/runtime';
+import { crashLog } from '@/lib/services/crashLog/crashLog';
+import { keepListsDrawing } from '@/lib/services/startup/listScheduling';
+import { installOfflineShell } from '@/lib/services/startup/offlineShell';
+import { claimInstance } from '@/lib/services/startup/soleInstance';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -37,19 +37,19 @@ const INTER = {
 
 void SplashScreen.preventAutoHideAsync();
 
-let launching: Promise<Engine> | undefined;
+let launching: Promise<AuthController> | undefined;
 
 async function launch(onOtherTab: () => void) {
   installOfflineShell();
   keepListsDrawing();
   await claimInstance(onOtherTab);
-  const engine = createDeviceEngine();
-  await engine.start();
-  return engine;
+  const auth = createRuntime();
+  await auth.start();
+  return auth;
 }
 
 function useLaunch() {
-  const [state, setState] = useState<Engine | 'otherTab' | 'failed'>();
+  const [state, setState] = useState<AuthController | 'otherTab' | 'failed'>();
   useEffect(() => {
     // Android can mount the app again in a process that is still running.
     launching ??= launch(() => setState('otherTab'));
@@ -100,7 +100,7 @@ export default function App() {
     >
       <SafeAreaProvider>
         <KeyboardProvider>
-          <EngineProvider engine={launched}>
+          <RuntimeProvider auth={launched}>
             <StatusBar style="auto" />
             <ErrorBoundary
               onError={(error) => crashLog.reportError(error)}
@@ -120,7 +120,7 @@ export default function App() {
               <RootNavigator />
             </ErrorBoundary>
             <ToastHost />
-          </EngineProvider>
+          </RuntimeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,15 +7,15 @@ import { openURL } from 'expo-linking';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { PinMap } from '@/components/jobs/PinMap';
-import { EngineProvider } from '@/contexts/EngineContext';
-import { buildSettings } from '@/lib/services/buildSettings';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
+import { buildSettings } from '@/lib/services/config/buildSettings';
 import { aJob } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
 import { RootNavigator } from './RootNavigator';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
-jest.mock('@/lib/services/buildSettings', () => ({ buildSettings: {} }));
+jest.mock('@/lib/services/config/buildSettings', () => ({ buildSettings: {} }));
 
 const press = async (name) => {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -31,7 +31,7 @@ afterAll(() => jest.useRealTimers());
 
 async function show(job, view = <RootNavigator />) {
   const phone = await signedInPhone({ jobs: [job] });
-  render(<EngineProvider engine={phone.engine}>{view}</EngineProvider>);
+  render(<RuntimeProvider auth={phone.auth}>{view}</RuntimeProvider>);
   return phone;
 }
 

@@ -107,7 +107,7 @@ export const bodyOf = (form) => ({
 });
 
 /** Takes a photo into the outbox, as the shutter does. */
-export async function aShot(outbox, id = testId()) {
+export async function aPhoto(outbox, id = testId()) {
   const sha256 = await outbox.keepPhoto(id, `camera:${id}`);
   return { id, takenAt: STAMP, lat: 29.7602, lon: -95.3694, sha256 };
 }

@@ -1,4 +1,4 @@
-import { systemClock } from '@/lib/sync/systemClock';
+import { systemClock } from '@/lib/services/clock/systemClock';
 
 let serial = 0;
 

@@ -1,5 +1,5 @@
 import { FakeBackend } from '@/lib/api/fake/fakeBackend';
-import { Engine } from '@/lib/sync/engine';
+import { AuthController } from '@/lib/auth/authController';
 
 import {
   CLIENT,
@@ -8,7 +8,7 @@ import {
   PASSWORD,
   SERVER,
   aDraft,
-  aShot,
+  aPhoto,
   bodyOf,
 } from './fixtures';
 import { manualClock, memoryDevice } from './memoryDevice';
@@ -32,7 +32,7 @@ export function fakeOffice(clock, { jobs = [], rules = [] } = {}) {
   return backend;
 }
 
-/** The real engine on in-memory services and the fake backend, at Sign-in. */
+/** The real runtime on in-memory services and the fake backend, at Sign-in. */
 export async function startPhone(office = {}) {
   const clock = manualClock(settle);
   const backend = fakeOffice(clock, office);
@@ -41,22 +41,22 @@ export async function startPhone(office = {}) {
     clock,
     backend,
     device,
-    engine: new Engine(device),
+    auth: new AuthController(device),
     get state() {
-      return phone.engine.state.get();
+      return phone.auth.state.get();
     },
     get session() {
-      return phone.engine.session.get();
+      return phone.auth.session.get();
     },
-    get workspace() {
-      return phone.session.workspace;
+    get userStore() {
+      return phone.session.userStore;
     },
     get outbox() {
-      return phone.workspace.outbox;
+      return phone.userStore.outbox;
     },
 
     async signIn({ email } = SERVER, password = PASSWORD) {
-      await phone.engine.signIn({ email, password });
+      await phone.auth.signIn({ email, password });
       await settle();
     },
 
@@ -70,7 +70,8 @@ export async function startPhone(office = {}) {
     /** Saves a "no answer" attempt, unless `change` says otherwise. */
     async saveAttempt(job, { photoCount = 1, ...change } = {}) {
       const photos = [];
-      while (photos.length < photoCount) photos.push(await aShot(phone.outbox));
+      while (photos.length < photoCount)
+        photos.push(await aPhoto(phone.outbox));
       const form = aDraft(job, { photos, ...change });
       await phone.outbox.save(form, bodyOf(form));
       await settle();
@@ -83,12 +84,12 @@ export async function startPhone(office = {}) {
     /** Closes the app and opens it again on the same storage. */
     async relaunch() {
       phone.session?.end();
-      phone.engine = new Engine(device);
-      await phone.engine.start();
+      phone.auth = new AuthController(device);
+      await phone.auth.start();
       await settle();
     },
   };
-  await phone.engine.start();
+  await phone.auth.start();
   return phone;
 }
 

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { IncomingAttempt, Shot } from '@psf/core';
+import type { IncomingAttempt, PhotoMeta } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { FlagTags } from '@/components/history/FlagTags';
-import { ShotGallery } from '@/components/history/ShotGallery';
+import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { StoredPhotos } from '@/components/history/StoredPhotos';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
@@ -23,7 +23,7 @@ import { recordFacts } from '@/lib/history/recordFacts';
 import { useKeptReceipts } from '@/lib/hooks/useKeptReceipts';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
-import type { LocalAttempt } from '@/lib/sync/types';
+import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
 const listed = (facts: FactProps[]) =>
@@ -34,9 +34,9 @@ const listed = (facts: FactProps[]) =>
     />
   ));
 
-function LocalPhotos({ shots }: { shots: Shot[] }) {
+function LocalPhotos({ shots }: { shots: PhotoMeta[] }) {
   return (
-    <ShotGallery
+    <PhotoGallery
       shots={useLocalPhotos(shots)}
       isDated
     />

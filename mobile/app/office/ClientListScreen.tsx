@@ -8,7 +8,7 @@ import { ClientDialog } from '@/components/office/ClientDialog';
 import { OfficeList } from '@/components/office/OfficeList';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useClients } from '@/lib/hooks/office/useClients';
 import { byName } from '@/lib/office/people';
 
@@ -43,7 +43,7 @@ export default function ClientListScreen() {
         <ClientDialog
           client={editing.client}
           onSaved={() => {
-            confirmBriefly(t('office.clients.saved'));
+            showConfirmation(t('office.clients.saved'));
             setEditing(null);
           }}
           onClose={() => setEditing(null)}

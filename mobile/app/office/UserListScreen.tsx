@@ -11,7 +11,7 @@ import { UserDialog } from '@/components/office/UserDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import { serversFirst } from '@/lib/office/people';
@@ -56,7 +56,7 @@ export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
       {isAdding && (
         <UserDialog
           onSaved={() => {
-            confirmBriefly(t('office.users.saved'));
+            showConfirmation(t('office.users.saved'));
             setIsAdding(false);
           }}
           onClose={() => setIsAdding(false)}

@@ -16,7 +16,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { EngineProvider } from '@/contexts/EngineContext';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
 import { CLIENT, COORDINATOR, SERVER, aJob, aRule } from '@/testing/fixtures';
 import { signedInPhone } from '@/testing/testPhone';
 
@@ -34,11 +34,11 @@ let navigation;
 async function open(name, params, office = {}) {
   phone = await signedInPhone({ user: COORDINATOR, ...office });
   // The cache's timers would keep Jest from ending.
-  const { queryClient } = phone.workspace;
+  const { queryClient } = phone.userStore;
   queryClient.setQueryDefaults(['office'], { gcTime: Infinity });
   navigation = createNavigationContainerRef();
   render(
-    <EngineProvider engine={phone.engine}>
+    <RuntimeProvider auth={phone.auth}>
       <NavigationContainer
         ref={navigation}
         initialState={{ routes: [{ name: 'JobList' }, { name, params }] }}
@@ -55,7 +55,7 @@ async function open(name, params, office = {}) {
           )}
         </Stack.Navigator>
       </NavigationContainer>
-    </EngineProvider>
+    </RuntimeProvider>
   );
 }
 
@@ -108,7 +108,7 @@ it('creates a job, and holds one assigned to the coordinator at once', async () 
 
   await backAtTheList();
   await waitFor(() =>
-    expect(phone.workspace.jobs.view.get()).toMatchObject([
+    expect(phone.userStore.jobs.view.get()).toMatchObject([
       { caseNumber: 'CV-7', dueDate: '2099-03-31', pinSource: 'zip' },
     ])
   );
@@ -144,7 +144,7 @@ it('edits a rule, which this phone then uses', async () => {
 
   await backAtTheList();
   await waitFor(() =>
-    expect(phone.workspace.caseload.get().rules.items).toMatchObject([
+    expect(phone.userStore.caseload.get().rules.items).toMatchObject([
       {
         maxDistanceM: 1000,
         requiredFields: ['description'],

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { FormInput } from '@/components/ui/FormInput';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { ApiError } from '@/lib/api/apiError';
 import { useSession } from '@/lib/hooks/useSession';
 
@@ -38,7 +38,7 @@ export default function ChangePasswordScreen({
       else setFailure(error);
       return;
     }
-    confirmBriefly(t('settings.password.changed'));
+    showConfirmation(t('settings.password.changed'));
     navigation.goBack();
   });
   // The keyboard's key still works while the button is busy.

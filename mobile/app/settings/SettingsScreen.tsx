@@ -16,7 +16,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { useSession } from '@/lib/hooks/useSession';
@@ -44,7 +44,7 @@ export default function SettingsScreen({
     const hasFailed = await syncNow();
     const { attempts } = outbox.snapshot();
     if (!hasFailed && attempts.every((it) => it.syncState === 'synced')) {
-      confirmBriefly(t('settings.synced'));
+      showConfirmation(t('settings.synced'));
     }
   };
 

@@ -9,7 +9,7 @@ import {
 
 import { placeOf } from '@/lib/attempts/attemptState';
 import { missingLine } from '@/lib/attempts/problemWording';
-import { haptics } from '@/lib/services/haptics';
+import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
 import { GpsPanel } from './GpsPanel';

@@ -9,8 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { type Opening, createAttemptStore } from '@/lib/attempts/attemptStore';
 import { answerSlots, entriesOf } from '@/lib/attempts/entries';
 import { useOutbox } from '@/lib/hooks/useOutbox';
-import { watchLocation } from '@/lib/services/location';
-import { randomId } from '@/lib/services/randomId';
+import { randomId } from '@/lib/services/ids/randomId';
+import { watchLocation } from '@/lib/services/location/location';
 
 import {
   AttemptContext,

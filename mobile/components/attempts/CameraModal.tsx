@@ -17,9 +17,9 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { photoCountText } from '@/lib/attempts/problemWording';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
-import { CameraPreview } from '@/lib/services/cameraPreview';
-import type { Shutter } from '@/lib/services/cameraTypes';
-import { haptics } from '@/lib/services/haptics';
+import { CameraPreview } from '@/lib/services/camera/cameraPreview';
+import type { Shutter } from '@/lib/services/camera/types';
+import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
 

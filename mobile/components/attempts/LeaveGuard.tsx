@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { haptics } from '@/lib/services/haptics';
+import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptState } from './AttemptContext';
 
@@ -33,14 +33,14 @@ export function LeaveGuard() {
   useEffect(() => {
     if (!isSaved) return;
     haptics.saved();
-    confirmBriefly(t('attempts.saved'));
+    showConfirmation(t('attempts.saved'));
     navigation.goBack();
   }, [isSaved, navigation, t]);
 
   useEffect(() => {
     if (isSaved || wouldLose || !hasInput) return undefined;
     return navigation.addListener('beforeRemove', () =>
-      confirmBriefly(t('attempts.draftKept'))
+      showConfirmation(t('attempts.draftKept'))
     );
   }, [isSaved, wouldLose, hasInput, navigation, t]);
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Glyph } from '@/components/ui/Glyph';
 import { Text } from '@/components/ui/Text';
-import { openDeviceSettings } from '@/lib/services/deviceSettings';
-import type { LocationAccess } from '@/lib/services/locationTypes';
+import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
+import type { LocationAccess } from '@/lib/services/location/types';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
 

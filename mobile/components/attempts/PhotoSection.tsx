@@ -13,12 +13,12 @@ import { Field } from '@/components/ui/Field';
 import { Glyph } from '@/components/ui/Glyph';
 import { Text } from '@/components/ui/Text';
 import { photoCountText } from '@/lib/attempts/problemWording';
-import { demandSource } from '@/lib/attempts/wording';
+import { requirementSource } from '@/lib/attempts/wording';
 import {
   requestCamera,
   watchCameraPermission,
-} from '@/lib/services/cameraAccess';
-import { openDeviceSettings } from '@/lib/services/deviceSettings';
+} from '@/lib/services/camera/cameraAccess';
+import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
 
 import { Anchor } from './Anchor';
 import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
@@ -74,7 +74,7 @@ export function PhotoSection() {
     setIsCameraOpen(isAllowed);
   }
 
-  const source = demandSource(minPhotos, clientName);
+  const source = requirementSource(minPhotos, clientName);
   return (
     <Anchor place="photos">
       <Field

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Demand, hasOtherReason } from '@psf/core';
+import { type Requirement, hasOtherReason } from '@psf/core';
 
-import { demandSource } from '@/lib/attempts/wording';
+import { requirementSource } from '@/lib/attempts/wording';
 
 import { AnswerField } from './AnswerField';
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
@@ -18,19 +18,21 @@ export function RuleFields() {
     return hasOtherReason(draft) ? 'requiredForOther' : 'optional';
   });
 
-  const requiredBy = (demand: Demand<string>) =>
-    t('attempts.requiredBy', { source: demandSource(demand, clientName) });
+  const requiredBy = (requirement: Requirement<string>) =>
+    t('attempts.requiredBy', {
+      source: requirementSource(requirement, clientName),
+    });
   const notes = fields.find(({ value }) => value === 'notes');
 
   return (
     <>
       {fields
-        .filter((demand) => demand !== notes)
-        .map((demand) => (
+        .filter((requirement) => requirement !== notes)
+        .map((requirement) => (
           <AnswerField
-            key={demand.value}
-            field={demand.value}
-            hint={requiredBy(demand)}
+            key={requirement.value}
+            field={requirement.value}
+            hint={requiredBy(requirement)}
           />
         ))}
       <AnswerField

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ShotGallery } from '@/components/history/ShotGallery';
+import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 
@@ -18,7 +18,7 @@ export function Thumbnails() {
 
   return (
     <>
-      <ShotGallery
+      <PhotoGallery
         shots={shots}
         onRemove={({ id }, number) => setLeaving({ id, number })}
       />

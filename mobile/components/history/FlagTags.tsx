@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Flag } from '@psf/core';
+import { isKnownFlag } from '@psf/core';
 
 import { Tag } from '@/components/ui/Tag';
 
-export function FlagTags({ flags = [] }: { flags?: readonly Flag[] }) {
+export function FlagTags({ flags = [] }: { flags?: readonly string[] }) {
   const { t } = useTranslation();
   return flags.map((flag) => (
     <Tag
       key={flag}
-      label={t(`fields.flag.${flag}`)}
+      label={isKnownFlag(flag) ? t(`fields.flag.${flag}`) : flag}
       variant="warning"
     />
   ));

@@ -1,7 +1,7 @@
 import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
 
 import { FetchNotice } from './FetchNotice';
-import { ShotGallery } from './ShotGallery';
+import { PhotoGallery } from './PhotoGallery';
 
 interface StoredPhotosProps {
   jobId: string;
@@ -17,7 +17,7 @@ export function StoredPhotos({ jobId, attemptId }: StoredPhotosProps) {
   );
   if (shots.length > 0) {
     return (
-      <ShotGallery
+      <PhotoGallery
         shots={shots}
         isDated
       />

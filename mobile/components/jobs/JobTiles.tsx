@@ -11,7 +11,7 @@ import type { Job } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { Tile } from '@/components/ui/Tile';
 import { destinationOf } from '@/lib/jobs/presentation';
-import { openDirections } from '@/lib/services/directions';
+import { openDirections } from '@/lib/services/linking/directions';
 
 export function JobTiles({ job }: { job: Job }) {
   const { t } = useTranslation();

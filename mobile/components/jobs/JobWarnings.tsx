@@ -4,7 +4,7 @@ import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/useToday';
-import { demandSource } from '@/lib/attempts/wording';
+import { requirementSource } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/jobs/presentation';
 import { serviceBanOn } from '@/lib/jobs/rulesOutline';
 import type { PhoneJob } from '@/lib/sync/jobList';
@@ -40,7 +40,7 @@ export function JobWarnings({ job, rules }: JobWarningsProps) {
       title={t('jobs.detail.noServiceToday')}
       detail={t('jobs.detail.noServiceTodayDetail', {
         day: weekdayName(ban.value),
-        source: demandSource(ban, job.clientName),
+        source: requirementSource(ban, job.clientName),
       })}
     />
   );

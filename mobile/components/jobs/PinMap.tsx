@@ -6,7 +6,7 @@ import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { Pin } from '@psf/core';
 
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { buildSettings } from '@/lib/services/buildSettings';
+import { buildSettings } from '@/lib/services/config/buildSettings';
 
 // In degrees: a few blocks, or the whole of a typical ZIP code.
 const STREET_SPAN = 0.004;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FailureBanner } from '@/components/sync/Failure';
 import { Dialog } from '@/components/ui/Dialog';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 
 export interface ConfirmationProps {
   title: string;
@@ -34,7 +34,7 @@ export function Confirmation({
     mutationFn: act,
     gcTime: 0,
     onSuccess: () => {
-      confirmBriefly(doneMessage);
+      showConfirmation(doneMessage);
       onClose();
       onDone?.();
     },

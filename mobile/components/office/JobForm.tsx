@@ -6,7 +6,7 @@ import type { Job } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useJobStore } from '@/lib/hooks/office/useJobStore';
 import { usePinCheck } from '@/lib/hooks/office/usePin';
@@ -50,7 +50,7 @@ export function JobForm({ job, exits }: JobFormProps) {
     },
     reread: store.reread,
     onSaved: () => {
-      confirmBriefly(t('office.job.saved'));
+      showConfirmation(t('office.job.saved'));
       setEnding('saved');
     },
   });

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useKeptForms } from '@/lib/hooks/office/useKeptForms';
 import { type KeptForm, isKind } from '@/lib/office/keptForms';
 
@@ -31,7 +31,7 @@ export function KeptForms() {
   const exits = {
     onClose,
     onSaved: () => {
-      confirmBriefly(t('office.kept.saved'));
+      showConfirmation(t('office.kept.saved'));
       onClose();
     },
   };

@@ -8,7 +8,7 @@ import type { User } from '@psf/core';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useUserStore } from '@/lib/hooks/office/useUsers';
 
 import { Confirmation } from './Confirmation';
@@ -35,7 +35,7 @@ export function UserActions({
   const [step, setStep] = useState<'edit' | 'password' | 'access' | null>(null);
   const access = user.active ? 'deactivate' : 'reactivate';
   const finish = (message: string) => {
-    confirmBriefly(message);
+    showConfirmation(message);
     onClose();
   };
 

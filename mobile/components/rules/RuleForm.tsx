@@ -12,7 +12,7 @@ import { FormSelect } from '@/components/office/FormSelect';
 import { CountyPicker, StatePicker } from '@/components/office/PlacePickers';
 import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useRuleStore } from '@/lib/hooks/office/useOfficeRules';
 import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
@@ -40,7 +40,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
     save: (values, target) => store.save(toRuleInput(values), target),
     reread: store.reread,
     onSaved: () => {
-      confirmBriefly(t('rules.saved'));
+      showConfirmation(t('rules.saved'));
       setIsDone(true);
     },
   });

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Glyph } from '@/components/ui/Glyph';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
-import type { LocalAttempt } from '@/lib/sync/types';
+import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { SyncStateTag } from './SyncStateTag';

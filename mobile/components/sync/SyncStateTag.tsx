@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Fill, Tag } from '@/components/ui/Tag';
-import type { SyncState } from '@/lib/sync/types';
+import type { SyncState } from '@/lib/outbox/types';
 
 const FILL_BY_STATE: Record<SyncState, Fill> = {
   pending: 'warning',

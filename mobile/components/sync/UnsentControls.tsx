@@ -10,11 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { confirmBriefly } from '@/components/ui/toast';
+import { showConfirmation } from '@/components/ui/toast';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useOutbox } from '@/lib/hooks/useOutbox';
-import { OutboxError } from '@/lib/sync/outboxError';
-import type { LocalAttempt } from '@/lib/sync/types';
+import { OutboxError } from '@/lib/outbox/outboxError';
+import type { LocalAttempt } from '@/lib/outbox/types';
 import { localTime } from '@/lib/utils/timeText';
 
 import { FailureBanner } from './Failure';
@@ -69,7 +69,7 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
   };
   const remove = async () => {
     await outbox.remove(id);
-    confirmBriefly(t('sync.attempt.deleted'));
+    showConfirmation(t('sync.attempt.deleted'));
     onDeleted?.();
   };
 

@@ -10,7 +10,7 @@ import { Glyph } from './Glyph';
 import { Text } from './Text';
 
 /** For confirmations only: a failure stays on the screen where it happened. */
-export function confirmBriefly(message: string) {
+export function showConfirmation(message: string) {
   // It fades in, so the screen that it confirms is drawn first.
   requestAnimationFrame(() =>
     setTimeout(() => Toast.show({ type: 'success', text1: message }))

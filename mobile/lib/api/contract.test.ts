@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { systemClock } from '@/lib/sync/systemClock';
+import { systemClock } from '@/lib/services/clock/systemClock';
 import { COORDINATOR, PASSWORD, aDraft, bodyOf } from '@/testing/fixtures';
 import { fakeOffice } from '@/testing/testPhone';
 

@@ -4,13 +4,13 @@ import {
   attemptReceiptSchema,
   attemptSchema,
   clientSchema,
-  grantSchema,
   incomingAttemptSchema,
   jobSchema,
   photoReceiptSchema,
   photoSchema,
   pinSchema,
   ruleSchema,
+  signInResultSchema,
   userSchema,
 } from '@psf/core';
 
@@ -105,12 +105,14 @@ export function createApi(transport: Transport, caller: Caller): Api {
     async checkHealth() {
       await call('GET', '/health', record(healthSchema));
     },
-    signIn: (credentials) => post('/auth/login', grantSchema, credentials),
+    signIn: (credentials) =>
+      post('/auth/login', signInResultSchema, credentials),
     async signOut() {
       await post('/auth/logout', doneSchema, {});
     },
     whoAmI: () => call('GET', '/auth/me', record(userSchema)),
-    changePassword: (change) => post('/auth/password', grantSchema, change),
+    changePassword: (change) =>
+      post('/auth/password', signInResultSchema, change),
 
     downloadJobs: ifChanged('/jobs', jobSchema, MINE),
     downloadRules: ifChanged('/rules', ruleSchema),

@@ -6,7 +6,6 @@ import type {
   Client,
   ClientInput,
   Credentials,
-  Grant,
   IncomingAttempt,
   Job,
   JobInput,
@@ -20,6 +19,7 @@ import type {
   Pin,
   Rule,
   RuleInput,
+  SignInResult,
   StatusChange,
   User,
   UserChange,
@@ -50,10 +50,10 @@ export interface ImageRequest {
 /** The calls that any signed-in user makes. Each rejects with an `ApiError`. */
 export interface FieldApi {
   checkHealth(): Promise<void>;
-  signIn(credentials: Credentials): Promise<Grant>;
+  signIn(credentials: Credentials): Promise<SignInResult>;
   signOut(): Promise<void>;
   whoAmI(): Promise<User>;
-  changePassword(change: PasswordChange): Promise<Grant>;
+  changePassword(change: PasswordChange): Promise<SignInResult>;
   downloadJobs(etag: string | null): Promise<Download<Job>>;
   downloadRules(etag: string | null): Promise<Download<Rule>>;
   downloadHistory(etag: string | null): Promise<Download<Attempt>>;

@@ -10,8 +10,8 @@ import {
   stampWithOffset,
 } from '@psf/core';
 
-import type { WatchLocation } from '@/lib/services/locationTypes';
-import type { Outbox } from '@/lib/sync/types';
+import type { Outbox } from '@/lib/outbox/types';
+import type { WatchLocation } from '@/lib/services/location/types';
 
 import { type FormFacts, review } from './attemptState';
 import { type Entries, laterFixTime, stampAt } from './entries';

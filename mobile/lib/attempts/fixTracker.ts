@@ -5,7 +5,7 @@ import {
   stampWithOffset,
 } from '@psf/core';
 
-import type { Reading } from '@/lib/services/locationTypes';
+import type { Reading } from '@/lib/services/location/types';
 
 /** How long to wait for a fix within the limit before offering a poor one. */
 export const FIX_WAIT_MS = 30_000;

@@ -3,7 +3,7 @@ import type { Fix } from '@psf/core';
 import type {
   LocationAccess,
   WatchLocation,
-} from '@/lib/services/locationTypes';
+} from '@/lib/services/location/types';
 
 import {
   type Aim,

@@ -5,7 +5,12 @@ import { type Concern, type FormProblem, OLDEST_AGE } from '@psf/core';
 import { weekdayName } from '@/lib/jobs/presentation';
 
 import { type AttemptState, type Place, placeOf } from './attemptState';
-import { demandSource, distanceText, fieldLabel, lengthText } from './wording';
+import {
+  distanceText,
+  fieldLabel,
+  lengthText,
+  requirementSource,
+} from './wording';
 
 const MOST_NAMED = 3;
 
@@ -66,7 +71,7 @@ export function concernText(
   { flag, found, limit }: Concern,
   clientName?: string
 ) {
-  const source = demandSource(limit, clientName);
+  const source = requirementSource(limit, clientName);
   switch (flag) {
     case 'noServiceDay':
       return {

@@ -7,10 +7,10 @@ import '@/translation';
 import {
   accuracyText,
   answerText,
-  demandSource,
   distanceText,
   fieldLabel,
   outcomeText,
+  requirementSource,
 } from './wording';
 
 describe('wording', () => {
@@ -31,7 +31,7 @@ describe('wording', () => {
     [aRule({ county: 'Harris County' }), 'Harris County'],
     [aRule({ clientId: 'ours' }), 'Baker & Lowe'],
   ])('names who asks (%#)', (rule, source) => {
-    expect(demandSource({ rule }, 'Baker & Lowe')).toBe(source);
+    expect(requirementSource({ rule }, 'Baker & Lowe')).toBe(source);
   });
 
   it('gives a reason only with non-service', () => {

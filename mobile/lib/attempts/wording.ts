@@ -2,11 +2,11 @@ import { t } from 'i18next';
 
 import {
   type Choice,
-  type Demand,
   type Detail,
   type NonServiceReason,
   type Outcome,
   type PinSource,
+  type Requirement,
   choicesOf,
   isCatalogueField,
   stateName,
@@ -26,8 +26,8 @@ export function answerText({ field, value }: Detail): string {
 }
 
 /** Who asks for something, worded to follow "Required by". */
-export function demandSource(
-  { rule }: Pick<Demand<unknown>, 'rule'>,
+export function requirementSource(
+  { rule }: Pick<Requirement<unknown>, 'rule'>,
   clientName?: string
 ): string {
   if (!rule) return t('fields.source.default');

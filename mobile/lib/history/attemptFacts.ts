@@ -1,6 +1,6 @@
 import { type Attempt, type AttemptInput, distanceBetween } from '@psf/core';
 
-import type { LocalAttempt } from '@/lib/sync/types';
+import type { LocalAttempt } from '@/lib/outbox/types';
 
 /** What can be shown of an attempt, whether or not the office has it yet. */
 export type AttemptFacts = Omit<AttemptInput, 'flags'> &

@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { EngineProvider } from '@/contexts/EngineContext';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
 import { COORDINATOR, aDraft, aJob, aRule } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
@@ -24,7 +24,7 @@ function mount(phone, hook) {
     },
     {
       wrapper: ({ children }) => (
-        <EngineProvider engine={phone.engine}>{children}</EngineProvider>
+        <RuntimeProvider auth={phone.auth}>{children}</RuntimeProvider>
       ),
     }
   );
@@ -83,7 +83,7 @@ describe('rendering', () => {
   it('keeps a closing screen alive through sign-out', async () => {
     const phone = await signedInPhone({ jobs: [job] });
     const { result } = mount(phone, useJobs);
-    await act(() => phone.engine.signOut());
+    await act(() => phone.auth.signOut());
     expect(result.current).toEqual([]);
   });
 });
@@ -155,8 +155,8 @@ describe('attempt history', () => {
     await phone.saveAttempt(job);
     await phone.setOffline();
     await phone.relaunch();
-    await phone.engine.continueSession();
-    await phone.engine.skipSync();
+    await phone.auth.continueSession();
+    await phone.auth.skipSync();
 
     const { result } = mount(phone, () => useAttemptHistory(job.id));
     expect(result.current.status).toBe('ready');
@@ -165,7 +165,7 @@ describe('attempt history', () => {
 
   it('asks the backend about a job that is not on the phone', async () => {
     const { phone } = await phoneWithPast();
-    await phone.engine.signOut();
+    await phone.auth.signOut();
     await phone.signIn(COORDINATOR);
     await phone.session.synchronizer.setHistoryDownload(true);
     await settle();

@@ -1,20 +1,20 @@
 import { useMemo, useState } from 'react';
 
-import { historyRows } from '@/lib/sync/historyRows';
+import { historyRows } from '@/lib/history/historyRows';
 
 import { useApi } from './useApi';
 import { useJob } from './useJobs';
 import { useKeptReceipts } from './useKeptReceipts';
 import { useOnDemand } from './useOnDemand';
 import { useLocalAttempts } from './useOutbox';
-import { useWatched, useWorkspace } from './useWatched';
+import { useUserStore, useWatched } from './useWatched';
 
 /** Whatever the status, `rows` holds the attempts that were unsent on opening. */
 export function useAttemptHistory(jobId: string) {
   const api = useApi();
   const job = useJob(jobId);
   const local = useLocalAttempts(jobId);
-  const history = useWatched(useWorkspace().history);
+  const history = useWatched(useUserStore().history);
   const receipts = useKeptReceipts(local);
   const [unsentAtFirst] = useState(() =>
     local.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id)

@@ -10,7 +10,7 @@ import {
 } from '@psf/core';
 
 import type { Opening } from '@/lib/attempts/attemptStore';
-import { randomId } from '@/lib/services/randomId';
+import { randomId } from '@/lib/services/ids/randomId';
 
 import { useJob, useRules } from './useJobs';
 import { useOutbox } from './useOutbox';

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import { useEngine } from '@/contexts/EngineContext';
+import { useAuthController } from '@/contexts/RuntimeContext';
 
 /** True only when the device knows it has no network. */
 export function useIsOffline() {
-  const { onChange, isOffline } = useEngine().device.connectivity;
+  const { onChange, isOffline } = useAuthController().device.connectivity;
   return useSyncExternalStore(onChange, isOffline);
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Attempt } from '@psf/core';
 
-import type { LocalAttempt } from '@/lib/sync/types';
+import type { LocalAttempt } from '@/lib/outbox/types';
 
 /**
  * The backend's confirmations of these attempts. They last as long as the

@@ -1,11 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
 
-import type { Shot } from '@psf/core';
+import type { PhotoMeta } from '@psf/core';
 
 import { useOutbox } from './useOutbox';
 
 /** Photos that are still on this phone, each with a source to show it by. */
-export function useLocalPhotos(shots: readonly Shot[]) {
+export function useLocalPhotos(shots: readonly PhotoMeta[]) {
   const outbox = useOutbox();
   const uris = useQueries({
     queries: shots.map(({ id }) => ({

@@ -1,11 +1,11 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
+import type { LocalAttempt, Outbox, OutboxSnapshot } from '@/lib/outbox/types';
 import { keepIfSame } from '@/lib/storage/observable';
-import type { LocalAttempt, Outbox, OutboxSnapshot } from '@/lib/sync/types';
 
-import { useWorkspace } from './useWatched';
+import { useUserStore } from './useWatched';
 
-export const useOutbox = (): Outbox => useWorkspace().outbox;
+export const useOutbox = (): Outbox => useUserStore().outbox;
 
 /** Renders again only when `select` gives a value with another identity. */
 export function useOutboxValue<Value>(select: (from: OutboxSnapshot) => Value) {

@@ -1,26 +1,26 @@
 import { useMemo } from 'react';
 
-import { useEngine } from '@/contexts/EngineContext';
+import { useAuthController } from '@/contexts/RuntimeContext';
 
 import { useWatched } from './useWatched';
 
 /** Of the actions only `changePassword` rejects; the rest report in the state. */
 export function useSession() {
-  const engine = useEngine();
-  const state = useWatched(engine.state);
+  const auth = useAuthController();
+  const state = useWatched(auth.state);
   return useMemo(
     () => ({
       ...state,
-      signIn: engine.signIn,
-      continueSession: engine.continueSession,
-      skipSync: engine.skipSync,
-      retrySignIn: engine.retrySignIn,
-      editCredentials: engine.editCredentials,
-      leaveSyncRunning: engine.leaveSyncRunning,
-      lock: engine.lock,
-      signOut: engine.signOut,
-      changePassword: engine.changePassword,
+      signIn: auth.signIn,
+      continueSession: auth.continueSession,
+      skipSync: auth.skipSync,
+      retrySignIn: auth.retrySignIn,
+      editCredentials: auth.editCredentials,
+      leaveSyncRunning: auth.leaveSyncRunning,
+      lock: auth.lock,
+      signOut: auth.signOut,
+      changePassword: auth.changePassword,
     }),
-    [engine, state]
+    [auth, state]
   );
 }

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { useOpenSession, useWatched, useWorkspace } from './useWatched';
+import { useOpenSession, useUserStore, useWatched } from './useWatched';
 
 /** `setHistoryDownload` rejects when the change could not be stored. */
 export function useSettings() {
-  const { workspace, synchronizer } = useOpenSession();
-  const settings = useWatched(workspace.settings);
+  const { userStore, synchronizer } = useOpenSession();
+  const settings = useWatched(userStore.settings);
   const { setHistoryDownload } = synchronizer;
   return useMemo(
     () => ({ ...settings, setHistoryDownload }),
@@ -14,4 +14,4 @@ export function useSettings() {
 }
 
 export const useHasStoredHistory = () =>
-  useWatched(useWorkspace().history) !== null;
+  useWatched(useUserStore().history) !== null;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useEngine } from '@/contexts/EngineContext';
+import { useAuthController } from '@/contexts/RuntimeContext';
 import type { Watchable } from '@/lib/storage/observable';
 
 export const useWatched = <Value>({ subscribe, get }: Watchable<Value>) =>
@@ -8,9 +8,9 @@ export const useWatched = <Value>({ subscribe, get }: Watchable<Value>) =>
 
 /** The session behind a signed-in screen, also while that screen closes. */
 export function useOpenSession() {
-  const session = useWatched(useEngine().session);
+  const session = useWatched(useAuthController().session);
   if (!session) throw new Error('This screen needs a signed-in user');
   return session;
 }
 
-export const useWorkspace = () => useOpenSession().workspace;
+export const useUserStore = () => useOpenSession().userStore;

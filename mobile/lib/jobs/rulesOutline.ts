@@ -8,7 +8,11 @@ import {
   planForm,
 } from '@psf/core';
 
-import { demandSource, fieldLabel, lengthText } from '@/lib/attempts/wording';
+import {
+  fieldLabel,
+  lengthText,
+  requirementSource,
+} from '@/lib/attempts/wording';
 
 import { weekdayName } from './presentation';
 
@@ -33,8 +37,8 @@ function sourcesOf(needs: FormPlan, clientName?: string) {
     ...needs.fields,
     ...needs.noServiceDays,
   ]
-    .filter((demand) => demand !== null)
-    .map((demand) => demandSource(demand, clientName));
+    .filter((requirement) => requirement !== null)
+    .map((requirement) => requirementSource(requirement, clientName));
   return [...new Set(names)].join(SEPARATOR);
 }
 
@@ -101,7 +105,7 @@ export function outlineRules(
   }));
 }
 
-/** The demand that forbids some manner of service on that weekday, if any. */
+/** The requirement that forbids some manner of service on that weekday, if any. */
 export const serviceBanOn = (jobRules: readonly Rule[], weekday: number) =>
   SERVICE_MANNERS.flatMap(
     (manner) => planForm(jobRules, manner).noServiceDays

@@ -2,8 +2,8 @@ import type { FieldValues } from 'react-hook-form';
 
 import type { Client, Job, Rule, User } from '@psf/core';
 
+import type { UserStore } from '@/lib/auth/userStore';
 import { Observable } from '@/lib/storage/observable';
-import type { Workspace } from '@/lib/sync/workspace';
 
 /** What each of the coordinator's forms edits. */
 export interface Edited {
@@ -26,12 +26,12 @@ export interface KeptForm<Kind extends FormKind = FormKind> {
   values: FieldValues;
 }
 
-// A workspace is one user's. Only memory holds these: some have a password.
-const shelves = new WeakMap<Workspace, Observable<KeptForm[]>>();
+// A userStore is one user's. Only memory holds these: some have a password.
+const shelves = new WeakMap<UserStore, Observable<KeptForm[]>>();
 
-export function keptFormsOf(workspace: Workspace) {
-  const shelf = shelves.get(workspace) ?? new Observable<KeptForm[]>([]);
-  shelves.set(workspace, shelf);
+export function keptFormsOf(userStore: UserStore) {
+  const shelf = shelves.get(userStore) ?? new Observable<KeptForm[]>([]);
+  shelves.set(userStore, shelf);
   return shelf;
 }
 

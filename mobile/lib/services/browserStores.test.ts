@@ -2,10 +2,9 @@ import 'fake-indexeddb/auto';
 
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { keyValue } from '@/lib/storage/keyValue.web';
-
-import { fileStore } from './fileStore.web';
-import { secretStore } from './secretStore.web';
+import { fileStore } from './files/fileStore.web';
+import { keyValue } from './keyValue/keyValue.web';
+import { secretStore } from './secrets/secretStore.web';
 import {
   fileStoreContract,
   keyValueContract,

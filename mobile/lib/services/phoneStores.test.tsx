@@ -3,10 +3,9 @@ import * as SecureStore from 'expo-secure-store';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { keyValue } from '@/lib/storage/keyValue';
-
-import { fileStore } from './fileStore';
-import { secretStore } from './secretStore';
+import { fileStore } from './files/fileStore';
+import { keyValue } from './keyValue/keyValue';
+import { secretStore } from './secrets/secretStore';
 import {
   fileStoreContract,
   keyValueContract,

@@ -1,13 +1,12 @@
 import type { Job, JobProgress } from '@psf/core';
 
+import type { Caseload } from '@/lib/auth/userStore';
+import type { AttemptQueue } from '@/lib/outbox/attemptQueue';
 import {
   Observable,
   type Watchable,
   keepIfSame,
 } from '@/lib/storage/observable';
-
-import type { AttemptQueue } from './attemptQueue';
-import type { Caseload } from './workspace';
 
 export interface PhoneJob extends Job {
   /** No longer this user's: it stays only for its unsent work or its draft. */

@@ -12,8 +12,8 @@ beforeEach(async () => {
   ({ backend } = phone);
 });
 
-const jobs = () => phone.workspace.jobs.view.get();
-const rules = () => phone.workspace.caseload.get().rules.items;
+const jobs = () => phone.userStore.jobs.view.get();
+const rules = () => phone.userStore.caseload.get().rules.items;
 const stored = () => [...phone.device.keyValue.values.values()].join();
 const steps = () =>
   phone.session.synchronizer.progress
@@ -39,7 +39,7 @@ async function reopenOffline() {
   await phone.setOffline();
   await phone.relaunch();
   await phone.signIn();
-  await phone.engine.skipSync();
+  await phone.auth.skipSync();
 }
 
 it('is the sign-in and two requests when nothing is queued', async () => {
@@ -85,7 +85,7 @@ it('uploads first, and downloads even if that fails', async () => {
 it.each(['/jobs', '/rules'])(
   'keeps the old jobs and rules together, for weeks, when %s fails',
   async (path) => {
-    const { lastSyncAt } = phone.workspace.settings.get();
+    const { lastSyncAt } = phone.userStore.settings.get();
     backend.data.putJob(aJob());
     backend.data.rules.set(rule.id, { ...rule, minPhotos: 3 });
     await phone.relaunch();
@@ -95,13 +95,13 @@ it.each(['/jobs', '/rules'])(
       phase: 'loginSync',
       skipDialog: { blocker: null },
     });
-    await phone.engine.skipSync();
+    await phone.auth.skipSync();
     expect([jobs(), rules()]).toEqual([[job], [rule]]);
 
     await phone.clock.advance(60 * 86_400_000);
     await reopenOffline();
     expect([jobs(), rules()]).toEqual([[job], [rule]]);
-    expect(phone.workspace.settings.get()).toMatchObject({
+    expect(phone.userStore.settings.get()).toMatchObject({
       lastSyncAt,
       offlineMode: true,
     });
@@ -110,7 +110,7 @@ it.each(['/jobs', '/rules'])(
     await phone.setOffline(false);
     await sync();
     expect([jobs().length, rules()[0].minPhotos]).toEqual([2, 3]);
-    expect(phone.workspace.settings.get().offlineMode).toBe(false);
+    expect(phone.userStore.settings.get().offlineMode).toBe(false);
   }
 );
 
@@ -131,11 +131,11 @@ it('goes on after the user leaves it, and then fails without a dialog', async ()
   void phone.signIn();
   backend.delayMs = 60_000;
   await phone.clock.advance(2000);
-  phone.engine.leaveSyncRunning();
+  phone.auth.leaveSyncRunning();
   expect(phone.session.synchronizer.progress.get().isRunning).toBe(true);
   await phone.clock.advance(15_000);
   expect(phone.state).toMatchObject({ phase: 'ready', skipDialog: null });
-  expect(phone.workspace.settings.get().offlineMode).toBe(true);
+  expect(phone.userStore.settings.get().offlineMode).toBe(true);
 });
 
 it('does not let a download from before an upload reopen a served job', async () => {
@@ -169,7 +169,7 @@ describe.each([
     const draft = aDraft(job);
     await phone.outbox.keepDraft(draft);
     takeAway();
-    await phone.engine.signOut();
+    await phone.auth.signOut();
     await phone.signIn();
     expect(jobs()).toEqual([{ ...job, hasDeparted: true }]);
     await phone.outbox.discardDraft(draft.id);

@@ -1,10 +1,9 @@
 import { ApiError, type FailureKind } from '@/lib/api/apiError';
 import type { Api, Download, Tagged } from '@/lib/api/types';
+import type { UserStore } from '@/lib/auth/userStore';
+import type { Device } from '@/lib/outbox/types';
+import type { Uploader } from '@/lib/outbox/uploader';
 import { Observable } from '@/lib/storage/observable';
-
-import type { Device } from './types';
-import type { Uploader } from './uploader';
-import type { Workspace } from './workspace';
 
 export type StepName = 'uploads' | 'jobs' | 'rules' | 'history';
 
@@ -38,19 +37,19 @@ export class Synchronizer {
   readonly progress = new Observable(NO_PROGRESS);
   private readonly device: Device;
   private readonly api: Api;
-  private readonly workspace: Workspace;
+  private readonly userStore: UserStore;
   private readonly uploader: Uploader;
   private running: Promise<SyncFailure | null> | null = null;
 
   constructor(
     device: Device,
     api: Api,
-    workspace: Workspace,
+    userStore: UserStore,
     uploader: Uploader
   ) {
     this.device = device;
     this.api = api;
-    this.workspace = workspace;
+    this.userStore = userStore;
     this.uploader = uploader;
   }
 
@@ -77,7 +76,7 @@ export class Synchronizer {
 
   /** Turning it on downloads the history, and turning it off deletes it. */
   setHistoryDownload = async (isOn: boolean) => {
-    const { settings, history } = this.workspace;
+    const { settings, history } = this.userStore;
     try {
       await settings.patch({ downloadAttemptHistory: isOn });
     } catch (error) {
@@ -96,7 +95,7 @@ export class Synchronizer {
   }
 
   private async runSteps() {
-    const { settings, caseload, history, queue } = this.workspace;
+    const { settings, caseload, history, queue } = this.userStore;
     const hasHistory = settings.get().downloadAttemptHistory;
     const names: StepName[] = ['uploads', 'jobs', 'rules'];
     if (hasHistory) names.push('history');
@@ -127,7 +126,7 @@ export class Synchronizer {
   }
 
   private async upload() {
-    const { queue } = this.workspace;
+    const { queue } = this.userStore;
     const ids = queue
       .saved()
       .filter((record) => record.stage === 'unsent' && !record.rejection)
@@ -145,7 +144,7 @@ export class Synchronizer {
   }
 
   private async fetchCaseload() {
-    const { caseload } = this.workspace;
+    const { caseload } = this.userStore;
     const held = caseload.get();
     const { downloadJobs, downloadRules } = this.api;
     const jobs = await this.fetch('jobs', downloadJobs, held?.jobs);
@@ -155,7 +154,7 @@ export class Synchronizer {
   }
 
   private async fetchHistory() {
-    const { settings, history } = this.workspace;
+    const { settings, history } = this.userStore;
     const { downloadHistory } = this.api;
     const fetched = await this.fetch('history', downloadHistory, history.get());
     if (settings.get().downloadAttemptHistory) await history.set(fetched);

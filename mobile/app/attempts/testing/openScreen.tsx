@@ -11,7 +11,7 @@ import { notifyManager } from '@tanstack/react-query';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { EngineProvider } from '@/contexts/EngineContext';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
 import { JOB, north } from '@/lib/attempts/testing/openForm';
 import { aRule } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
@@ -96,7 +96,7 @@ export async function openScreen(...rules) {
   const phone = await signedInPhone({ jobs: [JOB], rules: rules.map(aRule) });
   await phone.setOffline();
   render(
-    <EngineProvider engine={phone.engine}>
+    <RuntimeProvider auth={phone.auth}>
       <NavigationContainer ref={navigation}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen
@@ -109,7 +109,7 @@ export async function openScreen(...rules) {
           />
         </Stack.Navigator>
       </NavigationContainer>
-    </EngineProvider>
+    </RuntimeProvider>
   );
   await openAgain();
   const saved = () => phone.outbox.snapshot().attempts[0]?.content.body;

@@ -20,7 +20,7 @@ import {
   refusedPaths,
 } from '@/lib/office/refusals';
 import type { Target } from '@/lib/office/saveOnce';
-import { randomId } from '@/lib/services/randomId';
+import { randomId } from '@/lib/services/ids/randomId';
 
 import { useKeeping, useKeptForm } from './useKeptForms';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useEngine } from '@/contexts/EngineContext';
+import { useAuthController } from '@/contexts/RuntimeContext';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { useOpenSession, useWatched } from '@/lib/hooks/useWatched';
 import {
@@ -15,8 +15,8 @@ const NOBODYS = new Observable<KeptForm[]>([]);
 
 /** Those of whoever is signed in, or else was last. */
 export function useKeptForms() {
-  const session = useWatched(useEngine().session);
-  return useWatched(session ? keptFormsOf(session.workspace) : NOBODYS);
+  const session = useWatched(useAuthController().session);
+  return useWatched(session ? keptFormsOf(session.userStore) : NOBODYS);
 }
 
 /** Has a browser ask before a reload drops them, on Sign-in too. */
@@ -45,7 +45,7 @@ export function useKeeping(
   const session = useOpenSession();
   const snapshot = useEffectEvent(unsaved);
   useEffect(() => {
-    const shelf = keptFormsOf(session.workspace);
+    const shelf = keptFormsOf(session.userStore);
     shelf.set(shelf.get().filter((form) => form !== resumed));
     return () => {
       const form = session.hasEnded && snapshot();

@@ -1,6 +1,6 @@
 import type { NewUser, User, UserChange } from '@psf/core';
 
-import { useEngine } from '@/contexts/EngineContext';
+import { useAuthController } from '@/contexts/RuntimeContext';
 import { useApi } from '@/lib/hooks/useApi';
 import { type Target, saveOnce } from '@/lib/office/saveOnce';
 
@@ -18,7 +18,7 @@ export function useUsers() {
 
 export function useUserStore() {
   const api = useApi();
-  const { noteProfile } = useEngine();
+  const { noteProfile } = useAuthController();
   const list = useHeldList<User>(officeKeys.users);
   const show = (user: User) => {
     list.put(user);

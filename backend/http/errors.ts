@@ -1,0 +1,61 @@
+import type { Problem } from '@psf/core';
+
+const STATUS_OF = {
+  malformed: 400,
+  wrongCredentials: 401,
+  deactivated: 401,
+  sessionEnded: 401,
+  forbidden: 403,
+  notFound: 404,
+  conflict: 409,
+  stale: 409,
+  tooLarge: 413,
+  unsupportedType: 415,
+  invalid: 422,
+  photoNotHeld: 422,
+  tooManyLogins: 429,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_OF;
+
+/** A request that is the caller's to mend. Any other error is a 5xx. */
+export class HttpError extends Error {
+  readonly code: ErrorCode;
+  readonly statusCode: number;
+  readonly fields?: Record<string, string>;
+
+  constructor(
+    code: ErrorCode,
+    message: string,
+    fields?: Record<string, string>
+  ) {
+    super(message);
+    this.name = 'HttpError';
+    this.code = code;
+    this.statusCode = STATUS_OF[code];
+    this.fields = fields;
+  }
+
+  toProblem(): Problem {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** The message repeats the fields, for callers that show nothing else. */
+export const invalid = (fields: Record<string, string>) =>
+  new HttpError(
+    'invalid',
+    Object.entries(fields)
+      .map(([path, fault]) => `${path}: ${fault}`)
+      .join('; '),
+    fields
+  );
+
+export const notFound = (what: string) =>
+  new HttpError('notFound', `No such ${what}.`);
+
+export const stale = (what: string) =>
+  new HttpError('stale', `This ${what} has changed since you opened it.`);
+
+export const idTaken = (what: string) =>
+  new HttpError('conflict', `A different ${what} already has this id.`);

@@ -1,0 +1,66 @@
+import {
+  type AnyObjectSchema,
+  ArraySchema,
+  type InferType,
+  ObjectSchema,
+  ValidationError,
+} from 'yup';
+
+import { HttpError, invalid } from './errors';
+
+const MOST_LIST_ITEMS = 2000;
+const MOST_FAULTS = 20;
+
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** A copy with only the schema's fields, at every depth, in its order. */
+function knownFields(
+  schema: unknown,
+  value: unknown,
+  seen = { items: 0 }
+): unknown {
+  if (schema instanceof ArraySchema && Array.isArray(value)) {
+    // Checking each of 100,000 junk items would stall every other request.
+    seen.items += value.length;
+    if (seen.items > MOST_LIST_ITEMS) {
+      throw new HttpError(
+        'tooLarge',
+        `A request may list at most ${MOST_LIST_ITEMS} items.`
+      );
+    }
+    return value.map((item) => knownFields(schema.innerType, item, seen));
+  }
+  if (!(schema instanceof ObjectSchema && isRecord(value))) return value;
+  const copy: Record<string, unknown> = {};
+  for (const name in schema.fields) {
+    if (value[name] === undefined) continue;
+    copy[name] = knownFields(schema.fields[name], value[name], seen);
+  }
+  return copy;
+}
+
+/** Checks input without converting it, and drops the fields it does not know. */
+export function readInput<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  input: unknown
+): InferType<Schema> {
+  if (!isRecord(input)) throw invalid({ body: 'Must be a JSON object' });
+  try {
+    return schema.validateSync(knownFields(schema, input), {
+      strict: true,
+      abortEarly: false,
+      disableStackTrace: true,
+    });
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    const fields: Record<string, string> = {};
+    for (const { path, message } of error.inner.slice(0, MOST_FAULTS)) {
+      fields[path || 'body'] ??= message;
+    }
+    throw invalid(fields);
+  }
+}
+
+/** One line of typed text, without stray spaces. */
+export const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');

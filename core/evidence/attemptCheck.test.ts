@@ -1,0 +1,142 @@
+import { describe, expect, it } from 'vitest';
+
+import { OPENED_AT, fixAt, formUnder, texasRule } from '../testing/forms';
+import { findConcerns, findProblems } from './attemptCheck';
+import { planForm } from './attemptForm';
+
+const planOf = (draft) => planForm(draft.basis.rules, draft.outcome);
+const concernsOf = (draft) => findConcerns(draft, planOf(draft));
+const problemsOf = (draft, circumstances = {}) =>
+  findProblems(draft, planOf(draft), {
+    now: Date.parse(OPENED_AT),
+    isPoorFixAllowed: false,
+    ...circumstances,
+  }).map(({ part, field, fault }) => `${field ?? part} ${fault}`);
+
+describe('planForm', () => {
+  it('before an outcome, wants the fewest photos and the best fix', () => {
+    const rules = [
+      texasRule({ appliesTo: 'service', minPhotos: 3, maxAccuracyM: 20 }),
+    ];
+    expect(planForm(rules, null)).toMatchObject({
+      minPhotos: { value: 1 },
+      maxAccuracyM: { value: 20 },
+    });
+  });
+
+  it('requires an age of a substitute only, where a rule sets a minimum', () => {
+    const rules = [texasRule({ minRecipientAge: 16 })];
+    expect(planForm(rules, 'substitute').fields).toMatchObject([
+      { value: 'age' },
+    ]);
+    expect(planForm(rules, 'substitute').optionalFields).not.toContain('age');
+    expect(planForm(rules, 'personal').fields).toEqual([]);
+  });
+});
+
+describe('findProblems', () => {
+  it('lists what a blank form lacks, in the order of the form', () => {
+    expect(problemsOf(formUnder(null, { outcome: null, fix: null }))).toEqual([
+      'fix missing',
+      'outcome missing',
+      'photos missing',
+    ]);
+  });
+
+  it('wants a reason for non-service, and a note for "other"', () => {
+    const draft = formUnder({}, { outcome: 'nonservice' });
+    const because = (nonServiceReason) => ({ ...draft, nonServiceReason });
+    expect(problemsOf(draft)).toEqual(['reason missing']);
+    expect(problemsOf(because('other'))).toEqual(['notes missing']);
+    expect(problemsOf(because('vacant'))).toEqual([]);
+  });
+
+  it('takes blank text as missing and "No" as an answer', () => {
+    const rule = { requiredFields: ['description', 'livesHere', 'toString'] };
+    const answers = { description: ' \n\u00a0', livesHere: 'no' };
+    expect(problemsOf(formUnder(rule, { answers }))).toEqual([
+      'description missing',
+      'toString missing',
+    ]);
+  });
+
+  it('holds back a fix past the limit until the wait is over', () => {
+    const within = (accuracyM) =>
+      formUnder({}, { fix: fixAt(0, { accuracyM }) });
+    expect(problemsOf(within(100))).toEqual([]);
+    expect(problemsOf(within(100.1))).toEqual(['fix imprecise']);
+    expect(problemsOf(within(900), { isPoorFixAllowed: true })).toEqual([]);
+  });
+
+  it.each([
+    ['age', ' 35 ', null],
+    ['age', '30-35', 'notAnAge'],
+    ['age', '121', 'notAnAge'],
+    ['description', 'x'.repeat(500), null],
+    ['description', 'x'.repeat(501), 'tooLong'],
+    ['notes', 'x'.repeat(10_000), null],
+    ['notes', 'x'.repeat(10_001), 'tooLong'],
+    ['notes', 'Dog 🐕', null],
+    ['notes', 'Dog \ud83d', 'unstorable'],
+  ])('checks what is typed in %s (%#)', (field, value, fault) => {
+    expect(problemsOf(formUnder({}, { answers: { [field]: value } }))).toEqual(
+      fault ? [`${field} ${fault}`] : []
+    );
+  });
+
+  it('ignores a wrong answer that the outcome no longer shows', () => {
+    const draft = formUnder({}, { outcome: 'posted', answers: { age: 'old' } });
+    expect(problemsOf(draft)).toEqual([]);
+  });
+
+  it('refuses a time moved into the future, but not a clock set back', () => {
+    const later = '2027-01-09T21:31:00.000-06:00';
+    expect(problemsOf(formUnder({}, { attemptedAt: later }))).toEqual([
+      'time future',
+    ]);
+    expect(problemsOf(formUnder({}), { now: 0 })).toEqual([]);
+  });
+
+  it.each([
+    ['', ['notes unexplained']],
+    [' lowAccuracy ', ['notes unexplained']],
+    ['Met her at the gate', []],
+  ])('wants a note of the server’s own for a concern: %j', (notes, found) => {
+    const change = { fix: fixAt(500), answers: { notes } };
+    expect(problemsOf(formUnder({ maxDistanceM: 200 }, change))).toEqual(found);
+  });
+});
+
+describe('findConcerns', () => {
+  const flagsOf = (rule, change) =>
+    concernsOf(formUnder(rule, change)).map(({ flag }) => flag);
+
+  it('finds too far only past the limit', () => {
+    const rule = { maxDistanceM: 200 };
+    expect(flagsOf(rule, { fix: fixAt(199.9) })).toEqual([]);
+    expect(flagsOf(rule, { fix: fixAt(200.1) })).toEqual(['tooFar']);
+    expect(flagsOf({}, { fix: fixAt(90_000) })).toEqual([]);
+  });
+
+  it('never calls it too far when the pin is a ZIP centre', () => {
+    expect(
+      flagsOf({ maxDistanceM: 200 }, { fix: fixAt(1500), pinSource: 'zip' })
+    ).toEqual(['approximatePin']);
+  });
+
+  it('takes the day where the attempt was made, not in UTC', () => {
+    expect(flagsOf({ noServiceDays: [0] })).toEqual([]);
+    expect(flagsOf({ noServiceDays: [6] })).toEqual(['noServiceDay']);
+  });
+
+  it.each([
+    ['substitute', '15', ['underAge']],
+    ['substitute', '16', []],
+    ['substitute', '', []],
+    ['personal', '15', []],
+  ])('under a minimum age of 16, %s at %j', (outcome, age, flags) => {
+    expect(
+      flagsOf({ minRecipientAge: 16 }, { outcome, answers: { age } })
+    ).toEqual(flags);
+  });
+});

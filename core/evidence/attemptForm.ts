@@ -1,0 +1,86 @@
+import type { Job } from '../jobs/job';
+import { CATALOGUE_FIELDS, specOf } from '../rules/catalogue';
+import { type MergedRules, type Requirement, mergeRules } from '../rules/merge';
+import type { Rule } from '../rules/rule';
+import { OUTCOMES, type Outcome } from './attempt';
+import { type RuleSnapshot, basisOf } from './basis';
+import type { Draft } from './draft';
+
+/** What the form asks for, given a job's rules and the outcome so far. */
+export interface FormPlan extends MergedRules {
+  /** Fields that suit the outcome and that no rule requires. */
+  optionalFields: string[];
+}
+
+/** A blank form. It keeps the job and its rules as they are at this moment. */
+export function startDraft(
+  job: Job,
+  jobRules: Rule[],
+  { id, createdAt }: Pick<Draft, 'id' | 'createdAt'>
+): Draft {
+  return {
+    id,
+    jobId: job.id,
+    createdAt,
+    basis: basisOf(job, jobRules),
+    outcome: null,
+    nonServiceReason: null,
+    attemptedAt: createdAt,
+    answers: [],
+    fix: null,
+    photos: [],
+  };
+}
+
+const lowest = (requirements: Requirement<number>[]) =>
+  requirements.reduce((low, next) => (next.value < low.value ? next : low));
+
+/**
+ * With no outcome yet, it asks for the photos that any outcome would need, and
+ * seeks a fix that is good enough for all of them.
+ */
+function planWithoutOutcome(jobRules: readonly RuleSnapshot[]): FormPlan {
+  const merged = OUTCOMES.map((outcome) => mergeRules(jobRules, outcome));
+  return {
+    fields: [],
+    optionalFields: ['notes'],
+    minPhotos: lowest(merged.map(({ minPhotos }) => minPhotos)),
+    maxAccuracyM: lowest(merged.map(({ maxAccuracyM }) => maxAccuracyM)),
+    maxDistanceM: null,
+    noServiceDays: [],
+    minRecipientAge: null,
+  };
+}
+
+export function planForm(
+  jobRules: readonly RuleSnapshot[],
+  outcome: Outcome | null
+): FormPlan {
+  if (outcome === null) return planWithoutOutcome(jobRules);
+
+  // A minimum age binds only a substitute, and cannot be checked without one.
+  const rules = jobRules.map((rule) => {
+    if (rule.minRecipientAge === null) return rule;
+    return outcome === 'substitute'
+      ? { ...rule, requiredFields: [...rule.requiredFields, 'age'] }
+      : { ...rule, minRecipientAge: null };
+  });
+  const merged = mergeRules(rules, outcome);
+  const required = new Set(merged.fields.map(({ value }) => value));
+  return {
+    ...merged,
+    optionalFields: CATALOGUE_FIELDS.filter(
+      (field) => !required.has(field) && specOf(field).suits.includes(outcome)
+    ),
+  };
+}
+
+/** The fields of a plan in the order shown: required, then optional. */
+export const shownFields = (plan: FormPlan): string[] => [
+  ...plan.fields.map(({ value }) => value),
+  ...plan.optionalFields,
+];
+
+/** An answer without the space around it. Empty when there is none. */
+export const answerTo = (draft: Pick<Draft, 'answers'>, field: string) =>
+  draft.answers.find((answer) => answer.field === field)?.value.trim() ?? '';

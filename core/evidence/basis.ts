@@ -1,0 +1,78 @@
+import { type InferType, array, number, object, string } from 'yup';
+
+import {
+  filledText,
+  id,
+  instant,
+  latitude,
+  longitude,
+  metres,
+  text,
+} from '../common/primitives';
+import type { Job } from '../jobs/job';
+import type { Rule } from '../rules/rule';
+
+// A phone can hold a snapshot for days after the backend is upgraded, so these
+// schemas share nothing with the live job and rule schemas. They may gain an
+// optional field or a choice, and may never refuse what they once accepted.
+
+const count = () => number().integer().min(0);
+
+const ruleSnapshotSchema = object({
+  id: id().required(),
+  state: filledText(),
+  county: text().nullable().defined(),
+  clientId: id().nullable().defined(),
+  appliesTo: string()
+    .oneOf([
+      'any',
+      'service',
+      'nonservice',
+      'personal',
+      'substitute',
+      'posted',
+    ] as const)
+    .required(),
+  requiredFields: array(filledText()).required(),
+  minPhotos: count().required(),
+  maxAccuracyM: metres().required(),
+  maxDistanceM: metres().nullable().defined(),
+  noServiceDays: array(count().max(6).required()).required(),
+  minRecipientAge: count().nullable().defined(),
+  updatedAt: instant().required(),
+});
+/** A rule as a form keeps it. A live `Rule` has all of these fields too. */
+export type RuleSnapshot = InferType<typeof ruleSnapshotSchema>;
+
+/**
+ * The job and rules that an attempt was recorded against. The rules are
+ * unmerged, because an edit can change the outcome.
+ */
+export const basisSchema = object({
+  lat: latitude().required(),
+  lon: longitude().required(),
+  pinSource: string()
+    .oneOf(['manual', 'point', 'range', 'zip'] as const)
+    .required(),
+  addressLine: filledText(),
+  city: filledText(),
+  state: filledText(),
+  postcode: filledText(),
+  recipientName: filledText(),
+  rules: array(ruleSnapshotSchema.required()).required(),
+
+  // A form that 1.1.0 or earlier opened has none of these.
+  caseNumber: text(),
+  documents: array(filledText()),
+  county: text(),
+  clientName: text(),
+  addressId: id().nullable(),
+  timeZone: text(),
+});
+export type Basis = InferType<typeof basisSchema>;
+
+/** Takes the snapshot: the schema's fields, and no others. */
+export function basisOf(job: Job, rules: readonly Rule[]): Basis {
+  const live: Basis = { ...job, rules: [...rules] };
+  return basisSchema.cast(live, { stripUnknown: true, assert: false });
+}

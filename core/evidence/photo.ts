@@ -1,0 +1,47 @@
+import { type InferType, object, string } from 'yup';
+
+import {
+  id,
+  instant,
+  latitude,
+  longitude,
+  sha256Hex,
+} from '../common/primitives';
+
+/** What the phone knows of a photo at the shutter. */
+export const photoMetaSchema = object({
+  id: id().required(),
+  takenAt: instant().required(),
+  lat: latitude().nullable().defined(),
+  lon: longitude().nullable().defined(),
+  sha256: sha256Hex().required(),
+});
+export type PhotoMeta = InferType<typeof photoMetaSchema>;
+
+/** The text parts of `POST /photos`. */
+export const photoInputSchema = photoMetaSchema.shape({
+  attemptId: id().required(),
+  jobId: id(),
+  sha256: sha256Hex(),
+});
+export type PhotoInput = InferType<typeof photoInputSchema>;
+
+export const photoReceiptSchema = object({
+  id: id().required(),
+  remoteId: string().required(),
+  sha256: sha256Hex().required(),
+});
+export type PhotoReceipt = InferType<typeof photoReceiptSchema>;
+
+// A path from the origin only: the token is sent along to fetch it.
+const originPath = string()
+  .matches(/^\/api\/[\w/?=&.-]+$/, 'Must be a path under /api')
+  .required();
+
+export const photoSchema = photoMetaSchema.shape({
+  attemptId: id().required(),
+  remoteId: string().required(),
+  thumbnailUrl: originPath,
+  fullUrl: originPath,
+});
+export type Photo = InferType<typeof photoSchema>;

@@ -1,0 +1,106 @@
+import type { Outcome } from '../evidence/attempt';
+import type { RuleSnapshot } from '../evidence/basis';
+import type { Job } from '../jobs/job';
+import { CATALOGUE_FIELDS, isCatalogueField } from './catalogue';
+import type { Rule, RuleTarget } from './rule';
+
+/** A value, and the rule that asks for it: null for a default. */
+export interface Requirement<Value> {
+  value: Value;
+  rule: RuleSnapshot | null;
+}
+
+export interface MergedRules {
+  fields: Requirement<string>[];
+  minPhotos: Requirement<number>;
+  maxAccuracyM: Requirement<number>;
+  maxDistanceM: Requirement<number> | null;
+  noServiceDays: Requirement<number>[];
+  minRecipientAge: Requirement<number> | null;
+}
+
+export type JobScope = Pick<Job, 'state' | 'county' | 'clientId'>;
+
+const DEFAULT_PHOTOS = { value: 1, rule: null };
+const DEFAULT_ACCURACY = { value: 100, rule: null };
+
+/** The rules whose state, county and client fit a job, for any outcome. */
+export const rulesInScope = (rules: readonly Rule[], job: JobScope): Rule[] =>
+  rules.filter(
+    (rule) =>
+      rule.state === job.state &&
+      (rule.county === null || rule.county === job.county) &&
+      (rule.clientId === null || rule.clientId === job.clientId)
+  );
+
+const fits = (target: RuleTarget, outcome: Outcome) =>
+  target === 'any' ||
+  target === outcome ||
+  (target === 'service' && outcome !== 'nonservice');
+
+// Where two rules ask the same, the law is credited before a client's wish.
+const narrowness = (rule: RuleSnapshot) =>
+  (rule.clientId === null ? 0 : 2) + (rule.county === null ? 0 : 1);
+const broadestFirst = (a: RuleSnapshot, b: RuleSnapshot) =>
+  narrowness(a) - narrowness(b) || (a.id < b.id ? -1 : 1);
+
+function strictest(
+  rules: RuleSnapshot[],
+  key: 'minPhotos' | 'maxAccuracyM' | 'maxDistanceM' | 'minRecipientAge',
+  choose: (a: number, b: number) => number
+): Requirement<number> | null {
+  let best: Requirement<number> | null = null;
+  for (const rule of rules) {
+    const value = rule[key];
+    if (value === null) continue;
+    if (!best || choose(value, best.value) !== best.value) {
+      best = { value, rule };
+    }
+  }
+  return best;
+}
+
+function union<Value>(
+  rules: RuleSnapshot[],
+  valuesOf: (rule: RuleSnapshot) => Value[]
+) {
+  const requirements = new Map<Value, Requirement<Value>>();
+  for (const rule of rules) {
+    for (const value of valuesOf(rule)) {
+      if (!requirements.has(value)) requirements.set(value, { value, rule });
+    }
+  }
+  return [...requirements.values()];
+}
+
+/** Catalogue order, with a coordinator's own questions just before the notes. */
+const fieldRank = ({ value }: Requirement<string>) =>
+  isCatalogueField(value)
+    ? CATALOGUE_FIELDS.indexOf(value)
+    : CATALOGUE_FIELDS.indexOf('notes') - 0.5;
+
+/**
+ * Merges a job's rules (see `rulesInScope`) for one outcome. The defaults stand
+ * only when no rule fits: they are not a floor.
+ */
+export function mergeRules(
+  jobRules: readonly RuleSnapshot[],
+  outcome: Outcome
+): MergedRules {
+  const rules = jobRules
+    .filter((rule) => fits(rule.appliesTo, outcome))
+    .sort(broadestFirst);
+  return {
+    fields: union(rules, (rule) => rule.requiredFields).sort(
+      (a, b) => fieldRank(a) - fieldRank(b)
+    ),
+    minPhotos: strictest(rules, 'minPhotos', Math.max) ?? DEFAULT_PHOTOS,
+    maxAccuracyM:
+      strictest(rules, 'maxAccuracyM', Math.min) ?? DEFAULT_ACCURACY,
+    maxDistanceM: strictest(rules, 'maxDistanceM', Math.min),
+    noServiceDays: union(rules, (rule) => rule.noServiceDays).sort(
+      (a, b) => a.value - b.value
+    ),
+    minRecipientAge: strictest(rules, 'minRecipientAge', Math.max),
+  };
+}

@@ -1,0 +1,48 @@
+import { type InferType, array, number, object, string } from 'yup';
+
+import { LIMITS } from '../common/limits';
+import { filledText, id, instant, metres, text } from '../common/primitives';
+
+export const RULE_TARGETS = [
+  'any',
+  'service',
+  'nonservice',
+  'personal',
+  'substitute',
+  'posted',
+] as const;
+export type RuleTarget = (typeof RULE_TARGETS)[number];
+
+/** 0 is Sunday. */
+const weekdays = array(number().integer().min(0).max(6).required()).max(7);
+const age = number().integer().min(1).max(120).nullable();
+const county = text().nullable();
+const clientId = id().nullable();
+const maxDistanceM = metres().integer().min(1).nullable();
+
+export const ruleInputSchema = object({
+  id: id(),
+  state: filledText(),
+  county,
+  clientId,
+  appliesTo: string().oneOf(RULE_TARGETS).required(),
+  requiredFields: array(filledText()).max(LIMITS.fieldsPerRule).required(),
+  minPhotos: number().integer().min(0).max(LIMITS.photosPerAttempt).required(),
+  maxAccuracyM: metres().integer().min(1).required(),
+  maxDistanceM,
+  noServiceDays: weekdays,
+  minRecipientAge: age,
+  updatedAt: instant(),
+});
+export type RuleInput = InferType<typeof ruleInputSchema>;
+
+export const ruleSchema = ruleInputSchema.shape({
+  id: id().required(),
+  county: county.defined(),
+  clientId: clientId.defined(),
+  maxDistanceM: maxDistanceM.defined(),
+  noServiceDays: weekdays.required(),
+  minRecipientAge: age.defined(),
+  updatedAt: instant().required(),
+});
+export type Rule = InferType<typeof ruleSchema>;

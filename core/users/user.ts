@@ -1,0 +1,60 @@
+import { type InferType, boolean, object, string } from 'yup';
+
+import { LIMITS } from '../common/limits';
+import { filledText, id, text } from '../common/primitives';
+
+export const ROLES = ['server', 'coordinator'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** The one spelling of an email that is stored and compared. */
+export const canonicalEmail = (email: string) => email.trim().toLowerCase();
+
+const email = filledText().matches(
+  /^\s*[^\s@]+@[^\s@]+\s*$/,
+  'Not an email address'
+);
+const newPassword = text().min(LIMITS.passwordMinLength);
+
+const profile = {
+  email,
+  name: filledText(),
+  role: string().oneOf(ROLES).required(),
+};
+
+export const userSchema = object({
+  ...profile,
+  id: id().required(),
+  active: boolean().required(),
+});
+export type User = InferType<typeof userSchema>;
+
+export const newUserSchema = object({
+  ...profile,
+  id: id(),
+  password: newPassword.required(),
+});
+export type NewUser = InferType<typeof newUserSchema>;
+
+/** Only the fields that are present change. */
+export const userChangeSchema = object({
+  ...profile,
+  active: boolean(),
+  password: newPassword,
+}).partial();
+export type UserChange = InferType<typeof userChangeSchema>;
+
+export const credentialsSchema = object({ email, password: text().required() });
+export type Credentials = InferType<typeof credentialsSchema>;
+
+export const passwordChangeSchema = object({
+  currentPassword: text().required(),
+  newPassword: newPassword.required(),
+});
+export type PasswordChange = InferType<typeof passwordChangeSchema>;
+
+export const signInResultSchema = object({
+  token: string().required(),
+  user: userSchema.required(),
+});
+/** What signing in, or changing one's password, returns. */
+export type SignInResult = InferType<typeof signInResultSchema>;

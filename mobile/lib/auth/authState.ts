@@ -1,0 +1,60 @@
+import type { User } from '@psf/core';
+
+import type { ApiError } from '@/lib/api/apiError';
+
+/** Why Skip is unavailable. */
+export type SkipBlocker = 'noSession' | 'otherEmail' | 'wrongPassword';
+
+type SessionEnding =
+  { reason: 'expired' } | { reason: 'deactivated'; waitingCount: number };
+
+interface SignInError {
+  cause: 'wrongCredentials' | 'tooManyLogins' | 'refused' | 'storage';
+  /** The backend's own words, when it gave any. */
+  message: string | null;
+}
+
+export interface AuthState {
+  phase: 'signedOut' | 'loginSync' | 'ready';
+  /** Null while signed out. */
+  user: User | null;
+  lastEmail: string;
+  /** Who may come back in with one tap. */
+  continueAs: User | null;
+  /** At Sign-in, the last user's unsent attempts. */
+  waitingCount: number;
+  /** Why the backend ended the last session, or refused a deactivated user. */
+  ending: SessionEnding | null;
+  /** Sign in, Continue or Skip is under way. */
+  isSigningIn: boolean;
+  signInError: SignInError | null;
+  /** Null when closed. It opens over both Sign-in and the login sync. */
+  skipDialog: { blocker: SkipBlocker | null } | null;
+  /** The dialog is back because Retry failed too. */
+  hasRetried: boolean;
+}
+
+export const SIGNED_OUT: AuthState = {
+  phase: 'signedOut',
+  user: null,
+  lastEmail: '',
+  continueAs: null,
+  waitingCount: 0,
+  ending: null,
+  isSigningIn: false,
+  signInError: null,
+  skipDialog: null,
+  hasRetried: false,
+};
+
+/** Null for a failure that opens the skip dialog, or that ends a session. */
+export function signInErrorOf(error: ApiError): SignInError | null {
+  const { kind, problem, message } = error;
+  if (
+    problem?.code === 'wrongCredentials' ||
+    problem?.code === 'tooManyLogins'
+  ) {
+    return { cause: problem.code, message };
+  }
+  return kind === 'refused' ? { cause: 'refused', message } : null;
+}

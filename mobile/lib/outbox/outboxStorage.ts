@@ -1,0 +1,168 @@
+import { type StorageNames, idsIn, namesFor } from '@/lib/storage/storageNames';
+
+import {
+  type OutboxRecord,
+  type UnsentRecord,
+  decodeRecord,
+  encodeRecord,
+  photoIdsOf,
+} from './records';
+import type { Device } from './types';
+
+/**
+ * One user's records and files, and the order of writes that keeps them whole
+ * through a kill at any point. Callers make one change at a time.
+ */
+export class OutboxStorage {
+  readonly records = new Map<string, OutboxRecord>();
+  readonly unreadableIds = new Set<string>();
+  readonly names: StorageNames;
+  private readonly device: Device;
+  /** Attempts whose recovery copy may not match their record. */
+  private readonly doubtfulCopies = new Set<string>();
+  /** Photos taken since launch, which an open form may yet name. */
+  private readonly freshPhotos = new Set<string>();
+
+  constructor(device: Device, userId: string) {
+    this.device = device;
+    this.names = namesFor(userId);
+  }
+
+  async load() {
+    const { keyValue, files, crashLog } = this.device;
+    const ids = idsIn(await keyValue.keys(), this.names.record);
+    const texts = await keyValue.getMany(ids.map(this.names.record));
+    const copyIds = idsIn(await files.list(), this.names.copyFile);
+
+    this.unreadableIds.clear();
+    for (const [position, id] of ids.entries()) {
+      const record = decodeRecord(texts[position] ?? null);
+      if (record?.id === id) this.records.set(id, record);
+      else this.unreadableIds.add(id);
+    }
+    for (const id of copyIds) {
+      if (this.records.has(id)) this.doubtfulCopies.add(id);
+      else await this.restore(id, texts[ids.indexOf(id)] ?? null);
+    }
+    if (this.unreadableIds.size > 0) {
+      crashLog.reportError(new Error('An outbox record is unreadable'));
+    }
+  }
+
+  private async restore(id: string, damagedText: string | null) {
+    const { keyValue, files, crashLog } = this.device;
+    this.unreadableIds.add(id);
+    try {
+      const copy = decodeRecord(await files.readText(this.names.copyFile(id)));
+      if (copy?.stage !== 'unsent') return;
+      if (damagedText !== null) {
+        await keyValue.set(this.names.damagedRecord(id), damagedText);
+      }
+      // Nothing says how far the lost record had got, so it may have been sent.
+      const record = { ...copy, isLocked: true, rejection: null };
+      this.records.set(id, record);
+      this.unreadableIds.delete(id);
+      await this.put(record);
+    } catch (error) {
+      crashLog.reportError(error);
+    }
+  }
+
+  async put(record: OutboxRecord) {
+    const key = this.names.record(record.id);
+    await this.device.keyValue.set(key, encodeRecord(record));
+    this.records.set(record.id, record);
+  }
+
+  /** The recovery copy goes first: it is all that survives a wiped database. */
+  async putWithCopy(record: UnsentRecord) {
+    const name = this.names.copyFile(record.id);
+    await this.changingCopy(record.id, async () => {
+      await this.device.files.writeText(name, encodeRecord(record));
+      await this.put(record);
+    });
+  }
+
+  /** The copy goes first, or a later launch would bring the attempt back. */
+  async erase(id: string) {
+    const photoIds = photoIdsOf(this.records.get(id));
+    await this.changingCopy(id, async () => {
+      await this.device.files.remove(this.names.copyFile(id));
+      await this.device.keyValue.remove(this.names.record(id));
+    });
+    this.records.delete(id);
+    await this.erasePhotos(photoIds);
+  }
+
+  /** Deletes the files of an attempt that is stored as synced. */
+  async releaseFiles(id: string) {
+    this.doubtfulCopies.add(id);
+    await this.erasePhotos(photoIdsOf(this.records.get(id)));
+  }
+
+  adoptPhoto(photoId: string, temporaryUri: string) {
+    this.freshPhotos.add(photoId);
+    return this.device.files.adopt(temporaryUri, this.names.photoFile(photoId));
+  }
+
+  /**
+   * Erases those that no draft or unsent attempt names. It never rejects: a
+   * file that stays is taken by a later sweep.
+   */
+  async erasePhotos(photoIds: Iterable<string>) {
+    const unneeded = new Set(photoIds);
+    for (const id of unneeded) this.freshPhotos.delete(id);
+    if (unneeded.size + this.doubtfulCopies.size === 0) return;
+    for (const record of this.records.values()) {
+      if (record.stage === 'synced') continue;
+      for (const id of photoIdsOf(record)) unneeded.delete(id);
+    }
+    try {
+      // A stale copy could name one of these photos.
+      await this.mendCopies();
+      for (const id of unneeded) {
+        await this.device.files.remove(this.names.photoFile(id));
+      }
+    } catch (error) {
+      this.device.crashLog.reportError(error);
+    }
+  }
+
+  /** Finishes whatever a kill or a failed write left half done. */
+  async sweep() {
+    const files = await this.device.files.list();
+    const copyIds = new Set(idsIn(files, this.names.copyFile));
+    for (const { id, stage } of this.records.values()) {
+      if (copyIds.has(id) !== (stage === 'unsent')) this.doubtfulCopies.add(id);
+    }
+    // Any photo could belong to a record that cannot be read.
+    const photoIds =
+      this.unreadableIds.size > 0 ? [] : idsIn(files, this.names.photoFile);
+    await this.erasePhotos(photoIds.filter((id) => !this.freshPhotos.has(id)));
+  }
+
+  private async changingCopy(id: string, change: () => Promise<void>) {
+    this.doubtfulCopies.add(id);
+    try {
+      await change();
+      this.doubtfulCopies.delete(id);
+    } catch (error) {
+      await this.mendCopies().catch(this.device.crashLog.reportError);
+      throw error;
+    }
+  }
+
+  private async mendCopies() {
+    const { files } = this.device;
+    for (const id of this.doubtfulCopies) {
+      const record = this.records.get(id);
+      const name = this.names.copyFile(id);
+      if (record?.stage !== 'unsent') {
+        await files.remove(name);
+      } else if ((await files.readText(name)) !== encodeRecord(record)) {
+        await files.writeText(name, encodeRecord(record));
+      }
+      this.doubtfulCopies.delete(id);
+    }
+  }
+}

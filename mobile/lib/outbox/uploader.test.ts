@@ -1,0 +1,310 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { SERVER, aJob, aPhoto, bodyOf } from '@/testing/fixtures';
+import { settle, signedInPhone } from '@/testing/testPhone';
+
+const MINUTE = 60_000;
+const job = aJob();
+let phone;
+
+beforeEach(async () => {
+  phone = await signedInPhone({ jobs: [job] });
+});
+
+const stateOf = ({ id }) => phone.attempt(id).syncState;
+const fileCount = () => phone.device.files.values.size;
+const countOf = (request) =>
+  phone.backend.requests.filter((it) => it === request).length;
+
+/** Puts `reply` in place of the backend's answer on one path. */
+function intercept(path, reply) {
+  const send = phone.backend.send.bind(phone.backend);
+  return vi
+    .spyOn(phone.backend, 'send')
+    .mockImplementation(async (request) =>
+      request.path === path ? reply(() => send(request)) : send(request)
+    );
+}
+const answering =
+  (status, body = { code: 'no', message: 'Not so' }) =>
+  () => ({ status, body, etag: null });
+const losingTheReply = async (send) => {
+  await send();
+  throw new Error('Timed out');
+};
+
+it('checks the backend, sends photos and then the attempt, and deletes the files', async () => {
+  const form = await phone.saveAttempt(job, {
+    photoCount: 2,
+    outcome: 'personal',
+  });
+  expect(phone.backend.requests).toEqual([
+    'GET /health',
+    'POST /photos',
+    'POST /photos',
+    'POST /attempts',
+  ]);
+  expect(stateOf(form)).toBe('synced');
+  expect(fileCount()).toBe(0);
+  expect(phone.userStore.jobs.find(job.id)).toMatchObject({
+    status: 'served',
+    attemptCount: 1,
+  });
+});
+
+describe('offline', () => {
+  it('stays pending for weeks, spends no retry, and goes on reconnecting', async () => {
+    await phone.setOffline();
+    const form = await phone.saveAttempt(job);
+    await phone.clock.advance(30 * 24 * 60 * MINUTE);
+    expect(phone.attempt(form.id)).toMatchObject({
+      syncState: 'pending',
+      failure: null,
+    });
+    expect(phone.backend.requests).toEqual([]);
+    await phone.setOffline(false);
+    expect(stateOf(form)).toBe('synced');
+  });
+});
+
+describe('a passing failure', () => {
+  it.each([
+    ['a network error', () => Promise.reject(new Error('Reset'))],
+    ['a 500', answering(500)],
+    ['a 408', answering(408)],
+    ['a 429', answering(429)],
+    ["a portal's HTML 200", answering(200, '<html></html>')],
+  ])(
+    '%s is retried after 1, 5 and 15 minutes, then fails',
+    async (_, reply) => {
+      const spy = intercept('/attempts', reply);
+      const form = await phone.saveAttempt(job);
+      for (const [done, minutes] of [1, 5, 15].entries()) {
+        const { nextRetryAt } = phone.attempt(form.id);
+        expect(nextRetryAt).toBe(phone.clock.now() + minutes * MINUTE);
+        await phone.clock.advance(minutes * MINUTE - 1);
+        expect(countOf('GET /health')).toBe(done + 1);
+        await phone.clock.advance(1);
+      }
+      await phone.clock.advance(600 * MINUTE);
+      expect(countOf('GET /health')).toBe(4);
+      expect(countOf('POST /photos')).toBe(1);
+      expect(stateOf(form)).toBe('failed');
+      expect(fileCount()).toBe(2);
+      spy.mockRestore();
+    }
+  );
+
+  it.each([
+    ['Retry', ({ id }) => phone.outbox.retry(id)],
+    ['Sync', () => phone.session.synchronizer.run()],
+    [
+      'a reconnect',
+      () => phone.setOffline().then(() => phone.setOffline(false)),
+    ],
+    ['sign-in', () => phone.auth.lock().then(() => phone.signIn())],
+  ])('%s starts a failed attempt again', async (_, start) => {
+    phone.backend.isFailing = true;
+    const form = await phone.saveAttempt(job);
+    await phone.clock.advance(21 * MINUTE);
+    expect(phone.attempt(form.id)).toMatchObject({
+      syncState: 'failed',
+      isLocked: false,
+    });
+    phone.backend.isFailing = false;
+    await start(form);
+    await settle();
+    expect(stateOf(form)).toBe('synced');
+  });
+
+  it('catches up on a retry that fell due while the phone slept', async () => {
+    phone.backend.isFailing = true;
+    const form = await phone.saveAttempt(job);
+    phone.backend.isFailing = false;
+    phone.clock.wallOffset += 2 * MINUTE;
+    phone.auth.noteActivity();
+    await settle();
+    expect(stateOf(form)).toBe('synced');
+  });
+
+  it('locks an attempt whose reply was lost, and stores it once', async () => {
+    const spy = intercept('/attempts', losingTheReply);
+    const { id } = await phone.saveAttempt(job);
+    for (const change of [phone.outbox.beginEdit, phone.outbox.remove]) {
+      await expect(change(id)).rejects.toMatchObject({ reason: 'locked' });
+    }
+    spy.mockRestore();
+    await phone.clock.advance(MINUTE);
+    expect(stateOf({ id })).toBe('synced');
+    expect(phone.backend.data.jobs.get(job.id).attemptCount).toBe(1);
+  });
+});
+
+it('returns to sign-in on a 401 in mid-queue, and goes on afterwards', async () => {
+  await phone.setOffline();
+  const forms = [await phone.saveAttempt(job), await phone.saveAttempt(job)];
+  const spy = intercept('/attempts', async (send) => {
+    const reply = await send();
+    phone.backend.data.endSessions(SERVER.id);
+    return reply;
+  });
+  await phone.setOffline(false);
+  expect(phone.state).toMatchObject({
+    phase: 'signedOut',
+    ending: { reason: 'expired' },
+    continueAs: null,
+  });
+  expect(forms.map(stateOf)).toEqual(['synced', 'pending']);
+  expect(phone.attempt(forms[1].id).failure).toBeNull();
+
+  spy.mockRestore();
+  await phone.signIn();
+  expect(stateOf(forms[1])).toBe('synced');
+});
+
+it('lets an open edit be saved before a 401 returns to sign-in', async () => {
+  await phone.setOffline();
+  await phone.saveAttempt(job);
+  const { id } = await phone.saveAttempt(job);
+  const form = await phone.outbox.beginEdit(id);
+  phone.backend.data.endSessions(SERVER.id);
+  await phone.setOffline(false);
+  await phone.clock.advance(30 * MINUTE);
+  expect([phone.state.phase, countOf('POST /photos')]).toEqual(['ready', 1]);
+
+  const corrected = { ...form, nonServiceReason: 'vacant' };
+  await phone.outbox.save(corrected, bodyOf(corrected));
+  expect(phone.state).toMatchObject({ phase: 'signedOut', waitingCount: 2 });
+  await phone.signIn();
+  expect(phone.attempt(id).syncState).toBe('synced');
+  expect(await phone.session.api.listJobAttempts(job.id)).toContainEqual(
+    expect.objectContaining({ id, nonServiceReason: 'vacant' })
+  );
+});
+
+describe('a refusal', () => {
+  it.each([
+    [403, true],
+    [409, true],
+    [422, false],
+  ])(
+    '%i fails with its reason and waits for Retry',
+    async (status, isLocked) => {
+      const spy = intercept('/attempts', answering(status));
+      const form = await phone.saveAttempt(job);
+      spy.mockRestore();
+      const next = await phone.saveAttempt(job);
+      await phone.relaunch();
+      await phone.signIn();
+      expect(stateOf(next)).toBe('synced');
+      expect(phone.attempt(form.id)).toMatchObject({
+        syncState: 'failed',
+        failure: { cause: 'refused', message: 'Not so' },
+        isLocked,
+      });
+      expect(fileCount()).toBe(2);
+
+      await phone.outbox.retry(form.id);
+      await settle();
+      expect(stateOf(form)).toBe('synced');
+    }
+  );
+
+  it('sends photos again when the backend has lost them', async () => {
+    const spy = intercept('/attempts', answering(503));
+    const form = await phone.saveAttempt(job);
+    spy.mockRestore();
+    phone.backend.data.photos.clear();
+    await phone.clock.advance(MINUTE);
+    expect(countOf('POST /photos')).toBe(2);
+    expect(stateOf(form)).toBe('synced');
+  });
+
+  it.each(['photoMissing', 'photoRefused'])(
+    '%s lets the attempt go without that photo, flagged',
+    async (cause) => {
+      await phone.setOffline();
+      const { id, photos } = await phone.saveAttempt(job, { photoCount: 2 });
+      if (cause === 'photoMissing') {
+        phone.device.files.values.delete(`${SERVER.id}_${photos[0].id}.jpg`);
+      } else {
+        const replies = [answering(422), (send) => send()];
+        intercept('/photos', (send) => replies.shift()(send));
+      }
+      await phone.setOffline(false);
+      expect(phone.attempt(id).failure).toMatchObject({
+        cause,
+        photoId: photos[0].id,
+      });
+      expect(phone.device.crashLog.uploadFailures).toMatchObject([
+        { step: 'photo', cause },
+      ]);
+
+      await phone.outbox.sendWithoutPhoto(id);
+      await settle();
+      expect(phone.backend.data.attempts.get(id)).toMatchObject({
+        photoIds: [photos[1].id],
+        flags: ['photoMissing'],
+      });
+    }
+  );
+});
+
+describe('while a photo takes two minutes', () => {
+  let first;
+  beforeEach(async () => {
+    intercept('/photos', (send) => {
+      phone.backend.delayMs = 2 * MINUTE;
+      const reply = send();
+      phone.backend.delayMs = 0;
+      return reply;
+    });
+    first = await phone.saveAttempt(job);
+  });
+
+  it('another attempt saves at once, and follows it', async () => {
+    const second = await phone.saveAttempt(job);
+    expect([first, second].map(stateOf)).toEqual(['uploading', 'pending']);
+    await phone.clock.advance(4 * MINUTE);
+    expect([...phone.backend.data.attempts.keys()]).toEqual([
+      first.id,
+      second.id,
+    ]);
+  });
+
+  it('an edit holds the attempt back, and only the edit is sent', async () => {
+    const form = await phone.outbox.beginEdit(first.id);
+    await phone.clock.advance(10 * MINUTE);
+    expect(countOf('POST /attempts')).toBe(0);
+    const edit = { ...form, photos: [await aPhoto(phone.outbox)] };
+    await phone.outbox.save(edit, bodyOf(edit));
+    await phone.clock.advance(2 * MINUTE);
+    expect(phone.backend.data.attempts.get(first.id).photoIds).toEqual([
+      edit.photos[0].id,
+    ]);
+    expect(fileCount()).toBe(0);
+  });
+
+  it('a deleted attempt is never sent', async () => {
+    await phone.outbox.remove(first.id);
+    await phone.clock.advance(30 * MINUTE);
+    expect(countOf('POST /attempts')).toBe(0);
+    expect(fileCount()).toBe(0);
+  });
+});
+
+it('keeps the files until "synced" is stored', async () => {
+  intercept('/attempts', (send) => {
+    if (countOf('POST /attempts') === 0) {
+      vi.spyOn(phone.device.keyValue, 'set').mockRejectedValueOnce(
+        new Error('Disk full')
+      );
+    }
+    return send();
+  });
+  const form = await phone.saveAttempt(job);
+  expect(phone.attempt(form.id).failure.cause).toBe('storage');
+  expect(fileCount()).toBe(2);
+  await phone.clock.advance(MINUTE);
+  expect(stateOf(form)).toBe('synced');
+});
