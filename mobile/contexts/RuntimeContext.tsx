@@ -2,6 +2,7 @@ import {
   type ReactNode,
   createContext,
   useContext,
+  useLayoutEffect,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -9,7 +10,8 @@ import {
 import { QueryClientProvider } from '@tanstack/react-query';
 
 import type { AuthController } from '@/lib/auth/authController';
-import { createQueryClient } from '@/lib/auth/userStore';
+import { connectQueryManagers } from '@/lib/services/network/queryManagers';
+import { createQueryClient } from '@/lib/storage/queryClient';
 
 const RuntimeContext = createContext<AuthController | null>(null);
 
@@ -24,6 +26,8 @@ export function RuntimeProvider({ auth, children }: RuntimeProviderProps) {
   const { subscribe, get } = auth.session;
   const session = useSyncExternalStore(subscribe, get);
   const client = session?.userStore.queryClient ?? nobodysClient;
+  // A layout effect runs before any screen's query starts.
+  useLayoutEffect(() => connectQueryManagers(auth.device.connectivity), [auth]);
   return (
     <RuntimeContext value={auth}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

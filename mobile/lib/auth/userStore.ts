@@ -1,5 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
-
 import type { Attempt, Job, Rule } from '@psf/core';
 
 import type { Tagged } from '@/lib/api/types';
@@ -7,6 +5,7 @@ import { AttemptQueue } from '@/lib/outbox/attemptQueue';
 import { createOutbox } from '@/lib/outbox/outbox';
 import type { Device, Outbox } from '@/lib/outbox/types';
 import { PersistedQuery, STORED } from '@/lib/storage/persistedQuery';
+import { createQueryClient } from '@/lib/storage/queryClient';
 import { namesFor } from '@/lib/storage/storageNames';
 import { JobList } from '@/lib/sync/jobList';
 
@@ -29,15 +28,6 @@ const DEFAULT_SETTINGS: Settings = {
   lastSyncAt: null,
   offlineMode: false,
 };
-
-// By default the library pauses offline, and retries behind the user's back.
-export const createQueryClient = () =>
-  new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
-      mutations: { networkMode: 'always' },
-    },
-  });
 
 /** Everything that one user keeps on this phone. */
 export class UserStore {

@@ -11,6 +11,7 @@ export function useLocalPhotos(shots: readonly PhotoMeta[]) {
     queries: shots.map(({ id }) => ({
       queryKey: ['localPhoto', id],
       queryFn: () => outbox.photoUri(id),
+      staleTime: Infinity,
       gcTime: 0,
     })),
   });
