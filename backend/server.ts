@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import type { Config } from './config';
+import { fillSearchIndex } from './jobs/searchIndex';
 import { type Stores, openStores } from './stores';
 
 export interface RunningBackend extends Stores {
@@ -25,6 +26,7 @@ export async function startBackend(config: Config): Promise<RunningBackend> {
   }
   const stores = await openStores(config);
   try {
+    await fillSearchIndex(stores.db);
     const app = buildApp(config, stores);
     await app.listen({ host, port });
     const bound = (app.server.address() as AddressInfo).port;

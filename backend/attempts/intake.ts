@@ -57,12 +57,13 @@ function admit(ledger: Ledger, submission: Submission): Receipt | HttpError {
     ledger.attempts.set(id, row);
     ledger.added.push(row);
     status = statusAfterAttempt(status, fields.outcome);
+    job.version += job.status === status ? 1 : 2;
     job.status = status;
     job.attemptCount += 1;
   }
   return {
     record,
-    job: { status, attemptCount: job.attemptCount },
+    job: { status, attemptCount: job.attemptCount, version: job.version },
     isNew: !earlier,
   };
 }

@@ -29,6 +29,7 @@ const lockJobs = byIds((db, slot) =>
       'assignedUserId',
       'status',
       'attemptCount',
+      'version',
       'updatedAt',
       'searchText',
     ])
@@ -60,6 +61,7 @@ const countAttempts = prepared<{
     .updateTable('jobs')
     .set((eb) => ({
       attemptCount: eb('attemptCount', '+', slot('gain')),
+      version: eb('version', '+', slot('gain')),
       revision: slot('revision'),
     }))
     .where(isOneOf(db, 'seq', slot('seqs')))

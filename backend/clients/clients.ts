@@ -6,7 +6,7 @@ import { type Db, inTransaction } from '../db';
 import type { Created } from '../edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { tidy } from '../http/validation';
-import { newRevision } from '../jobs/jobRow';
+import { nextVersion } from '../jobs/jobRow';
 
 const nameTaken = () => invalid({ name: 'Another client has this name' });
 
@@ -59,7 +59,7 @@ export const renameClient = (db: Db, id: string, input: ClientInput) =>
     // Jobs carry their client's name, so phones must fetch them again.
     await trx
       .updateTable('jobs')
-      .set({ revision: newRevision() })
+      .set(nextVersion())
       .where('clientId', '=', id)
       .where('listedUntil', '>', Date.now())
       .execute();

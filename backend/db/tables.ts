@@ -62,6 +62,7 @@ export interface JobsTable {
   /** A deleted job is kept, because a phone may still hold an attempt on it. */
   status: JobStatus | 'deleted';
   attemptCount: number;
+  version: number;
   updatedAt: string;
   /** When the job leaves its assignee's list. */
   listedUntil: number;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomInt } from 'node:crypto';
 
 import type { Job } from '@psf/core';
@@ -12,6 +13,12 @@ type Status = JobsTable['status'];
 const CLOSED_JOBS_LISTED_MS = 30 * 24 * 60 * 60 * 1000;
 
 export const newRevision = () => randomInt(2 ** 31);
+
+/** The columns that every change to a job sets. */
+export const nextVersion = () => ({
+  version: sql<number>`version + 1`,
+  revision: newRevision(),
+});
 
 export function listedUntil(status: Status) {
   if (status === 'open') return Number.MAX_SAFE_INTEGER;
@@ -30,7 +37,7 @@ export async function changeJobStatus(
       status,
       listedUntil: listedUntil(status),
       updatedAt: nextUpdatedAt(job.updatedAt),
-      revision: newRevision(),
+      ...nextVersion(),
     })
     .where('seq', '=', job.seq)
     .execute();
@@ -62,6 +69,7 @@ export const selectJobs = (db: Db) =>
       'dueDate',
       'status',
       'attemptCount',
+      'version',
       'updatedAt',
     ])
     .$narrowType<{ status: Job['status'] }>();

@@ -37,6 +37,7 @@ describe('saving a job', () => {
       pinSource: 'manual',
       status: 'open',
       attemptCount: 0,
+      version: 1,
       updatedAt: expect.any(String),
     });
   });

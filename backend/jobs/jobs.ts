@@ -10,6 +10,7 @@ import {
   changeJobStatus,
   listedUntil,
   newRevision,
+  nextVersion,
   selectJobs,
   toJob,
 } from './jobRow';
@@ -74,6 +75,7 @@ export async function createJob(
         status: 'open',
         listedUntil: listedUntil('open'),
         attemptCount: 0,
+        version: 1,
         updatedAt: new Date().toISOString(),
       })
       .onConflict((conflict) => conflict.doNothing())
@@ -104,7 +106,11 @@ export async function updateJob(db: Db, id: string, input: JobInput) {
     requireCurrent('job', job.updatedAt, before.updatedAt);
     await trx
       .updateTable('jobs')
-      .set({ ...columns, updatedAt: nextUpdatedAt(job.updatedAt) })
+      .set({
+        ...columns,
+        ...nextVersion(),
+        updatedAt: nextUpdatedAt(job.updatedAt),
+      })
       .where('id', '=', id)
       .execute();
     await recordAssignment(trx, id, input.assignedUserId);

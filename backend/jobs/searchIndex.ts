@@ -6,9 +6,6 @@
 //   ''        every word
 //   'open'    the words of open jobs, and so for each status but served
 //   'mar'     the other words of jobs that have a Maria, a Mark or a Martin
-//
-// The migration in db/searchHeadings.ts files old jobs with this code. Before
-// changing the columns, leave it a copy.
 import type { Db } from '../db';
 import { inChunks } from '../db/batched';
 import type { JobKeysTable, JobsTable } from '../db/tables';
@@ -109,3 +106,12 @@ export async function reindexJob(
   }
   await addKeys(trx, keysOf(before.seq, wanted));
 }
+
+/** Fills the index, if a migration has left it empty. */
+export const fillSearchIndex = (db: Db) =>
+  db.transaction().execute(async (trx) => {
+    const keys = trx.selectFrom('jobKeys').select('word').limit(1);
+    if (await keys.executeTakeFirst()) return;
+    const jobs = trx.selectFrom('jobs').select(['seq', 'status', 'searchText']);
+    await indexJobs(trx, await jobs.execute());
+  });

@@ -64,6 +64,8 @@ export type JobInput = InferType<typeof jobInputSchema>;
 export const jobProgressSchema = object({
   status: string().oneOf(JOB_STATUSES).required(),
   attemptCount: number().integer().min(0).required(),
+  /** Rises with every change to the job, so the higher of two copies is newer. */
+  version: number().integer().min(0).required(),
 });
 export type JobProgress = InferType<typeof jobProgressSchema>;
 

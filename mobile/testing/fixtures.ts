@@ -47,6 +47,7 @@ export const aJob = (change = {}) => ({
   instructions: '',
   status: 'open',
   attemptCount: 0,
+  version: 1,
   updatedAt: STAMP,
   ...change,
 });

@@ -1,6 +1,6 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import type { Kysely, Migration } from 'kysely';
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
+import { required } from './columns';
 
 const streetTable = (db: Kysely<unknown>, name: string) =>
   db.schema

@@ -2,16 +2,16 @@ import { Kysely, Migrator } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { hashPassword } from '../auth/passwords';
-import { readConfig, sqliteFileIn } from '../config';
-import { sha256Of } from '../digest';
-import { startBackend } from '../server';
-import { DOOR, PASSWORD, signInAt } from '../testing/office';
-import { makeStorage } from '../testing/storage';
-import { addressTables } from './addressTables';
-import { firstTables } from './firstTables';
-import { postgresDialect } from './postgres';
-import { sqliteDialect } from './sqlite';
+import { hashPassword } from '../../auth/passwords';
+import { readConfig, sqliteFileIn } from '../../config';
+import { sha256Of } from '../../digest';
+import { startBackend } from '../../server';
+import { DOOR, PASSWORD, signInAt } from '../../testing/office';
+import { makeStorage } from '../../testing/storage';
+import { postgresDialect } from '../postgres';
+import { sqliteDialect } from '../sqlite';
+import { firstTables } from './0001-first-tables';
+import { addressTables } from './0002-addresses';
 
 // The rows below are written out as the first release wrote them.
 

@@ -1,10 +1,14 @@
 import { type ColumnDefinitionBuilder, type Migration } from 'kysely';
 
-import { byteOrderedText, countingKey, storedByKey } from './portable';
+import {
+  autoIncrementKey,
+  byteOrderedText,
+  required,
+  withoutRowId,
+} from './columns';
 
 type Column = ColumnDefinitionBuilder;
 
-const required = (column: Column) => column.notNull();
 const key = (column: Column) => column.notNull().primaryKey();
 const unique = (column: Column) => column.notNull().unique();
 const idOf = (table: string) => (column: Column) =>
@@ -45,7 +49,7 @@ export const firstTables: Migration = {
         .addColumn('record', 'text', required),
       schema
         .createTable('jobs')
-        .addColumn('seq', countingKey(db))
+        .addColumn('seq', autoIncrementKey(db))
         .addColumn('id', ascii, unique)
         .addColumn('caseNumber', 'text', required)
         .addColumn('recipientName', 'text', required)
@@ -76,16 +80,16 @@ export const firstTables: Migration = {
         .addColumn('word', ascii, required)
         .addColumn('jobSeq', 'integer', required)
         .addPrimaryKeyConstraint('jobWordsKey', ['word', 'jobSeq'])
-        .modifyEnd(storedByKey(db)),
+        .modifyEnd(withoutRowId(db)),
       schema
         .createTable('assignments')
         .addColumn('userId', ascii, idOf('users'))
         .addColumn('jobId', ascii, idOf('jobs'))
         .addPrimaryKeyConstraint('assignmentsKey', ['userId', 'jobId'])
-        .modifyEnd(storedByKey(db)),
+        .modifyEnd(withoutRowId(db)),
       schema
         .createTable('attempts')
-        .addColumn('seq', countingKey(db))
+        .addColumn('seq', autoIncrementKey(db))
         .addColumn('id', ascii, unique)
         .addColumn('jobId', ascii, idOf('jobs'))
         .addColumn('userId', ascii, idOf('users'))

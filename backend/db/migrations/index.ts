@@ -1,0 +1,26 @@
+import { type Kysely, type Migration, Migrator } from 'kysely';
+
+import { firstTables } from './0001-first-tables';
+import { addressTables } from './0002-addresses';
+import { searchHeadings } from './0003-search-headings';
+import { jobVersionsAndSearch } from './0004-job-versions-and-search';
+
+/**
+ * Listed here, not read from the folder, so that they are bundled. Databases
+ * store these names, so a released one never changes.
+ */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-first-tables': firstTables,
+  '0002-addresses': addressTables,
+  '0003-search-headings': searchHeadings,
+  '0004-job-versions-and-search': jobVersionsAndSearch,
+};
+
+/** Applies all or none, and is safe when two processes start together. */
+export async function migrate<Tables>(db: Kysely<Tables>) {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+  }).migrateToLatest();
+  if (error) throw error;
+}
