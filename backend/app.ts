@@ -1,17 +1,53 @@
-import fastify, { LogController } from 'fastify';
+import fastify, { type FastifyInstance, LogController } from 'fastify';
+import { sql } from 'kysely';
 import { readFileSync } from 'node:fs';
 
 import { LIMITS } from '@psf/core';
 
+import { attemptRoutes } from './attempts/routes';
+import { ANYONE, guardRoutes } from './auth/guard';
+import { authRoutes } from './auth/routes';
+import { clientRoutes } from './clients/routes';
 import type { Config } from './config';
-import { api } from './http/api';
-import { answerFailure } from './http/failures';
+import { sendError } from './http/errorHandler';
+import { notFound } from './http/errors';
+import { setUpJsonApi } from './http/jsonApi';
 import { logRequest, loggerOptions } from './http/logging';
 import { webBuild } from './http/webBuild';
+import { jobRoutes } from './jobs/routes';
+import { photoRoutes } from './photos/routes';
+import { placeRoutes } from './places/routes';
+import { ruleRoutes } from './rules/routes';
 import type { Stores } from './stores';
+import { userRoutes } from './users/routes';
 
 /** A little longer than the app gives a photo. */
 const REQUEST_TIMEOUT_MS = 6 * 60 * 1000;
+
+const RESOURCES = [
+  authRoutes,
+  userRoutes,
+  clientRoutes,
+  ruleRoutes,
+  placeRoutes,
+  jobRoutes,
+  attemptRoutes,
+  photoRoutes,
+];
+
+async function api(app: FastifyInstance, { db, media }: Stores) {
+  await setUpJsonApi(app);
+  guardRoutes(app, db);
+
+  app.get('/health', ANYONE, async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok', service: 'process-server-field' };
+  });
+  for (const routes of RESOURCES) await app.register(routes, { db, media });
+  app.all('/*', ANYONE, () => {
+    throw notFound('route');
+  });
+}
 
 export function buildApp(config: Config, stores: Stores) {
   const app = fastify({
@@ -24,10 +60,10 @@ export function buildApp(config: Config, stores: Stores) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     logger: loggerOptions(config.logLevel),
     logController: new LogController({ disableRequestLogging: true }),
-    frameworkErrors: answerFailure,
+    frameworkErrors: sendError,
     return503OnClosing: false,
   });
-  app.setErrorHandler(answerFailure);
+  app.setErrorHandler(sendError);
   app.addHook('onResponse', logRequest);
   app.register(api, { ...stores, prefix: '/api' });
   app.register(webBuild, { root: config.webDir });

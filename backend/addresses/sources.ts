@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import type { Db } from '../db';
-import { inChunks } from '../db/batched';
+import { inChunks } from '../db/chunks';
 import { isPostgres } from '../db/portable';
 import type { PointEntry, RangeEntry } from './addressFile';
 

@@ -1,10 +1,8 @@
-import type { Page } from '@psf/core';
+import type { Attempt, IncomingAttempt, Page } from '@psf/core';
 
 import type { Db } from '../db';
-import { PAGE_SIZE, pageOf, withFields } from '../http/replies';
+import { PAGE_SIZE, toPage } from '../http/paging';
 import { onListOf } from '../jobs/assigned';
-
-// Each list is of attempts as JSON, which are sent on without being parsed.
 
 const attempts = (db: Db) => db.selectFrom('attempts').select('record');
 const attemptsWithJobs = (db: Db) =>
@@ -16,7 +14,7 @@ export async function historyOfJob(db: Db, jobId: string) {
     .orderBy('attemptedAt', 'desc')
     .orderBy('seq', 'desc')
     .execute();
-  return rows.map(({ record }) => record);
+  return rows.map(({ record }): Attempt => JSON.parse(record));
 }
 
 /** Every attempt, whoever made it, on the jobs that a user's phone holds. */
@@ -27,25 +25,27 @@ export async function historyOfList(db: Db, userId: string) {
     .execute();
   return rows
     .sort((a, b) => b.attemptedAt - a.attemptedAt)
-    .map(({ record }) => record);
+    .map(({ record }): Attempt => JSON.parse(record));
 }
 
 /** The office's feed, newest received first. */
 export async function incomingAttempts(
   db: Db,
   cursor?: string
-): Promise<Page<string>> {
+): Promise<Page<IncomingAttempt>> {
   const rows = await attemptsWithJobs(db)
     .select(['attempts.seq', 'caseNumber', 'recipientName'])
     .$if(Boolean(cursor), (qb) => qb.where('attempts.seq', '<', Number(cursor)))
     .orderBy('attempts.seq', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const page = pageOf(rows, ({ seq }) => String(seq));
+  const page = toPage(rows, ({ seq }) => String(seq));
   return {
     ...page,
-    items: page.items.map(({ record, caseNumber, recipientName }) =>
-      withFields(record, { caseNumber, recipientName })
-    ),
+    items: page.items.map(({ record, caseNumber, recipientName }) => ({
+      ...JSON.parse(record),
+      caseNumber,
+      recipientName,
+    })),
   };
 }

@@ -1,24 +1,16 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
-import { SIGNED_IN } from '../auth/guard';
-import {
-  cursorText,
-  etagMatches,
-  idIn,
-  sendJson,
-  sendRecords,
-  withFields,
-} from '../http/replies';
-import { readInput } from '../http/validation';
-import { requireJobReader, versionOfList } from '../jobs/assigned';
-import { asksForOwn } from '../jobs/routes';
+import { SIGNED_IN, asksForOwnList } from '../auth/guard';
+import { cursorSchema, singlePage } from '../http/paging';
+import { readIdParam, readInput } from '../http/validation';
+import { requireJobReader } from '../jobs/assigned';
 import type { Stores } from '../stores';
 import { historyOfJob, historyOfList, incomingAttempts } from './history';
 import { attemptIntake } from './intake';
 import { readAttempt } from './readAttempt';
 
-const feedQuerySchema = object({ cursor: cursorText(/^\d{1,9}$/) });
+const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
 
 export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
   const storeAttempt = attemptIntake(db);
@@ -29,24 +21,20 @@ export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
       input: readAttempt(request.body),
       sentAt: request.headers['x-sent-at']?.toString(),
     });
-    return sendJson(reply.code(isNew ? 201 : 200), withFields(record, { job }));
+    return reply.code(isNew ? 201 : 200).send({ ...JSON.parse(record), job });
   });
 
   app.get('/attempts', SIGNED_IN, async (request, reply) => {
-    if (!asksForOwn(request)) {
+    if (!asksForOwnList(request)) {
       const { cursor } = readInput(feedQuerySchema, request.query);
-      const { items, nextCursor } = await incomingAttempts(db, cursor);
-      return sendRecords(reply, items, nextCursor);
+      return incomingAttempts(db, cursor);
     }
-    const { id } = request.caller;
-    return etagMatches(reply, await versionOfList(db, id))
-      ? reply.code(304).send()
-      : sendRecords(reply, await historyOfList(db, id));
+    return singlePage(await historyOfList(db, request.caller.id));
   });
 
   app.get('/jobs/:id/attempts', SIGNED_IN, async (request, reply) => {
-    const jobId = idIn(request);
+    const jobId = readIdParam(request);
     await requireJobReader(db, request.caller, jobId);
-    return sendRecords(reply, await historyOfJob(db, jobId));
+    return singlePage(await historyOfJob(db, jobId));
   });
 }

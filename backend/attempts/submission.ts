@@ -9,9 +9,9 @@ import {
 } from '@psf/core';
 
 import type { JobsTable } from '../db/tables';
-import { sha256Of } from '../digest';
 import { HttpError } from '../http/errors';
 import { sameAddress, sameWords } from '../places/pins';
+import { sha256Of } from '../sha256';
 
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 

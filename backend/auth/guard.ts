@@ -1,10 +1,12 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { object, string } from 'yup';
 
 import type { User } from '@psf/core';
 
 import type { Db } from '../db';
 import { batched } from '../db/batched';
 import { HttpError } from '../http/errors';
+import { readInput } from '../http/validation';
 import { findCallers, sessionEnded } from './sessions';
 
 declare module 'fastify' {
@@ -27,10 +29,19 @@ export function tokenIn(request: FastifyRequest) {
   return token;
 }
 
-export function requireCoordinator(caller: User) {
+function requireCoordinator(caller: User) {
   if (caller.role !== 'coordinator') {
     throw new HttpError('forbidden', 'Only a coordinator may do this.');
   }
+}
+
+const listScopeSchema = object({ assigned: string().oneOf(['me']) });
+
+/** Anyone may ask for their own list. The whole office's is for coordinators. */
+export function asksForOwnList({ query, caller }: FastifyRequest) {
+  const { assigned } = readInput(listScopeSchema, query);
+  if (!assigned) requireCoordinator(caller);
+  return Boolean(assigned);
 }
 
 /** A route that names no access is for coordinators only. */

@@ -10,8 +10,8 @@ import {
 import { type Db, inTransaction } from '../db';
 import { isOneOf } from '../db/portable';
 import { prepared } from '../db/prepared';
-import { sha256Of } from '../digest';
 import { HttpError } from '../http/errors';
+import { sha256Of } from '../sha256';
 import { USER_COLUMNS, toUser } from '../users/userRow';
 import { hashPassword, passwordMatches } from './passwords';
 

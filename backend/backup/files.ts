@@ -6,9 +6,9 @@ import { join } from 'node:path';
 import { type InferType, array, number, object, string } from 'yup';
 
 import { type Config, photoFolderIn, sqliteFileIn } from '../config';
-import { sha256Of } from '../digest';
 import { photoKey } from '../media';
 import { openDiskStore } from '../media/disk';
+import { sha256Of } from '../sha256';
 
 // A backup is laid out like a data folder, with a manifest beside the database.
 

@@ -3,16 +3,16 @@ import { randomUUID } from 'node:crypto';
 import type { Client, ClientInput } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
-import type { Created } from '../edits';
+import type { Created } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
-import { tidy } from '../http/validation';
+import { collapseSpaces } from '../http/validation';
 import { nextVersion } from '../jobs/jobRow';
 
 const nameTaken = () => invalid({ name: 'Another client has this name' });
 
 const named = (text: string) => ({
-  name: tidy(text),
-  nameKey: tidy(text).toLowerCase().normalize(),
+  name: collapseSpaces(text),
+  nameKey: collapseSpaces(text).toLowerCase().normalize(),
 });
 
 const clients = (db: Db) => db.selectFrom('clients').select(['id', 'name']);
@@ -39,7 +39,7 @@ export async function addClient(
     .executeTakeFirstOrThrow();
   const record = await findClient(db, id);
   if (!record) throw nameTaken();
-  if (record.name !== tidy(name)) throw idTaken('client');
+  if (record.name !== collapseSpaces(name)) throw idTaken('client');
   return { record, isNew: Boolean(numInsertedOrUpdatedRows) };
 }
 

@@ -2,19 +2,24 @@ import type { FastifyInstance } from 'fastify';
 
 import { clientInputSchema } from '@psf/core';
 
-import { idIn, sendCreated, wholeList } from '../http/replies';
-import { readInput } from '../http/validation';
+import { singlePage } from '../http/paging';
+import { sendCreated } from '../http/replies';
+import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { addClient, listClients, renameClient } from './clients';
 
 export async function clientRoutes(app: FastifyInstance, { db }: Stores) {
-  app.get('/clients', async () => wholeList(await listClients(db)));
+  app.get('/clients', async () => singlePage(await listClients(db)));
 
   app.post('/clients', async ({ body }, reply) =>
     sendCreated(reply, await addClient(db, readInput(clientInputSchema, body)))
   );
 
   app.put('/clients/:id', async (request) =>
-    renameClient(db, idIn(request), readInput(clientInputSchema, request.body))
+    renameClient(
+      db,
+      readIdParam(request),
+      readInput(clientInputSchema, request.body)
+    )
   );
 }

@@ -1,7 +1,7 @@
 import { stateName } from '@psf/core';
 
+import { invalid } from '../http/errors';
 import { type County, countiesIn } from './countyAtlas';
-import { GeocodingError } from './geocodingError';
 import { placeWords } from './placeWords';
 import { listChoices, suggest } from './suggestions';
 
@@ -67,8 +67,7 @@ export function canonicalCounty(stateCode: string, text: string): string {
         counties.map(({ name, shortName }) => ({ name, key: keyOf(shortName) }))
       ) ?? 'Choose one from the list.');
   const problem = only ? 'fits more than one county' : 'is not a county';
-  throw new GeocodingError(
-    'county',
-    `"${text.trim()}" ${problem} in ${state}. ${advice}`
-  );
+  throw invalid({
+    county: `"${text.trim()}" ${problem} in ${state}. ${advice}`,
+  });
 }

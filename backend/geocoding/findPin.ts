@@ -7,7 +7,7 @@ import {
 } from '@psf/core';
 
 import type { Db } from '../db';
-import { GeocodingError } from './geocodingError';
+import { invalid } from '../http/errors';
 import { interpolate } from './interpolation';
 import { canonicalState } from './states';
 import {
@@ -152,10 +152,9 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   const imported = await findImported(db, area, address.addressLine);
   if (imported || !zip || !centre) return imported;
   if (isFarFromTown(zip, address.city)) {
-    throw new GeocodingError(
-      'postcode',
-      `${postcode} is the ZIP code of ${zip.town}, far from ${address.city.trim()}. Check both. If they are right, give ${zip.town} as the city, or give coordinates.`
-    );
+    throw invalid({
+      postcode: `${postcode} is the ZIP code of ${zip.town}, far from ${address.city.trim()}. Check both. If they are right, give ${zip.town} as the city, or give coordinates.`,
+    });
   }
   return { ...centre, pinSource: 'zip' };
 }

@@ -1,6 +1,6 @@
 import { STATE_NAMES, searchKey } from '@psf/core';
 
-import { GeocodingError } from './geocodingError';
+import { invalid } from '../http/errors';
 import { suggest } from './suggestions';
 
 const STATES = Object.entries(STATE_NAMES).map(([code, name]) => ({
@@ -60,8 +60,5 @@ export function canonicalState(text: string): string {
   if (code) return code;
   const advice =
     suggest(searchKey(text), STATES) ?? 'Give its name or two-letter code.';
-  throw new GeocodingError(
-    'state',
-    `"${text.trim()}" is not a US state. ${advice}`
-  );
+  throw invalid({ state: `"${text.trim()}" is not a US state. ${advice}` });
 }

@@ -18,7 +18,7 @@ const STATUS_OF = {
 
 export type ErrorCode = keyof typeof STATUS_OF;
 
-/** A request that is the caller's to mend. Any other error is a 5xx. */
+/** A fault in the request, which the caller can fix. Any other error is a 5xx. */
 export class HttpError extends Error {
   readonly code: ErrorCode;
   readonly statusCode: number;

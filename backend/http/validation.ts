@@ -1,15 +1,19 @@
+import type { FastifyRequest } from 'fastify';
 import {
   type AnyObjectSchema,
   ArraySchema,
   type InferType,
   ObjectSchema,
   ValidationError,
+  object,
 } from 'yup';
+
+import { id } from '@psf/core';
 
 import { HttpError, invalid } from './errors';
 
-const MOST_LIST_ITEMS = 2000;
-const MOST_FAULTS = 20;
+const MAX_LIST_ITEMS = 2000;
+const MAX_REPORTED_ERRORS = 20;
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -23,10 +27,10 @@ function knownFields(
   if (schema instanceof ArraySchema && Array.isArray(value)) {
     // Checking each of 100,000 junk items would stall every other request.
     seen.items += value.length;
-    if (seen.items > MOST_LIST_ITEMS) {
+    if (seen.items > MAX_LIST_ITEMS) {
       throw new HttpError(
         'tooLarge',
-        `A request may list at most ${MOST_LIST_ITEMS} items.`
+        `A request may list at most ${MAX_LIST_ITEMS} items.`
       );
     }
     return value.map((item) => knownFields(schema.innerType, item, seen));
@@ -55,12 +59,18 @@ export function readInput<Schema extends AnyObjectSchema>(
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     const fields: Record<string, string> = {};
-    for (const { path, message } of error.inner.slice(0, MOST_FAULTS)) {
+    for (const { path, message } of error.inner.slice(0, MAX_REPORTED_ERRORS)) {
       fields[path || 'body'] ??= message;
     }
     throw invalid(fields);
   }
 }
 
+const idParamSchema = object({ id: id().required() });
+
+export const readIdParam = (request: FastifyRequest) =>
+  readInput(idParamSchema, request.params).id;
+
 /** One line of typed text, without stray spaces. */
-export const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');
+export const collapseSpaces = (text: string) =>
+  text.trim().replace(/\s+/g, ' ');

@@ -12,11 +12,9 @@ export const onListOf =
   (userId: string) => (eb: ExpressionBuilder<Tables, 'jobs'>) =>
     eb('assignedUserId', '=', userId).and('listedUntil', '>', Date.now());
 
-const versionOf = (count: unknown, sum: unknown) => `${count}-${sum ?? 0}`;
-
 export async function listAssignedJobs(db: Db, userId: string) {
   const rows = await selectJobs(db)
-    .select(['seq', 'revision'])
+    .select('seq')
     .where(onListOf(userId))
     .execute();
   // Sorted here, so that rows are read while the database is still sending.
@@ -25,27 +23,7 @@ export async function listAssignedJobs(db: Db, userId: string) {
       Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate) ||
       a.seq - b.seq
   );
-  const sum = rows.reduce((total, row) => total + row.revision, 0);
-  return {
-    version: versionOf(rows.length, sum),
-    jobs: rows.map(toJob),
-  };
-}
-
-/**
- * Changes whenever a user's jobs or their attempts do. Read it before the list:
- * a change in between then costs one more download, and is never missed.
- */
-export async function versionOfList(db: Db, userId: string) {
-  const { count, sum } = await db
-    .selectFrom('jobs')
-    .select(({ fn }) => [
-      fn.countAll().as('count'),
-      fn.sum('revision').as('sum'),
-    ])
-    .where(onListOf(userId))
-    .executeTakeFirstOrThrow();
-  return versionOf(count, sum);
+  return rows.map(toJob);
 }
 
 /** A job's history is for its present assignee and for coordinators. */

@@ -4,19 +4,19 @@ import { requireClient } from '../clients/clients';
 import type { Db } from '../db';
 import { canonicalCounty, canonicalState } from '../geocoding';
 import { invalid } from '../http/errors';
-import { tidy } from '../http/validation';
+import { collapseSpaces } from '../http/validation';
 import { requirePin, sameAddress } from '../places/pins';
 
 /** What a coordinator typed, in the one spelling that phones compare. */
 export function jobFields(input: JobInput) {
   const state = canonicalState(input.state);
   return {
-    caseNumber: tidy(input.caseNumber),
-    recipientName: tidy(input.recipientName),
-    documents: input.documents.map(tidy),
+    caseNumber: collapseSpaces(input.caseNumber),
+    recipientName: collapseSpaces(input.recipientName),
+    documents: input.documents.map(collapseSpaces),
     instructions: input.instructions?.trim() ?? '',
-    addressLine: tidy(input.addressLine),
-    city: tidy(input.city),
+    addressLine: collapseSpaces(input.addressLine),
+    city: collapseSpaces(input.city),
     state,
     county: canonicalCounty(state, input.county),
     postcode: input.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),

@@ -5,7 +5,7 @@ import type { Job } from '@psf/core';
 
 import type { Db } from '../db';
 import type { JobsTable } from '../db/tables';
-import { nextUpdatedAt } from '../edits';
+import { nextUpdatedAt } from '../http/edits';
 import { type IndexedJob, reindexJob } from './searchIndex';
 
 type Status = JobsTable['status'];

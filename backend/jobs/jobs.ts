@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { Job, JobInput, StatusChange } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
-import { type Created, holds, nextUpdatedAt, requireCurrent } from '../edits';
+import {
+  type Created,
+  hasValues,
+  nextUpdatedAt,
+  requireCurrent,
+} from '../http/edits';
 import { HttpError, idTaken, notFound } from '../http/errors';
 import { choosePin, jobFields, requireParties } from './jobFields';
 import {
@@ -90,8 +95,8 @@ export async function createJob(
     );
     const { lat, lon, pinSource } = columns;
     const isAsAsked =
-      holds(record, jobFields(input)) &&
-      (pinSource !== 'manual' || holds(record, { lat, lon }));
+      hasValues(record, jobFields(input)) &&
+      (pinSource !== 'manual' || hasValues(record, { lat, lon }));
     if (!added && !isAsAsked) throw idTaken('job');
     return { record, isNew: Boolean(added) };
   });

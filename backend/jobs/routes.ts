@@ -1,65 +1,44 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { object, string } from 'yup';
+import type { FastifyInstance } from 'fastify';
 
 import { jobInputSchema, statusChangeSchema } from '@psf/core';
 
-import { SIGNED_IN, requireCoordinator } from '../auth/guard';
-import {
-  OK,
-  etagMatches,
-  idIn,
-  sendCreated,
-  setVersion,
-  wholeList,
-} from '../http/replies';
-import { readInput } from '../http/validation';
+import { SIGNED_IN, asksForOwnList } from '../auth/guard';
+import { singlePage } from '../http/paging';
+import { OK, sendCreated } from '../http/replies';
+import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { listAssignedJobs, versionOfList } from './assigned';
+import { listAssignedJobs } from './assigned';
 import { createJob, deleteJob, readJob, setJobStatus, updateJob } from './jobs';
 import { jobSearchSchema, searchJobs } from './search';
 
-const scopeSchema = object({ assigned: string().oneOf(['me']) });
-
-/** Whether a list is the caller's own. The whole office's is for coordinators. */
-export function asksForOwn({ query, caller }: FastifyRequest) {
-  const { assigned } = readInput(scopeSchema, query);
-  if (!assigned) requireCoordinator(caller);
-  return Boolean(assigned);
-}
-
 export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/jobs', SIGNED_IN, async (request, reply) => {
-    if (!asksForOwn(request)) {
+    if (!asksForOwnList(request)) {
       return searchJobs(db, readInput(jobSearchSchema, request.query));
     }
-    const { id } = request.caller;
-    if (
-      request.headers['if-none-match'] &&
-      etagMatches(reply, await versionOfList(db, id))
-    ) {
-      return reply.code(304).send();
-    }
-    const { version, jobs } = await listAssignedJobs(db, id);
-    setVersion(reply, version);
-    return wholeList(jobs);
+    return singlePage(await listAssignedJobs(db, request.caller.id));
   });
 
   app.post('/jobs', async ({ body }, reply) =>
     sendCreated(reply, await createJob(db, readInput(jobInputSchema, body)))
   );
 
-  app.get('/jobs/:id', async (request) => readJob(db, idIn(request)));
+  app.get('/jobs/:id', async (request) => readJob(db, readIdParam(request)));
 
   app.put('/jobs/:id', async (request) =>
-    updateJob(db, idIn(request), readInput(jobInputSchema, request.body))
+    updateJob(db, readIdParam(request), readInput(jobInputSchema, request.body))
   );
 
   app.post('/jobs/:id/status', async (request) =>
-    setJobStatus(db, idIn(request), readInput(statusChangeSchema, request.body))
+    setJobStatus(
+      db,
+      readIdParam(request),
+      readInput(statusChangeSchema, request.body)
+    )
   );
 
   app.delete('/jobs/:id', async (request) => {
-    await deleteJob(db, idIn(request));
+    await deleteJob(db, readIdParam(request));
     return OK;
   });
 }

@@ -11,7 +11,7 @@ import {
 
 import type { Db } from '../db';
 import { isOneOf } from '../db/portable';
-import { PAGE_SIZE, cursorText, pageOf } from '../http/replies';
+import { PAGE_SIZE, cursorSchema, toPage } from '../http/paging';
 import { hasTerms, jobsInShortRun, lastJobWith } from './candidates';
 import { selectJobs, toJob } from './jobRow';
 import { termsIn } from './jobWords';
@@ -20,7 +20,7 @@ import { runsFor } from './searchIndex';
 export const jobSearchSchema = object({
   status: string().oneOf(JOB_STATUSES),
   q: text(),
-  cursor: cursorText(/^\d{1,9}_\d{4}-\d\d-\d\d$/),
+  cursor: cursorSchema(/^\d{1,9}_\d{4}-\d\d-\d\d$/),
 });
 type Search = InferType<typeof jobSearchSchema>;
 
@@ -106,6 +106,6 @@ export async function searchJobs(
   const rows = candidates
     ? await readCandidates(db, terms, search, candidates)
     : await readInOrder(db, terms, search);
-  const page = pageOf(rows, ({ seq, dueDate }) => `${seq}_${dueDate}`);
+  const page = toPage(rows, ({ seq, dueDate }) => `${seq}_${dueDate}`);
   return { ...page, items: page.items.map(toJob) };
 }

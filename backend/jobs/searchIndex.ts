@@ -7,7 +7,7 @@
 //   'open'    the words of open jobs, and so for each status but served
 //   'mar'     the other words of jobs that have a Maria, a Mark or a Martin
 import type { Db } from '../db';
-import { inChunks } from '../db/batched';
+import { inChunks } from '../db/chunks';
 import type { JobKeysTable, JobsTable } from '../db/tables';
 import { wordsIn } from './jobWords';
 

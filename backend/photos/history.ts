@@ -12,7 +12,9 @@ const photoIdsIn = (record: string) => (JSON.parse(record) as Attempt).photoIds;
 
 /** Newest first. */
 export async function photosOfJob(db: Db, jobId: string): Promise<Photo[]> {
-  const ids = (await historyOfJob(db, jobId)).flatMap(photoIdsIn);
+  const ids = (await historyOfJob(db, jobId)).flatMap(
+    ({ photoIds }) => photoIds
+  );
   if (ids.length === 0) return [];
   const rows = await db
     .selectFrom('photos')

@@ -5,11 +5,11 @@ import type { PhotoInput, PhotoReceipt, User } from '@psf/core';
 import type { Db } from '../db';
 import { batched } from '../db/batched';
 import type { PhotosTable } from '../db/tables';
-import { sha256Of } from '../digest';
-import { type Created, holds } from '../edits';
+import { type Created, hasValues } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { neverAssigned } from '../jobs/assigned';
 import { photoKey } from '../media';
+import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
 import { requireWholeJpeg } from './jpeg';
 
@@ -79,7 +79,7 @@ export function photoIntake({ db, media }: Stores) {
         .selectAll()
         .where('id', '=', id)
         .executeTakeFirstOrThrow();
-      if (!holds(earlier, row)) throw idTaken('photo');
+      if (!hasValues(earlier, row)) throw idTaken('photo');
     }
     return { record: { id, remoteId: id, sha256 }, isNew };
   };

@@ -3,7 +3,9 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 import { SIGNED_IN } from '../auth/guard';
-import { idIn, sendCreated, wholeList } from '../http/replies';
+import { singlePage } from '../http/paging';
+import { sendCreated } from '../http/replies';
+import { readIdParam } from '../http/validation';
 import { requireJobReader } from '../jobs/assigned';
 import { photoKey } from '../media';
 import type { Stores } from '../stores';
@@ -24,7 +26,7 @@ export async function photoRoutes(app: FastifyInstance, { db, media }: Stores) {
     ignoreFetchAbort: true,
   });
   const keyFor = async (request: FastifyRequest) =>
-    photoKey(await findPhotoFor(db, request.caller, idIn(request)));
+    photoKey(await findPhotoFor(db, request.caller, readIdParam(request)));
 
   app.post('/photos', SIGNED_IN, async (request, reply) => {
     const { input, chunks } = await readUpload(request);
@@ -32,9 +34,9 @@ export async function photoRoutes(app: FastifyInstance, { db, media }: Stores) {
   });
 
   app.get('/jobs/:id/photos', SIGNED_IN, async (request) => {
-    const jobId = idIn(request);
+    const jobId = readIdParam(request);
     await requireJobReader(db, request.caller, jobId);
-    return wholeList(await photosOfJob(db, jobId));
+    return singlePage(await photosOfJob(db, jobId));
   });
 
   app.get('/photos/:id', SIGNED_IN, async (request, reply) =>

@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { filledText, streetAddressSchema } from '@psf/core';
 
 import { canonicalState, countiesOf } from '../geocoding';
-import { wholeList } from '../http/replies';
+import { singlePage } from '../http/paging';
 import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { requirePin } from './pins';
@@ -14,7 +14,7 @@ const countyQuerySchema = object({ state: filledText() });
 export async function placeRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/counties', async ({ query }) => {
     const { state } = readInput(countyQuerySchema, query);
-    return wholeList(countiesOf(canonicalState(state)));
+    return singlePage(countiesOf(canonicalState(state)));
   });
 
   // A POST, so that no proxy logs the address.

@@ -4,8 +4,13 @@ import type { Rule, RuleInput } from '@psf/core';
 
 import { requireClient } from '../clients/clients';
 import type { Db } from '../db';
-import { type Created, holds, nextUpdatedAt, requireCurrent } from '../edits';
 import { canonicalCounty, canonicalState } from '../geocoding';
+import {
+  type Created,
+  hasValues,
+  nextUpdatedAt,
+  requireCurrent,
+} from '../http/edits';
 import { idTaken, notFound, stale } from '../http/errors';
 
 /** A rule's terms in the one spelling that phones compare. */
@@ -42,14 +47,13 @@ async function readRule(db: Db, id: string): Promise<Rule> {
   return JSON.parse(record);
 }
 
-/** Every rule, as JSON. */
-export async function listRuleRecords(db: Db) {
+export async function listRules(db: Db): Promise<Rule[]> {
   const rows = await db
     .selectFrom('rules')
     .select('record')
     .orderBy('id')
     .execute();
-  return rows.map(({ record }) => record);
+  return rows.map(({ record }) => JSON.parse(record));
 }
 
 export async function createRule(
@@ -66,7 +70,7 @@ export async function createRule(
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows) return { record: rule, isNew: true };
   const earlier = await readRule(db, id);
-  if (!holds(earlier, terms)) throw idTaken('rule');
+  if (!hasValues(earlier, terms)) throw idTaken('rule');
   return { record: earlier, isNew: false };
 }
 

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
-import { sha256Of } from '../digest';
+import { sha256Of } from '../sha256';
 import { COORDINATOR } from './index';
 
 export const PASSWORD = 'another test password';

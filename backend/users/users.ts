@@ -10,9 +10,9 @@ import {
 import { hashPassword, passwordMatches } from '../auth/passwords';
 import { endSessionsOf } from '../auth/sessions';
 import { type Db, inTransaction } from '../db';
-import { type Created, holds } from '../edits';
+import { type Created, hasValues } from '../http/edits';
 import { HttpError, idTaken, invalid, notFound } from '../http/errors';
-import { tidy } from '../http/validation';
+import { collapseSpaces } from '../http/validation';
 import { USER_COLUMNS, toUser } from './userRow';
 
 const emailTaken = () => invalid({ email: 'Another user has this email' });
@@ -27,7 +27,7 @@ export async function addUser(db: Db, input: NewUser): Promise<Created<User>> {
   const profile = {
     id: input.id ?? randomUUID(),
     email: canonicalEmail(input.email),
-    name: tidy(input.name),
+    name: collapseSpaces(input.name),
     role: input.role,
   };
   const passwordHash = await hashPassword(input.password);
@@ -46,7 +46,7 @@ export async function addUser(db: Db, input: NewUser): Promise<Created<User>> {
     .executeTakeFirst();
   if (!earlier) throw emailTaken();
   const isRetry =
-    holds(earlier, profile) &&
+    hasValues(earlier, profile) &&
     (await passwordMatches(earlier.passwordHash, input.password));
   if (!isRetry) throw idTaken('user');
   return { record: toUser(earlier), isNew: false };
@@ -68,7 +68,7 @@ export async function changeUser(db: Db, id: string, change: UserChange) {
     const user = {
       id,
       email: canonicalEmail(change.email ?? before.email),
-      name: tidy(change.name ?? before.name),
+      name: collapseSpaces(change.name ?? before.name),
       role: change.role ?? before.role,
       active: change.active ?? before.active,
     };

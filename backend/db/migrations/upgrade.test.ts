@@ -4,8 +4,8 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { hashPassword } from '../../auth/passwords';
 import { readConfig, sqliteFileIn } from '../../config';
-import { sha256Of } from '../../digest';
 import { startBackend } from '../../server';
+import { sha256Of } from '../../sha256';
 import { DOOR, PASSWORD, signInAt } from '../../testing/office';
 import { makeStorage } from '../../testing/storage';
 import { postgresDialect } from '../postgres';

@@ -2,19 +2,15 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { LIMITS, type Problem } from '@psf/core';
 
-import { GeocodingError } from '../geocoding';
-import { HttpError, invalid } from './errors';
+import { HttpError } from './errors';
 
 const UNAVAILABLE: Problem = {
   code: 'unavailable',
   message: 'The backend could not finish this. Try again shortly.',
 };
 
-function asRefusal(error: FastifyError | Error): HttpError | null {
+function toHttpError(error: FastifyError | Error): HttpError | null {
   if (error instanceof HttpError) return error;
-  if (error instanceof GeocodingError) {
-    return invalid({ [error.field]: error.message });
-  }
   // The rest are Fastify's own, about a request that it could not read.
   const status = ('statusCode' in error && error.statusCode) || 500;
   if (status === 413) {
@@ -33,17 +29,17 @@ function asRefusal(error: FastifyError | Error): HttpError | null {
 }
 
 /** Every error leaves as a `Problem`. A 5xx tells its cause only to the log. */
-export function answerFailure(
+export function sendError(
   error: FastifyError | Error,
   request: FastifyRequest,
   reply: FastifyReply
 ) {
-  const refusal = asRefusal(error);
-  if (!refusal) request.log.error({ err: error }, 'request failed');
+  const httpError = toHttpError(error);
+  if (!httpError) request.log.error({ err: error }, 'request failed');
   reply
-    .code(refusal?.statusCode ?? 503)
+    .code(httpError?.statusCode ?? 503)
     .removeHeader('etag')
     .header('cache-control', 'no-store')
     .type('application/json; charset=utf-8')
-    .send(refusal?.toProblem() ?? UNAVAILABLE);
+    .send(httpError?.toProblem() ?? UNAVAILABLE);
 }

@@ -1,4 +1,4 @@
-import { stale } from './http/errors';
+import { stale } from './errors';
 
 /** A create that brought its own id may be a retry, which makes nothing. */
 export interface Created<Item> {
@@ -16,7 +16,7 @@ export function requireCurrent(what: string, stored: string, given?: string) {
 }
 
 /** Whether `stored` has every one of the `wanted` values. */
-export const holds = <Item extends object>(
+export const hasValues = <Item extends object>(
   stored: Item,
   wanted: Partial<Item>
 ) =>

@@ -1,0 +1,25 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { hash } from 'node:crypto';
+
+const etagMatches = (request: FastifyRequest, etag: string) =>
+  request.headers['if-none-match']?.includes(etag);
+
+/**
+ * Tags the JSON of a GET with its hash, and answers 304 to a caller who has it.
+ * So the tag changes whenever the reply does, in content or in shape.
+ */
+export async function addEtag(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  body: unknown
+) {
+  const isRead = request.method === 'GET' && reply.statusCode === 200;
+  if (!isRead || typeof body !== 'string') return body;
+
+  const etag = `"${hash('sha1', body, 'base64url')}"`;
+  // The tag is weak because the same JSON may or may not be compressed.
+  reply.header('etag', `W/${etag}`);
+  if (!etagMatches(request, etag)) return body;
+  reply.code(304);
+  return null;
+}
