@@ -1,5 +1,4 @@
 import {
-  arrived,
   button,
   choice,
   expect,
@@ -8,6 +7,7 @@ import {
   metresAway,
   openJob,
   openNewAttempt,
+  receivedAttempt,
   signIn,
   storedValues,
   takePhotos,
@@ -48,7 +48,7 @@ test('a kill after two photos and half a note loses nothing', async ({
   await button(again, 'Save').click();
   await button(again, 'Keep earlier fix').click();
 
-  const attempt = await arrived(office, job);
+  const attempt = await receivedAttempt(office, job);
   expect(attempt).toMatchObject({ outcome: 'posted', distanceM: 0, flags: [] });
   expect(Date.parse(attempt.attemptedAt)).toBeLessThan(killedAt);
   expect(await office.photosOf(job)).toHaveLength(2);
@@ -80,7 +80,10 @@ test('a draft finished on a later visit takes the time of that visit', async ({
   await button(page, 'Save').click();
   await button(page, 'Confirm and save').click();
 
-  const { attemptedAt, fixAt, createdAt, flags } = await arrived(office, job);
+  const { attemptedAt, fixAt, createdAt, flags } = await receivedAttempt(
+    office,
+    job
+  );
   expect([attemptedAt, flags]).toEqual([fixAt, ['tooFar']]);
   expect(Date.parse(attemptedAt)).toBeGreaterThanOrEqual(now);
   expect(Date.parse(createdAt)).toBeLessThan(now - 86_400_000);
@@ -115,7 +118,7 @@ test('an edit from across town keeps the fix', async ({
   await expect(page.getByText('Edit Attempt')).toBeHidden();
 
   await page.context().setOffline(false);
-  expect(await arrived(office, job)).toMatchObject({
+  expect(await receivedAttempt(office, job)).toMatchObject({
     nonServiceReason: 'vacant',
     distanceM: 0,
     flags: [],

@@ -1,5 +1,4 @@
 import {
-  arrived,
   button,
   choice,
   expect,
@@ -8,6 +7,7 @@ import {
   field,
   metresAway,
   openNewAttempt,
+  receivedAttempt,
   takePhotos,
   test,
 } from './support';
@@ -75,7 +75,7 @@ test('a form opened in the car records the door', async ({
   await expect(page.getByText(/You are now 146 m from this fix/)).toBeVisible();
   await button(page, 'Save').click();
   await button(page, 'Keep earlier fix').click();
-  expect((await arrived(office, job)).distanceM).toBeCloseTo(4, 0);
+  expect((await receivedAttempt(office, job)).distanceM).toBeCloseTo(4, 0);
 });
 
 test('a poor fix can be retried, or saved after 30 s', async ({
@@ -96,7 +96,7 @@ test('a poor fix can be retried, or saved after 30 s', async ({
   await page.clock.fastForward(30_000);
   await button(page, 'Save').click();
   await button(page, 'Save with low accuracy').click();
-  expect(await arrived(office, job)).toMatchObject({
+  expect(await receivedAttempt(office, job)).toMatchObject({
     accuracyM: 250,
     notes: 'lowAccuracy',
     flags: ['lowAccuracy'],
@@ -120,5 +120,5 @@ test('with no fix there is no Save, until one comes', async ({
   await page.context().setGeolocation(metresAway(0));
   await expectFix(page);
   await button(page, 'Save').click();
-  expect((await arrived(office, job)).flags).toEqual([]);
+  expect((await receivedAttempt(office, job)).flags).toEqual([]);
 });

@@ -1,5 +1,4 @@
 import {
-  arrived,
   button,
   choice,
   expect,
@@ -8,6 +7,7 @@ import {
   metresAway,
   openNewAttempt,
   openNewJob,
+  receivedAttempt,
   takePhotos,
   test,
 } from './support';
@@ -41,7 +41,7 @@ test('acceptance check 3: rule-driven photo minimum', async ({
   await takePhotos(page);
   await field(page, 'Description').fill('Tall, gray beard');
   await button(page, 'Save').click();
-  expect(await arrived(office, job)).toMatchObject({
+  expect(await receivedAttempt(office, job)).toMatchObject({
     description: 'Tall, gray beard',
     photoIds: [expect.any(String), expect.any(String)],
   });
@@ -71,7 +71,7 @@ test('acceptance check 9: distance warning', async ({
   expect(await office.attemptsOf(job)).toEqual([]);
   await button(page, 'Confirm and save').click();
 
-  const attempt = await arrived(office, job);
+  const attempt = await receivedAttempt(office, job);
   expect(attempt.distanceM).toBeCloseTo(500, 0);
   expect(attempt).toMatchObject({
     notes: 'Ranch gate is locked',
@@ -102,7 +102,7 @@ test('a no answer takes six taps from Job Detail, with no scrolling or typing', 
     await target.tap();
   }
 
-  expect(await arrived(office, job)).toMatchObject({
+  expect(await receivedAttempt(office, job)).toMatchObject({
     nonServiceReason: 'noAnswer',
     flags: [],
   });
@@ -140,7 +140,7 @@ test('a blocked Save scrolls to the first thing missing', async ({
 
   await field(page, question).fill('Two');
   await button(page, 'Save').click();
-  expect((await arrived(office, job)).details).toContainEqual({
+  expect((await receivedAttempt(office, job)).details).toContainEqual({
     field: question,
     value: 'Two',
   });
@@ -170,7 +170,7 @@ test.describe('on a phone in another time zone', () => {
     await field(page, 'Notes').fill('The court allowed it');
     await button(page, 'Save').click();
     await button(page, 'Confirm and save').click();
-    expect(await arrived(office, job)).toMatchObject({
+    expect(await receivedAttempt(office, job)).toMatchObject({
       attemptedAt: '2025-01-04T21:30:00.000-10:00',
       flags: ['timeEdited', 'noServiceDay'],
     });

@@ -6,10 +6,10 @@ import {
   openJob,
   openNewJob,
   recordAttempt,
-  shown,
   signIn,
   storedValues,
   test,
+  visibleText,
 } from './support';
 
 let job;
@@ -18,7 +18,7 @@ let job;
 test.beforeEach(async ({ page, office, server }) => {
   job = await openNewJob({ page, office, server });
   await recordAttempt(page, ['Non-service', 'No answer']);
-  await expect(shown(page, 'Synced')).toBeVisible();
+  await expect(visibleText(page, 'Synced')).toBeVisible();
 });
 
 function watchHistoryRequests(page) {
@@ -129,11 +129,11 @@ test('history turned on offline says that it has not come yet', async ({
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await page.getByRole('switch').click();
-  await expect(shown(page, /^Not downloaded yet/)).toBeVisible();
+  await expect(visibleText(page, /^Not downloaded yet/)).toBeVisible();
 
   await context.setOffline(false);
   await button(page, 'Sync').click();
-  await expect(shown(page, /^Not downloaded yet/)).toHaveCount(0);
+  await expect(visibleText(page, /^Not downloaded yet/)).toHaveCount(0);
 });
 
 test('history that the office does not answer offers Retry, and offline it waits', async ({
@@ -142,11 +142,13 @@ test('history that the office does not answer offers Retry, and offline it waits
 }) => {
   await page.route('**/attempts', (route) => route.abort(), { times: 1 });
   await button(page, 'Attempt History').click();
-  await expect(shown(page, 'The office could not be reached.')).toBeVisible();
+  await expect(
+    visibleText(page, 'The office could not be reached.')
+  ).toBeVisible();
   await expect(button(page, 'Retry')).toBeVisible();
 
   await context.setOffline(true);
-  await expect(shown(page, /^This loads by itself/)).toBeVisible();
+  await expect(visibleText(page, /^This loads by itself/)).toBeVisible();
   await context.setOffline(false);
   await expect(row(page)).toBeVisible();
 });
@@ -159,7 +161,9 @@ test('a record opened from Incoming names its case and leads to its job', async 
   await signIn(desk, office.coordinator);
   await button(desk, 'Incoming').click();
   await button(desk, /^Non-service: No answer/).click();
-  await expect(shown(desk, `Jordan Avery · ${job.caseNumber}`)).toBeVisible();
+  await expect(
+    visibleText(desk, `Jordan Avery · ${job.caseNumber}`)
+  ).toBeVisible();
   await button(desk, 'Open job').click();
   await expect(button(desk, 'Edit job')).toBeVisible();
 });

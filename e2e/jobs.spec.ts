@@ -9,9 +9,9 @@ import {
   openNewAttempt,
   openNewJob,
   recordAttempt,
-  shown,
   signIn,
   test,
+  visibleText,
 } from './support';
 
 const cards = (page) => button(page, /Preston St/);
@@ -102,7 +102,7 @@ test('a double tap on Save leaves the saved attempt in view', async ({
   await expect(button(page, 'New Attempt')).toBeVisible();
   await tap();
   await page.clock.resume();
-  await expect(shown(page, /Another attempt is flagged/)).toBeVisible();
+  await expect(visibleText(page, /Another attempt is flagged/)).toBeVisible();
 
   await button(page, 'New Attempt').click();
   await expect(button(page, 'Save')).toBeVisible();
@@ -114,7 +114,7 @@ test('a coordinator who cannot reach the office is not told it has no jobs', asy
 }) => {
   await page.route(/\/api\/jobs$/, (route) => route.abort());
   await signIn(page, office.coordinator);
-  await expect(shown(page, /list needs a connection/)).toBeVisible();
+  await expect(visibleText(page, /list needs a connection/)).toBeVisible();
   await expect(page.getByText(/No jobs|^0$/)).toHaveCount(0);
 });
 
@@ -191,7 +191,7 @@ test('Settings and Sign-in follow a coordinator’s new email', async ({
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
-  await expect(shown(page, 'dw@example.com')).toBeVisible();
+  await expect(visibleText(page, 'dw@example.com')).toBeVisible();
   await button(page, 'Lock').click();
   await expect(field(page, 'Email')).toHaveValue('dw@example.com');
 });

@@ -1,14 +1,14 @@
 import {
-  arrived,
   button,
   expect,
   openJob,
   openNewJob,
+  receivedAttempt,
   recordAttempt,
-  shown,
   signIn,
   storedValues,
   test,
+  visibleText,
   waitForOfflineShell,
 } from './support';
 
@@ -20,7 +20,7 @@ test.beforeEach(async ({ page, office, server }) => {
   await waitForOfflineShell(page);
   await page.context().setOffline(true);
   await recordAttempt(page);
-  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect(visibleText(page, 'Pending')).toBeVisible();
 });
 
 const storedPhotos = async (page) =>
@@ -37,9 +37,9 @@ test('acceptance check 4, offline save', async ({
   expect(await office.attemptsOf(job)).toEqual([]);
 
   await context.setOffline(false);
-  await expect(shown(page, 'Synced')).toBeVisible();
-  await expect(shown(page, 'Served')).toBeVisible();
-  expect(await arrived(office, job)).toMatchObject({
+  await expect(visibleText(page, 'Synced')).toBeVisible();
+  await expect(visibleText(page, 'Served')).toBeVisible();
+  expect(await receivedAttempt(office, job)).toMatchObject({
     outcome: 'posted',
     userId: server.id,
   });
@@ -54,12 +54,12 @@ test('an attempt survives an offline reload, and arrives with the same photo byt
   await page.reload();
   await button(page, /^Continue as/).click();
   await button(page, 'Skip').click();
-  await expect(shown(page, '1 unsent attempt')).toBeVisible();
+  await expect(visibleText(page, '1 unsent attempt')).toBeVisible();
   await openJob(page, job);
-  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect(visibleText(page, 'Pending')).toBeVisible();
 
   await context.setOffline(false);
-  await expect(shown(page, 'Synced')).toBeVisible();
+  await expect(visibleText(page, 'Synced')).toBeVisible();
   const [photo] = await office.photosOf(job);
   expect((await office.download(photo.fullUrl)).equals(bytes)).toBe(true);
   expect((await office.get(`/jobs/${job.id}`)).status).toBe('served');
@@ -82,15 +82,17 @@ test('a lost reply locks the attempt, and Retry stores it once', async ({
   ).toBeVisible();
 
   await button(page, /^Retry/).click();
-  await expect(shown(page, 'Synced')).toBeVisible();
+  await expect(visibleText(page, 'Synced')).toBeVisible();
   expect(await office.attemptsOf(job)).toHaveLength(1);
 });
 
 test('Sign-in says what waits while the app is locked', async ({ page }) => {
   for (const name of ['Back', 'Settings', 'Lock'])
     await button(page, name).click();
-  await expect(shown(page, /^Nothing is sent until server1@/)).toBeVisible();
-  await expect(shown(page, '1 unsent attempt')).toBeVisible();
+  await expect(
+    visibleText(page, /^Nothing is sent until server1@/)
+  ).toBeVisible();
+  await expect(visibleText(page, '1 unsent attempt')).toBeVisible();
 });
 
 test('a refused attempt says that it is kept, and its job leaves only once it is sent', async ({
@@ -108,15 +110,17 @@ test('a refused attempt says that it is kept, and its job leaves only once it is
   );
   await context.setOffline(false);
   await expect(
-    shown(page, /Not now\s+The attempt is still saved/)
+    visibleText(page, /Not now\s+The attempt is still saved/)
   ).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Sync').click();
   await button(page, /No longer yours/).click();
 
   await button(page, 'Retry').click();
-  await expect(shown(page, /attempt you saved on it was sent/)).toBeVisible();
-  await arrived(office, job);
+  await expect(
+    visibleText(page, /attempt you saved on it was sent/)
+  ).toBeVisible();
+  await receivedAttempt(office, job);
 });
 
 test('a second tab waits for the first, and then takes over its outbox', async ({
@@ -134,7 +138,7 @@ test('a second tab waits for the first, and then takes over its outbox', async (
   await page.close();
   await context.setOffline(false);
   await button(second, /^Continue as/).click();
-  await arrived(office, job);
+  await receivedAttempt(office, job);
 });
 
 test('a 401 in mid-queue returns to sign-in and loses nothing', async ({
@@ -155,7 +159,7 @@ test('a 401 in mid-queue returns to sign-in and loses nothing', async ({
     { times: 1 }
   );
   await context.setOffline(false);
-  await expect(shown(page, 'Your session has ended')).toBeVisible();
+  await expect(visibleText(page, 'Your session has ended')).toBeVisible();
   expect(await office.attemptsOf(job)).toHaveLength(1);
 
   await signIn(page, { ...server, password });
@@ -172,19 +176,21 @@ test("a second user neither sees nor sends the first one's work", async ({
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
-  await expect(shown(page, '1 attempt is still pending')).toBeVisible();
+  await expect(visibleText(page, '1 attempt is still pending')).toBeVisible();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 
   await context.setOffline(false);
   await signIn(page, other);
-  await expect(shown(page, 'No jobs assigned. Pull to sync.')).toBeVisible();
+  await expect(
+    visibleText(page, 'No jobs assigned. Pull to sync.')
+  ).toBeVisible();
   await expect(page.getByText(/unsent/)).toHaveCount(0);
   expect(await office.attemptsOf(job)).toEqual([]);
 
   await page.reload();
   await signIn(page, server);
-  expect((await arrived(office, job)).userId).toBe(server.id);
+  expect((await receivedAttempt(office, job)).userId).toBe(server.id);
 });
 
 test('a reassigned job stays until its attempt is sent, and then leaves', async ({
@@ -199,10 +205,12 @@ test('a reassigned job stays until its attempt is sent, and then leaves', async 
   await context.setOffline(false);
   await button(page, 'Back').click();
   await button(page, 'Sync').click();
-  await expect(shown(page, 'No longer yours')).toBeVisible();
+  await expect(visibleText(page, 'No longer yours')).toBeVisible();
 
   await page.unroute('**/api/health');
   await button(page, 'Sync').click();
-  await expect(shown(page, 'No jobs assigned. Pull to sync.')).toBeVisible();
-  expect((await arrived(office, job)).userId).toBe(server.id);
+  await expect(
+    visibleText(page, 'No jobs assigned. Pull to sync.')
+  ).toBeVisible();
+  expect((await receivedAttempt(office, job)).userId).toBe(server.id);
 });

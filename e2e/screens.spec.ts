@@ -96,7 +96,7 @@ test('the filters share one line on a small phone', async ({
   expect(last.y).toBe(first.y);
 });
 
-test('glyphs follow a change of theme', async ({ page, server }) => {
+test('icons follow a change of theme', async ({ page, server }) => {
   await signIn(page, server);
   await button(page, 'Settings').click();
   const stroke = button(page, 'Back').locator('div > div').first();

@@ -2,9 +2,9 @@ import {
   button,
   expect,
   expectAccessible,
-  shown,
   signIn,
   test,
+  visibleText,
 } from '../support';
 import {
   addAttempt,
@@ -21,7 +21,7 @@ import {
   row,
   save,
   tick,
-} from './desk';
+} from '../support/officeSteps';
 
 async function startJob(page, office) {
   await office.addClient('Lone Star Law');
@@ -39,12 +39,14 @@ test('acceptance check 2: coordinator creates a job', async ({
 }) => {
   const phone = await newDevice();
   await signIn(phone, server);
-  await expect(shown(phone, 'No jobs assigned. Pull to sync.')).toBeVisible();
+  await expect(
+    visibleText(phone, 'No jobs assigned. Pull to sync.')
+  ).toBeVisible();
 
   await office.addRule({ minPhotos: 2, requiredFields: ['description'] });
   await startJob(page, office);
-  await expect(shown(page, 'Record: Description').first()).toBeVisible();
-  await expect(shown(page, /from ZIP center/)).toBeVisible();
+  await expect(visibleText(page, 'Record: Description').first()).toBeVisible();
+  await expect(visibleText(page, /from ZIP center/)).toBeVisible();
   await failToSave(page, 'Check: Map pin');
   await expect(input(page, 'Exact coordinates')).toBeInViewport();
   await expectAccessible(page);
@@ -69,13 +71,13 @@ test('acceptance check 2: coordinator creates a job', async ({
 test('a blank job names what is missing', async ({ page, office }) => {
   await goTo(page, office, 'New job');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Required')).toHaveCount(9);
-  await expect(shown(page, /^Give a real date/)).toBeVisible();
+  await expect(visibleText(page, 'Required')).toHaveCount(9);
+  await expect(visibleText(page, /^Give a real date/)).toBeVisible();
   await expect(input(page, 'Case number')).toBeFocused();
   await expectAccessible(page);
   await fill(page, { 'Case number': 'CV-1' });
   await expect(
-    shown(page, 'Check: Client, Recipient, Street address and 6 more')
+    visibleText(page, 'Check: Client, Recipient, Street address and 6 more')
   ).toBeVisible();
 
   await button(page, 'Back').click();
@@ -93,13 +95,13 @@ test('refusals stand beside their fields, and coordinates rescue an unknown ZIP'
 }) => {
   await startJob(page, office);
   await fill(page, { 'ZIP code': '00001' });
-  await expect(shown(page, /^No location is known/)).toBeVisible();
+  await expect(visibleText(page, /^No location is known/)).toBeVisible();
   await failToSave(page, 'Check: ZIP code');
 
   await fill(page, { 'Exact coordinates': '29.7615, 95.3602' });
   await failToSave(page, /West longitudes need a minus sign/);
   await fill(page, { 'Exact coordinates': `29°45'41.4"N 95°21'36.7"W` });
-  await expect(shown(page, '29.761500, -95.360194')).toBeVisible();
+  await expect(visibleText(page, '29.761500, -95.360194')).toBeVisible();
 
   await office.call('PUT', `/users/${server.id}`, { active: false });
   await failToSave(page, 'This user is deactivated');
@@ -121,14 +123,14 @@ test('offline, then with a lost reply, one job is made', async ({
   await startJob(page, office);
   await tick(page, 'Use the ZIP center');
   await context.setOffline(true);
-  await expect(shown(page, 'Saving needs a connection')).toBeVisible();
+  await expect(visibleText(page, 'Saving needs a connection')).toBeVisible();
   await failToSave(page, 'Not saved');
   await context.setOffline(false);
 
   await loseReply(page, '/jobs');
   await button(page, 'Save').click();
   await expect.poll(() => allJobs(office)).toHaveLength(1);
-  await expect(shown(page, 'Not saved')).toBeVisible();
+  await expect(visibleText(page, 'Not saved')).toBeVisible();
   await fill(page, { Recipient: 'María Núñez Jr.' });
   await save(page);
   expect(await allJobs(office)).toMatchObject([
@@ -155,7 +157,7 @@ test('an edit keeps both its own changes and a colleague’s', async ({
   await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
   await save(page);
 
-  await expect(shown(page, 'Jordan B. Avery')).toBeVisible();
+  await expect(visibleText(page, 'Jordan B. Avery')).toBeVisible();
   await button(page, 'Back').click();
   await expect(row(page, 'Jordan B. Avery')).toContainText('Jul 4');
 });
@@ -189,7 +191,7 @@ test('coordinates from another city wait to be accepted', async ({
   await editJob(page);
   await fill(page, { 'Exact coordinates': '32.7767, -96.797' });
   await failToSave(page, /more than 30.km from this address/);
-  await expect(shown(page, 'Check: Map pin')).toBeVisible();
+  await expect(visibleText(page, 'Check: Map pin')).toBeVisible();
   await tick(page, 'Keep these coordinates');
   await save(page);
   expect(await allJobs(office)).toMatchObject([{ lat: 32.7767 }]);
@@ -220,7 +222,7 @@ test('only a job with no attempts is deleted', async ({
   await button(page, 'Go back').click();
   await button(page, 'Back').click();
   await button(page, /^Edit/).click();
-  await expect(shown(page, /^A job with attempts cannot/)).toBeVisible();
+  await expect(visibleText(page, /^A job with attempts cannot/)).toBeVisible();
   await expect(button(page, 'Delete job')).toBeHidden();
 });
 
@@ -233,7 +235,7 @@ test('a job is closed, reopened and cancelled', async ({
   await office.addJob(server);
   await signIn(page, office.coordinator);
   await row(page, 'Jordan Avery').click();
-  await expect(shown(page, 'Sam Ortega')).toBeVisible();
+  await expect(visibleText(page, 'Sam Ortega')).toBeVisible();
 
   await button(page, 'Close as non-served').click();
   await context.setOffline(true);
@@ -242,7 +244,7 @@ test('a job is closed, reopened and cancelled', async ({
   await expectAccessible(page);
   await context.setOffline(false);
   await button(dialog(page), 'Close job').click();
-  await expect(shown(page, 'Non-served')).toBeVisible();
+  await expect(visibleText(page, 'Non-served')).toBeVisible();
 
   await button(page, 'Reopen job').click();
   await button(dialog(page), 'Reopen').click();

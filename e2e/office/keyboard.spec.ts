@@ -1,4 +1,10 @@
-import { button, expect, expectAccessible, shown, test } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  test,
+  visibleText,
+} from '../support';
 import {
   allJobs,
   choose,
@@ -10,7 +16,7 @@ import {
   input,
   openPicker,
   row,
-} from './desk';
+} from '../support/officeSteps';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -56,9 +62,9 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await enter(page, 'harris', 'Enter');
   await expect(button(page, 'County: Harris County')).toBeFocused();
 
-  await expect(shown(page, 'Use the ZIP center')).toBeVisible();
+  await expect(visibleText(page, 'Use the ZIP center')).toBeVisible();
   await press(page, 'Tab', 'Space', 'Tab', 'Tab', 'Enter');
-  await expect(shown(page, 'Sam Ortega')).toBeVisible();
+  await expect(visibleText(page, 'Sam Ortega')).toBeVisible();
   await press(page, 'Tab', 'Tab', 'Tab', 'Space');
   await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
   await press(page, 'Tab');
@@ -87,7 +93,7 @@ test('on a phone’s width, a picker takes typing at once', async ({
   await goTo(page, office, 'Rules', 'New rule');
   await openPicker(page, 'State');
   await expect(search(page)).toBeFocused();
-  await shown(page, 'Wyoming').scrollIntoViewIfNeeded();
+  await visibleText(page, 'Wyoming').scrollIntoViewIfNeeded();
   await expect(search(page)).toBeInViewport();
   await enter(page, 'in', 'Enter');
   await expect(button(page, 'State: Indiana')).toBeFocused();

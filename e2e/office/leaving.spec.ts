@@ -12,7 +12,7 @@ import {
   row,
   save,
   tick,
-} from './desk';
+} from '../support/officeSteps';
 
 /** Reloads, and refuses the browser's question. Fails if it asks none. */
 async function refuseReload(page) {

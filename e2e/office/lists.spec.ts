@@ -3,10 +3,10 @@ import {
   choice,
   expect,
   expectAccessible,
-  shown,
   signIn,
   submitSignIn,
   test,
+  visibleText,
 } from '../support';
 import {
   addAttempt,
@@ -17,7 +17,7 @@ import {
   input,
   row,
   save,
-} from './desk';
+} from '../support/officeSteps';
 
 test('a server sees none of the office', async ({ page, office, server }) => {
   await office.addJob(server);
@@ -57,7 +57,7 @@ test('clients are added and renamed', async ({
   await expectAccessible(page);
   await button(page, 'Back').click();
   await row(page, 'Jordan Avery').click();
-  await expect(shown(page, 'Bayou Legal LLP')).toBeVisible();
+  await expect(visibleText(page, 'Bayou Legal LLP')).toBeVisible();
 });
 
 test('users are added, edited, locked out and let back in', async ({
@@ -97,7 +97,7 @@ test('users are added, edited, locked out and let back in', async ({
   await expectAccessible(page);
   const phone = await newDevice();
   await submitSignIn(phone, kim);
-  await expect(shown(phone, /deactivated/).first()).toBeVisible();
+  await expect(visibleText(phone, /deactivated/).first()).toBeVisible();
 
   await act('Reactivate');
   await button(dialog(page), 'Reactivate').click();
@@ -133,10 +133,10 @@ test('incoming attempts arrive by themselves, and are paged', async ({
   await expectAccessible(page);
 
   await context.setOffline(true);
-  await expect(shown(page, 'This list may be out of date')).toBeVisible();
+  await expect(visibleText(page, 'This list may be out of date')).toBeVisible();
   await expect(rows.first()).toContainText('Posted');
   await context.setOffline(false);
-  await expect(shown(page, 'This list may be out of date')).toBeHidden();
+  await expect(visibleText(page, 'This list may be out of date')).toBeHidden();
 
   await expect(row(page, 'Vacant')).toBeHidden();
   await button(page, 'Show older').click();
@@ -145,5 +145,5 @@ test('incoming attempts arrive by themselves, and are paged', async ({
     await expect(rows.last()).toContainText('Vacant', { timeout: 500 });
   }).toPass();
   await rows.last().click();
-  await expect(shown(page, 'Non-service: Vacant')).toBeVisible();
+  await expect(visibleText(page, 'Non-service: Vacant')).toBeVisible();
 });

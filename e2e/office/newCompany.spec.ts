@@ -3,9 +3,9 @@ import {
   button,
   choice,
   expect,
-  shown,
   signIn,
   test,
+  visibleText,
 } from '../support';
 import {
   choose,
@@ -19,7 +19,7 @@ import {
   row,
   save,
   tick,
-} from './desk';
+} from '../support/officeSteps';
 
 test('a new company gets to a served job through the screens alone', async ({
   page: phone,
@@ -62,7 +62,7 @@ test('a new company gets to a served job through the screens alone', async ({
   await expect(input(desk, 'Recipient')).toHaveValue('María Núñez');
   await save(desk);
   await button(desk, 'Incoming').click();
-  await expect(shown(desk, 'No attempts yet')).toBeVisible();
+  await expect(visibleText(desk, 'No attempts yet')).toBeVisible();
 
   await signIn(phone, hire);
   await row(phone, 'María Núñez').click();
@@ -74,11 +74,11 @@ test('a new company gets to a served job through the screens alone', async ({
   });
   await button(phone, 'Take photo').click();
   await button(phone, 'Shutter').click();
-  await expect(shown(phone, 'Ready to save')).toBeVisible();
+  await expect(visibleText(phone, 'Ready to save')).toBeVisible();
   await save(phone);
 
   await row(desk, 'By Rae Kim').click({ timeout: 60_000 });
-  await expect(shown(desk, 'A beagle')).toBeVisible();
+  await expect(visibleText(desk, 'A beagle')).toBeVisible();
   await button(desk, 'Back').click();
   await button(desk, 'Back').click();
   await expect(row(desk, 'María Núñez')).toContainText(/Served.*1 attempt/);

@@ -2,9 +2,9 @@ import {
   button,
   expect,
   expectAccessible,
-  shown,
   signIn,
   test,
+  visibleText,
 } from '../support';
 import {
   choose,
@@ -18,21 +18,21 @@ import {
   row,
   save,
   tick,
-} from './desk';
+} from '../support/officeSteps';
 
 const allRules = async (office) => (await office.get('/rules')).items;
 
 test('a rule is created, edited and deleted', async ({ page, office }) => {
   const client = await office.addClient('Lone Star Law');
   await goTo(page, office, 'Rules');
-  await expect(shown(page, 'No rules yet')).toBeVisible();
+  await expect(visibleText(page, 'No rules yet')).toBeVisible();
   await button(page, 'New rule').click();
   await chooseHarris(page);
   await choose(page, 'Client', 'Lone Star Law');
   await tick(page, 'Description');
-  await expect(shown(page, /^Also required when nobody/)).toBeVisible();
+  await expect(visibleText(page, /^Also required when nobody/)).toBeVisible();
   await choose(page, 'Applies to', 'Any service');
-  await expect(shown(page, /^Also required when nobody/)).toBeHidden();
+  await expect(visibleText(page, /^Also required when nobody/)).toBeHidden();
   await tick(page, 'Sunday');
   await fill(page, {
     'Minimum photos': '2',
@@ -77,7 +77,7 @@ test('a rule is created, edited and deleted', async ({ page, office }) => {
   await row(page, 'Ohio').click();
   await button(page, 'Delete rule').click();
   await button(dialog(page), 'Delete').click();
-  await expect(shown(page, 'No rules yet')).toBeVisible();
+  await expect(visibleText(page, 'No rules yet')).toBeVisible();
   expect(await allRules(office)).toEqual([]);
 });
 
@@ -108,12 +108,14 @@ test('offline, the rules say so and a form is kept', async ({
   await signIn(page, office.coordinator);
   await context.setOffline(true);
   await button(page, 'Rules').click();
-  await expect(shown(page, 'Rules need a connection')).toBeVisible();
+  await expect(visibleText(page, 'Rules need a connection')).toBeVisible();
   await button(page, 'New rule').click();
   await choose(page, 'State', 'Texas', 'tex');
   await fill(page, { 'Minimum photos': '4' });
   await openPicker(page, 'County');
-  await expect(shown(page, 'The choices need a connection')).toBeVisible();
+  await expect(
+    visibleText(page, 'The choices need a connection')
+  ).toBeVisible();
   await button(page, 'Close').click();
   await failToSave(page, 'Not saved');
   await expectAccessible(page);

@@ -43,7 +43,7 @@ export async function recordAttempt(page: Page, choices = ['Posted']) {
 }
 
 /** The one attempt that the office holds for a job, once it has arrived. */
-export async function arrived(office, job) {
+export async function receivedAttempt(office, job) {
   await expect.poll(() => office.attemptsOf(job)).toHaveLength(1);
   const [attempt] = await office.attemptsOf(job);
   return attempt;

@@ -7,8 +7,8 @@ import {
 } from '@playwright/test';
 
 import { Backend } from './backend';
-import { Guard } from './guard';
 import { type Account, Office } from './office';
+import { PageErrors } from './pageErrors';
 
 interface Fixtures {
   /** Running, with one coordinator and nothing else. */
@@ -16,7 +16,7 @@ interface Fixtures {
   office: Office;
   /** A process server with no jobs yet. */
   server: Account;
-  guard: Guard;
+  pageErrors: PageErrors;
   /** A page in another browser, with storage of its own. */
   newDevice(options?: BrowserContextOptions): Promise<Page>;
 }
@@ -47,23 +47,23 @@ export const test = base.extend<Fixtures>({
   baseURL: async ({ backend, office: _ }, use) => use(backend.url),
 
   // eslint-disable-next-line no-empty-pattern
-  guard: async ({}, use) => {
-    const guard = new Guard();
-    await use(guard);
-    expect(guard.violations).toEqual([]);
+  pageErrors: async ({}, use) => {
+    const pageErrors = new PageErrors();
+    await use(pageErrors);
+    expect(pageErrors.violations).toEqual([]);
   },
 
-  context: async ({ context, guard }, use) => {
-    guard.watch(context);
+  context: async ({ context, pageErrors }, use) => {
+    pageErrors.watch(context);
     await use(context);
   },
 
-  newDevice: async ({ browser, guard }, use) => {
+  newDevice: async ({ browser, pageErrors }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      guard.watch(context);
+      pageErrors.watch(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

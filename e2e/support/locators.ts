@@ -12,7 +12,7 @@ export const choice = byRole('radio');
 export const field = byRole('textbox');
 
 /** Screens further down the stack stay in the page, hidden. */
-export const shown = (scope: Scope, words: string | RegExp) =>
+export const visibleText = (scope: Scope, words: string | RegExp) =>
   scope.getByText(words, { exact: true }).filter({ visible: true });
 
 export const jobCard = (page: Page, job: { recipientName: string }) =>

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SkipDialog } from '@/components/sync/SkipDialog';
 import { usePalette } from '@/hooks/usePalette';
-import { useKeptFormsWarning } from '@/lib/hooks/office/useKeptForms';
+import { useUnsavedFormsWarning } from '@/lib/hooks/office/useUnsavedForms';
 import { useSession } from '@/lib/hooks/useSession';
 
 import NewAttemptScreen from './attempts/NewAttemptScreen';
@@ -66,7 +66,7 @@ const Stack = createNativeStackNavigator<Routes>();
 export function RootNavigator() {
   const { t } = useTranslation();
   const { phase, user } = useSession();
-  useKeptFormsWarning();
+  useUnsavedFormsWarning();
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const screens = SCREENS[phase === 'ready' ? (user?.role ?? 'server') : phase];

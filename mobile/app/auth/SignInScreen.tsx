@@ -9,7 +9,7 @@ import { credentialsSchema } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormInput } from '@/components/ui/FormInput';
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/lib/hooks/useSession';
@@ -74,7 +74,7 @@ export default function SignInScreen() {
           {isContinuing && (
             <Button
               label={t('auth.continueAs', { name: continueAs.name })}
-              glyph="arrow"
+              icon="arrow"
               loading={isSigningIn}
               onPress={() => void continueSession()}
             />
@@ -82,7 +82,7 @@ export default function SignInScreen() {
           <Button
             label={t('auth.signIn')}
             variant={isContinuing ? 'outline' : 'primary'}
-            glyph={isContinuing ? undefined : 'arrow'}
+            icon={isContinuing ? undefined : 'arrow'}
             loading={isSigningIn && !isContinuing}
             onPress={handleSignIn}
           />
@@ -91,7 +91,7 @@ export default function SignInScreen() {
     >
       <View className="mt-4 flex-row items-center gap-3">
         <View className="size-10 items-center justify-center rounded-md bg-lime">
-          <Glyph
+          <Icon
             name="tick"
             color="onLime"
           />

@@ -7,9 +7,9 @@ import { AttemptRow } from '@/components/history/AttemptRow';
 import { FetchNotice } from '@/components/history/FetchNotice';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { SCROLL_CONTENT, Screen } from '@/components/ui/Screen';
-import { factsOf } from '@/lib/history/attemptFacts';
+import { toAttemptView } from '@/lib/history/attemptView';
 import { useAttemptHistory } from '@/lib/hooks/useAttemptHistory';
-import { useShownJob } from '@/lib/hooks/useShownJob';
+import { useJobDetail } from '@/lib/hooks/useJobDetail';
 
 export default function AttemptHistoryScreen({
   route,
@@ -23,7 +23,7 @@ export default function AttemptHistoryScreen({
     <Screen
       isList
       title={t('jobs.detail.attemptHistory')}
-      subtitle={useShownJob(jobId).job?.recipientName}
+      subtitle={useJobDetail(jobId).job?.recipientName}
     >
       <FlatList
         data={rows}
@@ -38,7 +38,7 @@ export default function AttemptHistoryScreen({
           />
         }
         renderItem={({ item: { id, attempt, unsent, syncState } }) => {
-          const facts = unsent ? factsOf(unsent) : attempt;
+          const facts = unsent ? toAttemptView(unsent) : attempt;
           return (
             facts && (
               <AttemptRow

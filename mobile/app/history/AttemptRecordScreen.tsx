@@ -11,47 +11,50 @@ import { StoredPhotos } from '@/components/history/StoredPhotos';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
 import { Button } from '@/components/ui/Button';
-import { Fact, type FactProps } from '@/components/ui/Fact';
+import {
+  LabeledValue,
+  type LabeledValueProps,
+} from '@/components/ui/LabeledValue';
 import { Metrics } from '@/components/ui/Metrics';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
-import { type AttemptFacts, factsOf } from '@/lib/history/attemptFacts';
-import { recordFacts } from '@/lib/history/recordFacts';
-import { useKeptReceipts } from '@/lib/hooks/useKeptReceipts';
+import { attemptSections } from '@/lib/history/attemptSections';
+import { type AttemptView, toAttemptView } from '@/lib/history/attemptView';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
+import { useReceipts } from '@/lib/hooks/useReceipts';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
-const listed = (facts: FactProps[]) =>
+const listed = (facts: LabeledValueProps[]) =>
   facts.map((fact, index) => (
-    <Fact
+    <LabeledValue
       key={index}
       {...fact}
     />
   ));
 
-function LocalPhotos({ shots }: { shots: PhotoMeta[] }) {
+function LocalPhotos({ photos }: { photos: PhotoMeta[] }) {
   return (
     <PhotoGallery
-      shots={useLocalPhotos(shots)}
+      photos={useLocalPhotos(photos)}
       isDated
     />
   );
 }
 
 interface RecordProps {
-  attempt: AttemptFacts;
+  attempt: AttemptView;
   unsent?: LocalAttempt;
   onDeleted: () => void;
 }
 
-function WholeRecord({ attempt, unsent, onDeleted }: RecordProps) {
+function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
   const { t } = useTranslation();
-  const { place, answers, trail } = recordFacts(attempt);
+  const { place, answers, trail } = attemptSections(attempt);
   return (
     <>
       <View className="gap-2">
@@ -85,7 +88,7 @@ function WholeRecord({ attempt, unsent, onDeleted }: RecordProps) {
       {attempt.photoIds.length > 0 && (
         <Section title={t('history.record.photos')}>
           {unsent?.content ? (
-            <LocalPhotos shots={unsent.content.form.photos} />
+            <LocalPhotos photos={unsent.content.form.photos} />
           ) : (
             <StoredPhotos
               jobId={attempt.jobId}
@@ -107,11 +110,11 @@ export default function AttemptRecordScreen({
   const local = useOutboxValue(({ attempts }) =>
     attempts.find(({ id }) => 'attemptId' in params && id === params.attemptId)
   );
-  const [receipt] = useKeptReceipts(local ? [local] : []);
+  const [receipt] = useReceipts(local ? [local] : []);
   const attempt =
     'attempt' in params
       ? params.attempt
-      : (receipt ?? (local && factsOf(local)));
+      : (receipt ?? (local && toAttemptView(local)));
   // Only a coordinator's feed names the case, and it does not come from the job.
   const { caseNumber, jobId }: Partial<IncomingAttempt> =
     'attempt' in params ? params.attempt : {};
@@ -134,7 +137,7 @@ export default function AttemptRecordScreen({
       }
     >
       {attempt ? (
-        <WholeRecord
+        <AttemptRecord
           attempt={attempt}
           unsent={local?.syncState === 'synced' ? undefined : local}
           onDeleted={navigation.goBack}

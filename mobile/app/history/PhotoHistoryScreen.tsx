@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { StoredPhotos } from '@/components/history/StoredPhotos';
 import { Screen } from '@/components/ui/Screen';
-import { useShownJob } from '@/lib/hooks/useShownJob';
+import { useJobDetail } from '@/lib/hooks/useJobDetail';
 
 export default function PhotoHistoryScreen({
   route,
@@ -13,7 +13,7 @@ export default function PhotoHistoryScreen({
   return (
     <Screen
       title={t('jobs.detail.photoHistory')}
-      subtitle={useShownJob(jobId).job?.recipientName}
+      subtitle={useJobDetail(jobId).job?.recipientName}
     >
       <StoredPhotos jobId={jobId} />
     </Screen>

@@ -8,22 +8,22 @@ import type { ScreenProps } from '@/app/routes';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { JobTiles } from '@/components/jobs/JobTiles';
 import { JobWarnings } from '@/components/jobs/JobWarnings';
-import { LocalWork } from '@/components/jobs/LocalWork';
+import { LocalAttempts } from '@/components/jobs/LocalAttempts';
 import { NewAttemptButton } from '@/components/jobs/NewAttemptButton';
 import { PinMap } from '@/components/jobs/PinMap';
 import { RulesSummary } from '@/components/jobs/RulesSummary';
 import { JobOfficeActions } from '@/components/office/JobOfficeActions';
 import { FailureNotice } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Fact';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
+import { useIsCoordinator, useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useRules } from '@/lib/hooks/useJobs';
-import { useIsCoordinator, useShownJob } from '@/lib/hooks/useShownJob';
-import { coordinatesText } from '@/lib/jobs/presentation';
+import { coordinatesText } from '@/lib/jobs/jobText';
 
 export default function JobDetailScreen({
   route,
@@ -32,7 +32,7 @@ export default function JobDetailScreen({
   const { t } = useTranslation();
   const { jobId } = route.params;
   const isCoordinator = useIsCoordinator();
-  const { job, fetched } = useShownJob(jobId);
+  const { job, fetched } = useJobDetail(jobId);
   const syncedRules = useRules();
   const officeRules = useOfficeRules(fetched !== null).data;
   // A job on this device keeps the rules of the last sync.
@@ -81,27 +81,27 @@ export default function JobDetailScreen({
         job={job}
         rules={rules}
       />
-      <LocalWork
+      <LocalAttempts
         jobId={jobId}
         scroll={scroll}
       />
       {job.instructions !== '' && (
-        <Fact
+        <LabeledValue
           label={t('jobs.detail.instructions')}
           value={job.instructions}
         />
       )}
       <JobTiles job={job} />
       {isCoordinator && <JobOfficeActions job={job} />}
-      <Fact
+      <LabeledValue
         label={t('jobs.detail.documents')}
         value={job.documents.join('\n') || t('jobs.detail.noDocuments')}
       />
-      <Fact
+      <LabeledValue
         label={t('jobs.detail.client')}
         value={job.clientName}
       />
-      <Fact
+      <LabeledValue
         label={t(`jobs.pin.${job.pinSource}`)}
         value={coordinatesText(job)}
       />

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
 import { JobCard } from '@/components/jobs/JobCard';
-import { JobFinder } from '@/components/jobs/JobFinder';
+import { JobFilters } from '@/components/jobs/JobFilters';
 import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
-import { KeptForms } from '@/components/office/KeptForms';
+import { UnsavedForms } from '@/components/office/UnsavedForms';
 import {
   NotSyncedBanner,
   UnreadableBanner,
@@ -25,8 +25,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
+import { useIsCoordinator } from '@/lib/hooks/useJobDetail';
 import { useJobListing } from '@/lib/hooks/useJobListing';
-import { useIsCoordinator } from '@/lib/hooks/useShownJob';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 import type { JobFilter } from '@/lib/jobs/listing';
 
@@ -85,7 +85,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         isCoordinator && (
           <Button
             label={t('jobs.newJob')}
-            glyph="plus"
+            icon="plus"
             onPress={() => navigation.navigate('JobEditor', {})}
           />
         )
@@ -142,7 +142,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         ListHeaderComponent={
           <View className="gap-3 pb-4">
             {isCoordinator && <OfficeShortcuts />}
-            {isCoordinator && <KeptForms />}
+            {isCoordinator && <UnsavedForms />}
             <NotSyncedBanner />
             <UnreadableBanner />
             <UnsentBanner />
@@ -154,7 +154,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
                 onPress={() => void office.refetch()}
               />
             )}
-            <JobFinder
+            <JobFilters
               filter={filter}
               onFilter={setFilter}
               onSearch={setQuery}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
-import { EditorGate } from '@/components/office/EditorGate';
+import { EditorLoader } from '@/components/office/EditorLoader';
 import { JobForm } from '@/components/office/JobForm';
 import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
 
@@ -19,7 +19,7 @@ export default function JobEditorScreen({
 
   if (!jobId) return <JobForm exits={exits} />;
   return (
-    <EditorGate
+    <EditorLoader
       kind="job"
       id={jobId}
       title={t('office.job.edit')}
@@ -33,6 +33,6 @@ export default function JobEditorScreen({
           exits={exits}
         />
       )}
-    </EditorGate>
+    </EditorLoader>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
-import { EditorGate } from '@/components/office/EditorGate';
+import { EditorLoader } from '@/components/office/EditorLoader';
 import { RuleForm } from '@/components/rules/RuleForm';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 
@@ -16,7 +16,7 @@ export default function RuleEditorScreen({
 
   if (ruleId === undefined) return <RuleForm onDone={handleDone} />;
   return (
-    <EditorGate
+    <EditorLoader
       kind="rule"
       id={ruleId}
       title={t('rules.edit')}
@@ -31,6 +31,6 @@ export default function RuleEditorScreen({
           onDone={handleDone}
         />
       )}
-    </EditorGate>
+    </EditorLoader>
   );
 }

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { useClients } from '@/lib/hooks/office/useClients';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
-import { byPlace, ruleLines, ruleTitle } from '@/lib/office/ruleWording';
+import { byPlace, ruleLines, ruleTitle } from '@/lib/office/ruleText';
 
 export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { SignOutDialog } from '@/components/sync/SignOutDialog';
 import { UnsentBanner } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
 import { ErrorLine } from '@/components/ui/Field';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -55,7 +55,7 @@ export default function SettingsScreen({
     >
       <Card variant="soft">
         <View className="flex-row flex-wrap items-center justify-between gap-3">
-          <Fact
+          <LabeledValue
             label={t('settings.lastSync')}
             value={lastSync}
           />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
@@ -35,13 +35,13 @@ function StepRow({ step }: { step: SyncStep }) {
           <View className="w-6 items-center">
             {status === 'running' && <Spinner isInline />}
             {status === 'done' && (
-              <Glyph
+              <Icon
                 name="tick"
                 color="success"
               />
             )}
             {status === 'failed' && (
-              <Glyph
+              <Icon
                 name="warning"
                 color="danger"
               />

@@ -100,7 +100,7 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
           label={t('attempts.fillRecipient', { name: recipient })}
           variant="secondary"
           size="small"
-          glyph="plus"
+          icon="plus"
           className="self-start"
           onPress={() => onChange(recipient)}
         />

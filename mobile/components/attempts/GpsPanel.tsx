@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { distanceBetween, hasPoorFix } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Fact';
 import { ErrorLine } from '@/components/ui/Field';
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { movedSinceFix } from '@/lib/attempts/fixTracker';
 import { type GpsStatus, gpsStatusOf } from '@/lib/attempts/gpsStatus';
 import { accuracyText, lengthText } from '@/lib/attempts/wording';
-import { coordinatesText } from '@/lib/jobs/presentation';
+import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { Anchor } from './Anchor';
@@ -34,7 +34,7 @@ const useIsFar = () =>
 function StatusMark({ status }: { status: GpsStatus }) {
   if (isTrouble(status)) {
     return (
-      <Glyph
+      <Icon
         name="warning"
         color="warning"
       />
@@ -42,7 +42,7 @@ function StatusMark({ status }: { status: GpsStatus }) {
   }
   if (status !== 'good' && status !== 'recorded') return <Spinner isInline />;
   return (
-    <Glyph
+    <Icon
       name="tick"
       color="success"
     />
@@ -66,14 +66,14 @@ function Figures() {
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-2">
       <View className={FIGURE}>
-        <Fact
+        <LabeledValue
           label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
           value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
           tone={hasPoorFix({ fix }, plan) ? 'warning' : 'strong'}
         />
       </View>
       <View className={FIGURE}>
-        <Fact
+        <LabeledValue
           label={labelled(t(`attempts.gps.${origin}`), maxDistanceM)}
           value={
             distanceM === null

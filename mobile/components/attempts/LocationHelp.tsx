@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
 import type { LocationAccess } from '@/lib/services/location/types';
@@ -24,7 +24,7 @@ export function LocationHelp({ access, onCarryOn }: LocationHelpProps) {
     <>
       <View className="grow justify-center gap-3">
         <View className="size-16 items-center justify-center rounded-full bg-warningWash">
-          <Glyph
+          <Icon
             name="directions"
             color="warning"
             size={32}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { answerTo } from '@psf/core';
 
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 import { AnswerField } from './AnswerField';
@@ -48,7 +48,7 @@ export function MoreDetails() {
           </Text>
         </View>
         <View style={{ transform: [{ scaleY: isOpen ? -1 : 1 }] }}>
-          <Glyph
+          <Icon
             name="down"
             size={20}
           />

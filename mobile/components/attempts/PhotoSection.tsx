@@ -10,7 +10,7 @@ import { LIMITS } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { photoCountText } from '@/lib/attempts/problemWording';
 import { requirementSource } from '@/lib/attempts/wording';
@@ -97,7 +97,7 @@ export function PhotoSection() {
               error ? 'border-danger' : 'border-edge'
             )}
           >
-            <Glyph name="camera" />
+            <Icon name="camera" />
             <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
               <Text variant="heading">{t('attempts.photos.take')}</Text>
               <Text

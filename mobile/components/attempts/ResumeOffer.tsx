@@ -6,8 +6,8 @@ import { type Draft, answerTo } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Fact } from '@/components/ui/Fact';
 import { ErrorLine } from '@/components/ui/Field';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
@@ -52,11 +52,11 @@ export function ResumeOffer({ draft, onResume, onDiscard }: ResumeOfferProps) {
         {t('attempts.resume.title')}
       </Text>
       <Card>
-        <Fact
+        <LabeledValue
           label={t('attempts.resume.started')}
           value={recordedTime(draft.createdAt)}
         />
-        <Fact
+        <LabeledValue
           label={t('attempts.outcome')}
           value={
             outcome
@@ -64,14 +64,14 @@ export function ResumeOffer({ draft, onResume, onDiscard }: ResumeOfferProps) {
               : t('attempts.resume.noOutcome')
           }
         />
-        <Fact
+        <LabeledValue
           label={t('attempts.photos.label')}
           value={t('attempts.photos.countPastMin', {
             count: draft.photos.length,
           })}
         />
         {notes !== '' && (
-          <Fact
+          <LabeledValue
             label={t('fields.label.notes')}
             value={notes}
           />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useHasLasted } from '@/hooks/useHasLasted';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { missingLine } from '@/lib/attempts/problemWording';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
@@ -54,7 +54,7 @@ export function SaveFooter() {
   const { store } = useOpenAttempt();
   const isDisabled = useAttemptState(({ lacks }) => lacks !== null);
   const isSaving = useAttemptState(({ progress }) => progress !== 'open');
-  const isSlow = useHasLasted(isSaving, SPINNER_DELAY_MS);
+  const isSlow = useDelayedFlag(isSaving, SPINNER_DELAY_MS);
   return (
     <View className="gap-2">
       <StorageTrouble />

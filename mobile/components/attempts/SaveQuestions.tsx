@@ -6,7 +6,7 @@ import { type Fix, distanceBetween } from '@psf/core';
 
 import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Fact } from '@/components/ui/Fact';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import type { Question } from '@/lib/attempts/saveSteps';
 import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
@@ -88,11 +88,11 @@ export function SaveQuestions() {
         message: t('attempts.whichTime.detail'),
         children: (
           <>
-            <Fact
+            <LabeledValue
               label={t('history.record.started')}
               value={recordedTime(startedAt)}
             />
-            <Fact
+            <LabeledValue
               label={t('history.record.fixAt')}
               value={recordedTime(asked.fixAt)}
             />
@@ -123,14 +123,14 @@ export function SaveQuestions() {
       message: t(`attempts.whichFix.${isStale ? 'staleDetail' : 'detail'}`),
       children: (
         <>
-          <Fact
+          <LabeledValue
             label={t('attempts.whichFix.earlier', {
               time: recordedTime(fix.at, 'time'),
             })}
             value={describe(fix)}
           />
           {here && (
-            <Fact
+            <LabeledValue
               label={t('attempts.whichFix.here')}
               value={describe(here)}
             />

@@ -12,14 +12,14 @@ import { useAttemptState, useOpenAttempt } from './AttemptContext';
 export function Thumbnails() {
   const { t } = useTranslation();
   const { store } = useOpenAttempt();
-  const shots = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
+  const photos = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
   const [leaving, setLeaving] = useState<{ id: string; number: number }>();
   const close = () => setLeaving(undefined);
 
   return (
     <>
       <PhotoGallery
-        shots={shots}
+        photos={photos}
         onRemove={({ id }, number) => setLeaving({ id, number })}
       />
       {leaving && (

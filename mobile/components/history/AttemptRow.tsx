@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { distanceText, outcomeText } from '@/lib/attempts/wording';
-import type { AttemptFacts } from '@/lib/history/attemptFacts';
+import type { AttemptView } from '@/lib/history/attemptView';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { FlagTags } from './FlagTags';
 
 interface AttemptRowProps {
-  attempt: AttemptFacts;
+  attempt: AttemptView;
   /** Lines under the outcome, such as the job, in a list that spans jobs. */
   context?: string[];
   /** A tag ahead of the flags. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
-import type { FetchStatus } from '@/lib/hooks/useOnDemand';
+import type { FetchStatus } from '@/lib/hooks/useOnDemandQuery';
 
 interface FetchNoticeProps {
   subject: 'attempts' | 'photos';

@@ -9,42 +9,42 @@ import type { PhotoMeta } from '@psf/core';
 import { Metrics } from '@/components/ui/Metrics';
 import { PhotoGrid } from '@/components/ui/PhotoGrid';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
-import { coordinatesText } from '@/lib/jobs/presentation';
+import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 /** A file on this device, or a pair of images at the backend. */
-type ShownPhoto = PhotoMeta &
+type GalleryPhoto = PhotoMeta &
   (
     | { source: ImageSource | null }
     | { thumbnail: ImageSource; full: ImageSource }
   );
 
 interface PhotoGalleryProps {
-  shots: readonly ShownPhoto[];
+  photos: readonly GalleryPhoto[];
   /** Writes each photo's time under it. */
   isDated?: boolean;
-  onRemove?: (shot: PhotoMeta, number: number) => void;
+  onRemove?: (photo: PhotoMeta, number: number) => void;
 }
 
 /** Thumbnails that open into a full view, with its time and coordinates. */
-export function PhotoGallery({ shots, isDated, onRemove }: PhotoGalleryProps) {
+export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState(-1);
-  const open = shots[openIndex];
+  const open = photos[openIndex];
   return (
     <>
       <PhotoGrid
-        photos={shots.map((shot, index) => ({
-          id: shot.id,
+        photos={photos.map((photo, index) => ({
+          id: photo.id,
           label: t('history.photos.numbered', { number: index + 1 }),
-          source: 'source' in shot ? shot.source : shot.thumbnail,
+          source: 'source' in photo ? photo.source : photo.thumbnail,
           caption: isDated
-            ? recordedTime(shot.takenAt, 'shortDatetime')
+            ? recordedTime(photo.takenAt, 'shortDatetime')
             : undefined,
           onPress: () => setOpenIndex(index),
           removal: onRemove && {
             label: t('history.photos.remove', { number: index + 1 }),
-            onPress: () => onRemove(shot, index + 1),
+            onPress: () => onRemove(photo, index + 1),
           },
         }))}
       />

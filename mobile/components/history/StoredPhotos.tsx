@@ -11,14 +11,14 @@ interface StoredPhotosProps {
 
 /** The photos that the backend holds, fetched now and kept only in memory. */
 export function StoredPhotos({ jobId, attemptId }: StoredPhotosProps) {
-  const { photos, status, reload } = useJobPhotos(jobId);
-  const shots = photos.filter(
+  const { photos: jobPhotos, status, reload } = useJobPhotos(jobId);
+  const photos = jobPhotos.filter(
     (photo) => attemptId === undefined || photo.attemptId === attemptId
   );
-  if (shots.length > 0) {
+  if (photos.length > 0) {
     return (
       <PhotoGallery
-        shots={shots}
+        photos={photos}
         isDated
       />
     );

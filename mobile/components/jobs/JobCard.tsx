@@ -8,12 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
-import {
-  DUE_TONES,
-  addressText,
-  dueText,
-  urgencyOf,
-} from '@/lib/jobs/presentation';
+import { DUE_TONES, addressText, dueText, urgencyOf } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/sync/jobList';
 
 import { StatusTag } from './StatusTag';

@@ -8,12 +8,7 @@ import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useUnsentCount } from '@/lib/hooks/useOutbox';
-import {
-  DUE_TONES,
-  addressText,
-  dayText,
-  urgencyOf,
-} from '@/lib/jobs/presentation';
+import { DUE_TONES, addressText, dayText, urgencyOf } from '@/lib/jobs/jobText';
 
 import { StatusTag } from './StatusTag';
 

@@ -10,7 +10,7 @@ import type { Job } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { Tile } from '@/components/ui/Tile';
-import { destinationOf } from '@/lib/jobs/presentation';
+import { destinationOf } from '@/lib/jobs/jobText';
 import { openDirections } from '@/lib/services/linking/directions';
 
 export function JobTiles({ job }: { job: Job }) {
@@ -23,17 +23,17 @@ export function JobTiles({ job }: { job: Job }) {
       <View className="flex-row flex-wrap gap-2">
         <Tile
           label={t('jobs.detail.attemptHistory')}
-          glyph="history"
+          icon="history"
           onPress={() => navigation.navigate('AttemptHistory', { jobId })}
         />
         <Tile
           label={t('jobs.detail.photoHistory')}
-          glyph="photos"
+          icon="photos"
           onPress={() => navigation.navigate('PhotoHistory', { jobId })}
         />
         <Tile
           label={t('jobs.detail.directions')}
-          glyph="directions"
+          icon="directions"
           onPress={() =>
             openDirections(destinationOf(job)).catch(() => setHasNoMapApp(true))
           }

@@ -5,8 +5,8 @@ import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/useToday';
 import { requirementSource } from '@/lib/attempts/wording';
-import { weekdayName } from '@/lib/jobs/presentation';
-import { serviceBanOn } from '@/lib/jobs/rulesOutline';
+import { weekdayName } from '@/lib/jobs/jobText';
+import { noServiceRequirementOn } from '@/lib/jobs/summarizeRules';
 import type { PhoneJob } from '@/lib/sync/jobList';
 
 interface JobWarningsProps {
@@ -17,7 +17,10 @@ interface JobWarningsProps {
 /** What a server should know before knocking. */
 export function JobWarnings({ job, rules }: JobWarningsProps) {
   const { t } = useTranslation();
-  const ban = serviceBanOn(rulesInScope(rules, job), weekdayOf(useToday()));
+  const ban = noServiceRequirementOn(
+    rulesInScope(rules, job),
+    weekdayOf(useToday())
+  );
   if (job.hasDeparted) {
     return (
       <Banner

@@ -10,7 +10,7 @@ import type { Job } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useHasLasted } from '@/hooks/useHasLasted';
+import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -22,7 +22,7 @@ export function NewAttemptButton({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isSettled = useHasLasted(isFocused, DOUBLE_TAP_MS);
+  const isSettled = useDelayedFlag(isFocused, DOUBLE_TAP_MS);
   const [wasCovered, setWasCovered] = useState(false);
   if (!isFocused && !wasCovered) setWasCovered(true);
   const isServed = job.status === 'served';

@@ -4,7 +4,7 @@ import { type JobScope, type Rule, rulesInScope } from '@psf/core';
 
 import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
-import { outlineRules } from '@/lib/jobs/rulesOutline';
+import { summarizeRules } from '@/lib/jobs/summarizeRules';
 
 interface RulesSummaryProps {
   rules: readonly Rule[];
@@ -14,29 +14,31 @@ interface RulesSummaryProps {
 export function RulesSummary({ rules, job }: RulesSummaryProps) {
   return (
     <View className="gap-4">
-      {outlineRules(rulesInScope(rules, job), job.clientName).map((outline) => (
-        <View
-          key={outline.title}
-          className="gap-1.5"
-        >
-          <Text variant="strong">{outline.title}</Text>
-          <Metrics items={outline.figures} />
-          {outline.lines.map((line) => (
-            <Text
-              key={line}
-              tone="strong"
-            >
-              {line}
-            </Text>
-          ))}
-          <Text
-            variant="caption"
-            tone="muted"
+      {summarizeRules(rulesInScope(rules, job), job.clientName).map(
+        (outline) => (
+          <View
+            key={outline.title}
+            className="gap-1.5"
           >
-            {outline.sources}
-          </Text>
-        </View>
-      ))}
+            <Text variant="strong">{outline.title}</Text>
+            <Metrics items={outline.figures} />
+            {outline.lines.map((line) => (
+              <Text
+                key={line}
+                tone="strong"
+              >
+                {line}
+              </Text>
+            ))}
+            <Text
+              variant="caption"
+              tone="muted"
+            >
+              {outline.sources}
+            </Text>
+          </View>
+        )
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import type { JobValues } from '@/lib/office/jobForm';
 
 import { FieldRow } from './FormSection';
 import { CountyPicker, StatePicker } from './PlacePickers';
-import { PROPER_NAME } from './typing';
+import { PROPER_NAME } from './inputPresets';
 
 export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
   const { t } = useTranslation();

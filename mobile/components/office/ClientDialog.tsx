@@ -8,7 +8,7 @@ import { useEditor } from '@/lib/hooks/office/useEditor';
 import { clientResolver, toClientInput } from '@/lib/office/peopleForms';
 
 import { FormDialog } from './FormDialog';
-import { PROPER_NAME } from './typing';
+import { PROPER_NAME } from './inputPresets';
 
 interface ClientDialogProps {
   /** The client to rename. Without one it adds a client. */

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 
-import { Confirmation, type ConfirmationProps } from './Confirmation';
+import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
-type DeleteButtonProps = Omit<ConfirmationProps, 'isDestructive' | 'onClose'>;
+type DeleteButtonProps = Omit<ConfirmDialogProps, 'isDestructive' | 'onClose'>;
 
 export function DeleteButton({ label, ...question }: DeleteButtonProps) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function DeleteButton({ label, ...question }: DeleteButtonProps) {
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <Confirmation
+        <ConfirmDialog
           {...question}
           label={t('common.delete')}
           isDestructive

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { TypedSince, isRefusedAs } from '@/lib/office/refusals';
+import { EditedWhileSavingError, hasErrorCode } from '@/lib/office/saveErrors';
 
 export function SaveFailure({ failure }: { failure: unknown }) {
   const { t } = useTranslation();
   const cause =
-    failure instanceof TypedSince
+    failure instanceof EditedWhileSavingError
       ? 'typedSince'
-      : isRefusedAs('stale', failure) && 'stale';
+      : hasErrorCode('stale', failure) && 'stale';
   if (!cause) return <FailureBanner error={failure} />;
   return (
     <Banner

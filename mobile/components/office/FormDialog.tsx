@@ -8,12 +8,12 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
-import { DiscardQuestion } from '@/components/ui/useLeaveGuard';
+import { DiscardDialog } from '@/components/ui/useLeaveGuard';
 import { useFocusReturn } from '@/components/ui/webFocus';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import type { Editor } from '@/lib/hooks/office/useEditor';
 
-import { FrameAsks } from './EditorFrame';
+import { LeaveGuardContext } from './EditorLayout';
 import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
 
 interface FormDialogProps<Values extends FieldValues> {
@@ -35,16 +35,16 @@ export function FormDialog<Values extends FieldValues>({
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   const cancel = () => (editor.isDirty ? setIsAsking(true) : onClose());
-  const frameAsks = use(FrameAsks);
+  const isScreenGuarded = use(LeaveGuardContext);
   useFocusReturn();
   useUnloadWarning(editor.isDirty);
   // A browser's Back button would take the screen from under the dialog.
-  usePreventRemove(editor.isDirty && !frameAsks, cancel);
+  usePreventRemove(editor.isDirty && !isScreenGuarded, cancel);
 
   // In the form's place: iOS will not show two dialogs side by side.
   if (isAsking) {
     return (
-      <DiscardQuestion
+      <DiscardDialog
         onStay={() => setIsAsking(false)}
         onDiscard={onClose}
       />

@@ -15,7 +15,7 @@ import type { FocusRef } from '@/components/ui/PickerField';
 import { type Option, Select } from '@/components/ui/Select';
 import { findOptions } from '@/lib/office/choiceSearch';
 
-import { NoRows, unloadedName } from './NoRows';
+import { QueryPlaceholder, placeholderName } from './QueryPlaceholder';
 
 export interface BoundProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -84,7 +84,7 @@ export function FormSelect<Values extends FieldValues>({
           label,
           placeholder: awaited,
           error: fieldState.error?.message,
-          shown: value ? (knownName ?? unloadedName(source)) : undefined,
+          shown: value ? (knownName ?? placeholderName(source)) : undefined,
         }}
         options={
           blankLabel ? [{ value: '', label: blankLabel }, ...options] : options
@@ -93,7 +93,7 @@ export function FormSelect<Values extends FieldValues>({
         find={findOptions}
         notice={
           isWaiting ? (
-            <NoRows
+            <QueryPlaceholder
               query={source}
               offlineMessage={t('office.form.choicesOffline')}
             />

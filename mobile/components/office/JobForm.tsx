@@ -8,12 +8,12 @@ import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useJobStore } from '@/lib/hooks/office/useJobStore';
+import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
 import { usePinCheck } from '@/lib/hooks/office/usePin';
 import {
   jobResolverFor,
   jobValuesOf,
-  spreadAddress,
+  splitFullAddress,
   toJobInput,
 } from '@/lib/office/jobForm';
 
@@ -21,11 +21,11 @@ import { AddressFields } from './AddressFields';
 import { AssignmentFields } from './AssignmentFields';
 import { ClientPicker } from './ClientPicker';
 import { DeleteButton } from './DeleteButton';
-import { EditorFrame } from './EditorFrame';
+import { EditorLayout } from './EditorLayout';
 import { FieldRow, FormSection } from './FormSection';
 import { PinFields } from './PinFields';
 import { RulesPreview } from './RulesPreview';
-import { PROPER_NAME, VERBATIM } from './typing';
+import { PROPER_NAME, VERBATIM } from './inputPresets';
 
 interface JobFormProps {
   /** The job to edit. Without one it creates a job. */
@@ -35,14 +35,14 @@ interface JobFormProps {
 
 export function JobForm({ job, exits }: JobFormProps) {
   const { t } = useTranslation();
-  const store = useJobStore();
+  const store = useJobMutations();
   const checkPin = usePinCheck();
   const [ending, setEnding] = useState<keyof typeof exits>();
   const { opened, ...editor } = useEditor({
     kind: 'job',
     record: job,
     valuesOf: jobValuesOf,
-    tidied: spreadAddress,
+    tidied: splitFullAddress,
     resolver: jobResolverFor(job),
     save: async (values, target) => {
       await checkPin(values, target.opened);
@@ -58,7 +58,7 @@ export function JobForm({ job, exits }: JobFormProps) {
   const labels = t('office.job.label', { returnObjects: true });
 
   return (
-    <EditorFrame
+    <EditorLayout
       title={t(job ? 'office.job.edit' : 'office.job.add')}
       editor={editor}
       labels={labels}
@@ -132,6 +132,6 @@ export function JobForm({ job, exits }: JobFormProps) {
             {t('office.job.undeletable')}
           </Text>
         ))}
-    </EditorFrame>
+    </EditorLayout>
   );
 }

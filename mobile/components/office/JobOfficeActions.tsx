@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import type { Job, StatusChange } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Fact';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Section } from '@/components/ui/Section';
-import { useJobStore } from '@/lib/hooks/office/useJobStore';
+import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import { assigneeLabel } from '@/lib/office/people';
 
-import { Confirmation } from './Confirmation';
-import { unloadedName } from './NoRows';
+import { ConfirmDialog } from './ConfirmDialog';
+import { placeholderName } from './QueryPlaceholder';
 
 type Status = StatusChange['status'];
 
@@ -22,7 +22,7 @@ type Status = StatusChange['status'];
 export function JobOfficeActions({ job }: { job: Job }) {
   const { t } = useTranslation();
   const users = useUsers();
-  const store = useJobStore();
+  const store = useJobMutations();
   const [asked, setAsked] = useState<Status | null>(null);
   const assignee = users.data?.find(({ id }) => id === job.assignedUserId);
   const offered: Status[] =
@@ -30,9 +30,9 @@ export function JobOfficeActions({ job }: { job: Job }) {
 
   return (
     <Section title={t('office.status.section')}>
-      <Fact
+      <LabeledValue
         label={t('office.status.assignedTo')}
-        value={assignee ? assigneeLabel(assignee) : unloadedName(users)}
+        value={assignee ? assigneeLabel(assignee) : placeholderName(users)}
       />
       <View className="flex-row flex-wrap gap-3">
         {offered.map((status) => (
@@ -46,7 +46,7 @@ export function JobOfficeActions({ job }: { job: Job }) {
         ))}
       </View>
       {asked && (
-        <Confirmation
+        <ConfirmDialog
           title={t(`office.status.${asked}.title`)}
           message={t(`office.status.${asked}.detail`)}
           label={t(`office.status.${asked}.confirm`)}

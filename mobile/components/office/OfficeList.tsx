@@ -14,11 +14,14 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SCROLL_CONTENT } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 
-import { NoRows, type NoRowsProps } from './NoRows';
+import {
+  QueryPlaceholder,
+  type QueryPlaceholderProps,
+} from './QueryPlaceholder';
 
 const FEW = 8;
 
-interface OfficeListProps<Row> extends NoRowsProps {
+interface OfficeListProps<Row> extends QueryPlaceholderProps {
   rows: Row[];
   renderRow: (row: Row) => ReactElement;
   /** What a search looks in. A long list that has this gets a search box. */
@@ -84,7 +87,7 @@ export function OfficeList<Row extends { id: string }>({
           )}
           {addition && (
             <ListRow
-              glyph="plus"
+              icon="plus"
               title={addition.label}
               onPress={addition.onPress}
             />
@@ -95,7 +98,7 @@ export function OfficeList<Row extends { id: string }>({
         rows.length > 0 ? (
           <Notice message={t('common.nothingFound')} />
         ) : (
-          <NoRows {...state} />
+          <QueryPlaceholder {...state} />
         )
       }
       ListFooterComponent={footer}

@@ -4,7 +4,7 @@ import { LIMITS, type User } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useUserStore } from '@/lib/hooks/office/useUsers';
+import { useUserMutations } from '@/lib/hooks/office/useUsers';
 import { passwordResolver } from '@/lib/office/peopleForms';
 
 import { FormDialog } from './FormDialog';
@@ -22,7 +22,7 @@ export function PasswordDialog({
   onClose,
 }: PasswordDialogProps) {
   const { t } = useTranslation();
-  const store = useUserStore();
+  const store = useUserMutations();
   const editor = useEditor({
     kind: 'password',
     record: user,

@@ -9,23 +9,23 @@ import { failureText } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Fact } from '@/components/ui/Fact';
 import { ErrorLine } from '@/components/ui/Field';
 import { FormInput } from '@/components/ui/FormInput';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Text } from '@/components/ui/Text';
-import { useFoundPin } from '@/lib/hooks/office/usePin';
-import { coordinatesText } from '@/lib/jobs/presentation';
+import { useGeocodedPin } from '@/lib/hooks/office/usePin';
+import { coordinatesText } from '@/lib/jobs/jobText';
 import {
   FAR_KM,
   type JobValues,
-  doubtAbout,
-  givenPin,
-  needsLookUp,
+  needsGeocoding,
+  pinToSave,
   pinValuesOf,
+  pinWarningFor,
 } from '@/lib/office/jobForm';
-import { refusedPaths } from '@/lib/office/refusals';
+import { fieldErrorsOf } from '@/lib/office/saveErrors';
 
-import { VERBATIM } from './typing';
+import { VERBATIM } from './inputPresets';
 
 interface PinFieldsProps {
   form: UseFormReturn<JobValues>;
@@ -41,10 +41,13 @@ export function PinFields({ form, job }: PinFieldsProps) {
     control,
     name: 'acceptedPin',
   });
-  const given = givenPin(values, job);
-  const { query, isComplete } = useFoundPin(values, needsLookUp(values, job));
+  const given = pinToSave(values, job);
+  const { query, isComplete } = useGeocodedPin(
+    values,
+    needsGeocoding(values, job)
+  );
   const pin = given ?? query.data;
-  const doubt = doubtAbout(values, job, query.data);
+  const doubt = pinWarningFor(values, job, query.data);
   const fault = fieldState.error?.message;
 
   // A save that the pin holds up scrolls here, by way of the nearest input.
@@ -60,19 +63,19 @@ export function PinFields({ form, job }: PinFieldsProps) {
 
   const failure =
     query.error &&
-    (refusedPaths(query.error)[0]?.[1] ?? failureText(query.error));
+    (fieldErrorsOf(query.error)[0]?.[1] ?? failureText(query.error));
   const waiting = t(isComplete ? 'office.pin.finding' : 'office.pin.pending');
 
   return (
     <>
       <Card variant="soft">
         {pin ? (
-          <Fact
+          <LabeledValue
             label={t(`jobs.pin.${pin.pinSource}`)}
             value={coordinatesText(pin)}
           />
         ) : (
-          <Fact
+          <LabeledValue
             label={t(failure ? 'office.pin.none' : 'jobs.pin.title')}
             value={failure ?? waiting}
             tone={failure ? 'warning' : 'muted'}

@@ -7,7 +7,7 @@ import { useClients } from '@/lib/hooks/office/useClients';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import type { JobValues } from '@/lib/office/jobForm';
 
-import { NoRows } from './NoRows';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 /** The merged rules that the job being edited will get. */
 export function RulesPreview({ control }: { control: Control<JobValues> }) {
@@ -29,7 +29,7 @@ export function RulesPreview({ control }: { control: Control<JobValues> }) {
       job={{ state, county, clientId, clientName }}
     />
   ) : (
-    <NoRows
+    <QueryPlaceholder
       query={rules}
       offlineMessage={t('rules.offline')}
     />

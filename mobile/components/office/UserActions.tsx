@@ -9,9 +9,9 @@ import type { User } from '@psf/core';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showConfirmation } from '@/components/ui/toast';
-import { useUserStore } from '@/lib/hooks/office/useUsers';
+import { useUserMutations } from '@/lib/hooks/office/useUsers';
 
-import { Confirmation } from './Confirmation';
+import { ConfirmDialog } from './ConfirmDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { UserDialog } from './UserDialog';
 
@@ -31,7 +31,7 @@ export function UserActions({
   onClose,
 }: UserActionsProps) {
   const { t } = useTranslation();
-  const store = useUserStore();
+  const store = useUserMutations();
   const [step, setStep] = useState<'edit' | 'password' | 'access' | null>(null);
   const access = user.active ? 'deactivate' : 'reactivate';
   const finish = (message: string) => {
@@ -58,7 +58,7 @@ export function UserActions({
       );
     case 'access':
       return (
-        <Confirmation
+        <ConfirmDialog
           title={t(`office.users.${access}.title`, { name: user.name })}
           message={t(`office.users.${access}.detail`)}
           label={t(`office.users.${access}.action`)}

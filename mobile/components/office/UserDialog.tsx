@@ -7,7 +7,7 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormInput } from '@/components/ui/FormInput';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useUserStore } from '@/lib/hooks/office/useUsers';
+import { useUserMutations } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import {
   newUserResolver,
@@ -18,7 +18,7 @@ import {
 } from '@/lib/office/peopleForms';
 
 import { FormDialog } from './FormDialog';
-import { PROPER_NAME, VERBATIM } from './typing';
+import { PROPER_NAME, VERBATIM } from './inputPresets';
 
 interface UserDialogProps {
   /** The user to edit. Without one it adds a user. */
@@ -35,7 +35,7 @@ export function UserDialog({
   onClose,
 }: UserDialogProps) {
   const { t } = useTranslation();
-  const store = useUserStore();
+  const store = useUserMutations();
   const isSelf = useSession().user?.id === user?.id;
   const editor = useEditor({
     kind: 'user',

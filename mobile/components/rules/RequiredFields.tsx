@@ -12,7 +12,7 @@ import { FIELD_GROUPS, type RuleValues } from '@/lib/office/ruleForm';
 
 import { CheckChips } from './CheckChips';
 
-function AskedOfNobody({ fields }: { fields: CatalogueField[] }) {
+function UnanswerableWarning({ fields }: { fields: CatalogueField[] }) {
   const { t } = useTranslation();
   if (fields.length === 0) return null;
   return (
@@ -47,7 +47,7 @@ export function RequiredFields({ control }: { control: Control<RuleValues> }) {
             chosen={field.value}
             onChange={field.onChange}
           />
-          <AskedOfNobody
+          <UnanswerableWarning
             fields={unanswerable.filter((it) => fields.includes(it))}
           />
         </Fragment>

@@ -6,7 +6,7 @@ import { RULE_TARGETS, type Rule } from '@psf/core';
 
 import { ClientPicker } from '@/components/office/ClientPicker';
 import { DeleteButton } from '@/components/office/DeleteButton';
-import { EditorFrame } from '@/components/office/EditorFrame';
+import { EditorLayout } from '@/components/office/EditorLayout';
 import { FieldRow, FormSection } from '@/components/office/FormSection';
 import { FormSelect } from '@/components/office/FormSelect';
 import { CountyPicker, StatePicker } from '@/components/office/PlacePickers';
@@ -14,7 +14,7 @@ import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { useRuleStore } from '@/lib/hooks/office/useOfficeRules';
+import { useRuleMutations } from '@/lib/hooks/office/useOfficeRules';
 import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
 
 import { RequiredFields } from './RequiredFields';
@@ -30,7 +30,7 @@ interface RuleFormProps {
 
 export function RuleForm({ rule, onDone }: RuleFormProps) {
   const { t } = useTranslation();
-  const store = useRuleStore();
+  const store = useRuleMutations();
   const [isDone, setIsDone] = useState(false);
   const editor = useEditor({
     kind: 'rule',
@@ -48,7 +48,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
   const labels = t('rules.label', { returnObjects: true });
 
   return (
-    <EditorFrame
+    <EditorLayout
       title={t(rule ? 'rules.edit' : 'rules.add')}
       editor={editor}
       labels={labels}
@@ -122,6 +122,6 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
           onDone={() => setIsDone(true)}
         />
       )}
-    </EditorFrame>
+    </EditorLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSection } from '@/components/office/FormSection';
 import { FormInput } from '@/components/ui/FormInput';
-import { weekdayName } from '@/lib/jobs/presentation';
+import { weekdayName } from '@/lib/jobs/jobText';
 import { type RuleValues, coversSubstitute } from '@/lib/office/ruleForm';
 
 import { CheckChips } from './CheckChips';

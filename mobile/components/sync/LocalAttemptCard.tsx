@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '@/components/ui/Card';
-import { Glyph } from '@/components/ui/Glyph';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
 import type { LocalAttempt } from '@/lib/outbox/types';
@@ -53,7 +53,7 @@ export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
             <SyncStateTag state={syncState} />
           </View>
         </View>
-        <Glyph
+        <Icon
           name="forward"
           color="muted"
           size={20}

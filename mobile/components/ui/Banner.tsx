@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { clsx } from 'clsx';
 
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { FILLS } from './Tag';
 import { Text } from './Text';
 
@@ -29,7 +29,7 @@ export function Banner({
   );
   const content = (
     <>
-      <Glyph
+      <Icon
         name="warning"
         color={tone}
       />
@@ -71,7 +71,7 @@ export function Banner({
     >
       {content}
       {actionLabel === undefined ? (
-        <Glyph
+        <Icon
           name="forward"
           color={tone}
           size={20}

@@ -4,7 +4,7 @@ import { type VariantProps, cva } from 'class-variance-authority';
 
 import { usePalette } from '@/hooks/usePalette';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const classesFor = cva(
@@ -46,8 +46,8 @@ export interface ButtonProps {
   spokenLabel?: string;
   variant?: Exclude<keyof typeof TONES, 'disabled'>;
   size?: VariantProps<typeof classesFor>['size'];
-  /** An arrow follows the label; any other glyph leads it. */
-  glyph?: GlyphName;
+  /** An arrow follows the label; any other icon leads it. */
+  icon?: IconName;
   loading?: boolean;
   disabled?: boolean;
   className?: string;
@@ -59,7 +59,7 @@ export function Button({
   spokenLabel,
   variant = 'primary',
   size,
-  glyph,
+  icon,
   loading = false,
   disabled = false,
   className,
@@ -82,9 +82,9 @@ export function Button({
           color={palette[tone]}
         />
       )}
-      {glyph && glyph !== 'arrow' && !loading && (
-        <Glyph
-          name={glyph}
+      {icon && icon !== 'arrow' && !loading && (
+        <Icon
+          name={icon}
           color={tone}
           size={20}
         />
@@ -96,9 +96,9 @@ export function Button({
       >
         {label}
       </Text>
-      {glyph === 'arrow' && !loading && (
-        <Glyph
-          name={glyph}
+      {icon === 'arrow' && !loading && (
+        <Icon
+          name={icon}
           color={tone}
         />
       )}

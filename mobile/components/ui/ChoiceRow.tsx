@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { clsx } from 'clsx';
 
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { pressOnSpace } from './spaceKey';
 
@@ -67,7 +67,7 @@ export function ChoiceRow({ isCompact, ...choice }: ChoiceRowProps) {
         )}
       >
         {isChosen && (
-          <Glyph
+          <Icon
             name="tick"
             color="onLime"
             size={18}

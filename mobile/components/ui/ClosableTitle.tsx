@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { GlyphButton } from './GlyphButton';
+import { IconOnlyButton } from './IconOnlyButton';
 import { Text } from './Text';
 
 interface ClosableTitleProps {
@@ -21,9 +21,9 @@ export function ClosableTitle({ title, onClose }: ClosableTitleProps) {
       >
         {title}
       </Text>
-      <GlyphButton
+      <IconOnlyButton
         label={t('common.close')}
-        glyph="close"
+        icon="close"
         onPress={onClose}
       />
     </View>

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { Pressable, View } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface ListRowProps {
   title: string;
   /** Grey lines under the title. */
   lines?: string[];
-  glyph?: GlyphName;
+  icon?: IconName;
   /** Tags, on a wrapping line of their own. */
   children?: ReactNode;
   trailing?: ReactNode;
@@ -21,16 +21,16 @@ const ROW = 'min-h-16 flex-row items-center gap-3 border-b border-line py-3';
 export function ListRow({
   title,
   lines = [],
-  glyph,
+  icon,
   children,
   trailing,
   onPress,
 }: ListRowProps) {
   const content = (
     <>
-      {glyph && (
+      {icon && (
         <View className="size-12 items-center justify-center rounded-full bg-soft">
-          <Glyph name={glyph} />
+          <Icon name={icon} />
         </View>
       )}
       <View className="flex-1 gap-1">
@@ -60,7 +60,7 @@ export function ListRow({
       className={`${ROW} active:opacity-70`}
     >
       {content}
-      <Glyph
+      <Icon
         name="forward"
         color="muted"
         size={20}

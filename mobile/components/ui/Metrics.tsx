@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Fact, type FactProps } from './Fact';
+import { LabeledValue, type LabeledValueProps } from './LabeledValue';
 
 /** A soft strip of figures, which wraps when the text is large. */
-export function Metrics({ items }: { items: FactProps[] }) {
+export function Metrics({ items }: { items: LabeledValueProps[] }) {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-md bg-soft px-4 py-3">
       {items.map((item) => (
@@ -11,7 +11,7 @@ export function Metrics({ items }: { items: FactProps[] }) {
           key={item.label}
           className="max-w-full grow"
         >
-          <Fact {...item} />
+          <LabeledValue {...item} />
         </View>
       ))}
     </View>

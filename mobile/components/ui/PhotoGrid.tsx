@@ -6,8 +6,8 @@ import type { ImageSource } from 'expo-image';
 
 import { useTranslation } from 'react-i18next';
 
-import { Glyph } from './Glyph';
-import { GlyphButton } from './GlyphButton';
+import { Icon } from './Icon';
+import { IconOnlyButton } from './IconOnlyButton';
 import { Picture } from './Picture';
 import { Text } from './Text';
 
@@ -36,7 +36,7 @@ function Thumbnail({ label, source }: Pick<GridPhoto, 'label' | 'source'>) {
   }
   return (
     <View className="flex-1 items-center justify-center gap-1 p-2">
-      <Glyph
+      <Icon
         name="warning"
         color="muted"
       />
@@ -80,8 +80,8 @@ export function PhotoGrid({ photos }: { photos: GridPhoto[] }) {
           )}
           {removal && (
             <View className="absolute right-2.5 top-2.5">
-              <GlyphButton
-                glyph="close"
+              <IconOnlyButton
+                icon="close"
                 {...removal}
               />
             </View>

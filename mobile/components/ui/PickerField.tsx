@@ -6,7 +6,7 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
 import { Field, type FieldProps, underline } from './Field';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { canFocusButtons } from './webFocus';
 
@@ -56,7 +56,7 @@ export function PickerField({
         >
           {text}
         </Text>
-        <Glyph
+        <Icon
           name="down"
           color="muted"
           size={20}

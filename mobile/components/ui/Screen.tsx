@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, GUTTER } from '@/constants/theme';
 
-import { GlyphButton } from './GlyphButton';
+import { IconOnlyButton } from './IconOnlyButton';
 import { Text } from './Text';
 import { AboveKeyboard, FormScroll } from './keyboard';
 
@@ -42,9 +42,9 @@ function Header({ title, subtitle, action }: HeaderProps) {
   const navigation = useNavigation();
   return (
     <View className="w-full max-w-column flex-row items-center gap-4 self-center px-6 py-2">
-      <GlyphButton
+      <IconOnlyButton
         label={t('common.back')}
-        glyph="back"
+        icon="back"
         shape="capsule"
         onPress={navigation.goBack}
       />

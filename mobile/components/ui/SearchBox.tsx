@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@/hooks/usePalette';
 
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
 interface SearchBoxProps {
   ref?: Ref<TextInput>;
@@ -27,7 +27,7 @@ export function SearchBox({
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2 rounded-md border border-edge pl-3 web:focus-within:border-accent">
-      <Glyph
+      <Icon
         name="search"
         color="muted"
         size={20}
@@ -54,7 +54,7 @@ export function SearchBox({
           onPress={() => onChangeText('')}
           className="size-12 items-center justify-center active:opacity-70"
         >
-          <Glyph
+          <Icon
             name="close"
             size={18}
           />

@@ -77,7 +77,7 @@ function Choices({
     >
       {addition && (
         <ListRow
-          glyph="plus"
+          icon="plus"
           title={addition.label}
           onPress={() => {
             onClose();

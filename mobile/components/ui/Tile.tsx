@@ -1,23 +1,23 @@
 import { Pressable } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface TileProps {
   label: string;
-  glyph: GlyphName;
+  icon: IconName;
   onPress: () => void;
 }
 
-export function Tile({ label, glyph, onPress }: TileProps) {
+export function Tile({ label, icon, onPress }: TileProps) {
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
       className="min-h-24 grow basis-[5.25rem] items-center gap-2 rounded-lg border border-edge px-1 py-3 active:opacity-70"
     >
-      <Glyph
-        name={glyph}
+      <Icon
+        name={icon}
         size={28}
       />
       <Text

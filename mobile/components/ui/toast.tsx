@@ -6,7 +6,7 @@ import Toast, {
   type ToastConfig,
 } from 'react-native-toast-message';
 
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** For confirmations only: a failure stays on the screen where it happened. */
@@ -30,7 +30,7 @@ const CONFIG: ToastConfig = {
           role="status"
           className="min-h-14 flex-row items-center gap-3 rounded-md bg-served px-4 py-2"
         >
-          <Glyph
+          <Icon
             name="tick"
             color="onSolid"
           />

@@ -17,17 +17,17 @@ interface Wording {
   message?: string;
 }
 
-interface DiscardQuestionProps extends Wording {
+interface DiscardDialogProps extends Wording {
   onStay: () => void;
   onDiscard: () => void;
 }
 
-export function DiscardQuestion({
+export function DiscardDialog({
   title,
   message,
   onStay,
   onDiscard,
-}: DiscardQuestionProps) {
+}: DiscardDialogProps) {
   const { t } = useTranslation();
   return (
     <Dialog
@@ -55,7 +55,7 @@ export function useLeaveGuard(isDirty: boolean, wording?: Wording) {
 
   return (
     heldAction && (
-      <DiscardQuestion
+      <DiscardDialog
         {...wording}
         onStay={() => setHeldAction(null)}
         onDiscard={() => {

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { type Concern, type FormProblem, OLDEST_AGE } from '@psf/core';
 
-import { weekdayName } from '@/lib/jobs/presentation';
+import { weekdayName } from '@/lib/jobs/jobText';
 
 import { type AttemptState, type Place, placeOf } from './attemptState';
 import {

@@ -1,6 +1,6 @@
 import type { Api } from '@/lib/api/types';
 
-import { useOpenSession } from './useWatched';
+import { useActiveSession } from './useObservable';
 
 /** The signed-in user's API. Any 401 returns to Sign-in. */
-export const useApi = (): Api => useOpenSession().api;
+export const useApi = (): Api => useActiveSession().api;

@@ -4,18 +4,18 @@ import { historyRows } from '@/lib/history/historyRows';
 
 import { useApi } from './useApi';
 import { useJob } from './useJobs';
-import { useKeptReceipts } from './useKeptReceipts';
-import { useOnDemand } from './useOnDemand';
+import { useObservable, useUserStore } from './useObservable';
+import { useOnDemandQuery } from './useOnDemandQuery';
 import { useLocalAttempts } from './useOutbox';
-import { useUserStore, useWatched } from './useWatched';
+import { useReceipts } from './useReceipts';
 
 /** Whatever the status, `rows` holds the attempts that were unsent on opening. */
 export function useAttemptHistory(jobId: string) {
   const api = useApi();
   const job = useJob(jobId);
   const local = useLocalAttempts(jobId);
-  const history = useWatched(useUserStore().history);
-  const receipts = useKeptReceipts(local);
+  const history = useObservable(useUserStore().history);
+  const receipts = useReceipts(local);
   const [unsentAtFirst] = useState(() =>
     local.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id)
   );
@@ -33,7 +33,7 @@ export function useAttemptHistory(jobId: string) {
   const isWhole =
     !!stored && !!job && !job.hasDeparted && stored.length >= job.attemptCount;
 
-  const { data, status, reload } = useOnDemand(
+  const { data, status, reload } = useOnDemandQuery(
     jobId,
     () => api.listJobAttempts(jobId),
     !isWhole

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { type JobFilter, findJobs, soonestDueFirst } from '@/lib/jobs/listing';
 
 import { useOfficeJobs } from './office/useOfficeJobs';
+import { useIsCoordinator } from './useJobDetail';
 import { useJobs } from './useJobs';
-import { useIsCoordinator } from './useShownJob';
 
 /**
  * The jobs on this device or, for a coordinator who can reach the backend, all

@@ -5,7 +5,7 @@ import type { Photo } from '@psf/core';
 import type { ImageRequest } from '@/lib/api/types';
 
 import { useApi } from './useApi';
-import { useOnDemand } from './useOnDemand';
+import { useOnDemandQuery } from './useOnDemandQuery';
 
 export interface JobPhoto extends Photo {
   thumbnail: ImageRequest;
@@ -15,7 +15,7 @@ export interface JobPhoto extends Photo {
 /** Fetched on each opening, and never stored. */
 export function useJobPhotos(jobId: string) {
   const api = useApi();
-  const { data, status, reload } = useOnDemand(jobId, () =>
+  const { data, status, reload } = useOnDemandQuery(jobId, () =>
     api.listJobPhotos(jobId)
   );
   const photos = useMemo(

@@ -2,12 +2,12 @@ import { useSyncExternalStore } from 'react';
 
 import type { Rule } from '@psf/core';
 
-import { useUserStore, useWatched } from './useWatched';
+import { useObservable, useUserStore } from './useObservable';
 
 const NO_RULES: readonly Rule[] = [];
 
 /** The jobs on this phone, unsorted. A job that did not change keeps its identity. */
-export const useJobs = () => useWatched(useUserStore().jobs.view);
+export const useJobs = () => useObservable(useUserStore().jobs.view);
 
 /** Undefined when the job is not on this phone. */
 export function useJob(id: string) {

@@ -5,18 +5,18 @@ import type { PhotoMeta } from '@psf/core';
 import { useOutbox } from './useOutbox';
 
 /** Photos that are still on this phone, each with a source to show it by. */
-export function useLocalPhotos(shots: readonly PhotoMeta[]) {
+export function useLocalPhotos(photos: readonly PhotoMeta[]) {
   const outbox = useOutbox();
   const uris = useQueries({
-    queries: shots.map(({ id }) => ({
+    queries: photos.map(({ id }) => ({
       queryKey: ['localPhoto', id],
       queryFn: () => outbox.photoUri(id),
       staleTime: Infinity,
       gcTime: 0,
     })),
   });
-  return shots.map((shot, index) => {
+  return photos.map((photo, index) => {
     const uri = uris[index]?.data;
-    return { ...shot, source: uri ? { uri } : null };
+    return { ...photo, source: uri ? { uri } : null };
   });
 }

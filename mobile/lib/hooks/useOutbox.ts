@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import type { LocalAttempt, Outbox, OutboxSnapshot } from '@/lib/outbox/types';
 import { keepIfSame } from '@/lib/storage/observable';
 
-import { useUserStore } from './useWatched';
+import { useUserStore } from './useObservable';
 
 export const useOutbox = (): Outbox => useUserStore().outbox;
 

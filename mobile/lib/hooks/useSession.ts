@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 
 import { useAuthController } from '@/contexts/RuntimeContext';
 
-import { useWatched } from './useWatched';
+import { useObservable } from './useObservable';
 
 /** Of the actions only `changePassword` rejects; the rest report in the state. */
 export function useSession() {
   const auth = useAuthController();
-  const state = useWatched(auth.state);
+  const state = useObservable(auth.state);
   return useMemo(
     () => ({
       ...state,

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { useOpenSession, useUserStore, useWatched } from './useWatched';
+import { useActiveSession, useObservable, useUserStore } from './useObservable';
 
 /** `setHistoryDownload` rejects when the change could not be stored. */
 export function useSettings() {
-  const { userStore, synchronizer } = useOpenSession();
-  const settings = useWatched(userStore.settings);
+  const { userStore, synchronizer } = useActiveSession();
+  const settings = useObservable(userStore.settings);
   const { setHistoryDownload } = synchronizer;
   return useMemo(
     () => ({ ...settings, setHistoryDownload }),
@@ -14,4 +14,4 @@ export function useSettings() {
 }
 
 export const useHasStoredHistory = () =>
-  useWatched(useUserStore().history) !== null;
+  useObservable(useUserStore().history) !== null;

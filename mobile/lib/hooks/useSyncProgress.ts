@@ -1,16 +1,16 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useOpenSession, useWatched } from './useWatched';
+import { useActiveSession, useObservable } from './useObservable';
 
 export const useSyncProgress = () =>
-  useWatched(useOpenSession().synchronizer.progress);
+  useObservable(useActiveSession().synchronizer.progress);
 
 /**
  * For a screen that should not follow each step. `syncNow` resolves to the
  * sync's failure, or null; it never rejects.
  */
 export function useSyncStatus() {
-  const { progress, run } = useOpenSession().synchronizer;
+  const { progress, run } = useActiveSession().synchronizer;
   const { subscribe, get } = progress;
   const isRunning = useSyncExternalStore(subscribe, () => get().isRunning);
   const failure = useSyncExternalStore(subscribe, () => get().failure);
@@ -22,4 +22,4 @@ export function useSyncStatus() {
 
 /** Brings an edit just made at the backend onto this device. Never rejects. */
 export const useRefreshDownloads = () =>
-  useOpenSession().synchronizer.runAfresh;
+  useActiveSession().synchronizer.runAfresh;

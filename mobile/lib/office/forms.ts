@@ -11,7 +11,7 @@ const FIELD_NAMES: Record<string, string> = {
 };
 
 /** The form field that answers for an API path, such as `documents[2]`. */
-export function fieldAt(path: string) {
+export function fieldForPath(path: string) {
   const name = path.replace(/[.[].*/, '');
   return FIELD_NAMES[name] ?? name;
 }
@@ -39,7 +39,7 @@ export function resolverFor<Values extends FieldValues>(
     });
     const faults = [
       ...Object.entries<FieldErrors[string]>(errors).map(([path, error]) => [
-        fieldAt(path),
+        fieldForPath(path),
         isBlank(values[path]) ? t('office.form.required') : messageOf(error),
       ]),
       ...Object.entries(unreadable?.(values) ?? {}),
@@ -55,36 +55,36 @@ export function resolverFor<Values extends FieldValues>(
 }
 
 /** For form values, whose keys always come in one order. */
-export const isSame = (a: unknown, b: unknown) =>
+export const isEqual = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
 /** Someone else's newer values, except in the fields that this user changed. */
-export function keepMine<Values extends object>(
+export function mergeEdits<Values extends object>(
   opened: Values,
   mine: Values,
   theirs: Values
 ): Values {
   const merged = { ...theirs };
   for (const field of Object.keys(opened) as (keyof Values)[]) {
-    if (!isSame(mine[field], opened[field])) merged[field] = mine[field];
+    if (!isEqual(mine[field], opened[field])) merged[field] = mine[field];
   }
   return merged;
 }
 
 /** Whether someone else changed a field to anything but what this user has. */
-export const hasNews = <Values extends object>(
+export const hasRemoteChanges = <Values extends object>(
   opened: Values,
   mine: Values,
   theirs: Values
 ) =>
   (Object.keys(opened) as (keyof Values)[]).some(
     (field) =>
-      !isSame(theirs[field], opened[field]) &&
-      !isSame(theirs[field], mine[field])
+      !isEqual(theirs[field], opened[field]) &&
+      !isEqual(theirs[field], mine[field])
   );
 
 /** The labels of the fields that hold an error, in the order of `labels`. */
-export const faultyLabels = (
+export const invalidFieldLabels = (
   state: { errors: object },
   labels: Record<string, string>
 ) =>

@@ -4,12 +4,12 @@ import { aJob } from '@/testing/fixtures';
 
 import '@/translation';
 
-import { hasNews, keepMine } from './forms';
+import { hasRemoteChanges, mergeEdits } from './forms';
 import {
-  doubtAbout,
   jobResolverFor,
   jobValuesOf,
-  spreadAddress,
+  pinWarningFor,
+  splitFullAddress,
   toJobInput,
 } from './jobForm';
 
@@ -52,7 +52,7 @@ describe('the body', () => {
 
 describe('a whole address in the street’s field', () => {
   const spread = (addressLine, job = manual) =>
-    spreadAddress(edited(manual, { addressLine }), job);
+    splitFullAddress(edited(manual, { addressLine }), job);
 
   it('keeps the county and ZIP code only within the same city', () => {
     expect(spread('2 Elm St, Dallas, TX')).toMatchObject({
@@ -95,14 +95,14 @@ describe('the pin', () => {
   it('is in doubt as a new ZIP center, and not as a stored one', () => {
     const job = aJob(ZIP_CENTER);
     const values = jobValuesOf(job);
-    expect(doubtAbout(values, undefined, ZIP_CENTER).kind).toBe('zipCenter');
-    expect(doubtAbout(values, job, ZIP_CENTER)).toBeNull();
-    expect(doubtAbout(values, undefined, geocoded)).toBeNull();
+    expect(pinWarningFor(values, undefined, ZIP_CENTER).kind).toBe('zipCenter');
+    expect(pinWarningFor(values, job, ZIP_CENTER)).toBeNull();
+    expect(pinWarningFor(values, undefined, geocoded)).toBeNull();
   });
 
   it('is in doubt when new coordinates are in another city', () => {
     const doubt = (coordinates, job?) =>
-      doubtAbout(edited(manual, { coordinates }), job, ZIP_CENTER);
+      pinWarningFor(edited(manual, { coordinates }), job, ZIP_CENTER);
     expect(doubt('32.78, -96.80').kind).toBe('farAway');
     expect(doubt('29.80, -95.45')).toBeNull();
     const stored = { ...manual, lat: 32.78, lon: -96.8 };
@@ -110,7 +110,7 @@ describe('the pin', () => {
   });
 
   it('is in doubt anew each time the address moves from under it', () => {
-    const doubt = (change) => doubtAbout(edited(manual, change), manual);
+    const doubt = (change) => pinWarningFor(edited(manual, change), manual);
     const moved = doubt({ addressLine: '2 Elm St' });
     expect(moved.kind).toBe('oldCoordinates');
     expect(doubt({ addressLine: '9 Oak St' }).key).not.toBe(moved.key);
@@ -153,13 +153,13 @@ describe('two coordinators editing at once', () => {
 
   it('keeps my fields and takes their others', () => {
     const theirs = { ...opened, recipientName: 'Theirs', city: 'Katy' };
-    expect(hasNews(opened, mine, theirs)).toBe(true);
-    expect(keepMine(opened, mine, theirs)).toEqual({ ...mine, city: 'Katy' });
+    expect(hasRemoteChanges(opened, mine, theirs)).toBe(true);
+    expect(mergeEdits(opened, mine, theirs)).toEqual({ ...mine, city: 'Katy' });
   });
 
   it('finds no news in an unchanged job, or in my own save', () => {
-    expect(hasNews(opened, mine, opened)).toBe(false);
-    expect(hasNews(opened, mine, mine)).toBe(false);
+    expect(hasRemoteChanges(opened, mine, opened)).toBe(false);
+    expect(hasRemoteChanges(opened, mine, mine)).toBe(false);
   });
 });
 

@@ -12,8 +12,8 @@ import {
 } from '@psf/core';
 
 import { resolverFor } from './forms';
-import { oneLine, splitAddress } from './typedAddress';
-import { readLines } from './typedText';
+import { oneLine, parseAddress } from './parseAddress';
+import { parseLines } from './parseText';
 
 export interface JobValues extends Address {
   caseNumber: string;
@@ -59,11 +59,11 @@ export const addressOf = (values: Address): Address => ({
 });
 
 /** Moves the parts of a whole address out of the street's field, into theirs. */
-export function spreadAddress(
+export function splitFullAddress(
   values: JobValues,
   job?: Job
 ): Partial<JobValues> {
-  const whole = splitAddress(values.addressLine);
+  const whole = parseAddress(values.addressLine);
   if (!whole || whole === 'unclear' || values.addressLine === job?.addressLine)
     return {};
   // Left from another city, a county would bring the wrong rules.
@@ -90,7 +90,7 @@ export const addressKey = (values: Address) =>
   Object.values(addressOf(values)).join('\n').toLowerCase();
 
 /** The pin that a save would send. Null has the backend find one. */
-export function givenPin(values: PinValues, job?: Job): Pin | null {
+export function pinToSave(values: PinValues, job?: Job): Pin | null {
   const typed = parseCoordinates(values.coordinates);
   if (typed.ok) return { ...typed.point, pinSource: 'manual' };
   if (!job || job.pinSource === 'manual' || values.isPinRenewed) return null;
@@ -107,24 +107,24 @@ const isStored = (pin: Pin, job?: Job) =>
   pin.lat === job?.lat && pin.lon === job.lon;
 
 /** The address's own pin is wanted as the job's, or to check a new one against. */
-export function needsLookUp(values: PinValues, job?: Job) {
-  const given = givenPin(values, job);
+export function needsGeocoding(values: PinValues, job?: Job) {
+  const given = pinToSave(values, job);
   return !given || !isStored(given, job);
 }
 
-interface PinDoubt {
+interface PinWarning {
   kind: 'zipCenter' | 'oldCoordinates' | 'farAway';
   /** What `acceptedPin` holds once the coordinator has accepted it. */
   key: string;
 }
 
 /** Why a pin may not be saved until the coordinator accepts it, if it may not. */
-export function doubtAbout(
+export function pinWarningFor(
   values: PinValues,
   job: Job | undefined,
   found: Pin | undefined
-): PinDoubt | null {
-  const given = givenPin(values, job);
+): PinWarning | null {
+  const given = pinToSave(values, job);
   if (!given) {
     return found?.pinSource === 'zip'
       ? { kind: 'zipCenter', key: `${found.lat},${found.lon}` }
@@ -143,7 +143,7 @@ export function doubtAbout(
 }
 
 export function toJobInput(values: JobValues, job?: Job): JobInput {
-  const pin = givenPin(values, job);
+  const pin = pinToSave(values, job);
   return {
     ...addressOf(values),
     caseNumber: values.caseNumber.trim(),
@@ -152,7 +152,7 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
     lat: pin?.lat ?? null,
     lon: pin?.lon ?? null,
     clientId: values.clientId,
-    documents: readLines(values.documents),
+    documents: parseLines(values.documents),
     dueDate: values.dueDate,
     assignedUserId: values.assignedUserId,
     instructions: values.instructions.trim(),
@@ -160,13 +160,13 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
 }
 
 /** What is wrong with text that the schema never sees, or words badly. */
-function typingFaults(values: JobValues, job?: Job) {
+function inputErrors(values: JobValues, job?: Job) {
   const { addressLine, coordinates, dueDate } = values;
   const isStreetNew = addressLine !== job?.addressLine;
   const typed = parseCoordinates(coordinates);
   return {
     ...(isStreetNew &&
-      splitAddress(addressLine) === 'unclear' && {
+      parseAddress(addressLine) === 'unclear' && {
         addressLine: t('office.job.unclearAddress'),
       }),
     ...(!typed.ok &&
@@ -182,5 +182,5 @@ function typingFaults(values: JobValues, job?: Job) {
 
 export const jobResolverFor = (job?: Job) =>
   resolverFor<JobValues>(jobInputSchema, toJobInput, (values) =>
-    typingFaults(values, job)
+    inputErrors(values, job)
   );

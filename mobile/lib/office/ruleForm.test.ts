@@ -12,7 +12,7 @@ import {
   ruleValuesOf,
   toRuleInput,
 } from './ruleForm';
-import { ruleLines } from './ruleWording';
+import { ruleLines } from './ruleText';
 
 const typed = (change) => ({ ...ruleValuesOf(), state: 'TX', ...change });
 

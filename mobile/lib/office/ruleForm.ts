@@ -14,7 +14,7 @@ import {
 import { fieldLabel } from '@/lib/attempts/wording';
 
 import { resolverFor } from './forms';
-import { METERS, PHOTOS, YEARS, readLines, readNumber } from './typedText';
+import { METERS, PHOTOS, YEARS, parseLines, parseNumber } from './parseText';
 
 export interface RuleValues {
   state: string;
@@ -74,11 +74,11 @@ export const coversSubstitute = (target: RuleTarget) =>
   target === 'any' || target === 'service' || target === 'substitute';
 
 const numbersOf = (values: RuleValues) => ({
-  minPhotos: readNumber(values.minPhotos, PHOTOS),
-  maxAccuracyM: readNumber(values.maxAccuracyM, METERS),
-  maxDistanceM: readNumber(values.maxDistanceM, METERS),
+  minPhotos: parseNumber(values.minPhotos, PHOTOS),
+  maxAccuracyM: parseNumber(values.maxAccuracyM, METERS),
+  maxDistanceM: parseNumber(values.maxDistanceM, METERS),
   minRecipientAge: coversSubstitute(values.appliesTo)
-    ? readNumber(values.minRecipientAge, YEARS)
+    ? parseNumber(values.minRecipientAge, YEARS)
     : null,
 });
 
@@ -98,7 +98,7 @@ export function toRuleInput(values: RuleValues): RuleInput {
     requiredFields: [
       ...new Set([
         ...values.fields,
-        ...readLines(values.questions).map(asField),
+        ...parseLines(values.questions).map(asField),
       ]),
     ],
     noServiceDays: values.noServiceDays,

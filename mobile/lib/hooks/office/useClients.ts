@@ -4,11 +4,11 @@ import type { Client, ClientInput } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
-import { type Target, saveOnce } from '@/lib/office/saveOnce';
+import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 
 import { officeKeys } from './officeKeys';
-import { useHeldList } from './useHeldList';
-import { useOfficeQuery } from './useOfficeQuery';
+import { useOfficeQuery } from './paging';
+import { useListCache } from './useListCache';
 
 export function useClients() {
   const api = useApi();
@@ -21,11 +21,11 @@ export function useClients() {
 export function useSaveClient() {
   const api = useApi();
   const queries = useQueryClient();
-  const list = useHeldList<Client>(officeKeys.clients);
+  const list = useListCache<Client>(officeKeys.clients);
   const refreshDownloads = useRefreshDownloads();
-  return async (input: ClientInput, target: Target<Client>) => {
+  return async (input: ClientInput, target: SaveTarget<Client>) => {
     const calls = { create: api.addClient, update: api.renameClient };
-    const client = await saveOnce(calls, input, target);
+    const client = await createOrUpdate(calls, input, target);
     list.put(client);
     // Jobs carry their client's name.
     if (target.opened) {

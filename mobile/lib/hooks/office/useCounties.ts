@@ -1,7 +1,7 @@
 import { useApi } from '@/lib/hooks/useApi';
 
 import { officeKeys } from './officeKeys';
-import { useOfficeQuery } from './useOfficeQuery';
+import { useOfficeQuery } from './paging';
 
 /** The full names of a state's counties. Asks nothing for a blank state. */
 export function useCounties(state: string) {

@@ -11,18 +11,23 @@ import {
   useFormState,
 } from 'react-hook-form';
 
-import { fieldAt, hasNews, isSame, keepMine } from '@/lib/office/forms';
-import type { Edited, FormKind } from '@/lib/office/keptForms';
+import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import {
-  FieldFault,
-  TypedSince,
-  isRefusedAs,
-  refusedPaths,
-} from '@/lib/office/refusals';
-import type { Target } from '@/lib/office/saveOnce';
+  fieldForPath,
+  hasRemoteChanges,
+  isEqual,
+  mergeEdits,
+} from '@/lib/office/forms';
+import {
+  EditedWhileSavingError,
+  FieldSaveError,
+  fieldErrorsOf,
+  hasErrorCode,
+} from '@/lib/office/saveErrors';
+import type { FormKind, RecordByFormKind } from '@/lib/office/unsavedForms';
 import { randomId } from '@/lib/services/ids/randomId';
 
-import { useKeeping, useKeptForm } from './useKeptForms';
+import { useRetainUnsavedForm, useUnsavedForm } from './useUnsavedForms';
 
 interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   kind: Kind;
@@ -32,7 +37,7 @@ interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   /** The fields that typed text should be moved to, or respelled in. */
   tidied?: (values: Values, opened?: Saved) => Partial<Values>;
   resolver: Resolver<Values>;
-  save: (values: Values, target: Target<Saved>) => Promise<Saved>;
+  save: (values: Values, target: SaveTarget<Saved>) => Promise<Saved>;
   /** For a record that the backend refuses to change once it is stale. */
   reread?: (opened: Saved) => Promise<Saved>;
   onSaved: (saved: Saved) => void;
@@ -48,8 +53,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   save,
   reread,
   onSaved,
-}: EditorOptions<Values, Kind, Edited[Kind]>) {
-  const resumed = useKeptForm(kind, record?.id);
+}: EditorOptions<Values, Kind, RecordByFormKind[Kind]>) {
+  const resumed = useUnsavedForm(kind, record?.id);
   const [opened, setOpened] = useState(resumed?.record ?? record);
   const [newId] = useState(() => resumed?.newId ?? randomId());
   const [failure, setFailure] = useState<unknown>(null);
@@ -63,7 +68,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     if (!resumed) return;
     form.reset(resumed.values as Values, { keepDefaultValues: true });
   }, [form, resumed]);
-  useKeeping(resumed, () =>
+  useRetainUnsavedForm(resumed, () =>
     isDirty ? { kind, record: opened, newId, values: form.getValues() } : null
   );
 
@@ -85,39 +90,41 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     [form]
   );
 
-  const rebase = (newer: Edited[Kind], values: Values) => {
+  const rebase = (newer: RecordByFormKind[Kind], values: Values) => {
     setOpened(newer);
     form.reset(valuesOf(newer));
     form.reset(values, { keepDefaultValues: true });
   };
 
-  const finish = (saved: Edited[Kind], sent: Values) => {
+  const finish = (saved: RecordByFormKind[Kind], sent: Values) => {
     const typed = form.getValues();
-    if (isSame(sent, typed)) return onSaved(saved);
+    if (isEqual(sent, typed)) return onSaved(saved);
     // The next save is compared with this one. A new user's still creates.
     if (reread || opened) rebase(saved, typed);
-    setFailure(new TypedSince());
+    setFailure(new EditedWhileSavingError());
   };
 
   const saveOverNewer = async (values: Values, error: unknown) => {
-    if (!opened || !reread || !isRefusedAs('stale', error)) throw error;
+    if (!opened || !reread || !hasErrorCode('stale', error)) throw error;
     const newer = await reread(opened);
     const [before, theirs] = [valuesOf(opened), valuesOf(newer)];
     // An attempt arriving, or our own save whose reply was lost, is no news.
-    if (!hasNews(before, values, theirs))
+    if (!hasRemoteChanges(before, values, theirs))
       return save(values, { opened: newer, newId });
-    rebase(newer, keepMine(before, form.getValues(), theirs));
+    rebase(newer, mergeEdits(before, form.getValues(), theirs));
     throw error;
   };
 
   const showFailure = (error: unknown) => {
     const faults =
-      error instanceof FieldFault
+      error instanceof FieldSaveError
         ? [[error.field, error.message] as const]
-        : refusedPaths(error);
-    const placed = faults.filter(([path]) => fieldAt(path) in form.getValues());
+        : fieldErrorsOf(error);
+    const placed = faults.filter(
+      ([path]) => fieldForPath(path) in form.getValues()
+    );
     for (const [path, message] of placed) {
-      const field = fieldAt(path) as Path<Values>;
+      const field = fieldForPath(path) as Path<Values>;
       form.setError(field, { message }, { shouldFocus: true });
     }
     if (placed.length === 0) setFailure(error);

@@ -5,7 +5,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/lib/hooks/useApi';
 
 import { officeKeys } from './officeKeys';
-import { BY_CURSOR, rowsOf, useRetryOnReconnect } from './useOfficeQuery';
+import { CURSOR_PAGING, rowsOf, useRetryOnReconnect } from './paging';
 
 const REFRESH_MS = 10_000;
 
@@ -19,7 +19,7 @@ export function useIncoming(isWatched: boolean) {
     refetchInterval: isWatched && REFRESH_MS,
     // A refresh reads every loaded page, so each visit starts from one.
     gcTime: 0,
-    ...BY_CURSOR,
+    ...CURSOR_PAGING,
   });
   useRetryOnReconnect(query.isError, query.refetch);
   const attempts = rowsOf(query.data);

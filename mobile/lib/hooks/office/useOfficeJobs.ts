@@ -7,16 +7,16 @@ import {
 
 import type { Job, JobStatus, Page } from '@psf/core';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useApi } from '@/lib/hooks/useApi';
 
 import { officeKeys } from './officeKeys';
 import {
-  BY_CURSOR,
+  CURSOR_PAGING,
   rowsOf,
   useOfficeQuery,
   useRetryOnReconnect,
-} from './useOfficeQuery';
-import { useSettled } from './useSettled';
+} from './paging';
 
 export type JobPages = InfiniteData<Page<Job>>;
 
@@ -28,14 +28,14 @@ interface OfficeJobsFilter {
 /** All of the company's jobs, a page at a time. */
 export function useOfficeJobs({ status, q }: OfficeJobsFilter, enabled = true) {
   const api = useApi();
-  const words = useSettled(q.trim());
+  const words = useDebouncedValue(q.trim());
   const query = useInfiniteQuery({
     queryKey: officeKeys.search(status, words),
     queryFn: ({ pageParam: cursor }) =>
       api.searchJobs({ status, q: words || undefined, cursor }),
     placeholderData: keepPreviousData,
     enabled,
-    ...BY_CURSOR,
+    ...CURSOR_PAGING,
   });
   useRetryOnReconnect(enabled && query.isError, query.refetch);
   // A job whose status has just changed leaves the filter before the refetch.

@@ -4,12 +4,12 @@ import type { Rule, RuleInput } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
-import { unlessGone } from '@/lib/office/refusals';
-import { type Target, saveOnce } from '@/lib/office/saveOnce';
+import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
+import { ignoreNotFound } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
-import { useHeldList } from './useHeldList';
-import { useOfficeQuery } from './useOfficeQuery';
+import { useOfficeQuery } from './paging';
+import { useListCache } from './useListCache';
 
 /** The rules as the backend has them now, not as of the last sync. */
 export function useOfficeRules(enabled = true) {
@@ -21,14 +21,14 @@ export function useOfficeRules(enabled = true) {
   });
 }
 
-export function useRuleStore() {
+export function useRuleMutations() {
   const api = useApi();
-  const list = useHeldList<Rule>(officeKeys.rules);
+  const list = useListCache<Rule>(officeKeys.rules);
   const refreshDownloads = useRefreshDownloads();
   return {
-    save: async (input: RuleInput, target: Target<Rule>) => {
+    save: async (input: RuleInput, target: SaveTarget<Rule>) => {
       const calls = { create: api.createRule, update: api.updateRule };
-      const rule = await saveOnce(calls, input, target);
+      const rule = await createOrUpdate(calls, input, target);
       list.put(rule);
       void refreshDownloads();
       return rule;
@@ -41,7 +41,7 @@ export function useRuleStore() {
       return rule;
     },
     remove: async ({ id }: Rule) => {
-      await api.deleteRule(id).catch(unlessGone);
+      await api.deleteRule(id).catch(ignoreNotFound);
       list.drop(id);
       void refreshDownloads();
     },

@@ -9,21 +9,21 @@ import {
   streetAddressSchema,
 } from '@psf/core';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Api } from '@/lib/api/types';
 import { useApi } from '@/lib/hooks/useApi';
 import {
   type JobValues,
   addressKey,
   addressOf,
-  doubtAbout,
-  givenPin,
-  needsLookUp,
+  needsGeocoding,
+  pinToSave,
+  pinWarningFor,
 } from '@/lib/office/jobForm';
-import { FieldFault, isRefusedAs } from '@/lib/office/refusals';
+import { FieldSaveError, hasErrorCode } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
-import { useOfficeQuery } from './useOfficeQuery';
-import { useSettled } from './useSettled';
+import { useOfficeQuery } from './paging';
 
 const lookUp = (api: Api, address: Address) => ({
   queryKey: officeKeys.pin(address),
@@ -31,11 +31,11 @@ const lookUp = (api: Api, address: Address) => ({
 });
 
 /** The pin that the backend would give an address, once typing has paused. */
-export function useFoundPin(typed: Address, isWanted: boolean) {
+export function useGeocodedPin(typed: Address, isWanted: boolean) {
   const api = useApi();
   const address = addressOf(typed);
   const key = addressKey(address);
-  const isSettled = useSettled(key) === key;
+  const isSettled = useDebouncedValue(key) === key;
   const isComplete = streetAddressSchema.isValidSync(address);
   const query = useOfficeQuery<Pin>({
     ...lookUp(api, address),
@@ -49,19 +49,22 @@ export function usePinCheck() {
   const api = useApi();
   const queries = useQueryClient();
   return async (values: JobValues, job?: Job) => {
-    const found = needsLookUp(values, job)
+    const found = needsGeocoding(values, job)
       ? await queries
           .fetchQuery(lookUp(api, addressOf(values)))
           .catch((error: unknown) => {
             // Coordinates are how an address that has no pin gets one.
-            if (givenPin(values, job) && isRefusedAs('invalid', error))
+            if (pinToSave(values, job) && hasErrorCode('invalid', error))
               return undefined;
             throw error;
           })
       : undefined;
-    const doubt = doubtAbout(values, job, found);
+    const doubt = pinWarningFor(values, job, found);
     if (doubt && doubt.key !== values.acceptedPin) {
-      throw new FieldFault('acceptedPin', t(`office.pin.${doubt.kind}.fault`));
+      throw new FieldSaveError(
+        'acceptedPin',
+        t(`office.pin.${doubt.kind}.fault`)
+      );
     }
   };
 }

@@ -2,11 +2,11 @@ import type { NewUser, User, UserChange } from '@psf/core';
 
 import { useAuthController } from '@/contexts/RuntimeContext';
 import { useApi } from '@/lib/hooks/useApi';
-import { type Target, saveOnce } from '@/lib/office/saveOnce';
+import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 
 import { officeKeys } from './officeKeys';
-import { useHeldList } from './useHeldList';
-import { useOfficeQuery } from './useOfficeQuery';
+import { useOfficeQuery } from './paging';
+import { useListCache } from './useListCache';
 
 export function useUsers() {
   const api = useApi();
@@ -16,18 +16,18 @@ export function useUsers() {
   });
 }
 
-export function useUserStore() {
+export function useUserMutations() {
   const api = useApi();
   const { noteProfile } = useAuthController();
-  const list = useHeldList<User>(officeKeys.users);
+  const list = useListCache<User>(officeKeys.users);
   const show = (user: User) => {
     list.put(user);
     noteProfile(user);
     return user;
   };
   return {
-    add: (user: NewUser, target: Target<User>) =>
-      saveOnce<NewUser, User>(
+    add: (user: NewUser, target: SaveTarget<User>) =>
+      createOrUpdate<NewUser, User>(
         { create: api.addUser, update: api.changeUser },
         user,
         target

@@ -1,0 +1,63 @@
+import { type RefObject, useEffect, useRef } from 'react';
+
+import { type ScrollView, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
+import { Banner } from '@/components/ui/Banner';
+import { useLocalAttempts, useOutboxValue } from '@/lib/hooks/useOutbox';
+import { recordedTime } from '@/lib/utils/timeText';
+
+const SYNCED_SHOWN = 2;
+
+interface LocalAttemptsProps {
+  jobId: string;
+  scroll: RefObject<ScrollView | null>;
+}
+
+/** A job's draft and the attempts saved on this device, newest first. */
+export function LocalAttempts({ jobId, scroll }: LocalAttemptsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draftStart = useOutboxValue(
+    ({ drafts }) => drafts.find((draft) => draft.jobId === jobId)?.createdAt
+  );
+  // Back from the form, its draft or its saved attempt must be in view.
+  const hadDraft = useRef(false);
+  useEffect(() => {
+    if (draftStart) hadDraft.current = true;
+    return navigation.addListener('focus', () => {
+      if (hadDraft.current) scroll.current?.scrollTo({ y: 0, animated: false });
+      hadDraft.current = Boolean(draftStart);
+    });
+  }, [draftStart, navigation, scroll]);
+
+  // Older synced attempts are for Attempt History.
+  const attempts = [...useLocalAttempts(jobId)]
+    .reverse()
+    .filter(({ syncState }, at) => syncState !== 'synced' || at < SYNCED_SHOWN);
+  if (!draftStart && attempts.length === 0) return null;
+
+  return (
+    <View className="gap-3">
+      {draftStart && (
+        <Banner
+          title={t('jobs.detail.draftWaiting')}
+          detail={t('jobs.detail.draftStarted', {
+            time: recordedTime(draftStart, 'shortDatetime'),
+          })}
+          onPress={() => navigation.navigate('NewAttempt', { jobId })}
+        />
+      )}
+      {attempts.map((attempt) => (
+        <LocalAttemptCard
+          key={attempt.id}
+          attempt={attempt}
+        />
+      ))}
+    </View>
+  );
+}

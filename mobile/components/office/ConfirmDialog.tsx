@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useTranslation } from 'react-i18next';
+
+import { FailureBanner } from '@/components/sync/Failure';
+import { Dialog } from '@/components/ui/Dialog';
+import { showConfirmation } from '@/components/ui/toast';
+
+export interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  label: string;
+  isDestructive?: boolean;
+  act: () => Promise<unknown>;
+  /** The toast once it has gone through. */
+  doneMessage: string;
+  onClose: () => void;
+  onDone?: () => void;
+}
+
+/** Asks before a change at the backend, and stays open to say if it failed. */
+export function ConfirmDialog({
+  title,
+  message,
+  label,
+  isDestructive = false,
+  act,
+  doneMessage,
+  onClose,
+  onDone,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: act,
+    gcTime: 0,
+    onSuccess: () => {
+      showConfirmation(doneMessage);
+      onClose();
+      onDone?.();
+    },
+  });
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      onDismiss={isPending ? undefined : onClose}
+      actions={[
+        { label: t('office.goBack'), disabled: isPending, onPress: onClose },
+        {
+          label,
+          variant: isDestructive ? 'danger' : 'primary',
+          loading: isPending,
+          onPress: mutate,
+        },
+      ]}
+    >
+      <FailureBanner
+        error={error}
+        title={t('office.notDone')}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  type ReactNode,
+  createContext,
+  useEffect,
+  useEffectEvent,
+} from 'react';
+
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorLine } from '@/components/ui/Field';
+import { Screen } from '@/components/ui/Screen';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import type { Editor } from '@/lib/hooks/office/useEditor';
+import { invalidFieldLabels } from '@/lib/office/forms';
+
+import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
+
+const MOST_NAMED = 3;
+
+/** Whether the form around a dialog already asks before its screen is left. */
+export const LeaveGuardContext = createContext(false);
+
+interface FooterProps<Values extends FieldValues> {
+  editor: Editor<Values>;
+  /** By field, in the order that the form shows them. */
+  labels: Record<string, string>;
+}
+
+function Footer<Values extends FieldValues>({
+  editor,
+  labels,
+}: FooterProps<Values>) {
+  const { t } = useTranslation();
+  const state = useFormState({ control: editor.form.control });
+  const faulty = invalidFieldLabels(state, labels);
+  return (
+    <>
+      <SaveFailure failure={editor.failure} />
+      {faulty.length > 0 && (
+        <ErrorLine>
+          {t('office.form.check', {
+            fields: faulty.slice(0, MOST_NAMED).join(', '),
+            count: Math.max(0, faulty.length - MOST_NAMED),
+          })}
+        </ErrorLine>
+      )}
+      <Button
+        label={t('common.save')}
+        loading={editor.isSaving}
+        onPress={editor.submit}
+      />
+    </>
+  );
+}
+
+interface EditorLayoutProps<
+  Values extends FieldValues,
+> extends FooterProps<Values> {
+  title: string;
+  /** Set once the record is saved or deleted. It runs with no question asked. */
+  exit: (() => void) | undefined;
+  children: ReactNode;
+}
+
+/** A full-screen form with a pinned Save, which asks before dropping edits. */
+export function EditorLayout<Values extends FieldValues>({
+  title,
+  exit,
+  children,
+  ...footer
+}: EditorLayoutProps<Values>) {
+  const isOver = exit !== undefined;
+  const asks = footer.editor.isDirty && !isOver;
+  const question = useLeaveGuard(asks);
+  const leave = useEffectEvent(() => exit?.());
+  useEffect(() => {
+    if (isOver) leave();
+  }, [isOver]);
+
+  return (
+    <Screen
+      title={title}
+      footer={<Footer {...footer} />}
+    >
+      <OfflineWarning />
+      {footer.editor.isResumed && <ResumedNote />}
+      <LeaveGuardContext value={asks}>{children}</LeaveGuardContext>
+      {question}
+    </Screen>
+  );
+}

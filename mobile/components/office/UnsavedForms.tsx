@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { showConfirmation } from '@/components/ui/toast';
+import { useUnsavedForms } from '@/lib/hooks/office/useUnsavedForms';
+import { type UnsavedForm, isKind } from '@/lib/office/unsavedForms';
+
+import { ClientDialog } from './ClientDialog';
+import { PasswordDialog } from './PasswordDialog';
+import { UserDialog } from './UserDialog';
+
+/** Offers back each form that the end of the last session closed. */
+export function UnsavedForms() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const forms = useUnsavedForms();
+  const [open, setOpen] = useState<UnsavedForm>();
+
+  const resume = (form: UnsavedForm) => {
+    const id = form.record?.id;
+    if (form.kind === 'job') navigation.navigate('JobEditor', { jobId: id });
+    else if (form.kind === 'rule')
+      navigation.navigate('RuleEditor', { ruleId: id });
+    else setOpen(form);
+  };
+  const onClose = () => setOpen(undefined);
+  const exits = {
+    onClose,
+    onSaved: () => {
+      showConfirmation(t('office.kept.saved'));
+      onClose();
+    },
+  };
+
+  return (
+    <>
+      {forms.map((form) => (
+        <Banner
+          key={form.newId}
+          title={t(`office.kept.${form.kind}`)}
+          detail={t('office.kept.detail')}
+          actionLabel={t('office.kept.resume')}
+          onPress={() => resume(form)}
+        />
+      ))}
+      {open && isKind(open, 'client') && (
+        <ClientDialog
+          client={open.record}
+          {...exits}
+        />
+      )}
+      {open && isKind(open, 'user') && (
+        <UserDialog
+          user={open.record}
+          {...exits}
+        />
+      )}
+      {open && isKind(open, 'password') && open.record && (
+        <PasswordDialog
+          user={open.record}
+          {...exits}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+
+import { aRule } from '@/testing/fixtures';
+
+import '@/translation';
+
+import { noServiceRequirementOn, summarizeRules } from './summarizeRules';
+
+describe('the outline of a job’s rules', () => {
+  it('gives the defaults where there are none', () => {
+    const outlines = summarizeRules([]);
+    expect(outlines.map(({ title }) => title)).toEqual([
+      'Service',
+      'Non-service',
+    ]);
+    expect(outlines[0].figures.map(({ value }) => value)).toEqual([
+      '1 or more',
+      '100 m',
+      'Any',
+    ]);
+  });
+
+  it('tells manners of service apart only where they differ', () => {
+    const rules = [aRule(), aRule({ appliesTo: 'posted', minPhotos: 3 })];
+    expect(
+      summarizeRules(rules).map(({ title, figures }) => [
+        title,
+        figures[0].value,
+      ])
+    ).toEqual([
+      ['Served personally / Substitute', '1 or more'],
+      ['Posted', '3 or more'],
+      ['Non-service', '1 or more'],
+    ]);
+  });
+
+  it('does not run a county and its state together', () => {
+    const [service] = summarizeRules([
+      aRule({ minPhotos: 2, maxAccuracyM: 30, requiredFields: ['notes'] }),
+      aRule({ county: null, maxDistanceM: 200, requiredFields: ['Dog, cat?'] }),
+    ]);
+    expect(service.sources).toBe('Required by Harris County · Texas');
+    expect(service.lines).toEqual(['Record: Dog, cat? · Notes']);
+  });
+});
+
+it('finds a ban on any manner of service, on its day only', () => {
+  const rules = [aRule({ appliesTo: 'posted', noServiceDays: [0] })];
+  expect(noServiceRequirementOn(rules, 0).rule).toBe(rules[0]);
+  expect(noServiceRequirementOn(rules, 1)).toBeUndefined();
+});

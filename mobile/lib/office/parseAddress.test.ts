@@ -1,0 +1,47 @@
+import { expect, it } from 'vitest';
+
+import { parseAddress } from './parseAddress';
+
+it.each([
+  ['1001 Preston St, Houston, TX 77002', '1001 Preston St|Houston|TX|77002'],
+  ['1001 preston st,houston,tx,77002', '1001 preston st|houston|TX|77002'],
+  [
+    ' 1 Elm St,\r\nApt 4\r\n\r\nWaco  Texas\u00a076701-1234 ',
+    '1 Elm St, Apt 4|Waco|TX|76701-1234',
+  ],
+  ['1 Elm St, Waco, TX 76701, USA', '1 Elm St|Waco|TX|76701'],
+  ['1 Elm St\nWaco TX 76701\nUnited States', '1 Elm St|Waco|TX|76701'],
+  ['1 Elm St, Wheeling, West Virginia 26003', '1 Elm St|Wheeling|WV|26003'],
+  ['300 E St NW, Washington, D.C. 20001', '300 E St NW|Washington|DC|20001'],
+  [
+    '1 Elm St, Houston, Harris County, Texas 77002',
+    '1 Elm St|Houston|TX|77002',
+  ],
+  ['1 Elm St, Ste. Genevieve, MO 63670', '1 Elm St|Ste. Genevieve|MO|63670'],
+  ['9 Calle Niño, Cañon City, CO', '9 Calle Niño|Cañon City|CO|'],
+])('splits %j', (typed, parts) => {
+  expect(Object.values(parseAddress(typed)).join('|')).toBe(parts);
+});
+
+it.each([
+  '',
+  '12 Oak Ct',
+  '400 N Washington',
+  'Tower B, Peachtree St NE',
+  '12 Oak St, Apt 4, Fl',
+  'PO Box 77002',
+  '1 Plant Rd, Unit 10234',
+])('takes %j for a street', (typed) => {
+  expect(parseAddress(typed)).toBeNull();
+});
+
+it.each([
+  '1001 Preston St Houston, TX 77002',
+  '1001 Preston St Houston TX 77002',
+  '1 Elm St, Apt B Waco, TX 76701',
+  '1 Elm St, Ste B Waco, TX 76701',
+  '1 Elm St, #B Waco TX 76701',
+  '1 Elm St, Harris County, TX 77002',
+])('does not guess where the city begins in %j', (typed) => {
+  expect(parseAddress(typed)).toBe('unclear');
+});

@@ -1,0 +1,42 @@
+import { t } from 'i18next';
+
+import { RULE_TARGETS, type Rule, stateName } from '@psf/core';
+
+import { fieldLabel } from '@/lib/attempts/wording';
+import { weekdayName } from '@/lib/jobs/jobText';
+
+/** "Harris County, Texas", or "Texas". */
+const rulePlace = ({ state, county }: Rule) =>
+  county === null ? stateName(state) : `${county}, ${stateName(state)}`;
+
+/** A state has a rule for each outcome, so the place alone tells none apart. */
+export const ruleTitle = (rule: Rule) =>
+  `${rulePlace(rule)} · ${t(`rules.target.${rule.appliesTo}`)}`;
+
+/** By state, and within it the broadest first. */
+export const byPlace = (a: Rule, b: Rule) =>
+  stateName(a.state).localeCompare(stateName(b.state)) ||
+  (a.county ?? '').localeCompare(b.county ?? '') ||
+  (a.clientId ?? '').localeCompare(b.clientId ?? '') ||
+  RULE_TARGETS.indexOf(a.appliesTo) - RULE_TARGETS.indexOf(b.appliesTo) ||
+  a.id.localeCompare(b.id);
+
+/** What a rule asks for, in up to three short lines. */
+export function ruleLines(rule: Rule): string[] {
+  const { maxDistanceM, minRecipientAge, noServiceDays } = rule;
+  const days = noServiceDays.map(weekdayName).join(', ');
+  return [
+    [
+      t('rules.summary.photos', { count: rule.minPhotos }),
+      t('rules.summary.accuracy', { meters: rule.maxAccuracyM }),
+      maxDistanceM && t('rules.summary.distance', { meters: maxDistanceM }),
+    ],
+    [rule.requiredFields.map(fieldLabel).join(', ')],
+    [
+      days && t('rules.summary.days', { days }),
+      minRecipientAge && t('rules.summary.age', { age: minRecipientAge }),
+    ],
+  ]
+    .map((parts) => parts.filter(Boolean).join(' · '))
+    .filter(Boolean);
+}

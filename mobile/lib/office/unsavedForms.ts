@@ -1,0 +1,41 @@
+import type { FieldValues } from 'react-hook-form';
+
+import type { Client, Job, Rule, User } from '@psf/core';
+
+import type { UserStore } from '@/lib/auth/userStore';
+import { Observable } from '@/lib/storage/observable';
+
+/** What each of the coordinator's forms edits. */
+export interface RecordByFormKind {
+  job: Job;
+  rule: Rule;
+  client: Client;
+  user: User;
+  password: User;
+}
+
+export type FormKind = keyof RecordByFormKind;
+
+/** A form that held unsaved text when its user's session ended. */
+export interface UnsavedForm<Kind extends FormKind = FormKind> {
+  kind: Kind;
+  /** As it was opened, so that a change since then is noticed. */
+  record: RecordByFormKind[Kind] | undefined;
+  /** The id that a new record is created under, on every try. */
+  newId: string;
+  values: FieldValues;
+}
+
+// A userStore is one user's. Only memory holds these: some have a password.
+const shelves = new WeakMap<UserStore, Observable<UnsavedForm[]>>();
+
+export function unsavedFormsOf(userStore: UserStore) {
+  const shelf = shelves.get(userStore) ?? new Observable<UnsavedForm[]>([]);
+  shelves.set(userStore, shelf);
+  return shelf;
+}
+
+export const isKind = <Kind extends FormKind>(
+  form: UnsavedForm,
+  kind: Kind
+): form is UnsavedForm<Kind> => form.kind === kind;
