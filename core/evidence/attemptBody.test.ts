@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { fixAt, formUnder } from '../testing/forms';
+import { draftWithRule, fixAt } from '../testing/forms';
 import { NON_SERVICE_REASONS, OUTCOMES, attemptInputSchema } from './attempt';
 import { buildAttempt } from './attemptBody';
 import { findProblems } from './attemptCheck';
@@ -19,7 +19,7 @@ describe('buildAttempt', () => {
 
   it('keeps what the outcome shows, trimmed', () => {
     const change = { answers, nonServiceReason: 'vacant' };
-    const draft = formUnder(rule, { ...change, outcome: 'substitute' });
+    const draft = draftWithRule(rule, { ...change, outcome: 'substitute' });
     expect(buildAttempt(draft)).toMatchObject({
       nonServiceReason: null,
       personServed: 'Luis Alvarez',
@@ -44,12 +44,12 @@ describe('buildAttempt', () => {
   ])('notes a poor fix after %j', (notes, saved) => {
     const fix = fixAt(0, { accuracyM: 250 });
     expect(
-      buildAttempt(formUnder({}, { fix, answers: { notes } }))
+      buildAttempt(draftWithRule({}, { fix, answers: { notes } }))
     ).toMatchObject({ notes: saved, flags: ['lowAccuracy'] });
   });
 
   it('flags whatever the office should know', () => {
-    const draft = formUnder(
+    const draft = draftWithRule(
       { maxDistanceM: 200, noServiceDays: [6], minRecipientAge: 16 },
       {
         outcome: 'substitute',
@@ -85,10 +85,10 @@ describe('buildAttempt', () => {
     });
     fc.assert(
       fc.property(entries, (change) => {
-        const draft = formUnder({ requiredFields: ['Dog?'] }, change);
+        const draft = draftWithRule({ requiredFields: ['Dog?'] }, change);
         const plan = planForm(draft.basis.rules, draft.outcome);
-        const circumstances = { now: Date.now(), isPoorFixAllowed: true };
-        fc.pre(findProblems(draft, plan, circumstances).length === 0);
+        const options = { now: Date.now(), isLowAccuracyAllowed: true };
+        fc.pre(findProblems(draft, plan, options).length === 0);
         const body = buildAttempt(draft);
         expect(attemptInputSchema.validateSync(body, { strict: true })).toBe(
           body

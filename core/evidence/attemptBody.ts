@@ -1,18 +1,18 @@
 import type { AttemptInput } from './attempt';
 import {
   LOW_ACCURACY_NOTE,
-  findConcerns,
+  findWarnings,
   hasEditedTime,
-  hasPoorFix,
+  hasLowAccuracy,
 } from './attemptCheck';
 import { answerTo, planForm, shownFields } from './attemptForm';
 import type { Draft } from './draft';
 import type { PhoneFlag } from './flags';
 
 /** Answers that have a place of their own in an attempt, outside `details`. */
-const OWN_COLUMNS = ['personServed', 'description', 'notes'];
+const TOP_LEVEL_FIELDS = ['personServed', 'description', 'notes'];
 
-/** The record that a checked draft becomes. */
+/** Builds the body of `POST /attempts` from a draft that passed the check. */
 export function buildAttempt(
   draft: Draft,
   { isFixStale = false } = {}
@@ -24,14 +24,14 @@ export function buildAttempt(
   const answers = shownFields(plan)
     .map((field) => ({ field, value: answerTo(draft, field) }))
     .filter(({ value }) => value !== '');
-  const shown = (field: string) => answerTo({ answers }, field);
+  const shownAnswer = (field: string) => answerTo({ answers }, field);
 
   const flags = new Set<PhoneFlag>();
   if (isFixStale) flags.add('staleFix');
-  if (hasPoorFix(draft, plan)) flags.add('lowAccuracy');
+  if (hasLowAccuracy(draft, plan)) flags.add('lowAccuracy');
   if (fix.isMocked) flags.add('mockLocation');
   if (hasEditedTime(draft)) flags.add('timeEdited');
-  for (const { flag } of findConcerns(draft, plan)) flags.add(flag);
+  for (const { flag } of findWarnings(draft, plan)) flags.add(flag);
 
   return {
     id: draft.id,
@@ -43,12 +43,12 @@ export function buildAttempt(
     lon: fix.lon,
     accuracyM: fix.accuracyM,
     fixAt: fix.at,
-    personServed: shown('personServed') || null,
-    description: shown('description') || null,
-    notes: [shown('notes'), flags.has('lowAccuracy') && LOW_ACCURACY_NOTE]
+    personServed: shownAnswer('personServed') || null,
+    description: shownAnswer('description') || null,
+    notes: [shownAnswer('notes'), flags.has('lowAccuracy') && LOW_ACCURACY_NOTE]
       .filter(Boolean)
       .join('\n'),
-    details: answers.filter(({ field }) => !OWN_COLUMNS.includes(field)),
+    details: answers.filter(({ field }) => !TOP_LEVEL_FIELDS.includes(field)),
     photoIds: draft.photos.map(({ id }) => id),
     flags: [...flags],
     basis: draft.basis,

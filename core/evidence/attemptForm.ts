@@ -36,8 +36,8 @@ const lowest = (requirements: Requirement<number>[]) =>
   requirements.reduce((low, next) => (next.value < low.value ? next : low));
 
 /**
- * With no outcome yet, it asks for the photos that any outcome would need, and
- * seeks a fix that is good enough for all of them.
+ * Before an outcome is chosen, the form asks for the fewest photos of any
+ * outcome, and for a fix that is accurate enough for all of them.
  */
 function planWithoutOutcome(jobRules: readonly RuleSnapshot[]): FormPlan {
   const merged = OUTCOMES.map((outcome) => mergeRules(jobRules, outcome));
@@ -58,7 +58,7 @@ export function planForm(
 ): FormPlan {
   if (outcome === null) return planWithoutOutcome(jobRules);
 
-  // A minimum age binds only a substitute, and cannot be checked without one.
+  // A minimum age applies only to a substitute, whose age it makes required.
   const rules = jobRules.map((rule) => {
     if (rule.minRecipientAge === null) return rule;
     return outcome === 'substitute'
@@ -70,7 +70,8 @@ export function planForm(
   return {
     ...merged,
     optionalFields: CATALOGUE_FIELDS.filter(
-      (field) => !required.has(field) && specOf(field).suits.includes(outcome)
+      (field) =>
+        !required.has(field) && specOf(field).offeredFor.includes(outcome)
     ),
   };
 }

@@ -10,8 +10,8 @@ export interface Fix extends Point {
 }
 
 /**
- * The New Attempt form at any moment. It is stored as typed, past any limit,
- * so that nothing is lost before Save says what is wrong.
+ * The New Attempt form as it is stored. Answers are kept as typed, even when
+ * they are invalid, so that nothing is lost before the server corrects them.
  */
 export interface Draft {
   id: string;

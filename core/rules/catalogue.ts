@@ -1,24 +1,33 @@
 import { OUTCOMES, type Outcome } from '../evidence/attempt';
 
-export interface FieldSpec {
-  kind: 'text' | 'choice' | 'number' | 'yesNo';
-  /** Outcomes that offer the field even when no rule requires it. */
-  suits: readonly Outcome[];
-  choices?: readonly string[];
+/** The whole numbers that a field takes, and one to show in its error. */
+export interface NumberRange {
+  min: number;
+  max: number;
+  example: number;
 }
 
-const HANDED = ['personal', 'substitute'] as const;
-const SERVICE = [...HANDED, 'posted'] as const;
-const NOT_MET = ['substitute', 'posted', 'nonservice'] as const;
+export type FieldSpec = {
+  /** Outcomes that offer the field even when no rule requires it. */
+  offeredFor: readonly Outcome[];
+} & (
+  | { kind: 'text' | 'yesNo' }
+  | { kind: 'choice'; choices: readonly string[] }
+  | { kind: 'number'; range: NumberRange }
+);
+
+const HANDED_OVER = ['personal', 'substitute'] as const;
+const SERVICE = [...HANDED_OVER, 'posted'] as const;
+const RECIPIENT_NOT_SERVED = ['substitute', 'posted', 'nonservice'] as const;
 
 export const YES_NO = ['yes', 'no'] as const;
 
 /** Every field that a rule can name, in the order that forms show them. */
 export const FIELD_CATALOGUE = {
-  personServed: { kind: 'text', suits: HANDED },
+  personServed: { kind: 'text', offeredFor: HANDED_OVER },
   relationship: {
     kind: 'choice',
-    suits: ['substitute'],
+    offeredFor: ['substitute'],
     choices: [
       'spouse',
       'parent',
@@ -31,7 +40,7 @@ export const FIELD_CATALOGUE = {
   },
   capacity: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: [
       'individual',
       'resident',
@@ -43,16 +52,20 @@ export const FIELD_CATALOGUE = {
   },
   identifiedBy: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: ['statedName', 'photoId', 'photograph', 'thirdParty', 'known'],
   },
-  livesHere: { kind: 'yesNo', suits: ['substitute'] },
-  toldContents: { kind: 'yesNo', suits: HANDED },
-  description: { kind: 'text', suits: HANDED },
-  sex: { kind: 'choice', suits: HANDED, choices: ['female', 'male', 'unsure'] },
+  livesHere: { kind: 'yesNo', offeredFor: ['substitute'] },
+  toldContents: { kind: 'yesNo', offeredFor: HANDED_OVER },
+  description: { kind: 'text', offeredFor: HANDED_OVER },
+  sex: {
+    kind: 'choice',
+    offeredFor: HANDED_OVER,
+    choices: ['female', 'male', 'unsure'],
+  },
   race: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: [
       'asian',
       'black',
@@ -66,42 +79,46 @@ export const FIELD_CATALOGUE = {
   },
   skinColor: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: ['light', 'medium', 'olive', 'brown', 'dark'],
   },
-  age: { kind: 'number', suits: HANDED },
+  age: {
+    kind: 'number',
+    offeredFor: HANDED_OVER,
+    range: { min: 0, max: 120, example: 35 },
+  },
   height: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: ['under60in', 'from60in', 'from64in', 'from69in', 'over72in'],
   },
   weight: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: ['under100lb', 'from100lb', 'from131lb', 'from161lb', 'over200lb'],
   },
   hair: {
     kind: 'choice',
-    suits: HANDED,
+    offeredFor: HANDED_OVER,
     choices: ['black', 'brown', 'blond', 'red', 'gray', 'bald', 'other'],
   },
-  features: { kind: 'text', suits: HANDED },
+  features: { kind: 'text', offeredFor: HANDED_OVER },
   postedWhere: {
     kind: 'choice',
-    suits: ['posted'],
+    offeredFor: ['posted'],
     choices: ['frontDoor', 'sideDoor', 'gate', 'other'],
   },
-  doorColor: { kind: 'text', suits: ['posted', 'nonservice'] },
-  courtOrder: { kind: 'yesNo', suits: ['posted'] },
-  spokeWith: { kind: 'text', suits: ['posted', 'nonservice'] },
-  vehicles: { kind: 'text', suits: NOT_MET },
+  doorColor: { kind: 'text', offeredFor: ['posted', 'nonservice'] },
+  courtOrder: { kind: 'yesNo', offeredFor: ['posted'] },
+  spokeWith: { kind: 'text', offeredFor: ['posted', 'nonservice'] },
+  vehicles: { kind: 'text', offeredFor: RECIPIENT_NOT_SERVED },
   militaryStatus: {
     kind: 'choice',
-    suits: OUTCOMES,
+    offeredFor: OUTCOMES,
     choices: ['notServing', 'activeDuty', 'notKnown'],
   },
-  copyMarked: { kind: 'yesNo', suits: SERVICE },
-  notes: { kind: 'text', suits: OUTCOMES },
+  copyMarked: { kind: 'yesNo', offeredFor: SERVICE },
+  notes: { kind: 'text', offeredFor: OUTCOMES },
 } as const satisfies Record<string, FieldSpec>;
 
 export type CatalogueField = keyof typeof FIELD_CATALOGUE;
@@ -120,13 +137,20 @@ export const CATALOGUE_FIELDS = Object.keys(
 export const isCatalogueField = (field: string): field is CatalogueField =>
   Object.hasOwn(FIELD_CATALOGUE, field);
 
-const OWN_QUESTION: FieldSpec = { kind: 'text', suits: [] };
+const OWN_QUESTION: FieldSpec = { kind: 'text', offeredFor: [] };
 
 /** A name outside the catalogue is a coordinator's own question. */
 export const specOf = (field: string): FieldSpec =>
   isCatalogueField(field) ? FIELD_CATALOGUE[field] : OWN_QUESTION;
 
-/** What can be tapped as a field's answer. Empty when it is typed. */
+/** Returns null unless the answer is one whole number within the range. */
+export function parseNumberAnswer(answer: string, { min, max }: NumberRange) {
+  if (!/^(\d+|-[1-9]\d*)$/.test(answer)) return null;
+  const value = Number(answer);
+  return value >= min && value <= max ? value : null;
+}
+
+/** The choices that a field offers. A typed field has none. */
 export function choicesOf(field: string): readonly Choice[] {
   if (!isCatalogueField(field)) return [];
   const spec = FIELD_CATALOGUE[field];

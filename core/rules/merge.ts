@@ -38,11 +38,11 @@ const fits = (target: RuleTarget, outcome: Outcome) =>
   target === outcome ||
   (target === 'service' && outcome !== 'nonservice');
 
-// Where two rules ask the same, the law is credited before a client's wish.
-const narrowness = (rule: RuleSnapshot) =>
+// When two rules ask for the same thing, the form names the broader rule.
+const specificity = (rule: RuleSnapshot) =>
   (rule.clientId === null ? 0 : 2) + (rule.county === null ? 0 : 1);
 const broadestFirst = (a: RuleSnapshot, b: RuleSnapshot) =>
-  narrowness(a) - narrowness(b) || (a.id < b.id ? -1 : 1);
+  specificity(a) - specificity(b) || (a.id < b.id ? -1 : 1);
 
 function strictest(
   rules: RuleSnapshot[],

@@ -26,7 +26,10 @@ export const fixAt = (metres, change = {}) => ({
 });
 
 /** A personal service at the door, under one rule. */
-export function formUnder(rule, { answers = {}, pinSource, ...change } = {}) {
+export function draftWithRule(
+  rule,
+  { answers = {}, pinSource, ...change } = {}
+) {
   const job = {
     ...DOOR,
     ...{ id: randomUUID(), recipientName: 'Maria Alvarez' },

@@ -2,6 +2,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { screen } from '@testing-library/react-native';
 
+import { FIELD_CATALOGUE } from '@psf/core';
+
 import * as inputModule from '@/components/ui/Input';
 
 import {
@@ -93,6 +95,27 @@ describe('the rules', () => {
       'Maria Alvarez'
     );
   });
+});
+
+it('takes a number field’s keypad and error from its own range', async () => {
+  jest.replaceProperty(FIELD_CATALOGUE, 'vehicles', {
+    kind: 'number',
+    offeredFor: [],
+    range: { min: -5, max: 500, example: 2 },
+  });
+  await openScreen({ requiredFields: ['age', 'vehicles'] });
+  await choose('Substitute');
+
+  for (const [label, inputMode, error] of [
+    ['Approximate age', 'numeric', 'up to 120, such as 35'],
+    ['Vehicles seen', 'text', 'from -5 to 500, such as 2'],
+  ]) {
+    await type(label, '501');
+    expect(screen.getByLabelText(label)).toHaveProp('inputMode', inputMode);
+    expect(
+      screen.getByText(`Enter one whole number ${error}`)
+    ).toBeOnTheScreen();
+  }
 });
 
 it('redraws no other field on a keystroke or a GPS reading', async () => {

@@ -6,7 +6,12 @@ import type { TFunction } from 'i18next';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type CatalogueField, choicesOf, isCatalogueField } from '@psf/core';
+import {
+  type CatalogueField,
+  choicesOf,
+  isCatalogueField,
+  specOf,
+} from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -20,7 +25,7 @@ import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
 // Autocorrect would turn an unusual name into a common word.
 const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
 
-const typingAids = (
+const textInputProps = (
   t: TFunction
 ): Partial<Record<CatalogueField, TextInputProps>> => ({
   personServed: {
@@ -28,7 +33,6 @@ const typingAids = (
     placeholder: t('attempts.placeholder.personServed'),
   },
   spokeWith: NAME,
-  age: { inputMode: 'numeric' },
   features: { placeholder: t('attempts.placeholder.features') },
   vehicles: { placeholder: t('attempts.placeholder.vehicles') },
   description: {
@@ -37,6 +41,15 @@ const typingAids = (
   },
   notes: { multiline: true, placeholder: t('attempts.placeholder.notes') },
 });
+
+function inputPropsOf(field: string, t: TFunction): TextInputProps | undefined {
+  const spec = specOf(field);
+  if (spec.kind === 'number') {
+    // The number pad has no minus sign.
+    return { inputMode: spec.range.min < 0 ? 'text' : 'numeric' };
+  }
+  return isCatalogueField(field) ? textInputProps(t)[field] : undefined;
+}
 
 interface AnswerFieldProps {
   field: string;
@@ -92,7 +105,7 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
           value={value}
           onChangeText={onChange}
           autoComplete="off"
-          {...(isCatalogueField(field) && typingAids(t)[field])}
+          {...inputPropsOf(field, t)}
         />
       )}
       {recipient !== null && value === '' && (

@@ -3,7 +3,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
-import { distanceBetween, hasPoorFix } from '@psf/core';
+import { distanceBetween, hasLowAccuracy } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
@@ -27,8 +27,8 @@ const FIGURE = 'min-w-[45%] max-w-full grow';
 const isTrouble = (status: GpsStatus) => status === 'none' || status === 'poor';
 
 const useIsFar = () =>
-  useAttemptState(({ concerns }) =>
-    concerns.some(({ flag }) => flag === 'tooFar' || flag === 'approximatePin')
+  useAttemptState(({ warnings }) =>
+    warnings.some(({ flag }) => flag === 'tooFar' || flag === 'approximatePin')
   );
 
 function StatusMark({ status }: { status: GpsStatus }) {
@@ -69,7 +69,7 @@ function Figures() {
         <LabeledValue
           label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
           value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
-          tone={hasPoorFix({ fix }, plan) ? 'warning' : 'strong'}
+          tone={hasLowAccuracy({ fix }, plan) ? 'warning' : 'strong'}
         />
       </View>
       <View className={FIGURE}>
@@ -90,7 +90,7 @@ function Figures() {
 function Advice({ status }: { status: GpsStatus }) {
   const { t } = useTranslation();
   const { store } = useOpenAttempt();
-  const isAccepted = useAttemptState((state) => state.isPoorFixAccepted);
+  const isAccepted = useAttemptState((state) => state.isLowAccuracyAccepted);
   const isMocked = useAttemptState(({ draft }) => draft.fix?.isMocked);
   const isFar = useIsFar();
   const movedM = useAttemptState(({ gps, plan, isEdit }) =>
@@ -126,7 +126,7 @@ function Advice({ status }: { status: GpsStatus }) {
           label={t('attempts.gps.acceptPoor')}
           variant="outline"
           size="small"
-          onPress={store.acceptPoorFix}
+          onPress={store.acceptLowAccuracy}
         />
       )}
     </>

@@ -6,15 +6,15 @@ import { requirementSource } from '@/lib/attempts/wording';
 
 import { AnswerField } from './AnswerField';
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
-import { ConcernBanners } from './ConcernBanners';
+import { WarningBanners } from './WarningBanners';
 
 /** The fields that the rules require, each naming its rule, and the notes. */
 export function RuleFields() {
   const { t } = useTranslation();
   const { clientName } = useOpenAttempt();
   const fields = useAttemptState(({ plan }) => plan.fields);
-  const ownNotesHint = useAttemptState(({ draft, concerns }) => {
-    if (concerns.length > 0) return 'required';
+  const ownNotesHint = useAttemptState(({ draft, warnings }) => {
+    if (warnings.length > 0) return 'required';
     return hasOtherReason(draft) ? 'requiredForOther' : 'optional';
   });
 
@@ -38,7 +38,7 @@ export function RuleFields() {
       <AnswerField
         field="notes"
         hint={notes ? requiredBy(notes) : t(`attempts.${ownNotesHint}`)}
-        above={<ConcernBanners />}
+        above={<WarningBanners />}
       />
     </>
   );

@@ -12,7 +12,7 @@ import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { useAttemptState, useOpenAttempt } from './AttemptContext';
-import { ConcernBanners } from './ConcernBanners';
+import { WarningBanners } from './WarningBanners';
 
 /**
  * Whatever Save must ask first. One dialog serves each question in turn,
@@ -46,15 +46,15 @@ export function SaveQuestions() {
     `${distanceText(distanceBetween(fix, pin), pin.pinSource)}, ${accuracyText(fix.accuracyM)}`;
 
   function contentOf(asked: Question): ComponentProps<typeof Dialog> {
-    if (asked.about === 'concerns') {
+    if (asked.about === 'warnings') {
       return {
-        title: t('attempts.concern.title'),
-        message: t('attempts.concern.detail'),
-        children: <ConcernBanners />,
+        title: t('attempts.warning.title'),
+        message: t('attempts.warning.detail'),
+        children: <WarningBanners />,
         actions: [
           goBack,
           {
-            label: t('attempts.concern.confirm'),
+            label: t('attempts.warning.confirm'),
             onPress: () => void store.save({ isConfirmed: true }),
           },
         ],
@@ -74,7 +74,7 @@ export function SaveQuestions() {
           {
             label: t('attempts.poorFix.save'),
             onPress() {
-              store.acceptPoorFix();
+              store.acceptLowAccuracy();
               void store.save();
             },
           },

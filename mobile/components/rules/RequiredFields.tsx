@@ -33,7 +33,7 @@ export function RequiredFields({ control }: { control: Control<RuleValues> }) {
   const unanswerable = field.value.filter(
     (name) =>
       (target === 'any' || target === 'nonservice') &&
-      !specOf(name).suits.includes('nonservice')
+      !specOf(name).offeredFor.includes('nonservice')
   );
   return (
     <>

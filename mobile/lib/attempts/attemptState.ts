@@ -1,10 +1,10 @@
 import {
-  type Concern,
   type Draft,
   type FormPlan,
   type FormProblem,
-  findConcerns,
+  type RuleWarning,
   findProblems,
+  findWarnings,
 } from '@psf/core';
 
 import type { Gps } from './fixWatch';
@@ -19,7 +19,7 @@ export interface FormFacts {
   hasInput: boolean;
   isTimeIncomplete: boolean;
   isCameraDenied: boolean;
-  isPoorFixAccepted: boolean;
+  isLowAccuracyAccepted: boolean;
   /** The last write of the draft failed. */
   isDraftAtRisk: boolean;
   /** From the first blocked Save on, whatever is missing is highlighted. */
@@ -32,7 +32,7 @@ export interface FormFacts {
 export interface AttemptState extends FormFacts {
   gps: Gps;
   problems: FormProblem[];
-  concerns: Concern[];
+  warnings: RuleWarning[];
   /** The permission whose absence disables Save. */
   lacks: 'location' | 'camera' | null;
 }
@@ -41,9 +41,9 @@ export function review(facts: FormFacts, gps: Gps): AttemptState {
   const { draft, plan } = facts;
   const problems = findProblems(draft, plan, {
     now: Date.now(),
-    isPoorFixAllowed: gps.isWaitOver || facts.isPoorFixAccepted,
+    isLowAccuracyAllowed: gps.isWaitOver || facts.isLowAccuracyAccepted,
   });
-  if (facts.isTimeIncomplete) problems.push({ part: 'time', fault: 'missing' });
+  if (facts.isTimeIncomplete) problems.push({ part: 'time', code: 'missing' });
 
   const lacksLocation = gps.access === 'denied' && !facts.isEdit;
   const lacksCamera =
@@ -52,7 +52,7 @@ export function review(facts: FormFacts, gps: Gps): AttemptState {
     ...facts,
     gps,
     problems,
-    concerns: findConcerns(draft, plan),
+    warnings: findWarnings(draft, plan),
     lacks: lacksLocation ? 'location' : lacksCamera ? 'camera' : null,
   };
 }

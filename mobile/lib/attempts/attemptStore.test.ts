@@ -144,7 +144,7 @@ describe('Save', () => {
     form.standAt(0);
     await form.enter({ wallClock: '' });
     await form.store.save();
-    expect(form.state.problems).toEqual([{ part: 'time', fault: 'missing' }]);
+    expect(form.state.problems).toEqual([{ part: 'time', code: 'missing' }]);
     expect(form.saved).toBeUndefined();
   });
 
@@ -182,7 +182,7 @@ describe('an edit from across town', () => {
   it('notes low accuracy once, and needs no location', async () => {
     const form = await openPosted();
     form.standAt(0, 250);
-    form.store.acceptPoorFix();
+    form.store.acceptLowAccuracy();
     await form.store.save();
 
     const edit = await form.edit();

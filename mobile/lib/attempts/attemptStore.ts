@@ -5,7 +5,7 @@ import {
   type Fix,
   type PhoneFlag,
   buildAttempt,
-  hasPoorFix,
+  hasLowAccuracy,
   planForm,
   stampWithOffset,
 } from '@psf/core';
@@ -52,7 +52,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
     hasInput: opening.as === 'resumed',
     isTimeIncomplete: false,
     isCameraDenied: false,
-    isPoorFixAccepted: savedFlags.includes('lowAccuracy'),
+    isLowAccuracyAccepted: savedFlags.includes('lowAccuracy'),
     isDraftAtRisk: false,
     blockedSaves: 0,
     question: null,
@@ -68,7 +68,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
       // A fix that was accepted as poor is sought no further.
       limitM: Math.max(
         limitM(),
-        (facts.isPoorFixAccepted && facts.draft.fix?.accuracyM) || 0
+        (facts.isLowAccuracyAccepted && facts.draft.fix?.accuracyM) || 0
       ),
       door: ['manual', 'point'].includes(basis.pinSource) ? basis : null,
     }),
@@ -91,7 +91,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
     const next = review(facts, gps.current());
     state = {
       ...next,
-      concerns: replaceEqualDeep(state.concerns, next.concerns),
+      warnings: replaceEqualDeep(state.warnings, next.warnings),
     };
     listeners.forEach((listener) => listener());
   }
@@ -127,7 +127,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
   }
 
   async function save({ isConfirmed = false } = {}) {
-    const { draft, plan, problems, concerns, lacks } = review(
+    const { draft, plan, problems, warnings, lacks } = review(
       facts,
       gps.current()
     );
@@ -138,7 +138,7 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
       isEdit ||
       draft.fix === timeChosenFor ||
       draft.attemptedAt !== draft.createdAt;
-    const isPoor = hasPoorFix(draft, plan) && !facts.isPoorFixAccepted;
+    const isPoor = hasLowAccuracy(draft, plan) && !facts.isLowAccuracyAccepted;
     const hurdle = nextHurdle({
       problems,
       doubt: isFixSettled
@@ -146,9 +146,9 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
         : doubtFix(gps.current(), limitM(), Date.now()),
       poorAccuracyM: isPoor && draft.fix ? draft.fix.accuracyM : null,
       laterFixAt: isTimeSettled ? null : laterFixTime(draft),
-      concerns: isConfirmed
+      warnings: isConfirmed
         ? []
-        : concerns.filter(({ flag }) => !savedFlags.includes(flag)),
+        : warnings.filter(({ flag }) => !savedFlags.includes(flag)),
     });
     if (hurdle === null) await store();
     else if (hurdle !== 'blocked') update({ question: hurdle });
@@ -187,14 +187,14 @@ export function createAttemptStore(opening: Opening, devices: Devices) {
     },
 
     refreshFix() {
-      update({ question: null, isPoorFixAccepted: false });
+      update({ question: null, isLowAccuracyAccepted: false });
       gps.refresh();
     },
     chooseFix(fix: Fix) {
       chosenFix = fix;
       gps.hold(fix);
     },
-    acceptPoorFix: () => update({ isPoorFixAccepted: true }),
+    acceptLowAccuracy: () => update({ isLowAccuracyAccepted: true }),
     chooseTime(attemptedAt: string) {
       timeChosenFor = facts.draft.fix;
       void changeDraft({ attemptedAt });

@@ -65,10 +65,10 @@ describe('the fix', () => {
 });
 
 describe.each([
-  ['accepted', (form) => form.store.acceptPoorFix(), 0],
+  ['accepted', (form) => form.store.acceptLowAccuracy(), 0],
   [
     'accepted before a photo',
-    (form) => (form.store.acceptPoorFix(), form.shoot()),
+    (form) => (form.store.acceptLowAccuracy(), form.shoot()),
     0,
   ],
   ['left for 30 s', () => pass(30), 0],
@@ -208,7 +208,7 @@ describe('waiting', () => {
     expect(form.state).toMatchObject({ blockedSaves: 2, question: null });
 
     pass(30);
-    form.store.acceptPoorFix();
+    form.store.acceptLowAccuracy();
     await form.store.save();
     expect(form.saved).toMatchObject({
       notes: 'lowAccuracy',

@@ -1,4 +1,4 @@
-import { hasPoorFix } from '@psf/core';
+import { hasLowAccuracy } from '@psf/core';
 
 import type { AttemptState } from './attemptState';
 
@@ -16,6 +16,6 @@ export function gpsStatusOf(state: AttemptState): GpsStatus {
   if (state.isEdit) return 'recorded';
   if (!draft.fix) return gps.isWaitOver ? 'none' : 'searching';
   if (gps.mode === 'refreshing') return 'refreshing';
-  if (hasPoorFix(draft, plan)) return gps.isWaitOver ? 'poor' : 'improving';
+  if (hasLowAccuracy(draft, plan)) return gps.isWaitOver ? 'poor' : 'improving';
   return gps.mode === 'held' ? 'recorded' : 'good';
 }

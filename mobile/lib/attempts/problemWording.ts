@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { type Concern, type FormProblem, OLDEST_AGE } from '@psf/core';
+import type { FormProblem, NumberRange, RuleWarning } from '@psf/core';
 
 import { weekdayName } from '@/lib/jobs/jobText';
 
@@ -14,26 +14,32 @@ import {
 
 const MOST_NAMED = 3;
 
+const rangeText = ({ min, max, example }: NumberRange) =>
+  min === 0
+    ? t('attempts.error.numberUpTo', { max, example })
+    : t('attempts.error.numberBetween', { min, max, example });
+
 /** The line under a field. */
 function errorText(problem: FormProblem): string {
   switch (problem.part) {
     case 'fix':
-      return t(`attempts.error.fix.${problem.fault}`);
+      return t(`attempts.error.fix.${problem.code}`);
     case 'time':
-      return t(`attempts.error.time.${problem.fault}`);
+      return t(`attempts.error.time.${problem.code}`);
     case 'photos':
       return t('attempts.error.photos', { count: problem.count });
     case 'answer':
-      return problem.fault === 'tooLong'
+      if (problem.code === 'outOfRange') return rangeText(problem.range);
+      return problem.code === 'tooLong'
         ? t('attempts.error.tooLong', { count: problem.excess })
-        : t(`attempts.error.answer.${problem.fault}`, { oldest: OLDEST_AGE });
+        : t(`attempts.error.answer.${problem.code}`);
     default:
       return t(`attempts.error.${problem.part}`);
   }
 }
 
-const isBlank = ({ fault }: FormProblem) =>
-  fault === 'missing' || fault === 'unexplained' || fault === 'imprecise';
+const isBlank = ({ code }: FormProblem) =>
+  code === 'missing' || code === 'unexplained' || code === 'imprecise';
 
 /** A wrong entry is pointed out at once; a blank one only after Save. */
 export function errorAt(state: AttemptState, place: Place) {
@@ -47,7 +53,7 @@ function shortName(problem: FormProblem): string {
   if (problem.part === 'photos') {
     return t('attempts.needed.photos', { count: problem.count });
   }
-  const name = problem.fault === 'imprecise' ? 'betterFix' : problem.part;
+  const name = problem.code === 'imprecise' ? 'betterFix' : problem.part;
   return t(`attempts.needed.${name}`);
 }
 
@@ -67,28 +73,28 @@ export function missingLine(
 }
 
 /** What the attempt does, and the rule that it breaks. */
-export function concernText(
-  { flag, found, limit }: Concern,
+export function warningText(
+  { flag, actual, limit }: RuleWarning,
   clientName?: string
 ) {
   const source = requirementSource(limit, clientName);
   switch (flag) {
     case 'noServiceDay':
       return {
-        title: t('attempts.concern.day', {
-          day: weekdayName(found),
+        title: t('attempts.warning.day', {
+          day: weekdayName(actual),
         }),
-        detail: t('attempts.concern.dayRule', { source }),
+        detail: t('attempts.warning.dayRule', { source }),
       };
     case 'underAge':
       return {
-        title: t('attempts.concern.age', { age: found }),
-        detail: t('attempts.concern.ageRule', { source, age: limit.value }),
+        title: t('attempts.warning.age', { age: actual }),
+        detail: t('attempts.warning.ageRule', { source, age: limit.value }),
       };
     default:
       return {
-        title: distanceText(found, flag === 'tooFar' ? undefined : 'zip'),
-        detail: t(`attempts.concern.${flag}Rule`, {
+        title: distanceText(actual, flag === 'tooFar' ? undefined : 'zip'),
+        detail: t(`attempts.warning.${flag}Rule`, {
           source,
           limit: lengthText(limit.value),
         }),

@@ -1,4 +1,4 @@
-import type { Concern, FormProblem } from '@psf/core';
+import type { FormProblem, RuleWarning } from '@psf/core';
 
 import type { FixDoubt } from './fixTracker';
 
@@ -7,7 +7,7 @@ export type Question =
   | ({ about: 'whichFix' } & FixDoubt)
   | { about: 'lowAccuracy'; accuracyM: number }
   | { about: 'whichTime'; fixAt: string }
-  | { about: 'concerns'; concerns: Concern[] };
+  | { about: 'warnings'; warnings: RuleWarning[] };
 
 /** What the server has yet to put right or agree to. */
 interface Unsettled {
@@ -15,7 +15,7 @@ interface Unsettled {
   doubt: FixDoubt | null;
   poorAccuracyM: number | null;
   laterFixAt: string | null;
-  concerns: Concern[];
+  warnings: RuleWarning[];
 }
 
 /** The next thing between the server and a saved attempt, if any. */
@@ -24,16 +24,16 @@ export function nextHurdle({
   doubt,
   poorAccuracyM,
   laterFixAt,
-  concerns,
+  warnings,
 }: Unsettled): Question | 'blocked' | null {
   // A fix from the car may be all that makes the attempt too far, so the fix
   // and its time are settled before a note is demanded.
-  if (problems.some(({ fault }) => fault !== 'unexplained')) return 'blocked';
+  if (problems.some(({ code }) => code !== 'unexplained')) return 'blocked';
   if (doubt) return { about: 'whichFix', ...doubt };
   if (poorAccuracyM !== null) {
     return { about: 'lowAccuracy', accuracyM: poorAccuracyM };
   }
   if (laterFixAt) return { about: 'whichTime', fixAt: laterFixAt };
   if (problems.length > 0) return 'blocked';
-  return concerns.length > 0 ? { about: 'concerns', concerns } : null;
+  return warnings.length > 0 ? { about: 'warnings', warnings } : null;
 }

@@ -59,11 +59,13 @@ export default {
     },
     tooLong_one: '1 character too long',
     tooLong_other: '{{count}} characters too long',
+    numberUpTo: 'Enter one whole number up to {{max}}, such as {{example}}',
+    numberBetween:
+      'Enter one whole number from {{min}} to {{max}}, such as {{example}}',
     answer: {
       missing: 'Required',
       unexplained: 'Write a note that explains the warning above',
-      notAnAge: 'Enter one whole number up to {{oldest}}, such as 35',
-      unstorable: 'Holds a broken character. Type it again',
+      invalidText: 'Holds a broken character. Type it again',
     },
   },
   gps: {
@@ -143,7 +145,7 @@ export default {
     shotFailed: 'The photo was not kept',
     shotFailedDetail: 'Try again. If it goes on, free some space.',
   },
-  concern: {
+  warning: {
     tooFarRule: 'The limit set by {{source}} is {{limit}}.',
     approximatePinRule:
       'The limit set by {{source}} is {{limit}}, but this job’s pin is not the exact address.',

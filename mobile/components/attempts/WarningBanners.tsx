@@ -1,0 +1,16 @@
+import { Banner } from '@/components/ui/Banner';
+import { warningText } from '@/lib/attempts/problemWording';
+
+import { useAttemptState, useOpenAttempt } from './AttemptContext';
+
+/** Each rule that the attempt breaks as it stands. */
+export function WarningBanners() {
+  const { clientName } = useOpenAttempt();
+  const warnings = useAttemptState((state) => state.warnings);
+  return warnings.map((warning) => (
+    <Banner
+      key={warning.flag}
+      {...warningText(warning, clientName)}
+    />
+  ));
+}
