@@ -19,12 +19,12 @@ import { Notice } from '@/components/ui/Notice';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
 import { RuntimeProvider } from '@/contexts/RuntimeContext';
-import type { AuthController } from '@/lib/auth/authController';
-import { createRuntime } from '@/lib/runtime';
+import { type Runtime, getRuntime } from '@/lib/runtime';
 import { crashLog } from '@/lib/services/crashLog/crashLog';
 import { keepListsDrawing } from '@/lib/services/startup/listScheduling';
 import { installOfflineShell } from '@/lib/services/startup/offlineShell';
 import { claimInstance } from '@/lib/services/startup/soleInstance';
+import { thisDevice } from '@/lib/thisDevice';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -37,19 +37,19 @@ const INTER = {
 
 void SplashScreen.preventAutoHideAsync();
 
-let launching: Promise<AuthController> | undefined;
+let launching: Promise<Runtime> | undefined;
 
 async function launch(onOtherTab: () => void) {
   installOfflineShell();
   keepListsDrawing();
   await claimInstance(onOtherTab);
-  const auth = createRuntime();
-  await auth.start();
-  return auth;
+  const runtime = getRuntime(thisDevice);
+  await runtime.started;
+  return runtime;
 }
 
 function useLaunch() {
-  const [state, setState] = useState<AuthController | 'otherTab' | 'failed'>();
+  const [state, setState] = useState<Runtime | 'otherTab' | 'failed'>();
   useEffect(() => {
     // Android can mount the app again in a process that is still running.
     launching ??= launch(() => setState('otherTab'));
@@ -100,7 +100,7 @@ export default function App() {
     >
       <SafeAreaProvider>
         <KeyboardProvider>
-          <RuntimeProvider auth={launched}>
+          <RuntimeProvider runtime={launched}>
             <StatusBar style="auto" />
             <ErrorBoundary
               onError={(error) => crashLog.reportError(error)}

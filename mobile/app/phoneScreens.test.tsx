@@ -31,7 +31,7 @@ afterAll(() => jest.useRealTimers());
 
 async function show(job, view = <RootNavigator />) {
   const phone = await signedInPhone({ jobs: [job] });
-  render(<RuntimeProvider auth={phone.auth}>{view}</RuntimeProvider>);
+  render(<RuntimeProvider runtime={phone.runtime}>{view}</RuntimeProvider>);
   return phone;
 }
 

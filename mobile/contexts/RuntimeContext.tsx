@@ -9,35 +9,37 @@ import {
 
 import { QueryClientProvider } from '@tanstack/react-query';
 
-import type { AuthController } from '@/lib/auth/authController';
+import type { Runtime } from '@/lib/runtime';
 import { connectQueryManagers } from '@/lib/services/network/queryManagers';
 import { createQueryClient } from '@/lib/storage/queryClient';
 
-const RuntimeContext = createContext<AuthController | null>(null);
+const RuntimeContext = createContext<Runtime | null>(null);
 
 interface RuntimeProviderProps {
-  auth: AuthController;
+  runtime: Runtime;
   children: ReactNode;
 }
 
 /** Provides the runtime, and the query client of whoever is signed in. */
-export function RuntimeProvider({ auth, children }: RuntimeProviderProps) {
-  const [nobodysClient] = useState(createQueryClient);
+export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
+  const { auth, device } = runtime;
+  const [signedOutClient] = useState(createQueryClient);
   const { subscribe, get } = auth.session;
   const session = useSyncExternalStore(subscribe, get);
-  const client = session?.userStore.queryClient ?? nobodysClient;
+  const client = session?.userStore.queryClient ?? signedOutClient;
   // A layout effect runs before any screen's query starts.
-  useLayoutEffect(() => connectQueryManagers(auth.device.connectivity), [auth]);
+  useLayoutEffect(() => connectQueryManagers(device), [device]);
   return (
-    <RuntimeContext value={auth}>
+    <RuntimeContext value={runtime}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>
     </RuntimeContext>
   );
 }
 
-export function useAuthController() {
-  const auth = useContext(RuntimeContext);
-  if (!auth)
-    throw new Error('useAuthController needs a RuntimeProvider above it');
-  return auth;
+export function useRuntime() {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime needs a RuntimeProvider above it');
+  return runtime;
 }
+
+export const useAuthController = () => useRuntime().auth;

@@ -1,84 +1,159 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { SERVER } from '@/testing/fixtures';
-// Written by that release's own code. It must never be edited or made again.
-import released from '@/testing/released/storage-1.0.0.json';
-import { startPhone } from '@/testing/testPhone';
+import { buildAttempt } from '@psf/core';
+
+import { SERVER, aPhoto } from '@/testing/fixtures';
+// Each was written by that release's own code, and is never edited or made again.
+import storage100 from '@/testing/released/storage-1.0.0.json';
+import storage110 from '@/testing/released/storage-1.1.0.json';
+import { settle, startPhone } from '@/testing/testPhone';
 
 import { hashPassword } from './auth/hashPassword';
 
 let phone;
 
-async function openReleasedPhone(keyValue = released.keyValue) {
+async function reopenOffline() {
+  await phone.relaunch();
+  await phone.signIn();
+  await phone.auth.skipSync();
+  await settle();
+}
+
+async function openPhoneWith(storage) {
   phone = await startPhone();
-  phone.device.stretch = hashPassword;
-  for (const [name, values] of Object.entries({ ...released, keyValue })) {
+  phone.device.hashPassword = hashPassword;
+  for (const [name, values] of Object.entries(storage)) {
     for (const entry of Object.entries(values)) {
       phone.device[name].values.set(...entry);
     }
   }
   await phone.setOffline();
-  await phone.relaunch();
-  await phone.signIn();
-  await phone.auth.skipSync();
+  await reopenOffline();
 }
 
-const storedRecords = Object.entries(released.keyValue)
-  .filter(([key]) => key.startsWith('outbox/'))
-  .map(([, text]) => JSON.parse(text).value);
-const [draft, unsent] = ['draft', 'unsent'].map((wanted) =>
-  storedRecords.find(({ stage }) => stage === wanted)
-);
+const recordsIn = ({ keyValue }, wanted) =>
+  Object.entries(keyValue)
+    .filter(([key]) => key.startsWith('outbox/'))
+    .map(([, text]) => JSON.parse(text).value)
+    .filter(({ stage }) => stage === wanted);
 
-beforeEach(() => openReleasedPhone());
+function downloadIn({ keyValue }, name) {
+  const key = Object.keys(keyValue).find((it) => it.includes(`/${name}#`));
+  return JSON.parse(keyValue[key]).clientState.queries[0].state.data;
+}
 
-it('opens offline with the same password, downloads and settings', () => {
-  const { settings, caseload, history, jobs } = phone.userStore;
-  expect(phone.state).toMatchObject({ phase: 'ready', user: SERVER });
-  expect(settings.get()).toMatchObject({
-    downloadAttemptHistory: true,
-    lastSyncAt: expect.stringMatching(/^2027-/),
-  });
-  expect(jobs.view.get()).toEqual([{ ...unsent.job, attemptCount: 2 }]);
-  expect(caseload.get().rules.items).toMatchObject([{ minPhotos: 1 }]);
-  expect(history.get().items).toMatchObject([{ nonServiceReason: 'noAnswer' }]);
-  expect(phone.device.crashLog.errors).toEqual([]);
-});
-
-it('has every attempt and the draft, with their photos', () => {
-  expect(phone.outbox.snapshot()).toMatchObject({
-    attempts: [
-      { syncState: 'synced', content: null },
-      { syncState: 'synced', receipt: { nonServiceReason: 'vacant' } },
-      { syncState: 'pending', isLocked: false, content: unsent.content },
-    ],
-    drafts: [draft.content.form],
-    unreadableCount: 0,
-  });
-  expect([...phone.device.files.values.keys()]).toEqual(
-    Object.keys(released.files)
-  );
-});
-
-it.each([
-  ['its record', released.keyValue],
-  [
-    'its recovery copy alone',
-    Object.fromEntries(
-      Object.entries(released.keyValue).filter(
-        ([key]) => !key.endsWith(unsent.id)
-      )
-    ),
-  ],
-])('sends the unsent attempt whole, from %s', async (_, keyValue) => {
-  await openReleasedPhone(keyValue);
+async function reconnect(storage) {
   const { data } = phone.backend;
-  const { token } = JSON.parse(released.secrets.session).value;
-  data.tokens.set(token, SERVER.id);
-  data.putJob(unsent.job);
+  data.tokens.set(JSON.parse(storage.secrets.session).value.token, SERVER.id);
+  for (const job of phone.userStore.jobs.view.get()) data.putJob(job);
   await phone.setOffline(false);
+  return data;
+}
 
-  const { form, body } = unsent.content;
-  expect([...data.attempts.values()]).toMatchObject([body]);
-  expect([...data.photos.values()]).toMatchObject(form.photos);
+describe.each([
+  ['1.0.0', storage100],
+  ['1.1.0', storage110],
+])('storage that %s wrote', (_, storage) => {
+  const unsent = recordsIn(storage, 'unsent');
+  beforeEach(() => openPhoneWith(storage));
+
+  it('opens offline with the same password, downloads and settings', () => {
+    const { settings, caseload, history } = phone.userStore;
+    expect(phone.state).toMatchObject({ phase: 'ready', user: SERVER });
+    expect(settings.get()).toMatchObject({
+      downloadAttemptHistory: true,
+      lastSyncAt: expect.stringMatching(/^2027-/),
+    });
+    expect(caseload.get()).toMatchObject(downloadIn(storage, 'caseload'));
+    expect(history.get()).toEqual(downloadIn(storage, 'history'));
+    expect(phone.device.crashLog.errors).toEqual([]);
+  });
+
+  it('shows the receipt that came after the last download', () => {
+    const { jobId, job, receipt } = recordsIn(storage, 'synced')[1];
+    expect([job.attemptCount, receipt.job.attemptCount]).toEqual([1, 2]);
+    expect(phone.userStore.jobs.find(jobId)).toEqual({
+      ...job,
+      ...receipt.job,
+      version: 2,
+    });
+  });
+
+  it('has every attempt, draft and photo, also at the next launch', async () => {
+    const saved = [...recordsIn(storage, 'synced'), ...unsent];
+    const snapshot = phone.outbox.snapshot();
+    expect(snapshot).toMatchObject({
+      attempts: saved.map(({ stage, sequence, sentPhotoIds, ...record }) => {
+        const { rejection: failure, ...attempt } = record;
+        const unsentState = failure ? 'failed' : 'pending';
+        const syncState = stage === 'synced' ? stage : unsentState;
+        return { ...attempt, failure, syncState };
+      }),
+      drafts: recordsIn(storage, 'draft').map(({ content }) => content.form),
+      unreadableCount: 0,
+    });
+    await reopenOffline();
+    expect(phone.outbox.snapshot()).toEqual(snapshot);
+    expect([...phone.device.files.values.keys()]).toEqual(
+      Object.keys(storage.files)
+    );
+  });
+
+  it.each([
+    ['their records', () => true],
+    ['their recovery copies alone', (key) => !key.startsWith('outbox/')],
+  ])('sends the unsent attempts whole, from %s', async (_, isKept) => {
+    const entries = Object.entries(storage.keyValue);
+    const keyValue = Object.fromEntries(entries.filter(([key]) => isKept(key)));
+    await openPhoneWith({ ...storage, keyValue });
+    const { attempts, photos } = await reconnect(storage);
+
+    for (const { id, content, rejection } of unsent) {
+      if (rejection) await phone.outbox.retry(id).then(settle);
+      expect(attempts.get(id)).toMatchObject(content.body);
+      for (const photo of content.form.photos) {
+        expect(photos.get(photo.id)).toMatchObject(photo);
+      }
+    }
+    expect(attempts.size).toBe(unsent.length);
+  });
+});
+
+describe("forms from 1.1.0, under rules with a coordinator's own question", () => {
+  const GATE = 'Gate code (if any)?';
+  beforeEach(() => openPhoneWith(storage110));
+
+  it('lets the queued attempt be edited, and changes nothing else', async () => {
+    const { id, content } = recordsIn(storage110, 'unsent').at(-1);
+    const form = await phone.outbox.beginEdit(id);
+    const answers = form.answers.map((answer) =>
+      answer.field === 'notes' ? { ...answer, value: 'Works days.' } : answer
+    );
+    const edited = { ...form, answers };
+    await phone.outbox.save(edited, buildAttempt(edited));
+    const { attempts } = await reconnect(storage110);
+    expect(attempts.get(id)).toMatchObject({
+      ...content.body,
+      notes: 'Works days.',
+    });
+    expect(content.body.details).toContainEqual({
+      field: GATE,
+      value: '#4412',
+    });
+  });
+
+  it('lets the draft be finished and sent', async () => {
+    const [draft] = phone.outbox.snapshot().drafts;
+    const photos = [...draft.photos, await aPhoto(phone.outbox)];
+    const form = { ...draft, photos };
+    await phone.outbox.save(form, buildAttempt(form));
+    const { attempts } = await reconnect(storage110);
+    expect(attempts.get(draft.id)).toMatchObject({
+      outcome: 'posted',
+      notes: 'Taped to the',
+      details: [{ field: GATE, value: '#90' }],
+      photoIds: photos.map(({ id }) => id),
+      basis: draft.basis,
+    });
+  });
 });

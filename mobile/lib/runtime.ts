@@ -1,30 +1,46 @@
-import { AppState } from 'react-native';
-
-import { createHttpTransport } from './api/httpTransport';
 import { AuthController } from './auth/authController';
-import { hashPassword } from './auth/hashPassword';
-import { systemClock } from './services/clock/systemClock';
-import { apiUrl } from './services/config/apiUrl';
-import { crashLog } from './services/crashLog/crashLog';
-import { fileStore } from './services/files/fileStore';
-import { randomId } from './services/ids/randomId';
-import { keyValue } from './services/keyValue/keyValue';
-import { connectivity } from './services/network/connectivity';
-import { secretStore } from './services/secrets/secretStore';
+import type { Device } from './device';
+import { UserStore } from './session/userStore';
 
-/** The auth on this device's own services. An app makes only one. */
-export function createRuntime() {
-  const auth = new AuthController({
-    clock: systemClock,
-    keyValue,
-    files: fileStore,
-    secrets: secretStore,
-    connectivity,
-    crashLog,
-    transport: createHttpTransport(apiUrl),
-    randomId,
-    stretch: hashPassword,
+/** Everything that works without a screen: sign-in, the outbox and downloads. */
+export interface Runtime {
+  device: Device;
+  auth: AuthController;
+  /** Resolves when the stored session has been read. */
+  started: Promise<void>;
+}
+
+function createRuntime(device: Device): Runtime {
+  const uploader = () => auth.activeSession?.uploader;
+
+  const userStores = new Map<string, UserStore>();
+  function userStoreOf(userId: string) {
+    const userStore =
+      userStores.get(userId) ??
+      new UserStore(device, userId, () => void uploader()?.run());
+    userStores.set(userId, userStore);
+    return userStore;
+  }
+  const auth: AuthController = new AuthController(device, userStoreOf);
+
+  device.connectivity.onChange(() => {
+    if (!device.connectivity.isOffline()) void uploader()?.restart();
   });
-  AppState.addEventListener('change', auth.noteActivity);
-  return auth;
+  device.appActivity.onChange((isActive) => {
+    auth.recordActivity();
+    if (isActive) void uploader()?.resume();
+  });
+  return { device, auth, started: auth.start() };
+}
+
+const runtimes = new WeakMap<Device, Runtime>();
+
+/**
+ * The screens and a background task get the same runtime, whichever asks first,
+ * because two outboxes over the same storage would overwrite each other.
+ */
+export function getRuntime(device: Device) {
+  const runtime = runtimes.get(device) ?? createRuntime(device);
+  runtimes.set(device, runtime);
+  return runtime;
 }

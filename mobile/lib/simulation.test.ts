@@ -10,8 +10,8 @@ import {
 
 import { startTestBackend } from '../../backend/testing';
 import { AttemptQueue } from './outbox/attemptQueue';
+import { AttemptUpload } from './outbox/attemptUpload';
 import { photoIdsOf } from './outbox/records';
-import { Delivery } from './outbox/sendAttempt';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
@@ -59,24 +59,25 @@ describe('with a fault planted in the outbox', () => {
   it('catches deleting files early', async () => {
     const { lock } = AttemptQueue.prototype;
     vi.spyOn(AttemptQueue.prototype, 'lock').mockImplementation(
-      async function (record) {
-        const { device, names } = this.ledger;
-        for (const id of photoIdsOf(record)) {
-          await device.files.remove(names.photoFile(id));
+      async function (id) {
+        const { device, names, records } = this.storage;
+        for (const photoId of photoIdsOf(records.get(id))) {
+          await device.files.remove(names.photoFile(photoId));
         }
-        return lock.call(this, record);
+        return lock.call(this, id);
       }
     );
     expect(await violation()).toMatch(/^Invariant 3: a photo was deleted/);
   });
 
   it('catches trusting an HTML 200', async () => {
-    const { run } = Delivery.prototype;
-    vi.spyOn(Delivery.prototype, 'run').mockImplementation(function (...args) {
+    const { run } = AttemptUpload.prototype;
+    vi.spyOn(AttemptUpload.prototype, 'run').mockImplementation(function (
+      ...args
+    ) {
       return run.apply(this, args).catch((error) => {
         if (error.status !== 200 || this.step !== 'attempt') throw error;
-        const job = { status: 'open', attemptCount: 1 };
-        return this.queue.confirm(this.record, { job });
+        return this.queue.confirm(this.record.id, null);
       });
     });
     expect(await violation()).toMatch(/^Invariant 3: synced, but not/);
@@ -84,8 +85,8 @@ describe('with a fault planted in the outbox', () => {
 
   it('catches editing after a lost reply', async () => {
     vi.spyOn(AttemptQueue.prototype, 'lock').mockImplementation(
-      async function (record) {
-        return this.stillAs(record) !== null;
+      async function (id) {
+        return this.preview(id, { type: 'postStarted' }) !== null;
       }
     );
     expect(await violation()).toMatch(/^Invariant 2/);

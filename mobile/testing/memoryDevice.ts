@@ -66,6 +66,19 @@ function switchableConnectivity(isOffline = false) {
   };
 }
 
+function switchableActivity() {
+  const listeners = new Set<(isActive: boolean) => void>();
+  return {
+    onChange(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setActive(isActive: boolean) {
+      for (const listener of [...listeners]) listener(isActive);
+    },
+  };
+}
+
 function recordingCrashLog() {
   const log = {
     userId: null,
@@ -113,7 +126,8 @@ export const memoryDevice = (clock, transport) => ({
   secrets: memoryStore(),
   files: memoryFiles(),
   connectivity: switchableConnectivity(),
+  appActivity: switchableActivity(),
   crashLog: recordingCrashLog(),
   randomId: testId,
-  stretch: async (password, salt) => hashOfUri(salt + password),
+  hashPassword: async (password, salt) => hashOfUri(salt + password),
 });

@@ -1,5 +1,5 @@
 import { FakeBackend } from '@/lib/api/fake/fakeBackend';
-import { AuthController } from '@/lib/auth/authController';
+import { getRuntime } from '@/lib/runtime';
 
 import {
   CLIENT,
@@ -41,7 +41,10 @@ export async function startPhone(office = {}) {
     clock,
     backend,
     device,
-    auth: new AuthController(device),
+    runtime: getRuntime(device),
+    get auth() {
+      return phone.runtime.auth;
+    },
     get state() {
       return phone.auth.state.get();
     },
@@ -84,12 +87,11 @@ export async function startPhone(office = {}) {
     /** Closes the app and opens it again on the same storage. */
     async relaunch() {
       phone.session?.end();
-      phone.auth = new AuthController(device);
-      await phone.auth.start();
+      phone.runtime = getRuntime({ ...device });
       await settle();
     },
   };
-  await phone.auth.start();
+  await phone.runtime.started;
   return phone;
 }
 

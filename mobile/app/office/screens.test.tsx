@@ -38,7 +38,7 @@ async function open(name, params, office = {}) {
   queryClient.setQueryDefaults(['office'], { gcTime: Infinity });
   navigation = createNavigationContainerRef();
   render(
-    <RuntimeProvider auth={phone.auth}>
+    <RuntimeProvider runtime={phone.runtime}>
       <NavigationContainer
         ref={navigation}
         initialState={{ routes: [{ name: 'JobList' }, { name, params }] }}

@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { DUE_TONES, addressText, dueText, urgencyOf } from '@/lib/jobs/jobText';
-import type { PhoneJob } from '@/lib/sync/jobList';
+import type { PhoneJob } from '@/lib/session/jobList';
 
 import { StatusTag } from './StatusTag';
 

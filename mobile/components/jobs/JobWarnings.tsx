@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { requirementSource } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/jobs/jobText';
 import { noServiceRequirementOn } from '@/lib/jobs/summarizeRules';
-import type { PhoneJob } from '@/lib/sync/jobList';
+import type { PhoneJob } from '@/lib/session/jobList';
 
 interface JobWarningsProps {
   job: PhoneJob;

@@ -21,6 +21,7 @@ import {
   download,
   healthSchema,
   page,
+  receiptFor,
   record,
 } from './replies';
 import type { Transport, WireRequest } from './transport';
@@ -33,8 +34,8 @@ const MINE = { assigned: 'me' };
 export interface Caller {
   token(): string | null;
   now(): number;
-  /** Wraps every call, so that a session can watch and cut off its replies. */
-  supervise?<Value>(call: () => Promise<Value>): Promise<Value>;
+  /** Wraps every call, so that a session can act on a 401 or drop a late reply. */
+  wrapCall?<Value>(call: () => Promise<Value>): Promise<Value>;
 }
 
 type Extras = Partial<Omit<WireRequest, 'method' | 'path'>>;
@@ -67,7 +68,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
           // The transport's error holds the token, so it goes no further.
           throw new ApiError('unavailable');
         });
-    return caller.supervise?.(exchange) ?? exchange();
+    return caller.wrapCall?.(exchange) ?? exchange();
   }
 
   const post = <Value>(path: string, schema: Schema<Value>, body: object) =>
@@ -127,7 +128,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
       });
     },
     uploadAttempt: (body) =>
-      call('POST', '/attempts', record(attemptReceiptSchema, { id: body.id }), {
+      call('POST', '/attempts', receiptFor(body.id, attemptReceiptSchema), {
         body,
         headers: { 'X-Sent-At': new Date(caller.now()).toISOString() },
       }),

@@ -9,7 +9,7 @@ import type { Download } from './types';
 /** Turns a reply into its value, or throws the `ApiError` that it stands for. */
 export type Reader<Value> = (reply: WireReply) => Value;
 
-const PASSING_STATUSES = [408, 429];
+const TEMPORARY_STATUSES = [408, 429];
 
 export const healthSchema = object({
   service: string().oneOf(['process-server-field']).required(),
@@ -22,7 +22,7 @@ const fits = <Value>(schema: Schema<Value>, value: unknown): value is Value =>
 /** Only the API's own JSON can refuse a request or end a session. */
 function failureOf({ status, body }: WireReply) {
   const problem = status >= 400 && fits(problemSchema, body) ? body : null;
-  if (!problem || status >= 500 || PASSING_STATUSES.includes(status)) {
+  if (!problem || status >= 500 || TEMPORARY_STATUSES.includes(status)) {
     return new ApiError('unavailable', status, problem);
   }
   const kind = status === 401 ? 'unauthorized' : 'refused';
@@ -45,6 +45,17 @@ export const record =
       return body;
     }
     throw failureOf(reply);
+  };
+
+/**
+ * The echoed id alone confirms an upload, so that no later backend can make a
+ * delivered attempt look lost. Gives null for a receipt that it cannot read.
+ */
+export const receiptFor =
+  <Value>(id: string, schema: Schema<Value>): Reader<Value | null> =>
+  (reply) => {
+    const body: unknown = record(object({ id: string() }), { id })(reply);
+    return fits(schema, body) ? body : null;
   };
 
 /**

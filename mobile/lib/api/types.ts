@@ -27,13 +27,13 @@ import type {
 
 import type { UploadPart } from '@/lib/services/types';
 
-export interface Tagged<Item> {
+export interface ListWithEtag<Item> {
   items: Item[];
   etag: string | null;
 }
 
 /** Null means unchanged since the `etag` that was sent. */
-export type Download<Item> = Tagged<Item> | null;
+export type Download<Item> = ListWithEtag<Item> | null;
 
 export interface JobSearch {
   status?: JobStatus;
@@ -58,7 +58,8 @@ export interface FieldApi {
   downloadRules(etag: string | null): Promise<Download<Rule>>;
   downloadHistory(etag: string | null): Promise<Download<Attempt>>;
   uploadPhoto(photo: PhotoInput, file: UploadPart): Promise<PhotoReceipt>;
-  uploadAttempt(attempt: AttemptInput): Promise<AttemptReceipt>;
+  /** Null means that it was stored, but this release cannot read the receipt. */
+  uploadAttempt(attempt: AttemptInput): Promise<AttemptReceipt | null>;
   listJobAttempts(jobId: string): Promise<Attempt[]>;
   listJobPhotos(jobId: string): Promise<Photo[]>;
   imageRequest(path: string): ImageRequest;

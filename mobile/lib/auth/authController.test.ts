@@ -186,8 +186,8 @@ describe('with work on the phone', () => {
 describe('after a change to their own profile', () => {
   const renamed = { ...SERVER, name: 'Dana Cruz', email: 'cruz@example.com' };
   beforeEach(() => {
-    phone.auth.noteProfile(backend.data.putUser(renamed));
-    phone.auth.noteProfile(OTHER_SERVER);
+    phone.auth.updateOwnProfile(backend.data.putUser(renamed));
+    phone.auth.updateOwnProfile(OTHER_SERVER);
   });
 
   it('a user is shown by it, and skips with the new email', async () => {
@@ -247,7 +247,7 @@ it('renews the token and the verifier with the password', async () => {
 it('syncs while the verifier is made, and stores no password', async () => {
   phone = await startPhone({ jobs: [job] });
   const gate = {};
-  phone.device.stretch = (...args) =>
+  phone.device.hashPassword = (...args) =>
     new Promise((open) => (gate.open = open)).then(() => hashPassword(...args));
   const signingIn = phone.signIn();
   await settle();

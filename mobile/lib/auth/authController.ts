@@ -6,67 +6,67 @@ import type {
 } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
-import type { Device } from '@/lib/outbox/types';
+import type { Device } from '@/lib/device';
+import { Session, apiForToken } from '@/lib/session/session';
+import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
 
 import { type AuthState, SIGNED_OUT, signInErrorOf } from './authState';
 import { OfflineCredentials } from './offlineCredentials';
-import { Session, apiWith } from './session';
-import { type Entry, cachedEntry, typedEntry } from './signInMethod';
-import { UserStore } from './userStore';
+import { type SignInMethod, byCachedSession, byPassword } from './signInMethod';
 
-/** Signs users in and out, and gives each session its outbox and its sync. */
+/** Signs users in and out, and decides when to offer the skip dialog. */
 export class AuthController {
-  readonly device: Device;
   readonly state = new Observable(SIGNED_OUT);
   /** An ended session stays here, inert, for screens that are still closing. */
   readonly session = new Observable<Session | null>(null);
-  private readonly offlineCredentials: OfflineCredentials;
-  /** Kept for good: two outboxes over the same records would corrupt them. */
-  private readonly userStores = new Map<string, UserStore>();
-  /** Held only while the skip dialog is open, for Retry. */
-  private stalledEntry: Entry | null = null;
+  private readonly device: Device;
+  private readonly credentials: OfflineCredentials;
+  private readonly userStoreOf: (userId: string) => UserStore;
+  /** Held only while the skip dialog is open. */
+  private methodToRetry: SignInMethod | null = null;
 
-  constructor(device: Device) {
+  constructor(device: Device, userStoreOf: (userId: string) => UserStore) {
     this.device = device;
-    this.offlineCredentials = new OfflineCredentials(device);
+    this.credentials = new OfflineCredentials(device);
+    this.userStoreOf = userStoreOf;
+  }
+
+  get activeSession() {
+    const session = this.session.get();
+    return session && !session.hasEnded ? session : null;
   }
 
   /** Resolves when the stored session has been read. */
   async start() {
-    await this.offlineCredentials.load();
+    await this.credentials.load();
     this.showSignIn();
     // Read while the user signs in, so that their jobs are ready.
-    const user = this.offlineCredentials.lastUser;
+    const user = this.credentials.lastUser;
     const loading = user && this.userStoreOf(user.id).tryLoad();
     void loading?.then(() => this.refreshSignIn());
   }
 
   /** To be called when the app comes to the front, and when it leaves. */
-  noteActivity = () => {
-    const session = this.live();
-    if (!session) return this.refreshSignIn();
-    session.userStore.queue.retries.catchUp();
-    void this.offlineCredentials.markUsed();
-  };
+  recordActivity() {
+    if (this.activeSession) void this.credentials.markUsed();
+    else this.refreshSignIn();
+  }
 
-  signIn = (credentials: Credentials) =>
-    this.enter(() =>
-      typedEntry(this.device, this.offlineCredentials, credentials)
-    );
+  signIn = (typed: Credentials) =>
+    this.authenticate(() => byPassword(this.device, this.credentials, typed));
 
   continueSession = async () => {
-    const pass = this.offlineCredentials.recentPass;
-    if (pass) await this.enter(() => cachedEntry(this.device, pass));
-    else this.refreshSignIn();
+    const cached = this.credentials.recentSession;
+    if (!cached) return this.refreshSignIn();
+    await this.authenticate(() => byCachedSession(this.device, cached));
   };
 
   retrySignIn = async () => {
-    const { stalledEntry } = this;
-    const session = this.live();
+    const { methodToRetry, activeSession } = this;
     if (!this.state.get().skipDialog) return;
-    if (session) await this.syncAtLogin(session);
-    else if (stalledEntry) await this.enter(() => stalledEntry);
+    if (activeSession) await this.syncAtLogin(activeSession);
+    else if (methodToRetry) await this.authenticate(() => methodToRetry);
     if (this.state.get().skipDialog) this.state.patch({ hasRetried: true });
   };
 
@@ -76,180 +76,166 @@ export class AuthController {
   };
 
   skipSync = async () => {
-    const { pass } = this.offlineCredentials;
-    if (this.state.get().skipDialog?.blocker !== null || !pass) return;
-    let session = this.live();
+    const { cachedSession } = this.credentials;
+    if (this.state.get().skipDialog?.blocker !== null || !cachedSession) return;
+    let session = this.activeSession;
     if (!session) {
       this.showSignIn({ isSigningIn: true });
-      session = await this.open(pass);
+      session = await this.openSession(cachedSession);
       if (!session) return;
-      void session.uploader.restart();
+      void session.uploader.resume();
     }
     const marking = session.userStore.markUnsynced();
-    this.show(session, 'ready');
-    await Promise.all([marking, this.offlineCredentials.markUsed()]);
+    this.showSession(session, 'ready');
+    await Promise.all([marking, this.credentials.markUsed()]);
   };
 
   /** Opens the Job List while a slow login sync goes on behind it. */
   leaveSyncRunning = () => {
-    const session = this.live();
-    if (session && !this.state.get().skipDialog) this.show(session, 'ready');
+    const session = this.activeSession;
+    if (!session || this.state.get().skipDialog) return;
+    this.showSession(session, 'ready');
   };
 
   lock = async () => {
-    if (this.live()) await this.leave(this.offlineCredentials.lock());
+    if (this.activeSession) await this.endSession(this.credentials.lock());
   };
 
   signOut = async () => {
-    const session = this.live();
+    const { activeSession: session, device } = this;
     if (!session) return;
     // Offline the token cannot be revoked, but no copy of it remains.
-    void Promise.allSettled([apiWith(this.device, session.token).signOut()]);
+    void Promise.allSettled([apiForToken(device, session.token).signOut()]);
     await Promise.all([
-      this.leave(this.offlineCredentials.revoke()),
-      session.userStore.forgetDownloads(),
+      this.endSession(this.credentials.revoke()),
+      session.userStore.clearDownloads(),
     ]);
   };
 
   /** Rejects with an `ApiError`. */
   changePassword = async (change: PasswordChange) => {
-    const session = this.live();
+    const session = this.activeSession;
     if (!session) throw new ApiError('unauthorized');
     const { email } = session.user;
-    const verifier = this.offlineCredentials.verifierOf(
-      email,
-      change.newPassword
-    );
+    const verifier = this.credentials.verifierOf(email, change.newPassword);
     await session.changePassword(change);
-    await this.offlineCredentials.admit(session, verifier);
+    await this.credentials.remember(session, verifier);
   };
 
   /** Follows a change to the signed-in user's own name or email. */
-  noteProfile = ({ id, name, email }: User) => {
-    const session = this.live();
+  updateOwnProfile = ({ id, name, email }: User) => {
+    const session = this.activeSession;
     if (session?.user.id !== id) return;
     session.user = { ...session.user, name, email };
     this.state.patch({ user: session.user });
-    void this.offlineCredentials.rename(session.user);
+    void this.credentials.updateUser(session.user);
   };
 
-  private async enter(makeEntry: () => Entry) {
-    if (this.live() || this.state.get().isSigningIn) return;
-    const entry = makeEntry();
+  private async authenticate(chooseMethod: () => SignInMethod) {
+    if (this.activeSession || this.state.get().isSigningIn) return;
+    const method = chooseMethod();
     this.showSignIn({ isSigningIn: true });
-    const grant = this.device.connectivity.isOffline()
+    const result = this.device.connectivity.isOffline()
       ? new ApiError('unavailable')
-      : await entry.authenticate().catch((error: ApiError) => error);
-    if (grant instanceof Error) return this.turnAway(grant, entry);
-    const session = await this.open(grant);
-    if (!session) return;
-    const previous = this.offlineCredentials.lastUser;
-    if (previous && previous.id !== session.user.id) {
-      void this.userStoreOf(previous.id).forgetDownloads();
+      : await method.askBackend().catch((error: ApiError) => error);
+    if (result instanceof Error) {
+      return this.handleSignInFailure(result, method);
     }
-    await this.syncAtLogin(
-      session,
-      this.offlineCredentials.admit(grant, entry.verifier)
-    );
+    const session = await this.openSession(result);
+    if (!session) return;
+    const previous = this.credentials.lastUser;
+    if (previous && previous.id !== session.user.id) {
+      void this.userStoreOf(previous.id).clearDownloads();
+    }
+    const remembering = this.credentials.remember(result, method.verifier);
+    await this.syncAtLogin(session, remembering);
   }
 
-  /** Shows why there is no way in, or offers to skip. */
-  private async turnAway(error: ApiError, entry: Entry) {
+  /** Shows why the sign-in failed, or offers to skip the sync. */
+  private async handleSignInFailure(error: ApiError, method: SignInMethod) {
+    const { email, verifier } = method;
     const signInError = signInErrorOf(error);
     if (signInError) return this.showSignIn({ signInError });
-    if (error.kind === 'unauthorized') return this.expel(error, entry.email);
-    const blocker = await this.offlineCredentials.skipBlocker(
-      entry.email,
-      entry.verifier
-    );
+    if (error.kind === 'unauthorized') {
+      return this.handleUnauthorized(error, email);
+    }
+    const blocker = await this.credentials.skipBlocker(email, verifier);
     this.showSignIn({ skipDialog: { blocker } });
-    this.stalledEntry = entry;
+    this.methodToRetry = method;
   }
 
-  private async open(grant: SignInResult) {
-    const userStore = this.userStoreOf(grant.user.id);
+  private async openSession(signedIn: SignInResult) {
+    const userStore = this.userStoreOf(signedIn.user.id);
     if (!(await userStore.tryLoad())) {
       this.showSignIn({ signInError: { cause: 'storage', message: null } });
       return null;
     }
-    const session = new Session(this.device, userStore, grant, (error) => {
-      void this.expel(error, session.user.email);
+    const session = new Session(this.device, userStore, signedIn, (error) => {
+      void this.handleUnauthorized(error, session.user.email);
     });
-    this.device.crashLog.identify(grant.user.id);
+    this.device.crashLog.identify(signedIn.user.id);
     this.session.set(session);
     return session;
   }
 
-  private async syncAtLogin(session: Session, admitting?: Promise<void>) {
+  private async syncAtLogin(session: Session, remembering?: Promise<void>) {
     const syncing = session.synchronizer.run();
-    this.show(session, 'loginSync');
-    const [failure] = await Promise.all([syncing, admitting]);
+    this.showSession(session, 'loginSync');
+    const [failure] = await Promise.all([syncing, remembering]);
     if (session.hasEnded) return;
     if (failure === 'unavailable' && this.state.get().phase === 'loginSync') {
       return this.state.patch({ skipDialog: { blocker: null } });
     }
     if (failure) void session.userStore.markUnsynced();
-    this.show(session, 'ready');
+    this.showSession(session, 'ready');
   }
 
-  /** The backend's 401: the token is dead, and the outbox stays. */
-  private async expel({ problem }: ApiError, email: string) {
-    const user = this.offlineCredentials.lastUser;
+  /** After the backend's 401 the token is erased, but the outbox is kept. */
+  private async handleUnauthorized({ problem }: ApiError, email: string) {
+    const user = this.credentials.lastUser;
     const userStore = user?.email === email ? this.userStoreOf(user.id) : null;
-    const revoking = userStore && this.offlineCredentials.revoke();
+    const revoking = userStore && this.credentials.revoke();
     if (problem?.code !== 'deactivated') {
-      return this.leave(revoking, { reason: 'expired' });
+      return this.endSession(revoking, { reason: 'expired' });
     }
-    if (!this.live()) await userStore?.tryLoad();
+    if (!this.activeSession) await userStore?.tryLoad();
     const waitingCount = userStore?.unsentCount() ?? 0;
     await Promise.all([
-      this.leave(revoking, { reason: 'deactivated', waitingCount }),
-      userStore?.forgetDownloads(),
+      this.endSession(revoking, { reason: 'deactivated', waitingCount }),
+      userStore?.clearDownloads(),
     ]);
   }
 
-  private async leave(
+  private async endSession(
     storing: Promise<void> | null,
     ending: AuthState['ending'] = null
   ) {
-    this.live()?.end();
+    this.activeSession?.end();
     this.device.crashLog.identify(null);
     this.showSignIn({ ending });
     await storing;
   }
 
   private showSignIn(change: Partial<AuthState> = {}) {
-    this.stalledEntry = null;
-    this.state.set({ ...SIGNED_OUT, ...this.aboutLastUser(), ...change });
+    this.methodToRetry = null;
+    this.state.set({ ...SIGNED_OUT, ...this.lastUserState(), ...change });
   }
 
   private refreshSignIn() {
-    if (!this.live()) this.state.patch(this.aboutLastUser());
+    if (!this.activeSession) this.state.patch(this.lastUserState());
   }
 
-  private aboutLastUser() {
-    const { lastUser, recentPass } = this.offlineCredentials;
+  private lastUserState() {
+    const { lastUser, recentSession } = this.credentials;
     return {
       lastEmail: lastUser?.email ?? '',
-      continueAs: recentPass?.user ?? null,
+      continueAs: recentSession?.user ?? null,
       waitingCount: lastUser ? this.userStoreOf(lastUser.id).unsentCount() : 0,
     };
   }
 
-  private show({ user, hasEnded }: Session, phase: AuthState['phase']) {
+  private showSession({ user, hasEnded }: Session, phase: AuthState['phase']) {
     if (hasEnded) return;
     this.state.set({ ...SIGNED_OUT, phase, user, lastEmail: user.email });
-  }
-
-  private userStoreOf(userId: string) {
-    const userStore =
-      this.userStores.get(userId) ?? new UserStore(this.device, userId);
-    this.userStores.set(userId, userStore);
-    return userStore;
-  }
-
-  private live() {
-    const session = this.session.get();
-    return session && !session.hasEnded ? session : null;
   }
 }

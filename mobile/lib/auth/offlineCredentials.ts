@@ -1,105 +1,110 @@
 import type { SignInResult, User } from '@psf/core';
 
-import type { Device } from '@/lib/outbox/types';
+import type { Device } from '@/lib/device';
 
 import type { SkipBlocker } from './authState';
 import {
-  type CachedSession,
+  type SessionSecrets,
   SessionStorage,
+  type StoredSession,
   type Verifier,
 } from './sessionStorage';
 
 const CONTINUE_WITHIN_MS = 12 * 60 * 60_000;
 
+export type CachedSession = SessionSecrets & { user: User };
+
 /**
- * Decides who may come in on the cached session. Its writes never reject: one
- * that fails loses no work, and must lock nobody out.
+ * Decides who may use the cached session. Its writes never reject: a failed
+ * one loses no work, and must not lock anyone out.
  */
 export class OfflineCredentials {
   private readonly device: Device;
-  private readonly vault: SessionStorage;
-  private revocations = 0;
+  private readonly storage: SessionStorage;
+  private revokeCount = 0;
 
   constructor(device: Device) {
     this.device = device;
-    this.vault = new SessionStorage(device.keyValue, device.secrets);
+    this.storage = new SessionStorage(device.keyValue, device.secrets);
   }
 
   load() {
-    return this.vault.load().catch(this.device.crashLog.reportError);
+    return this.storage.load().catch(this.device.crashLog.reportError);
   }
 
   get lastUser() {
-    return this.vault.cached?.user ?? null;
+    return this.storage.current?.user ?? null;
   }
 
-  /** The cached token and user, with the verifier of their password. */
-  get pass() {
-    const { user, keys } = this.vault.cached ?? {};
-    return user && keys ? { user, ...keys } : null;
+  get cachedSession(): CachedSession | null {
+    const { user, secrets } = this.storage.current ?? {};
+    return user && secrets ? { user, ...secrets } : null;
   }
 
-  /** The same, only while Continue is allowed. */
-  get recentPass() {
-    const usedAt = this.vault.cached?.usedAt ?? -Infinity;
+  /** The cached session, but only while Continue is allowed. */
+  get recentSession() {
+    const usedAt = this.storage.current?.usedAt ?? -Infinity;
     const age = Math.abs(this.device.clock.now() - usedAt);
-    return age < CONTINUE_WITHIN_MS ? this.pass : null;
+    return age < CONTINUE_WITHIN_MS ? this.cachedSession : null;
   }
 
   /** With the stored salt, one slow hash both checks and renews a verifier. */
   async verifierOf(email: string, password: string): Promise<Verifier> {
-    const { pass, device } = this;
+    const { cachedSession: cached, device } = this;
     const salt =
-      pass?.user.email === email ? pass.verifier.salt : device.randomId();
-    return { salt, hash: await device.stretch(password, salt) };
+      cached?.user.email === email ? cached.verifier.salt : device.randomId();
+    return { salt, hash: await device.hashPassword(password, salt) };
   }
 
   async skipBlocker(
     email: string,
     typed: Promise<Verifier>
   ): Promise<SkipBlocker | null> {
-    const { pass } = this;
-    if (!pass) return 'noSession';
-    if (pass.user.email !== email) return 'otherEmail';
-    return (await typed).hash === pass.verifier.hash ? null : 'wrongPassword';
+    const { cachedSession: cached } = this;
+    if (!cached) return 'noSession';
+    if (cached.user.email !== email) return 'otherEmail';
+    return (await typed).hash === cached.verifier.hash ? null : 'wrongPassword';
   }
 
-  /** The last user's pass goes at once, and the new one follows its hash. */
-  async admit({ user, token }: SignInResult, proof: Promise<Verifier>) {
-    const isReturning = this.lastUser?.id === user.id;
-    const keys = isReturning ? (this.vault.cached?.keys ?? null) : null;
-    const admitted = { user, keys, usedAt: this.device.clock.now() };
-    const { revocations } = this;
-    const [verifier] = await Promise.all([proof, this.keep(admitted)]);
+  /**
+   * Another user's secrets are erased at once. This user's are stored when the
+   * slow hash is ready.
+   */
+  async remember({ user, token }: SignInResult, hashing: Promise<Verifier>) {
+    const { current } = this.storage;
+    const secrets = current?.user.id === user.id ? current.secrets : null;
+    const session = { user, secrets, usedAt: this.device.clock.now() };
+    const { revokeCount } = this;
+    const [verifier] = await Promise.all([hashing, this.save(session)]);
     // Signing out, or a 401, while the hash was made must not be undone.
-    if (revocations !== this.revocations || this.lastUser !== user) return;
-    await this.amend({ keys: { token, verifier } });
+    if (revokeCount !== this.revokeCount || this.lastUser !== user) return;
+    await this.update({ secrets: { token, verifier } });
   }
 
-  rename(user: User) {
-    return this.amend({ user });
+  updateUser(user: User) {
+    return this.update({ user });
   }
 
   markUsed() {
-    return this.amend({ usedAt: this.device.clock.now() });
+    return this.update({ usedAt: this.device.clock.now() });
   }
 
   /** Ends Continue, so that the password is asked for. */
   lock() {
-    return this.amend({ usedAt: null });
+    return this.update({ usedAt: null });
   }
 
   revoke() {
-    this.revocations += 1;
-    return this.amend({ keys: null });
+    this.revokeCount += 1;
+    return this.update({ secrets: null });
   }
 
-  private async amend(change: Partial<CachedSession>) {
-    const { cached } = this.vault;
-    if (cached) await this.keep({ ...cached, ...change });
+  private async update(change: Partial<StoredSession>) {
+    const { current } = this.storage;
+    if (current) await this.save({ ...current, ...change });
   }
 
-  private keep(session: CachedSession) {
-    return this.vault.keep(session).catch(this.device.crashLog.reportError);
+  private save(session: StoredSession) {
+    return this.storage.save(session).catch(this.device.crashLog.reportError);
   }
 }

@@ -5,84 +5,87 @@ import { type User, userSchema } from '@psf/core';
 
 import type { KeyValueStore, SecretStore } from '@/lib/services/types';
 import { SESSION_KEY } from '@/lib/storage/storageNames';
-import { decodeStored, encodeStored } from '@/lib/storage/versionedJson';
+import { StoredFormat } from '@/lib/storage/storedFormat';
 
+/** Checks a password without holding it. */
 export interface Verifier {
   salt: string;
   hash: string;
 }
 
-export interface Keys {
+export interface SessionSecrets {
   token: string;
   verifier: Verifier;
 }
 
-/** Who was last signed in. Without `keys` they must sign in online. */
-export interface CachedSession {
+/** Who was last signed in. Without `secrets` they must sign in online. */
+export interface StoredSession {
   user: User;
-  keys: Keys | null;
+  secrets: SessionSecrets | null;
   /** Null once locked. */
   usedAt: number | null;
 }
 
-const profileOutline = object({
-  user: userSchema.required(),
-  usedAt: number().nullable().defined(),
+const profileFormat = new StoredFormat<Omit<StoredSession, 'secrets'>>({
+  migrations: [],
+  schema: object({
+    user: userSchema.required(),
+    usedAt: number().nullable().defined(),
+  }),
 });
-const secretOutline = object({
-  userId: string().required(),
-  token: string().required(),
-  verifier: object({
-    salt: string().required(),
-    hash: string().required(),
-  }).required(),
+const secretsFormat = new StoredFormat<SessionSecrets & { userId: string }>({
+  migrations: [],
+  schema: object({
+    userId: string().required(),
+    token: string().required(),
+    verifier: object({
+      salt: string().required(),
+      hash: string().required(),
+    }).required(),
+  }),
 });
 
-/** Keeps the keys in the secure store, and the user beside the other records. */
+/** Keeps the secrets in the secure store, and the user with the other records. */
 export class SessionStorage {
-  private readonly writing = new Mutex();
+  private readonly mutex = new Mutex();
   private readonly keyValue: KeyValueStore;
-  private readonly secrets: SecretStore;
-  private writtenKeys: Keys | null | undefined;
-  cached: CachedSession | null = null;
+  private readonly secretStore: SecretStore;
+  private writtenSecrets: SessionSecrets | null | undefined;
+  current: StoredSession | null = null;
 
-  constructor(keyValue: KeyValueStore, secrets: SecretStore) {
+  constructor(keyValue: KeyValueStore, secretStore: SecretStore) {
     this.keyValue = keyValue;
-    this.secrets = secrets;
+    this.secretStore = secretStore;
   }
 
   async load() {
-    const profile = decodeStored<Omit<CachedSession, 'keys'>>(
-      await this.keyValue.get(SESSION_KEY),
-      profileOutline
-    );
+    const { keyValue, secretStore } = this;
+    const profile = profileFormat.decode(await keyValue.get(SESSION_KEY));
     // The secure store can outlive a reinstall, so it counts for nothing alone.
     if (!profile) return;
-    this.cached = { ...profile, keys: null };
-    const secret = decodeStored<Keys & { userId: string }>(
-      await this.secrets.get(SESSION_KEY),
-      secretOutline
-    );
-    if (secret?.userId !== profile.user.id) return;
-    this.writtenKeys = { token: secret.token, verifier: secret.verifier };
-    this.cached = { ...profile, keys: this.writtenKeys };
+    this.current = { ...profile, secrets: null };
+    const stored = secretsFormat.decode(await secretStore.get(SESSION_KEY));
+    if (stored?.userId !== profile.user.id) return;
+    this.writtenSecrets = { token: stored.token, verifier: stored.verifier };
+    this.current = { ...profile, secrets: this.writtenSecrets };
   }
 
   /** Takes effect at once, and rejects if it could not also be stored. */
-  keep(session: CachedSession) {
-    this.cached = session;
-    const { user, keys, usedAt } = session;
-    return this.writing.runExclusive(async () => {
-      if (keys !== this.writtenKeys) {
-        await (keys
-          ? this.secrets.set(
+  save(session: StoredSession) {
+    this.current = session;
+    const { keyValue, secretStore } = this;
+    const { user, secrets, usedAt } = session;
+    return this.mutex.runExclusive(async () => {
+      if (secrets !== this.writtenSecrets) {
+        await (secrets
+          ? secretStore.set(
               SESSION_KEY,
-              encodeStored({ ...keys, userId: user.id })
+              secretsFormat.encode({ ...secrets, userId: user.id })
             )
-          : this.secrets.remove(SESSION_KEY));
-        this.writtenKeys = keys;
+          : secretStore.remove(SESSION_KEY));
+        this.writtenSecrets = secrets;
       }
-      await this.keyValue.set(SESSION_KEY, encodeStored({ user, usedAt }));
+      await keyValue.set(SESSION_KEY, profileFormat.encode({ user, usedAt }));
     });
   }
 }

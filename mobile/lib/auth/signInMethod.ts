@@ -1,40 +1,40 @@
 import { type Credentials, type SignInResult, canonicalEmail } from '@psf/core';
 
-import type { Device } from '@/lib/outbox/types';
+import type { Device } from '@/lib/device';
+import { apiForToken } from '@/lib/session/session';
 
-import type { OfflineCredentials } from './offlineCredentials';
-import { apiWith } from './session';
-import type { Keys, Verifier } from './sessionStorage';
+import type { CachedSession, OfflineCredentials } from './offlineCredentials';
+import type { Verifier } from './sessionStorage';
 
-/** A way in, which Retry can repeat. */
-export interface Entry {
+/** One way to sign in, which Retry can repeat. */
+export interface SignInMethod {
   email: string;
-  authenticate(): Promise<SignInResult>;
+  askBackend(): Promise<SignInResult>;
   verifier: Promise<Verifier>;
 }
 
-export function typedEntry(
+export function byPassword(
   device: Device,
-  offlineCredentials: OfflineCredentials,
+  credentials: OfflineCredentials,
   { email: typed, password }: Credentials
-): Entry {
+): SignInMethod {
   const email = canonicalEmail(typed);
   return {
     email,
-    authenticate: () => apiWith(device, null).signIn({ email, password }),
-    verifier: offlineCredentials.verifierOf(email, password),
+    askBackend: () => apiForToken(device, null).signIn({ email, password }),
+    verifier: credentials.verifierOf(email, password),
   };
 }
 
-/** Continue, on the cached token. */
-export const cachedEntry = (
+/** The Continue button, which uses the cached token. */
+export const byCachedSession = (
   device: Device,
-  { user, token, verifier }: SignInResult & Keys
-): Entry => ({
+  { user, token, verifier }: CachedSession
+): SignInMethod => ({
   email: user.email,
-  authenticate: async () => ({
+  askBackend: async () => ({
     token,
-    user: await apiWith(device, token).whoAmI(),
+    user: await apiForToken(device, token).whoAmI(),
   }),
   verifier: Promise.resolve(verifier),
 });

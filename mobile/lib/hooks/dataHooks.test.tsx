@@ -24,7 +24,7 @@ function mount(phone, hook) {
     },
     {
       wrapper: ({ children }) => (
-        <RuntimeProvider auth={phone.auth}>{children}</RuntimeProvider>
+        <RuntimeProvider runtime={phone.runtime}>{children}</RuntimeProvider>
       ),
     }
   );

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import { useAuthController } from '@/contexts/RuntimeContext';
+import { useRuntime } from '@/contexts/RuntimeContext';
 
 /** True only when the device knows it has no network. */
 export function useIsOffline() {
-  const { onChange, isOffline } = useAuthController().device.connectivity;
+  const { onChange, isOffline } = useRuntime().device.connectivity;
   return useSyncExternalStore(onChange, isOffline);
 }

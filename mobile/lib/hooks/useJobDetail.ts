@@ -1,4 +1,4 @@
-import type { PhoneJob } from '@/lib/sync/jobList';
+import type { PhoneJob } from '@/lib/session/jobList';
 
 import { useOfficeJob } from './office/useOfficeJobs';
 import { useJob } from './useJobs';

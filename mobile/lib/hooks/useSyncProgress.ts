@@ -22,4 +22,4 @@ export function useSyncStatus() {
 
 /** Brings an edit just made at the backend onto this device. Never rejects. */
 export const useRefreshDownloads = () =>
-  useActiveSession().synchronizer.runAfresh;
+  useActiveSession().synchronizer.runAgain;

@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import type { Client, Job, Rule, User } from '@psf/core';
 
-import type { UserStore } from '@/lib/auth/userStore';
+import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
 
 /** What each of the coordinator's forms edits. */

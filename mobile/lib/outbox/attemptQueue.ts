@@ -2,45 +2,45 @@ import { Mutex } from 'async-mutex';
 
 import type { AttemptReceipt } from '@psf/core';
 
+import type { Device } from '@/lib/device';
+import type { CrashLog } from '@/lib/services/types';
 import { Observable, keepIfSame } from '@/lib/storage/observable';
 
 import { OutboxStorage } from './outboxStorage';
-import type { SyncedRecord, UnsentRecord } from './records';
-import { RetrySchedule } from './retrySchedule';
-import type { Device, LocalAttempt, OutboxSnapshot, SyncState } from './types';
+import {
+  type SavedRecord,
+  type UnsentRecord,
+  isSynced,
+  isUnsent,
+  toLocalAttempt,
+} from './records';
+import { type UploadEvent, nextState, storedState } from './transitions';
+import type { LocalAttempt, OutboxSnapshot } from './types';
 
-type SavedRecord = UnsentRecord | SyncedRecord;
+const isStoredAlike = (a: SavedRecord, b: SavedRecord) =>
+  JSON.stringify(storedState(a.upload)) ===
+  JSON.stringify(storedState(b.upload));
 
-function withoutBookkeeping(record: SavedRecord) {
-  const { stage, sequence, sentPhotoIds, rejection, ...facts } = record;
-  return facts;
-}
-
-/**
- * The state that the user's changes and the uploader share, under one lock:
- * the records, which are open for editing, and which is being sent.
- */
+/** The records that the user and the uploader both change, under one lock. */
 export class AttemptQueue {
-  readonly ledger: OutboxStorage;
-  readonly retries: RetrySchedule;
-  /** Attempts open for editing, each with the photos taken since. */
-  readonly edits = new Map<string, Set<string>>();
+  readonly storage: OutboxStorage;
   readonly view = new Observable<OutboxSnapshot>({
     attempts: [],
     drafts: [],
     unreadableCount: 0,
   });
+  private readonly crashLog: CrashLog;
   private readonly mutex = new Mutex();
-  private readonly shown = new WeakMap<SavedRecord, LocalAttempt>();
-  private uploadingId: string | null = null;
+  /** An unchanged record keeps its identity, so that its row is not redrawn. */
+  private readonly localAttempts = new WeakMap<SavedRecord, LocalAttempt>();
 
   constructor(device: Device, userId: string) {
-    this.ledger = new OutboxStorage(device, userId);
-    this.retries = new RetrySchedule(device.clock, () => this.publish());
+    this.storage = new OutboxStorage(device, userId);
+    this.crashLog = device.crashLog;
   }
 
   /** Runs one change at a time, and then shows its result. */
-  change<Value>(work: () => Promise<Value>) {
+  change<Value>(work: () => Promise<Value> | Value) {
     return this.mutex.runExclusive(async () => {
       try {
         return await work();
@@ -52,120 +52,115 @@ export class AttemptQueue {
 
   /** Oldest first. */
   saved() {
-    return [...this.ledger.records.values()]
-      .filter((record) => record.stage !== 'draft')
+    return [...this.storage.records.values()]
+      .filter((record) => record.stage === 'saved')
       .sort((a, b) => a.sequence - b.sequence);
   }
 
-  /** What the uploader may send now, oldest first. */
-  due() {
-    return this.view
-      .get()
-      .attempts.filter(
-        ({ id, syncState, nextRetryAt }) =>
-          syncState === 'pending' && nextRetryAt === null && !this.edits.has(id)
-      )
-      .map(({ id }) => this.ledger.records.get(id))
-      .filter((record) => record?.stage === 'unsent');
+  /** Oldest first. */
+  unsent() {
+    return this.saved().filter(isUnsent);
+  }
+
+  /** The record as the event would leave it. Null if that is not allowed. */
+  preview(id: string, event: UploadEvent): UnsentRecord | null {
+    const record = this.storage.records.get(id);
+    if (!isUnsent(record)) return null;
+    const upload = nextState(record.upload, event);
+    return upload && { ...record, upload };
+  }
+
+  /**
+   * For events that need not be stored before they take effect: a lost write
+   * only repeats a request. Resolves to the records that allowed the event.
+   */
+  async apply(event: UploadEvent, ids?: readonly string[]) {
+    const { records } = this.storage;
+    const idsToStore: string[] = [];
+    const changed = await this.change(() =>
+      (ids ?? [...records.keys()]).flatMap((id) => {
+        const before = records.get(id);
+        const after = this.preview(id, event);
+        if (!after || !isUnsent(before)) return [];
+        if (!isStoredAlike(before, after)) idsToStore.push(id);
+        records.set(id, after);
+        return after;
+      })
+    );
+    // Each write takes the lock anew, so that Save never waits for them all.
+    for (const id of idsToStore) {
+      await this.change(async () => {
+        const record = records.get(id);
+        if (record) await this.storage.put(record);
+      }).catch(this.crashLog.reportError);
+    }
+    return changed;
+  }
+
+  /** Resolves to true once the lock is stored and the POST may leave. */
+  lock(id: string) {
+    return this.change(async () => {
+      const before = this.storage.records.get(id);
+      const locked = this.preview(id, { type: 'postStarted' });
+      if (locked && isUnsent(before) && !before.upload.isLocked) {
+        await this.storage.putWithCopy(locked);
+      }
+      return locked !== null;
+    });
+  }
+
+  /** Stores the attempt as synced, and only then deletes its files. */
+  confirm(id: string, receipt: AttemptReceipt | null) {
+    return this.change(async () => {
+      const synced = this.preview(id, { type: 'confirmed' });
+      if (!synced) return;
+      await this.storage.put({ ...synced, receipt });
+      await this.storage.deleteFiles(id);
+    });
   }
 
   /** Runs `work` now or, with an edit open, once that is saved or dropped. */
   afterEdits(work: () => void) {
-    if (this.edits.size === 0) return work();
+    const hasOpenEdit = () => this.unsent().some((it) => it.upload.isEditing);
+    if (!hasOpenEdit()) return work();
     const unsubscribe = this.view.subscribe(() => {
-      if (this.edits.size > 0) return;
+      if (hasOpenEdit()) return;
       unsubscribe();
       work();
     });
   }
 
-  markUploading(id: string | null) {
-    this.uploadingId = id;
-    this.publish();
-  }
-
-  /** The record now, unless the user has since changed, opened or deleted it. */
-  stillAs({ id, content }: UnsentRecord) {
-    const record = this.ledger.records.get(id);
-    const isSame = record?.stage === 'unsent' && record.content === content;
-    return isSame && !this.edits.has(id) ? record : null;
-  }
-
-  /** Stores the uploader's progress, if it still applies. */
-  note(sent: UnsentRecord, change: Partial<UnsentRecord>) {
-    return this.change(async () => {
-      const record = this.stillAs(sent);
-      if (record) await this.ledger.put({ ...record, ...change });
-    });
-  }
-
-  /** Resolves to true once the attempt may be posted. */
-  lock(sent: UnsentRecord) {
-    return this.change(async () => {
-      const record = this.stillAs(sent);
-      if (record && !record.isLocked) {
-        await this.ledger.putWithCopy({ ...record, isLocked: true });
-      }
-      return record !== null;
-    });
-  }
-
-  confirm(sent: UnsentRecord, receipt: AttemptReceipt) {
-    return this.change(async () => {
-      const record = this.stillAs(sent);
-      if (!record) return;
-      await this.ledger.put({ ...record, stage: 'synced', receipt });
-      this.retries.reset([record.id]);
-      await this.ledger.releaseFiles(record.id);
-    });
+  syncedIds() {
+    return this.saved()
+      .filter(isSynced)
+      .map(({ id }) => id);
   }
 
   /**
-   * Shrinks synced records that a download has since covered, and erases those
-   * whose job has left. Each is a change of its own, so Save never waits long.
+   * Drops the content of these synced attempts, and erases those whose job is
+   * not among `jobIds`. Each takes the lock anew, so Save never waits long.
    */
-  async prune(covered: readonly SavedRecord[], jobIds: ReadonlySet<string>) {
-    for (const record of covered) {
-      if (record.stage !== 'synced') continue;
+  async prune(syncedIds: readonly string[], jobIds: ReadonlySet<string>) {
+    const { storage } = this;
+    const emptied = { content: null, job: null, receipt: null };
+    for (const id of syncedIds) {
+      const record = storage.records.get(id);
+      if (record?.stage !== 'saved') continue;
       if (!jobIds.has(record.jobId)) {
-        await this.change(() => this.ledger.erase(record.id));
+        await this.change(() => storage.erase(id));
       } else if (record.content) {
-        const shrunk = { content: null, job: null, receipt: null };
         await this.change(async () => {
-          if (!this.ledger.records.has(record.id)) return;
-          await this.ledger.put({ ...record, ...shrunk, sentPhotoIds: [] });
+          if (!storage.records.has(id)) return;
+          await storage.put({ ...record, ...emptied });
         });
       }
     }
-    await this.change(() => this.ledger.sweep());
+    await this.change(() => storage.cleanUp());
   }
 
-  private show(record: SavedRecord): LocalAttempt {
-    const { stage, rejection } = record;
-    const setback = stage === 'unsent' ? this.retries.of(record.id) : undefined;
-    const failure = rejection ?? setback?.failure ?? null;
-    const nextRetryAt = setback?.retryAt ?? null;
-
-    let syncState: SyncState = 'pending';
-    if (stage === 'synced') syncState = 'synced';
-    else if (rejection || setback?.isExhausted) syncState = 'failed';
-    else if (record.id === this.uploadingId) syncState = 'uploading';
-
-    const before = this.shown.get(record);
-    if (
-      before?.syncState === syncState &&
-      before.nextRetryAt === nextRetryAt &&
-      before.failure === failure
-    ) {
-      return before;
-    }
-    const attempt = {
-      ...withoutBookkeeping(record),
-      syncState,
-      nextRetryAt,
-      failure,
-    };
-    this.shown.set(record, attempt);
+  private localAttemptOf(record: SavedRecord) {
+    const attempt = this.localAttempts.get(record) ?? toLocalAttempt(record);
+    this.localAttempts.set(record, attempt);
     return attempt;
   }
 
@@ -173,20 +168,19 @@ export class AttemptQueue {
     const before = this.view.get();
     const attempts = keepIfSame(
       before.attempts,
-      this.saved().map((record) => this.show(record))
+      this.saved().map((record) => this.localAttemptOf(record))
     );
     const drafts = keepIfSame(
       before.drafts,
-      [...this.ledger.records.values()]
+      [...this.storage.records.values()]
         .filter((record) => record.stage === 'draft')
         .map((record) => record.content.form)
     );
-    const unreadableCount = this.ledger.unreadableIds.size;
+    const unreadableCount = this.storage.unreadableIds.size;
     const isSame =
       attempts === before.attempts &&
       drafts === before.drafts &&
       unreadableCount === before.unreadableCount;
-    // Listeners hear even then: an edit that ends changes only what is due.
-    this.view.set(isSame ? before : { attempts, drafts, unreadableCount });
+    if (!isSame) this.view.set({ attempts, drafts, unreadableCount });
   }
 }

@@ -156,7 +156,12 @@ describe('damage', () => {
     expect([...records.values()]).toContain('{"version":1,"val');
   });
 
-  it.each(['not JSON', '{"version":2,"value":{}}', '{"version":1,"value":{}}'])(
+  it.each([
+    'not JSON',
+    '{"version":99,"value":{}}',
+    '{"version":2,"value":{}}',
+    '{"version":1,"value":{}}',
+  ])(
     'keeps and reports a record that reads %s, with its photos',
     async (text) => {
       const draft = await keptDraft();

@@ -3,69 +3,86 @@ import type { AttemptInput, Draft, Job } from '@psf/core';
 import type { FileStore } from '@/lib/services/types';
 
 import type { AttemptQueue } from './attemptQueue';
+import { checkBody } from './checkBody';
 import { OutboxError } from './outboxError';
-import { checkBody, photoIdsOf, withPhotoMissingFlag } from './records';
+import { photoIdsOf } from './records';
+import { JUST_SAVED, type UploadEvent } from './transitions';
 import type { Outbox } from './types';
 
+interface OutboxOptions {
+  queue: AttemptQueue;
+  files: FileStore;
+  findJob(id: string): Job | undefined;
+  /** Called when the user has made an attempt ready to be sent. */
+  requestUpload(): void;
+}
+
+const withoutPhoto = (form: Draft, photoId: string): Draft => ({
+  ...form,
+  photos: form.photos.filter(({ id }) => id !== photoId),
+});
+
+const withPhotoMissingFlag = (body: AttemptInput): AttemptInput => ({
+  ...body,
+  flags: [...new Set([...(body.flags ?? []), 'photoMissing' as const])],
+});
+
 /** What the user can do to their attempts and drafts. */
-export function createOutbox(
-  queue: AttemptQueue,
-  files: FileStore,
-  findJob: (id: string) => Job | undefined
-): Outbox {
-  const { ledger, edits, retries } = queue;
-  const { records } = ledger;
+export function createOutbox(options: OutboxOptions): Outbox {
+  const { queue, files, findJob, requestUpload } = options;
+  const { storage } = queue;
+  const { records } = storage;
   const erasedIds = new Set<string>();
   /** Typing outruns the disk, so a waiting write takes the newest text. */
   const newestDrafts = new Map<string, Draft>();
+  /** The photos taken since each open edit began. */
+  const editPhotoIds = new Map<string, Set<string>>();
 
   const jobOf = ({ id, jobId }: Draft) =>
     findJob(jobId) ?? records.get(id)?.job ?? null;
 
-  function changeable(id: string) {
-    const record = records.get(id);
-    if (!record || record.stage === 'draft') throw new OutboxError('gone');
-    if (record.stage === 'synced' || record.isLocked) {
-      throw new OutboxError('locked');
-    }
-    return record;
+  /** The record as the event would leave it. Throws if that is not allowed. */
+  function previewOrThrow(id: string, event: UploadEvent) {
+    const record = queue.preview(id, event);
+    if (record) return record;
+    const isSaved = records.get(id)?.stage === 'saved';
+    throw new OutboxError(isSaved ? 'locked' : 'gone');
   }
 
-  async function closeEdit(id: string, droppedPhotoIds: string[] = []) {
-    const taken = edits.get(id) ?? [];
-    edits.delete(id);
-    await ledger.erasePhotos([...taken, ...droppedPhotoIds]);
+  async function eraseUnusedPhotos(id: string, oldPhotoIds: string[] = []) {
+    const takenInEdit = editPhotoIds.get(id) ?? [];
+    editPhotoIds.delete(id);
+    await storage.erasePhotos([...takenInEdit, ...oldPhotoIds]);
   }
 
   async function erase(id: string) {
-    await ledger.erase(id);
+    await storage.erase(id);
     erasedIds.add(id);
-    await closeEdit(id);
-    retries.reset([id]);
+    await eraseUnusedPhotos(id);
   }
 
   async function store(form: Draft, body: AttemptInput) {
     const { id, jobId } = form;
     const before = records.get(id);
-    const edited = before && before.stage !== 'draft' ? changeable(id) : null;
-    const isShort = edited?.content.body.flags?.includes('photoMissing');
-    await ledger.putWithCopy({
-      stage: 'unsent',
+    const edited =
+      before?.stage === 'saved'
+        ? previewOrThrow(id, { type: 'editSaved' })
+        : null;
+    const lostPhoto = edited?.content.body.flags?.includes('photoMissing');
+    await storage.putWithCopy({
+      stage: 'saved',
       id,
       jobId,
       job: jobOf(form),
       outcome: body.outcome,
       attemptedAt: body.attemptedAt,
-      content: { form, body: isShort ? withPhotoMissingFlag(body) : body },
+      content: { form, body: lostPhoto ? withPhotoMissingFlag(body) : body },
       sequence: edited?.sequence ?? (queue.saved().at(-1)?.sequence ?? 0) + 1,
-      sentPhotoIds: edited?.sentPhotoIds ?? [],
-      isLocked: false,
-      rejection: null,
+      upload: edited?.upload ?? JUST_SAVED,
       receipt: null,
     });
     newestDrafts.delete(id);
-    await closeEdit(id, photoIdsOf(before));
-    retries.reset([id]);
+    await eraseUnusedPhotos(id, photoIdsOf(before));
   }
 
   return {
@@ -84,7 +101,7 @@ export function createOutbox(
             throw new OutboxError('draftExists');
           }
           const job = jobOf(form);
-          await ledger.put({ stage, id, jobId, job, content: { form } });
+          await storage.put({ stage, id, jobId, job, content: { form } });
         }
         if (newestDrafts.get(id) === form) newestDrafts.delete(id);
       });
@@ -96,72 +113,76 @@ export function createOutbox(
       }),
 
     keepPhoto(photoId, temporaryUri) {
-      for (const taken of edits.values()) taken.add(photoId);
-      return ledger.adoptPhoto(photoId, temporaryUri);
+      for (const taken of editPhotoIds.values()) taken.add(photoId);
+      return storage.addPhoto(photoId, temporaryUri);
     },
 
     dropPhoto: (photoId) =>
       queue.change(async () => {
-        // A stored draft lets go first, so that it never names a missing file.
+        // A stored draft drops it first, so that it never names a missing file.
         for (const record of [...records.values()]) {
           if (record.stage !== 'draft') continue;
           if (!photoIdsOf(record).includes(photoId)) continue;
           const form = withoutPhoto(record.content.form, photoId);
-          await ledger.put({ ...record, content: { form } });
+          await storage.put({ ...record, content: { form } });
         }
-        await ledger.erasePhotos([photoId]);
+        await storage.erasePhotos([photoId]);
       }),
 
-    photoUri: (photoId) => files.viewUri(ledger.names.photoFile(photoId)),
+    photoUri: (photoId) => files.viewUri(storage.names.photoFile(photoId)),
 
-    save: (form, body) =>
-      queue.change(async () => {
+    async save(form, body) {
+      await queue.change(async () => {
         const before = records.get(form.id);
         if (erasedIds.has(form.id)) throw new OutboxError('gone');
         const isSecondTap =
-          before?.stage !== 'draft' &&
-          !edits.has(form.id) &&
-          JSON.stringify(before?.content?.body) === JSON.stringify(body);
+          before?.stage === 'saved' &&
+          !before.upload.isEditing &&
+          JSON.stringify(before.content?.body) === JSON.stringify(body);
         if (isSecondTap) return;
         checkBody(form, body);
         await store(form, body);
-      }),
+      });
+      requestUpload();
+    },
 
     beginEdit: (id) =>
-      queue.change(async () => {
-        const { form } = changeable(id).content;
-        if (!edits.has(id)) edits.set(id, new Set());
-        return form;
+      queue.change(() => {
+        const record = previewOrThrow(id, { type: 'editOpened' });
+        records.set(id, record);
+        if (!editPhotoIds.has(id)) editPhotoIds.set(id, new Set());
+        return record.content.form;
       }),
 
-    endEdit: (id) => queue.change(() => closeEdit(id)),
+    async endEdit(id) {
+      // Both take their turn at the lock now, ahead of any later edit.
+      await Promise.all([
+        queue.change(() => eraseUnusedPhotos(id)),
+        queue.apply({ type: 'editClosed' }, [id]),
+      ]);
+      requestUpload();
+    },
 
-    remove: (id) => queue.change(async () => erase(changeable(id).id)),
+    remove: (id) =>
+      queue.change(() => erase(previewOrThrow(id, { type: 'deleted' }).id)),
 
-    retry: (id) =>
-      queue.change(async () => {
-        const record = records.get(id);
-        if (record?.stage === 'unsent' && record.rejection) {
-          await ledger.put({ ...record, rejection: null });
-        }
-        retries.reset([id]);
-      }),
+    async retry(id) {
+      await queue.apply({ type: 'retryPressed' }, [id]);
+      requestUpload();
+    },
 
-    sendWithoutPhoto: (id) =>
-      queue.change(async () => {
-        const { content, rejection } = changeable(id);
-        const photoId = rejection?.photoId;
+    async sendWithoutPhoto(id) {
+      await queue.change(async () => {
+        const { content, upload } = previewOrThrow(id, { type: 'editOpened' });
+        const photoId = upload.failure?.photoId;
         if (!photoId) throw new OutboxError('invalid', 'No photo stopped it');
         const photoIds = content.body.photoIds.filter((it) => it !== photoId);
         await store(
           withoutPhoto(content.form, photoId),
           withPhotoMissingFlag({ ...content.body, photoIds })
         );
-      }),
+      });
+      requestUpload();
+    },
   };
 }
-
-const withoutPhoto = (form: Draft, photoId: string): Draft => ({
-  ...form,
-  photos: form.photos.filter(({ id }) => id !== photoId),
-});

@@ -4,13 +4,13 @@
  * - `invalid`, `tooLarge`: the backend, or the phone's storage, would refuse it.
  * - `draftExists`: the job already has another draft.
  */
-export type OutboxRefusal =
+export type OutboxErrorReason =
   'locked' | 'gone' | 'invalid' | 'tooLarge' | 'draftExists';
 
 export class OutboxError extends Error {
-  readonly reason: OutboxRefusal;
+  readonly reason: OutboxErrorReason;
 
-  constructor(reason: OutboxRefusal, detail: string = reason) {
+  constructor(reason: OutboxErrorReason, detail: string = reason) {
     super(detail);
     this.name = 'OutboxError';
     this.reason = reason;

@@ -1,13 +1,21 @@
+import type { Device } from '@/lib/device';
 import { type StorageNames, idsIn, namesFor } from '@/lib/storage/storageNames';
 
+import { decodeRecord, encodeRecord } from './recordFormat';
 import {
   type OutboxRecord,
   type UnsentRecord,
-  decodeRecord,
-  encodeRecord,
+  isSynced,
+  isUnsent,
   photoIdsOf,
 } from './records';
-import type { Device } from './types';
+import { JUST_SAVED } from './transitions';
+
+/** A copy cannot say how far its record got, so it counts as perhaps sent. */
+const recoveryCopyOf = (record: UnsentRecord): UnsentRecord => ({
+  ...record,
+  upload: { ...JUST_SAVED, isLocked: true },
+});
 
 /**
  * One user's records and files, and the order of writes that keeps them whole
@@ -19,9 +27,9 @@ export class OutboxStorage {
   readonly names: StorageNames;
   private readonly device: Device;
   /** Attempts whose recovery copy may not match their record. */
-  private readonly doubtfulCopies = new Set<string>();
+  private readonly uncheckedCopies = new Set<string>();
   /** Photos taken since launch, which an open form may yet name. */
-  private readonly freshPhotos = new Set<string>();
+  private readonly newPhotoIds = new Set<string>();
 
   constructor(device: Device, userId: string) {
     this.device = device;
@@ -41,25 +49,24 @@ export class OutboxStorage {
       else this.unreadableIds.add(id);
     }
     for (const id of copyIds) {
-      if (this.records.has(id)) this.doubtfulCopies.add(id);
-      else await this.restore(id, texts[ids.indexOf(id)] ?? null);
+      if (this.records.has(id)) this.uncheckedCopies.add(id);
+      else await this.restoreFromCopy(id, texts[ids.indexOf(id)] ?? null);
     }
     if (this.unreadableIds.size > 0) {
       crashLog.reportError(new Error('An outbox record is unreadable'));
     }
   }
 
-  private async restore(id: string, damagedText: string | null) {
+  private async restoreFromCopy(id: string, damagedText: string | null) {
     const { keyValue, files, crashLog } = this.device;
     this.unreadableIds.add(id);
     try {
       const copy = decodeRecord(await files.readText(this.names.copyFile(id)));
-      if (copy?.stage !== 'unsent') return;
+      if (!copy || !isUnsent(copy)) return;
       if (damagedText !== null) {
         await keyValue.set(this.names.damagedRecord(id), damagedText);
       }
-      // Nothing says how far the lost record had got, so it may have been sent.
-      const record = { ...copy, isLocked: true, rejection: null };
+      const record = recoveryCopyOf(copy);
       this.records.set(id, record);
       this.unreadableIds.delete(id);
       await this.put(record);
@@ -77,8 +84,9 @@ export class OutboxStorage {
   /** The recovery copy goes first: it is all that survives a wiped database. */
   async putWithCopy(record: UnsentRecord) {
     const name = this.names.copyFile(record.id);
-    await this.changingCopy(record.id, async () => {
-      await this.device.files.writeText(name, encodeRecord(record));
+    const copy = encodeRecord(recoveryCopyOf(record));
+    await this.changeCopy(record.id, async () => {
+      await this.device.files.writeText(name, copy);
       await this.put(record);
     });
   }
@@ -86,7 +94,7 @@ export class OutboxStorage {
   /** The copy goes first, or a later launch would bring the attempt back. */
   async erase(id: string) {
     const photoIds = photoIdsOf(this.records.get(id));
-    await this.changingCopy(id, async () => {
+    await this.changeCopy(id, async () => {
       await this.device.files.remove(this.names.copyFile(id));
       await this.device.keyValue.remove(this.names.record(id));
     });
@@ -95,31 +103,31 @@ export class OutboxStorage {
   }
 
   /** Deletes the files of an attempt that is stored as synced. */
-  async releaseFiles(id: string) {
-    this.doubtfulCopies.add(id);
+  async deleteFiles(id: string) {
+    this.uncheckedCopies.add(id);
     await this.erasePhotos(photoIdsOf(this.records.get(id)));
   }
 
-  adoptPhoto(photoId: string, temporaryUri: string) {
-    this.freshPhotos.add(photoId);
+  addPhoto(photoId: string, temporaryUri: string) {
+    this.newPhotoIds.add(photoId);
     return this.device.files.adopt(temporaryUri, this.names.photoFile(photoId));
   }
 
   /**
-   * Erases those that no draft or unsent attempt names. It never rejects: a
-   * file that stays is taken by a later sweep.
+   * Erases the photos that no draft or unsent attempt names. It never rejects: a
+   * file that stays is removed by a later `cleanUp`.
    */
   async erasePhotos(photoIds: Iterable<string>) {
     const unneeded = new Set(photoIds);
-    for (const id of unneeded) this.freshPhotos.delete(id);
-    if (unneeded.size + this.doubtfulCopies.size === 0) return;
+    for (const id of unneeded) this.newPhotoIds.delete(id);
+    if (unneeded.size + this.uncheckedCopies.size === 0) return;
     for (const record of this.records.values()) {
-      if (record.stage === 'synced') continue;
+      if (isSynced(record)) continue;
       for (const id of photoIdsOf(record)) unneeded.delete(id);
     }
     try {
       // A stale copy could name one of these photos.
-      await this.mendCopies();
+      await this.repairCopies();
       for (const id of unneeded) {
         await this.device.files.remove(this.names.photoFile(id));
       }
@@ -129,40 +137,41 @@ export class OutboxStorage {
   }
 
   /** Finishes whatever a kill or a failed write left half done. */
-  async sweep() {
+  async cleanUp() {
     const files = await this.device.files.list();
     const copyIds = new Set(idsIn(files, this.names.copyFile));
-    for (const { id, stage } of this.records.values()) {
-      if (copyIds.has(id) !== (stage === 'unsent')) this.doubtfulCopies.add(id);
+    for (const [id, record] of this.records) {
+      if (copyIds.has(id) !== isUnsent(record)) this.uncheckedCopies.add(id);
     }
     // Any photo could belong to a record that cannot be read.
     const photoIds =
       this.unreadableIds.size > 0 ? [] : idsIn(files, this.names.photoFile);
-    await this.erasePhotos(photoIds.filter((id) => !this.freshPhotos.has(id)));
+    await this.erasePhotos(photoIds.filter((id) => !this.newPhotoIds.has(id)));
   }
 
-  private async changingCopy(id: string, change: () => Promise<void>) {
-    this.doubtfulCopies.add(id);
+  private async changeCopy(id: string, change: () => Promise<void>) {
+    this.uncheckedCopies.add(id);
     try {
       await change();
-      this.doubtfulCopies.delete(id);
+      this.uncheckedCopies.delete(id);
     } catch (error) {
-      await this.mendCopies().catch(this.device.crashLog.reportError);
+      await this.repairCopies().catch(this.device.crashLog.reportError);
       throw error;
     }
   }
 
-  private async mendCopies() {
+  private async repairCopies() {
     const { files } = this.device;
-    for (const id of this.doubtfulCopies) {
+    for (const id of this.uncheckedCopies) {
       const record = this.records.get(id);
       const name = this.names.copyFile(id);
-      if (record?.stage !== 'unsent') {
+      const copy = isUnsent(record) && encodeRecord(recoveryCopyOf(record));
+      if (!copy) {
         await files.remove(name);
-      } else if ((await files.readText(name)) !== encodeRecord(record)) {
-        await files.writeText(name, encodeRecord(record));
+      } else if ((await files.readText(name)) !== copy) {
+        await files.writeText(name, copy);
       }
-      this.doubtfulCopies.delete(id);
+      this.uncheckedCopies.delete(id);
     }
   }
 }

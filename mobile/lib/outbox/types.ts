@@ -6,40 +6,10 @@ import type {
   Outcome,
 } from '@psf/core';
 
-import type { Transport } from '@/lib/api/transport';
-import type {
-  Connectivity,
-  CrashLog,
-  FileStore,
-  KeyValueStore,
-  SecretStore,
-} from '@/lib/services/types';
-
-export interface Clock {
-  /** Epoch milliseconds, which jump when someone sets the phone's clock. */
-  now(): number;
-  /** Calls back after that much real time. Returns the way to cancel. */
-  after(ms: number, callback: () => void): () => void;
-}
-
-/** Everything that the runtime knows of the world outside it. */
-export interface Device {
-  clock: Clock;
-  keyValue: KeyValueStore;
-  files: FileStore;
-  secrets: SecretStore;
-  connectivity: Connectivity;
-  crashLog: CrashLog;
-  transport: Transport;
-  randomId(): string;
-  /** A slow hash, for checking a password while offline. */
-  stretch(password: string, salt: string): Promise<string>;
-}
-
 export type SyncState = 'pending' | 'uploading' | 'synced' | 'failed';
 
 export interface UploadFailure {
-  /** The first two pass, and are retried. The rest wait for the user. */
+  /** The first two are temporary, and are retried. The rest need the user. */
   cause:
     'unavailable' | 'storage' | 'refused' | 'photoMissing' | 'photoRefused';
   /** The backend's own words, when it gave any. */
@@ -55,13 +25,13 @@ export interface LocalAttempt {
   attemptedAt: string;
   syncState: SyncState;
   /**
-   * The form as saved, and the body that goes to the backend. Null once a
-   * synced record has shrunk to the fields above.
+   * The form as saved, and the body that goes to the backend. Null after
+   * the first full sync that follows its upload.
    */
   content: { form: Draft; body: AttemptInput } | null;
   /** The job as the phone knew it, which outlives a reassignment. */
   job: Job | null;
-  /** The backend's confirmation, until the record shrinks. */
+  /** The backend's copy, if this release can read it. Dropped with `content`. */
   receipt: AttemptReceipt | null;
   /** The backend may hold it, so it can no longer be edited or deleted. */
   isLocked: boolean;
@@ -107,7 +77,7 @@ export interface Outbox {
   save(form: Draft, body: AttemptInput): Promise<void>;
   /** Holds an attempt back from the uploader. Rejects when it is locked. */
   beginEdit(id: string): Promise<Draft>;
-  /** Lets it go again, erasing photos that the edit took and did not save. */
+  /** Closes an edit without saving it, and erases the photos that it took. */
   endEdit(id: string): Promise<void>;
   /** Rejects when it is locked. */
   remove(id: string): Promise<void>;

@@ -52,6 +52,33 @@ it('checks the backend, sends photos and then the attempt, and deletes the files
   });
 });
 
+describe('a reply from a later backend', () => {
+  async function uploadWith(changeReceipt) {
+    intercept('/attempts', async (send) => {
+      const reply = await send();
+      return { ...reply, body: changeReceipt(reply.body) };
+    });
+    const attempt = phone.attempt((await phone.saveAttempt(job)).id);
+    expect([attempt.syncState, fileCount()]).toEqual(['synced', 0]);
+    return attempt;
+  }
+
+  it('confirms the upload despite an unknown flag and field', async () => {
+    const later = { flags: ['movedJob'], amendments: [] };
+    const { receipt } = await uploadWith((it) => ({ ...it, ...later }));
+    expect(receipt.flags).toEqual(['movedJob']);
+    expect(phone.userStore.jobs.find(job.id).attemptCount).toBe(1);
+  });
+
+  it.each([
+    ['only the id', ({ id }) => ({ id })],
+    ['an unknown status', (it) => ({ ...it, job: { status: 'onHold' } })],
+  ])('confirms it with %s, and leaves the job alone', async (_, change) => {
+    expect((await uploadWith(change)).receipt).toBeNull();
+    expect(phone.userStore.jobs.find(job.id)).toEqual(job);
+  });
+});
+
 describe('offline', () => {
   it('stays pending for weeks, spends no retry, and goes on reconnecting', async () => {
     await phone.setOffline();
@@ -67,7 +94,7 @@ describe('offline', () => {
   });
 });
 
-describe('a passing failure', () => {
+describe('a temporary failure', () => {
   it.each([
     ['a network error', () => Promise.reject(new Error('Reset'))],
     ['a 500', answering(500)],
@@ -122,9 +149,63 @@ describe('a passing failure', () => {
     const form = await phone.saveAttempt(job);
     phone.backend.isFailing = false;
     phone.clock.wallOffset += 2 * MINUTE;
-    phone.auth.noteActivity();
+    phone.device.appActivity.setActive(true);
     await settle();
     expect(stateOf(form)).toBe('synced');
+  });
+
+  describe('after a relaunch with the backend still down', () => {
+    let form, retryAt;
+    beforeEach(async () => {
+      phone.backend.isFailing = true;
+      form = await phone.saveAttempt(job);
+      await phone.clock.advance(2 * MINUTE);
+      retryAt = phone.clock.now() + 4 * MINUTE;
+    });
+    async function relaunchAndSkip() {
+      await phone.relaunch();
+      await phone.signIn();
+      await phone.auth.skipSync();
+      await settle();
+    }
+
+    it('keeps its retry time and its place in the schedule', async () => {
+      await relaunchAndSkip();
+      expect(phone.attempt(form.id).nextRetryAt).toBe(retryAt);
+      await phone.clock.advance(4 * MINUTE);
+      expect(countOf('GET /health')).toBe(3);
+      expect(phone.attempt(form.id).nextRetryAt).toBe(retryAt + 15 * MINUTE);
+    });
+
+    it('waits no longer than its delay when the clock was set back', async () => {
+      phone.clock.wallOffset -= 400 * 24 * 60 * MINUTE;
+      await relaunchAndSkip();
+      phone.backend.isFailing = false;
+      await phone.clock.advance(5 * MINUTE);
+      expect(stateOf(form)).toBe('synced');
+    });
+
+    it('starts again if no retry was left', async () => {
+      await phone.clock.advance(19 * MINUTE);
+      expect(stateOf(form)).toBe('failed');
+      await relaunchAndSkip();
+      expect(phone.attempt(form.id)).toMatchObject({
+        syncState: 'pending',
+        nextRetryAt: phone.clock.now() + MINUTE,
+      });
+    });
+  });
+
+  it('keeps to the schedule when the retry time cannot be stored', async () => {
+    await phone.setOffline();
+    const form = await phone.saveAttempt(job);
+    vi.spyOn(phone.device.keyValue, 'set').mockRejectedValue(
+      new Error('Disk full')
+    );
+    phone.backend.isFailing = true;
+    await phone.setOffline(false);
+    await phone.clock.advance(6 * MINUTE);
+    expect([stateOf(form), countOf('GET /health')]).toEqual(['pending', 3]);
   });
 
   it('locks an attempt whose reply was lost, and stores it once', async () => {

@@ -1,103 +1,162 @@
+import { Mutex } from 'async-mutex';
+
 import { ApiError } from '@/lib/api/apiError';
-import type { Api } from '@/lib/api/types';
+import type { FieldApi } from '@/lib/api/types';
+import type { Device } from '@/lib/device';
 import type { UploadFailureReport } from '@/lib/services/types';
 
 import type { AttemptQueue } from './attemptQueue';
-import type { UnsentRecord } from './records';
-import { Delivery } from './sendAttempt';
-import type { Device } from './types';
+import { AttemptUpload } from './attemptUpload';
+import { type UnsentRecord, isSynced, isUnsent } from './records';
+import { msUntilRetry } from './transitions';
 
-/** Sends whatever is due, one attempt at a time, for as long as a session lasts. */
+interface UploadWork {
+  step: UploadFailureReport['step'];
+  run(): Promise<void>;
+}
+
+/** Sends one session's attempts, oldest first. No method rejects. */
 export class Uploader {
   private readonly device: Device;
-  private readonly api: Api;
+  private readonly api: FieldApi;
   private readonly queue: AttemptQueue;
-  private readonly unsubscribes: (() => void)[];
-  private draining: Promise<void> | null = null;
-  private restarts = 0;
+  private readonly mutex = new Mutex();
+  /** The function that cancels each attempt's retry timer. */
+  private readonly retryTimers = new Map<string, () => void>();
+  private restartCount = 0;
   private isStopped = false;
 
-  constructor(device: Device, api: Api, queue: AttemptQueue) {
+  constructor(device: Device, api: FieldApi, queue: AttemptQueue) {
     this.device = device;
     this.api = api;
     this.queue = queue;
-    const { connectivity } = device;
-    this.unsubscribes = [
-      queue.view.subscribe(() => this.wake()),
-      connectivity.onChange(() => {
-        if (!connectivity.isOffline()) void this.restart();
-      }),
-    ];
   }
 
-  /** Tries everything that was not rejected. Resolves when nothing is due. */
-  async restart() {
-    this.restarts += 1;
-    this.queue.retries.reset();
-    while (this.draining) await this.draining;
-  }
-
-  stop() {
-    this.isStopped = true;
-    for (const unsubscribe of this.unsubscribes) unsubscribe();
-    this.queue.markUploading(null);
-    this.queue.retries.reset();
-  }
-
-  private sendable() {
-    const isHeld = this.isStopped || this.device.connectivity.isOffline();
-    return isHeld ? [] : this.queue.due();
-  }
-
-  private wake() {
-    if (this.draining || this.sendable().length === 0) return;
-    this.draining = this.drain().finally(() => {
-      this.draining = null;
-      this.wake();
+  /** Sends whatever is due, and resolves when nothing is. */
+  run() {
+    return this.mutex.runExclusive(async () => {
+      while (this.dueIds().length > 0) await this.sendUntilFailure();
     });
   }
 
-  private async drain() {
+  /** Starts every retry schedule afresh, and runs. */
+  async restart() {
+    this.restartCount += 1;
+    await this.queue.apply({ type: 'restarted' });
+    await this.run();
+  }
+
+  /** Takes up the stored retry times, since timers stop with the app, and runs. */
+  async resume() {
+    const { queue } = this;
+    const overdueIds = [];
+    for (const record of queue.unsent()) {
+      const { id, upload } = record;
+      if (upload.retryAt === null) continue;
+      if (upload.retryAt <= this.device.clock.now()) overdueIds.push(id);
+      else if (!this.retryTimers.has(id)) this.startRetryTimer(record);
+    }
+    await queue.apply({ type: 'retryDue' }, overdueIds);
+    await queue.apply({ type: 'resumed' });
+    await this.run();
+  }
+
+  /** Restarts, and counts what is sent. Resolves to whether all of it was. */
+  async sendAll(onProgress: (count: number, total: number) => void) {
+    const { queue } = this;
+    const ids = queue
+      .unsent()
+      .filter(({ upload }) => upload.status !== 'rejected')
+      .map(({ id }) => id);
+    const records = () => ids.map((id) => queue.storage.records.get(id));
+    const report = () =>
+      onProgress(records().filter(isSynced).length, ids.length);
+
+    report();
+    const unsubscribe = queue.view.subscribe(report);
+    await this.restart();
+    unsubscribe();
+    return !records().some(isUnsent);
+  }
+
+  stop() {
+    if (this.isStopped) return;
+    this.isStopped = true;
+    for (const cancel of this.retryTimers.values()) cancel();
+    void this.queue.apply({ type: 'uploadInterrupted' });
+  }
+
+  private dueIds() {
+    if (this.isStopped || this.device.connectivity.isOffline()) return [];
+    return this.queue
+      .unsent()
+      .map(({ id }) => id)
+      .filter((id) => this.queue.preview(id, { type: 'uploadStarted' }));
+  }
+
+  private async sendUntilFailure() {
+    const { device, api, queue } = this;
     // Asking first keeps an attempt editable while the backend is down, and
     // costs a long queue one timeout instead of one each.
-    const check = { step: 'health', run: this.api.checkHealth } as const;
-    if (!(await this.trying(this.sendable(), check))) return;
-    for (let [next] = this.sendable(); next; [next] = this.sendable()) {
-      const delivery = new Delivery(this.device, this.api, this.queue, next);
-      this.queue.markUploading(next.id);
-      const isSettled = await this.trying([next], delivery);
-      if (!this.isStopped) this.queue.markUploading(null);
-      if (!isSettled) return;
+    const healthCheck = { step: 'health', run: api.checkHealth } as const;
+    if (!(await this.tryWork(healthCheck, this.dueIds()))) return;
+
+    for (let [id] = this.dueIds(); id; [id] = this.dueIds()) {
+      const [record] = await queue.apply({ type: 'uploadStarted' }, [id]);
+      if (!record) continue;
+      const upload = new AttemptUpload(device, api, queue, record);
+      if (!(await this.tryWork(upload, [id]))) return;
     }
   }
 
-  /** Resolves to false, having scheduled the retries, if the work failed. */
-  private async trying(
-    records: UnsentRecord[],
-    work: { step: UploadFailureReport['step']; run(): Promise<void> }
-  ) {
-    const { restarts } = this;
+  /** Resolves to false if the work failed, once these attempts show that. */
+  private async tryWork(work: UploadWork, ids: string[]) {
+    const { restartCount } = this;
     try {
       await work.run();
       return true;
     } catch (error) {
-      const { connectivity, crashLog } = this.device;
+      if (this.isStopped) return false;
       // A try from before a reconnect says nothing of the new connection.
-      const isExcused =
-        this.isStopped ||
-        connectivity.isOffline() ||
-        restarts !== this.restarts;
-      if (isExcused) return false;
-
-      const isRemote = error instanceof ApiError;
-      const cause = isRemote ? 'unavailable' : 'storage';
-      const status = isRemote ? error.status : null;
-      crashLog.reportUploadFailure({ step: work.step, cause, status });
-      this.queue.retries.postpone(
-        records.filter((it) => this.queue.stillAs(it)).map(({ id }) => id),
-        { cause, message: null, photoId: null }
-      );
+      const isInterrupted =
+        restartCount !== this.restartCount ||
+        this.device.connectivity.isOffline();
+      await (isInterrupted
+        ? this.queue.apply({ type: 'uploadInterrupted' }, ids)
+        : this.scheduleRetry(ids, work.step, error));
       return false;
     }
+  }
+
+  private async scheduleRetry(
+    ids: string[],
+    step: UploadWork['step'],
+    error: unknown
+  ) {
+    const { clock, crashLog } = this.device;
+    const cause = error instanceof ApiError ? 'unavailable' : 'storage';
+    const status = error instanceof ApiError ? error.status : null;
+    crashLog.reportUploadFailure({ step, cause, status });
+    const records = await this.queue.apply(
+      {
+        type: step === 'health' ? 'healthCheckFailed' : 'uploadFailed',
+        failure: { cause, message: null, photoId: null },
+        now: clock.now(),
+      },
+      ids
+    );
+    for (const record of records) this.startRetryTimer(record);
+  }
+
+  private startRetryTimer({ id, upload }: UnsentRecord) {
+    if (this.isStopped || upload.status !== 'waiting') return;
+    const { clock } = this.device;
+    const retry = () =>
+      void this.queue.apply({ type: 'retryDue' }, [id]).then(() => this.run());
+    this.retryTimers.get(id)?.();
+    this.retryTimers.set(
+      id,
+      clock.after(msUntilRetry(upload, clock.now()), retry)
+    );
   }
 }

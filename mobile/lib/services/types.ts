@@ -37,6 +37,18 @@ export interface KeyValueStore extends SecretStore {
 
 type Unsubscribe = () => void;
 
+export interface Clock {
+  /** Epoch milliseconds, which jump when someone sets the phone's clock. */
+  now(): number;
+  /** Calls back after that much real time. Returns a function that cancels. */
+  after(ms: number, callback: () => void): () => void;
+}
+
+export interface AppActivity {
+  /** Calls back when the app comes to the front, and when it leaves. */
+  onChange(listener: (isActive: boolean) => void): Unsubscribe;
+}
+
 export interface Connectivity {
   /** True only when the device knows it has no network. False proves nothing. */
   isOffline(): boolean;

@@ -6,6 +6,9 @@ export const MAX_VALUE_BYTES = 1_000_000;
 // A UTF-16 unit takes at most three bytes.
 const CHUNK_LENGTH = Math.floor(MAX_VALUE_BYTES / 3) - 1;
 
+export const exceedsBytes = (text: string, bytes: number) =>
+  text.length * 3 > bytes && new TextEncoder().encode(text).length > bytes;
+
 /** Keeps downloads well inside Android's database, leaving the outbox room. */
 const MAX_CHUNKS = 60;
 

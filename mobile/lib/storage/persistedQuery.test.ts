@@ -5,11 +5,16 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { memoryStore } from '@/testing/memoryDevice';
 
 import { PersistedQuery } from './persistedQuery';
+import { StoredFormat } from './storedFormat';
 
 afterEach(() => vi.useRealTimers());
 
 async function opened(store, client = new QueryClient()) {
-  const query = new PersistedQuery(client, store, 'list', null);
+  const query = new PersistedQuery(client, store, {
+    key: 'list',
+    format: new StoredFormat({ migrations: [] }),
+    empty: null,
+  });
   await query.restore();
   return query;
 }

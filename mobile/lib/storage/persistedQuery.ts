@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type QueryClient, hashKey, hydrate } from '@tanstack/react-query';
+import { type QueryClient, hashKey } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { Mutex } from 'async-mutex';
@@ -8,8 +8,7 @@ import type { KeyValueStore } from '@/lib/services/types';
 
 import { chunkedStorage } from './chunkedStorage';
 import type { Watchable } from './observable';
-
-const FORMAT_VERSION = '1';
+import type { StoredFormat } from './storedFormat';
 
 /** The first part of the key of every query that is kept on the device. */
 export const STORED = 'stored';
@@ -19,10 +18,11 @@ export const STORED = 'stored';
  * nothing here expires. It has no fetcher, so no failed refetch can drop it.
  */
 export class PersistedQuery<Value> implements Watchable<Value> {
-  private readonly writing = new Mutex();
+  private readonly mutex = new Mutex();
   private readonly queryClient: QueryClient;
   private readonly storage: ReturnType<typeof chunkedStorage>;
   private readonly key: string;
+  private readonly format: StoredFormat<Value>;
   private readonly hash: string;
   private readonly empty: Value;
   private written: Value;
@@ -30,12 +30,13 @@ export class PersistedQuery<Value> implements Watchable<Value> {
   constructor(
     queryClient: QueryClient,
     store: KeyValueStore,
-    key: string,
-    empty: Value
+    options: { key: string; format: StoredFormat<Value>; empty: Value }
   ) {
+    const { key, format, empty } = options;
     this.queryClient = queryClient;
     this.storage = chunkedStorage(store);
     this.key = key;
+    this.format = format;
     this.hash = hashKey([STORED, key]);
     this.empty = empty;
     this.written = empty;
@@ -54,18 +55,20 @@ export class PersistedQuery<Value> implements Watchable<Value> {
 
   /** Unlike the persister's own restore, a failed read deletes nothing. */
   async restore() {
-    const { storage, key } = this;
+    const { storage, key, format } = this;
     const persister = createAsyncStoragePersister({ storage, key });
     const stored = await persister.restoreClient();
-    if (stored?.buster !== FORMAT_VERSION) return;
-    hydrate(this.queryClient, stored.clientState);
+    const data = stored?.clientState.queries[0]?.state.data;
+    const value = format.upgrade(Number(stored?.buster), data);
+    if (value === null) return;
+    this.queryClient.setQueryData<Value>([STORED, key], () => value);
     this.written = this.get();
   }
 
   /** Takes effect at once, and rejects if it could not also be stored. */
   set(value: Value) {
     this.queryClient.setQueryData<Value>([STORED, this.key], () => value);
-    return this.writing.runExclusive(() => this.write());
+    return this.mutex.runExclusive(() => this.write());
   }
 
   patch(change: Partial<Value>) {
@@ -74,7 +77,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
 
   clear() {
     this.queryClient.removeQueries({ queryKey: [STORED, this.key] });
-    return this.writing.runExclusive(() => {
+    return this.mutex.runExclusive(() => {
       this.written = this.empty;
       return this.storage.removeItem(this.key);
     });
@@ -87,7 +90,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     let failure: Error | undefined;
     await persistQueryClientSave({
       queryClient,
-      buster: FORMAT_VERSION,
+      buster: String(this.format.version),
       dehydrateOptions: {
         shouldDehydrateQuery: (query) => query.queryHash === this.hash,
         shouldDehydrateMutation: () => false,

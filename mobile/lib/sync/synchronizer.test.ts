@@ -152,6 +152,19 @@ it('does not let a download from before an upload reopen a served job', async ()
   ]);
 });
 
+it('follows the higher version, even if the attempt count has not risen', async () => {
+  const send = backend.send.bind(backend);
+  vi.spyOn(backend, 'send').mockImplementation(async (request) => {
+    const reply = await send(request);
+    if (request.path === '/attempts') reply.body.job.attemptCount = 0;
+    return reply;
+  });
+  await phone.saveAttempt(job, { outcome: 'personal' });
+  expect(jobs()).toMatchObject([
+    { status: 'served', attemptCount: 0, version: job.version + 1 },
+  ]);
+});
+
 describe.each([
   [
     'reassigned',

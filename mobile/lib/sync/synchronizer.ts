@@ -1,9 +1,9 @@
 import { ApiError, type FailureKind } from '@/lib/api/apiError';
-import type { Api, Download, Tagged } from '@/lib/api/types';
-import type { UserStore } from '@/lib/auth/userStore';
-import type { Device } from '@/lib/outbox/types';
-import type { Uploader } from '@/lib/outbox/uploader';
+import type { Download, FieldApi, ListWithEtag } from '@/lib/api/types';
+import type { Device } from '@/lib/device';
 import { Observable } from '@/lib/storage/observable';
+
+import type { Downloads } from './downloads';
 
 export type StepName = 'uploads' | 'jobs' | 'rules' | 'history';
 
@@ -26,6 +26,13 @@ export interface SyncProgress {
   failure: SyncFailure | null;
 }
 
+/** What a sync asks of the outbox, before and after its downloads. */
+interface Uploads {
+  sendAll(onProgress: (count: number, total: number) => void): Promise<boolean>;
+  syncedIds(): string[];
+  prune(syncedIds: string[], jobIds: ReadonlySet<string>): Promise<void>;
+}
+
 const NO_PROGRESS: SyncProgress = {
   steps: [],
   isRunning: false,
@@ -36,21 +43,21 @@ const NO_PROGRESS: SyncProgress = {
 export class Synchronizer {
   readonly progress = new Observable(NO_PROGRESS);
   private readonly device: Device;
-  private readonly api: Api;
-  private readonly userStore: UserStore;
-  private readonly uploader: Uploader;
+  private readonly api: FieldApi;
+  private readonly downloads: Downloads;
+  private readonly uploads: Uploads;
   private running: Promise<SyncFailure | null> | null = null;
 
   constructor(
     device: Device,
-    api: Api,
-    userStore: UserStore,
-    uploader: Uploader
+    api: FieldApi,
+    downloads: Downloads,
+    uploads: Uploads
   ) {
     this.device = device;
     this.api = api;
-    this.userStore = userStore;
-    this.uploader = uploader;
+    this.downloads = downloads;
+    this.uploads = uploads;
   }
 
   /** Joins a sync that is running. Resolves to its failure; never rejects. */
@@ -69,14 +76,14 @@ export class Synchronizer {
   };
 
   /** For after an edit, which a sync that is already running could miss. */
-  runAfresh = async () => {
+  runAgain = async () => {
     await this.running;
     return this.run();
   };
 
   /** Turning it on downloads the history, and turning it off deletes it. */
   setHistoryDownload = async (isOn: boolean) => {
-    const { settings, history } = this.userStore;
+    const { settings, history } = this.downloads;
     try {
       await settings.patch({ downloadAttemptHistory: isOn });
     } catch (error) {
@@ -95,7 +102,7 @@ export class Synchronizer {
   }
 
   private async runSteps() {
-    const { settings, caseload, history, queue } = this.userStore;
+    const { settings, caseload, history } = this.downloads;
     const hasHistory = settings.get().downloadAttemptHistory;
     const names: StepName[] = ['uploads', 'jobs', 'rules'];
     if (hasHistory) names.push('history');
@@ -110,51 +117,39 @@ export class Synchronizer {
       failure: null,
     });
 
-    await this.upload();
-    const covered = queue.saved();
+    const isAllSent = await this.uploads.sendAll((count, total) =>
+      this.update('uploads', { status: 'running', count, total })
+    );
+    this.update('uploads', { status: isAllSent ? 'done' : 'failed' });
+    // The downloads are sure to include only what was synced before they began.
+    const syncedIds = this.uploads.syncedIds();
     const jobIds = await this.fetchCaseload();
     if (hasHistory) await this.fetchHistory();
     // Signing out has wiped what this sync brought.
     if (!caseload.get()) return;
-    // Turning it off may have been cut short.
+    // Turning the history off may have been interrupted.
     if (!settings.get().downloadAttemptHistory) await history.clear();
     await settings.patch({
       offlineMode: false,
       lastSyncAt: new Date(this.device.clock.now()).toISOString(),
     });
-    queue.prune(covered, jobIds).catch(this.device.crashLog.reportError);
-  }
-
-  private async upload() {
-    const { queue } = this.userStore;
-    const ids = queue
-      .saved()
-      .filter((record) => record.stage === 'unsent' && !record.rejection)
-      .map(({ id }) => id);
-    const countOf = (stage: string) =>
-      ids.filter((id) => queue.ledger.records.get(id)?.stage === stage).length;
-
-    this.update('uploads', { status: 'running', total: ids.length });
-    const unsubscribe = queue.view.subscribe(() =>
-      this.update('uploads', { count: countOf('synced') })
-    );
-    await this.uploader.restart();
-    unsubscribe();
-    this.update('uploads', { status: countOf('unsent') ? 'failed' : 'done' });
+    this.uploads
+      .prune(syncedIds, jobIds)
+      .catch(this.device.crashLog.reportError);
   }
 
   private async fetchCaseload() {
-    const { caseload } = this.userStore;
-    const held = caseload.get();
+    const { caseload } = this.downloads;
+    const stored = caseload.get();
     const { downloadJobs, downloadRules } = this.api;
-    const jobs = await this.fetch('jobs', downloadJobs, held?.jobs);
-    const rules = await this.fetch('rules', downloadRules, held?.rules);
+    const jobs = await this.fetch('jobs', downloadJobs, stored?.jobs);
+    const rules = await this.fetch('rules', downloadRules, stored?.rules);
     await caseload.set({ jobs, rules });
     return new Set(jobs.items.map(({ id }) => id));
   }
 
   private async fetchHistory() {
-    const { settings, history } = this.userStore;
+    const { settings, history } = this.downloads;
     const { downloadHistory } = this.api;
     const fetched = await this.fetch('history', downloadHistory, history.get());
     if (settings.get().downloadAttemptHistory) await history.set(fetched);
@@ -163,12 +158,13 @@ export class Synchronizer {
   private async fetch<Item>(
     name: StepName,
     download: (etag: string | null) => Promise<Download<Item>>,
-    held: Tagged<Item> | null | undefined
+    stored: ListWithEtag<Item> | null | undefined
   ) {
     this.update(name, { status: 'running' });
     try {
       const isOffline = this.device.connectivity.isOffline();
-      const list = !isOffline && ((await download(held?.etag ?? null)) ?? held);
+      const list =
+        !isOffline && ((await download(stored?.etag ?? null)) ?? stored);
       if (!list) throw new ApiError('unavailable');
       this.update(name, { status: 'done', count: list.items.length });
       return list;

@@ -6,9 +6,9 @@ import { DAY, MINUTE, USER_ACTIONS } from './events';
 import { Invariants } from './invariants';
 import { NETWORK_FAULTS, World } from './simulatedWorld';
 
-const among = (items, pick) => items[pick % items.length];
+const pickFrom = (items, pick) => items[pick % items.length];
 
-/** A user who works through a list of events, and gets back in when put out. */
+/** A user who works through a list of events, and signs in again when signed out. */
 class Scenario {
   invariants = new Invariants();
 
@@ -24,8 +24,9 @@ class Scenario {
   }
 
   get session() {
-    const isIn = !this.world.life.isOver && this.auth.state.get().user;
-    return isIn ? this.auth.session.get() : null;
+    const isSignedIn =
+      !this.world.process.isKilled && this.auth.state.get().user;
+    return isSignedIn ? this.auth.session.get() : null;
   }
 
   /** Runs one action of the user's, which a kill may cut short. */
@@ -39,18 +40,18 @@ class Scenario {
     return done;
   }
 
-  async getIn() {
-    if (this.world.life.isOver) await this.world.launch();
+  async ensureSignedIn() {
+    if (this.world.process.isKilled) await this.world.launch();
     const { auth, world, user } = this;
     const { phase, continueAs, isSigningIn, skipDialog } = auth.state.get();
-    if (world.life.isOver || phase === 'ready') return;
+    if (world.process.isKilled || phase === 'ready') return;
     if (phase === 'signedOut' && !isSigningIn && skipDialog?.blocker !== null) {
       void (continueAs?.id === user.id
         ? auth.continueSession()
         : auth.signIn({ email: user.email, password: PASSWORD }));
       await world.clock.advance(250);
     }
-    if (world.life.isOver) return;
+    if (world.process.isKilled) return;
     void auth.skipSync();
     auth.leaveSyncRunning();
     await world.settle();
@@ -66,7 +67,7 @@ class Scenario {
   }
 
   async record(pick, { user, userStore: { outbox, jobs } }) {
-    const job = among(jobs.view.get(), pick);
+    const job = pickFrom(jobs.view.get(), pick);
     if (!job) return;
     const resumed = outbox.snapshot().drafts.find((it) => it.jobId === job.id);
     const outcome = pick % 5 === 0 ? 'personal' : 'nonservice';
@@ -88,15 +89,15 @@ class Scenario {
 
   async edit(pick, { userStore: { outbox } }) {
     const { id } =
-      among(outbox.snapshot().attempts.toReversed(), pick % 2) ?? {};
+      pickFrom(outbox.snapshot().attempts.toReversed(), pick % 2) ?? {};
     const { value: form } = await this.act(() => outbox.beginEdit(id));
     if (!form) return;
-    await this.world.clock.advance(among([0, 120, 2 * MINUTE], pick));
-    const { value: shot } = await this.act(() => aPhoto(outbox));
-    if (shot && pick % 5 !== 4) {
+    await this.world.clock.advance(pickFrom([0, 120, 2 * MINUTE], pick));
+    const { value: photo } = await this.act(() => aPhoto(outbox));
+    if (photo && pick % 5 !== 4) {
       await this.save(outbox, {
         ...form,
-        photos: [...form.photos.slice(1), shot],
+        photos: [...form.photos.slice(1), photo],
       });
     }
     await this.act(() => outbox.endEdit(id));
@@ -104,7 +105,7 @@ class Scenario {
 
   async remove(pick, { userStore: { outbox } }) {
     const { id } =
-      among(outbox.snapshot().attempts.toReversed(), pick % 2) ?? {};
+      pickFrom(outbox.snapshot().attempts.toReversed(), pick % 2) ?? {};
     if (!id) return;
     const { isOk, isRefused } = await this.act(() => outbox.remove(id));
     if (isRefused) return;
@@ -112,7 +113,7 @@ class Scenario {
   }
 
   retry(pick, { userStore: { outbox } }) {
-    const { id } = among(outbox.snapshot().attempts, pick) ?? {};
+    const { id } = pickFrom(outbox.snapshot().attempts, pick) ?? {};
     return this.act(() => outbox.retry(id));
   }
 
@@ -122,19 +123,19 @@ class Scenario {
   }
 
   switchUser(pick) {
-    this.user = among(this.office.users, pick);
+    this.user = pickFrom(this.office.users, pick);
     return this.act(pick % 3 ? this.auth.lock : this.auth.signOut);
   }
 
   foreground() {
-    this.auth.noteActivity();
+    this.world.disk.appActivity.setActive(true);
   }
 
   async coordinate(pick) {
     const { api, users, jobs } = this.office;
-    const { updatedAt, ...job } = among(jobs, pick);
-    const { id: assignedUserId } = among(users, pick >> 1);
-    const change = among(
+    const { updatedAt, ...job } = pickFrom(jobs, pick);
+    const { id: assignedUserId } = pickFrom(users, pick >> 1);
+    const change = pickFrom(
       [
         () => api.updateJob(job.id, { ...job, assignedUserId }),
         () => api.setJobStatus(job.id, { status: 'cancelled' }),
@@ -159,8 +160,14 @@ class Scenario {
   }
 
   breakRequest(pick) {
-    const path = among(['/attempts', '/photos', null], Math.floor(pick / 11));
-    this.world.networkFaults.push({ kind: among(NETWORK_FAULTS, pick), path });
+    const path = pickFrom(
+      ['/attempts', '/photos', null],
+      Math.floor(pick / 11)
+    );
+    this.world.networkFaults.push({
+      kind: pickFrom(NETWORK_FAULTS, pick),
+      path,
+    });
   }
 
   killSoon(pick) {
@@ -168,19 +175,19 @@ class Scenario {
   }
 
   failWrites(pick) {
-    const count = among([1, 2, 9], Math.floor(pick / 12));
+    const count = pickFrom([1, 2, 9], Math.floor(pick / 12));
     this.world.failingWrites = { skip: pick % 12, count };
   }
 
   wipe() {
-    this.world.life.isOver = true;
+    this.world.process.isKilled = true;
     this.world.disk.keyValue.values.clear();
     // A recovery copy that outlived its sync comes back, and is sent again.
     this.invariants.seenSynced.clear();
   }
 
   setClock(pick) {
-    this.world.clock.wallOffset += among([DAY, -DAY, 4 * MINUTE], pick);
+    this.world.clock.wallOffset += pickFrom([DAY, -DAY, 4 * MINUTE], pick);
   }
 
   async recover() {
@@ -189,7 +196,7 @@ class Scenario {
     await world.clock.advance(10 * MINUTE);
     for (const user of office.users) {
       await office.api.changeUser(user.id, { active: true });
-      if (world.life.isOver) await world.launch();
+      if (world.process.isKilled) await world.launch();
       await this.act(this.auth.lock);
       void this.auth.signIn({ email: user.email, password: PASSWORD });
       await world.clock.advance(MINUTE);
@@ -206,9 +213,9 @@ class Scenario {
 export async function simulate(office, events) {
   const scenario = new Scenario(office);
   const { world, invariants } = scenario;
-  await scenario.getIn();
+  await scenario.ensureSignedIn();
   for (const { name, pick, pause } of events) {
-    await scenario.getIn();
+    await scenario.ensureSignedIn();
     const { session } = scenario;
     if (session || !(name in USER_ACTIONS)) {
       await scenario[name](pick, session);

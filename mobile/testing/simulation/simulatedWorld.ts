@@ -1,4 +1,4 @@
-import { AuthController } from '@/lib/auth/authController';
+import { getRuntime } from '@/lib/runtime';
 import { manualClock, memoryDevice, memoryFiles } from '@/testing/memoryDevice';
 import { settle } from '@/testing/testPhone';
 
@@ -35,7 +35,7 @@ export class World {
   /** Counts down before and after each storage, file and network step. */
   stepsToKill = Infinity;
   failingWrites = { skip: 0, count: 0 };
-  life = { isOver: true };
+  process = { isKilled: true };
   inFlight = new Set();
 
   constructor(office, observer) {
@@ -64,44 +64,48 @@ export class World {
   /** Whatever the last process was doing never goes on. */
   async launch() {
     const { disk, clock } = this;
-    const life = { isOver: false };
-    this.life.isOver = true;
-    this.life = life;
-    const whileAlive = (callback) => () => life.isOver || callback();
-    this.auth = new AuthController({
+    const process = { isKilled: false };
+    this.process.isKilled = true;
+    this.process = process;
+    const whileAlive = (callback) => (value) =>
+      process.isKilled || callback(value);
+    const { auth } = getRuntime({
       ...disk,
-      keyValue: this.mortal(disk.keyValue, life),
-      secrets: this.mortal(disk.secrets, life),
-      files: this.mortal(disk.files, life),
-      transport: this.mortal({ send: (it) => this.send(it) }, life),
+      keyValue: this.killable(disk.keyValue, process),
+      secrets: this.killable(disk.secrets, process),
+      files: this.killable(disk.files, process),
+      transport: this.killable({ send: (it) => this.send(it) }, process),
       clock: { ...clock, after: (ms, it) => clock.after(ms, whileAlive(it)) },
       connectivity: {
         ...disk.connectivity,
         onChange: (it) => disk.connectivity.onChange(whileAlive(it)),
       },
+      appActivity: {
+        onChange: (it) => disk.appActivity.onChange(whileAlive(it)),
+      },
     });
-    this.observer.launched(this.auth, life);
-    void this.auth.start();
+    this.auth = auth;
+    this.observer.launched(auth, process);
     await this.settle();
   }
 
-  mortal(service, life) {
-    const dies = () => {
-      if (life.isOver) return true;
+  killable(service, process) {
+    const isKilledNow = () => {
+      if (process.isKilled) return true;
       this.stepsToKill -= 1;
-      life.isOver = this.stepsToKill === 0;
-      return life.isOver;
+      process.isKilled = this.stepsToKill === 0;
+      return process.isKilled;
     };
     const step =
       (name) =>
       async (...args) => {
-        if (dies()) return never();
+        if (isKilledNow()) return never();
         if (WRITES.includes(name) && this.isDiskFull()) {
           throw new Error('Disk full');
         }
         if (name === 'remove') this.observer.removing(args[0]);
         const [result] = await Promise.allSettled([service[name](...args)]);
-        if (dies()) return never();
+        if (isKilledNow()) return never();
         if (result.status === 'rejected') throw result.reason;
         return result.value;
       };

@@ -96,7 +96,7 @@ export async function openScreen(...rules) {
   const phone = await signedInPhone({ jobs: [JOB], rules: rules.map(aRule) });
   await phone.setOffline();
   render(
-    <RuntimeProvider auth={phone.auth}>
+    <RuntimeProvider runtime={phone.runtime}>
       <NavigationContainer ref={navigation}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen

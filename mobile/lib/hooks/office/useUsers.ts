@@ -18,11 +18,11 @@ export function useUsers() {
 
 export function useUserMutations() {
   const api = useApi();
-  const { noteProfile } = useAuthController();
+  const { updateOwnProfile } = useAuthController();
   const list = useListCache<User>(officeKeys.users);
   const show = (user: User) => {
     list.put(user);
-    noteProfile(user);
+    updateOwnProfile(user);
     return user;
   };
   return {

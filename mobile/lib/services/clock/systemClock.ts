@@ -1,4 +1,4 @@
-import type { Clock } from '@/lib/outbox/types';
+import type { Clock } from '@/lib/services/types';
 
 export const systemClock: Clock = {
   now: () => Date.now(),

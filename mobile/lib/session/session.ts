@@ -3,14 +3,14 @@ import type { PasswordChange, User } from '@psf/core';
 import { ApiError } from '@/lib/api/apiError';
 import { createApi } from '@/lib/api/createApi';
 import type { Api } from '@/lib/api/types';
-import type { Device } from '@/lib/outbox/types';
+import type { Device } from '@/lib/device';
 import { Uploader } from '@/lib/outbox/uploader';
 import { Synchronizer } from '@/lib/sync/synchronizer';
 
 import type { UserStore } from './userStore';
 
-/** The API for one token, with nothing watching it. */
-export const apiWith = (device: Device, token: string | null) =>
+/** The API outside a session, where a 401 signs nobody out. */
+export const apiForToken = (device: Device, token: string | null) =>
   createApi(device.transport, { token: () => token, now: device.clock.now });
 
 /** One user's time between signing in and leaving. */
@@ -23,77 +23,78 @@ export class Session {
   token: string;
   hasEnded = false;
   private readonly device: Device;
-  private readonly onRefused: (error: ApiError) => void;
-  private isRenewing = false;
+  private readonly onUnauthorized: (error: ApiError) => void;
+  private isChangingPassword = false;
 
   constructor(
     device: Device,
     userStore: UserStore,
     { user, token }: { user: User; token: string },
-    onRefused: (error: ApiError) => void
+    onUnauthorized: (error: ApiError) => void
   ) {
     this.device = device;
     this.userStore = userStore;
     this.user = user;
     this.token = token;
-    this.onRefused = onRefused;
+    this.onUnauthorized = onUnauthorized;
     this.api = createApi(device.transport, {
       token: () => this.token,
       now: device.clock.now,
-      supervise: (call) => this.supervise(call),
+      wrapCall: (call) => this.guardCall(call),
     });
-    this.uploader = new Uploader(device, this.api, userStore.queue);
-    this.synchronizer = new Synchronizer(
-      device,
-      this.api,
-      userStore,
-      this.uploader
-    );
+    const { queue } = userStore;
+    this.uploader = new Uploader(device, this.api, queue);
+    this.synchronizer = new Synchronizer(device, this.api, userStore, {
+      sendAll: (onProgress) => this.uploader.sendAll(onProgress),
+      syncedIds: () => queue.syncedIds(),
+      prune: (ids, jobIds) => queue.prune(ids, jobIds),
+    });
   }
 
   end() {
     this.hasEnded = true;
     this.uploader.stop();
-    this.userStore.forgetFetches();
+    this.userStore.clearFetchedQueries();
   }
 
   /** A new password ends the old token, and the reply brings another. */
   async changePassword(change: PasswordChange) {
-    await this.supervise(async () => {
-      this.isRenewing = true;
+    await this.guardCall(async () => {
+      this.isChangingPassword = true;
       try {
-        const api = apiWith(this.device, this.token);
+        const api = apiForToken(this.device, this.token);
         this.token = (await api.changePassword(change)).token;
       } finally {
-        this.isRenewing = false;
+        this.isChangingPassword = false;
       }
     });
     void this.uploader.restart();
   }
 
-  private async supervise<Value>(call: () => Promise<Value>) {
+  /** Drops a reply that comes after the session has ended, and acts on a 401. */
+  private async guardCall<Value>(call: () => Promise<Value>) {
     const { token } = this;
-    this.checkLive();
+    this.throwIfEnded();
     const [result] = await Promise.allSettled([call()]);
-    this.checkLive();
+    this.throwIfEnded();
     if (result.status === 'fulfilled') return result.value;
 
     const error: unknown = result.reason;
     if (error instanceof ApiError && error.kind === 'unauthorized') {
       // A call that crossed a change of password carried the old token.
-      if (this.isRenewing || token !== this.token) {
+      if (this.isChangingPassword || token !== this.token) {
         throw new ApiError('unavailable');
       }
       this.uploader.stop();
       // An edit is no draft: leaving for Sign-in now would drop its changes.
       this.userStore.queue.afterEdits(() => {
-        if (!this.hasEnded) this.onRefused(error);
+        if (!this.hasEnded) this.onUnauthorized(error);
       });
     }
     throw error;
   }
 
-  private checkLive() {
+  private throwIfEnded() {
     if (this.hasEnded) throw new ApiError('unauthorized');
   }
 }

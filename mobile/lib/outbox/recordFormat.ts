@@ -1,0 +1,76 @@
+import { object } from 'yup';
+
+import { MAX_VALUE_BYTES, exceedsBytes } from '@/lib/storage/chunkedStorage';
+import {
+  type UnversionedJob,
+  addJobVersion,
+} from '@/lib/storage/jobMigrations';
+import { StoredFormat } from '@/lib/storage/storedFormat';
+
+import { OutboxError } from './outboxError';
+import { type OutboxRecord, isSynced } from './records';
+import { storedState } from './transitions';
+
+interface Version1 {
+  stage: 'draft' | 'unsent' | 'synced';
+  job: UnversionedJob | null;
+  receipt: { job: UnversionedJob } | null;
+  isLocked: boolean;
+  sentPhotoIds: string[];
+  rejection: object | null;
+}
+
+/** Gathers the upload's state in one field, and gives jobs a version. */
+function toVersion2(record: Version1) {
+  const { stage, receipt, isLocked, sentPhotoIds, rejection, ...rest } = record;
+  const job = record.job && addJobVersion(record.job);
+  if (stage === 'draft') return { ...record, job };
+  const unsentStatus = rejection ? 'rejected' : 'pending';
+  return {
+    ...rest,
+    stage: 'saved',
+    job,
+    receipt: receipt && { ...receipt, job: addJobVersion(receipt.job) },
+    upload: {
+      status: stage === 'synced' ? stage : unsentStatus,
+      isLocked,
+      isEditing: false,
+      sentPhotoIds,
+      failure: rejection,
+      failureCount: 0,
+      retryAt: null,
+    },
+  };
+}
+
+// A body is checked in full on Save. Doing so again for every record would
+// cost a launch seconds, so reading checks only what the outbox relies on.
+function isUsable(record: OutboxRecord) {
+  const { id, jobId } = record;
+  if (typeof id !== 'string' || typeof jobId !== 'string') return false;
+  if (isSynced(record)) return true;
+  if (!Array.isArray(record.content?.form.photos)) return false;
+  return (
+    record.stage === 'draft' ||
+    (record.stage === 'saved' &&
+      Array.isArray(record.content.body.photoIds) &&
+      Array.isArray(record.upload.sentPhotoIds))
+  );
+}
+
+const format = new StoredFormat<OutboxRecord>({
+  migrations: [toVersion2],
+  schema: object().test((value) => isUsable(value as OutboxRecord)),
+});
+
+export function encodeRecord(record: OutboxRecord) {
+  const text = format.encode(
+    record.stage === 'draft'
+      ? record
+      : { ...record, upload: storedState(record.upload) }
+  );
+  if (exceedsBytes(text, MAX_VALUE_BYTES)) throw new OutboxError('tooLarge');
+  return text;
+}
+
+export const decodeRecord = (text: string | null) => format.decode(text);

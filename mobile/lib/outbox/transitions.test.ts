@@ -1,0 +1,146 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  JUST_SAVED,
+  msUntilRetry,
+  nextState,
+  storedState,
+} from './transitions';
+
+const MINUTE = 60_000;
+const NOW = Date.parse('2027-01-04T15:00:00Z');
+const OUTAGE = { cause: 'unavailable', message: null, photoId: null };
+const REFUSAL = { cause: 'refused', message: 'No such job', photoId: null };
+const NO_FAILURE = { failure: null, failureCount: 0, retryAt: null };
+
+const after = (state, type, fields = {}) =>
+  nextState(Object.freeze({ ...JUST_SAVED, ...state }), {
+    ...{ type, failure: OUTAGE, now: NOW, photoId: 'b', isInvalid: false },
+    ...fields,
+  });
+
+const STATUSES = 'pending uploading waiting failed rejected synced'.split(' ');
+
+// The status that each event leads to from each of STATUSES. A dash is a refusal.
+const TABLE = `
+  healthCheckFailed  waiting    -          -        -        -         -
+  uploadStarted      uploading  -          -        -        -         -
+  photoSent          pending    uploading  waiting  failed   rejected  -
+  postStarted        -          uploading  -        -        -         -
+  confirmed          synced     synced     synced   synced   synced    -
+  photosLost         -          pending    -        -        -         -
+  uploadInterrupted  -          pending    -        -        -         -
+  uploadFailed       -          waiting    -        -        -         -
+  rejected           -          rejected   -        -        -         -
+  retryDue           -          -          pending  -        -         -
+  resumed            -          -          -        pending  -         -
+  restarted          pending    uploading  pending  pending  -         -
+  retryPressed       pending    -          pending  pending  pending   -
+  editOpened         pending    pending    waiting  failed   rejected  -
+  editClosed         pending    uploading  waiting  failed   rejected  -
+  editSaved          pending    pending    pending  pending  pending   -
+  deleted            pending    uploading  waiting  failed   rejected  -
+`
+  .trim()
+  .split('\n')
+  .map((row) => row.trim().split(/\s+/));
+
+it.each(TABLE)('%s leads where the table says', (type, ...expected) => {
+  const statuses = STATUSES.map((status) => after({ status }, type)?.status);
+  expect(statuses.map((status) => status ?? '-')).toEqual(expected);
+});
+
+describe('the lock', () => {
+  const posting = after({ status: 'uploading' }, 'postStarted');
+
+  it.each(['editOpened', 'editSaved', 'deleted'])('forbids %s', (type) => {
+    expect(after(posting, type)).toBeNull();
+  });
+
+  it.each(TABLE)('is not lifted by %s', (type) => {
+    for (const status of STATUSES) {
+      expect(after({ ...posting, status }, type)?.isLocked).not.toBe(false);
+    }
+  });
+
+  it('is lifted when the backend calls the attempt invalid', () => {
+    expect(
+      after(posting, 'rejected', { failure: REFUSAL, isInvalid: true })
+    ).toMatchObject({ isLocked: false, failure: REFUSAL });
+  });
+});
+
+describe('an open edit', () => {
+  const editing = after({ status: 'uploading' }, 'editOpened');
+
+  it.each(['uploadStarted', 'postStarted', 'healthCheckFailed', 'rejected'])(
+    'forbids %s',
+    (type) => expect(after(editing, type)).toBeNull()
+  );
+
+  it.each(['editClosed', 'editSaved'])('ends with %s', (type) => {
+    expect(after(editing, type)).toEqual(JUST_SAVED);
+  });
+});
+
+describe.each([
+  ['healthCheckFailed', 'pending'],
+  ['uploadFailed', 'uploading'],
+])('%s', (type, status) => {
+  it.each([
+    [0, 'waiting', NOW + MINUTE],
+    [1, 'waiting', NOW + 5 * MINUTE],
+    [2, 'waiting', NOW + 15 * MINUTE],
+    [3, 'failed', null],
+  ])('after %i failures is %s', (failureCount, expected, retryAt) => {
+    expect(after({ status, failureCount }, type)).toEqual({
+      ...JUST_SAVED,
+      status: expected,
+      failure: OUTAGE,
+      failureCount: failureCount + 1,
+      retryAt,
+    });
+  });
+});
+
+describe('a waiting attempt', () => {
+  const waiting = after({ failureCount: 1 }, 'healthCheckFailed');
+
+  it('keeps its count when its retry is due, or is interrupted', () => {
+    const due = after(waiting, 'retryDue');
+    expect(due).toEqual({ ...waiting, status: 'pending', retryAt: null });
+    expect(after(after(due, 'uploadStarted'), 'uploadInterrupted')).toEqual(
+      due
+    );
+  });
+
+  it.each([
+    ['restarted', 'waiting'],
+    ['retryPressed', 'waiting'],
+    ['editSaved', 'waiting'],
+    ['confirmed', 'uploading'],
+    ['resumed', 'failed'],
+  ])('forgets its failures on %s', (type, status) => {
+    expect(after({ ...waiting, status }, type)).toMatchObject(NO_FAILURE);
+  });
+
+  it.each([
+    [2, 3],
+    [60, 0],
+    [-1440, 5],
+  ])('has, %i minutes on by the clock, %i left', (passed, left) => {
+    expect(msUntilRetry(waiting, NOW + passed * MINUTE)).toBe(left * MINUTE);
+  });
+});
+
+it('remembers sent photos through an edit, until the backend loses one', () => {
+  const sent = after({ status: 'uploading', sentPhotoIds: ['a'] }, 'photoSent');
+  expect(after(sent, 'editSaved').sentPhotoIds).toEqual(['a', 'b']);
+  expect(after(sent, 'photosLost').sentPhotoIds).toEqual([]);
+});
+
+it('stores neither an upload under way nor an open edit', () => {
+  for (const type of ['uploadStarted', 'editOpened']) {
+    expect(storedState(after({}, type))).toEqual(JUST_SAVED);
+  }
+});

@@ -1,0 +1,12 @@
+import { AppState } from 'react-native';
+
+import type { AppActivity } from '@/lib/services/types';
+
+export const appActivity: AppActivity = {
+  onChange(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active')
+    );
+    return () => subscription.remove();
+  },
+};

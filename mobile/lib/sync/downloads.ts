@@ -1,0 +1,67 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Attempt, Job, Rule } from '@psf/core';
+
+import type { ListWithEtag } from '@/lib/api/types';
+import type { KeyValueStore } from '@/lib/services/types';
+import {
+  type UnversionedJob,
+  addJobVersion,
+} from '@/lib/storage/jobMigrations';
+import { PersistedQuery } from '@/lib/storage/persistedQuery';
+import { namesFor } from '@/lib/storage/storageNames';
+import { StoredFormat } from '@/lib/storage/storedFormat';
+
+/** One stored value, so that new jobs and new rules take effect together. */
+export interface Caseload {
+  jobs: ListWithEtag<Job>;
+  rules: ListWithEtag<Rule>;
+}
+
+export interface Settings {
+  downloadAttemptHistory: boolean;
+  /** ISO 8601. */
+  lastSyncAt: string | null;
+  /** The last login sync was skipped, and no full sync has followed. */
+  offlineMode: boolean;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  downloadAttemptHistory: false,
+  lastSyncAt: null,
+  offlineMode: false,
+};
+
+const addJobVersions = (caseload: { jobs: ListWithEtag<UnversionedJob> }) => ({
+  ...caseload,
+  jobs: { ...caseload.jobs, items: caseload.jobs.items.map(addJobVersion) },
+});
+
+const settingsFormat = new StoredFormat<Settings>({ migrations: [] });
+const caseloadFormat = new StoredFormat<Caseload | null>({
+  migrations: [addJobVersions],
+});
+const historyFormat = new StoredFormat<ListWithEtag<Attempt> | null>({
+  migrations: [],
+});
+
+/** What a sync stores for one user. */
+export function createDownloads(
+  queryClient: QueryClient,
+  store: KeyValueStore,
+  userId: string
+) {
+  const names = namesFor(userId);
+  const persisted = <Value>(
+    key: string,
+    format: StoredFormat<Value>,
+    empty: Value
+  ) => new PersistedQuery(queryClient, store, { key, format, empty });
+  return {
+    settings: persisted(names.settings, settingsFormat, DEFAULT_SETTINGS),
+    caseload: persisted(names.caseload, caseloadFormat, null),
+    history: persisted(names.history, historyFormat, null),
+  };
+}
+
+export type Downloads = ReturnType<typeof createDownloads>;
