@@ -16,6 +16,7 @@ export * from './geography/distance';
 export * from './geography/states';
 export * from './jobs/client';
 export * from './jobs/job';
+export * from './jobs/search';
 export * from './jobs/status';
 export * from './rules/catalogue';
 export * from './rules/merge';

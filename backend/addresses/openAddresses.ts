@@ -4,7 +4,7 @@ import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { pipeline } from 'node:stream';
 
-import { isInUnitedStates, searchKey } from '@psf/core';
+import { isInUnitedStates, normalizedKey } from '@psf/core';
 
 import { findStateCode } from '../geocoding/states';
 import {
@@ -59,7 +59,7 @@ async function findLayout(path: string) {
     });
     for await (const row of rows) {
       line += 1;
-      const keys = row.map(searchKey);
+      const keys = row.map(normalizedKey);
       const places = new Map(
         Object.entries(HEADINGS).flatMap(([column, names]) => {
           const name = names.find((heading) => keys.includes(heading));
@@ -102,7 +102,7 @@ const toStreet = remembered((text) => {
   const street = readStreet(text);
   return street ? streetKey(street) : '';
 });
-const toCity = remembered(searchKey);
+const toCity = remembered(normalizedKey);
 const toState = remembered((text) => findStateCode(text) ?? '');
 
 /** The row as a point, or the reason why it cannot be one. */

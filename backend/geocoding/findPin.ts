@@ -3,7 +3,7 @@ import {
   type Pin,
   type Point,
   distanceBetween,
-  searchKey,
+  normalizedKey,
 } from '@psf/core';
 
 import type { Db } from '../db';
@@ -146,7 +146,7 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   const area = {
     states: centre ? [state, ''] : [state],
     postcode,
-    city: searchKey(address.city),
+    city: normalizedKey(address.city),
     centre,
   };
   const imported = await findImported(db, area, address.addressLine);

@@ -1,4 +1,4 @@
-import { STATE_NAMES, searchKey } from '@psf/core';
+import { STATE_NAMES, normalizedKey } from '@psf/core';
 
 import { invalid } from '../http/errors';
 import { suggest } from './suggestions';
@@ -6,7 +6,7 @@ import { suggest } from './suggestions';
 const STATES = Object.entries(STATE_NAMES).map(([code, name]) => ({
   code,
   name,
-  key: searchKey(name),
+  key: normalizedKey(name),
 }));
 
 /** Census names, and the abbreviations of legal citations and newspapers. */
@@ -52,13 +52,13 @@ const CODES = new Map<string, string>([
   ),
 ]);
 
-export const findStateCode = (text: string) => CODES.get(searchKey(text));
+export const findStateCode = (text: string) => CODES.get(normalizedKey(text));
 
 /** The two-letter code for a state's code or name, however it is typed. */
 export function canonicalState(text: string): string {
   const code = findStateCode(text);
   if (code) return code;
   const advice =
-    suggest(searchKey(text), STATES) ?? 'Give its name or two-letter code.';
+    suggest(normalizedKey(text), STATES) ?? 'Give its name or two-letter code.';
   throw invalid({ state: `"${text.trim()}" is not a US state. ${advice}` });
 }

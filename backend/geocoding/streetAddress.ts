@@ -1,4 +1,4 @@
-import { searchWords } from '@psf/core';
+import { normalizedWords } from '@psf/core';
 
 import {
   DIRECTIONS,
@@ -93,7 +93,7 @@ function takeDirection(words: string[], end: 'start' | 'end') {
 }
 
 export function readStreet(text: string): Street | null {
-  const short = searchWords(tidy(text).replaceAll('&', ' and '))
+  const short = normalizedWords(tidy(text).replaceAll('&', ' and '))
     .map((word) => word.replace(/^0*(\d+)(st|nd|rd|th)$/, '$1'))
     .map((word) => SHORT_SPELLINGS.get(word) ?? word)
     .join(' ');

@@ -1,6 +1,6 @@
 import uspsSuffixes from 'street-types';
 
-import { searchKey } from '@psf/core';
+import { normalizedKey } from '@psf/core';
 
 // Imported streets are stored in these spellings, and would stop matching if
 // one changed. So package.json names one exact version of the list.
@@ -56,7 +56,7 @@ export const SHORT_SPELLINGS = new Map<string, string>([
   ...uspsSuffixes
     .flatMap(({ suffix, abbrs, standardAbbr }) =>
       [suffix, ...abbrs].map(
-        (word) => [searchKey(word), searchKey(standardAbbr)] as const
+        (word) => [normalizedKey(word), normalizedKey(standardAbbr)] as const
       )
     )
     .filter(

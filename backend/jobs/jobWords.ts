@@ -1,4 +1,4 @@
-import { type Job, searchKey, searchWords } from '@psf/core';
+import { type Job, normalizedKey, normalizedWords } from '@psf/core';
 
 const LONGEST_WORD = 40;
 const MOST_TERMS = 8;
@@ -10,7 +10,7 @@ const clip = (word: string) => firstChars(word, LONGEST_WORD);
 
 /** `2026-CV-01` gives `2026cv01`, `cv01` and `01`. */
 const tails = (text: string) =>
-  searchWords(text).map((_, start, words) => words.slice(start).join(''));
+  normalizedWords(text).map((_, start, words) => words.slice(start).join(''));
 
 /** What a job is found by, so that a search may start at any of its parts. */
 export function searchTextOf(job: Pick<Job, 'caseNumber' | 'recipientName'>) {
@@ -28,7 +28,7 @@ export const wordsIn = (searchText: string) => searchText.split(' ').slice(1);
 export function termsIn(query: string) {
   const terms = query
     .split(/[\s,]+/)
-    .map((piece) => clip(searchKey(piece)))
+    .map((piece) => clip(normalizedKey(piece)))
     .filter(Boolean)
     .sort((a, b) => b.length - a.length);
   return terms

@@ -1,4 +1,4 @@
-import { type Address, type Pin, searchWords } from '@psf/core';
+import { type Address, type Pin, normalizedWords } from '@psf/core';
 
 import type { Db } from '../db';
 import { findPin } from '../geocoding';
@@ -6,7 +6,7 @@ import { invalid } from '../http/errors';
 
 /** Case, accents and punctuation make no other name or place. */
 export const sameWords = (a: string, b: string) =>
-  a === b || searchWords(a).join() === searchWords(b).join();
+  a === b || normalizedWords(a).join() === normalizedWords(b).join();
 
 export const sameAddress = (a: Address, b: Address) =>
   sameWords(a.addressLine, b.addressLine) &&

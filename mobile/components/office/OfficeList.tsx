@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { keyMatcher, searchKey } from '@psf/core';
+import { foldedKey, keyMatcher } from '@psf/core';
 
 import { failureText } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
@@ -46,7 +46,7 @@ export function OfficeList<Row extends { id: string }>({
   const matches = keyMatcher(search);
   const found =
     textOf && search
-      ? rows.filter((row) => matches(searchKey(textOf(row))))
+      ? rows.filter((row) => matches(foldedKey(textOf(row))))
       : rows;
 
   const handlePull = async () => {

@@ -1,6 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { type JobFilter, findJobs, soonestDueFirst } from '@/lib/jobs/listing';
+import {
+  type JobFilter,
+  findJobs,
+  prepareSearch,
+  soonestDueFirst,
+} from '@/lib/jobs/listing';
 
 import { useOfficeJobs } from './office/useOfficeJobs';
 import { useIsCoordinator } from './useJobDetail';
@@ -12,8 +17,9 @@ import { useJobs } from './useJobs';
  */
 export function useJobListing(filter: JobFilter, query: string) {
   const isCoordinator = useIsCoordinator();
-  const held = useJobs();
-  const sorted = useMemo(() => soonestDueFirst(held), [held]);
+  const storedJobs = useJobs();
+  const sorted = useMemo(() => soonestDueFirst(storedJobs), [storedJobs]);
+  useEffect(() => prepareSearch(sorted), [sorted]);
   const found = useMemo(
     () => findJobs(sorted, filter, query),
     [sorted, filter, query]
@@ -24,7 +30,7 @@ export function useJobListing(filter: JobFilter, query: string) {
   if (!isCoordinator || (office.isError && !office.data)) {
     return {
       jobs: found,
-      hasNoJobs: held.length === 0,
+      hasNoJobs: storedJobs.length === 0,
       office: isCoordinator ? office : null,
     };
   }

@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { aJob } from '@/testing/fixtures';
 
-import { findJobs, soonestDueFirst } from './listing';
+import { findJobs, prepareSearch, soonestDueFirst } from './listing';
 
 const names = (jobs) => jobs.map((job) => job.recipientName);
 
@@ -32,11 +32,29 @@ describe('a search', () => {
     ['all', "O'NUNEZ, jose", ['José O’Núñez']],
     ['all', '2027 cv 0142', ['José O’Núñez']],
     ['all', '2027cv', ['José O’Núñez']],
-    ['all', 'lee 77', ['Ann Lee']],
+    ['all', 'lee 19', ['Ann Lee']],
+    ['all', 'x', ['Cy Lee', 'José O’Núñez', 'Ann Lee']],
+    ['open', 'bagby baker', ['José O’Núñez']],
     ['served', 'lee', ['Ann Lee']],
     ['open', 'lee', []],
     ['nonserved', '', []],
   ])('of %s jobs for "%s"', (filter, query, found) => {
     expect(names(findJobs(jobs, filter, query))).toEqual(found);
   });
+});
+
+it('reads the jobs for a search after the launch and before the first keystroke', () => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const readCity = vi.fn(() => 'Katy');
+  const jobs = Array.from({ length: 250 }, () =>
+    Object.defineProperty(aJob(), 'city', { get: readCity })
+  );
+
+  prepareSearch(jobs);
+  expect(readCity).not.toHaveBeenCalled();
+  vi.runAllTimers();
+  expect(readCity).toHaveBeenCalledTimes(250);
+  expect(findJobs(jobs, 'all', 'katy')).toHaveLength(250);
+  expect(readCity).toHaveBeenCalledTimes(250);
 });

@@ -1,18 +1,38 @@
-import { type Job, keyMatcher, searchKey } from '@psf/core';
+import {
+  type Job,
+  type SearchTexts,
+  searchJobs,
+  searchTextsOf,
+} from '@psf/core';
 
 export const JOB_FILTERS = ['open', 'served', 'nonserved', 'all'] as const;
 export type JobFilter = (typeof JOB_FILTERS)[number];
 
-const keys = new WeakMap<Job, string>();
+const JOBS_PER_STEP = 100;
+const STEP_INTERVAL_MS = 50;
 
-// Made on the first search, so that launch does not pay for it.
-function keyOf(job: Job) {
-  let key = keys.get(job);
-  if (key === undefined) {
-    key = `${searchKey(job.recipientName)} ${searchKey(job.caseNumber)}`;
-    keys.set(job, key);
+const searchTexts = new WeakMap<Job, SearchTexts>();
+
+function cachedSearchTexts(job: Job) {
+  let texts = searchTexts.get(job);
+  if (!texts) {
+    texts = searchTextsOf(job);
+    searchTexts.set(job, texts);
   }
-  return key;
+  return texts;
+}
+
+/**
+ * Makes the jobs' search texts a few at a time, so that neither the launch nor
+ * the first keystroke has to wait for them. Returns a function that stops it.
+ */
+export function prepareSearch(jobs: readonly Job[]) {
+  const remaining = [...jobs];
+  const timer = setInterval(() => {
+    remaining.splice(0, JOBS_PER_STEP).forEach(cachedSearchTexts);
+    if (remaining.length === 0) clearInterval(timer);
+  }, STEP_INTERVAL_MS);
+  return () => clearInterval(timer);
 }
 
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
@@ -31,10 +51,8 @@ export function findJobs<Listed extends Job>(
   filter: JobFilter,
   query: string
 ) {
-  const matches = keyMatcher(query);
-  return jobs.filter(
-    (job) =>
-      (filter === 'all' || job.status === filter) &&
-      (query === '' || matches(keyOf(job)))
+  const listed = jobs.filter(
+    (job) => filter === 'all' || job.status === filter
   );
+  return searchJobs(listed, query, cachedSearchTexts);
 }

@@ -1,20 +1,20 @@
-import { keyMatcher, searchKey } from '@psf/core';
+import { foldedKey, keyMatcher } from '@psf/core';
 
 /**
- * The options that hold every word of a query. First comes one that it names
- * by its value, as `in` does Indiana, then those that begin with it.
+ * The options that have every word of a query. An exact label or value comes
+ * first, such as Indiana for `in`, and then the labels that begin with it.
  */
 export function findOptions<Option extends { value: string; label: string }>(
   options: readonly Option[],
   query: string
 ) {
-  const sought = searchKey(query);
+  const queryKey = foldedKey(query);
   const matches = keyMatcher(query);
   const rankOf = ({ value, label }: Option) => {
-    const key = searchKey(label);
+    const key = foldedKey(label);
     return [
-      key === sought || searchKey(value) === sought,
-      key.startsWith(sought),
+      key === queryKey || foldedKey(value) === queryKey,
+      key.startsWith(queryKey),
       matches(key),
     ].indexOf(true);
   };

@@ -7,8 +7,8 @@ import {
   type Pin,
   distanceBetween,
   jobInputSchema,
+  normalizedKey,
   parseCoordinates,
-  searchKey,
 } from '@psf/core';
 
 import { resolverFor } from './forms';
@@ -68,7 +68,8 @@ export function splitFullAddress(
     return {};
   // Left from another city, a county would bring the wrong rules.
   const fits = (part: 'city' | 'state') =>
-    values[part] === '' || searchKey(values[part]) === searchKey(whole[part]);
+    values[part] === '' ||
+    normalizedKey(values[part]) === normalizedKey(whole[part]);
   const kept = fits('city') && fits('state') ? values : undefined;
   return {
     ...whole,

@@ -1,9 +1,9 @@
-import { type Address, STATE_NAMES, searchKey } from '@psf/core';
+import { type Address, STATE_NAMES, normalizedKey } from '@psf/core';
 
 const STATE_CODES = new Map(
   Object.entries(STATE_NAMES).flatMap(([code, name]) => [
-    [searchKey(code), code],
-    [searchKey(name), code],
+    [normalizedKey(code), code],
+    [normalizedKey(name), code],
   ])
 );
 
@@ -34,7 +34,7 @@ export function parseAddress(typed: string): Address | 'unclear' | null {
   const zip = ZIP.exec(whole);
   const beforeZip = whole.slice(0, zip?.index);
   const named = STATE.exec(beforeZip);
-  const state = STATE_CODES.get(searchKey(named?.[2] ?? ''));
+  const state = STATE_CODES.get(normalizedKey(named?.[2] ?? ''));
   if (!named || !state) return null;
 
   const parts = beforeZip.slice(0, named.index).replace(COUNTY, '').split(', ');
