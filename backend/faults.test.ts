@@ -43,8 +43,8 @@ const noSpace = () =>
   Promise.reject(Object.assign(new Error('No space left'), { code: 'ENOSPC' }));
 
 it.each([
-  ['writev', 'fails', noSpace],
-  ['writev', 'stops short', async () => ({ bytesWritten: 100 })],
+  ['write', 'fails', noSpace],
+  ['write', 'stops short', async () => ({ bytesWritten: 100 })],
   ['sync', 'fails', noSpace],
 ])(
   'confirms no photo whose %s %s, and recovers',

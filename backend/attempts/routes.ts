@@ -1,40 +1,42 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
+import { attemptInputSchema } from '@psf/core';
+
 import { SIGNED_IN, asksForOwnList } from '../auth/guard';
 import { cursorSchema, singlePage } from '../http/paging';
+import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
-import { requireJobReader } from '../jobs/assigned';
 import type { Stores } from '../stores';
-import { historyOfJob, historyOfList, incomingAttempts } from './history';
-import { attemptIntake } from './intake';
-import { readAttempt } from './readAttempt';
+import {
+  listAssignedAttempts,
+  listIncomingAttempts,
+  listJobAttempts,
+  storeAttempt,
+} from './service';
 
 const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
 
 export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
-  const storeAttempt = attemptIntake(db);
-
-  app.post('/attempts', SIGNED_IN, async (request, reply) => {
-    const { record, job, isNew } = await storeAttempt({
-      user: request.caller,
-      input: readAttempt(request.body),
-      sentAt: request.headers['x-sent-at']?.toString(),
+  app.post('/attempts', SIGNED_IN, async ({ caller, body, headers }, reply) => {
+    const receipt = await storeAttempt(db, {
+      user: caller,
+      input: readInput(attemptInputSchema, body),
+      sentAt: headers['x-sent-at']?.toString(),
+      receivedAt: new Date(),
     });
-    return reply.code(isNew ? 201 : 200).send({ ...JSON.parse(record), job });
+    return sendCreated(reply, receipt);
   });
 
-  app.get('/attempts', SIGNED_IN, async (request, reply) => {
-    if (!asksForOwnList(request)) {
-      const { cursor } = readInput(feedQuerySchema, request.query);
-      return incomingAttempts(db, cursor);
+  app.get('/attempts', SIGNED_IN, async (request) => {
+    if (asksForOwnList(request)) {
+      return singlePage(await listAssignedAttempts(db, request.caller.id));
     }
-    return singlePage(await historyOfList(db, request.caller.id));
+    const { cursor } = readInput(feedQuerySchema, request.query);
+    return listIncomingAttempts(db, cursor);
   });
 
-  app.get('/jobs/:id/attempts', SIGNED_IN, async (request, reply) => {
-    const jobId = readIdParam(request);
-    await requireJobReader(db, request.caller, jobId);
-    return singlePage(await historyOfJob(db, jobId));
-  });
+  app.get('/jobs/:id/attempts', SIGNED_IN, async (request) =>
+    singlePage(await listJobAttempts(db, request.caller, readIdParam(request)))
+  );
 }

@@ -4,10 +4,9 @@ import { object, string } from 'yup';
 import type { User } from '@psf/core';
 
 import type { Db } from '../db';
-import { batched } from '../db/batched';
 import { HttpError } from '../http/errors';
 import { readInput } from '../http/validation';
-import { findCallers, sessionEnded } from './sessions';
+import { authenticate, sessionEnded } from './service';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -22,7 +21,7 @@ declare module 'fastify' {
 export const ANYONE = { config: { access: 'anyone' } } as const;
 export const SIGNED_IN = { config: { access: 'signedIn' } } as const;
 
-export function tokenIn(request: FastifyRequest) {
+export function readBearerToken(request: FastifyRequest) {
   const header = request.headers.authorization ?? '';
   const token = /^Bearer +(\S+)$/i.exec(header)?.[1];
   if (!token) throw sessionEnded();
@@ -46,12 +45,11 @@ export function asksForOwnList({ query, caller }: FastifyRequest) {
 
 /** A route that names no access is for coordinators only. */
 export function guardRoutes(app: FastifyInstance, db: Db) {
-  const findCaller = batched<string, User>((tokens) => findCallers(db, tokens));
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'anyone') return;
-    request.caller = await findCaller(tokenIn(request));
+    request.caller = await authenticate(db, readBearerToken(request));
     if (access !== 'signedIn') requireCoordinator(request.caller);
   });
 }

@@ -2,40 +2,34 @@ import type { FastifyInstance } from 'fastify';
 
 import { credentialsSchema, passwordChangeSchema } from '@psf/core';
 
-import { invalid } from '../http/errors';
 import { OK } from '../http/replies';
 import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { changeUser } from '../users/users';
-import { ANYONE, SIGNED_IN, tokenIn } from './guard';
-import { limitGuesses } from './guessLimit';
-import { checkPassword, signIn, signOut } from './sessions';
+import { ANYONE, SIGNED_IN, readBearerToken } from './guard';
+import { createPasswordLimiter } from './rateLimit';
+import { changePassword, signIn, signOut } from './service';
 
 export async function authRoutes(app: FastifyInstance, { db }: Stores) {
-  const limited = await limitGuesses(app);
+  const withRateLimit = await createPasswordLimiter(app);
 
-  app.post('/auth/login', ANYONE, async (request, reply) => {
-    const credentials = readInput(credentialsSchema, request.body);
-    return limited(reply, credentials.email, () => signIn(db, credentials));
+  app.post('/auth/login', ANYONE, async ({ body }, reply) => {
+    const credentials = readInput(credentialsSchema, body);
+    return withRateLimit(reply, credentials.email, () =>
+      signIn(db, credentials)
+    );
   });
 
-  app.get('/auth/me', SIGNED_IN, async (request) => request.caller);
+  app.get('/auth/me', SIGNED_IN, async ({ caller }) => caller);
 
   app.post('/auth/logout', SIGNED_IN, async (request) => {
-    await signOut(db, tokenIn(request));
+    await signOut(db, readBearerToken(request));
     return OK;
   });
 
-  app.post('/auth/password', SIGNED_IN, async (request, reply) => {
-    const { id, email } = request.caller;
-    const change = readInput(passwordChangeSchema, request.body);
-    await limited(reply, email, async () => {
-      const password = change.currentPassword;
-      if (await checkPassword(db, { email, password })) return;
-      // Not a 401, which would send the app back to Sign-in.
-      throw invalid({ currentPassword: 'Not your current password' });
-    });
-    await changeUser(db, id, { password: change.newPassword });
-    return signIn(db, { email, password: change.newPassword });
+  app.post('/auth/password', SIGNED_IN, async ({ caller, body }, reply) => {
+    const change = readInput(passwordChangeSchema, body);
+    return withRateLimit(reply, caller.email, () =>
+      changePassword(db, caller, change)
+    );
   });
 }

@@ -82,7 +82,7 @@ export async function copyPhotos(from: string, to: string) {
       const bytes = await readFile(join(photoFolderIn(from), key)).catch(
         unlessMissing
       );
-      if (bytes) await store.put(key, [bytes]);
+      if (bytes) await store.put(key, bytes);
       const hash = bytes && sha256Of(bytes);
       if (hash === photo.sha256) photoCount += 1;
       else damagedPhotos.push(key);

@@ -1,11 +1,11 @@
 import type { Command } from 'commander';
 
-import { randomPassword } from '../auth/passwords';
 import { type Config, readConfig } from '../config';
 import type { Db } from '../db';
 import { HttpError } from '../http/errors';
 import { startBackend } from '../server';
-import { addUser, listUsers } from '../users/users';
+import { randomPassword } from '../users/passwords';
+import { addUser, listUsers } from '../users/service';
 
 const FIRST_EMAIL = 'coordinator@example.com';
 

@@ -9,9 +9,9 @@ import {
   userChangeSchema,
 } from '@psf/core';
 
-import { randomPassword } from '../auth/passwords';
 import { readInput } from '../http/validation';
-import { addUser, changeUser, listUsers } from '../users/users';
+import { randomPassword } from '../users/passwords';
+import { addUser, changeUser, listUsers } from '../users/service';
 import { withDatabase } from './withDatabase';
 
 interface Options {

@@ -6,7 +6,7 @@ import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { addClient, listClients, renameClient } from './clients';
+import { addClient, changeClient, listClients } from './service';
 
 export async function clientRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/clients', async () => singlePage(await listClients(db)));
@@ -16,7 +16,7 @@ export async function clientRoutes(app: FastifyInstance, { db }: Stores) {
   );
 
   app.put('/clients/:id', async (request) =>
-    renameClient(
+    changeClient(
       db,
       readIdParam(request),
       readInput(clientInputSchema, request.body)

@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { type InsertObject, Kysely } from 'kysely';
 import { mkdir } from 'node:fs/promises';
 
 import { type Config, sqliteFileIn } from '../config';
@@ -38,3 +38,17 @@ export const inTransaction = <Result>(
   db: Db,
   work: (trx: Db) => Promise<Result>
 ) => (db.isTransaction ? work(db) : db.transaction().execute(work));
+
+/** Inserts a row. Returns false, and changes nothing, if a unique value is taken. */
+export async function insertIfNew<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  row: InsertObject<Tables, Table>
+) {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto(table)
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}

@@ -15,7 +15,9 @@ import { HttpError, invalid } from './errors';
 const MAX_LIST_ITEMS = 2000;
 const MAX_REPORTED_ERRORS = 20;
 
-const isRecord = (value: unknown): value is Record<string, unknown> =>
+export const isJsonObject = (
+  value: unknown
+): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** A copy with only the schema's fields, at every depth, in its order. */
@@ -35,7 +37,7 @@ function knownFields(
     }
     return value.map((item) => knownFields(schema.innerType, item, seen));
   }
-  if (!(schema instanceof ObjectSchema && isRecord(value))) return value;
+  if (!(schema instanceof ObjectSchema && isJsonObject(value))) return value;
   const copy: Record<string, unknown> = {};
   for (const name in schema.fields) {
     if (value[name] === undefined) continue;
@@ -49,7 +51,7 @@ export function readInput<Schema extends AnyObjectSchema>(
   schema: Schema,
   input: unknown
 ): InferType<Schema> {
-  if (!isRecord(input)) throw invalid({ body: 'Must be a JSON object' });
+  if (!isJsonObject(input)) throw invalid({ body: 'Must be a JSON object' });
   try {
     return schema.validateSync(knownFields(schema, input), {
       strict: true,

@@ -1,6 +1,6 @@
 import type { Address, Job, JobInput, Pin } from '@psf/core';
 
-import { requireClient } from '../clients/clients';
+import { requireClient } from '../clients/service';
 import type { Db } from '../db';
 import { canonicalCounty, canonicalState } from '../geocoding';
 import { invalid } from '../http/errors';

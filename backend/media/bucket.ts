@@ -17,7 +17,7 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     retries: RETRIES,
   });
 
-  async function call(key: string, body?: Buffer) {
+  async function send(key: string, body?: Buffer) {
     const method = body ? 'PUT' : 'GET';
     const reply = await client.fetch(`${base}/photos/${key}`, {
       method,
@@ -39,9 +39,9 @@ export function openBucketStore(config: BucketConfig): MediaStore {
   }
 
   return {
-    async put(key, chunks) {
-      await call(key, Buffer.concat(chunks));
+    async put(key, bytes) {
+      await send(key, bytes);
     },
-    get: (key) => call(key),
+    get: (key) => send(key),
   };
 }

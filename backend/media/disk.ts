@@ -13,23 +13,23 @@ import { dirname, join } from 'node:path';
 
 import type { MediaStore } from './types';
 
-/** Inside the photo folder. It holds nothing that was acknowledged. */
+/** Photos are written here first, and moved into place once they are whole. */
 export const PARTIAL_FOLDER = '.partial';
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
-async function writeAll(handle: FileHandle, chunks: Buffer[]) {
-  const { bytesWritten } = await handle.writev(chunks);
+async function writeAll(handle: FileHandle, bytes: Buffer) {
+  const { bytesWritten } = await handle.write(bytes);
   // A disk that fills midway gives a short count, and no error.
-  if (bytesWritten < chunks.reduce((sum, { length }) => sum + length, 0)) {
+  if (bytesWritten < bytes.length) {
     throw new Error('The disk took only part of a photo. It may be full.');
   }
 }
 
-async function flush(path: string, chunks?: Buffer[]) {
-  const handle = await open(path, chunks ? 'wx' : 'r', 0o600);
+async function flush(path: string, bytes?: Buffer) {
+  const handle = await open(path, bytes ? 'wx' : 'r', 0o600);
   try {
-    if (chunks) await writeAll(handle, chunks);
+    if (bytes) await writeAll(handle, bytes);
     await handle.sync();
   } finally {
     await handle.close();
@@ -45,8 +45,8 @@ async function makeFolder(path: string) {
   await flushFolder(dirname(path));
 }
 
-/** Removes what a crash left. A young file may be another process's. */
-async function sweep(folder: string) {
+/** Removes what a crash left. Another process may still be writing a recent file. */
+async function removeAbandonedFiles(folder: string) {
   for (const name of await readdir(folder)) {
     const path = join(folder, name);
     const file = await stat(path).catch(() => null);
@@ -60,18 +60,18 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   const partials = join(root, PARTIAL_FOLDER);
   await makeFolder(root);
   await makeFolder(partials);
-  await sweep(partials);
+  await removeAbandonedFiles(partials);
   const madeFolders = new Set<string>();
 
   return {
-    async put(key, chunks) {
+    async put(key, bytes) {
       const path = join(root, key);
       const folder = dirname(path);
       const partial = join(partials, randomUUID());
       try {
         if (!madeFolders.has(folder)) await makeFolder(folder);
         madeFolders.add(folder);
-        await flush(partial, chunks);
+        await flush(partial, bytes);
         await rename(partial, path);
         await flushFolder(folder);
       } catch (error) {

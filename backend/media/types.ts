@@ -1,7 +1,7 @@
 /** Where photos are kept: a folder or a bucket. */
 export interface MediaStore {
   /** Resolves only once the bytes would survive a power cut. */
-  put(key: string, chunks: Buffer[]): Promise<void>;
+  put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer>;
 }
 

@@ -7,7 +7,7 @@ import { singlePage } from '../http/paging';
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { createRule, deleteRule, listRules, updateRule } from './rules';
+import { createRule, deleteRule, listRules, updateRule } from './service';
 
 export async function ruleRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/rules', SIGNED_IN, async () => singlePage(await listRules(db)));

@@ -1,6 +1,6 @@
 import { readConfig } from '../config';
 import { startBackend } from '../server';
-import { addUser } from '../users/users';
+import { addUser } from '../users/service';
 import { makeStorage } from './storage';
 
 export const COORDINATOR = {

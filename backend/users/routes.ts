@@ -6,7 +6,7 @@ import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { addUser, changeUser, listUsers } from './users';
+import { addUser, changeUser, listUsers } from './service';
 
 export async function userRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/users', async () => singlePage(await listUsers(db)));

@@ -3,7 +3,7 @@ import { afterAll, expect, it } from 'vitest';
 
 import { startTestBackend } from '../testing';
 import { PASSWORD, openOffice } from '../testing/office';
-import { changeUser, listUsers } from './users';
+import { changeUser, listUsers } from './service';
 
 const backend = await startTestBackend();
 afterAll(backend.close);

@@ -2,12 +2,12 @@ import { Kysely, Migrator } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { hashPassword } from '../../auth/passwords';
 import { readConfig, sqliteFileIn } from '../../config';
 import { startBackend } from '../../server';
 import { sha256Of } from '../../sha256';
 import { DOOR, PASSWORD, signInAt } from '../../testing/office';
 import { makeStorage } from '../../testing/storage';
+import { hashPassword } from '../../users/passwords';
 import { postgresDialect } from '../postgres';
 import { sqliteDialect } from '../sqlite';
 import { firstTables } from './0001-first-tables';

@@ -6,7 +6,7 @@ import { HttpError, invalid } from '../http/errors';
 import { readInput } from '../http/validation';
 
 /** Room for the text parts and their boundaries. */
-const FORM_BYTES = 64 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 export const FORM_LIMITS = {
   fileSize: LIMITS.photoBytes,
@@ -22,22 +22,18 @@ const tooLarge = () =>
   );
 
 /** Form parts are text, and an unknown position is blank or left out. */
-function coordinate(part: unknown) {
+function readCoordinate(part: unknown) {
   if (typeof part !== 'string') return part ?? null;
   return /^\s*(null)?\s*$/.test(part) ? null : Number(part);
 }
 
 async function readParts(request: FastifyRequest) {
   const fields: Record<string, unknown> = {};
-  // Left as they arrived: joining them would double what each upload holds.
-  let chunks: Buffer[] | undefined;
+  let bytes: Buffer | undefined;
   try {
     for await (const part of request.parts()) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else {
-        chunks = await part.file.toArray();
-        if (part.file.truncated) throw tooLarge();
-      }
+      else bytes = await part.toBuffer();
     }
   } catch (error) {
     if ((error as Partial<HttpError>).statusCode === 413) throw tooLarge();
@@ -46,10 +42,10 @@ async function readParts(request: FastifyRequest) {
       'The multipart body is cut short or damaged.'
     );
   }
-  return { fields, chunks };
+  return { fields, bytes };
 }
 
-export async function readUpload(request: FastifyRequest) {
+export async function readPhotoForm(request: FastifyRequest) {
   if (!request.isMultipart()) {
     throw new HttpError(
       'unsupportedType',
@@ -57,14 +53,14 @@ export async function readUpload(request: FastifyRequest) {
     );
   }
   const declaredBytes = Number(request.headers['content-length']);
-  if (declaredBytes > LIMITS.photoBytes + FORM_BYTES) throw tooLarge();
+  if (declaredBytes > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
 
-  const { fields, chunks } = await readParts(request);
+  const { fields, bytes } = await readParts(request);
   const input = readInput(photoInputSchema, {
     ...fields,
-    lat: coordinate(fields.lat),
-    lon: coordinate(fields.lon),
+    lat: readCoordinate(fields.lat),
+    lon: readCoordinate(fields.lon),
   });
-  if (!chunks) throw invalid({ file: 'Required' });
-  return { input, chunks };
+  if (!bytes) throw invalid({ file: 'Required' });
+  return { input, bytes };
 }

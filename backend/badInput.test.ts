@@ -4,7 +4,7 @@ import { afterAll, expect, it } from 'vitest';
 
 import { problemSchema } from '@psf/core';
 
-import { startTestBackend } from '../testing';
+import { startTestBackend } from './testing';
 import {
   PASSWORD,
   attemptOn,
@@ -12,7 +12,7 @@ import {
   openOffice,
   photoFor,
   ruleInput,
-} from '../testing/office';
+} from './testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
-import { buildApp } from '../app';
-import { startTestBackend } from '../testing';
+import { buildApp } from './app';
+import { startTestBackend } from './testing';
 import {
   PASSWORD,
   attemptOn,
@@ -12,7 +12,7 @@ import {
   photoFor,
   ruleInput,
   signInAt,
-} from '../testing/office';
+} from './testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);

@@ -12,10 +12,10 @@ const GUESSES_PER_ADDRESS = 100;
 
 /**
  * Limits wrong passwords by network address, so that a stranger cannot lock a
- * server out. A guess is counted first, and given back if it was not wrong, so
- * that guesses sent at once are counted too.
+ * server out. Each try is counted before it is checked, so that tries sent at
+ * once cannot pass the limit, and is refunded unless the password was wrong.
  */
-export async function limitGuesses(app: FastifyInstance) {
+export async function createPasswordLimiter(app: FastifyInstance) {
   await app.register(rateLimit, { global: false, timeWindow: WINDOW_MS });
   const accounts = new WeakMap<FastifyRequest, string>();
   const limiters = [
@@ -36,7 +36,7 @@ export async function limitGuesses(app: FastifyInstance) {
     accounts.set(request, canonicalEmail(email));
     let wasWrong = false;
     try {
-      const counts = await Promise.all(limiters.map((count) => count(request)));
+      const counts = await Promise.all(limiters.map((limit) => limit(request)));
       for (const count of counts) {
         if (count.isAllowed || !count.isExceeded) continue;
         reply.header('retry-after', count.ttlInSeconds);
@@ -53,7 +53,7 @@ export async function limitGuesses(app: FastifyInstance) {
       throw error;
     } finally {
       if (!wasWrong) {
-        for (const count of limiters) await count(request, { refund: true });
+        for (const limit of limiters) await limit(request, { refund: true });
       }
     }
   };

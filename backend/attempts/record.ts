@@ -1,0 +1,106 @@
+import {
+  type Address,
+  type Attempt,
+  type AttemptInput,
+  type Flag,
+  type Point,
+  type User,
+  distanceBetween,
+} from '@psf/core';
+
+import type { JobsTable } from '../db/tables';
+import { isJsonObject } from '../http/validation';
+import { sameAddress, sameWords } from '../places/pins';
+
+const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+
+export interface AttemptUpload {
+  user: User;
+  input: AttemptInput;
+  /** The sender's clock, if the request gave it. */
+  sentAt?: string;
+  receivedAt: Date;
+}
+
+type CurrentJob = Address & Point & Pick<JobsTable, 'recipientName' | 'status'>;
+
+/** The flags that the backend adds, each with the test that raises it. */
+const BACKEND_FLAGS = {
+  clockSkew({ input, sentAt, receivedAt }) {
+    const msAhead = (time = '') => Date.parse(time) - receivedAt.getTime();
+    return (
+      Math.abs(msAhead(sentAt)) > CLOCK_TOLERANCE_MS ||
+      msAhead(input.attemptedAt) > CLOCK_TOLERANCE_MS
+    );
+  },
+  jobClosed: (_upload, job) => job.status !== 'open',
+  jobChanged({ input: { basis } }, job) {
+    if (!basis) return false;
+    return (
+      !sameWords(basis.recipientName, job.recipientName) ||
+      !sameAddress(basis, job)
+    );
+  },
+} satisfies {
+  [Name in Flag]?: (upload: AttemptUpload, job: CurrentJob) => boolean;
+};
+
+/** What the phone sent, with a default for each field that it left out. */
+const submittedFields = ({ user, input }: AttemptUpload) => ({
+  userId: user.id,
+  nonServiceReason: null,
+  personServed: null,
+  description: null,
+  notes: '',
+  details: [],
+  fixAt: null,
+  flags: [],
+  ...input,
+  basis: input.basis ?? null,
+});
+
+/** The attempt as it is stored: what was submitted, and what the backend adds. */
+export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
+  const submitted = submittedFields(upload);
+  const addedFlags = Object.entries(BACKEND_FLAGS)
+    .filter(([, applies]) => applies(upload, job))
+    .map(([flag]) => flag);
+  return {
+    ...submitted,
+    flags: [...submitted.flags, ...addedFlags],
+    userName: upload.user.name,
+    distanceM: distanceBetween(submitted, submitted.basis ?? job),
+    receivedAt: upload.receivedAt.toISOString(),
+  };
+}
+
+/** Compares JSON values, ignoring object fields that only `sent` has. */
+function matchesStored(sent: unknown, stored: unknown): boolean {
+  if (Array.isArray(sent) && Array.isArray(stored)) {
+    return (
+      sent.length === stored.length &&
+      stored.every((item, index) => matchesStored(sent[index], item))
+    );
+  }
+  if (isJsonObject(sent) && isJsonObject(stored)) {
+    return Object.keys(stored).every((name) =>
+      matchesStored(sent[name], stored[name])
+    );
+  }
+  return sent === stored;
+}
+
+const withoutBackendFlags = (attempt: Attempt) => ({
+  ...attempt,
+  flags: attempt.flags.filter((flag) => !(flag in BACKEND_FLAGS)),
+});
+
+/**
+ * Whether an upload repeats the stored attempt. A field that the stored copy
+ * lacks is ignored, because an older backend dropped the fields it did not know.
+ */
+export const isReplayOf = (upload: AttemptUpload, stored: Attempt) =>
+  matchesStored(
+    withoutBackendFlags({ ...stored, ...submittedFields(upload) }),
+    withoutBackendFlags(stored)
+  );

@@ -1,0 +1,35 @@
+import type { Db } from '../db';
+import type { SessionsTable } from '../db/tables';
+import { toUser } from '../users/queries';
+
+export async function findSession(db: Db, tokenHash: string) {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return row && { user: toUser(row), usedAt: row.usedAt };
+}
+
+export const insertSession = (db: Db, session: SessionsTable) =>
+  db.insertInto('sessions').values(session).execute();
+
+/** Leaves alone a session that was ended in the meantime. */
+export const renewSession = (db: Db, tokenHash: string) =>
+  db
+    .updateTable('sessions')
+    .set({ usedAt: Date.now() })
+    .where('tokenHash', '=', tokenHash)
+    .where('usedAt', '>', 0)
+    .execute();
+
+export const deleteSession = (db: Db, tokenHash: string) =>
+  db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+
+export const deleteIdleSessions = (db: Db, userId: string, since: number) =>
+  db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('usedAt', '<', since)
+    .execute();

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Client, ClientInput } from '@psf/core';
+
+import { type Db, inTransaction } from '../db';
+import { type Created, hasValues } from '../http/edits';
+import { idTaken, invalid, notFound } from '../http/errors';
+import { collapseSpaces } from '../http/validation';
+import { nextVersion } from '../jobs/jobRow';
+import {
+  findClient,
+  findClientByName,
+  insertClient,
+  saveClient,
+} from './queries';
+
+export { listClients } from './queries';
+
+const nameTaken = () => invalid({ name: 'Another client has this name' });
+
+const clientFields = (input: ClientInput) => ({
+  name: collapseSpaces(input.name),
+});
+
+export async function requireClient(db: Db, id: string) {
+  if (!(await findClient(db, id))) {
+    throw invalid({ clientId: 'No such client' });
+  }
+}
+
+export const addClient = (db: Db, input: ClientInput) =>
+  inTransaction(db, async (trx): Promise<Created<Client>> => {
+    const client = { id: input.id ?? randomUUID(), ...clientFields(input) };
+    if (await insertClient(trx, client)) return { record: client, isNew: true };
+
+    const stored = await findClient(trx, client.id);
+    if (!stored) throw nameTaken();
+    if (!hasValues(stored, client)) throw idTaken('client');
+    return { record: stored, isNew: false };
+  });
+
+export const changeClient = (db: Db, id: string, input: ClientInput) =>
+  inTransaction(db, async (trx): Promise<Client> => {
+    const stored = await findClient(trx, id);
+    if (!stored) throw notFound('client');
+    const client = { id, ...clientFields({ ...stored, ...input }) };
+    const sameName = await findClientByName(trx, client.name);
+    if (sameName && sameName.id !== id) throw nameTaken();
+
+    await saveClient(trx, client);
+    // Jobs carry their client's name, so phones must fetch them again.
+    await trx
+      .updateTable('jobs')
+      .set(nextVersion())
+      .where('clientId', '=', id)
+      .where('listedUntil', '>', Date.now())
+      .execute();
+    return client;
+  });

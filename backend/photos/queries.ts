@@ -1,0 +1,49 @@
+import type { Attempt } from '@psf/core';
+
+import { type Db, insertIfNew } from '../db';
+import type { PhotosTable } from '../db/tables';
+
+const selectPhotos = (db: Db) => db.selectFrom('photos').selectAll();
+
+export const findPhoto = (db: Db, id: string) =>
+  selectPhotos(db).where('id', '=', id).executeTakeFirst();
+
+export async function findPhotos(db: Db, ids: string[]) {
+  // PostgreSQL refuses an empty list.
+  if (ids.length === 0) return [];
+  return selectPhotos(db).where('id', 'in', ids).orderBy('id').execute();
+}
+
+/** Returns false if the id is taken. */
+export const insertPhoto = (db: Db, photo: PhotosTable) =>
+  insertIfNew(db, 'photos', photo);
+
+/** The photos that one stored attempt names, or that all of a job's do. */
+export async function listAttachments(
+  db: Db,
+  attempts: { id: string } | { jobId: string }
+) {
+  const rows = await db
+    .selectFrom('attempts')
+    .select(['jobId', 'record'])
+    .where((eb) => eb.and(attempts))
+    .execute();
+  return rows.flatMap(({ jobId, record }) => {
+    const { photoIds }: Attempt = JSON.parse(record);
+    return photoIds.map((photoId) => ({ jobId, photoId }));
+  });
+}
+
+/** With no job given, says whether the user ever had any. */
+export async function wasEverAssigned(db: Db, userId: string, jobId?: string) {
+  const assignment = await db
+    .selectFrom('assignments')
+    .select('jobId')
+    .where((eb) => eb.and({ userId, jobId }))
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(assignment);
+}
+
+export const findJobRow = (db: Db, id: string) =>
+  db.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();

@@ -1,0 +1,100 @@
+import type { Photo, PhotoInput, PhotoReceipt, User } from '@psf/core';
+
+import type { Db } from '../db';
+import { type Created, hasValues } from '../http/edits';
+import { idTaken, invalid, notFound } from '../http/errors';
+import { neverAssigned, requireJobReader } from '../jobs/assigned';
+import { photoKey } from '../media';
+import { sha256Of } from '../sha256';
+import type { Stores } from '../stores';
+import { requireWholeJpeg, thumbnailOf } from './jpeg';
+import {
+  findJobRow,
+  findPhoto,
+  findPhotos,
+  insertPhoto,
+  listAttachments,
+  wasEverAssigned,
+} from './queries';
+
+/** A photo that names no job is accepted from anyone who ever had one. */
+async function requireUploader(db: Db, user: User, jobId?: string) {
+  if (await wasEverAssigned(db, user.id, jobId)) return;
+  if (jobId && !(await findJobRow(db, jobId))) throw notFound('job');
+  throw neverAssigned();
+}
+
+/**
+ * Stores the bytes first, so that no row names a missing file. The row is one
+ * statement, and no transaction is held open while the bytes are written.
+ */
+export async function storePhoto(
+  { db, media }: Stores,
+  user: User,
+  input: PhotoInput,
+  bytes: Buffer
+): Promise<Created<PhotoReceipt>> {
+  await requireUploader(db, user, input.jobId);
+  await requireWholeJpeg(bytes);
+  const sha256 = sha256Of(bytes);
+  if ((input.sha256 ?? sha256) !== sha256) {
+    throw invalid({ sha256: 'Not the hash of the file that arrived' });
+  }
+
+  const { id, jobId = null } = input;
+  const photo = { ...input, jobId, userId: user.id, sha256 };
+  await media.put(photoKey(photo), bytes);
+  const isNew = await insertPhoto(db, photo);
+  if (!isNew) {
+    const stored = await findPhoto(db, id);
+    if (!stored || !hasValues(stored, photo)) throw idTaken('photo');
+  }
+  return { record: { id, remoteId: id, sha256 }, isNew };
+}
+
+// A photo is shown only once a stored attempt names it. Until then the server
+// may still remove it, or delete the whole attempt.
+
+/** Newest first. */
+export async function listJobPhotos(
+  db: Db,
+  caller: User,
+  jobId: string
+): Promise<Photo[]> {
+  await requireJobReader(db, caller, jobId);
+  const attachments = await listAttachments(db, { jobId });
+  const photos = await findPhotos(
+    db,
+    attachments.map(({ photoId }) => photoId)
+  );
+  return photos
+    .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt))
+    .map(({ id, attemptId, takenAt, lat, lon, sha256 }) => ({
+      id,
+      attemptId,
+      takenAt,
+      lat,
+      lon,
+      sha256,
+      remoteId: id,
+      thumbnailUrl: `/api/photos/${id}/thumbnail`,
+      fullUrl: `/api/photos/${id}`,
+    }));
+}
+
+export async function loadPhoto(
+  { db, media }: Stores,
+  caller: User,
+  id: string
+) {
+  const photo = await findPhoto(db, id);
+  if (!photo) throw notFound('photo');
+  const attachments = await listAttachments(db, { id: photo.attemptId });
+  const attachment = attachments.find(({ photoId }) => photoId === id);
+  if (!attachment) throw notFound('photo');
+  await requireJobReader(db, caller, attachment.jobId);
+  return media.get(photoKey(photo));
+}
+
+export const loadThumbnail = async (stores: Stores, caller: User, id: string) =>
+  thumbnailOf(await loadPhoto(stores, caller, id));

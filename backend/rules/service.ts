@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Rule, RuleInput } from '@psf/core';
+
+import { requireClient } from '../clients/service';
+import { type Db, inTransaction } from '../db';
+import { canonicalCounty, canonicalState } from '../geocoding';
+import {
+  type Created,
+  hasValues,
+  nextUpdatedAt,
+  requireCurrent,
+} from '../http/edits';
+import { idTaken, notFound } from '../http/errors';
+import { deleteRuleRow, insertRule, lockRule, saveRule } from './queries';
+
+export { listRules } from './queries';
+
+/** Spells a rule's fields the one way that phones compare, and fills in defaults. */
+function ruleFields(input: RuleInput) {
+  const state = canonicalState(input.state);
+  const county = input.county?.trim();
+  return {
+    state,
+    county: county ? canonicalCounty(state, county) : null,
+    clientId: input.clientId ?? null,
+    appliesTo: input.appliesTo,
+    requiredFields: [...new Set(input.requiredFields.map((f) => f.trim()))],
+    minPhotos: input.minPhotos,
+    maxAccuracyM: input.maxAccuracyM,
+    maxDistanceM: input.maxDistanceM ?? null,
+    noServiceDays: [...new Set(input.noServiceDays)].sort(),
+    minRecipientAge: input.minRecipientAge ?? null,
+  };
+}
+
+export const createRule = (db: Db, input: RuleInput) =>
+  inTransaction(db, async (trx): Promise<Created<Rule>> => {
+    const { id = randomUUID() } = input;
+    const fields = ruleFields(input);
+    if (fields.clientId) await requireClient(trx, fields.clientId);
+    const rule = { id, ...fields, updatedAt: new Date().toISOString() };
+    if (await insertRule(trx, rule)) return { record: rule, isNew: true };
+
+    const stored = await lockRule(trx, id);
+    if (!stored || !hasValues(stored, fields)) throw idTaken('rule');
+    return { record: stored, isNew: false };
+  });
+
+export const updateRule = (db: Db, id: string, input: RuleInput) =>
+  inTransaction(db, async (trx): Promise<Rule> => {
+    const stored = await lockRule(trx, id);
+    if (!stored) throw notFound('rule');
+    requireCurrent('rule', stored.updatedAt, input.updatedAt);
+    const fields = ruleFields({ ...stored, ...input });
+    if (fields.clientId) await requireClient(trx, fields.clientId);
+
+    const rule = { id, ...fields, updatedAt: nextUpdatedAt(stored.updatedAt) };
+    await saveRule(trx, rule);
+    return rule;
+  });
+
+export async function deleteRule(db: Db, id: string) {
+  if (!(await deleteRuleRow(db, id))) throw notFound('rule');
+}

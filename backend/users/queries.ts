@@ -1,0 +1,77 @@
+import { type User, canonicalEmail } from '@psf/core';
+
+import { type Db, insertIfNew } from '../db';
+import type { UsersTable } from '../db/tables';
+
+/** The hash is kept beside the user, so that no reply can carry it by mistake. */
+export interface Account {
+  user: User;
+  passwordHash: string;
+}
+
+export const toUser = (row: UsersTable): User => ({
+  id: row.id,
+  email: row.email,
+  name: row.name,
+  role: row.role,
+  active: row.active === 1,
+});
+
+const toAccount = (row: UsersTable): Account => ({
+  user: toUser(row),
+  passwordHash: row.passwordHash,
+});
+
+const toRow = ({ user, passwordHash }: Account): UsersTable => ({
+  ...user,
+  active: user.active ? 1 : 0,
+  passwordHash,
+});
+
+const selectUsers = (db: Db) => db.selectFrom('users').selectAll();
+
+/** Sorted here, because the two databases order names differently. */
+export async function listUsers(db: Db) {
+  const rows = await selectUsers(db).execute();
+  return rows.map(toUser).sort((a, b) => a.name.localeCompare(b.name, 'en'));
+}
+
+export async function findAccountByEmail(db: Db, email: string) {
+  const row = await selectUsers(db)
+    .where('email', '=', canonicalEmail(email))
+    .executeTakeFirst();
+  return row && toAccount(row);
+}
+
+export async function lockAccount(trx: Db, id: string) {
+  const row = await selectUsers(trx)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+  return row && toAccount(row);
+}
+
+/** Locks in order of id, so that two transactions cannot deadlock. */
+export async function lockAllAccounts(trx: Db) {
+  const rows = await selectUsers(trx).orderBy('id').forUpdate().execute();
+  return rows.map(toAccount);
+}
+
+/** Returns false if the id or the email is taken. */
+export const insertAccount = (db: Db, account: Account) =>
+  insertIfNew(db, 'users', toRow(account));
+
+export const saveAccount = (db: Db, account: Account) =>
+  db
+    .updateTable('users')
+    .set(toRow(account))
+    .where('id', '=', account.user.id)
+    .execute();
+
+/** The rows are kept, so that a deactivated user can be told why. */
+export const endSessionsOf = (db: Db, userId: string) =>
+  db
+    .updateTable('sessions')
+    .set({ usedAt: 0 })
+    .where('userId', '=', userId)
+    .execute();

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type NewUser,
+  type User,
+  type UserChange,
+  canonicalEmail,
+} from '@psf/core';
+
+import { type Db, inTransaction } from '../db';
+import { type Created, hasValues } from '../http/edits';
+import { HttpError, idTaken, invalid, notFound } from '../http/errors';
+import { collapseSpaces } from '../http/validation';
+import { hashPassword, passwordMatches } from './passwords';
+import {
+  endSessionsOf,
+  insertAccount,
+  lockAccount,
+  lockAllAccounts,
+  saveAccount,
+} from './queries';
+
+export { listUsers } from './queries';
+
+const emailTaken = () => invalid({ email: 'Another user has this email' });
+
+const isActiveCoordinator = (user: User) =>
+  user.active && user.role === 'coordinator';
+
+const userFields = (input: Omit<NewUser, 'password'>) => ({
+  email: canonicalEmail(input.email),
+  name: collapseSpaces(input.name),
+  role: input.role,
+});
+
+export async function addUser(db: Db, input: NewUser) {
+  const { id = randomUUID() } = input;
+  const fields = userFields(input);
+  const passwordHash = await hashPassword(input.password);
+  return inTransaction(db, async (trx): Promise<Created<User>> => {
+    const user = { id, ...fields, active: true };
+    if (await insertAccount(trx, { user, passwordHash })) {
+      return { record: user, isNew: true };
+    }
+
+    const stored = await lockAccount(trx, id);
+    if (!stored) throw emailTaken();
+    const isRetry =
+      hasValues(stored.user, fields) &&
+      (await passwordMatches(stored.passwordHash, input.password));
+    if (!isRetry) throw idTaken('user');
+    return { record: stored.user, isNew: false };
+  });
+}
+
+export async function changeUser(db: Db, id: string, change: UserChange) {
+  const newHash = change.password && (await hashPassword(change.password));
+  return inTransaction(db, async (trx): Promise<User> => {
+    // All are locked, or two coordinators could each remove the other.
+    const accounts = await lockAllAccounts(trx);
+    const stored = accounts.find(({ user }) => user.id === id);
+    if (!stored) throw notFound('user');
+    const merged = { ...stored.user, ...change };
+    const user = { id, ...userFields(merged), active: merged.active };
+
+    const others = accounts
+      .map((account) => account.user)
+      .filter((other) => other.id !== id);
+    if (others.some(({ email }) => email === user.email)) throw emailTaken();
+    if (
+      isActiveCoordinator(stored.user) &&
+      ![user, ...others].some(isActiveCoordinator)
+    ) {
+      throw new HttpError(
+        'conflict',
+        'This is the last active coordinator. Add another first.'
+      );
+    }
+
+    await saveAccount(trx, {
+      user,
+      passwordHash: newHash || stored.passwordHash,
+    });
+    if (newHash || !user.active) await endSessionsOf(trx, id);
+    return user;
+  });
+}
