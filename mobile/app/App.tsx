@@ -21,9 +21,9 @@ import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
 import { RuntimeProvider } from '@/contexts/RuntimeContext';
 import { type Runtime, getRuntime } from '@/lib/runtime';
 import { crashLog } from '@/lib/services/crashLog/crashLog';
-import { keepListsDrawing } from '@/lib/services/startup/listScheduling';
+import { scheduleListsOnTimer } from '@/lib/services/startup/listScheduling';
 import { installOfflineShell } from '@/lib/services/startup/offlineShell';
-import { claimInstance } from '@/lib/services/startup/soleInstance';
+import { claimInstance } from '@/lib/services/startup/singleInstance';
 import { thisDevice } from '@/lib/thisDevice';
 
 import { RootNavigator } from './RootNavigator';
@@ -41,7 +41,7 @@ let launching: Promise<Runtime> | undefined;
 
 async function launch(onOtherTab: () => void) {
   installOfflineShell();
-  keepListsDrawing();
+  scheduleListsOnTimer();
   await claimInstance(onOtherTab);
   const runtime = getRuntime(thisDevice);
   await runtime.started;

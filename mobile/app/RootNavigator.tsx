@@ -27,7 +27,7 @@ import { officeScreens } from './office/screens';
 import type { Routes, ScreenProps } from './routes';
 import ChangePasswordScreen from './settings/ChangePasswordScreen';
 import SettingsScreen from './settings/SettingsScreen';
-import { stacking } from './stacking';
+import { stackOptions } from './stackOptions';
 import SyncProgressScreen from './sync/SyncProgressScreen';
 import UnsentScreen from './sync/UnsentScreen';
 
@@ -84,9 +84,9 @@ export function RootNavigator() {
         documentTitle={{ formatter: () => t('common.appName') }}
       >
         <Stack.Navigator
-          screenLayout={stacking.screenLayout}
+          screenLayout={stackOptions.screenLayout}
           screenOptions={{
-            presentation: stacking.presentation,
+            presentation: stackOptions.presentation,
             headerShown: false,
             animation: phase === 'ready' ? 'slide_from_right' : 'fade',
           }}

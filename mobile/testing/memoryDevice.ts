@@ -33,7 +33,7 @@ export function memoryFiles(
   const { get, set, remove, keys } = memoryStore(values);
   return {
     values,
-    async adopt(uri, name) {
+    async importPhoto(uri, name) {
       values.set(name, uri);
       return hashOf(uri);
     },

@@ -17,7 +17,7 @@ import { requirementSource } from '@/lib/attempts/wording';
 import {
   requestCamera,
   watchCameraPermission,
-} from '@/lib/services/camera/cameraAccess';
+} from '@/lib/services/camera/cameraPermission';
 import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
 
 import { Anchor } from './Anchor';

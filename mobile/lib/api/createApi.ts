@@ -24,7 +24,7 @@ import {
   receiptFor,
   record,
 } from './replies';
-import type { Transport, WireRequest } from './transport';
+import type { ApiRequest, Transport } from './transport';
 import type { Api } from './types';
 
 const CALL_TIMEOUT_MS = 15_000;
@@ -38,7 +38,7 @@ export interface Caller {
   wrapCall?<Value>(call: () => Promise<Value>): Promise<Value>;
 }
 
-type Extras = Partial<Omit<WireRequest, 'method' | 'path'>>;
+type Extras = Partial<Omit<ApiRequest, 'method' | 'path'>>;
 
 const at = (collection: string, id: string) =>
   `/${collection}/${encodeURIComponent(id)}`;
@@ -50,7 +50,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
   }
 
   function call<Value>(
-    method: WireRequest['method'],
+    method: ApiRequest['method'],
     path: string,
     read: Reader<Value>,
     extras: Extras = {}
@@ -84,7 +84,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
   async function listAll<Item>(
     path: string,
     schema: Schema<Item>,
-    query: WireRequest['query'] = {}
+    query: ApiRequest['query'] = {}
   ): Promise<Item[]> {
     const { items, nextCursor } = await call('GET', path, page(schema), {
       query,
@@ -95,7 +95,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
   }
 
   const ifChanged =
-    <Item>(path: string, schema: Schema<Item>, query?: WireRequest['query']) =>
+    <Item>(path: string, schema: Schema<Item>, query?: ApiRequest['query']) =>
     (etag: string | null) =>
       call('GET', path, download(schema, etag), {
         query,

@@ -3,11 +3,11 @@ import { type Schema, boolean, object, string } from 'yup';
 import { type Page, problemSchema } from '@psf/core';
 
 import { ApiError } from './apiError';
-import type { WireReply } from './transport';
+import type { ApiReply } from './transport';
 import type { Download } from './types';
 
 /** Turns a reply into its value, or throws the `ApiError` that it stands for. */
-export type Reader<Value> = (reply: WireReply) => Value;
+export type Reader<Value> = (reply: ApiReply) => Value;
 
 const TEMPORARY_STATUSES = [408, 429];
 
@@ -20,7 +20,7 @@ const fits = <Value>(schema: Schema<Value>, value: unknown): value is Value =>
   value != null && schema.isValidSync(value, { strict: true });
 
 /** Only the API's own JSON can refuse a request or end a session. */
-function failureOf({ status, body }: WireReply) {
+function failureOf({ status, body }: ApiReply) {
   const problem = status >= 400 && fits(problemSchema, body) ? body : null;
   if (!problem || status >= 500 || TEMPORARY_STATUSES.includes(status)) {
     return new ApiError('unavailable', status, problem);
@@ -29,7 +29,7 @@ function failureOf({ status, body }: WireReply) {
   return new ApiError(kind, status, problem);
 }
 
-const isSuccess = ({ status }: WireReply) => status === 200 || status === 201;
+const isSuccess = ({ status }: ApiReply) => status === 200 || status === 201;
 
 /** `echo` holds values that the reply must repeat to count as confirmation. */
 export const record =

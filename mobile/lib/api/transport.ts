@@ -1,6 +1,6 @@
 import type { UploadPart } from '@/lib/services/types';
 
-export interface WireRequest {
+export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** Below `/api`. */
   path: string;
@@ -13,7 +13,7 @@ export interface WireRequest {
 }
 
 /** Whatever answered, which need not be the backend. */
-export interface WireReply {
+export interface ApiReply {
   status: number;
   body: unknown;
   etag: string | null;
@@ -23,5 +23,5 @@ export interface WireReply {
 export interface Transport {
   baseUrl: string;
   /** Rejects when nothing answered in time. */
-  send(request: WireRequest): Promise<WireReply>;
+  send(request: ApiRequest): Promise<ApiReply>;
 }

@@ -110,7 +110,10 @@ export class OutboxStorage {
 
   addPhoto(photoId: string, temporaryUri: string) {
     this.newPhotoIds.add(photoId);
-    return this.device.files.adopt(temporaryUri, this.names.photoFile(photoId));
+    return this.device.files.importPhoto(
+      temporaryUri,
+      this.names.photoFile(photoId)
+    );
   }
 
   /**

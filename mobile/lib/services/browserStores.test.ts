@@ -66,7 +66,7 @@ describe('files', () => {
 
   test('a photo uploads as JPEG, and no address outlives it', async () => {
     const temporaryUri = shoot('jpeg');
-    await fileStore.adopt(temporaryUri, 'q.jpg');
+    await fileStore.importPhoto(temporaryUri, 'q.jpg');
     await expect(fetch(temporaryUri)).rejects.toThrow();
 
     const part = await fileStore.uploadPart('q.jpg');

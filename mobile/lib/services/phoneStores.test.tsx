@@ -78,7 +78,7 @@ describe('files', () => {
 
   test('a photo leaves the cache for the documents folder', async () => {
     const temporaryUri = shoot('jpeg');
-    await fileStore.adopt(temporaryUri, 'q.jpg');
+    await fileStore.importPhoto(temporaryUri, 'q.jpg');
     const uri = new File(Paths.document, 'outbox', 'q.jpg').uri;
 
     expect(new File(temporaryUri).exists).toBe(false);

@@ -8,7 +8,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
  */
 export interface FileStore {
   /** Moves a new photo in, leaving no other copy. Resolves to its SHA-256. */
-  adopt(temporaryUri: string, name: string): Promise<string>;
+  importPhoto(temporaryUri: string, name: string): Promise<string>;
   /** Replaces the whole file or, if interrupted, none of it. */
   writeText(name: string, text: string): Promise<void>;
   /** Null when there is no such file. */

@@ -22,7 +22,7 @@ const find = (name: string) =>
   [name, name + WHOLE].map(fileNamed).find((file) => file.exists);
 
 export const fileStore: FileStore = {
-  async adopt(temporaryUri, name) {
+  async importPhoto(temporaryUri, name) {
     await new File(temporaryUri).move(fileNamed(name));
     return photoHash(await fileNamed(name).bytes());
   },

@@ -13,7 +13,7 @@ async function readPhoto(name: string) {
 }
 
 export const fileStore: FileStore = {
-  async adopt(temporaryUri, name) {
+  async importPhoto(temporaryUri, name) {
     const response = await fetch(temporaryUri);
     const bytes = new Uint8Array(await response.arrayBuffer());
     await files.set(name, bytes);

@@ -34,7 +34,7 @@ export const watchLocation: WatchLocation = (watcher) => {
     );
   }
 
-  function follow({ state }: PermissionStatus, mayAsk: boolean) {
+  function applyPermission({ state }: PermissionStatus, mayAsk: boolean) {
     if (stopped.signal.aborted) return;
     const mayListen = state === 'granted' || (state === 'prompt' && mayAsk);
     watcher.onAccess(mayListen ? 'granted' : 'denied');
@@ -43,8 +43,8 @@ export const watchLocation: WatchLocation = (watcher) => {
   }
 
   void navigator.permissions.query({ name: 'geolocation' }).then((status) => {
-    follow(status, watcher.shouldAsk);
-    status.addEventListener('change', () => follow(status, false), {
+    applyPermission(status, watcher.shouldAsk);
+    status.addEventListener('change', () => applyPermission(status, false), {
       signal: stopped.signal,
     });
   });

@@ -10,37 +10,37 @@ import {
 import type { Connectivity } from '@/lib/services/types';
 
 const listeners = new Set<() => void>();
-let known: NetworkState = {};
+let networkState: NetworkState = {};
 let eventCount = 0;
 
-function learn(state: NetworkState) {
+function setNetworkState(state: NetworkState) {
   // Android repeats itself whenever the signal strength moves.
   const isSame =
-    state.type === known.type &&
-    state.isInternetReachable === known.isInternetReachable;
-  known = state;
+    state.type === networkState.type &&
+    state.isInternetReachable === networkState.isInternetReachable;
+  networkState = state;
   if (!isSame) listeners.forEach((listener) => listener());
 }
 
-async function ask() {
-  const askedAt = eventCount;
+async function refreshNetworkState() {
+  const eventsBefore = eventCount;
   const state = await getNetworkStateAsync().catch(() => ({}));
-  if (askedAt === eventCount) learn(state);
+  if (eventsBefore === eventCount) setNetworkState(state);
 }
 
 addNetworkStateListener((state) => {
   eventCount += 1;
-  learn(state);
+  setNetworkState(state);
 });
 // A suspended app can miss an event, and a stale "offline" would stop uploads.
 AppState.addEventListener('change', (status) => {
-  if (status === 'active') void ask();
+  if (status === 'active') void refreshNetworkState();
 });
-void ask();
+void refreshNetworkState();
 
 export const connectivity: Connectivity = {
   // Not `isConnected`, which Android also clears for a network it cannot name.
-  isOffline: () => known.type === NetworkStateType.NONE,
+  isOffline: () => networkState.type === NetworkStateType.NONE,
   onChange(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);

@@ -30,7 +30,7 @@ export function keyValueContract({ test, expect }, store) {
 /** `shoot` makes a temporary file holding the text, and returns its address. */
 export function fileStoreContract({ test, expect }, files, shoot) {
   test('adopts a photo and returns its SHA-256', async () => {
-    expect(await files.adopt(shoot('abc'), 'p.jpg')).toBe(
+    expect(await files.importPhoto(shoot('abc'), 'p.jpg')).toBe(
       'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad'
     );
     expect(await files.list()).toEqual(['p.jpg']);

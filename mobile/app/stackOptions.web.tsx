@@ -6,9 +6,9 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { clsx } from 'clsx';
 
-import type { stacking as onPhones } from './stacking';
+import type { stackOptions as onPhones } from './stackOptions';
 
-function Coverable({ children }: { children: ReactNode }) {
+function HiddenWhenCovered({ children }: { children: ReactNode }) {
   const isCovered = !useIsFocused();
   return (
     <View
@@ -23,7 +23,9 @@ function Coverable({ children }: { children: ReactNode }) {
  * The navigator would hide a covered screen with `display: none`, which costs a
  * list its place. So it is told to hide none, and each screen hides itself.
  */
-export const stacking: typeof onPhones = {
+export const stackOptions: typeof onPhones = {
   presentation: 'transparentModal',
-  screenLayout: ({ children }) => <Coverable>{children}</Coverable>,
+  screenLayout: ({ children }) => (
+    <HiddenWhenCovered>{children}</HiddenWhenCovered>
+  ),
 };
