@@ -112,6 +112,27 @@ test('a no answer takes six taps from Job Detail, with no scrolling or typing', 
   expect((await office.download(photo.fullUrl)).length).toBeLessThan(620_000);
 });
 
+test('an attempt keeps the case number and documents that its form had', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await openNewAttempt({ page, office, server }, {});
+  const { caseNumber, documents, county, clientName } = job;
+  await expectFix(page);
+  await choice(page, 'Posted').click();
+  await button(page, 'Save').click();
+  await receivedAttempt(office, job);
+
+  await office.call('PUT', `/jobs/${job.id}`, {
+    ...job,
+    caseNumber: 'Renumbered',
+    documents: ['Writ'],
+  });
+  const [{ basis }] = await office.attemptsOf(job);
+  expect(basis).toMatchObject({ caseNumber, documents, county, clientName });
+});
+
 test('a blocked Save scrolls to the first thing missing', async ({
   page,
   office,

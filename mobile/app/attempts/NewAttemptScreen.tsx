@@ -2,25 +2,25 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
 import { AttemptForm } from '@/components/attempts/AttemptForm';
-import { ResumeOffer } from '@/components/attempts/ResumeOffer';
+import { ResumePrompt } from '@/components/attempts/ResumePrompt';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAttemptOpening } from '@/lib/hooks/useAttemptOpening';
+import { useInitialDraft } from '@/lib/hooks/useInitialDraft';
 
 export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
   const { t } = useTranslation();
-  const { stage, clientName, resume, discard } = useAttemptOpening(
+  const { initial, jobClientName, resume, discard } = useInitialDraft(
     route.params
   );
 
-  switch (stage.as) {
-    case 'offered':
+  switch (initial.mode) {
+    case 'resumable':
       return (
-        <ResumeOffer
-          draft={stage.draft}
-          onResume={() => resume(stage.draft)}
-          onDiscard={() => discard(stage.draft)}
+        <ResumePrompt
+          draft={initial.draft}
+          onResume={() => resume(initial.draft)}
+          onDiscard={() => discard(initial.draft)}
         />
       );
     case 'loading':
@@ -34,16 +34,16 @@ export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
       return (
         <Screen>
           <Notice
-            message={t(`attempts.${stage.as}`)}
-            detail={t(`attempts.${stage.as}Detail`)}
+            message={t(`attempts.${initial.mode}`)}
+            detail={t(`attempts.${initial.mode}Detail`)}
           />
         </Screen>
       );
     default:
       return (
         <AttemptForm
-          opening={stage}
-          clientName={clientName}
+          initial={initial}
+          jobClientName={jobClientName}
         />
       );
   }

@@ -3,10 +3,10 @@ import { Platform } from 'react-native';
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  camera,
   choose,
   control,
   gps,
-  lens,
   openScreen,
   press,
   resetDevice,
@@ -94,7 +94,7 @@ describe('location', () => {
 });
 
 describe('the camera', () => {
-  it('takes shots in a row, and closes itself at the minimum', async () => {
+  it('takes photos in a row, and closes itself at the minimum', async () => {
     await openScreen({ minPhotos: 2 });
     await press('Take photo');
     await press('Light on');
@@ -104,17 +104,17 @@ describe('the camera', () => {
 
     expect(screen.queryByLabelText('Shutter')).toBeNull();
     expect(screen.getByText('2 of 2 taken')).toBeOnTheScreen();
-    expect(lens.written).toEqual(['1536x2048 jpeg', '1536x2048 jpeg']);
-    expect(lens.heldImages).toBe(0);
+    expect(camera.written).toEqual(['1536x2048 jpeg', '1536x2048 jpeg']);
+    expect(camera.heldImages).toBe(0);
   });
 
-  it('says when a shot failed, and takes the next', async () => {
+  it('says when a photo failed, and takes the next', async () => {
     await openScreen();
     await press('Take photo');
-    lens.isJammed = true;
+    camera.isFailing = true;
     await press('Shutter');
     expect(screen.getByText('The photo was not kept')).toBeOnTheScreen();
-    lens.isJammed = false;
+    camera.isFailing = false;
     await press('Shutter');
     expect(screen.getByText('1 of 1 taken')).toBeOnTheScreen();
   });
@@ -130,7 +130,7 @@ describe('the camera', () => {
   });
 
   it('when denied, disables Save only while a photo is needed', async () => {
-    lens.status = 'denied';
+    camera.status = 'denied';
     await openScreen({ appliesTo: 'nonservice', minPhotos: 0 });
     await choose('Posted');
     expect(screen.getByText('Camera permission is needed')).toBeOnTheScreen();
@@ -139,7 +139,7 @@ describe('the camera', () => {
     expect(control('Save')).toBeEnabled();
 
     await choose('Posted');
-    lens.status = 'granted';
+    camera.status = 'granted';
     await returnFromSettings();
     expect(control('Save')).toBeEnabled();
   });

@@ -17,10 +17,15 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
+import { answerName } from '@/lib/attempts/formValues';
 import { choiceLabel, fieldLabel } from '@/lib/attempts/wording';
 
-import { Anchor } from './Anchor';
-import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+import {
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
+import { ScrollTarget } from './ScrollTarget';
 
 // Autocorrect would turn an unusual name into a common word.
 const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
@@ -54,19 +59,17 @@ function inputPropsOf(field: string, t: TFunction): TextInputProps | undefined {
 interface AnswerFieldProps {
   field: string;
   hint?: string;
-  /** What the answer is about, which a blocked Save scrolls to along with it. */
+  /** Shown above the field, and scrolled into view with it. */
   above?: ReactNode;
 }
 
 /** One field of the catalogue, or a coordinator's own question. */
 export function AnswerField({ field, hint, above }: AnswerFieldProps) {
   const { t } = useTranslation();
-  const { control, slots } = useOpenAttempt();
-  const { value, onChange } = useController({
-    control,
-    name: `answers.${slots.indexOf(field)}.value`,
-  }).field;
-  const error = useErrorAt(`answer:${field}`);
+  const { control, getValues } = useAttemptContext().controller.form;
+  const name = answerName(getValues(), field);
+  const { value, onChange } = useController({ control, name }).field;
+  const error = useFieldError(name);
   const recipient = useAttemptState(({ draft }) =>
     field === 'personServed' && draft.outcome === 'personal'
       ? draft.basis.recipientName
@@ -76,7 +79,7 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
   const choices = choicesOf(field);
 
   return (
-    <Anchor place={`answer:${field}`}>
+    <ScrollTarget name={name}>
       {above}
       {choices.length > 0 ? (
         <Field
@@ -118,6 +121,6 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
           onPress={() => onChange(recipient)}
         />
       )}
-    </Anchor>
+    </ScrollTarget>
   );
 }

@@ -2,38 +2,35 @@ import { createContext, use, useSyncExternalStore } from 'react';
 
 import type { View } from 'react-native';
 
-import type { Control } from 'react-hook-form';
+import type {
+  AttemptController,
+  AttemptState,
+} from '@/lib/attempts/attemptController';
+import type { FieldName } from '@/lib/attempts/formCheck';
+import { fieldError } from '@/lib/attempts/problemWording';
 
-import type { AttemptState, Place } from '@/lib/attempts/attemptState';
-import type { AttemptStore } from '@/lib/attempts/attemptStore';
-import type { Entries } from '@/lib/attempts/entries';
-import { errorAt } from '@/lib/attempts/problemWording';
-
-export interface OpenAttempt {
-  store: AttemptStore;
-  control: Control<Entries>;
-  /** See `answerSlots`. */
-  slots: string[];
+export interface AttemptContextValue {
+  controller: AttemptController;
   /** What a blocked Save can scroll to. */
-  anchors: Map<Place, View>;
+  scrollTargets: Map<FieldName, View>;
   clientName: string | undefined;
 }
 
-export const AttemptContext = createContext<OpenAttempt | null>(null);
+export const AttemptContext = createContext<AttemptContextValue | null>(null);
 
-export function useOpenAttempt() {
-  const attempt = use(AttemptContext);
-  if (!attempt) throw new Error('No attempt is open');
-  return attempt;
+export function useAttemptContext() {
+  const context = use(AttemptContext);
+  if (!context) throw new Error('No attempt is open');
+  return context;
 }
 
-/** Redraws only when the selection changes, so it must build no new object. */
+/** Redraws only when the selected value changes, so select no new object. */
 export function useAttemptState<Selected>(
   select: (state: AttemptState) => Selected
 ) {
-  const { store } = useOpenAttempt();
-  return useSyncExternalStore(store.subscribe, () => select(store.current()));
+  const { subscribe, getState } = useAttemptContext().controller;
+  return useSyncExternalStore(subscribe, () => select(getState()));
 }
 
-export const useErrorAt = (place: Place) =>
-  useAttemptState((state) => errorAt(state, place));
+export const useFieldError = (name: FieldName) =>
+  useAttemptState((state) => fieldError(state, name));

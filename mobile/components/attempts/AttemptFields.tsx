@@ -7,11 +7,10 @@ import {
   View,
 } from 'react-native';
 
-import { placeOf } from '@/lib/attempts/attemptState';
-import { missingLine } from '@/lib/attempts/problemWording';
+import { missingSummary } from '@/lib/attempts/problemWording';
 import { haptics } from '@/lib/services/haptics/haptics';
 
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { GpsPanel } from './GpsPanel';
 import { MoreDetails } from './MoreDetails';
 import { OutcomeChoices } from './OutcomeChoices';
@@ -25,22 +24,22 @@ interface AttemptFieldsProps {
 
 /** The body of the form. A blocked Save scrolls it to the first problem. */
 export function AttemptFields({ scroll }: AttemptFieldsProps) {
-  const { store, anchors } = useOpenAttempt();
+  const { controller, scrollTargets } = useAttemptContext();
   const blockedSaves = useAttemptState((state) => state.blockedSaves);
   const body = useRef<View>(null);
 
   useEffect(() => {
-    const [first] = store.current().problems;
+    const [first] = controller.getState().problems;
     if (blockedSaves === 0 || !first || !body.current) return;
     haptics.blocked();
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(
-      missingLine(store.current(), Infinity)
+      missingSummary(controller.getState(), Infinity)
     );
-    anchors
-      .get(placeOf(first))
+    scrollTargets
+      .get(first.name)
       ?.measureLayout(body.current, (_, y) => scroll.current?.scrollTo({ y }));
-  }, [blockedSaves, store, anchors, scroll]);
+  }, [blockedSaves, controller, scrollTargets, scroll]);
 
   return (
     <View

@@ -2,19 +2,18 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ScrollView } from 'react-native';
 
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
-import { type Opening, createAttemptStore } from '@/lib/attempts/attemptStore';
-import { answerSlots, entriesOf } from '@/lib/attempts/entries';
+import { createAttemptController } from '@/lib/attempts/attemptController';
+import type { InitialDraft } from '@/lib/attempts/initialDraft';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { randomId } from '@/lib/services/ids/randomId';
 import { watchLocation } from '@/lib/services/location/location';
 
 import {
   AttemptContext,
-  type OpenAttempt,
+  type AttemptContextValue,
   useAttemptState,
 } from './AttemptContext';
 import { AttemptFields } from './AttemptFields';
@@ -28,12 +27,13 @@ function FormScreen() {
   const scroll = useRef<ScrollView>(null);
   const basis = useAttemptState(({ draft }) => draft.basis);
   const isEdit = useAttemptState((state) => state.isEdit);
-  const obstacle = useAttemptState(({ gps: { access }, blockedSaves }) => {
+  const locationIssue = useAttemptState(({ gps: { access }, blockedSaves }) => {
     if (isEdit || access === 'granted') return null;
-    // A blocked Save has fields to point at, so it needs the form.
+    // After a blocked Save, the form is shown so that its errors can be seen.
     return access === 'denied' || blockedSaves === 0 ? access : null;
   });
-  const [waived, setWaived] = useState<typeof obstacle>(null);
+  const [dismissedIssue, setDismissedIssue] =
+    useState<typeof locationIssue>(null);
 
   return (
     <Screen
@@ -42,12 +42,12 @@ function FormScreen() {
       scrollRef={scroll}
       footer={<SaveFooter />}
     >
-      {obstacle === null || obstacle === waived ? (
+      {locationIssue === null || locationIssue === dismissedIssue ? (
         <AttemptFields scroll={scroll} />
       ) : (
         <LocationHelp
-          access={obstacle}
-          onCarryOn={() => setWaived(obstacle)}
+          access={locationIssue}
+          onContinue={() => setDismissedIssue(locationIssue)}
         />
       )}
     </Screen>
@@ -56,42 +56,31 @@ function FormScreen() {
 
 interface AttemptFormProps {
   /** Read once, when the form opens. */
-  opening: Opening;
-  clientName: string | undefined;
+  initial: InitialDraft;
+  /** Used for a draft from 1.1.0 or earlier, whose snapshot names no client. */
+  jobClientName: string | undefined;
 }
 
-export function AttemptForm({ opening, clientName }: AttemptFormProps) {
+export function AttemptForm({ initial, jobClientName }: AttemptFormProps) {
   const outbox = useOutbox();
-  const { control, subscribe } = useForm({
-    defaultValues: entriesOf(opening.draft),
-  });
-  const [attempt] = useState<OpenAttempt>(() => ({
-    store: createAttemptStore(opening, { outbox, watchLocation, randomId }),
-    control,
-    slots: answerSlots(opening.draft),
-    anchors: new Map(),
-    clientName,
+  const [context] = useState<AttemptContextValue>(() => ({
+    controller: createAttemptController(initial, {
+      outbox,
+      watchLocation,
+      randomId,
+    }),
+    scrollTargets: new Map(),
+    clientName: initial.draft.basis.clientName ?? jobClientName,
   }));
-  const { store } = attempt;
+  const { controller } = context;
 
   useEffect(() => {
-    store.startWatching();
-    return store.stopWatching;
-  }, [store]);
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        // A field that merely appears is no input, and must start no draft.
-        callback: ({ type, values }) =>
-          type === 'change' && store.enter(values),
-      }),
-    [subscribe, store]
-  );
+    controller.startGps();
+    return controller.stopGps;
+  }, [controller]);
 
   return (
-    <AttemptContext value={attempt}>
+    <AttemptContext value={context}>
       <FormScreen />
       <SaveQuestions />
       <LeaveGuard />

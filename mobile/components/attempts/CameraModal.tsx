@@ -21,12 +21,12 @@ import { CameraPreview } from '@/lib/services/camera/cameraPreview';
 import type { Shutter } from '@/lib/services/camera/types';
 import { haptics } from '@/lib/services/haptics/haptics';
 
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 
-type Phase = 'starting' | 'ready' | 'busy' | 'failed' | 'shotFailed';
+type Phase = 'starting' | 'ready' | 'busy' | 'failed' | 'photoFailed';
 
 /** The count against the minimum, beside the last photo taken. */
-function Tally() {
+function PhotoCount() {
   const { t } = useTranslation();
   const countText = useAttemptState(photoCountText);
   const photos = useAttemptState(({ draft }) => draft.photos);
@@ -37,7 +37,7 @@ function Tally() {
         <View className="size-12 overflow-hidden rounded-sm">
           <Picture
             source={last.source}
-            alt={t('attempts.camera.lastShot')}
+            alt={t('attempts.camera.lastPhoto')}
             contentFit="cover"
           />
         </View>
@@ -54,19 +54,19 @@ function Tally() {
   );
 }
 
-/** Takes shot after shot, and closes itself on the one that meets the minimum. */
+/** Stays open between photos, and closes once the minimum is reached. */
 export function CameraModal({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
+  const { controller } = useAttemptContext();
   const { top, bottom } = useSafeAreaInsets();
   const palette = usePalette();
   const shutter = useRef<Shutter>(null);
   const [phase, setPhase] = useState<Phase>('starting');
   const [torch, setTorch] = useState<'absent' | 'off' | 'on'>('absent');
-  const canShoot = phase === 'ready' || phase === 'shotFailed';
+  const canTakePhoto = phase === 'ready' || phase === 'photoFailed';
 
-  function handleKept() {
-    const { draft, plan } = store.current();
+  function handlePhotoAdded() {
+    const { draft, plan } = controller.getState();
     const enough = [plan.minPhotos.value, LIMITS.photosPerAttempt];
     if (enough.includes(draft.photos.length)) onClose();
     else setPhase('ready');
@@ -76,12 +76,12 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
     if (!shutter.current) return;
     setPhase('busy');
     haptics.shutter();
-    store
+    controller
       .addPhoto(shutter.current.capture)
-      .then(handleKept, () => setPhase('shotFailed'));
+      .then(handlePhotoAdded, () => setPhase('photoFailed'));
   }
 
-  // Closing the camera in mid-shot would lose the picture.
+  // Closing the camera while it is taking a photo would lose that photo.
   const handleClose = () => phase !== 'busy' && onClose();
 
   return (
@@ -96,7 +96,7 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
         className="flex-1 bg-night"
         style={{ paddingTop: top, paddingBottom: bottom }}
       >
-        <Tally />
+        <PhotoCount />
         <View className="flex-1 justify-end">
           <CameraPreview
             ref={shutter}
@@ -107,7 +107,7 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
             }}
             onError={() => setPhase('failed')}
           />
-          {(phase === 'failed' || phase === 'shotFailed') && (
+          {(phase === 'failed' || phase === 'photoFailed') && (
             <View className="p-4">
               <Banner
                 variant="danger"
@@ -129,14 +129,14 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
           <Pressable
             role="button"
             aria-label={t('attempts.camera.shutter')}
-            disabled={!canShoot}
+            disabled={!canTakePhoto}
             onPress={handleShutter}
             className="size-21 rounded-full border-4 border-onSolid p-1 active:opacity-70"
           >
             <View
               className={clsx(
                 'flex-1 items-center justify-center rounded-full',
-                canShoot ? 'bg-lime' : 'bg-neutral'
+                canTakePhoto ? 'bg-lime' : 'bg-neutral'
               )}
             >
               {(phase === 'starting' || phase === 'busy') && (

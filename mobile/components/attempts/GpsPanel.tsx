@@ -11,28 +11,33 @@ import { Icon } from '@/components/ui/Icon';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { movedSinceFix } from '@/lib/attempts/fixTracker';
+import { movedSinceFix } from '@/lib/attempts/fixSelection';
 import { type GpsStatus, gpsStatusOf } from '@/lib/attempts/gpsStatus';
 import { accuracyText, lengthText } from '@/lib/attempts/wording';
 import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
-import { Anchor } from './Anchor';
-import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+import {
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
+import { ScrollTarget } from './ScrollTarget';
 
 /** With less room than this, the button drops below the status. */
 const STATUS_WIDTH = 136;
-const FIGURE = 'min-w-[45%] max-w-full grow';
+const MEASUREMENT = 'min-w-[45%] max-w-full grow';
 
-const isTrouble = (status: GpsStatus) => status === 'none' || status === 'poor';
+const hasProblem = (status: GpsStatus) =>
+  status === 'none' || status === 'poor';
 
 const useIsFar = () =>
   useAttemptState(({ warnings }) =>
     warnings.some(({ flag }) => flag === 'tooFar' || flag === 'approximatePin')
   );
 
-function StatusMark({ status }: { status: GpsStatus }) {
-  if (isTrouble(status)) {
+function StatusIcon({ status }: { status: GpsStatus }) {
+  if (hasProblem(status)) {
     return (
       <Icon
         name="warning"
@@ -49,7 +54,7 @@ function StatusMark({ status }: { status: GpsStatus }) {
   );
 }
 
-function Figures() {
+function FixMeasurements() {
   const { t } = useTranslation();
   const fix = useAttemptState(({ draft }) => draft.fix);
   const pin = useAttemptState(({ draft }) => draft.basis);
@@ -65,14 +70,14 @@ function Figures() {
   const origin = pin.pinSource === 'zip' ? 'fromZipCenter' : 'distance';
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-2">
-      <View className={FIGURE}>
+      <View className={MEASUREMENT}>
         <LabeledValue
           label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
           value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
           tone={hasLowAccuracy({ fix }, plan) ? 'warning' : 'strong'}
         />
       </View>
-      <View className={FIGURE}>
+      <View className={MEASUREMENT}>
         <LabeledValue
           label={labelled(t(`attempts.gps.${origin}`), maxDistanceM)}
           value={
@@ -89,8 +94,8 @@ function Figures() {
 
 function Advice({ status }: { status: GpsStatus }) {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
-  const isAccepted = useAttemptState((state) => state.isLowAccuracyAccepted);
+  const { controller } = useAttemptContext();
+  const isAccepted = useAttemptState(({ gps }) => gps.isLowAccuracyAccepted);
   const isMocked = useAttemptState(({ draft }) => draft.fix?.isMocked);
   const isFar = useIsFar();
   const movedM = useAttemptState(({ gps, plan, isEdit }) =>
@@ -123,10 +128,10 @@ function Advice({ status }: { status: GpsStatus }) {
       )}
       {status === 'poor' && !isAccepted && (
         <Button
-          label={t('attempts.gps.acceptPoor')}
+          label={t('attempts.gps.acceptLowAccuracy')}
           variant="outline"
           size="small"
-          onPress={store.acceptLowAccuracy}
+          onPress={controller.acceptLowAccuracy}
         />
       )}
     </>
@@ -136,20 +141,20 @@ function Advice({ status }: { status: GpsStatus }) {
 /** The fix that Save would record, against the limits that the rules set. */
 export function GpsPanel() {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
+  const { controller } = useAttemptContext();
   const status = useAttemptState(gpsStatusOf);
   const fix = useAttemptState(({ draft }) => draft.fix);
   const isEdit = useAttemptState((state) => state.isEdit);
-  const error = useErrorAt('fix');
+  const error = useFieldError('fix');
   const { fontScale } = useWindowDimensions();
   const time = fix ? recordedTime(fix.at, 'time') : '';
 
   return (
-    <Anchor place="fix">
+    <ScrollTarget name="fix">
       <View
         className={clsx(
           'gap-2 rounded-md border-[1.5px] px-3 py-2',
-          isTrouble(status) ? 'bg-warningWash' : 'bg-soft',
+          hasProblem(status) ? 'bg-warningWash' : 'bg-soft',
           error ? 'border-danger' : 'border-transparent'
         )}
       >
@@ -159,13 +164,13 @@ export function GpsPanel() {
             style={{ minWidth: STATUS_WIDTH * Math.min(fontScale, 1.75) }}
           >
             <View className="w-6 items-center">
-              <StatusMark status={status} />
+              <StatusIcon status={status} />
             </View>
             <View className="flex-1">
               <Text
                 role="status"
                 variant="strong"
-                tone={isTrouble(status) ? 'warning' : 'ink'}
+                tone={hasProblem(status) ? 'warning' : 'ink'}
               >
                 {t(`attempts.gps.${status}`, { time })}
               </Text>
@@ -181,18 +186,18 @@ export function GpsPanel() {
           {!isEdit && (
             <Button
               label={t(
-                isTrouble(status) ? 'common.retry' : 'attempts.gps.refresh'
+                hasProblem(status) ? 'common.retry' : 'attempts.gps.refresh'
               )}
               variant="outline"
               size="small"
-              onPress={store.refreshFix}
+              onPress={controller.refreshFix}
             />
           )}
         </View>
-        <Figures />
+        <FixMeasurements />
         <Advice status={status} />
       </View>
       <ErrorLine>{error}</ErrorLine>
-    </Anchor>
+    </ScrollTarget>
   );
 }

@@ -14,19 +14,19 @@ import { useAttemptState } from './AttemptContext';
 export function LeaveGuard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSaved = useAttemptState(({ progress }) => progress === 'saved');
+  const isSaved = useAttemptState(({ saveStatus }) => saveStatus === 'saved');
   const isEdit = useAttemptState((state) => state.isEdit);
   const hasInput = useAttemptState((state) => state.hasInput);
-  const isAtRisk = useAttemptState((state) => state.isDraftAtRisk);
+  const hasAutosaveFailed = useAttemptState((state) => state.hasAutosaveFailed);
 
-  const wouldLose = !isSaved && (isEdit ? hasInput : isAtRisk);
+  const wouldLose = !isSaved && (isEdit ? hasInput : hasAutosaveFailed);
   const question = useLeaveGuard(
     wouldLose,
     isEdit
       ? { message: t('attempts.leave.editDetail') }
       : {
-          title: t('attempts.leave.riskTitle'),
-          message: t('attempts.leave.riskDetail'),
+          title: t('attempts.leave.unsavedTitle'),
+          message: t('attempts.leave.unsavedDetail'),
         }
   );
 

@@ -8,17 +8,17 @@ import { Text } from '@/components/ui/Text';
 import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
 import type { LocationAccess } from '@/lib/services/location/types';
 
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 interface LocationHelpProps {
   access: Exclude<LocationAccess, 'granted'>;
-  onCarryOn: () => void;
+  onContinue: () => void;
 }
 
-/** Stands in for the form while the phone will not give a precise position. */
-export function LocationHelp({ access, onCarryOn }: LocationHelpProps) {
+/** Shown in place of the form while the phone cannot give a precise position. */
+export function LocationHelp({ access, onContinue }: LocationHelpProps) {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
+  const { controller } = useAttemptContext();
   const hasInput = useAttemptState((state) => state.hasInput);
   return (
     <>
@@ -44,9 +44,7 @@ export function LocationHelp({ access, onCarryOn }: LocationHelpProps) {
             ? t(`attempts.access.${access}.steps`)
             : t('attempts.access.browserSteps')}
         </Text>
-        {hasInput && (
-          <Text tone="muted">{t('attempts.access.entriesKept')}</Text>
-        )}
+        {hasInput && <Text tone="muted">{t('attempts.access.inputKept')}</Text>}
       </View>
       <View className="gap-3">
         {openDeviceSettings && (
@@ -58,13 +56,13 @@ export function LocationHelp({ access, onCarryOn }: LocationHelpProps) {
         <Button
           label={t('attempts.access.checkAgain')}
           variant={openDeviceSettings ? 'outline' : 'primary'}
-          onPress={store.startWatching}
+          onPress={controller.startGps}
         />
         {access !== 'denied' && (
           <Button
-            label={t('attempts.access.carryOn')}
+            label={t('attempts.access.continueAnyway')}
             variant="ghost"
-            onPress={onCarryOn}
+            onPress={onContinue}
           />
         )}
       </View>

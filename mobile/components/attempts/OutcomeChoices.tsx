@@ -8,31 +8,31 @@ import { NON_SERVICE_REASONS, OUTCOMES } from '@psf/core';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
 
-import { Anchor } from './Anchor';
-import { useErrorAt, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useFieldError } from './AttemptContext';
+import { ScrollTarget } from './ScrollTarget';
 
-interface RowsProps<Value> {
-  place: 'outcome' | 'reason';
+interface RadioGroupProps<Value> {
+  name: 'outcome' | 'nonServiceReason';
+  label: string;
   options: readonly Value[];
   chosen: Value | null;
   labelOf: (option: Value) => string;
   onChoose: (option: Value) => void;
 }
 
-function Rows<Value extends string>({
-  place,
+function RadioGroup<Value extends string>({
+  name,
+  label,
   options,
   chosen,
   labelOf,
   onChoose,
-}: RowsProps<Value>) {
-  const { t } = useTranslation();
-  const error = useErrorAt(place);
-  // Two to a line spares a scroll, until larger text would split a word.
+}: RadioGroupProps<Value>) {
+  const error = useFieldError(name);
+  // Two choices to a line save scrolling, but large text needs the whole line.
   const isCompact = useWindowDimensions().fontScale <= 1.1;
-  const label = t(`attempts.${place}`);
   return (
-    <Anchor place={place}>
+    <ScrollTarget name={name}>
       <Field
         label={label}
         error={error}
@@ -54,27 +54,29 @@ function Rows<Value extends string>({
           ))}
         </View>
       </Field>
-    </Anchor>
+    </ScrollTarget>
   );
 }
 
 export function OutcomeChoices() {
   const { t } = useTranslation();
-  const { control } = useOpenAttempt();
+  const { control } = useAttemptContext().controller.form;
   const outcome = useController({ control, name: 'outcome' }).field;
   const reason = useController({ control, name: 'nonServiceReason' }).field;
   return (
     <>
-      <Rows
-        place="outcome"
+      <RadioGroup
+        name="outcome"
+        label={t('attempts.outcome')}
         options={OUTCOMES}
         chosen={outcome.value}
         labelOf={(option) => t(`fields.outcome.${option}`)}
         onChoose={outcome.onChange}
       />
       {outcome.value === 'nonservice' && (
-        <Rows
-          place="reason"
+        <RadioGroup
+          name="nonServiceReason"
+          label={t('attempts.reason')}
           options={NON_SERVICE_REASONS}
           chosen={reason.value}
           labelOf={(option) => t(`fields.reason.${option}`)}

@@ -20,9 +20,13 @@ import {
 } from '@/lib/services/camera/cameraPermission';
 import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
 
-import { Anchor } from './Anchor';
-import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+import {
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
 import { CameraModal } from './CameraModal';
+import { ScrollTarget } from './ScrollTarget';
 import { Thumbnails } from './Thumbnails';
 
 function CameraHelp() {
@@ -51,32 +55,32 @@ function CameraHelp() {
 
 export function PhotoSection() {
   const { t } = useTranslation();
-  const { store, clientName } = useOpenAttempt();
+  const { controller, clientName } = useAttemptContext();
   const minPhotos = useAttemptState(({ plan }) => plan.minPhotos);
   const countText = useAttemptState(photoCountText);
   const count = useAttemptState(({ draft }) => draft.photos.length);
   const isDenied = useAttemptState((state) => state.isCameraDenied);
-  const error = useErrorAt('photos');
+  const error = useFieldError('photos');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   useEffect(
     () =>
       watchCameraPermission(({ status }) =>
-        store.setCameraDenied(status === 'denied')
+        controller.setCameraDenied(status === 'denied')
       ),
-    [store]
+    [controller]
   );
 
   async function handleTake() {
     Keyboard.dismiss();
     const isAllowed = await requestCamera();
-    store.setCameraDenied(!isAllowed);
+    controller.setCameraDenied(!isAllowed);
     setIsCameraOpen(isAllowed);
   }
 
   const source = requirementSource(minPhotos, clientName);
   return (
-    <Anchor place="photos">
+    <ScrollTarget name="photos">
       <Field
         label={t('attempts.photos.label')}
         hint={
@@ -121,6 +125,6 @@ export function PhotoSection() {
       {isDenied && <CameraHelp />}
       {count > 0 && <Thumbnails />}
       {isCameraOpen && <CameraModal onClose={() => setIsCameraOpen(false)} />}
-    </Anchor>
+    </ScrollTarget>
   );
 }

@@ -5,13 +5,13 @@ import { type Requirement, hasOtherReason } from '@psf/core';
 import { requirementSource } from '@/lib/attempts/wording';
 
 import { AnswerField } from './AnswerField';
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { WarningBanners } from './WarningBanners';
 
 /** The fields that the rules require, each naming its rule, and the notes. */
 export function RuleFields() {
   const { t } = useTranslation();
-  const { clientName } = useOpenAttempt();
+  const { clientName } = useAttemptContext();
   const fields = useAttemptState(({ plan }) => plan.fields);
   const ownNotesHint = useAttemptState(({ draft, warnings }) => {
     if (warnings.length > 0) return 'required';

@@ -6,20 +6,22 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
-import { missingLine } from '@/lib/attempts/problemWording';
+import { missingSummary } from '@/lib/attempts/problemWording';
 
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 // A spinner drawn at once would flicker, and drawing it delays a quick save.
 const SPINNER_DELAY_MS = 300;
 
-function MissingLine() {
-  const line = useAttemptState(missingLine);
-  const tone = useAttemptState(({ lacks, problems, blockedSaves }) => {
-    if (lacks) return 'danger';
-    if (problems.length === 0) return 'success';
-    return blockedSaves > 0 ? 'danger' : 'muted';
-  });
+function MissingSummary() {
+  const line = useAttemptState(missingSummary);
+  const tone = useAttemptState(
+    ({ missingPermission, problems, blockedSaves }) => {
+      if (missingPermission) return 'danger';
+      if (problems.length === 0) return 'success';
+      return blockedSaves > 0 ? 'danger' : 'muted';
+    }
+  );
   return (
     <Text
       role="status"
@@ -34,36 +36,38 @@ function MissingLine() {
   );
 }
 
-function StorageTrouble() {
+function StorageError() {
   const { t } = useTranslation();
-  const reason = useAttemptState((state) => state.saveFailure);
-  const isAtRisk = useAttemptState((state) => state.isDraftAtRisk);
-  if (reason === null && !isAtRisk) return null;
-  const trouble = reason === null ? 'draftAtRisk' : 'saveFailed';
+  const reason = useAttemptState((state) => state.saveError);
+  const hasAutosaveFailed = useAttemptState((state) => state.hasAutosaveFailed);
+  if (reason === null && !hasAutosaveFailed) return null;
+  const failure = reason === null ? 'autosaveFailed' : 'saveFailed';
   return (
     <Banner
       variant="danger"
-      title={t(`attempts.${trouble}`)}
-      detail={t(`attempts.${trouble}Detail`, { reason: reason ?? '' })}
+      title={t(`attempts.${failure}`)}
+      detail={t(`attempts.${failure}Detail`, { reason: reason ?? '' })}
     />
   );
 }
 
 export function SaveFooter() {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
-  const isDisabled = useAttemptState(({ lacks }) => lacks !== null);
-  const isSaving = useAttemptState(({ progress }) => progress !== 'open');
+  const { controller } = useAttemptContext();
+  const isDisabled = useAttemptState(
+    ({ missingPermission }) => missingPermission !== null
+  );
+  const isSaving = useAttemptState(({ saveStatus }) => saveStatus !== 'idle');
   const isSlow = useDelayedFlag(isSaving, SPINNER_DELAY_MS);
   return (
     <View className="gap-2">
-      <StorageTrouble />
-      <MissingLine />
+      <StorageError />
+      <MissingSummary />
       <Button
         label={t('common.save')}
         disabled={isDisabled}
         loading={isSlow}
-        onPress={store.save}
+        onPress={controller.save}
       />
     </View>
   );

@@ -7,11 +7,11 @@ import { type Fix, distanceBetween } from '@psf/core';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { LabeledValue } from '@/components/ui/LabeledValue';
-import type { Question } from '@/lib/attempts/saveSteps';
+import type { SaveQuestion } from '@/lib/attempts/saveSteps';
 import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
 
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { WarningBanners } from './WarningBanners';
 
 /**
@@ -20,7 +20,7 @@ import { WarningBanners } from './WarningBanners';
  */
 export function SaveQuestions() {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
+  const { controller } = useAttemptContext();
   const startedAt = useAttemptState(({ draft }) => draft.createdAt);
   const question = useAttemptState((state) => state.question);
   const pin = useAttemptState(({ draft }) => draft.basis);
@@ -30,23 +30,23 @@ export function SaveQuestions() {
 
   const goBack = {
     label: t('attempts.goBack'),
-    onPress: store.dismissQuestion,
+    onPress: controller.dismissQuestion,
   };
-  const choose = (fix: Fix) => () => {
-    store.chooseFix(fix);
-    void store.save();
+  const chooseFix = (fix: Fix) => () => {
+    controller.chooseFix(fix);
+    void controller.save();
   };
-  const chooseTime = (stamp: string) => () => {
-    store.chooseTime(stamp);
-    void store.save();
+  const chooseTime = (timestamp: string) => () => {
+    controller.chooseTime(timestamp);
+    void controller.save();
   };
   const stacked = (...choices: ButtonProps[]) =>
     [goBack, ...choices].map((action) => ({ ...action, className: 'w-full' }));
   const describe = (fix: Fix) =>
     `${distanceText(distanceBetween(fix, pin), pin.pinSource)}, ${accuracyText(fix.accuracyM)}`;
 
-  function contentOf(asked: Question): ComponentProps<typeof Dialog> {
-    if (asked.about === 'warnings') {
+  function contentOf(asked: SaveQuestion): ComponentProps<typeof Dialog> {
+    if (asked.kind === 'warnings') {
       return {
         title: t('attempts.warning.title'),
         message: t('attempts.warning.detail'),
@@ -55,34 +55,37 @@ export function SaveQuestions() {
           goBack,
           {
             label: t('attempts.warning.confirm'),
-            onPress: () => void store.save({ isConfirmed: true }),
+            onPress: () => void controller.save({ isConfirmed: true }),
           },
         ],
       };
     }
 
-    if (asked.about === 'lowAccuracy') {
-      const retry = { label: t('common.retry'), onPress: store.refreshFix };
+    if (asked.kind === 'lowAccuracy') {
+      const retry = {
+        label: t('common.retry'),
+        onPress: controller.refreshFix,
+      };
       return {
-        title: t('attempts.poorFix.title'),
-        message: t('attempts.poorFix.detail', {
+        title: t('attempts.lowAccuracy.title'),
+        message: t('attempts.lowAccuracy.detail', {
           accuracy: accuracyText(asked.accuracyM),
           limit: lengthText(limitM),
         }),
         actions: [
           isEdit ? goBack : retry,
           {
-            label: t('attempts.poorFix.save'),
+            label: t('attempts.lowAccuracy.save'),
             onPress() {
-              store.acceptLowAccuracy();
-              void store.save();
+              controller.acceptLowAccuracy();
+              void controller.save();
             },
           },
         ],
       };
     }
 
-    if (asked.about === 'whichTime') {
+    if (asked.kind === 'whichTime') {
       return {
         title: t('attempts.whichTime.title'),
         message: t('attempts.whichTime.detail'),
@@ -111,13 +114,20 @@ export function SaveQuestions() {
       };
     }
 
-    const { fix, here, isStale } = asked;
-    const keep = { label: t('attempts.whichFix.keep'), onPress: choose(fix) };
-    const renew = here
-      ? { label: t('attempts.whichFix.useHere'), onPress: choose(here) }
-      : { label: t('attempts.gps.refresh'), onPress: store.refreshFix };
-    const isHereNearer =
-      here !== null && distanceBetween(here, pin) < distanceBetween(fix, pin);
+    const { fix, current, isStale } = asked;
+    const keep = {
+      label: t('attempts.whichFix.keep'),
+      onPress: chooseFix(fix),
+    };
+    const replace = current
+      ? {
+          label: t('attempts.whichFix.useCurrent'),
+          onPress: chooseFix(current),
+        }
+      : { label: t('attempts.gps.refresh'), onPress: controller.refreshFix };
+    const isCurrentNearer =
+      current !== null &&
+      distanceBetween(current, pin) < distanceBetween(fix, pin);
     return {
       title: t(`attempts.whichFix.${isStale ? 'staleTitle' : 'title'}`),
       message: t(`attempts.whichFix.${isStale ? 'staleDetail' : 'detail'}`),
@@ -129,23 +139,25 @@ export function SaveQuestions() {
             })}
             value={describe(fix)}
           />
-          {here && (
+          {current && (
             <LabeledValue
-              label={t('attempts.whichFix.here')}
-              value={describe(here)}
+              label={t('attempts.whichFix.current')}
+              value={describe(current)}
             />
           )}
         </>
       ),
       // The one nearer the address is the likelier, so it gets the main button.
-      actions: isHereNearer ? stacked(keep, renew) : stacked(renew, keep),
+      actions: isCurrentNearer
+        ? stacked(keep, replace)
+        : stacked(replace, keep),
     };
   }
 
   return (
     <Dialog
       {...contentOf(question)}
-      onDismiss={store.dismissQuestion}
+      onDismiss={controller.dismissQuestion}
     />
   );
 }

@@ -6,25 +6,30 @@ import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 
-import { useAttemptState, useOpenAttempt } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 /** The photos taken so far, to view or remove. */
 export function Thumbnails() {
   const { t } = useTranslation();
-  const { store } = useOpenAttempt();
+  const { controller } = useAttemptContext();
   const photos = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
-  const [leaving, setLeaving] = useState<{ id: string; number: number }>();
-  const close = () => setLeaving(undefined);
+  const [photoToRemove, setPhotoToRemove] = useState<{
+    id: string;
+    number: number;
+  }>();
+  const close = () => setPhotoToRemove(undefined);
 
   return (
     <>
       <PhotoGallery
         photos={photos}
-        onRemove={({ id }, number) => setLeaving({ id, number })}
+        onRemove={({ id }, number) => setPhotoToRemove({ id, number })}
       />
-      {leaving && (
+      {photoToRemove && (
         <Dialog
-          title={t('attempts.photos.removeTitle', { number: leaving.number })}
+          title={t('attempts.photos.removeTitle', {
+            number: photoToRemove.number,
+          })}
           message={t('attempts.photos.removeDetail')}
           actions={[
             { label: t('attempts.photos.keepAction'), onPress: close },
@@ -33,7 +38,7 @@ export function Thumbnails() {
               variant: 'danger',
               onPress() {
                 close();
-                void store.removePhoto(leaving.id);
+                void controller.removePhoto(photoToRemove.id);
               },
             },
           ]}

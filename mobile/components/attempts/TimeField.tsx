@@ -1,39 +1,33 @@
-import { useEffect, useEffectEvent } from 'react';
-
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasEditedTime } from '@psf/core';
 
 import { DateField } from '@/components/ui/DateField';
-import { wallClockOf } from '@/lib/attempts/entries';
+import { toLocalTime } from '@/lib/attempts/attemptTime';
 import { recordedTime } from '@/lib/utils/timeText';
 
-import { Anchor } from './Anchor';
-import { useAttemptState, useErrorAt, useOpenAttempt } from './AttemptContext';
+import {
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
+import { ScrollTarget } from './ScrollTarget';
 
 export function TimeField() {
   const { t } = useTranslation();
-  const { control } = useOpenAttempt();
-  const { field } = useController({ control, name: 'wallClock' });
+  const { controller } = useAttemptContext();
+  const [attemptedAt, partialTime] = useWatch({
+    control: controller.form.control,
+    name: ['attemptedAt', 'partialTime'],
+  });
   const changedFrom = useAttemptState(({ draft }) =>
     hasEditedTime(draft) ? draft.createdAt : null
   );
-  const error = useErrorAt('time');
-
-  // The app changes its own time when the server takes that of the fix.
-  const filledIn = useAttemptState(({ draft }) =>
-    hasEditedTime(draft) ? null : wallClockOf(draft.attemptedAt)
-  );
-  const show = useEffectEvent((wallClock: string) => {
-    if (wallClock !== field.value) field.onChange(wallClock);
-  });
-  useEffect(() => {
-    if (filledIn) show(filledIn);
-  }, [filledIn]);
+  const error = useFieldError('attemptedAt');
 
   return (
-    <Anchor place="time">
+    <ScrollTarget name="attemptedAt">
       <DateField
         mode="datetime"
         label={t('attempts.time')}
@@ -45,9 +39,9 @@ export function TimeField() {
               })
         }
         error={error}
-        value={field.value}
-        onChange={field.onChange}
+        value={partialTime ?? toLocalTime(attemptedAt)}
+        onChange={controller.setLocalTime}
       />
-    </Anchor>
+    </ScrollTarget>
   );
 }

@@ -1,6 +1,6 @@
 import { hasLowAccuracy } from '@psf/core';
 
-import type { AttemptState } from './attemptState';
+import type { AttemptState } from './attemptController';
 
 export type GpsStatus =
   | 'searching'

@@ -4,7 +4,8 @@ import type { FormProblem, NumberRange, RuleWarning } from '@psf/core';
 
 import { weekdayName } from '@/lib/jobs/jobText';
 
-import { type AttemptState, type Place, placeOf } from './attemptState';
+import type { AttemptState } from './attemptController';
+import type { FieldName } from './formCheck';
 import {
   distanceText,
   fieldLabel,
@@ -12,7 +13,7 @@ import {
   requirementSource,
 } from './wording';
 
-const MOST_NAMED = 3;
+const MAX_LISTED = 3;
 
 const rangeText = ({ min, max, example }: NumberRange) =>
   min === 0
@@ -41,9 +42,9 @@ function errorText(problem: FormProblem): string {
 const isBlank = ({ code }: FormProblem) =>
   code === 'missing' || code === 'unexplained' || code === 'imprecise';
 
-/** A wrong entry is pointed out at once; a blank one only after Save. */
-export function errorAt(state: AttemptState, place: Place) {
-  const problem = state.problems.find((found) => placeOf(found) === place);
+/** An invalid value shows its error at once, and a blank one only after Save. */
+export function fieldError(state: AttemptState, name: FieldName) {
+  const problem = state.problems.find((found) => found.name === name);
   const isShown = problem && (state.blockedSaves > 0 || !isBlank(problem));
   return isShown ? errorText(problem) : undefined;
 }
@@ -57,18 +58,22 @@ function shortName(problem: FormProblem): string {
   return t(`attempts.needed.${name}`);
 }
 
-/** The line above Save. It stays short, since it shares the keyboard's screen. */
-export function missingLine(
-  { problems, lacks }: AttemptState,
-  most = MOST_NAMED
+/** The line above Save. It is kept short to leave room for the keyboard. */
+export function missingSummary(
+  { problems, missingPermission }: AttemptState,
+  maxListed = MAX_LISTED
 ) {
-  if (lacks) return t(`attempts.needed.${lacks}Permission`);
+  if (missingPermission)
+    return t(`attempts.needed.${missingPermission}Permission`);
   if (problems.length === 0) return t('attempts.needed.nothing');
 
   const names = [...new Set(problems.map(shortName))];
-  const list = names.slice(0, most).join(', ');
-  return names.length > most
-    ? t('attempts.needed.listAndMore', { list, count: names.length - most })
+  const list = names.slice(0, maxListed).join(', ');
+  return names.length > maxListed
+    ? t('attempts.needed.listAndMore', {
+        list,
+        count: names.length - maxListed,
+      })
     : t('attempts.needed.list', { list });
 }
 

@@ -1,39 +1,62 @@
-import type { FormProblem, RuleWarning } from '@psf/core';
+import { type Draft, type Fix, hasLowAccuracy } from '@psf/core';
 
-import type { FixDoubt } from './fixTracker';
+import { laterFixTime } from './attemptTime';
+import { type FixConflict, findFixConflict } from './fixSelection';
+import type { CheckedForm } from './formCheck';
 
 /** What Save asks before it stores anything. */
-export type Question =
-  | ({ about: 'whichFix' } & FixDoubt)
-  | { about: 'lowAccuracy'; accuracyM: number }
-  | { about: 'whichTime'; fixAt: string }
-  | { about: 'warnings'; warnings: RuleWarning[] };
+export type SaveQuestion =
+  | ({ kind: 'whichFix' } & FixConflict)
+  | { kind: 'lowAccuracy'; accuracyM: number }
+  | { kind: 'whichTime'; fixAt: string }
+  | { kind: 'warnings' };
 
-/** What the server has yet to put right or agree to. */
-interface Unsettled {
-  problems: FormProblem[];
-  doubt: FixDoubt | null;
-  poorAccuracyM: number | null;
-  laterFixAt: string | null;
-  warnings: RuleWarning[];
+type SaveStep =
+  | { action: 'ask'; question: SaveQuestion }
+  | { action: 'block' }
+  | { action: 'store'; draft: Draft };
+
+/** The server's answers so far. One about a fix holds only for that fix. */
+interface SaveChoices {
+  chosenFix: Fix | null;
+  timeChosenFor: Fix | null;
+  areWarningsConfirmed: boolean;
 }
 
-/** The next thing between the server and a saved attempt, if any. */
-export function nextHurdle({
-  problems,
-  doubt,
-  poorAccuracyM,
-  laterFixAt,
-  warnings,
-}: Unsettled): Question | 'blocked' | null {
-  // A fix from the car may be all that makes the attempt too far, so the fix
-  // and its time are settled before a note is demanded.
-  if (problems.some(({ code }) => code !== 'unexplained')) return 'blocked';
-  if (doubt) return { about: 'whichFix', ...doubt };
-  if (poorAccuracyM !== null) {
-    return { about: 'lowAccuracy', accuracyM: poorAccuracyM };
+function nextFixQuestion(
+  { draft, plan, gps, isEdit }: CheckedForm,
+  { chosenFix, timeChosenFor }: SaveChoices
+): SaveQuestion | null {
+  const { fix } = draft;
+  if (!fix) return null;
+
+  const conflict = findFixConflict(gps, plan.maxAccuracyM.value, Date.now());
+  if (conflict && !isEdit && fix !== chosenFix) {
+    return { kind: 'whichFix', ...conflict };
   }
-  if (laterFixAt) return { about: 'whichTime', fixAt: laterFixAt };
-  if (problems.length > 0) return 'blocked';
-  return warnings.length > 0 ? { about: 'warnings', warnings } : null;
+  if (hasLowAccuracy(draft, plan) && !gps.isLowAccuracyAccepted) {
+    return { kind: 'lowAccuracy', accuracyM: fix.accuracyM };
+  }
+  const fixAt = laterFixTime(draft);
+  const isTimeChosen =
+    isEdit || fix === timeChosenFor || draft.attemptedAt !== draft.createdAt;
+  return fixAt && !isTimeChosen ? { kind: 'whichTime', fixAt } : null;
+}
+
+/** What a press of Save does. `validDraft` is null if the resolver refused it. */
+export function nextSaveStep(
+  validDraft: Draft | null,
+  form: CheckedForm,
+  choices: SaveChoices
+): SaveStep {
+  // A fix taken in the car may be the only cause of a warning, so the fix and
+  // its time are chosen before the warning's note is required.
+  if (form.problems.every(({ code }) => code === 'unexplained')) {
+    const question = nextFixQuestion(form, choices);
+    if (question) return { action: 'ask', question };
+  }
+  if (!validDraft) return { action: 'block' };
+  return choices.areWarningsConfirmed
+    ? { action: 'store', draft: validDraft }
+    : { action: 'ask', question: { kind: 'warnings' } };
 }

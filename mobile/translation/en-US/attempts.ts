@@ -24,8 +24,9 @@ export default {
   draftKept: 'Draft kept',
   saveFailed: 'The attempt was not saved',
   saveFailedDetail: 'Everything is still here. Try Save again. ({{reason}})',
-  draftAtRisk: 'This draft is not stored yet',
-  draftAtRiskDetail: 'Free some space on this device, and stay on this screen.',
+  autosaveFailed: 'This draft is not stored yet',
+  autosaveFailedDetail:
+    'Free some space on this device, and stay on this screen.',
   jobGone: 'This job is no longer on this device.',
   jobGoneDetail: 'Go back to your list, and ask the office if you expected it.',
   locked: 'This attempt can no longer be edited.',
@@ -83,7 +84,7 @@ export default {
     unknown: '—',
     fromZipCenter: 'From ZIP center',
     refresh: 'Refresh',
-    acceptPoor: 'Accept low accuracy',
+    acceptLowAccuracy: 'Accept low accuracy',
     noneAdvice: 'Move into the open and retry. What you enter is kept.',
     poorAdvice: 'Retry in the open, or accept it and the office will be told.',
     poorAccepted: 'It will be saved with a low accuracy flag.',
@@ -113,10 +114,10 @@ export default {
     },
     browserSteps:
       'Open this site’s settings from the address bar, and allow Location.',
-    entriesKept: 'What you have entered is kept.',
+    inputKept: 'What you have entered is kept.',
     openSettings: 'Open settings',
     checkAgain: 'Check again',
-    carryOn: 'Continue anyway',
+    continueAnyway: 'Continue anyway',
   },
   photos: {
     label: 'Photos',
@@ -138,12 +139,12 @@ export default {
   camera: {
     title: 'Camera',
     shutter: 'Shutter',
-    lastShot: 'The last photo taken',
+    lastPhoto: 'The last photo taken',
     torch: { off: 'Light on', on: 'Light off' },
     failed: 'The camera did not start',
     failedDetail: 'Close any other app that is using it, then try again.',
-    shotFailed: 'The photo was not kept',
-    shotFailedDetail: 'Try again. If it goes on, free some space.',
+    photoFailed: 'The photo was not kept',
+    photoFailedDetail: 'Try again. If it goes on, free some space.',
   },
   warning: {
     tooFarRule: 'The limit set by {{source}} is {{limit}}.',
@@ -157,7 +158,7 @@ export default {
     detail: 'The office will see it flagged, with your note.',
     confirm: 'Confirm and save',
   },
-  poorFix: {
+  lowAccuracy: {
     title: 'Save with low accuracy?',
     detail:
       'The fix is {{accuracy}}, and the rules ask for {{limit}}. The office will see it flagged.',
@@ -170,9 +171,9 @@ export default {
     staleDetail:
       'Keep it if it was taken at the door. It will be flagged as old.',
     earlier: 'Taken at {{time}}',
-    here: 'Where you are now',
+    current: 'Where you are now',
     keep: 'Keep earlier fix',
-    useHere: 'Use current position',
+    useCurrent: 'Use current position',
   },
   whichTime: {
     title: 'When was this attempt made?',
@@ -191,7 +192,7 @@ export default {
   },
   leave: {
     editDetail: 'The attempt stays as it was last saved.',
-    riskTitle: 'Leave and lose your latest entries?',
-    riskDetail: 'They could not be stored on this device.',
+    unsavedTitle: 'Leave and lose your latest entries?',
+    unsavedDetail: 'They could not be stored on this device.',
   },
 } as const;

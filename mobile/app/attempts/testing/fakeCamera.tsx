@@ -7,9 +7,9 @@ import { File, Paths } from 'expo-file-system';
 import { testId } from '@/testing/memoryDevice';
 
 /** Stands in for expo-camera and expo-image-manipulator. */
-export const lens = {
+export const camera = {
   status: 'granted',
-  isJammed: false,
+  isFailing: false,
   /** The size of each JPEG written. */
   written: [],
   /** Native images that were not released. */
@@ -17,8 +17,8 @@ export const lens = {
 };
 
 const permission = async () => ({
-  status: lens.status,
-  granted: lens.status === 'granted',
+  status: camera.status,
+  granted: camera.status === 'granted',
 });
 export const Camera = {
   getCameraPermissionsAsync: permission,
@@ -26,13 +26,13 @@ export const Camera = {
 };
 
 function holdImage({ width, height }) {
-  lens.heldImages += 1;
+  camera.heldImages += 1;
   return {
     width,
     height,
-    release: () => void (lens.heldImages -= 1),
+    release: () => void (camera.heldImages -= 1),
     async saveAsync({ format }) {
-      lens.written.push(`${width}x${height} ${format}`);
+      camera.written.push(`${width}x${height} ${format}`);
       const file = new File(Paths.cache, `${testId()}.jpg`);
       file.write('a door');
       return { uri: file.uri };
@@ -46,7 +46,7 @@ export class CameraView extends Component {
   }
 
   async takePictureAsync({ pictureRef }) {
-    if (lens.isJammed || !pictureRef) throw new Error('No picture');
+    if (camera.isFailing || !pictureRef) throw new Error('No picture');
     return holdImage({ width: 3024, height: 4032 });
   }
 

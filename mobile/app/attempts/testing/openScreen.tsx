@@ -19,10 +19,10 @@ import { settle, signedInPhone } from '@/testing/testPhone';
 import '@/translation';
 
 import NewAttemptScreen from '../NewAttemptScreen';
-import { lens } from './fakeCamera';
+import { camera } from './fakeCamera';
 import { gps } from './fakeLocation';
 
-export { JOB, gps, lens };
+export { JOB, gps, camera };
 
 jest.mock('expo-location', () => jest.requireActual('./fakeLocation'));
 jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
@@ -49,7 +49,7 @@ export function resetDevice() {
     permission: { granted: false, canAskAgain: true },
     answer: { granted: true },
   });
-  Object.assign(lens, { status: 'granted', isJammed: false, written: [] });
+  Object.assign(camera, { status: 'granted', isFailing: false, written: [] });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

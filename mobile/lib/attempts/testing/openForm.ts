@@ -4,18 +4,19 @@ import { aJob, aRule } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
-import { createAttemptStore } from '../attemptStore';
-import { entriesOf } from '../entries';
+
+import { createAttemptController } from '../attemptController';
+import { answerName } from '../formValues';
 
 export const JOB = aJob();
 
 /** The latitude so many metres north of the job's door. */
 export const north = (metres) => JOB.lat + metres / 111_194.93;
 
-/** A form's store over a phone's real outbox, with a GPS that the test drives. */
-export function openOn(phone, opening) {
+/** A form with no screen, on a real outbox and a GPS that the test drives. */
+export function openForm(phone, initial) {
   let watcher;
-  const store = createAttemptStore(opening, {
+  const controller = createAttemptController(initial, {
     outbox: phone.outbox,
     randomId: testId,
     watchLocation(started) {
@@ -23,17 +24,17 @@ export function openOn(phone, opening) {
       return () => undefined;
     },
   });
-  store.startWatching();
+  controller.startGps();
   watcher.onAccess('granted');
 
   const form = {
     phone,
-    store,
+    controller,
     get state() {
-      return store.current();
+      return controller.getState();
     },
     get saved() {
-      return phone.attempt(opening.draft.id)?.content.body;
+      return phone.attempt(initial.draft.id)?.content.body;
     },
     setAccess: (access) => watcher.onAccess(access),
     standAt: (metres, accuracyM = 8, isMocked = false) =>
@@ -43,24 +44,25 @@ export function openOn(phone, opening) {
         accuracyM,
         isMocked,
       }),
-    report: (reading) => watcher.onReading(reading),
-    async enter(change) {
-      store.enter({ ...entriesOf(form.state.draft), ...change });
+    sendReading: (reading) => watcher.onReading(reading),
+    async setValue(name, value) {
+      controller.form.setValue(name, value);
       await settle();
     },
-    note: (value) => form.enter({ answers: [{ field: 'notes', value }] }),
-    shoot: () => store.addPhoto(async () => `camera:${testId()}`),
+    answer: (field, value) =>
+      form.setValue(answerName(controller.form.getValues(), field), value),
+    takePhoto: () => controller.addPhoto(async () => `camera:${testId()}`),
     async edit() {
-      const draft = await phone.outbox.beginEdit(opening.draft.id);
-      return openOn(phone, { as: 'edit', draft, flags: form.saved.flags });
+      const draft = await phone.outbox.beginEdit(initial.draft.id);
+      return openForm(phone, { mode: 'edit', draft, flags: form.saved.flags });
     },
     async relaunchAndResume() {
-      store.stopWatching();
+      controller.stopGps();
       await phone.setOffline(false);
       await phone.relaunch();
       await phone.signIn();
       const [draft] = phone.outbox.snapshot().drafts;
-      return openOn(phone, { as: 'resumed', draft });
+      return openForm(phone, { mode: 'resumed', draft });
     },
   };
   return form;
@@ -73,12 +75,12 @@ export async function openBlank(rule = {}) {
   await phone.setOffline();
   const start = { id: testId(), createdAt: stampWithOffset(Date.now()) };
   const draft = startDraft(JOB, rulesInScope(rules, JOB), start);
-  return openOn(phone, { as: 'new', draft });
+  return openForm(phone, { mode: 'new', draft });
 }
 
 /** The same with an outcome, so that only the fix is missing. */
 export async function openPosted(rule) {
   const form = await openBlank(rule);
-  await form.enter({ outcome: 'posted' });
+  await form.setValue('outcome', 'posted');
   return form;
 }

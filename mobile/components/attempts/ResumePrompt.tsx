@@ -13,14 +13,18 @@ import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
 
-interface ResumeOfferProps {
+interface ResumePromptProps {
   draft: Draft;
   onResume: () => void;
   onDiscard: () => Promise<void>;
 }
 
 /** Shows what an unfinished attempt holds before asking what to do with it. */
-export function ResumeOffer({ draft, onResume, onDiscard }: ResumeOfferProps) {
+export function ResumePrompt({
+  draft,
+  onResume,
+  onDiscard,
+}: ResumePromptProps) {
   const { t } = useTranslation();
   const [discard, setDiscard] = useState<'idle' | 'busy' | 'failed'>('idle');
   const { outcome, nonServiceReason, basis } = draft;

@@ -9,38 +9,38 @@ import {
   startDraft,
 } from '@psf/core';
 
-import type { Opening } from '@/lib/attempts/attemptStore';
+import type { InitialDraft } from '@/lib/attempts/initialDraft';
 import { randomId } from '@/lib/services/ids/randomId';
 
 import { useJob, useRules } from './useJobs';
 import { useOutbox } from './useOutbox';
 
-type Stage =
-  | Opening
-  | { as: 'offered'; draft: Draft }
-  | { as: 'loading' }
-  | { as: 'jobGone' }
-  | { as: 'locked' };
+type InitialState =
+  | InitialDraft
+  | { mode: 'resumable'; draft: Draft }
+  | { mode: 'loading' }
+  | { mode: 'jobGone' }
+  | { mode: 'locked' };
 
-function blankForm(job: Job | undefined, rules: readonly Rule[]): Stage {
-  if (!job) return { as: 'jobGone' };
+function blankForm(job: Job | undefined, rules: readonly Rule[]): InitialState {
+  if (!job) return { mode: 'jobGone' };
   const start = { id: randomId(), createdAt: stampWithOffset(Date.now()) };
-  return { as: 'new', draft: startDraft(job, rulesInScope(rules, job), start) };
+  return {
+    mode: 'new',
+    draft: startDraft(job, rulesInScope(rules, job), start),
+  };
 }
 
 /** Decides what New Attempt opens with: a blank form, a draft or an edit. */
-export function useAttemptOpening(target: {
-  jobId: string;
-  attemptId?: string;
-}) {
+export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
   const { jobId, attemptId } = target;
   const outbox = useOutbox();
   const job = useJob(jobId);
   const rules = useRules();
-  const [stage, setStage] = useState<Stage>(() => {
-    if (attemptId !== undefined) return { as: 'loading' };
+  const [initial, setInitial] = useState<InitialState>(() => {
+    if (attemptId !== undefined) return { mode: 'loading' };
     const draft = outbox.snapshot().drafts.find((it) => it.jobId === jobId);
-    return draft ? { as: 'offered', draft } : blankForm(job, rules);
+    return draft ? { mode: 'resumable', draft } : blankForm(job, rules);
   });
 
   useEffect(() => {
@@ -50,24 +50,24 @@ export function useAttemptOpening(target: {
         const saved = outbox
           .snapshot()
           .attempts.find((it) => it.id === draft.id);
-        setStage({
-          as: 'edit',
+        setInitial({
+          mode: 'edit',
           draft,
           flags: saved?.content?.body.flags ?? [],
         });
       },
-      () => setStage({ as: 'locked' })
+      () => setInitial({ mode: 'locked' })
     );
     return () => void outbox.endEdit(attemptId);
   }, [outbox, attemptId]);
 
   return {
-    stage,
-    clientName: job?.clientName,
-    resume: (draft: Draft) => setStage({ as: 'resumed', draft }),
+    initial,
+    jobClientName: job?.clientName,
+    resume: (draft: Draft) => setInitial({ mode: 'resumed', draft }),
     async discard(draft: Draft) {
       await outbox.discardDraft(draft.id);
-      setStage(blankForm(job, rules));
+      setInitial(blankForm(job, rules));
     },
   };
 }

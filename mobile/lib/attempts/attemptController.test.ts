@@ -1,5 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { settle } from '@/testing/testPhone';
+
 import { north, openBlank, openPosted } from './testing/openForm';
 
 const HOUR_MS = 3_600_000;
@@ -18,18 +20,18 @@ describe('a draft', () => {
   it('starts with the first input, and not with a fix', async () => {
     const form = await openBlank();
     form.standAt(0);
-    await form.store.save();
+    await form.controller.save();
     expect(draftsOf(form)).toEqual([]);
-    await form.note('D');
+    await form.answer('notes', 'D');
     expect(draftsOf(form)).toEqual([form.state.draft]);
   });
 
   it('returns whole after a kill, and even a poor fix stays where it was', async () => {
     const form = await openPosted();
     form.standAt(0, 180);
-    await form.shoot();
-    await form.shoot();
-    await form.note('Dog in the ya');
+    await form.takePhoto();
+    await form.takePhoto();
+    await form.answer('notes', 'Dog in the ya');
     vi.advanceTimersByTime(HOUR_MS);
 
     const resumed = await form.relaunchAndResume();
@@ -40,10 +42,10 @@ describe('a draft', () => {
 
   it('erases a removed photo, and adds none when the camera fails', async () => {
     const form = await openPosted();
-    await form.shoot();
-    await form.store.removePhoto(form.state.draft.photos[0].id);
+    await form.takePhoto();
+    await form.controller.removePhoto(form.state.draft.photos[0].id);
     await expect(
-      form.store.addPhoto(() => Promise.reject(new Error('Busy')))
+      form.controller.addPhoto(() => Promise.reject(new Error('Busy')))
     ).rejects.toThrow('Busy');
     expect(draftsOf(form)[0].photos).toEqual([]);
     expect(photoFilesOf(form)).toEqual([]);
@@ -65,13 +67,13 @@ describe('a draft resumed two days later', () => {
     ['the new fix', (draft) => draft.fix.at],
   ])('asks for its time, and takes that of %s unflagged', async (_, timeOf) => {
     const form = await resumed();
-    await form.shoot();
-    await form.store.save();
+    await form.takePhoto();
+    await form.controller.save();
     const { draft, question } = form.state;
-    expect(question).toEqual({ about: 'whichTime', fixAt: draft.fix.at });
+    expect(question).toEqual({ kind: 'whichTime', fixAt: draft.fix.at });
 
-    form.store.chooseTime(timeOf(draft));
-    await form.store.save();
+    form.controller.chooseTime(timeOf(draft));
+    await form.controller.save();
     expect(form.saved).toMatchObject({
       attemptedAt: timeOf(draft),
       createdAt: draft.createdAt,
@@ -81,30 +83,30 @@ describe('a draft resumed two days later', () => {
 
   it('asks again when the fix whose time it took is replaced', async () => {
     const form = await resumed();
-    await form.shoot();
-    form.store.chooseTime(form.state.draft.fix.at);
+    await form.takePhoto();
+    form.controller.chooseTime(form.state.draft.fix.at);
     vi.advanceTimersByTime(5000);
-    form.store.refreshFix();
+    form.controller.refreshFix();
     form.standAt(1);
-    await form.store.save();
+    await form.controller.save();
     expect(form.state.question.fixAt).toBe(form.state.draft.fix.at);
   });
 
   it('is not flagged for a time that is changed and put back', async () => {
     const form = await resumed();
-    await form.shoot();
+    await form.takePhoto();
     const { at } = form.state.draft.fix;
-    form.store.chooseTime(at);
-    await form.enter({ wallClock: '2020-01-01T10:00' });
-    await form.enter({ wallClock: at.slice(0, 16) });
-    await form.store.save();
+    form.controller.chooseTime(at);
+    form.controller.setLocalTime('2020-01-01T10:00');
+    form.controller.setLocalTime(at.slice(0, 16));
+    await form.controller.save();
     expect(form.saved).toMatchObject({ attemptedAt: at, flags: [] });
   });
 
-  it('keeps its time unasked along with its old fix', async () => {
+  it('keeps its time, without a question, when its old fix is kept', async () => {
     const form = await resumed();
-    form.store.chooseFix(form.state.draft.fix);
-    await form.store.save();
+    form.controller.chooseFix(form.state.draft.fix);
+    await form.controller.save();
     expect(form.saved.attemptedAt).toBe(form.saved.createdAt);
   });
 });
@@ -113,11 +115,28 @@ describe('Save', () => {
   it('makes one attempt of a double tap', async () => {
     const form = await openPosted();
     form.standAt(0);
-    await Promise.all([form.store.save(), form.store.save()]);
+    await Promise.all([form.controller.save(), form.controller.save()]);
     expect(form.phone.outbox.snapshot()).toMatchObject({
       attempts: [{ syncState: 'pending' }],
       drafts: [],
     });
+  });
+
+  it('reports "saved" only once the write has ended', async () => {
+    const form = await openPosted();
+    form.standAt(0);
+    const { keyValue } = form.phone.device;
+    const write = keyValue.set.bind(keyValue);
+    let endWrite;
+    const disk = new Promise((resolve) => (endWrite = resolve));
+    keyValue.set = (...entry) => disk.then(() => write(...entry));
+
+    const saving = form.controller.save();
+    await settle();
+    expect(form.state.saveStatus).toBe('saving');
+    endWrite();
+    await saving;
+    expect(form.state.saveStatus).toBe('saved');
   });
 
   it('says so when the disk is full, and works once it is not', async () => {
@@ -126,51 +145,53 @@ describe('Save', () => {
     const write = vi
       .spyOn(form.phone.device.keyValue, 'set')
       .mockRejectedValue(new Error('Disk full'));
-    await form.note('Taped up');
-    await form.store.save();
+    await form.answer('notes', 'Taped up');
+    await form.controller.save();
     expect(form.state).toMatchObject({
-      isDraftAtRisk: true,
-      progress: 'open',
-      saveFailure: 'Disk full',
+      hasAutosaveFailed: true,
+      saveStatus: 'idle',
+      saveError: 'Disk full',
     });
 
     write.mockRestore();
-    await form.store.save();
+    await form.controller.save();
     expect(form.saved.notes).toBe('Taped up');
   });
 
   it('is blocked by a half-typed time', async () => {
     const form = await openPosted();
     form.standAt(0);
-    await form.enter({ wallClock: '' });
-    await form.store.save();
-    expect(form.state.problems).toEqual([{ part: 'time', code: 'missing' }]);
+    form.controller.setLocalTime('');
+    await form.controller.save();
+    expect(form.state.problems).toEqual([
+      { part: 'time', code: 'missing', name: 'attemptedAt' },
+    ]);
     expect(form.saved).toBeUndefined();
   });
 
   it('is disabled by a denied camera only while photos are needed', async () => {
     const form = await openPosted({ minPhotos: 1 });
-    form.store.setCameraDenied(true);
-    expect(form.state.lacks).toBe('camera');
-    await form.shoot();
-    expect(form.state.lacks).toBeNull();
+    form.controller.setCameraDenied(true);
+    expect(form.state.missingPermission).toBe('camera');
+    await form.takePhoto();
+    expect(form.state.missingPermission).toBeNull();
   });
 });
 
 describe('an edit from across town', () => {
-  it('keeps the fix and its flags, and places a new photo truly', async () => {
+  it('keeps the fix and its flags, and gives a new photo its own position', async () => {
     const form = await openPosted({ maxDistanceM: 200 });
     form.standAt(500);
-    await form.note('Gate locked');
-    await form.store.save({ isConfirmed: true });
+    await form.answer('notes', 'Gate locked');
+    await form.controller.save({ isConfirmed: true });
     const first = form.saved;
     vi.advanceTimersByTime(HOUR_MS);
 
     const edit = await form.edit();
     edit.standAt(9000, 3);
-    await edit.shoot();
-    await edit.note('Gate locked; posted on it');
-    await edit.store.save();
+    await edit.takePhoto();
+    await edit.answer('notes', 'Gate locked; posted on it');
+    await edit.controller.save();
     expect(edit.saved).toEqual({
       ...first,
       notes: 'Gate locked; posted on it',
@@ -182,24 +203,24 @@ describe('an edit from across town', () => {
   it('notes low accuracy once, and needs no location', async () => {
     const form = await openPosted();
     form.standAt(0, 250);
-    form.store.acceptLowAccuracy();
-    await form.store.save();
+    form.controller.acceptLowAccuracy();
+    await form.controller.save();
 
     const edit = await form.edit();
     edit.setAccess('denied');
-    await edit.note('Carport');
-    await edit.store.save();
+    await edit.answer('notes', 'Carport');
+    await edit.controller.save();
     expect(edit.saved.notes).toBe('Carport\nlowAccuracy');
   });
 
   it('meets the rules of its new outcome', async () => {
     const form = await openPosted({ appliesTo: 'posted' });
     form.standAt(0);
-    await form.store.save();
+    await form.controller.save();
 
     const edit = await form.edit();
-    await edit.enter({ outcome: 'personal' });
-    await edit.store.save();
+    await edit.setValue('outcome', 'personal');
+    await edit.controller.save();
     expect(edit.state.problems).toMatchObject([{ part: 'photos' }]);
     expect(edit.saved.outcome).toBe('posted');
   });

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { stampAt } from './entries';
+import { toTimestamp } from './attemptTime';
 
 // The Monday after daylight saving began.
 const createdAt = '2027-03-15T09:30:41.000-05:00';
@@ -8,28 +8,28 @@ const draft = { createdAt, attemptedAt: createdAt };
 
 afterEach(() => vi.unstubAllEnvs());
 
-describe('stampAt', () => {
+describe('toTimestamp', () => {
   it('gives back the first stamp, seconds and all, when the time is restored', () => {
     const edited = { ...draft, attemptedAt: '2027-03-15T08:00:00.000-05:00' };
-    expect(stampAt('2027-03-15T09:30', edited)).toBe(createdAt);
+    expect(toTimestamp('2027-03-15T09:30', edited)).toBe(createdAt);
   });
 
   it('follows daylight saving on a phone that has stayed put', () => {
     vi.stubEnv('TZ', 'America/Chicago');
-    expect(stampAt('2027-03-13T18:00', draft)).toBe(
+    expect(toTimestamp('2027-03-13T18:00', draft)).toBe(
       '2027-03-13T18:00:00.000-06:00'
     );
   });
 
   it('keeps the zone of the visit on a phone that has moved', () => {
     vi.stubEnv('TZ', 'America/Los_Angeles');
-    expect(stampAt('2027-03-15T09:10', draft)).toBe(
+    expect(toTimestamp('2027-03-15T09:10', draft)).toBe(
       '2027-03-15T09:10:00.000-05:00'
     );
   });
 
   it.each(['', '0002-03-15T09:30', '2027-02-30T09:30', '20277-03-15T09:30'])(
     'finds no time in %j',
-    (wallClock) => expect(stampAt(wallClock, draft)).toBeNull()
+    (localTime) => expect(toTimestamp(localTime, draft)).toBeNull()
   );
 });

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { gpsStatusOf } from './gpsStatus';
-import { JOB, north, openOn, openPosted } from './testing/openForm';
+import { JOB, north, openForm, openPosted } from './testing/openForm';
 
-const pass = (seconds) => vi.advanceTimersByTime(seconds * 1000);
+const waitSeconds = (seconds) => vi.advanceTimersByTime(seconds * 1000);
 const fixOf = (form) => form.state.draft.fix;
 
 beforeEach(() => {
@@ -22,7 +22,7 @@ describe('the fix', () => {
     expect(fixOf(form)).toMatchObject({ lat: north(2), accuracyM: 15 });
   });
 
-  it('gives up a poor reading for a poorer one that rules it out', async () => {
+  it('replaces a poor reading with a poorer one from another place', async () => {
     const form = await openPosted({ maxAccuracyM: 20 });
     form.standAt(900, 30);
     form.standAt(0, 50);
@@ -32,7 +32,7 @@ describe('the fix', () => {
   it('ignores no accuracy and 0,0, and takes an accuracy of 0', async () => {
     const form = await openPosted();
     for (const accuracyM of [null, NaN, -1]) form.standAt(0, accuracyM);
-    form.report({ lat: 0, lon: 0, accuracyM: 5, isMocked: false });
+    form.sendReading({ lat: 0, lon: 0, accuracyM: 5, isMocked: false });
     expect(fixOf(form)).toBeNull();
     form.standAt(0, 0);
     expect(fixOf(form).accuracyM).toBe(0);
@@ -41,14 +41,14 @@ describe('the fix', () => {
   it('is flagged when it is mocked', async () => {
     const form = await openPosted();
     form.standAt(0, 5, true);
-    await form.store.save();
+    await form.controller.save();
     expect(form.saved.flags).toEqual(['mockLocation']);
   });
 
   it('stays through a Refresh until there is a new one', async () => {
     const form = await openPosted();
     form.standAt(80);
-    form.store.refreshFix();
+    form.controller.refreshFix();
     expect(fixOf(form).lat).toBe(north(80));
     form.standAt(0, 40);
     expect(fixOf(form).lat).toBe(north(0));
@@ -57,35 +57,35 @@ describe('the fix', () => {
   it('is not moved from the road by a Refresh that timed out', async () => {
     const form = await openPosted();
     form.standAt(0);
-    form.store.refreshFix();
-    pass(30);
+    form.controller.refreshFix();
+    waitSeconds(30);
     form.standAt(400);
     expect(fixOf(form).lat).toBe(north(0));
   });
 });
 
 describe.each([
-  ['accepted', (form) => form.store.acceptLowAccuracy(), 0],
+  ['accepted', (form) => form.controller.acceptLowAccuracy(), 0],
   [
     'accepted before a photo',
-    (form) => (form.store.acceptLowAccuracy(), form.shoot()),
+    (form) => (form.controller.acceptLowAccuracy(), form.takePhoto()),
     0,
   ],
-  ['left for 30 s', () => pass(30), 0],
-  ['slow to come, and left for 30 s', () => pass(30), 45],
-])('a poor fix at the door, %s', (_, settle, delay) => {
+  ['left for 30 s', () => waitSeconds(30), 0],
+  ['slow to come, and left for 30 s', () => waitSeconds(30), 45],
+])('a poor fix at the door, %s', (_, keepFix, delay) => {
   it('is not replaced from the road', async () => {
     const form = await openPosted();
-    pass(delay);
+    waitSeconds(delay);
     form.standAt(0, 150);
-    await settle(form);
+    await keepFix(form);
     form.standAt(1000, 400);
     form.standAt(2000);
-    await form.store.save();
+    await form.controller.save();
     expect(form.state.question).toMatchObject({
-      about: 'whichFix',
+      kind: 'whichFix',
       fix: { lat: north(0) },
-      here: { lat: north(2000) },
+      current: { lat: north(2000) },
     });
   });
 });
@@ -95,9 +95,9 @@ describe('a form opened in the car, a street away', () => {
     const form = await openPosted();
     form.standAt(150);
     form.standAt(3, 12);
-    await form.shoot();
+    await form.takePhoto();
     form.standAt(60);
-    await form.shoot();
+    await form.takePhoto();
     expect(fixOf(form).lat).toBe(north(3));
     expect(form.state.draft.photos).toMatchObject([
       { lat: north(3) },
@@ -108,18 +108,18 @@ describe('a form opened in the car, a street away', () => {
   it('waits for a reading when the last one is old, and gives the photo none', async () => {
     const form = await openPosted();
     form.standAt(150);
-    pass(90);
-    await form.shoot();
+    waitSeconds(90);
+    await form.takePhoto();
     form.standAt(3);
     expect(fixOf(form).lat).toBe(north(3));
     expect(form.state.draft.photos).toMatchObject([{ lat: null, lon: null }]);
   });
 
-  it('keeps a good fix when the porch roof only blurs it', async () => {
+  it('keeps a good fix over a poor reading of the same place', async () => {
     const form = await openPosted();
     form.standAt(3);
     form.standAt(40, 300);
-    await form.shoot();
+    await form.takePhoto();
     expect(fixOf(form).accuracyM).toBe(8);
   });
 
@@ -127,11 +127,11 @@ describe('a form opened in the car, a street away', () => {
     const form = await openPosted({ maxDistanceM: 100 });
     form.standAt(150);
     form.standAt(0);
-    await form.store.save();
-    expect(form.state.question.about).toBe('whichFix');
+    await form.controller.save();
+    expect(form.state.question.kind).toBe('whichFix');
 
-    form.store.chooseFix(form.state.question.here);
-    await form.store.save();
+    form.controller.chooseFix(form.state.question.current);
+    await form.controller.save();
     expect(form.saved).toMatchObject({ lat: JOB.lat, flags: [] });
   });
 });
@@ -139,29 +139,29 @@ describe('a form opened in the car, a street away', () => {
 describe('a first photo taken after leaving the door', () => {
   it.each([
     ['before', (form) => form.standAt(400)],
-    ['after', () => pass(90)],
+    ['after', () => waitSeconds(90)],
   ])(
     'leaves the fix, with a reading %s it, and Save asks',
     async (_, leave) => {
       const form = await openPosted();
       form.standAt(0);
       leave(form);
-      await form.shoot();
+      await form.takePhoto();
       form.standAt(400);
-      await form.store.save();
+      await form.controller.save();
       expect(form.state.question).toMatchObject({
         fix: { lat: north(0) },
-        here: { lat: north(400) },
+        current: { lat: north(400) },
       });
     }
   );
 
-  it('replaces a fix too vague to have been the door', async () => {
+  it('replaces a fix too inaccurate to show that it was at the door', async () => {
     const form = await openPosted();
     form.standAt(0, 1500);
-    pass(30);
+    waitSeconds(30);
     form.standAt(400);
-    await form.shoot();
+    await form.takePhoto();
     expect(fixOf(form).lat).toBe(north(400));
   });
 
@@ -170,13 +170,13 @@ describe('a first photo taken after leaving the door', () => {
     async (pinSource) => {
       const { phone, state } = await openPosted();
       const basis = { ...state.draft.basis, pinSource };
-      const form = openOn(phone, {
-        as: 'new',
+      const form = openForm(phone, {
+        mode: 'new',
         draft: { ...state.draft, basis },
       });
       form.standAt(0);
       form.standAt(400);
-      await form.shoot();
+      await form.takePhoto();
       expect(fixOf(form).lat).toBe(north(400));
     }
   );
@@ -185,8 +185,8 @@ describe('a first photo taken after leaving the door', () => {
 describe('waiting', () => {
   it('never saves when the location call never returns, and keeps the draft', async () => {
     const form = await openPosted();
-    pass(30);
-    await form.store.save();
+    waitSeconds(30);
+    await form.controller.save();
     expect(gpsStatusOf(form.state)).toBe('none');
     expect(form.saved).toBeUndefined();
     expect(form.phone.outbox.snapshot().drafts).toHaveLength(1);
@@ -195,21 +195,21 @@ describe('waiting', () => {
   it('offers a poor fix after 30 s, and waits again on Retry', async () => {
     const form = await openPosted();
     form.standAt(0, 250);
-    pass(29);
-    await form.store.save();
+    waitSeconds(29);
+    await form.controller.save();
     expect(form.state).toMatchObject({ blockedSaves: 1, question: null });
 
-    pass(1);
-    await form.store.save();
-    expect(form.state.question.about).toBe('lowAccuracy');
+    waitSeconds(1);
+    await form.controller.save();
+    expect(form.state.question.kind).toBe('lowAccuracy');
 
-    form.store.refreshFix();
-    await form.store.save();
+    form.controller.refreshFix();
+    await form.controller.save();
     expect(form.state).toMatchObject({ blockedSaves: 2, question: null });
 
-    pass(30);
-    form.store.acceptLowAccuracy();
-    await form.store.save();
+    waitSeconds(30);
+    form.controller.acceptLowAccuracy();
+    await form.controller.save();
     expect(form.saved).toMatchObject({
       notes: 'lowAccuracy',
       flags: ['lowAccuracy'],
@@ -220,7 +220,7 @@ describe('waiting', () => {
     const form = await openPosted();
     form.setAccess('approximate');
     form.standAt(1500, 3000);
-    pass(60);
+    waitSeconds(60);
     form.setAccess('granted');
     form.standAt(0);
     expect(fixOf(form).lat).toBe(north(0));
@@ -229,7 +229,7 @@ describe('waiting', () => {
   it('does not count time spent in the settings', async () => {
     const form = await openPosted();
     form.setAccess('denied');
-    pass(60);
+    waitSeconds(60);
     form.setAccess('granted');
     expect(gpsStatusOf(form.state)).toBe('searching');
   });
@@ -237,25 +237,25 @@ describe('waiting', () => {
   it('asks about a fix over 10 minutes old, and flags it if kept', async () => {
     const form = await openPosted();
     form.standAt(0);
-    pass(601);
-    await form.store.save();
-    expect(form.state.question).toMatchObject({ isStale: true, here: null });
+    waitSeconds(601);
+    await form.controller.save();
+    expect(form.state.question).toMatchObject({ isStale: true, current: null });
 
-    form.store.chooseFix(form.state.question.fix);
-    await form.store.save();
+    form.controller.chooseFix(form.state.question.fix);
+    await form.controller.save();
     expect(form.saved.flags).toEqual(['staleFix']);
   });
 
   it('stops Save when permission is withdrawn, and loses nothing', async () => {
     const form = await openPosted();
     form.standAt(0);
-    await form.note('Taped to the door');
+    await form.answer('notes', 'Taped to the door');
     form.setAccess('denied');
-    await form.store.save();
+    await form.controller.save();
     expect(form.saved).toBeUndefined();
 
     form.setAccess('granted');
-    await form.store.save();
+    await form.controller.save();
     expect(form.saved.notes).toBe('Taped to the door');
   });
 });

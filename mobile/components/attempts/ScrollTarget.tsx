@@ -2,24 +2,24 @@ import type { ReactNode } from 'react';
 
 import { View } from 'react-native';
 
-import type { Place } from '@/lib/attempts/attemptState';
+import type { FieldName } from '@/lib/attempts/formCheck';
 
-import { useOpenAttempt } from './AttemptContext';
+import { useAttemptContext } from './AttemptContext';
 
 /** Marks a part of the form that a blocked Save can scroll to. */
-export function Anchor({
-  place,
+export function ScrollTarget({
+  name,
   children,
 }: {
-  place: Place;
+  name: FieldName;
   children: ReactNode;
 }) {
-  const { anchors } = useOpenAttempt();
+  const { scrollTargets } = useAttemptContext();
   return (
     <View
       ref={(view) => {
-        if (view) anchors.set(place, view);
-        else anchors.delete(place);
+        if (view) scrollTargets.set(name, view);
+        else scrollTargets.delete(name);
       }}
       collapsable={false}
       className="gap-2"

@@ -1,0 +1,147 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { createFormControl } from 'react-hook-form';
+
+import { type Draft, type FormPlan, type Outcome, planForm } from '@psf/core';
+
+import type { Outbox } from '@/lib/outbox/types';
+import type { WatchLocation } from '@/lib/services/location/types';
+import { Observable } from '@/lib/storage/observable';
+
+import { toTimestamp } from './attemptTime';
+import { type AutosaveState, createDraftAutosave } from './draftAutosave';
+import { type CheckedForm, checkForm, createResolver } from './formCheck';
+import { type AttemptFormValues, toFormValues } from './formValues';
+import { createGpsTracker } from './gpsTracker';
+import type { InitialDraft } from './initialDraft';
+import { createPhotoCapture } from './photoCapture';
+import { type SaveState, createSaveFlow } from './saveFlow';
+
+interface AttemptServices {
+  outbox: Pick<Outbox, 'keepDraft' | 'keepPhoto' | 'dropPhoto' | 'save'>;
+  watchLocation: WatchLocation;
+  randomId(): string;
+}
+
+/** What the screen shows. It is derived after each change, and never edited. */
+export interface AttemptState extends CheckedForm, AutosaveState, SaveState {
+  isCameraDenied: boolean;
+}
+
+export type AttemptController = ReturnType<typeof createAttemptController>;
+
+/**
+ * Connects one open form to the GPS, the camera, its stored draft and Save.
+ * It needs no screen, so a test can drive it directly.
+ */
+export function createAttemptController(
+  initial: InitialDraft,
+  { outbox, watchLocation, randomId }: AttemptServices
+) {
+  const form = createFormControl<AttemptFormValues, unknown, Draft>({
+    defaultValues: toFormValues(initial.draft),
+    resolver: createResolver(check),
+    // Fields select their error from `AttemptState`, since a GPS reading or a
+    // photo can change it too, and validating again would redraw them all.
+    reValidateMode: 'onSubmit',
+    shouldFocusError: false,
+  });
+  const autosave = createDraftAutosave({
+    mode: initial.mode,
+    outbox,
+    getDraft: (): Draft => state.get().draft,
+  });
+  const gps = createGpsTracker({
+    initial,
+    watchLocation,
+    getLimitM: () => planFor(form.getValues('outcome')).maxAccuracyM.value,
+    onFixChange(oldFix) {
+      // A time that came from the old fix is reset, so that Save asks again.
+      if (form.getValues('attemptedAt') === oldFix?.at) {
+        form.setValue('attemptedAt', initial.draft.createdAt);
+      }
+      void autosave.write();
+    },
+  });
+  const camera = createPhotoCapture({
+    initial,
+    gps,
+    outbox,
+    randomId,
+    onPhotosChange: autosave.handleInput,
+  });
+  const saveFlow = createSaveFlow({ initial, form, gps, outbox, check });
+
+  // Each plan is made once, since a new object would redraw every field.
+  const plans = new Map<Outcome | null, FormPlan>();
+  function planFor(outcome: Outcome | null): FormPlan {
+    const plan =
+      plans.get(outcome) ?? planForm(initial.draft.basis.rules, outcome);
+    plans.set(outcome, plan);
+    return plan;
+  }
+
+  function check(values: AttemptFormValues = form.getValues()): CheckedForm {
+    return checkForm(values, {
+      initial,
+      plan: planFor(values.outcome),
+      gps: gps.state.get(),
+      camera: camera.state.get(),
+    });
+  }
+
+  const deriveState = (): AttemptState => ({
+    ...check(),
+    ...autosave.state.get(),
+    ...saveFlow.state.get(),
+    isCameraDenied: camera.state.get().isDenied,
+  });
+  const state = new Observable(deriveState());
+
+  function updateState() {
+    const next = deriveState();
+    const warnings = replaceEqualDeep(state.get().warnings, next.warnings);
+    state.set({ ...next, warnings });
+  }
+
+  for (const part of [autosave, gps, camera, saveFlow]) {
+    part.state.subscribe(updateState);
+  }
+  form.subscribe({
+    formState: { values: true },
+    callback() {
+      updateState();
+      void autosave.handleInput();
+    },
+  });
+
+  return {
+    form,
+    getState: state.get,
+    subscribe: state.subscribe,
+
+    /** Takes the time field's text. Until it is whole, the last time stands. */
+    setLocalTime(text: string) {
+      const attemptedAt = toTimestamp(text, state.get().draft);
+      if (attemptedAt) form.setValue('attemptedAt', attemptedAt);
+      form.setValue('partialTime', attemptedAt ? null : text);
+    },
+
+    startGps: gps.start,
+    stopGps: gps.stop,
+    acceptLowAccuracy: gps.acceptLowAccuracy,
+    refreshFix() {
+      saveFlow.dismissQuestion();
+      gps.refresh();
+    },
+
+    setCameraDenied: camera.setDenied,
+    addPhoto: camera.addPhoto,
+    removePhoto: camera.removePhoto,
+
+    save: saveFlow.save,
+    chooseFix: saveFlow.chooseFix,
+    chooseTime: saveFlow.chooseTime,
+    dismissQuestion: saveFlow.dismissQuestion,
+  };
+}
