@@ -2,7 +2,6 @@ import { FakeBackend } from '@/lib/api/fake/fakeBackend';
 import { getRuntime } from '@/lib/runtime';
 
 import {
-  CLIENT,
   COORDINATOR,
   OTHER_SERVER,
   PASSWORD,
@@ -19,24 +18,23 @@ const { setImmediate } = globalThis;
 /** Resolves once everything that waits on no timer has finished. */
 export const settle = () => new Promise<void>((done) => setImmediate(done));
 
-/** A fake backend with three accounts, a client, and these jobs and rules. */
+/** A fake backend with three accounts, and these jobs and rules. */
 export function fakeOffice(clock, { jobs = [], rules = [] } = {}) {
   const backend = new FakeBackend(clock);
   const { data } = backend;
   for (const user of [SERVER, OTHER_SERVER, COORDINATOR]) {
     data.putUser(user, PASSWORD);
   }
-  data.clients.set(CLIENT.id, CLIENT);
   for (const job of jobs) data.putJob(job);
   for (const rule of rules) data.rules.set(rule.id, rule);
   return backend;
 }
 
 /** The real runtime on in-memory services and the fake backend, at Sign-in. */
-export async function startPhone(office = {}) {
+export async function startPhone({ transport, ...office } = {}) {
   const clock = manualClock(settle);
   const backend = fakeOffice(clock, office);
-  const device = memoryDevice(clock, backend);
+  const device = memoryDevice(clock, transport ?? backend);
   const phone = {
     clock,
     backend,

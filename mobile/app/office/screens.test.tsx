@@ -17,22 +17,40 @@ import {
 } from '@testing-library/react-native';
 
 import { RuntimeProvider } from '@/contexts/RuntimeContext';
-import { CLIENT, COORDINATOR, SERVER, aJob, aRule } from '@/testing/fixtures';
-import { signedInPhone } from '@/testing/testPhone';
+import { CLIENT, PASSWORD, SERVER, aJob, aRule } from '@/testing/fixtures';
+import { startPhone } from '@/testing/testPhone';
 
 import '@/translation';
 
 import { officeScreens } from './screens';
+import { startRealBackend } from './testing/realBackend';
+
+// Under Jest, the phone's build of axios has no network to send on.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
 configure({ asyncUtilTimeout: 30_000 });
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
-let phone;
-let navigation;
+let backend, office, client, server, phone, navigation;
 
-async function open(name, params, office = {}) {
-  phone = await signedInPhone({ user: COORDINATOR, ...office });
+beforeEach(async () => {
+  backend = await startRealBackend();
+  office = backend.office;
+  client = await office.addClient({ name: CLIENT.name });
+  const { name, email, role } = SERVER;
+  server = await office.addUser({ name, email, role, password: PASSWORD });
+});
+afterEach(() => backend.stop());
+
+async function open(name, params) {
+  const { transport, coordinator } = backend;
+  const send = (request) =>
+    phone.device.connectivity.isOffline()
+      ? Promise.reject(new Error('Offline'))
+      : transport.send(request);
+  phone = await startPhone({ transport: { ...transport, send } });
+  await phone.signIn(coordinator, coordinator.password);
   // The cache's timers would keep Jest from ending.
   const { queryClient } = phone.userStore;
   queryClient.setQueryDefaults(['office'], { gcTime: Infinity });
@@ -67,8 +85,9 @@ const type = async (label, text) => {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
 };
-const choose = async (label, option) => {
+const choose = async (label, option, search) => {
   await press(new RegExp(`^${label}: `));
+  if (search) await type('Search', search);
   await press(option, 'radio');
 };
 const backAtTheList = () =>
@@ -94,15 +113,15 @@ it('creates a job, and holds one assigned to the coordinator at once', async () 
   await type('Street address', '1001 Preston St');
   await type('City', 'Houston');
   await choose('State', 'Texas');
-  await choose('County', /^Harris/);
+  await choose('County', 'Harris County', 'harris');
   await type('ZIP code', '77002');
-  await choose('Assigned server', 'Lee Tran (coordinator)');
+  await choose('Assigned server', `${backend.coordinator.name} (coordinator)`);
   // Late in the evening, when the day in UTC may already be the next.
   await pickDueDate(new Date(2099, 2, 31, 23, 30));
 
   await press('Save');
   await screen.findByText('Paste exact coordinates, or accept the ZIP center');
-  expect(phone.backend.data.jobs.size).toBe(0);
+  expect((await office.searchJobs({})).items).toEqual([]);
   await press('Use the ZIP center', 'checkbox');
   await press('Save');
 
@@ -115,8 +134,10 @@ it('creates a job, and holds one assigned to the coordinator at once', async () 
 });
 
 it('keeps an edit while offline, and asks before dropping it', async () => {
-  const job = aJob();
-  await open('JobEditor', { jobId: job.id }, { jobs: [job] });
+  const job = await office.createJob(
+    aJob({ clientId: client.id, assignedUserId: server.id })
+  );
+  await open('JobEditor', { jobId: job.id });
   await type('Recipient', 'Maria Alvarez-Li');
   await act(() => phone.setOffline());
   await press('Save');
@@ -129,14 +150,12 @@ it('keeps an edit while offline, and asks before dropping it', async () => {
   await press('Save');
 
   await backAtTheList();
-  expect(phone.backend.data.jobs.get(job.id).recipientName).toBe(
-    'Maria Alvarez-Li'
-  );
+  expect((await office.readJob(job.id)).recipientName).toBe('Maria Alvarez-Li');
 });
 
 it('edits a rule, which this phone then uses', async () => {
-  const rule = aRule();
-  await open('RuleEditor', { ruleId: rule.id }, { rules: [rule] });
+  const rule = await office.createRule(aRule());
+  await open('RuleEditor', { ruleId: rule.id });
   await type('Maximum distance', '1,000 m');
   await press('Description', 'checkbox');
   await press('Sunday', 'checkbox');
@@ -161,5 +180,5 @@ it('warns of unsent attempts before deactivating a server', async () => {
   expect(screen.getByText(/cannot be sent until you reactivate/)).toBeTruthy();
   await press('Deactivate');
   await screen.findByText('Deactivated');
-  expect(phone.backend.data.users.get(SERVER.id).active).toBe(false);
+  expect(await office.listUsers()).toContainEqual({ ...server, active: false });
 });

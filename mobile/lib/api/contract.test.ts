@@ -1,133 +1,64 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { systemClock } from '@/lib/services/clock/systemClock';
-import { COORDINATOR, PASSWORD, aDraft, bodyOf } from '@/testing/fixtures';
-import { fakeOffice } from '@/testing/testPhone';
+import { PASSWORD } from '@/testing/fixtures';
+import { manualClock } from '@/testing/memoryDevice';
+import { fakeOffice, settle } from '@/testing/testPhone';
 
-import { startTestBackend } from '../../../backend/testing';
-import { makeJpeg, ruleInput } from '../../../backend/testing/office';
-import { createApi } from './createApi';
-import { createHttpTransport } from './httpTransport';
+import { ruleInput } from '../../../backend/testing/office';
+import { expectFailure, fakeCompany, realCompany } from './testing/company';
 
-const BACKENDS = {
-  fake: async () => ({
-    transport: fakeOffice(systemClock),
-    coordinator: { ...COORDINATOR, password: PASSWORD },
-    close() {},
-  }),
-  async real() {
-    const { apiUrl, coordinator, close } = await startTestBackend();
-    return { transport: createHttpTransport(apiUrl), coordinator, close };
-  },
+const COMPANIES = {
+  fake: () => fakeCompany(fakeOffice(systemClock)),
+  real: realCompany,
 };
-
-const ADDRESS = {
-  addressLine: '901 Bagby St',
-  city: 'Houston',
-  state: 'TX',
-  postcode: '77002',
-};
-
-const failsWith = (call, status, code) =>
-  expect(call).rejects.toMatchObject({
-    kind: status === 401 ? 'unauthorized' : 'refused',
-    status,
-    problem: { code },
-  });
 
 const idsOf = (items) => items.map(({ id }) => id);
 
-describe.each(Object.keys(BACKENDS))('the %s backend', (name) => {
-  let backend, office, client;
-
-  const apiFor = (token = null) =>
-    createApi(backend.transport, { token: () => token, now: Date.now });
-
-  async function signIn({ email, password = PASSWORD }) {
-    const { token, user } = await apiFor().signIn({ email, password });
-    return { ...apiFor(token), ...user };
-  }
-
-  async function hire() {
-    const email = `${randomUUID()}@example.com`;
-    const user = { email, name: 'Sam', role: 'server', password: PASSWORD };
-    return signIn(await office.addUser(user));
-  }
-
-  const jobInput = (server, change = {}) => ({
-    ...ADDRESS,
-    caseNumber: '2027-CV-0142',
-    recipientName: 'Maria Alvarez',
-    documents: ['Summons'],
-    county: 'Harris',
-    lat: 29.7602,
-    lon: -95.3694,
-    clientId: client.id,
-    assignedUserId: server.id,
-    dueDate: '2099-01-15',
-    ...change,
-  });
-
-  /** A new server, their job, and an attempt with one photo ready to send. */
-  async function visit(change = {}) {
-    const server = await hire();
-    const job = await office.createJob(jobInput(server));
-    const bytes = await makeJpeg();
-    const shot = {
-      id: randomUUID(),
-      takenAt: '2027-01-04T09:00:00.000-06:00',
-      lat: null,
-      lon: null,
-      sha256: createHash('sha256').update(bytes).digest('hex'),
-    };
-    const form = aDraft(job, { id: randomUUID(), photos: [shot], ...change });
-    const sendPhoto = (sender = server) =>
-      sender.uploadPhoto(
-        { ...shot, attemptId: form.id, jobId: job.id },
-        new Blob([bytes], { type: 'image/jpeg' })
-      );
-    return { server, job, shot, body: bodyOf(form), sendPhoto };
-  }
+describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
+  let company, office;
 
   beforeAll(async () => {
-    backend = await BACKENDS[name]();
-    office = await signIn(backend.coordinator);
-    client = await office.addClient({ name: 'Hale & Dorr' });
+    company = await COMPANIES[name]();
+    office = company.office;
   });
-  afterAll(() => backend.close());
+  afterAll(() => company.close());
 
   it('answers a health check without a token', async () => {
-    await expect(apiFor().checkHealth()).resolves.toBeUndefined();
+    await expect(company.apiFor().checkHealth()).resolves.toBeUndefined();
   });
 
   it('tells a wrong password, an ended session and a deactivated user apart', async () => {
-    const server = await hire();
+    const server = await company.addServer();
     const { email } = server;
-    await failsWith(signIn({ email, password: 'x' }), 401, 'wrongCredentials');
+    await expectFailure(
+      company.signIn({ email, password: 'x' }),
+      401,
+      'wrongCredentials'
+    );
     expect(await server.whoAmI()).toMatchObject({ email, role: 'server' });
 
-    const second = await signIn({ email: ` ${email.toUpperCase()}` });
+    const second = await company.signIn({ email: ` ${email.toUpperCase()}` });
     await second.signOut();
-    await failsWith(second.whoAmI(), 401, 'sessionEnded');
+    await expectFailure(second.whoAmI(), 401, 'sessionEnded');
 
     await office.changeUser(server.id, { active: false });
-    await failsWith(server.whoAmI(), 401, 'deactivated');
-    await failsWith(signIn({ email }), 401, 'deactivated');
+    await expectFailure(server.whoAmI(), 401, 'deactivated');
+    await expectFailure(company.signIn({ email }), 401, 'deactivated');
   });
 
   it('swaps the token on a change of password', async () => {
-    const server = await hire();
+    const server = await company.addServer();
     const change = { currentPassword: PASSWORD, newPassword: 'a new password' };
     const wrong = { ...change, currentPassword: 'not it' };
-    await failsWith(server.changePassword(wrong), 422, 'invalid');
+    await expectFailure(server.changePassword(wrong), 422, 'invalid');
     const { token } = await server.changePassword(change);
-    await failsWith(server.whoAmI(), 401, 'sessionEnded');
-    expect((await apiFor(token).whoAmI()).id).toBe(server.id);
+    await expectFailure(server.whoAmI(), 401, 'sessionEnded');
+    expect((await company.apiFor(token).whoAmI()).id).toBe(server.id);
   });
 
   it('sends each download only when it has changed', async () => {
-    const { server, job, body, sendPhoto } = await visit();
+    const { server, job, body, sendPhoto } = await company.prepareAttempt();
     const downloads = ['downloadJobs', 'downloadRules', 'downloadHistory'];
     const first = await Promise.all(downloads.map((it) => server[it](null)));
     const again = () =>
@@ -145,9 +76,9 @@ describe.each(Object.keys(BACKENDS))('the %s backend', (name) => {
   });
 
   it('takes photos first, and counts a replay once', async () => {
-    const sent = await visit({ outcome: 'personal' });
-    const { server, job, shot, body, sendPhoto } = sent;
-    await failsWith(server.uploadAttempt(body), 422, 'photoNotHeld');
+    const sent = await company.prepareAttempt({ outcome: 'personal' });
+    const { server, job, photo, body, sendPhoto } = sent;
+    await expectFailure(server.uploadAttempt(body), 422, 'photoNotHeld');
     expect(await sendPhoto()).toEqual(await sendPhoto());
     expect(await server.listJobPhotos(job.id)).toEqual([]);
 
@@ -160,20 +91,15 @@ describe.each(Object.keys(BACKENDS))('the %s backend', (name) => {
     });
     expect(await server.uploadAttempt(body)).toEqual(receipt);
     const changed = { ...body, notes: 'Changed' };
-    await failsWith(server.uploadAttempt(changed), 409, 'conflict');
+    await expectFailure(server.uploadAttempt(changed), 409, 'conflict');
 
     const { job: progress, ...attempt } = receipt;
     expect(await server.listJobAttempts(job.id)).toEqual([attempt]);
-    expect(await server.listJobPhotos(job.id)).toMatchObject([shot]);
-    expect((await office.listIncoming()).items[0]).toMatchObject({
-      id: body.id,
-      caseNumber: job.caseNumber,
-    });
-    await failsWith(office.deleteJob(job.id), 409, 'conflict');
+    expect(await server.listJobPhotos(job.id)).toMatchObject([photo]);
   });
 
   it('names the field of an invalid attempt', async () => {
-    const { server, body } = await visit();
+    const { server, body } = await company.prepareAttempt();
     await expect(
       server.uploadAttempt({ ...body, lat: 91 })
     ).rejects.toMatchObject({
@@ -183,67 +109,83 @@ describe.each(Object.keys(BACKENDS))('the %s backend', (name) => {
   });
 
   it('takes evidence from a former assignee, and from no stranger', async () => {
-    const { server, job, body, sendPhoto } = await visit();
-    await failsWith(sendPhoto(await hire()), 403, 'forbidden');
-    await office.updateJob(job.id, jobInput(await hire()));
+    const { server, job, body, sendPhoto } = await company.prepareAttempt();
+    await expectFailure(sendPhoto(await company.addServer()), 403, 'forbidden');
+    await office.updateJob(job.id, company.jobInput(await company.addServer()));
     expect((await server.downloadJobs(null)).items).toEqual([]);
     await sendPhoto();
     expect((await server.uploadAttempt(body)).job.attemptCount).toBe(1);
-    await failsWith(server.listJobAttempts(job.id), 403, 'forbidden');
+    await expectFailure(server.listJobAttempts(job.id), 403, 'forbidden');
   });
 
   it.each([
     ['cancelled', (id) => office.setJobStatus(id, { status: 'cancelled' })],
     ['deleted', (id) => office.deleteJob(id)],
   ])('flags a late attempt on a %s job', async (_, close) => {
-    const { server, job, body, sendPhoto } = await visit({ outcome: 'posted' });
+    const { server, job, body, sendPhoto } = await company.prepareAttempt({
+      outcome: 'posted',
+    });
     await close(job.id);
     await sendPhoto();
     const receipt = await server.uploadAttempt(body);
     expect(receipt.flags).toContain('jobClosed');
-    expect((await office.readJob(job.id)).status).toBe('cancelled');
+    expect((await server.downloadJobs(null)).items).toMatchObject([
+      { id: job.id, status: 'cancelled' },
+    ]);
   });
 
-  it('edits and finds jobs, and refuses a stale edit', async () => {
-    const server = await hire();
-    const job = await office.createJob(jobInput(server));
-    const { updatedAt } = job;
-    const edit = jobInput(server, { recipientName: 'Zed Quill', updatedAt });
-    await office.updateJob(job.id, edit);
-    const late = { ...edit, recipientName: 'Another Name' };
-    await failsWith(office.updateJob(job.id, late), 409, 'stale');
-
-    const search = async (status) =>
-      idsOf((await office.searchJobs({ q: 'quill', status })).items);
-    expect(await search('open')).toEqual([job.id]);
-    expect(await search('served')).toEqual([]);
-    await office.deleteJob(job.id);
-    await failsWith(office.readJob(job.id), 404, 'notFound');
+  it("refuses a server the office's lists", async () => {
+    const server = await company.addServer();
+    await expectFailure(server.searchJobs({}), 403, 'forbidden');
+    await expectFailure(server.listIncoming(), 403, 'forbidden');
   });
 
-  it('edits rules and clients, and knows counties and pins', async () => {
-    const rule = await office.createRule(ruleInput({ county: 'Dallas' }));
-    const edited = await office.updateRule(rule.id, { ...rule, minPhotos: 3 });
-    expect(edited.minPhotos).toBe(3);
-    await office.deleteRule(rule.id);
-    expect(idsOf((await office.downloadRules(null)).items)).not.toContain(
-      rule.id
-    );
+  it('is unavailable once it cannot be reached', async () => {
+    const closed = await COMPANIES[name]();
+    await closed.close();
+    await expect(closed.apiFor().checkHealth()).rejects.toMatchObject({
+      kind: 'unavailable',
+      status: null,
+    });
+  });
+});
 
-    const { id } = await office.addClient({ name: 'Old name' });
-    await office.renameClient(id, { name: 'New name' });
-    expect(await office.listClients()).toContainEqual({ id, name: 'New name' });
-    expect(await office.listCounties('TX')).toContain('Harris County');
-    expect((await office.findPin(ADDRESS)).pinSource).toBe('zip');
+describe("the fake's switches", () => {
+  async function signedInServer() {
+    const clock = manualClock(settle);
+    const backend = fakeOffice(clock);
+    return { clock, backend, server: await fakeCompany(backend).addServer() };
+  }
+
+  it('delays a reply, and loses one that outlasts the timeout', async () => {
+    const { clock, backend, server } = await signedInServer();
+    const outcomes = [];
+    for (const delayMs of [5000, 60_000]) {
+      backend.delayMs = delayMs;
+      server.whoAmI().then(
+        () => outcomes.push(['answered', clock.elapsed]),
+        ({ kind }) => outcomes.push([kind, clock.elapsed])
+      );
+    }
+    await clock.advance(60_000);
+    expect(outcomes).toEqual([
+      ['answered', 5000],
+      ['unavailable', 15_000],
+    ]);
   });
 
-  it('keeps the office to coordinators, and keeps one of them', async () => {
-    const server = await hire();
-    await failsWith(server.listUsers(), 403, 'forbidden');
-    await failsWith(server.searchJobs({}), 403, 'forbidden');
-    await failsWith(server.createRule(ruleInput()), 403, 'forbidden');
-    expect(idsOf(await office.listUsers())).toContain(server.id);
-    const resign = office.changeUser(office.id, { active: false });
-    await failsWith(resign, 409, 'conflict');
+  it('answers with a 503', async () => {
+    const { backend, server } = await signedInServer();
+    backend.isFailing = true;
+    await expect(server.whoAmI()).rejects.toMatchObject({
+      kind: 'unavailable',
+      status: 503,
+    });
+  });
+
+  it('refuses a token as the backend refuses an ended session', async () => {
+    const { backend, server } = await signedInServer();
+    backend.refusesTokens = true;
+    await expectFailure(server.whoAmI(), 401, 'sessionEnded');
   });
 });

@@ -2,14 +2,9 @@ import { createHash } from 'node:crypto';
 
 import { createApi } from '@/lib/api/createApi';
 import { createHttpTransport } from '@/lib/api/httpTransport';
+import { fakeCoordinator } from '@/lib/api/testing/fakeCoordinator';
 import { systemClock } from '@/lib/services/clock/systemClock';
-import {
-  COORDINATOR,
-  OTHER_SERVER,
-  PASSWORD,
-  SERVER,
-  aJob,
-} from '@/testing/fixtures';
+import { OTHER_SERVER, PASSWORD, SERVER, aJob } from '@/testing/fixtures';
 import { hashOfUri, testId } from '@/testing/memoryDevice';
 import { fakeOffice } from '@/testing/testPhone';
 
@@ -24,8 +19,7 @@ export function simulatedOffice() {
   const users = [SERVER, OTHER_SERVER];
   const jobs = users.map(({ id }) => aJob({ assignedUserId: id }));
   const transport = fakeOffice(systemClock, { jobs });
-  transport.data.tokens.set('office', COORDINATOR.id);
-  const api = apiFor(transport, 'office');
+  const api = fakeCoordinator(transport.data);
   return { transport, api, users, jobs, hashOf: hashOfUri };
 }
 

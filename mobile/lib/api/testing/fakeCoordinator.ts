@@ -1,0 +1,44 @@
+import { aJob, aRule } from '@/testing/fixtures';
+
+/**
+ * Makes a coordinator's changes directly on the fake's data, with no checks.
+ * The methods are named as in `Api`, so a test can arrange either backend.
+ */
+export function fakeCoordinator(data) {
+  async function changeJob(id, change) {
+    const job = data.jobs.get(id);
+    if (!job) return;
+    const updatedAt = data.timestamp();
+    data.putJob({ ...job, ...change, version: job.version + 1, updatedAt });
+  }
+
+  return {
+    addUser: async ({ password, ...profile }) =>
+      data.putUser({ ...profile, id: data.newId(), active: true }, password),
+
+    async changeUser(id, { active }) {
+      const user = data.users.get(id);
+      if (active && !user.active) data.endSessions(id);
+      data.putUser({ ...user, active });
+    },
+
+    createJob: async (input) => data.putJob(aJob(input)),
+
+    updateJob: (id, { status, attemptCount, ...input }) => changeJob(id, input),
+
+    setJobStatus: (id, { status }) => changeJob(id, { status }),
+
+    async deleteJob(id) {
+      const job = data.jobs.get(id);
+      if (job?.attemptCount !== 0) return;
+      data.jobs.delete(id);
+      data.deletedJobs.set(id, job);
+    },
+
+    async createRule(input) {
+      const rule = aRule(input);
+      data.rules.set(rule.id, rule);
+      return rule;
+    },
+  };
+}
