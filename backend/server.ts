@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import type { Config } from './config';
-import { fillSearchIndex } from './jobs/searchIndex';
+import { fillSearchTable } from './jobs/searchTable';
 import { type Stores, openStores } from './stores';
 
 export interface RunningBackend extends Stores {
@@ -26,7 +26,7 @@ export async function startBackend(config: Config): Promise<RunningBackend> {
   }
   const stores = await openStores(config);
   try {
-    await fillSearchIndex(stores.db);
+    await fillSearchTable(stores.db);
     const app = buildApp(config, stores);
     await app.listen({ host, port });
     const bound = (app.server.address() as AddressInfo).port;

@@ -2,8 +2,7 @@ import type { Attempt, IncomingAttempt, Page } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import { PAGE_SIZE, toPage } from '../http/paging';
-import { onListOf } from '../jobs/assigned';
-import { nextVersion } from '../jobs/jobRow';
+import { onListOf } from '../jobs/queries';
 
 const toAttempt = (row: { record: string }): Attempt => JSON.parse(row.record);
 
@@ -66,23 +65,3 @@ export async function listIncomingAttempts(
     nextCursor,
   };
 }
-
-/** Finds a deleted job too, since a phone may still hold an attempt on it. */
-export const lockJobRow = (trx: Db, id: string) =>
-  trx
-    .selectFrom('jobs')
-    .selectAll()
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirst();
-
-export const countAttempt = (trx: Db, jobId: string) =>
-  trx
-    .updateTable('jobs')
-    .set((eb) => ({
-      attemptCount: eb('attemptCount', '+', 1),
-      ...nextVersion(),
-    }))
-    .where('id', '=', jobId)
-    .returning(['attemptCount', 'version'])
-    .executeTakeFirstOrThrow();

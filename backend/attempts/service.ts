@@ -8,16 +8,15 @@ import {
 import { type Db, inTransaction } from '../db';
 import type { Created } from '../http/edits';
 import { HttpError, idTaken, notFound } from '../http/errors';
-import { neverAssigned, requireJobReader } from '../jobs/assigned';
-import { changeJobStatus } from '../jobs/jobRow';
-import { findPhotos, wasEverAssigned } from '../photos/queries';
 import {
   countAttempt,
-  findAttempt,
-  insertAttempt,
-  listAttemptsOfJob,
   lockJobRow,
-} from './queries';
+  saveJobStatus,
+  wasEverAssigned,
+} from '../jobs/queries';
+import { neverAssigned, requireJobReader } from '../jobs/service';
+import { findPhotos } from '../photos/queries';
+import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
 
 export { listAssignedAttempts, listIncomingAttempts } from './queries';
@@ -70,7 +69,7 @@ export async function storeAttempt(db: Db, upload: AttemptUpload) {
     // An upload to another job, which the lock does not cover, may have taken the id.
     if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
     const status = statusAfterAttempt(before, attempt.outcome);
-    if (status !== job.status) await changeJobStatus(trx, job, status);
+    if (status !== job.status) await saveJobStatus(trx, job, status);
     const progress = { status, ...(await countAttempt(trx, job.id)) };
     return { record: { ...attempt, job: progress }, isNew: true };
   });

@@ -6,7 +6,8 @@ import { type Db, inTransaction } from '../db';
 import { type Created, hasValues } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
-import { nextVersion } from '../jobs/jobRow';
+import { raiseClientJobVersions } from '../jobs/queries';
+import { refreshSearchRows } from '../jobs/searchTable';
 import {
   findClient,
   findClientByName,
@@ -48,12 +49,10 @@ export const changeClient = (db: Db, id: string, input: ClientInput) =>
     if (sameName && sameName.id !== id) throw nameTaken();
 
     await saveClient(trx, client);
-    // Jobs carry their client's name, so phones must fetch them again.
-    await trx
-      .updateTable('jobs')
-      .set(nextVersion())
-      .where('clientId', '=', id)
-      .where('listedUntil', '>', Date.now())
-      .execute();
+    // Jobs carry their client's name, and are found by it.
+    if (client.name !== stored.name) {
+      await raiseClientJobVersions(trx, id);
+      await refreshSearchRows(trx, 'jobs.clientId', id);
+    }
     return client;
   });

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { JobStatus, PinSource, Role } from '@psf/core';
+import type { Job, JobStatus, Role, SearchTexts } from '@psf/core';
 
 import type { GeocodingTables } from '../geocoding/tables';
 
@@ -39,44 +39,25 @@ export interface RulesTable {
   record: string;
 }
 
-export interface JobsTable {
+/** Has a column for each field of a `Job`, but for its client's name. */
+export interface JobsTable extends Omit<
+  Job,
+  'clientName' | 'documents' | 'status'
+> {
   /** The order of creation. */
   seq: Generated<number>;
-  id: string;
-  caseNumber: string;
-  recipientName: string;
   /** A JSON list of strings. */
   documents: string;
-  instructions: string;
-  addressLine: string;
-  city: string;
-  state: string;
-  county: string;
-  postcode: string;
-  lat: number;
-  lon: number;
-  pinSource: PinSource;
-  clientId: string;
-  assignedUserId: string;
-  dueDate: string;
   /** A deleted job is kept, because a phone may still hold an attempt on it. */
   status: JobStatus | 'deleted';
-  attemptCount: number;
-  version: number;
-  updatedAt: string;
   /** When the job leaves its assignee's list. */
   listedUntil: number;
-  /** Random, and renewed by every change. ETags are sums of these. */
-  revision: number;
-  /** The job's search words, each after a space. */
-  searchText: string;
 }
 
-/** The search index: see `jobs/searchIndex.ts`. */
-export interface JobKeysTable {
-  heading: string;
-  word: string;
-  jobSeq: number;
+/** All that a search reads of each job. A narrow table is faster to scan. */
+export interface JobSearchTable
+  extends SearchTexts, Pick<JobsTable, 'status' | 'dueDate'> {
+  seq: number;
 }
 
 /** Everyone to whom a job was ever assigned. */
@@ -115,7 +96,7 @@ export interface Tables extends GeocodingTables {
   clients: ClientsTable;
   rules: RulesTable;
   jobs: JobsTable;
-  jobKeys: JobKeysTable;
+  jobSearch: JobSearchTable;
   assignments: AssignmentsTable;
   attempts: AttemptsTable;
   photos: PhotosTable;

@@ -15,7 +15,8 @@ const { office, server, client, hire, addJob, jobInput } = await openOffice(
 const NO_PIN = { lat: undefined, lon: undefined };
 const edit = (job, changes = {}) =>
   office.put(`/jobs/${job.id}`, { ...job, ...changes });
-const move = (job, status) => office.post(`/jobs/${job.id}/status`, { status });
+const changeStatus = (job, status) =>
+  office.post(`/jobs/${job.id}/status`, { status });
 
 describe('saving a job', () => {
   it('tidies what was typed, and ignores what the backend owns', async () => {
@@ -122,10 +123,12 @@ describe('closing and deleting', () => {
   it('does not close a served job as non-served unless it is reopened', async () => {
     const job = await addJob();
     await server.post('/attempts', attemptOn(job, SERVED));
-    expect((await move(job, 'nonserved')).status).toBe(409);
-    expect((await move(job, 'open')).body.status).toBe('open');
-    expect((await move(job, 'nonserved')).body.status).toBe('nonserved');
-    expect((await move(job, 'served')).status).toBe(422);
+    expect((await changeStatus(job, 'nonserved')).status).toBe(409);
+    expect((await changeStatus(job, 'open')).body.status).toBe('open');
+    expect((await changeStatus(job, 'nonserved')).body.status).toBe(
+      'nonserved'
+    );
+    expect((await changeStatus(job, 'served')).status).toBe(422);
   });
 
   it('deletes only a job with no attempts', async () => {
@@ -138,11 +141,34 @@ describe('closing and deleting', () => {
     for (const reply of [
       await office.get(`/jobs/${idle.id}`),
       await edit(idle),
-      await move(idle, 'open'),
+      await changeStatus(idle, 'open'),
     ]) {
       expect(reply.status).toBe(404);
     }
   });
+});
+
+it("raises a job's version with every change that a phone can see", async () => {
+  const clientId = (await office.post('/clients', { name: 'Before' })).body.id;
+  const job = await addJob({ clientId });
+  const readVersion = async () =>
+    (await office.get(`/jobs/${job.id}`)).body.version;
+  for (const change of [
+    () => edit(job, { city: 'Katy' }),
+    () => server.post('/attempts', attemptOn(job)),
+    () => changeStatus(job, 'cancelled'),
+    () => office.put(`/clients/${clientId}`, { name: 'After' }),
+    () => changeStatus(job, 'open'),
+  ]) {
+    const before = await readVersion();
+    await change();
+    expect(await readVersion()).toBeGreaterThan(before);
+  }
+
+  const service = attemptOn(job, SERVED);
+  const { version } = (await server.post('/attempts', service)).body.job;
+  await server.post('/attempts', service);
+  expect(await readVersion()).toBe(version);
 });
 
 describe("a server's list", () => {
@@ -150,7 +176,7 @@ describe("a server's list", () => {
     const user = await hire();
     const mine = { assignedUserId: user.id };
     let etag = '';
-    async function news() {
+    async function changedList() {
       const list = () =>
         user.get('/jobs?assigned=me', { 'if-none-match': etag });
       const fresh = await list();
@@ -159,18 +185,18 @@ describe("a server's list", () => {
       expect((await list()).status).toBe(304);
       return fresh.body.items;
     }
-    expect(await news()).toEqual([]);
+    expect(await changedList()).toEqual([]);
     const job = await addJob(mine);
-    expect(await news()).toEqual([job]);
+    expect(await changedList()).toEqual([job]);
     await user.post('/attempts', attemptOn(job));
-    expect(await news()).toMatchObject([{ attemptCount: 1 }]);
+    expect(await changedList()).toMatchObject([{ attemptCount: 1 }]);
     await office.put(`/clients/${client.id}`, { name: 'Renamed' });
-    expect(await news()).toMatchObject([{ clientName: 'Renamed' }]);
+    expect(await changedList()).toMatchObject([{ clientName: 'Renamed' }]);
     await edit(job, { assignedUserId: server.id });
     const other = await addJob(mine);
-    expect(await news()).toEqual([other]);
+    expect(await changedList()).toEqual([other]);
     await office.delete(`/jobs/${other.id}`);
-    expect(await news()).toEqual([]);
+    expect(await changedList()).toEqual([]);
   });
 
   it('keeps a closed job for 30 days, and an open one for good', async ({
@@ -179,7 +205,7 @@ describe("a server's list", () => {
     const user = await hire();
     const mine = { assignedUserId: user.id };
     const [open, closed] = [await addJob(mine), await addJob(mine)];
-    await move(closed, 'cancelled');
+    await changeStatus(closed, 'cancelled');
     onTestFinished(() => vi.useRealTimers());
     async function idsAfter(days) {
       vi.setSystemTime(Date.now() + days * 86_400_000);

@@ -1,20 +1,34 @@
 import type { FastifyInstance } from 'fastify';
+import { object, string } from 'yup';
 
-import { jobInputSchema, statusChangeSchema } from '@psf/core';
+import { JOB_STATUSES, jobInputSchema, statusChangeSchema } from '@psf/core';
 
 import { SIGNED_IN, asksForOwnList } from '../auth/guard';
-import { singlePage } from '../http/paging';
+import { cursorSchema, singlePage } from '../http/paging';
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { listAssignedJobs } from './assigned';
-import { createJob, deleteJob, readJob, setJobStatus, updateJob } from './jobs';
-import { jobSearchSchema, searchJobs } from './search';
+import { JOB_CURSOR } from './search';
+import {
+  changeJobStatus,
+  createJob,
+  deleteJob,
+  listAssignedJobs,
+  listJobs,
+  readJob,
+  updateJob,
+} from './service';
+
+const listQuerySchema = object({
+  status: string().oneOf(JOB_STATUSES),
+  q: string(),
+  cursor: cursorSchema(JOB_CURSOR),
+});
 
 export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
-  app.get('/jobs', SIGNED_IN, async (request, reply) => {
+  app.get('/jobs', SIGNED_IN, async (request) => {
     if (!asksForOwnList(request)) {
-      return searchJobs(db, readInput(jobSearchSchema, request.query));
+      return listJobs(db, readInput(listQuerySchema, request.query));
     }
     return singlePage(await listAssignedJobs(db, request.caller.id));
   });
@@ -30,7 +44,7 @@ export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
   );
 
   app.post('/jobs/:id/status', async (request) =>
-    setJobStatus(
+    changeJobStatus(
       db,
       readIdParam(request),
       readInput(statusChangeSchema, request.body)

@@ -1,111 +1,102 @@
-import { type Expression, sql } from 'kysely';
-import { type InferType, object, string } from 'yup';
+// The office's list of jobs, in pages, and narrowed by a status or a search.
+import { sql } from 'kysely';
 
 import {
-  JOB_STATUSES,
   type Job,
   type JobStatus,
   type Page,
-  text,
+  type ParsedQuery,
+  parseQuery,
 } from '@psf/core';
 
 import type { Db } from '../db';
-import { isOneOf } from '../db/portable';
-import { PAGE_SIZE, cursorSchema, toPage } from '../http/paging';
-import { hasTerms, jobsInShortRun, lastJobWith } from './candidates';
-import { selectJobs, toJob } from './jobRow';
-import { termsIn } from './jobWords';
-import { runsFor } from './searchIndex';
+import { PAGE_SIZE, toPage } from '../http/paging';
+import { selectJobs, toJob } from './queries';
 
-export const jobSearchSchema = object({
-  status: string().oneOf(JOB_STATUSES),
-  q: text(),
-  cursor: cursorSchema(/^\d{1,9}_\d{4}-\d\d-\d\d$/),
-});
-type Search = InferType<typeof jobSearchSchema>;
-
-/**
- * Past this many candidates, a page fills sooner by reading the jobs in order.
- * It is lower for open jobs, where every candidate is read for its due date.
- */
-const MOST_CANDIDATES = { open: 600, other: 5000 };
-/** As a rule, this many of the newest candidates fill a page. */
-const FIRST_CANDIDATES = 64;
-
-/** A page and one more of the matches, in the list's order. */
-function matchesOf(db: Db, terms: string[], { status, cursor }: Search) {
-  const [seq, dueDate] = cursor?.split('_') ?? [];
-  const matches = selectJobs(db)
-    .select('seq')
-    .where(hasTerms(terms))
-    .limit(PAGE_SIZE + 1);
-  const isOpen = status === 'open';
-  const ordered = isOpen
-    ? matches.orderBy('dueDate').orderBy('seq')
-    : matches.orderBy('seq', 'desc');
-  const isLater = isOpen
-    ? sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`
-    : sql<boolean>`seq < ${Number(seq)}`;
-  return cursor ? ordered.where(isLater) : ordered;
+interface JobFilter {
+  status?: JobStatus;
+  q?: string;
+  cursor?: string;
 }
 
-const isListed = (column: Expression<string>, status?: JobStatus) =>
-  status
-    ? sql<boolean>`${column} = ${status}`
-    : sql<boolean>`${column} != 'deleted'`;
-
-async function readInOrder(db: Db, terms: string[], search: Search) {
-  const { status } = search;
-  let matches = matchesOf(db, terms, search).where(
-    isListed(sql`status`, status)
-  );
-  for (const term of status === 'open' ? [] : terms) {
-    const last = await lastJobWith(db, term);
-    if (last) matches = matches.where('seq', '<=', last);
-  }
-  return matches.execute();
-}
-
-async function readCandidates(
-  db: Db,
-  terms: string[],
-  search: Search,
-  newestFirst: Int32Array
-) {
-  const { status, cursor } = search;
-  const among = (seqs: Int32Array) =>
-    matchesOf(db, terms, search)
-      // Given the bare column, a database may walk its index instead.
-      .where(isListed(sql`status || ''`, status))
-      .where(isOneOf(db, 'seq', [...seqs]))
-      .execute();
-  if (status === 'open') return among(newestFirst);
-
-  const rows = [];
-  let before = cursor ? parseInt(cursor) : Infinity;
-  for (let size = FIRST_CANDIDATES; rows.length <= PAGE_SIZE; size *= 4) {
-    const from = newestFirst.findIndex((seq) => seq < before);
-    if (from < 0) break;
-    const seqs = newestFirst.subarray(from, from + size);
-    rows.push(...(await among(seqs)));
-    before = Math.min(...seqs);
-  }
-  return rows;
-}
+/** The last job of a page, and whether its case number was an exact match. */
+export const JOB_CURSOR = /^\d{1,9}_\d{4}-\d\d-\d\d(_exact)?$/;
 
 /** Open jobs come soonest due first, and any other list newest first. */
-export async function searchJobs(
+function selectPage(
   db: Db,
-  search: Search,
-  most = MOST_CANDIDATES
-): Promise<Page<Job>> {
-  const { status, q = '' } = search;
-  const terms = termsIn(q);
-  const limit = status === 'open' ? most.open : most.other;
-  const candidates = await jobsInShortRun(db, runsFor(terms, status), limit);
-  const rows = candidates
-    ? await readCandidates(db, terms, search, candidates)
-    : await readInOrder(db, terms, search);
-  const page = toPage(rows, ({ seq, dueDate }) => `${seq}_${dueDate}`);
-  return { ...page, items: page.items.map(toJob) };
+  table: 'jobs' | 'jobSearch',
+  { status, cursor }: JobFilter
+) {
+  const [seq, dueDate] = cursor?.split('_') ?? [];
+  const jobs = db
+    .selectFrom(table)
+    .select(['seq', 'dueDate'])
+    .where('status', status ? '=' : '!=', status ?? 'deleted')
+    .limit(PAGE_SIZE + 1);
+  if (status === 'open') {
+    const isLater = sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`;
+    return (cursor ? jobs.where(isLater) : jobs)
+      .orderBy('dueDate')
+      .orderBy('seq');
+  }
+  return (cursor ? jobs.where('seq', '<', Number(seq)) : jobs).orderBy(
+    'seq',
+    'desc'
+  );
+}
+
+const selectMatches = (db: Db, { terms }: ParsedQuery, filter: JobFilter) =>
+  selectPage(db, 'jobSearch', filter).where((eb) =>
+    eb.and(
+      terms.map((term) =>
+        eb.or(term.map(({ of, substring }) => eb(of, 'like', `%${substring}%`)))
+      )
+    )
+  );
+
+/** Finds a page of the exact case numbers, and one of the jobs that follow them. */
+async function findPage(db: Db, filter: JobFilter) {
+  const query = parseQuery(filter.q ?? '');
+  if (query.terms.length === 0) {
+    return {
+      exact: [],
+      others: await selectPage(db, 'jobs', filter).execute(),
+    };
+  }
+  const { status, cursor } = filter;
+  const isPastExact = cursor && !cursor.endsWith('_exact');
+  // PostgreSQL refuses an empty list, and no key holds a space.
+  const caseKeys = [...query.caseKeys, ' '];
+  const exact = isPastExact
+    ? []
+    : await selectMatches(db, query, filter)
+        .where('caseKey', 'in', caseKeys)
+        .execute();
+  const others = await selectMatches(
+    db,
+    query,
+    isPastExact ? filter : { status }
+  )
+    .where('caseKey', 'not in', caseKeys)
+    .execute();
+  return { exact, others };
+}
+
+export async function listJobs(db: Db, filter: JobFilter): Promise<Page<Job>> {
+  const { exact, others } = await findPage(db, filter);
+  const { items, nextCursor } = toPage(
+    [...exact, ...others],
+    ({ seq, dueDate }) =>
+      `${seq}_${dueDate}${exact.length >= PAGE_SIZE ? '_exact' : ''}`
+  );
+  if (items.length === 0) return { items: [], nextCursor };
+
+  const seqs = items.map(({ seq }) => seq);
+  const rows = await selectJobs(db)
+    .select('seq')
+    .where('seq', 'in', seqs)
+    .execute();
+  rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
+  return { items: rows.map(({ seq, ...row }) => toJob(row)), nextCursor };
 }

@@ -33,17 +33,3 @@ export async function listAttachments(
     return photoIds.map((photoId) => ({ jobId, photoId }));
   });
 }
-
-/** With no job given, says whether the user ever had any. */
-export async function wasEverAssigned(db: Db, userId: string, jobId?: string) {
-  const assignment = await db
-    .selectFrom('assignments')
-    .select('jobId')
-    .where((eb) => eb.and({ userId, jobId }))
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(assignment);
-}
-
-export const findJobRow = (db: Db, id: string) =>
-  db.selectFrom('jobs').select('id').where('id', '=', id).executeTakeFirst();

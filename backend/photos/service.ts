@@ -3,19 +3,13 @@ import type { Photo, PhotoInput, PhotoReceipt, User } from '@psf/core';
 import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
-import { neverAssigned, requireJobReader } from '../jobs/assigned';
+import { findJobRow, wasEverAssigned } from '../jobs/queries';
+import { neverAssigned, requireJobReader } from '../jobs/service';
 import { photoKey } from '../media';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
 import { requireWholeJpeg, thumbnailOf } from './jpeg';
-import {
-  findJobRow,
-  findPhoto,
-  findPhotos,
-  insertPhoto,
-  listAttachments,
-  wasEverAssigned,
-} from './queries';
+import { findPhoto, findPhotos, insertPhoto, listAttachments } from './queries';
 
 /** A photo that names no job is accepted from anyone who ever had one. */
 async function requireUploader(db: Db, user: User, jobId?: string) {

@@ -36,6 +36,11 @@ export async function listUsers(db: Db) {
   return rows.map(toUser).sort((a, b) => a.name.localeCompare(b.name, 'en'));
 }
 
+export async function findUser(db: Db, id: string) {
+  const row = await selectUsers(db).where('id', '=', id).executeTakeFirst();
+  return row && toUser(row);
+}
+
 export async function findAccountByEmail(db: Db, email: string) {
   const row = await selectUsers(db)
     .where('email', '=', canonicalEmail(email))

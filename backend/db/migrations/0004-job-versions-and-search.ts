@@ -1,9 +1,15 @@
 import { type Kysely, type Migration, sql } from 'kysely';
 
+import { byteOrderedText, required } from './columns';
+
 export const jobVersionsAndSearch: Migration = {
   async up(db: Kysely<unknown>) {
-    await db.schema
-      .alterTable('jobs')
+    const jobs = db.schema.alterTable('jobs');
+    await db.schema.dropTable('jobKeys').execute();
+    await jobs.dropColumn('searchText').execute();
+    await jobs.dropColumn('revision').execute();
+
+    await jobs
       .addColumn('version', 'integer', (column) =>
         column.notNull().defaultTo(1)
       )
@@ -12,5 +18,23 @@ export const jobVersionsAndSearch: Migration = {
     // so the backend's copy must start above that.
     await sql`update jobs set version = "attemptCount" + 1
       where "attemptCount" > 0`.execute(db);
+
+    // The backend fills this table when it starts.
+    const text = byteOrderedText(db);
+    await db.schema
+      .createTable('jobSearch')
+      .addColumn('seq', 'integer', (column) => column.primaryKey())
+      .addColumn('status', text, required)
+      .addColumn('dueDate', text, required)
+      .addColumn('words', text, required)
+      .addColumn('phrases', text, required)
+      .addColumn('casePhrases', text, required)
+      .addColumn('caseKey', text, required)
+      .execute();
+    await db.schema
+      .createIndex('jobSearchByCase')
+      .on('jobSearch')
+      .column('caseKey')
+      .execute();
   },
 };

@@ -1,0 +1,58 @@
+import type { Address, JobInput, Pin } from '@psf/core';
+
+import type { Db } from '../db';
+import { canonicalCounty, canonicalState } from '../geocoding';
+import { invalid } from '../http/errors';
+import { collapseSpaces } from '../http/validation';
+import { requirePin, sameAddress } from '../places/pins';
+
+const collapseSpacesInFields = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? collapseSpaces(value) : value,
+    ])
+  ) as Fields;
+
+/**
+ * What a coordinator typed, in the one spelling that phones compare. An optional
+ * field that was left out stays out, so that an edit keeps its stored value. The
+ * exception is `instructions`, which callers may clear by leaving it out.
+ */
+export function jobFields({ id, lat, lon, updatedAt, ...typed }: JobInput) {
+  const state = canonicalState(typed.state);
+  return {
+    ...collapseSpacesInFields(typed),
+    documents: typed.documents.map(collapseSpaces),
+    instructions: typed.instructions?.trim() ?? '',
+    state,
+    county: canonicalCounty(state, typed.county),
+    postcode: typed.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),
+  };
+}
+
+/**
+ * Coordinates make a manual pin, unless they only repeat a geocoded one. Nulls
+ * ask for geocoding. Otherwise the pin stays for as long as the address does.
+ */
+export async function choosePin(
+  db: Db,
+  { lat, lon }: JobInput,
+  address: Address,
+  stored?: Address & Pin
+): Promise<Pin> {
+  if (lat != null || lon != null) {
+    if (lat == null) throw invalid({ lat: 'Required with a longitude' });
+    if (lon == null) throw invalid({ lon: 'Required with a latitude' });
+    if (lat === 0 && lon === 0) throw invalid({ lat: '0,0 is not an address' });
+    const repeatsGeocodedPin =
+      stored?.lat === lat &&
+      stored.lon === lon &&
+      stored.pinSource !== 'manual';
+    if (!repeatsGeocodedPin) return { lat, lon, pinSource: 'manual' };
+  }
+  if (stored && lat !== null && sameAddress(stored, address)) {
+    return { lat: stored.lat, lon: stored.lon, pinSource: stored.pinSource };
+  }
+  return requirePin(db, address);
+}

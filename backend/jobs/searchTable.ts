@@ -1,0 +1,57 @@
+// Writes the jobSearch table, which holds nothing that the jobs do not.
+import { searchTextsOf } from '@psf/core';
+
+import type { Db } from '../db';
+import { inChunks } from '../db/chunks';
+
+const JOBS_PER_INSERT = 500;
+
+async function insertSearchRows(db: Db, jobs: { seq: number }[]) {
+  const seqs = jobs.map(({ seq }) => seq);
+  for (const chunk of inChunks(seqs, JOBS_PER_INSERT)) {
+    const rows = await db
+      .selectFrom('jobs')
+      .innerJoin('clients', 'clients.id', 'clientId')
+      .selectAll('jobs')
+      .select('clients.name as clientName')
+      .where('seq', 'in', chunk)
+      .orderBy('seq')
+      .execute();
+    await db
+      .insertInto('jobSearch')
+      .values(
+        rows.map((job) => ({
+          seq: job.seq,
+          status: job.status,
+          dueDate: job.dueDate,
+          ...searchTextsOf(job),
+        }))
+      )
+      // Another process may have written a row meanwhile, which is no older.
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+/** Adds the rows that a migration left out. If stopped, it resumes next time. */
+export async function fillSearchTable(db: Db) {
+  const missing = await db
+    .selectFrom('jobs')
+    .leftJoin('jobSearch', 'jobSearch.seq', 'jobs.seq')
+    .select('jobs.seq')
+    .where('jobSearch.seq', 'is', null)
+    .orderBy('jobs.seq')
+    .execute();
+  await insertSearchRows(db, missing);
+}
+
+/** Rewrites the rows of a job, or of a client's jobs, which `trx` has locked. */
+export async function refreshSearchRows(
+  trx: Db,
+  column: 'jobs.id' | 'jobs.clientId',
+  id: string
+) {
+  const jobs = trx.selectFrom('jobs').select('seq').where(column, '=', id);
+  await trx.deleteFrom('jobSearch').where('seq', 'in', jobs).execute();
+  await insertSearchRows(trx, await jobs.execute());
+}
