@@ -11,7 +11,7 @@ const VIEWS = [...SCREENS, '@/components/**', '@/contexts/**', '@/hooks/**'];
 const HOOKS = [...VIEWS, '@/lib/hooks/**'];
 
 /** Imports run one way; docs/architecture.md draws the order. */
-const layer = (files, group) => ({
+const layer = (files, group, tooFarUp = ['../../**']) => ({
   files,
   ignores: TESTS,
   rules: {
@@ -21,7 +21,7 @@ const layer = (files, group) => ({
         patterns: [
           { group, message: 'This layer sits below that one.' },
           {
-            group: ['../../**', '**/testing/**'],
+            group: [...tooFarUp, '**/testing/**'],
             message: 'Use @/ or @psf/core, and no test support.',
           },
         ],
@@ -75,7 +75,11 @@ module.exports = defineConfig([
     },
   },
   layer(['core/**'], [...REACT, 'node:*', 'expo*', '@/**']),
-  layer(['backend/**'], [...REACT, 'expo*', '@/**']),
+  layer(
+    ['backend/**'],
+    [...REACT, 'expo*', '@/**'],
+    ['../**/core', '../**/mobile']
+  ),
   layer(['mobile/{components,contexts,hooks}/**'], SCREENS),
   layer(['mobile/components/ui/**'], [...SCREENS, '@psf/core', '@/lib/**']),
   layer(['mobile/lib/hooks/**'], [...SCREENS, '@/components/**']),

@@ -9,6 +9,7 @@ import { ANYONE, guardRoutes } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import type { Config } from './config';
+import { geocodingRoutes } from './geocoding/routes';
 import { sendError } from './http/errorHandler';
 import { notFound } from './http/errors';
 import { setUpJsonApi } from './http/jsonApi';
@@ -16,7 +17,6 @@ import { logRequest, loggerOptions } from './http/logging';
 import { webBuild } from './http/webBuild';
 import { jobRoutes } from './jobs/routes';
 import { photoRoutes } from './photos/routes';
-import { placeRoutes } from './places/routes';
 import { ruleRoutes } from './rules/routes';
 import type { Stores } from './stores';
 import { userRoutes } from './users/routes';
@@ -29,7 +29,7 @@ const RESOURCES = [
   userRoutes,
   clientRoutes,
   ruleRoutes,
-  placeRoutes,
+  geocodingRoutes,
   jobRoutes,
   attemptRoutes,
   photoRoutes,

@@ -9,8 +9,8 @@ import {
 } from '@psf/core';
 
 import type { JobsTable } from '../db/tables';
+import { sameAddress, sameWords } from '../geocoding';
 import { isJsonObject } from '../http/validation';
-import { sameAddress, sameWords } from '../places/pins';
 
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 

@@ -1,13 +1,13 @@
 import type { Command } from 'commander';
 
+import type { Db } from '../db';
 import {
+  deleteRetiredSources,
   describeSkips,
   importAddresses,
   listSources,
   retireSource,
-  sweepSources,
-} from '../addresses';
-import type { Db } from '../db';
+} from '../geocoding/import/service';
 import { withDatabase } from './withDatabase';
 
 const grouped = (count: number) => count.toLocaleString('en-US');
@@ -37,7 +37,7 @@ async function remove(db: Db, name: string) {
   if (!(await retireSource(db, name))) {
     throw new Error(`No import is named ${name}. See psf addresses list.`);
   }
-  await sweepSources(db);
+  await deleteRetiredSources(db);
   console.log(`Removed ${name}. Jobs keep the pins that they have.`);
 }
 

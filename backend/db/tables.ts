@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 
 import type { Job, JobStatus, Role, SearchTexts } from '@psf/core';
 
-import type { GeocodingTables } from '../geocoding/tables';
+import type { AddressTables } from './addressTables';
 
 // Columns are text, integer or double precision, which both databases return
 // alike. Times that are only compared are milliseconds since 1970.
@@ -90,7 +90,7 @@ export interface PhotosTable {
   sha256: string;
 }
 
-export interface Tables extends GeocodingTables {
+export interface Tables extends AddressTables {
   users: UsersTable;
   sessions: SessionsTable;
   clients: ClientsTable;

@@ -1,3 +1,4 @@
-export { canonicalCounty, countiesOf } from './counties';
-export { findPin } from './findPin';
-export { canonicalState } from './states';
+export { canonicalCounty, countiesOf } from './regions/counties';
+export { canonicalState } from './regions/states';
+export { sameAddress, sameWords } from './sameAddress';
+export { requirePin } from './service';

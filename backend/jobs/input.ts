@@ -1,10 +1,14 @@
 import type { Address, JobInput, Pin } from '@psf/core';
 
 import type { Db } from '../db';
-import { canonicalCounty, canonicalState } from '../geocoding';
+import {
+  canonicalCounty,
+  canonicalState,
+  requirePin,
+  sameAddress,
+} from '../geocoding';
 import { invalid } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
-import { requirePin, sameAddress } from '../places/pins';
 
 const collapseSpacesInFields = <Fields extends object>(fields: Fields) =>
   Object.fromEntries(

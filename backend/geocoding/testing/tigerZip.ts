@@ -1,6 +1,6 @@
 import { zipSync } from 'fflate';
 
-export interface Stretch {
+export interface Segment {
   path: [number, number][];
   fields: Record<string, string>;
 }
@@ -10,11 +10,11 @@ export const ADDRFEAT_COLUMNS =
 const CELL_BYTES = 40;
 const POLYLINE = 3;
 
-function shp(stretches: Stretch[]) {
+function shp(segments: Segment[]) {
   const header = Buffer.alloc(100);
   header.writeInt32BE(9994, 0);
   header.writeInt32LE(POLYLINE, 32);
-  const records = stretches.map(({ path }, at) => {
+  const records = segments.map(({ path }, at) => {
     const record = Buffer.alloc(56 + 16 * path.length);
     record.writeInt32BE(at + 1, 0);
     record.writeInt32BE((record.length - 8) / 2, 4);
@@ -27,9 +27,9 @@ function shp(stretches: Stretch[]) {
   return Buffer.concat([header, ...records]);
 }
 
-function dbf(stretches: Stretch[], columns: string[]) {
+function dbf(segments: Segment[], columns: string[]) {
   const header = Buffer.alloc(33 + 32 * columns.length);
-  header.writeUInt32LE(stretches.length, 4);
+  header.writeUInt32LE(segments.length, 4);
   header.writeUInt16LE(header.length, 8);
   header.writeUInt16LE(1 + CELL_BYTES * columns.length, 10);
   columns.forEach((name, at) => {
@@ -38,7 +38,7 @@ function dbf(stretches: Stretch[], columns: string[]) {
     header[48 + 32 * at] = CELL_BYTES;
   });
   header[header.length - 1] = 0x0d;
-  const records = stretches.map(({ fields }) => {
+  const records = segments.map(({ fields }) => {
     const record = Buffer.alloc(1 + CELL_BYTES * columns.length, ' ');
     columns.forEach((name, at) =>
       record.write(fields[name] ?? '', 1 + CELL_BYTES * at)
@@ -50,14 +50,14 @@ function dbf(stretches: Stretch[], columns: string[]) {
 
 /** A zip laid out as the Census publishes one, but not compressed. */
 export const tigerZip = (
-  stretches: Stretch[],
+  segments: Segment[],
   { name = 'tl_2024_48201_addrfeat', columns = ADDRFEAT_COLUMNS } = {}
 ) =>
   Buffer.from(
     zipSync(
       {
-        [`${name}.shp`]: shp(stretches),
-        [`${name}.dbf`]: dbf(stretches, columns),
+        [`${name}.shp`]: shp(segments),
+        [`${name}.dbf`]: dbf(segments, columns),
       },
       { level: 0 }
     )

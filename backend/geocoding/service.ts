@@ -8,8 +8,15 @@ import {
 
 import type { Db } from '../db';
 import { invalid } from '../http/errors';
-import { interpolate } from './interpolation';
-import { canonicalState } from './states';
+import {
+  type SearchArea,
+  listPoints,
+  listRanges,
+  listStreets,
+} from './queries';
+import { canonicalState } from './regions/states';
+import { findZipCentre, isFarFromTown } from './regions/zipCentres';
+import { interpolate } from './streets/interpolation';
 import {
   type House,
   type Street,
@@ -18,61 +25,26 @@ import {
   readStreet,
   splitAddressLine,
   streetKey,
-} from './streetAddress';
-import { STREET_TYPES } from './streetWords';
-import { findZipCentre, isFarFromTown } from './zipCentres';
+} from './streets/streetAddress';
+import { STREET_TYPES } from './streets/streetWords';
 
 /** Matches further than this from their middle are not one property. */
 const SAME_PROPERTY_M = 150;
-/** Tells a town from others of its name, for rows that have no ZIP code. */
+/** A point with no ZIP code must be this near, since towns can share a name. */
 const SAME_TOWN_M = 30_000;
 
-interface Area {
-  /** The state, and the empty string too if the ZIP code vouches for it. */
-  states: string[];
-  postcode: string;
-  city: string;
-  centre: Point | null;
-}
-
-const liveSources = (db: Db) =>
-  db.selectFrom('addressSources').select('id').where('status', '=', 'live');
-
-const pointsIn = (db: Db, { states, postcode, city, centre }: Area) =>
-  db
-    .selectFrom('addressPoints')
-    .where('sourceId', 'in', liveSources(db))
-    .where('state', 'in', states)
-    .where((row) =>
-      row.or([
-        row('postcode', '=', postcode),
-        ...(centre ? [row.and({ postcode: '', city })] : []),
-      ])
-    );
-
-const rangesIn = (db: Db, { states, postcode }: Area) =>
-  db
-    .selectFrom('addressRanges')
-    .where('sourceId', 'in', liveSources(db))
-    .where('state', 'in', states)
-    .where('postcode', '=', postcode);
-
 /** `Gasmer` means Gasmer Drive only where there is no Gasmer Court as well. */
-async function settleStreet(db: Db, area: Area, street: Street) {
+async function resolveStreetKey(db: Db, area: SearchArea, street: Street) {
   if (street.type) return streetKey(street);
   const keys = [undefined, ...STREET_TYPES].map((type) =>
     streetKey({ ...street, type })
   );
-  const [only, another] = await pointsIn(db, area)
-    .select('street')
-    .where('street', 'in', keys)
-    .union(rangesIn(db, area).select('street').where('street', 'in', keys))
-    .execute();
+  const [only, another] = await listStreets(db, area, keys);
   return another ? undefined : only?.street;
 }
 
 /** The middle of the places, unless there are none or they disagree. */
-function agreedPlace(places: Point[]): Point | null {
+function centreOfCluster(places: Point[]): Point | null {
   const mean = (axis: keyof Point) =>
     Number(
       (places.reduce((sum, at) => sum + at[axis], 0) / places.length).toFixed(6)
@@ -84,15 +56,16 @@ function agreedPlace(places: Point[]): Point | null {
   return places.length > 0 && agree ? middle : null;
 }
 
-async function findPoints(db: Db, area: Area, street: string, house: House) {
+async function findPoints(
+  db: Db,
+  area: SearchArea,
+  street: string,
+  house: House
+) {
   const exact = houseKey(house);
   // 4301-B is more often a suite of 4301 than a house with its own point.
   const unlettered = houseKey({ ...house, suffix: '' });
-  const rows = await pointsIn(db, area)
-    .select(['house', 'postcode', 'lat', 'lon'])
-    .where('street', '=', street)
-    .where('house', 'in', [exact, unlettered])
-    .execute();
+  const rows = await listPoints(db, area, street, [exact, unlettered]);
   const near = rows.filter(
     (row) =>
       row.postcode ||
@@ -102,38 +75,31 @@ async function findPoints(db: Db, area: Area, street: string, house: House) {
   return own.length > 0 ? own : near;
 }
 
-async function findOnRanges(db: Db, area: Area, street: string, house: House) {
-  const { prefix, number } = house;
-  const ranges = await rangesIn(db, area)
-    .selectAll()
-    .where('street', '=', street)
-    .where('housePrefix', '=', prefix)
-    .where('parity', 'in', ['both', number % 2 ? 'odd' : 'even'])
-    .where((row) =>
-      row.or([
-        row('firstHouse', '<=', number).and('lastHouse', '>=', number),
-        row('lastHouse', '<=', number).and('firstHouse', '>=', number),
-      ])
-    )
-    .execute();
-  return ranges.flatMap((range) => interpolate(range, number) ?? []);
+async function findOnRanges(
+  db: Db,
+  area: SearchArea,
+  street: string,
+  house: House
+) {
+  const ranges = await listRanges(db, area, street, house);
+  return ranges.flatMap((range) => interpolate(range, house.number) ?? []);
 }
 
-async function findImported(
+async function findImportedPin(
   db: Db,
-  area: Area,
+  area: SearchArea,
   line: string
 ): Promise<Pin | null> {
   const parts = splitAddressLine(line);
   const house = parts && readHouse(parts.house);
   const typedStreet = parts && readStreet(parts.street);
-  const street = typedStreet && (await settleStreet(db, area, typedStreet));
+  const street = typedStreet && (await resolveStreetKey(db, area, typedStreet));
   if (!house || !street) return null;
 
   const points = await findPoints(db, area, street, house);
-  const point = agreedPlace(points);
+  const point = centreOfCluster(points);
   if (point) return { ...point, pinSource: 'point' };
-  const along = agreedPlace(await findOnRanges(db, area, street, house));
+  const along = centreOfCluster(await findOnRanges(db, area, street, house));
   return along && { ...along, pinSource: 'range' };
 }
 
@@ -149,7 +115,7 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
     city: normalizedKey(address.city),
     centre,
   };
-  const imported = await findImported(db, area, address.addressLine);
+  const imported = await findImportedPin(db, area, address.addressLine);
   if (imported || !zip || !centre) return imported;
   if (isFarFromTown(zip, address.city)) {
     throw invalid({
@@ -157,4 +123,13 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
     });
   }
   return { ...centre, pinSource: 'zip' };
+}
+
+export async function requirePin(db: Db, address: Address): Promise<Pin> {
+  const pin = await findPin(db, address);
+  if (pin) return pin;
+  throw invalid({
+    postcode:
+      'No location is known for this ZIP code in this state. Check both, or give coordinates.',
+  });
 }

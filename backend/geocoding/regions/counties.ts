@@ -1,6 +1,6 @@
 import { stateName } from '@psf/core';
 
-import { invalid } from '../http/errors';
+import { invalid } from '../../http/errors';
 import { type County, countiesIn } from './countyAtlas';
 import { placeWords } from './placeWords';
 import { listChoices, suggest } from './suggestions';
@@ -11,18 +11,18 @@ const KIND_FIRST = new RegExp(`^(?:the )?(${KIND}) (?:of|de) (.+)`);
 const KIND_LAST = new RegExp(`^(.+?) (${KIND})$`);
 
 /** Words in one spelling, with `County of Harris` turned round. */
-const plainWords = (text: string) =>
+const canonicalWords = (text: string) =>
   placeWords(text).join(' ').replace(KIND_FIRST, '$2 $1');
 
 /** Without spaces, since `De Kalb` and `DeKalb` are one county. */
-const squeeze = (words: string) => words.replaceAll(' ', '');
-const keyOf = (name: string) => squeeze(plainWords(name));
+const withoutSpaces = (words: string) => words.replaceAll(' ', '');
+const keyOf = (name: string) => withoutSpaces(canonicalWords(name));
 
-/** The counties that fit the strictest reading that any fits. */
+/** Tries ever looser matches, and gives the counties of the first that finds any. */
 function candidatesFor(words: string, counties: County[]) {
-  const key = squeeze(words);
-  const bareKey = squeeze(words.replace(KIND_LAST, '$1'));
-  const readings: ((county: County) => boolean)[] = [
+  const key = withoutSpaces(words);
+  const bareKey = withoutSpaces(words.replace(KIND_LAST, '$1'));
+  const matchers: ((county: County) => boolean)[] = [
     ({ name }) => keyOf(name) === key,
     ({ shortName }) => keyOf(shortName) === key,
     // `Orleans County` can only be the parish. But a city is often outside
@@ -31,7 +31,7 @@ function candidatesFor(words: string, counties: County[]) {
       !words.endsWith(' city') &&
       [shortName, ...formerNames].some((name) => keyOf(name) === bareKey),
   ];
-  return readings.map((fits) => counties.filter(fits)).find((c) => c.length);
+  return matchers.map((fits) => counties.filter(fits)).find((c) => c.length);
 }
 
 const sortedNames = (counties: County[]) =>
@@ -47,9 +47,9 @@ export function canonicalCounty(stateCode: string, text: string): string {
   if (counties.some(({ name }) => name === text)) return text;
 
   const state = stateName(stateCode);
-  const words = plainWords(text);
+  const words = canonicalWords(text);
   const withoutState = words.replace(
-    new RegExp(` (${plainWords(stateCode)}|${plainWords(state)})$`),
+    new RegExp(` (${canonicalWords(stateCode)}|${canonicalWords(state)})$`),
     ''
   );
   const names = sortedNames(
@@ -63,7 +63,7 @@ export function canonicalCounty(stateCode: string, text: string): string {
   const advice = only
     ? `Choose ${listChoices(names)}.`
     : (suggest(
-        squeeze(withoutState.replace(KIND_LAST, '$1')),
+        withoutSpaces(withoutState.replace(KIND_LAST, '$1')),
         counties.map(({ name, shortName }) => ({ name, key: keyOf(shortName) }))
       ) ?? 'Choose one from the list.');
   const problem = only ? 'fits more than one county' : 'is not a county';

@@ -4,8 +4,8 @@ import { basename, extname, join } from 'node:path';
 
 import { isInUnitedStates } from '@psf/core';
 
-import { stateOfFips } from '../geocoding/countyAtlas';
-import { readHouse, readStreet, streetKey } from '../geocoding/streetAddress';
+import { stateOfFips } from '../regions/countyAtlas';
+import { readHouse, readStreet, streetKey } from '../streets/streetAddress';
 import { type AddressFile, type RangeEntry, readPostcode } from './addressFile';
 import { unzipParts } from './unzip';
 
@@ -13,7 +13,14 @@ type Fields = Record<string, unknown>;
 
 const SIDES = { L: 'left', R: 'right' } as const;
 const PARITIES = { O: 'odd', E: 'even', B: 'both' } as const;
-const NEEDED = ['FULLNAME', 'LFROMHN', 'LTOHN', 'RFROMHN', 'RTOHN', 'ZIPL'];
+const REQUIRED_COLUMNS = [
+  'FULLNAME',
+  'LFROMHN',
+  'LTOHN',
+  'RFROMHN',
+  'RTOHN',
+  'ZIPL',
+];
 
 /** One side of a record as a range, or the reason why it cannot be one. */
 function toRange(
@@ -36,7 +43,7 @@ function toRange(
   if (!isInUnitedStates({ lat, lon })) return 'no line in the United States';
 
   const letter = text(`PARITY${side}`);
-  const ends = first.number % 2 ? 'odd' : 'even';
+  const parityOfFirst = first.number % 2 ? 'odd' : 'even';
   return {
     street: streetKey(street),
     state,
@@ -44,7 +51,8 @@ function toRange(
     housePrefix: first.prefix,
     firstHouse: first.number,
     lastHouse: last.number,
-    parity: letter in PARITIES ? PARITIES[letter as 'O' | 'E' | 'B'] : ends,
+    parity:
+      letter in PARITIES ? PARITIES[letter as 'O' | 'E' | 'B'] : parityOfFirst,
     side: SIDES[side],
     path: JSON.stringify(path),
   };
@@ -63,7 +71,7 @@ async function* readRanges(folder: string, state: string) {
       }
       if (row.done) return;
       const fields: Fields = row.value ?? {};
-      const missing = NEEDED.find((name) => !(name in fields));
+      const missing = REQUIRED_COLUMNS.find((name) => !(name in fields));
       if (missing) {
         throw new Error(
           `it has no ${missing} column. Give the Census ADDRFEAT file, named like tl_2024_48201_addrfeat.zip.`

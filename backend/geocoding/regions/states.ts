@@ -1,6 +1,6 @@
 import { STATE_NAMES, normalizedKey } from '@psf/core';
 
-import { invalid } from '../http/errors';
+import { invalid } from '../../http/errors';
 import { suggest } from './suggestions';
 
 const STATES = Object.entries(STATE_NAMES).map(([code, name]) => ({

@@ -1,27 +1,27 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
-import type { Db } from '../db';
-import { inChunks } from '../db/chunks';
-import { isPostgres } from '../db/portable';
+import type { Db } from '../../db';
+import { inChunks } from '../../db/chunks';
+import { isPostgres } from '../../db/portable';
 import type { PointEntry, RangeEntry } from './addressFile';
 
-// Rows are written and removed in many short transactions, unseen by lookups.
-// One more, which touches no row of addresses, swaps the new for the old.
+// Addresses are written and deleted in many short transactions, while their
+// source is not live. One small transaction swaps the new source for the old.
 
 const ROWS_PER_WRITE = 2000;
 const ABANDONED_AFTER_MS = 10 * 60 * 1000;
 
-/** SQLite has one writer and no queue, so a backend needs gaps to write in. */
-async function takingTurns<Result>(write: () => Promise<Result>) {
+/** SQLite allows one writer at a time, so the pauses let a running backend write. */
+async function writeThenPause<Result>(write: () => Promise<Result>) {
   const start = performance.now();
   const result = await write();
   await pause((performance.now() - start) / 2);
   return result;
 }
 
-/** Fails if another import has meanwhile swept this one away as dead. */
-async function updateLoading(
+/** Fails if another import took this one for abandoned, and deleted it. */
+async function updateLoadingSource(
   db: Db,
   id: string,
   change: { name?: string; status?: 'live' } = {}
@@ -35,8 +35,8 @@ async function updateLoading(
   if (!numUpdatedRows) throw new Error('the import stood still for too long.');
 }
 
-export async function beginSource(db: Db) {
-  // Short, because every row and index entry repeats it.
+export async function insertLoadingSource(db: Db) {
+  // The id is short, because every row and index entry repeats it.
   const id = randomBytes(6).toString('base64url');
   const touchedAt = new Date().toISOString();
   await db
@@ -46,7 +46,7 @@ export async function beginSource(db: Db) {
   return id;
 }
 
-export async function addEntries(
+export async function insertEntries(
   db: Db,
   sourceId: string,
   entries: (PointEntry | RangeEntry)[]
@@ -62,12 +62,12 @@ export async function addEntries(
         ? db.insertInto('addressPoints').values(points)
         : db.insertInto('addressRanges').values(ranges)
     ).compile();
-    await takingTurns(() => db.executeQuery(insert));
+    await writeThenPause(() => db.executeQuery(insert));
   }
 }
 
 /** Shows that these are still being loaded. */
-export async function keepSources(db: Db, ids: string[]) {
+export async function touchSources(db: Db, ids: string[]) {
   await db
     .updateTable('addressSources')
     .set({ touchedAt: new Date().toISOString() })
@@ -75,27 +75,27 @@ export async function keepSources(db: Db, ids: string[]) {
     .execute();
 }
 
-const retiring = (db: Db) =>
+const retireSources = (db: Db) =>
   db.updateTable('addressSources').set({ status: 'retired' });
 
 /** Takes a source out of use, and tells whether there was one. */
 export async function retireSource(db: Db, name: string) {
-  const { numUpdatedRows } = await retiring(db)
+  const { numUpdatedRows } = await retireSources(db)
     .where('name', '=', name)
     .where('status', '=', 'live')
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
 
-export async function abandonSources(db: Db, ids: string[]) {
-  await retiring(db)
+export async function retireLoadingSources(db: Db, ids: string[]) {
+  await retireSources(db)
     .where('id', 'in', ids)
     .where('status', '=', 'loading')
     .execute();
 }
 
 /** Puts them all in use at once, and returns the names that were replaced. */
-export const publishSources = (
+export const activateSources = (
   db: Db,
   loaded: { id: string; name: string }[]
 ) =>
@@ -103,7 +103,7 @@ export const publishSources = (
     const replaced: string[] = [];
     for (const { id, name } of loaded) {
       if (await retireSource(trx, name)) replaced.push(name);
-      await updateLoading(trx, id, { name, status: 'live' });
+      await updateLoadingSource(trx, id, { name, status: 'live' });
     }
     return replaced;
   });
@@ -116,7 +116,7 @@ export const listSources = (db: Db) =>
     .orderBy('name')
     .execute();
 
-async function eraseSource(db: Db, id: string) {
+async function deleteSource(db: Db, id: string) {
   for (const table of ['addressPoints', 'addressRanges'] as const) {
     const someStreets = db
       .selectFrom(table)
@@ -129,16 +129,16 @@ async function eraseSource(db: Db, id: string) {
     const erase = isPostgres(db) ? all : all.where('street', 'in', someStreets);
     let erased;
     do {
-      erased = await takingTurns(() => erase.executeTakeFirstOrThrow());
+      erased = await writeThenPause(() => erase.executeTakeFirstOrThrow());
     } while (erased.numDeletedRows > 0);
   }
   await db.deleteFrom('addressSources').where('id', '=', id).execute();
 }
 
-/** Erases what was replaced or refused, and what a killed import left. */
-export async function sweepSources(db: Db) {
+/** Deletes the sources that were replaced, refused, or left by a killed import. */
+export async function deleteRetiredSources(db: Db) {
   const cutOff = new Date(Date.now() - ABANDONED_AFTER_MS).toISOString();
-  await retiring(db)
+  await retireSources(db)
     .where('status', '=', 'loading')
     .where('touchedAt', '<', cutOff)
     .execute();
@@ -147,5 +147,5 @@ export async function sweepSources(db: Db) {
     .select('id')
     .where('status', '=', 'retired')
     .execute();
-  for (const { id } of retired) await eraseSource(db, id);
+  for (const { id } of retired) await deleteSource(db, id);
 }

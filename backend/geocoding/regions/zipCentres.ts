@@ -11,15 +11,15 @@ export interface ZipCentre extends Point {
   town: string;
 }
 
-/** Well past the reach of one ZIP code, in all but the emptiest country. */
+/** This is wider than almost any ZIP code. */
 const ANOTHER_TOWN_M = 80_000;
 
 /** A smaller town may have a namesake, as Brentwood has in Los Angeles. */
-const CITY_FROM_ZIP_CODES = 3;
+const MIN_ZIP_CODES_OF_A_CITY = 3;
 
 let file: Buffer | undefined;
 
-/** A row for each ZIP code, written by the build and searched as it stands. */
+/** The build writes a row for each ZIP code. It is searched as bytes, to save memory. */
 const zipTable = () =>
   (file ??= readFileSync(
     createRequire(import.meta.url).resolve('#zip-centres')
@@ -69,7 +69,7 @@ export function isFarFromTown(zip: ZipCentre, town: string) {
   if (key === townKey(zip.town)) return false;
   const centres = townsByState.memo(zip.state).get(key) ?? [];
   return (
-    centres.length >= CITY_FROM_ZIP_CODES &&
+    centres.length >= MIN_ZIP_CODES_OF_A_CITY &&
     centres.every((centre) => distanceBetween(centre, zip) > ANOTHER_TOWN_M)
   );
 }

@@ -43,7 +43,7 @@ const ROAD_NUMBER_SIGN =
   /\b(hwy|highway|rte|route|(?:county|co|state) (?:rd|road)) (?:#|no )/;
 
 /** Lower case, one space between words, and `N.W.` as `nw`. */
-const tidy = (text: string) =>
+const normalize = (text: string) =>
   text
     .toLowerCase()
     .replaceAll('½', ' 1/2')
@@ -57,7 +57,7 @@ const tidy = (text: string) =>
 
 export function readHouse(text: string): House | null {
   const [, prefix = '', digits, letter, half] =
-    ONLY_HOUSE.exec(tidy(text)) ?? [];
+    ONLY_HOUSE.exec(normalize(text)) ?? [];
   if (!digits) return null;
   return {
     prefix: prefix.replace(' ', ''),
@@ -70,7 +70,7 @@ export const houseKey = ({ prefix, number, suffix }: House) =>
   `${prefix}${number}${suffix}`;
 
 /** `E St` and `East St` are two streets, named for a letter and a word. */
-const holdsName = (words: string[]) =>
+const hasStreetName = (words: string[]) =>
   words.length > 1 ||
   words.some(
     (word) => THROUGH_ROADS.includes(word) || !STREET_TYPES.includes(word)
@@ -85,7 +85,7 @@ function takeDirection(words: string[], end: 'start' | 'end') {
       .map((word) => DIRECTIONS.get(word) ?? '?');
     const direction = letters.join('');
     const rest = words.toSpliced(at, count);
-    if (DIRECTIONS.has(direction) && holdsName(rest)) {
+    if (DIRECTIONS.has(direction) && hasStreetName(rest)) {
       return { direction, rest };
     }
   }
@@ -93,7 +93,7 @@ function takeDirection(words: string[], end: 'start' | 'end') {
 }
 
 export function readStreet(text: string): Street | null {
-  const short = normalizedWords(tidy(text).replaceAll('&', ' and '))
+  const short = normalizedWords(normalize(text).replaceAll('&', ' and '))
     .map((word) => word.replace(/^0*(\d+)(st|nd|rd|th)$/, '$1'))
     .map((word) => SHORT_SPELLINGS.get(word) ?? word)
     .join(' ');
@@ -118,9 +118,9 @@ export function readStreet(text: string): Street | null {
 export const streetKey = ({ before, name, type, after }: Street) =>
   [before, name, type, after].filter(Boolean).join(' ');
 
-/** Splits a line as people type it, less any unit, firm or town. */
+/** Splits a typed line into house and street, dropping any unit, firm or town. */
 export function splitAddressLine(line: string) {
-  const parts = line.split(/[,;\n()]/).map(tidy);
+  const parts = line.split(/[,;\n()]/).map(normalize);
   const found = parts.flatMap((part, at) => {
     const next = parts[at + 1] ?? '';
     // Commas that separate nothing: `100, Main St` and `K St, NW`.

@@ -24,7 +24,7 @@ interface Atlas {
 
 /** The atlas predates Alaska's split of Valdez-Cordova in 2019. */
 const VALDEZ_CORDOVA = '02261';
-const ITS_SUCCESSORS: Area[] = [
+const VALDEZ_CORDOVA_SUCCESSORS: Area[] = [
   { id: '02063', properties: { name: 'Chugach' } },
   { id: '02066', properties: { name: 'Copper River' } },
 ];
@@ -77,7 +77,7 @@ function readAtlas() {
   const { objects } = JSON.parse(readFileSync(path, 'utf8')) as Atlas;
   const areas = objects.counties.geometries
     .filter(({ id }) => id !== VALDEZ_CORDOVA)
-    .concat(ITS_SUCCESSORS);
+    .concat(VALDEZ_CORDOVA_SUCCESSORS);
   return objects.states.geometries.map((state) => ({
     fips: state.id,
     code: findStateCode(state.properties.name),

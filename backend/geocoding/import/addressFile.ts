@@ -1,16 +1,16 @@
-import type { AddressPointRow, AddressRangeRow } from '../geocoding/tables';
+import type { AddressPointRow, AddressRangeRow } from '../../db/addressTables';
 
 export type PointEntry = Omit<AddressPointRow, 'sourceId'>;
 export type RangeEntry = Omit<AddressRangeRow, 'sourceId'>;
 
-/** Published files all hold some rows that name no door. */
+/** A row that is no usable address. Every published file has some. */
 export interface Skip {
   skipped: string;
   /** Such as `line 12`. */
   where: string;
 }
 
-/** Yields a file's rows, then returns the name by which it replaces another. */
+/** Yields a file's rows, then returns its source name, which a later import replaces. */
 export type AddressFile = AsyncGenerator<
   PointEntry | RangeEntry | Skip,
   string

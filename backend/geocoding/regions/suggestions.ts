@@ -1,14 +1,14 @@
 const MAX_SUGGESTIONS = 5;
-const MIN_LIKENESS = 0.5;
+const MIN_SIMILARITY = 0.5;
 
 const letterPairs = (key: string) =>
   new Set(Array.from(`${key}$`, (letter, at) => (key[at - 1] ?? '^') + letter));
 
 /** Dice's coefficient: 1 for the same letter pairs, 0 for none in common. */
-function likeness(one: string, other: string) {
-  const [ours, theirs] = [letterPairs(one), letterPairs(other)];
-  const shared = [...ours].filter((pair) => theirs.has(pair)).length;
-  return (2 * shared) / (ours.size + theirs.size);
+function similarity(one: string, other: string) {
+  const [pairs, otherPairs] = [letterPairs(one), letterPairs(other)];
+  const shared = [...pairs].filter((pair) => otherPairs.has(pair)).length;
+  return (2 * shared) / (pairs.size + otherPairs.size);
 }
 
 export const listChoices = (names: string[]) =>
@@ -22,9 +22,9 @@ export function suggest(
   const close = places
     .map(({ name, key }) => ({
       name,
-      score: typed && key.startsWith(typed) ? 1 : likeness(typed, key),
+      score: typed && key.startsWith(typed) ? 1 : similarity(typed, key),
     }))
-    .filter(({ score }) => score >= MIN_LIKENESS)
+    .filter(({ score }) => score >= MIN_SIMILARITY)
     .sort((one, other) => other.score - one.score)
     .slice(0, MAX_SUGGESTIONS)
     .map(({ name }) => name);

@@ -14,7 +14,7 @@ interface Unzipper {
 }
 
 /** yauzl checks sizes only, and a flipped bit would move a street. */
-const checking = (entry: Entry) =>
+const verifyChecksum = (entry: Entry) =>
   async function* check(chunks: AsyncIterable<Buffer>) {
     let sum = 0;
     for await (const chunk of chunks) {
@@ -37,7 +37,7 @@ export async function unzipParts(path: string, wanted: RegExp, folder: string) {
     names.push(name);
     await pipeline(
       await zip.openReadStreamPromise(entry),
-      checking(entry),
+      verifyChecksum(entry),
       createWriteStream(join(folder, `part${extname(name)}`))
     );
   }

@@ -3,15 +3,16 @@ import { object } from 'yup';
 
 import { filledText, streetAddressSchema } from '@psf/core';
 
-import { canonicalState, countiesOf } from '../geocoding';
 import { singlePage } from '../http/paging';
 import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { requirePin } from './pins';
+import { countiesOf } from './regions/counties';
+import { canonicalState } from './regions/states';
+import { requirePin } from './service';
 
 const countyQuerySchema = object({ state: filledText() });
 
-export async function placeRoutes(app: FastifyInstance, { db }: Stores) {
+export async function geocodingRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/counties', async ({ query }) => {
     const { state } = readInput(countyQuerySchema, query);
     return singlePage(countiesOf(canonicalState(state)));

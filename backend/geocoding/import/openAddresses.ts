@@ -6,15 +6,15 @@ import { pipeline } from 'node:stream';
 
 import { isInUnitedStates, normalizedKey } from '@psf/core';
 
-import { findStateCode } from '../geocoding/states';
+import { findStateCode } from '../regions/states';
+import { findZipCentre } from '../regions/zipCentres';
 import {
   houseKey,
   readHouse,
   readStreet,
   splitAddressLine,
   streetKey,
-} from '../geocoding/streetAddress';
-import { findZipCentre } from '../geocoding/zipCentres';
+} from '../streets/streetAddress';
 import { type AddressFile, type PointEntry, readPostcode } from './addressFile';
 
 /** OpenAddresses' own heading for each column, then what else it is called. */
@@ -29,7 +29,7 @@ const HEADINGS = {
   postcode: ['postcode', 'zip', 'zipcode', 'postalcode'],
 };
 type Column = keyof typeof HEADINGS;
-type Cells = (column: Column) => string;
+type CellReader = (column: Column) => string;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_TO_SEARCH = 20;
@@ -60,15 +60,16 @@ async function findLayout(path: string) {
     for await (const row of rows) {
       line += 1;
       const keys = row.map(normalizedKey);
-      const places = new Map(
+      const columnIndexes = new Map(
         Object.entries(HEADINGS).flatMap(([column, names]) => {
           const name = names.find((heading) => keys.includes(heading));
           return name ? [[column, keys.indexOf(name)]] : [];
         })
       );
-      const has = (...columns: Column[]) => columns.every((c) => places.has(c));
+      const has = (...columns: Column[]) =>
+        columns.every((c) => columnIndexes.has(c));
       if (has('lon', 'lat') && (has('number', 'street') || has('address'))) {
-        return { delimiter, line, places, width: row.length };
+        return { delimiter, line, columnIndexes, width: row.length };
       }
     }
   }
@@ -77,7 +78,7 @@ async function findLayout(path: string) {
   );
 }
 
-function readDegrees(cells: Cells, column: Column, line: number) {
+function readDegrees(cells: CellReader, column: Column, line: number) {
   const text = cells(column).replace('\u2212', '-');
   if (DEGREES.test(text)) return Number(text.replace(',', '.'));
   throw new Error(
@@ -86,7 +87,7 @@ function readDegrees(cells: Cells, column: Column, line: number) {
 }
 
 /** A spreadsheet writes `12,345`, or `12.345` where it has decimal commas. */
-function ungroupedNumber(cells: Cells) {
+function withoutThousandsSeparator(cells: CellReader) {
   const grouped = cells('lat').includes(',')
     ? /^(\d{1,3})\.(\d{3})$/
     : /^(\d{1,3}),(\d{3})(?:\.0+)?$/;
@@ -94,19 +95,19 @@ function ungroupedNumber(cells: Cells) {
 }
 
 // A county's million rows share a few thousand streets and towns.
-const remembered = (read: (text: string) => string) => {
+const memoized = (read: (text: string) => string) => {
   const known = new LRUCache<string, string>({ max: 50_000, memoMethod: read });
   return (text: string) => known.memo(text);
 };
-const toStreet = remembered((text) => {
+const toStreet = memoized((text) => {
   const street = readStreet(text);
   return street ? streetKey(street) : '';
 });
-const toCity = remembered(normalizedKey);
-const toState = remembered((text) => findStateCode(text) ?? '');
+const toCity = memoized(normalizedKey);
+const toState = memoized((text) => findStateCode(text) ?? '');
 
 /** The row as a point, or the reason why it cannot be one. */
-function toPoint(cells: Cells, line: number): PointEntry | string {
+function toPoint(cells: CellReader, line: number): PointEntry | string {
   if (!cells('lat') || !cells('lon')) return 'no coordinates';
   const lon = readDegrees(cells, 'lon', line);
   const lat = readDegrees(cells, 'lat', line);
@@ -116,7 +117,7 @@ function toPoint(cells: Cells, line: number): PointEntry | string {
       : 'coordinates outside the United States';
   }
   const parts = cells('number')
-    ? { house: ungroupedNumber(cells), street: cells('street') }
+    ? { house: withoutThousandsSeparator(cells), street: cells('street') }
     : splitAddressLine(cells('address'));
   const house = parts && readHouse(parts.house);
   const street = parts && toStreet(parts.street);
@@ -131,7 +132,8 @@ function toPoint(cells: Cells, line: number): PointEntry | string {
 
 /** Reads address points from a CSV file in OpenAddresses' columns. */
 export async function* readOpenAddresses(path: string): AddressFile {
-  const { delimiter, places, width, ...headings } = await findLayout(path);
+  const { delimiter, columnIndexes, width, ...headings } =
+    await findLayout(path);
   let line = 0;
   let state: string | undefined;
   const short = { count: 0, isLast: false };
@@ -148,7 +150,7 @@ export async function* readOpenAddresses(path: string): AddressFile {
     if (short.isLast) short.count += 1;
 
     const point = toPoint(
-      (column) => row[places.get(column) ?? -1]?.trim() ?? '',
+      (column) => row[columnIndexes.get(column) ?? -1]?.trim() ?? '',
       line
     );
     if (typeof point === 'string') {
@@ -161,10 +163,11 @@ export async function* readOpenAddresses(path: string): AddressFile {
       yield point;
     }
   }
-  // Some programs drop empty cells from every row. A broken download stops once.
+  // Some programs drop empty cells from many rows. If only the last row is
+  // short, the download was cut off.
   if (short.isLast && short.count === 1) {
     throw new Error(`it stops partway through its last row, at line ${line}.`);
   }
-  // Many states have a statewide.csv, and two have a harris.csv.
+  // The name includes the state, because many states have a statewide.csv.
   return state ? `${state}/${basename(path)}` : basename(path);
 }

@@ -1,6 +1,6 @@
 import { type Point, distanceBetween } from '@psf/core';
 
-import type { AddressRangeRow } from './tables';
+import type { AddressRangeRow } from '../../db/addressTables';
 
 /** From the middle of the road to about where a front door stands. */
 const SETBACK_M = 15;
@@ -11,7 +11,10 @@ type Range = Pick<
 >;
 
 /** How far along the range a house is, taking the middle of equal lots. */
-function shareOf({ firstHouse, lastHouse, parity }: Range, house: number) {
+function fractionAlong(
+  { firstHouse, lastHouse, parity }: Range,
+  house: number
+) {
   const lot = parity === 'both' ? 1 : 2;
   return (
     (Math.abs(house - firstHouse) + lot / 2) /
@@ -29,17 +32,18 @@ export function interpolate(range: Range, house: number): Point | null {
     return { from, to, length: distanceBetween(from, to) };
   });
   let remaining =
-    shareOf(range, house) * legs.reduce((sum, leg) => sum + leg.length, 0);
+    fractionAlong(range, house) *
+    legs.reduce((sum, leg) => sum + leg.length, 0);
 
   for (const { from, to, length } of legs) {
     if (remaining < length) {
       const along = remaining / length;
       const leftward = ((range.side === 'left' ? 1 : -1) * SETBACK_M) / length;
       const [north, east] = [to.lat - from.lat, to.lon - from.lon];
-      const narrowing = Math.cos((from.lat * Math.PI) / 180);
+      const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
       return {
-        lat: from.lat + north * along + east * narrowing * leftward,
-        lon: from.lon + east * along - (north / narrowing) * leftward,
+        lat: from.lat + north * along + east * longitudeScale * leftward,
+        lon: from.lon + east * along - (north / longitudeScale) * leftward,
       };
     }
     remaining -= length;

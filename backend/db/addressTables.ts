@@ -1,4 +1,4 @@
-/** One reading of one address file. Its rows count only while it is `live`. */
+/** One import of one address file. Its rows count only while it is `live`. */
 export interface AddressSourceRow {
   id: string;
   /** A later import under the same name replaces this one. */
@@ -25,7 +25,7 @@ export interface AddressPointRow extends StreetRow {
 
 /** The house numbers along one side of one stretch of street. */
 export interface AddressRangeRow extends StreetRow {
-  /** What precedes the number that runs: `37-` in Queens, `n` in Wisconsin. */
+  /** The fixed part before the number: `37-` in Queens, `n` in Wisconsin. */
   housePrefix: string;
   firstHouse: number;
   lastHouse: number;
@@ -35,7 +35,7 @@ export interface AddressRangeRow extends StreetRow {
   path: string;
 }
 
-export interface GeocodingTables {
+export interface AddressTables {
   addressSources: AddressSourceRow;
   addressPoints: AddressPointRow;
   addressRanges: AddressRangeRow;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { STATE_NAMES } from '@psf/core';
 
-import { canonicalCounty, canonicalState, countiesOf } from '.';
+import { canonicalCounty, canonicalState, countiesOf } from '..';
 
 describe('canonicalState', () => {
   it.each([

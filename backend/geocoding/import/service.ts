@@ -1,21 +1,21 @@
 import { stat } from 'node:fs/promises';
 
-import type { Db } from '../db';
+import type { Db } from '../../db';
 import type { AddressFile, PointEntry, RangeEntry } from './addressFile';
 import { readOpenAddresses } from './openAddresses';
 import {
-  abandonSources,
-  addEntries,
-  beginSource,
-  keepSources,
-  publishSources,
-  sweepSources,
-} from './sources';
+  activateSources,
+  deleteRetiredSources,
+  insertEntries,
+  insertLoadingSource,
+  retireLoadingSources,
+  touchSources,
+} from './queries';
 import { readTiger } from './tiger';
 
-export { listSources, retireSource, sweepSources } from './sources';
+export { listSources, retireSource, deleteRetiredSources } from './queries';
 
-/** More rows sort into faster writes. A range is several times a point's size. */
+/** Larger sorted batches are written faster. A range takes more memory than a point. */
 const ROWS_IN_MEMORY = { points: 50_000, ranges: 20_000 };
 
 export interface ImportedFile {
@@ -27,7 +27,7 @@ export interface ImportedFile {
   replaced: boolean;
 }
 
-type Progress = (path: string, count: number) => void;
+type OnProgress = (path: string, count: number) => void;
 
 export const describeSkips = (skips: ImportedFile['skips']) =>
   skips.map(
@@ -35,13 +35,13 @@ export const describeSkips = (skips: ImportedFile['skips']) =>
       `${count.toLocaleString('en-US')} with ${reason} (first at ${first})`
   );
 
-async function load(
+async function loadFile(
   file: AddressFile,
   rowsInMemory: number,
   store: (entries: (PointEntry | RangeEntry)[], count: number) => Promise<void>
 ) {
   const skips: ImportedFile['skips'] = [];
-  const held: (PointEntry | RangeEntry)[] = [];
+  const buffered: (PointEntry | RangeEntry)[] = [];
   let count = 0;
   let next = await file.next();
   for (; !next.done; next = await file.next()) {
@@ -53,41 +53,42 @@ async function load(
       continue;
     }
     count += 1;
-    if (held.push(entry) === rowsInMemory) await store(held.splice(0), count);
+    if (buffered.push(entry) === rowsInMemory)
+      await store(buffered.splice(0), count);
   }
   if (count === 0) {
     const found = describeSkips(skips).join('; ') || 'it has no rows';
     throw new Error(`it holds no usable address: ${found}.`);
   }
-  await store(held, count);
+  await store(buffered, count);
   return { name: next.value, count, skips };
 }
 
-async function loadAll(
+async function loadFiles(
   db: Db,
   paths: string[],
   ids: string[],
-  onProgress: Progress
+  onProgress: OnProgress
 ) {
   const loaded: (Omit<ImportedFile, 'replaced'> & { id: string })[] = [];
   for (const path of paths) {
-    const id = await beginSource(db);
+    const id = await insertLoadingSource(db);
     ids.push(id);
     const kind = /\.zip$/i.test(path) ? 'ranges' : 'points';
     const file = kind === 'ranges' ? readTiger(path) : readOpenAddresses(path);
     try {
-      const read = await load(
+      const read = await loadFile(
         file,
         ROWS_IN_MEMORY[kind],
         async (entries, count) => {
-          await addEntries(db, id, entries);
-          await keepSources(db, ids);
+          await insertEntries(db, id, entries);
+          await touchSources(db, ids);
           onProgress(path, count);
         }
       );
-      const twin = loaded.find(({ name }) => name === read.name);
-      if (twin)
-        throw new Error(`it would replace ${twin.path}. Give only one.`);
+      const sameName = loaded.find(({ name }) => name === read.name);
+      if (sameName)
+        throw new Error(`it would replace ${sameName.path}. Give only one.`);
       loaded.push({ id, path, kind, ...read });
     } catch (cause) {
       await file.return('');
@@ -102,9 +103,9 @@ async function loadAll(
 export async function importAddresses(
   db: Db,
   paths: string[],
-  onProgress: Progress = () => undefined
+  onProgress: OnProgress = () => undefined
 ): Promise<ImportedFile[]> {
-  // Checked first, so that a slip in the last name wastes no minutes.
+  // The paths are checked first, so that a typo in the last one fails at once.
   for (const path of paths) {
     if (!(await stat(path).catch(() => null))?.isFile()) {
       throw new Error(`${path} is not a file. Nothing was imported.`);
@@ -112,14 +113,14 @@ export async function importAddresses(
   }
   const ids: string[] = [];
   try {
-    const loaded = await loadAll(db, paths, ids, onProgress);
-    const replaced = await publishSources(db, loaded);
+    const loaded = await loadFiles(db, paths, ids, onProgress);
+    const replaced = await activateSources(db, loaded);
     return loaded.map(({ id: _id, ...file }) => ({
       ...file,
       replaced: replaced.includes(file.name),
     }));
   } finally {
-    await abandonSources(db, ids);
-    await sweepSources(db);
+    await retireLoadingSources(db, ids);
+    await deleteRetiredSources(db);
   }
 }

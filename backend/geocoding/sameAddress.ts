@@ -1,0 +1,11 @@
+import { type Address, normalizedWords } from '@psf/core';
+
+/** Compares two texts, ignoring case, accents and punctuation. */
+export const sameWords = (a: string, b: string) =>
+  a === b || normalizedWords(a).join() === normalizedWords(b).join();
+
+export const sameAddress = (a: Address, b: Address) =>
+  sameWords(a.addressLine, b.addressLine) &&
+  sameWords(a.city, b.city) &&
+  sameWords(a.state, b.state) &&
+  sameWords(a.postcode.slice(0, 5), b.postcode.slice(0, 5));
