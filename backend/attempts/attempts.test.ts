@@ -57,7 +57,16 @@ describe('uploading an attempt', () => {
       version: expect.any(Number),
     });
     expect(progress.version).toBeGreaterThan(job.version);
+    expect((await office.get(`/jobs/${job.id}`)).body).toMatchObject(progress);
     expect(await historyOf(job)).toEqual([stored]);
+  });
+
+  it("raises the job's version, which a replay does not", async () => {
+    const job = await addJob();
+    const attempt = attemptOn(job);
+    const { version } = (await upload(attempt)).body.job;
+    expect(version).toBeGreaterThan(job.version);
+    expect((await upload(attempt)).body.job.version).toBe(version);
   });
 
   it('drops unknown fields at every depth, and those it owns', async () => {
@@ -76,7 +85,7 @@ describe('uploading an attempt', () => {
     expect(body.distanceM).toBe(0);
   });
 
-  it('checks a rule again when it differs from the last with its id', async () => {
+  it('checks and stores the rules in each basis as they were sent', async () => {
     const job = await addJob();
     const rule = (await office.post('/rules', ruleInput())).body;
     const under = (rules) => attemptOn(job, { basis: basisOf(job, rules) });
@@ -88,8 +97,8 @@ describe('uploading an attempt', () => {
     expect((await upload(under([{ ...rule, minPhotos: -1 }]))).status).toBe(
       422
     );
-    const astray = { basis: { ...basisOf(job, [rule]), lat: 91 } };
-    expect((await upload(attemptOn(job, astray))).body.fields).toEqual({
+    const offTheGlobe = { basis: { ...basisOf(job, [rule]), lat: 91 } };
+    expect((await upload(attemptOn(job, offTheGlobe))).body.fields).toEqual({
       'basis.lat': 'Must be at most 90',
     });
     const edited = [{ ...rule, minPhotos: 5 }];
@@ -113,7 +122,7 @@ describe('uploading an attempt', () => {
     expect((await office.get(`/jobs/${job.id}`)).body.attemptCount).toBe(1);
   });
 
-  it('settles each of a crowd of uploads on its own merits', async () => {
+  it('answers each of several uploads at once by itself', async () => {
     const jobs = [await addJob(), await addJob(), await addJob()];
     const replies = await Promise.all([
       upload(attemptOn(jobs[0])),
@@ -135,7 +144,7 @@ describe('uploading an attempt', () => {
     ]);
   });
 
-  it('knows a replay after the job has changed, in any field order', async () => {
+  it('recognises a replay after the job has changed, in any field order', async () => {
     const job = await addJob();
     const attempt = attemptOn(job, { basis: basisOf(job) });
     const first = (await upload(attempt)).body;
@@ -156,7 +165,7 @@ describe('uploading an attempt', () => {
     });
   });
 
-  it('never changes a stored attempt, or shows it to its imitator', async () => {
+  it('never changes a stored attempt, or shows it to another sender', async () => {
     const job = await addJob();
     const attempt = attemptOn(job, { notes: 'first' });
     await upload(attempt);

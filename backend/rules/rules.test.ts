@@ -8,7 +8,7 @@ import { openOffice, ruleInput } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, addJob } = await openOffice(backend.url);
+const { office, server, client, addJob } = await openOffice(backend.url);
 
 const add = (changes = {}) => office.post('/rules', ruleInput(changes));
 
@@ -49,6 +49,35 @@ it('takes a retried create once', async () => {
     await add({ id, minPhotos: 3 }),
   ];
   expect(replies.map(({ status }) => status)).toEqual([201, 200, 409]);
+});
+
+it('keeps the optional fields that a PUT leaves out, and clears those it empties', async () => {
+  const optional = {
+    county: 'Harris County',
+    clientId: client.id,
+    maxDistanceM: 150,
+    noServiceDays: [0],
+    minRecipientAge: 16,
+  };
+  const { id } = (await add(optional)).body;
+  const required = {
+    state: 'TX',
+    appliesTo: 'service',
+    requiredFields: [],
+    minPhotos: 3,
+    maxAccuracyM: 30,
+  };
+  const put = async (body) => (await office.put(`/rules/${id}`, body)).body;
+  expect(await put(required)).toMatchObject({ ...required, ...optional });
+
+  const emptied = {
+    county: null,
+    clientId: null,
+    maxDistanceM: null,
+    noServiceDays: [],
+    minRecipientAge: null,
+  };
+  expect(await put({ ...required, ...emptied })).toMatchObject(emptied);
 });
 
 it('lets only one of two edits of the same version through', async () => {

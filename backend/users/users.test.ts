@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
 import { startTestBackend } from '../testing';
-import { PASSWORD, openOffice } from '../testing/office';
+import { PASSWORD, openOffice, signInAt } from '../testing/office';
 import { changeUser, listUsers } from './service';
 
 const backend = await startTestBackend();
@@ -55,6 +55,15 @@ it('changes only the fields given, and shows no hash', async () => {
   });
   expect((await server.get('/auth/me')).body).toEqual(body);
   expect((await office.get('/users')).body.items).toContainEqual(body);
+});
+
+it('keeps the password and a deactivation through a PUT that names neither', async () => {
+  const { id, email } = await hire();
+  const put = async (body) => (await office.put(`/users/${id}`, body)).body;
+  await put({ active: false });
+  expect(await put({ name: 'Renamed' })).toMatchObject({ active: false });
+  await put({ active: true });
+  expect(await signInAt(backend.url, email)).toMatchObject({ name: 'Renamed' });
 });
 
 it('always keeps one active coordinator', async () => {

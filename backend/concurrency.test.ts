@@ -1,0 +1,101 @@
+import { afterAll, expect, it } from 'vitest';
+
+import {
+  SERVED,
+  attemptOn,
+  callerAt,
+  makeJpeg,
+  openOffice,
+  photoFor,
+} from './testing/office';
+import { bundleProgram } from './testing/process';
+import { makeStorage } from './testing/storage';
+
+// Each test sends two requests at once, to two processes on one database.
+
+const ROUNDS = 20;
+
+const psf = await bundleProgram();
+const storage = await makeStorage();
+await psf.addCoordinator(storage.env);
+const first = await psf.serve(storage.env);
+const second = await psf.serve(storage.env);
+afterAll(async () => {
+  await Promise.all([first.stop(), second.stop()]);
+  await Promise.all([psf.remove(), storage.remove()]);
+});
+
+const { office, server, hire, addJob, jobInput } = await openOffice(first.url);
+const serverOnSecond = callerAt(second.url, server.token);
+
+const inRounds = (round: () => Promise<void>) =>
+  Promise.all(Array.from({ length: ROUNDS }, round));
+const statusesOf = async (...requests) =>
+  (await Promise.all(requests)).map(({ status }) => status);
+const readJob = async ({ id }) => (await office.get(`/jobs/${id}`)).body;
+
+it('stores one of two attempts that share an id on different jobs', () =>
+  inRounds(async () => {
+    const jobs = [await addJob(), await addJob()];
+    const attempt = attemptOn(jobs[0]);
+    const statuses = await statusesOf(
+      server.post('/attempts', attempt),
+      serverOnSecond.post('/attempts', { ...attempt, jobId: jobs[1].id })
+    );
+    expect(statuses.toSorted()).toEqual([201, 409]);
+    for (const [index, job] of jobs.entries()) {
+      const { attemptCount } = await readJob(job);
+      expect(attemptCount).toBe(statuses[index] === 201 ? 1 : 0);
+    }
+  }));
+
+it('accepts an attempt that races its photo only once the photo is stored', () =>
+  inRounds(async () => {
+    const job = await addJob();
+    const bytes = await makeJpeg();
+    const photo = photoFor(attemptOn(job), bytes);
+    const attempt = attemptOn(job, {
+      id: photo.attemptId,
+      photoIds: [photo.id],
+    });
+    const photoUpload = server.post('/photos', photo.form);
+    let reply = await serverOnSecond.post('/attempts', attempt);
+    while (reply.body.code === 'photoNotHeld') {
+      reply = await serverOnSecond.post('/attempts', attempt);
+    }
+    expect([reply.status, reply.body.job.attemptCount]).toEqual([201, 1]);
+    expect((await serverOnSecond.get(`/photos/${photo.id}`)).body).toEqual(
+      bytes
+    );
+    expect((await photoUpload).status).toBe(201);
+  }));
+
+it('keeps an attempt whose job is being deleted', () =>
+  inRounds(async () => {
+    const job = await addJob();
+    const [deletion, upload] = await statusesOf(
+      office.delete(`/jobs/${job.id}`),
+      serverOnSecond.post('/attempts', attemptOn(job))
+    );
+    const { status, attemptCount } = await readJob(job);
+    expect([upload, attemptCount]).toEqual([201, 1]);
+    expect(['200 cancelled', '409 open']).toContain(`${deletion} ${status}`);
+  }));
+
+it('keeps a service whose job is being reassigned', async () => {
+  const successor = await hire();
+  await inRounds(async () => {
+    const job = await addJob();
+    const [edit, upload] = await statusesOf(
+      office.put(`/jobs/${job.id}`, jobInput({ assignedUserId: successor.id })),
+      serverOnSecond.post('/attempts', attemptOn(job, SERVED))
+    );
+    expect([200, 409]).toContain(edit);
+    expect(upload).toBe(201);
+    expect(await readJob(job)).toMatchObject({
+      status: 'served',
+      attemptCount: 1,
+      assignedUserId: edit === 200 ? successor.id : server.id,
+    });
+  });
+});
