@@ -60,7 +60,7 @@ const CALLERS = {
   assignee: server,
   coordinator,
 };
-const TURNED_AWAY = {
+const UNAUTHORIZED = {
   nobody: '401 sessionEnded',
   expired: '401 sessionEnded',
   deactivated: '401 deactivated',
@@ -72,8 +72,8 @@ const EVER_ASSIGNED = ['former', 'assignee'];
 const READERS = ['assignee', 'coordinator'];
 const OFFICE = ['coordinator'];
 
-/** The route, who gets through, and the id and body of a sound request. */
-const DOORS: [string, string[], (() => unknown)?][] = [
+/** The route, who gets through, and the id and body of a valid request. */
+const ROUTES: [string, string[], (() => unknown)?][] = [
   ['GET /health', ANYONE],
   [
     'POST /auth/login',
@@ -137,14 +137,14 @@ it('has every route in the table', async () => {
   });
   await app.ready();
   await app.close();
-  const listed = DOORS.map(
-    ([door]) => door.replace(' ', ' /api').split('?')[0]
+  const listed = ROUTES.map(
+    ([route]) => route.replace(' ', ' /api').split('?')[0]
   );
   expect(routes.sort()).toEqual([...new Set(listed)].sort());
 });
 
-it.each(DOORS)('%s admits only %j', async (door, admitted, prepare) => {
-  const [method, pattern] = door.split(' ');
+it.each(ROUTES)('%s allows only %j', async (route, allowed, prepare) => {
+  const [method, pattern] = route.split(' ');
   const answers = {};
   const expected = {};
   for (const [name, caller] of Object.entries(CALLERS)) {
@@ -152,11 +152,11 @@ it.each(DOORS)('%s admits only %j', async (door, admitted, prepare) => {
     const reply = await caller.send(method, pattern.replace(':id', id), body);
     expect(reply.headers.get('cache-control')).toBe('no-store');
     answers[name] =
-      reply.status < 300 ? 'in' : `${reply.status} ${reply.body.code}`;
-    expected[name] = admitted.includes(name)
-      ? 'in'
-      : (TURNED_AWAY[name] ?? '403 forbidden');
-    if (/logout|password/.test(door) && SIGNED_IN.includes(name)) {
+      reply.status < 300 ? 'allowed' : `${reply.status} ${reply.body.code}`;
+    expected[name] = allowed.includes(name)
+      ? 'allowed'
+      : (UNAUTHORIZED[name] ?? '403 forbidden');
+    if (/logout|password/.test(route) && SIGNED_IN.includes(name)) {
       Object.assign(caller, await signInAt(backend.url, caller.email));
     }
   }

@@ -20,14 +20,14 @@ const { office, server, client, addJob, jobInput } = await openOffice(
   backend.url
 );
 
-// The coordinator holds the job, so that one caller gets past every door.
+// The coordinator holds the job, so that one caller may use every route.
 const mine = { assignedUserId: office.id };
 const job = await addJob(mine);
 const rule = (await office.post('/rules', ruleInput())).body;
 const jpeg = await makeJpeg();
 const long = (length) => 'x'.repeat(length);
 
-const SOUND_BODIES = {
+const VALID_BODIES = {
   'POST /attempts': () =>
     attemptOn(job, {
       userId: office.id,
@@ -91,7 +91,7 @@ it.each([
   ['/users', { password: 'short' }, 'password'],
 ])('names the fault in a POST to %s (%#)', async (path, changes, field) => {
   const { status, body } = await office.post(path, {
-    ...SOUND_BODIES[`POST ${path}`](),
+    ...VALID_BODIES[`POST ${path}`](),
     ...changes,
   });
   expect([status, body.code, Object.keys(body.fields)]).toEqual([
@@ -167,7 +167,7 @@ it.each([
   ]);
 });
 
-const odd = fc.oneof(
+const oddValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
   fc.string({ unit: 'binary', maxLength: 600, size: 'max' }),
   fc.constantFrom(
@@ -202,7 +202,7 @@ const odd = fc.oneof(
 );
 
 /** The body with one value, at any depth, replaced. */
-function spoil(body, place: number, value) {
+function replaceValue(body, place: number, value) {
   const copy = { body: structuredClone(body) };
   const places = [];
   (function walk(parent) {
@@ -216,9 +216,9 @@ function spoil(body, place: number, value) {
   return copy.body;
 }
 
-const neverFails = (numRuns, send) =>
+const expectNo5xx = (numRuns, send) =>
   fc.assert(
-    fc.asyncProperty(fc.noBias(fc.nat()), odd, async (place, value) => {
+    fc.asyncProperty(fc.noBias(fc.nat()), oddValue, async (place, value) => {
       const { status, body } = await send(place, value);
       expect(status).toBeLessThan(500);
       if (status >= 400) problemSchema.validateSync(body);
@@ -227,15 +227,15 @@ const neverFails = (numRuns, send) =>
   );
 
 it.each(
-  Object.keys(SOUND_BODIES).map((route) => [
+  Object.keys(VALID_BODIES).map((route) => [
     route.replace(/[\w-]{36}/, ':id'),
     route,
   ])
 )('has no body for %s that gives a 5xx', (_name, route) => {
   const [method, path] = route.split(' ');
   // Hashing a password is slow on purpose.
-  return neverFails(/user|auth/.test(path) ? 60 : 300, (place, value) =>
-    office.send(method, path, spoil(SOUND_BODIES[route](), place, value))
+  return expectNo5xx(/user|auth/.test(path) ? 60 : 300, (place, value) =>
+    office.send(method, path, replaceValue(VALID_BODIES[route](), place, value))
   );
 });
 
@@ -250,7 +250,7 @@ it('has no query that gives a 5xx', () => {
     'attempts?cursor',
     'counties?state',
   ];
-  return neverFails(300, (place, value) => {
+  return expectNo5xx(300, (place, value) => {
     const [path, name] = queries[place % queries.length].split('?');
     return office.get(
       `/${path}?${new URLSearchParams({ [name]: asText(value) })}`
@@ -269,7 +269,7 @@ it('has no photo that gives a 5xx', () => {
     'sha256',
     'constructor',
   ];
-  return neverFails(300, (place, value) => {
+  return expectNo5xx(300, (place, value) => {
     const bytes = Buffer.from(
       jpeg.subarray(0, place % 3 ? undefined : place % 700)
     );

@@ -41,7 +41,7 @@ function readProxy(value: string | undefined): Config['trustProxy'] {
 export function readConfig(env: Environment = process.env): Config {
   const optional = (name: string) => env[name]?.trim() || undefined;
   const anySet = (...names: string[]) => names.some(optional);
-  const needed = (name: string) => {
+  const required = (name: string) => {
     const value = optional(name);
     if (!value) {
       throw new Error(`Set ${name} too, or no ${name.split('_')[0]}_ setting.`);
@@ -76,18 +76,18 @@ export function readConfig(env: Environment = process.env): Config {
       ? {
           endpoint: url(
             'S3_ENDPOINT',
-            needed('S3_ENDPOINT'),
+            required('S3_ENDPOINT'),
             'https://',
             'http://'
           ),
-          bucket: needed('S3_BUCKET'),
+          bucket: required('S3_BUCKET'),
           region: optional('S3_REGION') ?? 'us-east-1',
-          accessKeyId: needed('S3_ACCESS_KEY_ID'),
-          secretAccessKey: needed('S3_SECRET_ACCESS_KEY'),
+          accessKeyId: required('S3_ACCESS_KEY_ID'),
+          secretAccessKey: required('S3_SECRET_ACCESS_KEY'),
         }
       : null,
     tls: anySet('TLS_CERT', 'TLS_KEY')
-      ? { certFile: needed('TLS_CERT'), keyFile: needed('TLS_KEY') }
+      ? { certFile: required('TLS_CERT'), keyFile: required('TLS_KEY') }
       : null,
     trustProxy: readProxy(optional('TRUST_PROXY')),
     webDir: resolve(

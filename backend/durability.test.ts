@@ -25,26 +25,26 @@ async function setUp() {
   return { env, backend, jobs, phoneAt };
 }
 
-async function makeVisit(job) {
+async function makeUpload(job) {
   const bytes = await makeJpeg();
   const attempt = attemptOn(job);
   const photo = photoFor(attempt, bytes);
   return { attempt: { ...attempt, photoIds: [photo.id] }, photo, bytes };
 }
 
-/** The backend holds these visits, each whole and counted once, and no others. */
-async function expectHeld(phone, visits) {
+/** The backend holds these uploads, each whole and counted once, and no others. */
+async function expectStored(phone, uploads) {
   const { items } = (await phone.get('/attempts?assigned=me')).body;
   const byId = (a, b) => a.id.localeCompare(b.id);
   expect(items.sort(byId)).toMatchObject(
-    visits.map(({ attempt }) => attempt).sort(byId)
+    uploads.map(({ attempt }) => attempt).sort(byId)
   );
   for (const job of (await phone.get('/jobs?assigned=me')).body.items) {
     expect(job.attemptCount).toBe(
       items.filter(({ jobId }) => jobId === job.id).length
     );
   }
-  for (const { photo, bytes } of visits) {
+  for (const { photo, bytes } of uploads) {
     expect(bytes.equals((await phone.get(`/photos/${photo.id}`)).body)).toBe(
       true
     );
@@ -58,24 +58,26 @@ it(
     const { env, backend: first, jobs, phoneAt } = await setUp();
     let backend = first;
     const acknowledged = [];
-    // Like a phone, each keeps its visit over a failure and resends only what
+    // Like a phone, each keeps its upload over a failure and resends only what
     // was not confirmed.
-    const outboxes = Array.from({ length: 8 }, () => ({ visit: null }));
+    const outboxes = Array.from({ length: 8 }, () => ({ upload: null }));
     async function sendNext(phone, outbox) {
-      outbox.visit ??= await makeVisit(jobs[acknowledged.length % jobs.length]);
-      const { visit } = outbox;
+      outbox.upload ??= await makeUpload(
+        jobs[acknowledged.length % jobs.length]
+      );
+      const { upload } = outbox;
       const reply = await (
-        visit.hasPhoto
-          ? phone.post('/attempts', visit.attempt)
-          : phone.post('/photos', visit.photo.form)
+        upload.hasPhoto
+          ? phone.post('/attempts', upload.attempt)
+          : phone.post('/photos', upload.photo.form)
       ).catch(() => null);
       if (!reply) return false;
       expect([200, 201]).toContain(reply.status);
-      if (visit.hasPhoto) {
-        acknowledged.push(visit);
-        outbox.visit = null;
+      if (upload.hasPhoto) {
+        acknowledged.push(upload);
+        outbox.upload = null;
       }
-      visit.hasPhoto = true;
+      upload.hasPhoto = true;
       return true;
     }
 
@@ -94,9 +96,9 @@ it(
       backend = await psf.serve(env);
     }
     for (const outbox of outboxes) {
-      while (outbox.visit) await sendNext(phoneAt(backend), outbox);
+      while (outbox.upload) await sendNext(phoneAt(backend), outbox);
     }
-    await expectHeld(phoneAt(backend), acknowledged);
+    await expectStored(phoneAt(backend), acknowledged);
     await backend.stop();
   }
 );
@@ -104,21 +106,21 @@ it(
 it('keeps each upload once when two processes take it together', async () => {
   const { env, backend, jobs, phoneAt } = await setUp();
   const backends = [backend, await psf.serve(env)];
-  const visits = await Promise.all(
-    Array.from({ length: 60 }, (_, n) => makeVisit(jobs[n % jobs.length]))
+  const uploads = await Promise.all(
+    Array.from({ length: 60 }, (_, n) => makeUpload(jobs[n % jobs.length]))
   );
-  const toBoth = async (path, body) => {
+  const postToBoth = async (path, body) => {
     const replies = await Promise.all(
       backends.map((b) => phoneAt(b).post(path, body))
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 201]);
   };
   await Promise.all(
-    visits.map(async ({ photo, attempt }) => {
-      await toBoth('/photos', photo.form);
-      await toBoth('/attempts', attempt);
+    uploads.map(async ({ photo, attempt }) => {
+      await postToBoth('/photos', photo.form);
+      await postToBoth('/attempts', attempt);
     })
   );
-  await expectHeld(phoneAt(backend), visits);
+  await expectStored(phoneAt(backend), uploads);
   for (const each of backends) await each.stop();
 });

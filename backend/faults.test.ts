@@ -18,12 +18,13 @@ async function setUp(options = {}) {
   const job = await addJob();
   const attempt = attemptOn(job, { notes: 'long '.repeat(2000) });
   const photo = photoFor(attempt, await makeJpeg());
-  const named = { ...attempt, photoIds: [photo.id] };
+  const attemptWithPhoto = { ...attempt, photoIds: [photo.id] };
   return {
     ...backend,
     server,
     sendPhoto: async () => (await server.post('/photos', photo.form)).status,
-    sendAttempt: async () => (await server.post('/attempts', named)).status,
+    sendAttempt: async () =>
+      (await server.post('/attempts', attemptWithPhoto)).status,
     count: async () => (await office.get(`/jobs/${job.id}`)).body.attemptCount,
   };
 }
@@ -94,12 +95,12 @@ it('confirms nothing while the database is lost, and recovers', async () => {
 
 it("never passes a bucket's refusal off as the phone's fault", async () => {
   let status = 403;
-  const passingFaults = [];
+  const temporaryErrors = [];
   const bucket = createServer((request, response) =>
     request
       .resume()
       .on('end', () =>
-        response.writeHead(passingFaults.shift() ?? status).end()
+        response.writeHead(temporaryErrors.shift() ?? status).end()
       )
   );
   await once(bucket.listen(0, '127.0.0.1'), 'listening');
@@ -116,6 +117,6 @@ it("never passes a bucket's refusal off as the phone's fault", async () => {
     expect([await sendPhoto(), await sendAttempt()]).toEqual([503, 422]);
   }
   status = 200;
-  passingFaults.push(500, 503);
+  temporaryErrors.push(500, 503);
   expect([await sendPhoto(), await sendAttempt()]).toEqual([201, 201]);
 });

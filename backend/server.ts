@@ -37,14 +37,14 @@ export async function startBackend(config: Config): Promise<RunningBackend> {
       async close() {
         const { server } = app;
         // A kept-alive connection turns idle when its last request ends.
-        const sweep = setInterval(() => server.closeIdleConnections(), 50);
-        const cutOff = setTimeout(
+        const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+        const deadline = setTimeout(
           () => server.closeAllConnections(),
           CLOSING_GRACE_MS
         );
         await app.close();
-        clearInterval(sweep);
-        clearTimeout(cutOff);
+        clearInterval(idleTimer);
+        clearTimeout(deadline);
         await stores.db.destroy();
       },
     };

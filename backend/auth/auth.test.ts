@@ -15,8 +15,8 @@ const login = (email, password, from = '198.51.100.1') =>
     { email, password },
     { 'x-forwarded-for': from }
   );
-const standing = async (caller) =>
-  (await caller.get('/auth/me')).body.code ?? 'in';
+const sessionState = async (caller) =>
+  (await caller.get('/auth/me')).body.code ?? 'active';
 
 describe('signing in', () => {
   it('takes an email as typed, and a password from any keyboard', async () => {
@@ -84,21 +84,21 @@ describe('a session', () => {
         .where('userId', '=', user.id)
         .execute();
     await age();
-    expect(await standing(user)).toBe('in');
+    expect(await sessionState(user)).toBe('active');
     await age();
-    expect(await standing(user)).toBe('in');
+    expect(await sessionState(user)).toBe('active');
     await age();
     await age();
-    expect(await standing(user)).toBe('sessionEnded');
+    expect(await sessionState(user)).toBe('sessionEnded');
   });
 
   it('ends at sign-out, on that phone only', async () => {
     const user = await hire();
     const other = await signInAt(backend.url, user.email);
     expect((await user.post('/auth/logout', '')).body).toEqual({ ok: true });
-    expect([await standing(user), await standing(other)]).toEqual([
+    expect([await sessionState(user), await sessionState(other)]).toEqual([
       'sessionEnded',
-      'in',
+      'active',
     ]);
   });
 
@@ -114,24 +114,26 @@ describe('a session', () => {
     expect(refused.body.fields).toHaveProperty('currentPassword');
 
     const { token } = (await change(PASSWORD)).body;
-    expect(await standing(user)).toBe('sessionEnded');
-    expect(await standing(callerAt(backend.url, token))).toBe('in');
+    expect(await sessionState(user)).toBe('sessionEnded');
+    expect(await sessionState(callerAt(backend.url, token))).toBe('active');
     expect((await login(user.email, PASSWORD)).status).toBe(401);
 
     await office.put(`/users/${user.id}`, { password: PASSWORD });
-    expect(await standing(callerAt(backend.url, token))).toBe('sessionEnded');
+    expect(await sessionState(callerAt(backend.url, token))).toBe(
+      'sessionEnded'
+    );
   });
 
   it('ends at deactivation, and does not return with the user', async () => {
     const user = await hire();
     await office.put(`/users/${user.id}`, { active: false });
-    expect(await standing(user)).toBe('deactivated');
+    expect(await sessionState(user)).toBe('deactivated');
     expect((await login(user.email, PASSWORD)).body.code).toBe('deactivated');
     expect((await login(user.email, 'wrong')).body.code).toBe(
       'wrongCredentials'
     );
     await office.put(`/users/${user.id}`, { active: true });
-    expect(await standing(user)).toBe('sessionEnded');
+    expect(await sessionState(user)).toBe('sessionEnded');
     expect((await login(user.email, PASSWORD)).status).toBe(200);
   });
 });

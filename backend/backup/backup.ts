@@ -5,16 +5,16 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { photoFolderIn, sqliteFileIn } from '../config';
 import {
   type Manifest,
-  type Storage,
+  type StorageConfig,
   copyPhotos,
+  finishFile,
+  listFolder,
   manifestIn,
-  namesIn,
-  requireEmbedded,
-  seal,
+  requireLocalStorage,
   sha256OfFile,
 } from './files';
 
-/** One read transaction: it sees one moment, and holds up no upload. */
+/** Copies in one read transaction, which sees one moment and blocks no upload. */
 function snapshot(from: string, to: string) {
   const database = new Sqlite(from, { fileMustExist: true });
   try {
@@ -25,20 +25,20 @@ function snapshot(from: string, to: string) {
 }
 
 /** Copies the database and its photos into a new or empty folder. */
-export async function backUp(storage: Storage, folder: string) {
-  requireEmbedded(storage);
+export async function backUp(storage: StorageConfig, folder: string) {
+  requireLocalStorage(storage);
   const source = sqliteFileIn(storage.dataDir);
   if (!existsSync(source)) {
     throw new Error(
       `There is no database in ${storage.dataDir}. Set DATA_DIR to the backend's data folder.`
     );
   }
-  if ((await namesIn(folder)).length > 0) {
+  if ((await listFolder(folder)).length > 0) {
     throw new Error(`${folder} is not empty. Give each backup a new folder.`);
   }
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const [copy, manifestFile] = [sqliteFileIn(folder), manifestIn(folder)];
-  // Claims the folder, so that a second backup cannot clear it on failing.
+  // A second backup into this folder fails here, before it can delete anything.
   await writeFile(copy, '', { flag: 'wx', mode: 0o600 });
 
   try {
@@ -46,16 +46,16 @@ export async function backUp(storage: Storage, folder: string) {
     // A photo is stored before its row and never removed, so with the database
     // copied first, every photo that the copy names is there to be read.
     snapshot(source, copy);
-    await seal(copy);
+    await finishFile(copy);
     const manifest: Manifest = {
       version: 1,
       createdAt,
       databaseSha256: await sha256OfFile(copy),
       ...(await copyPhotos(storage.dataDir, folder)),
     };
-    // Written last: a folder without it is not taken for a backup.
+    // The manifest is written last, because it marks the backup as finished.
     await writeFile(manifestFile, `${JSON.stringify(manifest, null, 2)}\n`);
-    await seal(manifestFile);
+    await finishFile(manifestFile);
     return manifest;
   } catch (error) {
     for (const path of [manifestFile, copy, photoFolderIn(folder)]) {

@@ -12,7 +12,7 @@ import { sha256Of } from '../sha256';
 
 // A backup is laid out like a data folder, with a manifest beside the database.
 
-export type Storage = Pick<Config, 'dataDir' | 'databaseUrl' | 's3'>;
+export type StorageConfig = Pick<Config, 'dataDir' | 'databaseUrl' | 's3'>;
 
 export const manifestIn = (folder: string) => join(folder, 'backup.json');
 
@@ -26,7 +26,7 @@ export const manifestSchema = object({
 });
 export type Manifest = InferType<typeof manifestSchema>;
 
-export function requireEmbedded({ databaseUrl, s3 }: Storage) {
+export function requireLocalStorage({ databaseUrl, s3 }: StorageConfig) {
   if (databaseUrl) {
     throw new Error(
       'DATABASE_URL is set, so the records are in PostgreSQL. Use pg_dump and pg_restore, and copy the photos after each dump.'
@@ -39,13 +39,13 @@ export function requireEmbedded({ databaseUrl, s3 }: Storage) {
   }
 }
 
-const unlessMissing = (error: NodeJS.ErrnoException) => {
+const nullIfMissing = (error: NodeJS.ErrnoException) => {
   if (error.code !== 'ENOENT') throw error;
   return null;
 };
 
-export const namesIn = async (folder: string) =>
-  (await readdir(folder).catch(unlessMissing)) ?? [];
+export const listFolder = async (folder: string) =>
+  (await readdir(folder).catch(nullIfMissing)) ?? [];
 
 export async function sha256OfFile(path: string) {
   const hash = createHash('sha256');
@@ -54,7 +54,7 @@ export async function sha256OfFile(path: string) {
 }
 
 /** Makes a file private and durable. */
-export async function seal(path: string) {
+export async function finishFile(path: string) {
   const handle = await open(path, 'r+');
   try {
     await handle.chmod(0o600);
@@ -66,7 +66,7 @@ export async function seal(path: string) {
 
 /**
  * Copies each photo that the database in `to` names, and lists those that are
- * missing or fail their hash. An altered file is still copied: it is all there is.
+ * missing or fail their hash. An altered file is copied too, as no better one exists.
  */
 export async function copyPhotos(from: string, to: string) {
   const store = await openDiskStore(photoFolderIn(to));
@@ -80,7 +80,7 @@ export async function copyPhotos(from: string, to: string) {
     for (const photo of photos.iterate()) {
       const key = photoKey(photo);
       const bytes = await readFile(join(photoFolderIn(from), key)).catch(
-        unlessMissing
+        nullIfMissing
       );
       if (bytes) await store.put(key, bytes);
       const hash = bytes && sha256Of(bytes);

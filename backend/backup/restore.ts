@@ -13,12 +13,12 @@ import { basename, join } from 'node:path';
 import { photoFolderIn, sqliteFileIn } from '../config';
 import {
   type Manifest,
-  type Storage,
+  type StorageConfig,
   copyPhotos,
+  finishFile,
   manifestIn,
   manifestSchema,
-  requireEmbedded,
-  seal,
+  requireLocalStorage,
   sha256OfFile,
 } from './files';
 
@@ -47,15 +47,15 @@ function requireUnused(dataDir: string) {
         `A backend or another command is using ${dataDir}. Stop it first.`
       );
     }
-    // A ruined database is the usual reason to restore.
+    // A corrupt database is the usual reason to restore.
     if (!/^SQLITE_(CORRUPT|NOTADB)/.test(code)) throw error;
   } finally {
     database.close();
   }
 }
 
-/** With the write-ahead log, which would otherwise be replayed on the backup. */
-function dataIn(dataDir: string) {
+/** Includes the write-ahead log, which would otherwise be replayed on the backup. */
+function dataPathsIn(dataDir: string) {
   const database = sqliteFileIn(dataDir);
   return [
     ...['', '-wal', '-shm'].map((ending) => database + ending),
@@ -67,7 +67,7 @@ async function copyVerified(from: string, to: string, manifest: Manifest) {
   const damaged = (what: string) =>
     new Error(`The backup is damaged: ${what}. Nothing was restored.`);
   await copyFile(sqliteFileIn(from), sqliteFileIn(to));
-  await seal(sqliteFileIn(to));
+  await finishFile(sqliteFileIn(to));
   if ((await sha256OfFile(sqliteFileIn(to))) !== manifest.databaseSha256) {
     throw damaged('its database has changed since it was made');
   }
@@ -83,31 +83,31 @@ async function copyVerified(from: string, to: string, manifest: Manifest) {
 
 /** Verifies a backup, then puts it in place. Data that it replaces is kept. */
 export async function restore(
-  storage: Storage,
+  storage: StorageConfig,
   folder: string,
   { replace = false } = {}
 ) {
-  requireEmbedded(storage);
+  requireLocalStorage(storage);
   const { dataDir } = storage;
   const manifest = await readManifest(folder);
-  const requireFree = () => {
+  const requireRestorable = () => {
     requireUnused(dataDir);
-    if (!replace && dataIn(dataDir).length > 0) {
+    if (!replace && dataPathsIn(dataDir).length > 0) {
       throw new Error(
         `${dataDir} already holds data. Add --replace to set it aside and restore, or set DATA_DIR to a new folder.`
       );
     }
   };
-  requireFree();
+  requireRestorable();
 
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const staged = await mkdtemp(join(dataDir, '.restoring-'));
   try {
     await copyVerified(folder, staged, manifest);
-    // Again, because copying can take long enough for a backend to start.
-    requireFree();
+    // A backend may have started during the copy.
+    requireRestorable();
     let setAsideIn: string | undefined;
-    for (const path of dataIn(dataDir)) {
+    for (const path of dataPathsIn(dataDir)) {
       setAsideIn ??= await mkdtemp(join(dataDir, 'before-restore-'));
       await rename(path, join(setAsideIn, basename(path)));
     }

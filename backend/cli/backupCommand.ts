@@ -5,7 +5,7 @@ import type { Manifest } from '../backup/files';
 import { restore } from '../backup/restore';
 import { readConfig } from '../config';
 
-const contentsOf = ({ photoCount }: Manifest) =>
+const describeContents = ({ photoCount }: Manifest) =>
   `the database and ${photoCount} ${photoCount === 1 ? 'photo' : 'photos'}`;
 
 /** Fails the command, so that a nightly job tells someone. */
@@ -25,7 +25,7 @@ export function addBackupCommands(program: Command) {
     .argument('<folder>', 'a new or empty folder')
     .action(async (folder: string) => {
       const manifest = await backUp(readConfig(), folder);
-      console.log(`Backed up ${contentsOf(manifest)} to ${folder}.`);
+      console.log(`Backed up ${describeContents(manifest)} to ${folder}.`);
       reportDamage(manifest);
     });
 
@@ -38,7 +38,7 @@ export function addBackupCommands(program: Command) {
       const config = readConfig();
       const { manifest, setAsideIn } = await restore(config, folder, options);
       console.log(
-        `Restored ${contentsOf(manifest)}, as of ${manifest.createdAt}, to ${config.dataDir}.`
+        `Restored ${describeContents(manifest)}, as of ${manifest.createdAt}, to ${config.dataDir}.`
       );
       if (setAsideIn) console.log(`What was there is now in ${setAsideIn}.`);
       reportDamage(manifest);

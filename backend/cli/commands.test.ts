@@ -20,7 +20,7 @@ async function emptyStorage() {
   return env;
 }
 
-async function staffedBackend(settings = {}) {
+async function backendWithCoordinator(settings = {}) {
   const env = { ...(await emptyStorage()), ...settings };
   await psf.addCoordinator(env);
   const backend = await psf.serve(env);
@@ -88,7 +88,7 @@ describe('psf serve', () => {
   });
 
   it('finishes a running upload before it stops', async () => {
-    const { url, stop, server, addJob } = await staffedBackend();
+    const { url, stop, server, addJob } = await backendWithCoordinator();
     const body = JSON.stringify(attemptOn(await addJob()));
     const upload = request(`${url}/api/attempts`, {
       method: 'POST',
@@ -109,7 +109,7 @@ describe('psf serve', () => {
   });
 
   it('logs lines of JSON with no secret, name, place or query', async () => {
-    const { stop, office, server, addJob } = await staffedBackend({
+    const { stop, office, server, addJob } = await backendWithCoordinator({
       LOG_LEVEL: 'debug',
     });
     const job = await addJob();
@@ -144,7 +144,7 @@ describe('psf serve', () => {
 
 describe('psf user', () => {
   it('takes effect at once beside a running backend', async () => {
-    const { env, url, server } = await staffedBackend();
+    const { env, url, server } = await backendWithCoordinator();
     const user = (...args) =>
       psf.run(['user', ...args], env, 'from standard input\r\n');
     await user('deactivate', server.email.toUpperCase());

@@ -17,7 +17,7 @@ addAddressesCommand(program);
 addBackupCommands(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
-  // A refused connection to a name with two addresses has only a code.
+  // When every address of a host refuses to connect, the error has no message.
   console.error(`psf: ${error.message || error.code}`);
   process.exitCode = 1;
 });

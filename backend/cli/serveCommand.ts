@@ -9,7 +9,7 @@ import { addUser, listUsers } from '../users/service';
 
 const FIRST_EMAIL = 'coordinator@example.com';
 
-async function welcomeFirstUser(db: Db) {
+async function addFirstCoordinator(db: Db) {
   if ((await listUsers(db)).length > 0) return;
   const password = randomPassword();
   try {
@@ -39,7 +39,7 @@ export async function serve(config: Config) {
   const stop = () => (closing ??= backend.close());
   process.on('SIGINT', stop).on('SIGTERM', stop);
   try {
-    await welcomeFirstUser(backend.db);
+    await addFirstCoordinator(backend.db);
   } catch (error) {
     await stop();
     throw error;

@@ -37,19 +37,23 @@ async function withPassword(
   if (!passwordStdin) console.log(`Password: ${password}`);
 }
 
-const change = (email: string | undefined, input: UserChange, done: string) =>
+const changeByEmail = (
+  email: string | undefined,
+  input: UserChange,
+  message: string
+) =>
   withDatabase(async (db) => {
     if (!email) throw new Error("Give the user's email.");
     const users = await listUsers(db);
     const user = users.find((each) => each.email === canonicalEmail(email));
     if (!user) throw new Error(`No user has the email ${email}.`);
     await changeUser(db, user.id, readInput(userChangeSchema, input));
-    console.log(`${done} ${user.email}`);
+    console.log(`${message} ${user.email}`);
   });
 
 export function addUserCommand(program: Command) {
   const user = program.command('user').description('manage who can sign in');
-  const forOneUser = (name: string, description: string) =>
+  const commandWithEmail = (name: string, description: string) =>
     user
       .command(`${name} [email]`)
       .description(description)
@@ -83,22 +87,30 @@ export function addUserCommand(program: Command) {
       }
     });
 
-  forOneUser('password', 'set a new password, and sign the user out')
+  commandWithEmail('password', 'set a new password, and sign the user out')
     .addOption(passwordOption())
     .action((email: string | undefined, options: Options) =>
       withPassword(options, (password) =>
-        change(email ?? options.email, { password }, 'Changed the password of')
+        changeByEmail(
+          email ?? options.email,
+          { password },
+          'Changed the password of'
+        )
       )
     );
 
-  forOneUser('activate', 'let a user sign in again').action(
+  commandWithEmail('activate', 'let a user sign in again').action(
     (email: string | undefined, options: Options) =>
-      change(email ?? options.email, { active: true }, 'Activated')
+      changeByEmail(email ?? options.email, { active: true }, 'Activated')
   );
 
-  forOneUser('deactivate', 'sign a user out, and keep them out').action(
+  commandWithEmail('deactivate', 'sign a user out, and keep them out').action(
     async (email: string | undefined, options: Options) => {
-      await change(email ?? options.email, { active: false }, 'Deactivated');
+      await changeByEmail(
+        email ?? options.email,
+        { active: false },
+        'Deactivated'
+      );
       console.log(
         'Attempts still on their phone wait until you activate them.'
       );

@@ -10,7 +10,7 @@ export async function withDatabase<Result>(
 ) {
   const config = readConfig();
   const file = sqliteFileIn(config.dataDir);
-  // As likely a forgotten setting as a first run.
+  // A missing database may mean a forgotten setting, and not a first run.
   const isNew = !config.databaseUrl && !existsSync(file);
   if (isNew && !mayCreate) {
     throw new Error(
@@ -22,7 +22,7 @@ export async function withDatabase<Result>(
     return await work(db);
   } finally {
     await db.destroy();
-    // Last, or an import's progress would scroll it away.
+    // This is printed last, so that an import's progress does not hide it.
     if (isNew) {
       console.error(
         `Created a new database at ${file}. If the backend uses another, run this again with its DATA_DIR or DATABASE_URL.`

@@ -2,12 +2,12 @@ import { CompiledQuery, type Dialect, PostgresDialect } from 'kysely';
 import { Socket } from 'node:net';
 import pg from 'pg';
 
-/** After this long without a word, each side takes the other for gone. */
-const SILENCE_MS = 120_000;
+/** Each side closes a connection that has been silent for this long. */
+const IDLE_TIMEOUT_MS = 120_000;
 
 // With `synchronous_commit` off, a commit is reported before it is on disk.
 const SESSION_SETTINGS = `
-  select set_config('idle_in_transaction_session_timeout', '${SILENCE_MS}', false),
+  select set_config('idle_in_transaction_session_timeout', '${IDLE_TIMEOUT_MS}', false),
     case when current_setting('synchronous_commit') = 'off'
       then set_config('synchronous_commit', 'on', false) end`;
 
@@ -20,11 +20,11 @@ export function postgresDialect(url: string): Dialect {
     // A query timeout would return the connection to the pool mid-transaction.
     stream: () => {
       const socket = new Socket();
-      return socket.setTimeout(SILENCE_MS, () => socket.destroy());
+      return socket.setTimeout(IDLE_TIMEOUT_MS, () => socket.destroy());
     },
   });
-  // A lost connection fails its own query and leaves the pool. Unheard, its
-  // error event would end the process too.
+  // A lost connection fails its own query and leaves the pool. Without a
+  // listener, its error event would end the process too.
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   return new PostgresDialect({

@@ -1,6 +1,6 @@
 import { stale } from './errors';
 
-/** A create that brought its own id may be a retry, which makes nothing. */
+/** The result of a create. It is not new if the request was a retry. */
 export interface Created<Item> {
   record: Item;
   isNew: boolean;
@@ -10,7 +10,7 @@ export interface Created<Item> {
 export const nextUpdatedAt = (previous: string) =>
   new Date(Math.max(Date.now(), Date.parse(previous) + 1)).toISOString();
 
-/** Refuses an edit of an older version. One that names no version passes. */
+/** Refuses an edit that carries an old `updatedAt`. One that carries none passes. */
 export function requireCurrent(what: string, stored: string, given?: string) {
   if (given && Date.parse(given) !== Date.parse(stored)) throw stale(what);
 }

@@ -11,7 +11,7 @@ const UNAVAILABLE: Problem = {
 
 function toHttpError(error: FastifyError | Error): HttpError | null {
   if (error instanceof HttpError) return error;
-  // The rest are Fastify's own, about a request that it could not read.
+  // Any other 4xx is Fastify's, for a request that it could not read.
   const status = ('statusCode' in error && error.statusCode) || 500;
   if (status === 413) {
     return new HttpError(
@@ -28,7 +28,7 @@ function toHttpError(error: FastifyError | Error): HttpError | null {
   return status < 500 ? new HttpError('malformed', error.message) : null;
 }
 
-/** Every error leaves as a `Problem`. A 5xx tells its cause only to the log. */
+/** Sends every error as a `Problem`. The cause of a 5xx goes only to the log. */
 export function sendError(
   error: FastifyError | Error,
   request: FastifyRequest,

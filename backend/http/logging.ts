@@ -1,19 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-/** The lines of one turn of the event loop share one system call. */
-function writeLine(line: string) {
-  const { stderr } = process;
-  if (!stderr.writableCorked) {
-    stderr.cork();
-    setImmediate(() => stderr.uncork());
-  }
-  stderr.write(line);
-}
-
 /** Logs go to standard error, as lines of JSON. */
 export const loggerOptions = (level: string) => ({
   level,
-  stream: { write: writeLine },
+  stream: process.stderr,
   serializers: {
     // A database error's other fields can quote the row that failed.
     err: ({ name, code, message, stack = '', cause }: FastifyError) => ({
@@ -27,7 +17,7 @@ export const loggerOptions = (level: string) => ({
   },
 });
 
-/** Names the route's pattern, never the URL: a search holds a person's name. */
+/** Logs the route's pattern and not the URL, since a search holds a person's name. */
 export function logRequest(
   request: FastifyRequest,
   reply: FastifyReply,
