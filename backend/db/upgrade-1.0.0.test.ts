@@ -2,16 +2,16 @@ import { Kysely, Migrator } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { readConfig, sqliteFileIn } from '../../config';
-import { startBackend } from '../../server';
-import { sha256Of } from '../../sha256';
-import { DOOR, PASSWORD, signInAt } from '../../testing/office';
-import { makeStorage } from '../../testing/storage';
-import { hashPassword } from '../../users/passwords';
-import { postgresDialect } from '../postgres';
-import { sqliteDialect } from '../sqlite';
-import { firstTables } from './0001-first-tables';
-import { addressTables } from './0002-addresses';
+import { readConfig, sqliteFileIn } from '../config';
+import { startBackend } from '../server';
+import { sha256Of } from '../sha256';
+import { DOOR, PASSWORD, signInAt } from '../testing/office';
+import { makeStorage } from '../testing/storage';
+import { hashPassword } from '../users/passwords';
+import { firstTables } from './migrations/0001-first-tables';
+import { addressTables } from './migrations/0002-addresses';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
 
 // The rows below are written out as the first release wrote them.
 
