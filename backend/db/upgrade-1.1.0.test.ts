@@ -1,7 +1,7 @@
 import { Kysely, sql } from 'kysely';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { sha256OfFile } from '../backup/files';
 import { restore } from '../backup/restore';
