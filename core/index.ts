@@ -1,4 +1,5 @@
 export * from './common/limits';
+export * from './common/outcomes';
 export * from './common/primitives';
 export * from './common/reply';
 export * from './common/text';
@@ -21,4 +22,5 @@ export * from './jobs/status';
 export * from './rules/catalogue';
 export * from './rules/merge';
 export * from './rules/rule';
+export * from './rules/snapshot';
 export * from './users/user';

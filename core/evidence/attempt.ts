@@ -1,6 +1,7 @@
 import { type InferType, array, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
+import { OUTCOMES } from '../common/outcomes';
 import {
   filledText,
   id,
@@ -13,14 +14,6 @@ import {
 import { jobProgressSchema } from '../jobs/job';
 import { basisSchema } from './basis';
 import { PHONE_FLAGS } from './flags';
-
-export const OUTCOMES = [
-  'personal',
-  'substitute',
-  'posted',
-  'nonservice',
-] as const;
-export type Outcome = (typeof OUTCOMES)[number];
 
 export const NON_SERVICE_REASONS = [
   'noAnswer',

@@ -1,9 +1,10 @@
+import { OUTCOMES, type Outcome } from '../common/outcomes';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, specOf } from '../rules/catalogue';
 import { type MergedRules, type Requirement, mergeRules } from '../rules/merge';
 import type { Rule } from '../rules/rule';
-import { OUTCOMES, type Outcome } from './attempt';
-import { type RuleSnapshot, basisOf } from './basis';
+import type { RuleSnapshot } from '../rules/snapshot';
+import { basisOf } from './basis';
 import type { Draft } from './draft';
 
 /** What the form asks for, given a job's rules and the outcome so far. */

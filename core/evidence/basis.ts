@@ -1,48 +1,19 @@
-import { type InferType, array, number, object, string } from 'yup';
+import { type InferType, array, object, string } from 'yup';
 
 import {
   filledText,
   id,
-  instant,
   latitude,
   longitude,
-  metres,
   text,
 } from '../common/primitives';
 import type { Job } from '../jobs/job';
 import type { Rule } from '../rules/rule';
+import { ruleSnapshotSchema } from '../rules/snapshot';
 
-// A phone can hold a snapshot for days after the backend is upgraded, so these
-// schemas share nothing with the live job and rule schemas. They may gain an
+// A phone can hold a snapshot for days after the backend is upgraded, so this
+// schema shares nothing with the live job and rule schemas. It may gain an
 // optional field or a choice, and may never refuse what they once accepted.
-
-const count = () => number().integer().min(0);
-
-const ruleSnapshotSchema = object({
-  id: id().required(),
-  state: filledText(),
-  county: text().nullable().defined(),
-  clientId: id().nullable().defined(),
-  appliesTo: string()
-    .oneOf([
-      'any',
-      'service',
-      'nonservice',
-      'personal',
-      'substitute',
-      'posted',
-    ] as const)
-    .required(),
-  requiredFields: array(filledText()).required(),
-  minPhotos: count().required(),
-  maxAccuracyM: metres().required(),
-  maxDistanceM: metres().nullable().defined(),
-  noServiceDays: array(count().max(6).required()).required(),
-  minRecipientAge: count().nullable().defined(),
-  updatedAt: instant().required(),
-});
-/** A rule as a form keeps it. A live `Rule` has all of these fields too. */
-export type RuleSnapshot = InferType<typeof ruleSnapshotSchema>;
 
 /**
  * The job and rules that an attempt was recorded against. The rules are

@@ -1,5 +1,6 @@
+import type { Outcome } from '../common/outcomes';
 import type { Point } from '../geography/distance';
-import type { Detail, NonServiceReason, Outcome } from './attempt';
+import type { Detail, NonServiceReason } from './attempt';
 import type { Basis } from './basis';
 import type { PhotoMeta } from './photo';
 

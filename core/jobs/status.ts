@@ -1,4 +1,4 @@
-import type { Outcome } from '../evidence/attempt';
+import type { Outcome } from '../common/outcomes';
 import type { JobStatus } from './job';
 
 /** A cancelled job stays cancelled, so that the office sees the conflict. */

@@ -1,4 +1,4 @@
-import { OUTCOMES, type Outcome } from '../evidence/attempt';
+import { OUTCOMES, type Outcome } from '../common/outcomes';
 
 /** The whole numbers that a field takes, and one to show in its error. */
 export interface NumberRange {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { OUTCOMES } from '../evidence/attempt';
+import { OUTCOMES } from '../common/outcomes';
 import { texasRule } from '../testing/forms';
 import { mergeRules, rulesInScope } from './merge';
 import { RULE_TARGETS } from './rule';

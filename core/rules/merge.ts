@@ -1,8 +1,8 @@
-import type { Outcome } from '../evidence/attempt';
-import type { RuleSnapshot } from '../evidence/basis';
+import type { Outcome } from '../common/outcomes';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, isCatalogueField } from './catalogue';
 import type { Rule, RuleTarget } from './rule';
+import type { RuleSnapshot } from './snapshot';
 
 /** A value, and the rule that asks for it: null for a default. */
 export interface Requirement<Value> {

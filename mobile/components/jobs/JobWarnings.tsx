@@ -5,9 +5,9 @@ import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/useToday';
 import { requirementSource } from '@/lib/attempts/wording';
-import { weekdayName } from '@/lib/jobs/jobText';
 import { noServiceRequirementOn } from '@/lib/jobs/summarizeRules';
 import type { PhoneJob } from '@/lib/session/jobList';
+import { weekdayName } from '@/lib/utils/timeText';
 
 interface JobWarningsProps {
   job: PhoneJob;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSection } from '@/components/office/FormSection';
 import { FormInput } from '@/components/ui/FormInput';
-import { weekdayName } from '@/lib/jobs/jobText';
 import { type RuleValues, coversSubstitute } from '@/lib/office/ruleForm';
+import { weekdayName } from '@/lib/utils/timeText';
 
 import { CheckChips } from './CheckChips';
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { FormProblem, NumberRange, RuleWarning } from '@psf/core';
 
-import { weekdayName } from '@/lib/jobs/jobText';
+import { weekdayName } from '@/lib/utils/timeText';
 
 import type { AttemptState } from './attemptController';
 import type { FieldName } from './formCheck';

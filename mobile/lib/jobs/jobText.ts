@@ -10,9 +10,6 @@ export const addressText = (place: Address) =>
 export const coordinatesText = ({ lat, lon }: Point) =>
   `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 
-export const weekdayName = (day: number) =>
-  t('common.weekdays', { returnObjects: true })[day] ?? '';
-
 export const dayText = (day: string) =>
   format(parseISO(day), t('common.patterns.date'));
 

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { RULE_TARGETS, type Rule, stateName } from '@psf/core';
 
 import { fieldLabel } from '@/lib/attempts/wording';
-import { weekdayName } from '@/lib/jobs/jobText';
+import { weekdayName } from '@/lib/utils/timeText';
 
 /** "Harris County, Texas", or "Texas". */
 const rulePlace = ({ state, county }: Rule) =>

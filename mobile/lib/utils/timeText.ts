@@ -19,3 +19,6 @@ export function recordedTime(stamp: string, pattern: Pattern = 'datetime') {
 /** A moment on the reader's own clock. */
 export const localTime = (moment: string | number, pattern: Pattern) =>
   format(moment, t(`common.patterns.${pattern}`));
+
+export const weekdayName = (day: number) =>
+  t('common.weekdays', { returnObjects: true })[day] ?? '';
