@@ -10,6 +10,7 @@ import path from 'node:path';
 import {
   cachedPaths,
   expect,
+  restoreOfflineState,
   signIn,
   test,
   waitForOfflineShell,
@@ -30,6 +31,7 @@ test('the app opens with no network, in its own font', async ({
   await browser.send('Network.clearBrowserCache');
   await context.setOffline(true);
   await page.reload();
+  await restoreOfflineState(page);
 
   await expect(email(page)).toBeVisible();
   await page.waitForFunction(() =>

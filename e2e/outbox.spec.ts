@@ -5,6 +5,7 @@ import {
   openNewJob,
   receivedAttempt,
   recordAttempt,
+  restoreOfflineState,
   signIn,
   storedValues,
   test,
@@ -52,6 +53,7 @@ test('an attempt survives an offline reload, and arrives with the same photo byt
 }) => {
   const [bytes] = await storedPhotos(page);
   await page.reload();
+  await restoreOfflineState(page);
   await button(page, /^Continue as/).click();
   await button(page, 'Skip').click();
   await expect(visibleText(page, '1 unsent attempt')).toBeVisible();
@@ -130,6 +132,7 @@ test('a second tab waits for the first, and then takes over its outbox', async (
 }) => {
   const second = await context.newPage();
   await second.goto('/');
+  await restoreOfflineState(second);
   await expect(
     second.getByText('The app is open in another tab')
   ).toBeVisible();

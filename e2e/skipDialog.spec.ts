@@ -5,6 +5,7 @@ import {
   field,
   jobCard,
   openJob,
+  restoreOfflineState,
   signIn,
   submitSignIn,
   test,
@@ -60,6 +61,7 @@ for (const [name, fail] of Object.entries(FAILURES)) {
     const later = await office.addJob(server, { recipientName: 'Pat Later' });
     await fail({ page, backend });
     await page.reload();
+    if (name === 'airplane mode') await restoreOfflineState(page);
     await submitSignIn(page, server);
 
     await expect(dialog(page)).toBeVisible();
