@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { IncomingAttempt, PhotoMeta } from '@psf/core';
+import type { PhotoMeta } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { FlagTags } from '@/components/history/FlagTags';
@@ -11,29 +11,34 @@ import { StoredPhotos } from '@/components/history/StoredPhotos';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
 import { Button } from '@/components/ui/Button';
-import {
-  LabeledValue,
-  type LabeledValueProps,
-} from '@/components/ui/LabeledValue';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Metrics } from '@/components/ui/Metrics';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
-import { attemptSections } from '@/lib/history/attemptSections';
-import { type AttemptView, toAttemptView } from '@/lib/history/attemptView';
+import {
+  type AttemptLine,
+  attemptSections,
+} from '@/lib/history/attemptSections';
+import {
+  type AttemptView,
+  attemptHeading,
+  toAttemptView,
+} from '@/lib/history/attemptView';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
 import { useReceipts } from '@/lib/hooks/useReceipts';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
-const listed = (facts: LabeledValueProps[]) =>
-  facts.map((fact, index) => (
+const Lines = ({ lines }: { lines: AttemptLine[] }) =>
+  lines.map(({ id, label, value }) => (
     <LabeledValue
-      key={index}
-      {...fact}
+      key={id}
+      label={label}
+      value={value}
     />
   ));
 
@@ -84,7 +89,7 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         )}
       </View>
       <Metrics items={place} />
-      {listed(answers)}
+      <Lines lines={answers} />
       {attempt.photoIds.length > 0 && (
         <Section title={t('history.record.photos')}>
           {unsent?.content ? (
@@ -97,7 +102,9 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
           )}
         </Section>
       )}
-      <Section title={t('history.record.trail')}>{listed(trail)}</Section>
+      <Section title={t('history.record.trail')}>
+        <Lines lines={trail} />
+      </Section>
     </>
   );
 }
@@ -111,27 +118,27 @@ export default function AttemptRecordScreen({
     attempts.find(({ id }) => 'attemptId' in params && id === params.attemptId)
   );
   const [receipt] = useReceipts(local ? [local] : []);
-  const attempt =
+  const attempt: AttemptView | null | undefined =
     'attempt' in params
       ? params.attempt
       : (receipt ?? (local && toAttemptView(local)));
-  // Only a coordinator's feed names the case, and it does not come from the job.
-  const { caseNumber, jobId }: Partial<IncomingAttempt> =
-    'attempt' in params ? params.attempt : {};
-  const names = [attempt?.basis?.recipientName, caseNumber].filter(Boolean);
+  // Only Incoming adds the job's case number. Other records open from their job.
+  const isFromIncoming = attempt?.caseNumber !== undefined;
 
   return (
     <Screen
       title={t('history.record.title')}
-      subtitle={names.join(' · ') || undefined}
+      subtitle={(attempt && attemptHeading(attempt)) || undefined}
       action={
-        caseNumber && jobId ? (
+        isFromIncoming ? (
           <Button
             label={t('jobs.detail.title')}
             spokenLabel={t('history.record.openJob')}
             variant="secondary"
             size="small"
-            onPress={() => navigation.navigate('JobDetail', { jobId })}
+            onPress={() =>
+              navigation.navigate('JobDetail', { jobId: attempt.jobId })
+            }
           />
         ) : null
       }

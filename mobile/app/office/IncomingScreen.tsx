@@ -7,6 +7,7 @@ import { AttemptRow } from '@/components/history/AttemptRow';
 import { OfficeList } from '@/components/office/OfficeList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { attemptHeading } from '@/lib/history/attemptView';
 import { useIncoming } from '@/lib/hooks/office/useIncoming';
 
 export default function IncomingScreen({
@@ -27,7 +28,7 @@ export default function IncomingScreen({
           <AttemptRow
             attempt={attempt}
             context={[
-              `${attempt.recipientName} · ${attempt.caseNumber}`,
+              attemptHeading(attempt),
               t('office.incoming.by', { name: attempt.userName }),
             ]}
             onPress={() => navigation.navigate('AttemptRecord', { attempt })}

@@ -29,7 +29,8 @@ interface PhotoGalleryProps {
 /** Thumbnails that open into a full view, with its time and coordinates. */
 export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
   const { t } = useTranslation();
-  const [openIndex, setOpenIndex] = useState(-1);
+  const [openId, setOpenId] = useState<string>();
+  const openIndex = photos.findIndex(({ id }) => id === openId);
   const open = photos[openIndex];
   return (
     <>
@@ -41,7 +42,7 @@ export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
           caption: isDated
             ? recordedTime(photo.takenAt, 'shortDatetime')
             : undefined,
-          onPress: () => setOpenIndex(index),
+          onPress: () => setOpenId(photo.id),
           removal: onRemove && {
             label: t('history.photos.remove', { number: index + 1 }),
             onPress: () => onRemove(photo, index + 1),
@@ -52,7 +53,7 @@ export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
         <PhotoViewer
           title={t('history.photos.numbered', { number: openIndex + 1 })}
           source={'source' in open ? open.source : open.full}
-          onClose={() => setOpenIndex(-1)}
+          onClose={() => setOpenId(undefined)}
         >
           <Metrics
             items={[

@@ -22,6 +22,7 @@ export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
   const navigation = useNavigation();
   const { id, jobId, job, content, syncState } = attempt;
   const time = recordedTime(attempt.attemptedAt, 'shortDatetime');
+  const caseNumber = content?.form.basis.caseNumber ?? job?.caseNumber;
   const open = () =>
     content
       ? navigation.navigate('AttemptRecord', { attemptId: id })
@@ -46,7 +47,7 @@ export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
               variant="caption"
               tone="muted"
             >
-              {showsJob && job ? `${job.caseNumber}\n${time}` : time}
+              {showsJob && caseNumber ? `${caseNumber}\n${time}` : time}
             </Text>
           </View>
           <View aria-live="polite">

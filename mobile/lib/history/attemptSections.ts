@@ -6,49 +6,67 @@ import {
   distanceText,
   fieldLabel,
 } from '@/lib/attempts/wording';
-import { addressText, coordinatesText } from '@/lib/jobs/jobText';
+import {
+  addressText,
+  coordinatesText,
+  documentsText,
+} from '@/lib/jobs/jobText';
 import { localTime, recordedTime } from '@/lib/utils/timeText';
 
 import type { AttemptView } from './attemptView';
 
-type Line = [label: string, value: string | null | undefined];
+export interface AttemptLine {
+  id: string;
+  label: string;
+  value: string;
+}
 
-const filled = (lines: Line[]) =>
-  lines.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+/** One line for each value that is not empty, in the order given. */
+const linesOf = <Id extends string>(
+  values: Record<Id, string | null | undefined>,
+  labelOf: (id: Id) => string
+): AttemptLine[] =>
+  (Object.keys(values) as Id[]).flatMap((id) => {
+    const value = values[id];
+    return value ? { id, label: labelOf(id), value } : [];
+  });
 
-/** A whole record in words: where it was, what was answered, how it was made. */
+/**
+ * An attempt in words: where it was, what was answered and how it was recorded.
+ * Nothing here comes from the job, which may have been edited since.
+ */
 export function attemptSections(attempt: AttemptView) {
   const { basis, fixAt, receivedAt, details = [] } = attempt;
+  const { personServed, description, notes } = attempt;
   return {
-    place: filled([
-      [t('history.record.position'), coordinatesText(attempt)],
-      [t('history.record.accuracy'), accuracyText(attempt.accuracyM)],
-      [
-        t('history.record.distance'),
-        distanceText(attempt.distanceM, basis?.pinSource),
-      ],
-    ]),
-    answers: filled([
-      [fieldLabel('personServed'), attempt.personServed],
-      [fieldLabel('description'), attempt.description],
-      ...details.map((detail): Line => [
-        fieldLabel(detail.field),
-        answerText(detail),
-      ]),
-      [fieldLabel('notes'), attempt.notes],
-    ]),
-    trail: filled([
-      [t('history.record.server'), attempt.userName],
-      [
-        t('history.record.recipient'),
-        basis && `${basis.recipientName}, ${addressText(basis)}`,
-      ],
-      [t('history.record.started'), recordedTime(attempt.createdAt)],
-      [t('history.record.fixAt'), fixAt && recordedTime(fixAt)],
-      [
-        t('history.record.received'),
-        receivedAt && localTime(receivedAt, 'datetime'),
-      ],
-    ]),
+    place: linesOf(
+      {
+        position: coordinatesText(attempt),
+        accuracy: accuracyText(attempt.accuracyM),
+        distance: distanceText(attempt.distanceM, basis?.pinSource),
+      },
+      (id) => t(`history.record.${id}`)
+    ),
+    answers: [
+      ...linesOf({ personServed, description }, fieldLabel),
+      ...details.flatMap((detail) =>
+        linesOf({ [detail.field]: answerText(detail) }, fieldLabel)
+      ),
+      ...linesOf({ notes }, fieldLabel),
+    ],
+    trail: linesOf(
+      {
+        server: attempt.userName,
+        recipient: basis && `${basis.recipientName}, ${addressText(basis)}`,
+        caseNumber: basis?.caseNumber,
+        documents: basis?.documents
+          ? documentsText(basis.documents)
+          : t('history.record.notRecorded'),
+        started: recordedTime(attempt.createdAt),
+        fixAt: fixAt && recordedTime(fixAt),
+        received: receivedAt && localTime(receivedAt, 'datetime'),
+      },
+      (id) => t(`history.record.${id}`)
+    ),
   };
 }

@@ -1,13 +1,32 @@
-import { type Attempt, type AttemptInput, distanceBetween } from '@psf/core';
+import {
+  type Attempt,
+  type AttemptInput,
+  type IncomingAttempt,
+  distanceBetween,
+} from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
 
 /** What can be shown of an attempt, whether or not the office has it yet. */
 export type AttemptView = Omit<AttemptInput, 'flags'> &
   Pick<Attempt, 'distanceM'> &
-  Partial<Pick<Attempt, 'flags' | 'userName' | 'receivedAt'>>;
+  Partial<Pick<Attempt, 'flags' | 'userName' | 'receivedAt'>> &
+  Partial<Pick<IncomingAttempt, 'recipientName' | 'caseNumber'>>;
 
-/** Null once a synced record has shrunk. */
+/**
+ * The recipient and the case that an attempt recorded. In Incoming, an older
+ * attempt that lacks one is headed by its job's, so that it can be told apart.
+ */
+export const attemptHeading = ({
+  basis,
+  recipientName,
+  caseNumber,
+}: AttemptView) =>
+  [basis?.recipientName ?? recipientName, basis?.caseNumber ?? caseNumber]
+    .filter(Boolean)
+    .join(' · ');
+
+/** Null once the phone has dropped the content of a synced attempt. */
 export function toAttemptView({
   receipt,
   content,

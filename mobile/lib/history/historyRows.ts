@@ -22,10 +22,12 @@ const syncedRow = (attempt: Attempt): HistoryRow => ({
 
 /** Merges the backend's records and the phone's by id, newest first. */
 export function historyRows(
-  held: readonly Attempt[],
+  received: readonly Attempt[],
   local: readonly LocalAttempt[]
 ): HistoryRow[] {
-  const rows = new Map(held.map((attempt) => [attempt.id, syncedRow(attempt)]));
+  const rows = new Map(
+    received.map((attempt) => [attempt.id, syncedRow(attempt)])
+  );
   for (const unsent of local) {
     const { id, attemptedAt, syncState } = unsent;
     if (syncState === 'synced') continue;

@@ -6,6 +6,9 @@ import type { Address, Job, Point } from '@psf/core';
 export const addressText = (place: Address) =>
   `${place.addressLine}, ${place.city}, ${place.state} ${place.postcode}`;
 
+export const documentsText = (documents: readonly string[]) =>
+  documents.join('\n') || t('jobs.detail.noDocuments');
+
 /** Six places are about a tenth of a meter. */
 export const coordinatesText = ({ lat, lon }: Point) =>
   `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
