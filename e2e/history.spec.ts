@@ -3,6 +3,7 @@ import {
   cachedPaths,
   expect,
   expectAccessible,
+  leaveAndReturn,
   openJob,
   openNewJob,
   recordAttempt,
@@ -153,19 +154,35 @@ test('history that the office does not answer offers Retry, and offline it waits
   await expect(row(page)).toBeVisible();
 });
 
+test('open history is not fetched again on a return or a reconnection', async ({
+  page,
+  context,
+}) => {
+  const requests = watchHistoryRequests(page);
+  await button(page, 'Attempt History').click();
+  await expect(row(page)).toBeVisible();
+  await leaveAndReturn(page);
+  await context.setOffline(true);
+  await context.setOffline(false);
+
+  await row(page).click();
+  await expect(button(page, 'Photo 1')).toBeVisible();
+  expect(requests).toHaveLength(1);
+});
+
 test('a record opened from Incoming names its case and leads to its job', async ({
   office,
   newDevice,
 }) => {
-  const desk = await newDevice();
-  await signIn(desk, office.coordinator);
-  await button(desk, 'Incoming').click();
-  await button(desk, /^Non-service: No answer/).click();
+  const desktop = await newDevice();
+  await signIn(desktop, office.coordinator);
+  await button(desktop, 'Incoming').click();
+  await button(desktop, /^Non-service: No answer/).click();
   await expect(
-    visibleText(desk, `Jordan Avery · ${job.caseNumber}`)
+    visibleText(desktop, `Jordan Avery · ${job.caseNumber}`)
   ).toBeVisible();
-  await button(desk, 'Open job').click();
-  await expect(button(desk, 'Edit job')).toBeVisible();
+  await button(desktop, 'Open job').click();
+  await expect(button(desktop, 'Edit job')).toBeVisible();
 });
 
 test('acceptance check 8: Photo History not cached', async ({

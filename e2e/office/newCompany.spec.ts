@@ -26,43 +26,43 @@ test('a new company gets to a served job through the screens alone', async ({
   office,
   newDevice,
 }) => {
-  const desk = await newDevice({
+  const desktop = await newDevice({
     viewport: { width: 1280, height: 800 },
     hasTouch: false,
   });
   const hire = { email: 'rae@example.com', password: 'a long first password' };
-  await goTo(desk, office, 'Rules');
-  await button(desk, 'New rule').click();
-  await chooseHarris(desk);
-  await choose(desk, 'Applies to', 'Any service');
-  await tick(desk, 'Person served');
-  await fill(desk, { 'Your own questions': 'Was there a dog?' });
-  await save(desk);
-  await button(desk, 'Back').click();
+  await goTo(desktop, office, 'Rules');
+  await button(desktop, 'New rule').click();
+  await chooseHarris(desktop);
+  await choose(desktop, 'Applies to', 'Any service');
+  await tick(desktop, 'Person served');
+  await fill(desktop, { 'Your own questions': 'Was there a dog?' });
+  await save(desktop);
+  await button(desktop, 'Back').click();
 
-  await button(desk, 'New job').click();
-  await fillJob(desk);
-  await fill(desk, {
+  await button(desktop, 'New job').click();
+  await fillJob(desktop);
+  await fill(desktop, {
     'Exact coordinates': `${HARRIS_ADDRESS.lat}, ${HARRIS_ADDRESS.lon}`,
   });
-  await openPicker(desk, 'Client');
-  await button(desk, 'New client').click();
-  await fill(desk, { 'Client name': 'Lone Star Law' });
-  await button(dialog(desk), 'Save').click();
-  await expect(button(desk, 'Client: Lone Star Law')).toBeVisible();
-  await openPicker(desk, 'Assigned server');
-  await button(desk, 'New user').click();
-  await fill(desk, {
+  await openPicker(desktop, 'Client');
+  await button(desktop, 'New client').click();
+  await fill(desktop, { 'Client name': 'Lone Star Law' });
+  await button(dialog(desktop), 'Save').click();
+  await expect(button(desktop, 'Client: Lone Star Law')).toBeVisible();
+  await openPicker(desktop, 'Assigned server');
+  await button(desktop, 'New user').click();
+  await fill(desktop, {
     Name: 'Rae Kim',
     Email: hire.email,
     Password: hire.password,
   });
-  await button(dialog(desk), 'Save').click();
-  await expect(button(desk, 'Assigned server: Rae Kim')).toBeVisible();
-  await expect(input(desk, 'Recipient')).toHaveValue('María Núñez');
-  await save(desk);
-  await button(desk, 'Incoming').click();
-  await expect(visibleText(desk, 'No attempts yet')).toBeVisible();
+  await button(dialog(desktop), 'Save').click();
+  await expect(button(desktop, 'Assigned server: Rae Kim')).toBeVisible();
+  await expect(input(desktop, 'Recipient')).toHaveValue('María Núñez');
+  await save(desktop);
+  await button(desktop, 'Incoming').click();
+  await expect(visibleText(desktop, 'No attempts yet')).toBeVisible();
 
   await signIn(phone, hire);
   await row(phone, 'María Núñez').click();
@@ -77,9 +77,9 @@ test('a new company gets to a served job through the screens alone', async ({
   await expect(visibleText(phone, 'Ready to save')).toBeVisible();
   await save(phone);
 
-  await row(desk, 'By Rae Kim').click({ timeout: 60_000 });
-  await expect(visibleText(desk, 'A beagle')).toBeVisible();
-  await button(desk, 'Back').click();
-  await button(desk, 'Back').click();
-  await expect(row(desk, 'María Núñez')).toContainText(/Served.*1 attempt/);
+  await row(desktop, 'By Rae Kim').click({ timeout: 60_000 });
+  await expect(visibleText(desktop, 'A beagle')).toBeVisible();
+  await button(desktop, 'Back').click();
+  await button(desktop, 'Back').click();
+  await expect(row(desktop, 'María Núñez')).toContainText(/Served.*1 attempt/);
 });

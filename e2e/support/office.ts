@@ -13,7 +13,7 @@ export class Office {
   private token = '';
   private serverCount = 0;
   private jobCount = 0;
-  private usualClient?: Promise<Client>;
+  private defaultClient?: Promise<Client>;
 
   constructor(private readonly backend: Backend) {}
 
@@ -26,9 +26,12 @@ export class Office {
       PASSWORD
     );
     await this.backend.start();
-    const grant = await this.post('/auth/login', { email, password: PASSWORD });
-    this.token = grant.token;
-    this.coordinator = { ...grant.user, password: PASSWORD };
+    const session = await this.post('/auth/login', {
+      email,
+      password: PASSWORD,
+    });
+    this.token = session.token;
+    this.coordinator = { ...session.user, password: PASSWORD };
   }
 
   /** `path` is from the origin. Rejects on any status but 2xx. */
@@ -77,7 +80,7 @@ export class Office {
     const caseNumber = `CV-${1000 + this.jobCount}`;
     const clientId =
       job.clientId ??
-      (await (this.usualClient ??= this.addClient('Bayou Legal'))).id;
+      (await (this.defaultClient ??= this.addClient('Bayou Legal'))).id;
     return this.post('/jobs', {
       ...HARRIS_ADDRESS,
       caseNumber,

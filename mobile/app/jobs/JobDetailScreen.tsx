@@ -21,9 +21,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
-import { useIsCoordinator, useJobDetail } from '@/lib/hooks/useJobDetail';
+import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
+import { useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useRules } from '@/lib/hooks/useJobs';
-import { coordinatesText } from '@/lib/jobs/jobText';
+import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
 
 export default function JobDetailScreen({
   route,
@@ -32,27 +33,27 @@ export default function JobDetailScreen({
   const { t } = useTranslation();
   const { jobId } = route.params;
   const isCoordinator = useIsCoordinator();
-  const { job, fetched } = useJobDetail(jobId);
+  const { job, remote } = useJobDetail(jobId);
   const syncedRules = useRules();
-  const officeRules = useOfficeRules(fetched !== null).data;
+  const officeRules = useOfficeRules(remote !== null).data;
   // A job on this device keeps the rules of the last sync.
-  const rules = (fetched && officeRules) ?? syncedRules;
+  const rules = (remote && officeRules) ?? syncedRules;
   const scroll = useRef<ScrollView>(null);
 
   if (!job) {
     return (
       <Screen title={t('jobs.detail.title')}>
-        {!fetched && (
+        {!remote && (
           <Notice
             message={t('jobs.detail.gone')}
             detail={t('jobs.detail.goneDetail')}
           />
         )}
-        {fetched?.isPending && <Spinner />}
-        {fetched?.isError && (
+        {remote?.isPending && <Spinner />}
+        {remote?.isError && (
           <FailureNotice
-            error={fetched.error}
-            onRetry={() => void fetched.refetch()}
+            error={remote.error}
+            onRetry={() => void remote.refetch()}
           />
         )}
       </Screen>
@@ -74,7 +75,7 @@ export default function JobDetailScreen({
           />
         )
       }
-      footer={!fetched && <NewAttemptButton job={job} />}
+      footer={!remote && <NewAttemptButton job={job} />}
     >
       <JobSummary job={job} />
       <JobWarnings
@@ -87,7 +88,7 @@ export default function JobDetailScreen({
       />
       {job.instructions !== '' && (
         <LabeledValue
-          label={t('jobs.detail.instructions')}
+          label={t('jobs.label.instructions')}
           value={job.instructions}
         />
       )}
@@ -95,10 +96,10 @@ export default function JobDetailScreen({
       {isCoordinator && <JobOfficeActions job={job} />}
       <LabeledValue
         label={t('jobs.detail.documents')}
-        value={job.documents.join('\n') || t('jobs.detail.noDocuments')}
+        value={documentsText(job.documents)}
       />
       <LabeledValue
-        label={t('jobs.detail.client')}
+        label={t('jobs.label.clientId')}
         value={job.clientName}
       />
       <LabeledValue

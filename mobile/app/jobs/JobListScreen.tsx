@@ -25,7 +25,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { useIsCoordinator } from '@/lib/hooks/useJobDetail';
+import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobListing } from '@/lib/hooks/useJobListing';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 import type { JobFilter } from '@/lib/jobs/listing';
@@ -38,7 +38,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
     isCoordinator ? 'all' : 'open'
   );
   const [query, setQuery] = useState('');
-  const [isPulled, setIsPulled] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const { jobs, hasNoJobs, office } = useJobListing(filter, query);
   const { isRunning, syncNow } = useSyncStatus();
 
@@ -47,9 +47,9 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
     useCallback(() => void refetch?.({ cancelRefetch: false }), [refetch])
   );
   const sync = () => syncNow().then(() => refetch?.());
-  const handlePull = () => {
-    setIsPulled(true);
-    void sync().finally(() => setIsPulled(false));
+  const handleRefresh = () => {
+    setIsRefreshing(true);
+    void sync().finally(() => setIsRefreshing(false));
   };
   const handleOpen = useCallback(
     (jobId: string) => navigation.navigate('JobDetail', { jobId }),
@@ -124,8 +124,6 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
       </View>
       <CardList
         data={jobs}
-        // By position, so that a search rewrites the cards instead of remaking them.
-        keyExtractor={(_, position) => `${position}`}
         renderItem={({ item }) => (
           <JobCard
             job={item}
@@ -135,8 +133,8 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         )}
         refreshControl={
           <PullToRefresh
-            refreshing={isPulled}
-            onRefresh={handlePull}
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
           />
         }
         ListHeaderComponent={

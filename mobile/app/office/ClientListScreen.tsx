@@ -31,7 +31,7 @@ export default function ClientListScreen() {
             onPress={() => setEditing({ client })}
           />
         )}
-        addition={{
+        addAction={{
           label: t('office.clients.add'),
           onPress: () => setEditing({}),
         }}

@@ -47,7 +47,7 @@ export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
             )}
           </ListRow>
         )}
-        addition={{
+        addAction={{
           label: t('office.users.add'),
           onPress: () => setIsAdding(true),
         }}

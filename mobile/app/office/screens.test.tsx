@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import {
   NavigationContainer,
@@ -171,6 +171,24 @@ it('edits a rule, which this phone then uses', async () => {
       },
     ])
   );
+});
+
+it('refreshes a list when the app returns, and when the network does', async () => {
+  await open('Clients');
+  await screen.findByText(CLIENT.name);
+
+  await office.addClient({ name: 'Added in the background' });
+  for (const state of ['background', 'active']) {
+    for (const [, listener] of AppState.addEventListener.mock.calls) {
+      await act(async () => listener(state));
+    }
+  }
+  await screen.findByText('Added in the background');
+
+  await act(() => phone.setOffline());
+  await office.addClient({ name: 'Added while offline' });
+  await act(() => phone.setOffline(false));
+  await screen.findByText('Added while offline');
 });
 
 it('warns of unsent attempts before deactivating a server', async () => {

@@ -46,7 +46,7 @@ export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
             )}
           </ListRow>
         )}
-        addition={{
+        addAction={{
           label: t('rules.add'),
           onPress: () => navigation.navigate('RuleEditor', {}),
         }}

@@ -11,7 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useLocalAttempts, useOutboxValue } from '@/lib/hooks/useOutbox';
 import { recordedTime } from '@/lib/utils/timeText';
 
-const SYNCED_SHOWN = 2;
+const MAX_SYNCED = 2;
 
 interface LocalAttemptsProps {
   jobId: string;
@@ -25,7 +25,7 @@ export function LocalAttempts({ jobId, scroll }: LocalAttemptsProps) {
   const draftStart = useOutboxValue(
     ({ drafts }) => drafts.find((draft) => draft.jobId === jobId)?.createdAt
   );
-  // Back from the form, its draft or its saved attempt must be in view.
+  // On return from the form, scroll up to show its draft or saved attempt.
   const hadDraft = useRef(false);
   useEffect(() => {
     if (draftStart) hadDraft.current = true;
@@ -38,7 +38,7 @@ export function LocalAttempts({ jobId, scroll }: LocalAttemptsProps) {
   // Older synced attempts are for Attempt History.
   const attempts = [...useLocalAttempts(jobId)]
     .reverse()
-    .filter(({ syncState }, at) => syncState !== 'synced' || at < SYNCED_SHOWN);
+    .filter(({ syncState }, at) => syncState !== 'synced' || at < MAX_SYNCED);
   if (!draftStart && attempts.length === 0) return null;
 
   return (

@@ -15,14 +15,14 @@ import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 const DOUBLE_TAP_MS = 500;
 
 /**
- * It lies under the form's Save, so for a moment after a return it takes no
- * touch: a double tap would open a blank form, as if the attempt were lost.
+ * This button is where the form's Save was, so it ignores touches for a moment
+ * after the form closes. A double tap on Save would otherwise open a blank form.
  */
 export function NewAttemptButton({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isSettled = useDelayedFlag(isFocused, DOUBLE_TAP_MS);
+  const isReady = useDelayedFlag(isFocused, DOUBLE_TAP_MS);
   const [wasCovered, setWasCovered] = useState(false);
   if (!isFocused && !wasCovered) setWasCovered(true);
   const isServed = job.status === 'served';
@@ -30,7 +30,7 @@ export function NewAttemptButton({ job }: { job: Job }) {
   return (
     <View
       className="gap-2"
-      style={{ pointerEvents: wasCovered && !isSettled ? 'none' : 'auto' }}
+      style={{ pointerEvents: wasCovered && !isReady ? 'none' : 'auto' }}
     >
       {isServed && (
         <Text

@@ -15,14 +15,14 @@ export function RulesSummary({ rules, job }: RulesSummaryProps) {
   return (
     <View className="gap-4">
       {summarizeRules(rulesInScope(rules, job), job.clientName).map(
-        (outline) => (
+        (summary) => (
           <View
-            key={outline.title}
+            key={summary.title}
             className="gap-1.5"
           >
-            <Text variant="strong">{outline.title}</Text>
-            <Metrics items={outline.figures} />
-            {outline.lines.map((line) => (
+            <Text variant="strong">{summary.title}</Text>
+            <Metrics items={summary.figures} />
+            {summary.lines.map((line) => (
               <Text
                 key={line}
                 tone="strong"
@@ -34,7 +34,7 @@ export function RulesSummary({ rules, job }: RulesSummaryProps) {
               variant="caption"
               tone="muted"
             >
-              {outline.sources}
+              {summary.sources}
             </Text>
           </View>
         )

@@ -16,27 +16,27 @@ export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
   const handleStreet = (text: string) => {
     const isPasted = text.length > street.value.length + 1;
     street.onChange(text);
-    if (isPasted) editor.tidy();
+    if (isPasted) editor.normalizeValues();
   };
   return (
     <>
       <FormInput
         control={control}
         name="addressLine"
-        label={t('office.job.label.addressLine')}
+        label={t('jobs.label.addressLine')}
         hint={t('office.job.wholeAddress')}
         {...PROPER_NAME}
         // A one-line box would drop the break between a pasted street and city.
         multiline
         style={{ minHeight: 48 }}
         onChangeText={handleStreet}
-        onBlur={editor.tidy}
+        onBlur={editor.normalizeValues}
       />
       <FieldRow>
         <FormInput
           control={control}
           name="city"
-          label={t('office.job.label.city')}
+          label={t('jobs.label.city')}
           {...PROPER_NAME}
         />
         <StatePicker
@@ -49,7 +49,7 @@ export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
         <FormInput
           control={control}
           name="postcode"
-          label={t('office.job.label.postcode')}
+          label={t('jobs.label.postcode')}
           inputMode="numeric"
           autoComplete="off"
         />

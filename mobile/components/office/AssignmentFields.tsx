@@ -28,10 +28,10 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
         <FormSelect
           control={control}
           name="assignedUserId"
-          label={t('office.job.label.assignedUserId')}
+          label={t('jobs.label.assignedUserId')}
           options={assigneeOptions(users.data ?? [], job?.assignedUserId)}
           source={users}
-          addition={{ label: t('office.users.add'), Dialog: UserDialog }}
+          addAction={{ label: t('office.users.add'), Dialog: UserDialog }}
         />
         <Controller
           control={control}
@@ -40,7 +40,7 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
             <DateField
               ref={field.ref}
               mode="date"
-              label={t('office.job.label.dueDate')}
+              label={t('jobs.label.dueDate')}
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}
@@ -51,7 +51,7 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
       <FormInput
         control={control}
         name="instructions"
-        label={t('office.job.label.instructions')}
+        label={t('jobs.label.instructions')}
         hint={t('office.form.optional')}
         multiline
       />

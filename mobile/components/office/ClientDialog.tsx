@@ -5,7 +5,7 @@ import type { Client } from '@psf/core';
 import { FormInput } from '@/components/ui/FormInput';
 import { useSaveClient } from '@/lib/hooks/office/useClients';
 import { useEditor } from '@/lib/hooks/office/useEditor';
-import { clientResolver, toClientInput } from '@/lib/office/peopleForms';
+import { clientResolver, toClientInput } from '@/lib/office/clientForm';
 
 import { FormDialog } from './FormDialog';
 import { PROPER_NAME } from './inputPresets';

@@ -5,23 +5,23 @@ import { useClients } from '@/lib/hooks/office/useClients';
 import { byName } from '@/lib/office/people';
 
 import { ClientDialog } from './ClientDialog';
-import { type BoundProps, FormSelect } from './FormSelect';
+import { type ControlledSelectProps, FormSelect } from './FormSelect';
 
 /** Picks a client, or adds one on the spot. */
 export function ClientPicker<Values extends FieldValues>(
-  select: BoundProps<Values>
+  select: ControlledSelectProps<Values>
 ) {
   const { t } = useTranslation();
   const clients = useClients();
   return (
     <FormSelect
       {...select}
-      label={t('office.job.label.clientId')}
+      label={t('jobs.label.clientId')}
       options={[...(clients.data ?? [])]
         .sort(byName)
         .map(({ id, name }) => ({ value: id, label: name }))}
       source={clients}
-      addition={{ label: t('office.clients.add'), Dialog: ClientDialog }}
+      addAction={{ label: t('office.clients.add'), Dialog: ClientDialog }}
     />
   );
 }

@@ -11,7 +11,7 @@ export interface ConfirmDialogProps {
   message: string;
   label: string;
   isDestructive?: boolean;
-  act: () => Promise<unknown>;
+  onConfirm: () => Promise<unknown>;
   /** The toast once it has gone through. */
   doneMessage: string;
   onClose: () => void;
@@ -24,14 +24,14 @@ export function ConfirmDialog({
   message,
   label,
   isDestructive = false,
-  act,
+  onConfirm,
   doneMessage,
   onClose,
   onDone,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: act,
+    mutationFn: onConfirm,
     gcTime: 0,
     onSuccess: () => {
       showConfirmation(doneMessage);

@@ -8,23 +8,23 @@ import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
 type DeleteButtonProps = Omit<ConfirmDialogProps, 'isDestructive' | 'onClose'>;
 
-export function DeleteButton({ label, ...question }: DeleteButtonProps) {
+export function DeleteButton({ label, ...dialog }: DeleteButtonProps) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Button
         label={label}
         variant="outline"
         className="mt-3"
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
-      {isAsking && (
+      {isConfirming && (
         <ConfirmDialog
-          {...question}
+          {...dialog}
           label={t('common.delete')}
           isDestructive
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

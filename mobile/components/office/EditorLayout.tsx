@@ -17,7 +17,7 @@ import { invalidFieldLabels } from '@/lib/office/forms';
 
 import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
 
-const MOST_NAMED = 3;
+const MAX_NAMED_FIELDS = 3;
 
 /** Whether the form around a dialog already asks before its screen is left. */
 export const LeaveGuardContext = createContext(false);
@@ -34,15 +34,15 @@ function Footer<Values extends FieldValues>({
 }: FooterProps<Values>) {
   const { t } = useTranslation();
   const state = useFormState({ control: editor.form.control });
-  const faulty = invalidFieldLabels(state, labels);
+  const invalidLabels = invalidFieldLabels(state, labels);
   return (
     <>
       <SaveFailure failure={editor.failure} />
-      {faulty.length > 0 && (
+      {invalidLabels.length > 0 && (
         <ErrorLine>
           {t('office.form.check', {
-            fields: faulty.slice(0, MOST_NAMED).join(', '),
-            count: Math.max(0, faulty.length - MOST_NAMED),
+            fields: invalidLabels.slice(0, MAX_NAMED_FIELDS).join(', '),
+            count: Math.max(0, invalidLabels.length - MAX_NAMED_FIELDS),
           })}
         </ErrorLine>
       )}
@@ -59,7 +59,7 @@ interface EditorLayoutProps<
   Values extends FieldValues,
 > extends FooterProps<Values> {
   title: string;
-  /** Set once the record is saved or deleted. It runs with no question asked. */
+  /** Set once the record is saved or deleted, to leave without the discard dialog. */
   exit: (() => void) | undefined;
   children: ReactNode;
 }
@@ -71,13 +71,13 @@ export function EditorLayout<Values extends FieldValues>({
   children,
   ...footer
 }: EditorLayoutProps<Values>) {
-  const isOver = exit !== undefined;
-  const asks = footer.editor.isDirty && !isOver;
-  const question = useLeaveGuard(asks);
+  const isFinished = exit !== undefined;
+  const isGuarded = footer.editor.isDirty && !isFinished;
+  const discardDialog = useLeaveGuard(isGuarded);
   const leave = useEffectEvent(() => exit?.());
   useEffect(() => {
-    if (isOver) leave();
-  }, [isOver]);
+    if (isFinished) leave();
+  }, [isFinished]);
 
   return (
     <Screen
@@ -86,8 +86,8 @@ export function EditorLayout<Values extends FieldValues>({
     >
       <OfflineWarning />
       {footer.editor.isResumed && <ResumedNote />}
-      <LeaveGuardContext value={asks}>{children}</LeaveGuardContext>
-      {question}
+      <LeaveGuardContext value={isGuarded}>{children}</LeaveGuardContext>
+      {discardDialog}
     </Screen>
   );
 }

@@ -21,8 +21,8 @@ interface EditorLoaderProps<Kind, Saved> {
 }
 
 /**
- * Waits for a fresh copy of a record, or settles for the cached one if none
- * comes. Its form then stays open, whatever becomes of the record.
+ * Opens a form on a fresh copy of a record, or on the cached one if the fetch
+ * fails. Later refetches never reach the form, so they cannot undo typing.
  */
 export function EditorLoader<Kind extends FormKind>({
   kind,
@@ -34,9 +34,9 @@ export function EditorLoader<Kind extends FormKind>({
   goneMessage,
   children,
 }: EditorLoaderProps<Kind, RecordByFormKind[Kind]>) {
-  const [first, setFirst] = useState(useUnsavedForm(kind, id)?.record);
-  if (!first && record && !query.isFetching) setFirst(record);
-  if (first) return children(first);
+  const [opened, setOpened] = useState(useUnsavedForm(kind, id)?.record);
+  if (!opened && record && !query.isFetching) setOpened(record);
+  if (opened) return children(opened);
   return (
     <Screen title={title}>
       <QueryPlaceholder

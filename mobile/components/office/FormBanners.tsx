@@ -30,7 +30,7 @@ export function ResumedNote() {
   );
 }
 
-/** Says so before anything is typed. Save can still be tried. */
+/** Warns before anything is typed that the device is offline. It does not block Save. */
 export function OfflineWarning() {
   const { t } = useTranslation();
   if (!useIsOffline()) return null;

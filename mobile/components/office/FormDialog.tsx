@@ -24,7 +24,7 @@ interface FormDialogProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-/** A short form over whatever screen is open, which keeps its own state. */
+/** A short form in a dialog. The screen under it keeps its state. */
 export function FormDialog<Values extends FieldValues>({
   title,
   message,
@@ -33,19 +33,19 @@ export function FormDialog<Values extends FieldValues>({
   children,
 }: FormDialogProps<Values>) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
-  const cancel = () => (editor.isDirty ? setIsAsking(true) : onClose());
+  const [isConfirming, setIsConfirming] = useState(false);
+  const cancel = () => (editor.isDirty ? setIsConfirming(true) : onClose());
   const isScreenGuarded = use(LeaveGuardContext);
   useFocusReturn();
   useUnloadWarning(editor.isDirty);
   // A browser's Back button would take the screen from under the dialog.
   usePreventRemove(editor.isDirty && !isScreenGuarded, cancel);
 
-  // In the form's place: iOS will not show two dialogs side by side.
-  if (isAsking) {
+  // This replaces the form, because iOS cannot show two dialogs at once.
+  if (isConfirming) {
     return (
       <DiscardDialog
-        onStay={() => setIsAsking(false)}
+        onStay={() => setIsConfirming(false)}
         onDiscard={onClose}
       />
     );

@@ -17,7 +17,7 @@ import { findOptions } from '@/lib/office/choiceSearch';
 
 import { QueryPlaceholder, placeholderName } from './QueryPlaceholder';
 
-export interface BoundProps<Values extends FieldValues> {
+export interface ControlledSelectProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   /** Makes blank a choice of its own, under this label. */
@@ -26,7 +26,7 @@ export interface BoundProps<Values extends FieldValues> {
   knownName?: string;
 }
 
-interface AdditionProps {
+interface AddDialogProps {
   suggestedName: string;
   onSaved: (record: { id: string }) => void;
   onClose: () => void;
@@ -34,15 +34,15 @@ interface AdditionProps {
 
 interface FormSelectProps<
   Values extends FieldValues,
-> extends BoundProps<Values> {
+> extends ControlledSelectProps<Values> {
   label: string;
   options: Option[];
   /** Where the options come from. */
   source?: UseQueryResult;
   /** What must be done before there are options. */
-  awaited?: string;
+  prerequisite?: string;
   /** A dialog that makes a new option, which is then chosen. */
-  addition?: { label: string; Dialog: (props: AdditionProps) => ReactNode };
+  addAction?: { label: string; Dialog: (props: AddDialogProps) => ReactNode };
   onChanged?: () => void;
 }
 
@@ -55,8 +55,8 @@ export function FormSelect<Values extends FieldValues>({
   blankLabel,
   knownName,
   source,
-  awaited,
-  addition,
+  prerequisite,
+  addAction,
   onChanged,
 }: FormSelectProps<Values>) {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ export function FormSelect<Values extends FieldValues>({
             ref(node);
           },
           label,
-          placeholder: awaited,
+          placeholder: prerequisite,
           error: fieldState.error?.message,
           shown: value ? (knownName ?? placeholderName(source)) : undefined,
         }}
@@ -98,18 +98,18 @@ export function FormSelect<Values extends FieldValues>({
               offlineMessage={t('office.form.choicesOffline')}
             />
           ) : (
-            awaited && <Notice message={awaited} />
+            prerequisite && <Notice message={prerequisite} />
           )
         }
-        addition={addition && { label: addition.label, onPress: setNewName }}
+        addAction={addAction && { label: addAction.label, onPress: setNewName }}
         onChange={(chosen) => {
           if (chosen === value) return;
           onChange(chosen);
           onChanged?.();
         }}
       />
-      {addition && newName !== null && (
-        <addition.Dialog
+      {addAction && newName !== null && (
+        <addAction.Dialog
           suggestedName={newName}
           onSaved={({ id }) => {
             onChange(id);

@@ -35,34 +35,34 @@ interface JobFormProps {
 
 export function JobForm({ job, exits }: JobFormProps) {
   const { t } = useTranslation();
-  const store = useJobMutations();
+  const mutations = useJobMutations();
   const checkPin = usePinCheck();
-  const [ending, setEnding] = useState<keyof typeof exits>();
+  const [result, setResult] = useState<keyof typeof exits>();
   const { opened, ...editor } = useEditor({
     kind: 'job',
     record: job,
     valuesOf: jobValuesOf,
-    tidied: splitFullAddress,
+    normalize: splitFullAddress,
     resolver: jobResolverFor(job),
     save: async (values, target) => {
       await checkPin(values, target.opened);
-      return store.save(toJobInput(values, target.opened), target);
+      return mutations.save(toJobInput(values, target.opened), target);
     },
-    reread: store.reread,
+    reload: mutations.reload,
     onSaved: () => {
       showConfirmation(t('office.job.saved'));
-      setEnding('saved');
+      setResult('saved');
     },
   });
   const { control } = editor.form;
-  const labels = t('office.job.label', { returnObjects: true });
+  const labels = t('jobs.label', { returnObjects: true });
 
   return (
     <EditorLayout
       title={t(job ? 'office.job.edit' : 'office.job.add')}
       editor={editor}
       labels={labels}
-      exit={ending && exits[ending]}
+      exit={result && exits[result]}
     >
       <FieldRow>
         <FormInput
@@ -120,9 +120,9 @@ export function JobForm({ job, exits }: JobFormProps) {
               caseNumber: opened.caseNumber,
             })}
             message={t('office.job.deleteDetail')}
-            act={() => store.remove(opened)}
+            onConfirm={() => mutations.remove(opened)}
             doneMessage={t('office.job.deleted')}
-            onDone={() => setEnding('deleted')}
+            onDone={() => setResult('deleted')}
           />
         ) : (
           <Text

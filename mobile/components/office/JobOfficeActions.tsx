@@ -22,8 +22,8 @@ type Status = StatusChange['status'];
 export function JobOfficeActions({ job }: { job: Job }) {
   const { t } = useTranslation();
   const users = useUsers();
-  const store = useJobMutations();
-  const [asked, setAsked] = useState<Status | null>(null);
+  const mutations = useJobMutations();
+  const [pendingStatus, setPendingStatus] = useState<Status | null>(null);
   const assignee = users.data?.find(({ id }) => id === job.assignedUserId);
   const offered: Status[] =
     job.status === 'open' ? ['nonserved', 'cancelled'] : ['open'];
@@ -41,19 +41,19 @@ export function JobOfficeActions({ job }: { job: Job }) {
             label={t(`office.status.${status}.action`)}
             variant="outline"
             size="small"
-            onPress={() => setAsked(status)}
+            onPress={() => setPendingStatus(status)}
           />
         ))}
       </View>
-      {asked && (
+      {pendingStatus && (
         <ConfirmDialog
-          title={t(`office.status.${asked}.title`)}
-          message={t(`office.status.${asked}.detail`)}
-          label={t(`office.status.${asked}.confirm`)}
-          isDestructive={asked === 'cancelled'}
-          act={() => store.setStatus(job, { status: asked })}
-          doneMessage={t(`office.status.${asked}.done`)}
-          onClose={() => setAsked(null)}
+          title={t(`office.status.${pendingStatus}.title`)}
+          message={t(`office.status.${pendingStatus}.detail`)}
+          label={t(`office.status.${pendingStatus}.confirm`)}
+          isDestructive={pendingStatus === 'cancelled'}
+          onConfirm={() => mutations.setStatus(job, { status: pendingStatus })}
+          doneMessage={t(`office.status.${pendingStatus}.done`)}
+          onClose={() => setPendingStatus(null)}
         />
       )}
     </Section>

@@ -19,40 +19,40 @@ import {
   type QueryPlaceholderProps,
 } from './QueryPlaceholder';
 
-const FEW = 8;
+const MAX_ROWS_WITHOUT_SEARCH = 8;
 
 interface OfficeListProps<Row> extends QueryPlaceholderProps {
   rows: Row[];
   renderRow: (row: Row) => ReactElement;
-  /** What a search looks in. A long list that has this gets a search box. */
+  /** The text to search in. With it, a long list gets a search box. */
   textOf?: (row: Row) => string;
-  addition?: { label: string; onPress: () => void };
+  addAction?: { label: string; onPress: () => void };
   footer?: ReactElement | null;
 }
 
-/** Rows from the backend. Those already shown outlast a failed refresh. */
+/** A list from the backend. If a refresh fails, its rows stay under a warning. */
 export function OfficeList<Row extends { id: string }>({
   rows,
   renderRow,
   textOf,
-  addition,
+  addAction,
   footer,
   ...state
 }: OfficeListProps<Row>) {
   const { t } = useTranslation();
   const { query } = state;
   const [search, setSearch] = useState('');
-  const [isPulled, setIsPulled] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const matches = keyMatcher(search);
   const found =
     textOf && search
       ? rows.filter((row) => matches(foldedKey(textOf(row))))
       : rows;
 
-  const handlePull = async () => {
-    setIsPulled(true);
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
     await query.refetch();
-    setIsPulled(false);
+    setIsRefreshing(false);
   };
 
   return (
@@ -64,8 +64,8 @@ export function OfficeList<Row extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       refreshControl={
         <PullToRefresh
-          refreshing={isPulled}
-          onRefresh={() => void handlePull()}
+          refreshing={isRefreshing}
+          onRefresh={() => void handleRefresh()}
         />
       }
       ListHeaderComponent={
@@ -78,18 +78,19 @@ export function OfficeList<Row extends { id: string }>({
               onPress={() => query.refetch()}
             />
           )}
-          {textOf && (rows.length > FEW || search !== '') && (
-            <SearchBox
-              label={t('common.search')}
-              value={search}
-              onChangeText={setSearch}
-            />
-          )}
-          {addition && (
+          {textOf &&
+            (rows.length > MAX_ROWS_WITHOUT_SEARCH || search !== '') && (
+              <SearchBox
+                label={t('common.search')}
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
+          {addAction && (
             <ListRow
               icon="plus"
-              title={addition.label}
-              onPress={addition.onPress}
+              title={addAction.label}
+              onPress={addAction.onPress}
             />
           )}
         </View>

@@ -5,7 +5,7 @@ import { LIMITS, type User } from '@psf/core';
 import { FormInput } from '@/components/ui/FormInput';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useUserMutations } from '@/lib/hooks/office/useUsers';
-import { passwordResolver } from '@/lib/office/peopleForms';
+import { passwordResolver } from '@/lib/office/userForm';
 
 import { FormDialog } from './FormDialog';
 
@@ -22,13 +22,13 @@ export function PasswordDialog({
   onClose,
 }: PasswordDialogProps) {
   const { t } = useTranslation();
-  const store = useUserMutations();
+  const mutations = useUserMutations();
   const editor = useEditor({
     kind: 'password',
     record: user,
     valuesOf: () => ({ password: '' }),
     resolver: passwordResolver,
-    save: (values) => store.change(user, values),
+    save: (values) => mutations.change(user, values),
     onSaved,
   });
   return (

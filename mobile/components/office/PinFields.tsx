@@ -15,14 +15,14 @@ import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Text } from '@/components/ui/Text';
 import { useGeocodedPin } from '@/lib/hooks/office/usePin';
 import { coordinatesText } from '@/lib/jobs/jobText';
+import type { JobValues } from '@/lib/office/jobForm';
 import {
   FAR_KM,
-  type JobValues,
   needsGeocoding,
   pinToSave,
   pinValuesOf,
   pinWarningFor,
-} from '@/lib/office/jobForm';
+} from '@/lib/office/jobPin';
 import { fieldErrorsOf } from '@/lib/office/saveErrors';
 
 import { VERBATIM } from './inputPresets';
@@ -47,19 +47,19 @@ export function PinFields({ form, job }: PinFieldsProps) {
     needsGeocoding(values, job)
   );
   const pin = given ?? query.data;
-  const doubt = pinWarningFor(values, job, query.data);
-  const fault = fieldState.error?.message;
+  const warning = pinWarningFor(values, job, query.data);
+  const error = fieldState.error?.message;
 
-  // A save that the pin holds up scrolls here, by way of the nearest input.
+  // When the pin blocks a save, focusing the nearest input scrolls it into view.
   const { ref: setFocusTarget } = accepted;
   useEffect(() => {
     setFocusTarget({ focus: () => setFocus('coordinates') });
   }, [setFocusTarget, setFocus]);
 
-  const isInDoubt = doubt !== null;
+  const hasWarning = warning !== null;
   useEffect(() => {
-    if (!isInDoubt) clearErrors('acceptedPin');
-  }, [isInDoubt, clearErrors]);
+    if (!hasWarning) clearErrors('acceptedPin');
+  }, [hasWarning, clearErrors]);
 
   const failure =
     query.error &&
@@ -81,23 +81,25 @@ export function PinFields({ form, job }: PinFieldsProps) {
             tone={failure ? 'warning' : 'muted'}
           />
         )}
-        {doubt && (
+        {warning && (
           <>
             <Text variant="caption">
-              {t(`office.pin.${doubt.kind}.warning`, { km: FAR_KM })}
+              {t(`office.pin.${warning.kind}.warning`, { km: FAR_KM })}
             </Text>
             <ChoiceRow
               role="checkbox"
-              label={t(`office.pin.${doubt.kind}.accept`)}
-              isChosen={accepted.value === doubt.key}
-              hasError={fault !== undefined}
+              label={t(`office.pin.${warning.kind}.accept`)}
+              isChosen={accepted.value === warning.key}
+              hasError={error !== undefined}
               onPress={() =>
-                accepted.onChange(accepted.value === doubt.key ? '' : doubt.key)
+                accepted.onChange(
+                  accepted.value === warning.key ? '' : warning.key
+                )
               }
             />
           </>
         )}
-        <ErrorLine>{fault}</ErrorLine>
+        <ErrorLine>{error}</ErrorLine>
         {given && given.pinSource !== 'manual' && (
           <Button
             label={t('office.pin.renew')}
@@ -113,7 +115,7 @@ export function PinFields({ form, job }: PinFieldsProps) {
       <FormInput
         control={control}
         name="coordinates"
-        label={t('office.job.label.coordinates')}
+        label={t('jobs.label.coordinates')}
         hint={t('office.pin.hint')}
         {...VERBATIM}
         onBlur={() => void trigger('coordinates')}

@@ -5,22 +5,22 @@ import { STATE_NAMES } from '@psf/core';
 
 import { useCounties } from '@/lib/hooks/office/useCounties';
 
-import { type BoundProps, FormSelect } from './FormSelect';
+import { type ControlledSelectProps, FormSelect } from './FormSelect';
 
 const STATES = Object.entries(STATE_NAMES).map(([value, label]) => ({
   value,
   label,
 }));
 
-/** `onChanged` is to clear the county. */
+/** The caller clears the county in `onChanged`. */
 export function StatePicker<Values extends FieldValues>(
-  select: BoundProps<Values> & { onChanged: () => void }
+  select: ControlledSelectProps<Values> & { onChanged: () => void }
 ) {
   const { t } = useTranslation();
   return (
     <FormSelect
       {...select}
-      label={t('office.job.label.state')}
+      label={t('jobs.label.state')}
       options={STATES}
     />
   );
@@ -29,7 +29,9 @@ export function StatePicker<Values extends FieldValues>(
 export function CountyPicker<Values extends FieldValues>({
   stateName,
   ...select
-}: BoundProps<Values> & { stateName: BoundProps<Values>['name'] }) {
+}: ControlledSelectProps<Values> & {
+  stateName: ControlledSelectProps<Values>['name'];
+}) {
   const { t } = useTranslation();
   const { control, name } = select;
   const state: string = useWatch({ control, name: stateName });
@@ -38,11 +40,11 @@ export function CountyPicker<Values extends FieldValues>({
   return (
     <FormSelect
       {...select}
-      label={t('office.job.label.county')}
+      label={t('jobs.label.county')}
       options={(counties.data ?? []).map((value) => ({ value, label: value }))}
       source={state === '' ? undefined : counties}
       knownName={county}
-      awaited={state === '' ? t('office.form.stateFirst') : undefined}
+      prerequisite={state === '' ? t('office.form.stateFirst') : undefined}
     />
   );
 }

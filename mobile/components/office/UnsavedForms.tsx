@@ -13,7 +13,7 @@ import { ClientDialog } from './ClientDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { UserDialog } from './UserDialog';
 
-/** Offers back each form that the end of the last session closed. */
+/** Offers to resume each form that was open when the last session ended. */
 export function UnsavedForms() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -31,7 +31,7 @@ export function UserActions({
   onClose,
 }: UserActionsProps) {
   const { t } = useTranslation();
-  const store = useUserMutations();
+  const mutations = useUserMutations();
   const [step, setStep] = useState<'edit' | 'password' | 'access' | null>(null);
   const access = user.active ? 'deactivate' : 'reactivate';
   const finish = (message: string) => {
@@ -63,7 +63,7 @@ export function UserActions({
           message={t(`office.users.${access}.detail`)}
           label={t(`office.users.${access}.action`)}
           isDestructive={user.active}
-          act={() => store.change(user, { active: !user.active })}
+          onConfirm={() => mutations.change(user, { active: !user.active })}
           doneMessage={t(`office.users.${access}.done`)}
           onClose={onClose}
         />

@@ -15,7 +15,7 @@ import {
   toNewUser,
   toUserChange,
   userValuesOf,
-} from '@/lib/office/peopleForms';
+} from '@/lib/office/userForm';
 
 import { FormDialog } from './FormDialog';
 import { PROPER_NAME, VERBATIM } from './inputPresets';
@@ -35,7 +35,7 @@ export function UserDialog({
   onClose,
 }: UserDialogProps) {
   const { t } = useTranslation();
-  const store = useUserMutations();
+  const mutations = useUserMutations();
   const isSelf = useSession().user?.id === user?.id;
   const editor = useEditor({
     kind: 'user',
@@ -44,8 +44,8 @@ export function UserDialog({
     resolver: user ? profileResolver : newUserResolver,
     save: (values, target) =>
       target.opened
-        ? store.change(target.opened, toUserChange(values, target.opened))
-        : store.add(toNewUser(values), target),
+        ? mutations.change(target.opened, toUserChange(values, target.opened))
+        : mutations.add(toNewUser(values), target),
     onSaved,
   });
   const { control } = editor.form;

@@ -1,4 +1,4 @@
-// A browser would offer the coordinator's own name, email and address.
+// Autocomplete is off, or a browser would offer the coordinator's own name, email and address.
 export const VERBATIM = {
   autoCapitalize: 'none',
   autoComplete: 'off',

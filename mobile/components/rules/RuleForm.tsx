@@ -20,7 +20,7 @@ import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
 import { RequiredFields } from './RequiredFields';
 import { ServiceLimits } from './ServiceLimits';
 
-const FIGURES = ['minPhotos', 'maxAccuracyM', 'maxDistanceM'] as const;
+const NUMBER_FIELDS = ['minPhotos', 'maxAccuracyM', 'maxDistanceM'] as const;
 
 interface RuleFormProps {
   /** The rule to edit. Without one it creates a rule. */
@@ -30,15 +30,15 @@ interface RuleFormProps {
 
 export function RuleForm({ rule, onDone }: RuleFormProps) {
   const { t } = useTranslation();
-  const store = useRuleMutations();
+  const mutations = useRuleMutations();
   const [isDone, setIsDone] = useState(false);
   const editor = useEditor({
     kind: 'rule',
     record: rule,
     valuesOf: ruleValuesOf,
     resolver: ruleResolver,
-    save: (values, target) => store.save(toRuleInput(values), target),
-    reread: store.reread,
+    save: (values, target) => mutations.save(toRuleInput(values), target),
+    reload: mutations.reload,
     onSaved: () => {
       showConfirmation(t('rules.saved'));
       setIsDone(true);
@@ -86,7 +86,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
 
       <FormSection title={t('rules.section.proof')}>
         <FieldRow>
-          {FIGURES.map((name) => (
+          {NUMBER_FIELDS.map((name) => (
             <FormInput
               key={name}
               control={control}
@@ -117,7 +117,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
           label={t('rules.delete')}
           title={t('rules.deleteTitle')}
           message={t('rules.deleteDetail')}
-          act={() => store.remove(rule)}
+          onConfirm={() => mutations.remove(rule)}
           doneMessage={t('rules.deleted')}
           onDone={() => setIsDone(true)}
         />

@@ -42,7 +42,7 @@ const TONES = {
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  /** What a screen reader says, where the label leans on its surroundings. */
+  /** What a screen reader says, where the label is unclear by itself. */
   spokenLabel?: string;
   variant?: Exclude<keyof typeof TONES, 'disabled'>;
   size?: VariantProps<typeof classesFor>['size'];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerField } from './PickerField';
 import { type DateFieldProps, showValue, toDate, toValue } from './dateValue';
 
-const ask = (
+const openPicker = (
   mode: 'date' | 'time',
   value: Date,
   onPick: (date: Date) => void
@@ -24,8 +24,8 @@ export function DateField({ mode, value, onChange, ...field }: DateFieldProps) {
       {...field}
       shown={showValue(value, t(`common.patterns.${mode}`))}
       onPress={() =>
-        ask('date', toDate(value), (day) =>
-          mode === 'date' ? finish(day) : ask('time', day, finish)
+        openPicker('date', toDate(value), (day) =>
+          mode === 'date' ? finish(day) : openPicker('time', day, finish)
         )
       }
     />

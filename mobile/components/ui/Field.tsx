@@ -59,7 +59,7 @@ export function Field({
   );
 }
 
-/** The rule under a typed or picked value. */
+/** The line under a typed or picked value. */
 export const underline = (error: string | undefined, isFocused = false) =>
   clsx(
     'flex-row items-center gap-2',

@@ -25,9 +25,9 @@ export function FormInput<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const Entry = isPassword ? PasswordInput : Input;
+  const Component = isPassword ? PasswordInput : Input;
   return (
-    <Entry
+    <Component
       ref={ref}
       value={value ?? ''}
       onChangeText={onChange}

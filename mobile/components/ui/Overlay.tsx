@@ -3,19 +3,20 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
 // iOS drops a modal that opens while another is still closing.
-const HANDOVER_MS = 300;
+const CLOSE_ANIMATION_MS = 300;
 
-const others = { openCount: 0, closedAt: -Infinity };
+const overlays = { openCount: 0, closedAt: -Infinity };
 
 const mustWait = () =>
   Platform.OS === 'ios' &&
-  (others.openCount > 0 || Date.now() - others.closedAt < HANDOVER_MS);
+  (overlays.openCount > 0 ||
+    Date.now() - overlays.closedAt < CLOSE_ANIMATION_MS);
 
 function countAsOpen() {
-  others.openCount += 1;
+  overlays.openCount += 1;
   return () => {
-    others.openCount -= 1;
-    others.closedAt = Date.now();
+    overlays.openCount -= 1;
+    overlays.closedAt = Date.now();
   };
 }
 
@@ -32,7 +33,7 @@ export function Overlay({ title, children, onClose }: OverlayProps) {
   useEffect(() => countAsOpen(), []);
   useEffect(() => {
     if (!isWaiting) return;
-    const timer = setTimeout(() => setIsWaiting(false), HANDOVER_MS);
+    const timer = setTimeout(() => setIsWaiting(false), CLOSE_ANIMATION_MS);
     return () => clearTimeout(timer);
   }, [isWaiting]);
 

@@ -45,7 +45,7 @@ export function PickerField({
         className={clsx(
           underline(field.error, isFocused),
           'min-h-[51px] active:opacity-70',
-          // A red rule looks the same with the focus as without.
+          // A red underline does not show focus, so the outline stays.
           !field.error && 'web:outline-none'
         )}
       >

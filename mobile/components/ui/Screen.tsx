@@ -25,8 +25,8 @@ export const SCROLL_CONTENT = {
 } as const;
 
 /**
- * The class of a scroller that is typed in. A browser lays all of a flex item
- * out again at each keystroke, but of a block only what changed.
+ * The class for a scroll view that holds inputs. It makes the content a block,
+ * because a browser lays a whole flex item out again at each keystroke.
  */
 export const SCROLLER = 'web:block web:*:mx-auto web:*:min-h-full';
 

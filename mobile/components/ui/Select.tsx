@@ -12,8 +12,8 @@ import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 import { focusForTyping } from './webFocus';
 
-const FEW = 8;
-const MOST_SHOWN = 60;
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const MAX_VISIBLE_OPTIONS = 60;
 
 export interface Option {
   value: string;
@@ -29,7 +29,7 @@ interface ChoicesProps {
   /** Says why there is nothing, or not everything, to choose from. */
   notice?: ReactNode;
   /** A first row that makes a new option, given what was searched for. */
-  addition?: { label: string; onPress: (query: string) => void };
+  addAction?: { label: string; onPress: (query: string) => void };
 }
 
 function Choices({
@@ -39,14 +39,14 @@ function Choices({
   onChange,
   find,
   notice,
-  addition,
+  addAction,
   onClose,
 }: ChoicesProps & { title: string; onClose: () => void }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
   const found = isSearching ? find(options, query) : options;
-  const isLong = options.length > FEW;
+  const isLong = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
 
   const search = useRef<TextInput>(null);
   useEffect(() => {
@@ -75,13 +75,13 @@ function Choices({
         )
       }
     >
-      {addition && (
+      {addAction && (
         <ListRow
           icon="plus"
-          title={addition.label}
+          title={addAction.label}
           onPress={() => {
             onClose();
-            addition.onPress(query);
+            addAction.onPress(query);
           }}
         />
       )}
@@ -90,7 +90,7 @@ function Choices({
         aria-label={title}
         className="gap-2"
       >
-        {found.slice(0, MOST_SHOWN).map((option) => (
+        {found.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
           <ChoiceRow
             key={option.value}
             label={option.label}
@@ -103,10 +103,10 @@ function Choices({
       {isSearching && found.length === 0 && (
         <Notice message={t('common.nothingFound')} />
       )}
-      {found.length > MOST_SHOWN && (
+      {found.length > MAX_VISIBLE_OPTIONS && (
         <Notice
           message={t('common.searchForMore', {
-            count: found.length - MOST_SHOWN,
+            count: found.length - MAX_VISIBLE_OPTIONS,
           })}
         />
       )}

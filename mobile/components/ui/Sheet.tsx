@@ -12,7 +12,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { ClosableTitle } from './ClosableTitle';
 import { Overlay } from './Overlay';
 
-const MOST_OF_THE_SCREEN = 0.9;
+const MAX_SCREEN_FRACTION = 0.9;
 
 interface SheetProps {
   title: string;
@@ -41,7 +41,7 @@ export function Sheet({
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const tallest = height * MOST_OF_THE_SCREEN;
+  const tallest = height * MAX_SCREEN_FRACTION;
   const scrolling = {
     keyboardShouldPersistTaps: 'handled' as const,
     stickyHeaderIndices: [0],

@@ -14,15 +14,15 @@ interface ToggleProps {
 
 /** The whole row is the switch, which a bare platform switch is too small for. */
 export function Toggle({ label, hint, isOn, onChange }: ToggleProps) {
-  const flip = () => onChange(!isOn);
+  const toggle = () => onChange(!isOn);
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       accessibilityHint={hint}
-      onPress={flip}
-      {...pressOnSpace(flip)}
+      onPress={toggle}
+      {...pressOnSpace(toggle)}
       className="min-h-12 flex-row items-center gap-4 active:opacity-70"
     >
       <View className="flex-1">

@@ -16,7 +16,7 @@ export {
 
 export interface FormScrollProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
-  /** The height of whatever rides on top of the keyboard. */
+  /** The height of the footer that stays above the keyboard. */
   footerHeight: number;
 }
 

@@ -1,6 +1,6 @@
 import type { KeyboardEvent } from 'react';
 
-/** Props for a checkbox, radio or switch, which the web gives only Enter. */
+/** Lets Space press a checkbox, radio or switch. The web handles only Enter. */
 export const pressOnSpace = (onPress: () => void) => ({
   onKeyDown: (event: KeyboardEvent) => {
     if (event.key !== ' ') return;

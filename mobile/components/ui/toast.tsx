@@ -11,14 +11,14 @@ import { Text } from './Text';
 
 /** For confirmations only: a failure stays on the screen where it happened. */
 export function showConfirmation(message: string) {
-  // It fades in, so the screen that it confirms is drawn first.
+  // Wait a frame, so that the screen behind the toast is drawn first.
   requestAnimationFrame(() =>
     setTimeout(() => Toast.show({ type: 'success', text1: message }))
   );
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** For any touch or click, so that a toast never hides what the user turns to next. */
+/** Called on any touch or click, so that a toast never hides the next task. */
 export const dismissConfirmation = () => Toast.hide();
 
 const CONFIG: ToastConfig = {

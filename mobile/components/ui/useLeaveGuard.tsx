@@ -12,12 +12,12 @@ import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
 import { Dialog } from './Dialog';
 
-interface Wording {
+interface DialogText {
   title?: string;
   message?: string;
 }
 
-interface DiscardDialogProps extends Wording {
+interface DiscardDialogProps extends DialogText {
   onStay: () => void;
   onDiscard: () => void;
 }
@@ -47,20 +47,22 @@ export function DiscardDialog({
 }
 
 /** Asks before a screen's typed text is dropped. Render what it returns. */
-export function useLeaveGuard(isDirty: boolean, wording?: Wording) {
+export function useLeaveGuard(isDirty: boolean, dialogText?: DialogText) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null
+  );
   useUnloadWarning(isDirty);
-  usePreventRemove(isDirty, ({ data }) => setHeldAction(data.action));
+  usePreventRemove(isDirty, ({ data }) => setPendingAction(data.action));
 
   return (
-    heldAction && (
+    pendingAction && (
       <DiscardDialog
-        {...wording}
-        onStay={() => setHeldAction(null)}
+        {...dialogText}
+        onStay={() => setPendingAction(null)}
         onDiscard={() => {
-          setHeldAction(null);
-          navigation.dispatch(heldAction);
+          setPendingAction(null);
+          navigation.dispatch(pendingAction);
         }}
       />
     )

@@ -6,5 +6,5 @@ export const focusForTyping: (input: TextInput | null) => void = () => {};
 /** A phone has no tab order to return to. */
 export const useFocusReturn = () => {};
 
-/** A phone cannot focus a button, so a form must pass on to its next fault. */
+/** A phone cannot focus a button, so a form focuses its next invalid input. */
 export const canFocusButtons: boolean = false;

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 export const focusForTyping = (input: HTMLElement | null) =>
   input?.focus({ preventScroll: true });
 
-/** Gives the focus back to whatever had it, which `autoFocus` makes a modal forget. */
+/** Returns the focus when a modal closes. One with `autoFocus` fails to by itself. */
 export function useFocusReturn() {
   const [opener] = useState(() => document.activeElement);
   useEffect(

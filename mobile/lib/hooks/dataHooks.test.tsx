@@ -37,13 +37,13 @@ const hasStatus = (view, status) =>
   });
 
 /** A phone whose one earlier attempt is known only to the backend. */
-async function phoneWithPast() {
+async function phoneWithSentAttempt() {
   const phone = await signedInPhone({ jobs: [job] });
-  const past = await phone.saveAttempt(job);
+  const sent = await phone.saveAttempt(job);
   await phone.session.synchronizer.run();
   await settle();
   phone.backend.requests.length = 0;
-  return { phone, past };
+  return { phone, sent };
 }
 
 describe('rendering', () => {
@@ -90,12 +90,12 @@ describe('rendering', () => {
 
 describe('attempt history', () => {
   it('makes one request for each opening while the setting is off', async () => {
-    const { phone, past } = await phoneWithPast();
+    const { phone, sent } = await phoneWithSentAttempt();
     for (const openings of [1, 2]) {
       const view = mount(phone, () => useAttemptHistory(job.id));
       expect(view.result.current.status).toBe('loading');
       await hasStatus(view, 'ready');
-      expect(view.result.current.rows.map(({ id }) => id)).toEqual([past.id]);
+      expect(view.result.current.rows.map(({ id }) => id)).toEqual([sent.id]);
       expect(phone.backend.requests).toEqual(
         Array(openings).fill(HISTORY_REQUEST)
       );
@@ -104,7 +104,7 @@ describe('attempt history', () => {
   });
 
   it('shows only unsent attempts offline, and all once each on reconnecting', async () => {
-    const { phone } = await phoneWithPast();
+    const { phone } = await phoneWithSentAttempt();
     await phone.setOffline();
     const { id } = await phone.saveAttempt(job);
     const view = mount(phone, () => useAttemptHistory(job.id));
@@ -121,8 +121,17 @@ describe('attempt history', () => {
     ]);
   });
 
+  it('makes no request for a screen that closed while offline', async () => {
+    const { phone } = await phoneWithSentAttempt();
+    await phone.setOffline();
+    mount(phone, useJobs);
+    mount(phone, () => useAttemptHistory(job.id)).unmount();
+    await act(() => phone.setOffline(false));
+    expect(phone.backend.requests).not.toContain(HISTORY_REQUEST);
+  });
+
   it('does not retry a failed request until asked', async () => {
-    const { phone } = await phoneWithPast();
+    const { phone } = await phoneWithSentAttempt();
     phone.backend.isFailing = true;
     const view = mount(phone, () => useAttemptHistory(job.id));
     await hasStatus(view, 'unreachable');
@@ -134,7 +143,7 @@ describe('attempt history', () => {
   });
 
   it('keeps a row that syncs while the list is missing, also through a full sync', async () => {
-    const { phone } = await phoneWithPast();
+    const { phone } = await phoneWithSentAttempt();
     phone.backend.isFailing = true;
     const { id } = await phone.saveAttempt(job);
     const view = mount(phone, () => useAttemptHistory(job.id));
@@ -150,7 +159,7 @@ describe('attempt history', () => {
   });
 
   it('reads stored history offline, with attempts synced since', async () => {
-    const { phone } = await phoneWithPast();
+    const { phone } = await phoneWithSentAttempt();
     await phone.session.synchronizer.setHistoryDownload(true);
     await phone.saveAttempt(job);
     await phone.setOffline();
@@ -164,7 +173,7 @@ describe('attempt history', () => {
   });
 
   it('asks the backend about a job that is not on the phone', async () => {
-    const { phone } = await phoneWithPast();
+    const { phone } = await phoneWithSentAttempt();
     await phone.auth.signOut();
     await phone.signIn(COORDINATOR);
     await phone.session.synchronizer.setHistoryDownload(true);
@@ -176,15 +185,15 @@ describe('attempt history', () => {
 });
 
 it('fetches photos with the token, and stores nothing of them', async () => {
-  const { phone, past } = await phoneWithPast();
+  const { phone, sent } = await phoneWithSentAttempt();
   const stored = new Map(phone.device.keyValue.values);
   const view = mount(phone, () => useJobPhotos(job.id));
   await hasStatus(view, 'ready');
   expect(view.result.current.photos).toMatchObject([
     {
-      id: past.photos[0].id,
+      id: sent.photos[0].id,
       full: {
-        uri: `https://fake.invalid/api/photos/${past.photos[0].id}`,
+        uri: `https://fake.invalid/api/photos/${sent.photos[0].id}`,
         headers: { Authorization: `Bearer ${phone.session.token}` },
       },
     },

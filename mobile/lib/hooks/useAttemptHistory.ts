@@ -9,14 +9,14 @@ import { useOnDemandQuery } from './useOnDemandQuery';
 import { useLocalAttempts } from './useOutbox';
 import { useReceipts } from './useReceipts';
 
-/** Whatever the status, `rows` holds the attempts that were unsent on opening. */
+/** `rows` always includes the attempts that were unsent when the screen opened. */
 export function useAttemptHistory(jobId: string) {
   const api = useApi();
   const job = useJob(jobId);
   const local = useLocalAttempts(jobId);
   const history = useObservable(useUserStore().history);
   const receipts = useReceipts(local);
-  const [unsentAtFirst] = useState(() =>
+  const [initiallyUnsent] = useState(() =>
     local.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id)
   );
 
@@ -29,18 +29,18 @@ export function useAttemptHistory(jobId: string) {
       ).flatMap(({ attempt }) => attempt ?? []),
     [history, receipts, jobId]
   );
-  // A sync can bring a job and then fail before its history.
-  const isWhole =
+  // A sync can download a job and then fail before it downloads the history.
+  const isComplete =
     !!stored && !!job && !job.hasDeparted && stored.length >= job.attemptCount;
 
   const { data, status, reload } = useOnDemandQuery(
     jobId,
     () => api.listJobAttempts(jobId),
-    !isWhole
+    !isComplete
   );
   const rows = useMemo(() => {
-    const sentSince = receipts.filter(({ id }) => unsentAtFirst.includes(id));
+    const sentSince = receipts.filter(({ id }) => initiallyUnsent.includes(id));
     return historyRows([...sentSince, ...(data ?? stored ?? [])], local);
-  }, [receipts, unsentAtFirst, data, stored, local]);
+  }, [receipts, initiallyUnsent, data, stored, local]);
   return { rows, status, reload };
 }

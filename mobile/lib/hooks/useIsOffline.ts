@@ -1,9 +1,10 @@
 import { useSyncExternalStore } from 'react';
 
-import { useRuntime } from '@/contexts/RuntimeContext';
+import { onlineManager } from '@tanstack/react-query';
 
 /** True only when the device knows it has no network. */
-export function useIsOffline() {
-  const { onChange, isOffline } = useRuntime().device.connectivity;
-  return useSyncExternalStore(onChange, isOffline);
-}
+export const useIsOffline = () =>
+  useSyncExternalStore(
+    onlineManager.subscribe,
+    () => !onlineManager.isOnline()
+  );

@@ -1,16 +1,14 @@
 import type { PhoneJob } from '@/lib/session/jobList';
 
 import { useOfficeJob } from './office/useOfficeJobs';
+import { useIsCoordinator } from './useIsCoordinator';
 import { useJob } from './useJobs';
-import { useSession } from './useSession';
 
-export const useIsCoordinator = () => useSession().user?.role === 'coordinator';
-
-/** A job from this device or else, for a coordinator, from the backend. */
+/** The job on this device. For a coordinator, `remote` fetches one that is not. */
 export function useJobDetail(id: string) {
-  const held = useJob(id);
-  const isFetched = useIsCoordinator() && !held;
-  const fetched = useOfficeJob(id, isFetched);
-  const job: PhoneJob | undefined = isFetched ? fetched.data : held;
-  return { job, fetched: isFetched ? fetched : null };
+  const local = useJob(id);
+  const isRemote = useIsCoordinator() && !local;
+  const remote = useOfficeJob(id, isRemote);
+  const job: PhoneJob | undefined = isRemote ? remote.data : local;
+  return { job, remote: isRemote ? remote : null };
 }

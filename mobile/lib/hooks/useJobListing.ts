@@ -8,7 +8,7 @@ import {
 } from '@/lib/jobs/listing';
 
 import { useOfficeJobs } from './office/useOfficeJobs';
-import { useIsCoordinator } from './useJobDetail';
+import { useIsCoordinator } from './useIsCoordinator';
 import { useJobs } from './useJobs';
 
 /**

@@ -1,4 +1,4 @@
-import { useCallback, useId } from 'react';
+import { useId } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 
@@ -10,30 +10,33 @@ import { useIsOffline } from './useIsOffline';
 export type FetchStatus =
   'loading' | 'ready' | 'offline' | 'unreachable' | 'refused';
 
-/** One request for each opening of a screen: no retry, refetch or cache. */
+/**
+ * Makes one request each time a screen opens, and caches nothing. A request that
+ * failed is made again on `reload`, or when the network returns.
+ */
 export function useOnDemandQuery<Value>(
   subject: string,
   fetch: () => Promise<Value>,
-  isWanted = true
+  enabled = true
 ) {
   const isOffline = useIsOffline();
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['onDemand', useId(), subject],
     queryFn: fetch,
-    enabled: isWanted && !isOffline,
+    enabled,
+    // Offline, the request waits for the network instead of failing.
+    networkMode: 'online',
     staleTime: Infinity,
     gcTime: 0,
     refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
   });
-  const reload = useCallback(() => void refetch(), [refetch]);
 
   let status: FetchStatus = 'loading';
-  if (!isWanted || data !== undefined) status = 'ready';
+  if (!enabled || data !== undefined) status = 'ready';
   else if (isOffline) status = 'offline';
   else if (error && !isFetching) {
     const isRefusal = error instanceof ApiError && error.kind === 'refused';
     status = isRefusal ? 'refused' : 'unreachable';
   }
-  return { data, status, reload };
+  return { data, status, reload: () => void refetch() };
 }

@@ -25,17 +25,17 @@ export interface RuleSummary {
 
 const SERVICE_MANNERS = OUTCOMES.filter((outcome) => outcome !== 'nonservice');
 
-// A comma would make one place of "Harris County, Texas".
+// Not a comma, because two sources would then read as "Harris County, Texas".
 const SEPARATOR = ' · ';
 
-function sourcesOf(needs: FormPlan, clientName?: string) {
+function sourcesOf(plan: FormPlan, clientName?: string) {
   const names = [
-    needs.minPhotos,
-    needs.maxAccuracyM,
-    needs.maxDistanceM,
-    needs.minRecipientAge,
-    ...needs.fields,
-    ...needs.noServiceDays,
+    plan.minPhotos,
+    plan.maxAccuracyM,
+    plan.maxDistanceM,
+    plan.minRecipientAge,
+    ...plan.fields,
+    ...plan.noServiceDays,
   ]
     .filter((requirement) => requirement !== null)
     .map((requirement) => requirementSource(requirement, clientName));
@@ -43,28 +43,28 @@ function sourcesOf(needs: FormPlan, clientName?: string) {
 }
 
 function describe(
-  needs: FormPlan,
+  plan: FormPlan,
   clientName?: string
 ): Omit<RuleSummary, 'title'> {
-  const fields = needs.fields
+  const fields = plan.fields
     .map(({ value }) => fieldLabel(value))
     .join(SEPARATOR);
-  const days = needs.noServiceDays.map(({ value }) => weekdayName(value));
+  const days = plan.noServiceDays.map(({ value }) => weekdayName(value));
   return {
     figures: [
       {
         label: t('jobs.rules.photos'),
-        value: t('jobs.rules.atLeast', { count: needs.minPhotos.value }),
+        value: t('jobs.rules.atLeast', { count: plan.minPhotos.value }),
       },
       {
         label: t('jobs.rules.accuracy'),
-        value: lengthText(needs.maxAccuracyM.value),
+        value: lengthText(plan.maxAccuracyM.value),
       },
       {
         label: t('jobs.rules.distance'),
-        value: needs.maxDistanceM
+        value: plan.maxDistanceM
           ? t('jobs.rules.upTo', {
-              distance: lengthText(needs.maxDistanceM.value),
+              distance: lengthText(plan.maxDistanceM.value),
             })
           : t('jobs.rules.anyDistance'),
       },
@@ -72,10 +72,10 @@ function describe(
     lines: [
       fields && t('jobs.rules.fields', { fields }),
       days.length > 0 && t('jobs.rules.days', { days: days.join(', ') }),
-      needs.minRecipientAge &&
-        t('jobs.rules.age', { age: needs.minRecipientAge.value }),
+      plan.minRecipientAge &&
+        t('jobs.rules.age', { age: plan.minRecipientAge.value }),
     ].flatMap((line) => line || []),
-    sources: t('jobs.rules.sources', { sources: sourcesOf(needs, clientName) }),
+    sources: t('jobs.rules.sources', { sources: sourcesOf(plan, clientName) }),
   };
 }
 
@@ -87,21 +87,21 @@ export function summarizeRules(
   jobRules: readonly Rule[],
   clientName?: string
 ): RuleSummary[] {
-  const outlineFor = (outcome: Outcome) =>
+  const summaryFor = (outcome: Outcome) =>
     describe(planForm(jobRules, outcome), clientName);
 
-  const alike = new Map<string, [Outcome, ...Outcome[]]>();
+  const groups = new Map<string, [Outcome, ...Outcome[]]>();
   for (const manner of SERVICE_MANNERS) {
-    const key = JSON.stringify(outlineFor(manner));
-    const others = alike.get(key);
-    alike.set(key, others ? [...others, manner] : [manner]);
+    const key = JSON.stringify(summaryFor(manner));
+    const others = groups.get(key);
+    groups.set(key, others ? [...others, manner] : [manner]);
   }
-  return [...alike.values(), ['nonservice'] as const].map((outcomes) => ({
+  return [...groups.values(), ['nonservice'] as const].map((outcomes) => ({
     title:
       outcomes.length === SERVICE_MANNERS.length
         ? t('jobs.rules.service')
         : outcomes.map((outcome) => t(`fields.outcome.${outcome}`)).join(' / '),
-    ...outlineFor(outcomes[0]),
+    ...summaryFor(outcomes[0]),
   }));
 }
 

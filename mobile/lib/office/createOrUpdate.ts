@@ -5,16 +5,15 @@ interface Calls<Input, Saved> {
   update: (id: string, input: Input) => Promise<Saved>;
 }
 
-/** What a form is over: a record as it was opened, or else a new one. */
+/** The record that a form opened, or else the id to create one under. */
 export interface SaveTarget<Saved> {
   opened: Saved | undefined;
   newId: string;
 }
 
 /**
- * Changes the opened record if nobody else has since, or creates one record
- * however often it is tried. If a reply was lost and the form edited since,
- * the record that the first try made is amended.
+ * Updates the opened record unless someone else has, or creates a new one. If an
+ * earlier try created it but its reply was lost, that record is updated.
  */
 export function createOrUpdate<
   Input,
@@ -28,9 +27,9 @@ export function createOrUpdate<
     return update(opened.id, { ...input, updatedAt: opened.updatedAt });
   }
   return create({ ...input, id: newId }).catch((error: unknown) => {
-    const isOurs =
+    const isAlreadyCreated =
       hasErrorCode('conflict', error) && fieldErrorsOf(error).length === 0;
-    if (!isOurs) throw error;
+    if (!isAlreadyCreated) throw error;
     return update(newId, input);
   });
 }

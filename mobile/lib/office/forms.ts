@@ -10,7 +10,7 @@ const FIELD_NAMES: Record<string, string> = {
   requiredFields: 'questions',
 };
 
-/** The form field that answers for an API path, such as `documents[2]`. */
+/** The form field that shows the error for an API path, such as `documents[2]`. */
 export function fieldForPath(path: string) {
   const name = path.replace(/[.[].*/, '');
   return FIELD_NAMES[name] ?? name;
@@ -23,13 +23,13 @@ const messageOf = (error: FieldErrors[string]): unknown =>
   Array.isArray(error) ? messageOf(error.find(Boolean)) : error?.message;
 
 /**
- * Holds the body that a form would send to the backend's own schema.
- * `unreadable` words, by field, the text that could not become part of a body.
+ * Validates the body that a form would send, with the backend's own schema.
+ * `inputErrors` adds messages, by field, for text that cannot be parsed.
  */
 export function resolverFor<Values extends FieldValues>(
   schema: AnyObjectSchema,
   toInput: (values: Values) => FieldValues,
-  unreadable?: (values: Values) => Record<string, string>
+  inputErrors?: (values: Values) => Record<string, string>
 ): Resolver<Values> {
   const validate = yupResolver<FieldValues, unknown, FieldValues>(schema);
   return async (values) => {
@@ -37,24 +37,27 @@ export function resolverFor<Values extends FieldValues>(
       fields: {},
       shouldUseNativeValidation: false,
     });
-    const faults = [
+    const messages = [
       ...Object.entries<FieldErrors[string]>(errors).map(([path, error]) => [
         fieldForPath(path),
         isBlank(values[path]) ? t('office.form.required') : messageOf(error),
       ]),
-      ...Object.entries(unreadable?.(values) ?? {}),
+      ...Object.entries(inputErrors?.(values) ?? {}),
     ];
-    if (faults.length === 0) return { values, errors: {} };
+    if (messages.length === 0) return { values, errors: {} };
     return {
       values: {},
       errors: Object.fromEntries(
-        faults.map(([field, message]) => [field, { type: 'validate', message }])
+        messages.map(([field, message]) => [
+          field,
+          { type: 'validate', message },
+        ])
       ),
     };
   };
 }
 
-/** For form values, whose keys always come in one order. */
+/** Compares form values, whose keys are always in the same order. */
 export const isEqual = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 

@@ -8,10 +8,10 @@ import { hasRemoteChanges, mergeEdits } from './forms';
 import {
   jobResolverFor,
   jobValuesOf,
-  pinWarningFor,
   splitFullAddress,
   toJobInput,
 } from './jobForm';
+import { pinWarningFor } from './jobPin';
 
 const ZIP_CENTER = { lat: 29.7594, lon: -95.3594, pinSource: 'zip' };
 const manual = aJob();
@@ -23,7 +23,7 @@ const pinSent = (job, change) => {
   return [lat, lon];
 };
 
-async function faultsOf(values) {
+async function errorsOf(values) {
   const { errors } = await jobResolverFor()(values, undefined, {});
   return Object.fromEntries(
     Object.entries(errors).map(([field, { message }]) => [field, message])
@@ -125,20 +125,20 @@ describe('validation', () => {
       ...['caseNumber', 'recipientName', 'addressLine', 'city', 'state'],
       ...['county', 'postcode', 'clientId', 'assignedUserId'],
     ];
-    expect(await faultsOf(jobValuesOf())).toEqual({
+    expect(await errorsOf(jobValuesOf())).toEqual({
       ...Object.fromEntries(required.map((field) => [field, 'Required'])),
       dueDate: 'Give a real date, with its month, day and year',
     });
   });
 
-  it('puts each fault on the field that was typed in', async () => {
+  it('puts each error on the field that was typed in', async () => {
     const values = edited(manual, {
       documents: `Summons\n${'x'.repeat(501)}`,
       addressLine: '1 Elm St Waco TX 76701',
       postcode: '7700',
       coordinates: '-95.36, 29.75',
     });
-    expect(await faultsOf(values)).toEqual({
+    expect(await errorsOf(values)).toEqual({
       documents: 'Use at most 500 characters',
       addressLine: 'Put a comma before the city, or give only the street here',
       postcode: 'Use five digits, or ZIP+4',

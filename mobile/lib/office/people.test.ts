@@ -5,7 +5,7 @@ import { COORDINATOR, OTHER_SERVER, SERVER } from '@/testing/fixtures';
 import '@/translation';
 
 import { assigneeOptions } from './people';
-import { toNewUser, toUserChange, userValuesOf } from './peopleForms';
+import { toNewUser, toUserChange, userValuesOf } from './userForm';
 
 const gone = { ...SERVER, id: 'gone', name: 'Al Gone', active: false };
 const labels = (users, holderId) =>

@@ -5,22 +5,22 @@ import type { User } from '@psf/core';
 export const byName = (a: { name: string }, b: { name: string }) =>
   a.name.localeCompare(b.name);
 
-const standing = ({ active, role }: User) =>
+const sortRank = ({ active, role }: User) =>
   active ? Number(role === 'coordinator') : 2;
 
 /** Active servers, then coordinators, then whoever is deactivated. */
 export const serversFirst = (a: User, b: User) =>
-  standing(a) - standing(b) || byName(a, b);
+  sortRank(a) - sortRank(b) || byName(a, b);
 
-/** A name, and whatever sets its owner apart from an active server. */
+/** The user's name, marked if they are deactivated or a coordinator. */
 export function assigneeLabel({ name, active, role }: User) {
   if (!active) return t('office.users.deactivatedName', { name });
   return role === 'server' ? name : t('office.users.coordinatorName', { name });
 }
 
-/** Who can take a job. Its present holder stays, even if deactivated. */
-export function assigneeOptions(users: User[], holderId: string | undefined) {
-  const offered = users.filter(({ id, active }) => active || id === holderId);
+/** Who can take a job. The current assignee is listed even if deactivated. */
+export function assigneeOptions(users: User[], assigneeId: string | undefined) {
+  const offered = users.filter(({ id, active }) => active || id === assigneeId);
   return offered.sort(serversFirst).map((user) => {
     const label = assigneeLabel(user);
     const hasNamesake = offered.some(

@@ -9,7 +9,7 @@ import { weekdayName } from '@/lib/utils/timeText';
 const rulePlace = ({ state, county }: Rule) =>
   county === null ? stateName(state) : `${county}, ${stateName(state)}`;
 
-/** A state has a rule for each outcome, so the place alone tells none apart. */
+/** Includes the outcome, because one place can have a rule for each. */
 export const ruleTitle = (rule: Rule) =>
   `${rulePlace(rule)} · ${t(`rules.target.${rule.appliesTo}`)}`;
 

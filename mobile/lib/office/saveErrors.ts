@@ -6,16 +6,16 @@ const problemOf = (error: unknown) =>
 export const hasErrorCode = (code: string, error: unknown) =>
   problemOf(error)?.code === code;
 
-/** What the backend found wrong, as pairs of an API path and its words. */
+/** What the backend found wrong, as pairs of an API path and a message. */
 export const fieldErrorsOf = (error: unknown) =>
   Object.entries(problemOf(error)?.fields ?? {});
 
-/** For a delete, which has its way if the record has already gone. */
+/** Lets a delete succeed when the record has already been deleted. */
 export function ignoreNotFound(error: unknown) {
   if (!hasErrorCode('notFound', error)) throw error;
 }
 
-/** A fault in one field, found only while saving. */
+/** An error in one field that is found only while saving. */
 export class FieldSaveError extends Error {
   readonly field: string;
 

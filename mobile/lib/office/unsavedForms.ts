@@ -19,20 +19,20 @@ export type FormKind = keyof RecordByFormKind;
 /** A form that held unsaved text when its user's session ended. */
 export interface UnsavedForm<Kind extends FormKind = FormKind> {
   kind: Kind;
-  /** As it was opened, so that a change since then is noticed. */
+  /** The record as it was opened, so that a later change by someone else is noticed. */
   record: RecordByFormKind[Kind] | undefined;
   /** The id that a new record is created under, on every try. */
   newId: string;
   values: FieldValues;
 }
 
-// A userStore is one user's. Only memory holds these: some have a password.
-const shelves = new WeakMap<UserStore, Observable<UnsavedForm[]>>();
+// They are kept for each user, and only in memory because some hold a password.
+const formsByUser = new WeakMap<UserStore, Observable<UnsavedForm[]>>();
 
 export function unsavedFormsOf(userStore: UserStore) {
-  const shelf = shelves.get(userStore) ?? new Observable<UnsavedForm[]>([]);
-  shelves.set(userStore, shelf);
-  return shelf;
+  const forms = formsByUser.get(userStore) ?? new Observable<UnsavedForm[]>([]);
+  formsByUser.set(userStore, forms);
+  return forms;
 }
 
 export const isKind = <Kind extends FormKind>(

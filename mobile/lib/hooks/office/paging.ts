@@ -1,39 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
-
-import {
-  type InfiniteData,
-  type UseQueryOptions,
-  useQuery,
-} from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 
 import type { Page } from '@psf/core';
-
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-
-/** Tries a failed query again as soon as the device has a network. */
-export function useRetryOnReconnect(isFailed: boolean, refetch: () => unknown) {
-  const isOffline = useIsOffline();
-  const retry = useEffectEvent(() => isFailed && refetch());
-  useEffect(() => {
-    if (!isOffline) retry();
-  }, [isOffline]);
-}
-
-export function useOfficeQuery<Value>(options: UseQueryOptions<Value>) {
-  const query = useQuery(options);
-  useRetryOnReconnect(
-    query.isError && query.isEnabled && !query.isFetching,
-    query.refetch
-  );
-  return query;
-}
 
 export const CURSOR_PAGING = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: ({ nextCursor }: Page<unknown>) => nextCursor,
 };
 
-/** The rows of every page. One that moved between two fetches comes once. */
+/** Joins the pages. A row that moved to another page between fetches is listed once. */
 export function rowsOf<Row extends { id: string }>(
   data: InfiniteData<Page<Row>> | undefined
 ): Row[] {

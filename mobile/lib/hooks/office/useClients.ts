@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Client, ClientInput } from '@psf/core';
 
@@ -7,12 +7,11 @@ import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
 import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 
 import { officeKeys } from './officeKeys';
-import { useOfficeQuery } from './paging';
 import { useListCache } from './useListCache';
 
 export function useClients() {
   const api = useApi();
-  return useOfficeQuery<Client[]>({
+  return useQuery({
     queryKey: officeKeys.clients,
     queryFn: () => api.listClients(),
   });
@@ -20,16 +19,16 @@ export function useClients() {
 
 export function useSaveClient() {
   const api = useApi();
-  const queries = useQueryClient();
+  const queryClient = useQueryClient();
   const list = useListCache<Client>(officeKeys.clients);
   const refreshDownloads = useRefreshDownloads();
   return async (input: ClientInput, target: SaveTarget<Client>) => {
     const calls = { create: api.addClient, update: api.renameClient };
     const client = await createOrUpdate(calls, input, target);
-    list.put(client);
+    list.upsert(client);
     // Jobs carry their client's name.
     if (target.opened) {
-      void queries.invalidateQueries({ queryKey: officeKeys.jobs });
+      void queryClient.invalidateQueries({ queryKey: officeKeys.jobs });
       void refreshDownloads();
     }
     return client;

@@ -31,15 +31,15 @@ import { useRetainUnsavedForm, useUnsavedForm } from './useUnsavedForms';
 
 interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   kind: Kind;
-  /** Undefined for a new record. Only the first render's counts. */
+  /** Undefined for a new record. Later renders cannot change it. */
   record: Saved | undefined;
   valuesOf: (record?: Saved) => Values;
-  /** The fields that typed text should be moved to, or respelled in. */
-  tidied?: (values: Values, opened?: Saved) => Partial<Values>;
+  /** Corrections to make to typed values, such as splitting a pasted address. */
+  normalize?: (values: Values, opened?: Saved) => Partial<Values>;
   resolver: Resolver<Values>;
   save: (values: Values, target: SaveTarget<Saved>) => Promise<Saved>;
-  /** For a record that the backend refuses to change once it is stale. */
-  reread?: (opened: Saved) => Promise<Saved>;
+  /** Reads the record again, after the backend has refused a save as stale. */
+  reload?: (opened: Saved) => Promise<Saved>;
   onSaved: (saved: Saved) => void;
 }
 
@@ -48,10 +48,10 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   kind,
   record,
   valuesOf,
-  tidied,
+  normalize,
   resolver,
   save,
-  reread,
+  reload,
   onSaved,
 }: EditorOptions<Values, Kind, RecordByFormKind[Kind]>) {
   const resumed = useUnsavedForm(kind, record?.id);
@@ -72,15 +72,15 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     isDirty ? { kind, record: opened, newId, values: form.getValues() } : null
   );
 
-  const tidy = () => {
-    const changes = Object.entries(tidied?.(form.getValues(), opened) ?? {});
+  const normalizeValues = () => {
+    const changes = Object.entries(normalize?.(form.getValues(), opened) ?? {});
     for (const [field, value] of changes) {
       form.setValue(field as Path<Values>, value, { shouldDirty: true });
     }
     if (isSubmitted && changes.length > 0) void form.trigger();
   };
 
-  // A failure's banner makes way for the keyboard once typing resumes.
+  // Typing hides the failure banner, to leave room for the keyboard.
   useEffect(
     () =>
       form.subscribe({
@@ -99,16 +99,17 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   const finish = (saved: RecordByFormKind[Kind], sent: Values) => {
     const typed = form.getValues();
     if (isEqual(sent, typed)) return onSaved(saved);
-    // The next save is compared with this one. A new user's still creates.
-    if (reread || opened) rebase(saved, typed);
+    // Later saves update the saved record. A new user is created again instead,
+    // under the same id, because only that request carries the password.
+    if (reload || opened) rebase(saved, typed);
     setFailure(new EditedWhileSavingError());
   };
 
-  const saveOverNewer = async (values: Values, error: unknown) => {
-    if (!opened || !reread || !hasErrorCode('stale', error)) throw error;
-    const newer = await reread(opened);
+  const resolveConflict = async (values: Values, error: unknown) => {
+    if (!opened || !reload || !hasErrorCode('stale', error)) throw error;
+    const newer = await reload(opened);
     const [before, theirs] = [valuesOf(opened), valuesOf(newer)];
-    // An attempt arriving, or our own save whose reply was lost, is no news.
+    // A new attempt, or our own save whose reply was lost, changes no field.
     if (!hasRemoteChanges(before, values, theirs))
       return save(values, { opened: newer, newId });
     rebase(newer, mergeEdits(before, form.getValues(), theirs));
@@ -116,24 +117,24 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   };
 
   const showFailure = (error: unknown) => {
-    const faults =
+    const errors =
       error instanceof FieldSaveError
         ? [[error.field, error.message] as const]
         : fieldErrorsOf(error);
-    const placed = faults.filter(
+    const ownErrors = errors.filter(
       ([path]) => fieldForPath(path) in form.getValues()
     );
-    for (const [path, message] of placed) {
+    for (const [path, message] of ownErrors) {
       const field = fieldForPath(path) as Path<Values>;
       form.setError(field, { message }, { shouldFocus: true });
     }
-    if (placed.length === 0) setFailure(error);
+    if (ownErrors.length === 0) setFailure(error);
   };
 
   const { mutate, isPending } = useMutation({
     mutationFn: (values: Values) =>
       save(values, { opened, newId }).catch((error) =>
-        saveOverNewer(values, error)
+        resolveConflict(values, error)
       ),
     // The values may hold a password.
     gcTime: 0,
@@ -144,13 +145,13 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     opened,
     isDirty,
     isResumed: resumed !== undefined,
-    tidy,
+    normalizeValues,
     isSaving: isPending,
     failure,
     submit: () => {
       if (isPending) return;
       setFailure(null);
-      tidy();
+      normalizeValues();
       void form.handleSubmit((values) =>
         mutate(values, {
           onSuccess: finish,

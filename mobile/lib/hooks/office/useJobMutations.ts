@@ -10,14 +10,14 @@ import { ignoreNotFound } from '@/lib/office/saveErrors';
 import { officeKeys } from './officeKeys';
 import type { JobPages } from './useOfficeJobs';
 
-/** Shows a job's new state, or with null its deletion, wherever it is held. */
+/** Puts a changed job in every cached query. Null removes it from the lists. */
 function useUpdateJobCache() {
-  const queries = useQueryClient();
+  const queryClient = useQueryClient();
   const refreshDownloads = useRefreshDownloads();
   return (id: string, job: Job | null) => {
-    void queries.cancelQueries({ queryKey: officeKeys.job(id) });
-    if (job) queries.setQueryData(officeKeys.job(id), job);
-    queries.setQueriesData<JobPages>(
+    void queryClient.cancelQueries({ queryKey: officeKeys.job(id) });
+    if (job) queryClient.setQueryData(officeKeys.job(id), job);
+    queryClient.setQueriesData<JobPages>(
       { queryKey: officeKeys.searches },
       (data) =>
         data && {
@@ -30,31 +30,31 @@ function useUpdateJobCache() {
           })),
         }
     );
-    void queries.invalidateQueries({ queryKey: officeKeys.searches });
+    void queryClient.invalidateQueries({ queryKey: officeKeys.searches });
     void refreshDownloads();
   };
 }
 
 export function useJobMutations() {
   const api = useApi();
-  const show = useUpdateJobCache();
+  const updateCache = useUpdateJobCache();
   return {
     save: async (input: JobInput, target: SaveTarget<Job>) => {
       const calls = { create: api.createJob, update: api.updateJob };
       const job = await createOrUpdate(calls, input, target);
-      show(job.id, job);
+      updateCache(job.id, job);
       return job;
     },
-    reread: async ({ id }: Job) => {
+    reload: async ({ id }: Job) => {
       const job = await api.readJob(id);
-      show(id, job);
+      updateCache(id, job);
       return job;
     },
     remove: async ({ id }: Job) => {
       await api.deleteJob(id).catch(ignoreNotFound);
-      show(id, null);
+      updateCache(id, null);
     },
     setStatus: async ({ id }: Job, change: StatusChange) =>
-      show(id, await api.setJobStatus(id, change)),
+      updateCache(id, await api.setJobStatus(id, change)),
   };
 }

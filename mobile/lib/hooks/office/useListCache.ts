@@ -1,17 +1,17 @@
 import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 
-/** Shows a change in a loaded list at once, then has the list read again. */
+/** Shows a change in a loaded list at once, and then refetches the list. */
 export function useListCache<Row extends { id: string }>(queryKey: QueryKey) {
-  const queries = useQueryClient();
+  const queryClient = useQueryClient();
   const replace = (id: string, rows: Row[]) => {
-    queries.setQueryData<Row[]>(
+    queryClient.setQueryData<Row[]>(
       queryKey,
-      (held) => held && [...held.filter((row) => row.id !== id), ...rows]
+      (cached) => cached && [...cached.filter((row) => row.id !== id), ...rows]
     );
-    void queries.invalidateQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
   };
   return {
-    put: (row: Row) => replace(row.id, [row]),
-    drop: (id: string) => replace(id, []),
+    upsert: (row: Row) => replace(row.id, [row]),
+    remove: (id: string) => replace(id, []),
   };
 }

@@ -2,6 +2,7 @@ import {
   type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
+  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 
@@ -11,12 +12,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useApi } from '@/lib/hooks/useApi';
 
 import { officeKeys } from './officeKeys';
-import {
-  CURSOR_PAGING,
-  rowsOf,
-  useOfficeQuery,
-  useRetryOnReconnect,
-} from './paging';
+import { CURSOR_PAGING, rowsOf } from './paging';
 
 export type JobPages = InfiniteData<Page<Job>>;
 
@@ -37,7 +33,6 @@ export function useOfficeJobs({ status, q }: OfficeJobsFilter, enabled = true) {
     enabled,
     ...CURSOR_PAGING,
   });
-  useRetryOnReconnect(enabled && query.isError, query.refetch);
   // A job whose status has just changed leaves the filter before the refetch.
   const jobs = rowsOf(query.data).filter(
     (job) => status === undefined || job.status === status
@@ -48,12 +43,12 @@ export function useOfficeJobs({ status, q }: OfficeJobsFilter, enabled = true) {
 /** Starts from the job's row in a list, if one has loaded. */
 export function useOfficeJob(id: string, enabled = true) {
   const api = useApi();
-  const queries = useQueryClient();
-  return useOfficeQuery<Job>({
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: officeKeys.job(id),
     queryFn: () => api.readJob(id),
     initialData: () =>
-      queries
+      queryClient
         .getQueriesData<JobPages>({ queryKey: officeKeys.searches })
         .flatMap(([, data]) => rowsOf(data))
         .filter((job) => job.id === id)

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { t } from 'i18next';
 
 import type { Rule, RuleInput } from '@psf/core';
@@ -8,13 +10,12 @@ import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 import { ignoreNotFound } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
-import { useOfficeQuery } from './paging';
 import { useListCache } from './useListCache';
 
 /** The rules as the backend has them now, not as of the last sync. */
 export function useOfficeRules(enabled = true) {
   const api = useApi();
-  return useOfficeQuery<Rule[]>({
+  return useQuery({
     queryKey: officeKeys.rules,
     queryFn: async () => (await api.downloadRules(null))?.items ?? [],
     enabled,
@@ -29,20 +30,20 @@ export function useRuleMutations() {
     save: async (input: RuleInput, target: SaveTarget<Rule>) => {
       const calls = { create: api.createRule, update: api.updateRule };
       const rule = await createOrUpdate(calls, input, target);
-      list.put(rule);
+      list.upsert(rule);
       void refreshDownloads();
       return rule;
     },
-    reread: async (opened: Rule) => {
+    reload: async (opened: Rule) => {
       const rules = await api.downloadRules(null);
       const rule = rules?.items.find(({ id }) => id === opened.id);
       if (!rule) throw new Error(t('rules.gone'));
-      list.put(rule);
+      list.upsert(rule);
       return rule;
     },
     remove: async ({ id }: Rule) => {
       await api.deleteRule(id).catch(ignoreNotFound);
-      list.drop(id);
+      list.remove(id);
       void refreshDownloads();
     },
   };

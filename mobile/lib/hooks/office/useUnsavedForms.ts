@@ -11,32 +11,32 @@ import {
 } from '@/lib/office/unsavedForms';
 import { Observable } from '@/lib/storage/observable';
 
-const NOBODYS = new Observable<UnsavedForm[]>([]);
+const NO_FORMS = new Observable<UnsavedForm[]>([]);
 
-/** Those of whoever is signed in, or else was last. */
+/** The unsaved forms of the user who is signed in, or who last was. */
 export function useUnsavedForms() {
   const session = useObservable(useAuthController().session);
-  return useObservable(session ? unsavedFormsOf(session.userStore) : NOBODYS);
+  return useObservable(session ? unsavedFormsOf(session.userStore) : NO_FORMS);
 }
 
-/** Has a browser ask before a reload drops them, on Sign-in too. */
+/** Makes a browser ask before a reload drops unsaved forms, even on Sign-in. */
 export const useUnsavedFormsWarning = () =>
   useUnloadWarning(useUnsavedForms().length > 0);
 
-/** The form that was kept for this record, as of the first render. */
+/** This record's unsaved form, as it was at the first render. */
 export function useUnsavedForm<Kind extends FormKind>(kind: Kind, id?: string) {
   const forms = useUnsavedForms();
-  const [kept] = useState(() =>
+  const [found] = useState(() =>
     forms
       .filter((form) => isKind(form, kind))
       .find(({ record }) => record?.id === id)
   );
-  return kept;
+  return found;
 }
 
 /**
- * Takes a kept form over, and keeps what is `unsaved` if this one is closed by
- * the end of the session, when no question can be asked.
+ * Keeps a form's unsaved values if the session ends while it is open, because
+ * the user cannot be asked then. A form that is resumed leaves the list.
  */
 export function useRetainUnsavedForm(
   resumed: UnsavedForm | undefined,
@@ -45,11 +45,11 @@ export function useRetainUnsavedForm(
   const session = useActiveSession();
   const snapshot = useEffectEvent(unsaved);
   useEffect(() => {
-    const shelf = unsavedFormsOf(session.userStore);
-    shelf.set(shelf.get().filter((form) => form !== resumed));
+    const forms = unsavedFormsOf(session.userStore);
+    forms.set(forms.get().filter((form) => form !== resumed));
     return () => {
       const form = session.hasEnded && snapshot();
-      if (form) shelf.set([...shelf.get(), form]);
+      if (form) forms.set([...forms.get(), form]);
     };
   }, [session, resumed]);
 }

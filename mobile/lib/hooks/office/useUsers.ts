@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
 import type { NewUser, User, UserChange } from '@psf/core';
 
 import { useAuthController } from '@/contexts/RuntimeContext';
@@ -5,12 +7,11 @@ import { useApi } from '@/lib/hooks/useApi';
 import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 
 import { officeKeys } from './officeKeys';
-import { useOfficeQuery } from './paging';
 import { useListCache } from './useListCache';
 
 export function useUsers() {
   const api = useApi();
-  return useOfficeQuery<User[]>({
+  return useQuery({
     queryKey: officeKeys.users,
     queryFn: () => api.listUsers(),
   });
@@ -20,8 +21,8 @@ export function useUserMutations() {
   const api = useApi();
   const { updateOwnProfile } = useAuthController();
   const list = useListCache<User>(officeKeys.users);
-  const show = (user: User) => {
-    list.put(user);
+  const updateCache = (user: User) => {
+    list.upsert(user);
     updateOwnProfile(user);
     return user;
   };
@@ -31,8 +32,8 @@ export function useUserMutations() {
         { create: api.addUser, update: api.changeUser },
         user,
         target
-      ).then(show),
+      ).then(updateCache),
     change: ({ id }: User, change: UserChange) =>
-      api.changeUser(id, change).then(show),
+      api.changeUser(id, change).then(updateCache),
   };
 }

@@ -1,10 +1,8 @@
 import {
-  type ClientInput,
   type NewUser,
   type User,
   type UserChange,
   canonicalEmail,
-  clientInputSchema,
   newUserSchema,
   userChangeSchema,
 } from '@psf/core';
@@ -52,11 +50,3 @@ export const passwordResolver = resolverFor(
   newUserSchema.pick(['password']),
   (values: Pick<UserValues, 'password'>) => values
 );
-
-export type ClientValues = Pick<ClientInput, 'name'>;
-
-export const toClientInput = ({ name }: ClientValues): ClientInput => ({
-  name: name.trim(),
-});
-
-export const clientResolver = resolverFor(clientInputSchema, toClientInput);

@@ -1,0 +1,3 @@
+import { useSession } from './useSession';
+
+export const useIsCoordinator = () => useSession().user?.role === 'coordinator';
