@@ -2,6 +2,8 @@ import { FlatList, type FlatListProps, View } from 'react-native';
 
 import { SCROLLER, SCROLL_CONTENT } from './Screen';
 
+const idOf = ({ id }: { id: string }) => id;
+
 const Gap = () => <View className="h-3" />;
 
 /** A long list of cards, for a `Screen` with `isList`. */
@@ -10,6 +12,7 @@ export function CardList<Item extends { id: string }>(
 ) {
   return (
     <FlatList
+      keyExtractor={idOf}
       ItemSeparatorComponent={Gap}
       className={SCROLLER}
       contentContainerStyle={SCROLL_CONTENT}
