@@ -13,8 +13,7 @@ import {
   lengthText,
   requirementSource,
 } from '@/lib/attempts/wording';
-
-import { weekdayName } from './jobText';
+import { weekdayName } from '@/lib/utils/timeText';
 
 export interface RuleSummary {
   title: string;
