@@ -22,7 +22,7 @@ const RULE = {
 };
 
 /** Targets under 48 points, and anything cut off at the side of the screen. */
-const findMisfits = (page) =>
+const findLayoutProblems = (page) =>
   page.evaluate(() => {
     const TARGETS = 'input, textarea, [role=button], [role=radio]';
     return [...document.querySelectorAll(`${TARGETS}, [dir=auto]`)]
@@ -55,7 +55,7 @@ for (const { name, colorScheme, width, text } of SETUPS) {
   }) => {
     async function expectUsable() {
       await expectAccessible(page);
-      expect(await findMisfits(page)).toEqual([]);
+      expect(await findLayoutProblems(page)).toEqual([]);
     }
     await page.context().setGeolocation(metresAway(500));
     await openNewAttempt({ page, office, server }, RULE);

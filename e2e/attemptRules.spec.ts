@@ -120,16 +120,12 @@ test('an attempt keeps the case number and documents that its form had', async (
   const job = await openNewAttempt({ page, office, server }, {});
   const { caseNumber, documents, county, clientName } = job;
   await expectFix(page);
+  const changed = { ...job, caseNumber: 'CV-9', documents: ['Writ'] };
+  await office.call('PUT', `/jobs/${job.id}`, changed);
   await choice(page, 'Posted').click();
   await button(page, 'Save').click();
-  await receivedAttempt(office, job);
 
-  await office.call('PUT', `/jobs/${job.id}`, {
-    ...job,
-    caseNumber: 'Renumbered',
-    documents: ['Writ'],
-  });
-  const [{ basis }] = await office.attemptsOf(job);
+  const { basis } = await receivedAttempt(office, job);
   expect(basis).toMatchObject({ caseNumber, documents, county, clientName });
 });
 

@@ -75,7 +75,7 @@ describe('buildAttempt', () => {
       fc.constantFrom('40', '\0', '\ud83d'),
       fc.constantFrom(500, 501, 9988, 9989, 10_000).map((n) => 'x'.repeat(n))
     );
-    const entries = fc.record({
+    const formValues = fc.record({
       outcome: fc.constantFrom(...OUTCOMES),
       nonServiceReason: fc.constantFrom(null, ...NON_SERVICE_REASONS),
       fix: fc.nat(300).map((accuracyM) => fixAt(0, { accuracyM })),
@@ -85,7 +85,7 @@ describe('buildAttempt', () => {
       ),
     });
     fc.assert(
-      fc.property(entries, (change) => {
+      fc.property(formValues, (change) => {
         const draft = draftWithRule({ requiredFields: ['Dog?'] }, change);
         const plan = planForm(draft.basis.rules, draft.outcome);
         const options = { now: Date.now(), isLowAccuracyAllowed: true };
