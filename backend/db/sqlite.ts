@@ -4,40 +4,32 @@ import {
   type DatabaseConnection,
   type Dialect,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { statSync } from 'node:fs';
 
-const asJson = (values: readonly unknown[]) =>
-  values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
-
-/** SQLite has no arrays, so a list is bound as JSON. See `isOneOf`. */
-const takingLists = (statement: Sqlite.Statement): SqliteStatement => ({
-  reader: statement.reader,
-  all: (values) => statement.all(asJson(values)),
-  run: (values) => statement.run(asJson(values)),
-  iterate: (values) => statement.iterate(asJson(values)),
-});
+/** Kysely prepares each query anew, which is a fifth of the work of storing an attempt. */
+function withStatementCache(file: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 300,
+    memoMethod: (text) => file.prepare(text),
+  });
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => file.close(),
+  };
+}
 
 class Driver extends SqliteDriver {
   readonly #file: Sqlite.Database;
   readonly #inode: number;
 
   constructor(file: Sqlite.Database) {
-    const statements = new LRUCache<string, SqliteStatement>({
-      max: 300,
-      memoMethod: (text) => takingLists(file.prepare(text)),
-    });
-    super({
-      database: {
-        prepare: (text) => statements.memo(text),
-        close: () => file.close(),
-      },
-    });
+    super({ database: withStatementCache(file) });
     this.#file = file;
     this.#inode = statSync(file.name).ino;
   }
