@@ -4,7 +4,6 @@ import { aJob, aRule } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
-
 import { createAttemptController } from '../attemptController';
 import { answerName } from '../formValues';
 
