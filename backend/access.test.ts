@@ -6,26 +6,25 @@ import { startTestBackend } from './testing';
 import {
   PASSWORD,
   attemptOn,
-  callerAt,
+  createCaller,
   makeJpeg,
-  openOffice,
   photoFor,
   ruleInput,
+  setUpOffice,
   signInAt,
 } from './testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, client, hire, addJob, jobInput } = await openOffice(
-  backend.url
-);
+const { office, server, client, addSignedInUser, addJob, jobInput } =
+  await setUpOffice(backend.url);
 
 const [expired, deactivated, unrelated, former, coordinator] = [
-  await hire('coordinator'),
-  await hire('coordinator'),
-  await hire(),
-  await hire(),
-  await hire('coordinator'),
+  await addSignedInUser('coordinator'),
+  await addSignedInUser('coordinator'),
+  await addSignedInUser(),
+  await addSignedInUser(),
+  await addSignedInUser('coordinator'),
 ];
 await backend.db
   .updateTable('sessions')
@@ -52,7 +51,7 @@ const newUser = () => ({
 });
 
 const CALLERS = {
-  nobody: callerAt(backend.url),
+  nobody: createCaller(backend.url),
   expired,
   deactivated,
   unrelated,

@@ -9,14 +9,14 @@ import {
   PASSWORD,
   attemptOn,
   makeJpeg,
-  openOffice,
   photoFor,
   ruleInput,
+  setUpOffice,
 } from './testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, client, addJob, jobInput } = await openOffice(
+const { office, server, client, addJob, jobInput } = await setUpOffice(
   backend.url
 );
 

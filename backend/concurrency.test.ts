@@ -3,10 +3,10 @@ import { afterAll, expect, it } from 'vitest';
 import {
   SERVED,
   attemptOn,
-  callerAt,
+  createCaller,
   makeJpeg,
-  openOffice,
   photoFor,
+  setUpOffice,
 } from './testing/office';
 import { bundleProgram } from './testing/process';
 import { makeStorage } from './testing/storage';
@@ -25,8 +25,10 @@ afterAll(async () => {
   await Promise.all([psf.remove(), storage.remove()]);
 });
 
-const { office, server, hire, addJob, jobInput } = await openOffice(first.url);
-const serverOnSecond = callerAt(second.url, server.token);
+const { office, server, addSignedInUser, addJob, jobInput } = await setUpOffice(
+  first.url
+);
+const serverOnSecond = createCaller(second.url, server.token);
 
 const inRounds = (round: () => Promise<void>) =>
   Promise.all(Array.from({ length: ROUNDS }, round));
@@ -83,7 +85,7 @@ it('keeps an attempt whose job is being deleted', () =>
   }));
 
 it('keeps a service whose job is being reassigned', async () => {
-  const successor = await hire();
+  const successor = await addSignedInUser();
   await inRounds(async () => {
     const job = await addJob();
     const [edit, upload] = await statusesOf(

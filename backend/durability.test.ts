@@ -3,10 +3,10 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import {
   attemptOn,
-  callerAt,
+  createCaller,
   makeJpeg,
-  openOffice,
   photoFor,
+  setUpOffice,
 } from './testing/office';
 import { bundleProgram } from './testing/process';
 import { makeStorage } from './testing/storage';
@@ -19,9 +19,9 @@ async function setUp() {
   onTestFinished(remove);
   await psf.addCoordinator(env);
   const backend = await psf.serve(env);
-  const { server, addJob } = await openOffice(backend.url);
+  const { server, addJob } = await setUpOffice(backend.url);
   const jobs = [await addJob(), await addJob(), await addJob()];
-  const phoneAt = ({ url }) => callerAt(url, server.token);
+  const phoneAt = ({ url }) => createCaller(url, server.token);
   return { env, backend, jobs, phoneAt };
 }
 

@@ -8,13 +8,13 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { photoFolderIn, sqliteFileIn } from './config';
 import { PARTIAL_FOLDER } from './media/disk';
 import { startTestBackend } from './testing';
-import { attemptOn, makeJpeg, openOffice, photoFor } from './testing/office';
-import { askPostgres } from './testing/storage';
+import { attemptOn, makeJpeg, photoFor, setUpOffice } from './testing/office';
+import { queryPostgres } from './testing/storage';
 
 async function setUp(options = {}) {
   const backend = await startTestBackend(options);
   onTestFinished(backend.close);
-  const { server, office, addJob } = await openOffice(backend.url);
+  const { server, office, addJob } = await setUpOffice(backend.url);
   const job = await addJob();
   const attempt = attemptOn(job, { notes: 'long '.repeat(2000) });
   const photo = photoFor(attempt, await makeJpeg());
@@ -71,8 +71,8 @@ it('confirms nothing while the database is lost, and recovers', async () => {
   const { database, dataDir } = storage;
   const file = sqliteFileIn(dataDir);
   if (database) {
-    await askPostgres(`alter database ${database} allow_connections false`);
-    await askPostgres(
+    await queryPostgres(`alter database ${database} allow_connections false`);
+    await queryPostgres(
       `select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = '${database}'`
     );
   } else await rename(file, `${file}.away`);
@@ -86,7 +86,7 @@ it('confirms nothing while the database is lost, and recovers', async () => {
   }
 
   if (database)
-    await askPostgres(`alter database ${database} allow_connections true`);
+    await queryPostgres(`alter database ${database} allow_connections true`);
   else await rename(`${file}.away`, file);
   expect([await sendPhoto(), await sendAttempt(), await count()]).toEqual([
     201, 201, 1,

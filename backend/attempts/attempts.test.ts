@@ -1,23 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { attemptReceiptSchema, incomingAttemptSchema } from '@psf/core';
+import {
+  attemptReceiptSchema,
+  basisOf,
+  incomingAttemptSchema,
+} from '@psf/core';
 
 import { startTestBackend } from '../testing';
 import {
   DOOR,
   SERVED,
   attemptOn,
-  basisOf,
   makeJpeg,
-  openOffice,
   photoFor,
   ruleInput,
+  setUpOffice,
 } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, hire, addJob, jobInput } = await openOffice(
+const { office, server, addSignedInUser, addJob, jobInput } = await setUpOffice(
   backend.url
 );
 
@@ -78,7 +81,7 @@ describe('uploading an attempt', () => {
         userName: 'extra',
         distanceM: 999,
         details: [{ field: 'age', value: '40', extra: 1 }],
-        basis: { ...basisOf(job, [{ ...rule, extra: 1 }]), extra: 1 },
+        basis: { ...job, rules: [{ ...rule, extra: 1 }], extra: 1 },
       })
     );
     expect(JSON.stringify(body)).not.toContain('extra');
@@ -92,7 +95,10 @@ describe('uploading an attempt', () => {
     const attempt = under([rule]);
     expect((await upload(attempt)).status).toBe(201);
     const reordered = Object.fromEntries(Object.entries(rule).reverse());
-    const replay = { ...attempt, basis: basisOf(job, [reordered]) };
+    const replay = {
+      ...attempt,
+      basis: { ...attempt.basis, rules: [reordered] },
+    };
     expect((await upload(replay)).status).toBe(200);
     expect((await upload(under([{ ...rule, minPhotos: -1 }]))).status).toBe(
       422
@@ -146,9 +152,9 @@ describe('uploading an attempt', () => {
 
   it('recognises a replay after the job has changed, in any field order', async () => {
     const job = await addJob();
-    const attempt = attemptOn(job, { basis: basisOf(job) });
+    const attempt = attemptOn(job, { basis: basisOf(job, []) });
     const first = (await upload(attempt)).body;
-    const moved = { assignedUserId: (await hire()).id, lat: 30 };
+    const moved = { assignedUserId: (await addSignedInUser()).id, lat: 30 };
     await office.put(`/jobs/${job.id}`, jobInput(moved));
     await office.post(`/jobs/${job.id}/status`, { status: 'cancelled' });
 
@@ -171,7 +177,7 @@ describe('uploading an attempt', () => {
     await upload(attempt);
     for (const reply of [
       await upload({ ...attempt, notes: 'second' }),
-      await (await hire()).post('/attempts', attempt),
+      await (await addSignedInUser()).post('/attempts', attempt),
     ]) {
       expect([reply.status, reply.body.code]).toEqual([409, 'conflict']);
     }
@@ -225,7 +231,7 @@ describe('an attempt that arrives late', () => {
     const job = await addJob();
     const moved = { addressLine: '1 Elm St', lat: DOOR.lat + 0.0045 };
     await office.put(`/jobs/${job.id}`, jobInput(moved));
-    const based = await upload(attemptOn(job, { basis: basisOf(job) }));
+    const based = await upload(attemptOn(job, { basis: basisOf(job, []) }));
     expect(based.body).toMatchObject({ distanceM: 0, flags: ['jobChanged'] });
     const bare = await upload(attemptOn(job));
     expect(bare.body).toMatchObject({
@@ -253,7 +259,7 @@ describe('an attempt that arrives late', () => {
 describe('history', () => {
   it("follows a job to its new assignee, with the first one's attempts", async () => {
     const job = await addJob();
-    const successor = await hire();
+    const successor = await addSignedInUser();
     await office.put(
       `/jobs/${job.id}`,
       jobInput({ assignedUserId: successor.id })

@@ -11,8 +11,8 @@ import {
   PASSWORD,
   attemptOn,
   makeJpeg,
-  openOffice,
   photoFor,
+  setUpOffice,
   signInAt,
 } from '../testing/office';
 
@@ -20,7 +20,7 @@ import {
 async function setUp() {
   const backend = await startTestBackend();
   onTestFinished(backend.close);
-  const { office, addJob } = await openOffice(backend.url);
+  const { office, addJob } = await setUpOffice(backend.url);
   const email = 'sam@example.com';
   await office.post('/users', {
     id: queuedBody.userId,

@@ -2,15 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { startTestBackend } from '../testing';
-import { PASSWORD, callerAt, openOffice, signInAt } from '../testing/office';
+import {
+  PASSWORD,
+  createCaller,
+  setUpOffice,
+  signInAt,
+} from '../testing/office';
 
 const backend = await startTestBackend({ env: { TRUST_PROXY: 'true' } });
 afterAll(backend.close);
-const { office, hire } = await openOffice(backend.url);
+const { office, addSignedInUser } = await setUpOffice(backend.url);
 
 const DAY_MS = 86_400_000;
 const login = (email, password, from = '198.51.100.1') =>
-  callerAt(backend.url).post(
+  createCaller(backend.url).post(
     '/auth/login',
     { email, password },
     { 'x-forwarded-for': from }
@@ -33,14 +38,14 @@ describe('signing in', () => {
   });
 
   it('answers a wrong password and an unknown email alike', async () => {
-    const wrong = await login((await hire()).email, 'wrong');
+    const wrong = await login((await addSignedInUser()).email, 'wrong');
     const unknown = await login('nobody@example.com', 'wrong');
     expect([wrong.status, wrong.body.code]).toEqual([401, 'wrongCredentials']);
     expect(unknown.body).toEqual(wrong.body);
   });
 
   it('keeps neither token nor password', async () => {
-    const { token } = await hire();
+    const { token } = await addSignedInUser();
     const stored = JSON.stringify([
       await backend.db.selectFrom('sessions').selectAll().execute(),
       await backend.db.selectFrom('users').selectAll().execute(),
@@ -51,7 +56,7 @@ describe('signing in', () => {
   });
 
   it('limits wrong guesses, even sent at once, for their address only', async () => {
-    const { email } = await hire();
+    const { email } = await addSignedInUser();
     for (let count = 0; count < 12; count++) {
       expect((await login(email, PASSWORD)).status).toBe(200);
     }
@@ -76,7 +81,7 @@ describe('signing in', () => {
 
 describe('a session', () => {
   it('is renewed by use', async () => {
-    const user = await hire();
+    const user = await addSignedInUser();
     const age = () =>
       backend.db
         .updateTable('sessions')
@@ -93,7 +98,7 @@ describe('a session', () => {
   });
 
   it('ends at sign-out, on that phone only', async () => {
-    const user = await hire();
+    const user = await addSignedInUser();
     const other = await signInAt(backend.url, user.email);
     expect((await user.post('/auth/logout', '')).body).toEqual({ ok: true });
     expect([await sessionState(user), await sessionState(other)]).toEqual([
@@ -103,7 +108,7 @@ describe('a session', () => {
   });
 
   it('ends everywhere when the password changes', async () => {
-    const user = await hire();
+    const user = await addSignedInUser();
     const change = (currentPassword) =>
       user.post('/auth/password', {
         currentPassword,
@@ -115,17 +120,17 @@ describe('a session', () => {
 
     const { token } = (await change(PASSWORD)).body;
     expect(await sessionState(user)).toBe('sessionEnded');
-    expect(await sessionState(callerAt(backend.url, token))).toBe('active');
+    expect(await sessionState(createCaller(backend.url, token))).toBe('active');
     expect((await login(user.email, PASSWORD)).status).toBe(401);
 
     await office.put(`/users/${user.id}`, { password: PASSWORD });
-    expect(await sessionState(callerAt(backend.url, token))).toBe(
+    expect(await sessionState(createCaller(backend.url, token))).toBe(
       'sessionEnded'
     );
   });
 
   it('ends at deactivation, and does not return with the user', async () => {
-    const user = await hire();
+    const user = await addSignedInUser();
     await office.put(`/users/${user.id}`, { active: false });
     expect(await sessionState(user)).toBe('deactivated');
     expect((await login(user.email, PASSWORD)).body.code).toBe('deactivated');

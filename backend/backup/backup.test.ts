@@ -9,10 +9,10 @@ import { startBackend } from '../server';
 import { startTestBackend } from '../testing';
 import {
   attemptOn,
-  callerAt,
+  createCaller,
   makeJpeg,
-  openOffice,
   photoFor,
+  setUpOffice,
 } from '../testing/office';
 import { backUp } from './backup';
 import { restore } from './restore';
@@ -25,7 +25,7 @@ let target;
 
 beforeEach(async () => {
   live = await startTestBackend({ embedded: true });
-  const office = await openOffice(live.url);
+  const office = await setUpOffice(live.url);
   server = office.server;
   job = await office.addJob();
   folder = join(live.config.dataDir, 'copy');
@@ -58,7 +58,7 @@ async function everyRow(db) {
 async function withRestored(check) {
   const restored = await startBackend(target);
   try {
-    await check(callerAt(restored.url, server.token), restored.db);
+    await check(createCaller(restored.url, server.token), restored.db);
   } finally {
     await restored.close();
   }

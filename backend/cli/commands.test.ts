@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { COORDINATOR } from '../testing';
-import { PASSWORD, attemptOn, openOffice, signInAt } from '../testing/office';
+import { PASSWORD, attemptOn, setUpOffice, signInAt } from '../testing/office';
 import { bundleProgram } from '../testing/process';
 import { makeStorage } from '../testing/storage';
 
@@ -25,7 +25,7 @@ async function backendWithCoordinator(settings = {}) {
   await psf.addCoordinator(env);
   const backend = await psf.serve(env);
   onTestFinished(async () => void (await backend.stop()));
-  return { env, ...backend, ...(await openOffice(backend.url)) };
+  return { env, ...backend, ...(await setUpOffice(backend.url)) };
 }
 
 describe('psf serve', () => {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
 import { startTestBackend } from '../testing';
-import { openOffice } from '../testing/office';
+import { setUpOffice } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, client } = await openOffice(backend.url);
+const { office, client } = await setUpOffice(backend.url);
 
 it('takes a retried create once', async () => {
   const id = randomUUID();

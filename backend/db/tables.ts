@@ -73,7 +73,7 @@ export interface AttemptsTable {
   jobId: string;
   userId: string;
   attemptedAt: number;
-  /** SHA-256 of the fields as submitted, by which a replay is known. */
+  /** Empty in new rows. Releases up to 1.1.0 recognised a replay by it. */
   digest: string;
   /** The `Attempt`, as JSON. */
   record: string;

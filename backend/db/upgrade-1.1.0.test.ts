@@ -9,7 +9,7 @@ import { readConfig } from '../config';
 import { openMediaStore } from '../media';
 import { startBackend } from '../server';
 import { sha256Of } from '../sha256';
-import { attemptOn, callerAt, signInAt } from '../testing/office';
+import { attemptOn, createCaller, signInAt } from '../testing/office';
 import { makeStorage } from '../testing/storage';
 // Written by release 1.1.0: a backup's schema, rows and photos, the attempts that
 // it was sent, and the lists that it replied with. It must never be edited.
@@ -79,8 +79,8 @@ describe.each([
     const config = readConfig(storage.env);
     await write(config);
     backend = await startBackend(config);
-    office = callerAt(backend.url, tokens.coordinator);
-    server = callerAt(backend.url, tokens.server);
+    office = createCaller(backend.url, tokens.coordinator);
+    server = createCaller(backend.url, tokens.server);
     return async () => {
       await backend.close();
       await storage.remove();
@@ -95,7 +95,7 @@ describe.each([
       released.password
     );
     expect(again).toMatchObject(user);
-    const former = await callerAt(backend.url, tokens.deactivated).get(
+    const former = await createCaller(backend.url, tokens.deactivated).get(
       '/auth/me'
     );
     expect(former.body.code).toBe('deactivated');

@@ -4,7 +4,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { afterAll, expect, it } from 'vitest';
 
 import { startTestBackend } from '../testing';
-import { openOffice } from '../testing/office';
+import { setUpOffice } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
@@ -64,7 +64,7 @@ it('lets the page load nothing remote, and run nothing inline', async () => {
 });
 
 it('compresses a long list', async () => {
-  const { server, addJob } = await openOffice(backend.url);
+  const { server, addJob } = await setUpOffice(backend.url);
   for (let count = 0; count < 20; count++) await addJob();
   const { headers, body } = await server.get('/jobs?assigned=me', {
     'accept-encoding': 'gzip',

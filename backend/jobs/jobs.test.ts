@@ -4,13 +4,12 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 import { jobSchema } from '@psf/core';
 
 import { startTestBackend } from '../testing';
-import { DOOR, SERVED, attemptOn, openOffice } from '../testing/office';
+import { DOOR, SERVED, attemptOn, setUpOffice } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, client, hire, addJob, jobInput } = await openOffice(
-  backend.url
-);
+const { office, server, client, addSignedInUser, addJob, jobInput } =
+  await setUpOffice(backend.url);
 
 const NO_PIN = { lat: undefined, lon: undefined };
 const edit = (job, changes = {}) =>
@@ -56,7 +55,7 @@ describe('saving a job', () => {
   });
 
   it('leaves a job with a deactivated server, but gives them no other', async () => {
-    const assignedUserId = (await hire()).id;
+    const assignedUserId = (await addSignedInUser()).id;
     const job = await addJob({ assignedUserId });
     await office.put(`/users/${assignedUserId}`, { active: false });
     expect((await edit(job)).status).toBe(200);
@@ -173,7 +172,7 @@ it("raises a job's version with every change that a phone can see", async () => 
 
 describe("a server's list", () => {
   it('answers 304 until anything in it changes', async () => {
-    const user = await hire();
+    const user = await addSignedInUser();
     const mine = { assignedUserId: user.id };
     let etag = '';
     async function changedList() {
@@ -202,7 +201,7 @@ describe("a server's list", () => {
   it('keeps a closed job for 30 days, and an open one for good', async ({
     onTestFinished,
   }) => {
-    const user = await hire();
+    const user = await addSignedInUser();
     const mine = { assignedUserId: user.id };
     const [open, closed] = [await addJob(mine), await addJob(mine)];
     await changeStatus(closed, 'cancelled');

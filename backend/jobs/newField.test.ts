@@ -1,7 +1,7 @@
 import { afterAll, expect, it, vi } from 'vitest';
 
 import { startTestBackend } from '../testing';
-import { openOffice } from '../testing/office';
+import { setUpOffice } from '../testing/office';
 
 // Adds an optional field as a later release would: to core's schemas and to the
 // table, with no change to the backend's code.
@@ -21,7 +21,7 @@ await backend.db.schema
   .alterTable('jobs')
   .addColumn('gateCode', 'text', (column) => column.notNull().defaultTo(''))
   .execute();
-const { office, server, addJob, jobInput } = await openOffice(backend.url);
+const { office, server, addJob, jobInput } = await setUpOffice(backend.url);
 
 it('stores a new field, and lists it for both roles', async () => {
   const jobs = [await addJob({ gateCode: ' 12  34 ' }), await addJob()];

@@ -6,12 +6,12 @@ import { JOB_STATUSES, SEARCHED_FIELDS, searchJobs } from '@psf/core';
 import { inTransaction } from '../db';
 import { startBackend } from '../server';
 import { startTestBackend } from '../testing';
-import { SERVED, attemptOn, openOffice } from '../testing/office';
+import { SERVED, attemptOn, setUpOffice } from '../testing/office';
 import { changeJobStatus, createJob, deleteJob, updateJob } from './service';
 
 async function startOffice() {
   const backend = await startTestBackend();
-  const opened = await openOffice(backend.url);
+  const opened = await setUpOffice(backend.url);
   /** The ids on every page of a search. */
   async function found(filter) {
     const ids = [];

@@ -4,11 +4,13 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { LIMITS, photoSchema } from '@psf/core';
 
 import { startTestBackend } from '../testing';
-import { attemptOn, makeJpeg, openOffice, photoFor } from '../testing/office';
+import { attemptOn, makeJpeg, photoFor, setUpOffice } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, hire, addJob } = await openOffice(backend.url);
+const { office, server, addSignedInUser, addJob } = await setUpOffice(
+  backend.url
+);
 
 const jpeg = await makeJpeg(800, 600);
 const job = await addJob();
@@ -66,7 +68,9 @@ it('needs no job, hash or position, but does need a user who had a job', async (
   const attempt = attemptOn(job);
   const bare = { jobId: undefined, sha256: undefined, lat: undefined, lon: '' };
   const { id, form } = photoFor(attempt, jpeg, bare);
-  expect((await (await hire()).post('/photos', form)).status).toBe(403);
+  expect((await (await addSignedInUser()).post('/photos', form)).status).toBe(
+    403
+  );
   expect((await server.post('/photos', form)).status).toBe(201);
   expect(
     (await server.post('/attempts', { ...attempt, photoIds: [id] })).status

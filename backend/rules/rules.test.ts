@@ -4,11 +4,11 @@ import { afterAll, expect, it } from 'vitest';
 import { ruleSchema } from '@psf/core';
 
 import { startTestBackend } from '../testing';
-import { openOffice, ruleInput } from '../testing/office';
+import { ruleInput, setUpOffice } from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, client, addJob } = await openOffice(backend.url);
+const { office, server, client, addJob } = await setUpOffice(backend.url);
 
 const add = (changes = {}) => office.post('/rules', ruleInput(changes));
 

@@ -8,7 +8,7 @@ export const PASSWORD = 'another test password';
 export const DOOR = { lat: 29.7604, lon: -95.3698 };
 
 /** Calls the API over HTTP as the holder of `token`. */
-export function callerAt(url: string, token?: string) {
+export function createCaller(url: string, token?: string) {
   async function send(method: string, path: string, body?, headers = {}) {
     const isRaw =
       body instanceof FormData ||
@@ -44,7 +44,9 @@ export function callerAt(url: string, token?: string) {
   };
 }
 
-async function succeeded(call: ReturnType<ReturnType<typeof callerAt>['get']>) {
+async function bodyOrThrow(
+  call: ReturnType<ReturnType<typeof createCaller>['get']>
+) {
   const { status, body } = await call;
   if (status >= 300) throw new Error(`${status}: ${JSON.stringify(body)}`);
   return body;
@@ -55,23 +57,23 @@ export async function signInAt(
   email: string,
   password = PASSWORD
 ) {
-  const { token, user } = await succeeded(
-    callerAt(url).post('/auth/login', { email, password })
+  const { token, user } = await bodyOrThrow(
+    createCaller(url).post('/auth/login', { email, password })
   );
-  return { ...user, ...callerAt(url, token) };
+  return { ...user, ...createCaller(url, token) };
 }
 
 /** The coordinator, with one client and one server, and ways to add more. */
-export async function openOffice(url: string) {
+export async function setUpOffice(url: string) {
   const office = await signInAt(url, COORDINATOR.email, COORDINATOR.password);
-  async function hire(role = 'server') {
+  async function addSignedInUser(role = 'server') {
     const email = `${randomUUID()}@example.com`;
     const user = { email, name: 'Sam Server', role, password: PASSWORD };
-    await succeeded(office.post('/users', user));
+    await bodyOrThrow(office.post('/users', user));
     return signInAt(url, email);
   }
-  const server = await hire();
-  const client = await succeeded(
+  const server = await addSignedInUser();
+  const client = await bodyOrThrow(
     office.post('/clients', { name: `Client ${randomUUID()}` })
   );
   const jobInput = (changes = {}) => ({
@@ -90,8 +92,8 @@ export async function openOffice(url: string) {
     ...changes,
   });
   const addJob = (changes = {}) =>
-    succeeded(office.post('/jobs', jobInput(changes)));
-  return { office, server, client, hire, jobInput, addJob };
+    bodyOrThrow(office.post('/jobs', jobInput(changes)));
+  return { office, server, client, addSignedInUser, jobInput, addJob };
 }
 
 export const ruleInput = (changes = {}) => ({
@@ -121,22 +123,6 @@ export const attemptOn = (job, changes = {}) => ({
   createdAt: '2025-03-01T21:29:00.000-06:00',
   ...changes,
 });
-
-export const basisOf = (job, rules = []) => {
-  const { recipientName, addressLine, city, state, postcode } = job;
-  const { lat, lon, pinSource } = job;
-  return {
-    recipientName,
-    addressLine,
-    city,
-    state,
-    postcode,
-    lat,
-    lon,
-    pinSource,
-    rules,
-  };
-};
 
 export const SERVED = { outcome: 'personal', nonServiceReason: null };
 

@@ -7,7 +7,7 @@ import pg from 'pg';
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
 
-export async function askPostgres(query: string) {
+export async function queryPostgres(query: string) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   try {
@@ -34,7 +34,7 @@ export async function makeStorage({ embedded = false } = {}) {
       ? `psf_${randomUUID().replaceAll('-', '')}`
       : null;
   if (database) {
-    await askPostgres(`create database ${database}`);
+    await queryPostgres(`create database ${database}`);
     const url = new URL(TEST_DATABASE_URL!);
     url.pathname = database;
     env.DATABASE_URL = url.href;
@@ -55,7 +55,8 @@ export async function makeStorage({ embedded = false } = {}) {
     database,
     async remove() {
       await rm(dataDir, { recursive: true, force: true });
-      if (database) await askPostgres(`drop database ${database} with (force)`);
+      if (database)
+        await queryPostgres(`drop database ${database} with (force)`);
     },
   };
 }

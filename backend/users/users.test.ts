@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
 import { startTestBackend } from '../testing';
-import { PASSWORD, openOffice, signInAt } from '../testing/office';
+import { PASSWORD, setUpOffice, signInAt } from '../testing/office';
 import { changeUser, listUsers } from './service';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, hire } = await openOffice(backend.url);
+const { office, server, addSignedInUser } = await setUpOffice(backend.url);
 
 it('takes a retried create once, and refuses other content under its id', async () => {
   const user = {
@@ -58,7 +58,7 @@ it('changes only the fields given, and shows no hash', async () => {
 });
 
 it('keeps the password and a deactivation through a PUT that names neither', async () => {
-  const { id, email } = await hire();
+  const { id, email } = await addSignedInUser();
   const put = async (body) => (await office.put(`/users/${id}`, body)).body;
   await put({ active: false });
   expect(await put({ name: 'Renamed' })).toMatchObject({ active: false });
@@ -70,7 +70,7 @@ it('always keeps one active coordinator', async () => {
   for (const change of [{ active: false }, { role: 'server' }]) {
     expect((await office.put(`/users/${office.id}`, change)).status).toBe(409);
   }
-  const second = await hire('coordinator');
+  const second = await addSignedInUser('coordinator');
   await Promise.allSettled(
     [office, second].map(({ id }) =>
       changeUser(backend.db, id, { active: false })
