@@ -58,6 +58,9 @@ export interface JobsTable extends Omit<
 export interface JobSearchTable
   extends SearchTexts, Pick<JobsTable, 'status' | 'dueDate'> {
   seq: number;
+  /** This and `numbers` are explained in `jobs/searchPrefilter.ts`. */
+  compact: string;
+  numbers: string;
 }
 
 /** Everyone to whom a job was ever assigned. */

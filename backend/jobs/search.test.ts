@@ -70,6 +70,15 @@ describe('a search', async () => {
     expect((await office.get('/jobs?q=jose')).body.items).toEqual([job]);
   });
 
+  it('stores the longest fields, which folding makes longer still', async () => {
+    const hangul = (n) => String.fromCodePoint(0xac01 + ((n * 7919) % 11_000));
+    const caseNumber = Array.from({ length: 500 }, (_, n) => hangul(n)).join(
+      ''
+    );
+    const { id } = await addJob({ caseNumber, recipientName: '½'.repeat(500) });
+    expect(await found({ q: caseNumber })).toEqual([id]);
+  });
+
   it('follows an edit, a deletion and an attempt', async () => {
     const { id } = await addJob({ recipientName: 'Wrong Spelling' });
     await office.put(

@@ -1,17 +1,19 @@
 // The office's list of jobs, in pages, and narrowed by a status or a search.
-import { sql } from 'kysely';
+import { type ExpressionBuilder, sql } from 'kysely';
 
 import {
+  JOB_STATUSES,
   type Job,
   type JobStatus,
   type Page,
-  type ParsedQuery,
   parseQuery,
 } from '@psf/core';
 
 import type { Db } from '../db';
+import type { JobSearchTable, Tables } from '../db/tables';
 import { PAGE_SIZE, toPage } from '../http/paging';
 import { selectJobs, toJob } from './queries';
+import { choosePrefilters } from './searchPrefilter';
 
 interface JobFilter {
   status?: JobStatus;
@@ -26,7 +28,8 @@ export const JOB_CURSOR = /^\d{1,9}_\d{4}-\d\d-\d\d(_exact)?$/;
 function selectPage(
   db: Db,
   table: 'jobs' | 'jobSearch',
-  { status, cursor }: JobFilter
+  status?: JobStatus,
+  cursor?: string
 ) {
   const [seq, dueDate] = cursor?.split('_') ?? [];
   const jobs = db
@@ -34,53 +37,52 @@ function selectPage(
     .select(['seq', 'dueDate'])
     .where('status', status ? '=' : '!=', status ?? 'deleted')
     .limit(PAGE_SIZE + 1);
-  if (status === 'open') {
-    const isLater = sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`;
-    return (cursor ? jobs.where(isLater) : jobs)
-      .orderBy('dueDate')
-      .orderBy('seq');
-  }
-  return (cursor ? jobs.where('seq', '<', Number(seq)) : jobs).orderBy(
-    'seq',
-    'desc'
-  );
+  const isOpen = status === 'open';
+  const ordered = isOpen
+    ? jobs.orderBy('dueDate').orderBy('seq')
+    : jobs.orderBy('seq', 'desc');
+  const isAfterCursor = isOpen
+    ? sql<boolean>`("dueDate", seq) > (${dueDate}, ${Number(seq)})`
+    : sql<boolean>`seq < ${Number(seq)}`;
+  return cursor ? ordered.where(isAfterCursor) : ordered;
 }
 
-const selectMatches = (db: Db, { terms }: ParsedQuery, filter: JobFilter) =>
-  selectPage(db, 'jobSearch', filter).where((eb) =>
-    eb.and(
-      terms.map((term) =>
-        eb.or(term.map(({ of, substring }) => eb(of, 'like', `%${substring}%`)))
-      )
-    )
+const hasAnyOf = (
+  eb: ExpressionBuilder<Tables, 'jobSearch'>,
+  substrings: { of: keyof JobSearchTable; substring: string }[]
+) =>
+  eb.or(
+    substrings.map(({ of, substring }) => eb(of, 'like', `%${substring}%`))
   );
 
 /** Finds a page of the exact case numbers, and one of the jobs that follow them. */
-async function findPage(db: Db, filter: JobFilter) {
-  const query = parseQuery(filter.q ?? '');
-  if (query.terms.length === 0) {
-    return {
-      exact: [],
-      others: await selectPage(db, 'jobs', filter).execute(),
-    };
+async function findPage(db: Db, { status, cursor, q = '' }: JobFilter) {
+  const query = parseQuery(q);
+  if (query.conditions.length === 0) {
+    const all = await selectPage(db, 'jobs', status, cursor).execute();
+    return { exact: [], others: all };
   }
-  const { status, cursor } = filter;
-  const isPastExact = cursor && !cursor.endsWith('_exact');
-  // PostgreSQL refuses an empty list, and no key holds a space.
-  const caseKeys = [...query.caseKeys, ' '];
-  const exact = isPastExact
-    ? []
-    : await selectMatches(db, query, filter)
-        .where('caseKey', 'in', caseKeys)
-        .execute();
-  const others = await selectMatches(
-    db,
-    query,
-    isPastExact ? filter : { status }
-  )
-    .where('caseKey', 'not in', caseKeys)
-    .execute();
-  return { exact, others };
+  const conditions = [
+    ...(await choosePrefilters(db, query.conditions)),
+    ...query.conditions,
+  ];
+  const findMatches = (operator: 'in' | 'not in', after?: string) =>
+    selectPage(db, 'jobSearch', status, after)
+      // With the statuses named, SQLite scans their index instead of the table.
+      .$if(!status, (qb) => qb.where('status', 'in', JOB_STATUSES))
+      .where((eb) =>
+        eb.and(conditions.map((condition) => hasAnyOf(eb, condition)))
+      )
+      // PostgreSQL refuses an empty list, and no key is a space.
+      .where('caseKey', operator, [...query.caseKeys, ' '])
+      .execute();
+
+  return cursor && !cursor.endsWith('_exact')
+    ? { exact: [], others: await findMatches('not in', cursor) }
+    : {
+        exact: await findMatches('in', cursor),
+        others: await findMatches('not in'),
+      };
 }
 
 export async function listJobs(db: Db, filter: JobFilter): Promise<Page<Job>> {

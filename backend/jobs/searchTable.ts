@@ -3,6 +3,7 @@ import { searchTextsOf } from '@psf/core';
 
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
+import { prefilterTextsOf } from './searchPrefilter';
 
 const JOBS_PER_INSERT = 500;
 
@@ -20,12 +21,11 @@ async function insertSearchRows(db: Db, jobs: { seq: number }[]) {
     await db
       .insertInto('jobSearch')
       .values(
-        rows.map((job) => ({
-          seq: job.seq,
-          status: job.status,
-          dueDate: job.dueDate,
-          ...searchTextsOf(job),
-        }))
+        rows.map((job) => {
+          const { seq, status, dueDate } = job;
+          const texts = searchTextsOf(job);
+          return { seq, status, dueDate, ...texts, ...prefilterTextsOf(texts) };
+        })
       )
       // Another process may have written a row meanwhile, which is no older.
       .onConflict((conflict) => conflict.doNothing())

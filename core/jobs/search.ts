@@ -48,7 +48,7 @@ function phrasesOf(words: string[], count = words.length) {
 
 /** What a job is found by. The examples are for Ana De La Cruz, 26-CV-012. */
 export interface SearchTexts {
-  /** `ana de la cruz 26 cv 012`. A match may start anywhere in a word. */
+  /** `ana de la cruz|26 cv 012`. A match may start anywhere in a word. */
   words: string;
   /** ` anadelacruz delacruz lacruz 26cv012 cv012`. A match starts at a space. */
   phrases: string;
@@ -64,45 +64,52 @@ export interface SearchTexts {
  */
 export function searchTextsOf(job: SearchedJob): SearchTexts {
   const fields = SEARCHED_FIELDS.map((field) => fold(job[field] ?? ''));
+  const phrases = fields
+    .map((field) => field.split(' '))
+    .map((words) => phrasesOf(words, words.length - 1))
+    .join('');
   const caseNumber = fold(job.caseNumber);
-  const spellings = new Set([caseNumber, withoutInitials(caseNumber)]);
+  const casePhrases = [...new Set([caseNumber, withoutInitials(caseNumber)])]
+    .map((spelling) => `${phrasesOf(unpadded(spelling))} `)
+    .join('');
   return {
-    words: fields.join(' '),
-    phrases: fields
-      .map((field) => field.split(' '))
-      .map((words) => phrasesOf(words, words.length - 1))
-      .join(''),
-    casePhrases: [...spellings]
-      .map((spelling) => `${phrasesOf(unpadded(spelling))} `)
-      .join(''),
+    words: fields.join('|'),
+    phrases,
+    casePhrases,
     caseKey: caseKeyOf(caseNumber),
   };
 }
 
-/** One word of a query. A job has it if it has any one of these substrings. */
-type Term = { of: keyof SearchTexts; substring: string }[];
+/** A job meets a condition if it has any one of these substrings. */
+export type SearchCondition = { of: keyof SearchTexts; substring: string }[];
 
-export interface ParsedQuery {
-  /** A job must have them all. They hold only letters, digits and spaces. */
-  terms: Term[];
-  /** A match whose `caseKey` is one of these comes first. */
-  caseKeys: string[];
-}
-
-/** Takes a folded word, in which punctuation has become spaces. */
-function termOf(folded: string) {
+/** Takes one folded word of a query, in which punctuation has become spaces. */
+function conditionOf(folded: string) {
   const word = folded.replaceAll(' ', '');
-  const term: Term = [{ of: 'words', substring: word }];
-  if (word.length > 1) term.push({ of: 'phrases', substring: ` ${word}` });
+  const condition: SearchCondition = [
+    { of: 'words', substring: word },
+    { of: 'phrases', substring: ` ${word}` },
+  ];
   const caseStart = unpadded(folded).join('');
-  if (caseStart && /\d/.test(word)) {
-    term.push({ of: 'casePhrases', substring: ` ${caseStart}` });
+  if (!caseStart || !/\d/.test(word)) return condition;
+
+  // Taken as the start of a number, 00020 would find every case of 2026.
+  const isPaddedNumber = /^0\d+$/.test(folded);
+  if (!isPaddedNumber) {
+    condition.push({ of: 'casePhrases', substring: ` ${caseStart}` });
   }
   // Initials show that the number before them has been typed to its end.
-  if (withoutInitials(folded) !== folded) {
-    term.push({ of: 'casePhrases', substring: ` ${caseKeyOf(folded)} ` });
+  if (isPaddedNumber || withoutInitials(folded) !== folded) {
+    condition.push({ of: 'casePhrases', substring: ` ${caseKeyOf(folded)} ` });
   }
-  return term;
+  return condition;
+}
+
+interface ParsedQuery {
+  /** A job must meet them all. They hold only letters, digits and spaces. */
+  conditions: SearchCondition[];
+  /** A match whose `caseKey` is one of these comes first. */
+  caseKeys: string[];
 }
 
 export function parseQuery(query: string): ParsedQuery {
@@ -113,17 +120,12 @@ export function parseQuery(query: string): ParsedQuery {
     .map(fold)
     .filter(Boolean)
     .slice(0, MAX_QUERY_WORDS);
-  // A case number may be typed with spaces, or beside a name.
-  const caseKeys = new Set([words.join(' '), ...words].map(caseKeyOf));
   return {
-    // The longest word is the likeliest to rule a job out, so it goes first.
-    terms: [...new Set(words)].sort((a, b) => b.length - a.length).map(termOf),
-    caseKeys: [...caseKeys].filter(Boolean),
+    conditions: words.map(conditionOf),
+    // A case number may be typed with spaces, or beside a name.
+    caseKeys: [words.join(' '), ...words].map(caseKeyOf).filter(Boolean),
   };
 }
-
-const hasTerm = (texts: SearchTexts, term: Term) =>
-  term.some(({ of, substring }) => texts[of].includes(substring));
 
 /**
  * The jobs that match, in their given order but with exact case numbers first.
@@ -134,15 +136,16 @@ export function searchJobs<Found extends SearchedJob>(
   query: string,
   textsOf: (job: Found) => SearchTexts = searchTextsOf
 ) {
-  const { terms, caseKeys } = parseQuery(query);
-  if (terms.length === 0) return jobs;
-  const matches = terms.reduce(
-    (remaining, term) => remaining.filter((job) => hasTerm(textsOf(job), term)),
-    jobs
-  );
-  const isExact = (job: Found) => caseKeys.includes(textsOf(job).caseKey);
-  const exact = matches.filter(isExact);
-  return exact.length === 0
-    ? matches
-    : [...exact, ...matches.filter((job) => !isExact(job))];
+  const { conditions, caseKeys } = parseQuery(query);
+  if (conditions.length === 0) return jobs;
+  const exact: Found[] = [];
+  const others: Found[] = [];
+  for (const job of jobs) {
+    const texts = textsOf(job);
+    const isMatch = conditions.every((condition) =>
+      condition.some(({ of, substring }) => texts[of].includes(substring))
+    );
+    if (isMatch) (caseKeys.includes(texts.caseKey) ? exact : others).push(job);
+  }
+  return exact.concat(others);
 }

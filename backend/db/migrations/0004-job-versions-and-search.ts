@@ -1,6 +1,6 @@
 import { type Kysely, type Migration, sql } from 'kysely';
 
-import { byteOrderedText, required } from './columns';
+import { byteOrderedText, isPostgres, required } from './columns';
 
 export const jobVersionsAndSearch: Migration = {
   async up(db: Kysely<unknown>) {
@@ -26,6 +26,8 @@ export const jobVersionsAndSearch: Migration = {
       .addColumn('seq', 'integer', (column) => column.primaryKey())
       .addColumn('status', text, required)
       .addColumn('dueDate', text, required)
+      .addColumn('compact', text, required)
+      .addColumn('numbers', text, required)
       .addColumn('words', text, required)
       .addColumn('phrases', text, required)
       .addColumn('casePhrases', text, required)
@@ -34,7 +36,18 @@ export const jobVersionsAndSearch: Migration = {
     await db.schema
       .createIndex('jobSearchByCase')
       .on('jobSearch')
-      .column('caseKey')
+      .columns(['caseKey', 'status', 'seq'])
+      .execute();
+    // SQLite tries the prefilters on this index, which is far smaller than the
+    // table. PostgreSQL would not, and it refuses to index a very long value.
+    await db.schema
+      .createIndex('jobSearchByStatus')
+      .on('jobSearch')
+      .columns(
+        isPostgres(db)
+          ? ['status', 'dueDate', 'seq']
+          : ['status', 'seq', 'dueDate', 'compact', 'numbers']
+      )
       .execute();
   },
 };

@@ -7,7 +7,7 @@ import {
   sql,
 } from 'kysely';
 
-const isPostgres = (db: Kysely<unknown>) =>
+export const isPostgres = (db: Kysely<unknown>) =>
   db.introspection instanceof PostgresIntrospector;
 
 export const required = (column: ColumnDefinitionBuilder) => column.notNull();
