@@ -9,6 +9,7 @@ import {
 } from '../geocoding';
 import { invalid } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
+import type { JobRow } from './queries';
 
 const collapseSpacesInFields = <Fields extends object>(fields: Fields) =>
   Object.fromEntries(
@@ -20,15 +21,17 @@ const collapseSpacesInFields = <Fields extends object>(fields: Fields) =>
 
 /**
  * What a coordinator typed, in the one spelling that phones compare. An optional
- * field that was left out stays out, so that an edit keeps its stored value. The
- * exception is `instructions`, which callers may clear by leaving it out.
+ * field that was left out stays out, so that an edit keeps its stored value.
  */
-export function jobFields({ id, lat, lon, updatedAt, ...typed }: JobInput) {
+export function jobFields(
+  { id, lat, lon, updatedAt, ...typed }: JobInput,
+  stored?: JobRow
+) {
   const state = canonicalState(typed.state);
   return {
     ...collapseSpacesInFields(typed),
     documents: typed.documents.map(collapseSpaces),
-    instructions: typed.instructions?.trim() ?? '',
+    instructions: typed.instructions?.trim() ?? stored?.instructions ?? '',
     state,
     county: canonicalCounty(state, typed.county),
     postcode: typed.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),
@@ -43,7 +46,7 @@ export async function choosePin(
   db: Db,
   { lat, lon }: JobInput,
   address: Address,
-  stored?: Address & Pin
+  stored?: JobRow
 ): Promise<Pin> {
   if (lat != null || lon != null) {
     if (lat == null) throw invalid({ lat: 'Required with a longitude' });

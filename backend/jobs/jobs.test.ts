@@ -62,6 +62,13 @@ describe('saving a job', () => {
     expect((await edit(await addJob(), { assignedUserId })).status).toBe(422);
   });
 
+  it('keeps instructions that an edit leaves out, and clears them when asked', async () => {
+    const job = await addJob({ instructions: 'Ring.\nWait.' });
+    const { body } = await edit(job, { instructions: undefined });
+    expect(body.instructions).toBe('Ring.\nWait.');
+    expect((await edit(body, { instructions: '' })).body.instructions).toBe('');
+  });
+
   it('takes a retried create once', async () => {
     const id = randomUUID();
     const add = async (changes = {}) =>

@@ -76,7 +76,7 @@ export const updateJob = (db: Db, id: string, input: JobInput) =>
   inTransaction(db, async (trx) => {
     const job = await lockJob(trx, id);
     requireCurrent('job', job.updatedAt, input.updatedAt);
-    const fields = jobFields(input);
+    const fields = jobFields(input, job);
     await requireClient(trx, fields.clientId);
     // A job may stay with a deactivated server, but not be given to one.
     if (fields.assignedUserId !== job.assignedUserId) {
