@@ -10,6 +10,13 @@ async function addJobs(office, server, count) {
   }
 }
 
+/** The number of cards, once the list has stopped adding any. */
+async function finalCardCount(page) {
+  const count = await cards(page).count();
+  await page.waitForTimeout(500);
+  return count === (await cards(page).count()) ? count : finalCardCount(page);
+}
+
 async function scrollTo(page, card, step) {
   await page.mouse.move(195, 500);
   await expect(async () => {
@@ -56,17 +63,37 @@ test('a card stays with its job when a sync adds jobs above it', async ({
   await expect(card).toBeInViewport();
 });
 
-test('the whole list scrolls again after a search has moved its cards', async ({
+test("a search's results scroll to their end", async ({
+  page,
+  office,
+  server,
+}) => {
+  await addJobs(office, server, 25);
+  await signIn(page, server);
+  await page.getByRole('searchbox').fill('jordan');
+  await scrollTo(page, cardDueIn(page, 2125), 2000);
+});
+
+test('only nearby cards are drawn after a search has moved them', async ({
   page,
   office,
   server,
 }) => {
   await addJobs(office, server, 40);
+  await office.addJob(server, {
+    recipientName: 'Pat Second',
+    dueDate: '2101-06-01',
+  });
   await signIn(page, server);
   const search = page.getByRole('searchbox');
-  await search.fill('CV-103');
-  await expect(cards(page).first()).toContainText('CV-1030');
-  await search.clear();
+  for (const [query, second] of [
+    ['jordan', 'Jordan'],
+    ['', 'Pat'],
+  ]) {
+    await search.fill(query);
+    await expect(cards(page).nth(1)).toContainText(second);
+    expect(await finalCardCount(page)).toBeLessThan(20);
+  }
   await scrollTo(page, cardDueIn(page, 2140), 2000);
   await scrollTo(page, cardDueIn(page, 2101), -2000);
 });

@@ -124,6 +124,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
       </View>
       <CardList
         data={jobs}
+        isSearching={query !== ''}
         renderItem={({ item }) => (
           <JobCard
             job={item}

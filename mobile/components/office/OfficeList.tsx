@@ -8,6 +8,7 @@ import { foldedKey, keyMatcher } from '@psf/core';
 
 import { failureText } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -60,6 +61,7 @@ export function OfficeList<Row extends { id: string }>({
       data={found}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderRow(item)}
+      CellRendererComponent={ListCell}
       contentContainerStyle={SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
       refreshControl={

@@ -1,25 +1,41 @@
+import { useState } from 'react';
+
 import { FlatList, type FlatListProps, View } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { SCROLLER, SCROLL_CONTENT } from './Screen';
 
 const idOf = ({ id }: { id: string }) => id;
 
 const Gap = () => <View className="h-3" />;
 
+interface CardListProps<Item> extends FlatListProps<Item> {
+  isSearching?: boolean;
+}
+
 /** A long list of cards, for a `Screen` with `isList`. */
-export function CardList<Item extends { id: string }>(
-  props: FlatListProps<Item>
-) {
+export function CardList<Item extends { id: string }>({
+  isSearching,
+  ...props
+}: CardListProps<Item>) {
+  const [isScrolled, setIsScrolled] = useState(false);
+  // The next keystroke replaces a search's cards, so none is drawn beyond the
+  // screen until the user scrolls.
+  const windowSize = isSearching && !isScrolled ? 1 : 3;
   return (
     <FlatList
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       className={SCROLLER}
       contentContainerStyle={SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={windowSize}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > 0)
+      }
       {...props}
     />
   );
