@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import {
   NavigationContainer,
@@ -178,11 +178,8 @@ it('refreshes a list when the app returns, and when the network does', async () 
   await screen.findByText(CLIENT.name);
 
   await office.addClient({ name: 'Added in the background' });
-  for (const state of ['background', 'active']) {
-    for (const [, listener] of AppState.addEventListener.mock.calls) {
-      await act(async () => listener(state));
-    }
-  }
+  await act(async () => phone.device.appActivity.setActive(false));
+  await act(async () => phone.device.appActivity.setActive(true));
   await screen.findByText('Added in the background');
 
   await act(() => phone.setOffline());
