@@ -11,6 +11,9 @@ export const createQueryClient = () =>
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: false,
+        // By default only the properties already read cause a render, so a
+        // picker that opens after its query failed would show it as loading.
+        notifyOnChangeProps: 'all',
       },
       mutations: { networkMode: 'always' },
     },
