@@ -110,7 +110,7 @@ test('a whole address that is typed out is spread on leaving it', async ({
   await expect(input(page, 'ZIP code')).toHaveValue('76701-1234');
 });
 
-test('Save goes to the first fault, in a picker or a date too', async ({
+test('Save goes to the first error, in a picker or a date too', async ({
   page,
   office,
   server: _,
