@@ -35,7 +35,6 @@ function selectPage(
   const jobs = db
     .selectFrom(table)
     .select(['seq', 'dueDate'])
-    .where('status', status ? '=' : '!=', status ?? 'deleted')
     .limit(PAGE_SIZE + 1);
   const isOpen = status === 'open';
   const ordered = isOpen
@@ -59,30 +58,36 @@ const hasAnyOf = (
 async function findPage(db: Db, { status, cursor, q = '' }: JobFilter) {
   const query = parseQuery(q);
   if (query.conditions.length === 0) {
-    const all = await selectPage(db, 'jobs', status, cursor).execute();
+    const all = await selectPage(db, 'jobs', status, cursor)
+      .where('status', status ? '=' : '!=', status ?? 'deleted')
+      .execute();
     return { exact: [], others: all };
   }
   const conditions = [
     ...(await choosePrefilters(db, query.conditions)),
     ...query.conditions,
   ];
-  const findMatches = (operator: 'in' | 'not in', after?: string) =>
+  const selectMatches = (after?: string) =>
     selectPage(db, 'jobSearch', status, after)
       // With the statuses named, SQLite scans their index instead of the table.
-      .$if(!status, (qb) => qb.where('status', 'in', JOB_STATUSES))
-      .where((eb) =>
-        eb.and(conditions.map((condition) => hasAnyOf(eb, condition)))
-      )
-      // PostgreSQL refuses an empty list, and no key is a space.
-      .where('caseKey', operator, [...query.caseKeys, ' '])
-      .execute();
+      .where('status', 'in', status ? [status] : JOB_STATUSES)
+      .where((eb) => eb.and(conditions.map((each) => hasAnyOf(eb, each))));
 
-  return cursor && !cursor.endsWith('_exact')
-    ? { exact: [], others: await findMatches('not in', cursor) }
-    : {
-        exact: await findMatches('in', cursor),
-        others: await findMatches('not in'),
-      };
+  // PostgreSQL refuses an empty list, and no key is a space.
+  const caseKeys = [...query.caseKeys, ' '];
+  // As a subquery, this is sure to be read from the index of case keys.
+  const exactSeqs = db
+    .selectFrom('jobSearch')
+    .select('seq')
+    .where('caseKey', 'in', caseKeys);
+  const isPastExact = cursor && !cursor.endsWith('_exact');
+  const exact = isPastExact
+    ? []
+    : await selectMatches(cursor).where('seq', 'in', exactSeqs).execute();
+  const others = await selectMatches(isPastExact ? cursor : undefined)
+    .where('caseKey', 'not in', caseKeys)
+    .execute();
+  return { exact, others };
 }
 
 export async function listJobs(db: Db, filter: JobFilter): Promise<Page<Job>> {
