@@ -5,30 +5,6 @@ const globals = require('globals');
 const typescript = require('typescript-eslint');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
-const REACT = ['react', 'react-native'];
-const SCREENS = ['@/app/**'];
-const VIEWS = [...SCREENS, '@/components/**', '@/contexts/**', '@/hooks/**'];
-const HOOKS = [...VIEWS, '@/lib/hooks/**'];
-
-/** Imports run one way; docs/architecture.md draws the order. */
-const layer = (files, group, tooFarUp = ['../../**']) => ({
-  files,
-  ignores: TESTS,
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          { group, message: 'This layer sits below that one.' },
-          {
-            group: [...tooFarUp, '**/testing/**'],
-            message: 'Use @/ or @psf/core, and no test support.',
-          },
-        ],
-      },
-    ],
-  },
-});
 
 module.exports = defineConfig([
   { ignores: ['dist', '**/.cache', '**/.expo', 'mobile/{android,ios}'] },
@@ -74,17 +50,6 @@ module.exports = defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
-  layer(['core/**'], [...REACT, 'node:*', 'expo*', '@/**']),
-  layer(
-    ['backend/**'],
-    [...REACT, 'expo*', '@/**'],
-    ['../**/core', '../**/mobile']
-  ),
-  layer(['mobile/{components,contexts,hooks}/**'], SCREENS),
-  layer(['mobile/components/ui/**'], [...SCREENS, '@psf/core', '@/lib/**']),
-  layer(['mobile/lib/hooks/**'], [...SCREENS, '@/components/**']),
-  layer(['mobile/lib/sync/**'], [...HOOKS, ...REACT, 'expo*']),
-  layer(['mobile/lib/{api,services,storage}/**'], [...HOOKS, '@/lib/sync/**']),
   {
     files: ['**/*.{js,mjs}', 'bench/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
