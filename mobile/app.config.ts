@@ -67,7 +67,7 @@ const firebasePlugins: Plugins = [
 const config: ExpoConfig = {
   name: 'Process Server Field',
   slug: 'process-server-field',
-  version: '1.1.0',
+  version: '1.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
