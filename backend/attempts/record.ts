@@ -2,17 +2,16 @@ import {
   type Address,
   type Attempt,
   type AttemptInput,
+  CLOCK_TOLERANCE_MS,
   type Flag,
   type Point,
   type User,
-  distanceBetween,
+  distanceIfKnown,
 } from '@psf/core';
 
 import type { JobsTable } from '../db/tables';
 import { sameAddress, sameWords } from '../geocoding';
 import { isJsonObject } from '../http/validation';
-
-const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
 export interface AttemptUpload {
   user: User;
@@ -67,9 +66,9 @@ export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
     .map(([flag]) => flag);
   return {
     ...submitted,
-    flags: [...submitted.flags, ...addedFlags],
+    flags: [...new Set([...submitted.flags, ...addedFlags])],
     userName: upload.user.name,
-    distanceM: distanceBetween(submitted, submitted.basis ?? job),
+    distanceM: distanceIfKnown(submitted, submitted.basis ?? job),
     receivedAt: upload.receivedAt.toISOString(),
   };
 }

@@ -2,6 +2,7 @@
 export const LIMITS = {
   textLength: 500,
   notesLength: 10_000,
+  statementLength: 2000,
   photosPerAttempt: 20,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,

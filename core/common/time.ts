@@ -1,6 +1,9 @@
 import { utc } from '@date-fns/utc';
 import { format, parseISO } from 'date-fns';
 
+/** A phone's clock may differ from the backend's by this much unflagged. */
+export const CLOCK_TOLERANCE_MS = 5 * 60_000;
+
 /** The moment as ISO 8601 with this device's UTC offset. */
 export const stampWithOffset = (moment: Date | number) =>
   format(moment, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");

@@ -1,7 +1,7 @@
 import { type InferType, array, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
-import { OUTCOMES } from '../common/outcomes';
+import { EXCEPTION_KINDS, OUTCOMES } from '../common/outcomes';
 import {
   filledText,
   id,
@@ -31,17 +31,25 @@ export const detailSchema = object({
 /** One answer: a catalogue key or a coordinator's question, and its text. */
 export type Detail = InferType<typeof detailSchema>;
 
+const exceptionSchema = object({
+  kind: string().oneOf(EXCEPTION_KINDS).required(),
+  statement: filledText(LIMITS.statementLength),
+});
+/** Something that the rules let the server go without, and their reason. */
+export type AttemptException = InferType<typeof exceptionSchema>;
+
 const reason = string().oneOf(NON_SERVICE_REASONS).nullable();
 const details = array(detailSchema.required());
 
-const visitSchema = object({
+const commonSchema = object({
   id: id().required(),
   jobId: id().required(),
   outcome: string().oneOf(OUTCOMES).required(),
   attemptedAt: instant().required(),
-  lat: latitude().required(),
-  lon: longitude().required(),
-  accuracyM: metres().required(),
+  // These three are null with the `noGps` exception.
+  lat: latitude().nullable().defined(),
+  lon: longitude().nullable().defined(),
+  accuracyM: metres().nullable().defined(),
   photoIds: array(id().required())
     .max(LIMITS.photosPerAttempt)
     .required()
@@ -54,7 +62,7 @@ const visitSchema = object({
 });
 
 /** What `POST /attempts` takes. Fields that the backend owns are ignored. */
-export const attemptInputSchema = visitSchema
+export const attemptInputSchema = commonSchema
   .shape({
     userId: id(),
     nonServiceReason: reason,
@@ -62,6 +70,7 @@ export const attemptInputSchema = visitSchema
     description: text().nullable(),
     notes: text(LIMITS.notesLength),
     details,
+    exceptions: array(exceptionSchema.required()).max(EXCEPTION_KINDS.length),
     fixAt: instant().nullable(),
     flags: array(string().oneOf(PHONE_FLAGS).required()).max(
       PHONE_FLAGS.length
@@ -86,15 +95,16 @@ export const attemptInputSchema = visitSchema
 export type AttemptInput = InferType<typeof attemptInputSchema>;
 
 /** An attempt as the backend holds it. */
-export const attemptSchema = visitSchema.shape({
+export const attemptSchema = commonSchema.shape({
   userId: id().required(),
   userName: string().required(),
   nonServiceReason: reason.defined(),
-  distanceM: metres().required(),
+  distanceM: metres().nullable().defined(),
   personServed: string().nullable().defined(),
   description: string().nullable().defined(),
   notes: string().defined(),
   details: details.required(),
+  exceptions: array(exceptionSchema.required()),
   fixAt: instant().nullable().defined(),
   // Any name, since the backend may be newer than the app that reads it.
   flags: array(string().required()).required(),

@@ -57,9 +57,10 @@ describe('buildAttempt', () => {
         answers: { age: '14' },
         fix: fixAt(500, { isMocked: true }),
         attemptedAt: '2027-01-09T20:00:00.000-06:00',
+        isTimeEdited: true,
       }
     );
-    expect(buildAttempt(draft, { isFixStale: true }).flags).toEqual([
+    expect(buildAttempt(draft).flags).toEqual([
       'staleFix',
       'mockLocation',
       'timeEdited',

@@ -2,36 +2,51 @@ import type { AttemptInput } from './attempt';
 import {
   LOW_ACCURACY_NOTE,
   findWarnings,
-  hasEditedTime,
   hasLowAccuracy,
 } from './attemptCheck';
-import { answerTo, planForm, shownFields } from './attemptForm';
+import { type FormPlan, answerTo, planForm, shownFields } from './attemptForm';
 import type { Draft } from './draft';
+import { claimedExceptions } from './exceptions';
 import type { PhoneFlag } from './flags';
+import {
+  chosenVisit,
+  findVisits,
+  isSameTime,
+  photosOutside,
+  wasClockBehind,
+} from './visits';
 
 /** Answers that have a place of their own in an attempt, outside `details`. */
 const TOP_LEVEL_FIELDS = ['personServed', 'description', 'notes'];
 
+function flagsOf(draft: Draft, plan: FormPlan): PhoneFlag[] {
+  const { fix, positions, attemptedAt } = draft;
+  const visit = chosenVisit(findVisits(positions, plan.maxAccuracyM.value));
+  const flags: PhoneFlag[] = [];
+  if (fix && !isSameTime(fix.at, attemptedAt)) flags.push('staleFix');
+  if (hasLowAccuracy(draft, plan)) flags.push('lowAccuracy');
+  if (fix?.isMocked) flags.push('mockLocation');
+  if (draft.isTimeEdited) flags.push('timeEdited');
+  if (wasClockBehind(visit)) flags.push('clockSkew');
+  if (photosOutside(visit, draft).length > 0) flags.push('photoElsewhere');
+  return [
+    ...flags,
+    ...findWarnings(draft, plan).map(({ flag }) => flag),
+    ...claimedExceptions(draft, plan).map(({ kind }) => kind),
+  ];
+}
+
 /** Builds the body of `POST /attempts` from a draft that passed the check. */
-export function buildAttempt(
-  draft: Draft,
-  { isFixStale = false } = {}
-): AttemptInput {
+export function buildAttempt(draft: Draft): AttemptInput {
   const { fix, outcome } = draft;
-  if (!fix || !outcome) throw new Error('An attempt needs a fix and outcome');
+  if (!outcome) throw new Error('An attempt needs an outcome');
 
   const plan = planForm(draft.basis.rules, outcome);
   const answers = shownFields(plan)
     .map((field) => ({ field, value: answerTo(draft, field) }))
     .filter(({ value }) => value !== '');
-  const shownAnswer = (field: string) => answerTo({ answers }, field);
-
-  const flags = new Set<PhoneFlag>();
-  if (isFixStale) flags.add('staleFix');
-  if (hasLowAccuracy(draft, plan)) flags.add('lowAccuracy');
-  if (fix.isMocked) flags.add('mockLocation');
-  if (hasEditedTime(draft)) flags.add('timeEdited');
-  for (const { flag } of findWarnings(draft, plan)) flags.add(flag);
+  const shownAnswer = (field: string) => answerTo({ answers, outcome }, field);
+  const flags = flagsOf(draft, plan);
 
   return {
     id: draft.id,
@@ -39,18 +54,25 @@ export function buildAttempt(
     outcome,
     nonServiceReason: outcome === 'nonservice' ? draft.nonServiceReason : null,
     attemptedAt: draft.attemptedAt,
-    lat: fix.lat,
-    lon: fix.lon,
-    accuracyM: fix.accuracyM,
-    fixAt: fix.at,
+    lat: fix?.lat ?? null,
+    lon: fix?.lon ?? null,
+    accuracyM: fix?.accuracyM ?? null,
+    fixAt: fix?.at ?? null,
     personServed: shownAnswer('personServed') || null,
     description: shownAnswer('description') || null,
-    notes: [shownAnswer('notes'), flags.has('lowAccuracy') && LOW_ACCURACY_NOTE]
+    notes: [
+      shownAnswer('notes'),
+      flags.includes('lowAccuracy') && LOW_ACCURACY_NOTE,
+    ]
       .filter(Boolean)
       .join('\n'),
     details: answers.filter(({ field }) => !TOP_LEVEL_FIELDS.includes(field)),
     photoIds: draft.photos.map(({ id }) => id),
-    flags: [...flags],
+    exceptions: claimedExceptions(draft, plan).map(({ kind, statement }) => ({
+      kind,
+      statement: statement.trim(),
+    })),
+    flags,
     basis: draft.basis,
     createdAt: draft.createdAt,
   };

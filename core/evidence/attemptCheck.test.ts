@@ -96,9 +96,9 @@ describe('findProblems', () => {
 
   it('refuses a time moved into the future, but not a clock set back', () => {
     const later = '2027-01-09T21:31:00.000-06:00';
-    expect(problemsOf(draftWithRule({}, { attemptedAt: later }))).toEqual([
-      'time future',
-    ]);
+    expect(
+      problemsOf(draftWithRule({}, { attemptedAt: later, isTimeEdited: true }))
+    ).toEqual(['time future']);
     expect(problemsOf(draftWithRule({}), { now: 0 })).toEqual([]);
   });
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '../common/limits';
+import type { ExceptionKind } from '../common/outcomes';
 import { text } from '../common/primitives';
 import { weekdayOf } from '../common/time';
 import { distanceBetween } from '../geography/distance';
@@ -11,6 +12,7 @@ import {
 import type { Requirement } from '../rules/merge';
 import { type FormPlan, answerTo, shownFields } from './attemptForm';
 import type { Draft } from './draft';
+import { claimedExceptions, hasException } from './exceptions';
 
 /** Appended to the notes of an attempt whose fix missed the limit. */
 export const LOW_ACCURACY_NOTE = 'lowAccuracy';
@@ -34,14 +36,11 @@ export type FormProblem =
   | { part: 'outcome' | 'reason'; code: 'missing' }
   | { part: 'photos'; code: 'missing'; count: number }
   | { part: 'time'; code: 'missing' | 'future' }
-  | ({ part: 'answer'; field: string } & AnswerProblem);
+  | ({ part: 'answer'; field: string } & AnswerProblem)
+  | ({ part: 'statement'; kind: ExceptionKind } & AnswerProblem);
 
 export const hasLowAccuracy = ({ fix }: Pick<Draft, 'fix'>, plan: FormPlan) =>
   fix !== null && fix.accuracyM > plan.maxAccuracyM.value;
-
-/** True unless the time is one that the app read: the form's start or the fix. */
-export const hasEditedTime = ({ attemptedAt, createdAt, fix }: Draft) =>
-  Date.parse(attemptedAt) !== Date.parse(createdAt) && attemptedAt !== fix?.at;
 
 /** "Other" says nothing by itself, so it needs a note. */
 export const hasOtherReason = (draft: Draft) =>
@@ -53,7 +52,8 @@ export function findWarnings(draft: Draft, plan: FormPlan): RuleWarning[] {
   const warnings: RuleWarning[] = [];
 
   const distanceM = fix ? distanceBetween(fix, basis) : 0;
-  if (maxDistanceM && distanceM > maxDistanceM.value) {
+  const isTooFar = maxDistanceM && distanceM > maxDistanceM.value;
+  if (isTooFar && !hasException(draft, plan, 'noDoorAccess')) {
     const flag = basis.pinSource === 'zip' ? 'approximatePin' : 'tooFar';
     warnings.push({ flag, actual: distanceM, limit: maxDistanceM });
   }
@@ -116,6 +116,20 @@ function checkAnswer(
   return checkTypedText(field, answer, LIMITS.notesLength - reserved);
 }
 
+function checkStatement(
+  draft: Draft,
+  plan: FormPlan,
+  kind: ExceptionKind
+): FormProblem[] {
+  const claimed = claimedExceptions(draft, plan).find((it) => it.kind === kind);
+  if (!claimed) return [];
+  const statement = claimed.statement.trim();
+  const problem = statement
+    ? checkTypedText(kind, statement, LIMITS.statementLength)
+    : ({ code: 'missing' } as const);
+  return problem ? [{ part: 'statement', kind, ...problem }] : [];
+}
+
 interface CheckOptions {
   /** Epoch milliseconds. */
   now: number;
@@ -131,7 +145,10 @@ export function findProblems(
 ): FormProblem[] {
   const problems: FormProblem[] = [];
 
-  if (!draft.fix) problems.push({ part: 'fix', code: 'missing' });
+  if (!draft.fix && !hasException(draft, plan, 'noGps')) {
+    problems.push({ part: 'fix', code: 'missing' });
+  }
+  problems.push(...checkStatement(draft, plan, 'noGps'));
   if (hasLowAccuracy(draft, plan) && !isLowAccuracyAllowed) {
     problems.push({ part: 'fix', code: 'imprecise' });
   }
@@ -141,7 +158,13 @@ export function findProblems(
   }
 
   const count = plan.minPhotos.value - draft.photos.length;
-  if (count > 0) problems.push({ part: 'photos', code: 'missing', count });
+  if (count > 0 && !hasException(draft, plan, 'unsafePhoto')) {
+    problems.push({ part: 'photos', code: 'missing', count });
+  }
+  problems.push(
+    ...checkStatement(draft, plan, 'unsafePhoto'),
+    ...checkStatement(draft, plan, 'noDoorAccess')
+  );
 
   for (const field of shownFields(plan)) {
     const code = checkAnswer(draft, plan, field);
@@ -149,7 +172,7 @@ export function findProblems(
   }
 
   // Only an edited time is checked, so setting the clock back cannot block Save.
-  if (hasEditedTime(draft) && Date.parse(draft.attemptedAt) > now) {
+  if (draft.isTimeEdited && Date.parse(draft.attemptedAt) > now) {
     problems.push({ part: 'time', code: 'future' });
   }
   return problems;

@@ -1,11 +1,12 @@
 import { OUTCOMES, type Outcome } from '../common/outcomes';
+import { toZone } from '../common/zones';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, specOf } from '../rules/catalogue';
 import { type MergedRules, type Requirement, mergeRules } from '../rules/merge';
 import type { Rule } from '../rules/rule';
 import type { RuleSnapshot } from '../rules/snapshot';
 import { basisOf } from './basis';
-import type { Draft } from './draft';
+import type { Answer, Draft } from './draft';
 
 /** What the form asks for, given a job's rules and the outcome so far. */
 export interface FormPlan extends MergedRules {
@@ -19,17 +20,22 @@ export function startDraft(
   jobRules: Rule[],
   { id, createdAt }: Pick<Draft, 'id' | 'createdAt'>
 ): Draft {
+  const basis = basisOf(job, jobRules);
+  const openedAt = toZone(createdAt, basis.zoneOffsets);
   return {
     id,
     jobId: job.id,
-    createdAt,
-    basis: basisOf(job, jobRules),
+    createdAt: openedAt,
+    basis,
     outcome: null,
     nonServiceReason: null,
-    attemptedAt: createdAt,
+    attemptedAt: openedAt,
+    isTimeEdited: false,
     answers: [],
     fix: null,
+    positions: [],
     photos: [],
+    exceptions: [],
   };
 }
 
@@ -50,6 +56,7 @@ function planWithoutOutcome(jobRules: readonly RuleSnapshot[]): FormPlan {
     maxDistanceM: null,
     noServiceDays: [],
     minRecipientAge: null,
+    exceptions: [...new Set(merged.flatMap(({ exceptions }) => exceptions))],
   };
 }
 
@@ -83,6 +90,12 @@ export const shownFields = (plan: FormPlan): string[] => [
   ...plan.optionalFields,
 ];
 
-/** An answer without the space around it. Empty when there is none. */
-export const answerTo = (draft: Pick<Draft, 'answers'>, field: string) =>
-  draft.answers.find((answer) => answer.field === field)?.value.trim() ?? '';
+export const isAnswerTo =
+  (field: string, outcome: Outcome | null) => (answer: Answer) =>
+    answer.field === field && (answer.outcome ?? outcome) === outcome;
+
+/** The chosen outcome's answer, trimmed. Empty when there is none. */
+export const answerTo = (
+  { answers, outcome }: Pick<Draft, 'answers' | 'outcome'>,
+  field: string
+) => answers.find(isAnswerTo(field, outcome))?.value.trim() ?? '';

@@ -7,6 +7,7 @@ import {
   longitude,
   text,
 } from '../common/primitives';
+import { zoneOffsetsSchema } from '../common/zones';
 import type { Job } from '../jobs/job';
 import type { Rule } from '../rules/rule';
 import { ruleSnapshotSchema } from '../rules/snapshot';
@@ -39,6 +40,7 @@ export const basisSchema = object({
   clientName: text(),
   addressId: id().nullable(),
   timeZone: text(),
+  zoneOffsets: zoneOffsetsSchema,
 });
 export type Basis = InferType<typeof basisSchema>;
 

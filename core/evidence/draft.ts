@@ -1,6 +1,6 @@
 import type { Outcome } from '../common/outcomes';
 import type { Point } from '../geography/distance';
-import type { Detail, NonServiceReason } from './attempt';
+import type { AttemptException, Detail, NonServiceReason } from './attempt';
 import type { Basis } from './basis';
 import type { PhotoMeta } from './photo';
 
@@ -10,9 +10,27 @@ export interface Fix extends Point {
   isMocked: boolean;
 }
 
+/** Where the phone was at the first fix, at a Refresh, or at a photo. */
+export interface Position {
+  id: string;
+  at: string;
+  /** Null when the GPS gave nothing at that time. */
+  fix: Fix | null;
+  photoId: string | null;
+  /** The attempt takes its place and time from the visit that holds this. */
+  isChosen: boolean;
+  /** The phone's clock was behind its last contact with the backend. */
+  isClockBehind: boolean;
+}
+
+export interface Answer extends Detail {
+  /** The outcome that it was given under. The notes, being shared, have none. */
+  outcome?: Outcome;
+}
+
 /**
- * The New Attempt form as it is stored. Answers are kept as typed, even when
- * they are invalid, so that nothing is lost before the server corrects them.
+ * The New Attempt form at any moment. It is stored as typed, past any limit,
+ * so that nothing is lost before Save says what is wrong.
  */
 export interface Draft {
   id: string;
@@ -21,9 +39,15 @@ export interface Draft {
   basis: Basis;
   outcome: Outcome | null;
   nonServiceReason: NonServiceReason | null;
+  /** The chosen visit's time, unless the server has edited it. */
   attemptedAt: string;
+  isTimeEdited: boolean;
   /** A list, not a map: a coordinator's question can be any text at all. */
-  answers: Detail[];
+  answers: Answer[];
+  /** The chosen visit's fix. */
   fix: Fix | null;
+  /** In the order that they were taken, whatever the clock did. */
+  positions: Position[];
   photos: PhotoMeta[];
+  exceptions: AttemptException[];
 }

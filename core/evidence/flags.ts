@@ -1,3 +1,5 @@
+import { EXCEPTION_KINDS } from '../common/outcomes';
+
 /** The flags that a phone may send with an attempt. */
 export const PHONE_FLAGS = [
   'lowAccuracy',
@@ -9,10 +11,13 @@ export const PHONE_FLAGS = [
   'noServiceDay',
   'underAge',
   'photoMissing',
+  'photoElsewhere',
+  'clockSkew',
+  ...EXCEPTION_KINDS,
 ] as const;
 export type PhoneFlag = (typeof PHONE_FLAGS)[number];
 
-const FLAGS = [...PHONE_FLAGS, 'clockSkew', 'jobClosed', 'jobChanged'] as const;
+const FLAGS = [...PHONE_FLAGS, 'jobClosed', 'jobChanged'] as const;
 export type Flag = (typeof FLAGS)[number];
 
 /** False for a flag that a later release added. */

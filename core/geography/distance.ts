@@ -18,3 +18,15 @@ export function distanceBetween(from: Point, to: Point): number {
   // Rounding can pass 1 between antipodes.
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, chord)));
 }
+
+/** Coordinates that are null where there was no GPS fix. */
+export type MaybePoint = { [Axis in keyof Point]: number | null };
+
+export const pointOf = ({ lat, lon }: MaybePoint): Point | null =>
+  lat === null || lon === null ? null : { lat, lon };
+
+/** Null, and never 0, when there is no position to measure from. */
+export function distanceIfKnown(from: MaybePoint, to: Point) {
+  const point = pointOf(from);
+  return point && distanceBetween(point, to);
+}

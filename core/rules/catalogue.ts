@@ -24,7 +24,23 @@ export const YES_NO = ['yes', 'no'] as const;
 
 /** Every field that a rule can name, in the order that forms show them. */
 export const FIELD_CATALOGUE = {
+  nonServiceCause: {
+    kind: 'choice',
+    offeredFor: ['nonservice'],
+    choices: [
+      'moved',
+      'unknownThere',
+      'noSuchAddress',
+      'noAccess',
+      'businessClosed',
+      'deceased',
+      'evading',
+      'notKnown',
+    ],
+  },
+  newAddress: { kind: 'text', offeredFor: ['nonservice'] },
   personServed: { kind: 'text', offeredFor: HANDED_OVER },
+  personTitle: { kind: 'text', offeredFor: HANDED_OVER },
   relationship: {
     kind: 'choice',
     offeredFor: ['substitute'],

@@ -1,4 +1,8 @@
-import type { Outcome } from '../common/outcomes';
+import {
+  EXCEPTION_KINDS,
+  type ExceptionKind,
+  type Outcome,
+} from '../common/outcomes';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, isCatalogueField } from './catalogue';
 import type { Rule, RuleTarget } from './rule';
@@ -17,6 +21,7 @@ export interface MergedRules {
   maxDistanceM: Requirement<number> | null;
   noServiceDays: Requirement<number>[];
   minRecipientAge: Requirement<number> | null;
+  exceptions: ExceptionKind[];
 }
 
 export type JobScope = Pick<Job, 'state' | 'county' | 'clientId'>;
@@ -102,5 +107,8 @@ export function mergeRules(
       (a, b) => a.value - b.value
     ),
     minRecipientAge: strictest(rules, 'minRecipientAge', Math.max),
+    exceptions: EXCEPTION_KINDS.filter((kind) =>
+      rules.some((rule) => rule.exceptions?.includes(kind))
+    ),
   };
 }

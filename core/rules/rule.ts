@@ -1,6 +1,7 @@
 import { type InferType, array, number, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
+import { EXCEPTION_KINDS } from '../common/outcomes';
 import { filledText, id, instant, metres, text } from '../common/primitives';
 
 export const RULE_TARGETS = [
@@ -32,6 +33,7 @@ export const ruleInputSchema = object({
   maxDistanceM,
   noServiceDays: weekdays,
   minRecipientAge: age,
+  exceptions: array(string().oneOf(EXCEPTION_KINDS).required()),
   updatedAt: instant(),
 });
 export type RuleInput = InferType<typeof ruleInputSchema>;

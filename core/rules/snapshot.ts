@@ -30,6 +30,7 @@ export const ruleSnapshotSchema = object({
   noServiceDays: array(count().max(6).required()).required(),
   minRecipientAge: count().nullable().defined(),
   updatedAt: instant().required(),
+  exceptions: array(filledText()),
 });
 /** A rule as a form keeps it. A live `Rule` has all of these fields too. */
 export type RuleSnapshot = InferType<typeof ruleSnapshotSchema>;

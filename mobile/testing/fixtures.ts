@@ -72,6 +72,7 @@ export const aRule = (change = {}) => ({
 /** A "no answer" form at the job's door, complete but for photos. */
 export function aDraft(job, change = {}) {
   const { recipientName, addressLine, city, state, postcode, lat, lon } = job;
+  const fix = { lat, lon, accuracyM: 8, at: STAMP, isMocked: false };
   return {
     id: testId(),
     jobId: job.id,
@@ -85,8 +86,20 @@ export function aDraft(job, change = {}) {
     outcome: 'nonservice',
     nonServiceReason: 'noAnswer',
     answers: [],
-    fix: { lat, lon, accuracyM: 8, at: STAMP, isMocked: false },
+    isTimeEdited: false,
+    fix,
+    positions: [
+      {
+        id: testId(),
+        at: STAMP,
+        fix,
+        photoId: null,
+        isChosen: true,
+        isClockBehind: false,
+      },
+    ],
     photos: [],
+    exceptions: [],
     ...change,
   };
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { TFunction } from 'i18next';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,14 +16,9 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
-import { answerName } from '@/lib/attempts/formValues';
 import { choiceLabel, fieldLabel } from '@/lib/attempts/wording';
 
-import {
-  useAttemptContext,
-  useAttemptState,
-  useFieldError,
-} from './AttemptContext';
+import { useAnswer, useAttemptState, useFieldError } from './AttemptContext';
 import { ScrollTarget } from './ScrollTarget';
 
 // Autocorrect would turn an unusual name into a common word.
@@ -37,6 +31,8 @@ const textInputProps = (
     ...NAME,
     placeholder: t('attempts.placeholder.personServed'),
   },
+  personTitle: { ...NAME, placeholder: t('attempts.placeholder.personTitle') },
+  newAddress: { ...NAME, placeholder: t('attempts.placeholder.newAddress') },
   spokeWith: NAME,
   features: { placeholder: t('attempts.placeholder.features') },
   vehicles: { placeholder: t('attempts.placeholder.vehicles') },
@@ -66,9 +62,7 @@ interface AnswerFieldProps {
 /** One field of the catalogue, or a coordinator's own question. */
 export function AnswerField({ field, hint, above }: AnswerFieldProps) {
   const { t } = useTranslation();
-  const { control, getValues } = useAttemptContext().controller.form;
-  const name = answerName(getValues(), field);
-  const { value, onChange } = useController({ control, name }).field;
+  const { name, value, onChange } = useAnswer(field);
   const error = useFieldError(name);
   const recipient = useAttemptState(({ draft }) =>
     field === 'personServed' && draft.outcome === 'personal'

@@ -2,11 +2,14 @@ import { createContext, use, useSyncExternalStore } from 'react';
 
 import type { View } from 'react-native';
 
+import { useController } from 'react-hook-form';
+
 import type {
   AttemptController,
   AttemptState,
 } from '@/lib/attempts/attemptController';
 import type { FieldName } from '@/lib/attempts/formCheck';
+import { answerName } from '@/lib/attempts/formValues';
 import { fieldError } from '@/lib/attempts/problemWording';
 
 export interface AttemptContextValue {
@@ -34,3 +37,9 @@ export function useAttemptState<Selected>(
 
 export const useFieldError = (name: FieldName) =>
   useAttemptState((state) => fieldError(state, name));
+
+/** The chosen outcome's answer. Its component must be keyed by the outcome. */
+export function useAnswer(field: string) {
+  const { control, getValues } = useAttemptContext().controller.form;
+  return useController({ control, name: answerName(getValues(), field) }).field;
+}

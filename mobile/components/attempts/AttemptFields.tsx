@@ -1,46 +1,31 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { Fragment, type RefObject } from 'react';
 
-import {
-  AccessibilityInfo,
-  Keyboard,
-  type ScrollView,
-  View,
-} from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
-import { missingSummary } from '@/lib/attempts/problemWording';
-import { haptics } from '@/lib/services/haptics/haptics';
-
-import { useAttemptContext, useAttemptState } from './AttemptContext';
+import { useAttemptState } from './AttemptContext';
+import { CAUSE, CauseField } from './CauseField';
+import { ExceptionField } from './ExceptionField';
 import { GpsPanel } from './GpsPanel';
 import { MoreDetails } from './MoreDetails';
 import { OutcomeChoices } from './OutcomeChoices';
 import { PhotoSection } from './PhotoSection';
+import { PlaceAndTimeNotices } from './PlaceAndTimeNotices';
 import { RuleFields } from './RuleFields';
 import { TimeField } from './TimeField';
+import { useFormScrolling } from './useFormScrolling';
 
 interface AttemptFieldsProps {
   scroll: RefObject<ScrollView | null>;
 }
 
-/** The body of the form. A blocked Save scrolls it to the first problem. */
+/** The body of the form. */
 export function AttemptFields({ scroll }: AttemptFieldsProps) {
-  const { controller, scrollTargets } = useAttemptContext();
-  const blockedSaves = useAttemptState((state) => state.blockedSaves);
-  const body = useRef<View>(null);
-
-  useEffect(() => {
-    const [first] = controller.getState().problems;
-    if (blockedSaves === 0 || !first || !body.current) return;
-    haptics.blocked();
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(
-      missingSummary(controller.getState(), Infinity)
-    );
-    scrollTargets
-      .get(first.name)
-      ?.measureLayout(body.current, (_, y) => scroll.current?.scrollTo({ y }));
-  }, [blockedSaves, controller, scrollTargets, scroll]);
-
+  const outcome = useAttemptState(({ draft }) => draft.outcome);
+  const offersCause = useAttemptState(
+    ({ draft, plan }) =>
+      !!draft.nonServiceReason && plan.optionalFields.includes(CAUSE)
+  );
+  const body = useFormScrolling(scroll);
   return (
     <View
       ref={body}
@@ -48,10 +33,17 @@ export function AttemptFields({ scroll }: AttemptFieldsProps) {
       className="gap-5"
     >
       <GpsPanel />
+      <PlaceAndTimeNotices />
+      <ExceptionField kind="noGps" />
       <OutcomeChoices />
+      {offersCause && <CauseField />}
       <PhotoSection />
-      <RuleFields />
-      <MoreDetails />
+      <ExceptionField kind="unsafePhoto" />
+      <ExceptionField kind="noDoorAccess" />
+      <Fragment key={outcome}>
+        <RuleFields />
+        <MoreDetails />
+      </Fragment>
       <TimeField />
     </View>
   );

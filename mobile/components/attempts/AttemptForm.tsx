@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { createAttemptController } from '@/lib/attempts/attemptController';
 import type { InitialDraft } from '@/lib/attempts/initialDraft';
-import { useOutbox } from '@/lib/hooks/useOutbox';
+import { useUserStore } from '@/lib/hooks/useObservable';
 import { randomId } from '@/lib/services/ids/randomId';
 import { watchLocation } from '@/lib/services/location/location';
 
@@ -62,12 +62,13 @@ interface AttemptFormProps {
 }
 
 export function AttemptForm({ initial, jobClientName }: AttemptFormProps) {
-  const outbox = useOutbox();
+  const { outbox, lastContact } = useUserStore();
   const [context] = useState<AttemptContextValue>(() => ({
     controller: createAttemptController(initial, {
       outbox,
       watchLocation,
       randomId,
+      getLastContact: lastContact.get,
     }),
     scrollTargets: new Map(),
     clientName: initial.draft.basis.clientName ?? jobClientName,

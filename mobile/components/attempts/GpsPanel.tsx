@@ -11,8 +11,11 @@ import { Icon } from '@/components/ui/Icon';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { movedSinceFix } from '@/lib/attempts/fixSelection';
-import { type GpsStatus, gpsStatusOf } from '@/lib/attempts/gpsStatus';
+import {
+  type GpsStatus,
+  gpsStatusOf,
+  movedSinceFix,
+} from '@/lib/attempts/gpsStatus';
 import { accuracyText, lengthText } from '@/lib/attempts/wording';
 import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
@@ -98,8 +101,8 @@ function Advice({ status }: { status: GpsStatus }) {
   const isAccepted = useAttemptState(({ gps }) => gps.isLowAccuracyAccepted);
   const isMocked = useAttemptState(({ draft }) => draft.fix?.isMocked);
   const isFar = useIsFar();
-  const movedM = useAttemptState(({ gps, plan, isEdit }) =>
-    isEdit ? null : movedSinceFix(gps, plan.maxAccuracyM.value)
+  const movedM = useAttemptState((state) =>
+    state.isEdit ? null : movedSinceFix(state)
   );
   const access = useAttemptState(({ gps, isEdit }) =>
     isEdit ? null : gps.access
@@ -107,7 +110,7 @@ function Advice({ status }: { status: GpsStatus }) {
   const lines = [
     (access === 'off' || access === 'approximate') &&
       `${t(`attempts.access.${access}.title`)}. ${t(`attempts.access.${access}.steps`)}`,
-    status === 'none' && access !== 'off' && t('attempts.gps.noneAdvice'),
+    status === 'none' && access === 'granted' && t('attempts.gps.noneAdvice'),
     status === 'poor' &&
       t(isAccepted ? 'attempts.gps.poorAccepted' : 'attempts.gps.poorAdvice'),
     movedM !== null &&
@@ -145,9 +148,10 @@ export function GpsPanel() {
   const status = useAttemptState(gpsStatusOf);
   const fix = useAttemptState(({ draft }) => draft.fix);
   const isEdit = useAttemptState((state) => state.isEdit);
+  const zone = useAttemptState(({ draft }) => draft.basis.zoneOffsets);
   const error = useFieldError('fix');
   const { fontScale } = useWindowDimensions();
-  const time = fix ? recordedTime(fix.at, 'time') : '';
+  const time = fix ? recordedTime(fix.at, 'time', zone) : '';
 
   return (
     <ScrollTarget name="fix">

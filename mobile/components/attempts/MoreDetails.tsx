@@ -11,21 +11,27 @@ import { Text } from '@/components/ui/Text';
 
 import { AnswerField } from './AnswerField';
 import { useAttemptState } from './AttemptContext';
+import { CAUSE } from './CauseField';
+
+/** An answer that will be sent is never out of sight. */
+function OptionalField({ field, isOpen }: { field: string; isOpen: boolean }) {
+  const isFilled = useAttemptState(({ draft }) => !!answerTo(draft, field));
+  // It stays while its text is being cleared and typed again.
+  const [wasFilled, setWasFilled] = useState(isFilled);
+  if (isFilled && !wasFilled) setWasFilled(true);
+  return isOpen || wasFilled ? <AnswerField field={field} /> : null;
+}
 
 /** The fields that suit the outcome and that no rule requires. */
 export function MoreDetails() {
   const { t } = useTranslation();
   const fields = useAttemptState(({ plan }) => plan.optionalFields).filter(
-    (field) => field !== 'notes'
+    (field) => field !== 'notes' && field !== CAUSE
   );
   const filledCount = useAttemptState(
     ({ draft }) => fields.filter((field) => answerTo(draft, field)).length
   );
-  const hasProblem = useAttemptState(({ problems }) =>
-    problems.some((found) => 'field' in found && fields.includes(found.field))
-  );
-  const [isOpen, setIsOpen] = useState(filledCount > 0);
-  if (hasProblem && !isOpen) setIsOpen(true);
+  const [isOpen, setIsOpen] = useState(false);
   if (fields.length === 0) return null;
 
   return (
@@ -54,13 +60,13 @@ export function MoreDetails() {
           />
         </View>
       </Pressable>
-      {isOpen &&
-        fields.map((field) => (
-          <AnswerField
-            key={field}
-            field={field}
-          />
-        ))}
+      {fields.map((field) => (
+        <OptionalField
+          key={field}
+          field={field}
+          isOpen={isOpen}
+        />
+      ))}
     </>
   );
 }

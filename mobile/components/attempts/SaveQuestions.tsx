@@ -2,16 +2,12 @@ import type { ComponentProps } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Fix, distanceBetween } from '@psf/core';
-
-import type { ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { LabeledValue } from '@/components/ui/LabeledValue';
 import type { SaveQuestion } from '@/lib/attempts/saveSteps';
-import { accuracyText, distanceText, lengthText } from '@/lib/attempts/wording';
-import { recordedTime } from '@/lib/utils/timeText';
+import { accuracyText, lengthText } from '@/lib/attempts/wording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
+import { VisitChoices } from './VisitChoices';
 import { WarningBanners } from './WarningBanners';
 
 /**
@@ -21,9 +17,7 @@ import { WarningBanners } from './WarningBanners';
 export function SaveQuestions() {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
-  const startedAt = useAttemptState(({ draft }) => draft.createdAt);
   const question = useAttemptState((state) => state.question);
-  const pin = useAttemptState(({ draft }) => draft.basis);
   const limitM = useAttemptState(({ plan }) => plan.maxAccuracyM.value);
   const isEdit = useAttemptState((state) => state.isEdit);
   if (!question) return null;
@@ -32,18 +26,6 @@ export function SaveQuestions() {
     label: t('attempts.goBack'),
     onPress: controller.dismissQuestion,
   };
-  const chooseFix = (fix: Fix) => () => {
-    controller.chooseFix(fix);
-    void controller.save();
-  };
-  const chooseTime = (timestamp: string) => () => {
-    controller.chooseTime(timestamp);
-    void controller.save();
-  };
-  const stacked = (...choices: ButtonProps[]) =>
-    [goBack, ...choices].map((action) => ({ ...action, className: 'w-full' }));
-  const describe = (fix: Fix) =>
-    `${distanceText(distanceBetween(fix, pin), pin.pinSource)}, ${accuracyText(fix.accuracyM)}`;
 
   function contentOf(asked: SaveQuestion): ComponentProps<typeof Dialog> {
     if (asked.kind === 'warnings') {
@@ -85,72 +67,10 @@ export function SaveQuestions() {
       };
     }
 
-    if (asked.kind === 'whichTime') {
-      return {
-        title: t('attempts.whichTime.title'),
-        message: t('attempts.whichTime.detail'),
-        children: (
-          <>
-            <LabeledValue
-              label={t('history.record.started')}
-              value={recordedTime(startedAt)}
-            />
-            <LabeledValue
-              label={t('history.record.fixAt')}
-              value={recordedTime(asked.fixAt)}
-            />
-          </>
-        ),
-        actions: stacked(
-          {
-            label: t('attempts.whichTime.keep'),
-            onPress: chooseTime(startedAt),
-          },
-          {
-            label: t('attempts.whichTime.useFix'),
-            onPress: chooseTime(asked.fixAt),
-          }
-        ),
-      };
-    }
-
-    const { fix, current, isStale } = asked;
-    const keep = {
-      label: t('attempts.whichFix.keep'),
-      onPress: chooseFix(fix),
-    };
-    const replace = current
-      ? {
-          label: t('attempts.whichFix.useCurrent'),
-          onPress: chooseFix(current),
-        }
-      : { label: t('attempts.gps.refresh'), onPress: controller.refreshFix };
-    const isCurrentNearer =
-      current !== null &&
-      distanceBetween(current, pin) < distanceBetween(fix, pin);
     return {
-      title: t(`attempts.whichFix.${isStale ? 'staleTitle' : 'title'}`),
-      message: t(`attempts.whichFix.${isStale ? 'staleDetail' : 'detail'}`),
-      children: (
-        <>
-          <LabeledValue
-            label={t('attempts.whichFix.earlier', {
-              time: recordedTime(fix.at, 'time'),
-            })}
-            value={describe(fix)}
-          />
-          {current && (
-            <LabeledValue
-              label={t('attempts.whichFix.current')}
-              value={describe(current)}
-            />
-          )}
-        </>
-      ),
-      // The one nearer the address is the likelier, so it gets the main button.
-      actions: isCurrentNearer
-        ? stacked(keep, replace)
-        : stacked(replace, keep),
+      title: t('attempts.whichVisit.title'),
+      children: <VisitChoices visits={asked.visits} />,
+      actions: [{ ...goBack, variant: 'ghost' }],
     };
   }
 

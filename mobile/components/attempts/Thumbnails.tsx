@@ -2,8 +2,11 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { chosenVisit, photosOutside } from '@psf/core';
+
 import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
@@ -13,6 +16,13 @@ export function Thumbnails() {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const photos = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
+  const elsewhere = useAttemptState(({ draft, visits }) => {
+    const numbers = photosOutside(chosenVisit(visits), draft).map(
+      (photo) => draft.photos.indexOf(photo) + 1
+    );
+    const list = { count: numbers.length, list: numbers.join(', ') };
+    return numbers.length > 0 && t('attempts.photos.elsewhere', list);
+  });
   const [photoToRemove, setPhotoToRemove] = useState<{
     id: string;
     number: number;
@@ -25,6 +35,14 @@ export function Thumbnails() {
         photos={photos}
         onRemove={({ id }, number) => setPhotoToRemove({ id, number })}
       />
+      {elsewhere && (
+        <Text
+          variant="label"
+          tone="warning"
+        >
+          {elsewhere}
+        </Text>
+      )}
       {photoToRemove && (
         <Dialog
           title={t('attempts.photos.removeTitle', {

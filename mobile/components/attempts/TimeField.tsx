@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { hasEditedTime } from '@psf/core';
+import { zoneNameOf } from '@psf/core';
 
 import { DateField } from '@/components/ui/DateField';
 import { toLocalTime } from '@/lib/attempts/attemptTime';
@@ -17,25 +17,25 @@ import { ScrollTarget } from './ScrollTarget';
 export function TimeField() {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
-  const [attemptedAt, partialTime] = useWatch({
-    control: controller.form.control,
-    name: ['attemptedAt', 'partialTime'],
-  });
-  const changedFrom = useAttemptState(({ draft }) =>
-    hasEditedTime(draft) ? draft.createdAt : null
+  const { control } = controller.form;
+  const partialTime = useWatch({ control, name: 'partialTime' });
+  const attemptedAt = useAttemptState(({ draft }) => draft.attemptedAt);
+  const zone = useAttemptState(({ draft }) => draft.basis.zoneOffsets);
+  const changedFrom = useAttemptState(({ draft, recordedAt }) =>
+    draft.isTimeEdited ? recordedAt : null
   );
-  const error = useFieldError('attemptedAt');
+  const error = useFieldError('editedTime');
 
   return (
-    <ScrollTarget name="attemptedAt">
+    <ScrollTarget name="editedTime">
       <DateField
         mode="datetime"
         label={t('attempts.time')}
         hint={
           changedFrom === null
-            ? undefined
+            ? zone && zoneNameOf(attemptedAt, zone)
             : t('attempts.timeChanged', {
-                time: recordedTime(changedFrom, 'time'),
+                time: recordedTime(changedFrom, 'time', zone),
               })
         }
         error={error}

@@ -25,7 +25,7 @@ interface ChoicesProps {
   value: string;
   onChange: (value: string) => void;
   /** The options that a search finds, best first. Enter takes the first. */
-  find: (options: readonly Option[], query: string) => readonly Option[];
+  find?: (options: readonly Option[], query: string) => readonly Option[];
   /** Says why there is nothing, or not everything, to choose from. */
   notice?: ReactNode;
   /** A first row that makes a new option, given what was searched for. */
@@ -45,8 +45,8 @@ function Choices({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const found = isSearching ? find(options, query) : options;
-  const isLong = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const found = isSearching && find ? find(options, query) : options;
+  const isLong = !!find && options.length > MAX_OPTIONS_WITHOUT_SEARCH;
 
   const search = useRef<TextInput>(null);
   useEffect(() => {

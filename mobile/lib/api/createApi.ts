@@ -24,7 +24,7 @@ import {
   receiptFor,
   record,
 } from './replies';
-import type { ApiRequest, Transport } from './transport';
+import type { ApiReply, ApiRequest, Transport } from './transport';
 import type { Api } from './types';
 
 const CALL_TIMEOUT_MS = 15_000;
@@ -34,6 +34,8 @@ const MINE = { assigned: 'me' };
 export interface Caller {
   token(): string | null;
   now(): number;
+  /** Hears the backend's own time, in epoch milliseconds, from each good reply. */
+  onContact?(time: number): void;
   /** Wraps every call, so that a session can act on a 401 or drop a late reply. */
   wrapCall?<Value>(call: () => Promise<Value>): Promise<Value>;
 }
@@ -55,6 +57,12 @@ export function createApi(transport: Transport, caller: Caller): Api {
     read: Reader<Value>,
     extras: Extras = {}
   ) {
+    function readReply(reply: ApiReply) {
+      const value = read(reply);
+      const time = Date.parse(reply.date ?? '');
+      if (time) caller.onContact?.(time);
+      return value;
+    }
     const exchange = () =>
       transport
         .send({
@@ -64,7 +72,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
           ...extras,
           headers: { ...authorization(), ...extras.headers },
         })
-        .then(read, () => {
+        .then(readReply, () => {
           // The transport's error holds the token, so it goes no further.
           throw new ApiError('unavailable');
         });

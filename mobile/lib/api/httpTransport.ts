@@ -31,11 +31,12 @@ export function createHttpTransport(baseUrl: string): Transport {
           : headers,
         data: file ? multipart(body ?? {}, file) : body,
       });
-      const { etag } = reply.headers;
+      const { etag, date } = reply.headers;
       return {
         status: reply.status,
         body: reply.data,
         etag: typeof etag === 'string' ? etag : null,
+        date: typeof date === 'string' ? date : undefined,
       };
     },
   };

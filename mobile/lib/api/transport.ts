@@ -17,6 +17,8 @@ export interface ApiReply {
   status: number;
   body: unknown;
   etag: string | null;
+  /** The `Date` header. */
+  date?: string;
 }
 
 /** Carries requests to a backend: over HTTP, or to the in-memory fake. */

@@ -2,16 +2,27 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { createFormControl } from 'react-hook-form';
 
-import { type Draft, type FormPlan, type Outcome, planForm } from '@psf/core';
+import {
+  type Draft,
+  type ExceptionKind,
+  type FormPlan,
+  type Outcome,
+  chosenVisit,
+  planForm,
+} from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
 import type { WatchLocation } from '@/lib/services/location/types';
 import { Observable } from '@/lib/storage/observable';
 
-import { toTimestamp } from './attemptTime';
+import { toLocalTime, toTimestamp } from './attemptTime';
 import { type AutosaveState, createDraftAutosave } from './draftAutosave';
 import { type CheckedForm, checkForm, createResolver } from './formCheck';
-import { type AttemptFormValues, toFormValues } from './formValues';
+import {
+  type AttemptFormValues,
+  exceptionName,
+  toFormValues,
+} from './formValues';
 import { createGpsTracker } from './gpsTracker';
 import type { InitialDraft } from './initialDraft';
 import { createPhotoCapture } from './photoCapture';
@@ -21,6 +32,8 @@ interface AttemptServices {
   outbox: Pick<Outbox, 'keepDraft' | 'keepPhoto' | 'dropPhoto' | 'save'>;
   watchLocation: WatchLocation;
   randomId(): string;
+  /** The backend's time when the phone last heard from it, in milliseconds. */
+  getLastContact(): number | null;
 }
 
 /** What the screen shows. It is derived after each change, and never edited. */
@@ -36,10 +49,19 @@ export type AttemptController = ReturnType<typeof createAttemptController>;
  */
 export function createAttemptController(
   initial: InitialDraft,
-  { outbox, watchLocation, randomId }: AttemptServices
+  { outbox, watchLocation, randomId, getLastContact }: AttemptServices
 ) {
+  // Each plan is made once, since a new object would redraw every field.
+  const plans = new Map<Outcome | null, FormPlan>();
+  function planFor(outcome: Outcome | null): FormPlan {
+    const plan =
+      plans.get(outcome) ?? planForm(initial.draft.basis.rules, outcome);
+    plans.set(outcome, plan);
+    return plan;
+  }
+
   const form = createFormControl<AttemptFormValues, unknown, Draft>({
-    defaultValues: toFormValues(initial.draft),
+    defaultValues: toFormValues(initial.draft, planFor),
     resolver: createResolver(check),
     // Fields select their error from `AttemptState`, since a GPS reading or a
     // photo can change it too, and validating again would redraw them all.
@@ -55,13 +77,9 @@ export function createAttemptController(
     initial,
     watchLocation,
     getLimitM: () => planFor(form.getValues('outcome')).maxAccuracyM.value,
-    onFixChange(oldFix) {
-      // A time that came from the old fix is reset, so that Save asks again.
-      if (form.getValues('attemptedAt') === oldFix?.at) {
-        form.setValue('attemptedAt', initial.draft.createdAt);
-      }
-      void autosave.write();
-    },
+    getLastContact,
+    randomId,
+    onPositionsChange: () => void autosave.write(),
   });
   const camera = createPhotoCapture({
     initial,
@@ -72,21 +90,13 @@ export function createAttemptController(
   });
   const saveFlow = createSaveFlow({ initial, form, gps, outbox, check });
 
-  // Each plan is made once, since a new object would redraw every field.
-  const plans = new Map<Outcome | null, FormPlan>();
-  function planFor(outcome: Outcome | null): FormPlan {
-    const plan =
-      plans.get(outcome) ?? planForm(initial.draft.basis.rules, outcome);
-    plans.set(outcome, plan);
-    return plan;
-  }
-
   function check(values: AttemptFormValues = form.getValues()): CheckedForm {
     return checkForm(values, {
       initial,
       plan: planFor(values.outcome),
       gps: gps.state.get(),
       camera: camera.state.get(),
+      isClockBehindNow: gps.isClockBehind(),
     });
   }
 
@@ -122,9 +132,19 @@ export function createAttemptController(
 
     /** Takes the time field's text. Until it is whole, the last time stands. */
     setLocalTime(text: string) {
-      const attemptedAt = toTimestamp(text, state.get().draft);
-      if (attemptedAt) form.setValue('attemptedAt', attemptedAt);
-      form.setValue('partialTime', attemptedAt ? null : text);
+      const time = toTimestamp(text, initial.draft.basis.zoneOffsets);
+      const isPutBack = text === toLocalTime(state.get().recordedAt);
+      if (time) form.setValue('editedTime', isPutBack ? null : time);
+      form.setValue('partialTime', time ? null : text);
+    },
+
+    claimException(kind: ExceptionKind, isClaimed: boolean) {
+      if (kind === 'noGps' && isClaimed) {
+        // This fixes the moment, so that a later reading cannot pass for the door.
+        const visit = chosenVisit(state.get().visits);
+        gps.choose(visit?.positions ?? [gps.livePosition()]);
+      }
+      form.setValue(`${exceptionName(kind)}.isClaimed`, isClaimed);
     },
 
     startGps: gps.start,
@@ -140,8 +160,8 @@ export function createAttemptController(
     removePhoto: camera.removePhoto,
 
     save: saveFlow.save,
-    chooseFix: saveFlow.chooseFix,
-    chooseTime: saveFlow.chooseTime,
+    askWhichVisit: saveFlow.askWhichVisit,
+    chooseVisit: saveFlow.chooseVisit,
     dismissQuestion: saveFlow.dismissQuestion,
   };
 }

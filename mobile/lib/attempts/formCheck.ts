@@ -2,21 +2,31 @@ import { type FieldErrors, type Resolver, set } from 'react-hook-form';
 
 import {
   type Draft,
+  type ExceptionKind,
   type FormPlan,
   type FormProblem,
   type RuleWarning,
+  type Visit,
+  chosenVisit,
   findProblems,
+  findVisits,
   findWarnings,
+  possibleExceptions,
+  toZone,
+  wasClockBehind,
 } from '@psf/core';
 
 import {
   type AnswerName,
   type AttemptFormValues,
+  type StatementName,
   answerName,
-  toDraftFields,
+  claimsIn,
+  exceptionName,
+  filledAnswers,
 } from './formValues';
 import type { GpsState } from './gpsTracker';
-import type { InitialDraft } from './initialDraft';
+import { type InitialDraft, wasSavedWith } from './initialDraft';
 import type { CameraState } from './photoCapture';
 
 const FIELD_NAMES = {
@@ -24,12 +34,12 @@ const FIELD_NAMES = {
   outcome: 'outcome',
   reason: 'nonServiceReason',
   photos: 'photos',
-  time: 'attemptedAt',
+  time: 'editedTime',
 } as const;
 
 /** Where an error can be: a path in the form's values, the fix or the photos. */
 export type FieldName =
-  (typeof FIELD_NAMES)[keyof typeof FIELD_NAMES] | AnswerName;
+  (typeof FIELD_NAMES)[keyof typeof FIELD_NAMES] | AnswerName | StatementName;
 
 /** What the check needs besides the form's values. */
 interface CheckContext {
@@ -37,6 +47,7 @@ interface CheckContext {
   plan: FormPlan;
   gps: GpsState;
   camera: CameraState;
+  isClockBehindNow: boolean;
 }
 
 export interface CheckedForm {
@@ -45,27 +56,70 @@ export interface CheckedForm {
   gps: GpsState;
   /** The form changes a saved attempt, whose fix stays as it is. */
   isEdit: boolean;
+  visits: Visit[];
+  /** The attempt's time unless the server edits it. */
+  recordedAt: string;
+  isClockBehind: boolean;
+  offeredExceptions: ExceptionKind[];
   problems: (FormProblem & { name: FieldName })[];
   warnings: RuleWarning[];
   /** A denied permission that disables Save. */
   missingPermission: 'location' | 'camera' | null;
 }
 
-/** Joins the values, the fix and the photos into a draft, and checks it. */
+function nameOf(problem: FormProblem, values: AttemptFormValues): FieldName {
+  if (problem.part === 'answer') return answerName(values, problem.field);
+  return problem.part === 'statement'
+    ? `${exceptionName(problem.kind)}.statement`
+    : FIELD_NAMES[problem.part];
+}
+
+/** A permission that is denied, or location that is off, is never an exception. */
+function isExcusable(kind: ExceptionKind, context: CheckContext) {
+  const { initial, gps, camera } = context;
+  if (wasSavedWith(initial, kind)) return true;
+  if (kind === 'noGps') return gps.isWaitOver && gps.access === 'granted';
+  return kind !== 'unsafePhoto' || !camera.isDenied;
+}
+
+/** Joins the values, the visit and the photos into a draft, and checks it. */
 export function checkForm(
   values: AttemptFormValues,
-  { initial, plan, gps, camera }: CheckContext
+  context: CheckContext
 ): CheckedForm {
+  const { initial, plan, gps, camera, isClockBehindNow } = context;
+  const { draft: stored } = initial;
   const isEdit = initial.mode === 'edit';
+  const { positions } = gps;
+  const { photos } = camera;
+
+  const visits = findVisits(positions, plan.maxAccuracyM.value);
+  const visit = chosenVisit(visits);
+  const fix = isEdit ? stored.fix : (visit?.fix ?? null);
+  const savedAt = isEdit && !stored.isTimeEdited ? stored.attemptedAt : null;
+  const atTheDoor = (stamp: string) => toZone(stamp, stored.basis.zoneOffsets);
+  const recordedAt = atTheDoor(savedAt ?? visit?.at ?? stored.createdAt);
+  const offeredExceptions = possibleExceptions({ fix, photos }, plan).filter(
+    (kind) => isExcusable(kind, context)
+  );
   const draft: Draft = {
-    ...initial.draft,
-    ...toDraftFields(values),
-    fix: gps.fix,
-    photos: camera.photos,
+    ...stored,
+    outcome: values.outcome,
+    nonServiceReason: values.nonServiceReason,
+    attemptedAt: values.editedTime ? atTheDoor(values.editedTime) : recordedAt,
+    isTimeEdited: values.editedTime !== null,
+    answers: filledAnswers(values),
+    fix,
+    positions,
+    photos,
+    exceptions: claimsIn(values).filter(({ kind }) =>
+      offeredExceptions.includes(kind)
+    ),
   };
 
   const problems = findProblems(draft, plan, {
-    now: Date.now(),
+    // To a clock that is behind, the true time would seem to be in the future.
+    now: isClockBehindNow ? Infinity : Date.now(),
     isLowAccuracyAllowed: gps.isWaitOver || gps.isLowAccuracyAccepted,
   });
   if (values.partialTime !== null) {
@@ -80,13 +134,11 @@ export function checkForm(
     plan,
     gps,
     isEdit,
-    problems: problems.map((problem) => ({
-      ...problem,
-      name:
-        problem.part === 'answer'
-          ? answerName(values, problem.field)
-          : FIELD_NAMES[problem.part],
-    })),
+    visits,
+    recordedAt,
+    isClockBehind: visit ? wasClockBehind(visit) : isClockBehindNow,
+    offeredExceptions,
+    problems: problems.map((it) => ({ ...it, name: nameOf(it, values) })),
     warnings: findWarnings(draft, plan),
     missingPermission: needsLocation
       ? 'location'

@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { decodeRecord } from '@/lib/outbox/recordFormat';
 import storage110 from '@/testing/released/storage-1.1.0.json';
 
 import { answerName } from './formValues';
@@ -67,24 +68,29 @@ describe('the form’s values', () => {
 });
 
 describe('a form that 1.1.0 stored', () => {
+  afterEach(() => vi.useRealTimers());
+
   const storedAs = (stage) =>
     Object.values(storage110.keyValue)
       .filter((text) => text.includes(`"stage":"${stage}"`))
-      .map((text) => JSON.parse(text).value.content)
+      .map((text) => decodeRecord(text).content)
       .at(-1);
 
   it('resumes whole, and is saved with its own snapshot', async () => {
     const draft = storedAs('draft').form;
+    vi.setSystemTime(draft.createdAt);
     const { phone } = await openBlank();
     const form = openForm(phone, { mode: 'resumed', draft });
     const { answers, ...rest } = draft;
-    expect(form.state.draft).toMatchObject(rest);
+    expect(form.state.draft).toMatchObject({
+      ...rest,
+      attemptedAt: draft.photos[0].takenAt,
+    });
     expect(new Set(form.state.draft.answers)).toEqual(new Set(answers));
 
     await form.takePhoto();
-    form.controller.chooseFix(draft.fix);
     await form.controller.save();
-    expect(form.saved.notes).toBe('Taped to the');
+    expect(form.saved).toMatchObject({ notes: 'Taped to the', flags: [] });
     expect(form.saved.basis).toStrictEqual(draft.basis);
   });
 
@@ -97,6 +103,10 @@ describe('a form that 1.1.0 stored', () => {
     const edit = openForm(phone, { mode: 'edit', draft, flags: body.flags });
     await edit.answer('notes', 'Works days.');
     await edit.controller.save();
-    expect(edit.saved).toStrictEqual({ ...body, notes: 'Works days.' });
+    expect(edit.saved).toStrictEqual({
+      ...body,
+      notes: 'Works days.',
+      exceptions: [],
+    });
   });
 });

@@ -1,48 +1,78 @@
-import { CATALOGUE_FIELDS, type Detail, type Draft } from '@psf/core';
+import {
+  type Answer,
+  type AttemptException,
+  type Draft,
+  EXCEPTION_KINDS,
+  type ExceptionKind,
+  type FormPlan,
+  OUTCOMES,
+  type Outcome,
+  isAnswerTo,
+  shownFields,
+} from '@psf/core';
 
 /** What the server taps and types. react-hook-form holds the only copy. */
 export interface AttemptFormValues extends Pick<
   Draft,
-  'outcome' | 'nonServiceReason' | 'attemptedAt'
+  'outcome' | 'nonServiceReason'
 > {
+  /** Null while the attempt has the time of its visit. */
+  editedTime: string | null;
   /** The time field's text while it is not a whole date and time. */
   partialTime: string | null;
-  /** One for each field that any outcome could show, blank or not. */
-  answers: Detail[];
+  /** One for each field of each outcome, blank or not. */
+  answers: Answer[];
+  /** One for each kind. A statement outlasts a claim that is taken back. */
+  exceptions: (AttemptException & { isClaimed: boolean })[];
 }
 
 export type AnswerName = `answers.${number}.value`;
+export type StatementName = `exceptions.${number}.statement`;
 
 /**
  * An answer is named by its index. A coordinator's own question can be any
  * text, such as `a.b[0]` or `__proto__`, so it cannot be part of a path.
  */
 export const answerName = (
-  { answers }: AttemptFormValues,
+  { answers, outcome }: AttemptFormValues,
   field: string
 ): AnswerName =>
-  `answers.${answers.findIndex((answer) => answer.field === field)}.value`;
+  `answers.${answers.findIndex(isAnswerTo(field, outcome))}.value`;
 
-export function toFormValues(draft: Draft): AttemptFormValues {
-  const { outcome, nonServiceReason, attemptedAt, basis } = draft;
-  const fields = new Set([
-    ...CATALOGUE_FIELDS,
-    ...basis.rules.flatMap((rule) => rule.requiredFields),
-  ]);
-  const answers = [...fields].map((field) => ({
-    field,
-    value: draft.answers.find((answer) => answer.field === field)?.value ?? '',
-  }));
-  return { outcome, nonServiceReason, attemptedAt, partialTime: null, answers };
+export const exceptionName = (kind: ExceptionKind) =>
+  `exceptions.${EXCEPTION_KINDS.indexOf(kind)}` as const;
+
+export function toFormValues(
+  draft: Draft,
+  planFor: (outcome: Outcome) => FormPlan
+): AttemptFormValues {
+  const storedValue = (field: string, outcome: Outcome | null) =>
+    draft.answers.find(isAnswerTo(field, outcome))?.value ?? '';
+  const answersUnder = (outcome: Outcome) =>
+    shownFields(planFor(outcome))
+      .filter((field) => field !== 'notes')
+      .map((field) => ({ field, value: storedValue(field, outcome), outcome }));
+  return {
+    outcome: draft.outcome,
+    nonServiceReason: draft.nonServiceReason,
+    editedTime: draft.isTimeEdited ? draft.attemptedAt : null,
+    partialTime: null,
+    answers: [
+      ...OUTCOMES.flatMap(answersUnder),
+      { field: 'notes', value: storedValue('notes', null) },
+    ],
+    exceptions: EXCEPTION_KINDS.map((kind) => {
+      const claimed = draft.exceptions.find((it) => it.kind === kind);
+      return { kind, statement: '', ...claimed, isClaimed: !!claimed };
+    }),
+  };
 }
 
-/** The form's values as a draft stores them. */
-export const toDraftFields = (values: AttemptFormValues) => ({
-  outcome: values.outcome,
-  nonServiceReason: values.nonServiceReason,
-  attemptedAt: values.attemptedAt,
-  // Each answer is copied, because react-hook-form changes its own in place.
-  answers: values.answers
-    .filter(({ value }) => value !== '')
-    .map((answer) => ({ ...answer })),
-});
+// Each item is copied, because react-hook-form changes its own in place.
+export const filledAnswers = ({ answers }: AttemptFormValues) =>
+  answers.filter(({ value }) => value !== '').map((answer) => ({ ...answer }));
+
+export const claimsIn = ({ exceptions }: AttemptFormValues) =>
+  exceptions
+    .filter(({ isClaimed }) => isClaimed)
+    .map(({ kind, statement }) => ({ kind, statement }));

@@ -1,4 +1,4 @@
-import { hasLowAccuracy } from '@psf/core';
+import { distanceBetween, hasLowAccuracy, isSameSpot } from '@psf/core';
 
 import type { AttemptState } from './attemptController';
 
@@ -13,9 +13,18 @@ export type GpsStatus =
 
 export function gpsStatusOf(state: AttemptState): GpsStatus {
   const { gps, draft, plan } = state;
-  if (state.isEdit) return 'recorded';
   if (!draft.fix) return gps.isWaitOver ? 'none' : 'searching';
+  if (state.isEdit) return 'recorded';
   if (gps.mode === 'refreshing') return 'refreshing';
   if (hasLowAccuracy(draft, plan)) return gps.isWaitOver ? 'poor' : 'improving';
-  return gps.mode === 'held' ? 'recorded' : 'good';
+  return gps.mode === 'improving' ? 'good' : 'recorded';
 }
+
+/** How far the phone now is from the fix, unless it is at the same spot. */
+export const movedSinceFix = ({
+  draft: { fix },
+  gps: { latest },
+}: AttemptState) =>
+  fix && latest && !isSameSpot(fix, latest)
+    ? distanceBetween(fix, latest)
+    : null;

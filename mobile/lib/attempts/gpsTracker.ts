@@ -1,26 +1,41 @@
-import type { Fix } from '@psf/core';
+import {
+  CLOCK_TOLERANCE_MS,
+  type Fix,
+  type Position,
+  stampInZone,
+} from '@psf/core';
 
 import type {
   LocationAccess,
   Reading,
   WatchLocation,
 } from '@/lib/services/location/types';
-import { Observable } from '@/lib/storage/observable';
+import { Observable, keepIfSame } from '@/lib/storage/observable';
 
-import {
-  type FixCriteria,
-  type FixSelection,
-  applyReading,
-  holdOrSeek,
-  renewFix,
-  toFix,
-} from './fixSelection';
 import { type InitialDraft, wasSavedWith } from './initialDraft';
+import {
+  improveLastFix,
+  isCurrent,
+  isJustAfter,
+  toFix,
+  withChosen,
+  withoutPhoto,
+} from './positions';
 
 /** How long to wait for a fix within the limit before offering a poor one. */
 const FIX_WAIT_MS = 30_000;
 
-export interface GpsState extends FixSelection {
+export interface GpsState {
+  positions: Position[];
+  /** The latest reading, which may be somewhere else by now. */
+  latest: Fix | null;
+  /**
+   * What the next reading does.
+   * - `seeking`, `refreshing`: it becomes a position.
+   * - `improving`: it replaces that position's fix, if that misses the limit.
+   * - `held`: nothing.
+   */
+  mode: 'seeking' | 'refreshing' | 'improving' | 'held';
   /** Null until the device has answered. */
   access: LocationAccess | null;
   /** The wait for a fix within the limit has run out. */
@@ -31,69 +46,110 @@ export interface GpsState extends FixSelection {
 interface GpsTrackerOptions {
   initial: InitialDraft;
   watchLocation: WatchLocation;
+  /** The backend's time when the phone last heard from it, in milliseconds. */
+  getLastContact(): number | null;
   /** The accuracy that the rules ask for, which depends on the outcome. */
   getLimitM(): number;
-  onFixChange(oldFix: Fix | null): void;
+  randomId(): string;
+  onPositionsChange(): void;
 }
 
 export type GpsTracker = ReturnType<typeof createGpsTracker>;
 
-/** Selects the form's fix from the device's readings, and times the wait. */
+const hasAnyFix = (positions: Position[]) => positions.some(({ fix }) => fix);
+
+/** Records the form's positions from the device's readings, and times the wait. */
 export function createGpsTracker(options: GpsTrackerOptions) {
-  const { initial, watchLocation, getLimitM, onFixChange } = options;
-  const { fix: storedFix, basis } = initial.draft;
-  const door = ['manual', 'point'].includes(basis.pinSource) ? basis : null;
+  const { initial, watchLocation, getLastContact, getLimitM } = options;
+  const { positions: stored, exceptions, basis } = initial.draft;
+  const isSettled = initial.mode === 'edit' || hasAnyFix(stored);
   const state = new Observable<GpsState>({
-    fix: storedFix,
+    positions: stored,
     latest: null,
-    mode: holdOrSeek(storedFix),
+    mode: isSettled ? 'held' : 'seeking',
     access: null,
-    isWaitOver: storedFix !== null,
+    isWaitOver: isSettled || exceptions.some(({ kind }) => kind === 'noGps'),
     isLowAccuracyAccepted: wasSavedWith(initial, 'lowAccuracy'),
   });
   let stopWatching: (() => void) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function update(change: Partial<GpsState>) {
-    const oldFix = state.get().fix;
+    const before = state.get().positions;
     state.patch(change);
-    if (state.get().fix !== oldFix) onFixChange(oldFix);
+    if (keepIfSame(before, state.get().positions) !== before) {
+      options.onPositionsChange();
+    }
   }
 
-  function getCriteria(): FixCriteria {
-    const { fix, isLowAccuracyAccepted } = state.get();
-    // Once a poor fix is accepted, no better one is looked for.
-    const acceptedM = isLowAccuracyAccepted && fix ? fix.accuracyM : 0;
-    return { limitM: Math.max(getLimitM(), acceptedM), door };
+  const isClockBehind = () =>
+    (getLastContact() ?? 0) - Date.now() > CLOCK_TOLERANCE_MS;
+
+  /** Where the phone is at this moment, as far as it knows. */
+  function livePosition(): Position {
+    const now = Date.now();
+    const { latest } = state.get();
+    return {
+      id: options.randomId(),
+      at: stampInZone(now, basis.zoneOffsets),
+      fix: latest && isCurrent(latest, now) ? latest : null,
+      photoId: null,
+      isChosen: false,
+      isClockBehind: isClockBehind(),
+    };
   }
 
-  function restartWait() {
+  function startWait() {
     clearTimeout(timer);
-    timer = setTimeout(
-      () => update({ mode: holdOrSeek(state.get().fix), isWaitOver: true }),
-      FIX_WAIT_MS
-    );
+    timer = setTimeout(() => {
+      // Even a poor fix is now held, so that one from the road cannot replace it.
+      const mode = hasAnyFix(state.get().positions) ? 'held' : state.get().mode;
+      update({ mode, isWaitOver: true });
+    }, FIX_WAIT_MS);
   }
 
   function handleAccess(access: LocationAccess) {
     const gps = state.get();
-    if (access === gps.access) return;
+    const isNewlyGranted =
+      access === 'granted' && gps.access !== null && gps.access !== access;
     // Turning on precise location improves a new fix, but not a stored one.
-    const isNowPrecise = gps.access === 'approximate' && access === 'granted';
-    const mode = isNowPrecise && gps.fix !== storedFix ? 'seeking' : gps.mode;
+    const isNowPrecise = gps.access === 'approximate' && !isSettled;
+    const mode = isNewlyGranted && isNowPrecise ? 'refreshing' : gps.mode;
     // Time at a permission prompt or in settings does not count as waiting.
-    const isSearching = mode !== 'held';
-    if (isSearching) restartWait();
-    update({ access, mode, isWaitOver: gps.isWaitOver && !isSearching });
+    const isWaitAnew = isNewlyGranted || (!gps.access && !gps.isWaitOver);
+    if (!isWaitAnew || mode === 'held') return update({ access });
+    startWait();
+    update({ access, mode, isWaitOver: false });
   }
 
   function handleReading(reading: Reading) {
-    const gps = state.get();
-    const latest = toFix(reading, Date.now());
+    const { mode, isWaitOver } = state.get();
+    const latest = toFix(reading, stampInZone(Date.now(), basis.zoneOffsets));
     if (!latest) return;
-    // A first fix that comes after the wait gets a new wait in which to improve.
-    if (!gps.fix && gps.isWaitOver) restartWait();
-    update(applyReading(gps, latest, getCriteria()));
+    // A stored position is left alone: the phone may have moved while it was shut.
+    const positions = state.get().positions.map((position) => {
+      const isNew = !stored.some(({ id }) => id === position.id);
+      const takesFix = isNew && !position.fix && isJustAfter(latest, position);
+      return takesFix ? { ...position, fix: latest } : position;
+    });
+    if (mode === 'held') return update({ latest, positions });
+    if (mode === 'improving') {
+      const improved = improveLastFix(positions, latest, getLimitM());
+      return update({ latest, positions: improved });
+    }
+
+    // A first fix that comes late gets time to improve, but Save does not wait.
+    if (isWaitOver) startWait();
+    const added = { ...livePosition(), fix: latest };
+    const keepsChoice =
+      mode === 'seeking' && positions.some((it) => it.isChosen);
+    update({
+      latest,
+      mode: 'improving',
+      positions: keepsChoice
+        ? [...positions, added]
+        : withChosen(positions, [added]),
+    });
   }
 
   function watch(shouldAsk: boolean) {
@@ -107,9 +163,11 @@ export function createGpsTracker(options: GpsTrackerOptions) {
 
   return {
     state,
+    isClockBehind,
+    livePosition,
     /** Starts watching, or starts again after the permission has changed. */
     start() {
-      restartWait();
+      if (!state.get().isWaitOver) startWait();
       // An edit needs a position only for new photos, so it never asks for one.
       watch(initial.mode !== 'edit');
     },
@@ -117,9 +175,9 @@ export function createGpsTracker(options: GpsTrackerOptions) {
       clearTimeout(timer);
       stopWatching?.();
     },
-    /** The old fix stays until there is a new one. */
+    /** Takes another position. The earlier ones are kept. */
     refresh() {
-      restartWait();
+      startWait();
       update({
         mode: 'refreshing',
         isWaitOver: false,
@@ -127,11 +185,24 @@ export function createGpsTracker(options: GpsTrackerOptions) {
       });
       watch(true);
     },
-    renewForPhoto() {
-      restartWait();
-      update(renewFix(state.get(), getCriteria(), Date.now()));
+    acceptLowAccuracy: () =>
+      update({ mode: 'held', isLowAccuracyAccepted: true }),
+
+    /** Makes these the attempt's positions. The live one may be among them. */
+    choose(chosen: Position[]) {
+      const { positions, mode } = state.get();
+      update({
+        positions: withChosen(positions, chosen),
+        // A Refresh that is still waiting must not undo the choice.
+        mode: mode === 'refreshing' ? 'seeking' : mode,
+      });
     },
-    hold: (fix: Fix) => update({ fix, mode: 'held' }),
-    acceptLowAccuracy: () => update({ isLowAccuracyAccepted: true }),
+    addPhoto(photoId: string, atShutter: Position) {
+      const fix = atShutter.fix ?? livePosition().fix;
+      const position = { ...atShutter, fix, photoId };
+      update({ positions: [...state.get().positions, position] });
+    },
+    removePhoto: (photoId: string) =>
+      update({ positions: withoutPhoto(state.get().positions, photoId) }),
   };
 }

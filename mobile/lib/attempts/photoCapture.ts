@@ -1,9 +1,8 @@
-import { type PhotoMeta, stampWithOffset } from '@psf/core';
+import type { PhotoMeta } from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 
-import { currentPosition } from './fixSelection';
 import type { GpsTracker } from './gpsTracker';
 import type { InitialDraft } from './initialDraft';
 
@@ -39,23 +38,21 @@ export function createPhotoCapture(options: PhotoCaptureOptions) {
 
     /** Rejects, adding nothing, when the photo was not taken or not stored. */
     async addPhoto(capture: () => Promise<string>) {
-      const now = Date.now();
-      const position = currentPosition(gps.state.get(), now);
-      const isFirst = state.get().photos.length === 0;
-      if (isFirst && initial.mode !== 'edit') gps.renewForPhoto();
-
+      const position = gps.livePosition();
       const id = randomId();
       const photo = {
         id,
-        takenAt: stampWithOffset(now),
-        lat: position?.lat ?? null,
-        lon: position?.lon ?? null,
+        takenAt: position.at,
+        lat: position.fix?.lat ?? null,
+        lon: position.fix?.lon ?? null,
         sha256: await outbox.keepPhoto(id, await capture()),
       };
+      gps.addPhoto(id, position);
       await setPhotos([...state.get().photos, photo]);
     },
 
     async removePhoto(id: string) {
+      gps.removePhoto(id);
       await setPhotos(state.get().photos.filter((photo) => photo.id !== id));
       // If the file cannot be deleted now, the outbox's next cleanup deletes it.
       await outbox.dropPhoto(id).catch(() => undefined);

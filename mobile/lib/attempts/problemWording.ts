@@ -30,6 +30,7 @@ function errorText(problem: FormProblem): string {
     case 'photos':
       return t('attempts.error.photos', { count: problem.count });
     case 'answer':
+    case 'statement':
       if (problem.code === 'outOfRange') return rangeText(problem.range);
       return problem.code === 'tooLong'
         ? t('attempts.error.tooLong', { count: problem.excess })

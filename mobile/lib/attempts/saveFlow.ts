@@ -1,11 +1,10 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import { type Draft, type Fix, buildAttempt } from '@psf/core';
+import { type Draft, type Visit, buildAttempt, findVisits } from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 
-import { isStale } from './fixSelection';
 import type { CheckedForm } from './formCheck';
 import type { AttemptFormValues } from './formValues';
 import type { GpsTracker } from './gpsTracker';
@@ -22,10 +21,7 @@ export interface SaveState {
 
 interface SaveFlowOptions {
   initial: InitialDraft;
-  form: Pick<
-    UseFormReturn<AttemptFormValues, unknown, Draft>,
-    'handleSubmit' | 'setValue'
-  >;
+  form: Pick<UseFormReturn<AttemptFormValues, unknown, Draft>, 'handleSubmit'>;
   gps: GpsTracker;
   outbox: Pick<Outbox, 'save'>;
   check(): CheckedForm;
@@ -40,17 +36,26 @@ export function createSaveFlow(options: SaveFlowOptions) {
     question: null,
     blockedSaves: 0,
   });
-  let chosenFix: Fix | null = null;
-  let timeChosenFor: Fix | null = null;
+  /** The positions that the server last chose between. */
+  let decidedIds: string[] = [];
+
+  function visitsToChooseFrom({ draft, plan, visits }: CheckedForm) {
+    if (draft.photos.length > 0) return visits;
+    // With no photo, nothing shows that the attempt is not happening right now.
+    const positions = [...draft.positions, gps.livePosition()];
+    return findVisits(positions, plan.maxAccuracyM.value);
+  }
+
+  const isDecided = ({ visits, isEdit }: CheckedForm) =>
+    isEdit ||
+    visits.every(({ positions }) =>
+      positions.some(({ id }) => decidedIds.includes(id))
+    );
 
   async function store(draft: Draft) {
-    const isFixStale =
-      initial.mode === 'edit'
-        ? wasSavedWith(initial, 'staleFix')
-        : draft.fix !== null && isStale(draft.fix, Date.now());
     state.patch({ saveStatus: 'saving', question: null, saveError: null });
     try {
-      await outbox.save(draft, buildAttempt(draft, { isFixStale }));
+      await outbox.save(draft, buildAttempt(draft));
       state.patch({ saveStatus: 'saved' });
     } catch (error) {
       const saveError = error instanceof Error ? error.message : `${error}`;
@@ -65,8 +70,7 @@ export function createSaveFlow(options: SaveFlowOptions) {
     if (saveStatus !== 'idle' || checked.missingPermission) return;
 
     const step = nextSaveStep(validDraft, checked, {
-      chosenFix,
-      timeChosenFor,
+      undecidedVisits: isDecided(checked) ? [] : visitsToChooseFrom(checked),
       areWarningsConfirmed:
         isConfirmed ||
         checked.warnings.every(({ flag }) => wasSavedWith(initial, flag)),
@@ -76,20 +80,31 @@ export function createSaveFlow(options: SaveFlowOptions) {
     else state.patch({ question: null, blockedSaves: blockedSaves + 1 });
   }
 
+  const save = ({ isConfirmed = false } = {}) =>
+    form.handleSubmit(
+      (draft) => runNextStep(draft, isConfirmed),
+      () => runNextStep(null, isConfirmed)
+    )();
+
   return {
     state,
-    save: ({ isConfirmed = false } = {}) =>
-      form.handleSubmit(
-        (draft) => runNextStep(draft, isConfirmed),
-        () => runNextStep(null, isConfirmed)
-      )(),
-    chooseFix(fix: Fix) {
-      chosenFix = fix;
-      gps.hold(fix);
+    save,
+    askWhichVisit() {
+      const visits = visitsToChooseFrom(check());
+      state.patch({
+        question: { kind: 'whichVisit', visits, isSaving: false },
+      });
     },
-    chooseTime(attemptedAt: string) {
-      timeChosenFor = gps.state.get().fix;
-      form.setValue('attemptedAt', attemptedAt);
+    async chooseVisit(visit: Visit) {
+      const { question } = state.get();
+      if (question?.kind !== 'whichVisit') return;
+      decidedIds = question.visits.flatMap(({ positions }) =>
+        positions.map(({ id }) => id)
+      );
+      gps.choose(visit.positions);
+      // The dialog stays open for Save's next question, if it has one.
+      if (question.isSaving) await save();
+      else state.patch({ question: null });
     },
     dismissQuestion: () => state.patch({ question: null }),
   };

@@ -63,7 +63,11 @@ export const accuracyText = (metres: number): string =>
   `±${lengthText(Math.ceil(metres))}`;
 
 /** "48 m from the address". A ZIP center is never called the address. */
-export function distanceText(metres: number, pinSource?: PinSource): string {
+export function distanceText(
+  metres: number | null,
+  pinSource?: PinSource
+): string {
+  if (metres === null) return t('fields.noPosition');
   const origin = pinSource === 'zip' ? 'fromZipCenter' : 'fromAddress';
   return t(`fields.distance.${origin}`, { distance: lengthText(metres) });
 }

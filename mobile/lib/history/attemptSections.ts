@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 
+import { pointOf } from '@psf/core';
+
 import {
   accuracyText,
   answerText,
@@ -37,13 +39,14 @@ const linesOf = <Id extends string>(
  */
 export function attemptSections(attempt: AttemptView) {
   const { basis, fixAt, receivedAt, details = [] } = attempt;
-  const { personServed, description, notes } = attempt;
+  const { personServed, description, notes, accuracyM } = attempt;
+  const point = pointOf(attempt);
   return {
     place: linesOf(
       {
-        position: coordinatesText(attempt),
-        accuracy: accuracyText(attempt.accuracyM),
-        distance: distanceText(attempt.distanceM, basis?.pinSource),
+        position: point ? coordinatesText(point) : t('fields.noPosition'),
+        accuracy: accuracyM === null ? null : accuracyText(accuracyM),
+        distance: point && distanceText(attempt.distanceM, basis?.pinSource),
       },
       (id) => t(`history.record.${id}`)
     ),

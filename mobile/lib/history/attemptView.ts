@@ -2,7 +2,7 @@ import {
   type Attempt,
   type AttemptInput,
   type IncomingAttempt,
-  distanceBetween,
+  distanceIfKnown,
 } from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
@@ -33,5 +33,5 @@ export function toAttemptView({
 }: LocalAttempt): AttemptView | null {
   if (receipt || !content) return receipt;
   const { body, form } = content;
-  return { ...body, distanceM: distanceBetween(body, form.basis) };
+  return { ...body, distanceM: distanceIfKnown(body, form.basis) };
 }

@@ -1,47 +1,12 @@
 import { object } from 'yup';
 
 import { MAX_VALUE_BYTES, exceedsBytes } from '@/lib/storage/chunkedStorage';
-import {
-  type UnversionedJob,
-  addJobVersion,
-} from '@/lib/storage/jobMigrations';
 import { StoredFormat } from '@/lib/storage/storedFormat';
 
 import { OutboxError } from './outboxError';
+import { toVersion2, toVersion3 } from './recordMigrations';
 import { type OutboxRecord, isSynced } from './records';
 import { storedState } from './transitions';
-
-interface Version1 {
-  stage: 'draft' | 'unsent' | 'synced';
-  job: UnversionedJob | null;
-  receipt: { job: UnversionedJob } | null;
-  isLocked: boolean;
-  sentPhotoIds: string[];
-  rejection: object | null;
-}
-
-/** Gathers the upload's state in one field, and gives jobs a version. */
-function toVersion2(record: Version1) {
-  const { stage, receipt, isLocked, sentPhotoIds, rejection, ...rest } = record;
-  const job = record.job && addJobVersion(record.job);
-  if (stage === 'draft') return { ...record, job };
-  const unsentStatus = rejection ? 'rejected' : 'pending';
-  return {
-    ...rest,
-    stage: 'saved',
-    job,
-    receipt: receipt && { ...receipt, job: addJobVersion(receipt.job) },
-    upload: {
-      status: stage === 'synced' ? stage : unsentStatus,
-      isLocked,
-      isEditing: false,
-      sentPhotoIds,
-      failure: rejection,
-      failureCount: 0,
-      retryAt: null,
-    },
-  };
-}
 
 // A body is checked in full on Save. Doing so again for every record would
 // cost a launch seconds, so reading checks only what the outbox relies on.
@@ -59,7 +24,7 @@ function isUsable(record: OutboxRecord) {
 }
 
 const format = new StoredFormat<OutboxRecord>({
-  migrations: [toVersion2],
+  migrations: [toVersion2, toVersion3],
   schema: object().test((value) => isUsable(value as OutboxRecord)),
 });
 

@@ -40,6 +40,7 @@ export class Session {
     this.api = createApi(device.transport, {
       token: () => this.token,
       now: device.clock.now,
+      onContact: (time) => userStore.recordContact(time),
       wrapCall: (call) => this.guardCall(call),
     });
     const { queue } = userStore;

@@ -8,12 +8,16 @@ import { type Downloads, createDownloads } from '@/lib/sync/downloads';
 
 import { JobList } from './jobList';
 
+/** Storing the time of every reply would slow a long upload. */
+const CONTACT_STEP_MS = 60_000;
+
 /** Everything that one user keeps on this phone. */
 export class UserStore {
   readonly queryClient = createQueryClient();
   readonly settings: Downloads['settings'];
   readonly caseload: Downloads['caseload'];
   readonly history: Downloads['history'];
+  readonly lastContact: Downloads['lastContact'];
   readonly queue: AttemptQueue;
   readonly jobs: JobList;
   readonly outbox: Outbox;
@@ -27,6 +31,7 @@ export class UserStore {
     this.settings = downloads.settings;
     this.caseload = downloads.caseload;
     this.history = downloads.history;
+    this.lastContact = downloads.lastContact;
     this.queue = new AttemptQueue(device, userId);
     this.jobs = new JobList(this.caseload, this.queue);
     this.outbox = createOutbox({
@@ -51,12 +56,14 @@ export class UserStore {
   }
 
   private async load() {
-    const { queue, settings, caseload, history } = this;
+    const { queue, settings, caseload, history, lastContact } = this;
     const { reportError } = this.device.crashLog;
     await queue.change(() => queue.storage.load());
     // These can be downloaded again, so a damaged one stops nobody.
     await Promise.all(
-      [settings, caseload].map((query) => query.restore().catch(reportError))
+      [settings, caseload, lastContact].map((query) =>
+        query.restore().catch(reportError)
+      )
     );
     if (settings.get().downloadAttemptHistory) {
       await history.restore().catch(reportError);
@@ -66,6 +73,12 @@ export class UserStore {
 
   unsentCount() {
     return this.queue.unsent().length;
+  }
+
+  recordContact(time: number) {
+    const { lastContact, device } = this;
+    if (Math.abs(time - (lastContact.get() ?? 0)) < CONTACT_STEP_MS) return;
+    lastContact.set(time).catch(device.crashLog.reportError);
   }
 
   /** Shows "Not synced" at once, even if that cannot be stored. */

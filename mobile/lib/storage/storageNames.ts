@@ -3,6 +3,7 @@ export const SESSION_KEY = 'session';
 
 export const namesFor = (userId: string) => ({
   settings: `settings/${userId}`,
+  lastContact: `lastContact/${userId}`,
   caseload: `downloads/${userId}/caseload`,
   history: `downloads/${userId}/history`,
   record: (id: string) => `outbox/${userId}/${id}`,

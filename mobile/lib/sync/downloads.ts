@@ -45,6 +45,8 @@ const historyFormat = new StoredFormat<ListWithEtag<Attempt> | null>({
   migrations: [],
 });
 
+const lastContactFormat = new StoredFormat<number | null>({ migrations: [] });
+
 /** What a sync stores for one user. */
 export function createDownloads(
   queryClient: QueryClient,
@@ -61,6 +63,8 @@ export function createDownloads(
     settings: persisted(names.settings, settingsFormat, DEFAULT_SETTINGS),
     caseload: persisted(names.caseload, caseloadFormat, null),
     history: persisted(names.history, historyFormat, null),
+    /** The backend's time at its last reply, in epoch milliseconds. */
+    lastContact: persisted(names.lastContact, lastContactFormat, null),
   };
 }
 

@@ -1,19 +1,31 @@
 import { format, parseISO } from 'date-fns';
 import { t } from 'i18next';
 
-import { formatWallClock, stampWithOffset, zoneOf } from '@psf/core';
+import {
+  type ZoneOffsets,
+  formatWallClock,
+  stampWithOffset,
+  toZone,
+  zoneNameOf,
+  zoneOf,
+} from '@psf/core';
 
 type Pattern = 'datetime' | 'shortDatetime' | 'time';
 
 /**
- * A time as the clock read where it was recorded. Its zone is named when that
- * is not the reader's.
+ * A time as the clocks read at the door, with its zone's name. An attempt that
+ * recorded no zone shows its own offset, when that is not the reader's.
  */
-export function recordedTime(stamp: string, pattern: Pattern = 'datetime') {
-  const time = formatWallClock(stamp, t(`common.patterns.${pattern}`));
-  const zone = zoneOf(stamp);
-  const readersZone = zoneOf(stampWithOffset(parseISO(stamp)));
-  return zone === readersZone ? time : `${time} (${zone})`;
+export function recordedTime(
+  stamp: string,
+  pattern: Pattern = 'datetime',
+  zone?: ZoneOffsets
+) {
+  const layout = t(`common.patterns.${pattern}`);
+  const time = formatWallClock(toZone(stamp, zone), layout);
+  const readersOffset = zoneOf(stampWithOffset(parseISO(stamp)));
+  if (zone) return `${time} ${zoneNameOf(stamp, zone)}`;
+  return zoneOf(stamp) === readersOffset ? time : `${time} (${zoneOf(stamp)})`;
 }
 
 /** A moment on the reader's own clock. */

@@ -5,6 +5,11 @@ export default {
   reason: 'Reason',
   time: 'Date and time',
   timeChanged: 'Changed from {{time}}; the office will see that',
+  otherZone: 'This address is in another time zone',
+  otherZoneDetail: 'The attempt has the time at the door: {{time}}.',
+  clockBehind: 'This phone’s clock is behind',
+  clockBehindDetail:
+    'The attempt is dated {{time}}, and will be flagged. Correct the clock, and then tap Refresh.',
   requiredBy: 'Required by {{source}}',
   requiredForOther: 'Required for “Other”',
   goBack: 'Go back',
@@ -13,11 +18,14 @@ export default {
   fillRecipient: 'Use {{name}}',
   placeholder: {
     personServed: 'Full name',
+    personTitle: 'Office manager, registered agent',
+    newAddress: 'Street, city, state and ZIP',
     description: 'Sex, age, height, build, hair',
     features: 'Glasses, beard, tattoos',
     vehicles: 'Make, color, plate',
     notes: 'What you saw and heard',
   },
+  noCause: 'Leave blank',
   moreDetails: 'More details',
   moreFilled: '{{count}} filled in',
   saved: 'Attempt saved',
@@ -40,6 +48,7 @@ export default {
     outcome: 'Outcome',
     reason: 'Reason',
     time: 'Date and time',
+    statement: 'Statement',
     photos_one: '1 photo',
     photos_other: '{{count}} photos',
     locationPermission: 'Saving needs location permission',
@@ -126,6 +135,10 @@ export default {
     countPastMin_other: '{{count}} taken',
     take: 'Take photo',
     full: 'An attempt holds at most {{count}} photos.',
+    elsewhere_one:
+      'Photo {{list}} is from another place or time than the attempt.',
+    elsewhere_other:
+      'Photos {{list}} are from another place or time than the attempt.',
     removeTitle: 'Remove photo {{number}}?',
     removeDetail: 'It cannot be brought back.',
     removeAction: 'Remove',
@@ -164,22 +177,31 @@ export default {
       'The fix is {{accuracy}}, and the rules ask for {{limit}}. The office will see it flagged.',
     save: 'Save with low accuracy',
   },
-  whichFix: {
-    title: 'Which position should be saved?',
-    staleTitle: 'This fix is over 10 minutes old',
-    detail: 'Choose the one taken at the door.',
-    staleDetail:
-      'Keep it if it was taken at the door. It will be flagged as old.',
-    earlier: 'Taken at {{time}}',
-    current: 'Where you are now',
-    keep: 'Keep earlier fix',
-    useCurrent: 'Use current position',
+  whichVisit: {
+    title: 'Where and when did this attempt happen?',
+    atTheAddress: 'At the address',
+    photos_zero: 'No photos',
+    photos_one: '1 photo',
+    photos_other: '{{count}} photos',
+    otherPhotos: 'Photos from another place or time are kept, and flagged.',
+    editedTime: 'The time that you entered is kept: {{time}}.',
+    several: 'More than one place or time',
+    showing: 'Showing {{time}}',
   },
-  whichTime: {
-    title: 'When was this attempt made?',
-    detail: 'The form was opened well before its GPS fix.',
-    keep: 'Keep time of opening',
-    useFix: 'Use time of GPS fix',
+  exception: {
+    hint: 'The office will see your statement',
+    noGps: {
+      claim: 'I cannot get a GPS fix here',
+      statement: 'Where were you, and why was there no fix?',
+    },
+    unsafePhoto: {
+      claim: 'It is not safe to take a photo',
+      statement: 'Why was it not safe?',
+    },
+    noDoorAccess: {
+      claim: 'I cannot reach the door',
+      statement: 'What stopped you? Photograph the gate or entrance',
+    },
   },
   resume: {
     title: 'You have an unfinished attempt',

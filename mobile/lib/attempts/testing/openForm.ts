@@ -5,7 +5,7 @@ import { testId } from '@/testing/memoryDevice';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
 import { createAttemptController } from '../attemptController';
-import { answerName } from '../formValues';
+import { answerName, exceptionName } from '../formValues';
 
 export const JOB = aJob();
 
@@ -18,6 +18,7 @@ export function openForm(phone, initial) {
   const controller = createAttemptController(initial, {
     outbox: phone.outbox,
     randomId: testId,
+    getLastContact: phone.userStore.lastContact.get,
     watchLocation(started) {
       watcher = started;
       return () => undefined;
@@ -51,6 +52,13 @@ export function openForm(phone, initial) {
     answer: (field, value) =>
       form.setValue(answerName(controller.form.getValues(), field), value),
     takePhoto: () => controller.addPhoto(async () => `camera:${testId()}`),
+    /** Answers "Where and when did this attempt happen?". */
+    chooseVisit: (index) =>
+      controller.chooseVisit(form.state.question.visits[index]),
+    async claim(kind, statement) {
+      controller.claimException(kind, true);
+      await form.setValue(`${exceptionName(kind)}.statement`, statement);
+    },
     async edit() {
       const draft = await phone.outbox.beginEdit(initial.draft.id);
       return openForm(phone, { mode: 'edit', draft, flags: form.saved.flags });
@@ -68,18 +76,22 @@ export function openForm(phone, initial) {
 }
 
 /** A blank form on an offline phone, under a rule that needs no photo. */
-export async function openBlank(rule = {}) {
+export async function openBlank(rule = {}, jobChange = {}) {
   const rules = [aRule({ minPhotos: 0, ...rule })];
   const phone = await signedInPhone({ jobs: [JOB], rules });
   await phone.setOffline();
   const start = { id: testId(), createdAt: stampWithOffset(Date.now()) };
-  const draft = startDraft(JOB, rulesInScope(rules, JOB), start);
+  const draft = startDraft(
+    { ...JOB, ...jobChange },
+    rulesInScope(rules, JOB),
+    start
+  );
   return openForm(phone, { mode: 'new', draft });
 }
 
 /** The same with an outcome, so that only the fix is missing. */
-export async function openPosted(rule) {
-  const form = await openBlank(rule);
+export async function openPosted(rule, jobChange) {
+  const form = await openBlank(rule, jobChange);
   await form.setValue('outcome', 'posted');
   return form;
 }

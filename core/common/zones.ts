@@ -1,0 +1,55 @@
+// The time at a door. A phone's own time zone data cannot be relied on, so the
+// backend sends each job's UTC offsets. With none, these use the device's zone.
+import { parseISO } from 'date-fns';
+import { type InferType, array, number, object } from 'yup';
+
+import { filledText } from './primitives';
+import { stampWithOffset, zoneOf } from './time';
+
+const MINUTE_MS = 60_000;
+
+/** Oldest first. Each holds until the next, and the first also for all before. */
+export const zoneOffsetsSchema = array(
+  object({
+    /** Epoch milliseconds. */
+    from: number().integer().required(),
+    minutes: number().integer().min(-840).max(840).required(),
+    /** Such as `CST`. */
+    name: filledText(),
+  }).required()
+);
+export type ZoneOffsets = InferType<typeof zoneOffsetsSchema>;
+
+const offsetAt = (moment: number, offsets: ZoneOffsets = []) =>
+  offsets.findLast(({ from }) => from <= moment) ?? offsets[0];
+
+/** The moment as ISO 8601, with the zone's offset. */
+export function stampInZone(moment: number, offsets: ZoneOffsets) {
+  const minutes = offsetAt(moment, offsets)?.minutes;
+  if (minutes === undefined) return stampWithOffset(moment);
+  const wallClock = new Date(moment + minutes * MINUTE_MS).toISOString();
+  const size = new Date(Math.abs(minutes) * MINUTE_MS).toISOString();
+  return `${wallClock.slice(0, -1)}${minutes < 0 ? '-' : '+'}${size.slice(11, 16)}`;
+}
+
+/** The same moment as the zone's clocks read it. Unchanged with no offsets. */
+export const toZone = (stamp: string, offsets: ZoneOffsets) =>
+  offsets?.length ? stampInZone(Date.parse(stamp), offsets) : stamp;
+
+/** `CST`, or with no offsets the stamp's own, such as `UTC-06:00`. */
+export const zoneNameOf = (stamp: string, offsets: ZoneOffsets) =>
+  offsetAt(Date.parse(stamp), offsets)?.name ?? zoneOf(stamp);
+
+/**
+ * Reads `YYYY-MM-DDTHH:mm` in a zone. An hour that comes twice is taken the
+ * first time, and one that is skipped moves forward.
+ */
+export function readInZone(localTime: string, offsets: ZoneOffsets) {
+  if (!offsets?.length) return stampWithOffset(parseISO(localTime));
+  const asUtc = Date.parse(`${localTime}Z`);
+  const [before = '', after = ''] = [-1, 1].map((days) => {
+    const { minutes = 0 } = offsetAt(asUtc + days * 86_400_000, offsets) ?? {};
+    return stampInZone(asUtc - minutes * MINUTE_MS, offsets);
+  });
+  return [before, after].find((it) => it.startsWith(localTime)) ?? before;
+}

@@ -1,0 +1,57 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ExceptionKind } from '@psf/core';
+
+import { Input } from '@/components/ui/Input';
+import { Toggle } from '@/components/ui/Toggle';
+import { exceptionName } from '@/lib/attempts/formValues';
+
+import {
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
+import { ScrollTarget } from './ScrollTarget';
+
+function Claim({ kind }: { kind: ExceptionKind }) {
+  const { t } = useTranslation();
+  const { controller } = useAttemptContext();
+  const name = `${exceptionName(kind)}.statement` as const;
+  const { control } = controller.form;
+  const { value, onChange } = useController({ control, name }).field;
+  const error = useFieldError(name);
+  const isClaimed = useAttemptState(({ draft }) =>
+    draft.exceptions.some((claim) => claim.kind === kind)
+  );
+
+  return (
+    <ScrollTarget name={name}>
+      <Toggle
+        label={t(`attempts.exception.${kind}.claim`)}
+        hint={t('attempts.exception.hint')}
+        isOn={isClaimed}
+        onChange={(isOn) => controller.claimException(kind, isOn)}
+      />
+      {isClaimed && (
+        <Input
+          multiline
+          label={t(`attempts.exception.${kind}.statement`)}
+          hint={t('attempts.required')}
+          error={error}
+          value={value}
+          onChangeText={onChange}
+          autoComplete="off"
+        />
+      )}
+    </ScrollTarget>
+  );
+}
+
+/** Draws nothing unless a rule allows the exception, and it could be true. */
+export function ExceptionField({ kind }: { kind: ExceptionKind }) {
+  const isOffered = useAttemptState(({ offeredExceptions }) =>
+    offeredExceptions.includes(kind)
+  );
+  return isOffered ? <Claim kind={kind} /> : null;
+}
