@@ -66,7 +66,7 @@ test('acceptance check 9: distance warning', async ({
   await field(page, 'Notes').fill('Ranch gate is locked');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toContainText(
-    'Harris County is 200 m'
+    'office rule for Harris County sets a limit of 200 m'
   );
   expect(await office.attemptsOf(job)).toEqual([]);
   await button(page, 'Confirm and save').click();

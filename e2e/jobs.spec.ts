@@ -112,7 +112,8 @@ test('Job Detail gives the rules before the knock', async ({
     'Today is a no-service day',
     '2 or more',
     'Record: Description',
-    'Required by the default rules',
+    'Office rules for Harris County',
+    'Default rules',
     'Original Petition',
     '29.761500, -95.360200',
   ]) {

@@ -48,7 +48,7 @@ test('a saved attempt is in view, however far Job Detail was scrolled', async ({
   await signIn(page, server);
   await context.setOffline(true);
   await openJob(page, job);
-  await page.getByText('Required by').last().scrollIntoViewIfNeeded();
+  await page.getByText('Default rules').last().scrollIntoViewIfNeeded();
   await button(page, 'New Attempt').click();
   await savePosted(page);
   await expect(page.getByText('Pending', { exact: true })).toBeInViewport();

@@ -26,11 +26,11 @@ describe('wording', () => {
   });
 
   it.each([
-    [null, 'the default rules'],
-    [aRule({ county: null }), 'Texas'],
-    [aRule({ county: 'Harris County' }), 'Harris County'],
-    [aRule({ clientId: 'ours' }), 'Baker & Lowe'],
-  ])('names who asks (%#)', (rule, source) => {
+    [null, 'default rule'],
+    [aRule({ county: null }), 'office rule for Texas'],
+    [aRule({ county: 'Harris County' }), 'office rule for Harris County'],
+    [aRule({ clientId: 'ours' }), 'office rule for Baker & Lowe'],
+  ])('names a rule as the office’s, not as the law (%#)', (rule, source) => {
     expect(requirementSource({ rule }, 'Baker & Lowe')).toBe(source);
   });
 

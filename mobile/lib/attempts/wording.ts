@@ -7,6 +7,7 @@ import {
   type Outcome,
   type PinSource,
   type Requirement,
+  type RuleSnapshot,
   choicesOf,
   isCatalogueField,
   stateName,
@@ -25,15 +26,20 @@ export function answerText({ field, value }: Detail): string {
   return choice ? choiceLabel(choice) : value;
 }
 
-/** Who asks for something, worded to follow "Required by". */
-export function requirementSource(
-  { rule }: Pick<Requirement<unknown>, 'rule'>,
-  clientName?: string
-): string {
-  if (!rule) return t('fields.source.default');
+/** The client or the place that the office wrote a rule for. */
+export function ruleScope(rule: RuleSnapshot, clientName?: string): string {
   if (rule.clientId !== null) return clientName ?? t('fields.source.client');
   return rule.county ?? stateName(rule.state);
 }
+
+/** "office rule for Texas". A place's name alone would read as its law. */
+export const requirementSource = (
+  { rule }: Pick<Requirement<unknown>, 'rule'>,
+  clientName?: string
+): string =>
+  rule
+    ? t('fields.source.office', { scope: ruleScope(rule, clientName) })
+    : t('fields.source.default');
 
 /** "Posted", or "Non-service: No answer". */
 export function outcomeText(attempt: {

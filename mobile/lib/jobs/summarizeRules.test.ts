@@ -18,6 +18,7 @@ describe('the outline of a job’s rules', () => {
       '100 m',
       'Any',
     ]);
+    expect(outlines[0].sources).toBe('Default rules');
   });
 
   it('tells manners of service apart only where they differ', () => {
@@ -39,7 +40,7 @@ describe('the outline of a job’s rules', () => {
       aRule({ minPhotos: 2, maxAccuracyM: 30, requiredFields: ['notes'] }),
       aRule({ county: null, maxDistanceM: 200, requiredFields: ['Dog, cat?'] }),
     ]);
-    expect(service.sources).toBe('Required by Harris County · Texas');
+    expect(service.sources).toBe('Office rules for Harris County · Texas');
     expect(service.lines).toEqual(['Record: Dog, cat? · Notes']);
   });
 });

@@ -8,11 +8,7 @@ import {
   planForm,
 } from '@psf/core';
 
-import {
-  fieldLabel,
-  lengthText,
-  requirementSource,
-} from '@/lib/attempts/wording';
+import { fieldLabel, lengthText, ruleScope } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/utils/timeText';
 
 export interface RuleSummary {
@@ -36,9 +32,11 @@ function sourcesOf(plan: FormPlan, clientName?: string) {
     ...plan.fields,
     ...plan.noServiceDays,
   ]
-    .filter((requirement) => requirement !== null)
-    .map((requirement) => requirementSource(requirement, clientName));
-  return [...new Set(names)].join(SEPARATOR);
+    .flatMap((requirement) => requirement?.rule ?? [])
+    .map((rule) => ruleScope(rule, clientName));
+  return names.length > 0
+    ? t('jobs.rules.sources', { scopes: [...new Set(names)].join(SEPARATOR) })
+    : t('jobs.rules.defaults');
 }
 
 function describe(
@@ -74,7 +72,7 @@ function describe(
       plan.minRecipientAge &&
         t('jobs.rules.age', { age: plan.minRecipientAge.value }),
     ].flatMap((line) => line || []),
-    sources: t('jobs.rules.sources', { sources: sourcesOf(plan, clientName) }),
+    sources: sourcesOf(plan, clientName),
   };
 }
 

@@ -10,7 +10,7 @@ export default {
   clockBehind: 'This phone’s clock is behind',
   clockBehindDetail:
     'The attempt is dated {{time}}, and will be flagged. Correct the clock, and then tap Refresh.',
-  requiredBy: 'Required by {{source}}',
+  requiredBy: 'Required: {{source}}',
   requiredForOther: 'Required for “Other”',
   goBack: 'Go back',
   required: 'Required',
@@ -160,13 +160,13 @@ export default {
     photoFailedDetail: 'Try again. If it goes on, free some space.',
   },
   warning: {
-    tooFarRule: 'The limit set by {{source}} is {{limit}}.',
+    tooFarRule: 'The {{source}} sets a limit of {{limit}}.',
     approximatePinRule:
-      'The limit set by {{source}} is {{limit}}, but this job’s pin is not the exact address.',
+      'The {{source}} sets a limit of {{limit}}, but this job’s pin is not the exact address.',
     day: '{{day}} is a no-service day',
-    dayRule: 'The rule is set by {{source}}.',
+    dayRule: 'This is the {{source}}.',
     age: 'The person served is about {{age}}',
-    ageRule: 'The minimum age set by {{source}} is {{age}}.',
+    ageRule: 'The {{source}} sets a minimum age of {{age}}.',
     title: 'Save this attempt anyway?',
     detail: 'The office will see it flagged, with your note.',
     confirm: 'Confirm and save',

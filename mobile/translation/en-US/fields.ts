@@ -133,7 +133,8 @@ export default {
   outcomeWithReason: '{{outcome}}: {{reason}}',
   source: {
     client: 'the client',
-    default: 'the default rules',
+    office: 'office rule for {{scope}}',
+    default: 'default rule',
   },
   distance: {
     meters: '{{amount}} m',

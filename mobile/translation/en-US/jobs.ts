@@ -79,7 +79,7 @@ export default {
     closedDetail: 'A new attempt still reaches the office, with a flag.',
     done: 'This job is done. Another attempt is flagged.',
     noServiceToday: 'Today is a no-service day',
-    noServiceTodayDetail: 'No service on {{day}}, as required by {{source}}.',
+    noServiceTodayDetail: 'The {{source}} allows no service on {{day}}.',
   },
   pin: {
     title: 'Map pin',
@@ -102,6 +102,7 @@ export default {
     fields: 'Record: {{fields}}',
     days: 'No service on {{days}}',
     age: 'A substitute must be {{age}} or older',
-    sources: 'Required by {{sources}}',
+    sources: 'Office rules for {{scopes}}',
+    defaults: 'Default rules',
   },
 } as const;
