@@ -102,6 +102,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['DELETE /rules/:id', OFFICE, newRule],
   ['GET /counties?state=TX', OFFICE],
   ['POST /pins', OFFICE, () => ({ body: jobInput() })],
+  ['POST /time-zones', OFFICE, () => ({ body: jobInput() })],
   ['GET /jobs', OFFICE],
   ['GET /jobs?assigned=me', SIGNED_IN],
   ['POST /jobs', OFFICE, () => ({ body: jobInput() })],

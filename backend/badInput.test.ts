@@ -40,6 +40,7 @@ const VALID_BODIES = {
   [`PUT /jobs/${job.id}`]: () => jobInput(mine),
   [`POST /jobs/${job.id}/status`]: () => ({ status: 'open' }),
   'POST /pins': () => jobInput(),
+  'POST /time-zones': () => jobInput(),
   'POST /rules': () =>
     ruleInput({ county: 'Harris', noServiceDays: [0], minRecipientAge: 16 }),
   [`PUT /rules/${rule.id}`]: () => ruleInput(),

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import type { Config } from './config';
+import { fillTimeZones } from './jobs/fillTimeZones';
 import { fillSearchTable } from './jobs/searchTable';
 import { type Stores, openStores } from './stores';
 
@@ -27,6 +28,7 @@ export async function startBackend(config: Config): Promise<RunningBackend> {
   const stores = await openStores(config);
   try {
     await fillSearchTable(stores.db);
+    await fillTimeZones(stores.db);
     const app = buildApp(config, stores);
     await app.listen({ host, port });
     const bound = (app.server.address() as AddressInfo).port;

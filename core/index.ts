@@ -18,6 +18,7 @@ export * from './evidence/visits';
 export * from './geography/coordinates';
 export * from './geography/distance';
 export * from './geography/states';
+export * from './geography/timeZones';
 export * from './jobs/client';
 export * from './jobs/job';
 export * from './jobs/search';

@@ -39,10 +39,10 @@ export interface RulesTable {
   record: string;
 }
 
-/** Has a column for each field of a `Job`, but for its client's name. */
+/** Has a column for each field of a `Job`, but for those worked out on reading. */
 export interface JobsTable extends Omit<
   Job,
-  'clientName' | 'documents' | 'status'
+  'clientName' | 'documents' | 'status' | 'zoneOffsets'
 > {
   /** The order of creation. */
   seq: Generated<number>;
@@ -52,6 +52,8 @@ export interface JobsTable extends Omit<
   status: JobStatus | 'deleted';
   /** When the job leaves its assignee's list. */
   listedUntil: number;
+  /** Empty in a job of 1.1.0, until the backend next starts. */
+  timeZone: string;
 }
 
 /** All that a search reads of each job. A narrow table is faster to scan. */

@@ -107,12 +107,21 @@ describe.each([
 
   it("lists a server's jobs, with versions above their attempt counts", async () => {
     expect(await list(server, '/jobs?assigned=me')).toMatchObject([
-      { status: 'open', attemptCount: 1, version: 2 },
-      { status: 'served', attemptCount: 1, version: 2 },
-      { status: 'nonserved', attemptCount: 0, version: 1 },
+      { status: 'open', attemptCount: 1, version: 3 },
+      { status: 'served', attemptCount: 1, version: 3 },
+      { status: 'nonserved', attemptCount: 0, version: 2 },
     ]);
     expect(await list(server, '/attempts?assigned=me')).toMatchObject(
       released.uploads.toReversed()
+    );
+  });
+
+  it('gives each job the time zone of its pin', async () => {
+    expect(await list(office, '/jobs')).toMatchObject(
+      replies['/jobs'].map(() => ({
+        timeZone: 'America/Chicago',
+        timeZoneSource: 'pin',
+      }))
     );
   });
 

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
-import { filledText, streetAddressSchema } from '@psf/core';
+import { filledText, pinSchema, streetAddressSchema } from '@psf/core';
 
 import { singlePage } from '../http/paging';
 import { readInput } from '../http/validation';
@@ -9,8 +9,10 @@ import type { Stores } from '../stores';
 import { countiesOf } from './regions/counties';
 import { canonicalState } from './regions/states';
 import { requirePin } from './service';
+import { timeZoneAt } from './timeZones';
 
 const countyQuerySchema = object({ state: filledText() });
+const pointSchema = pinSchema.pick(['lat', 'lon']);
 
 export async function geocodingRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/counties', async ({ query }) => {
@@ -22,4 +24,8 @@ export async function geocodingRoutes(app: FastifyInstance, { db }: Stores) {
   app.post('/pins', async ({ body }) =>
     requirePin(db, readInput(streetAddressSchema, body))
   );
+
+  app.post('/time-zones', async ({ body }) => ({
+    timeZone: timeZoneAt(readInput(pointSchema, body)),
+  }));
 }

@@ -5,7 +5,9 @@ import {
   canonicalCounty,
   canonicalState,
   requirePin,
+  requireTimeZone,
   sameAddress,
+  timeZoneAt,
 } from '../geocoding';
 import { invalid } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
@@ -24,7 +26,7 @@ const collapseSpacesInFields = <Fields extends object>(fields: Fields) =>
  * field that was left out stays out, so that an edit keeps its stored value.
  */
 export function jobFields(
-  { id, lat, lon, updatedAt, ...typed }: JobInput,
+  { id, lat, lon, timeZone, timeZoneSource, updatedAt, ...typed }: JobInput,
   stored?: JobRow
 ) {
   const state = canonicalState(typed.state);
@@ -62,4 +64,25 @@ export async function choosePin(
     return { lat: stored.lat, lon: stored.lon, pinSource: stored.pinSource };
   }
   return requirePin(db, address);
+}
+
+/**
+ * A named zone is the office's choice, unless it only repeats the old pin's.
+ * Left out, the office's choice stays for as long as the address does.
+ */
+export function chooseTimeZone(
+  { timeZone, timeZoneSource }: JobInput,
+  place: Address & Pin,
+  stored?: JobRow
+): Pick<JobRow, 'timeZone' | 'timeZoneSource'> {
+  const wasChosen = stored?.timeZoneSource === 'manual';
+  const isChoice =
+    wasChosen || timeZoneSource === 'manual' || timeZone !== stored?.timeZone;
+  if (timeZone && isChoice) {
+    return { timeZone: requireTimeZone(timeZone), timeZoneSource: 'manual' };
+  }
+  if (timeZone === undefined && wasChosen && sameAddress(stored, place)) {
+    return { timeZone: stored.timeZone, timeZoneSource: 'manual' };
+  }
+  return { timeZone: timeZoneAt(place), timeZoneSource: 'pin' };
 }

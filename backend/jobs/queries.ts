@@ -4,21 +4,26 @@ import { type Job, jobSchema } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import type { JobsTable, Tables } from '../db/tables';
+import { zoneOffsetsOf } from '../geocoding';
 import { nextUpdatedAt } from '../http/edits';
 
 export type JobRow = Selectable<JobsTable>;
 
+type StoredJob = Omit<Job, 'zoneOffsets'> & Pick<JobRow, 'timeZone'>;
+
 /** The fields of a job that a coordinator sets. */
 export type JobFields = Omit<
-  Job,
+  StoredJob,
   'id' | 'clientName' | 'status' | 'attemptCount' | 'version' | 'updatedAt'
 >;
 
 const CLOSED_JOBS_LISTED_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Taken from the schema, so that a new field needs only its migration. */
-const JOB_COLUMNS = Object.keys(jobSchema.omit(['clientName']).fields).map(
-  (field) => `jobs.${field}` as `jobs.${Exclude<keyof Job, 'clientName'>}`
+const JOB_COLUMNS = Object.keys(
+  jobSchema.omit(['clientName', 'zoneOffsets']).fields
+).map(
+  (field) => `jobs.${field}` as `jobs.${Exclude<keyof StoredJob, 'clientName'>}`
 );
 
 /** Every change to a job sets this. */
@@ -43,8 +48,12 @@ export const selectJobs = (db: Db) =>
     .$narrowType<{ status: Job['status'] }>();
 
 export const toJob = (
-  row: Omit<Job, 'documents'> & { documents: string }
-): Job => ({ ...row, documents: JSON.parse(row.documents) });
+  row: Omit<StoredJob, 'documents'> & { documents: string }
+): Job => ({
+  ...row,
+  documents: JSON.parse(row.documents),
+  zoneOffsets: zoneOffsetsOf(row.timeZone),
+});
 
 const toColumns = (fields: JobFields) => ({
   ...fields,
@@ -128,6 +137,23 @@ export const raiseClientJobVersions = (trx: Db, clientId: string) =>
     .updateTable('jobs')
     .set({ version: nextVersion })
     .where('clientId', '=', clientId)
+    .execute();
+
+export const listPinsWithoutZone = (db: Db, limit: number) =>
+  db
+    .selectFrom('jobs')
+    .select(['seq', 'lat', 'lon'])
+    .where('timeZone', '=', '')
+    .limit(limit)
+    .execute();
+
+/** Passes over a job to which another process has given a zone meanwhile. */
+export const saveMissingZone = (db: Db, seqs: number[], timeZone: string) =>
+  db
+    .updateTable('jobs')
+    .set({ timeZone, version: nextVersion })
+    .where('seq', 'in', seqs)
+    .where('timeZone', '=', '')
     .execute();
 
 export const recordAssignment = (trx: Db, userId: string, jobId: string) =>

@@ -7,7 +7,7 @@ import { type Db, inTransaction } from '../db';
 import { type Created, hasValues, requireCurrent } from '../http/edits';
 import { HttpError, idTaken, invalid, notFound } from '../http/errors';
 import { findUser } from '../users/queries';
-import { choosePin, jobFields } from './input';
+import { choosePin, chooseTimeZone, jobFields } from './input';
 import {
   findJob,
   insertJob,
@@ -59,14 +59,19 @@ export const createJob = (db: Db, input: JobInput) =>
     await requireClient(trx, fields.clientId);
     await requireActiveAssignee(trx, fields.assignedUserId);
     const pin = await choosePin(trx, input, fields);
-    if (await insertJob(trx, id, { ...fields, ...pin })) {
+    const zone = chooseTimeZone(input, { ...fields, ...pin });
+    if (await insertJob(trx, id, { ...fields, ...pin, ...zone })) {
       await recordAssignment(trx, fields.assignedUserId, id);
       await refreshSearchRows(trx, 'jobs.id', id);
       return { record: await readJob(trx, id), isNew: true };
     }
 
     // A geocoded pin is not compared, since an import may have improved it.
-    const asked = pin.pinSource === 'manual' ? { ...fields, ...pin } : fields;
+    const asked = {
+      ...fields,
+      ...(pin.pinSource === 'manual' && pin),
+      ...(zone.timeZoneSource === 'manual' && { timeZone: zone.timeZone }),
+    };
     const stored = await findJob(trx, id);
     if (!stored || !hasValues(stored, asked)) throw idTaken('job');
     return { record: stored, isNew: false };
@@ -84,7 +89,8 @@ export const updateJob = (db: Db, id: string, input: JobInput) =>
       await recordAssignment(trx, fields.assignedUserId, id);
     }
     const pin = await choosePin(trx, input, fields, job);
-    await saveJobFields(trx, job, { ...fields, ...pin });
+    const zone = chooseTimeZone(input, { ...fields, ...pin }, job);
+    await saveJobFields(trx, job, { ...fields, ...pin, ...zone });
     await refreshSearchRows(trx, 'jobs.id', id);
     return readJob(trx, id);
   });

@@ -10,6 +10,7 @@ import {
   longitude,
   text,
 } from '../common/primitives';
+import { zoneOffsetsSchema } from '../common/zones';
 
 export const JOB_STATUSES = [
   'open',
@@ -41,6 +42,9 @@ export const pinSchema = object({
 });
 export type Pin = InferType<typeof pinSchema>;
 
+/** The IANA time zone at a pin, such as `America/Chicago`. */
+export const pinZoneSchema = object({ timeZone: filledText() });
+
 const jobFields = {
   caseNumber: filledText(),
   recipientName: filledText(),
@@ -49,6 +53,8 @@ const jobFields = {
   clientId: id().required(),
   assignedUserId: id().required(),
   dueDate: calendarDay().required(),
+  /** `manual` when the office chose the time zone. */
+  timeZoneSource: string().oneOf(['pin', 'manual'] as const),
 };
 
 /** With `lat` and `lon` the pin is manual; without, the backend geocodes. */
@@ -57,6 +63,8 @@ export const jobInputSchema = streetAddressSchema.shape(jobFields).shape({
   instructions: text(LIMITS.notesLength),
   lat: latitude().nullable(),
   lon: longitude().nullable(),
+  /** Null or empty asks for the pin's zone. */
+  timeZone: text().nullable(),
   updatedAt: instant(),
 });
 export type JobInput = InferType<typeof jobInputSchema>;
@@ -78,6 +86,9 @@ export const jobSchema = streetAddressSchema
     clientName: string().required(),
     instructions: string().defined(),
     updatedAt: instant().required(),
+    // A job that 1.1.0 stored on a phone has no zone until the next sync.
+    timeZone: string(),
+    zoneOffsets: zoneOffsetsSchema,
   });
 export type Job = InferType<typeof jobSchema>;
 

@@ -4,6 +4,7 @@ import { firstTables } from './0001-first-tables';
 import { addressTables } from './0002-addresses';
 import { searchHeadings } from './0003-search-headings';
 import { jobVersionsAndSearch } from './0004-job-versions-and-search';
+import { jobTimeZones } from './0005-job-time-zones';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -14,6 +15,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0002-addresses': addressTables,
   '0003-search-headings': searchHeadings,
   '0004-job-versions-and-search': jobVersionsAndSearch,
+  '0005-job-time-zones': jobTimeZones,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -14,7 +14,15 @@ import { parseAddress } from './parseAddress';
 import { parseLines } from './parseText';
 
 /** The fields of a job's body that the form does not edit as plain text. */
-const OTHER_FIELDS = ['id', 'updatedAt', 'lat', 'lon', 'documents'] as const;
+const OTHER_FIELDS = [
+  'id',
+  'updatedAt',
+  'lat',
+  'lon',
+  'documents',
+  'timeZone',
+  'timeZoneSource',
+] as const;
 
 type TextField = Exclude<keyof JobInput, (typeof OTHER_FIELDS)[number]>;
 type TextValues = Record<TextField, string>;

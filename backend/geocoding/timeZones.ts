@@ -1,0 +1,86 @@
+import { tzName, tzOffset, tzScan } from '@date-fns/tz';
+import { find, setCache } from 'geo-tz';
+import { LRUCache } from 'lru-cache';
+
+import { type Point, type ZoneOffsets, zoneGroupOf } from '@psf/core';
+
+import { invalid } from '../http/errors';
+
+// Left alone, geo-tz keeps every tile that it reads: 95 MB for the United States.
+setCache({ store: new LRUCache({ max: 64 }) });
+
+const KM_PER_DEGREE = 111;
+const SEARCH_RADII_KM = [1, 3, 10, 30, 100];
+const BEARINGS = [0, 1, 2, 3, 4, 5, 6, 7].map((n) => (n * Math.PI) / 4);
+
+const ringAround = ({ lat, lon }: Point, km: number) =>
+  BEARINGS.map((bearing) => ({
+    lat: lat + (km * Math.cos(bearing)) / KM_PER_DEGREE,
+    lon:
+      lon +
+      (km * Math.sin(bearing)) /
+        (KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180)),
+  })).filter((at) => Math.abs(at.lat) <= 90 && Math.abs(at.lon) <= 180);
+
+/**
+ * Every job's address is in the United States. So a pin just offshore, or just
+ * over the border, takes the nearest zone of the United States.
+ */
+export function timeZoneAt(pin: Point): string {
+  const zones = find(pin.lat, pin.lon);
+  const own = zones.find(zoneGroupOf);
+  if (own) return own;
+  for (const km of SEARCH_RADII_KM) {
+    for (const { lat, lon } of ringAround(pin, km)) {
+      const near = find(lat, lon).find(zoneGroupOf);
+      if (near) return near;
+    }
+  }
+  return zones[0] ?? 'UTC';
+}
+
+/** Intl alone would also take `EST`, which has no daylight saving time. */
+export function requireTimeZone(name: string) {
+  if (zoneGroupOf(name) || Intl.supportedValuesOf('timeZone').includes(name)) {
+    return name;
+  }
+  throw invalid({
+    timeZone: 'Unknown time zone. Give an IANA name, such as America/Chicago.',
+  });
+}
+
+/** Intl names these by their offsets alone. */
+const SHORT_NAMES: Record<string, string> = {
+  'Pacific/Guam': 'ChST',
+  'Pacific/Pago_Pago': 'SST',
+};
+const JULY = 6;
+
+function scanOffsets(timeZone: string, year: number) {
+  const start = new Date(Date.UTC(year - 1, JULY));
+  const end = new Date(Date.UTC(year + 1, JULY));
+  return [
+    { date: start, offset: tzOffset(timeZone, start) },
+    ...tzScan(timeZone, { start, end }),
+  ].map(({ date, offset }) => ({
+    from: date.getTime(),
+    minutes: offset,
+    name: SHORT_NAMES[timeZone] ?? tzName(timeZone, date, 'short'),
+  }));
+}
+
+const scans = new Map<string, { year: number; offsets: ZoneOffsets }>();
+
+/**
+ * A zone's offsets from the middle of last year to the middle of next. They
+ * change only at New Year, so a list's ETag holds from day to day.
+ */
+export function zoneOffsetsOf(timeZone: string) {
+  const year = new Date().getUTCFullYear();
+  let scan = scans.get(timeZone);
+  if (scan?.year !== year) {
+    scan = { year, offsets: scanOffsets(timeZone, year) };
+    scans.set(timeZone, scan);
+  }
+  return scan.offsets;
+}
