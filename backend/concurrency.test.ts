@@ -25,9 +25,8 @@ afterAll(async () => {
   await Promise.all([psf.remove(), storage.remove()]);
 });
 
-const { office, server, addSignedInUser, addJob, jobInput } = await setUpOffice(
-  first.url
-);
+const { office, server, client, addSignedInUser, addJob, jobInput } =
+  await setUpOffice(first.url);
 const serverOnSecond = createCaller(second.url, server.token);
 
 const inRounds = (round: () => Promise<void>) =>
@@ -100,4 +99,21 @@ it('keeps a service whose job is being reassigned', async () => {
       assignedUserId: edit === 200 ? successor.id : server.id,
     });
   });
+});
+
+it('stores services while their client is being renamed', async () => {
+  for (const name of ['Ames & Co', 'Bell & Co', 'Cole & Co']) {
+    const jobs = await Promise.all(
+      Array.from({ length: ROUNDS }, () => addJob())
+    );
+    const uploads = jobs.map((job) =>
+      serverOnSecond.post('/attempts', attemptOn(job, SERVED))
+    );
+    await Promise.race(uploads);
+    const renaming = office.put(`/clients/${client.id}`, { name });
+    expect(await statusesOf(renaming, ...uploads)).toEqual([
+      200,
+      ...jobs.map(() => 201),
+    ]);
+  }
 });

@@ -6,7 +6,7 @@ import { type Db, inTransaction } from '../db';
 import { type Created, hasValues } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
-import { raiseClientJobVersions } from '../jobs/queries';
+import { lockClientJobs, raiseClientJobVersions } from '../jobs/queries';
 import { refreshSearchRows } from '../jobs/searchTable';
 import {
   findClient,
@@ -48,6 +48,9 @@ export const changeClient = (db: Db, id: string, input: ClientInput) =>
     const sameName = await findClientByName(trx, client.name);
     if (sameName && sameName.id !== id) throw nameTaken();
 
+    // An upload locks its job and then, by the foreign key, the job's client.
+    // Locking them in the other order would deadlock on PostgreSQL.
+    await lockClientJobs(trx, id);
     await saveClient(trx, client);
     // Jobs carry their client's name, and are found by it.
     if (client.name !== stored.name) {

@@ -132,6 +132,15 @@ export const countAttempt = (trx: Db, jobId: string) =>
     .returning(['attemptCount', 'version'])
     .executeTakeFirstOrThrow();
 
+export const lockClientJobs = (trx: Db, clientId: string) =>
+  trx
+    .selectFrom('jobs')
+    .select('seq')
+    .where('clientId', '=', clientId)
+    .orderBy('seq')
+    .forUpdate()
+    .execute();
+
 export const raiseClientJobVersions = (trx: Db, clientId: string) =>
   trx
     .updateTable('jobs')
