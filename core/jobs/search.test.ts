@@ -80,6 +80,8 @@ it.each([
   ['2025-CV-917', '2025-CV-00917'],
   ['2:25-cv-00917', '2:25-cv-917-JRG-RSP'],
   ['2:25-cv-00917', '2:25-cv-00917 (JRG)'],
+  ['2:25-cv-00917', '25-cv-917 (JRG/RSP)'],
+  ['2:25-cv-00917', '25-cv-917 (JRG-RSP)'],
 ])('finds %s at each keystroke of %s', (caseNumber, typed) => {
   const starts = [...typed].map((_, last) => typed.slice(0, last + 1));
   expectSearches({ caseNumber }, starts, []);

@@ -24,8 +24,8 @@ const MAX_CASE_KEY_LENGTH = 100;
 /** Short words after a serial number. The `cv` of `2026 cv` follows a year. */
 const JUDGE_INITIALS =
   /([a-z] ?\d+|\d \d{3,}|\d{5}) ?[a-z]{1,4}( [a-z]{1,4})*$/;
-/** Initials as in `26-cv-12 (ABC)`, also while they are still being typed. */
-const BRACKETED_INITIALS = /(\d)(\s*\([a-z]{1,4}(\)|$))+/gi;
+/** Initials as in `26-cv-12 (ABC)` or `(ABC/DEF)`, also while they are being typed. */
+const BRACKETED_INITIALS = /(\d)(\s*\([a-z]{1,4}([/-][a-z]{0,4})*(\)|$))+/gi;
 
 const withoutInitials = (folded: string) =>
   folded.replace(JUDGE_INITIALS, '$1');
