@@ -35,5 +35,3 @@ export async function startTestBackend({ embedded, env }: Options = {}) {
     },
   };
 }
-
-export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
