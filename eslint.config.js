@@ -5,6 +5,8 @@ const globals = require('globals');
 const typescript = require('typescript-eslint');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**'];
+const USE_PRESSABLE =
+  'Use components/ui/Pressable, which guards against double taps.';
 
 module.exports = defineConfig([
   { ignores: ['dist', '**/.cache', '**/.expo', 'mobile/{android,ios}'] },
@@ -48,6 +50,32 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/components/ui/Pressable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react-native|@gorhom/|@react-navigation/)',
+              importNamePattern: '^(Pressable|Switch|Touchable.*|.*Button)$',
+              message: USE_PRESSABLE,
+            },
+          ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Text|View|[a-z]+)$/] > JSXAttribute[name.name=/^on(Press|Click|TouchEnd|PointerUp|ResponderRelease)$/]',
+          message: USE_PRESSABLE,
+        },
+      ],
     },
   },
   {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { ActivityIndicator, Modal, Pressable, View } from 'react-native';
+import { ActivityIndicator, Modal, View } from 'react-native';
 
 import { StatusBar } from 'expo-status-bar';
 
@@ -13,6 +13,7 @@ import { LIMITS } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Picture } from '@/components/ui/Picture';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { photoCountText } from '@/lib/attempts/problemWording';

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { answerTo } from '@psf/core';
 
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 
 import { AnswerField } from './AnswerField';

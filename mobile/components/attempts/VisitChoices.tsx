@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Visit } from '@psf/core';
 
 import { Picture } from '@/components/ui/Picture';
+import { Pressable } from '@/components/ui/Pressable';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { recommendedVisit, visitText } from '@/lib/attempts/visitWording';

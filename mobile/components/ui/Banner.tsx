@@ -1,8 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { FILLS } from './Tag';
 import { Text } from './Text';
 
@@ -66,7 +67,7 @@ export function Banner({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(strip, 'active:opacity-70')}
     >
       {content}

@@ -1,10 +1,11 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { type VariantProps, cva } from 'class-variance-authority';
 
 import { usePalette } from '@/hooks/usePalette';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const classesFor = cva(
@@ -73,7 +74,7 @@ export function Button({
       aria-label={spokenLabel ?? label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classesFor({ variant: look, size, className })}
     >
       {loading && (

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
+
+import { Pressable } from './Pressable';
 
 interface CardProps {
   children: ReactNode;
@@ -20,7 +22,7 @@ export function Card({ children, variant = 'bordered', onPress }: CardProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(frame, 'active:opacity-70')}
     >
       {children}

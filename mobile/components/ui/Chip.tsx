@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { type ChoiceProps, asChoice } from './ChoiceRow';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface ChipProps extends ChoiceProps {

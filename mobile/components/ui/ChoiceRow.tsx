@@ -1,8 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { pressOnSpace } from './spaceKey';
 
@@ -24,7 +25,7 @@ export const asChoice = ({
   role,
   'aria-label': label,
   'aria-checked': isChosen,
-  onPress: () => onPress(),
+  onPress,
   ...pressOnSpace(onPress),
 });
 

@@ -59,7 +59,8 @@ export function Dialog({
             <View className="mt-3 flex-row flex-wrap gap-3">
               {actions.map((action, index) => (
                 <Button
-                  key={action.label}
+                  // The next question's button is another control, even if it reads the same.
+                  key={`${title} ${action.label}`}
                   size="small"
                   className="min-w-24 grow"
                   variant={index === actions.length - 1 ? 'primary' : 'outline'}

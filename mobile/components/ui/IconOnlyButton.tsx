@@ -1,8 +1,7 @@
-import { Pressable } from 'react-native';
-
 import { clsx } from 'clsx';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 
 interface IconOnlyButtonProps {
   label: string;
@@ -21,7 +20,7 @@ export function IconOnlyButton({
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
         'w-12 items-center justify-center rounded-full bg-soft active:opacity-70',
         shape === 'capsule' ? 'h-15' : 'h-12'

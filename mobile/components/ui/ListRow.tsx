@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -56,7 +57,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`${ROW} active:opacity-70`}
     >
       {content}

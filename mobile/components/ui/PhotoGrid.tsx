@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ImageSource } from 'expo-image';
 
@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from './Icon';
 import { IconOnlyButton } from './IconOnlyButton';
 import { Picture } from './Picture';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface GridPhoto {
@@ -62,7 +63,7 @@ export function PhotoGrid({ photos }: { photos: GridPhoto[] }) {
           <Pressable
             role="button"
             aria-label={label}
-            onPress={() => onPress()}
+            onPress={onPress}
             className="aspect-square overflow-hidden rounded-sm bg-soft active:opacity-70"
           >
             <Thumbnail

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import { Pressable } from 'react-native';
-
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
 import { Field, type FieldProps, underline } from './Field';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { canFocusButtons } from './webFocus';
 
@@ -39,7 +38,7 @@ export function PickerField({
         role="button"
         aria-label={`${field.label}: ${text}`}
         accessibilityHint={field.error}
-        onPress={() => onPress()}
+        onPress={onPress}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className={clsx(

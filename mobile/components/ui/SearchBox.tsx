@@ -1,12 +1,13 @@
 import type { Ref } from 'react';
 
-import { Pressable, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@/hooks/usePalette';
 
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 interface SearchBoxProps {
   ref?: Ref<TextInput>;

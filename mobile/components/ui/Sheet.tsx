@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Pressable, ScrollView, View, useWindowDimensions } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { ClosableTitle } from './ClosableTitle';
 import { Overlay } from './Overlay';
+import { Pressable } from './Pressable';
 
 const MAX_SCREEN_FRACTION = 0.9;
 

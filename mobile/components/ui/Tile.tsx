@@ -1,6 +1,5 @@
-import { Pressable } from 'react-native';
-
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface TileProps {
@@ -13,7 +12,7 @@ export function Tile({ label, icon, onPress }: TileProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-24 grow basis-[5.25rem] items-center gap-2 rounded-lg border border-edge px-1 py-3 active:opacity-70"
     >
       <Icon

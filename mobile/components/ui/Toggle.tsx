@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { pressOnSpace } from './spaceKey';
 

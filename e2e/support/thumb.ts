@@ -1,0 +1,49 @@
+import { type Locator, type Page, expect } from '@playwright/test';
+import { setTimeout as pause } from 'node:timers/promises';
+
+const FINGER_DOWN_MS = 40;
+
+/** Real touches, which unlike a locator's wait for nothing between them. */
+export async function createThumb(page: Page, gapMs: number) {
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const reached = await page.evaluateHandle(() => {
+    const controls = new Set();
+    const note = ({ target }) => {
+      const control = target.closest('button, input, textarea, [role=radio]');
+      if (control) controls.add(control);
+    };
+    addEventListener('click', note, true);
+    return controls;
+  });
+
+  /** A spot on a control that is ready, so far across and down it. */
+  async function aim(target: Locator, across = 0.5, down = 0.5) {
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    return { x: x + width * across, y: y + height * down };
+  }
+
+  async function tap(...spots) {
+    const sent = [];
+    for (const spot of spots) {
+      if (sent.length > 0) await pause(gapMs);
+      sent.push(touch('touchStart', { ...spot, radiusX: 10, radiusY: 10 }));
+      await pause(FINGER_DOWN_MS);
+      sent.push(touch('touchEnd'));
+    }
+    await Promise.all(sent);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+
+  /** Taps twice, a little apart, and fails if that reaches a second control. */
+  async function doubleTap(target: Locator, across?: number, down?: number) {
+    const { x, y } = await aim(target, across, down);
+    await reached.evaluate((controls) => controls.clear());
+    await tap({ x, y }, { x: x + 6, y: y + 6 });
+    expect(await reached.evaluate((controls) => controls.size)).toBe(1);
+  }
+
+  return { aim, tap, doubleTap };
+}

@@ -1,0 +1,92 @@
+import type { MouseEvent } from 'react';
+
+import {
+  DOUBLE_TAP_MS,
+  DOUBLE_TAP_RADIUS,
+  type Spot,
+  isNear,
+} from './doubleTap';
+
+let stopWatching: (() => void) | undefined;
+
+/** Takes the taps at a spot, until there has been none for a moment. */
+function coverSpot({ pageX, pageY }: Spot) {
+  const cover = document.createElement('div');
+  Object.assign(cover.style, {
+    position: 'fixed',
+    zIndex: 10_000, // A modal is at 9999.
+    left: `${pageX - scrollX - DOUBLE_TAP_RADIUS}px`,
+    top: `${pageY - scrollY - DOUBLE_TAP_RADIUS}px`,
+    padding: `${DOUBLE_TAP_RADIUS}px`,
+    borderRadius: '50%',
+    touchAction: 'manipulation',
+  });
+  document.body.append(cover);
+
+  // Unlike a timer, an animation starts counting when the change is painted.
+  const countdown = cover.animate(null, DOUBLE_TAP_MS);
+  countdown.onfinish = () => cover.remove();
+  const restart = () => (countdown.currentTime = 0);
+  cover.onpointerdown = restart;
+  cover.onpointerup = restart;
+  // The focus stays where it is.
+  cover.onmousedown = (event) => event.preventDefault();
+}
+
+function isAtSpot(control: Element, { pageX, pageY }: Spot) {
+  const found = document.elementFromPoint(pageX - scrollX, pageY - scrollY);
+  // A disabled control lets a tap through to its parent.
+  const isDisabled = control.ariaDisabled === 'true';
+  return control.contains(found) || (isDisabled && found?.contains(control));
+}
+
+/** Watches until the control goes or moves, or the user turns to something else. */
+function coverWhenGone(control: Element, spot: Spot) {
+  const { top } = control.getBoundingClientRect();
+  const listening = new AbortController();
+  const options = { capture: true, passive: true, signal: listening.signal };
+  const changes = new MutationObserver(check);
+
+  function stop() {
+    changes.disconnect();
+    listening.abort();
+  }
+
+  function check() {
+    const isInPlace =
+      control.isConnected &&
+      Math.abs(control.getBoundingClientRect().top - top) <=
+        DOUBLE_TAP_RADIUS &&
+      isAtSpot(control, spot);
+    if (isInPlace) return;
+    stop();
+    coverSpot(spot);
+  }
+
+  changes.observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['class', 'style'],
+  });
+  addEventListener('scroll', check, options);
+  addEventListener('pointerdown', (at) => isNear(at, spot) || stop(), options);
+  for (const type of ['keydown', 'input', 'wheel', 'pointercancel']) {
+    addEventListener(type, stop, options);
+  }
+  return stop;
+}
+
+/**
+ * Covers the spot of a press for a moment once its control has left it. That
+ * guards text fields too, and a tool that drives the browser waits for it.
+ */
+export const useTapGuard = (onPress: () => void) => ({
+  onPress({ currentTarget, detail: clickCount, pageX, pageY }: MouseEvent) {
+    stopWatching?.();
+    // A key or a screen reader presses at no spot.
+    if (clickCount > 0) {
+      stopWatching = coverWhenGone(currentTarget, { pageX, pageY });
+    }
+    onPress();
+  },
+});
