@@ -32,6 +32,12 @@ export async function takePhotos(page: Page, count = 1) {
 export const expectFix = (page: Page) =>
   expect(page.getByText('GPS fix held')).toBeVisible();
 
+/** The answers to Save's question about the attempt's place and time. */
+export const visitChoices = (page: Page) =>
+  page
+    .getByRole('dialog', { name: 'Where and when did this attempt happen?' })
+    .getByRole('button', { name: /photo/ });
+
 /** From Job Detail and back to it: these choices, and one photo. */
 export async function recordAttempt(page: Page, choices = ['Posted']) {
   await button(page, 'New Attempt').click();
