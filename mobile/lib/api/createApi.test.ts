@@ -49,6 +49,12 @@ describe('reading a reply', () => {
     await expect(api.downloadJobs(null)).rejects.toMatchObject(UNAVAILABLE);
   });
 
+  it('takes a list with fields and values from a later release', async () => {
+    const items = [aJob({ caseNumber: '', court: 'District Court' })];
+    const api = apiAnswering(200, { items });
+    await expect(api.downloadJobs(null)).resolves.toMatchObject({ items });
+  });
+
   it("needs a photo's own id and hash", async () => {
     const photo = { id: SERVER.id, sha256: 'a'.repeat(64) };
     const upload = (change) =>

@@ -1,4 +1,4 @@
-import { type Schema, boolean, object, string } from 'yup';
+import { ObjectSchema, type Schema, boolean, object, string } from 'yup';
 
 import { type Page, problemSchema } from '@psf/core';
 
@@ -58,9 +58,17 @@ export const receiptFor =
     return fits(schema, body) ? body : null;
   };
 
+function hasFieldsOf(schema: Schema, item: unknown) {
+  if (!(schema instanceof ObjectSchema)) return fits(schema, item);
+  return Object.entries(schema.describe().fields).every(
+    ([name, field]) =>
+      name in Object(item) || ('optional' in field && field.optional)
+  );
+}
+
 /**
- * Checks the envelope and the first record, which tells the backend from
- * anything else. Checking thousands would take a phone seconds.
+ * The names of the first record's fields tell the backend from anything else.
+ * Values go unchecked, so that one from a later release cannot stop a sync.
  */
 export const page =
   <Item>(schema: Schema<Item>): Reader<Page<Item>> =>
@@ -69,7 +77,7 @@ export const page =
     if (
       isSuccess(reply) &&
       Array.isArray(items) &&
-      (items.length === 0 || fits(schema, items[0]))
+      (items.length === 0 || hasFieldsOf(schema, items[0]))
     ) {
       return { items, nextCursor: nextCursor ?? null };
     }
