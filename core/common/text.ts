@@ -18,6 +18,7 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   æ: 'ae',
   đ: 'd',
   ð: 'd',
+  ə: 'a',
   ħ: 'h',
   ı: 'i',
   ł: 'l',
@@ -27,9 +28,11 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ŧ: 't',
   þ: 'th',
   ς: 'σ',
-  // The ʻokina and the modifier apostrophe, which Unicode counts as letters.
+  // Apostrophes such as the ʻokina, which Unicode counts as letters.
   '\u02bb': "'",
   '\u02bc': "'",
+  '\u02be': "'",
+  '\u02bf': "'",
 };
 const SPECIAL_LETTERS = new RegExp(Object.keys(PLAIN_SPELLINGS).join('|'), 'g');
 

@@ -30,6 +30,7 @@ it.each([
   ['Pat ONeil', ["o'neil", 'O´Neil'], ["o'neill"]],
   ['Đỗ Thị Hương', ['do', 'huong', 'Đỗ', 'dothi'], ['othi']],
   ['Łukasz Weiß-Bjørn', ['lukasz', 'weiss', 'bjorn', 'WEISSBJØRN'], ['weib']],
+  ['Saʿid Raʾuf Məmmədov', ['said', 'rauf', 'mammadov'], ['saud']],
   ['Kjaer Strauss', ['Kjær', 'strauß'], ['kjar']],
   ['Οδυσσέας Işık', ['ΟΔΥΣ', 'οδυσσεας', 'isik'], ['odys']],
   ['张伟强', ['伟强', '张', '张 伟强'], ['张强']],

@@ -5,7 +5,7 @@ export default {
   noMatch: 'No jobs match',
   showAll: 'Look in all jobs',
   search: 'Search by recipient or case number',
-  searchPlaceholder: 'Recipient or case number',
+  searchPlaceholder: 'Name, case or address',
   filterLabel: 'Status',
   filter: {
     open: 'Open',
