@@ -79,38 +79,44 @@ test('acceptance check 9: distance warning', async ({
   });
 });
 
-test('a no answer takes six taps from Job Detail, with no scrolling or typing', async ({
-  page,
-  office,
-  server,
-}) => {
-  const job = await openNewJob({ page, office, server });
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => (window.taps += 1), true);
-  });
+for (const [width, height] of [
+  [390, 844],
+  [375, 667],
+]) {
+  test(`a no answer takes six taps at ${width} by ${height}, with no scrolling or typing`, async ({
+    page,
+    office,
+    server,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const job = await openNewJob({ page, office, server });
+    await page.evaluate(() => {
+      window.taps = 0;
+      addEventListener('pointerdown', () => (window.taps += 1), true);
+    });
 
-  for (const target of [
-    button(page, 'New Attempt'),
-    choice(page, 'Non-service'),
-    choice(page, 'No answer'),
-    button(page, 'Take photo'),
-    button(page, 'Shutter'),
-    button(page, 'Save'),
-  ]) {
-    await expect(target).toBeInViewport({ ratio: 1 });
-    await target.tap();
-  }
+    for (const target of [
+      button(page, 'New Attempt'),
+      choice(page, 'Non-service'),
+      choice(page, 'No answer'),
+      button(page, 'Take photo'),
+      button(page, 'Shutter'),
+      button(page, 'Save'),
+    ]) {
+      await expect(target).toBeInViewport({ ratio: 1 });
+      await target.tap();
+    }
 
-  expect(await receivedAttempt(office, job)).toMatchObject({
-    nonServiceReason: 'noAnswer',
-    flags: [],
+    expect(await receivedAttempt(office, job)).toMatchObject({
+      nonServiceReason: 'noAnswer',
+      flags: [],
+    });
+    expect(await page.evaluate(() => window.taps)).toBe(6);
+    const [photo] = await office.photosOf(job);
+    expect(photo.lat).toBeCloseTo(job.lat, 5);
+    expect((await office.download(photo.fullUrl)).length).toBeLessThan(620_000);
   });
-  expect(await page.evaluate(() => window.taps)).toBe(6);
-  const [photo] = await office.photosOf(job);
-  expect(photo.lat).toBeCloseTo(job.lat, 5);
-  expect((await office.download(photo.fullUrl)).length).toBeLessThan(620_000);
-});
+}
 
 test('an attempt keeps the case number and documents that its form had', async ({
   page,
@@ -150,7 +156,7 @@ test('a blocked Save scrolls to the first thing missing', async ({
   ]) {
     await choice(page, name).click();
   }
-  await choice(page, 'Substitute').click();
+  await button(page, 'Refresh').scrollIntoViewIfNeeded();
   await expect(field(page, question)).not.toBeInViewport();
   await button(page, 'Save').click();
   await expect(field(page, question)).toBeInViewport({ ratio: 1 });
@@ -166,7 +172,7 @@ test('a blocked Save scrolls to the first thing missing', async ({
 test.describe('on a phone in another time zone', () => {
   test.use({ timezoneId: 'Pacific/Honolulu' });
 
-  test('the day is the phone’s, and a future time is refused', async ({
+  test('the day is the door’s, and a future time is refused', async ({
     page,
     office,
     server,
@@ -181,15 +187,15 @@ test.describe('on a phone in another time zone', () => {
     await time.fill('2099-01-01T10:00');
     await expect(page.getByText('This time has not come yet')).toBeVisible();
 
-    // Already Sunday at the office.
-    await time.fill('2025-01-04T21:30');
+    // Still Friday on the phone.
+    await time.fill('2025-01-04T01:30');
     await expect(page.getByText('Saturday is a no-service day')).toBeVisible();
     await field(page, 'Notes').fill('The court allowed it');
     await button(page, 'Save').click();
     await button(page, 'Confirm and save').click();
     expect(await receivedAttempt(office, job)).toMatchObject({
-      attemptedAt: '2025-01-04T21:30:00.000-10:00',
-      flags: ['timeEdited', 'noServiceDay'],
+      attemptedAt: '2025-01-04T01:30:00.000-06:00',
+      flags: ['staleFix', 'timeEdited', 'noServiceDay'],
     });
   });
 });

@@ -63,7 +63,7 @@ export const JobCard = memo(function JobCard({
           />
         )}
         {hasDraft && <Tag label={t('jobs.draft')} />}
-        {job.hasDeparted && <Tag label={t('jobs.departed')} />}
+        {job.isNoLongerAssigned && <Tag label={t('jobs.departed')} />}
         <Text
           variant="caption"
           tone="muted"

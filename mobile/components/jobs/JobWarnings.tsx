@@ -21,7 +21,7 @@ export function JobWarnings({ job, rules }: JobWarningsProps) {
     rulesInScope(rules, job),
     weekdayOf(useToday())
   );
-  if (job.hasDeparted) {
+  if (job.isNoLongerAssigned) {
     return (
       <Banner
         title={t('jobs.detail.departed')}

@@ -31,7 +31,10 @@ export function useAttemptHistory(jobId: string) {
   );
   // A sync can download a job and then fail before it downloads the history.
   const isComplete =
-    !!stored && !!job && !job.hasDeparted && stored.length >= job.attemptCount;
+    !!stored &&
+    !!job &&
+    !job.isNoLongerAssigned &&
+    stored.length >= job.attemptCount;
 
   const { data, status, reload } = useOnDemandQuery(
     jobId,

@@ -11,7 +11,7 @@ import type { Caseload } from '@/lib/sync/downloads';
 
 export interface PhoneJob extends Job {
   /** No longer this user's: it stays only for its unsent work or its draft. */
-  hasDeparted?: boolean;
+  isNoLongerAssigned?: boolean;
 }
 
 /** The downloaded jobs, brought up to date with what the outbox knows. */
@@ -66,7 +66,7 @@ export class JobList {
       }
       if (job && !isSynced(record) && !this.downloaded.has(jobId)) {
         this.seenSinceLaunch.set(jobId, job);
-        overrides.set(jobId, { ...job, hasDeparted: !!this.download });
+        overrides.set(jobId, { ...job, isNoLongerAssigned: !!this.download });
       }
     }
     for (const [id, progress] of newest) {

@@ -184,7 +184,7 @@ describe.each([
     takeAway();
     await phone.auth.signOut();
     await phone.signIn();
-    expect(jobs()).toEqual([{ ...job, hasDeparted: true }]);
+    expect(jobs()).toEqual([{ ...job, isNoLongerAssigned: true }]);
     await phone.outbox.discardDraft(draft.id);
     expect(jobs()).toEqual([]);
   });
@@ -197,7 +197,7 @@ describe.each([
     await reopenOffline();
     await phone.outbox.discardDraft(first.id);
     await phone.outbox.keepDraft(aDraft(job));
-    expect(jobs()).toEqual([{ ...job, hasDeparted: true }]);
+    expect(jobs()).toEqual([{ ...job, isNoLongerAssigned: true }]);
   });
 
   it('still counts an attempt that was synced since its download', async () => {
@@ -206,7 +206,9 @@ describe.each([
     takeAway();
     await sync();
     await reopenOffline();
-    expect(jobs()).toMatchObject([{ hasDeparted: true, attemptCount: 1 }]);
+    expect(jobs()).toMatchObject([
+      { isNoLongerAssigned: true, attemptCount: 1 },
+    ]);
   });
 
   it('takes an attempt from a form that was open, and then leaves', async () => {
@@ -214,7 +216,7 @@ describe.each([
     await sync();
     await phone.setOffline();
     const { id } = await phone.saveAttempt(job);
-    expect(jobs()).toMatchObject([{ hasDeparted: true }]);
+    expect(jobs()).toMatchObject([{ isNoLongerAssigned: true }]);
     await phone.setOffline(false);
     expect(backend.data.attempts.has(id)).toBe(true);
     expect(jobs()).toEqual([]);
