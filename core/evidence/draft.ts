@@ -10,11 +10,14 @@ export interface Fix extends Point {
   isMocked: boolean;
 }
 
-/** Where the phone was at the first fix, at a Refresh, or at a photo. */
+/**
+ * Where the phone was at the first fix, at a Refresh, or at a photo. A form
+ * that is filled in before any of these has one for that moment.
+ */
 export interface Position {
   id: string;
   at: string;
-  /** Null when the GPS gave nothing at that time. */
+  /** Null when the GPS gave nothing near that time. */
   fix: Fix | null;
   photoId: string | null;
   /** The attempt takes its place and time from the visit that holds this. */

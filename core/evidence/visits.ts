@@ -6,7 +6,7 @@ import type { Draft, Fix, Position } from './draft';
 const SAME_SPOT_M = 100;
 const SAME_TIME_MS = 10 * 60_000;
 
-/** Positions that all agree with each other in place and time. */
+/** Positions that agree in place and time. */
 export interface Visit {
   positions: Position[];
   /** The time of its first photo, or else of its fix. */
@@ -24,14 +24,10 @@ export const isSameTime = (a: string, b: string) =>
 type PlaceAndTime = Pick<Position, 'at' | 'fix'>;
 type Group = [Position, ...Position[]];
 
+/** No fix can vouch for where the phone was when it had none. */
 const agree = (a: PlaceAndTime, b: PlaceAndTime) =>
-  isSameTime(a.at, b.at) && (!a.fix || !b.fix || isSameSpot(a.fix, b.fix));
-
-function belongsTo(group: Group, position: Position) {
-  // A later fix cannot vouch for where the phone was when it had none.
-  if (position.fix && !group.some(({ fix }) => fix)) return false;
-  return group.every((other) => agree(other, position));
-}
+  isSameTime(a.at, b.at) &&
+  (a.fix && b.fix ? isSameSpot(a.fix, b.fix) : a.fix === b.fix);
 
 /**
  * The fix moves to each Refresh, and to the first photo, since the form may
@@ -51,22 +47,30 @@ function fixOf(group: Group, limitM: number) {
   return held;
 }
 
+/**
+ * The first photo sets the visit's time. What follows it must agree with it and
+ * with the fix, but no longer with the wait at the curb that came before it.
+ */
+function belongsTo(group: Group, position: Position, limitM: number) {
+  const firstPhoto = group.findIndex(({ photoId }) => photoId);
+  const place = { at: position.at, fix: fixOf(group, limitM) };
+  return [place, ...group.slice(Math.max(firstPhoto, 0))].every((other) =>
+    agree(other, position)
+  );
+}
+
 /** In time order. `limitM` is the accuracy that the rules ask for. */
 export function findVisits(positions: Position[], limitM: number): Visit[] {
   const groups: Group[] = [];
   for (const position of positions) {
-    const group = groups.findLast((it) => belongsTo(it, position));
+    const group = groups.findLast((it) => belongsTo(it, position, limitM));
     if (group) group.push(position);
     else groups.push([position]);
   }
   const visits = groups.map((group) => {
     const fix = fixOf(group, limitM);
     const { at } = group.find(({ photoId }) => photoId) ?? fix ?? group[0];
-    // A photo can miss the group's first position, yet match what is recorded.
-    const isHere = (position: Position) =>
-      group.includes(position) ||
-      (fix && position.fix && agree(position, { at, fix }));
-    const photoIds = positions.filter(isHere).flatMap((it) => it.photoId ?? []);
+    const photoIds = group.flatMap(({ photoId }) => photoId ?? []);
     return { positions: group, at, fix, photoIds };
   });
   return visits.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
@@ -76,9 +80,14 @@ export const chosenVisit = (visits: Visit[]) =>
   visits.find(({ positions }) => positions.some((it) => it.isChosen)) ??
   visits[0];
 
-/** The draft's photos that are not of this visit. */
-export const photosOutside = (visit: Visit | undefined, { photos }: Draft) =>
-  photos.filter(({ id }) => !visit?.photoIds.includes(id));
+/** The photos that are of another place or time than the attempt records. */
+export function photosOutside(visit: Visit | undefined, draft: Draft) {
+  const { fix, photos, attemptedAt, isTimeEdited } = draft;
+  // An edit keeps the saved fix and time, from which its visit can drift.
+  const recorded = { fix, at: isTimeEdited && visit ? visit.at : attemptedAt };
+  const here = visit?.positions.filter((it) => agree(it, recorded)) ?? [];
+  return photos.filter(({ id }) => !here.some(({ photoId }) => photoId === id));
+}
 
 export const wasClockBehind = (visit: Visit | undefined) =>
   visit?.positions.some(({ isClockBehind }) => isClockBehind) ?? false;

@@ -79,7 +79,10 @@ export function createAttemptController(
     getLimitM: () => planFor(form.getValues('outcome')).maxAccuracyM.value,
     getLastContact,
     randomId,
-    onPositionsChange: () => void autosave.write(),
+    onPositionsChange() {
+      saveFlow.updateChoices();
+      void autosave.write();
+    },
   });
   const camera = createPhotoCapture({
     initial,
@@ -120,6 +123,7 @@ export function createAttemptController(
   form.subscribe({
     formState: { values: true },
     callback() {
+      gps.noteInput();
       updateState();
       void autosave.handleInput();
     },
@@ -139,12 +143,10 @@ export function createAttemptController(
     },
 
     claimException(kind: ExceptionKind, isClaimed: boolean) {
-      if (kind === 'noGps' && isClaimed) {
-        // This fixes the moment, so that a later reading cannot pass for the door.
-        const visit = chosenVisit(state.get().visits);
-        gps.choose(visit?.positions ?? [gps.livePosition()]);
-      }
       form.setValue(`${exceptionName(kind)}.isClaimed`, isClaimed);
+      // Once the visit is chosen, a later reading cannot take the claim's place.
+      const visit = chosenVisit(state.get().visits);
+      if (visit && kind === 'noGps' && isClaimed) gps.choose(visit.positions);
     },
 
     startGps: gps.start,

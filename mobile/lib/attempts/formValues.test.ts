@@ -67,6 +67,38 @@ describe('the form’s values', () => {
   });
 });
 
+describe('answers', () => {
+  async function roommateThenRecipient() {
+    const form = await openBlank();
+    form.standAt(0);
+    await form.setValue('outcome', 'substitute');
+    await form.answer('personServed', 'Luis Ortega');
+    await form.answer('description', 'Tall, bearded');
+    await form.answer('notes', 'Dog in the yard');
+    await form.setValue('outcome', 'personal');
+    return form;
+  }
+
+  it('are not inherited by another outcome, but for the notes', async () => {
+    const form = await roommateThenRecipient();
+    await form.controller.save();
+    expect(form.saved).toMatchObject({
+      personServed: null,
+      description: null,
+      notes: 'Dog in the yard',
+    });
+  });
+
+  it('come back with their outcome, even after a kill', async () => {
+    const first = await roommateThenRecipient();
+    await first.answer('personServed', 'Maria Alvarez');
+    const form = await first.relaunchAndResume();
+    await form.setValue('outcome', 'substitute');
+    await form.controller.save();
+    expect(form.saved.personServed).toBe('Luis Ortega');
+  });
+});
+
 describe('a form that 1.1.0 stored', () => {
   afterEach(() => vi.useRealTimers());
 
@@ -88,6 +120,7 @@ describe('a form that 1.1.0 stored', () => {
     });
     expect(new Set(form.state.draft.answers)).toEqual(new Set(answers));
 
+    form.sendReading(draft.fix);
     await form.takePhoto();
     await form.controller.save();
     expect(form.saved).toMatchObject({ notes: 'Taped to the', flags: [] });

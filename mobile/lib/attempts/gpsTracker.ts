@@ -2,6 +2,7 @@ import {
   CLOCK_TOLERANCE_MS,
   type Fix,
   type Position,
+  isSameTime,
   stampInZone,
 } from '@psf/core';
 
@@ -15,10 +16,10 @@ import { Observable, keepIfSame } from '@/lib/storage/observable';
 import { type InitialDraft, wasSavedWith } from './initialDraft';
 import {
   improveLastFix,
-  isCurrent,
-  isJustAfter,
+  isPlaceholder,
   toFix,
   withChosen,
+  withLateFix,
   withoutPhoto,
 } from './positions';
 
@@ -85,14 +86,14 @@ export function createGpsTracker(options: GpsTrackerOptions) {
   const isClockBehind = () =>
     (getLastContact() ?? 0) - Date.now() > CLOCK_TOLERANCE_MS;
 
-  /** Where the phone is at this moment, as far as it knows. */
+  /** Where the phone is at this moment, or indoors where it was last seen. */
   function livePosition(): Position {
-    const now = Date.now();
+    const at = stampInZone(Date.now(), basis.zoneOffsets);
     const { latest } = state.get();
     return {
       id: options.randomId(),
-      at: stampInZone(now, basis.zoneOffsets),
-      fix: latest && isCurrent(latest, now) ? latest : null,
+      at,
+      fix: latest && isSameTime(latest.at, at) ? latest : null,
       photoId: null,
       isChosen: false,
       isClockBehind: isClockBehind(),
@@ -127,10 +128,10 @@ export function createGpsTracker(options: GpsTrackerOptions) {
     const latest = toFix(reading, stampInZone(Date.now(), basis.zoneOffsets));
     if (!latest) return;
     // A stored position is left alone: the phone may have moved while it was shut.
-    const positions = state.get().positions.map((position) => {
-      const isNew = !stored.some(({ id }) => id === position.id);
-      const takesFix = isNew && !position.fix && isJustAfter(latest, position);
-      return takesFix ? { ...position, fix: latest } : position;
+    const positions = state.get().positions.flatMap((position) => {
+      if (stored.some(({ id }) => id === position.id)) return position;
+      const placed = withLateFix(position, latest);
+      return placed.fix && isPlaceholder(position) ? [] : placed;
     });
     if (mode === 'held') return update({ latest, positions });
     if (mode === 'improving') {
@@ -188,6 +189,11 @@ export function createGpsTracker(options: GpsTrackerOptions) {
     acceptLowAccuracy: () =>
       update({ mode: 'held', isLowAccuracyAccepted: true }),
 
+    /** Notes a form filled in with no fix, so that the road cannot pass for it. */
+    noteInput() {
+      if (state.get().positions.length > 0) return;
+      update({ positions: [livePosition()] });
+    },
     /** Makes these the attempt's positions. The live one may be among them. */
     choose(chosen: Position[]) {
       const { positions, mode } = state.get();
@@ -198,9 +204,10 @@ export function createGpsTracker(options: GpsTrackerOptions) {
       });
     },
     addPhoto(photoId: string, atShutter: Position) {
-      const fix = atShutter.fix ?? livePosition().fix;
-      const position = { ...atShutter, fix, photoId };
-      update({ positions: [...state.get().positions, position] });
+      const { positions, latest } = state.get();
+      const kept = positions.filter((position) => !isPlaceholder(position));
+      const added = { ...withLateFix(atShutter, latest), photoId };
+      update({ positions: [...kept, added] });
     },
     removePhoto: (photoId: string) =>
       update({ positions: withoutPhoto(state.get().positions, photoId) }),

@@ -5,6 +5,7 @@ import { Observable } from '@/lib/storage/observable';
 
 import type { GpsTracker } from './gpsTracker';
 import type { InitialDraft } from './initialDraft';
+import { currentFixOf } from './positions';
 
 export interface CameraState {
   photos: PhotoMeta[];
@@ -39,12 +40,13 @@ export function createPhotoCapture(options: PhotoCaptureOptions) {
     /** Rejects, adding nothing, when the photo was not taken or not stored. */
     async addPhoto(capture: () => Promise<string>) {
       const position = gps.livePosition();
+      const fix = currentFixOf(position);
       const id = randomId();
       const photo = {
         id,
         takenAt: position.at,
-        lat: position.fix?.lat ?? null,
-        lon: position.fix?.lon ?? null,
+        lat: fix?.lat ?? null,
+        lon: fix?.lon ?? null,
         sha256: await outbox.keepPhoto(id, await capture()),
       };
       gps.addPhoto(id, position);

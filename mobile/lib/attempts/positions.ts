@@ -14,12 +14,23 @@ export function toFix(reading: Reading, at: string): Fix | null {
   return { lat, lon, accuracyM, isMocked, at };
 }
 
-export const isCurrent = (fix: Fix, now: number) =>
-  Math.abs(now - Date.parse(fix.at)) <= CURRENT_FOR_MS;
+/** The position's fix, unless that is only where the phone was last seen. */
+export const currentFixOf = ({ at, fix }: Position) =>
+  fix && Date.parse(at) - Date.parse(fix.at) <= CURRENT_FOR_MS ? fix : null;
 
 /** Whether a fix came soon enough to stand for a position that had none. */
-export const isJustAfter = (fix: Fix, position: Position) =>
+const isJustAfter = (fix: Fix, position: Position) =>
   Math.abs(Date.parse(fix.at) - Date.parse(position.at)) <= FIX_MAY_FOLLOW_MS;
+
+/** Gives a position that has no current fix a reading that soon followed it. */
+export const withLateFix = (position: Position, reading: Fix | null) =>
+  reading && !currentFixOf(position) && isJustAfter(reading, position)
+    ? { ...position, fix: reading }
+    : position;
+
+/** Whether it only notes that the form was filled in with no fix. */
+export const isPlaceholder = ({ fix, photoId, isChosen }: Position) =>
+  !fix && !photoId && !isChosen;
 
 /** Gives the last first fix or Refresh a better reading of the same spot. */
 export function improveLastFix(
@@ -47,9 +58,10 @@ export function withChosen(positions: Position[], chosen: Position[]) {
   );
 }
 
-/** A removed photo takes its position along, unless that one was chosen. */
+/** A removed photo takes its position along, unless it is chosen or the only one. */
 export const withoutPhoto = (positions: Position[], photoId: string) =>
   positions.flatMap((position) => {
     if (position.photoId !== photoId) return position;
-    return position.isChosen ? { ...position, photoId: null } : [];
+    const isKept = position.isChosen || positions.length === 1;
+    return isKept ? { ...position, photoId: null } : [];
   });

@@ -1,6 +1,13 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import { type Draft, type Visit, buildAttempt, findVisits } from '@psf/core';
+import {
+  type Draft,
+  type Visit,
+  buildAttempt,
+  chosenVisit,
+  findVisits,
+  isSameTime,
+} from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
@@ -27,6 +34,9 @@ interface SaveFlowOptions {
   check(): CheckedForm;
 }
 
+const positionIds = (visit: Visit | undefined) =>
+  visit?.positions.map(({ id }) => id) ?? [];
+
 /** Runs Save: submits the form, asks each question, and stores the attempt. */
 export function createSaveFlow(options: SaveFlowOptions) {
   const { initial, form, gps, outbox, check } = options;
@@ -36,21 +46,30 @@ export function createSaveFlow(options: SaveFlowOptions) {
     question: null,
     blockedSaves: 0,
   });
-  /** The positions that the server last chose between. */
-  let decidedIds: string[] = [];
+  /** The positions that the server was last offered, and those they picked. */
+  let answer: { offeredIds: string[]; pickedIds: string[] } | null = null;
 
   function visitsToChooseFrom({ draft, plan, visits }: CheckedForm) {
     if (draft.photos.length > 0) return visits;
     // With no photo, nothing shows that the attempt is not happening right now.
-    const positions = [...draft.positions, gps.livePosition()];
-    return findVisits(positions, plan.maxAccuracyM.value);
+    const live = gps.livePosition();
+    // Until a reading comes, the present can differ only in its time.
+    if (!live.fix && visits.some(({ at }) => isSameTime(at, live.at))) {
+      return visits;
+    }
+    return findVisits([...draft.positions, live], plan.maxAccuracyM.value);
   }
 
-  const isDecided = ({ visits, isEdit }: CheckedForm) =>
-    isEdit ||
-    visits.every(({ positions }) =>
-      positions.some(({ id }) => decidedIds.includes(id))
+  /** An answer stands until a position is taken outside the visit that it picked. */
+  function isDecided({ draft, visits, isEdit }: CheckedForm) {
+    if (isEdit || !answer) return isEdit;
+    const chosenIds = positionIds(chosenVisit(visits));
+    const knownIds = [...answer.offeredIds, ...chosenIds];
+    return (
+      answer.pickedIds.some((id) => chosenIds.includes(id)) &&
+      draft.positions.every(({ id }) => knownIds.includes(id))
     );
+  }
 
   async function store(draft: Draft) {
     state.patch({ saveStatus: 'saving', question: null, saveError: null });
@@ -95,12 +114,20 @@ export function createSaveFlow(options: SaveFlowOptions) {
         question: { kind: 'whichVisit', visits, isSaving: false },
       });
     },
+    /** A reading can change the visits while their question is open. */
+    updateChoices() {
+      const { question } = state.get();
+      if (question?.kind !== 'whichVisit') return;
+      const visits = visitsToChooseFrom(check());
+      state.patch({ question: { ...question, visits } });
+    },
     async chooseVisit(visit: Visit) {
       const { question } = state.get();
       if (question?.kind !== 'whichVisit') return;
-      decidedIds = question.visits.flatMap(({ positions }) =>
-        positions.map(({ id }) => id)
-      );
+      answer = {
+        offeredIds: question.visits.flatMap(positionIds),
+        pickedIds: positionIds(visit),
+      };
       gps.choose(visit.positions);
       // The dialog stays open for Save's next question, if it has one.
       if (question.isSaving) await save();

@@ -51,34 +51,43 @@ interface Version2Form {
   createdAt: string;
   attemptedAt: string;
   answers: { field: string }[];
-  fix: (Point & { at: string }) | null;
+  fix: (Point & { at: string; accuracyM: number }) | null;
   photos: Version2Photo[];
 }
 
 function wasTakenAtFix({ fix }: Version2Form, photo: Version2Photo) {
   if (!fix) return false;
-  const place = { lat: photo.lat ?? fix.lat, lon: photo.lon ?? fix.lon };
-  const apartMs = Math.abs(Date.parse(photo.takenAt) - Date.parse(fix.at));
-  return apartMs <= 10 * 60_000 && distanceBetween(place, fix) <= 100;
+  const { lat, lon, takenAt } = photo;
+  const minutesAfter = (Date.parse(takenAt) - Date.parse(fix.at)) / 60_000;
+  if (Math.abs(minutesAfter) > 10) return false;
+  return lat === null || lon === null
+    ? minutesAfter >= -1
+    : distanceBetween({ lat, lon }, fix) <= Math.max(100, fix.accuracyM);
 }
 
 /**
  * A photo's accuracy was not stored, so its coordinates cannot become a fix.
- * Listed after the form's fix it counts as that visit's, and before it as not.
+ * It shares the form's fix if it was taken there, and otherwise has none.
  */
 function positionsOf(form: Version2Form) {
-  const { id, fix, photos } = form;
-  const common = { fix: null, isChosen: false, isClockBehind: false };
-  const photosWhere = (isAtFix: boolean) =>
-    photos
-      .filter((photo) => wasTakenAtFix(form, photo) === isAtFix)
-      .map((it) => ({ ...common, id: it.id, at: it.takenAt, photoId: it.id }));
-  const chosen = { ...common, id, fix, photoId: null, isChosen: true };
-  return [
-    ...photosWhere(false),
-    ...(fix ? [{ ...chosen, at: fix.at }] : []),
-    ...photosWhere(true),
-  ];
+  const { id, fix, photos, createdAt } = form;
+  const ofPhotos = photos.map((photo) => ({
+    id: photo.id,
+    at: photo.takenAt,
+    fix: wasTakenAtFix(form, photo) ? fix : null,
+    photoId: photo.id,
+    isChosen: false,
+    isClockBehind: false,
+  }));
+  const ofForm = {
+    id,
+    at: fix?.at ?? createdAt,
+    fix,
+    photoId: null,
+    isChosen: fix !== null,
+    isClockBehind: false,
+  };
+  return fix || photos.length === 0 ? [ofForm, ...ofPhotos] : ofPhotos;
 }
 
 /** Gives a form its positions, and ties its answers to its outcome. */
