@@ -1,4 +1,4 @@
-import type { Attempt } from '@psf/core';
+import { type Attempt, offsetsOfRecord } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import type { PhotosTable } from '../db/tables';
@@ -29,7 +29,8 @@ export async function listAttachments(
     .where((eb) => eb.and(attempts))
     .execute();
   return rows.flatMap(({ jobId, record }) => {
-    const { photoIds }: Attempt = JSON.parse(record);
-    return photoIds.map((photoId) => ({ jobId, photoId }));
+    const attempt: Attempt = JSON.parse(record);
+    const zoneOffsets = offsetsOfRecord(attempt);
+    return attempt.photoIds.map((photoId) => ({ jobId, photoId, zoneOffsets }));
   });
 }

@@ -57,10 +57,10 @@ export async function listJobPhotos(
 ): Promise<Photo[]> {
   await requireJobReader(db, caller, jobId);
   const attachments = await listAttachments(db, { jobId });
-  const photos = await findPhotos(
-    db,
-    attachments.map(({ photoId }) => photoId)
+  const zones = new Map(
+    attachments.map(({ photoId, zoneOffsets }) => [photoId, zoneOffsets])
   );
+  const photos = await findPhotos(db, [...zones.keys()]);
   return photos
     .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt))
     .map(({ id, attemptId, takenAt, lat, lon, sha256 }) => ({
@@ -73,6 +73,7 @@ export async function listJobPhotos(
       remoteId: id,
       thumbnailUrl: `/api/photos/${id}/thumbnail`,
       fullUrl: `/api/photos/${id}`,
+      zoneOffsets: zones.get(id),
     }));
 }
 

@@ -8,10 +8,6 @@ export const CLOCK_TOLERANCE_MS = 5 * 60_000;
 export const stampWithOffset = (moment: Date | number) =>
   format(moment, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
 
-/** This device's calendar day, as `YYYY-MM-DD`. */
-export const calendarDayOf = (moment: Date | number) =>
-  format(moment, 'yyyy-MM-dd');
-
 /**
  * Formats a stamp as the clock read where it was made, whatever the reader's
  * zone: Saturday 21:30 in Houston is never Sunday.

@@ -53,3 +53,18 @@ export function readInZone(localTime: string, offsets: ZoneOffsets) {
   });
   return [before, after].find((it) => it.startsWith(localTime)) ?? before;
 }
+
+/**
+ * The one zone in which a record shows all of its times. A record that holds no
+ * zone has only the offset of its own time.
+ */
+export function offsetsOfRecord(record: {
+  attemptedAt: string;
+  basis?: { zoneOffsets?: ZoneOffsets } | null;
+}) {
+  const { attemptedAt, basis } = record;
+  if (basis?.zoneOffsets?.length) return basis.zoneOffsets;
+  const wallClock = Date.parse(attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z'));
+  const minutes = (wallClock - Date.parse(attemptedAt)) / MINUTE_MS;
+  return [{ from: 0, minutes, name: zoneOf(attemptedAt) }];
+}

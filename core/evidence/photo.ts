@@ -7,6 +7,7 @@ import {
   longitude,
   sha256Hex,
 } from '../common/primitives';
+import { zoneOffsetsSchema } from '../common/zones';
 
 /** What the phone knows of a photo at the shutter. */
 export const photoMetaSchema = object({
@@ -43,5 +44,7 @@ export const photoSchema = photoMetaSchema.shape({
   remoteId: string().required(),
   thumbnailUrl: originPath,
   fullUrl: originPath,
+  /** The zone of its attempt. */
+  zoneOffsets: zoneOffsetsSchema,
 });
 export type Photo = InferType<typeof photoSchema>;

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { AppState } from 'react-native';
 
-import { calendarDayOf } from '@psf/core';
+import { type ZoneOffsets, stampInZone } from '@psf/core';
 
 const MINUTE = 60_000;
 
@@ -15,7 +15,8 @@ function subscribe(listener: () => void) {
   };
 }
 
-const today = () => calendarDayOf(Date.now());
-
-/** This device's calendar day, which turns over while a screen stays open. */
-export const useToday = () => useSyncExternalStore(subscribe, today);
+/** The calendar day at a door, which turns over while a screen stays open. */
+export const useToday = (zone: ZoneOffsets) =>
+  useSyncExternalStore(subscribe, () =>
+    stampInZone(Date.now(), zone).slice(0, 10)
+  );

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoMeta } from '@psf/core';
+import { type Draft, offsetsOfRecord } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { FlagTags } from '@/components/history/FlagTags';
@@ -25,13 +25,13 @@ import {
 import {
   type AttemptView,
   attemptHeading,
+  attemptTimeText,
   toAttemptView,
 } from '@/lib/history/attemptView';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
 import { useReceipts } from '@/lib/hooks/useReceipts';
 import type { LocalAttempt } from '@/lib/outbox/types';
-import { recordedTime } from '@/lib/utils/timeText';
 
 const Lines = ({ lines }: { lines: AttemptLine[] }) =>
   lines.map(({ id, label, value }) => (
@@ -42,10 +42,11 @@ const Lines = ({ lines }: { lines: AttemptLine[] }) =>
     />
   ));
 
-function LocalPhotos({ photos }: { photos: PhotoMeta[] }) {
+function LocalPhotos({ form }: { form: Draft }) {
   return (
     <PhotoGallery
-      photos={useLocalPhotos(photos)}
+      photos={useLocalPhotos(form.photos)}
+      zone={offsetsOfRecord(form)}
       isDated
     />
   );
@@ -69,7 +70,7 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         >
           {outcomeText(attempt)}
         </Text>
-        <Text variant="large">{recordedTime(attempt.attemptedAt)}</Text>
+        <Text variant="large">{attemptTimeText(attempt)}</Text>
         <View className="flex-row flex-wrap gap-1">
           <SyncStateTag state={unsent?.syncState ?? 'synced'} />
           <FlagTags flags={attempt.flags} />
@@ -93,11 +94,11 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
       {attempt.photoIds.length > 0 && (
         <Section title={t('history.record.photos')}>
           {unsent?.content ? (
-            <LocalPhotos photos={unsent.content.form.photos} />
+            <LocalPhotos form={unsent.content.form} />
           ) : (
             <StoredPhotos
               jobId={attempt.jobId}
-              attemptId={attempt.id}
+              attempt={attempt}
             />
           )}
         </Section>

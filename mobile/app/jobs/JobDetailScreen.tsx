@@ -83,7 +83,7 @@ export default function JobDetailScreen({
         rules={rules}
       />
       <LocalAttempts
-        jobId={jobId}
+        job={job}
         scroll={scroll}
       />
       {job.instructions !== '' && (

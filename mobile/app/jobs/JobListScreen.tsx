@@ -24,7 +24,6 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/hooks/useToday';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobListing } from '@/lib/hooks/useJobListing';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
@@ -32,7 +31,6 @@ import type { JobFilter } from '@/lib/jobs/listing';
 
 export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
   const { t } = useTranslation();
-  const today = useToday();
   const isCoordinator = useIsCoordinator();
   const [filter, setFilter] = useState<JobFilter>(
     isCoordinator ? 'all' : 'open'
@@ -128,7 +126,6 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         renderItem={({ item }) => (
           <JobCard
             job={item}
-            today={today}
             onOpen={handleOpen}
           />
         )}

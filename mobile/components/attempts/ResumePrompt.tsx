@@ -58,7 +58,7 @@ export function ResumePrompt({
       <Card>
         <LabeledValue
           label={t('attempts.resume.started')}
-          value={recordedTime(draft.createdAt)}
+          value={recordedTime(draft.createdAt, 'datetime', basis.zoneOffsets)}
         />
         <LabeledValue
           label={t('attempts.outcome')}

@@ -16,6 +16,7 @@ export function Thumbnails() {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const photos = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
+  const zone = useAttemptState(({ draft }) => draft.basis.zoneOffsets);
   const elsewhere = useAttemptState(({ draft, visits }) => {
     const numbers = photosOutside(chosenVisit(visits), draft).map(
       (photo) => draft.photos.indexOf(photo) + 1
@@ -33,6 +34,7 @@ export function Thumbnails() {
     <>
       <PhotoGallery
         photos={photos}
+        zone={zone}
         onRemove={({ id }, number) => setPhotoToRemove({ id, number })}
       />
       {elsewhere && (

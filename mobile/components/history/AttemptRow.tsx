@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { distanceText, outcomeText } from '@/lib/attempts/wording';
-import type { AttemptView } from '@/lib/history/attemptView';
-import { recordedTime } from '@/lib/utils/timeText';
+import { type AttemptView, attemptTimeText } from '@/lib/history/attemptView';
 
 import { FlagTags } from './FlagTags';
 
@@ -30,11 +29,7 @@ export function AttemptRow({
   return (
     <ListRow
       title={outcomeText(attempt)}
-      lines={[
-        ...context,
-        recordedTime(attempt.attemptedAt),
-        `${distance} · ${photos}`,
-      ]}
+      lines={[...context, attemptTimeText(attempt), `${distance} · ${photos}`]}
       onPress={onPress}
     >
       {(tag || Boolean(attempt.flags?.length)) && (

@@ -4,7 +4,7 @@ import type { ImageSource } from 'expo-image';
 
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoMeta } from '@psf/core';
+import type { PhotoMeta, ZoneOffsets } from '@psf/core';
 
 import { Metrics } from '@/components/ui/Metrics';
 import { PhotoGrid } from '@/components/ui/PhotoGrid';
@@ -13,21 +13,27 @@ import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 /** A file on this device, or a pair of images at the backend. */
-type GalleryPhoto = PhotoMeta &
-  (
+type GalleryPhoto = PhotoMeta & { zoneOffsets?: ZoneOffsets } & (
     | { source: ImageSource | null }
     | { thumbnail: ImageSource; full: ImageSource }
   );
 
 interface PhotoGalleryProps {
   photos: readonly GalleryPhoto[];
+  /** The zone of their one attempt. Without it, each photo brings its own. */
+  zone?: ZoneOffsets;
   /** Writes each photo's time under it. */
   isDated?: boolean;
   onRemove?: (photo: PhotoMeta, number: number) => void;
 }
 
 /** Thumbnails that open into a full view, with its time and coordinates. */
-export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
+export function PhotoGallery({
+  photos,
+  zone,
+  isDated,
+  onRemove,
+}: PhotoGalleryProps) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string>();
   const openIndex = photos.findIndex(({ id }) => id === openId);
@@ -40,7 +46,11 @@ export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
           label: t('history.photos.numbered', { number: index + 1 }),
           source: 'source' in photo ? photo.source : photo.thumbnail,
           caption: isDated
-            ? recordedTime(photo.takenAt, 'shortDatetime')
+            ? recordedTime(
+                photo.takenAt,
+                'shortDatetime',
+                zone ?? photo.zoneOffsets
+              )
             : undefined,
           onPress: () => setOpenId(photo.id),
           removal: onRemove && {
@@ -59,7 +69,11 @@ export function PhotoGallery({ photos, isDated, onRemove }: PhotoGalleryProps) {
             items={[
               {
                 label: t('history.photos.taken'),
-                value: recordedTime(open.takenAt),
+                value: recordedTime(
+                  open.takenAt,
+                  'datetime',
+                  zone ?? open.zoneOffsets
+                ),
               },
               {
                 label: t('history.photos.position'),

@@ -1,3 +1,6 @@
+import { offsetsOfRecord } from '@psf/core';
+
+import type { AttemptView } from '@/lib/history/attemptView';
 import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
 
 import { FetchNotice } from './FetchNotice';
@@ -5,20 +8,22 @@ import { PhotoGallery } from './PhotoGallery';
 
 interface StoredPhotosProps {
   jobId: string;
-  /** Narrows the photos to one attempt's. */
-  attemptId?: string;
+  /** Narrows the photos to one attempt's, in its own order. */
+  attempt?: AttemptView;
 }
 
 /** The photos that the backend holds, fetched now and kept only in memory. */
-export function StoredPhotos({ jobId, attemptId }: StoredPhotosProps) {
+export function StoredPhotos({ jobId, attempt }: StoredPhotosProps) {
   const { photos: jobPhotos, status, reload } = useJobPhotos(jobId);
-  const photos = jobPhotos.filter(
-    (photo) => attemptId === undefined || photo.attemptId === attemptId
-  );
+  const photos =
+    attempt?.photoIds.flatMap((photoId) =>
+      jobPhotos.filter(({ id }) => id === photoId)
+    ) ?? jobPhotos;
   if (photos.length > 0) {
     return (
       <PhotoGallery
         photos={photos}
+        zone={attempt && offsetsOfRecord(attempt)}
         isDated
       />
     );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { DUE_TONES, addressText, dueText, urgencyOf } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/session/jobList';
@@ -15,16 +16,12 @@ import { StatusTag } from './StatusTag';
 
 interface JobCardProps {
   job: PhoneJob;
-  today: string;
   onOpen: (jobId: string) => void;
 }
 
-export const JobCard = memo(function JobCard({
-  job,
-  today,
-  onOpen,
-}: JobCardProps) {
+export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
   const { t } = useTranslation();
+  const today = useToday(job.zoneOffsets);
   const unsentCount = useUnsentCount(job.id);
   const hasDraft = useHasDraft(job.id);
   return (

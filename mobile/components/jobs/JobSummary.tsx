@@ -15,7 +15,7 @@ import { StatusTag } from './StatusTag';
 /** The card at the head of Job Detail, with its status as a ribbon. */
 export function JobSummary({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const urgency = urgencyOf(job, useToday());
+  const urgency = urgencyOf(job, useToday(job.zoneOffsets));
   const attemptCount = job.attemptCount + useUnsentCount(job.id);
   return (
     <View className="gap-3 rounded-lg border border-line px-4 pb-4">

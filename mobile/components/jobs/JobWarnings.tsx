@@ -19,7 +19,7 @@ export function JobWarnings({ job, rules }: JobWarningsProps) {
   const { t } = useTranslation();
   const ban = noServiceRequirementOn(
     rulesInScope(rules, job),
-    weekdayOf(useToday())
+    weekdayOf(useToday(job.zoneOffsets))
   );
   if (job.isNoLongerAssigned) {
     return (

@@ -6,6 +6,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
+import type { Job } from '@psf/core';
+
 import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
 import { Banner } from '@/components/ui/Banner';
 import { useLocalAttempts, useOutboxValue } from '@/lib/hooks/useOutbox';
@@ -14,14 +16,15 @@ import { recordedTime } from '@/lib/utils/timeText';
 const MAX_SYNCED = 2;
 
 interface LocalAttemptsProps {
-  jobId: string;
+  job: Job;
   scroll: RefObject<ScrollView | null>;
 }
 
 /** A job's draft and the attempts saved on this device, newest first. */
-export function LocalAttempts({ jobId, scroll }: LocalAttemptsProps) {
+export function LocalAttempts({ job, scroll }: LocalAttemptsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id: jobId, zoneOffsets } = job;
   const draftStart = useOutboxValue(
     ({ drafts }) => drafts.find((draft) => draft.jobId === jobId)?.createdAt
   );
@@ -47,7 +50,7 @@ export function LocalAttempts({ jobId, scroll }: LocalAttemptsProps) {
         <Banner
           title={t('jobs.detail.draftWaiting')}
           detail={t('jobs.detail.draftStarted', {
-            time: recordedTime(draftStart, 'shortDatetime'),
+            time: recordedTime(draftStart, 'shortDatetime', zoneOffsets),
           })}
           onPress={() => navigation.navigate('NewAttempt', { jobId })}
         />
@@ -56,6 +59,7 @@ export function LocalAttempts({ jobId, scroll }: LocalAttemptsProps) {
         <LocalAttemptCard
           key={attempt.id}
           attempt={attempt}
+          jobZone={zoneOffsets}
         />
       ))}
     </View>

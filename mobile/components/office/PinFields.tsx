@@ -25,6 +25,7 @@ import {
 } from '@/lib/office/jobPin';
 import { fieldErrorsOf } from '@/lib/office/saveErrors';
 
+import { TimeZonePicker } from './TimeZonePicker';
 import { VERBATIM } from './inputPresets';
 
 interface PinFieldsProps {
@@ -32,7 +33,7 @@ interface PinFieldsProps {
   job: Job | undefined;
 }
 
-/** The pin that saving would give a job, and the ways to make it exact. */
+/** The pin that saving would give a job, ways to make it exact, and its zone. */
 export function PinFields({ form, job }: PinFieldsProps) {
   const { t } = useTranslation();
   const { control, setValue, setFocus, clearErrors, trigger } = form;
@@ -119,6 +120,11 @@ export function PinFields({ form, job }: PinFieldsProps) {
         hint={t('office.pin.hint')}
         {...VERBATIM}
         onBlur={() => void trigger('coordinates')}
+      />
+      <TimeZonePicker
+        form={form}
+        job={job}
+        pin={pin}
       />
     </>
   );

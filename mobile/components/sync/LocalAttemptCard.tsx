@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
+import { type ZoneOffsets, toZone, zoneOf } from '@psf/core';
+
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -17,12 +19,25 @@ interface LocalAttemptCardProps {
   attempt: LocalAttempt;
   /** For a list that spans jobs. */
   showsJob?: boolean;
+  jobZone?: ZoneOffsets;
 }
 
-export function LocalAttemptCard({ attempt, showsJob }: LocalAttemptCardProps) {
+/** Once its snapshot is dropped, the job's zone names its time, if they agree. */
+function zoneFor({ content, attemptedAt }: LocalAttempt, jobZone: ZoneOffsets) {
+  if (content) return content.form.basis.zoneOffsets;
+  const agrees = zoneOf(toZone(attemptedAt, jobZone)) === zoneOf(attemptedAt);
+  return agrees ? jobZone : undefined;
+}
+
+export function LocalAttemptCard({
+  attempt,
+  showsJob,
+  jobZone,
+}: LocalAttemptCardProps) {
   const navigation = useNavigation();
   const { id, jobId, job, content, syncState } = attempt;
-  const time = recordedTime(attempt.attemptedAt, 'shortDatetime');
+  const zone = zoneFor(attempt, jobZone);
+  const time = recordedTime(attempt.attemptedAt, 'shortDatetime', zone);
   const caseNumber = content?.form.basis.caseNumber ?? job?.caseNumber;
   const open = () =>
     content

@@ -9,6 +9,7 @@ import {
   photoReceiptSchema,
   photoSchema,
   pinSchema,
+  pinZoneSchema,
   ruleSchema,
   signInResultSchema,
   userSchema,
@@ -158,6 +159,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
     setJobStatus: (id, change) =>
       post(`${at('jobs', id)}/status`, jobSchema, change),
     findPin: (address) => post('/pins', pinSchema, address),
+    findTimeZone: (pin) => post('/time-zones', pinZoneSchema, pin),
     listIncoming: (cursor) =>
       call('GET', '/attempts', page(incomingAttemptSchema), {
         query: { cursor },

@@ -17,6 +17,7 @@ import type {
   PhotoInput,
   PhotoReceipt,
   Pin,
+  Point,
   Rule,
   RuleInput,
   SignInResult,
@@ -74,6 +75,7 @@ export interface OfficeApi {
   deleteJob(id: string): Promise<void>;
   setJobStatus(id: string, change: StatusChange): Promise<Job>;
   findPin(address: Address): Promise<Pin>;
+  findTimeZone(pin: Point): Promise<{ timeZone: string }>;
   listIncoming(cursor?: string): Promise<Page<IncomingAttempt>>;
   createRule(rule: RuleInput): Promise<Rule>;
   updateRule(id: string, rule: RuleInput): Promise<Rule>;

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { pointOf } from '@psf/core';
+import { offsetsOfRecord, pointOf } from '@psf/core';
 
 import {
   accuracyText,
@@ -13,7 +13,7 @@ import {
   coordinatesText,
   documentsText,
 } from '@/lib/jobs/jobText';
-import { localTime, recordedTime } from '@/lib/utils/timeText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 import type { AttemptView } from './attemptView';
 
@@ -41,6 +41,8 @@ export function attemptSections(attempt: AttemptView) {
   const { basis, fixAt, receivedAt, details = [] } = attempt;
   const { personServed, description, notes, accuracyM } = attempt;
   const point = pointOf(attempt);
+  const zone = offsetsOfRecord(attempt);
+  const timeText = (stamp: string) => recordedTime(stamp, 'datetime', zone);
   return {
     place: linesOf(
       {
@@ -65,9 +67,9 @@ export function attemptSections(attempt: AttemptView) {
         documents: basis?.documents
           ? documentsText(basis.documents)
           : t('history.record.notRecorded'),
-        started: recordedTime(attempt.createdAt),
-        fixAt: fixAt && recordedTime(fixAt),
-        received: receivedAt && localTime(receivedAt, 'datetime'),
+        started: timeText(attempt.createdAt),
+        fixAt: fixAt && timeText(fixAt),
+        received: receivedAt && timeText(receivedAt),
       },
       (id) => t(`history.record.${id}`)
     ),

@@ -3,9 +3,11 @@ import {
   type AttemptInput,
   type IncomingAttempt,
   distanceIfKnown,
+  offsetsOfRecord,
 } from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
+import { recordedTime } from '@/lib/utils/timeText';
 
 /** What can be shown of an attempt, whether or not the office has it yet. */
 export type AttemptView = Omit<AttemptInput, 'flags'> &
@@ -25,6 +27,9 @@ export const attemptHeading = ({
   [basis?.recipientName ?? recipientName, basis?.caseNumber ?? caseNumber]
     .filter(Boolean)
     .join(' · ');
+
+export const attemptTimeText = (attempt: AttemptView) =>
+  recordedTime(attempt.attemptedAt, 'datetime', offsetsOfRecord(attempt));
 
 /** Null once the phone has dropped the content of a synced attempt. */
 export function toAttemptView({

@@ -32,7 +32,12 @@ async function errorsOf(values) {
 
 describe('the body', () => {
   it('repeats a job that was not touched', () => {
-    const job = aJob({ lat: 29.760212345678, instructions: 'Gate 4\nDog' });
+    const job = aJob({
+      timeZone: 'America/Denver',
+      timeZoneSource: 'manual',
+      lat: 29.760212345678,
+      instructions: 'Gate 4\nDog',
+    });
     expect(job).toMatchObject(toJobInput(jobValuesOf(job), job));
   });
 

@@ -10,6 +10,7 @@ import {
 
 import { resolverFor } from './forms';
 import { type PinValues, addressOf, pinToSave } from './jobPin';
+import { type ZoneValues, zoneToSave } from './jobZone';
 import { parseAddress } from './parseAddress';
 import { parseLines } from './parseText';
 
@@ -37,7 +38,7 @@ const mapTextFields = (read: (field: TextField) => string) =>
     TEXT_FIELDS.map((field) => [field, read(field)])
   ) as TextValues;
 
-export interface JobValues extends TextValues, PinValues {
+export interface JobValues extends TextValues, PinValues, ZoneValues {
   /** One on each line. */
   documents: string;
   /** The key of the pin warning that the coordinator has accepted, if any. */
@@ -50,6 +51,8 @@ export const jobValuesOf = (job?: Job): JobValues => ({
   coordinates: job?.pinSource === 'manual' ? `${job.lat}, ${job.lon}` : '',
   acceptedPin: '',
   isPinRenewed: false,
+  timeZone: job?.timeZoneSource === 'manual' ? (job.timeZone ?? '') : '',
+  isZonePicked: false,
 });
 
 /** Moves the parts of a whole address out of the street's field, into theirs. */
@@ -74,12 +77,15 @@ export function splitFullAddress(
 
 export function toJobInput(values: JobValues, job?: Job): JobInput {
   const pin = pinToSave(values, job);
+  const timeZone = zoneToSave(values, job);
   return {
     ...mapTextFields((field) => values[field].trim()),
     ...addressOf(values),
     documents: parseLines(values.documents),
     lat: pin?.lat ?? null,
     lon: pin?.lon ?? null,
+    timeZone,
+    timeZoneSource: timeZone ? 'manual' : 'pin',
   };
 }
 

@@ -22,10 +22,12 @@ export function recordedTime(
   zone?: ZoneOffsets
 ) {
   const layout = t(`common.patterns.${pattern}`);
-  const time = formatWallClock(toZone(stamp, zone), layout);
+  const atTheDoor = toZone(stamp, zone);
+  const time = formatWallClock(atTheDoor, layout);
+  const name = zoneNameOf(stamp, zone);
+  if (name !== zoneOf(atTheDoor)) return `${time} ${name}`;
   const readersOffset = zoneOf(stampWithOffset(parseISO(stamp)));
-  if (zone) return `${time} ${zoneNameOf(stamp, zone)}`;
-  return zoneOf(stamp) === readersOffset ? time : `${time} (${zoneOf(stamp)})`;
+  return name === readersOffset ? time : `${time} (${name})`;
 }
 
 /** A moment on the reader's own clock. */

@@ -52,6 +52,7 @@ export default {
     county: 'County',
     acceptedPin: 'Map pin',
     coordinates: 'Exact coordinates',
+    timeZone: 'Time zone',
     assignedUserId: 'Assigned server',
     dueDate: 'Due date',
     instructions: 'Instructions',

@@ -1,4 +1,4 @@
-import type { Address, JobStatus } from '@psf/core';
+import type { Address, JobStatus, Point } from '@psf/core';
 
 /** Every query of the coordinator's screens. None is stored on the device. */
 export const officeKeys = {
@@ -15,4 +15,5 @@ export const officeKeys = {
   users: ['office', 'users'],
   counties: (state: string) => ['office', 'counties', state],
   pin: (address: Address) => ['office', 'pin', address],
+  pinZone: (pin: Point | undefined) => ['office', 'pinZone', pin],
 };

@@ -1,8 +1,13 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { t } from 'i18next';
 
-import { type Address, type Job, streetAddressSchema } from '@psf/core';
+import {
+  type Address,
+  type Job,
+  type Point,
+  streetAddressSchema,
+} from '@psf/core';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Api } from '@/lib/api/types';
@@ -36,6 +41,15 @@ export function useGeocodedPin(typed: Address, enabled: boolean) {
     enabled: enabled && isComplete && hasPaused,
   });
   return { query, isComplete };
+}
+
+/** The time zone that the backend would give a pin, once it has answered. */
+export function usePinZone(pin: Point | undefined) {
+  const api = useApi();
+  return useQuery({
+    queryKey: officeKeys.pinZone(pin),
+    queryFn: pin ? () => api.findTimeZone(pin) : skipToken,
+  }).data?.timeZone;
 }
 
 /** Rejects unless the job's pin is exact or has been accepted as it is. */

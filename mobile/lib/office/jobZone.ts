@@ -1,0 +1,24 @@
+import { t } from 'i18next';
+
+import { type Address, type Job, zoneGroupOf } from '@psf/core';
+
+import { addressKey } from './jobPin';
+
+/** The job form's values that decide its time zone. */
+export interface ZoneValues extends Address {
+  /** The office's choice. Blank leaves it to the pin. */
+  timeZone: string;
+  /** The choice was made in this form, rather than stored with the job. */
+  isZonePicked: boolean;
+}
+
+/** A stored choice was made for the stored address, so it lapses with it. */
+export const zoneToSave = (values: ZoneValues, job?: Job) =>
+  !job || values.isZonePicked || addressKey(values) === addressKey(job)
+    ? values.timeZone
+    : '';
+
+export function zoneLabel(timeZone: string) {
+  const group = zoneGroupOf(timeZone);
+  return group ? t(`office.zone.name.${group}`) : timeZone;
+}
