@@ -25,6 +25,7 @@ export * from './jobs/search';
 export * from './jobs/status';
 export * from './rules/catalogue';
 export * from './rules/merge';
+export * from './rules/questions';
 export * from './rules/rule';
 export * from './rules/snapshot';
 export * from './users/user';

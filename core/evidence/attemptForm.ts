@@ -3,6 +3,7 @@ import { toZone } from '../common/zones';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, specOf } from '../rules/catalogue';
 import { type MergedRules, type Requirement, mergeRules } from '../rules/merge';
+import { fieldKey } from '../rules/questions';
 import type { Rule } from '../rules/rule';
 import type { RuleSnapshot } from '../rules/snapshot';
 import { basisOf } from './basis';
@@ -99,3 +100,19 @@ export const answerTo = (
   { answers, outcome }: Pick<Draft, 'answers' | 'outcome'>,
   field: string
 ) => answers.find(isAnswerTo(field, outcome))?.value.trim() ?? '';
+
+/**
+ * A stored answer, as typed, under any spelling of its question. Releases up to
+ * 1.1.0 asked once for each spelling, so answers that differ are all kept.
+ */
+export function storedAnswer(
+  { answers }: Pick<Draft, 'answers'>,
+  field: string,
+  outcome: Outcome | null
+) {
+  const values = answers
+    .map((answer) => ({ ...answer, field: fieldKey(answer.field) }))
+    .filter(isAnswerTo(fieldKey(field), outcome))
+    .map(({ value }) => value);
+  return [...new Set(values)].filter((value) => value.trim()).join(' / ');
+}

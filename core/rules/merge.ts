@@ -5,6 +5,7 @@ import {
 } from '../common/outcomes';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, isCatalogueField } from './catalogue';
+import { fieldKey } from './questions';
 import type { Rule, RuleTarget } from './rule';
 import type { RuleSnapshot } from './snapshot';
 
@@ -67,12 +68,14 @@ function strictest(
 
 function union<Value>(
   rules: RuleSnapshot[],
-  valuesOf: (rule: RuleSnapshot) => Value[]
+  valuesOf: (rule: RuleSnapshot) => Value[],
+  keyOf = (value: Value) => value
 ) {
   const requirements = new Map<Value, Requirement<Value>>();
   for (const rule of rules) {
     for (const value of valuesOf(rule)) {
-      if (!requirements.has(value)) requirements.set(value, { value, rule });
+      const key = keyOf(value);
+      if (!requirements.has(key)) requirements.set(key, { value, rule });
     }
   }
   return [...requirements.values()];
@@ -96,7 +99,7 @@ export function mergeRules(
     .filter((rule) => fits(rule.appliesTo, outcome))
     .sort(broadestFirst);
   return {
-    fields: union(rules, (rule) => rule.requiredFields).sort(
+    fields: union(rules, (rule) => rule.requiredFields, fieldKey).sort(
       (a, b) => fieldRank(a) - fieldRank(b)
     ),
     minPhotos: strictest(rules, 'minPhotos', Math.max) ?? DEFAULT_PHOTOS,

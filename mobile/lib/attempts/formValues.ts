@@ -9,6 +9,7 @@ import {
   type Outcome,
   isAnswerTo,
   shownFields,
+  storedAnswer,
 } from '@psf/core';
 
 /** What the server taps and types. react-hook-form holds the only copy. */
@@ -46,12 +47,14 @@ export function toFormValues(
   draft: Draft,
   planFor: (outcome: Outcome) => FormPlan
 ): AttemptFormValues {
-  const storedValue = (field: string, outcome: Outcome | null) =>
-    draft.answers.find(isAnswerTo(field, outcome))?.value ?? '';
   const answersUnder = (outcome: Outcome) =>
     shownFields(planFor(outcome))
       .filter((field) => field !== 'notes')
-      .map((field) => ({ field, value: storedValue(field, outcome), outcome }));
+      .map((field) => ({
+        field,
+        value: storedAnswer(draft, field, outcome),
+        outcome,
+      }));
   return {
     outcome: draft.outcome,
     nonServiceReason: draft.nonServiceReason,
@@ -59,7 +62,7 @@ export function toFormValues(
     partialTime: null,
     answers: [
       ...OUTCOMES.flatMap(answersUnder),
-      { field: 'notes', value: storedValue('notes', null) },
+      { field: 'notes', value: storedAnswer(draft, 'notes', null) },
     ],
     exceptions: EXCEPTION_KINDS.map((kind) => {
       const claimed = draft.exceptions.find((it) => it.kind === kind);
