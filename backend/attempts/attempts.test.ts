@@ -49,6 +49,7 @@ describe('uploading an attempt', () => {
     const { job: progress, ...stored } = body;
     expect(stored).toEqual({
       ...attempt,
+      exceptions: [],
       userName: 'Sam Server',
       distanceM: expect.closeTo(1.4, 0),
       receivedAt: expect.any(String),

@@ -62,7 +62,7 @@ it('accepts a body that 1.1.0 queued, and then recognises its replay', async () 
 });
 
 describe('an attempt that a 1.1.0 backend stored', () => {
-  const record = JSON.parse(storedRow.record);
+  const record = { ...JSON.parse(storedRow.record), exceptions: [] };
 
   it('is recognised in a replay, with or without the fields that 1.1.0 dropped', async () => {
     const { job, upload, storeOldRow, history } = await setUp();
@@ -93,6 +93,7 @@ describe('an attempt that a 1.1.0 backend stored', () => {
       { attemptedAt: '2026-11-03T18:06:00.000-06:00' },
       { flags: [] },
       { flags: ['lowAccuracy', 'tooFar'] },
+      { exceptions: [{ kind: 'noDoorAccess', statement: 'Locked gate' }] },
       { photoIds: [] },
       { details: details.toReversed() },
       { details: [...details, { field: 'livesHere', value: 'yes' }] },

@@ -4,7 +4,12 @@ import { type Db, insertIfNew } from '../db';
 import { PAGE_SIZE, toPage } from '../http/paging';
 import { onListOf } from '../jobs/queries';
 
-const toAttempt = (row: { record: string }): Attempt => JSON.parse(row.record);
+function toAttempt(row: { record: string }) {
+  const attempt: Attempt = JSON.parse(row.record);
+  // Releases up to 1.1.0 stored no exceptions.
+  attempt.exceptions ??= [];
+  return attempt;
+}
 
 const selectAttempts = (db: Db) => db.selectFrom('attempts').select('record');
 

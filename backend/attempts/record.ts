@@ -6,6 +6,7 @@ import {
   type Flag,
   type Point,
   type User,
+  completeAttemptInput,
   distanceIfKnown,
 } from '@psf/core';
 
@@ -44,18 +45,9 @@ const BACKEND_FLAGS = {
   [Name in Flag]?: (upload: AttemptUpload, job: CurrentJob) => boolean;
 };
 
-/** What the phone sent, with a default for each field that it left out. */
 const submittedFields = ({ user, input }: AttemptUpload) => ({
   userId: user.id,
-  nonServiceReason: null,
-  personServed: null,
-  description: null,
-  notes: '',
-  details: [],
-  fixAt: null,
-  flags: [],
-  ...input,
-  basis: input.basis ?? null,
+  ...completeAttemptInput(input),
 });
 
 /** The attempt as it is stored: what was submitted, and what the backend adds. */
@@ -98,8 +90,11 @@ const withoutBackendFlags = (attempt: Attempt) => ({
  * Whether an upload repeats the stored attempt. A field that the stored copy
  * lacks is ignored, because an older backend dropped the fields it did not know.
  */
-export const isReplayOf = (upload: AttemptUpload, stored: Attempt) =>
-  matchesStored(
-    withoutBackendFlags({ ...stored, ...submittedFields(upload) }),
-    withoutBackendFlags(stored)
+export function isReplayOf(upload: AttemptUpload, stored: Attempt) {
+  const sent = { ...stored, ...submittedFields(upload) };
+  return (
+    // Either side can raise `clockSkew`, but one that a phone sent was stored.
+    sent.flags.every((flag) => stored.flags.includes(flag)) &&
+    matchesStored(withoutBackendFlags(sent), withoutBackendFlags(stored))
   );
+}

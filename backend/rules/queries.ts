@@ -8,7 +8,12 @@ const toRow = (rule: Rule) => ({
   record: JSON.stringify(rule),
 });
 
-const toRule = (row: { record: string }): Rule => JSON.parse(row.record);
+function toRule(row: { record: string }) {
+  const rule: Rule = JSON.parse(row.record);
+  // Releases up to 1.1.0 stored no exceptions.
+  rule.exceptions ??= [];
+  return rule;
+}
 
 const selectRules = (db: Db) => db.selectFrom('rules').select('record');
 

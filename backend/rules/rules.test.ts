@@ -5,6 +5,7 @@ import { ruleSchema } from '@psf/core';
 
 import { startTestBackend } from '../testing';
 import { ruleInput, setUpOffice } from '../testing/office';
+import { insertRule } from './queries';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
@@ -17,7 +18,7 @@ it('spells a place as jobs do, and fills in what was left out', async () => {
   const { body } = await add({
     state: ' texas',
     county: 'harris county',
-    requiredFields: ['age', ' Gate code? ', 'age'],
+    requiredFields: ['age', ' Gate code? ', 'age', 'gate  code?'],
   });
   expect(ruleSchema.validateSync(body, { strict: true })).toMatchObject({
     state,
@@ -25,6 +26,7 @@ it('spells a place as jobs do, and fills in what was left out', async () => {
     requiredFields: ['age', 'Gate code?'],
     noServiceDays: [],
     minRecipientAge: null,
+    exceptions: [],
   });
   expect((await add({ county: ' ' })).body.county).toBeNull();
   expect((await office.get('/counties?state=texas')).body.items).toContain(
@@ -39,6 +41,22 @@ it.each([
 ])('refuses %j, which no job could match', async (changes, field) => {
   const { status, body } = await add(changes);
   expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+});
+
+it('lists each exception once, and refuses one that it does not know', async () => {
+  const { body } = await add({ exceptions: ['unsafePhoto', 'noGps', 'noGps'] });
+  expect(body.exceptions).toEqual(['noGps', 'unsafePhoto']);
+  expect((await add({ exceptions: ['noNotes'] })).body.fields).toEqual({
+    'exceptions[0]': 'Must be one of: noGps, unsafePhoto, noDoorAccess',
+  });
+});
+
+it('allows no exception in a rule that 1.1.0 stored', async () => {
+  const { exceptions, ...rule } = { ...(await add()).body, id: randomUUID() };
+  await insertRule(backend.db, rule);
+  const { items } = (await server.get('/rules')).body;
+  expect(items).toContainEqual({ ...rule, exceptions: [] });
+  expect((await add({ id: rule.id })).status).toBe(200);
 });
 
 it('takes a retried create once', async () => {
@@ -58,6 +76,7 @@ it('keeps the optional fields that a PUT leaves out, and clears those it empties
     maxDistanceM: 150,
     noServiceDays: [0],
     minRecipientAge: 16,
+    exceptions: ['noGps'],
   };
   const { id } = (await add(optional)).body;
   const required = {
@@ -76,6 +95,7 @@ it('keeps the optional fields that a PUT leaves out, and clears those it empties
     maxDistanceM: null,
     noServiceDays: [],
     minRecipientAge: null,
+    exceptions: [],
   };
   expect(await put({ ...required, ...emptied })).toMatchObject(emptied);
 });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Rule, RuleInput } from '@psf/core';
+import {
+  EXCEPTION_KINDS,
+  type Rule,
+  type RuleInput,
+  distinctFields,
+} from '@psf/core';
 
 import { requireClient } from '../clients/service';
 import { type Db, inTransaction } from '../db';
@@ -25,12 +30,15 @@ function ruleFields(input: RuleInput) {
     county: county ? canonicalCounty(state, county) : null,
     clientId: input.clientId ?? null,
     appliesTo: input.appliesTo,
-    requiredFields: [...new Set(input.requiredFields.map((f) => f.trim()))],
+    requiredFields: distinctFields(input.requiredFields.map((f) => f.trim())),
     minPhotos: input.minPhotos,
     maxAccuracyM: input.maxAccuracyM,
     maxDistanceM: input.maxDistanceM ?? null,
     noServiceDays: [...new Set(input.noServiceDays)].sort(),
     minRecipientAge: input.minRecipientAge ?? null,
+    exceptions: EXCEPTION_KINDS.filter((kind) =>
+      input.exceptions?.includes(kind)
+    ),
   };
 }
 

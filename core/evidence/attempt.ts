@@ -38,6 +38,15 @@ const exceptionSchema = object({
 /** Something that the rules let the server go without, and their reason. */
 export type AttemptException = InferType<typeof exceptionSchema>;
 
+const isDistinct = (items: unknown[]) => new Set(items).size === items.length;
+
+/** A schema's tests also run on input of the wrong type. */
+const kindsIn = (exceptions: unknown): unknown[] =>
+  Array.isArray(exceptions) ? exceptions.map((it) => it?.kind) : [];
+
+const POSITION_FIELDS = ['lat', 'lon', 'accuracyM'] as const;
+const FIX_FIELDS = [...POSITION_FIELDS, 'fixAt'] as const;
+
 const reason = string().oneOf(NON_SERVICE_REASONS).nullable();
 const details = array(detailSchema.required());
 
@@ -56,7 +65,7 @@ const commonSchema = object({
     .test(
       'distinct',
       'Names a photo twice',
-      (ids) => !Array.isArray(ids) || new Set(ids).size === ids.length
+      (ids) => !Array.isArray(ids) || isDistinct(ids)
     ),
   createdAt: instant().required(),
 });
@@ -70,7 +79,11 @@ export const attemptInputSchema = commonSchema
     description: text().nullable(),
     notes: text(LIMITS.notesLength),
     details,
-    exceptions: array(exceptionSchema.required()).max(EXCEPTION_KINDS.length),
+    exceptions: array(exceptionSchema.required()).test(
+      'distinct',
+      'Names a kind twice',
+      (exceptions) => isDistinct(kindsIn(exceptions))
+    ),
     fixAt: instant().nullable(),
     flags: array(string().oneOf(PHONE_FLAGS).required()).max(
       PHONE_FLAGS.length
@@ -87,12 +100,50 @@ export const attemptInputSchema = commonSchema
         : 'Only a non-service outcome has a reason',
     });
   })
+  .test('noGps', (attempt, { createError }) => {
+    const isClaimed = kindsIn(attempt?.exceptions).includes('noGps');
+    // `fixAt` has always been optional beside a position, and so it stays.
+    const path = isClaimed
+      ? FIX_FIELDS.find((name) => attempt[name] != null)
+      : POSITION_FIELDS.find((name) => attempt?.[name] === null);
+    if (!path) return true;
+    return createError({
+      path,
+      message: isClaimed
+        ? 'Must be null with the noGps exception'
+        : 'Required without the noGps exception',
+    });
+  })
   .test('position', (attempt, { createError }) =>
     attempt?.lat === 0 && attempt.lon === 0
       ? createError({ path: 'lat', message: '0,0 is not a GPS fix' })
       : true
   );
 export type AttemptInput = InferType<typeof attemptInputSchema>;
+
+/** Flags an attempt for each exception that it carries, and for no other. */
+function withExceptionFlags({ flags = [], exceptions = [] }: AttemptInput) {
+  const claimed = exceptions.map(({ kind }) => kind);
+  const all = new Set([...flags, ...claimed]);
+  for (const kind of EXCEPTION_KINDS) {
+    if (!claimed.includes(kind)) all.delete(kind);
+  }
+  return [...all];
+}
+
+/** What a phone sent, with a default for each field that it left out. */
+export const completeAttemptInput = (input: AttemptInput) => ({
+  nonServiceReason: null,
+  personServed: null,
+  description: null,
+  notes: '',
+  details: [],
+  exceptions: [],
+  fixAt: null,
+  ...input,
+  flags: withExceptionFlags(input),
+  basis: input.basis ?? null,
+});
 
 /** An attempt as the backend holds it. */
 export const attemptSchema = commonSchema.shape({
@@ -104,10 +155,16 @@ export const attemptSchema = commonSchema.shape({
   description: string().nullable().defined(),
   notes: string().defined(),
   details: details.required(),
-  exceptions: array(exceptionSchema.required()),
   fixAt: instant().nullable().defined(),
-  // Any name, since the backend may be newer than the app that reads it.
+  // Any flag or kind, since the backend may be newer than the app that reads it.
   flags: array(string().required()).required(),
+  // A reply that a phone kept from 1.1.0 has none.
+  exceptions: array(
+    object({
+      kind: string().required(),
+      statement: string().defined(),
+    }).required()
+  ),
   basis: basisSchema.nullable().defined(),
   receivedAt: instant().required(),
 });

@@ -33,7 +33,7 @@ export const ruleInputSchema = object({
   maxDistanceM,
   noServiceDays: weekdays,
   minRecipientAge: age,
-  exceptions: array(string().oneOf(EXCEPTION_KINDS).required()),
+  exceptions: array(string().oneOf<string>(EXCEPTION_KINDS).required()),
   updatedAt: instant(),
 });
 export type RuleInput = InferType<typeof ruleInputSchema>;
@@ -45,6 +45,8 @@ export const ruleSchema = ruleInputSchema.shape({
   maxDistanceM: maxDistanceM.defined(),
   noServiceDays: weekdays.required(),
   minRecipientAge: age.defined(),
+  // A newer backend may know more kinds, and a rule kept from 1.1.0 has no list.
+  exceptions: array(string().required()),
   updatedAt: instant().required(),
 });
 export type Rule = InferType<typeof ruleSchema>;

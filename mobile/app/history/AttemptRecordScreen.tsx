@@ -60,7 +60,7 @@ interface RecordProps {
 
 function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
   const { t } = useTranslation();
-  const { place, answers, trail } = attemptSections(attempt);
+  const { place, exceptions, answers, trail } = attemptSections(attempt);
   return (
     <>
       <View className="gap-2">
@@ -90,6 +90,7 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         )}
       </View>
       <Metrics items={place} />
+      <Lines lines={exceptions} />
       <Lines lines={answers} />
       {attempt.photoIds.length > 0 && (
         <Section title={t('history.record.photos')}>

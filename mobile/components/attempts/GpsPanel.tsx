@@ -16,7 +16,11 @@ import {
   gpsStatusOf,
   movedSinceFix,
 } from '@/lib/attempts/gpsStatus';
-import { accuracyText, lengthText } from '@/lib/attempts/wording';
+import {
+  accuracyText,
+  exactLengthText,
+  lengthText,
+} from '@/lib/attempts/wording';
 import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
@@ -63,20 +67,25 @@ function FixMeasurements() {
   const pin = useAttemptState(({ draft }) => draft.basis);
   const plan = useAttemptState((state) => state.plan);
   const distanceM = fix && distanceBetween(fix, pin);
-  const maxDistanceM = plan.maxDistanceM?.value ?? null;
+  const maxDistanceM = plan.maxDistanceM?.value;
+  const maxAccuracyM = plan.maxAccuracyM.value;
   const isFar = useIsFar();
 
-  const labelled = (label: string, limitM: number | null) =>
-    limitM === null
+  const labelled = (label: string, limitM?: number) =>
+    limitM === undefined
       ? label
-      : t('attempts.gps.withLimit', { label, limit: lengthText(limitM) });
+      : t('attempts.gps.withLimit', { label, limit: exactLengthText(limitM) });
   const origin = pin.pinSource === 'zip' ? 'fromZipCenter' : 'distance';
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-2">
       <View className={MEASUREMENT}>
         <LabeledValue
-          label={labelled(t('attempts.gps.accuracy'), plan.maxAccuracyM.value)}
-          value={fix ? accuracyText(fix.accuracyM) : t('attempts.gps.unknown')}
+          label={labelled(t('attempts.gps.accuracy'), maxAccuracyM)}
+          value={
+            fix
+              ? accuracyText(fix.accuracyM, maxAccuracyM)
+              : t('attempts.gps.unknown')
+          }
           tone={hasLowAccuracy({ fix }, plan) ? 'warning' : 'strong'}
         />
       </View>
@@ -86,7 +95,7 @@ function FixMeasurements() {
           value={
             distanceM === null
               ? t('attempts.gps.unknown')
-              : lengthText(distanceM)
+              : lengthText(distanceM, maxDistanceM)
           }
           tone={isFar ? 'warning' : 'strong'}
         />

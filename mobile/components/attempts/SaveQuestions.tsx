@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import type { SaveQuestion } from '@/lib/attempts/saveSteps';
-import { accuracyText, lengthText } from '@/lib/attempts/wording';
+import { accuracyText, exactLengthText } from '@/lib/attempts/wording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { VisitChoices } from './VisitChoices';
@@ -51,8 +51,8 @@ export function SaveQuestions() {
       return {
         title: t('attempts.lowAccuracy.title'),
         message: t('attempts.lowAccuracy.detail', {
-          accuracy: accuracyText(asked.accuracyM),
-          limit: lengthText(limitM),
+          accuracy: accuracyText(asked.accuracyM, limitM),
+          limit: exactLengthText(limitM),
         }),
         actions: [
           isEdit ? goBack : retry,

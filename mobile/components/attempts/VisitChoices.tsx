@@ -45,7 +45,8 @@ function VisitChoice({ visit, isRecommended }: VisitChoiceProps) {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const basis = useAttemptState(({ draft }) => draft.basis);
-  const { time, place, photos } = visitText(visit, basis);
+  const plan = useAttemptState((state) => state.plan);
+  const { time, place, photos } = visitText(visit, basis, plan);
   return (
     <Pressable
       role="button"

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { distanceText, outcomeText } from '@/lib/attempts/wording';
+import { outcomeText } from '@/lib/attempts/wording';
+import { exceptionLines, measurementsOf } from '@/lib/history/attemptSections';
 import { type AttemptView, attemptTimeText } from '@/lib/history/attemptView';
 
 import { FlagTags } from './FlagTags';
@@ -24,12 +25,17 @@ export function AttemptRow({
   onPress,
 }: AttemptRowProps) {
   const { t } = useTranslation();
-  const distance = distanceText(attempt.distanceM, attempt.basis?.pinSource);
+  const { distance } = measurementsOf(attempt);
   const photos = t('history.photoCount', { count: attempt.photoIds.length });
   return (
     <ListRow
       title={outcomeText(attempt)}
-      lines={[...context, attemptTimeText(attempt), `${distance} · ${photos}`]}
+      lines={[
+        ...context,
+        attemptTimeText(attempt),
+        `${distance} · ${photos}`,
+        ...exceptionLines(attempt).map((it) => `${it.label}: ${it.value}`),
+      ]}
       onPress={onPress}
     >
       {(tag || Boolean(attempt.flags?.length)) && (

@@ -3,26 +3,42 @@ import { Fragment } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CATALOGUE_FIELDS, type CatalogueField, specOf } from '@psf/core';
+import {
+  CATALOGUE_FIELDS,
+  type CatalogueField,
+  type RuleTarget,
+} from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { FormInput } from '@/components/ui/FormInput';
 import { fieldLabel } from '@/lib/attempts/wording';
-import { FIELD_GROUPS, type RuleValues } from '@/lib/office/ruleForm';
+import {
+  FIELD_GROUPS,
+  type RuleValues,
+  unanswerableFields,
+} from '@/lib/office/ruleForm';
 
 import { CheckChips } from './CheckChips';
 
-function UnanswerableWarning({ fields }: { fields: CatalogueField[] }) {
+interface UnanswerableWarningsProps {
+  fields: CatalogueField[];
+  target: RuleTarget;
+}
+
+function UnanswerableWarnings({ fields, target }: UnanswerableWarningsProps) {
   const { t } = useTranslation();
-  if (fields.length === 0) return null;
-  return (
-    <Banner
-      title={t('rules.askedOfNobody', {
-        fields: fields.map(fieldLabel).join(', '),
-      })}
-      detail={t('rules.askedOfNobodyDetail')}
-    />
-  );
+  const unanswerable = unanswerableFields(fields, target);
+  return (['atNonService', 'atService'] as const)
+    .filter((when) => unanswerable[when].length > 0)
+    .map((when) => (
+      <Banner
+        key={when}
+        title={t(`rules.unanswerable.${when}`, {
+          fields: unanswerable[when].map(fieldLabel).join(', '),
+        })}
+        detail={t('rules.unanswerable.detail')}
+      />
+    ));
 }
 
 /** The field catalogue, and the coordinator's own questions. */
@@ -30,11 +46,6 @@ export function RequiredFields({ control }: { control: Control<RuleValues> }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'fields' });
   const target = useWatch({ control, name: 'appliesTo' });
-  const unanswerable = field.value.filter(
-    (name) =>
-      (target === 'any' || target === 'nonservice') &&
-      !specOf(name).offeredFor.includes('nonservice')
-  );
   return (
     <>
       {FIELD_GROUPS.map(({ name, fields }) => (
@@ -47,8 +58,9 @@ export function RequiredFields({ control }: { control: Control<RuleValues> }) {
             chosen={field.value}
             onChange={field.onChange}
           />
-          <UnanswerableWarning
-            fields={unanswerable.filter((it) => fields.includes(it))}
+          <UnanswerableWarnings
+            fields={field.value.filter((it) => fields.includes(it))}
+            target={target}
           />
         </Fragment>
       ))}

@@ -17,6 +17,7 @@ import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useRuleMutations } from '@/lib/hooks/office/useOfficeRules';
 import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
 
+import { AllowedExceptions } from './AllowedExceptions';
 import { RequiredFields } from './RequiredFields';
 import { ServiceLimits } from './ServiceLimits';
 
@@ -99,6 +100,8 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
           ))}
         </FieldRow>
       </FormSection>
+
+      <AllowedExceptions control={control} />
 
       <FormSection title={t('rules.section.fields')}>
         <RequiredFields control={control} />

@@ -1,17 +1,11 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { systemClock } from '@/lib/services/clock/systemClock';
 import { PASSWORD } from '@/testing/fixtures';
 import { manualClock } from '@/testing/memoryDevice';
 import { fakeOffice, settle } from '@/testing/testPhone';
 
 import { ruleInput } from '../../../backend/testing/office';
-import { expectFailure, fakeCompany, realCompany } from './testing/company';
-
-const COMPANIES = {
-  fake: () => fakeCompany(fakeOffice(systemClock)),
-  real: realCompany,
-};
+import { COMPANIES, expectFailure, fakeCompany } from './testing/company';
 
 const idsOf = (items) => items.map(({ id }) => id);
 

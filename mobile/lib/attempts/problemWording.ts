@@ -8,8 +8,8 @@ import type { AttemptState } from './attemptController';
 import type { FieldName } from './formCheck';
 import {
   distanceText,
+  exactLengthText,
   fieldLabel,
-  lengthText,
   requirementSource,
 } from './wording';
 
@@ -99,10 +99,14 @@ export function warningText(
       };
     default:
       return {
-        title: distanceText(actual, flag === 'tooFar' ? undefined : 'zip'),
+        title: distanceText(
+          actual,
+          flag === 'tooFar' ? undefined : 'zip',
+          limit.value
+        ),
         detail: t(`attempts.warning.${flag}Rule`, {
           source,
-          limit: lengthText(limit.value),
+          limit: exactLengthText(limit.value),
         }),
       };
   }

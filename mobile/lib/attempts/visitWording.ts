@@ -1,6 +1,11 @@
 import { t } from 'i18next';
 
-import { type Basis, type Visit, distanceBetween } from '@psf/core';
+import {
+  type Basis,
+  type FormPlan,
+  type Visit,
+  distanceBetween,
+} from '@psf/core';
 
 import { recordedTime } from '@/lib/utils/timeText';
 
@@ -9,10 +14,21 @@ import { accuracyText, distanceText } from './wording';
 const AT_THE_PIN_M = 100;
 
 /** One choice of "Where and when did this attempt happen?". */
-export const visitText = ({ at, fix, photoIds }: Visit, basis: Basis) => ({
+export const visitText = (
+  { at, fix, photoIds }: Visit,
+  basis: Basis,
+  { maxDistanceM, maxAccuracyM }: FormPlan
+) => ({
   time: recordedTime(at, 'datetime', basis.zoneOffsets),
   place: fix
-    ? `${distanceText(distanceBetween(fix, basis), basis.pinSource)}, ${accuracyText(fix.accuracyM)}`
+    ? [
+        distanceText(
+          distanceBetween(fix, basis),
+          basis.pinSource,
+          maxDistanceM?.value
+        ),
+        accuracyText(fix.accuracyM, maxAccuracyM.value),
+      ].join(', ')
     : t('fields.noPosition'),
   photos: t('attempts.whichVisit.photos', { count: photoIds.length }),
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { aRule } from '@/testing/fixtures';
@@ -8,7 +9,9 @@ import {
   accuracyText,
   answerText,
   distanceText,
+  exactLengthText,
   fieldLabel,
+  lengthText,
   outcomeText,
   requirementSource,
 } from './wording';
@@ -47,5 +50,40 @@ describe('wording', () => {
     expect(distanceText(999.6, 'manual')).toBe('1 km from the address');
     expect(distanceText(1540, 'zip')).toBe('1.5 km from ZIP center');
     expect(accuracyText(100.2)).toBe('±101 m');
+  });
+});
+
+describe('a length beside its limit', () => {
+  it.each([
+    [200.3, 200, '201 m', '200 m'],
+    [199.7, 200, '200 m', '200 m'],
+    [999.2, 999, '1 km', '999 m'],
+    [1020, 1000, '1.02 km', '1 km'],
+    [1250, 1250, '1.25 km', '1.25 km'],
+    [1250.2, 1250, '1.3 km', '1.25 km'],
+    [1240.2, 1240, '1.241 km', '1.24 km'],
+  ])('%d m against %d m reads %s against %s', (metres, limit, ...texts) => {
+    expect([lengthText(metres, limit), exactLengthText(limit)]).toEqual(texts);
+  });
+
+  it('reads as past the limit exactly when it is', () => {
+    const read = (text) =>
+      parseFloat(text.replace('±', '')) * (text.endsWith('km') ? 1000 : 1);
+    const limits = fc.oneof(
+      fc.integer({ min: 1, max: 3000 }),
+      fc.integer({ min: 1, max: 20_100_000 })
+    );
+    const tenths = fc.integer({ min: -1000, max: 1000 });
+    fc.assert(
+      fc.property(limits, tenths, (limit, offset) => {
+        const metres = Math.max(0, limit + offset / 10);
+        for (const word of [lengthText, accuracyText]) {
+          const readsPast =
+            read(word(metres, limit)) > read(exactLengthText(limit));
+          expect(readsPast).toBe(metres > limit);
+        }
+      }),
+      { numRuns: 2000 }
+    );
   });
 });

@@ -10,6 +10,7 @@ import {
   type RuleSnapshot,
   choicesOf,
   isCatalogueField,
+  isKnownFlag,
   stateName,
 } from '@psf/core';
 
@@ -25,6 +26,16 @@ export function answerText({ field, value }: Detail): string {
   const choice = choicesOf(field).find((offered) => offered === value);
   return choice ? choiceLabel(choice) : value;
 }
+
+/** An exception is named as its flag is. An unknown one is shown by its name. */
+export const flagLabel = (flag: string): string =>
+  isKnownFlag(flag) ? t(`fields.flag.${flag}`) : flag;
+
+/** Empty when none is allowed. */
+export const allowedExceptionsText = (kinds: readonly string[] = []): string =>
+  kinds.length > 0
+    ? t('rules.summary.exceptions', { kinds: kinds.map(flagLabel).join(' · ') })
+    : '';
 
 /** The client or the place that the office wrote a rule for. */
 export function ruleScope(rule: RuleSnapshot, clientName?: string): string {
@@ -56,24 +67,38 @@ export function outcomeText(attempt: {
   });
 }
 
-/** "48 m", or "1.2 km". */
-export function lengthText(metres: number): string {
+/** "200 m", or "1.25 km". A limit is never rounded. */
+export const exactLengthText = (metres: number): string =>
+  metres < 1000
+    ? t('fields.distance.meters', { amount: metres })
+    : t('fields.distance.kilometers', { amount: metres / 1000 });
+
+/**
+ * "48 m", or "1.2 km". Where that rounding would carry a length across its
+ * limit, which is in whole metres, it is rounded up to the metre instead.
+ */
+export function lengthText(metres: number, limitM = Infinity): string {
   const whole = Math.round(metres);
-  return whole < 1000
-    ? t('fields.distance.meters', { amount: whole })
-    : t('fields.distance.kilometers', { amount: Math.round(whole / 100) / 10 });
+  const rounded = whole < 1000 ? whole : Math.round(whole / 100) * 100;
+  const isPast = (length: number) => length > limitM;
+  return exactLengthText(
+    isPast(rounded) === isPast(metres) ? rounded : Math.ceil(metres)
+  );
 }
 
-/** "±8 m". Rounded up, so that a fix past its limit never reads as within it. */
-export const accuracyText = (metres: number): string =>
-  `±${lengthText(Math.ceil(metres))}`;
+/** "±8 m". A part of a metre counts as a whole one. */
+export const accuracyText = (metres: number, limitM?: number): string =>
+  `±${lengthText(Math.ceil(metres), limitM)}`;
 
 /** "48 m from the address". A ZIP center is never called the address. */
 export function distanceText(
   metres: number | null,
-  pinSource?: PinSource
+  pinSource?: PinSource,
+  limitM?: number
 ): string {
   if (metres === null) return t('fields.noPosition');
   const origin = pinSource === 'zip' ? 'fromZipCenter' : 'fromAddress';
-  return t(`fields.distance.${origin}`, { distance: lengthText(metres) });
+  return t(`fields.distance.${origin}`, {
+    distance: lengthText(metres, limitM),
+  });
 }

@@ -1,12 +1,13 @@
 import { t } from 'i18next';
 
-import { offsetsOfRecord, pointOf } from '@psf/core';
+import { mergeRules, offsetsOfRecord, pointOf } from '@psf/core';
 
 import {
   accuracyText,
   answerText,
   distanceText,
   fieldLabel,
+  flagLabel,
 } from '@/lib/attempts/wording';
 import {
   addressText,
@@ -33,13 +34,38 @@ const linesOf = <Id extends string>(
     return value ? { id, label: labelOf(id), value } : [];
   });
 
+/** Its distance and accuracy, worded against the limits that it was held to. */
+export function measurementsOf(attempt: AttemptView) {
+  const { basis, outcome, distanceM, accuracyM } = attempt;
+  const { maxDistanceM, maxAccuracyM } = mergeRules(
+    basis?.rules ?? [],
+    outcome
+  );
+  return {
+    distance: distanceText(distanceM, basis?.pinSource, maxDistanceM?.value),
+    accuracy:
+      accuracyM === null ? null : accuracyText(accuracyM, maxAccuracyM.value),
+  };
+}
+
+/** Each exception that was claimed, with its statement. */
+export const exceptionLines = ({
+  exceptions = [],
+}: AttemptView): AttemptLine[] =>
+  exceptions.map(({ kind, statement }) => ({
+    id: kind,
+    label: flagLabel(kind),
+    value: statement,
+  }));
+
 /**
  * An attempt in words: where it was, what was answered and how it was recorded.
  * Nothing here comes from the job, which may have been edited since.
  */
 export function attemptSections(attempt: AttemptView) {
   const { basis, fixAt, receivedAt, details = [] } = attempt;
-  const { personServed, description, notes, accuracyM } = attempt;
+  const { personServed, description, notes } = attempt;
+  const { distance, accuracy } = measurementsOf(attempt);
   const point = pointOf(attempt);
   const zone = offsetsOfRecord(attempt);
   const timeText = (stamp: string) => recordedTime(stamp, 'datetime', zone);
@@ -47,11 +73,12 @@ export function attemptSections(attempt: AttemptView) {
     place: linesOf(
       {
         position: point ? coordinatesText(point) : t('fields.noPosition'),
-        accuracy: accuracyM === null ? null : accuracyText(accuracyM),
-        distance: point && distanceText(attempt.distanceM, basis?.pinSource),
+        accuracy,
+        distance: point && distance,
       },
       (id) => t(`history.record.${id}`)
     ),
+    exceptions: exceptionLines(attempt),
     answers: [
       ...linesOf({ personServed, description }, fieldLabel),
       ...details.flatMap((detail) =>

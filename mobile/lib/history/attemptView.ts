@@ -10,9 +10,9 @@ import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
 /** What can be shown of an attempt, whether or not the office has it yet. */
-export type AttemptView = Omit<AttemptInput, 'flags'> &
+export type AttemptView = Omit<AttemptInput, 'flags' | 'exceptions'> &
   Pick<Attempt, 'distanceM'> &
-  Partial<Pick<Attempt, 'flags' | 'userName' | 'receivedAt'>> &
+  Partial<Pick<Attempt, 'flags' | 'exceptions' | 'userName' | 'receivedAt'>> &
   Partial<Pick<IncomingAttempt, 'recipientName' | 'caseNumber'>>;
 
 /**

@@ -35,6 +35,22 @@ describe('the outline of a job’s rules', () => {
     ]);
   });
 
+  it('says which exceptions each outcome allows', () => {
+    const summaries = summarizeRules([
+      aRule({ exceptions: ['noDoorAccess', 'noName'] }),
+      aRule({ appliesTo: 'nonservice', exceptions: ['noGps'] }),
+    ]);
+    expect(summaries.map(({ lines }) => lines)).toEqual([
+      ['Exceptions allowed: Could not reach the door'],
+      ['Exceptions allowed: No GPS fix · Could not reach the door'],
+    ]);
+  });
+
+  it('does not round a limit', () => {
+    const [{ figures }] = summarizeRules([aRule({ maxDistanceM: 1250 })]);
+    expect(figures[2].value).toBe('Up to 1.25 km');
+  });
+
   it('does not run a county and its state together', () => {
     const [service] = summarizeRules([
       aRule({ minPhotos: 2, maxAccuracyM: 30, requiredFields: ['notes'] }),

@@ -8,7 +8,12 @@ import {
   planForm,
 } from '@psf/core';
 
-import { fieldLabel, lengthText, ruleScope } from '@/lib/attempts/wording';
+import {
+  allowedExceptionsText,
+  exactLengthText,
+  fieldLabel,
+  ruleScope,
+} from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/utils/timeText';
 
 export interface RuleSummary {
@@ -55,13 +60,13 @@ function describe(
       },
       {
         label: t('jobs.rules.accuracy'),
-        value: lengthText(plan.maxAccuracyM.value),
+        value: exactLengthText(plan.maxAccuracyM.value),
       },
       {
         label: t('jobs.rules.distance'),
         value: plan.maxDistanceM
           ? t('jobs.rules.upTo', {
-              distance: lengthText(plan.maxDistanceM.value),
+              distance: exactLengthText(plan.maxDistanceM.value),
             })
           : t('jobs.rules.anyDistance'),
       },
@@ -71,6 +76,7 @@ function describe(
       days.length > 0 && t('jobs.rules.days', { days: days.join(', ') }),
       plan.minRecipientAge &&
         t('jobs.rules.age', { age: plan.minRecipientAge.value }),
+      allowedExceptionsText(plan.exceptions),
     ].flatMap((line) => line || []),
     sources: sourcesOf(plan, clientName),
   };

@@ -11,6 +11,7 @@ import {
   ruleResolver,
   ruleValuesOf,
   toRuleInput,
+  unanswerableFields,
 } from './ruleForm';
 import { ruleLines } from './ruleText';
 
@@ -22,6 +23,8 @@ const strict = aRule({
   maxDistanceM: 1049,
   noServiceDays: [0, 6],
   minRecipientAge: 16,
+  // The second is a kind that only a newer backend knows.
+  exceptions: ['noGps', 'noName'],
 });
 
 describe('the body', () => {
@@ -37,15 +40,21 @@ describe('the body', () => {
       maxDistanceM: null,
       noServiceDays: [],
       minRecipientAge: null,
+      exceptions: [],
     });
   });
 
-  it('repeats a rule that was not touched', () => {
+  it('repeats a rule that was not touched', async () => {
+    const { errors } = await ruleResolver(ruleValuesOf(strict), undefined, {});
+    expect(errors).toEqual({});
     expect(strict).toMatchObject(toRuleInput(ruleValuesOf(strict)));
   });
 
   it('asks each question once', () => {
-    const values = typed({ fields: ['age'], questions: 'Dog?\n\n Dog? \nage' });
+    const values = typed({
+      fields: ['age'],
+      questions: 'Dog?\n\n Dog? \ndog ?\nage',
+    });
     expect(toRuleInput(values).requiredFields).toEqual(['age', 'Dog?']);
   });
 
@@ -85,10 +94,26 @@ it('offers each field of the catalogue in one group', () => {
   );
 });
 
+it.each([
+  ['any', ['personTitle'], ['newAddress']],
+  ['nonservice', ['personTitle'], []],
+  ['personal', [], ['newAddress']],
+])(
+  'finds the fields with no true answer under %s',
+  (target, atNonService, atService) => {
+    const fields = ['newAddress', 'personTitle', 'vehicles', 'notes'];
+    expect(unanswerableFields(fields, target)).toEqual({
+      atNonService,
+      atService,
+    });
+  }
+);
+
 it('sums a rule up with its exact figures', () => {
   expect(ruleLines(strict)).toEqual([
     'No photo needed · GPS ±100\u00a0m · Within 1049\u00a0m',
     'Person served, Description, Gate code [if "any"]?',
     'No service on Sunday, Saturday · Substitute 16 or older',
+    'Exceptions allowed: No GPS fix · noName',
   ]);
 });

@@ -6,9 +6,12 @@ import {
   type Rule,
   type RuleInput,
   type RuleTarget,
+  distinctFields,
   isCatalogueField,
   mergeRules,
+  questionKey,
   ruleInputSchema,
+  specOf,
 } from '@psf/core';
 
 import { fieldLabel } from '@/lib/attempts/wording';
@@ -30,6 +33,7 @@ export interface RuleValues {
   questions: string;
   noServiceDays: number[];
   minRecipientAge: string;
+  exceptions: string[];
 }
 
 // A rule replaces the defaults, so a new one starts from them.
@@ -49,11 +53,13 @@ export function ruleValuesOf(rule?: Rule): RuleValues {
     questions: required.filter((field) => !isCatalogueField(field)).join('\n'),
     noServiceDays: [...new Set(rule?.noServiceDays)].sort(),
     minRecipientAge: String(rule?.minRecipientAge ?? ''),
+    exceptions: rule?.exceptions ?? [],
   };
 }
 
 /** Where each group begins in the catalogue, whose order they keep. */
 const GROUP_STARTS = [
+  ['nonService', 'nonServiceCause'],
   ['person', 'personServed'],
   ['appearance', 'description'],
   ['posting', 'postedWhere'],
@@ -73,6 +79,27 @@ export const FIELD_GROUPS = GROUP_STARTS.map(([name, first], index) => {
 export const coversSubstitute = (target: RuleTarget) =>
   target === 'any' || target === 'service' || target === 'substitute';
 
+/**
+ * The required fields that would be asked where they have no true answer: those
+ * about a service at a non-service, and the other way round.
+ */
+export function unanswerableFields(
+  fields: CatalogueField[],
+  target: RuleTarget
+) {
+  const offeredOnlyFor = (isService: boolean) =>
+    fields.filter((field) =>
+      specOf(field).offeredFor.every(
+        (outcome) => (outcome !== 'nonservice') === isService
+      )
+    );
+  const coversNonService = target === 'any' || target === 'nonservice';
+  return {
+    atNonService: coversNonService ? offeredOnlyFor(true) : [],
+    atService: target === 'nonservice' ? [] : offeredOnlyFor(false),
+  };
+}
+
 const numbersOf = (values: RuleValues) => ({
   minPhotos: parseNumber(values.minPhotos, PHOTOS),
   maxAccuracyM: parseNumber(values.maxAccuracyM, METERS),
@@ -85,7 +112,7 @@ const numbersOf = (values: RuleValues) => ({
 /** A question that repeats a catalogue field would have it asked twice. */
 const asField = (question: string) =>
   CATALOGUE_FIELDS.find(
-    (field) => fieldLabel(field).toLowerCase() === question.toLowerCase()
+    (field) => questionKey(fieldLabel(field)) === questionKey(question)
   ) ?? question;
 
 export function toRuleInput(values: RuleValues): RuleInput {
@@ -95,13 +122,12 @@ export function toRuleInput(values: RuleValues): RuleInput {
     county: values.county || null,
     clientId: values.clientId || null,
     appliesTo: values.appliesTo,
-    requiredFields: [
-      ...new Set([
-        ...values.fields,
-        ...parseLines(values.questions).map(asField),
-      ]),
-    ],
+    requiredFields: distinctFields([
+      ...values.fields,
+      ...parseLines(values.questions).map(asField),
+    ]),
     noServiceDays: values.noServiceDays,
+    exceptions: values.exceptions,
     ...numbers,
     minPhotos: numbers.minPhotos ?? NaN,
     maxAccuracyM: numbers.maxAccuracyM ?? NaN,
@@ -109,7 +135,8 @@ export function toRuleInput(values: RuleValues): RuleInput {
 }
 
 export const ruleResolver = resolverFor<RuleValues>(
-  ruleInputSchema,
+  // A kind of exception that only a newer backend knows is sent back to it.
+  ruleInputSchema.omit(['exceptions']),
   toRuleInput,
   (values) =>
     Object.fromEntries(

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
-import { RULE_TARGETS, type Rule, stateName } from '@psf/core';
+import { RULE_TARGETS, type Rule, distinctFields, stateName } from '@psf/core';
 
-import { fieldLabel } from '@/lib/attempts/wording';
+import { allowedExceptionsText, fieldLabel } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/utils/timeText';
 
 /** "Harris County, Texas", or "Texas". */
@@ -21,7 +21,7 @@ export const byPlace = (a: Rule, b: Rule) =>
   RULE_TARGETS.indexOf(a.appliesTo) - RULE_TARGETS.indexOf(b.appliesTo) ||
   a.id.localeCompare(b.id);
 
-/** What a rule asks for, in up to three short lines. */
+/** What a rule asks for, in up to four short lines. */
 export function ruleLines(rule: Rule): string[] {
   const { maxDistanceM, minRecipientAge, noServiceDays } = rule;
   const days = noServiceDays.map(weekdayName).join(', ');
@@ -31,11 +31,12 @@ export function ruleLines(rule: Rule): string[] {
       t('rules.summary.accuracy', { meters: rule.maxAccuracyM }),
       maxDistanceM && t('rules.summary.distance', { meters: maxDistanceM }),
     ],
-    [rule.requiredFields.map(fieldLabel).join(', ')],
+    [distinctFields(rule.requiredFields).map(fieldLabel).join(', ')],
     [
       days && t('rules.summary.days', { days }),
       minRecipientAge && t('rules.summary.age', { age: minRecipientAge }),
     ],
+    [allowedExceptionsText(rule.exceptions)],
   ]
     .map((parts) => parts.filter(Boolean).join(' · '))
     .filter(Boolean);

@@ -18,10 +18,12 @@ export default {
   takesEffect: 'Servers get this rule at their next sync.',
   section: {
     proof: 'Photos and GPS',
+    exceptions: 'Exceptions',
     fields: 'Required fields',
     limits: 'Limits on service',
   },
   group: {
+    nonService: 'When nobody is served',
     person: 'Who took the papers',
     appearance: 'Their appearance',
     posting: 'Posting',
@@ -35,6 +37,7 @@ export default {
     minPhotos: 'Minimum photos',
     maxAccuracyM: 'Maximum GPS accuracy',
     maxDistanceM: 'Maximum distance',
+    exceptions: 'Allowed with a written statement',
     questions: 'Your own questions',
     noServiceDays: 'No-service days',
     minRecipientAge: 'Minimum age of a substitute',
@@ -55,9 +58,13 @@ export default {
     substitute: 'Substitute',
     posted: 'Posted',
   } satisfies Record<RuleTarget, string>,
-  askedOfNobody: 'Also required when nobody is served: {{fields}}',
-  askedOfNobodyDetail:
-    'To ask only where it fits, choose that outcome under Applies to.',
+  exceptionsDetail:
+    'These excuse the GPS fix, the minimum photos and the maximum distance, even where another rule asks for them. The attempt is flagged.',
+  unanswerable: {
+    atNonService: 'Also required when nobody is served: {{fields}}',
+    atService: 'Also required when the papers are served: {{fields}}',
+    detail: 'To ask only where it fits, choose that outcome under Applies to.',
+  },
   notWhole: 'Type a whole number',
   notMeters: 'Type whole meters, such as 200',
   summary: {
@@ -68,5 +75,6 @@ export default {
     distance: 'Within {{meters}}\u00a0m',
     days: 'No service on {{days}}',
     age: 'Substitute {{age}} or older',
+    exceptions: 'Exceptions allowed: {{kinds}}',
   },
 } as const;

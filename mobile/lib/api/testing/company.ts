@@ -1,7 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
+import { systemClock } from '@/lib/services/clock/systemClock';
 import { CLIENT, PASSWORD, aDraft, bodyOf } from '@/testing/fixtures';
+import { fakeOffice } from '@/testing/testPhone';
 
 import { startTestBackend } from '../../../../backend/testing';
 import { makeJpeg } from '../../../../backend/testing/office';
@@ -102,3 +104,9 @@ export async function realCompany() {
   company.client = await company.office.addClient({ name: CLIENT.name });
   return company;
 }
+
+/** The contract tests run on each of these. */
+export const COMPANIES = {
+  fake: () => fakeCompany(fakeOffice(systemClock)),
+  real: realCompany,
+};

@@ -36,7 +36,7 @@ export function fakeCoordinator(data) {
     },
 
     async createRule(input) {
-      const rule = aRule(input);
+      const rule = aRule({ exceptions: [], ...input });
       data.rules.set(rule.id, rule);
       return rule;
     },
