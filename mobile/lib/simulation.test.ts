@@ -12,6 +12,7 @@ import { startTestBackend } from '../../backend/testing';
 import { AttemptQueue } from './outbox/attemptQueue';
 import { AttemptUpload } from './outbox/attemptUpload';
 import { photoIdsOf } from './outbox/records';
+import { JUST_SAVED, nextState } from './outbox/transitions';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
@@ -90,5 +91,26 @@ describe('with a fault planted in the outbox', () => {
       }
     );
     expect(await violation()).toMatch(/^Invariant 2/);
+  });
+
+  it.each([
+    ['an unfinished edit', 'unsavedEdit', /^Invariant 7: sent/],
+    ['an open question', 'isQuestionOpen', /^Invariant 8/],
+  ])('catches sending in spite of %s', async (_, hold, expected) => {
+    const { preview } = AttemptQueue.prototype;
+    vi.spyOn(AttemptQueue.prototype, 'preview').mockImplementation(
+      function (id, event) {
+        const record = this.storage.records.get(id);
+        const { upload } = record ?? {};
+        const isIgnored =
+          event.type === 'uploadStarted' &&
+          upload?.[hold] &&
+          nextState({ ...upload, [hold]: JUST_SAVED[hold] }, event);
+        return isIgnored
+          ? { ...record, upload: { ...upload, status: 'uploading' } }
+          : preview.call(this, id, event);
+      }
+    );
+    expect(await violation()).toMatch(expected);
   });
 });

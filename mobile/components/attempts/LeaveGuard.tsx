@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showConfirmation } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useOutbox } from '@/lib/hooks/useOutbox';
 import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptState } from './AttemptContext';
@@ -14,10 +15,15 @@ import { useAttemptState } from './AttemptContext';
 export function LeaveGuard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const outbox = useOutbox();
+  const id = useAttemptState(({ draft }) => draft.id);
   const isSaved = useAttemptState(({ saveStatus }) => saveStatus === 'saved');
   const isEdit = useAttemptState((state) => state.isEdit);
   const hasInput = useAttemptState((state) => state.hasInput);
   const hasAutosaveFailed = useAttemptState((state) => state.hasAutosaveFailed);
+
+  // If this fails the edit stays stored, and the attempt's card says so.
+  const discardEdit = () => void outbox.discardEdit(id).catch(() => undefined);
 
   const wouldLose = !isSaved && (isEdit ? hasInput : hasAutosaveFailed);
   const question = useLeaveGuard(
@@ -27,7 +33,8 @@ export function LeaveGuard() {
       : {
           title: t('attempts.leave.unsavedTitle'),
           message: t('attempts.leave.unsavedDetail'),
-        }
+        },
+    isEdit ? discardEdit : undefined
   );
 
   useEffect(() => {

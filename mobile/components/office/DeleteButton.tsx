@@ -2,9 +2,11 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import {
+  ConfirmDialog,
+  type ConfirmDialogProps,
+} from '@/components/sync/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
-
-import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
 type DeleteButtonProps = Omit<ConfirmDialogProps, 'isDestructive' | 'onClose'>;
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job, StatusChange } from '@psf/core';
 
+import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Section } from '@/components/ui/Section';
@@ -13,7 +14,6 @@ import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import { assigneeLabel } from '@/lib/office/people';
 
-import { ConfirmDialog } from './ConfirmDialog';
 import { placeholderName } from './QueryPlaceholder';
 
 type Status = StatusChange['status'];

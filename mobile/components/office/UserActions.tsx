@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { User } from '@psf/core';
 
+import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showConfirmation } from '@/components/ui/toast';
 import { useUserMutations } from '@/lib/hooks/office/useUsers';
 
-import { ConfirmDialog } from './ConfirmDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { UserDialog } from './UserDialog';
 

@@ -34,14 +34,19 @@ export function UnsentBanner() {
   const failed = useOutboxValue(
     ({ attempts }) => attempts.filter((it) => it.syncState === 'failed').length
   );
+  const edited = useOutboxValue(
+    ({ attempts }) => attempts.filter((it) => it.unfinishedEdit).length
+  );
   if (count === 0) return null;
+  const needs = [
+    failed > 0 && t('sync.unsent.failedCount', { count: failed }),
+    edited > 0 && t('sync.unsent.editCount', { count: edited }),
+  ].filter(Boolean);
   return (
     <Banner
-      variant={failed > 0 ? 'danger' : 'warning'}
+      variant={needs.length > 0 ? 'danger' : 'warning'}
       title={t('sync.unsent.count', { count })}
-      detail={
-        failed > 0 ? t('sync.unsent.failedCount', { count: failed }) : undefined
-      }
+      detail={needs.join('\n') || undefined}
       onPress={() => navigation.navigate('Unsent')}
     />
   );

@@ -7,17 +7,15 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { showConfirmation } from '@/components/ui/toast';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useOutbox } from '@/lib/hooks/useOutbox';
-import { OutboxError } from '@/lib/outbox/outboxError';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { localTime } from '@/lib/utils/timeText';
 
-import { FailureBanner } from './Failure';
+import { type Question, UnsentQuestion } from './UnsentQuestion';
 
 /** Why an attempt has not reached the office, and what happens next. */
 function explain(attempt: LocalAttempt, isOffline: boolean) {
@@ -27,6 +25,7 @@ function explain(attempt: LocalAttempt, isOffline: boolean) {
     ? [t(`sync.attempt.cause.${failure.cause}`), failure.message]
     : [];
   if (syncState === 'failed') return [...why, t('sync.attempt.kept')];
+  if (attempt.unfinishedEdit) return [];
   if (isOffline) return [t('sync.attempt.offline')];
   if (nextRetryAt === null) return [t('sync.attempt.queued')];
   const time = localTime(nextRetryAt, 'time');
@@ -44,34 +43,19 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
   const navigation = useNavigation();
   const outbox = useOutbox();
   const isOffline = useIsOffline();
-  const [question, setQuestion] = useState<'delete' | 'sendWithout'>();
-  const [error, setError] = useState<unknown>();
+  const [question, setQuestion] = useState<Question>();
 
-  const { id, jobId, syncState, failure, isLocked } = attempt;
+  const { id, jobId, syncState, failure, isLocked, unfinishedEdit } = attempt;
   const isFailed = syncState === 'failed';
   const isWaiting = syncState === 'pending' && attempt.nextRetryAt !== null;
-  const canRetry = isFailed || (isWaiting && !isOffline);
+  const canRetry = !unfinishedEdit && (isFailed || (isWaiting && !isOffline));
   const sentences = [
     ...explain(attempt, isOffline),
     isLocked && t('sync.attempt.locked'),
   ].filter(Boolean);
 
-  const dismiss = () => setQuestion(undefined);
-  const run = (work: Promise<void>) => {
-    dismiss();
-    setError(undefined);
-    work.catch((cause) => {
-      // The line above already says that it has just been locked.
-      const isExplained =
-        cause instanceof OutboxError && cause.reason === 'locked';
-      if (!isExplained) setError(cause);
-    });
-  };
-  const remove = async () => {
-    await outbox.remove(id);
-    showConfirmation(t('sync.attempt.deleted'));
-    onDeleted?.();
-  };
+  // Its POST left just before the question opened, and a sentence says so.
+  if (question && isLocked) setQuestion(undefined);
 
   return (
     <View className="gap-3">
@@ -83,10 +67,13 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
           {sentences.join('\n')}
         </Text>
       )}
-      <FailureBanner
-        error={error}
-        title={t('sync.attempt.notDone')}
-      />
+      {unfinishedEdit && (
+        <Banner
+          variant="danger"
+          title={t('sync.edit.title')}
+          detail={t('sync.edit.detail')}
+        />
+      )}
       {(canRetry || !isLocked) && (
         <View className="flex-row flex-wrap gap-2">
           {canRetry && (
@@ -94,10 +81,10 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
               label={t('common.retry')}
               variant="outline"
               size="small"
-              onPress={() => run(outbox.retry(id))}
+              onPress={() => void outbox.retry(id)}
             />
           )}
-          {isFailed && failure?.photoId && (
+          {isFailed && failure?.photoId && !unfinishedEdit && (
             <Button
               label={t('sync.attempt.sendWithout')}
               variant="outline"
@@ -108,13 +95,21 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
           {!isLocked && (
             <>
               <Button
-                label={t('common.edit')}
-                variant="secondary"
+                label={t(unfinishedEdit ? 'sync.edit.resume' : 'common.edit')}
+                variant={unfinishedEdit ? 'outline' : 'secondary'}
                 size="small"
                 onPress={() =>
                   navigation.navigate('NewAttempt', { jobId, attemptId: id })
                 }
               />
+              {unfinishedEdit && (
+                <Button
+                  label={t('sync.edit.discard')}
+                  variant="secondary"
+                  size="small"
+                  onPress={() => setQuestion('discardEdit')}
+                />
+              )}
               <Button
                 label={t('common.delete')}
                 variant="secondary"
@@ -126,23 +121,11 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
         </View>
       )}
       {question && (
-        <Dialog
-          title={t(`sync.attempt.${question}Title`)}
-          message={t(`sync.attempt.${question}Detail`)}
-          onDismiss={dismiss}
-          actions={[
-            { label: t('common.cancel'), onPress: dismiss },
-            question === 'delete'
-              ? {
-                  label: t('common.delete'),
-                  variant: 'danger',
-                  onPress: () => run(remove()),
-                }
-              : {
-                  label: t('sync.attempt.send'),
-                  onPress: () => run(outbox.sendWithoutPhoto(id)),
-                },
-          ]}
+        <UnsentQuestion
+          question={question}
+          attempt={attempt}
+          onClose={() => setQuestion(undefined)}
+          onDeleted={onDeleted}
         />
       )}
     </View>

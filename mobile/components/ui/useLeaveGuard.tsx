@@ -47,7 +47,11 @@ export function DiscardDialog({
 }
 
 /** Asks before a screen's typed text is dropped. Render what it returns. */
-export function useLeaveGuard(isDirty: boolean, dialogText?: DialogText) {
+export function useLeaveGuard(
+  isDirty: boolean,
+  dialogText?: DialogText,
+  onDiscard?: () => void
+) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null
@@ -62,6 +66,7 @@ export function useLeaveGuard(isDirty: boolean, dialogText?: DialogText) {
         onStay={() => setPendingAction(null)}
         onDiscard={() => {
           setPendingAction(null);
+          onDiscard?.();
           navigation.dispatch(pendingAction);
         }}
       />

@@ -69,7 +69,7 @@ export function createAttemptController(
     shouldFocusError: false,
   });
   const autosave = createDraftAutosave({
-    mode: initial.mode,
+    initial,
     outbox,
     getDraft: (): Draft => state.get().draft,
   });

@@ -3,7 +3,7 @@ import type { Draft } from '@psf/core';
 import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 
-import type { InitialDraft } from './initialDraft';
+import { type InitialDraft, isResumed } from './initialDraft';
 
 export interface AutosaveState {
   /** The server has entered something. A fix alone is not input. */
@@ -13,24 +13,24 @@ export interface AutosaveState {
 }
 
 interface AutosaveOptions {
-  mode: InitialDraft['mode'];
+  initial: InitialDraft;
   outbox: Pick<Outbox, 'keepDraft'>;
   getDraft(): Draft;
 }
 
-/** Stores the draft from the first input on. An edit is stored only by Save. */
+/** Stores a draft or an edit from its first input on. */
 export function createDraftAutosave({
-  mode,
+  initial,
   outbox,
   getDraft,
 }: AutosaveOptions) {
   const state = new Observable<AutosaveState>({
-    hasInput: mode === 'resumed',
+    hasInput: isResumed(initial),
     hasAutosaveFailed: false,
   });
 
   async function write() {
-    if (mode === 'edit' || !state.get().hasInput) return;
+    if (!state.get().hasInput) return;
     const hasAutosaveFailed = await outbox.keepDraft(getDraft()).then(
       () => false,
       () => true

@@ -45,17 +45,11 @@ export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
 
   useEffect(() => {
     if (attemptId === undefined) return undefined;
+    const saved = outbox.snapshot().attempts.find(({ id }) => id === attemptId);
+    const flags = saved?.content?.body.flags ?? [];
+    const isResumed = Boolean(saved?.unfinishedEdit);
     outbox.beginEdit(attemptId).then(
-      (draft) => {
-        const saved = outbox
-          .snapshot()
-          .attempts.find((it) => it.id === draft.id);
-        setInitial({
-          mode: 'edit',
-          draft,
-          flags: saved?.content?.body.flags ?? [],
-        });
-      },
+      (draft) => setInitial({ mode: 'edit', draft, flags, isResumed }),
       () => setInitial({ mode: 'locked' })
     );
     return () => void outbox.endEdit(attemptId);
@@ -64,7 +58,12 @@ export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
   return {
     initial,
     jobClientName: job?.clientName,
-    resume: (draft: Draft) => setInitial({ mode: 'resumed', draft }),
+    resume(draft: Draft) {
+      // This stores a choice about a changed job. If it fails, the form's own
+      // next write tries again, and says so.
+      outbox.keepDraft(draft).catch(() => undefined);
+      setInitial({ mode: 'resumed', draft });
+    },
     async discard(draft: Draft) {
       await outbox.discardDraft(draft.id);
       setInitial(blankForm(job, rules));

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { Mutex } from 'async-mutex';
 
 import type { AttemptReceipt } from '@psf/core';
@@ -119,17 +121,6 @@ export class AttemptQueue {
     });
   }
 
-  /** Runs `work` now or, with an edit open, once that is saved or dropped. */
-  afterEdits(work: () => void) {
-    const hasOpenEdit = () => this.unsent().some((it) => it.upload.isEditing);
-    if (!hasOpenEdit()) return work();
-    const unsubscribe = this.view.subscribe(() => {
-      if (hasOpenEdit()) return;
-      unsubscribe();
-      work();
-    });
-  }
-
   syncedIds() {
     return this.saved()
       .filter(isSynced)
@@ -158,8 +149,11 @@ export class AttemptQueue {
     await this.change(() => storage.cleanUp());
   }
 
-  private localAttemptOf(record: SavedRecord) {
-    const attempt = this.localAttempts.get(record) ?? toLocalAttempt(record);
+  private localAttemptOf(record: SavedRecord, shown: LocalAttempt | undefined) {
+    // Each keystroke of an edit changes its record, but nothing that a row shows.
+    const attempt =
+      this.localAttempts.get(record) ??
+      replaceEqualDeep(shown, toLocalAttempt(record));
     this.localAttempts.set(record, attempt);
     return attempt;
   }
@@ -168,7 +162,9 @@ export class AttemptQueue {
     const before = this.view.get();
     const attempts = keepIfSame(
       before.attempts,
-      this.saved().map((record) => this.localAttemptOf(record))
+      this.saved().map((record, at) =>
+        this.localAttemptOf(record, before.attempts[at])
+      )
     );
     const drafts = keepIfSame(
       before.drafts,

@@ -27,6 +27,9 @@ const withPhotoMissingFlag = (body: AttemptInput): AttemptInput => ({
   flags: [...new Set([...(body.flags ?? []), 'photoMissing' as const])],
 });
 
+const isSameJson = (a: unknown, b: unknown) =>
+  JSON.stringify(a) === JSON.stringify(b);
+
 /** What the user can do to their attempts and drafts. */
 export function createOutbox(options: OutboxOptions): Outbox {
   const { queue, files, findJob, requestUpload } = options;
@@ -61,6 +64,23 @@ export function createOutbox(options: OutboxOptions): Outbox {
     await eraseUnusedPhotos(id);
   }
 
+  async function storeDraft(form: Draft) {
+    const { id, jobId } = form;
+    const { drafts } = queue.view.get();
+    if (drafts.some((kept) => kept.jobId === jobId && kept.id !== id)) {
+      throw new OutboxError('draftExists');
+    }
+    const job = jobOf(form);
+    await storage.put({ stage: 'draft', id, jobId, job, content: { form } });
+  }
+
+  async function storeEdit(form: Draft) {
+    const isAsSaved = isSameJson(form, records.get(form.id)?.content?.form);
+    const unsavedEdit = isAsSaved ? null : form;
+    const record = queue.preview(form.id, { type: 'editChanged', unsavedEdit });
+    if (record) await storage.put(record);
+  }
+
   async function store(form: Draft, body: AttemptInput) {
     const { id, jobId } = form;
     const before = records.get(id);
@@ -90,18 +110,13 @@ export function createOutbox(options: OutboxOptions): Outbox {
     subscribe: queue.view.subscribe,
 
     keepDraft(draft) {
-      const { id, jobId } = draft;
+      const { id } = draft;
       newestDrafts.set(id, draft);
       return queue.change(async () => {
         const form = newestDrafts.get(id);
-        const stage = records.get(id)?.stage ?? 'draft';
-        if (form && stage === 'draft' && !erasedIds.has(id)) {
-          const { drafts } = queue.view.get();
-          if (drafts.some((kept) => kept.jobId === jobId && kept.id !== id)) {
-            throw new OutboxError('draftExists');
-          }
-          const job = jobOf(form);
-          await storage.put({ stage, id, jobId, job, content: { form } });
+        if (form && !erasedIds.has(id)) {
+          const isSaved = records.get(id)?.stage === 'saved';
+          await (isSaved ? storeEdit(form) : storeDraft(form));
         }
         if (newestDrafts.get(id) === form) newestDrafts.delete(id);
       });
@@ -138,7 +153,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
         const isSecondTap =
           before?.stage === 'saved' &&
           !before.upload.isEditing &&
-          JSON.stringify(before.content?.body) === JSON.stringify(body);
+          isSameJson(before.content?.body, body);
         if (isSecondTap) return;
         checkBody(form, body);
         await store(form, body);
@@ -151,7 +166,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
         const record = previewOrThrow(id, { type: 'editOpened' });
         records.set(id, record);
         if (!editPhotoIds.has(id)) editPhotoIds.set(id, new Set());
-        return record.content.form;
+        return record.upload.unsavedEdit ?? record.content.form;
       }),
 
     async endEdit(id) {
@@ -161,6 +176,21 @@ export function createOutbox(options: OutboxOptions): Outbox {
         queue.apply({ type: 'editClosed' }, [id]),
       ]);
       requestUpload();
+    },
+
+    async discardEdit(id) {
+      await queue.change(async () => {
+        const photoIds = photoIdsOf(records.get(id));
+        await storage.put(previewOrThrow(id, { type: 'editDiscarded' }));
+        await eraseUnusedPhotos(id, photoIds);
+      });
+      requestUpload();
+    },
+
+    holdForQuestion(id) {
+      void queue.apply({ type: 'questionOpened' }, [id]);
+      return () =>
+        void queue.apply({ type: 'questionClosed' }, [id]).then(requestUpload);
     },
 
     remove: (id) =>
@@ -176,6 +206,9 @@ export function createOutbox(options: OutboxOptions): Outbox {
         const { content, upload } = previewOrThrow(id, { type: 'editOpened' });
         const photoId = upload.failure?.photoId;
         if (!photoId) throw new OutboxError('invalid', 'No photo stopped it');
+        if (upload.unsavedEdit) {
+          throw new OutboxError('invalid', 'It has an unfinished edit');
+        }
         const photoIds = content.body.photoIds.filter((it) => it !== photoId);
         await store(
           withoutPhoto(content.form, photoId),

@@ -19,7 +19,9 @@ function isUsable(record: OutboxRecord) {
     record.stage === 'draft' ||
     (record.stage === 'saved' &&
       Array.isArray(record.content.body.photoIds) &&
-      Array.isArray(record.upload.sentPhotoIds))
+      Array.isArray(record.upload.sentPhotoIds) &&
+      (record.upload.unsavedEdit === null ||
+        Array.isArray(record.upload.unsavedEdit.photos)))
   );
 }
 

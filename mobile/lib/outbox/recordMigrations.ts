@@ -91,11 +91,9 @@ function positionsOf(form: Version2Form) {
 }
 
 /** Gives a form its positions, and ties its answers to its outcome. */
-export function toVersion3(record: { content: { form: Version2Form } | null }) {
-  if (!record.content) return record;
-  const { form: old } = record.content;
+function toVersion3Form(old: Version2Form) {
   const { outcome, attemptedAt } = old;
-  const form = {
+  return {
     ...old,
     isTimeEdited:
       Date.parse(attemptedAt) !== Date.parse(old.createdAt) &&
@@ -106,5 +104,20 @@ export function toVersion3(record: { content: { form: Version2Form } | null }) {
     positions: positionsOf(old),
     exceptions: [],
   };
-  return { ...record, content: { ...record.content, form } };
+}
+
+interface Version2 {
+  content: { form: Version2Form } | null;
+  /** A draft has none. */
+  upload?: object;
+}
+
+/** Upgrades the form, and makes room for an edit beside a saved attempt. */
+export function toVersion3(record: Version2) {
+  const { content, upload } = record;
+  return {
+    ...record,
+    content: content && { ...content, form: toVersion3Form(content.form) },
+    upload: upload && { ...upload, unsavedEdit: null, isQuestionOpen: false },
+  };
 }

@@ -13,7 +13,7 @@ export interface DraftRecord {
 
 export interface SavedRecord extends Omit<
   LocalAttempt,
-  'syncState' | 'isLocked' | 'nextRetryAt' | 'failure'
+  'syncState' | 'isLocked' | 'nextRetryAt' | 'failure' | 'unfinishedEdit'
 > {
   stage: 'saved';
   /** The order of saving, which a changed clock cannot upset. */
@@ -34,8 +34,14 @@ export const isUnsent = (
   record: OutboxRecord | undefined
 ): record is UnsentRecord => record?.stage === 'saved' && !isSynced(record);
 
-export const photoIdsOf = (record: OutboxRecord | undefined) =>
-  record?.content?.form.photos.map((photo) => photo.id) ?? [];
+/** The photos that the record names, those of an unsaved edit included. */
+export function photoIdsOf(record: OutboxRecord | undefined) {
+  const edit = record?.stage === 'saved' ? record.upload.unsavedEdit : null;
+  const photos = [record?.content?.form, edit].flatMap(
+    (it) => it?.photos ?? []
+  );
+  return [...new Set(photos.map(({ id }) => id))];
+}
 
 const SYNC_STATES: Record<UploadState['status'], SyncState> = {
   pending: 'pending',
@@ -55,5 +61,6 @@ export function toLocalAttempt(record: SavedRecord): LocalAttempt {
     isLocked: upload.isLocked,
     nextRetryAt: upload.retryAt,
     failure: upload.failure,
+    unfinishedEdit: upload.isEditing ? null : upload.unsavedEdit,
   };
 }

@@ -19,6 +19,12 @@ const after = (state, type, fields = {}) =>
     ...fields,
   });
 
+const unsavedEdit = { photos: [] };
+const editing = after({ status: 'uploading' }, 'editOpened');
+const changed = after(editing, 'editChanged', { unsavedEdit });
+const unfinished = after(changed, 'editClosed');
+const asked = after({ status: 'uploading' }, 'questionOpened');
+
 const STATUSES = 'pending uploading waiting failed rejected synced'.split(' ');
 
 // The status that each event leads to from each of STATUSES. A dash is a refusal.
@@ -37,8 +43,12 @@ const TABLE = `
   restarted          pending    uploading  pending  pending  -         -
   retryPressed       pending    -          pending  pending  pending   -
   editOpened         pending    pending    waiting  failed   rejected  -
+  editChanged        -          -          -        -        -         -
   editClosed         pending    uploading  waiting  failed   rejected  -
+  editDiscarded      pending    uploading  waiting  failed   rejected  -
   editSaved          pending    pending    pending  pending  pending   -
+  questionOpened     pending    pending    waiting  failed   rejected  -
+  questionClosed     pending    uploading  waiting  failed   rejected  -
   deleted            pending    uploading  waiting  failed   rejected  -
 `
   .trim()
@@ -53,9 +63,12 @@ it.each(TABLE)('%s leads where the table says', (type, ...expected) => {
 describe('the lock', () => {
   const posting = after({ status: 'uploading' }, 'postStarted');
 
-  it.each(['editOpened', 'editSaved', 'deleted'])('forbids %s', (type) => {
-    expect(after(posting, type)).toBeNull();
-  });
+  it.each(['editOpened', 'editSaved', 'questionOpened', 'deleted'])(
+    'forbids %s',
+    (type) => {
+      expect(after(posting, type)).toBeNull();
+    }
+  );
 
   it.each(TABLE)('is not lifted by %s', (type) => {
     for (const status of STATUSES) {
@@ -70,16 +83,48 @@ describe('the lock', () => {
   });
 });
 
-describe('an open edit', () => {
-  const editing = after({ status: 'uploading' }, 'editOpened');
-
+describe.each([
+  ['an open edit', editing, ['editClosed', 'editDiscarded', 'editSaved']],
+  ['an open edit with changes', changed, ['editDiscarded', 'editSaved']],
+  ['an unfinished edit', unfinished, ['editDiscarded', 'editSaved']],
+  ['an open question', asked, ['questionClosed']],
+])('%s', (_, held, endings) => {
   it.each(['uploadStarted', 'postStarted', 'healthCheckFailed', 'rejected'])(
     'forbids %s',
-    (type) => expect(after(editing, type)).toBeNull()
+    (type) => expect(after(held, type)).toBeNull()
   );
 
-  it.each(['editClosed', 'editSaved'])('ends with %s', (type) => {
-    expect(after(editing, type)).toEqual(JUST_SAVED);
+  it.each(endings)('ends with %s', (type) => {
+    expect(after(held, type)).toEqual(JUST_SAVED);
+  });
+
+  it('ends with nothing else', () => {
+    const releasing = TABLE.map(([type]) => type).filter((type) =>
+      after(after(held, type, { unsavedEdit }) ?? held, 'uploadStarted')
+    );
+    expect(releasing).toEqual(endings);
+  });
+});
+
+describe("an edit's changes", () => {
+  it.each(['pending', 'waiting', 'failed', 'rejected'])(
+    'leave a %s attempt as it is',
+    (status) => {
+      const open = { ...editing, status };
+      expect(after(open, 'editChanged', { unsavedEdit })).toEqual({
+        ...open,
+        unsavedEdit,
+      });
+    }
+  );
+
+  it('hold nothing once they are undone', () => {
+    const undone = after(changed, 'editChanged', { unsavedEdit: null });
+    expect(after(undone, 'editClosed')).toEqual(JUST_SAVED);
+  });
+
+  it('are stored as an unfinished edit', () => {
+    expect(storedState(changed)).toEqual({ ...JUST_SAVED, unsavedEdit });
   });
 });
 
@@ -139,8 +184,8 @@ it('remembers sent photos through an edit, until the backend loses one', () => {
   expect(after(sent, 'photosLost').sentPhotoIds).toEqual([]);
 });
 
-it('stores neither an upload under way nor an open edit', () => {
-  for (const type of ['uploadStarted', 'editOpened']) {
+it('stores no upload under way, open form or open question', () => {
+  for (const type of ['uploadStarted', 'editOpened', 'questionOpened']) {
     expect(storedState(after({}, type))).toEqual(JUST_SAVED);
   }
 });

@@ -1,3 +1,5 @@
+import type { Draft } from '@psf/core';
+
 import type { UploadFailure } from './types';
 
 /** How far a saved attempt is on its way to the backend. */
@@ -12,7 +14,12 @@ export interface UploadState {
     'pending' | 'uploading' | 'waiting' | 'failed' | 'rejected' | 'synced';
   /** Its POST has left, so the backend may hold it. */
   isLocked: boolean;
+  /** Its form is open. */
   isEditing: boolean;
+  /** The form with changes that are neither saved nor discarded yet. */
+  unsavedEdit: Draft | null;
+  /** The user is being asked about it, such as whether to delete it. */
+  isQuestionOpen: boolean;
   sentPhotoIds: string[];
   failure: UploadFailure | null;
   /** Tries that have failed since the retries last started afresh. */
@@ -46,8 +53,14 @@ interface EventFields {
   restarted: object;
   retryPressed: object;
   editOpened: object;
+  /** `unsavedEdit` is null when the form is back to what was saved. */
+  editChanged: Pick<UploadState, 'unsavedEdit'>;
+  /** The form went away with no decision, as when the session ends. */
   editClosed: object;
+  editDiscarded: object;
   editSaved: object;
+  questionOpened: object;
+  questionClosed: object;
   deleted: object;
 }
 
@@ -59,7 +72,7 @@ export type UploadEvent<Type extends EventType = EventType> = {
 
 interface Transition<Type extends EventType> {
   from: readonly UploadState['status'][];
-  unless?: 'isLocked' | 'isEditing';
+  unless?(state: UploadState): boolean;
   change(state: UploadState, event: EventFields[Type]): Partial<UploadState>;
 }
 
@@ -67,14 +80,26 @@ const RETRY_DELAYS_MS = [1, 5, 15].map((minutes) => minutes * 60_000);
 const RETRYING = ['pending', 'uploading', 'waiting', 'failed'] as const;
 const UNSENT = [...RETRYING, 'rejected'] as const;
 const NO_FAILURE = { failure: null, failureCount: 0, retryAt: null };
+const NO_EDIT = { isEditing: false, unsavedEdit: null };
 
 export const JUST_SAVED: UploadState = {
   status: 'pending',
   isLocked: false,
-  isEditing: false,
+  isQuestionOpen: false,
   sentPhotoIds: [],
+  ...NO_EDIT,
   ...NO_FAILURE,
 };
+
+/** The attempt waits for a decision of the user's, and none of it is sent. */
+export const isHeld = (state: UploadState) =>
+  state.isEditing || state.unsavedEdit !== null || state.isQuestionOpen;
+
+const isLocked = (state: UploadState) => state.isLocked;
+
+const stopUpload = ({ status }: UploadState) => ({
+  status: status === 'uploading' ? 'pending' : status,
+});
 
 function spendRetry(
   { failureCount }: UploadState,
@@ -90,12 +115,12 @@ function spendRetry(
 const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
   healthCheckFailed: {
     from: ['pending'],
-    unless: 'isEditing',
+    unless: isHeld,
     change: spendRetry,
   },
   uploadStarted: {
     from: ['pending'],
-    unless: 'isEditing',
+    unless: isHeld,
     change: () => ({ status: 'uploading' }),
   },
   photoSent: {
@@ -120,10 +145,10 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
   uploadFailed: { from: ['uploading'], change: spendRetry },
   rejected: {
     from: ['uploading'],
-    change: ({ isLocked }, { failure, isInvalid }) => ({
+    change: (state, { failure, isInvalid }) => ({
       status: 'rejected',
       failure,
-      isLocked: isLocked && !isInvalid,
+      isLocked: state.isLocked && !isInvalid,
     }),
   },
   retryDue: {
@@ -147,20 +172,29 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
   },
   editOpened: {
     from: UNSENT,
-    unless: 'isLocked',
-    change: ({ status }) => ({
-      status: status === 'uploading' ? 'pending' : status,
-      isEditing: true,
-    }),
+    unless: isLocked,
+    change: (state) => ({ ...stopUpload(state), isEditing: true }),
+  },
+  editChanged: {
+    from: UNSENT,
+    unless: ({ isEditing }) => !isEditing,
+    change: (_, { unsavedEdit }) => ({ unsavedEdit }),
   },
   editClosed: { from: UNSENT, change: () => ({ isEditing: false }) },
+  editDiscarded: { from: UNSENT, change: () => NO_EDIT },
   editSaved: {
     from: UNSENT,
-    unless: 'isLocked',
-    change: () => ({ status: 'pending', isEditing: false, ...NO_FAILURE }),
+    unless: isLocked,
+    change: () => ({ status: 'pending', ...NO_EDIT, ...NO_FAILURE }),
   },
+  questionOpened: {
+    from: UNSENT,
+    unless: isLocked,
+    change: (state) => ({ ...stopUpload(state), isQuestionOpen: true }),
+  },
+  questionClosed: { from: UNSENT, change: () => ({ isQuestionOpen: false }) },
   // The record is then erased, so there is no state to change.
-  deleted: { from: UNSENT, unless: 'isLocked', change: () => ({}) },
+  deleted: { from: UNSENT, unless: isLocked, change: () => ({}) },
 };
 
 /** Null when the event is not allowed in this state. */
@@ -169,14 +203,16 @@ export function nextState<Type extends EventType>(
   event: UploadEvent<Type>
 ): UploadState | null {
   const { from, unless, change } = TRANSITIONS[event.type];
-  if (!from.includes(state.status) || (unless && state[unless])) return null;
+  if (!from.includes(state.status) || unless?.(state)) return null;
   return { ...state, ...change(state, event) };
 }
 
-/** The state as it is stored. No upload or open edit outlives the app. */
+/** The state as it is stored. No upload, form or dialog outlives the app. */
 export const storedState = (state: UploadState): UploadState => ({
-  ...(nextState(state, { type: 'uploadInterrupted' }) ?? state),
+  ...state,
+  ...stopUpload(state),
   isEditing: false,
+  isQuestionOpen: false,
 });
 
 /** Never more than the retry's full delay, even if the clock was set back. */

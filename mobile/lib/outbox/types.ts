@@ -39,6 +39,8 @@ export interface LocalAttempt {
   nextRetryAt: number | null;
   /** Why it failed or, while a retry waits, why the last try did. */
   failure: UploadFailure | null;
+  /** An edit whose form closed undecided. It holds the attempt back. */
+  unfinishedEdit: Draft | null;
 }
 
 export interface OutboxSnapshot {
@@ -59,7 +61,10 @@ export interface Outbox {
   snapshot(): OutboxSnapshot;
   subscribe(listener: () => void): () => void;
 
-  /** Ignored once the draft has been saved or discarded. */
+  /**
+   * Stores a draft, or an open edit beside its saved attempt. Ignored once
+   * that form has been saved or discarded.
+   */
   keepDraft(draft: Draft): Promise<void>;
   /** Erases the draft and its photos. */
   discardDraft(id: string): Promise<void>;
@@ -75,10 +80,17 @@ export interface Outbox {
    * Saving an edit also ends it.
    */
   save(form: Draft, body: AttemptInput): Promise<void>;
-  /** Holds an attempt back from the uploader. Rejects when it is locked. */
+  /**
+   * Holds an attempt back from the uploader, and resolves to its unfinished
+   * edit or else its saved form. Rejects when it is locked.
+   */
   beginEdit(id: string): Promise<Draft>;
-  /** Closes an edit without saving it, and erases the photos that it took. */
+  /** Closes the form. Any changes stay stored, and go on holding the attempt. */
   endEdit(id: string): Promise<void>;
+  /** Erases an edit and the photos that it took, and sends the saved version. */
+  discardEdit(id: string): Promise<void>;
+  /** Holds an attempt back until the function that this returns is called. */
+  holdForQuestion(id: string): () => void;
   /** Rejects when it is locked. */
   remove(id: string): Promise<void>;
   retry(id: string): Promise<void>;

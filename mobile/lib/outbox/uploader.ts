@@ -8,7 +8,7 @@ import type { UploadFailureReport } from '@/lib/services/types';
 import type { AttemptQueue } from './attemptQueue';
 import { AttemptUpload } from './attemptUpload';
 import { type UnsentRecord, isSynced, isUnsent } from './records';
-import { msUntilRetry } from './transitions';
+import { isHeld, msUntilRetry } from './transitions';
 
 interface UploadWork {
   step: UploadFailureReport['step'];
@@ -61,12 +61,15 @@ export class Uploader {
     await this.run();
   }
 
-  /** Restarts, and counts what is sent. Resolves to whether all of it was. */
+  /**
+   * Restarts, and counts what is sent. Resolves to whether all of it was,
+   * leaving out the attempts that wait for the user.
+   */
   async sendAll(onProgress: (count: number, total: number) => void) {
     const { queue } = this;
     const ids = queue
       .unsent()
-      .filter(({ upload }) => upload.status !== 'rejected')
+      .filter(({ upload }) => upload.status !== 'rejected' && !isHeld(upload))
       .map(({ id }) => id);
     const records = () => ids.map((id) => queue.storage.records.get(id));
     const report = () =>
@@ -76,7 +79,7 @@ export class Uploader {
     const unsubscribe = queue.view.subscribe(report);
     await this.restart();
     unsubscribe();
-    return !records().some(isUnsent);
+    return !records().some((it) => isUnsent(it) && !isHeld(it.upload));
   }
 
   stop() {

@@ -86,11 +86,7 @@ export class Session {
       if (this.isChangingPassword || token !== this.token) {
         throw new ApiError('unavailable');
       }
-      this.uploader.stop();
-      // An edit is no draft: leaving for Sign-in now would drop its changes.
-      this.userStore.queue.afterEdits(() => {
-        if (!this.hasEnded) this.onUnauthorized(error);
-      });
+      this.onUnauthorized(error);
     }
     throw error;
   }

@@ -3,6 +3,8 @@ import fc from 'fast-check';
 export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;
 
+export const pickFrom = (items, pick) => items[pick % items.length];
+
 /** How often each event is drawn. `Scenario` has a method for each. */
 export const USER_ACTIONS = {
   record: 8,

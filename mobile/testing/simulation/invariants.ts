@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { idsIn, namesFor } from '@/lib/storage/storageNames';
 
 const RETRY_MINUTES = [1, 5, 15];
@@ -17,7 +19,8 @@ export class Invariants {
   violations = [];
   /**
    * By id: `owner`; `versions`, the last saved body and any whose Save was cut
-   * short since; and `fate`: unsaved, saved, perhapsDeleted or deleted.
+   * short since; `edits`, the same for an edit that is stored and undecided; and
+   * `fate`: unsaved, saved, perhapsDeleted or deleted.
    */
   told = new Map();
   held = new Map();
@@ -61,6 +64,25 @@ export class Invariants {
       const dueAt = clock.elapsed + Math.max(0, delay);
       this.backoffs.set(id, { count, dueAt, shownAt: nextRetryAt });
     }
+  }
+
+  sending({ body }) {
+    const edits = this.told.get(body?.attemptId ?? body?.id)?.edits;
+    this.require(7, !edits, 'sent before its edit was decided');
+  }
+
+  offered(form, id = form.id) {
+    const { edits } = this.told.get(id);
+    const isLast = !edits || edits.some((it) => isDeepStrictEqual(it, form));
+    this.require(7, isLast, 'a stored edit was lost');
+  }
+
+  checkEdit(id, owner) {
+    const edit = this.stored(id, owner)?.upload.unsavedEdit;
+    this.offered(edit, id);
+    const hasFile = (photo) =>
+      this.world.disk.files.values.has(namesFor(owner).photoFile(photo.id));
+    this.require(7, edit?.photos.every(hasFile), 'an edit lost a photo');
   }
 
   answered({ path, headers, body, file }, reply) {
@@ -145,7 +167,8 @@ export class Invariants {
 
   check() {
     const { auth, disk, clock, process } = this.world;
-    for (const [id, { owner, versions, fate }] of this.told) {
+    for (const [id, { owner, versions, edits, fate }] of this.told) {
+      if (edits) this.checkEdit(id, owner);
       const isWhole = (body, contentOf) =>
         versions.some((version) => isSameVisit(version, body)) &&
         body.photoIds.every((it) => contentOf(it) === `camera:${it}`);

@@ -1,132 +1,11 @@
-import { OutboxError } from '@/lib/outbox/outboxError';
-import { PASSWORD, aDraft, aPhoto, bodyOf } from '@/testing/fixtures';
-import { testId } from '@/testing/memoryDevice';
+import { PASSWORD } from '@/testing/fixtures';
 
-import { DAY, MINUTE, USER_ACTIONS } from './events';
-import { Invariants } from './invariants';
-import { NETWORK_FAULTS, World } from './simulatedWorld';
+import { DAY, MINUTE, USER_ACTIONS, pickFrom } from './events';
+import { SimulatedUser } from './simulatedUser';
+import { NETWORK_FAULTS } from './simulatedWorld';
 
-const pickFrom = (items, pick) => items[pick % items.length];
-
-/** A user who works through a list of events, and signs in again when signed out. */
-class Scenario {
-  invariants = new Invariants();
-
-  constructor(office) {
-    this.office = office;
-    this.user = office.users[0];
-    this.world = new World(office, this.invariants);
-    this.invariants.world = this.world;
-  }
-
-  get auth() {
-    return this.world.auth;
-  }
-
-  get session() {
-    const isSignedIn =
-      !this.world.process.isKilled && this.auth.state.get().user;
-    return isSignedIn ? this.auth.session.get() : null;
-  }
-
-  /** Runs one action of the user's, which a kill may cut short. */
-  async act(action) {
-    const done = {};
-    action().then(
-      (value) => Object.assign(done, { isOk: true, value }),
-      (error) => (done.isRefused = error instanceof OutboxError)
-    );
-    await this.world.settle();
-    return done;
-  }
-
-  async ensureSignedIn() {
-    if (this.world.process.isKilled) await this.world.launch();
-    const { auth, world, user } = this;
-    const { phase, continueAs, isSigningIn, skipDialog } = auth.state.get();
-    if (world.process.isKilled || phase === 'ready') return;
-    if (phase === 'signedOut' && !isSigningIn && skipDialog?.blocker !== null) {
-      void (continueAs?.id === user.id
-        ? auth.continueSession()
-        : auth.signIn({ email: user.email, password: PASSWORD }));
-      await world.clock.advance(250);
-    }
-    if (world.process.isKilled) return;
-    void auth.skipSync();
-    auth.leaveSyncRunning();
-    await world.settle();
-  }
-
-  async save(outbox, form) {
-    const told = this.invariants.told.get(form.id);
-    const body = { ...bodyOf(form), notes: testId() };
-    const { isOk, isRefused } = await this.act(() => outbox.save(form, body));
-    if (isOk) Object.assign(told, { versions: [body], fate: 'saved' });
-    else if (!isRefused) told.versions.push(body);
-    return isOk;
-  }
-
-  async record(pick, { user, userStore: { outbox, jobs } }) {
-    const job = pickFrom(jobs.view.get(), pick);
-    if (!job) return;
-    const resumed = outbox.snapshot().drafts.find((it) => it.jobId === job.id);
-    const outcome = pick % 5 === 0 ? 'personal' : 'nonservice';
-    let form = resumed ?? aDraft(job, { outcome });
-    if (!resumed) {
-      const told = { owner: user.id, versions: [], fate: 'unsaved' };
-      this.invariants.told.set(form.id, told);
-    }
-    const taken = Array.from({ length: pick % 3 }, testId);
-    const { isOk } = await this.act(async () => {
-      for (const id of taken) {
-        form = { ...form, photos: [...form.photos, await aPhoto(outbox, id)] };
-      }
-      await outbox.keepDraft(form);
-    });
-    if (isOk && (pick % 7 === 6 || (await this.save(outbox, form)))) return;
-    for (const id of taken) await this.act(() => outbox.dropPhoto(id));
-  }
-
-  async edit(pick, { userStore: { outbox } }) {
-    const { id } =
-      pickFrom(outbox.snapshot().attempts.toReversed(), pick % 2) ?? {};
-    const { value: form } = await this.act(() => outbox.beginEdit(id));
-    if (!form) return;
-    await this.world.clock.advance(pickFrom([0, 120, 2 * MINUTE], pick));
-    const { value: photo } = await this.act(() => aPhoto(outbox));
-    if (photo && pick % 5 !== 4) {
-      await this.save(outbox, {
-        ...form,
-        photos: [...form.photos.slice(1), photo],
-      });
-    }
-    await this.act(() => outbox.endEdit(id));
-  }
-
-  async remove(pick, { userStore: { outbox } }) {
-    const { id } =
-      pickFrom(outbox.snapshot().attempts.toReversed(), pick % 2) ?? {};
-    if (!id) return;
-    const { isOk, isRefused } = await this.act(() => outbox.remove(id));
-    if (isRefused) return;
-    this.invariants.told.get(id).fate = isOk ? 'deleted' : 'perhapsDeleted';
-  }
-
-  retry(pick, { userStore: { outbox } }) {
-    const { id } = pickFrom(outbox.snapshot().attempts, pick) ?? {};
-    return this.act(() => outbox.retry(id));
-  }
-
-  sync(pick, { synchronizer }) {
-    if (pick % 4 !== 3) return this.act(synchronizer.run);
-    return this.act(() => synchronizer.setHistoryDownload(pick % 8 === 3));
-  }
-
-  switchUser(pick) {
-    this.user = pickFrom(this.office.users, pick);
-    return this.act(pick % 3 ? this.auth.lock : this.auth.signOut);
-  }
-
+/** The user's actions, and all that the world does to the phone meanwhile. */
+class Scenario extends SimulatedUser {
   foreground() {
     this.world.disk.appActivity.setActive(true);
   }
@@ -184,6 +63,8 @@ class Scenario {
     this.world.disk.keyValue.values.clear();
     // A recovery copy that outlived its sync comes back, and is sent again.
     this.invariants.seenSynced.clear();
+    // Like a draft, an unsaved edit has no recovery copy.
+    for (const told of this.invariants.told.values()) told.edits = null;
   }
 
   setClock(pick) {
@@ -204,6 +85,10 @@ class Scenario {
       for (const { id } of outbox.snapshot().drafts) {
         await outbox.discardDraft(id);
       }
+      for (const { id, unfinishedEdit } of outbox.snapshot().attempts) {
+        if (unfinishedEdit) await this.discardEdit(outbox, id);
+      }
+      await world.clock.advance(MINUTE);
       invariants.checkDrained(user, outbox);
     }
   }

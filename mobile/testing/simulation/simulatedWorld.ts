@@ -125,6 +125,7 @@ export class World {
   }
 
   async send(request) {
+    this.observer.sending(request);
     if (this.disk.connectivity.isOffline()) throw new Error('No network');
     await this.wait(ONE_WAY_MS);
     if (this.isBackendDown) throw new Error('Connection refused');

@@ -37,6 +37,9 @@ export default {
     count_other: '{{count}} unsent attempts',
     failedCount_one: '1 needs your attention',
     failedCount_other: '{{count}} need your attention',
+    editCount_one: '1 is not sent until you finish or discard its edit',
+    editCount_other:
+      '{{count}} are not sent until you finish or discard their edits',
     empty: 'No attempts are waiting to be sent',
     unreadable_one: '1 stored record cannot be read',
     unreadable_other: '{{count}} stored records cannot be read',
@@ -57,7 +60,6 @@ export default {
       photoMissing: 'A photo is no longer on this device.',
       photoRefused: 'The office refused a photo.',
     },
-    notDone: 'That did not work',
     sendWithout: 'Send without that photo',
     sendWithoutTitle: 'Send without that photo?',
     sendWithoutDetail:
@@ -67,5 +69,18 @@ export default {
     deleteDetail:
       'The office does not have it. The record and its photos will be erased for good.',
     deleted: 'Attempt deleted',
+  },
+  edit: {
+    title: 'You have an unfinished edit',
+    detail: 'This attempt is not sent until you save the edit or discard it.',
+    resume: 'Resume edit',
+    discard: 'Discard edit',
+    discardTitle: 'Discard this edit?',
+    discardDetail_zero:
+      'Your changes will be erased for good. The attempt will be sent as it was last saved.',
+    discardDetail_one:
+      'Your changes and 1 new photo will be erased for good. The attempt will be sent as it was last saved.',
+    discardDetail_other:
+      'Your changes and {{count}} new photos will be erased for good. The attempt will be sent as it was last saved.',
   },
 } as const;

@@ -61,7 +61,12 @@ export function openForm(phone, initial) {
     },
     async edit() {
       const draft = await phone.outbox.beginEdit(initial.draft.id);
-      return openForm(phone, { mode: 'edit', draft, flags: form.saved.flags });
+      return openForm(phone, {
+        mode: 'edit',
+        draft,
+        flags: form.saved.flags,
+        isResumed: false,
+      });
     },
     async relaunchAndResume() {
       controller.stopGps();

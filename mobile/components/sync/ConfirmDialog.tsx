@@ -10,19 +10,21 @@ export interface ConfirmDialogProps {
   title: string;
   message: string;
   label: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => Promise<unknown>;
   /** The toast once it has gone through. */
-  doneMessage: string;
+  doneMessage?: string;
   onClose: () => void;
   onDone?: () => void;
 }
 
-/** Asks before a change at the backend, and stays open to say if it failed. */
+/** Asks before a change, and stays open to say if it failed. */
 export function ConfirmDialog({
   title,
   message,
   label,
+  cancelLabel,
   isDestructive = false,
   onConfirm,
   doneMessage,
@@ -34,7 +36,7 @@ export function ConfirmDialog({
     mutationFn: onConfirm,
     gcTime: 0,
     onSuccess: () => {
-      showConfirmation(doneMessage);
+      if (doneMessage) showConfirmation(doneMessage);
       onClose();
       onDone?.();
     },
@@ -45,7 +47,11 @@ export function ConfirmDialog({
       message={message}
       onDismiss={isPending ? undefined : onClose}
       actions={[
-        { label: t('office.goBack'), disabled: isPending, onPress: onClose },
+        {
+          label: cancelLabel ?? t('office.goBack'),
+          disabled: isPending,
+          onPress: onClose,
+        },
         {
           label,
           variant: isDestructive ? 'danger' : 'primary',
