@@ -40,6 +40,8 @@ export interface Draft {
   jobId: string;
   createdAt: string;
   basis: Basis;
+  /** The changed job that the server was last offered, and did not take. */
+  declinedBasis?: Basis;
   outcome: Outcome | null;
   nonServiceReason: NonServiceReason | null;
   /** The chosen visit's time, unless the server has edited it. */

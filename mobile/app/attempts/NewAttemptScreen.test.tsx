@@ -151,6 +151,7 @@ describe('leaving', () => {
     await press('Back');
     await openAgain();
     await press('Discard');
+    await press('Discard draft');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
     expect(phone.outbox.snapshot().drafts).toEqual([]);
   });

@@ -19,7 +19,7 @@ export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
       return (
         <ResumePrompt
           draft={initial.draft}
-          onResume={() => resume(initial.draft)}
+          onResume={resume}
           onDiscard={() => discard(initial.draft)}
         />
       );

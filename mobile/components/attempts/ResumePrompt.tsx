@@ -4,18 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import { type Draft, answerTo } from '@psf/core';
 
+import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ErrorLine } from '@/components/ui/Field';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
+import { useJob, useRules } from '@/lib/hooks/useJobs';
+import {
+  findJobChanges,
+  hasDeclined,
+  withNewDetails,
+  withOldDetails,
+} from '@/lib/jobs/jobChanges';
 import { recordedTime } from '@/lib/utils/timeText';
+
+import { JobChangesDialog } from './JobChangesDialog';
 
 interface ResumePromptProps {
   draft: Draft;
-  onResume: () => void;
+  onResume: (draft: Draft) => void;
   onDiscard: () => Promise<void>;
 }
 
@@ -26,14 +36,16 @@ export function ResumePrompt({
   onDiscard,
 }: ResumePromptProps) {
   const { t } = useTranslation();
-  const [discard, setDiscard] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const job = useJob(draft.jobId);
+  const rules = useRules();
+  const [question, setQuestion] = useState<'jobChanges' | 'discard'>();
   const { outcome, nonServiceReason, basis } = draft;
   const notes = answerTo(draft, 'notes');
+  const changes = job ? findJobChanges(basis, job) : [];
+  const isDecided = changes.length === 0 || (job && hasDeclined(draft, job));
 
-  function handleDiscard() {
-    setDiscard('busy');
-    onDiscard().catch(() => setDiscard('failed'));
-  }
+  const dismiss = () => setQuestion(undefined);
+  const showChanges = () => setQuestion('jobChanges');
 
   return (
     <Screen
@@ -42,8 +54,7 @@ export function ResumePrompt({
       footer={
         <Button
           label={t('attempts.resume.resume')}
-          disabled={discard === 'busy'}
-          onPress={onResume}
+          onPress={isDecided ? () => onResume(draft) : showChanges}
         />
       }
     >
@@ -55,6 +66,14 @@ export function ResumePrompt({
       >
         {t('attempts.resume.title')}
       </Text>
+      {changes.length > 0 && (
+        <Banner
+          variant={isDecided ? 'plain' : 'warning'}
+          title={t(`attempts.resume.${isDecided ? 'keptOld' : 'outOfDate'}`)}
+          actionLabel={t('attempts.resume.compare')}
+          onPress={showChanges}
+        />
+      )}
       <Card>
         <LabeledValue
           label={t('attempts.resume.started')}
@@ -87,11 +106,29 @@ export function ResumePrompt({
         variant="danger"
         size="small"
         className="self-start"
-        loading={discard === 'busy'}
-        onPress={handleDiscard}
+        onPress={() => setQuestion('discard')}
       />
-      {discard === 'failed' && (
-        <ErrorLine>{t('attempts.resume.discardFailed')}</ErrorLine>
+      {question === 'discard' && (
+        <ConfirmDialog
+          title={t('attempts.resume.discardTitle')}
+          message={t('attempts.resume.discardLoses', {
+            count: draft.photos.length,
+          })}
+          label={t('attempts.resume.discardAction')}
+          cancelLabel={t('common.cancel')}
+          isDestructive
+          onConfirm={onDiscard}
+          onClose={dismiss}
+        />
+      )}
+      {question === 'jobChanges' && job && changes.length > 0 && (
+        <JobChangesDialog
+          changes={changes}
+          oldDraft={withOldDetails(draft, job)}
+          newDraft={withNewDetails(draft, job, rules)}
+          onChoose={onResume}
+          onDismiss={dismiss}
+        />
       )}
     </Screen>
   );
