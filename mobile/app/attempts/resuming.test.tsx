@@ -94,7 +94,7 @@ describe('an edit', () => {
     const { outbox } = phone;
     const form = await outbox.beginEdit(saved().id);
     const answers = [{ field: 'notes', value: 'Taped to the ga' }];
-    await outbox.keepDraft({ ...form, answers });
+    await outbox.keepEdit({ ...form, answers });
     await outbox.endEdit(form.id);
 
     await openAgain({ attemptId: form.id });

@@ -29,7 +29,10 @@ import { createPhotoCapture } from './photoCapture';
 import { type SaveState, createSaveFlow } from './saveFlow';
 
 interface AttemptServices {
-  outbox: Pick<Outbox, 'keepDraft' | 'keepPhoto' | 'dropPhoto' | 'save'>;
+  outbox: Pick<
+    Outbox,
+    'keepDraft' | 'keepEdit' | 'keepPhoto' | 'dropPhoto' | 'save'
+  >;
   watchLocation: WatchLocation;
   randomId(): string;
   /** The backend's time when the phone last heard from it, in milliseconds. */

@@ -14,7 +14,7 @@ export interface AutosaveState {
 
 interface AutosaveOptions {
   initial: InitialDraft;
-  outbox: Pick<Outbox, 'keepDraft'>;
+  outbox: Pick<Outbox, 'keepDraft' | 'keepEdit'>;
   getDraft(): Draft;
 }
 
@@ -29,9 +29,12 @@ export function createDraftAutosave({
     hasAutosaveFailed: false,
   });
 
+  const keep = (form: Draft) =>
+    initial.mode === 'edit' ? outbox.keepEdit(form) : outbox.keepDraft(form);
+
   async function write() {
     if (!state.get().hasInput) return;
-    const hasAutosaveFailed = await outbox.keepDraft(getDraft()).then(
+    const hasAutosaveFailed = await keep(getDraft()).then(
       () => false,
       () => true
     );

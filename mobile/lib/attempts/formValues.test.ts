@@ -51,8 +51,11 @@ describe('the form’s values', () => {
     const edit = await form.edit();
     await edit.answer('notes', 'Never saved');
     await form.answer('notes', 'Typed too late');
-    expect((await form.edit()).state.draft.answers).toEqual([
+    expect(form.phone.attempt(form.saved.id).content.form.answers).toEqual([
       { field: 'notes', value: 'Taped up' },
+    ]);
+    expect((await form.edit()).state.draft.answers).toEqual([
+      { field: 'notes', value: 'Never saved' },
     ]);
   });
 

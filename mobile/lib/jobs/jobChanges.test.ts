@@ -93,6 +93,13 @@ describe('the new details', () => {
     );
   });
 
+  it('leave an answer where it is when its question is only respelled', () => {
+    const respelled = { ...rule, requiredFields: ['gate code?'] };
+    expect(withNewDetails(draft, moved, [respelled]).answers).toEqual(
+      draft.answers
+    );
+  });
+
   it("keep in the notes what another county's rules do not ask for", () => {
     const next = withNewDetails(draft, { ...job, county: 'Travis' }, [rule]);
     expect(next).toMatchObject({ basis: { rules: [] }, exceptions: [] });

@@ -11,6 +11,7 @@ import {
   answerTo,
   basisOf,
   distanceBetween,
+  fieldKey,
   planForm,
   rulesInScope,
   shownFields,
@@ -78,7 +79,8 @@ function pinChange(old: JobDetails, job: JobDetails): JobChange[] {
   const moved = t('attempts.resume.changes.pinMoved', {
     distance: lengthText(metres),
   });
-  const after = `${pinText(job)}\n${moved}`;
+  const after =
+    metres < SAME_PIN_M ? pinText(job) : `${pinText(job)}\n${moved}`;
   return [{ detail: 'pin', before: pinText(old), after }];
 }
 
@@ -112,7 +114,7 @@ function moveUnaskedToNotes(draft: Draft): Draft {
     planForm(draft.basis.rules, outcome);
   const given = draft.answers.filter(({ field }) => field !== 'notes');
   const asked = given.filter(({ field, outcome }) =>
-    shownFields(planFor(outcome)).includes(field)
+    shownFields(planFor(outcome)).map(fieldKey).includes(fieldKey(field))
   );
   const allowed = draft.exceptions.filter(({ kind }) =>
     planFor().exceptions.includes(kind)

@@ -36,7 +36,7 @@ describe('an edit with a new photo in place of the old', () => {
     const form = await phone.outbox.beginEdit(saved.id);
     const photos = [await aPhoto(phone.outbox)];
     edit = { ...form, nonServiceReason: 'vacant', photos };
-    await phone.outbox.keepDraft(edit);
+    await phone.outbox.keepEdit(edit);
     await phone.outbox.dropPhoto(saved.photos[0].id);
   });
 
@@ -117,13 +117,13 @@ describe('an edit with a new photo in place of the old', () => {
 
   it('stays gone when a late keystroke follows Discard', async () => {
     await phone.outbox.discardEdit(saved.id);
-    await phone.outbox.keepDraft(edit);
+    await phone.outbox.keepEdit(edit);
     await relaunchOnline();
     expect(received()).toMatchObject([bodyOf(saved)]);
   });
 
   it('holds nothing once its changes are undone', async () => {
-    await phone.outbox.keepDraft({ ...saved });
+    await phone.outbox.keepEdit({ ...saved });
     await relaunchOnline();
     expect([received(), fileCount()]).toMatchObject([[bodyOf(saved)], 0]);
   });
@@ -136,7 +136,7 @@ describe('an edit with a new photo in place of the old', () => {
 
   it('redraws no list at a keystroke', async () => {
     const before = phone.outbox.snapshot();
-    await phone.outbox.keepDraft({ ...edit, nonServiceReason: 'other' });
+    await phone.outbox.keepEdit({ ...edit, nonServiceReason: 'other' });
     expect(phone.outbox.snapshot()).toBe(before);
   });
 });

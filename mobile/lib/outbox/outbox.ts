@@ -36,8 +36,6 @@ export function createOutbox(options: OutboxOptions): Outbox {
   const { storage } = queue;
   const { records } = storage;
   const erasedIds = new Set<string>();
-  /** Typing outruns the disk, so a waiting write takes the newest text. */
-  const newestDrafts = new Map<string, Draft>();
   /** The photos taken since each open edit began. */
   const editPhotoIds = new Map<string, Set<string>>();
 
@@ -64,8 +62,23 @@ export function createOutbox(options: OutboxOptions): Outbox {
     await eraseUnusedPhotos(id);
   }
 
+  /** Typing outruns the disk, so a waiting write takes the newest text. */
+  function newestOnly(write: (form: Draft) => Promise<void>) {
+    const newest = new Map<string, Draft>();
+    return (draft: Draft) => {
+      const { id } = draft;
+      newest.set(id, draft);
+      return queue.change(async () => {
+        const form = newest.get(id);
+        if (form) await write(form);
+        if (newest.get(id) === form) newest.delete(id);
+      });
+    };
+  }
+
   async function storeDraft(form: Draft) {
     const { id, jobId } = form;
+    if (erasedIds.has(id) || records.get(id)?.stage === 'saved') return;
     const { drafts } = queue.view.get();
     if (drafts.some((kept) => kept.jobId === jobId && kept.id !== id)) {
       throw new OutboxError('draftExists');
@@ -101,7 +114,6 @@ export function createOutbox(options: OutboxOptions): Outbox {
       upload: edited?.upload ?? JUST_SAVED,
       receipt: null,
     });
-    newestDrafts.delete(id);
     await eraseUnusedPhotos(id, photoIdsOf(before));
   }
 
@@ -109,18 +121,8 @@ export function createOutbox(options: OutboxOptions): Outbox {
     snapshot: queue.view.get,
     subscribe: queue.view.subscribe,
 
-    keepDraft(draft) {
-      const { id } = draft;
-      newestDrafts.set(id, draft);
-      return queue.change(async () => {
-        const form = newestDrafts.get(id);
-        if (form && !erasedIds.has(id)) {
-          const isSaved = records.get(id)?.stage === 'saved';
-          await (isSaved ? storeEdit(form) : storeDraft(form));
-        }
-        if (newestDrafts.get(id) === form) newestDrafts.delete(id);
-      });
-    },
+    keepDraft: newestOnly(storeDraft),
+    keepEdit: newestOnly(storeEdit),
 
     discardDraft: (id) =>
       queue.change(async () => {

@@ -61,10 +61,7 @@ export interface Outbox {
   snapshot(): OutboxSnapshot;
   subscribe(listener: () => void): () => void;
 
-  /**
-   * Stores a draft, or an open edit beside its saved attempt. Ignored once
-   * that form has been saved or discarded.
-   */
+  /** Ignored once the draft has been saved or discarded. */
   keepDraft(draft: Draft): Promise<void>;
   /** Erases the draft and its photos. */
   discardDraft(id: string): Promise<void>;
@@ -85,6 +82,8 @@ export interface Outbox {
    * edit or else its saved form. Rejects when it is locked.
    */
   beginEdit(id: string): Promise<Draft>;
+  /** Stores an open edit beside its attempt. Ignored once the edit has ended. */
+  keepEdit(form: Draft): Promise<void>;
   /** Closes the form. Any changes stay stored, and go on holding the attempt. */
   endEdit(id: string): Promise<void>;
   /** Erases an edit and the photos that it took, and sends the saved version. */

@@ -103,7 +103,7 @@ export class SimulatedUser {
   async keepEdit(outbox, form) {
     const told = this.invariants.told.get(form.id);
     told.edits?.push(form);
-    const { isOk } = await this.act(() => outbox.keepDraft(form));
+    const { isOk } = await this.act(() => outbox.keepEdit(form));
     if (isOk) told.edits = [form];
   }
 

@@ -145,7 +145,7 @@ export class FormRun extends FormWorld {
 
   async abandonEdit() {
     if (this.isSaved || this.saves.length === 0) return;
-    await this.form.phone.outbox.endEdit(this.form.saved.id);
+    await this.form.phone.outbox.discardEdit(this.form.saved.id);
     this.entered = this.saves.at(-1).entered;
     await this.reopen(this.form.edit);
   }
