@@ -181,6 +181,18 @@ describe('the time', () => {
     });
   });
 
+  it('is flagged when a slow clock stamped the last reading', async () => {
+    const form = await openPosted({}, IN_HOUSTON);
+    await form.phone.userStore.lastContact.set(Date.now());
+    form.standAt(500);
+    vi.setSystemTime(Date.now() - 8 * MINUTE);
+    form.standAt(0);
+    wait(6 * MINUTE);
+    await form.controller.save();
+    await form.chooseVisit(0);
+    expect(form.saved).toMatchObject({ lat: north(0), flags: ['clockSkew'] });
+  });
+
   describe('on a clock 400 days behind the last contact', () => {
     let form;
     beforeEach(async () => {

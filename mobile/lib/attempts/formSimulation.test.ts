@@ -7,7 +7,7 @@ import * as saveSteps from './saveSteps';
 import { anyEvents, anySetting, ordinaryEvents } from './testing/formEvents';
 import { FormRun } from './testing/formRun';
 
-const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 1000);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const NO_TIME_LIMIT = { timeout: 0 };
 

@@ -83,20 +83,22 @@ export function createGpsTracker(options: GpsTrackerOptions) {
     }
   }
 
-  const isClockBehind = () =>
-    (getLastContact() ?? 0) - Date.now() > CLOCK_TOLERANCE_MS;
+  const isClockBehind = (moment = Date.now()) =>
+    (getLastContact() ?? 0) - moment > CLOCK_TOLERANCE_MS;
 
   /** Where the phone is at this moment, or indoors where it was last seen. */
   function livePosition(): Position {
     const at = stampInZone(Date.now(), basis.zoneOffsets);
     const { latest } = state.get();
+    const fix = latest && isSameTime(latest.at, at) ? latest : null;
     return {
       id: options.randomId(),
       at,
-      fix: latest && isSameTime(latest.at, at) ? latest : null,
+      fix,
       photoId: null,
       isChosen: false,
-      isClockBehind: isClockBehind(),
+      isClockBehind:
+        isClockBehind() || isClockBehind(Date.parse(fix?.at ?? at)),
     };
   }
 

@@ -88,6 +88,14 @@ describe('a form opened 2 km from a building with no signal', () => {
     expect(resumed.saved).toMatchObject({ lat: null, flags: ['noGps'] });
   });
 
+  it('asks when a clock change leaves the last reading undated', async () => {
+    const now = Date.now();
+    vi.setSystemTime(0);
+    form.standAt(0);
+    vi.setSystemTime(now);
+    expect(await placesAskedBy(form)).toEqual([north(2000), null]);
+  });
+
   it('flags a photo that an edit adds with no position', async () => {
     await form.controller.save();
     const edit = await form.edit();

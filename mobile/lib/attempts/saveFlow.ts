@@ -54,9 +54,8 @@ export function createSaveFlow(options: SaveFlowOptions) {
     // With no photo, nothing shows that the attempt is not happening right now.
     const live = gps.livePosition();
     // Until a reading comes, the present can differ only in its time.
-    if (!live.fix && visits.some(({ at }) => isSameTime(at, live.at))) {
-      return visits;
-    }
+    const isRecent = visits.some(({ at }) => isSameTime(at, live.at));
+    if (isRecent && !gps.state.get().latest) return visits;
     return findVisits([...draft.positions, live], plan.maxAccuracyM.value);
   }
 
