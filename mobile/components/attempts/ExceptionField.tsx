@@ -24,15 +24,19 @@ function Claim({ kind }: { kind: ExceptionKind }) {
   const isClaimed = useAttemptState(({ draft }) =>
     draft.exceptions.some((claim) => claim.kind === kind)
   );
+  // An edit takes no new fix, so it could not be saved without this claim.
+  const isSettled = useAttemptState(({ isEdit }) => isEdit && kind === 'noGps');
 
   return (
     <ScrollTarget name={name}>
-      <Toggle
-        label={t(`attempts.exception.${kind}.claim`)}
-        hint={t('attempts.exception.hint')}
-        isOn={isClaimed}
-        onChange={(isOn) => controller.claimException(kind, isOn)}
-      />
+      {!isSettled && (
+        <Toggle
+          label={t(`attempts.exception.${kind}.claim`)}
+          hint={t('attempts.exception.hint')}
+          isOn={isClaimed}
+          onChange={(isOn) => controller.claimException(kind, isOn)}
+        />
+      )}
       {isClaimed && (
         <Input
           multiline

@@ -44,7 +44,7 @@ const useIsFar = () =>
   );
 
 function StatusIcon({ status }: { status: GpsStatus }) {
-  if (hasProblem(status)) {
+  if (hasProblem(status) || status === 'excused') {
     return (
       <Icon
         name="warning"
@@ -187,13 +187,15 @@ export function GpsPanel() {
               >
                 {t(`attempts.gps.${status}`, { time })}
               </Text>
-              <Text
-                selectable
-                variant="caption"
-                tone="muted"
-              >
-                {fix ? coordinatesText(fix) : t('attempts.gps.noCoordinates')}
-              </Text>
+              {status !== 'excused' && (
+                <Text
+                  selectable
+                  variant="caption"
+                  tone="muted"
+                >
+                  {fix ? coordinatesText(fix) : t('attempts.gps.noCoordinates')}
+                </Text>
+              )}
             </View>
           </View>
           {!isEdit && (

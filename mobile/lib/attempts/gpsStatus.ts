@@ -5,6 +5,7 @@ import type { AttemptState } from './attemptController';
 export type GpsStatus =
   | 'searching'
   | 'none'
+  | 'excused'
   | 'refreshing'
   | 'improving'
   | 'poor'
@@ -13,8 +14,8 @@ export type GpsStatus =
 
 export function gpsStatusOf(state: AttemptState): GpsStatus {
   const { gps, draft, plan } = state;
+  if (state.isEdit) return draft.fix ? 'recorded' : 'excused';
   if (!draft.fix) return gps.isWaitOver ? 'none' : 'searching';
-  if (state.isEdit) return 'recorded';
   if (gps.mode === 'refreshing') return 'refreshing';
   if (hasLowAccuracy(draft, plan)) return gps.isWaitOver ? 'poor' : 'improving';
   return gps.mode === 'improving' ? 'good' : 'recorded';

@@ -85,6 +85,7 @@ export default {
     improving: 'Improving the fix',
     poor: 'Low accuracy',
     none: 'No GPS fix yet',
+    excused: 'Saved with no GPS position',
     recorded: 'Recorded at {{time}}',
     noCoordinates: 'You can keep going',
     accuracy: 'Accuracy',
