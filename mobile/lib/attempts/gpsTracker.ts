@@ -64,12 +64,14 @@ export function createGpsTracker(options: GpsTrackerOptions) {
   const { initial, watchLocation, getLastContact, getLimitM } = options;
   const { positions: stored, exceptions, basis } = initial.draft;
   const isSettled = initial.mode === 'edit' || hasAnyFix(stored);
+  const hasWaited =
+    isSettled || exceptions.some(({ kind }) => kind === 'noGps');
   const state = new Observable<GpsState>({
     positions: stored,
     latest: null,
     mode: isSettled ? 'held' : 'seeking',
     access: null,
-    isWaitOver: isSettled || exceptions.some(({ kind }) => kind === 'noGps'),
+    isWaitOver: hasWaited,
     isLowAccuracyAccepted: wasSavedWith(initial, 'lowAccuracy'),
   });
   let stopWatching: (() => void) | undefined;
@@ -119,7 +121,7 @@ export function createGpsTracker(options: GpsTrackerOptions) {
     const isNowPrecise = gps.access === 'approximate' && !isSettled;
     const mode = isNewlyGranted && isNowPrecise ? 'refreshing' : gps.mode;
     // Time at a permission prompt or in settings does not count as waiting.
-    const isWaitAnew = isNewlyGranted || (!gps.access && !gps.isWaitOver);
+    const isWaitAnew = isNewlyGranted || (!gps.access && !hasWaited);
     if (!isWaitAnew || mode === 'held') return update({ access });
     startWait();
     update({ access, mode, isWaitOver: false });

@@ -11,7 +11,7 @@ export interface Reading {
 export interface LocationWatcher {
   /** Whether the system's permission prompt may appear. */
   shouldAsk: boolean;
-  /** Called at the start, and whenever access may have changed. */
+  /** Called once any prompt is answered, and whenever access may have changed. */
   onAccess(access: LocationAccess): void;
   onReading(reading: Reading): void;
 }
