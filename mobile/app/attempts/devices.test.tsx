@@ -16,6 +16,7 @@ import {
 } from './testing/openScreen';
 
 const { openSettings } = jest.requireMock('expo-linking');
+const { Camera } = jest.requireMock('expo-camera');
 const DENIED = { granted: false, canAskAgain: false };
 
 beforeEach(resetDevice);
@@ -82,6 +83,20 @@ describe('location', () => {
     expect(screen.getByText(/Turn on Location/)).toBeOnTheScreen();
   });
 
+  it('asks after a dismissed prompt, but not on each return from one', async () => {
+    gps.permission = DENIED;
+    const prompt = jest.fn((answer) => answer(DENIED));
+    gps.answer = { then: prompt };
+    await openScreen();
+    await returnFromSettings();
+    expect(prompt).toHaveBeenCalledTimes(1);
+
+    gps.answer = { granted: true };
+    await press('Check again');
+    await standAt(0);
+    expect(screen.getByText('GPS fix held')).toBeOnTheScreen();
+  });
+
   it('waits for the prompt’s answer, even if the app returns first', async () => {
     let allow;
     gps.answer = new Promise((resolve) => (allow = resolve));
@@ -128,6 +143,28 @@ describe('the camera', () => {
     await press('Remove');
     expect(screen.getByText('0 of 1 taken')).toBeOnTheScreen();
   });
+
+  it.each(['granted', 'denied'])(
+    'asks once when "Only this time" has expired, and is then %s',
+    async (status) => {
+      camera.status = 'denied';
+      let answer;
+      const prompt = jest
+        .spyOn(Camera, 'requestCameraPermissionsAsync')
+        .mockClear()
+        .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+      const help = () => screen.queryByText('Camera permission is needed');
+      await openScreen();
+      await returnFromSettings();
+      expect(help()).toBeNull();
+
+      camera.status = status;
+      await act(async () => answer({ granted: status === 'granted' }));
+      await returnFromSettings();
+      expect(help() !== null).toBe(status === 'denied');
+      expect(prompt).toHaveBeenCalledTimes(1);
+    }
+  );
 
   it('when denied, disables Save only while a photo is needed', async () => {
     camera.status = 'denied';

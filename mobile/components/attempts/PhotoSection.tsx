@@ -17,7 +17,7 @@ import { photoCountText } from '@/lib/attempts/problemWording';
 import { requirementSource } from '@/lib/attempts/wording';
 import {
   requestCamera,
-  watchCameraPermission,
+  watchCameraDenial,
 } from '@/lib/services/camera/cameraPermission';
 import { openDeviceSettings } from '@/lib/services/linking/deviceSettings';
 
@@ -64,13 +64,7 @@ export function PhotoSection() {
   const error = useFieldError('photos');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
-  useEffect(
-    () =>
-      watchCameraPermission(({ status }) =>
-        controller.setCameraDenied(status === 'denied')
-      ),
-    [controller]
-  );
+  useEffect(() => watchCameraDenial(controller.setCameraDenied), [controller]);
 
   async function handleTake() {
     Keyboard.dismiss();

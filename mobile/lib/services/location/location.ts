@@ -19,7 +19,9 @@ async function readAccess(shouldAsk: boolean): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
 
   let permission = await Location.getForegroundPermissionsAsync();
-  if (shouldAsk && !permission.granted && permission.canAskAgain) {
+  // Not `canAskAgain`, which Android also turns off after a dismissed prompt.
+  // Where the permission really is blocked, asking shows nothing.
+  if (shouldAsk && !permission.granted) {
     permission = await Location.requestForegroundPermissionsAsync();
   }
   if (!permission.granted) return 'denied';
