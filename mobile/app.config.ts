@@ -53,16 +53,16 @@ const permissionPlugins: Plugins = [
 const firebasePlugins: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    {
-      ios: {
-        useFrameworks: 'static',
-        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
-      },
-    },
-  ],
 ];
+
+const iosBuildProperties = {
+  // The iOS 27 SDK requires the scene lifecycle.
+  enableSceneSupport: true,
+  ...(firebase && {
+    useFrameworks: 'static',
+    forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+  }),
+};
 
 const config: ExpoConfig = {
   name: 'Process Server Field',
@@ -95,6 +95,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    // Listed first so that it runs last: it removes lines that the others look for.
+    ['expo-build-properties', { ios: iosBuildProperties }],
     ...permissionPlugins,
     ...(firebase ? firebasePlugins : []),
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],

@@ -152,6 +152,15 @@ describe.each([
     expect(plist()).not.toMatch(/UIBackgroundModes|Allow \$\(PRODUCT_NAME\)/);
   });
 
+  test('iOS starts the app from a scene, and only there', () => {
+    expect(plist()).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/
+    );
+    const appDelegate = read(`${IOS}/AppDelegate.swift`);
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(frame/);
+  });
+
   test('neither platform allows plain HTTP', () => {
     expect(manifest()).not.toContain('usesCleartextTraffic');
     expect(plist()).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
@@ -164,7 +173,7 @@ describe.each([
       /^AsyncStorage_db_size_in_MB=1024$/m
     );
     expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
-      /isExcludedFromBackup = true[^]*startReactNative/
+      /didFinishLaunching[^]*isExcludedFromBackup = true[^]*reactNativeFactory = factory/
     );
   });
 
