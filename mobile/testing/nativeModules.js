@@ -20,7 +20,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
-  return { __esModule: true, default: View, Marker: View };
+  return { __esModule: true, default: View };
 });
 jest.mock('expo-constants', () => ({
   __esModule: true,
