@@ -8,15 +8,37 @@ import {
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { statSync } from 'node:fs';
 
+/** The driver reads rows twice as fast as arrays, so their objects are made here. */
+function withRawRows(statement: Sqlite.Statement): SqliteStatement {
+  // A migration can change which columns a `*` stands for.
+  if (!statement.reader || statement.source.includes('*')) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const emptyRow = Object.fromEntries<unknown>(
+    names.map((name) => [name, null])
+  );
+  function toRow(values: unknown[]) {
+    const row = { ...emptyRow };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (values) => (statement.raw().all(values) as unknown[][]).map(toRow),
+    iterate: (values) => statement.raw(false).iterate(values),
+    run: (values) => statement.run(values),
+  };
+}
+
 /** Kysely prepares each query anew, which is a fifth of the work of storing an attempt. */
 function withStatementCache(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 300,
-    memoMethod: (text) => file.prepare(text),
+    memoMethod: (text) => withRawRows(file.prepare(text)),
   });
   return {
     prepare: (text) => statements.memo(text),

@@ -7,7 +7,7 @@ import { type Point, type ZoneOffsets, zoneGroupOf } from '@psf/core';
 import { invalid } from '../http/errors';
 
 // Left alone, geo-tz keeps every tile that it reads: 95 MB for the United States.
-setCache({ store: new LRUCache({ max: 64 }) });
+setCache({ store: new LRUCache({ max: 32 }) });
 
 const KM_PER_DEGREE = 111;
 const SEARCH_RADII_KM = [1, 3, 10, 30, 100];

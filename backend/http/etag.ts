@@ -16,10 +16,12 @@ export async function addEtag(
   const isRead = request.method === 'GET' && reply.statusCode === 200;
   if (!isRead || typeof body !== 'string') return body;
 
-  const etag = `"${hash('sha1', body, 'base64url')}"`;
+  // Encoded once, for both the hash and the socket.
+  const bytes = Buffer.from(body);
+  const etag = `"${hash('sha1', bytes, 'base64url')}"`;
   // The tag is weak because the same JSON may or may not be compressed.
   reply.header('etag', `W/${etag}`);
-  if (!etagMatches(request, etag)) return body;
+  if (!etagMatches(request, etag)) return bytes;
   reply.code(304);
   return null;
 }

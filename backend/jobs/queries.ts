@@ -47,13 +47,14 @@ export const selectJobs = (db: Db) =>
     .where('jobs.status', '!=', 'deleted')
     .$narrowType<{ status: Job['status'] }>();
 
+/** Reuses the row, since copying each one slows a long list. */
 export const toJob = (
   row: Omit<StoredJob, 'documents'> & { documents: string }
-): Job => ({
-  ...row,
-  documents: JSON.parse(row.documents),
-  zoneOffsets: zoneOffsetsOf(row.timeZone),
-});
+): Job =>
+  Object.assign(row, {
+    documents: JSON.parse(row.documents),
+    zoneOffsets: zoneOffsetsOf(row.timeZone),
+  });
 
 const toColumns = (fields: JobFields) => ({
   ...fields,
@@ -148,11 +149,19 @@ export const raiseClientJobVersions = (trx: Db, clientId: string) =>
     .where('clientId', '=', clientId)
     .execute();
 
-export const listPinsWithoutZone = (db: Db, limit: number) =>
+/** From south to north, so that each tile of the zone map is read about once. */
+export const listPinsWithoutZone = (
+  db: Db,
+  limit: number,
+  after = { lat: -90, seq: 0 }
+) =>
   db
     .selectFrom('jobs')
     .select(['seq', 'lat', 'lon'])
     .where('timeZone', '=', '')
+    .where(sql<boolean>`(lat, seq) > (${after.lat}, ${after.seq})`)
+    .orderBy('lat')
+    .orderBy('seq')
     .limit(limit)
     .execute();
 

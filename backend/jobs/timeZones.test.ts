@@ -146,6 +146,12 @@ describe("a zone's offsets", () => {
     }
   );
 
+  it('come with each job of a list that spans zones', async () => {
+    const jobs = [await addJob(), await addJob(EL_PASO)];
+    const { items } = (await server.get('/jobs?assigned=me')).body;
+    expect(items.slice(-2)).toEqual(jobs);
+  });
+
   it("leave a list's ETag alone until New Year", async () => {
     await addJob();
     const etagOn = async (day) => {
