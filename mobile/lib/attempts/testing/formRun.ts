@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { vi } from 'vitest';
 
 import { MINUTE } from '@/testing/simulation/events';
@@ -136,7 +137,11 @@ export class FormRun extends FormWorld {
   }
 
   async killAndResume(hasSignal) {
-    if (!this.firstInput || this.saves.length > 0) return;
+    const isUnchanged = isDeepStrictEqual(
+      this.entered,
+      this.saves.at(-1)?.entered
+    );
+    if (!this.firstInput || isUnchanged) return;
     await this.reopen(this.form.relaunchAndResume);
     await this.form.phone.setOffline();
     await this.form.phone.userStore.lastContact.set(this.lastContact);

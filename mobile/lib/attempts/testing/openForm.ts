@@ -60,12 +60,13 @@ export function openForm(phone, initial) {
       await form.setValue(`${exceptionName(kind)}.statement`, statement);
     },
     async edit() {
+      const isResumed = !!phone.attempt(initial.draft.id).unfinishedEdit;
       const draft = await phone.outbox.beginEdit(initial.draft.id);
       return openForm(phone, {
         mode: 'edit',
         draft,
         flags: form.saved.flags,
-        isResumed: false,
+        isResumed,
       });
     },
     async relaunchAndResume() {
@@ -73,6 +74,7 @@ export function openForm(phone, initial) {
       await phone.setOffline(false);
       await phone.relaunch();
       await phone.signIn();
+      if (initial.mode === 'edit') return form.edit();
       const [draft] = phone.outbox.snapshot().drafts;
       return openForm(phone, { mode: 'resumed', draft });
     },
