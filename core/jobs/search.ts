@@ -80,7 +80,7 @@ export function searchTextsOf(job: SearchedJob): SearchTexts {
   };
 }
 
-/** A job meets a condition if it has any one of these substrings. */
+/** A job meets a condition if it contains one of these substrings. */
 export type SearchCondition = { of: keyof SearchTexts; substring: string }[];
 
 /** Takes one folded word of a query, in which punctuation has become spaces. */
