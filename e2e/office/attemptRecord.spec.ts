@@ -113,7 +113,7 @@ test("a later backend's flag is shown by its name, and its fields are ignored", 
   newDevice,
 }) => {
   const addUnknowns = (key, value) => {
-    if (key === 'flags') return [...value, 'photoElsewhere'];
+    if (key === 'flags') return [...value, 'laterFlag'];
     const isRecord = value?.constructor === Object;
     return isRecord ? { ...value, laterField: { text: 'Surprise' } } : value;
   };
@@ -138,9 +138,9 @@ test("a later backend's flag is shown by its name, and its fields are ignored", 
   await button(desktop, 'Incoming').click();
 
   for (const device of [page, desktop]) {
-    await row(device, 'photoElsewhere').click();
+    await row(device, 'laterFlag').click();
     await expect(button(device, 'Photo 1')).toBeVisible();
-    await expect(visibleText(device, 'photoElsewhere')).toBeVisible();
+    await expect(visibleText(device, 'laterFlag')).toBeVisible();
     await expect(device.getByText(/laterField|Surprise/)).toHaveCount(0);
     await device.unrouteAll({ behavior: 'wait' });
   }

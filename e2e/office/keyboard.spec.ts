@@ -63,7 +63,9 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await expect(button(page, 'County: Harris County')).toBeFocused();
 
   await expect(visibleText(page, 'Use the ZIP center')).toBeVisible();
-  await press(page, 'Tab', 'Space', 'Tab', 'Tab', 'Enter');
+  await press(page, 'Tab', 'Space', 'Tab', 'Tab');
+  await expect(button(page, 'Time zone: Central, from the pin')).toBeFocused();
+  await press(page, 'Tab', 'Enter');
   await expect(visibleText(page, 'Sam Ortega')).toBeVisible();
   await press(page, 'Tab', 'Tab', 'Tab', 'Space');
   await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
