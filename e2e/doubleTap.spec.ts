@@ -11,7 +11,7 @@ import {
   test,
   visibleText,
 } from './support';
-import { createThumb } from './support/thumb';
+import { createThumb, stopGuardClock } from './support/thumb';
 
 for (const gapMs of [50, 150, 300]) {
   test(`a second tap after ${gapMs} ms presses nothing else`, async ({
@@ -110,6 +110,22 @@ test('a quick tap elsewhere, or again on the same control, counts', async ({
   await button(page, 'Take photo').click();
   await tap(await aim(button(page, 'Done')), posted);
   await expect(choice(page, 'Posted')).toBeChecked();
+});
+
+test('after a tap elsewhere, the first spot takes a tap at once', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await openNewJob({ page, office, server }, { minPhotos: 0 });
+  await stopGuardClock(page);
+  await button(page, 'New Attempt').tap();
+  await expectFix(page);
+  await choice(page, 'Posted').tap();
+  await button(page, 'Save').tap();
+  expect(await receivedAttempt(office, job)).toMatchObject({
+    outcome: 'posted',
+  });
 });
 
 test('a double click is guarded, and a key or a screen reader is not', async ({

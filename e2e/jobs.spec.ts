@@ -13,6 +13,7 @@ import {
   test,
   visibleText,
 } from './support';
+import { stopGuardClock } from './support/thumb';
 
 const cards = (page) => button(page, /Preston St/);
 
@@ -67,17 +68,16 @@ test('a double tap on Save leaves the saved attempt in view', async ({
   office,
   server,
 }) => {
-  await page.clock.install();
   await openNewAttempt({ page, office, server }, {});
   await choice(page, 'Posted').click();
   await expectFix(page);
   const { x, y, width, height } = await button(page, 'Save').boundingBox();
   const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.clock.pauseAt(Date.now() + 5000);
+  const restartGuardClock = await stopGuardClock(page);
   await tap();
   await expect(button(page, 'New Attempt')).toBeVisible();
   await tap();
-  await page.clock.resume();
+  await restartGuardClock();
   await expect(visibleText(page, /Another attempt is flagged/)).toBeVisible();
 
   await button(page, 'New Attempt').click();

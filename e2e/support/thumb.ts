@@ -47,3 +47,12 @@ export async function createThumb(page: Page, gapMs: number) {
 
   return { aim, tap, doubleTap };
 }
+
+/** Keeps a guarded spot guarded, until the returned function is called. */
+export async function stopGuardClock(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  const playAt = (playbackRate) =>
+    devTools.send('Animation.setPlaybackRate', { playbackRate });
+  await playAt(0);
+  return () => playAt(1);
+}

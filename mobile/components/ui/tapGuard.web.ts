@@ -31,6 +31,7 @@ function coverSpot({ pageX, pageY }: Spot) {
   cover.onpointerup = restart;
   // The focus stays where it is.
   cover.onmousedown = (event) => event.preventDefault();
+  return cover;
 }
 
 function isAtSpot(control: Element, { pageX, pageY }: Spot) {
@@ -40,16 +41,18 @@ function isAtSpot(control: Element, { pageX, pageY }: Spot) {
   return control.contains(found) || (isDisabled && found?.contains(control));
 }
 
-/** Watches until the control goes or moves, or the user turns to something else. */
+/** Waits for the control to go or move. Any other input ends the guard at once. */
 function coverWhenGone(control: Element, spot: Spot) {
   const { top } = control.getBoundingClientRect();
   const listening = new AbortController();
   const options = { capture: true, passive: true, signal: listening.signal };
   const changes = new MutationObserver(check);
+  let cover: Element | undefined;
 
   function stop() {
     changes.disconnect();
     listening.abort();
+    cover?.remove();
   }
 
   function check() {
@@ -59,8 +62,9 @@ function coverWhenGone(control: Element, spot: Spot) {
         DOUBLE_TAP_RADIUS &&
       isAtSpot(control, spot);
     if (isInPlace) return;
-    stop();
-    coverSpot(spot);
+    changes.disconnect();
+    removeEventListener('scroll', check, options);
+    cover = coverSpot(spot);
   }
 
   changes.observe(document.body, {
