@@ -1,3 +1,5 @@
+import { format, previousSaturday } from 'date-fns';
+
 import {
   button,
   choice,
@@ -188,13 +190,14 @@ test.describe('on a phone in another time zone', () => {
     await expect(page.getByText('This time has not come yet')).toBeVisible();
 
     // Still Friday on the phone.
-    await time.fill('2025-01-04T01:30');
+    const saturday = format(previousSaturday(new Date()), 'yyyy-MM-dd');
+    await time.fill(`${saturday}T01:30`);
     await expect(page.getByText('Saturday is a no-service day')).toBeVisible();
     await field(page, 'Notes').fill('The court allowed it');
     await button(page, 'Save').click();
     await button(page, 'Confirm and save').click();
     expect(await receivedAttempt(office, job)).toMatchObject({
-      attemptedAt: '2025-01-04T01:30:00.000-06:00',
+      attemptedAt: expect.stringMatching(`^${saturday}T01:30:00.000-0[56]:00$`),
       flags: ['staleFix', 'timeEdited', 'noServiceDay'],
     });
   });

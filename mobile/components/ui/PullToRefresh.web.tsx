@@ -16,6 +16,7 @@ export function PullToRefresh({ children, onRefresh }: RefreshControlProps) {
         const isAtTop = event.currentTarget.firstElementChild?.scrollTop === 0;
         startY.current = isAtTop ? touchY(event) : Infinity;
       }}
+      // eslint-disable-next-line no-restricted-syntax -- A pull is not a tap.
       onTouchEnd={(event) => {
         if (touchY(event) - startY.current > PULL_DISTANCE) onRefresh?.();
       }}
