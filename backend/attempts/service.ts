@@ -9,8 +9,9 @@ import { type Db, inTransaction } from '../db';
 import type { Created } from '../http/edits';
 import { HttpError, idTaken, notFound } from '../http/errors';
 import {
+  type JobRow,
   countAttempt,
-  lockJobRow,
+  findJobRow,
   saveJobStatus,
   wasEverAssigned,
 } from '../jobs/queries';
@@ -37,42 +38,65 @@ async function requireUploadedPhotos(db: Db, attempt: Attempt) {
   }
 }
 
+/** To a phone, a deleted job is a cancelled one. */
+const progressOf = ({ status, attemptCount, version }: JobRow) =>
+  ({
+    status: status === 'deleted' ? 'cancelled' : status,
+    attemptCount,
+    version,
+  }) as const;
+
+async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
+  const { user, input } = upload;
+  // Counting comes first because it also locks the job. A refusal undoes it.
+  const job = await countAttempt(trx, input.jobId);
+  if (!job) throw notFound('job');
+  if (
+    job.assignedUserId !== user.id &&
+    !(await wasEverAssigned(trx, user.id, job.id))
+  ) {
+    throw neverAssigned();
+  }
+  const attempt = buildRecord(upload, job);
+  await requireUploadedPhotos(trx, attempt);
+  if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
+
+  const status = statusAfterAttempt(progressOf(job).status, attempt.outcome);
+  const saved =
+    status === job.status ? job : await saveJobStatus(trx, job, status);
+  return { ...attempt, job: progressOf(saved) };
+}
+
+/** Null if no attempt has this upload's id. */
+async function receiptForReplay(db: Db, upload: AttemptUpload) {
+  const stored = await findAttempt(db, upload.input.id);
+  if (!stored) return null;
+  if (!isReplayOf(upload, stored)) throw idTaken('attempt');
+  const job = await findJobRow(db, stored.jobId);
+  return job && { ...stored, job: progressOf(job) };
+}
+
 /** Stores an attempt once, whatever the job's state, the rules or the clock say now. */
-export async function storeAttempt(db: Db, upload: AttemptUpload) {
+export async function storeAttempt(
+  db: Db,
+  upload: AttemptUpload
+): Promise<Created<AttemptReceipt>> {
   const { user, input } = upload;
   if ((input.userId ?? user.id) !== user.id) {
     throw new HttpError('forbidden', 'This attempt was made by another user.');
   }
-  return inTransaction(db, async (trx): Promise<Created<AttemptReceipt>> => {
-    // The lock comes first, so that a second copy of this upload finds the first.
-    const job = await lockJobRow(trx, input.jobId);
-    const stored = await findAttempt(trx, input.id);
-    if (stored && !isReplayOf(upload, stored)) throw idTaken('attempt');
-    if (!job) throw notFound('job');
-    const before = job.status === 'deleted' ? 'cancelled' : job.status;
-    if (stored) {
-      const { attemptCount, version } = job;
-      return {
-        record: { ...stored, job: { status: before, attemptCount, version } },
-        isNew: false,
-      };
-    }
-
-    if (
-      job.assignedUserId !== user.id &&
-      !(await wasEverAssigned(trx, user.id, job.id))
-    ) {
-      throw neverAssigned();
-    }
-    const attempt = buildRecord(upload, job);
-    await requireUploadedPhotos(trx, attempt);
-    // An upload to another job, which the lock does not cover, may have taken the id.
-    if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
-    const status = statusAfterAttempt(before, attempt.outcome);
-    if (status !== job.status) await saveJobStatus(trx, job, status);
-    const progress = { status, ...(await countAttempt(trx, job.id)) };
-    return { record: { ...attempt, job: progress }, isNew: true };
-  });
+  try {
+    const record = await inTransaction(db, (trx) =>
+      storeNewAttempt(trx, upload)
+    );
+    return { record, isNew: true };
+  } catch (error) {
+    // Replays are rare, so one is looked for only after a refusal.
+    const record =
+      error instanceof HttpError && (await receiptForReplay(db, upload));
+    if (!record) throw error;
+    return { record, isNew: false };
+  }
 }
 
 export async function listJobAttempts(db: Db, caller: User, jobId: string) {

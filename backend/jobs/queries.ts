@@ -111,14 +111,16 @@ export async function saveJobStatus(
   job: JobRow,
   status: JobRow['status']
 ) {
-  await editJob(trx, job)
+  const saved = await editJob(trx, job)
     .set({ status, listedUntil: listedUntil(status) })
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await trx
     .updateTable('jobSearch')
     .set({ status })
     .where('seq', '=', job.seq)
     .execute();
+  return saved;
 }
 
 /** Leaves `updatedAt` alone, so that a visit does not make an open edit stale. */
@@ -130,8 +132,8 @@ export const countAttempt = (trx: Db, jobId: string) =>
       version: nextVersion,
     }))
     .where('id', '=', jobId)
-    .returning(['attemptCount', 'version'])
-    .executeTakeFirstOrThrow();
+    .returningAll()
+    .executeTakeFirst();
 
 export const lockClientJobs = (trx: Db, clientId: string) =>
   trx
