@@ -1,24 +1,36 @@
 // The time at a door. A phone's own time zone data cannot be relied on, so the
 // backend sends each job's UTC offsets. With none, these use the device's zone.
 import { parseISO } from 'date-fns';
-import { type InferType, array, number, object } from 'yup';
+import { mixed } from 'yup';
 
-import { filledText } from './primitives';
 import { stampWithOffset, zoneOf } from './time';
 
 const MINUTE_MS = 60_000;
 
+interface ZoneOffset {
+  /** Epoch milliseconds. */
+  from: number;
+  minutes: number;
+  /** Such as `CST`. */
+  name: string;
+}
+
 /** Oldest first. Each holds until the next, and the first also for all before. */
-export const zoneOffsetsSchema = array(
-  object({
-    /** Epoch milliseconds. */
-    from: number().integer().required(),
-    minutes: number().integer().min(-840).max(840).required(),
-    /** Such as `CST`. */
-    name: filledText(),
-  }).required()
-);
-export type ZoneOffsets = InferType<typeof zoneOffsetsSchema>;
+export type ZoneOffsets = ZoneOffset[] | undefined;
+
+const MAX_OFFSET_MINUTES = 14 * 60;
+
+const isZoneOffset = (offset: Partial<ZoneOffset> | null) =>
+  typeof offset?.name === 'string' &&
+  Number.isInteger(offset.from) &&
+  Number.isInteger(offset.minutes) &&
+  Math.abs(Number(offset.minutes)) <= MAX_OFFSET_MINUTES;
+
+// A schema for each field would be a quarter of the cost of checking an attempt.
+export const zoneOffsetsSchema = mixed(
+  (value): value is ZoneOffset[] =>
+    Array.isArray(value) && value.every(isZoneOffset)
+).typeError('Must be a list of { from, minutes, name }');
 
 const offsetAt = (moment: number, offsets: ZoneOffsets = []) =>
   offsets.findLast(({ from }) => from <= moment) ?? offsets[0];
