@@ -78,11 +78,12 @@ export const lockJobRow = (trx: Db, id: string) =>
 
 export async function listAssignedJobs(db: Db, userId: string) {
   const rows = await selectJobs(db)
+    .select('seq')
     .where(onListOf(userId))
-    .orderBy('dueDate')
-    .orderBy('seq')
     .execute();
-  return rows.map(toJob);
+  // Sorted here, so that PostgreSQL can send each row as soon as it finds it.
+  rows.sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.seq - b.seq);
+  return rows.map((row) => toJob(Object.assign(row, { seq: undefined })));
 }
 
 /** Returns false if the id is taken. */
