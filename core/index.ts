@@ -14,6 +14,7 @@ export * from './evidence/draft';
 export * from './evidence/exceptions';
 export * from './evidence/flags';
 export * from './evidence/photo';
+export * from './evidence/resending';
 export * from './evidence/visits';
 export * from './geography/coordinates';
 export * from './geography/distance';

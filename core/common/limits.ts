@@ -9,5 +9,6 @@ export const LIMITS = {
   jsonBytes: 256 * 1024,
   documentsPerJob: 50,
   fieldsPerRule: 50,
+  idsPerRequest: 1000,
   passwordMinLength: 10,
 } as const;
