@@ -115,6 +115,11 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ],
   ['DELETE /jobs/:id', OFFICE, addJob],
   ['POST /attempts', EVER_ASSIGNED, () => ({ body: attemptOn(job) })],
+  [
+    'POST /attempts/missing',
+    SIGNED_IN,
+    () => ({ body: { ids: [attempt.id] } }),
+  ],
   ['GET /attempts', OFFICE],
   ['GET /attempts?assigned=me', SIGNED_IN],
   ['GET /jobs/:id/attempts', READERS, () => job],
@@ -122,6 +127,11 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     'POST /photos',
     EVER_ASSIGNED,
     () => ({ body: photoFor(attemptOn(job), jpeg).form }),
+  ],
+  [
+    'POST /photos',
+    SIGNED_IN,
+    () => ({ body: photoFor(attemptOn(job), jpeg, { forReview: true }).form }),
   ],
   ['GET /jobs/:id/photos', READERS, () => job],
   ['GET /photos/:id', READERS, () => photo],

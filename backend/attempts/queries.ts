@@ -4,6 +4,8 @@ import { type Db, insertIfNew } from '../db';
 import { PAGE_SIZE, toPage } from '../http/paging';
 import { onListOf } from '../jobs/queries';
 
+const RECENT_ATTEMPTS = 20;
+
 function toAttempt(row: { record: string }) {
   const attempt: Attempt = JSON.parse(row.record);
   // Releases up to 1.1.0 stored no exceptions.
@@ -33,6 +35,31 @@ export const insertAttempt = (db: Db, attempt: Attempt) =>
     digest: '',
     record: JSON.stringify(attempt),
   });
+
+const selectIdsFrom = (db: Db, userId: string) =>
+  db.selectFrom('attempts').select('id').where('userId', '=', userId);
+
+/** Newest received first. A phone that misses its last one suspects a restore. */
+export async function listRecentAttemptIds(db: Db, userId: string) {
+  const rows = await selectIdsFrom(db, userId)
+    .orderBy('seq', 'desc')
+    .limit(RECENT_ATTEMPTS)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Those of `ids` that the backend does not hold from this user. */
+export async function listMissingAttemptIds(
+  db: Db,
+  userId: string,
+  ids: string[]
+) {
+  // PostgreSQL refuses an empty list.
+  if (ids.length === 0) return [];
+  const rows = await selectIdsFrom(db, userId).where('id', 'in', ids).execute();
+  const held = new Set(rows.map(({ id }) => id));
+  return ids.filter((id) => !held.has(id));
+}
 
 export async function listAttemptsOfJob(db: Db, jobId: string) {
   const rows = await selectNewestFirst(db).where('jobId', '=', jobId).execute();

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 
-import { attemptInputSchema } from '@psf/core';
+import { attemptIdsSchema, attemptInputSchema } from '@psf/core';
 
 import { SIGNED_IN, asksForOwnList } from '../auth/guard';
 import { cursorSchema, singlePage } from '../http/paging';
@@ -12,6 +12,7 @@ import {
   listAssignedAttempts,
   listIncomingAttempts,
   listJobAttempts,
+  listMissingAttemptIds,
   storeAttempt,
 } from './service';
 
@@ -26,6 +27,11 @@ export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
       receivedAt: new Date(),
     });
     return sendCreated(reply, receipt);
+  });
+
+  app.post('/attempts/missing', SIGNED_IN, async ({ caller, body }) => {
+    const { ids } = readInput(attemptIdsSchema, body);
+    return { ids: await listMissingAttemptIds(db, caller.id, ids) };
   });
 
   app.get('/attempts', SIGNED_IN, async (request) => {

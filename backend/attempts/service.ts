@@ -7,7 +7,7 @@ import {
 
 import { type Db, inTransaction } from '../db';
 import type { Created } from '../http/edits';
-import { HttpError, idTaken, notFound } from '../http/errors';
+import { HttpError, idTaken } from '../http/errors';
 import {
   type JobRow,
   countAttempt,
@@ -15,12 +15,17 @@ import {
   saveJobStatus,
   wasEverAssigned,
 } from '../jobs/queries';
-import { neverAssigned, requireJobReader } from '../jobs/service';
+import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
 import { findPhotos } from '../photos/queries';
 import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
 
-export { listAssignedAttempts, listIncomingAttempts } from './queries';
+export {
+  listAssignedAttempts,
+  listIncomingAttempts,
+  listMissingAttemptIds,
+  listRecentAttemptIds,
+} from './queries';
 
 async function requireUploadedPhotos(db: Db, attempt: Attempt) {
   const photos = await findPhotos(db, attempt.photoIds);
@@ -50,7 +55,7 @@ async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   const { user, input } = upload;
   // Counting comes first because it also locks the job. A refusal undoes it.
   const job = await countAttempt(trx, input.jobId);
-  if (!job) throw notFound('job');
+  if (!job) throw noSuchJob();
   if (
     job.assignedUserId !== user.id &&
     !(await wasEverAssigned(trx, user.id, job.id))

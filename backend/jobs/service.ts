@@ -5,7 +5,13 @@ import type { Job, JobInput, StatusChange, User } from '@psf/core';
 import { requireClient } from '../clients/service';
 import { type Db, inTransaction } from '../db';
 import { type Created, hasValues, requireCurrent } from '../http/edits';
-import { HttpError, idTaken, invalid, notFound } from '../http/errors';
+import {
+  type ErrorCode,
+  HttpError,
+  idTaken,
+  invalid,
+  notFound,
+} from '../http/errors';
 import { findUser } from '../users/queries';
 import { choosePin, chooseTimeZone, jobFields } from './input';
 import {
@@ -41,8 +47,14 @@ export async function requireJobReader(db: Db, caller: User, jobId: string) {
   }
 }
 
+/** By `fields.jobId` a phone knows to send the attempt for review. */
+const jobRefusal = (code: ErrorCode, message: string) =>
+  new HttpError(code, message, { jobId: message });
+
+export const noSuchJob = () => jobRefusal('notFound', 'No such job.');
+
 export const neverAssigned = () =>
-  new HttpError('forbidden', 'This job was never assigned to you.');
+  jobRefusal('forbidden', 'This job was never assigned to you.');
 
 async function requireActiveAssignee(db: Db, userId: string) {
   const user = await findUser(db, userId);

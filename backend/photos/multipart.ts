@@ -27,6 +27,9 @@ function readCoordinate(part: unknown) {
   return /^\s*(null)?\s*$/.test(part) ? null : Number(part);
 }
 
+const readBoolean = (part: unknown) =>
+  part === 'true' || part === 'false' ? part === 'true' : part;
+
 async function readParts(request: FastifyRequest) {
   const fields: Record<string, unknown> = {};
   let bytes: Buffer | undefined;
@@ -60,6 +63,7 @@ export async function readPhotoForm(request: FastifyRequest) {
     ...fields,
     lat: readCoordinate(fields.lat),
     lon: readCoordinate(fields.lon),
+    forReview: readBoolean(fields.forReview),
   });
   if (!bytes) throw invalid({ file: 'Required' });
   return { input, bytes };

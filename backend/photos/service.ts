@@ -4,7 +4,7 @@ import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { findJobRow, wasEverAssigned } from '../jobs/queries';
-import { neverAssigned, requireJobReader } from '../jobs/service';
+import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
 import { photoKey } from '../media';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
@@ -14,7 +14,7 @@ import { findPhoto, findPhotos, insertPhoto, listAttachments } from './queries';
 /** A photo that names no job is accepted from anyone who ever had one. */
 async function requireUploader(db: Db, user: User, jobId?: string) {
   if (await wasEverAssigned(db, user.id, jobId)) return;
-  if (jobId && !(await findJobRow(db, jobId))) throw notFound('job');
+  if (jobId && !(await findJobRow(db, jobId))) throw noSuchJob();
   throw neverAssigned();
 }
 
@@ -25,10 +25,10 @@ async function requireUploader(db: Db, user: User, jobId?: string) {
 export async function storePhoto(
   { db, media }: Stores,
   user: User,
-  input: PhotoInput,
+  { forReview, ...input }: PhotoInput,
   bytes: Buffer
 ): Promise<Created<PhotoReceipt>> {
-  await requireUploader(db, user, input.jobId);
+  if (!forReview) await requireUploader(db, user, input.jobId);
   await requireWholeJpeg(bytes);
   const sha256 = sha256Of(bytes);
   if ((input.sha256 ?? sha256) !== sha256) {

@@ -1,4 +1,4 @@
-import { type InferType, object, string } from 'yup';
+import { type InferType, boolean, object, string } from 'yup';
 
 import {
   id,
@@ -24,6 +24,8 @@ export const photoInputSchema = photoMetaSchema.shape({
   attemptId: id().required(),
   jobId: id(),
   sha256: sha256Hex(),
+  /** Its attempt goes for review, so it is taken whatever its job. */
+  forReview: boolean(),
 });
 export type PhotoInput = InferType<typeof photoInputSchema>;
 

@@ -5,6 +5,7 @@ import { addressTables } from './0002-addresses';
 import { searchHeadings } from './0003-search-headings';
 import { jobVersionsAndSearch } from './0004-job-versions-and-search';
 import { jobTimeZones } from './0005-job-time-zones';
+import { attemptsByUser } from './0006-attempts-by-user';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -16,6 +17,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0003-search-headings': searchHeadings,
   '0004-job-versions-and-search': jobVersionsAndSearch,
   '0005-job-time-zones': jobTimeZones,
+  '0006-attempts-by-user': attemptsByUser,
 };
 
 /** Applies all or none, and is safe when two processes start together. */
