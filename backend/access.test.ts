@@ -120,6 +120,11 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     SIGNED_IN,
     () => ({ body: { ids: [attempt.id] } }),
   ],
+  [
+    'POST /attempts/resent',
+    EVER_ASSIGNED,
+    () => ({ body: { attempt: attemptOn(job), photos: [] } }),
+  ],
   ['GET /attempts', OFFICE],
   ['GET /attempts?assigned=me', SIGNED_IN],
   ['GET /jobs/:id/attempts', READERS, () => job],

@@ -4,6 +4,7 @@ import {
   type AttemptInput,
   CLOCK_TOLERANCE_MS,
   type Flag,
+  type MissingPhoto,
   type Point,
   type User,
   completeAttemptInput,
@@ -20,6 +21,8 @@ export interface AttemptUpload {
   /** The sender's clock, if the request gave it. */
   sentAt?: string;
   receivedAt: Date;
+  /** Photos that nobody has any more. The attempt is stored without them. */
+  missingPhotos?: MissingPhoto[];
 }
 
 type CurrentJob = Address & Point & Pick<JobsTable, 'recipientName' | 'status'>;
@@ -33,6 +36,7 @@ const BACKEND_FLAGS = {
       msAhead(input.attemptedAt) > CLOCK_TOLERANCE_MS
     );
   },
+  photoMissing: ({ missingPhotos = [] }) => missingPhotos.length > 0,
   jobClosed: (_upload, job) => job.status !== 'open',
   jobChanged({ input: { basis } }, job) {
     if (!basis) return false;
@@ -53,6 +57,7 @@ const submittedFields = ({ user, input }: AttemptUpload) => ({
 /** The attempt as it is stored: what was submitted, and what the backend adds. */
 export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
   const submitted = submittedFields(upload);
+  const { missingPhotos = [] } = upload;
   const addedFlags = Object.entries(BACKEND_FLAGS)
     .filter(([, applies]) => applies(upload, job))
     .map(([flag]) => flag);
@@ -62,6 +67,7 @@ export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
     userName: upload.user.name,
     distanceM: distanceIfKnown(submitted, submitted.basis ?? job),
     receivedAt: upload.receivedAt.toISOString(),
+    ...(missingPhotos.length > 0 && { missingPhotos }),
   };
 }
 
@@ -93,7 +99,8 @@ const withoutBackendFlags = (attempt: Attempt) => ({
 export function isReplayOf(upload: AttemptUpload, stored: Attempt) {
   const sent = { ...stored, ...submittedFields(upload) };
   return (
-    // Either side can raise `clockSkew`, but one that a phone sent was stored.
+    // Either side can raise `clockSkew` and `photoMissing`, but one that a
+    // phone sent was stored.
     sent.flags.every((flag) => stored.flags.includes(flag)) &&
     matchesStored(withoutBackendFlags(sent), withoutBackendFlags(stored))
   );

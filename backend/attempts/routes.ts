@@ -1,7 +1,12 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 
-import { attemptIdsSchema, attemptInputSchema } from '@psf/core';
+import {
+  type AttemptInput,
+  attemptIdsSchema,
+  attemptInputSchema,
+  resentAttemptSchema,
+} from '@psf/core';
 
 import { SIGNED_IN, asksForOwnList } from '../auth/guard';
 import { cursorSchema, singlePage } from '../http/paging';
@@ -14,19 +19,34 @@ import {
   listJobAttempts,
   listMissingAttemptIds,
   storeAttempt,
+  storeResentAttempt,
 } from './service';
 
 const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
 
-export async function attemptRoutes(app: FastifyInstance, { db }: Stores) {
-  app.post('/attempts', SIGNED_IN, async ({ caller, body, headers }, reply) => {
-    const receipt = await storeAttempt(db, {
-      user: caller,
-      input: readInput(attemptInputSchema, body),
-      sentAt: headers['x-sent-at']?.toString(),
-      receivedAt: new Date(),
-    });
-    return sendCreated(reply, receipt);
+const uploadOf = (
+  { caller, headers }: FastifyRequest,
+  input: AttemptInput
+) => ({
+  user: caller,
+  input,
+  sentAt: headers['x-sent-at']?.toString(),
+  receivedAt: new Date(),
+});
+
+export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
+  const { db } = stores;
+
+  app.post('/attempts', SIGNED_IN, async (request, reply) => {
+    const attempt = readInput(attemptInputSchema, request.body);
+    const upload = uploadOf(request, attempt);
+    return sendCreated(reply, await storeAttempt(db, upload));
+  });
+
+  app.post('/attempts/resent', SIGNED_IN, async (request, reply) => {
+    const { attempt, photos } = readInput(resentAttemptSchema, request.body);
+    const upload = uploadOf(request, attempt);
+    return sendCreated(reply, await storeResentAttempt(stores, upload, photos));
   });
 
   app.post('/attempts/missing', SIGNED_IN, async ({ caller, body }) => {

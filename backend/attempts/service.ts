@@ -1,6 +1,7 @@
 import {
   type Attempt,
   type AttemptReceipt,
+  type PhotoMeta,
   type User,
   statusAfterAttempt,
 } from '@psf/core';
@@ -16,7 +17,9 @@ import {
   wasEverAssigned,
 } from '../jobs/queries';
 import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
+import { rejoinPhotos, wasUploadedFor } from '../photos/attachments';
 import { findPhotos } from '../photos/queries';
+import type { Stores } from '../stores';
 import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
 
@@ -30,12 +33,9 @@ export {
 async function requireUploadedPhotos(db: Db, attempt: Attempt) {
   const photos = await findPhotos(db, attempt.photoIds);
   for (const [index, photoId] of attempt.photoIds.entries()) {
+    if (attempt.missingPhotos?.some(({ id }) => id === photoId)) continue;
     const photo = photos.find(({ id }) => id === photoId);
-    const belongsToAttempt =
-      photo?.attemptId === attempt.id &&
-      photo.userId === attempt.userId &&
-      (photo.jobId === null || photo.jobId === attempt.jobId);
-    if (belongsToAttempt) continue;
+    if (photo && wasUploadedFor(photo, attempt)) continue;
     const message = `Photo ${photoId} was not uploaded for this attempt.`;
     throw new HttpError('photoNotHeld', message, {
       [`photoIds[${index}]`]: message,
@@ -81,15 +81,21 @@ async function receiptForReplay(db: Db, upload: AttemptUpload) {
   return job && { ...stored, job: progressOf(job) };
 }
 
+export function requireAuthor({
+  user,
+  input,
+}: Pick<AttemptUpload, 'user' | 'input'>) {
+  if ((input.userId ?? user.id) !== user.id) {
+    throw new HttpError('forbidden', 'This attempt was made by another user.');
+  }
+}
+
 /** Stores an attempt once, whatever the job's state, the rules or the clock say now. */
 export async function storeAttempt(
   db: Db,
   upload: AttemptUpload
 ): Promise<Created<AttemptReceipt>> {
-  const { user, input } = upload;
-  if ((input.userId ?? user.id) !== user.id) {
-    throw new HttpError('forbidden', 'This attempt was made by another user.');
-  }
+  requireAuthor(upload);
   try {
     const record = await inTransaction(db, (trx) =>
       storeNewAttempt(trx, upload)
@@ -102,6 +108,18 @@ export async function storeAttempt(
     if (!record) throw error;
     return { record, isNew: false };
   }
+}
+
+/** Stores an attempt that a restore took, with those of its photos that are left. */
+export async function storeResentAttempt(
+  stores: Stores,
+  upload: AttemptUpload,
+  photos: PhotoMeta[]
+) {
+  requireAuthor(upload);
+  const attempt = { ...upload.input, userId: upload.user.id };
+  const missingPhotos = await rejoinPhotos(stores, attempt, photos);
+  return storeAttempt(stores.db, { ...upload, missingPhotos });
 }
 
 export async function listJobAttempts(db: Db, caller: User, jobId: string) {

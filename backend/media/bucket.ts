@@ -33,6 +33,7 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     const bytes = Buffer.from(await reply.arrayBuffer());
     if (reply.ok) return bytes;
     const code = /<Code>(\w+)</.exec(bytes.toString())?.[1] ?? '';
+    if (method === 'GET' && code === 'NoSuchKey') return null;
     throw new Error(
       `The bucket answered ${method} with ${reply.status} ${code}`
     );

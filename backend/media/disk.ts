@@ -56,6 +56,11 @@ async function removeAbandonedFiles(folder: string) {
   }
 }
 
+function nullIfAbsent(error: NodeJS.ErrnoException) {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+}
+
 export async function openDiskStore(root: string): Promise<MediaStore> {
   const partials = join(root, PARTIAL_FOLDER);
   await makeFolder(root);
@@ -80,6 +85,6 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
         throw error;
       }
     },
-    get: (key) => readFile(join(root, key)),
+    get: (key) => readFile(join(root, key)).catch(nullIfAbsent),
   };
 }

@@ -2,7 +2,8 @@
 export interface MediaStore {
   /** Resolves only once the bytes would survive a power cut. */
   put(key: string, bytes: Buffer): Promise<void>;
-  get(key: string): Promise<Buffer>;
+  /** Null if there is no such file. Throws if the store cannot say. */
+  get(key: string): Promise<Buffer | null>;
 }
 
 /** The hash is part of the key, so no upload can replace another's bytes. */

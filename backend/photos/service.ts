@@ -88,7 +88,9 @@ export async function loadPhoto(
   const attachment = attachments.find(({ photoId }) => photoId === id);
   if (!attachment) throw notFound('photo');
   await requireJobReader(db, caller, attachment.jobId);
-  return media.get(photoKey(photo));
+  const bytes = await media.get(photoKey(photo));
+  if (!bytes) throw new Error(`The file of photo ${id} is missing.`);
+  return bytes;
 }
 
 export const loadThumbnail = async (stores: Stores, caller: User, id: string) =>

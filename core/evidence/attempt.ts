@@ -9,6 +9,7 @@ import {
   latitude,
   longitude,
   metres,
+  sha256Hex,
   text,
 } from '../common/primitives';
 import { jobProgressSchema } from '../jobs/job';
@@ -145,6 +146,13 @@ export const completeAttemptInput = (input: AttemptInput) => ({
   basis: input.basis ?? null,
 });
 
+const missingPhotoSchema = object({
+  id: id().required(),
+  sha256: sha256Hex().nullable().defined(),
+});
+/** A photo that an attempt names, and that was lost before the attempt was stored. */
+export type MissingPhoto = InferType<typeof missingPhotoSchema>;
+
 /** An attempt as the backend holds it. */
 export const attemptSchema = commonSchema.shape({
   userId: id().required(),
@@ -167,6 +175,8 @@ export const attemptSchema = commonSchema.shape({
   ),
   basis: basisSchema.nullable().defined(),
   receivedAt: instant().required(),
+  // Left out when there are none.
+  missingPhotos: array(missingPhotoSchema.required()),
 });
 export type Attempt = InferType<typeof attemptSchema>;
 
