@@ -15,6 +15,7 @@ import { notFound } from './http/errors';
 import { setUpJsonApi } from './http/jsonApi';
 import { logRequest, loggerOptions } from './http/logging';
 import { webBuild } from './http/webBuild';
+import { jobListRoutes } from './jobList/routes';
 import { jobRoutes } from './jobs/routes';
 import { photoRoutes } from './photos/routes';
 import { ruleRoutes } from './rules/routes';
@@ -31,6 +32,7 @@ const RESOURCES = [
   ruleRoutes,
   geocodingRoutes,
   jobRoutes,
+  jobListRoutes,
   attemptRoutes,
   photoRoutes,
 ];

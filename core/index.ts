@@ -22,6 +22,7 @@ export * from './geography/states';
 export * from './geography/timeZones';
 export * from './jobs/client';
 export * from './jobs/job';
+export * from './jobs/jobListExtras';
 export * from './jobs/search';
 export * from './jobs/status';
 export * from './rules/catalogue';

@@ -1,6 +1,16 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { hash } from 'node:crypto';
 
+const quotedHash = (body: string | Buffer) =>
+  `"${hash('sha1', body, 'base64url')}"`;
+
+/** A tag is weak because the same JSON may or may not be compressed. */
+const weak = (etag: string) => `W/${etag}`;
+
+/** The tag that a reply of this value is given. */
+export const etagOfJson = (value: unknown) =>
+  weak(quotedHash(JSON.stringify(value)));
+
 const etagMatches = (request: FastifyRequest, etag: string) =>
   request.headers['if-none-match']?.includes(etag);
 
@@ -18,9 +28,8 @@ export async function addEtag(
 
   // Encoded once, for both the hash and the socket.
   const bytes = Buffer.from(body);
-  const etag = `"${hash('sha1', bytes, 'base64url')}"`;
-  // The tag is weak because the same JSON may or may not be compressed.
-  reply.header('etag', `W/${etag}`);
+  const etag = quotedHash(bytes);
+  reply.header('etag', weak(etag));
   if (!etagMatches(request, etag)) return bytes;
   reply.code(304);
   return null;

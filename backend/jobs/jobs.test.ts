@@ -4,7 +4,13 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 import { jobSchema } from '@psf/core';
 
 import { startTestBackend } from '../testing';
-import { DOOR, SERVED, attemptOn, setUpOffice } from '../testing/office';
+import {
+  DOOR,
+  SERVED,
+  attemptOn,
+  ruleInput,
+  setUpOffice,
+} from '../testing/office';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
@@ -206,6 +212,37 @@ describe("a server's list", () => {
     expect(await changedList()).toEqual([other]);
     await office.delete(`/jobs/${other.id}`);
     expect(await changedList()).toEqual([]);
+  });
+
+  it('also changes with the caller, the rules and their own attempts', async () => {
+    const user = await addSignedInUser();
+    const job = await addJob({ assignedUserId: user.id });
+    await edit(job, { assignedUserId: server.id });
+    let etag = '';
+    async function changedList() {
+      const { body, headers } = await user.get('/jobs?assigned=me', {
+        'if-none-match': etag,
+      });
+      etag = headers.get('etag');
+      return body;
+    }
+    const rulesEtag = async () =>
+      (await user.get('/rules')).headers.get('etag');
+    expect(await changedList()).toEqual({
+      items: [],
+      nextCursor: null,
+      user: (await user.get('/auth/me')).body,
+      rulesEtag: await rulesEtag(),
+      recentAttemptIds: [],
+    });
+
+    await office.post('/rules', ruleInput());
+    expect((await changedList()).rulesEtag).toBe(await rulesEtag());
+    const attempt = attemptOn(job);
+    await user.post('/attempts', attempt);
+    expect((await changedList()).recentAttemptIds).toEqual([attempt.id]);
+    await office.put(`/users/${user.id}`, { role: 'coordinator' });
+    expect((await changedList()).user.role).toBe('coordinator');
   });
 
   it('keeps a closed job for 30 days, and an open one for good', async ({

@@ -24,7 +24,6 @@ import {
 } from './queries';
 import { refreshSearchRows } from './searchTable';
 
-export { listAssignedJobs } from './queries';
 export { listJobs } from './search';
 
 export async function readJob(db: Db, id: string) {

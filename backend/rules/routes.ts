@@ -3,14 +3,13 @@ import type { FastifyInstance } from 'fastify';
 import { ruleInputSchema } from '@psf/core';
 
 import { SIGNED_IN } from '../auth/guard';
-import { singlePage } from '../http/paging';
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { createRule, deleteRule, listRules, updateRule } from './service';
+import { createRule, deleteRule, readRulesPage, updateRule } from './service';
 
 export async function ruleRoutes(app: FastifyInstance, { db }: Stores) {
-  app.get('/rules', SIGNED_IN, async () => singlePage(await listRules(db)));
+  app.get('/rules', SIGNED_IN, async () => readRulesPage(db));
 
   app.post('/rules', async ({ body }, reply) =>
     sendCreated(reply, await createRule(db, readInput(ruleInputSchema, body)))

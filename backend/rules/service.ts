@@ -17,9 +17,16 @@ import {
   requireCurrent,
 } from '../http/edits';
 import { idTaken, notFound } from '../http/errors';
-import { deleteRuleRow, insertRule, lockRule, saveRule } from './queries';
+import { singlePage } from '../http/paging';
+import {
+  deleteRuleRow,
+  insertRule,
+  listRules,
+  lockRule,
+  saveRule,
+} from './queries';
 
-export { listRules } from './queries';
+export const readRulesPage = async (db: Db) => singlePage(await listRules(db));
 
 /** Spells a rule's fields the one way that phones compare, and fills in defaults. */
 function ruleFields(input: RuleInput) {

@@ -65,6 +65,11 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     await server.uploadAttempt(body);
     const [jobs, rules, history] = await again();
     expect(jobs.items[0].attemptCount).toBe(1);
+    expect(jobs).toMatchObject({
+      user: await server.whoAmI(),
+      rulesEtag: rules.etag,
+      recentAttemptIds: [body.id],
+    });
     expect(rules.items).toContainEqual(rule);
     expect(idsOf(history.items)).toEqual([body.id]);
   });

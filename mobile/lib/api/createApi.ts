@@ -18,12 +18,14 @@ import {
 import { ApiError } from './apiError';
 import {
   type Reader,
+  assignedJobs,
   doneSchema,
-  download,
   healthSchema,
+  listWithEtag,
   page,
   receiptFor,
   record,
+  unlessUnchanged,
 } from './replies';
 import type { ApiReply, ApiRequest, Transport } from './transport';
 import type { Api } from './types';
@@ -104,9 +106,9 @@ export function createApi(transport: Transport, caller: Caller): Api {
   }
 
   const ifChanged =
-    <Item>(path: string, schema: Schema<Item>, query?: ApiRequest['query']) =>
+    <Value>(path: string, read: Reader<Value>, query?: ApiRequest['query']) =>
     (etag: string | null) =>
-      call('GET', path, download(schema, etag), {
+      call('GET', path, unlessUnchanged(read, etag), {
         query,
         headers: etag === null ? {} : { 'If-None-Match': etag },
       });
@@ -124,9 +126,9 @@ export function createApi(transport: Transport, caller: Caller): Api {
     changePassword: (change) =>
       post('/auth/password', signInResultSchema, change),
 
-    downloadJobs: ifChanged('/jobs', jobSchema, MINE),
-    downloadRules: ifChanged('/rules', ruleSchema),
-    downloadHistory: ifChanged('/attempts', attemptSchema, MINE),
+    downloadJobs: ifChanged('/jobs', assignedJobs, MINE),
+    downloadRules: ifChanged('/rules', listWithEtag(ruleSchema)),
+    downloadHistory: ifChanged('/attempts', listWithEtag(attemptSchema), MINE),
     uploadPhoto(photo, file) {
       const { id, sha256 } = photo;
       const echo = sha256 ? { id, sha256 } : { id };

@@ -1,10 +1,15 @@
 import { ObjectSchema, type Schema, boolean, object, string } from 'yup';
 
-import { type Page, problemSchema } from '@psf/core';
+import {
+  type Page,
+  jobListExtrasSchema,
+  jobSchema,
+  problemSchema,
+} from '@psf/core';
 
 import { ApiError } from './apiError';
 import type { ApiReply } from './transport';
-import type { Download } from './types';
+import type { AssignedJobs, ListWithEtag } from './types';
 
 /** Turns a reply into its value, or throws the `ApiError` that it stands for. */
 export type Reader<Value> = (reply: ApiReply) => Value;
@@ -84,9 +89,22 @@ export const page =
     throw failureOf(reply);
   };
 
-export const download =
-  <Item>(schema: Schema<Item>, etag: string | null): Reader<Download<Item>> =>
+export const listWithEtag =
+  <Item>(schema: Schema<Item>): Reader<ListWithEtag<Item>> =>
+  (reply) => ({ items: page(schema)(reply).items, etag: reply.etag });
+
+/** Leaves out any field beside the jobs that is missing or cannot be read. */
+export const assignedJobs: Reader<AssignedJobs> = (reply) => {
+  const jobs = listWithEtag(jobSchema)(reply);
+  const body = reply.body as Record<string, unknown>;
+  const extras = Object.entries(jobListExtrasSchema.fields)
+    .filter(([name, schema]) => fits(schema as Schema, body[name]))
+    .map(([name]) => [name, body[name]]);
+  return { ...jobs, ...Object.fromEntries(extras) };
+};
+
+/** Gives null for the 304 that answers a request with this `etag`. */
+export const unlessUnchanged =
+  <Value>(read: Reader<Value>, etag: string | null): Reader<Value | null> =>
   (reply) =>
-    etag !== null && reply.status === 304
-      ? null
-      : { items: page(schema)(reply).items, etag: reply.etag };
+    etag !== null && reply.status === 304 ? null : read(reply);

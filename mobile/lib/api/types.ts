@@ -9,6 +9,7 @@ import type {
   IncomingAttempt,
   Job,
   JobInput,
+  JobListExtras,
   JobStatus,
   NewUser,
   Page,
@@ -36,6 +37,8 @@ export interface ListWithEtag<Item> {
 /** Null means unchanged since the `etag` that was sent. */
 export type Download<Item> = ListWithEtag<Item> | null;
 
+export type AssignedJobs = ListWithEtag<Job> & JobListExtras;
+
 export interface JobSearch {
   status?: JobStatus;
   q?: string;
@@ -55,7 +58,7 @@ export interface FieldApi {
   signOut(): Promise<void>;
   whoAmI(): Promise<User>;
   changePassword(change: PasswordChange): Promise<SignInResult>;
-  downloadJobs(etag: string | null): Promise<Download<Job>>;
+  downloadJobs(etag: string | null): Promise<AssignedJobs | null>;
   downloadRules(etag: string | null): Promise<Download<Rule>>;
   downloadHistory(etag: string | null): Promise<Download<Attempt>>;
   uploadPhoto(photo: PhotoInput, file: UploadPart): Promise<PhotoReceipt>;

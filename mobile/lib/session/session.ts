@@ -47,6 +47,7 @@ export class Session {
     this.uploader = new Uploader(device, this.api, queue);
     this.synchronizer = new Synchronizer(device, this.api, userStore, {
       sendAll: (onProgress) => this.uploader.sendAll(onProgress),
+      beginCheck: () => async () => {},
       syncedIds: () => queue.syncedIds(),
       prune: (ids, jobIds) => queue.prune(ids, jobIds),
     });

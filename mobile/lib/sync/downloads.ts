@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { Attempt, Job, Rule } from '@psf/core';
+import type { Attempt, Rule } from '@psf/core';
 
-import type { ListWithEtag } from '@/lib/api/types';
+import type { AssignedJobs, ListWithEtag } from '@/lib/api/types';
 import type { KeyValueStore } from '@/lib/services/types';
 import {
   type UnversionedJob,
@@ -14,7 +14,7 @@ import { StoredFormat } from '@/lib/storage/storedFormat';
 
 /** One stored value, so that new jobs and new rules take effect together. */
 export interface Caseload {
-  jobs: ListWithEtag<Job>;
+  jobs: AssignedJobs;
   rules: ListWithEtag<Rule>;
 }
 

@@ -1,9 +1,10 @@
 import { ApiError, type FailureKind } from '@/lib/api/apiError';
-import type { Download, FieldApi, ListWithEtag } from '@/lib/api/types';
+import type { FieldApi, ListWithEtag } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import { Observable } from '@/lib/storage/observable';
 
 import type { Downloads } from './downloads';
+import { type UploadCheck, downloadJobs } from './jobsDownload';
 
 export type StepName = 'uploads' | 'jobs' | 'rules' | 'history';
 
@@ -27,7 +28,7 @@ export interface SyncProgress {
 }
 
 /** What a sync asks of the outbox, before and after its downloads. */
-interface Uploads {
+interface Uploads extends UploadCheck {
   sendAll(onProgress: (count: number, total: number) => void): Promise<boolean>;
   syncedIds(): string[];
   prune(syncedIds: string[], jobIds: ReadonlySet<string>): Promise<void>;
@@ -141,30 +142,38 @@ export class Synchronizer {
   private async fetchCaseload() {
     const { caseload } = this.downloads;
     const stored = caseload.get();
-    const { downloadJobs, downloadRules } = this.api;
-    const jobs = await this.fetch('jobs', downloadJobs, stored?.jobs);
-    const rules = await this.fetch('rules', downloadRules, stored?.rules);
+    const { api, uploads } = this;
+    const jobs = await this.runStep('jobs', () =>
+      downloadJobs(api, uploads, stored?.jobs)
+    );
+    const rules = await this.runStep(
+      'rules',
+      async () =>
+        (await api.downloadRules(stored?.rules.etag ?? null)) ?? stored?.rules
+    );
     await caseload.set({ jobs, rules });
     return new Set(jobs.items.map(({ id }) => id));
   }
 
   private async fetchHistory() {
     const { settings, history } = this.downloads;
-    const { downloadHistory } = this.api;
-    const fetched = await this.fetch('history', downloadHistory, history.get());
+    const stored = history.get();
+    const fetched = await this.runStep(
+      'history',
+      async () =>
+        (await this.api.downloadHistory(stored?.etag ?? null)) ?? stored
+    );
     if (settings.get().downloadAttemptHistory) await history.set(fetched);
   }
 
-  private async fetch<Item>(
+  private async runStep<List extends ListWithEtag<unknown>>(
     name: StepName,
-    download: (etag: string | null) => Promise<Download<Item>>,
-    stored: ListWithEtag<Item> | null | undefined
+    download: () => Promise<List | null | undefined>
   ) {
     this.update(name, { status: 'running' });
     try {
       const isOffline = this.device.connectivity.isOffline();
-      const list =
-        !isOffline && ((await download(stored?.etag ?? null)) ?? stored);
+      const list = !isOffline && (await download());
       if (!list) throw new ApiError('unavailable');
       this.update(name, { status: 'done', count: list.items.length });
       return list;

@@ -1,0 +1,26 @@
+import type { AssignedJobs, FieldApi } from '@/lib/api/types';
+
+/** Lets the outbox compare what it has sent with what the backend holds. */
+export interface UploadCheck {
+  /** Called just before a request for jobs. Its result hears the reply. */
+  beginCheck(): (reply: {
+    recentAttemptIds: readonly string[];
+    isChanged: boolean;
+  }) => Promise<void>;
+}
+
+/** Resolves to `stored` itself when the backend says that it has not changed. */
+export async function downloadJobs(
+  api: FieldApi,
+  uploads: UploadCheck,
+  stored: AssignedJobs | undefined
+) {
+  const check = uploads.beginCheck();
+  const changed = await api.downloadJobs(stored?.etag ?? null);
+  const jobs = changed ?? stored;
+  const recentAttemptIds = jobs?.recentAttemptIds;
+  if (recentAttemptIds) {
+    await check({ recentAttemptIds, isChanged: changed !== null });
+  }
+  return jobs;
+}
