@@ -1,0 +1,50 @@
+import type { Session } from '@/lib/session/session';
+import type { UserStore } from '@/lib/session/userStore';
+import { Observable } from '@/lib/storage/observable';
+
+import { type AuthState, SIGNED_OUT } from './authState';
+import type { OfflineCredentials } from './offlineCredentials';
+
+/** What the screens watch: the session, and the state of signing in. */
+export class AuthView {
+  readonly state = new Observable(SIGNED_OUT);
+  /** An ended session stays here, inert, for screens that are still closing. */
+  readonly session = new Observable<Session | null>(null);
+  private readonly credentials: OfflineCredentials;
+  private readonly userStoreOf: (userId: string) => UserStore;
+
+  constructor(
+    credentials: OfflineCredentials,
+    userStoreOf: (userId: string) => UserStore
+  ) {
+    this.credentials = credentials;
+    this.userStoreOf = userStoreOf;
+  }
+
+  get activeSession() {
+    const session = this.session.get();
+    return session && !session.hasEnded ? session : null;
+  }
+
+  showSignIn(change: Partial<AuthState> = {}) {
+    this.state.set({ ...SIGNED_OUT, ...this.signInState(), ...change });
+  }
+
+  refreshSignIn() {
+    if (!this.activeSession) this.state.patch(this.signInState());
+  }
+
+  showSession({ user, hasEnded }: Session, phase: AuthState['phase']) {
+    if (hasEnded) return;
+    this.state.set({ ...SIGNED_OUT, phase, user, lastEmail: user.email });
+  }
+
+  private signInState() {
+    const { lastUser, recentSession } = this.credentials;
+    return {
+      lastEmail: lastUser?.email ?? '',
+      continueAs: recentSession?.user ?? null,
+      waitingCount: lastUser ? this.userStoreOf(lastUser.id).unsentCount() : 0,
+    };
+  }
+}
