@@ -13,6 +13,7 @@ const LAYERS = {
     '(jobs|clients)',
     'rules photos',
     'attempts',
+    'unmatched',
     'jobList',
     'app.ts demo',
     'server.ts',

@@ -141,6 +141,11 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['GET /jobs/:id/photos', READERS, () => job],
   ['GET /photos/:id', READERS, () => photo],
   ['GET /photos/:id/thumbnail', READERS, () => photo],
+  [
+    'POST /unmatched-attempts',
+    SIGNED_IN,
+    () => ({ body: { attempt: attemptOn(job), photos: [], refusal: null } }),
+  ],
 ];
 
 it('has every route in the table', async () => {

@@ -20,6 +20,7 @@ import { jobRoutes } from './jobs/routes';
 import { photoRoutes } from './photos/routes';
 import { ruleRoutes } from './rules/routes';
 import type { Stores } from './stores';
+import { unmatchedRoutes } from './unmatched/routes';
 import { userRoutes } from './users/routes';
 
 /** A little longer than the app gives a photo. */
@@ -35,6 +36,7 @@ const RESOURCES = [
   jobListRoutes,
   attemptRoutes,
   photoRoutes,
+  unmatchedRoutes,
 ];
 
 async function api(app: FastifyInstance, { db, media }: Stores) {

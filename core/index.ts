@@ -15,6 +15,7 @@ export * from './evidence/exceptions';
 export * from './evidence/flags';
 export * from './evidence/photo';
 export * from './evidence/resending';
+export * from './evidence/unmatched';
 export * from './evidence/visits';
 export * from './geography/coordinates';
 export * from './geography/distance';

@@ -39,13 +39,26 @@ export const insertAttempt = (db: Db, attempt: Attempt) =>
 const selectIdsFrom = (db: Db, userId: string) =>
   db.selectFrom('attempts').select('id').where('userId', '=', userId);
 
-/** Newest received first. A phone that misses its last one suspects a restore. */
+const selectSentForReview = (db: Db, userId: string) =>
+  db.selectFrom('unmatchedAttempts as tray').where('tray.userId', '=', userId);
+
+/**
+ * The last to arrive on jobs, and then the last to arrive for review. A phone
+ * that misses its own last one suspects a restore.
+ */
 export async function listRecentAttemptIds(db: Db, userId: string) {
-  const rows = await selectIdsFrom(db, userId)
+  const onJobs = await selectIdsFrom(db, userId)
     .orderBy('seq', 'desc')
     .limit(RECENT_ATTEMPTS)
     .execute();
-  return rows.map(({ id }) => id);
+  const forReview = await selectSentForReview(db, userId)
+    .select('attemptId as id')
+    .where('attemptId', 'is not', null)
+    .$narrowType<{ id: string }>()
+    .orderBy('seq', 'desc')
+    .limit(RECENT_ATTEMPTS)
+    .execute();
+  return [...new Set([...onJobs, ...forReview].map(({ id }) => id))];
 }
 
 /** Those of `ids` that the backend does not hold from this user. */
@@ -56,9 +69,36 @@ export async function listMissingAttemptIds(
 ) {
   // PostgreSQL refuses an empty list.
   if (ids.length === 0) return [];
-  const rows = await selectIdsFrom(db, userId).where('id', 'in', ids).execute();
+  const rows = await selectSentForReview(db, userId)
+    .select('attemptId as id')
+    .where('attemptId', 'in', ids)
+    .unionAll(selectIdsFrom(db, userId).where('id', 'in', ids))
+    .execute();
   const held = new Set(rows.map(({ id }) => id));
   return ids.filter((id) => !held.has(id));
+}
+
+/** The lock makes a coordinator who is voiding the attempt wait for the upload. */
+export const lockSentForReview = (trx: Db, userId: string, attemptId: string) =>
+  selectSentForReview(trx, userId)
+    .select('voiding')
+    .where('attemptId', '=', attemptId)
+    .orderBy('seq')
+    .forUpdate()
+    .execute();
+
+/** The stored attempts that a user once sent for review under this id. */
+export async function listReviewedAttempts(
+  db: Db,
+  userId: string,
+  attemptId: string
+) {
+  const rows = await selectSentForReview(db, userId)
+    .innerJoin('attempts', 'attempts.id', 'recordId')
+    .select('record')
+    .where('attemptId', '=', attemptId)
+    .execute();
+  return rows.map(toAttempt);
 }
 
 export async function listAttemptsOfJob(db: Db, jobId: string) {

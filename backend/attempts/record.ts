@@ -3,6 +3,7 @@ import {
   type Attempt,
   type AttemptInput,
   CLOCK_TOLERANCE_MS,
+  type Decision,
   type Flag,
   type MissingPhoto,
   type Point,
@@ -16,13 +17,15 @@ import { sameAddress, sameWords } from '../geocoding';
 import { isJsonObject } from '../http/validation';
 
 export interface AttemptUpload {
-  user: User;
+  user: Pick<User, 'id' | 'name'>;
   input: AttemptInput;
   /** The sender's clock, if the request gave it. */
   sentAt?: string;
   receivedAt: Date;
   /** Photos that nobody has any more. The attempt is stored without them. */
   missingPhotos?: MissingPhoto[];
+  /** Set when a coordinator files the attempt after review. */
+  filing?: Decision;
 }
 
 type CurrentJob = Address & Point & Pick<JobsTable, 'recipientName' | 'status'>;
@@ -57,7 +60,7 @@ const submittedFields = ({ user, input }: AttemptUpload) => ({
 /** The attempt as it is stored: what was submitted, and what the backend adds. */
 export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
   const submitted = submittedFields(upload);
-  const { missingPhotos = [] } = upload;
+  const { missingPhotos = [], filing } = upload;
   const addedFlags = Object.entries(BACKEND_FLAGS)
     .filter(([, applies]) => applies(upload, job))
     .map(([flag]) => flag);
@@ -68,6 +71,7 @@ export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
     distanceM: distanceIfKnown(submitted, submitted.basis ?? job),
     receivedAt: upload.receivedAt.toISOString(),
     ...(missingPhotos.length > 0 && { missingPhotos }),
+    ...(filing && { filing }),
   };
 }
 

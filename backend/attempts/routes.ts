@@ -2,7 +2,6 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 
 import {
-  type AttemptInput,
   attemptIdsSchema,
   attemptInputSchema,
   resentAttemptSchema,
@@ -24,12 +23,8 @@ import {
 
 const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
 
-const uploadOf = (
-  { caller, headers }: FastifyRequest,
-  input: AttemptInput
-) => ({
+export const arrivalOf = ({ caller, headers }: FastifyRequest) => ({
   user: caller,
-  input,
   sentAt: headers['x-sent-at']?.toString(),
   receivedAt: new Date(),
 });
@@ -39,13 +34,13 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
 
   app.post('/attempts', SIGNED_IN, async (request, reply) => {
     const attempt = readInput(attemptInputSchema, request.body);
-    const upload = uploadOf(request, attempt);
+    const upload = { ...arrivalOf(request), input: attempt };
     return sendCreated(reply, await storeAttempt(db, upload));
   });
 
   app.post('/attempts/resent', SIGNED_IN, async (request, reply) => {
     const { attempt, photos } = readInput(resentAttemptSchema, request.body);
-    const upload = uploadOf(request, attempt);
+    const upload = { ...arrivalOf(request), input: attempt };
     return sendCreated(reply, await storeResentAttempt(stores, upload, photos));
   });
 

@@ -2,6 +2,7 @@ import {
   type Attempt,
   type AttemptReceipt,
   type PhotoMeta,
+  type ReviewReceipt,
   type User,
   statusAfterAttempt,
 } from '@psf/core';
@@ -22,6 +23,7 @@ import { findPhotos } from '../photos/queries';
 import type { Stores } from '../stores';
 import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
+import { receiptIfFiled, requireNotVoided } from './reviewed';
 
 export {
   listAssignedAttempts,
@@ -51,19 +53,22 @@ const progressOf = ({ status, attemptCount, version }: JobRow) =>
     version,
   }) as const;
 
-async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
-  const { user, input } = upload;
+/** A filed attempt needs no assignment, and its photos were checked on arrival. */
+export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
+  const { user, input, filing } = upload;
+  if (!filing) await requireNotVoided(trx, upload);
   // Counting comes first because it also locks the job. A refusal undoes it.
   const job = await countAttempt(trx, input.jobId);
   if (!job) throw noSuchJob();
   if (
+    !filing &&
     job.assignedUserId !== user.id &&
     !(await wasEverAssigned(trx, user.id, job.id))
   ) {
     throw neverAssigned();
   }
   const attempt = buildRecord(upload, job);
-  await requireUploadedPhotos(trx, attempt);
+  if (!filing) await requireUploadedPhotos(trx, attempt);
   if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
 
   const status = statusAfterAttempt(progressOf(job).status, attempt.outcome);
@@ -74,6 +79,8 @@ async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
 
 /** Null if no attempt has this upload's id. */
 async function receiptForReplay(db: Db, upload: AttemptUpload) {
+  const filed = await receiptIfFiled(db, upload);
+  if (filed) return filed;
   const stored = await findAttempt(db, upload.input.id);
   if (!stored) return null;
   if (!isReplayOf(upload, stored)) throw idTaken('attempt');
@@ -94,7 +101,7 @@ export function requireAuthor({
 export async function storeAttempt(
   db: Db,
   upload: AttemptUpload
-): Promise<Created<AttemptReceipt>> {
+): Promise<Created<AttemptReceipt | ReviewReceipt>> {
   requireAuthor(upload);
   try {
     const record = await inTransaction(db, (trx) =>

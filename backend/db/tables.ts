@@ -1,6 +1,12 @@
 import type { Generated } from 'kysely';
 
-import type { Job, JobStatus, Role, SearchTexts } from '@psf/core';
+import type {
+  Job,
+  JobStatus,
+  Role,
+  SearchTexts,
+  UnmatchedCause,
+} from '@psf/core';
 
 import type { AddressTables } from './addressTables';
 
@@ -84,6 +90,34 @@ export interface AttemptsTable {
   record: string;
 }
 
+/** Attempts that were sent for review. A row stays after it is filed or voided. */
+export interface UnmatchedAttemptsTable {
+  /** The order of arrival. */
+  seq: Generated<number>;
+  id: string;
+  /** The sender, whoever the body names. */
+  userId: string;
+  /** The attempt as it was sent, as JSON. It need not be valid. */
+  body: string;
+  /** A hash of the body, by which a replay is recognised. */
+  digest: string;
+  /** This and `jobId` are null if the body has no valid one. */
+  attemptId: string | null;
+  jobId: string | null;
+  /** A JSON list of the ids of the photos that the body names. */
+  photoIds: string;
+  /** Those that the backend did not have, as a JSON list of `MissingPhoto`. */
+  missingPhotos: string;
+  /** Its id once it is on a job: `attemptId`, unless a different attempt has that. */
+  recordId: string;
+  cause: UnmatchedCause;
+  refusal: string | null;
+  sentAt: string | null;
+  receivedAt: string;
+  /** Who voided it, when and why, as JSON. */
+  voiding: string | null;
+}
+
 export interface PhotosTable {
   id: string;
   attemptId: string;
@@ -104,5 +138,6 @@ export interface Tables extends AddressTables {
   jobSearch: JobSearchTable;
   assignments: AssignmentsTable;
   attempts: AttemptsTable;
+  unmatchedAttempts: UnmatchedAttemptsTable;
   photos: PhotosTable;
 }

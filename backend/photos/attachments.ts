@@ -5,7 +5,8 @@ import type { Stores } from '../stores';
 import { hasIntactFile } from './files';
 import { findPhotos, insertPhoto } from './queries';
 
-export type PhotoOwner = Pick<Attempt, 'id' | 'jobId' | 'userId' | 'photoIds'>;
+export type PhotoOwner = Pick<Attempt, 'id' | 'userId' | 'photoIds'> &
+  Pick<PhotosTable, 'jobId'>;
 
 export const wasUploadedFor = (photo: PhotosTable, attempt: PhotoOwner) =>
   photo.attemptId === attempt.id &&

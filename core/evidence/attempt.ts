@@ -153,6 +153,14 @@ const missingPhotoSchema = object({
 /** A photo that an attempt names, and that was lost before the attempt was stored. */
 export type MissingPhoto = InferType<typeof missingPhotoSchema>;
 
+/** Which coordinator decided on an attempt that was sent for review, and when. */
+export const decisionSchema = object({
+  userId: id().required(),
+  userName: string().required(),
+  at: instant().required(),
+});
+export type Decision = InferType<typeof decisionSchema>;
+
 /** An attempt as the backend holds it. */
 export const attemptSchema = commonSchema.shape({
   userId: id().required(),
@@ -177,6 +185,8 @@ export const attemptSchema = commonSchema.shape({
   receivedAt: instant().required(),
   // Left out when there are none.
   missingPhotos: array(missingPhotoSchema.required()),
+  // Only on an attempt that a coordinator filed after review.
+  filing: decisionSchema.optional().default(undefined),
 });
 export type Attempt = InferType<typeof attemptSchema>;
 

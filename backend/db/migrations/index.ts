@@ -6,6 +6,7 @@ import { searchHeadings } from './0003-search-headings';
 import { jobVersionsAndSearch } from './0004-job-versions-and-search';
 import { jobTimeZones } from './0005-job-time-zones';
 import { attemptsByUser } from './0006-attempts-by-user';
+import { unmatchedAttempts } from './0007-unmatched-attempts';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -18,6 +19,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-job-versions-and-search': jobVersionsAndSearch,
   '0005-job-time-zones': jobTimeZones,
   '0006-attempts-by-user': attemptsByUser,
+  '0007-unmatched-attempts': unmatchedAttempts,
 };
 
 /** Applies all or none, and is safe when two processes start together. */
