@@ -3,7 +3,7 @@
 const LAYERS = {
   core: ['common', 'geography users', 'jobs', 'rules', 'evidence', 'index.ts'],
   backend: [
-    'config.ts sha256.ts http',
+    'config.ts ownership.ts sha256.ts http',
     'db media',
     'stores.ts backup',
     'users geocoding',

@@ -39,9 +39,11 @@ cat >"$work/s3.json" <<JSON
 {"identities": [{"name": "psf", "actions": ["Admin", "Read", "Write"],
   "credentials": [{"accessKey": "psf", "secretKey": "$secret"}]}]}
 JSON
+# Each test has a bucket, and by default each bucket would take seven volumes.
+export WEED_MASTER_VOLUME_GROWTH_COPY_1=1
 weed server -dir="$work/s3" -ip=127.0.0.1 -ip.bind=127.0.0.1 \
   -master.port="$master" -master.port.grpc="$master_rpc" -master.volumeSizeLimitMB=64 \
-  -volume.port="$volume" -volume.port.grpc="$volume_rpc" -volume.max=100 -volume.minFreeSpace=100MiB \
+  -volume.port="$volume" -volume.port.grpc="$volume_rpc" -volume.max=1000 -volume.minFreeSpace=100MiB \
   -filer.port="$filer" -filer.port.grpc="$filer_rpc" -filer.localSocket="$work/filer.sock" \
   -s3 -s3.port="$s3_port" -s3.port.grpc="$s3_rpc" -s3.port.iceberg=0 \
   -s3.config="$work/s3.json" -s3.localSocket="$work/s3.sock" >"$work/s3.log" 2>&1 &

@@ -1,7 +1,7 @@
 import { type InsertObject, Kysely } from 'kysely';
-import { mkdir } from 'node:fs/promises';
 
 import { type Config, sqliteFileIn } from '../config';
+import { inheritOwner, makePrivateFolder } from '../ownership';
 import { migrate } from './migrations';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -14,8 +14,11 @@ type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 async function dialectFor({ dataDir, databaseUrl }: Location) {
   if (databaseUrl) return postgresDialect(databaseUrl);
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  return sqliteDialect(sqliteFileIn(dataDir));
+  await makePrivateFolder(dataDir);
+  const dialect = sqliteDialect(sqliteFileIn(dataDir));
+  // SQLite itself gives its -wal and -shm files to the database's owner.
+  await inheritOwner(sqliteFileIn(dataDir));
+  return dialect;
 }
 
 /** Opens and migrates the database. Close it with `destroy()`. */

@@ -2,6 +2,7 @@ import { AwsClient } from 'aws4fetch';
 import { createHash } from 'node:crypto';
 
 import type { BucketConfig } from '../config';
+import { listBucket } from './listing';
 import type { MediaStore } from './types';
 
 const TIMEOUT_MS = 60_000;
@@ -17,9 +18,8 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     retries: RETRIES,
   });
 
-  async function send(key: string, body?: Buffer) {
-    const method = body ? 'PUT' : 'GET';
-    const reply = await client.fetch(`${base}/photos/${key}`, {
+  async function send(method: string, path: string, body?: Buffer) {
+    const reply = await client.fetch(base + path, {
       method,
       headers: body && {
         'content-type': 'image/jpeg',
@@ -41,8 +41,12 @@ export function openBucketStore(config: BucketConfig): MediaStore {
 
   return {
     async put(key, bytes) {
-      await send(key, bytes);
+      await send('PUT', `/photos/${key}`, bytes);
     },
-    get: (key) => send(key),
+    get: (key) => send('GET', `/photos/${key}`),
+    async delete(key) {
+      await send('DELETE', `/photos/${key}`);
+    },
+    list: () => listBucket((query) => send('GET', `?${query}`)),
   };
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   type FileHandle,
-  mkdir,
   open,
   readFile,
   readdir,
@@ -11,6 +10,8 @@ import {
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { inheritOwner, makePrivateFolder } from '../ownership';
+import { listDisk, nullIfAbsent } from './listing';
 import type { MediaStore } from './types';
 
 /** Photos are written here first, and moved into place once they are whole. */
@@ -37,11 +38,11 @@ async function flush(path: string, bytes?: Buffer) {
 }
 
 // Windows cannot open a folder to flush it, and journals its names anyway.
-const flushFolder = async (path: string) =>
+export const flushFolder = async (path: string) =>
   process.platform === 'win32' ? undefined : flush(path);
 
 async function makeFolder(path: string) {
-  await mkdir(path, { recursive: true, mode: 0o700 });
+  await makePrivateFolder(path);
   await flushFolder(dirname(path));
 }
 
@@ -54,11 +55,6 @@ async function removeAbandonedFiles(folder: string) {
       await rm(path, { force: true });
     }
   }
-}
-
-function nullIfAbsent(error: NodeJS.ErrnoException) {
-  if (error.code !== 'ENOENT') throw error;
-  return null;
 }
 
 export async function openDiskStore(root: string): Promise<MediaStore> {
@@ -77,6 +73,7 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
         if (!madeFolders.has(folder)) await makeFolder(folder);
         madeFolders.add(folder);
         await flush(partial, bytes);
+        await inheritOwner(partial);
         await rename(partial, path);
         await flushFolder(folder);
       } catch (error) {
@@ -86,5 +83,7 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
       }
     },
     get: (key) => readFile(join(root, key)).catch(nullIfAbsent),
+    delete: (key) => rm(join(root, key), { force: true }),
+    list: () => listDisk(root),
   };
 }

@@ -3,7 +3,7 @@ import { openBucketStore } from './bucket';
 import { openDiskStore } from './disk';
 import type { MediaStore } from './types';
 
-export { type MediaStore, photoKey } from './types';
+export { type MediaStore, photoIdOf, photoKey } from './types';
 
 export const openMediaStore = async ({
   s3,

@@ -1,3 +1,4 @@
+import { AwsClient } from 'aws4fetch';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -15,6 +16,16 @@ export async function queryPostgres(query: string) {
   } finally {
     await client.end();
   }
+}
+
+async function sendToBucket(method: string, env: Record<string, string>) {
+  const reply = await new AwsClient({
+    accessKeyId: env.S3_ACCESS_KEY_ID,
+    secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+    service: 's3',
+  }).fetch(`${env.S3_ENDPOINT}/${env.S3_BUCKET}`, { method });
+  const text = await reply.text();
+  if (!reply.ok) throw new Error(`${method} of a test bucket: ${text}`);
 }
 
 /**
@@ -40,14 +51,12 @@ export async function makeStorage({ embedded = false } = {}) {
     env.DATABASE_URL = url.href;
   }
   if (TEST_S3_ENDPOINT && !embedded) {
-    for (const name of [
-      'ENDPOINT',
-      'BUCKET',
-      'ACCESS_KEY_ID',
-      'SECRET_ACCESS_KEY',
-    ]) {
+    for (const name of ['ENDPOINT', 'ACCESS_KEY_ID', 'SECRET_ACCESS_KEY']) {
       env[`S3_${name}`] = process.env[`TEST_S3_${name}`] ?? '';
     }
+    // A new database is refused beside another's photos, so each has a bucket.
+    env.S3_BUCKET = `${process.env.TEST_S3_BUCKET}-${randomUUID()}`;
+    await sendToBucket('PUT', env);
   }
   return {
     env,
@@ -55,6 +64,7 @@ export async function makeStorage({ embedded = false } = {}) {
     database,
     async remove() {
       await rm(dataDir, { recursive: true, force: true });
+      if (TEST_S3_ENDPOINT && !embedded) await sendToBucket('DELETE', env);
       if (database)
         await queryPostgres(`drop database ${database} with (force)`);
     },

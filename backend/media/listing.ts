@@ -1,0 +1,50 @@
+import { readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { type StoredFile, photoIdOf } from './types';
+
+export function nullIfAbsent(error: NodeJS.ErrnoException) {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+}
+
+export const listFolder = async (folder: string) =>
+  (await readdir(folder).catch(nullIfAbsent)) ?? [];
+
+/** Lists a photo folder, which need not exist, one subfolder at a time. */
+export async function* listDisk(root: string) {
+  for (const folder of await listFolder(root)) {
+    if (!/^[\da-f]{2}$/.test(folder)) continue;
+    const files: StoredFile[] = [];
+    for (const name of await listFolder(join(root, folder))) {
+      const key = `${folder}/${name}`;
+      const file =
+        photoIdOf(key) && (await stat(join(root, key)).catch(nullIfAbsent));
+      if (file) files.push({ key, storedAt: file.mtimeMs });
+    }
+    yield files;
+  }
+}
+
+// A photo's key, a time and a token hold nothing that XML would escape.
+const textOf = (tag: string, xml: string) =>
+  new RegExp(`<${tag}>([^<]*)<`).exec(xml)?.[1] ?? '';
+
+/** Lists a bucket's photos through S3's ListObjectsV2. */
+export async function* listBucket(
+  request: (query: URLSearchParams) => Promise<Buffer | null>
+) {
+  const prefix = 'photos/';
+  const query = new URLSearchParams({ 'list-type': '2', prefix });
+  do {
+    const xml = String(await request(query));
+    yield xml
+      .split('<Contents>')
+      .map((entry) => ({
+        key: textOf('Key', entry).slice(prefix.length),
+        storedAt: Date.parse(textOf('LastModified', entry)),
+      }))
+      .filter(({ key }) => photoIdOf(key));
+    query.set('continuation-token', textOf('NextContinuationToken', xml));
+  } while (query.get('continuation-token'));
+}

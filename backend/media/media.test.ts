@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it, onTestFinished } from 'vitest';
+
+import { readConfig } from '../config';
+import { sha256Of } from '../sha256';
+import { makeStorage } from '../testing/storage';
+import { openMediaStore, photoKey } from './index';
+import { listBucket } from './listing';
+
+const newKey = () => photoKey({ id: randomUUID(), sha256: sha256Of('') });
+
+async function filesOf(pages) {
+  const files = [];
+  for await (const page of pages) files.push(...page);
+  return files;
+}
+
+it('lists only photos, and deletes one as often as it is asked', async () => {
+  const { env, remove } = await makeStorage();
+  onTestFinished(remove);
+  const media = await openMediaStore(readConfig(env));
+  const [kept, deleted] = [newKey(), newKey()];
+  for (const key of [kept, deleted, 'ab/notes.txt']) {
+    await media.put(key, Buffer.from('bytes'));
+  }
+  await media.delete(deleted);
+  await media.delete(deleted);
+
+  expect(await media.get(deleted)).toBeNull();
+  const files = await filesOf(media.list());
+  expect(files).toMatchObject([{ key: kept }]);
+  expect(files[0].storedAt).toBeGreaterThan(0);
+});
+
+it("follows a bucket's listing to its last page", async () => {
+  const keys = [newKey(), newKey()];
+  const entry = (key) => `<Contents><Key>photos/${key}</Key></Contents>`;
+  const pages = listBucket(async (query) =>
+    query.get('continuation-token') === '1u+G/x='
+      ? entry(keys[1])
+      : `<NextContinuationToken>1u+G/x=</NextContinuationToken>${entry(keys[0])}`
+  );
+  expect((await filesOf(pages)).map(({ key }) => key)).toEqual(keys);
+});
