@@ -86,6 +86,12 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     SIGNED_IN,
     () => ({ body: { currentPassword: PASSWORD, newPassword: PASSWORD } }),
   ],
+  [
+    'POST /auth/revoke',
+    ANYONE,
+    () => ({ body: { tokenHashes: ['0'.repeat(64)] } }),
+  ],
+  ['POST /auth/missing-users', SIGNED_IN, () => ({ body: { ids: [] } })],
   ['GET /users', OFFICE],
   ['POST /users', OFFICE, () => ({ body: newUser() })],
   ['PUT /users/:id', OFFICE, () => ({ id: server.id, body: { name: 'Sam' } })],

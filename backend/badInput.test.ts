@@ -58,7 +58,13 @@ const VALID_BODIES = {
     active: true,
     password: PASSWORD,
   }),
-  'POST /auth/login': () => ({ email: 'b@x', password: PASSWORD }),
+  'POST /auth/login': () => ({
+    email: 'b@x',
+    password: PASSWORD,
+    replaces: '0'.repeat(64),
+  }),
+  'POST /auth/revoke': () => ({ tokenHashes: ['0'.repeat(64)] }),
+  'POST /auth/missing-users': () => ({ ids: [randomUUID()] }),
   'POST /auth/password': () => ({
     currentPassword: 'wrong',
     newPassword: PASSWORD,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { sha256Of } from '../sha256';
 import { startTestBackend } from '../testing';
 import {
   PASSWORD,
@@ -101,6 +102,22 @@ describe('a session', () => {
     const user = await addSignedInUser();
     const other = await signInAt(backend.url, user.email);
     expect((await user.post('/auth/logout', '')).body).toEqual({ ok: true });
+    expect([await sessionState(user), await sessionState(other)]).toEqual([
+      'sessionEnded',
+      'active',
+    ]);
+  });
+
+  it("ends by its token's hash, which cannot stand in for the token", async () => {
+    const user = await addSignedInUser();
+    const other = await signInAt(backend.url, user.email);
+    const hash = sha256Of(user.token);
+    const holderOfHash = createCaller(backend.url, hash);
+    expect(await sessionState(holderOfHash)).toBe('sessionEnded');
+
+    const body = { tokenHashes: [hash, sha256Of('no such token')] };
+    const reply = await createCaller(backend.url).post('/auth/revoke', body);
+    expect(reply.body).toEqual(body);
     expect([await sessionState(user), await sessionState(other)]).toEqual([
       'sessionEnded',
       'active',

@@ -9,7 +9,9 @@ export async function findSession(db: Db, tokenHash: string) {
     .selectAll()
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
-  return row && { user: toUser(row), usedAt: row.usedAt };
+  return (
+    row && { user: toUser(row), usedAt: row.usedAt, replaces: row.replaces }
+  );
 }
 
 export const insertSession = (db: Db, session: SessionsTable) =>
@@ -24,8 +26,15 @@ export const renewSession = (db: Db, tokenHash: string) =>
     .where('usedAt', '>', 0)
     .execute();
 
-export const deleteSession = (db: Db, tokenHash: string) =>
-  db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+export const deleteSessions = (db: Db, tokenHashes: string[]) =>
+  db.deleteFrom('sessions').where('tokenHash', 'in', tokenHashes).execute();
+
+export const clearReplaces = (db: Db, tokenHash: string) =>
+  db
+    .updateTable('sessions')
+    .set({ replaces: null })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
 
 export const deleteIdleSessions = (db: Db, userId: string, since: number) =>
   db

@@ -1,60 +1,57 @@
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-
-import { canonicalEmail } from '@psf/core';
+import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { HttpError } from '../http/errors';
+import { clientAddress } from './clientAddress';
+import { type Guess, GuessCounts } from './guessCounts';
 
 const WINDOW_MS = 15 * 60 * 1000;
-const GUESSES_PER_ACCOUNT = 10;
-/** Higher, since a whole office can share one address. */
-const GUESSES_PER_ADDRESS = 100;
+const MAX_ADDRESSES = 10_000;
+/** Far longer than a check, so that timing does not tell whether one was made. */
+const REFUSAL_MS = 500;
+
+/** Resolves to the result of `isRight`, or rejects if there were too many guesses. */
+export type LimitGuess = (
+  guess: Guess,
+  isRight: () => Promise<boolean>
+) => Promise<boolean>;
+
+function tooManyLogins(reply: FastifyReply, waitMs: number) {
+  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  reply.header('retry-after', seconds);
+  return new HttpError(
+    'tooManyLogins',
+    `Too many wrong passwords. Try again in ${Math.ceil(seconds / 60)} min.`
+  );
+}
 
 /**
  * Limits wrong passwords by network address, so that a stranger cannot lock a
  * server out. Each try is counted before it is checked, so that tries sent at
- * once cannot pass the limit, and is refunded unless the password was wrong.
+ * once cannot pass the limit, and is refunded if the password was right.
  */
-export async function createPasswordLimiter(app: FastifyInstance) {
-  await app.register(rateLimit, { global: false, timeWindow: WINDOW_MS });
-  const accounts = new WeakMap<FastifyRequest, string>();
-  const limiters = [
-    app.createRateLimit({ max: GUESSES_PER_ADDRESS }),
-    app.createRateLimit({
-      max: GUESSES_PER_ACCOUNT,
-      keyGenerator: (request) =>
-        `${normalizeIP(request.ip)} ${accounts.get(request)}`,
-    }),
-  ];
+export function createPasswordLimiter() {
+  const byAddress = new LRUCache<string, GuessCounts>({
+    max: MAX_ADDRESSES,
+    ttl: WINDOW_MS,
+    ttlAutopurge: true,
+    memoMethod: () => new GuessCounts(),
+  });
 
-  return async <Result>(
-    reply: FastifyReply,
-    email: string,
-    guess: () => Promise<Result>
-  ) => {
-    const { request } = reply;
-    accounts.set(request, canonicalEmail(email));
-    let wasWrong = false;
-    try {
-      const counts = await Promise.all(limiters.map((limit) => limit(request)));
-      for (const count of counts) {
-        if (count.isAllowed || !count.isExceeded) continue;
-        reply.header('retry-after', count.ttlInSeconds);
-        throw new HttpError(
-          'tooManyLogins',
-          `Too many wrong passwords. Try again in ${Math.ceil(count.ttlInSeconds / 60)} min.`
-        );
+  return (reply: FastifyReply): LimitGuess =>
+    async (guess, isRight) => {
+      const address = clientAddress(reply.request);
+      const counts = byAddress.memo(address);
+      const refuseAt = performance.now() + REFUSAL_MS;
+      if (counts.allows(guess)) {
+        const maySayWrong = guess.hasSession || !counts.isExhausted;
+        counts.add(guess, 1);
+        const wasRight = await isRight();
+        if (wasRight) counts.add(guess, -1);
+        if (wasRight || maySayWrong) return wasRight;
       }
-      return await guess();
-    } catch (error) {
-      wasWrong =
-        error instanceof HttpError &&
-        ['wrongCredentials', 'invalid'].includes(error.code);
-      throw error;
-    } finally {
-      if (!wasWrong) {
-        for (const limit of limiters) await limit(request, { refund: true });
-      }
-    }
-  };
+      await delay(Math.max(0, refuseAt - performance.now()));
+      throw tooManyLogins(reply, byAddress.getRemainingTTL(address));
+    };
 }

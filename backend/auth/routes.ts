@@ -1,23 +1,28 @@
 import type { FastifyInstance } from 'fastify';
 
-import { credentialsSchema, passwordChangeSchema } from '@psf/core';
+import {
+  passwordChangeSchema,
+  signInRequestSchema,
+  tokenHashesSchema,
+  userIdsSchema,
+} from '@psf/core';
 
 import { OK } from '../http/replies';
 import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
+import { findMissingUserIds } from '../users/service';
+import { dropForwardedPorts } from './clientAddress';
 import { ANYONE, SIGNED_IN, readBearerToken } from './guard';
 import { createPasswordLimiter } from './rateLimit';
-import { changePassword, signIn, signOut } from './service';
+import { changePassword, revokeTokens, signIn, signOut } from './service';
 
 export async function authRoutes(app: FastifyInstance, { db }: Stores) {
-  const withRateLimit = await createPasswordLimiter(app);
+  const limitFor = createPasswordLimiter();
+  app.addHook('onRequest', dropForwardedPorts);
 
-  app.post('/auth/login', ANYONE, async ({ body }, reply) => {
-    const credentials = readInput(credentialsSchema, body);
-    return withRateLimit(reply, credentials.email, () =>
-      signIn(db, credentials)
-    );
-  });
+  app.post('/auth/login', ANYONE, async ({ body }, reply) =>
+    signIn(db, readInput(signInRequestSchema, body), limitFor(reply))
+  );
 
   app.get('/auth/me', SIGNED_IN, async ({ caller }) => caller);
 
@@ -26,10 +31,19 @@ export async function authRoutes(app: FastifyInstance, { db }: Stores) {
     return OK;
   });
 
+  // Only someone who held a token knows its hash, so no token is needed.
+  app.post('/auth/revoke', ANYONE, async ({ body }) => {
+    const { tokenHashes } = readInput(tokenHashesSchema, body);
+    await revokeTokens(db, tokenHashes);
+    return { tokenHashes };
+  });
+
   app.post('/auth/password', SIGNED_IN, async ({ caller, body }, reply) => {
     const change = readInput(passwordChangeSchema, body);
-    return withRateLimit(reply, caller.email, () =>
-      changePassword(db, caller, change)
-    );
+    return changePassword(db, caller, change, limitFor(reply));
   });
+
+  app.post('/auth/missing-users', SIGNED_IN, async ({ body }) => ({
+    ids: await findMissingUserIds(db, readInput(userIdsSchema, body).ids),
+  }));
 }

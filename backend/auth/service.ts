@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import type {
-  Credentials,
-  PasswordChange,
-  SignInResult,
-  User,
+import {
+  type Credentials,
+  type PasswordChange,
+  type SignInRequest,
+  type SignInResult,
+  type User,
+  canonicalEmail,
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
@@ -19,12 +21,16 @@ import {
   saveAccount,
 } from '../users/queries';
 import {
+  clearReplaces,
   deleteIdleSessions,
-  deleteSession,
+  deleteSessions,
   findSession,
   insertSession,
   renewSession,
 } from './queries';
+import type { LimitGuess } from './rateLimit';
+
+export { deleteSessions as revokeTokens } from './queries';
 
 const HOUR_MS = 60 * 60 * 1000;
 const IDLE_LIMIT_MS = 30 * 24 * HOUR_MS;
@@ -36,16 +42,30 @@ const deactivated = () =>
 export const sessionEnded = () =>
   new HttpError('sessionEnded', 'Sign in to go on.');
 
-/** Returns the account, or null if the email or the password is wrong. */
-async function checkPassword(db: Db, email: string, password: string) {
+const isLive = ({ usedAt }: { usedAt: number }) =>
+  Date.now() - usedAt <= IDLE_LIMIT_MS;
+
+/** Returns the account, or nothing if the email or the password is wrong. */
+async function checkPassword(
+  db: Db,
+  { email, password }: Credentials,
+  signedInAs: User | null,
+  limitGuess: LimitGuess
+) {
   const account = await findAccountByEmail(db, email);
-  if (!account) {
+  const guess = {
+    // A new password starts a new count, whichever process has set it.
+    target: account?.passwordHash ?? canonicalEmail(email),
+    hasAccount: account !== undefined,
+    hasSession: signedInAs !== null && signedInAs.id === account?.user.id,
+  };
+  const isRight = await limitGuess(guess, async () => {
+    if (account) return passwordMatches(account.passwordHash, password);
     // Takes as long as a real check, so that timing reveals no one's email.
     await hashPassword(password);
-    return null;
-  }
-  const isRight = await passwordMatches(account.passwordHash, password);
-  return isRight ? account : null;
+    return false;
+  });
+  return isRight ? account : undefined;
 }
 
 /** A password is checked outside the transaction, so its account may have changed. */
@@ -56,7 +76,11 @@ async function lockCheckedUser(trx: Db, checked: Account) {
   return account.user;
 }
 
-async function startSession(trx: Db, user: User): Promise<SignInResult> {
+async function startSession(
+  trx: Db,
+  user: User,
+  replaces: string | null = null
+): Promise<SignInResult> {
   const token = randomBytes(32).toString('base64url');
   const usedAt = Date.now();
   await deleteIdleSessions(trx, user.id, usedAt - IDLE_LIMIT_MS);
@@ -64,15 +88,22 @@ async function startSession(trx: Db, user: User): Promise<SignInResult> {
     tokenHash: sha256Of(token),
     userId: user.id,
     usedAt,
+    replaces,
   });
   return { token, user };
 }
 
-export async function signIn(db: Db, { email, password }: Credentials) {
-  const checked = await checkPassword(db, email, password);
+export async function signIn(
+  db: Db,
+  { replaces, ...credentials }: SignInRequest,
+  limitGuess: LimitGuess
+) {
+  const held = replaces && (await findSession(db, replaces));
+  const signedInAs = held && isLive(held) ? held.user : null;
+  const checked = await checkPassword(db, credentials, signedInAs, limitGuess);
   if (!checked) throw wrongCredentials();
   return inTransaction(db, async (trx) =>
-    startSession(trx, await lockCheckedUser(trx, checked))
+    startSession(trx, await lockCheckedUser(trx, checked), replaces)
   );
 }
 
@@ -80,9 +111,11 @@ export async function signIn(db: Db, { email, password }: Credentials) {
 export async function changePassword(
   db: Db,
   caller: User,
-  { currentPassword, newPassword }: PasswordChange
+  { currentPassword, newPassword }: PasswordChange,
+  limitGuess: LimitGuess
 ) {
-  const checked = await checkPassword(db, caller.email, currentPassword);
+  const credentials = { email: caller.email, password: currentPassword };
+  const checked = await checkPassword(db, credentials, caller, limitGuess);
   // A 401 would send the app back to Sign-in.
   if (!checked) throw invalid({ currentPassword: 'Not your current password' });
   const passwordHash = await hashPassword(newPassword);
@@ -94,21 +127,32 @@ export async function changePassword(
   });
 }
 
+/**
+ * Waits for the new token's first use, because a phone that never got the reply
+ * to its sign-in goes on working with the old one.
+ */
+async function endReplacedSession(db: Db, tokenHash: string, replaces: string) {
+  await deleteSessions(db, [replaces]);
+  await clearReplaces(db, tokenHash);
+}
+
 /** Nothing is cached, so that an ended session ends at once in every process. */
 export async function authenticate(db: Db, token: string): Promise<User> {
   const tokenHash = sha256Of(token);
   const session = await findSession(db, tokenHash);
   if (!session) throw sessionEnded();
   if (!session.user.active) throw deactivated();
+  if (!isLive(session)) throw sessionEnded();
 
-  const idleMs = Date.now() - session.usedAt;
-  if (idleMs > IDLE_LIMIT_MS) throw sessionEnded();
-  if (idleMs > HOUR_MS) {
+  try {
+    const { replaces, usedAt } = session;
+    if (replaces) await endReplacedSession(db, tokenHash, replaces);
+    if (Date.now() - usedAt > HOUR_MS) await renewSession(db, tokenHash);
+  } catch {
     // Reads should still work on a full disk. The next request tries again.
-    await renewSession(db, tokenHash).catch(() => undefined);
   }
   return session.user;
 }
 
 export const signOut = (db: Db, token: string) =>
-  deleteSession(db, sha256Of(token));
+  deleteSessions(db, [sha256Of(token)]);

@@ -29,6 +29,8 @@ export interface SessionsTable {
   userId: string;
   /** 0 once ended: the row stays, to tell a deactivated user why. */
   usedAt: number;
+  /** The hash of a token that ends when this one is first used. */
+  replaces: string | null;
 }
 
 export interface ClientsTable {

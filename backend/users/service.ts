@@ -15,12 +15,13 @@ import { hashPassword, passwordMatches } from './passwords';
 import {
   endSessionsOf,
   insertAccount,
+  listUsers,
   lockAccount,
   lockAllAccounts,
   saveAccount,
 } from './queries';
 
-export { listUsers } from './queries';
+export { listUsers };
 
 const emailTaken = () => invalid({ email: 'Another user has this email' });
 
@@ -84,4 +85,10 @@ export async function changeUser(db: Db, id: string, change: UserChange) {
     if (newHash || !user.active) await endSessionsOf(trx, id);
     return user;
   });
+}
+
+/** Accounts are never deleted, so only a restore makes an id go missing. */
+export async function findMissingUserIds(db: Db, ids: string[]) {
+  const held = new Set((await listUsers(db)).map(({ id }) => id));
+  return ids.filter((id) => !held.has(id));
 }

@@ -1,7 +1,7 @@
-import { type InferType, boolean, object, string } from 'yup';
+import { type InferType, array, boolean, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
-import { filledText, id, text } from '../common/primitives';
+import { filledText, id, sha256Hex, text } from '../common/primitives';
 
 export const ROLES = ['server', 'coordinator'] as const;
 export type Role = (typeof ROLES)[number];
@@ -45,6 +45,25 @@ export type UserChange = InferType<typeof userChangeSchema>;
 
 export const credentialsSchema = object({ email, password: text().required() });
 export type Credentials = InferType<typeof credentialsSchema>;
+
+export const signInRequestSchema = credentialsSchema.shape({
+  /** The SHA-256 of a token that the device drops if this sign-in succeeds. */
+  replaces: sha256Hex(),
+});
+export type SignInRequest = InferType<typeof signInRequestSchema>;
+
+/** What `POST /auth/revoke` takes, and echoes. A hash cannot sign anyone in. */
+export const tokenHashesSchema = object({
+  tokenHashes: array(sha256Hex().required())
+    .min(1)
+    .max(LIMITS.idsPerRequest)
+    .required(),
+});
+
+/** What `POST /auth/missing-users` takes, and what it answers. */
+export const userIdsSchema = object({
+  ids: array(id().required()).max(LIMITS.idsPerRequest).required(),
+});
 
 export const passwordChangeSchema = object({
   currentPassword: text().required(),

@@ -7,6 +7,7 @@ import { jobVersionsAndSearch } from './0004-job-versions-and-search';
 import { jobTimeZones } from './0005-job-time-zones';
 import { attemptsByUser } from './0006-attempts-by-user';
 import { unmatchedAttempts } from './0007-unmatched-attempts';
+import { replacedSessions } from './0009-replaced-sessions';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -20,6 +21,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-job-time-zones': jobTimeZones,
   '0006-attempts-by-user': attemptsByUser,
   '0007-unmatched-attempts': unmatchedAttempts,
+  '0009-replaced-sessions': replacedSessions,
 };
 
 /** Applies all or none, and is safe when two processes start together. */
