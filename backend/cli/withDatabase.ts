@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 
 import { readConfig, sqliteFileIn } from '../config';
 import { type Db, openDatabase } from '../db';
+import { requireNoPhotos } from '../stores';
 
 /** Runs one command against the database that the environment names. */
 export async function withDatabase<Result>(
@@ -12,12 +13,14 @@ export async function withDatabase<Result>(
   const file = sqliteFileIn(config.dataDir);
   // A missing database may mean a forgotten setting, and not a first run.
   const isNew = !config.databaseUrl && !existsSync(file);
-  if (isNew && !mayCreate) {
-    throw new Error(
-      `There is no database in ${config.dataDir}. Give this command the backend's DATA_DIR or DATABASE_URL.`
-    );
-  }
-  const db = await openDatabase(config);
+  const db = await openDatabase(config, async () => {
+    await requireNoPhotos(config);
+    if (isNew && !mayCreate) {
+      throw new Error(
+        `There is no database in ${config.dataDir}. Give this command the backend's DATA_DIR or DATABASE_URL.`
+      );
+    }
+  });
   try {
     return await work(db);
   } finally {

@@ -2,6 +2,7 @@ import { type InsertObject, Kysely } from 'kysely';
 
 import { type Config, sqliteFileIn } from '../config';
 import { inheritOwner, makePrivateFolder } from '../ownership';
+import { hasSqliteFile, hasUsers } from './emptiness';
 import { migrate } from './migrations';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -21,10 +22,19 @@ async function dialectFor({ dataDir, databaseUrl }: Location) {
   return dialect;
 }
 
-/** Opens and migrates the database. Close it with `destroy()`. */
-export async function openDatabase(location: Location): Promise<Db> {
+/**
+ * Opens and migrates the database. Close it with `destroy()`. If it is missing
+ * or was never used, `beforeCreating` can refuse before anything is written.
+ */
+export async function openDatabase(
+  location: Location,
+  beforeCreating?: () => Promise<void>
+): Promise<Db> {
+  const isMissing = !location.databaseUrl && !hasSqliteFile(location.dataDir);
+  if (isMissing) await beforeCreating?.();
   const db = new Kysely<Tables>({ dialect: await dialectFor(location) });
   try {
+    if (!isMissing && !(await hasUsers(db))) await beforeCreating?.();
     await migrate(db);
   } catch (error) {
     await db.destroy();

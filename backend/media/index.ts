@@ -1,7 +1,8 @@
 import { type Config, photoFolderIn } from '../config';
 import { openBucketStore } from './bucket';
 import { openDiskStore } from './disk';
-import type { MediaStore } from './types';
+import { listDisk } from './listing';
+import type { MediaStore, StoredFile } from './types';
 
 export { type MediaStore, photoIdOf, photoKey } from './types';
 
@@ -10,3 +11,14 @@ export const openMediaStore = async ({
   dataDir,
 }: Pick<Config, 's3' | 'dataDir'>): Promise<MediaStore> =>
   s3 ? openBucketStore(s3) : openDiskStore(photoFolderIn(dataDir));
+
+async function hasAnyFile(pages: AsyncIterable<StoredFile[]>) {
+  for await (const files of pages) if (files.length > 0) return true;
+  return false;
+}
+
+/** Creates nothing. A bucket's key may lack the right to list, and must still work. */
+export const holdsPhotos = ({ s3, dataDir }: Pick<Config, 's3' | 'dataDir'>) =>
+  s3
+    ? hasAnyFile(openBucketStore(s3).list()).catch(() => false)
+    : hasAnyFile(listDisk(photoFolderIn(dataDir)));
