@@ -1,4 +1,7 @@
+import { Mutex } from 'async-mutex';
+
 import { AuthController } from './auth/authController';
+import { sendInBackground } from './auth/backgroundUpload';
 import type { Device } from './device';
 import { UserStore } from './session/userStore';
 
@@ -8,6 +11,8 @@ export interface Runtime {
   auth: AuthController;
   /** Resolves when the stored session has been read. */
   started: Promise<void>;
+  /** Resolves when nothing more can be sent. It never rejects. */
+  sendInBackground(): Promise<void>;
 }
 
 function createRuntime(device: Device): Runtime {
@@ -17,7 +22,7 @@ function createRuntime(device: Device): Runtime {
   function userStoreOf(userId: string) {
     const userStore =
       userStores.get(userId) ??
-      new UserStore(device, userId, () => void uploader()?.run());
+      new UserStore(device, userId, () => void uploader()?.tryAll());
     userStores.set(userId, userStore);
     return userStore;
   }
@@ -28,9 +33,20 @@ function createRuntime(device: Device): Runtime {
   });
   device.appActivity.onChange((isActive) => {
     auth.recordActivity();
-    if (isActive) void uploader()?.resume();
+    if (isActive) void uploader()?.restart();
   });
-  return { device, auth, started: auth.start() };
+  const started = auth.start();
+  const backgroundTask = new Mutex();
+  return {
+    device,
+    auth,
+    started,
+    sendInBackground: () =>
+      backgroundTask.runExclusive(async () => {
+        await started;
+        await sendInBackground(device, auth, userStoreOf);
+      }),
+  };
 }
 
 const runtimes = new WeakMap<Device, Runtime>();

@@ -12,7 +12,8 @@ import { startTestBackend } from '../../backend/testing';
 import { AttemptQueue } from './outbox/attemptQueue';
 import { AttemptUpload } from './outbox/attemptUpload';
 import { photoIdsOf } from './outbox/records';
-import { JUST_SAVED, nextState } from './outbox/transitions';
+import { nextState } from './outbox/transitions';
+import { JUST_SAVED } from './outbox/uploadState';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
@@ -78,7 +79,10 @@ describe('with a fault planted in the outbox', () => {
     ) {
       return run.apply(this, args).catch((error) => {
         if (error.status !== 200 || this.step !== 'attempt') throw error;
-        return this.queue.confirm(this.record.id, null);
+        return this.queue.confirm(this.record.id, {
+          receipt: null,
+          receivedAt: 0,
+        });
       });
     });
     expect(await violation()).toMatch(/^Invariant 3: synced, but not/);

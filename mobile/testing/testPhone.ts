@@ -18,6 +18,10 @@ const { setImmediate } = globalThis;
 /** Resolves once everything that waits on no timer has finished. */
 export const settle = () => new Promise<void>((done) => setImmediate(done));
 
+export const answering =
+  (status, body = { code: 'no', message: 'Not so' }) =>
+  () => ({ status, body, etag: null });
+
 /** A fake backend with three accounts, and these jobs and rules. */
 export function fakeOffice(clock, { jobs = [], rules = [] } = {}) {
   const backend = new FakeBackend(clock);
@@ -66,6 +70,16 @@ export async function startPhone({ transport, ...office } = {}) {
       backend.isUnreachable = isOffline;
       device.connectivity.setOffline(isOffline);
       await settle();
+    },
+
+    /** Puts `reply` in place of the backend's answer on one path, or on all. */
+    intercept(path, reply) {
+      const send = backend.send.bind(backend);
+      backend.send = async (request) =>
+        (path ?? request.path) === request.path
+          ? reply(() => send(request), request)
+          : send(request);
+      return { mockRestore: () => void (backend.send = send) };
     },
 
     /** Saves a "no answer" attempt, unless `change` says otherwise. */

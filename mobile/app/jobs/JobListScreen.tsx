@@ -13,6 +13,7 @@ import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
 import { UnsavedForms } from '@/components/office/UnsavedForms';
 import {
   NotSyncedBanner,
+  SentForReviewBanner,
   UnreadableBanner,
   UnsentBanner,
 } from '@/components/sync/SyncBanners';
@@ -142,6 +143,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
             <NotSyncedBanner />
             <UnreadableBanner />
             <UnsentBanner />
+            <SentForReviewBanner />
             {office?.isError && (
               <Banner
                 title={t('jobs.officeUnreachable')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
+import { isInReview } from '@/components/sync/SyncStateTag';
 import { CardList } from '@/components/ui/CardList';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -16,7 +17,7 @@ export default function UnsentScreen() {
       title={t('sync.unsent.title')}
     >
       <CardList
-        data={unsent}
+        data={[...unsent, ...attempts.filter(isInReview)]}
         renderItem={({ item }) => (
           <LocalAttemptCard
             attempt={item}

@@ -12,7 +12,8 @@ import { outcomeText } from '@/lib/attempts/wording';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
-import { SyncStateTag } from './SyncStateTag';
+import { ReviewNote } from './ReviewNote';
+import { SyncStateTag, isInReview } from './SyncStateTag';
 import { UnsentControls } from './UnsentControls';
 
 interface LocalAttemptCardProps {
@@ -67,7 +68,9 @@ export function LocalAttemptCard({
             </Text>
           </View>
           <View aria-live="polite">
-            <SyncStateTag state={syncState} />
+            <SyncStateTag
+              state={isInReview(attempt) ? 'inReview' : syncState}
+            />
           </View>
         </View>
         <Icon
@@ -77,6 +80,7 @@ export function LocalAttemptCard({
         />
       </Pressable>
       {syncState !== 'synced' && <UnsentControls attempt={attempt} />}
+      {isInReview(attempt) && <ReviewNote attemptId={id} />}
     </Card>
   );
 }

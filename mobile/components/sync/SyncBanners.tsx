@@ -8,6 +8,8 @@ import { useOutboxValue, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 
+import { isInReview } from './SyncStateTag';
+
 /** Shown while the jobs on this device may be out of date. */
 export function NotSyncedBanner() {
   const { t } = useTranslation();
@@ -47,6 +49,22 @@ export function UnsentBanner() {
       variant={needs.length > 0 ? 'danger' : 'warning'}
       title={t('sync.unsent.count', { count })}
       detail={needs.join('\n') || undefined}
+      onPress={() => navigation.navigate('Unsent')}
+    />
+  );
+}
+
+export function SentForReviewBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useOutboxValue(
+    ({ attempts }) => attempts.filter(isInReview).length
+  );
+  if (count === 0) return null;
+  return (
+    <Banner
+      variant="plain"
+      title={t('sync.review.count', { count })}
       onPress={() => navigation.navigate('Unsent')}
     />
   );

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Fill, Tag } from '@/components/ui/Tag';
-import type { SyncState } from '@/lib/outbox/types';
+import type { LocalAttempt, SyncState } from '@/lib/outbox/types';
 
-const FILL_BY_STATE: Record<SyncState, Fill> = {
+const FILL_BY_STATE: Record<SyncState | 'inReview', Fill> = {
   pending: 'warning',
   uploading: 'plain',
   synced: 'success',
   failed: 'danger',
+  inReview: 'plain',
 };
 
-export function SyncStateTag({ state }: { state: SyncState }) {
+export const isInReview = ({ syncState, isForReview }: LocalAttempt) =>
+  syncState === 'synced' && isForReview;
+
+export function SyncStateTag({ state }: { state: keyof typeof FILL_BY_STATE }) {
   const { t } = useTranslation();
   return (
     <Tag

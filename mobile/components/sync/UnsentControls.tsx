@@ -49,13 +49,16 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
   const isFailed = syncState === 'failed';
   const isWaiting = syncState === 'pending' && attempt.nextRetryAt !== null;
   const canRetry = !unfinishedEdit && (isFailed || (isWaiting && !isOffline));
+  const canSendForReview =
+    canRetry && failure?.cause === 'refused' && !attempt.isForReview;
   const sentences = [
     ...explain(attempt, isOffline),
-    isLocked && t('sync.attempt.locked'),
+    isLocked && t(`sync.attempt.${attempt.isResend ? 'resend' : 'locked'}`),
   ].filter(Boolean);
 
   // Its POST left just before the question opened, and a sentence says so.
-  if (question && isLocked) setQuestion(undefined);
+  if (question && question !== 'sendForReview' && isLocked)
+    setQuestion(undefined);
 
   return (
     <View className="gap-3">
@@ -90,6 +93,14 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
               variant="outline"
               size="small"
               onPress={() => setQuestion('sendWithout')}
+            />
+          )}
+          {canSendForReview && (
+            <Button
+              label={t('sync.review.send')}
+              variant="outline"
+              size="small"
+              onPress={() => setQuestion('sendForReview')}
             />
           )}
           {!isLocked && (

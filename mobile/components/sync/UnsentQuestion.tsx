@@ -7,7 +7,8 @@ import type { LocalAttempt } from '@/lib/outbox/types';
 
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
-export type Question = 'delete' | 'sendWithout' | 'discardEdit';
+export type Question =
+  'delete' | 'sendWithout' | 'sendForReview' | 'discardEdit';
 
 interface UnsentQuestionProps {
   question: Question;
@@ -44,6 +45,12 @@ export function UnsentQuestion(props: UnsentQuestionProps) {
       message: t('sync.attempt.sendWithoutDetail'),
       label: t('sync.attempt.send'),
       onConfirm: () => outbox.sendWithoutPhoto(id),
+    },
+    sendForReview: {
+      title: t('sync.review.sendTitle'),
+      message: t('sync.review.sendDetail'),
+      label: t('sync.attempt.send'),
+      onConfirm: () => outbox.sendForReview(id),
     },
     discardEdit: {
       title: t('sync.edit.discardTitle'),

@@ -81,14 +81,17 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     expect(await sendPhoto()).toEqual(await sendPhoto());
     expect(await server.listJobPhotos(job.id)).toEqual([]);
 
-    const receipt = await server.uploadAttempt(body);
+    const { receipt } = await server.uploadAttempt(body);
     expect(receipt).toMatchObject({
       ...body,
       userId: server.id,
       distanceM: 0,
       job: { status: 'served', attemptCount: 1 },
     });
-    expect(await server.uploadAttempt(body)).toEqual(receipt);
+    expect(await server.uploadAttempt(body)).toEqual({
+      receipt,
+      receivedAt: Date.parse(receipt.receivedAt),
+    });
     const changed = { ...body, notes: 'Changed' };
     await expectFailure(server.uploadAttempt(changed), 409, 'conflict');
 
@@ -113,7 +116,7 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     await office.updateJob(job.id, company.jobInput(await company.addServer()));
     expect((await server.downloadJobs(null)).items).toEqual([]);
     await sendPhoto();
-    expect((await server.uploadAttempt(body)).job.attemptCount).toBe(1);
+    expect((await server.uploadAttempt(body)).receipt.job.attemptCount).toBe(1);
     await expectFailure(server.listJobAttempts(job.id), 403, 'forbidden');
   });
 
@@ -126,7 +129,7 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     });
     await close(job.id);
     await sendPhoto();
-    const receipt = await server.uploadAttempt(body);
+    const { receipt } = await server.uploadAttempt(body);
     expect(receipt.flags).toContain('jobClosed');
     expect((await server.downloadJobs(null)).items).toMatchObject([
       { id: job.id, status: 'cancelled' },

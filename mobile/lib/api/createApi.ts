@@ -1,7 +1,7 @@
 import { type Schema, string } from 'yup';
 
 import {
-  attemptReceiptSchema,
+  attemptIdsSchema,
   attemptSchema,
   clientSchema,
   incomingAttemptSchema,
@@ -19,11 +19,11 @@ import { ApiError } from './apiError';
 import {
   type Reader,
   assignedJobs,
+  confirmationOf,
   doneSchema,
   healthSchema,
   listWithEtag,
   page,
-  receiptFor,
   record,
   unlessUnchanged,
 } from './replies';
@@ -88,6 +88,14 @@ export function createApi(transport: Transport, caller: Caller): Api {
   const put = <Value>(path: string, schema: Schema<Value>, body: object) =>
     call('PUT', path, record(schema), { body });
 
+  function sendAttempt(path: string, id: string, body: object) {
+    const sentAt = caller.now();
+    return call('POST', path, confirmationOf(id, sentAt), {
+      body,
+      headers: { 'X-Sent-At': new Date(sentAt).toISOString() },
+    });
+  }
+
   async function remove(path: string) {
     await call('DELETE', path, record(doneSchema));
   }
@@ -138,11 +146,13 @@ export function createApi(transport: Transport, caller: Caller): Api {
         timeoutMs: PHOTO_TIMEOUT_MS,
       });
     },
-    uploadAttempt: (body) =>
-      call('POST', '/attempts', receiptFor(body.id, attemptReceiptSchema), {
-        body,
-        headers: { 'X-Sent-At': new Date(caller.now()).toISOString() },
-      }),
+    uploadAttempt: (body) => sendAttempt('/attempts', body.id, body),
+    findMissingAttempts: async (ids) =>
+      (await post('/attempts/missing', attemptIdsSchema, { ids })).ids,
+    resendAttempt: (body) =>
+      sendAttempt('/attempts/resent', body.attempt.id, body),
+    sendForReview: (body) =>
+      sendAttempt('/unmatched-attempts', body.attempt.id, body),
     listJobAttempts: (id) =>
       listAll(`${at('jobs', id)}/attempts`, attemptSchema),
     listJobPhotos: (id) => listAll(`${at('jobs', id)}/photos`, photoSchema),

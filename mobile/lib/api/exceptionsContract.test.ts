@@ -16,7 +16,9 @@ const NO_GPS = { ...NO_FIX, exceptions: [claim('noGps')] };
 async function prepare(company) {
   const { server, job, body } = await company.prepareAttempt({ photos: [] });
   const upload = (change) =>
-    server.uploadAttempt({ ...body, flags: [], ...change });
+    server
+      .uploadAttempt({ ...body, flags: [], ...change })
+      .then(({ receipt }) => receipt);
   return { server, upload, history: () => server.listJobAttempts(job.id) };
 }
 

@@ -2,6 +2,7 @@ import { ObjectSchema, type Schema, boolean, object, string } from 'yup';
 
 import {
   type Page,
+  attemptReceiptSchema,
   jobListExtrasSchema,
   jobSchema,
   problemSchema,
@@ -9,7 +10,7 @@ import {
 
 import { ApiError } from './apiError';
 import type { ApiReply } from './transport';
-import type { AssignedJobs, ListWithEtag } from './types';
+import type { AssignedJobs, Confirmation, ListWithEtag } from './types';
 
 /** Turns a reply into its value, or throws the `ApiError` that it stands for. */
 export type Reader<Value> = (reply: ApiReply) => Value;
@@ -20,6 +21,8 @@ export const healthSchema = object({
   service: string().oneOf(['process-server-field']).required(),
 });
 export const doneSchema = object({ ok: boolean().isTrue().required() });
+
+const arrivalSchema = attemptReceiptSchema.pick(['receivedAt']);
 
 const fits = <Value>(schema: Schema<Value>, value: unknown): value is Value =>
   value != null && schema.isValidSync(value, { strict: true });
@@ -54,13 +57,18 @@ export const record =
 
 /**
  * The echoed id alone confirms an upload, so that no later backend can make a
- * delivered attempt look lost. Gives null for a receipt that it cannot read.
+ * delivered attempt look lost.
  */
-export const receiptFor =
-  <Value>(id: string, schema: Schema<Value>): Reader<Value | null> =>
+export const confirmationOf =
+  (id: string, sentAt: number): Reader<Confirmation> =>
   (reply) => {
     const body: unknown = record(object({ id: string() }), { id })(reply);
-    return fits(schema, body) ? body : null;
+    return {
+      receivedAt: fits(arrivalSchema, body)
+        ? Date.parse(body.receivedAt)
+        : sentAt,
+      receipt: fits(attemptReceiptSchema, body) ? body : null,
+    };
   };
 
 function hasFieldsOf(schema: Schema, item: unknown) {

@@ -19,6 +19,7 @@ import type {
   PhotoReceipt,
   Pin,
   Point,
+  ResentAttempt,
   Rule,
   RuleInput,
   SignInResult,
@@ -38,6 +39,14 @@ export interface ListWithEtag<Item> {
 export type Download<Item> = ListWithEtag<Item> | null;
 
 export type AssignedJobs = ListWithEtag<Job> & JobListExtras;
+
+/** The backend's word that it has stored an attempt. */
+export interface Confirmation {
+  /** Epoch milliseconds. */
+  receivedAt: number;
+  /** Null from the review tray, and when this release cannot read it. */
+  receipt: AttemptReceipt | null;
+}
 
 export interface JobSearch {
   status?: JobStatus;
@@ -62,8 +71,13 @@ export interface FieldApi {
   downloadRules(etag: string | null): Promise<Download<Rule>>;
   downloadHistory(etag: string | null): Promise<Download<Attempt>>;
   uploadPhoto(photo: PhotoInput, file: UploadPart): Promise<PhotoReceipt>;
-  /** Null means that it was stored, but this release cannot read the receipt. */
-  uploadAttempt(attempt: AttemptInput): Promise<AttemptReceipt | null>;
+  uploadAttempt(attempt: AttemptInput): Promise<Confirmation>;
+  /** Resolves to those of the caller's attempts that the backend lacks. */
+  findMissingAttempts(ids: string[]): Promise<string[]>;
+  resendAttempt(resent: ResentAttempt): Promise<Confirmation>;
+  sendForReview(
+    refused: ResentAttempt & { refusal: string | null }
+  ): Promise<Confirmation>;
   listJobAttempts(jobId: string): Promise<Attempt[]>;
   listJobPhotos(jobId: string): Promise<Photo[]>;
   imageRequest(path: string): ImageRequest;

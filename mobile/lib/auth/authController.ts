@@ -47,6 +47,11 @@ export class AuthController {
     return this.view.activeSession;
   }
 
+  /** The last online sign-in, unless it has been ended. */
+  get storedSignIn(): SignInResult | null {
+    return this.credentials.cachedSession;
+  }
+
   /** Resolves when the stored session has been read. */
   async start() {
     await this.credentials.load();

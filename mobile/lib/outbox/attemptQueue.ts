@@ -2,8 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { Mutex } from 'async-mutex';
 
-import type { AttemptReceipt } from '@psf/core';
-
+import type { Confirmation } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import type { CrashLog } from '@/lib/services/types';
 import { Observable, keepIfSame } from '@/lib/storage/observable';
@@ -16,8 +15,9 @@ import {
   isUnsent,
   toLocalAttempt,
 } from './records';
-import { type UploadEvent, nextState, storedState } from './transitions';
+import { type UploadEvent, nextState } from './transitions';
 import type { LocalAttempt, OutboxSnapshot } from './types';
+import { storedState } from './uploadState';
 
 const isStoredAlike = (a: SavedRecord, b: SavedRecord) =>
   JSON.stringify(storedState(a.upload)) ===
@@ -62,6 +62,10 @@ export class AttemptQueue {
   /** Oldest first. */
   unsent() {
     return this.saved().filter(isUnsent);
+  }
+
+  nextSequence() {
+    return Math.max(this.saved().at(-1)?.sequence ?? 0, 0) + 1;
   }
 
   /** The record as the event would leave it. Null if that is not allowed. */
@@ -112,18 +116,20 @@ export class AttemptQueue {
   }
 
   /** Stores the attempt as synced, and only then deletes its files. */
-  confirm(id: string, receipt: AttemptReceipt | null) {
+  confirm(id: string, { receipt, receivedAt }: Confirmation) {
     return this.change(async () => {
       const synced = this.preview(id, { type: 'confirmed' });
       if (!synced) return;
+      await this.storage.sent.add(synced, receivedAt);
       await this.storage.put({ ...synced, receipt });
       await this.storage.deleteFiles(id);
     });
   }
 
+  /** One that went for review stays in view until the user dismisses it. */
   syncedIds() {
     return this.saved()
-      .filter(isSynced)
+      .filter((record) => isSynced(record) && !record.upload.review)
       .map(({ id }) => id);
   }
 
@@ -136,16 +142,18 @@ export class AttemptQueue {
     const emptied = { content: null, job: null, receipt: null };
     for (const id of syncedIds) {
       const record = storage.records.get(id);
-      if (record?.stage !== 'saved') continue;
-      if (!jobIds.has(record.jobId)) {
-        await this.change(() => storage.erase(id));
-      } else if (record.content) {
-        await this.change(async () => {
-          if (!storage.records.has(id)) return;
-          await storage.put({ ...record, ...emptied });
-        });
-      }
+      if (record?.stage !== 'saved' || !isSynced(record)) continue;
+      const isListed = jobIds.has(record.jobId);
+      if (isListed && !record.content) continue;
+      await this.change(async () => {
+        // It may have been erased meanwhile, or be queued to be sent again.
+        if (storage.records.get(id) !== record) return;
+        await (isListed
+          ? storage.put({ ...record, ...emptied })
+          : storage.erase(id));
+      });
     }
+    await this.change(() => storage.sent.eraseExpired());
     await this.change(() => storage.cleanUp());
   }
 

@@ -15,11 +15,9 @@ const BAD_PHOTO_STATUSES = [409, 413, 415, 422];
 const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.kind === 'refused';
 
-const refusedBy = ({ message }: ApiError): UploadFailure => ({
-  cause: 'refused',
-  message,
-  photoId: null,
-});
+/** The backend has no such job for this user, which only the office can mend. */
+const isUnmatched = ({ status, problem }: ApiError) =>
+  status !== 422 && problem?.fields?.jobId !== undefined;
 
 /** One try at sending one attempt: its photos, and then its body. */
 export class AttemptUpload {
@@ -29,6 +27,9 @@ export class AttemptUpload {
   private readonly api: FieldApi;
   private readonly queue: AttemptQueue;
   private readonly record: UnsentRecord;
+  private readonly photos: PhotoMeta[];
+  /** The first photo's fault that a retry would not cure. */
+  private photoFailure: UploadFailure | null = null;
 
   constructor(
     device: Device,
@@ -36,67 +37,87 @@ export class AttemptUpload {
     queue: AttemptQueue,
     record: UnsentRecord
   ) {
+    const { form, body } = record.content;
     this.device = device;
     this.api = api;
     this.queue = queue;
     this.record = record;
+    this.photos = form.photos.filter(({ id }) => body.photoIds.includes(id));
   }
 
   /** Rejects when a later try may succeed, leaving the attempt uploading. */
   async run() {
-    const { api, queue } = this;
-    const { id, content, upload } = this.record;
-    const photoFailure = await this.sendPhotos();
-    // The backend may already hold a locked attempt, and only it can say.
-    if (photoFailure && !upload.isLocked) return this.reject(photoFailure);
-
-    this.step = 'attempt';
-    if (!(await queue.lock(id))) return;
+    const { queue } = this;
+    const { id, upload } = this.record;
     try {
-      await queue.confirm(id, await api.uploadAttempt(content.body));
+      if (!upload.isResend) await this.sendPhotos();
+      // The backend may already hold a locked attempt, and only it can say.
+      if (this.photoFailure && !upload.isLocked) {
+        return await this.reject(this.photoFailure);
+      }
+      this.step = 'attempt';
+      if (await queue.lock(id)) await queue.confirm(id, await this.sendBody());
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      const lacksPhoto = error.problem?.code === 'photoNotHeld';
-      if (lacksPhoto && upload.sentPhotoIds.length > 0) {
-        await queue.apply({ type: 'photosLost' }, [id]);
-      } else {
-        const failure = (lacksPhoto && photoFailure) || refusedBy(error);
-        await this.reject(failure, error.status);
-      }
+      await this.handleRefusal(error);
     }
   }
 
-  /** Resolves to the first failure that a retry would not cure. */
   private async sendPhotos() {
     const { queue } = this;
-    const { id, content, upload } = this.record;
-    let firstFailure: UploadFailure | null = null;
-    for (const photo of content.form.photos) {
+    const { id, upload } = this.record;
+    for (const photo of this.photos) {
       // The user may have opened or deleted the attempt meanwhile.
       if (!queue.preview(id, { type: 'postStarted' })) break;
       if (upload.sentPhotoIds.includes(photo.id)) continue;
-      if (!content.body.photoIds.includes(photo.id)) continue;
       const failure = await this.sendPhoto(photo);
-      if (failure) firstFailure ??= failure;
+      if (failure) this.photoFailure ??= failure;
       else await queue.apply({ type: 'photoSent', photoId: photo.id }, [id]);
     }
-    return firstFailure;
   }
 
   private async sendPhoto(photo: PhotoMeta): Promise<UploadFailure | null> {
-    const { id: attemptId, jobId } = this.record;
+    const { id: attemptId, jobId, upload } = this.record;
     const photoId = photo.id;
     const name = this.queue.storage.names.photoFile(photoId);
     const file = await this.device.files.uploadPart(name);
     if (!file) return { cause: 'photoMissing', message: null, photoId };
+    const forReview = upload.review ? true : undefined;
     try {
-      await this.api.uploadPhoto({ ...photo, attemptId, jobId }, file);
+      await this.api.uploadPhoto(
+        { ...photo, attemptId, jobId, forReview },
+        file
+      );
       return null;
     } catch (error) {
-      if (!isRefusal(error)) throw error;
-      return BAD_PHOTO_STATUSES.includes(error.status ?? 0)
-        ? { cause: 'photoRefused', message: error.message, photoId }
-        : refusedBy(error);
+      const isBadPhoto =
+        isRefusal(error) && BAD_PHOTO_STATUSES.includes(error.status ?? 0);
+      if (!isBadPhoto) throw error;
+      return { cause: 'photoRefused', message: error.message, photoId };
+    }
+  }
+
+  private sendBody() {
+    const { api, photos } = this;
+    const { review, isResend } = this.record.upload;
+    const attempt = this.record.content.body;
+    if (review) return api.sendForReview({ attempt, photos, ...review });
+    if (isResend) return api.resendAttempt({ attempt, photos });
+    return api.uploadAttempt(attempt);
+  }
+
+  private async handleRefusal(error: ApiError) {
+    const { queue } = this;
+    const { id, upload } = this.record;
+    const { message, status, problem } = error;
+    const lacksPhoto = problem?.code === 'photoNotHeld';
+    if (lacksPhoto && upload.sentPhotoIds.length > 0) {
+      await queue.apply({ type: 'photosLost' }, [id]);
+    } else if (!upload.review && (isUnmatched(error) || upload.isResend)) {
+      await queue.apply({ type: 'reviewNeeded', refusal: message }, [id]);
+    } else {
+      const refused = { cause: 'refused', message, photoId: null } as const;
+      await this.reject((lacksPhoto && this.photoFailure) || refused, status);
     }
   }
 

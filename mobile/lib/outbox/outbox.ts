@@ -5,9 +5,10 @@ import type { FileStore } from '@/lib/services/types';
 import type { AttemptQueue } from './attemptQueue';
 import { checkBody } from './checkBody';
 import { OutboxError } from './outboxError';
-import { photoIdsOf } from './records';
-import { JUST_SAVED, type UploadEvent } from './transitions';
+import { isSynced, photoIdsOf } from './records';
+import type { UploadEvent } from './transitions';
 import type { Outbox } from './types';
+import { JUST_SAVED } from './uploadState';
 
 interface OutboxOptions {
   queue: AttemptQueue;
@@ -110,7 +111,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
       outcome: body.outcome,
       attemptedAt: body.attemptedAt,
       content: { form, body: lostPhoto ? withPhotoMissingFlag(body) : body },
-      sequence: edited?.sequence ?? (queue.saved().at(-1)?.sequence ?? 0) + 1,
+      sequence: edited?.sequence ?? queue.nextSequence(),
       upload: edited?.upload ?? JUST_SAVED,
       receipt: null,
     });
@@ -219,5 +220,19 @@ export function createOutbox(options: OutboxOptions): Outbox {
       });
       requestUpload();
     },
+
+    async sendForReview(id) {
+      const { failure } =
+        queue.unsent().find((it) => it.id === id)?.upload ?? {};
+      if (failure?.cause !== 'refused') return;
+      const refusal = failure.message;
+      await queue.apply({ type: 'reviewNeeded', refusal }, [id]);
+      requestUpload();
+    },
+
+    dismiss: (id) =>
+      queue.change(async () => {
+        if (isSynced(records.get(id))) await erase(id);
+      }),
   };
 }

@@ -8,14 +8,9 @@ import {
   isSynced,
   isUnsent,
   photoIdsOf,
+  recoveryCopyOf,
 } from './records';
-import { JUST_SAVED } from './transitions';
-
-/** A copy cannot say how far its record got, so it counts as perhaps sent. */
-const recoveryCopyOf = (record: UnsentRecord): UnsentRecord => ({
-  ...record,
-  upload: { ...JUST_SAVED, isLocked: true },
-});
+import { SentAttempts } from './sentAttempts';
 
 /**
  * One user's records and files, and the order of writes that keeps them whole
@@ -25,6 +20,7 @@ export class OutboxStorage {
   readonly records = new Map<string, OutboxRecord>();
   readonly unreadableIds = new Set<string>();
   readonly names: StorageNames;
+  readonly sent: SentAttempts;
   private readonly device: Device;
   /** Attempts whose recovery copy may not match their record. */
   private readonly uncheckedCopies = new Set<string>();
@@ -34,14 +30,17 @@ export class OutboxStorage {
   constructor(device: Device, userId: string) {
     this.device = device;
     this.names = namesFor(userId);
+    this.sent = new SentAttempts(device, this.names);
   }
 
   async load() {
     const { keyValue, files, crashLog } = this.device;
-    const ids = idsIn(await keyValue.keys(), this.names.record);
+    const keys = await keyValue.keys();
+    const ids = idsIn(keys, this.names.record);
     const texts = await keyValue.getMany(ids.map(this.names.record));
     const copyIds = idsIn(await files.list(), this.names.copyFile);
 
+    await this.sent.load(keys);
     this.unreadableIds.clear();
     for (const [position, id] of ids.entries()) {
       const record = decodeRecord(texts[position] ?? null);

@@ -4,9 +4,9 @@ import { MAX_VALUE_BYTES, exceedsBytes } from '@/lib/storage/chunkedStorage';
 import { StoredFormat } from '@/lib/storage/storedFormat';
 
 import { OutboxError } from './outboxError';
-import { toVersion2, toVersion3 } from './recordMigrations';
+import { toVersion2, toVersion3, toVersion4 } from './recordMigrations';
 import { type OutboxRecord, isSynced } from './records';
-import { storedState } from './transitions';
+import { storedState } from './uploadState';
 
 // A body is checked in full on Save. Doing so again for every record would
 // cost a launch seconds, so reading checks only what the outbox relies on.
@@ -26,7 +26,7 @@ function isUsable(record: OutboxRecord) {
 }
 
 const format = new StoredFormat<OutboxRecord>({
-  migrations: [toVersion2, toVersion3],
+  migrations: [toVersion2, toVersion3, toVersion4],
   schema: object().test((value) => isUsable(value as OutboxRecord)),
 });
 

@@ -121,3 +121,9 @@ export function toVersion3(record: Version2) {
     upload: upload && { ...upload, unsavedEdit: null, isQuestionOpen: false },
   };
 }
+
+/** No earlier release sent an attempt again, or for review. */
+export const toVersion4 = (record: { upload?: object }) => ({
+  ...record,
+  upload: record.upload && { ...record.upload, isResend: false, review: null },
+});

@@ -1,7 +1,7 @@
 import type { AttemptInput, Draft, Job } from '@psf/core';
 
-import type { UploadState } from './transitions';
 import type { LocalAttempt, SyncState } from './types';
+import { JUST_SAVED, type UploadState } from './uploadState';
 
 export interface DraftRecord {
   stage: 'draft';
@@ -13,7 +13,13 @@ export interface DraftRecord {
 
 export interface SavedRecord extends Omit<
   LocalAttempt,
-  'syncState' | 'isLocked' | 'nextRetryAt' | 'failure' | 'unfinishedEdit'
+  | 'syncState'
+  | 'isLocked'
+  | 'nextRetryAt'
+  | 'failure'
+  | 'unfinishedEdit'
+  | 'isResend'
+  | 'isForReview'
 > {
   stage: 'saved';
   /** The order of saving, which a changed clock cannot upset. */
@@ -33,6 +39,13 @@ export const isSynced = (record: OutboxRecord | undefined) =>
 export const isUnsent = (
   record: OutboxRecord | undefined
 ): record is UnsentRecord => record?.stage === 'saved' && !isSynced(record);
+
+/** A copy cannot say how far its record got, so it counts as perhaps sent. */
+export function recoveryCopyOf(record: UnsentRecord): UnsentRecord {
+  const { isResend, review } = record.upload;
+  const upload = { ...JUST_SAVED, isResend, review, isLocked: true };
+  return { ...record, upload };
+}
 
 /** The photos that the record names, those of an unsaved edit included. */
 export function photoIdsOf(record: OutboxRecord | undefined) {
@@ -59,6 +72,8 @@ export function toLocalAttempt(record: SavedRecord): LocalAttempt {
     ...attempt,
     syncState: SYNC_STATES[upload.status],
     isLocked: upload.isLocked,
+    isResend: upload.isResend,
+    isForReview: upload.review !== null,
     nextRetryAt: upload.retryAt,
     failure: upload.failure,
     unfinishedEdit: upload.isEditing ? null : upload.unsavedEdit,

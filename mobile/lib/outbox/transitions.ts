@@ -1,32 +1,12 @@
-import type { Draft } from '@psf/core';
-
 import type { UploadFailure } from './types';
-
-/** How far a saved attempt is on its way to the backend. */
-export interface UploadState {
-  /**
-   * - `pending`: due to be sent.
-   * - `waiting`: a try failed, and the next is at `retryAt`.
-   * - `failed`: no retry is left.
-   * - `rejected`: trying again would not help until the user acts.
-   */
-  status:
-    'pending' | 'uploading' | 'waiting' | 'failed' | 'rejected' | 'synced';
-  /** Its POST has left, so the backend may hold it. */
-  isLocked: boolean;
-  /** Its form is open. */
-  isEditing: boolean;
-  /** The form with changes that are neither saved nor discarded yet. */
-  unsavedEdit: Draft | null;
-  /** The user is being asked about it, such as whether to delete it. */
-  isQuestionOpen: boolean;
-  sentPhotoIds: string[];
-  failure: UploadFailure | null;
-  /** Tries that have failed since the retries last started afresh. */
-  failureCount: number;
-  /** Epoch milliseconds. */
-  retryAt: number | null;
-}
+import {
+  NO_EDIT,
+  NO_FAILURE,
+  RETRY_DELAYS_MS,
+  type UploadState,
+  isHeld,
+  stopUpload,
+} from './uploadState';
 
 interface FailedTry {
   failure: UploadFailure;
@@ -46,10 +26,11 @@ interface EventFields {
   uploadFailed: FailedTry;
   /** `isInvalid`: the reply proves that the backend does not hold it. */
   rejected: { failure: UploadFailure; isInvalid: boolean };
+  reviewNeeded: { refusal: string | null };
   retryDue: object;
-  /** The user is back in the app. */
-  resumed: object;
-  /** A reconnect, a sign-in or Sync. */
+  /** A try ahead of the schedule. If it fails, the schedule stands. */
+  triedEarly: object;
+  /** Any sign that a backend which was out of reach may answer now. */
   restarted: object;
   retryPressed: object;
   editOpened: object;
@@ -76,35 +57,18 @@ interface Transition<Type extends EventType> {
   change(state: UploadState, event: EventFields[Type]): Partial<UploadState>;
 }
 
-const RETRY_DELAYS_MS = [1, 5, 15].map((minutes) => minutes * 60_000);
 const RETRYING = ['pending', 'uploading', 'waiting', 'failed'] as const;
 const UNSENT = [...RETRYING, 'rejected'] as const;
-const NO_FAILURE = { failure: null, failureCount: 0, retryAt: null };
-const NO_EDIT = { isEditing: false, unsavedEdit: null };
-
-export const JUST_SAVED: UploadState = {
-  status: 'pending',
-  isLocked: false,
-  isQuestionOpen: false,
-  sentPhotoIds: [],
-  ...NO_EDIT,
-  ...NO_FAILURE,
-};
-
-/** The attempt waits for a decision of the user's, and none of it is sent. */
-export const isHeld = (state: UploadState) =>
-  state.isEditing || state.unsavedEdit !== null || state.isQuestionOpen;
-
 const isLocked = (state: UploadState) => state.isLocked;
 
-const stopUpload = ({ status }: UploadState) => ({
-  status: status === 'uploading' ? 'pending' : status,
-});
+const makeDue = ({ status }: UploadState) =>
+  ({ status: status === 'uploading' ? status : 'pending' }) as const;
 
 function spendRetry(
-  { failureCount }: UploadState,
+  { failureCount, retryAt }: UploadState,
   { failure, now }: FailedTry
 ): Partial<UploadState> {
+  if (retryAt !== null) return { status: 'waiting', failure };
   const delay = RETRY_DELAYS_MS[failureCount];
   const spent = { failure, failureCount: failureCount + 1 };
   return delay === undefined
@@ -145,26 +109,31 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
   uploadFailed: { from: ['uploading'], change: spendRetry },
   rejected: {
     from: ['uploading'],
-    change: (state, { failure, isInvalid }) => ({
+    change: ({ isLocked, review }, { failure, isInvalid }) => ({
       status: 'rejected',
       failure,
-      isLocked: state.isLocked && !isInvalid,
+      retryAt: null,
+      isLocked: isLocked && (!isInvalid || review !== null),
+    }),
+  },
+  // The tray takes an attempt that lacks a photo, so each one is sent again.
+  reviewNeeded: {
+    from: ['uploading', 'rejected'],
+    change: (_, { refusal }) => ({
+      status: 'pending',
+      review: { refusal },
+      sentPhotoIds: [],
+      ...NO_FAILURE,
     }),
   },
   retryDue: {
-    from: ['waiting'],
-    change: () => ({ status: 'pending', retryAt: null }),
+    from: ['pending', 'uploading', 'waiting'],
+    change: (state) => ({ ...makeDue(state), retryAt: null }),
   },
-  resumed: {
-    from: ['failed'],
-    change: () => ({ status: 'pending', ...NO_FAILURE }),
-  },
+  triedEarly: { from: ['waiting', 'failed'], unless: isHeld, change: makeDue },
   restarted: {
     from: RETRYING,
-    change: ({ status }) => ({
-      status: status === 'uploading' ? status : 'pending',
-      ...NO_FAILURE,
-    }),
+    change: (state) => ({ ...makeDue(state), ...NO_FAILURE }),
   },
   retryPressed: {
     from: ['pending', 'waiting', 'failed', 'rejected'],
@@ -185,7 +154,12 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
   editSaved: {
     from: UNSENT,
     unless: isLocked,
-    change: () => ({ status: 'pending', ...NO_EDIT, ...NO_FAILURE }),
+    change: () => ({
+      status: 'pending',
+      review: null,
+      ...NO_EDIT,
+      ...NO_FAILURE,
+    }),
   },
   questionOpened: {
     from: UNSENT,
@@ -205,18 +179,4 @@ export function nextState<Type extends EventType>(
   const { from, unless, change } = TRANSITIONS[event.type];
   if (!from.includes(state.status) || unless?.(state)) return null;
   return { ...state, ...change(state, event) };
-}
-
-/** The state as it is stored. No upload, form or dialog outlives the app. */
-export const storedState = (state: UploadState): UploadState => ({
-  ...state,
-  ...stopUpload(state),
-  isEditing: false,
-  isQuestionOpen: false,
-});
-
-/** Never more than the retry's full delay, even if the clock was set back. */
-export function msUntilRetry(state: UploadState, now: number) {
-  const fullDelay = RETRY_DELAYS_MS[state.failureCount - 1] ?? 0;
-  return Math.max(0, Math.min((state.retryAt ?? now) - now, fullDelay));
 }

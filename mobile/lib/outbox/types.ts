@@ -35,6 +35,10 @@ export interface LocalAttempt {
   receipt: AttemptReceipt | null;
   /** The backend may hold it, so it can no longer be edited or deleted. */
   isLocked: boolean;
+  /** The office lost it in a restore, after this phone had deleted its photos. */
+  isResend: boolean;
+  /** It goes, or went, to the office's review tray and not to its job. */
+  isForReview: boolean;
   /** Epoch milliseconds. */
   nextRetryAt: number | null;
   /** Why it failed or, while a retry waits, why the last try did. */
@@ -95,4 +99,8 @@ export interface Outbox {
   retry(id: string): Promise<void>;
   /** Sends a failed attempt without the photo that stopped it, flagged. */
   sendWithoutPhoto(id: string): Promise<void>;
+  /** Sends an attempt that the backend refused to the office's review tray. */
+  sendForReview(id: string): Promise<void>;
+  /** Stops showing an attempt that the review tray has received. */
+  dismiss(id: string): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { SERVER, aJob, aPhoto, bodyOf } from '@/testing/fixtures';
-import { settle, signedInPhone } from '@/testing/testPhone';
+import { answering, settle, signedInPhone } from '@/testing/testPhone';
 
 const MINUTE = 60_000;
 const job = aJob();
@@ -16,18 +16,6 @@ const fileCount = () => phone.device.files.values.size;
 const countOf = (request) =>
   phone.backend.requests.filter((it) => it === request).length;
 
-/** Puts `reply` in place of the backend's answer on one path. */
-function intercept(path, reply) {
-  const send = phone.backend.send.bind(phone.backend);
-  return vi
-    .spyOn(phone.backend, 'send')
-    .mockImplementation(async (request) =>
-      request.path === path ? reply(() => send(request)) : send(request)
-    );
-}
-const answering =
-  (status, body = { code: 'no', message: 'Not so' }) =>
-  () => ({ status, body, etag: null });
 const losingTheReply = async (send) => {
   await send();
   throw new Error('Timed out');
@@ -54,7 +42,7 @@ it('checks the backend, sends photos and then the attempt, and deletes the files
 
 describe('a reply from a later backend', () => {
   async function uploadWith(changeReceipt) {
-    intercept('/attempts', async (send) => {
+    phone.intercept('/attempts', async (send) => {
       const reply = await send();
       return { ...reply, body: changeReceipt(reply.body) };
     });
@@ -104,7 +92,7 @@ describe('a temporary failure', () => {
   ])(
     '%s is retried after 1, 5 and 15 minutes, then fails',
     async (_, reply) => {
-      const spy = intercept('/attempts', reply);
+      const spy = phone.intercept('/attempts', reply);
       const form = await phone.saveAttempt(job);
       for (const [done, minutes] of [1, 5, 15].entries()) {
         const { nextRetryAt } = phone.attempt(form.id);
@@ -209,7 +197,7 @@ describe('a temporary failure', () => {
   });
 
   it('locks an attempt whose reply was lost, and stores it once', async () => {
-    const spy = intercept('/attempts', losingTheReply);
+    const spy = phone.intercept('/attempts', losingTheReply);
     const { id } = await phone.saveAttempt(job);
     for (const change of [phone.outbox.beginEdit, phone.outbox.remove]) {
       await expect(change(id)).rejects.toMatchObject({ reason: 'locked' });
@@ -224,7 +212,7 @@ describe('a temporary failure', () => {
 it('returns to sign-in on a 401 in mid-queue, and goes on afterwards', async () => {
   await phone.setOffline();
   const forms = [await phone.saveAttempt(job), await phone.saveAttempt(job)];
-  const spy = intercept('/attempts', async (send) => {
+  const spy = phone.intercept('/attempts', async (send) => {
     const reply = await send();
     phone.backend.data.endSessions(SERVER.id);
     return reply;
@@ -251,7 +239,7 @@ describe('a refusal', () => {
   ])(
     '%i fails with its reason and waits for Retry',
     async (status, isLocked) => {
-      const spy = intercept('/attempts', answering(status));
+      const spy = phone.intercept('/attempts', answering(status));
       const form = await phone.saveAttempt(job);
       spy.mockRestore();
       const next = await phone.saveAttempt(job);
@@ -272,7 +260,7 @@ describe('a refusal', () => {
   );
 
   it('sends photos again when the backend has lost them', async () => {
-    const spy = intercept('/attempts', answering(503));
+    const spy = phone.intercept('/attempts', answering(503));
     const form = await phone.saveAttempt(job);
     spy.mockRestore();
     phone.backend.data.photos.clear();
@@ -290,7 +278,7 @@ describe('a refusal', () => {
         phone.device.files.values.delete(`${SERVER.id}_${photos[0].id}.jpg`);
       } else {
         const replies = [answering(422), (send) => send()];
-        intercept('/photos', (send) => replies.shift()(send));
+        phone.intercept('/photos', (send) => replies.shift()(send));
       }
       await phone.setOffline(false);
       expect(phone.attempt(id).failure).toMatchObject({
@@ -314,7 +302,7 @@ describe('a refusal', () => {
 describe('while a photo takes two minutes', () => {
   let first;
   beforeEach(async () => {
-    intercept('/photos', (send) => {
+    phone.intercept('/photos', (send) => {
       phone.backend.delayMs = 2 * MINUTE;
       const reply = send();
       phone.backend.delayMs = 0;
@@ -355,7 +343,7 @@ describe('while a photo takes two minutes', () => {
 });
 
 it('keeps the files until "synced" is stored', async () => {
-  intercept('/attempts', (send) => {
+  phone.intercept('/attempts', (send) => {
     if (countOf('POST /attempts') === 0) {
       vi.spyOn(phone.device.keyValue, 'set').mockRejectedValueOnce(
         new Error('Disk full')

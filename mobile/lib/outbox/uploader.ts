@@ -8,7 +8,7 @@ import type { UploadFailureReport } from '@/lib/services/types';
 import type { AttemptQueue } from './attemptQueue';
 import { AttemptUpload } from './attemptUpload';
 import { type UnsentRecord, isSynced, isUnsent } from './records';
-import { isHeld, msUntilRetry } from './transitions';
+import { isHeld, msUntilRetry } from './uploadState';
 
 interface UploadWork {
   step: UploadFailureReport['step'];
@@ -20,28 +20,55 @@ export class Uploader {
   private readonly device: Device;
   private readonly api: FieldApi;
   private readonly queue: AttemptQueue;
+  private readonly onSent: () => void;
   private readonly mutex = new Mutex();
   /** The function that cancels each attempt's retry timer. */
   private readonly retryTimers = new Map<string, () => void>();
   private restartCount = 0;
+  /** The last health check got no answer. */
+  private isBackendDown = false;
+  private hasSent = false;
   private isStopped = false;
 
-  constructor(device: Device, api: FieldApi, queue: AttemptQueue) {
+  /** `onSent` is called after each run in which the backend confirmed something. */
+  constructor(
+    device: Device,
+    api: FieldApi,
+    queue: AttemptQueue,
+    onSent: () => void
+  ) {
     this.device = device;
     this.api = api;
     this.queue = queue;
+    this.onSent = onSent;
   }
 
   /** Sends whatever is due, and resolves when nothing is. */
   run() {
     return this.mutex.runExclusive(async () => {
-      while (this.dueIds().length > 0) await this.sendUntilFailure();
+      this.hasSent = false;
+      while (this.nextDueId()) await this.sendUntilFailure();
+      if (this.hasSent) this.onSent();
     });
+  }
+
+  /** Runs with every attempt due, leaving the retry schedules as they are. */
+  async tryAll() {
+    await this.queue.apply({ type: 'triedEarly' });
+    await this.run();
+  }
+
+  /** To be called on any answer from the backend. */
+  async backendAnswered() {
+    // A run's own requests must not set off another run.
+    if (this.mutex.isLocked()) return;
+    await (this.isBackendDown ? this.restart() : this.tryAll());
   }
 
   /** Starts every retry schedule afresh, and runs. */
   async restart() {
     this.restartCount += 1;
+    this.isBackendDown = false;
     await this.queue.apply({ type: 'restarted' });
     await this.run();
   }
@@ -50,14 +77,16 @@ export class Uploader {
   async resume() {
     const { queue } = this;
     const overdueIds = [];
+    const failedIds = [];
     for (const record of queue.unsent()) {
       const { id, upload } = record;
+      if (upload.status === 'failed') failedIds.push(id);
       if (upload.retryAt === null) continue;
       if (upload.retryAt <= this.device.clock.now()) overdueIds.push(id);
       else if (!this.retryTimers.has(id)) this.startRetryTimer(record);
     }
     await queue.apply({ type: 'retryDue' }, overdueIds);
-    await queue.apply({ type: 'resumed' });
+    await queue.apply({ type: 'restarted' }, failedIds);
     await this.run();
   }
 
@@ -89,12 +118,24 @@ export class Uploader {
     void this.queue.apply({ type: 'uploadInterrupted' });
   }
 
-  private dueIds() {
-    if (this.isStopped || this.device.connectivity.isOffline()) return [];
-    return this.queue
-      .unsent()
-      .map(({ id }) => id)
-      .filter((id) => this.queue.preview(id, { type: 'uploadStarted' }));
+  private isDue = ({ id }: UnsentRecord) =>
+    this.queue.preview(id, { type: 'uploadStarted' }) !== null;
+
+  /**
+   * An attempt that waits for a retry holds back its job's later ones, so that
+   * they arrive in order. One that waits for the user holds back nothing.
+   */
+  private nextDueId() {
+    if (this.isStopped || this.device.connectivity.isOffline()) return null;
+    const waitingJobIds = new Set<string>();
+    for (const record of this.queue.unsent()) {
+      const { id, jobId, upload } = record;
+      if (this.isDue(record) && !waitingJobIds.has(jobId)) return id;
+      if (upload.status === 'waiting' && !isHeld(upload)) {
+        waitingJobIds.add(jobId);
+      }
+    }
+    return null;
   }
 
   private async sendUntilFailure() {
@@ -102,13 +143,20 @@ export class Uploader {
     // Asking first keeps an attempt editable while the backend is down, and
     // costs a long queue one timeout instead of one each.
     const healthCheck = { step: 'health', run: api.checkHealth } as const;
-    if (!(await this.tryWork(healthCheck, this.dueIds()))) return;
+    const dueIds = queue
+      .unsent()
+      .filter(this.isDue)
+      .map(({ id }) => id);
+    if (!(await this.tryWork(healthCheck, dueIds))) return;
+    if (this.isBackendDown) await queue.apply({ type: 'restarted' });
+    this.isBackendDown = false;
 
-    for (let [id] = this.dueIds(); id; [id] = this.dueIds()) {
+    for (let id = this.nextDueId(); id; id = this.nextDueId()) {
       const [record] = await queue.apply({ type: 'uploadStarted' }, [id]);
       if (!record) continue;
       const upload = new AttemptUpload(device, api, queue, record);
       if (!(await this.tryWork(upload, [id]))) return;
+      this.hasSent ||= isSynced(queue.storage.records.get(id));
     }
   }
 
@@ -140,6 +188,7 @@ export class Uploader {
     const cause = error instanceof ApiError ? 'unavailable' : 'storage';
     const status = error instanceof ApiError ? error.status : null;
     crashLog.reportUploadFailure({ step, cause, status });
+    if (step === 'health') this.isBackendDown = true;
     const records = await this.queue.apply(
       {
         type: step === 'health' ? 'healthCheckFailed' : 'uploadFailed',

@@ -4,6 +4,7 @@ import { ApiError } from '@/lib/api/apiError';
 import { createApi } from '@/lib/api/createApi';
 import type { Api } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
+import { RestoreCheck } from '@/lib/outbox/restoreCheck';
 import { Uploader } from '@/lib/outbox/uploader';
 import { Synchronizer } from '@/lib/sync/synchronizer';
 
@@ -44,16 +45,22 @@ export class Session {
       wrapCall: (call) => this.guardCall(call),
     });
     const { queue } = userStore;
-    this.uploader = new Uploader(device, this.api, queue);
+    this.uploader = new Uploader(device, this.api, queue, () => {});
+    const restoreCheck = new RestoreCheck(
+      this.api,
+      queue,
+      () => void this.uploader.run()
+    );
     this.synchronizer = new Synchronizer(device, this.api, userStore, {
       sendAll: (onProgress) => this.uploader.sendAll(onProgress),
-      beginCheck: () => async () => {},
+      beginCheck: restoreCheck.begin,
       syncedIds: () => queue.syncedIds(),
       prune: (ids, jobIds) => queue.prune(ids, jobIds),
     });
   }
 
   end() {
+    if (this.hasEnded) return;
     this.hasEnded = true;
     this.uploader.stop();
     this.userStore.clearFetchedQueries();
@@ -79,7 +86,10 @@ export class Session {
     this.throwIfEnded();
     const [result] = await Promise.allSettled([call()]);
     this.throwIfEnded();
-    if (result.status === 'fulfilled') return result.value;
+    if (result.status === 'fulfilled') {
+      void this.uploader.backendAnswered();
+      return result.value;
+    }
 
     const error: unknown = result.reason;
     if (error instanceof ApiError && error.kind === 'unauthorized') {

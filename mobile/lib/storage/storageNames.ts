@@ -1,5 +1,6 @@
 /** Every key and file name that the app stores. docs/sync.md describes them. */
 export const SESSION_KEY = 'session';
+export const SENT_PREFIX = 'sent/';
 
 export const namesFor = (userId: string) => ({
   settings: `settings/${userId}`,
@@ -7,6 +8,8 @@ export const namesFor = (userId: string) => ({
   caseload: `downloads/${userId}/caseload`,
   history: `downloads/${userId}/history`,
   record: (id: string) => `outbox/${userId}/${id}`,
+  sentAttempt: (idAndTime: string) => `${SENT_PREFIX}${userId}/${idAndTime}`,
+  sentCheckedUpTo: `sentCheckedUpTo/${userId}`,
   damagedRecord: (id: string) => `damaged/${userId}/${id}`,
   photoFile: (id: string) => `${userId}_${id}.jpg`,
   copyFile: (id: string) => `${userId}_${id}.json`,

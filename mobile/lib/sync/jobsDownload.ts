@@ -3,10 +3,7 @@ import type { AssignedJobs, FieldApi } from '@/lib/api/types';
 /** Lets the outbox compare what it has sent with what the backend holds. */
 export interface UploadCheck {
   /** Called just before a request for jobs. Its result hears the reply. */
-  beginCheck(): (reply: {
-    recentAttemptIds: readonly string[];
-    isChanged: boolean;
-  }) => Promise<void>;
+  beginCheck(): (recentAttemptIds: readonly string[]) => Promise<void>;
 }
 
 /** Resolves to `stored` itself when the backend says that it has not changed. */
@@ -18,9 +15,6 @@ export async function downloadJobs(
   const check = uploads.beginCheck();
   const changed = await api.downloadJobs(stored?.etag ?? null);
   const jobs = changed ?? stored;
-  const recentAttemptIds = jobs?.recentAttemptIds;
-  if (recentAttemptIds) {
-    await check({ recentAttemptIds, isChanged: changed !== null });
-  }
+  if (jobs?.recentAttemptIds) await check(jobs.recentAttemptIds);
   return jobs;
 }

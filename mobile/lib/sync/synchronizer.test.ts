@@ -14,7 +14,12 @@ beforeEach(async () => {
 
 const jobs = () => phone.userStore.jobs.view.get();
 const rules = () => phone.userStore.caseload.get().rules.items;
-const stored = () => [...phone.device.keyValue.values.values()].join();
+/** Leaves out the user's own sent attempts, which are kept against a restore. */
+const stored = () =>
+  [...phone.device.keyValue.values]
+    .filter(([key]) => !key.startsWith('sent/'))
+    .map(([, text]) => text)
+    .join();
 const steps = () =>
   phone.session.synchronizer.progress
     .get()
@@ -77,6 +82,8 @@ it('uploads first, and downloads even if that fails', async () => {
     'POST /photos',
     'GET /jobs',
     'GET /rules',
+    // The backend has answered, so the upload is tried again.
+    'GET /health',
   ]);
   expect(steps()).toEqual(['uploads failed 0', 'jobs done 1', 'rules done 1']);
   expect(phone.state.phase).toBe('ready');

@@ -30,6 +30,7 @@ export default {
     uploading: 'Uploading',
     synced: 'Synced',
     failed: 'Failed',
+    inReview: 'Sent for review',
   },
   unsent: {
     title: 'Unsent attempts',
@@ -53,6 +54,8 @@ export default {
     nextRetry: 'Next try at {{time}}.',
     locked:
       'The office may already have it, so it cannot be edited or deleted.',
+    resend:
+      'The office went back to an earlier backup, so this attempt is being sent again.',
     cause: {
       unavailable: 'The office could not be reached.',
       storage: 'This device’s storage may be full.',
@@ -69,6 +72,17 @@ export default {
     deleteDetail:
       'The office does not have it. The record and its photos will be erased for good.',
     deleted: 'Attempt deleted',
+  },
+  review: {
+    send: 'Send for review',
+    sendTitle: 'Send this attempt for review?',
+    sendDetail:
+      'The office gets it as it is, with its photos, and decides where it belongs. You cannot edit or delete it afterwards.',
+    count_one: '1 attempt was sent for review',
+    count_other: '{{count}} attempts were sent for review',
+    received:
+      'The office has it, but it could not be added to its job. A coordinator decides where it belongs, and there is nothing more for you to do.',
+    dismiss: 'Dismiss',
   },
   edit: {
     title: 'You have an unfinished edit',

@@ -13,6 +13,23 @@ export function fakeCoordinator(data) {
   }
 
   return {
+    /** Returns the function that restores this backup. */
+    backUp() {
+      const tables = Object.values(data)
+        .filter((table) => table instanceof Map || table instanceof Set)
+        .map((table) => [table, structuredClone(table)]);
+      return ({ endsSessions = true, keepsNewPhotos = true } = {}) => {
+        for (const [table, copy] of tables) {
+          if (table === data.photos && keepsNewPhotos) continue;
+          table.clear();
+          copy.forEach(
+            (value, key) => table.set?.(key, value) ?? table.add(key)
+          );
+        }
+        if (endsSessions) data.tokens.clear();
+      };
+    },
+
     addUser: async ({ password, ...profile }) =>
       data.putUser({ ...profile, id: data.newId(), active: true }, password),
 

@@ -1,0 +1,149 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { fakeCoordinator } from '@/lib/api/testing/fakeCoordinator';
+import { OTHER_SERVER, aJob } from '@/testing/fixtures';
+import { answering, settle, signedInPhone } from '@/testing/testPhone';
+
+const DAY = 24 * 60 * 60_000;
+const job = aJob();
+let phone, data, office;
+
+beforeEach(async () => {
+  phone = await signedInPhone({ jobs: [job] });
+  data = phone.backend.data;
+  office = fakeCoordinator(data);
+});
+
+const sync = () => phone.session.synchronizer.run().then(settle);
+const idsOf = (forms) => forms.map(({ id }) => id);
+const keptCount = () =>
+  [...phone.device.keyValue.values.keys()].filter((it) => /^sent\//.test(it))
+    .length;
+
+async function saveMany(count) {
+  const forms = [];
+  while (forms.length < count) forms.push(await phone.saveAttempt(job));
+  return forms;
+}
+
+describe('an attempt that synced after the backup', () => {
+  it('is sent again unchanged, also after a sign-out', async () => {
+    const [earlier] = await saveMany(1);
+    const restore = office.backUp();
+    const { id } = await phone.saveAttempt(job, { outcome: 'personal' });
+    const { receivedAt, ...first } = data.attempts.get(id);
+    await sync();
+    await phone.auth.signOut();
+    restore();
+    await phone.relaunch();
+    await phone.signIn();
+
+    expect([...data.attempts.keys()]).toEqual([earlier.id, id]);
+    expect(data.attempts.get(id)).toMatchObject(first);
+    expect(phone.attempt(id).syncState).toBe('synced');
+    expect(phone.userStore.jobs.find(job.id).status).toBe('served');
+  });
+
+  it('is found behind more new uploads than a download names', async () => {
+    const restore = office.backUp();
+    const lost = await saveMany(25);
+    await sync();
+    await phone.setOffline();
+    const queued = await saveMany(25);
+    restore({ endsSessions: false });
+    await phone.setOffline(false);
+    await sync();
+    expect([...data.attempts.keys()].sort()).toEqual(
+      idsOf([...lost, ...queued])
+    );
+  });
+
+  it('is sent again after each of two restores', async () => {
+    const restore = office.backUp();
+    const forms = await saveMany(3);
+    for (let round = 0; round < 2; round++) {
+      restore({ endsSessions: false });
+      await sync();
+      expect([...data.attempts.keys()]).toEqual(idsOf(forms));
+    }
+  });
+
+  it('stays read-only, and goes for review if it is refused', async () => {
+    const restore = office.backUp();
+    const [{ id }] = await saveMany(1);
+    restore({ endsSessions: false });
+    phone.intercept('/attempts/resent', answering(422));
+    await sync();
+    expect([...data.unmatched.keys()]).toEqual([id]);
+    await expect(phone.outbox.beginEdit(id)).rejects.toThrow();
+  });
+});
+
+it('asks nothing more while the backend holds everything', async () => {
+  await saveMany(30);
+  await sync();
+  await saveMany(2);
+  await phone.relaunch();
+  phone.backend.requests.length = 0;
+  await phone.signIn();
+  expect(phone.backend.requests).toEqual([
+    'POST /auth/login',
+    'GET /jobs',
+    'GET /rules',
+  ]);
+});
+
+it("erases the text after 30 days, at anyone's sync", async () => {
+  await saveMany(1);
+  await phone.auth.signOut();
+  await phone.signIn(OTHER_SERVER);
+  phone.clock.wallOffset += 29 * DAY;
+  await sync();
+  expect(keptCount()).toBe(1);
+  phone.clock.wallOffset += 2 * DAY;
+  await sync();
+  expect(keptCount()).toBe(0);
+});
+
+describe('an attempt on a job that was made after the backup', () => {
+  let sent, queued;
+  beforeEach(async () => {
+    const restore = office.backUp();
+    const newJob = data.putJob(aJob());
+    await sync();
+    sent = await phone.saveAttempt(newJob);
+    await phone.setOffline();
+    queued = await phone.saveAttempt(newJob);
+    restore({ endsSessions: false });
+    await phone.setOffline(false);
+    await sync();
+  });
+
+  it('goes for review by itself, with its photos', () => {
+    expect([...data.unmatched.keys()].sort()).toEqual([sent.id, queued.id]);
+    expect(data.photos.has(queued.photos[0].id)).toBe(true);
+    expect(phone.device.files.values.size).toBe(0);
+  });
+
+  it('stays in view until it is dismissed', async () => {
+    await sync();
+    expect(phone.attempt(queued.id)).toMatchObject({
+      syncState: 'synced',
+      isForReview: true,
+    });
+    await phone.outbox.dismiss(queued.id);
+    expect(phone.attempt(queued.id)).toBeUndefined();
+  });
+});
+
+it.each([403, 409, 422])(
+  'sends an attempt for review after a %i, if the user asks',
+  async (status) => {
+    phone.intercept('/attempts', answering(status));
+    const [{ id }] = await saveMany(1);
+    expect(data.unmatched.size).toBe(0);
+    await Promise.all([id, id].map(phone.outbox.sendForReview));
+    await settle();
+    expect([...data.unmatched.keys()]).toEqual([id]);
+  }
+);

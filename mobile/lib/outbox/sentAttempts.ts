@@ -1,0 +1,114 @@
+import type { Device } from '@/lib/device';
+import {
+  SENT_PREFIX,
+  type StorageNames,
+  idsIn,
+} from '@/lib/storage/storageNames';
+import { StoredFormat } from '@/lib/storage/storedFormat';
+
+import { decodeRecord, encodeRecord } from './recordFormat';
+import { type UnsentRecord, isUnsent, recoveryCopyOf } from './records';
+
+const KEPT_MS = 30 * 24 * 60 * 60_000;
+
+export interface SentAttempt {
+  id: string;
+  /** When the backend stored it, in epoch milliseconds. */
+  receivedAt: number;
+}
+
+const checkedUpToFormat = new StoredFormat<number>({ migrations: [] });
+
+function parseKey(key: string): SentAttempt {
+  const [id = '', time] = key.split('/').slice(-2);
+  return { id, receivedAt: Number(time) };
+}
+
+/**
+ * The text of one user's sent attempts, kept in case the office restores a
+ * backup. No screen shows it. A key holds its attempt's id and time, so that no
+ * text is read unless it must be sent again. Callers make one change at a time.
+ */
+export class SentAttempts {
+  private readonly device: Device;
+  private readonly names: StorageNames;
+  private entries: readonly SentAttempt[] = [];
+  /** A check found every attempt that was received by this time. */
+  private checkedUpTo = 0;
+
+  constructor(device: Device, names: StorageNames) {
+    this.device = device;
+    this.names = names;
+  }
+
+  async load(keys: readonly string[]) {
+    const stored = await this.device.keyValue.get(this.names.sentCheckedUpTo);
+    this.checkedUpTo = checkedUpToFormat.decode(stored) ?? 0;
+    this.entries = idsIn(keys, this.names.sentAttempt).map(parseKey);
+  }
+
+  /** In the order that the backend received them. */
+  list() {
+    return [...this.entries].sort((a, b) => a.receivedAt - b.receivedAt);
+  }
+
+  /**
+   * The newest checked attempt and all since. A restore loses the newest
+   * attempts first, so a backend that holds these holds them all.
+   */
+  listToCheck() {
+    return this.list().filter((it) => it.receivedAt >= this.checkedUpTo);
+  }
+
+  async setCheckedUpTo(time: number) {
+    if (time === this.checkedUpTo) return;
+    const text = checkedUpToFormat.encode(time);
+    await this.device.keyValue.set(this.names.sentCheckedUpTo, text);
+    this.checkedUpTo = time;
+  }
+
+  async add(record: UnsentRecord, receivedAt: number) {
+    const { id } = record;
+    const copies = this.entries.filter((it) => it.id === id);
+    const outdated = copies.filter((it) => it.receivedAt !== receivedAt);
+    // Either case breaks the order that `listToCheck` relies on.
+    if (outdated.length > 0 || receivedAt < this.checkedUpTo) {
+      await this.setCheckedUpTo(0);
+    }
+    const upload = { ...recoveryCopyOf(record).upload, isResend: true };
+    await this.device.keyValue.set(
+      this.keyOf({ id, receivedAt }),
+      encodeRecord({ ...record, job: null, upload })
+    );
+    this.entries = this.entries
+      .filter((it) => it.id !== id)
+      .concat({ id, receivedAt });
+    for (const old of outdated) {
+      await this.device.keyValue.remove(this.keyOf(old));
+    }
+  }
+
+  /** The record that sends it again. Null if its text is gone or damaged. */
+  async read(entry: SentAttempt) {
+    const text = await this.device.keyValue.get(this.keyOf(entry));
+    const record = decodeRecord(text) ?? undefined;
+    return isUnsent(record) ? record : null;
+  }
+
+  /** Erases every user's, since another may never sign in here again. */
+  async eraseExpired() {
+    const { clock, keyValue } = this.device;
+    const isExpired = ({ receivedAt }: SentAttempt) =>
+      receivedAt < clock.now() - KEPT_MS;
+    this.entries = this.entries.filter((it) => !isExpired(it));
+    for (const key of await keyValue.keys()) {
+      if (key.startsWith(SENT_PREFIX) && isExpired(parseKey(key))) {
+        await keyValue.remove(key);
+      }
+    }
+  }
+
+  private keyOf({ id, receivedAt }: SentAttempt) {
+    return this.names.sentAttempt(`${id}/${receivedAt}`);
+  }
+}
