@@ -13,6 +13,7 @@ import {
   setUpOffice,
   signInAt,
 } from './testing/office';
+import { addToTray, lostAttempt } from './unmatched/testing/tray';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
@@ -43,6 +44,10 @@ await server.post('/photos', photo.form);
 await server.post('/attempts', { ...attempt, photoIds: [photo.id] });
 
 const newRule = async () => (await office.post('/rules', ruleInput())).body;
+const newUnmatched = async (body?) => {
+  const { id } = await addToTray(office, unrelated, lostAttempt());
+  return { id, body };
+};
 const newUser = () => ({
   email: `${randomUUID()}@example.com`,
   name: 'New',
@@ -152,6 +157,23 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     SIGNED_IN,
     () => ({ body: { attempt: attemptOn(job), photos: [], refusal: null } }),
   ],
+  ['GET /unmatched-attempts', OFFICE],
+  ['GET /unmatched-attempts/count', OFFICE],
+  ['GET /unmatched-attempts/:id', OFFICE, newUnmatched],
+  ['GET /unmatched-attempts/:id/photos', OFFICE, newUnmatched],
+  ['GET /unmatched-attempts/:id/matches', OFFICE, newUnmatched],
+  [
+    'POST /unmatched-attempts/:id/file',
+    OFFICE,
+    () => newUnmatched({ jobId: job.id }),
+  ],
+  ['POST /unmatched-attempts/:id/job', OFFICE, () => newUnmatched(jobInput())],
+  [
+    'POST /unmatched-attempts/:id/void',
+    OFFICE,
+    () => newUnmatched({ reason: 'A test' }),
+  ],
+  ['DELETE /unmatched-attempts/:id/void', OFFICE, newUnmatched],
 ];
 
 it('has every route in the table', async () => {

@@ -24,6 +24,7 @@ export * from './geography/timeZones';
 export * from './jobs/client';
 export * from './jobs/job';
 export * from './jobs/jobListExtras';
+export * from './jobs/sameAddress';
 export * from './jobs/search';
 export * from './jobs/status';
 export * from './rules/catalogue';

@@ -10,10 +10,11 @@ import {
   type User,
   completeAttemptInput,
   distanceIfKnown,
+  sameAddress,
+  sameWords,
 } from '@psf/core';
 
 import type { JobsTable } from '../db/tables';
-import { sameAddress, sameWords } from '../geocoding';
 import { isJsonObject } from '../http/validation';
 
 export interface AttemptUpload {

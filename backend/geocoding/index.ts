@@ -1,5 +1,4 @@
 export { canonicalCounty, countiesOf } from './regions/counties';
 export { canonicalState } from './regions/states';
-export { sameAddress, sameWords } from './sameAddress';
 export { requirePin } from './service';
 export { requireTimeZone, timeZoneAt, zoneOffsetsOf } from './timeZones';

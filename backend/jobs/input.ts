@@ -1,4 +1,4 @@
-import type { Address, JobInput, Pin } from '@psf/core';
+import { type Address, type JobInput, type Pin, sameAddress } from '@psf/core';
 
 import type { Db } from '../db';
 import {
@@ -6,7 +6,6 @@ import {
   canonicalState,
   requirePin,
   requireTimeZone,
-  sameAddress,
   timeZoneAt,
 } from '../geocoding';
 import { invalid } from '../http/errors';

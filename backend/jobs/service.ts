@@ -32,7 +32,7 @@ export async function readJob(db: Db, id: string) {
   return job;
 }
 
-async function lockJob(trx: Db, id: string) {
+export async function lockJob(trx: Db, id: string) {
   const job = await lockJobRow(trx, id);
   if (!job || job.status === 'deleted') throw notFound('job');
   return job;

@@ -34,3 +34,16 @@ export async function listAttachments(
     return attempt.photoIds.map((photoId) => ({ jobId, photoId, zoneOffsets }));
   });
 }
+
+/** Whether an attempt that its uploader sent for review names the photo. */
+export async function isInReview(
+  db: Db,
+  { id, userId, attemptId }: PhotosTable
+) {
+  const rows = await db
+    .selectFrom('unmatchedAttempts')
+    .select('photoIds')
+    .where((eb) => eb.and({ userId, attemptId }))
+    .execute();
+  return rows.some(({ photoIds }) => JSON.parse(photoIds).includes(id));
+}

@@ -1,4 +1,10 @@
-import type { Photo, PhotoInput, PhotoReceipt, User } from '@psf/core';
+import type {
+  Photo,
+  PhotoInput,
+  PhotoReceipt,
+  User,
+  ZoneOffsets,
+} from '@psf/core';
 
 import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
@@ -9,7 +15,13 @@ import { photoKey } from '../media';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
 import { requireWholeJpeg, thumbnailOf } from './jpeg';
-import { findPhoto, findPhotos, insertPhoto, listAttachments } from './queries';
+import {
+  findPhoto,
+  findPhotos,
+  insertPhoto,
+  isInReview,
+  listAttachments,
+} from './queries';
 
 /** A photo that names no job is accepted from anyone who ever had one. */
 async function requireUploader(db: Db, user: User, jobId?: string) {
@@ -49,14 +61,16 @@ export async function storePhoto(
 // A photo is shown only once a stored attempt names it. Until then the server
 // may still remove it, or delete the whole attempt.
 
-/** Newest first. */
-export async function listJobPhotos(
-  db: Db,
-  caller: User,
-  jobId: string
-): Promise<Photo[]> {
+export async function listJobPhotos(db: Db, caller: User, jobId: string) {
   await requireJobReader(db, caller, jobId);
-  const attachments = await listAttachments(db, { jobId });
+  return describePhotos(db, await listAttachments(db, { jobId }));
+}
+
+/** Newest first. */
+export async function describePhotos(
+  db: Db,
+  attachments: { photoId: string; zoneOffsets: ZoneOffsets }[]
+): Promise<Photo[]> {
   const zones = new Map(
     attachments.map(({ photoId, zoneOffsets }) => [photoId, zoneOffsets])
   );
@@ -86,8 +100,10 @@ export async function loadPhoto(
   if (!photo) throw notFound('photo');
   const attachments = await listAttachments(db, { id: photo.attemptId });
   const attachment = attachments.find(({ photoId }) => photoId === id);
-  if (!attachment) throw notFound('photo');
-  await requireJobReader(db, caller, attachment.jobId);
+  if (attachment) await requireJobReader(db, caller, attachment.jobId);
+  else if (caller.role !== 'coordinator' || !(await isInReview(db, photo))) {
+    throw notFound('photo');
+  }
   const bytes = await media.get(photoKey(photo));
   if (!bytes) throw new Error(`The file of photo ${id} is missing.`);
   return bytes;

@@ -106,3 +106,6 @@ export const saveUnmatched = (
     .set(changes)
     .where('id', '=', id)
     .execute();
+
+export const savePhotoAttemptId = (trx: Db, id: string, attemptId: string) =>
+  trx.updateTable('photos').set({ attemptId }).where('id', '=', id).execute();

@@ -2,6 +2,8 @@ import { type InferType, mixed, number, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
 import { filledText, id, instant, text } from '../common/primitives';
+import type { Job, JobInput } from '../jobs/job';
+import { sameAddress, sameWords } from '../jobs/sameAddress';
 import { type AttemptInput, decisionSchema } from './attempt';
 import type { Basis } from './basis';
 import type { PhotoMeta } from './photo';
@@ -58,6 +60,8 @@ export type UnmatchedAttempt = InferType<typeof unmatchedAttemptSchema>;
 export const unmatchedDetailSchema = unmatchedAttemptSchema.shape({
   /** The attempt exactly as it was sent. */
   body: mixed().required(),
+  /** What its snapshot gives of a job. It has an `id` if the original is free. */
+  lostJob: mixed<Partial<JobInput>>().required(),
   /** How many other attempts would be filed with it if its job were made. */
   siblingCount: number().required(),
 });
@@ -70,3 +74,12 @@ export type TrayStatus = (typeof TRAY_STATUSES)[number];
 export const filingInputSchema = object({ jobId: id().required() });
 
 export const voidingInputSchema = object({ reason: filledText() });
+
+const NO_ADDRESS = { addressLine: '', city: '', state: '', postcode: '' };
+
+/** In which of three things a job agrees with an attempt's snapshot. */
+export const agreementWith = (basis: Partial<Basis>, job: Job) => ({
+  caseNumber: sameWords(basis.caseNumber ?? '', job.caseNumber),
+  recipient: sameWords(basis.recipientName ?? '', job.recipientName),
+  address: sameAddress({ ...NO_ADDRESS, ...basis }, job),
+});

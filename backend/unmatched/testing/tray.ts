@@ -33,5 +33,30 @@ export async function addPhoto(sender, attempt) {
   const { form, ...photo } = photoFor(attempt, jpeg, { forReview: true });
   await sender.post('/photos', form);
   attempt.photoIds = [...attempt.photoIds, photo.id];
-  return { ...photo, form, jpeg };
+  return photo;
+}
+
+/** Sends an attempt for review, and gives the coordinator's calls on it. */
+export async function addToTray(
+  office,
+  sender,
+  attempt,
+  photos = [],
+  headers = {}
+) {
+  const { status } = await sendForReview(sender, attempt, photos, headers);
+  if (status !== 201) throw new Error(`Sending for review gave ${status}`);
+  const [{ id }] = (await office.get('/unmatched-attempts')).body.items;
+  const path = `/unmatched-attempts/${id}`;
+  return {
+    id,
+    path,
+    read: async () => (await office.get(path)).body,
+    file: (job, caller = office) =>
+      caller.post(`${path}/file`, { jobId: job.id }),
+    makeJob: (input, caller = office) => caller.post(`${path}/job`, input),
+    void: (reason = 'A test', caller = office) =>
+      caller.post(`${path}/void`, { reason }),
+    undoVoid: () => office.delete(`${path}/void`),
+  };
 }

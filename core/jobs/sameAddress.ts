@@ -1,4 +1,5 @@
-import { type Address, normalizedWords } from '@psf/core';
+import { normalizedWords } from '../common/text';
+import type { Address } from './job';
 
 /** Compares two texts, ignoring case, accents and punctuation. */
 export const sameWords = (a: string, b: string) =>
