@@ -31,7 +31,11 @@ export async function listAttachments(
   return rows.flatMap(({ jobId, record }) => {
     const attempt: Attempt = JSON.parse(record);
     const zoneOffsets = offsetsOfRecord(attempt);
-    return attempt.photoIds.map((photoId) => ({ jobId, photoId, zoneOffsets }));
+    // A photo counts as missing also if it is someone else's.
+    const missingIds = attempt.missingPhotos?.map(({ id }) => id) ?? [];
+    return attempt.photoIds
+      .filter((id) => !missingIds.includes(id))
+      .map((photoId) => ({ jobId, photoId, zoneOffsets }));
   });
 }
 
