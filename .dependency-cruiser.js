@@ -12,7 +12,7 @@ const LAYERS = {
     // client changes its jobs.
     '(jobs|clients)',
     'rules photos',
-    'attempts',
+    'attempts unusedPhotos',
     'unmatched',
     'jobList',
     'app.ts demo',

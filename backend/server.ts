@@ -5,6 +5,7 @@ import type { Config } from './config';
 import { fillTimeZones } from './jobs/fillTimeZones';
 import { fillSearchTable } from './jobs/searchTable';
 import { type Stores, openStores } from './stores';
+import { deleteUnusedPhotosDaily } from './unusedPhotos/schedule';
 
 export interface RunningBackend extends Stores {
   /** The origin, such as `http://127.0.0.1:4000`. */
@@ -31,12 +32,14 @@ export async function startBackend(config: Config): Promise<RunningBackend> {
     await fillTimeZones(stores.db);
     const app = buildApp(config, stores);
     await app.listen({ host, port });
+    const stopDeleting = deleteUnusedPhotosDaily(stores, app.log);
     const bound = (app.server.address() as AddressInfo).port;
     const name = host.includes(':') ? `[${host}]` : host;
     return {
       ...stores,
       url: `${tls ? 'https' : 'http'}://${name}:${bound}`,
       async close() {
+        stopDeleting();
         const { server } = app;
         // A kept-alive connection turns idle when its last request ends.
         const idleTimer = setInterval(() => server.closeIdleConnections(), 50);

@@ -129,6 +129,16 @@ export interface PhotosTable {
   lat: number | null;
   lon: number | null;
   sha256: string;
+  /** When it was last uploaded. Null once it has been found to be in use. */
+  unusedSince?: number | null;
+}
+
+/** A photo's file with no row: one that a restore left, or that is being deleted. */
+export interface LooseFilesTable {
+  photoId: string;
+  key: string;
+  /** 0 until its deletion starts. */
+  deletingSince: Generated<number>;
 }
 
 export interface Tables extends AddressTables {
@@ -142,4 +152,6 @@ export interface Tables extends AddressTables {
   attempts: AttemptsTable;
   unmatchedAttempts: UnmatchedAttemptsTable;
   photos: PhotosTable;
+  looseFiles: LooseFilesTable;
+  restores: { restoredAt: number };
 }

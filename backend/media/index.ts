@@ -4,7 +4,7 @@ import { openDiskStore } from './disk';
 import { listDisk } from './listing';
 import type { MediaStore, StoredFile } from './types';
 
-export { type MediaStore, photoIdOf, photoKey } from './types';
+export { type MediaStore, photoKey } from './types';
 
 export const openMediaStore = async ({
   s3,

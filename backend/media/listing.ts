@@ -18,9 +18,9 @@ export async function* listDisk(root: string) {
     const files: StoredFile[] = [];
     for (const name of await listFolder(join(root, folder))) {
       const key = `${folder}/${name}`;
-      const file =
-        photoIdOf(key) && (await stat(join(root, key)).catch(nullIfAbsent));
-      if (file) files.push({ key, storedAt: file.mtimeMs });
+      const photoId = photoIdOf(key);
+      const file = photoId && (await stat(join(root, key)).catch(nullIfAbsent));
+      if (file) files.push({ photoId, key, storedAt: file.mtimeMs });
     }
     yield files;
   }
@@ -44,7 +44,8 @@ export async function* listBucket(
         key: textOf('Key', entry).slice(prefix.length),
         storedAt: Date.parse(textOf('LastModified', entry)),
       }))
-      .filter(({ key }) => photoIdOf(key));
+      .map((file) => ({ ...file, photoId: photoIdOf(file.key) }))
+      .filter(({ photoId }) => photoId);
     query.set('continuation-token', textOf('NextContinuationToken', xml));
   } while (query.get('continuation-token'));
 }

@@ -1,4 +1,5 @@
 export interface StoredFile {
+  photoId: string;
   key: string;
   storedAt: number;
 }
@@ -19,6 +20,6 @@ export interface MediaStore {
 export const photoKey = ({ id, sha256 }: { id: string; sha256: string }) =>
   `${id.slice(0, 2)}/${id}-${sha256.slice(0, 16)}.jpg`;
 
-/** Undefined if the key is not a photo's. */
+/** Empty if the key is not a photo's. */
 export const photoIdOf = (key: string) =>
-  /^[\da-f]{2}\/([\da-f-]{36})-[\da-f]{16}\.jpg$/.exec(key)?.[1];
+  /^[\da-f]{2}\/([\da-f-]{36})-[\da-f]{16}\.jpg$/.exec(key)?.[1] ?? '';

@@ -4,6 +4,7 @@ import type { PhotosTable } from '../db/tables';
 import type { Stores } from '../stores';
 import { hasIntactFile } from './files';
 import { findPhotos, insertPhoto } from './queries';
+import { keepPhotos } from './retention';
 
 export type PhotoOwner = Pick<Attempt, 'id' | 'userId' | 'photoIds'> &
   Pick<PhotosTable, 'jobId'>;
@@ -24,6 +25,7 @@ export async function rejoinPhotos(
   descriptions: PhotoMeta[]
 ) {
   const { id: attemptId, jobId, userId } = attempt;
+  await keepPhotos(db, attempt.photoIds);
   const rows = await findPhotos(db, attempt.photoIds);
   const missing: MissingPhoto[] = [];
   for (const id of attempt.photoIds) {

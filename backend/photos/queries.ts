@@ -8,15 +8,20 @@ const selectPhotos = (db: Db) => db.selectFrom('photos').selectAll();
 export const findPhoto = (db: Db, id: string) =>
   selectPhotos(db).where('id', '=', id).executeTakeFirst();
 
+/** In a transaction it locks them, so that none is deleted as unused meanwhile. */
 export async function findPhotos(db: Db, ids: string[]) {
   // PostgreSQL refuses an empty list.
   if (ids.length === 0) return [];
-  return selectPhotos(db).where('id', 'in', ids).orderBy('id').execute();
+  return selectPhotos(db)
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .$if(db.isTransaction, (qb) => qb.forUpdate())
+    .execute();
 }
 
 /** Returns false if the id is taken. */
 export const insertPhoto = (db: Db, photo: PhotosTable) =>
-  insertIfNew(db, 'photos', photo);
+  insertIfNew(db, 'photos', { ...photo, unusedSince: Date.now() });
 
 /** The photos that one stored attempt names, or that all of a job's do. */
 export async function listAttachments(

@@ -22,6 +22,7 @@ import {
   isInReview,
   listAttachments,
 } from './queries';
+import { keepPhotos } from './retention';
 
 /** A photo that names no job is accepted from anyone who ever had one. */
 async function requireUploader(db: Db, user: User, jobId?: string) {
@@ -49,6 +50,7 @@ export async function storePhoto(
 
   const { id, jobId = null } = input;
   const photo = { ...input, jobId, userId: user.id, sha256 };
+  await keepPhotos(db, [id]);
   await media.put(photoKey(photo), bytes);
   const isNew = await insertPhoto(db, photo);
   if (!isNew) {

@@ -7,6 +7,7 @@ import { jobVersionsAndSearch } from './0004-job-versions-and-search';
 import { jobTimeZones } from './0005-job-time-zones';
 import { attemptsByUser } from './0006-attempts-by-user';
 import { unmatchedAttempts } from './0007-unmatched-attempts';
+import { unusedPhotos } from './0008-unused-photos';
 import { replacedSessions } from './0009-replaced-sessions';
 
 /**
@@ -21,6 +22,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-job-time-zones': jobTimeZones,
   '0006-attempts-by-user': attemptsByUser,
   '0007-unmatched-attempts': unmatchedAttempts,
+  '0008-unused-photos': unusedPhotos,
   '0009-replaced-sessions': replacedSessions,
 };
 
