@@ -128,7 +128,7 @@ test('offline, then with a lost reply, one job is made', async ({
   await loseReply(page, '/jobs');
   await button(page, 'Save').click();
   await expect.poll(() => allJobs(office)).toHaveLength(1);
-  await expect(visibleText(page, 'Not saved')).toBeVisible();
+  await expect(visibleText(page, 'This may have gone through')).toBeVisible();
   await fill(page, { Recipient: 'María Núñez Jr.' });
   await save(page);
   expect(await allJobs(office)).toMatchObject([

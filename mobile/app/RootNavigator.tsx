@@ -12,8 +12,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { SkipDialog } from '@/components/sync/SkipDialog';
+import { showConfirmation } from '@/components/ui/toast';
 import { usePalette } from '@/hooks/usePalette';
 import { useUnsavedFormsWarning } from '@/lib/hooks/office/useUnsavedForms';
+import { useOnPasswordChanged } from '@/lib/hooks/useOnPasswordChanged';
 import { useSession } from '@/lib/hooks/useSession';
 
 import NewAttemptScreen from './attempts/NewAttemptScreen';
@@ -67,6 +69,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const { phase, user } = useSession();
   useUnsavedFormsWarning();
+  useOnPasswordChanged(() => showConfirmation(t('settings.password.changed')));
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const screens = SCREENS[phase === 'ready' ? (user?.role ?? 'server') : phase];

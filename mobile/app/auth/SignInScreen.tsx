@@ -32,25 +32,28 @@ function SessionNotice() {
     <Banner
       title={t(`auth.${ending.reason}`)}
       detail={
-        ending.reason === 'expired'
-          ? t('auth.expiredDetail')
-          : t('auth.deactivatedDetail', { count: ending.waitingCount })
+        ending.reason === 'deactivated'
+          ? t('auth.deactivatedDetail', { count: ending.waitingCount })
+          : t(`auth.${ending.reason}Detail`)
       }
     />
   );
 }
 
-function WaitingNotice() {
+function WaitingNotices() {
   const { t } = useTranslation();
-  const { waitingCount, lastEmail, ending } = useSession();
-  // An ending's own notice speaks of them.
-  if (waitingCount === 0 || ending) return null;
-  return (
-    <Banner
-      title={t('sync.unsent.count', { count: waitingCount })}
-      detail={t('auth.waiting', { email: lastEmail })}
-    />
-  );
+  const { waiting, lastEmail, ending } = useSession();
+  // A deactivated user's own notice counts theirs.
+  const isCounted = ending?.reason === 'deactivated' && ending.waitingCount > 0;
+  return waiting
+    .filter(({ email }) => !(isCounted && email === lastEmail))
+    .map(({ id, email, count }) => (
+      <Banner
+        key={id}
+        title={t('sync.unsent.count', { count })}
+        detail={email ? t('auth.waiting', { email }) : t('auth.waitingUnnamed')}
+      />
+    ));
 }
 
 export default function SignInScreen() {
@@ -132,7 +135,7 @@ export default function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={handleSignIn}
       />
-      <WaitingNotice />
+      <WaitingNotices />
     </Screen>
   );
 }

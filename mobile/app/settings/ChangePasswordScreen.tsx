@@ -8,19 +8,21 @@ import { LIMITS, passwordChangeSchema } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { FailureBanner } from '@/components/sync/Failure';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormInput } from '@/components/ui/FormInput';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { showConfirmation } from '@/components/ui/toast';
-import { ApiError } from '@/lib/api/apiError';
-import { useSession } from '@/lib/hooks/useSession';
+import { useAuthController } from '@/contexts/RuntimeContext';
+import { ApiError, isUnconfirmed } from '@/lib/api/apiError';
+import { useOnPasswordChanged } from '@/lib/hooks/useOnPasswordChanged';
 
 export default function ChangePasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
-  const { changePassword } = useSession();
+  const { passwordChanger } = useAuthController();
+  useOnPasswordChanged(() => navigation.goBack());
   const [failure, setFailure] = useState<unknown>();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: yupResolver(passwordChangeSchema),
@@ -30,16 +32,13 @@ export default function ChangePasswordScreen({
   const save = handleSubmit(async (change) => {
     setFailure(undefined);
     try {
-      await changePassword(change);
+      await passwordChanger.change(change);
     } catch (error) {
       const message =
         error instanceof ApiError && error.problem?.fields?.currentPassword;
       if (message) setError('currentPassword', { message });
       else setFailure(error);
-      return;
     }
-    showConfirmation(t('settings.password.changed'));
-    navigation.goBack();
   });
   // The keyboard's key still works while the button is busy.
   const handleSave = () => {
@@ -51,7 +50,15 @@ export default function ChangePasswordScreen({
       title={t('settings.password.title')}
       footer={
         <>
-          <FailureBanner error={failure} />
+          {isUnconfirmed(failure) ? (
+            <Banner
+              variant="danger"
+              title={t('settings.password.unconfirmed')}
+              detail={t('settings.password.unconfirmedDetail')}
+            />
+          ) : (
+            <FailureBanner error={failure} />
+          )}
           <Button
             label={t('common.save')}
             loading={formState.isSubmitting}

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Notice } from '@/components/ui/Notice';
-import { ApiError } from '@/lib/api/apiError';
+import { ApiError, isUnconfirmed } from '@/lib/api/apiError';
 
 export const isUnreachable = (error: unknown) =>
   error instanceof ApiError && error.kind === 'unavailable';
 
 /** The cause of a failed call, in the backend's words where it gave any. */
 export function failureText(error: unknown): string {
-  if (isUnreachable(error)) return t('common.failure.unreachable');
+  const isLockedOut =
+    error instanceof ApiError && error.problem?.code === 'tooManyLogins';
+  if (isUnreachable(error) && !isLockedOut)
+    return t('common.failure.unreachable');
   return error instanceof Error ? error.message : t('common.crash.title');
 }
 
@@ -20,10 +23,19 @@ interface FailureBannerProps {
   title?: string;
 }
 
-/** Says why a change did not go through. Draws nothing with no error. */
+/** Says why a change did not go through, or that it may have. Draws nothing with no error. */
 export function FailureBanner({ error, title }: FailureBannerProps) {
   const { t } = useTranslation();
   if (!error) return null;
+  if (isUnconfirmed(error)) {
+    return (
+      <Banner
+        variant="danger"
+        title={t('common.failure.unconfirmed')}
+        detail={t('common.failure.unconfirmedDetail')}
+      />
+    );
+  }
   return (
     <Banner
       variant="danger"

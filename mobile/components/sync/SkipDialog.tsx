@@ -15,7 +15,8 @@ export function SkipDialog() {
   const skip = { label: t('auth.skip.skip'), onPress: () => void skipSync() };
   // Retry repeats what was typed, so a typo needs a way back to the form.
   const goBack = { label: t('auth.skip.back'), onPress: editCredentials };
-  const ways = blocker === 'noSession' ? [goBack, retry] : [retry, goBack];
+  const mayBeTypo = blocker === 'otherEmail' || blocker === 'wrongPassword';
+  const ways = mayBeTypo ? [retry, goBack] : [goBack, retry];
   const withoutSkip = [{ ...skip, disabled: true }, ...ways].map((action) => ({
     ...action,
     className: 'w-full',

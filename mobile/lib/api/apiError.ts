@@ -25,3 +25,17 @@ export class ApiError extends Error {
     this.problem = problem;
   }
 }
+
+/** The backend could not be reached, and is known not to have acted. */
+export class NotDeliveredError extends ApiError {
+  constructor() {
+    super('unavailable');
+  }
+}
+
+/** The call failed, but the backend may have done what it asked. */
+export const isUnconfirmed = (error: unknown) =>
+  error instanceof ApiError &&
+  !(error instanceof NotDeliveredError) &&
+  error.kind === 'unavailable' &&
+  error.status !== 429;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { PASSWORD } from '@/testing/fixtures';
@@ -5,6 +6,7 @@ import { manualClock } from '@/testing/memoryDevice';
 import { fakeOffice, settle } from '@/testing/testPhone';
 
 import { ruleInput } from '../../../backend/testing/office';
+import { hashToken } from './hashToken';
 import { COMPANIES, expectFailure, fakeCompany } from './testing/company';
 
 const idsOf = (items) => items.map(({ id }) => id);
@@ -33,12 +35,35 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     expect(await server.whoAmI()).toMatchObject({ email, role: 'server' });
 
     const second = await company.signIn({ email: ` ${email.toUpperCase()}` });
-    await second.signOut();
+    const hashes = [hashToken(second.token)];
+    expect(await company.apiFor().revokeTokens(hashes)).toEqual(hashes);
     await expectFailure(second.whoAmI(), 401, 'sessionEnded');
 
     await office.changeUser(server.id, { active: false });
     await expectFailure(server.whoAmI(), 401, 'deactivated');
     await expectFailure(company.signIn({ email }), 401, 'deactivated');
+  });
+
+  it('ends a replaced token when the new one is first used', async () => {
+    const first = await company.addServer();
+    const { email } = await company.addServer();
+    const replaces = hashToken(first.token);
+    const second = await company.signIn({ email, replaces });
+    expect((await first.whoAmI()).id).toBe(first.id);
+    await second.whoAmI();
+    await expectFailure(first.whoAmI(), 401, 'sessionEnded');
+  });
+
+  it('names the users that it lacks, and a deactivated one is not among them', async () => {
+    const [server, former] = [
+      await company.addServer(),
+      await company.addServer(),
+    ];
+    await office.changeUser(former.id, { active: false });
+    const lost = randomUUID();
+    expect(await server.findMissingUsers([server.id, former.id, lost])).toEqual(
+      [lost]
+    );
   });
 
   it('swaps the token on a change of password', async () => {

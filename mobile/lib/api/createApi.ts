@@ -12,10 +12,12 @@ import {
   pinZoneSchema,
   ruleSchema,
   signInResultSchema,
+  tokenHashesSchema,
+  userIdsSchema,
   userSchema,
 } from '@psf/core';
 
-import { ApiError } from './apiError';
+import { ApiError, NotDeliveredError, isUnconfirmed } from './apiError';
 import {
   type Reader,
   assignedJobs,
@@ -37,6 +39,8 @@ const MINE = { assigned: 'me' };
 export interface Caller {
   token(): string | null;
   now(): number;
+  /** True if the device knows that no request can leave it. */
+  isOffline?(): boolean;
   /** Hears the backend's own time, in epoch milliseconds, from each good reply. */
   onContact?(time: number): void;
   /** Wraps every call, so that a session can act on a 401 or drop a late reply. */
@@ -49,6 +53,9 @@ const at = (collection: string, id: string) =>
   `/${collection}/${encodeURIComponent(id)}`;
 
 export function createApi(transport: Transport, caller: Caller): Api {
+  /** Calls that may have arrived. Trying one again offline does not undo that. */
+  const unconfirmed = new Set<string>();
+
   function authorization(): Record<string, string> {
     const token = caller.token();
     return token ? { Authorization: `Bearer ${token}` } : {};
@@ -60,8 +67,11 @@ export function createApi(transport: Transport, caller: Caller): Api {
     read: Reader<Value>,
     extras: Extras = {}
   ) {
+    const name = `${method} ${path}`;
+    const mayArrive = !caller.isOffline?.() || unconfirmed.has(name);
     function readReply(reply: ApiReply) {
       const value = read(reply);
+      unconfirmed.delete(name);
       const time = Date.parse(reply.date ?? '');
       if (time) caller.onContact?.(time);
       return value;
@@ -77,7 +87,13 @@ export function createApi(transport: Transport, caller: Caller): Api {
         })
         .then(readReply, () => {
           // The transport's error holds the token, so it goes no further.
-          throw new ApiError('unavailable');
+          throw mayArrive
+            ? new ApiError('unavailable')
+            : new NotDeliveredError();
+        })
+        .catch((error: unknown) => {
+          if (isUnconfirmed(error)) unconfirmed.add(name);
+          throw error;
         });
     return caller.wrapCall?.(exchange) ?? exchange();
   }
@@ -125,11 +141,12 @@ export function createApi(transport: Transport, caller: Caller): Api {
     async checkHealth() {
       await call('GET', '/health', record(healthSchema));
     },
-    signIn: (credentials) =>
-      post('/auth/login', signInResultSchema, credentials),
-    async signOut() {
-      await post('/auth/logout', doneSchema, {});
-    },
+    signIn: (request) => post('/auth/login', signInResultSchema, request),
+    revokeTokens: async (tokenHashes) =>
+      (await post('/auth/revoke', tokenHashesSchema, { tokenHashes }))
+        .tokenHashes,
+    findMissingUsers: async (ids) =>
+      (await post('/auth/missing-users', userIdsSchema, { ids })).ids,
     whoAmI: () => call('GET', '/auth/me', record(userSchema)),
     changePassword: (change) =>
       post('/auth/password', signInResultSchema, change),

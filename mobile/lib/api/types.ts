@@ -5,7 +5,6 @@ import type {
   AttemptReceipt,
   Client,
   ClientInput,
-  Credentials,
   IncomingAttempt,
   Job,
   JobInput,
@@ -22,6 +21,7 @@ import type {
   ResentAttempt,
   Rule,
   RuleInput,
+  SignInRequest,
   SignInResult,
   StatusChange,
   User,
@@ -63,8 +63,11 @@ export interface ImageRequest {
 /** The calls that any signed-in user makes. Each rejects with an `ApiError`. */
 export interface FieldApi {
   checkHealth(): Promise<void>;
-  signIn(credentials: Credentials): Promise<SignInResult>;
-  signOut(): Promise<void>;
+  signIn(request: SignInRequest): Promise<SignInResult>;
+  /** Needs no token. Resolves to the hashes whose sessions are now ended. */
+  revokeTokens(tokenHashes: string[]): Promise<string[]>;
+  /** Resolves to those of the ids that no account has. */
+  findMissingUsers(ids: string[]): Promise<string[]>;
   whoAmI(): Promise<User>;
   changePassword(change: PasswordChange): Promise<SignInResult>;
   downloadJobs(etag: string | null): Promise<AssignedJobs | null>;

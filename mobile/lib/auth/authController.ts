@@ -1,9 +1,4 @@
-import type {
-  Credentials,
-  PasswordChange,
-  SignInResult,
-  User,
-} from '@psf/core';
+import type { Credentials, SignInResult, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
 import type { Device } from '@/lib/device';
@@ -14,16 +9,22 @@ import { createAuthParts } from './authParts';
 import { signInErrorOf } from './authState';
 import type { AuthView } from './authView';
 import type { OfflineCredentials } from './offlineCredentials';
+import type { OutboxOwners } from './outboxOwners';
+import { PasswordChanger } from './passwordChanger';
 import { SessionCloser } from './sessionCloser';
 import { type SignInMethod, byCachedSession, byPassword } from './signInMethod';
+import type { TokenRevoker } from './tokenRevoker';
 
 /** Signs users in and out, and decides when to offer the skip dialog. */
 export class AuthController {
   readonly state: AuthView['state'];
   readonly session: AuthView['session'];
+  readonly passwordChanger: PasswordChanger;
   private readonly device: Device;
   private readonly credentials: OfflineCredentials;
   private readonly userStoreOf: (userId: string) => UserStore;
+  private readonly owners: OutboxOwners;
+  private readonly revoker: TokenRevoker;
   private readonly view: AuthView;
   private readonly closer: SessionCloser;
   /** Held only while the skip dialog is open, since it may hold a password. */
@@ -34,10 +35,13 @@ export class AuthController {
     this.device = device;
     this.credentials = parts.credentials;
     this.userStoreOf = userStoreOf;
+    this.owners = parts.owners;
+    this.revoker = parts.revoker;
     this.view = parts.view;
     this.state = parts.view.state;
     this.session = parts.view.session;
     this.closer = new SessionCloser(parts);
+    this.passwordChanger = new PasswordChanger(parts);
     this.state.subscribe(() => {
       if (!this.state.get().skipDialog) this.methodToRetry = null;
     });
@@ -60,6 +64,15 @@ export class AuthController {
     const user = this.credentials.lastUser;
     const loading = user && this.userStoreOf(user.id).tryLoad();
     void loading?.then(() => this.view.refreshSignIn());
+    void this.owners.load().then(() => this.view.refreshSignIn());
+    void this.revoker.start();
+
+    const catchUp = () => {
+      void this.revoker.send();
+      void this.passwordChanger.settle();
+    };
+    this.device.connectivity.onChange(catchUp);
+    this.device.appActivity.onChange(catchUp);
   }
 
   /** To be called when the app comes to the front, and when it leaves. */
@@ -116,16 +129,6 @@ export class AuthController {
 
   signOut = () => this.closer.signOut();
 
-  /** Rejects with an `ApiError`. */
-  changePassword = async (change: PasswordChange) => {
-    const session = this.activeSession;
-    if (!session) throw new ApiError('unauthorized');
-    const { email } = session.user;
-    const verifier = this.credentials.verifierOf(email, change.newPassword);
-    await session.changePassword(change);
-    await this.credentials.remember(session, verifier);
-  };
-
   /** Follows a change to the signed-in user's own name or email. */
   updateOwnProfile = ({ id, name, email }: User) => {
     const session = this.activeSession;
@@ -145,14 +148,27 @@ export class AuthController {
     if (result instanceof Error) {
       return this.handleSignInFailure(result, method);
     }
+    await this.handleSignIn(result, method);
+  }
+
+  /** Puts a session that the backend has confirmed in the cached one's place. */
+  private async handleSignIn(result: SignInResult, method: SignInMethod) {
+    const { lastUser, cachedSession: cached } = this.credentials;
+    const leaver = lastUser?.id === result.user.id ? null : lastUser;
+    const isNewToken = cached?.token !== result.token;
+    if (leaver) await this.owners.keepName(leaver);
     const session = await this.openSession(result);
+    if (!session && isNewToken) await this.revoker.add(result.token);
+    void this.revoker.send();
     if (!session) return;
-    const previous = this.credentials.lastUser;
-    if (previous && previous.id !== session.user.id) {
-      void this.userStoreOf(previous.id).clearDownloads();
-    }
+
+    if (leaver) void this.userStoreOf(leaver.id).clearDownloads();
     const remembering = this.credentials.remember(result, method.verifier);
-    await this.syncAtLogin(session, remembering);
+    const syncing = this.syncAtLogin(session, remembering);
+    if (cached && isNewToken) {
+      void this.revoker.addReplaced(cached.token, syncing);
+    }
+    await syncing;
   }
 
   /** Shows why the sign-in failed, or offers to skip the sync. */
@@ -184,15 +200,18 @@ export class AuthController {
     return session;
   }
 
+  /** Resolves to whether the sync went through. */
   private async syncAtLogin(session: Session, remembering?: Promise<void>) {
     const syncing = session.synchronizer.run();
     this.view.showSession(session, 'loginSync');
     const [failure] = await Promise.all([syncing, remembering]);
-    if (session.hasEnded) return;
+    if (session.hasEnded) return false;
     if (failure === 'unavailable' && this.state.get().phase === 'loginSync') {
-      return this.state.patch({ skipDialog: { blocker: null } });
+      this.state.patch({ skipDialog: { blocker: null } });
+      return false;
     }
     if (failure) void session.userStore.markUnsynced();
     this.view.showSession(session, 'ready');
+    return !failure;
   }
 }

@@ -3,6 +3,8 @@ import type { UserStore } from '@/lib/session/userStore';
 
 import { AuthView } from './authView';
 import { OfflineCredentials } from './offlineCredentials';
+import { OutboxOwners } from './outboxOwners';
+import { TokenRevoker } from './tokenRevoker';
 
 /** Builds what signing in, leaving and changing a password all work on. */
 export function createAuthParts(
@@ -10,8 +12,10 @@ export function createAuthParts(
   userStoreOf: (userId: string) => UserStore
 ) {
   const credentials = new OfflineCredentials(device);
-  const view = new AuthView(credentials, userStoreOf);
-  return { device, userStoreOf, credentials, view };
+  const owners = new OutboxOwners(device, userStoreOf);
+  const revoker = new TokenRevoker(device);
+  const view = new AuthView(credentials, owners);
+  return { device, userStoreOf, credentials, owners, revoker, view };
 }
 
 export type AuthParts = ReturnType<typeof createAuthParts>;

@@ -2,11 +2,25 @@ import type { User } from '@psf/core';
 
 import type { ApiError } from '@/lib/api/apiError';
 
+/** Why the last user's token was erased. */
+export const REVOKE_REASONS = ['signedOut', 'expired', 'deactivated'] as const;
+export type RevokeReason = (typeof REVOKE_REASONS)[number];
+
 /** Why Skip is unavailable. */
-export type SkipBlocker = 'noSession' | 'otherEmail' | 'wrongPassword';
+export type SkipBlocker =
+  'noSession' | 'otherEmail' | 'wrongPassword' | RevokeReason;
+
+/** Someone who has unsent attempts on this phone. */
+export interface WaitingUser {
+  id: string;
+  /** Null if the phone no longer knows it. Releases up to 1.2.0 kept only the last. */
+  email: string | null;
+  count: number;
+}
 
 type SessionEnding =
-  { reason: 'expired' } | { reason: 'deactivated'; waitingCount: number };
+  | { reason: 'expired' | 'newPassword' }
+  | { reason: 'deactivated'; waitingCount: number };
 
 interface SignInError {
   cause: 'wrongCredentials' | 'tooManyLogins' | 'refused' | 'storage';
@@ -21,8 +35,8 @@ export interface AuthState {
   lastEmail: string;
   /** Who may come back in with one tap. */
   continueAs: User | null;
-  /** At Sign-in, the last user's unsent attempts. */
-  waitingCount: number;
+  /** Empty unless signed out. */
+  waiting: WaitingUser[];
   /** Why the backend ended the last session, or refused a deactivated user. */
   ending: SessionEnding | null;
   /** Sign in, Continue or Skip is under way. */
@@ -39,7 +53,7 @@ export const SIGNED_OUT: AuthState = {
   user: null,
   lastEmail: '',
   continueAs: null,
-  waitingCount: 0,
+  waiting: [],
   ending: null,
   isSigningIn: false,
   signInError: null,

@@ -1,9 +1,9 @@
 import type { Session } from '@/lib/session/session';
-import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
 
 import { type AuthState, SIGNED_OUT } from './authState';
 import type { OfflineCredentials } from './offlineCredentials';
+import type { OutboxOwners } from './outboxOwners';
 
 /** What the screens watch: the session, and the state of signing in. */
 export class AuthView {
@@ -11,14 +11,11 @@ export class AuthView {
   /** An ended session stays here, inert, for screens that are still closing. */
   readonly session = new Observable<Session | null>(null);
   private readonly credentials: OfflineCredentials;
-  private readonly userStoreOf: (userId: string) => UserStore;
+  private readonly owners: OutboxOwners;
 
-  constructor(
-    credentials: OfflineCredentials,
-    userStoreOf: (userId: string) => UserStore
-  ) {
+  constructor(credentials: OfflineCredentials, owners: OutboxOwners) {
     this.credentials = credentials;
-    this.userStoreOf = userStoreOf;
+    this.owners = owners;
   }
 
   get activeSession() {
@@ -44,7 +41,7 @@ export class AuthView {
     return {
       lastEmail: lastUser?.email ?? '',
       continueAs: recentSession?.user ?? null,
-      waitingCount: lastUser ? this.userStoreOf(lastUser.id).unsentCount() : 0,
+      waiting: this.owners.waiting(lastUser),
     };
   }
 }

@@ -1,8 +1,8 @@
-import type { SignInResult, User } from '@psf/core';
+import type { PasswordChange, SignInResult, User } from '@psf/core';
 
 import type { Device } from '@/lib/device';
 
-import type { SkipBlocker } from './authState';
+import type { RevokeReason, SkipBlocker } from './authState';
 import {
   type SessionSecrets,
   SessionStorage,
@@ -21,7 +21,8 @@ export type CachedSession = SessionSecrets & { user: User };
 export class OfflineCredentials {
   private readonly device: Device;
   private readonly storage: SessionStorage;
-  private revokeCount = 0;
+  /** Rises whenever a session begins or is revoked. */
+  private generation = 0;
 
   constructor(device: Device) {
     this.device = device;
@@ -60,25 +61,56 @@ export class OfflineCredentials {
     email: string,
     typed: Promise<Verifier>
   ): Promise<SkipBlocker | null> {
-    const { cachedSession: cached } = this;
-    if (!cached) return 'noSession';
-    if (cached.user.email !== email) return 'otherEmail';
-    return (await typed).hash === cached.verifier.hash ? null : 'wrongPassword';
+    const { current } = this.storage;
+    if (!current) return 'noSession';
+    if (current.user.email !== email) return 'otherEmail';
+    if (!current.secrets) return current.revokedFor ?? 'expired';
+    const { verifier, nextVerifier } = current.secrets;
+    const { hash } = await typed;
+    const isRight = hash === verifier.hash || hash === nextVerifier?.hash;
+    return isRight ? null : 'wrongPassword';
   }
 
   /**
-   * Another user's secrets are erased at once. This user's are stored when the
-   * slow hash is ready.
+   * The old token is dropped at once, and with it another user's verifier. The
+   * new verifier is stored when its slow hash is ready.
    */
   async remember({ user, token }: SignInResult, hashing: Promise<Verifier>) {
     const { current } = this.storage;
-    const secrets = current?.user.id === user.id ? current.secrets : null;
-    const session = { user, secrets, usedAt: this.device.clock.now() };
-    const { revokeCount } = this;
-    const [verifier] = await Promise.all([hashing, this.save(session)]);
+    const own = current?.user.id === user.id ? current.secrets : null;
+    this.generation += 1;
+    const { generation } = this;
+    const [verifier] = await Promise.all([
+      hashing,
+      this.save({
+        user,
+        secrets: own && own.token !== token ? { ...own, token } : own,
+        usedAt: this.device.clock.now(),
+        revokedFor: null,
+      }),
+    ]);
     // Signing out, or a 401, while the hash was made must not be undone.
-    if (revokeCount !== this.revokeCount || this.lastUser !== user) return;
-    await this.update({ secrets: { token, verifier } });
+    if (generation !== this.generation) return;
+    await this.update({ secrets: { token, verifier, nextVerifier: null } });
+  }
+
+  /**
+   * Lets Skip take a new password beside the old, in case the app never learns
+   * whether it changed. Resolves to the new password's verifier.
+   */
+  async expectPassword({ email }: User, change: PasswordChange) {
+    const { hash } = await this.verifierOf(email, change.currentPassword);
+    const nextVerifier = await this.verifierOf(email, change.newPassword);
+    // Otherwise anyone who held the phone could give it a password of their own.
+    if (hash === this.cachedSession?.verifier.hash) {
+      await this.changeSecrets({ nextVerifier });
+    }
+    return nextVerifier;
+  }
+
+  async changeSecrets(change: Partial<SessionSecrets>) {
+    const secrets = this.storage.current?.secrets;
+    if (secrets) await this.update({ secrets: { ...secrets, ...change } });
   }
 
   updateUser(user: User) {
@@ -94,9 +126,9 @@ export class OfflineCredentials {
     return this.update({ usedAt: null });
   }
 
-  revoke() {
-    this.revokeCount += 1;
-    return this.update({ secrets: null });
+  revoke(revokedFor: RevokeReason) {
+    this.generation += 1;
+    return this.update({ secrets: null, revokedFor });
   }
 
   private async update(change: Partial<StoredSession>) {

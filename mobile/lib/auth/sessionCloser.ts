@@ -1,5 +1,4 @@
 import type { ApiError } from '@/lib/api/apiError';
-import { apiForToken } from '@/lib/session/session';
 
 import type { AuthParts } from './authParts';
 import type { AuthState } from './authState';
@@ -18,13 +17,15 @@ export class SessionCloser {
   }
 
   async signOut() {
-    const { view, credentials, device } = this.parts;
+    const { view, credentials, revoker } = this.parts;
     const session = view.activeSession;
     if (!session) return;
-    // Offline the token cannot be revoked, but no copy of it remains.
-    void Promise.allSettled([apiForToken(device, session.token).signOut()]);
+    session.end();
+    // Noted before the token is erased, so that a kill cannot leave it valid.
+    await revoker.add(session.token);
+    void revoker.send();
     await Promise.all([
-      this.endSession(credentials.revoke()),
+      this.endSession(credentials.revoke('signedOut')),
       session.userStore.clearDownloads(),
     ]);
   }
@@ -34,14 +35,18 @@ export class SessionCloser {
     const { view, credentials, userStoreOf } = this.parts;
     const user = credentials.lastUser;
     const userStore = user?.email === email ? userStoreOf(user.id) : null;
-    const revoking = userStore && credentials.revoke();
-    if (problem?.code !== 'deactivated') {
-      return this.endSession(revoking, { reason: 'expired' });
+    const reason = problem?.code === 'deactivated' ? 'deactivated' : 'expired';
+    const wasChanging = userStore && credentials.cachedSession?.nextVerifier;
+    const revoking = userStore && credentials.revoke(reason);
+    if (reason === 'expired') {
+      return this.endSession(revoking, {
+        reason: wasChanging ? 'newPassword' : reason,
+      });
     }
     if (!view.activeSession) await userStore?.tryLoad();
     const waitingCount = userStore?.unsentCount() ?? 0;
     await Promise.all([
-      this.endSession(revoking, { reason: 'deactivated', waitingCount }),
+      this.endSession(revoking, { reason, waitingCount }),
       userStore?.clearDownloads(),
     ]);
   }

@@ -7,6 +7,8 @@ import type { KeyValueStore, SecretStore } from '@/lib/services/types';
 import { SESSION_KEY } from '@/lib/storage/storageNames';
 import { StoredFormat } from '@/lib/storage/storedFormat';
 
+import { REVOKE_REASONS, type RevokeReason } from './authState';
+
 /** Checks a password without holding it. */
 export interface Verifier {
   salt: string;
@@ -16,6 +18,8 @@ export interface Verifier {
 export interface SessionSecrets {
   token: string;
   verifier: Verifier;
+  /** Of a new password, while it is not known whether the backend took it. */
+  nextVerifier: Verifier | null;
 }
 
 /** Who was last signed in. Without `secrets` they must sign in online. */
@@ -24,24 +28,29 @@ export interface StoredSession {
   secrets: SessionSecrets | null;
   /** Null once locked. */
   usedAt: number | null;
+  /** Why there are no `secrets`, if that is known. */
+  revokedFor: RevokeReason | null;
 }
 
+const verifierSchema = object({
+  salt: string().required(),
+  hash: string().required(),
+});
 const profileFormat = new StoredFormat<Omit<StoredSession, 'secrets'>>({
-  migrations: [],
+  migrations: [(profile: object) => ({ ...profile, revokedFor: null })],
   schema: object({
     user: userSchema.required(),
     usedAt: number().nullable().defined(),
+    revokedFor: string().oneOf(REVOKE_REASONS).nullable().defined(),
   }),
 });
 const secretsFormat = new StoredFormat<SessionSecrets & { userId: string }>({
-  migrations: [],
+  migrations: [(secrets: object) => ({ ...secrets, nextVerifier: null })],
   schema: object({
     userId: string().required(),
     token: string().required(),
-    verifier: object({
-      salt: string().required(),
-      hash: string().required(),
-    }).required(),
+    verifier: verifierSchema.required(),
+    nextVerifier: verifierSchema.nullable().defined(),
   }),
 });
 
@@ -66,7 +75,8 @@ export class SessionStorage {
     this.current = { ...profile, secrets: null };
     const stored = secretsFormat.decode(await secretStore.get(SESSION_KEY));
     if (stored?.userId !== profile.user.id) return;
-    this.writtenSecrets = { token: stored.token, verifier: stored.verifier };
+    const { token, verifier, nextVerifier } = stored;
+    this.writtenSecrets = { token, verifier, nextVerifier };
     this.current = { ...profile, secrets: this.writtenSecrets };
   }
 
@@ -74,18 +84,18 @@ export class SessionStorage {
   save(session: StoredSession) {
     this.current = session;
     const { keyValue, secretStore } = this;
-    const { user, secrets, usedAt } = session;
+    const { secrets, ...profile } = session;
     return this.mutex.runExclusive(async () => {
       if (secrets !== this.writtenSecrets) {
         await (secrets
           ? secretStore.set(
               SESSION_KEY,
-              secretsFormat.encode({ ...secrets, userId: user.id })
+              secretsFormat.encode({ ...secrets, userId: profile.user.id })
             )
           : secretStore.remove(SESSION_KEY));
         this.writtenSecrets = secrets;
       }
-      await keyValue.set(SESSION_KEY, profileFormat.encode({ user, usedAt }));
+      await keyValue.set(SESSION_KEY, profileFormat.encode(profile));
     });
   }
 }

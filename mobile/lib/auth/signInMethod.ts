@@ -1,5 +1,6 @@
 import { type Credentials, type SignInResult, canonicalEmail } from '@psf/core';
 
+import { hashToken } from '@/lib/api/hashToken';
 import type { Device } from '@/lib/device';
 import { apiForToken } from '@/lib/session/session';
 
@@ -19,9 +20,12 @@ export function byPassword(
   { email: typed, password }: Credentials
 ): SignInMethod {
   const email = canonicalEmail(typed);
+  const cached = credentials.cachedSession;
+  const replaces = cached ? hashToken(cached.token) : undefined;
   return {
     email,
-    askBackend: () => apiForToken(device, null).signIn({ email, password }),
+    askBackend: () =>
+      apiForToken(device, null).signIn({ email, password, replaces }),
     verifier: credentials.verifierOf(email, password),
   };
 }

@@ -4,7 +4,7 @@ import { useAuthController } from '@/contexts/RuntimeContext';
 
 import { useObservable } from './useObservable';
 
-/** Of the actions only `changePassword` rejects; the rest report in the state. */
+/** No action rejects: each reports in the state. */
 export function useSession() {
   const auth = useAuthController();
   const state = useObservable(auth.state);
@@ -19,7 +19,6 @@ export function useSession() {
       leaveSyncRunning: auth.leaveSyncRunning,
       lock: auth.lock,
       signOut: auth.signOut,
-      changePassword: auth.changePassword,
     }),
     [auth, state]
   );

@@ -81,7 +81,10 @@ describe('an edit with a new photo in place of the old', () => {
     const { outbox } = phone;
     phone.backend.data.endSessions(SERVER.id);
     await phone.setOffline(false);
-    expect(phone.state).toMatchObject({ phase: 'signedOut', waitingCount: 2 });
+    expect(phone.state).toMatchObject({
+      phase: 'signedOut',
+      waiting: [{ count: 2 }],
+    });
     await outbox.endEdit(saved.id);
 
     await phone.signIn();

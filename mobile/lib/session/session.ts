@@ -1,4 +1,4 @@
-import type { PasswordChange, User } from '@psf/core';
+import type { User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
 import { createApi } from '@/lib/api/createApi';
@@ -23,9 +23,9 @@ export class Session {
   user: User;
   token: string;
   hasEnded = false;
-  private readonly device: Device;
+  /** Set while a change of password may have ended the token. It is tried on a 401. */
+  recoverToken: (() => Promise<void>) | null = null;
   private readonly onUnauthorized: (error: ApiError) => void;
-  private isChangingPassword = false;
 
   constructor(
     device: Device,
@@ -33,7 +33,6 @@ export class Session {
     { user, token }: { user: User; token: string },
     onUnauthorized: (error: ApiError) => void
   ) {
-    this.device = device;
     this.userStore = userStore;
     this.user = user;
     this.token = token;
@@ -41,6 +40,7 @@ export class Session {
     this.api = createApi(device.transport, {
       token: () => this.token,
       now: device.clock.now,
+      isOffline: () => device.connectivity.isOffline(),
       onContact: (time) => userStore.recordContact(time),
       wrapCall: (call) => this.guardCall(call),
     });
@@ -66,22 +66,8 @@ export class Session {
     this.userStore.clearFetchedQueries();
   }
 
-  /** A new password ends the old token, and the reply brings another. */
-  async changePassword(change: PasswordChange) {
-    await this.guardCall(async () => {
-      this.isChangingPassword = true;
-      try {
-        const api = apiForToken(this.device, this.token);
-        this.token = (await api.changePassword(change)).token;
-      } finally {
-        this.isChangingPassword = false;
-      }
-    });
-    void this.uploader.restart();
-  }
-
   /** Drops a reply that comes after the session has ended, and acts on a 401. */
-  private async guardCall<Value>(call: () => Promise<Value>) {
+  private async guardCall<Value>(call: () => Promise<Value>): Promise<Value> {
     const { token } = this;
     this.throwIfEnded();
     const [result] = await Promise.allSettled([call()]);
@@ -93,10 +79,10 @@ export class Session {
 
     const error: unknown = result.reason;
     if (error instanceof ApiError && error.kind === 'unauthorized') {
+      await this.recoverToken?.();
       // A call that crossed a change of password carried the old token.
-      if (this.isChangingPassword || token !== this.token) {
-        throw new ApiError('unavailable');
-      }
+      if (token !== this.token) return this.guardCall(call);
+      this.throwIfEnded();
       this.onUnauthorized(error);
     }
     throw error;

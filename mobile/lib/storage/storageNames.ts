@@ -1,6 +1,8 @@
 /** Every key and file name that the app stores. docs/sync.md describes them. */
 export const SESSION_KEY = 'session';
 export const SENT_PREFIX = 'sent/';
+export const droppedTokenKey = (hash: string) => `droppedToken/${hash}`;
+export const formerUserKey = (userId: string) => `formerUser/${userId}`;
 
 export const namesFor = (userId: string) => ({
   settings: `settings/${userId}`,
@@ -27,3 +29,13 @@ export function idsIn(
     .filter((name) => name.startsWith(prefix) && name.endsWith(suffix))
     .map((name) => name.slice(prefix.length, name.length - suffix.length));
 }
+
+/** The ids of the users who have a record or a recovery copy among these. */
+export const outboxOwnersIn = (
+  keys: readonly string[],
+  files: readonly string[]
+) =>
+  new Set([
+    ...keys.flatMap((key) => /^outbox\/([^/]+)\//.exec(key)?.[1] ?? []),
+    ...files.flatMap((name) => /^([^_]+)_.+\.json$/.exec(name)?.[1] ?? []),
+  ]);

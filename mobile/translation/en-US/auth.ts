@@ -9,8 +9,13 @@ export default {
     storage: 'This device’s storage could not be read. Nothing was erased.',
   },
   waiting: 'Nothing is sent until {{email}} signs in.',
+  waitingUnnamed:
+    'Saved by someone who used this device earlier. Nothing is sent until they sign in.',
   expired: 'Your session has ended',
   expiredDetail: 'Sign in again. Your unsent attempts and drafts are kept.',
+  newPassword: 'Your password has probably changed',
+  newPasswordDetail:
+    'Sign in with the new one. Your unsent attempts and drafts are kept.',
   deactivated: 'This account has been deactivated',
   deactivatedDetail_zero: 'Ask the office to reactivate it.',
   deactivatedDetail_one:
@@ -26,6 +31,12 @@ export default {
       'You can work with the jobs on this device. Attempts are sent when the connection returns.',
     noSession:
       'Skip needs an earlier online sign-in on this device, and there is none.',
+    signedOut:
+      'You signed out on this device, so Skip needs you to sign in online again first.',
+    expired:
+      'Your session on this device has ended, so Skip needs you to sign in online again first.',
+    deactivated:
+      'The office deactivated this account. Once it is active again, Skip needs you to sign in online first.',
     otherEmail:
       'Skip works only for the last person who signed in on this device, and this email is not theirs.',
     wrongPassword:

@@ -33,6 +33,9 @@ export default {
   failure: {
     needsConnection: 'This needs a connection',
     notSaved: 'Not saved',
+    unconfirmed: 'This may have gone through',
+    unconfirmedDetail:
+      'The office did not confirm it. It is safe to try again.',
     unreachable: 'The office cannot be reached. This needs a connection.',
   },
   weekdays: [

@@ -24,5 +24,8 @@ export default {
     next: 'New password',
     rule: 'At least {{count}} characters',
     changed: 'Password changed',
+    unconfirmed: 'Your password may have changed',
+    unconfirmedDetail:
+      'The office’s answer did not arrive. The app will ask again when it has a connection. If you have to sign in, try the new password first.',
   },
 } as const;

@@ -39,9 +39,13 @@ class Company {
     return createApi(this.transport, { token: () => token, now: Date.now });
   }
 
-  async signIn({ email, password = PASSWORD }) {
-    const { token, user } = await this.apiFor().signIn({ email, password });
-    return { ...this.apiFor(token), ...user };
+  async signIn({ email, password = PASSWORD, replaces }) {
+    const { token, user } = await this.apiFor().signIn({
+      email,
+      password,
+      replaces,
+    });
+    return { ...this.apiFor(token), ...user, token };
   }
 
   async addServer() {
