@@ -3,7 +3,8 @@
 const LAYERS = {
   core: ['common', 'geography users', 'jobs', 'rules', 'evidence', 'index.ts'],
   backend: [
-    'config.ts ownership.ts sha256.ts http',
+    'config.ts ownership.ts remedies.ts sha256.ts',
+    'http',
     'db media',
     'stores.ts backup',
     'users geocoding',
@@ -11,7 +12,7 @@ const LAYERS = {
     // These two may use each other: a job needs its client, and renaming a
     // client changes its jobs.
     '(jobs|clients)',
-    'rules photos',
+    'health rules photos',
     'attempts unusedPhotos',
     'unmatched',
     'jobList',

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 // `.test.ts` runs here, on Node. `.test.tsx` runs under Jest's phone presets.
 export default defineConfig({
@@ -8,6 +8,11 @@ export default defineConfig({
   },
   test: {
     include: ['{core,backend,mobile,scripts}/**/*.test.ts'],
+    exclude: [
+      ...defaultExclude,
+      // These are about PostgreSQL itself, and run in the pass that has one.
+      ...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts']),
+    ],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

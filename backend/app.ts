@@ -1,6 +1,4 @@
 import fastify, { type FastifyInstance, LogController } from 'fastify';
-import { sql } from 'kysely';
-import { readFileSync } from 'node:fs';
 
 import { LIMITS } from '@psf/core';
 
@@ -10,9 +8,11 @@ import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import type { Config } from './config';
 import { geocodingRoutes } from './geocoding/routes';
+import { aliasHealthUrl, healthRoutes } from './health/routes';
 import { sendError } from './http/errorHandler';
 import { notFound } from './http/errors';
 import { setUpJsonApi } from './http/jsonApi';
+import { readTlsFiles } from './http/listening';
 import { logRequest, loggerOptions } from './http/logging';
 import { webBuild } from './http/webBuild';
 import { jobListRoutes } from './jobList/routes';
@@ -27,6 +27,7 @@ import { userRoutes } from './users/routes';
 const REQUEST_TIMEOUT_MS = 6 * 60 * 1000;
 
 const RESOURCES = [
+  healthRoutes,
   authRoutes,
   userRoutes,
   clientRoutes,
@@ -43,10 +44,6 @@ async function api(app: FastifyInstance, { db, media }: Stores) {
   await setUpJsonApi(app);
   guardRoutes(app, db);
 
-  app.get('/health', ANYONE, async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok', service: 'process-server-field' };
-  });
   for (const routes of RESOURCES) await app.register(routes, { db, media });
   app.all('/*', ANYONE, () => {
     throw notFound('route');
@@ -55,11 +52,9 @@ async function api(app: FastifyInstance, { db, media }: Stores) {
 
 export function buildApp(config: Config, stores: Stores) {
   const app = fastify({
-    https: config.tls && {
-      cert: readFileSync(config.tls.certFile),
-      key: readFileSync(config.tls.keyFile),
-    },
+    https: config.tls && readTlsFiles(config.tls),
     trustProxy: config.trustProxy,
+    rewriteUrl: aliasHealthUrl,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     logger: loggerOptions(config.logLevel),

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -31,10 +32,18 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'psf.sqlite');
 export const photoFolderIn = (dataDir: string) => join(dataDir, 'photos');
 
+const isAddressRange = (text: string) =>
+  /^(loopback|linklocal|uniquelocal)$/.test(text) ||
+  isIP(text.replace(/\/[\d.]+$/, '')) !== 0;
+
 function readProxy(value: string | undefined): Config['trustProxy'] {
   if (!value || /^(false|no|off|0)$/i.test(value)) return false;
   // Trusting every hop would let a client name its own address.
-  return /^(true|yes|on|1)$/i.test(value) ? 'loopback,uniquelocal' : value;
+  if (/^(true|yes|on|1)$/i.test(value)) return 'loopback,uniquelocal';
+  if (value.split(/\s*,\s*/).every(isAddressRange)) return value;
+  throw new Error(
+    'TRUST_PROXY must be true, or IP addresses or CIDR ranges with commas between.'
+  );
 }
 
 /** Reads the settings, and throws an error that names any wrong one. */
@@ -49,10 +58,15 @@ export function readConfig(env: Environment = process.env): Config {
     return value;
   };
   const url = (name: string, value: string, ...schemes: string[]) => {
-    if (URL.canParse(value) && schemes.some((s) => value.startsWith(s))) {
-      return value;
+    if (!schemes.some((scheme) => value.startsWith(scheme))) {
+      throw new Error(`${name} must be a URL that starts with ${schemes[0]}`);
     }
-    throw new Error(`${name} must be a URL that starts with ${schemes[0]}`);
+    if (!URL.canParse(value)) {
+      throw new Error(
+        `${name} is not a valid URL. Check its host and port, and percent-encode any punctuation in a password.`
+      );
+    }
+    return value;
   };
 
   const port = optional('PORT') ?? '4000';
@@ -62,6 +76,12 @@ export function readConfig(env: Environment = process.env): Config {
   const logLevel = optional('LOG_LEVEL')?.toLowerCase() ?? 'info';
   if (!LOG_LEVELS.includes(logLevel)) {
     throw new Error(`LOG_LEVEL must be one of: ${LOG_LEVELS.join(', ')}.`);
+  }
+  // `fetch` would refuse such a URL with an error that quotes it.
+  if (optional('S3_ENDPOINT')?.includes('@')) {
+    throw new Error(
+      'S3_ENDPOINT must hold no key. Give it in S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.'
+    );
   }
   const databaseUrl = optional('DATABASE_URL');
 

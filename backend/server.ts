@@ -2,8 +2,11 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import type { Config } from './config';
+import { explainDatabaseFault } from './db/faults';
+import { listen } from './http/listening';
 import { fillTimeZones } from './jobs/fillTimeZones';
 import { fillSearchTable } from './jobs/searchTable';
+import { explainMediaFault, isOutage } from './media/faults';
 import { type Stores, openStores } from './stores';
 import { deleteUnusedPhotosDaily } from './unusedPhotos/schedule';
 
@@ -18,8 +21,18 @@ const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 /** Inside the ten seconds that most supervisors allow before they kill. */
 const CLOSING_GRACE_MS = 8000;
 
+/** Fills in what migrations cannot, since they use no application code. */
+async function finishUpgrade(config: Config, { db }: Stores) {
+  try {
+    await fillSearchTable(db);
+    await fillTimeZones(db);
+  } catch (error) {
+    throw explainDatabaseFault(config, error);
+  }
+}
+
 export async function startBackend(config: Config): Promise<RunningBackend> {
-  const { host, port, tls, trustProxy } = config;
+  const { host, tls, trustProxy } = config;
   if (!LOOPBACK.test(host) && !tls && !trustProxy) {
     throw new Error(
       `On HOST=${host}, passwords would cross the network unencrypted. ` +
@@ -28,10 +41,15 @@ export async function startBackend(config: Config): Promise<RunningBackend> {
   }
   const stores = await openStores(config);
   try {
-    await fillSearchTable(stores.db);
-    await fillTimeZones(stores.db);
     const app = buildApp(config, stores);
-    await app.listen({ host, port });
+    await finishUpgrade(config, stores);
+    await stores.media.checkWrite(1).catch((error) => {
+      const explained = explainMediaFault(config, error);
+      // During an outage, jobs and attempts without photos must still go.
+      if (!isOutage(error)) throw explained;
+      app.log.error(explained.message);
+    });
+    await listen(app, config);
     const stopDeleting = deleteUnusedPhotosDaily(stores, app.log);
     const bound = (app.server.address() as AddressInfo).port;
     const name = host.includes(':') ? `[${host}]` : host;

@@ -1,11 +1,11 @@
 import { type Config, photoFolderIn, sqliteFileIn } from './config';
 import { type Db, openDatabase } from './db';
-import { type MediaStore, holdsPhotos, openMediaStore } from './media';
+import { type WatchedStore, holdsPhotos, openMediaStore } from './media';
 
 /** Everything that the backend keeps. */
 export interface Stores {
   db: Db;
-  media: MediaStore;
+  media: WatchedStore;
 }
 
 /** Photos without a database mean that it was lost, or that a setting is wrong. */

@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command beside a throwaway PostgreSQL on loopback, named by
-# TEST_DATABASE_URL.
+# TEST_DATABASE_URL. It also speaks TLS, under the CA in TEST_DATABASE_CA.
 #
 #   scripts/with-postgres.sh npx vitest run backend
 set -euo pipefail
@@ -10,6 +10,7 @@ set -euo pipefail
 # Debian keeps PostgreSQL's own programs off the PATH.
 for folder in /usr/lib/postgresql/*/bin; do PATH=$PATH:$folder; done
 command -v initdb >/dev/null || { echo "Install PostgreSQL first." >&2; exit 2; }
+command -v openssl >/dev/null || { echo "Install OpenSSL 3 first." >&2; exit 2; }
 
 work=$(mktemp -d)
 
@@ -34,10 +35,20 @@ secret=$(node -p 'crypto.randomUUID()')
 export TEST_DATABASE_URL=postgres://psf:$secret@127.0.0.1:$pg_port/postgres
 
 echo "$secret" >"$work/secret"
-[ "$(id -u)" != 0 ] || chown postgres "$work" "$work/secret"
+certify() {
+  openssl req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes \
+    -subj "/CN=$1" -out "$work/$1.pem" -keyout "$work/$1.key" "${@:2}" 2>/dev/null
+}
+certify ca
+certify postgres -CA "$work/ca.pem" -CAkey "$work/ca.key" \
+  -addext subjectAltName=IP:127.0.0.1 -addext basicConstraints=CA:FALSE
+export TEST_DATABASE_CA=$work/ca.pem
+
+[ "$(id -u)" != 0 ] || chown -R postgres "$work"
 as_postgres "$(command -v initdb)" -D pg -U psf --pwfile=secret -A scram-sha-256 \
   -E UTF8 --locale=C --no-sync >/dev/null
 as_postgres "$(command -v pg_ctl)" -D pg -l pg.log -w start \
-  -o "-p $pg_port -c listen_addresses=127.0.0.1 -c unix_socket_directories=" >/dev/null
+  -o "-p $pg_port -c listen_addresses=127.0.0.1 -c unix_socket_directories=" \
+  -o "-c ssl=on -c ssl_cert_file=../postgres.pem -c ssl_key_file=../postgres.key" >/dev/null
 
 "$@"

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
@@ -7,18 +6,13 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { COORDINATOR } from '../testing';
+import { makeCertificate } from '../testing/certificate';
 import { PASSWORD, attemptOn, setUpOffice, signInAt } from '../testing/office';
 import { bundleProgram } from '../testing/process';
-import { makeStorage } from '../testing/storage';
+import { emptyStorage } from '../testing/startUp';
 
 const psf = await bundleProgram();
 afterAll(psf.remove);
-
-async function emptyStorage() {
-  const { env, remove } = await makeStorage();
-  onTestFinished(remove);
-  return env;
-}
 
 async function backendWithCoordinator(settings = {}) {
   const env = { ...(await emptyStorage()), ...settings };
@@ -67,16 +61,7 @@ describe('psf serve', () => {
 
   it('speaks TLS', async () => {
     const env = await emptyStorage();
-    const [TLS_CERT, TLS_KEY] = ['cert', 'key'].map((name) =>
-      join(env.DATA_DIR, name)
-    );
-    const options =
-      'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-    execFileSync(
-      'openssl',
-      [...options.split(' '), '-out', TLS_CERT, '-keyout', TLS_KEY],
-      { stdio: 'pipe' }
-    );
+    const { TLS_CERT, TLS_KEY } = makeCertificate(env.DATA_DIR);
     const { url, stop } = await psf.serve({ ...env, TLS_CERT, TLS_KEY });
     const [reply] = await once(
       get(`${url}/api/health`, { ca: readFileSync(TLS_CERT) }),

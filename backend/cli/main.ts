@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { FILE_REMEDIES, explain, fits } from '../remedies';
 import { addAddressesCommand } from './addressesCommand';
 import { addBackupCommands } from './backupCommand';
 import { addDemoCommand } from './demoCommand';
@@ -16,8 +17,15 @@ addUserCommand(program);
 addAddressesCommand(program);
 addBackupCommands(program);
 
-program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+function messageOf(error: NodeJS.ErrnoException) {
+  if (error.path && FILE_REMEDIES.some(([pattern]) => fits(pattern, error))) {
+    return explain(`Cannot use ${error.path}`, error, FILE_REMEDIES).message;
+  }
   // When every address of a host refuses to connect, the error has no message.
-  console.error(`psf: ${error.message || error.code}`);
-  process.exitCode = 1;
+  return error.message || error.code;
+}
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // pg can leave a failed connection open, which would keep the process alive.
+  process.stderr.write(`psf: ${messageOf(error)}\n`, () => process.exit(1));
 });

@@ -1,8 +1,9 @@
 import { type InsertObject, Kysely } from 'kysely';
 
-import { type Config, sqliteFileIn } from '../config';
+import { sqliteFileIn } from '../config';
 import { inheritOwner, makePrivateFolder } from '../ownership';
 import { hasSqliteFile, hasUsers } from './emptiness';
+import { type Location, explainDatabaseFault } from './faults';
 import { migrate } from './migrations';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -10,8 +11,6 @@ import type { Tables } from './tables';
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
-
-type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 async function dialectFor({ dataDir, databaseUrl }: Location) {
   if (databaseUrl) return postgresDialect(databaseUrl);
@@ -30,17 +29,22 @@ export async function openDatabase(
   location: Location,
   beforeCreating?: () => Promise<void>
 ): Promise<Db> {
+  const fail = (error: unknown) => {
+    throw explainDatabaseFault(location, error);
+  };
   const isMissing = !location.databaseUrl && !hasSqliteFile(location.dataDir);
   if (isMissing) await beforeCreating?.();
-  const db = new Kysely<Tables>({ dialect: await dialectFor(location) });
+  const dialect = await dialectFor(location).catch(fail);
+  const db = new Kysely<Tables>({ dialect });
   try {
-    if (!isMissing && !(await hasUsers(db))) await beforeCreating?.();
-    await migrate(db);
+    const isUnused = !isMissing && !(await hasUsers(db).catch(fail));
+    if (isUnused) await beforeCreating?.();
+    await migrate(db).catch(fail);
+    return db;
   } catch (error) {
     await db.destroy();
     throw error;
   }
-  return db;
 }
 
 /**

@@ -13,9 +13,18 @@ const SESSION_SETTINGS = `
 
 const ignore = () => undefined;
 
+/**
+ * pg 8 checks the certificate in these modes too, but prints a long warning
+ * that pg 9 will not. Naming the mode keeps the check, and the log clean.
+ */
+const withVerifiedTls = (url: string) =>
+  url.includes('uselibpqcompat=true')
+    ? url
+    : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)/, 'verify-full');
+
 export function postgresDialect(url: string): Dialect {
   const pool = new pg.Pool({
-    connectionString: url,
+    connectionString: withVerifiedTls(url),
     connectionTimeoutMillis: 5000,
     // A query timeout would return the connection to the pool mid-transaction.
     stream: () => {

@@ -21,8 +21,14 @@ for (const [name, content] of Object.entries({
   await writeFile(path, content);
 }
 
-const get = (path, encoding = 'identity') =>
-  fetch(`${backend.url}/${path}`, { headers: { 'accept-encoding': encoding } });
+const get = (path, encoding = 'identity', headers = {}) =>
+  fetch(`${backend.url}/${path}`, {
+    headers: {
+      accept: 'text/html,*/*',
+      'accept-encoding': encoding,
+      ...headers,
+    },
+  });
 
 it.each([
   ['', 'br', 'the page', 'no-cache'],
@@ -52,6 +58,23 @@ it.each(['_expo/static/js/old.js', 'api', 'api/nothing', '..%2fpsf.sqlite'])(
     expect(await reply.json()).toHaveProperty('code');
   }
 );
+
+it.each(['status', 'readyz', 'health/live', 'jobsite'])(
+  'shows a browser the app at /%s, with a status that fools no monitor',
+  async (path) => {
+    const etag = (await get('')).headers.get('etag');
+    const reply = await get(path, 'identity', {
+      'if-none-match': etag,
+      'cache-control': 'max-age=0',
+    });
+    expect([reply.status, await reply.text()]).toEqual([404, 'the page']);
+  }
+);
+
+it.each(['status', 'jobs/1'])('gives only a browser /%s', async (path) => {
+  const reply = await get(path, 'identity', { accept: '*/*' });
+  expect([reply.status, (await reply.json()).code]).toEqual([404, 'notFound']);
+});
 
 it('lets the page load nothing remote, and run nothing inline', async () => {
   const { headers } = await get('');

@@ -29,6 +29,11 @@ const CONTENT_POLICY = {
 /** Expo names the files in these folders by their content. */
 const HASHED = /^(_expo[\\/]static|assets)[\\/]/;
 
+/** The paths of the app's own links. */
+const APP_LINK = /^\/jobs([/?]|$)/;
+/** A browser would show a 404 that has no body, were it found not modified. */
+const ALWAYS_WHOLE = { etag: false, lastModified: false, acceptRanges: false };
+
 export async function webBuild(
   app: FastifyInstance,
   { root }: { root: string }
@@ -54,10 +59,13 @@ export async function webBuild(
 
   app.setNotFoundHandler((request, reply) => {
     // A missing script must not be answered, and then cached, as the page.
-    const isScreen =
+    const wantsPage =
       ['GET', 'HEAD'].includes(request.method) &&
+      request.headers.accept?.includes('text/html') &&
       !/^\/api([/?]|$)|^[^?]*\./.test(request.url);
-    if (!isScreen) throw notFound('page');
-    return reply.sendFile('index.html');
+    if (!wantsPage) throw notFound('page');
+    if (APP_LINK.test(request.url)) return reply.sendFile('index.html');
+    // A person still gets the app, and a monitor is not told that all is well.
+    return reply.code(404).sendFile('index.html', ALWAYS_WHOLE);
   });
 }

@@ -8,6 +8,8 @@ import type { MediaStore } from './types';
 const TIMEOUT_MS = 60_000;
 // A busy bucket answers 500 or 503 now and then, and expects to be asked again.
 const RETRIES = 7;
+/** Each check overwrites this one object. */
+const CHECK_KEY = '.health';
 
 export function openBucketStore(config: BucketConfig): MediaStore {
   const { endpoint, bucket, ...credentials } = config;
@@ -42,6 +44,9 @@ export function openBucketStore(config: BucketConfig): MediaStore {
   return {
     async put(key, bytes) {
       await send('PUT', `/photos/${key}`, bytes);
+    },
+    async checkWrite(size) {
+      await send('PUT', `/photos/${CHECK_KEY}`, Buffer.alloc(size));
     },
     get: (key) => send('GET', `/photos/${key}`),
     async delete(key) {

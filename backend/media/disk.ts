@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   type FileHandle,
+  access,
+  constants,
   open,
   readFile,
   readdir,
@@ -80,6 +82,15 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
         madeFolders.delete(folder);
         await rm(partial, { force: true });
         throw error;
+      }
+    },
+    async checkWrite(size) {
+      const partial = join(partials, randomUUID());
+      await access(root, constants.W_OK);
+      try {
+        await flush(partial, Buffer.alloc(size));
+      } finally {
+        await rm(partial, { force: true });
       }
     },
     get: (key) => readFile(join(root, key)).catch(nullIfAbsent),

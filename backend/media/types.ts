@@ -8,6 +8,8 @@ export interface StoredFile {
 export interface MediaStore {
   /** Resolves only once the bytes would survive a power cut. */
   put(key: string, bytes: Buffer): Promise<void>;
+  /** Writes that many bytes, which are no photo. Rejects as `put` would. */
+  checkWrite(size: number): Promise<void>;
   /** Null if there is no such file. Throws if the store cannot say. */
   get(key: string): Promise<Buffer | null>;
   /** Does nothing if there is no such file. */

@@ -27,7 +27,7 @@ async function writeServiceWorker(folder) {
     maximumFileSizeToCacheInBytes: 20e6,
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/api\//],
+    navigateFallbackDenylist: [/^\/api\//, /^\/healthz?\b/],
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
