@@ -6,7 +6,7 @@ const LAYERS = {
     'config.ts ownership.ts remedies.ts sha256.ts',
     'http',
     'db media',
-    'stores.ts backup',
+    'stores.ts',
     'users geocoding',
     'auth',
     // These two may use each other: a job needs its client, and renaming a
@@ -14,7 +14,7 @@ const LAYERS = {
     '(jobs|clients)',
     'health rules photos',
     'attempts unusedPhotos',
-    'unmatched',
+    'unmatched backup',
     'jobList',
     'app.ts demo',
     'server.ts',

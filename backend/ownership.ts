@@ -12,10 +12,15 @@ export async function inheritOwner(path: string, model = dirname(path)) {
   if (uid !== 0 && (await stat(path)).uid === 0) await lchown(path, uid, gid);
 }
 
-/** Makes a folder, and any above it, that only its owner can read. */
-export async function makePrivateFolder(path: string) {
+/**
+ * Makes a folder, and any above it, that only its owner can read. With `onlyUid`,
+ * root gives them to no other user than that one.
+ */
+export async function makePrivateFolder(path: string, onlyUid?: number) {
   const first = await mkdir(resolve(path), { recursive: true, mode: 0o700 });
   if (!first) return;
+  const { uid } = await stat(dirname(first));
+  if (uid !== (onlyUid ?? uid)) return;
   for (let made = resolve(path); made.startsWith(first); made = dirname(made)) {
     await inheritOwner(made, dirname(first));
   }

@@ -1,18 +1,22 @@
 import Sqlite from 'better-sqlite3';
-import { existsSync } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { rm, stat, writeFile } from 'node:fs/promises';
 
 import { photoFolderIn, sqliteFileIn } from '../config';
+import { hasSqliteFile } from '../db/emptiness';
+import { photoKey } from '../media';
+import { flushFolder } from '../media/disk';
+import { listFolder } from '../media/listing';
+import { makePrivateFolder } from '../ownership';
+import { backUpPhotos } from './backUpPhotos';
 import {
   type Manifest,
   type StorageConfig,
-  copyPhotos,
   finishFile,
-  listFolder,
   manifestIn,
   requireLocalStorage,
   sha256OfFile,
 } from './files';
+import { namePhotos } from './photoNames';
 
 /** Copies in one read transaction, which sees one moment and blocks no upload. */
 function snapshot(from: string, to: string) {
@@ -28,7 +32,7 @@ function snapshot(from: string, to: string) {
 export async function backUp(storage: StorageConfig, folder: string) {
   requireLocalStorage(storage);
   const source = sqliteFileIn(storage.dataDir);
-  if (!existsSync(source)) {
+  if (!hasSqliteFile(storage.dataDir)) {
     throw new Error(
       `There is no database in ${storage.dataDir}. Set DATA_DIR to the backend's data folder.`
     );
@@ -36,27 +40,37 @@ export async function backUp(storage: StorageConfig, folder: string) {
   if ((await listFolder(folder)).length > 0) {
     throw new Error(`${folder} is not empty. Give each backup a new folder.`);
   }
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  // Root gives a backup only to a user who can already read the data.
+  await makePrivateFolder(folder, (await stat(source)).uid);
   const [copy, manifestFile] = [sqliteFileIn(folder), manifestIn(folder)];
   // A second backup into this folder fails here, before it can delete anything.
   await writeFile(copy, '', { flag: 'wx', mode: 0o600 });
 
   try {
     const createdAt = new Date().toISOString();
-    // A photo is stored before its row and never removed, so with the database
-    // copied first, every photo that the copy names is there to be read.
+    // A photo is stored before its row and stays while an attempt names it, so
+    // with the database copied first, every photo in use is there to be read.
     snapshot(source, copy);
     await finishFile(copy);
+    const { damaged, ...counts } = await backUpPhotos(storage.dataDir, folder);
     const manifest: Manifest = {
       version: 1,
       createdAt,
       databaseSha256: await sha256OfFile(copy),
-      ...(await copyPhotos(storage.dataDir, folder)),
+      photoCount: counts.photoCount,
+      damagedPhotos: damaged.everywhere.map(photoKey),
     };
     // The manifest is written last, because it marks the backup as finished.
     await writeFile(manifestFile, `${JSON.stringify(manifest, null, 2)}\n`);
     await finishFile(manifestFile);
-    return manifest;
+    await flushFolder(folder);
+    return {
+      ...manifest,
+      ...counts,
+      lostPhotos: namePhotos(folder, damaged.everywhere),
+      damagedInDataDir: namePhotos(folder, damaged.inDataDir),
+      damagedEarlier: namePhotos(folder, damaged.earlier),
+    };
   } catch (error) {
     for (const path of [manifestFile, copy, photoFolderIn(folder)]) {
       await rm(path, { recursive: true, force: true });

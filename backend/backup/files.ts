@@ -1,14 +1,11 @@
-import Sqlite from 'better-sqlite3';
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { open, readFile, readdir } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type InferType, array, number, object, string } from 'yup';
 
-import { type Config, photoFolderIn, sqliteFileIn } from '../config';
-import { photoKey } from '../media';
-import { openDiskStore } from '../media/disk';
-import { sha256Of } from '../sha256';
+import type { Config } from '../config';
+import { inheritOwner } from '../ownership';
 
 // A backup is laid out like a data folder, with a manifest beside the database.
 
@@ -39,22 +36,15 @@ export function requireLocalStorage({ databaseUrl, s3 }: StorageConfig) {
   }
 }
 
-const nullIfMissing = (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'ENOENT') throw error;
-  return null;
-};
-
-export const listFolder = async (folder: string) =>
-  (await readdir(folder).catch(nullIfMissing)) ?? [];
-
 export async function sha256OfFile(path: string) {
   const hash = createHash('sha256');
   for await (const chunk of createReadStream(path)) hash.update(chunk);
   return hash.digest('hex');
 }
 
-/** Makes a file private and durable. */
+/** Makes a file durable, and private to its folder's owner. */
 export async function finishFile(path: string) {
+  await inheritOwner(path);
   const handle = await open(path, 'r+');
   try {
     await handle.chmod(0o600);
@@ -62,33 +52,4 @@ export async function finishFile(path: string) {
   } finally {
     await handle.close();
   }
-}
-
-/**
- * Copies each photo that the database in `to` names, and lists those that are
- * missing or fail their hash. An altered file is copied too, as no better one exists.
- */
-export async function copyPhotos(from: string, to: string) {
-  const store = await openDiskStore(photoFolderIn(to));
-  const database = new Sqlite(sqliteFileIn(to), { readonly: true });
-  const damagedPhotos: string[] = [];
-  let photoCount = 0;
-  try {
-    const photos = database.prepare<[], { id: string; sha256: string }>(
-      'select id, sha256 from photos'
-    );
-    for (const photo of photos.iterate()) {
-      const key = photoKey(photo);
-      const bytes = await readFile(join(photoFolderIn(from), key)).catch(
-        nullIfMissing
-      );
-      if (bytes) await store.put(key, bytes);
-      const hash = bytes && sha256Of(bytes);
-      if (hash === photo.sha256) photoCount += 1;
-      else damagedPhotos.push(key);
-    }
-  } finally {
-    database.close();
-  }
-  return { photoCount, damagedPhotos };
 }

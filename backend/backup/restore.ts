@@ -1,26 +1,27 @@
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
-import {
-  copyFile,
-  mkdir,
-  mkdtemp,
-  readFile,
-  rename,
-  rm,
-} from 'node:fs/promises';
+import { copyFile, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import { photoFolderIn, sqliteFileIn } from '../config';
+import { openDatabase } from '../db';
+import { hasSqliteFile } from '../db/emptiness';
+import type { MediaStore } from '../media';
+import { flushFolder, openDiskStore } from '../media/disk';
+import { inheritOwner, makePrivateFolder } from '../ownership';
+import { recordRestore } from '../unusedPhotos/service';
 import {
   type Manifest,
   type StorageConfig,
-  copyPhotos,
   finishFile,
   manifestIn,
   manifestSchema,
   requireLocalStorage,
   sha256OfFile,
 } from './files';
+import { linkLivePhotos, restorePhotos } from './restorePhotos';
+import { signEveryoneOut } from './sessions';
 
 async function readManifest(folder: string) {
   const path = manifestIn(folder);
@@ -36,7 +37,6 @@ async function readManifest(folder: string) {
 
 /** SQLite refuses an exclusive lock while any other connection is open. */
 function requireUnused(dataDir: string) {
-  if (!existsSync(sqliteFileIn(dataDir))) return;
   const database = new Sqlite(sqliteFileIn(dataDir), { timeout: 0 });
   try {
     database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
@@ -54,66 +54,88 @@ function requireUnused(dataDir: string) {
   }
 }
 
-/** Includes the write-ahead log, which would otherwise be replayed on the backup. */
-function dataPathsIn(dataDir: string) {
-  const database = sqliteFileIn(dataDir);
-  return [
-    ...['', '-wal', '-shm'].map((ending) => database + ending),
-    photoFolderIn(dataDir),
-  ].filter((path) => existsSync(path));
-}
-
-async function copyVerified(from: string, to: string, manifest: Manifest) {
+async function copyDatabase(from: string, to: string, manifest: Manifest) {
   const damaged = (what: string) =>
     new Error(`The backup is damaged: ${what}. Nothing was restored.`);
+  if (!existsSync(sqliteFileIn(from))) throw damaged('its database is missing');
   await copyFile(sqliteFileIn(from), sqliteFileIn(to));
   await finishFile(sqliteFileIn(to));
   if ((await sha256OfFile(sqliteFileIn(to))) !== manifest.databaseSha256) {
     throw damaged('its database has changed since it was made');
   }
-  const known = new Set(manifest.damagedPhotos);
-  const { damagedPhotos } = await copyPhotos(from, to);
-  const lost = damagedPhotos.filter((key) => !known.has(key));
-  if (lost.length > 0) {
-    throw damaged(
-      `photos are missing or altered (${lost.length}, such as ${lost[0]})`
-    );
+}
+
+/** Done before the database is in place, so that no old token ever works on it. */
+async function prepareDatabase(staged: string, media: MediaStore) {
+  const db = await openDatabase({ dataDir: staged, databaseUrl: null });
+  try {
+    const activeUsers = await signEveryoneOut(db);
+    const laterPhotoCount = await recordRestore({ db, media });
+    // Only the main file is moved, and closing would hide a failure to fill it.
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    return { activeUsers, laterPhotoCount };
+  } finally {
+    await db.destroy();
   }
+}
+
+/** Puts the staged database in place, and returns where the old data went. */
+async function swapIn(staged: string, dataDir: string) {
+  const database = sqliteFileIn(dataDir);
+  // The service may own its files in a folder that is root's.
+  const giveToService = (path: string) =>
+    inheritOwner(path, photoFolderIn(dataDir));
+  const replaced = [
+    // The write-ahead log would otherwise be replayed on the backup.
+    ...['', '-wal', '-shm'].map((ending) => database + ending),
+    photoFolderIn(staged),
+  ].filter((path) => existsSync(path));
+
+  await giveToService(sqliteFileIn(staged));
+  let setAsideIn: string | undefined;
+  for (const path of replaced) {
+    setAsideIn ??= await mkdtemp(join(dataDir, 'before-restore-'));
+    await rename(path, join(setAsideIn, basename(path)));
+  }
+  if (setAsideIn) await giveToService(setAsideIn);
+  await rename(sqliteFileIn(staged), database);
+  await flushFolder(dataDir);
+  return setAsideIn;
 }
 
 /** Verifies a backup, then puts it in place. Data that it replaces is kept. */
 export async function restore(
   storage: StorageConfig,
-  folder: string,
+  backup: string,
   { replace = false } = {}
 ) {
   requireLocalStorage(storage);
   const { dataDir } = storage;
-  const manifest = await readManifest(folder);
+  const manifest = await readManifest(backup);
   const requireRestorable = () => {
+    if (!hasSqliteFile(dataDir)) return;
     requireUnused(dataDir);
-    if (!replace && dataPathsIn(dataDir).length > 0) {
+    if (!replace) {
       throw new Error(
-        `${dataDir} already holds data. Add --replace to set it aside and restore, or set DATA_DIR to a new folder.`
+        `${dataDir} already holds data. Add --replace to set it aside and restore.`
       );
     }
   };
   requireRestorable();
 
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  await makePrivateFolder(dataDir);
   const staged = await mkdtemp(join(dataDir, '.restoring-'));
   try {
-    await copyVerified(folder, staged, manifest);
+    await inheritOwner(staged);
+    await copyDatabase(backup, staged, manifest);
+    const media = await openDiskStore(photoFolderIn(dataDir));
+    await linkLivePhotos(dataDir, media, staged);
+    const photos = await restorePhotos({ backup, staged, dataDir }, media);
+    const prepared = await prepareDatabase(staged, media);
     // A backend may have started during the copy.
     requireRestorable();
-    let setAsideIn: string | undefined;
-    for (const path of dataPathsIn(dataDir)) {
-      setAsideIn ??= await mkdtemp(join(dataDir, 'before-restore-'));
-      await rename(path, join(setAsideIn, basename(path)));
-    }
-    await rename(photoFolderIn(staged), photoFolderIn(dataDir));
-    await rename(sqliteFileIn(staged), sqliteFileIn(dataDir));
-    return { manifest, setAsideIn };
+    const setAsideIn = await swapIn(staged, dataDir);
+    return { manifest, setAsideIn, ...photos, ...prepared };
   } finally {
     await rm(staged, { recursive: true, force: true });
   }

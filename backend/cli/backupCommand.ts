@@ -1,46 +1,132 @@
 import type { Command } from 'commander';
 
-import { backUp } from '../backup/backup';
-import type { Manifest } from '../backup/files';
-import { restore } from '../backup/restore';
-import { readConfig } from '../config';
+import type { User } from '@psf/core';
 
-const describeContents = ({ photoCount }: Manifest) =>
-  `the database and ${photoCount} ${photoCount === 1 ? 'photo' : 'photos'}`;
+import { backUp } from '../backup/backup';
+import type { NamedPhoto } from '../backup/photoNames';
+import { restore } from '../backup/restore';
+import { signEveryoneOut } from '../backup/sessions';
+import { readConfig } from '../config';
+import { openMediaStore } from '../media';
+import { recordRestore } from '../unusedPhotos/service';
+import { withDatabase } from './withDatabase';
+
+const photos = (count: number) =>
+  `${count} ${count === 1 ? 'photo' : 'photos'}`;
+
+function warnOfPhotos(named: NamedPhoto[], heading: string) {
+  if (named.length === 0) return;
+  console.error(`\n${heading}`);
+  for (const { key, name } of named) {
+    console.error(`  ${name}\n    photos/${key}`);
+  }
+}
 
 /** Fails the command, so that a nightly job tells someone. */
-function reportDamage({ damagedPhotos }: Manifest) {
-  if (damagedPhotos.length === 0) return;
-  console.error(
+function failForPhotos(named: NamedPhoto[], heading: string) {
+  warnOfPhotos(named, heading);
+  if (named.length > 0) process.exitCode = 1;
+}
+
+function reportAccounts(activeUsers: User[]) {
+  console.log('\nEveryone is signed out. These accounts can sign in:');
+  for (const { email, role, name } of activeUsers) {
+    console.log(`  ${email}\t${role}\t${name}`);
+  }
+  console.log(
+    [
+      'Accounts are as they were at the backup, so check them:',
+      '  Anyone deactivated since is active again: psf user deactivate EMAIL',
+      '  A password changed since is the old one again: psf user password EMAIL',
+      '  A role changed since is the old one again.',
+      '  Anyone added since is gone. Add them again with the same email.',
+    ].join('\n')
+  );
+}
+
+function reportResending(laterPhotoCount: number) {
+  console.log(
+    '\nAsk every server to sign in soon. Phones keep 30 days of attempts, and send again those that the backup lacks.'
+  );
+  if (laterPhotoCount > 0) {
+    console.log(
+      `Kept ${photos(laterPhotoCount)} from after the backup, for those attempts.`
+    );
+  }
+}
+
+async function runBackup(folder: string) {
+  const config = readConfig();
+  const backup = await backUp(config, folder);
+  const { photoCount, linkedCount, unlinkableCount } = backup;
+  console.log(`Backed up the database and ${photos(photoCount)} to ${folder}.`);
+  if (linkedCount > 0) {
+    console.log(
+      `Copied ${photoCount - linkedCount}, and shared ${linkedCount} with earlier backups.`
+    );
+  }
+  if (unlinkableCount > 0) {
+    console.log(
+      `Copied ${photos(unlinkableCount)} again, because the disk refused a hard link to the earlier backup.`
+    );
+  }
+  warnOfPhotos(
+    backup.damagedEarlier,
+    'These photos are whole in this backup, but damaged in earlier ones. Check the backup disk:'
+  );
+  failForPhotos(
+    backup.damagedInDataDir,
+    `These photos are missing or altered in ${config.dataDir}, but whole in this backup. Copy them back:`
+  );
+  failForPhotos(
+    backup.lostPhotos,
     'These photos were missing or altered in the data folder. Look for them in an earlier backup:'
   );
-  for (const key of damagedPhotos) console.error(`  photos/${key}`);
-  process.exitCode = 1;
 }
+
+async function runRestore(folder: string, options: { replace?: boolean }) {
+  const config = readConfig();
+  const restored = await restore(config, folder, options);
+  const { manifest, photoCount, setAsideIn } = restored;
+  console.log(
+    `Restored the database and ${photos(photoCount)}, as of ${manifest.createdAt}, to ${config.dataDir}.`
+  );
+  if (setAsideIn) console.log(`What was there is now in ${setAsideIn}.`);
+  reportAccounts(restored.activeUsers);
+  reportResending(restored.laterPhotoCount);
+  warnOfPhotos(
+    restored.recoveredPhotos,
+    `These photos are missing or altered in the backup. The good copies in ${config.dataDir} were kept:`
+  );
+  failForPhotos(
+    restored.lostPhotos,
+    `All else is restored, but these photos are missing or altered in the backup. Copy them from another into ${config.dataDir}:`
+  );
+}
+
+const runAfterRestore = () =>
+  withDatabase(async (db) => {
+    reportAccounts(await signEveryoneOut(db));
+    const media = await openMediaStore(readConfig());
+    reportResending(await recordRestore({ db, media }));
+  });
 
 export function addBackupCommands(program: Command) {
   program
     .command('backup')
-    .description('copy the database and photos, even while serving')
-    .argument('<folder>', 'a new or empty folder')
-    .action(async (folder: string) => {
-      const manifest = await backUp(readConfig(), folder);
-      console.log(`Backed up ${describeContents(manifest)} to ${folder}.`);
-      reportDamage(manifest);
-    });
+    .description('copy the database and new photos, even while serving')
+    .argument('<folder>', 'a new or empty folder, beside any earlier backups')
+    .action(runBackup);
 
   program
     .command('restore')
-    .description('verify a backup and put it in DATA_DIR')
+    .description('verify a backup, put it in DATA_DIR, and sign everyone out')
     .argument('<folder>', 'made by psf backup')
-    .option('--replace', 'set aside the data that is there now')
-    .action(async (folder: string, options: { replace?: boolean }) => {
-      const config = readConfig();
-      const { manifest, setAsideIn } = await restore(config, folder, options);
-      console.log(
-        `Restored ${describeContents(manifest)}, as of ${manifest.createdAt}, to ${config.dataDir}.`
-      );
-      if (setAsideIn) console.log(`What was there is now in ${setAsideIn}.`);
-      reportDamage(manifest);
-    });
+    .option('--replace', 'set aside the database that is there now')
+    .action(runRestore);
+
+  program
+    .command('after-restore')
+    .description('sign everyone out after a restore made with other tools')
+    .action(runAfterRestore);
 }

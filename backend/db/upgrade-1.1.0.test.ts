@@ -68,26 +68,32 @@ async function restoreReleasedBackup(config) {
 describe.each([
   ['storage', writeReleasedStorage, false],
   ['backup', restoreReleasedBackup, true],
-])('the %s of 1.1.0', (_name, write, embedded) => {
+])('the %s of 1.1.0', (_name, write, isRestored) => {
   let backend;
   let office;
   let server;
   const list = async (caller, path) => (await caller.get(path)).body.items;
 
   beforeAll(async () => {
-    const storage = await makeStorage({ embedded });
+    const storage = await makeStorage({ embedded: isRestored });
     const config = readConfig(storage.env);
     await write(config);
     backend = await startBackend(config);
-    office = createCaller(backend.url, tokens.coordinator);
-    server = createCaller(backend.url, tokens.server);
+    const callerFor = (email, token) =>
+      isRestored
+        ? signInAt(backend.url, email, released.password)
+        : createCaller(backend.url, token);
+    office = await callerFor('olive@example.com', tokens.coordinator);
+    server = await callerFor('sam@example.com', tokens.server);
     return async () => {
       await backend.close();
       await storage.remove();
     };
   });
 
-  it('keeps its tokens and passwords', async () => {
+  it('keeps its passwords, and its tokens unless it was restored', async () => {
+    const old = await createCaller(backend.url, tokens.server).get('/auth/me');
+    expect(old.status).toBe(isRestored ? 401 : 200);
     const { body: user } = await server.get('/auth/me');
     const again = await signInAt(
       backend.url,

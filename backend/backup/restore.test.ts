@@ -1,0 +1,180 @@
+import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { beforeEach, expect, it } from 'vitest';
+
+import { sqliteFileIn } from '../config';
+import { createCaller } from '../testing/office';
+import { backUp } from './backup';
+import { photoPathIn } from './photos';
+import { restore } from './restore';
+import { expectPhotos, rot, startLiveOffice } from './testing/liveOffice';
+
+let live;
+let upload;
+let folder: string;
+let target;
+
+beforeEach(async () => {
+  live = await startLiveOffice();
+  ({ upload, folder, target } = live);
+});
+
+async function everyRow(db) {
+  const rows = {};
+  for (const { name } of await db.introspection.getTables()) {
+    rows[name] = await db.selectFrom(name).selectAll().execute();
+  }
+  return rows;
+}
+
+it('restores every row and every byte, with its sessions ended', async () => {
+  const sent = [await upload(), await upload()];
+  expect(await backUp(live.config, folder)).toMatchObject({
+    photoCount: 2,
+    damagedPhotos: [],
+  });
+  await restore(target, folder);
+
+  const { sessions, ...rows } = await everyRow(live.db);
+  await live.withRestored(target, async (caller, { db }) => {
+    expect(await everyRow(db)).toEqual({
+      ...rows,
+      sessions: expect.anything(),
+      restores: [{ restoredAt: expect.any(Number) }],
+    });
+    const tokens = sessions.map(({ tokenHash }) => tokenHash);
+    const revived = db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('tokenHash', 'in', tokens)
+      .where('usedAt', '>', 0);
+    expect(await revived.execute()).toEqual([]);
+    await expectPhotos(caller, sent);
+  });
+});
+
+it('refuses the token of a user deactivated since, and lists their account', async () => {
+  const { office, server } = live;
+  const deactivate = async ({ id }) =>
+    expect((await office.put(`/users/${id}`, { active: false })).status).toBe(
+      200
+    );
+  await deactivate(await live.addSignedInUser());
+  await backUp(live.config, folder);
+  await deactivate(server);
+
+  const { activeUsers } = await restore(target, folder);
+  expect(activeUsers.map(({ id }) => id).sort()).toEqual(
+    [office.id, server.id].sort()
+  );
+  await live.withRestored(target, async (_caller, { url }) => {
+    for (const { token } of [office, server]) {
+      expect((await createCaller(url, token).get('/auth/me')).status).toBe(401);
+    }
+  });
+});
+
+it.each([
+  ['altered', rot],
+  ['missing', rm],
+])(
+  'restores all the rest, and names a photo that is %s',
+  async (_how, damage) => {
+    const [{ key }, whole] = [await upload(), await upload()];
+    await backUp(live.config, folder);
+    await damage(photoPathIn(folder, key));
+
+    expect(await restore(target, folder)).toMatchObject({
+      photoCount: 1,
+      lostPhotos: [
+        {
+          key,
+          name: '2026-CV-01234, Dana Whitfield: the attempt of Mar 1, 2025, 9:30 PM UTC-06:00 by Sam Server',
+        },
+      ],
+    });
+    await live.withRestored(target, async (caller, { db }) => {
+      expect((await everyRow(db)).attempts).toHaveLength(2);
+      await expectPhotos(caller, [whole]);
+    });
+  }
+);
+
+it('takes the good copy of each photo, from the backup or the replaced data', async () => {
+  const sent = [await upload(), await upload()];
+  await backUp(live.config, folder);
+  await live.stop();
+  await rot(photoPathIn(folder, sent[0].key));
+  await rot(photoPathIn(live.config.dataDir, sent[1].key));
+
+  expect(await restore(live.config, folder, { replace: true })).toMatchObject({
+    photoCount: 2,
+    lostPhotos: [],
+    recoveredPhotos: [{ key: sent[0].key }],
+  });
+  await live.withRestored(live.config, (caller) => expectPhotos(caller, sent));
+});
+
+it.each([
+  ['is replaced', () => undefined, { replace: true }],
+  ['is gone', rm, {}],
+  ['has no bytes', (file) => writeFile(file, ''), {}],
+])(
+  'keeps later photos for their attempts when the database %s',
+  async (_how, lose, options) => {
+    const earlier = await upload();
+    await backUp(live.config, folder);
+    const later = await upload();
+    await live.stop();
+    await lose(sqliteFileIn(live.config.dataDir));
+
+    expect((await restore(live.config, folder, options)).laterPhotoCount).toBe(
+      1
+    );
+    await live.withRestored(live.config, async (caller) => {
+      const { status, body } = await caller.post('/attempts/resent', {
+        attempt: later.attempt,
+        photos: [later.photo],
+      });
+      expect([status, body.flags]).toEqual([201, []]);
+      await expectPhotos(caller, [earlier, later]);
+    });
+  }
+);
+
+it.each([
+  ['database is altered', rot, 'psf.sqlite', 'its database has changed'],
+  ['database is missing', rm, 'psf.sqlite', 'its database is missing'],
+  ['manifest is altered', rot, 'backup.json', 'is not a finished backup'],
+])('restores nothing if its %s', async (_fault, damage, file, cause) => {
+  await upload();
+  await backUp(live.config, folder);
+  await damage(join(folder, file));
+  await expect(restore(target, folder)).rejects.toThrow(cause);
+  expect(await readdir(target.dataDir).catch(() => [])).toEqual([]);
+});
+
+it('replaces data only when told to, even ruined data, and keeps it', async () => {
+  const { key, bytes } = await upload();
+  await backUp(live.config, folder);
+  await restore(target, folder);
+  await writeFile(sqliteFileIn(target.dataDir), 'not a database any more');
+
+  await expect(restore(target, folder)).rejects.toThrow('already holds data');
+  const { setAsideIn } = await restore(target, folder, { replace: true });
+  expect(await readFile(sqliteFileIn(setAsideIn), 'utf8')).toBe(
+    'not a database any more'
+  );
+  expect(await readFile(photoPathIn(setAsideIn, key))).toEqual(bytes);
+  await live.withRestored(target, async (_caller, { db }) => {
+    expect((await everyRow(db)).attempts).toHaveLength(1);
+  });
+});
+
+it('will not restore beside a running backend', async () => {
+  await backUp(live.config, folder);
+  await expect(restore(live.config, folder, { replace: true })).rejects.toThrow(
+    'Stop it first'
+  );
+  await upload();
+});

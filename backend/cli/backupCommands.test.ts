@@ -1,0 +1,79 @@
+import { chown, mkdir, readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+
+import { photoPathIn } from '../backup/photos';
+import { rot, startLiveOffice } from '../backup/testing/liveOffice';
+import { startTestBackend } from '../testing';
+import { attemptOn, makeJpeg, photoFor, setUpOffice } from '../testing/office';
+import { bundleProgram } from '../testing/process';
+
+const psf = await bundleProgram();
+afterAll(psf.remove);
+
+it('psf restore lists the accounts to check, and fails for a damaged photo', async () => {
+  const { env, folder, target, server, upload } = await startLiveOffice();
+  const [{ key }] = [await upload(), await upload()];
+  expect((await psf.run(['backup', folder], env)).code).toBe(0);
+  await rot(photoPathIn(folder, key));
+
+  const { code, stdout, stderr } = await psf.run(['restore', folder], {
+    DATA_DIR: target.dataDir,
+  });
+  expect(stdout).toContain('Restored the database and 1 photo,');
+  expect(stdout).toContain(`${server.email}\tserver\tSam Server`);
+  expect(stdout).toContain('A password changed since is the old one again');
+  expect(stderr).toMatch(/2026-CV-01234, Dana Whitfield: .*Mar 1, 2025/);
+  expect([code, stderr]).toEqual([1, expect.stringContaining(key)]);
+});
+
+it('psf after-restore ends every session and keeps later photos, on any store', async () => {
+  const { url, db, storage, close } = await startTestBackend();
+  onTestFinished(close);
+  const { office, server, addJob } = await setUpOffice(url);
+  const { form } = photoFor(attemptOn(await addJob()), await makeJpeg());
+  await server.post('/photos', form);
+  await db.deleteFrom('photos').execute();
+
+  const { code, stdout } = await psf.run(['after-restore'], storage.env);
+  expect([code, stdout]).toEqual([0, expect.stringContaining('Kept 1 photo ')]);
+  for (const user of [office, server]) {
+    expect(stdout).toContain(user.email);
+    expect((await user.get('/auth/me')).body.code).toBe('sessionEnded');
+  }
+});
+
+it("leaves every file in a folder to that folder's owner", async () => {
+  const live = await startLiveOffice();
+  await live.upload();
+  await psf.run(['backup', live.folder], live.env);
+  // Only root can give a folder away, and CI runs as root.
+  const owner = process.getuid() || 54321;
+  const home = live.pathOf('service');
+  await mkdir(home);
+  await chown(home, owner, -1);
+  const DATA_DIR = join(home, 'psf', 'data');
+
+  for (const { code } of [
+    await psf.addCoordinator({ DATA_DIR }),
+    await psf.run(['restore', '--replace', live.folder], { DATA_DIR }),
+    await psf.run(['backup', join(home, 'backups', 'today')], { DATA_DIR }),
+  ]) {
+    expect(code).toBe(0);
+  }
+  await live.withRestored(
+    { ...live.config, dataDir: DATA_DIR },
+    async (server) => {
+      const { form } = photoFor(attemptOn(live.job), await makeJpeg());
+      expect((await server.post('/photos', form)).status).toBe(201);
+      const names = await readdir(home, { recursive: true });
+      expect(names).toContain(join('psf', 'data', 'psf.sqlite-wal'));
+      for (const name of names) {
+        expect([name, (await stat(join(home, name))).uid]).toEqual([
+          name,
+          owner,
+        ]);
+      }
+    }
+  );
+});
