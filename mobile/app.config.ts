@@ -91,6 +91,8 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // WorkManager declares it, for a kind of work that the app has none of.
+      'android.permission.FOREGROUND_SERVICE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -108,6 +110,8 @@ const config: ExpoConfig = {
         backgroundColor: FOREST,
       },
     ],
+    'expo-background-task',
+    './plugins/withBackgroundLaunch',
     './plugins/withOutboxStorage',
   ],
   experiments: { reactCompiler: true },

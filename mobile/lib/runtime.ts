@@ -44,6 +44,7 @@ function createRuntime(device: Device): Runtime {
     sendInBackground: () =>
       backgroundTask.runExclusive(async () => {
         await started;
+        await auth.reloadSession();
         await sendInBackground(device, auth, userStoreOf);
       }),
   };

@@ -105,7 +105,8 @@ describe.each([
   });
 
   test('Android asks only for the camera and foreground location', () => {
-    // Gradle merges in each library's manifest, less what ours removes.
+    // Gradle merges in each library's manifest, less what ours removes. Those
+    // that it fetches from Maven, such as WorkManager's, cannot be read here.
     const [{ modules }, { dependencies }] = linked('android');
     const libraries = [
       ...modules.flatMap(({ projects }) => projects),
@@ -140,7 +141,7 @@ describe.each([
     );
   });
 
-  test('iOS explains the camera and while-in-use location, and runs nothing in the background', () => {
+  test('iOS explains the camera and while-in-use location', () => {
     expect(matches(plist(), /<key>NS(\w+)UsageDescription/g).sort()).toEqual([
       'Camera',
       // The development client's; its build phase strips it from a release.
@@ -149,10 +150,54 @@ describe.each([
       // Needed by the App Store, and never asked for.
       'Motion',
     ]);
-    expect(plist()).not.toMatch(/UIBackgroundModes|Allow \$\(PRODUCT_NAME\)/);
+    expect(plist()).not.toMatch(/Allow \$\(PRODUCT_NAME\)/);
   });
 
-  test('iOS starts the app from a scene, and only there', () => {
+  test('iOS runs the upload task in the background, and nothing else', () => {
+    const listed = (key) =>
+      matches(
+        matches(
+          plist(),
+          new RegExp(`<key>${key}</key>([^]*?)</array>`, 'g')
+        ).join(),
+        /<string>(.*)<\/string>/g
+      );
+    expect(listed('UIBackgroundModes')).toEqual(['processing']);
+    expect(listed('BGTaskSchedulerPermittedIdentifiers')).toEqual([
+      'com.expo.modules.backgroundtask.processing',
+    ]);
+  });
+
+  test('iOS loads the bundle with no scene, and can read files while locked', () => {
+    expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
+      /reactNativeFactory = factory[^]*connectedScenes.isEmpty[^]*initializeReactHost\(/
+    );
+    // Nothing here compiles that call, so it is held against its declaration.
+    expect(
+      readFileSync(
+        fromRoot(
+          'node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h'
+        ),
+        'utf8'
+      )
+    ).toMatch(
+      /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:.*;/
+    );
+    expect(read(`${IOS}/ProcessServerField.entitlements`)).not.toContain(
+      'default-data-protection'
+    );
+  });
+
+  test('both platforms link the task, which needs no foreground service', () => {
+    for (const platform of ['android', 'ios']) {
+      expect(linked(platform)[0].modules.map((it) => it.packageName)).toEqual(
+        expect.arrayContaining(['expo-background-task', 'expo-task-manager'])
+      );
+    }
+    expect(manifest()).toMatch(/FOREGROUND_SERVICE"[^>]*tools:node="remove"/);
+  });
+
+  test('iOS shows the app from a scene, and only there', () => {
     expect(plist()).toMatch(
       /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/
     );

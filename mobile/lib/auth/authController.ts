@@ -78,7 +78,13 @@ export class AuthController {
   /** To be called when the app comes to the front, and when it leaves. */
   recordActivity() {
     if (this.activeSession) void this.credentials.markUsed();
-    else this.view.refreshSignIn();
+    else void this.reloadSession();
+  }
+
+  /** A read that failed in a background launch must not last as long as the process. */
+  async reloadSession() {
+    await this.credentials.load();
+    this.view.refreshSignIn();
   }
 
   signIn = (typed: Credentials) =>

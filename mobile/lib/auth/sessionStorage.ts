@@ -60,6 +60,8 @@ export class SessionStorage {
   private readonly keyValue: KeyValueStore;
   private readonly secretStore: SecretStore;
   private writtenSecrets: SessionSecrets | null | undefined;
+  /** True once `current` was read whole, or was saved. */
+  private isKnown = false;
   current: StoredSession | null = null;
 
   constructor(keyValue: KeyValueStore, secretStore: SecretStore) {
@@ -67,14 +69,20 @@ export class SessionStorage {
     this.secretStore = secretStore;
   }
 
+  /** Reads nothing once the session is known, so it is safe to call again. */
   async load() {
+    if (!this.isKnown) await this.read();
+    this.isKnown = true;
+  }
+
+  private async read() {
     const { keyValue, secretStore } = this;
     const profile = profileFormat.decode(await keyValue.get(SESSION_KEY));
     // The secure store can outlive a reinstall, so it counts for nothing alone.
-    if (!profile) return;
+    if (!profile || this.isKnown) return;
     this.current = { ...profile, secrets: null };
     const stored = secretsFormat.decode(await secretStore.get(SESSION_KEY));
-    if (stored?.userId !== profile.user.id) return;
+    if (stored?.userId !== profile.user.id || this.isKnown) return;
     const { token, verifier, nextVerifier } = stored;
     this.writtenSecrets = { token, verifier, nextVerifier };
     this.current = { ...profile, secrets: this.writtenSecrets };
@@ -83,6 +91,7 @@ export class SessionStorage {
   /** Takes effect at once, and rejects if it could not also be stored. */
   save(session: StoredSession) {
     this.current = session;
+    this.isKnown = true;
     const { keyValue, secretStore } = this;
     const { secrets, ...profile } = session;
     return this.mutex.runExclusive(async () => {

@@ -73,3 +73,9 @@ export interface CrashLog {
  * overwrite each other's records. Calls `onWaiting` if another must end first.
  */
 export type ClaimInstance = (onWaiting: () => void) => Promise<void>;
+
+/**
+ * Has the system run `work` now and then while the app is not in front. Call it
+ * as the bundle loads, because the system can start the app with no screen.
+ */
+export type ScheduleInBackground = (work: () => Promise<void>) => void;

@@ -22,7 +22,7 @@ function setNetworkState(state: NetworkState) {
   if (!isSame) listeners.forEach((listener) => listener());
 }
 
-async function refreshNetworkState() {
+export async function refreshNetworkState() {
   const eventsBefore = eventCount;
   const state = await getNetworkStateAsync().catch(() => ({}));
   if (eventsBefore === eventCount) setNetworkState(state);
