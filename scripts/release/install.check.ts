@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import {
   existsSync,
   mkdtempSync,
+  readFileSync,
   readdirSync,
   rmSync,
   writeFileSync,
@@ -21,7 +22,7 @@ import {
 
 import { Backend } from '../../e2e/support/backend';
 import { Office } from '../../e2e/support/office';
-import { ROOT } from '../lib/run.mjs';
+import { ROOT, fromRoot } from '../lib/run.mjs';
 
 // `npm run` hands its own settings down, the checkout's path among them.
 const env = Object.fromEntries(
@@ -38,6 +39,7 @@ const npm = (command, cwd) =>
 const INSTALLS = {
   'npm pack, globally': {
     command: 'bin/psf',
+    npmFlags: '--global --prefix .',
     modules: 'lib/node_modules/process-server-field/node_modules',
     install(folder) {
       npm(`pack --pack-destination "${folder}"`, ROOT);
@@ -58,7 +60,7 @@ const INSTALLS = {
 };
 
 describe.each(Object.keys(INSTALLS))('installed from %s', (source) => {
-  const { command, modules, install } = INSTALLS[source];
+  const { command, modules, npmFlags = '', install } = INSTALLS[source];
   let folder;
 
   async function installedBackend() {
@@ -100,6 +102,19 @@ describe.each(Object.keys(INSTALLS))('installed from %s', (source) => {
     expect(
       ['fastify', 'expo', 'react-native', 'metro', 'esbuild'].filter(has)
     ).toEqual(['fastify']);
+  });
+
+  // An install reads no lockfile. package.json holds light-my-request at 6.6,
+  // because Fastify would take a later one, whose `cookie` needs Node 22.
+  test('brings nothing that needs a later Node.js than it does', () => {
+    const { engines } = JSON.parse(readFileSync(fromRoot('package.json')));
+    const fits = `:semver(${engines.node.replace('>=', '')}, :attr(engines, [node]))`;
+    const query = (selector) =>
+      JSON.parse(npm(`query ${npmFlags} "${selector}"`, folder)).map(
+        ({ name }) => name
+      );
+    expect(query(fits)).toContain('process-server-field');
+    expect(query(`:attr(engines, [node]):not(${fits})`)).toEqual([]);
   });
 
   test('psf serve takes a job, pins it, and serves the web build', async () => {
