@@ -78,16 +78,25 @@ describe('reading a reply', () => {
   });
 });
 
-it('gives a photo five minutes and anything else 15 seconds', async () => {
+it('gives a call 15 seconds, and counts only silence for a list or a photo', async () => {
   const api = apiAnswering(503, PROBLEM);
   await Promise.allSettled([
     api.uploadPhoto({}, new Blob()),
     api.uploadAttempt({}),
+    api.downloadJobs(null),
+    api.listJobAttempts('1'),
   ]);
   expect(api.sent).toMatchObject([
-    { timeoutMs: 300_000, headers: { Authorization: 'Bearer secret' } },
+    {
+      timeoutMs: 300_000,
+      isIdleTimeout: true,
+      headers: { Authorization: 'Bearer secret' },
+    },
     { timeoutMs: 15_000, headers: { 'X-Sent-At': '2027-01-04T15:00:00.000Z' } },
+    { timeoutMs: 15_000, isIdleTimeout: true },
+    { timeoutMs: 15_000, isIdleTimeout: true },
   ]);
+  expect(api.sent[1].isIdleTimeout).toBeUndefined();
 });
 
 it('sends the token for an image to our own address only', () => {

@@ -33,7 +33,10 @@ import type { ApiReply, ApiRequest, Transport } from './transport';
 import type { Api } from './types';
 
 const CALL_TIMEOUT_MS = 15_000;
-const PHOTO_TIMEOUT_MS = 5 * 60_000;
+const LIST_TIMEOUT = { timeoutMs: CALL_TIMEOUT_MS, isIdleTimeout: true };
+// Progress ends once the system has buffered a photo, which on a slow link is
+// minutes before the last of it has left.
+const PHOTO_TIMEOUT = { timeoutMs: 5 * 60_000, isIdleTimeout: true };
 const MINE = { assigned: 'me' };
 
 export interface Caller {
@@ -98,6 +101,9 @@ export function createApi(transport: Transport, caller: Caller): Api {
     return caller.wrapCall?.(exchange) ?? exchange();
   }
 
+  const getList = <Value>(path: string, read: Reader<Value>, extras: Extras) =>
+    call('GET', path, read, { ...LIST_TIMEOUT, ...extras });
+
   const post = <Value>(path: string, schema: Schema<Value>, body: object) =>
     call('POST', path, record(schema), { body });
 
@@ -121,7 +127,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
     schema: Schema<Item>,
     query: ApiRequest['query'] = {}
   ): Promise<Item[]> {
-    const { items, nextCursor } = await call('GET', path, page(schema), {
+    const { items, nextCursor } = await getList(path, page(schema), {
       query,
     });
     if (nextCursor === null) return items;
@@ -132,7 +138,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
   const ifChanged =
     <Value>(path: string, read: Reader<Value>, query?: ApiRequest['query']) =>
     (etag: string | null) =>
-      call('GET', path, unlessUnchanged(read, etag), {
+      getList(path, unlessUnchanged(read, etag), {
         query,
         headers: etag === null ? {} : { 'If-None-Match': etag },
       });
@@ -160,7 +166,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
       return call('POST', '/photos', record(photoReceiptSchema, echo), {
         body: photo,
         file,
-        timeoutMs: PHOTO_TIMEOUT_MS,
+        ...PHOTO_TIMEOUT,
       });
     },
     uploadAttempt: (body) => sendAttempt('/attempts', body.id, body),
@@ -180,7 +186,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
     }),
 
     searchJobs: (search) =>
-      call('GET', '/jobs', page(jobSchema), { query: { ...search } }),
+      getList('/jobs', page(jobSchema), { query: { ...search } }),
     readJob: (id) => call('GET', at('jobs', id), record(jobSchema)),
     createJob: (job) => post('/jobs', jobSchema, job),
     updateJob: (id, job) => put(at('jobs', id), jobSchema, job),
@@ -190,7 +196,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
     findPin: (address) => post('/pins', pinSchema, address),
     findTimeZone: (pin) => post('/time-zones', pinZoneSchema, pin),
     listIncoming: (cursor) =>
-      call('GET', '/attempts', page(incomingAttemptSchema), {
+      getList('/attempts', page(incomingAttemptSchema), {
         query: { cursor },
       }),
     createRule: (rule) => post('/rules', ruleSchema, rule),

@@ -1,8 +1,9 @@
-import axios from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 
-import type { UploadPart } from '@/lib/services/types';
+import { systemClock } from '@/lib/services/clock/systemClock';
+import type { Clock, UploadPart } from '@/lib/services/types';
 
-import type { Transport } from './transport';
+import type { ApiRequest, Transport } from './transport';
 
 function multipart(fields: object, file: UploadPart) {
   const form = new FormData();
@@ -14,23 +15,60 @@ function multipart(fields: object, file: UploadPart) {
   return form;
 }
 
+const configOf = ({
+  method,
+  path,
+  query,
+  headers,
+  body,
+  file,
+}: ApiRequest): AxiosRequestConfig => ({
+  method,
+  url: path,
+  params: query,
+  // Left alone, axios calls every POST URL-encoded, which Android rejects.
+  headers: file
+    ? { ...headers, 'Content-Type': 'multipart/form-data' }
+    : headers,
+  data: file ? multipart(body ?? {}, file) : body,
+});
+
 /** The app's one axios instance. */
-export function createHttpTransport(baseUrl: string): Transport {
+export function createHttpTransport(
+  baseUrl: string,
+  clock: Clock = systemClock
+): Transport {
   const http = axios.create({ baseURL: baseUrl, validateStatus: null });
+
+  /** On Android and the web, axios's own timeout covers the whole request. */
+  async function requestUntilIdle(config: AxiosRequestConfig, idleMs: number) {
+    const controller = new AbortController();
+    const startTimer = () => clock.after(idleMs, () => controller.abort());
+    let cancelTimer = startTimer();
+    function restartTimer() {
+      cancelTimer();
+      cancelTimer = startTimer();
+    }
+    try {
+      return await http.request<unknown>({
+        ...config,
+        signal: controller.signal,
+        onUploadProgress: config.data ? restartTimer : undefined,
+        onDownloadProgress: restartTimer,
+      });
+    } finally {
+      cancelTimer();
+    }
+  }
+
   return {
     baseUrl,
-    async send({ method, path, query, headers, body, file, timeoutMs }) {
-      const reply = await http.request<unknown>({
-        method,
-        url: path,
-        params: query,
-        timeout: timeoutMs,
-        // Left alone, axios calls every POST URL-encoded, which Android rejects.
-        headers: file
-          ? { ...headers, 'Content-Type': 'multipart/form-data' }
-          : headers,
-        data: file ? multipart(body ?? {}, file) : body,
-      });
+    async send(request) {
+      const { timeoutMs, isIdleTimeout } = request;
+      const config = configOf(request);
+      const reply = isIdleTimeout
+        ? await requestUntilIdle(config, timeoutMs)
+        : await http.request<unknown>({ ...config, timeout: timeoutMs });
       const { etag, date } = reply.headers;
       return {
         status: reply.status,

@@ -10,6 +10,8 @@ export interface ApiRequest {
   body?: object;
   file?: UploadPart;
   timeoutMs: number;
+  /** The timeout starts again whenever some of the request or reply moves. */
+  isIdleTimeout?: boolean;
 }
 
 /** Whatever answered, which need not be the backend. */
