@@ -6,6 +6,7 @@ import {
   expect,
   expectFix,
   field,
+  leaveAndReturn,
   metresAway,
   openNewAttempt,
   openNewJob,
@@ -130,8 +131,11 @@ test('an attempt keeps the case number and documents that its form had', async (
   await expectFix(page);
   const changed = { ...job, caseNumber: 'CV-9', documents: ['Writ'] };
   await office.call('PUT', `/jobs/${job.id}`, changed);
+  await leaveAndReturn(page);
+  await expect(button(page, /^This job has new details/)).toBeVisible();
   await choice(page, 'Posted').click();
   await button(page, 'Save').click();
+  await button(page, 'Keep the old details').click();
 
   const { basis } = await receivedAttempt(office, job);
   expect(basis).toMatchObject({ caseNumber, documents, county, clientName });

@@ -1,4 +1,5 @@
 import {
+  blockRefresh,
   button,
   cachedPaths,
   expect,
@@ -75,6 +76,7 @@ test('Forward never shows the next user a record of the last', async ({
   office,
   server,
 }) => {
+  const unblockRefresh = await blockRefresh(page);
   await button(page, 'Attempt History').click();
   await row(page).click();
   await expect(button(page, 'Photo 1')).toBeVisible();
@@ -85,6 +87,7 @@ test('Forward never shows the next user a record of the last', async ({
     page.getByText('This account has been deactivated')
   ).toBeVisible();
 
+  await unblockRefresh();
   await signIn(page, await office.addServer());
   for (let step = 0; step < 3; step++) {
     await page.goForward();

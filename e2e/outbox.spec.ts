@@ -1,4 +1,5 @@
 import {
+  blockRefresh,
   button,
   expect,
   openJob,
@@ -73,6 +74,7 @@ test('a lost reply locks the attempt, and Retry stores it once', async ({
   office,
   context,
 }) => {
+  await blockRefresh(page);
   await page.route(
     '**/api/attempts',
     (route) => route.fetch().then(() => route.abort()),

@@ -1,4 +1,11 @@
-import { button, expect, expectAccessible, signIn, test } from '../support';
+import {
+  blockRefresh,
+  button,
+  expect,
+  expectAccessible,
+  signIn,
+  test,
+} from '../support';
 import {
   allJobs,
   choose,
@@ -29,9 +36,11 @@ async function openAsKim(page, office) {
 }
 
 async function saveAfterSessionEnds(page, office, user) {
+  const unblockRefresh = await blockRefresh(page);
   await office.call('PUT', `/users/${user.id}`, { password: user.password });
   await button(page, 'Save').last().click();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await unblockRefresh();
 }
 
 for (const [form, path, label] of [

@@ -28,6 +28,10 @@ function createRuntime(device: Device): Runtime {
   }
   const auth: AuthController = new AuthController(device, userStoreOf);
 
+  auth.state.subscribe(() => {
+    if (auth.state.get().phase === 'ready')
+      auth.activeSession?.refresher.start();
+  });
   device.connectivity.onChange(() => {
     if (!device.connectivity.isOffline()) void uploader()?.restart();
   });

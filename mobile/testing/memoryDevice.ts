@@ -68,12 +68,15 @@ function switchableConnectivity(isOffline = false) {
 
 function switchableActivity() {
   const listeners = new Set<(isActive: boolean) => void>();
+  let active = true;
   return {
+    isActive: () => active,
     onChange(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
     setActive(isActive: boolean) {
+      active = isActive;
       for (const listener of [...listeners]) listener(isActive);
     },
   };

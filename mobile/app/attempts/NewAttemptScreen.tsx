@@ -10,9 +10,8 @@ import { useInitialDraft } from '@/lib/hooks/useInitialDraft';
 
 export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
   const { t } = useTranslation();
-  const { initial, jobClientName, resume, discard } = useInitialDraft(
-    route.params
-  );
+  const { initial, formKey, jobClientName, resume, reopen, discard } =
+    useInitialDraft(route.params);
 
   switch (initial.mode) {
     case 'resumable':
@@ -42,8 +41,10 @@ export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
     default:
       return (
         <AttemptForm
+          key={formKey}
           initial={initial}
           jobClientName={jobClientName}
+          onReopen={reopen}
         />
       );
   }

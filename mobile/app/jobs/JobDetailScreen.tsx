@@ -1,10 +1,12 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { ScrollView } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
+import { JobChangesBanner } from '@/components/jobs/JobChangesBanner';
+import { JobGoneNotice } from '@/components/jobs/JobGoneNotice';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { JobTiles } from '@/components/jobs/JobTiles';
 import { JobWarnings } from '@/components/jobs/JobWarnings';
@@ -14,9 +16,9 @@ import { PinMap } from '@/components/jobs/PinMap';
 import { RulesSummary } from '@/components/jobs/RulesSummary';
 import { JobOfficeActions } from '@/components/office/JobOfficeActions';
 import { FailureNotice } from '@/components/sync/Failure';
+import { RulesWaitingBanner } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
@@ -24,6 +26,7 @@ import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useRules } from '@/lib/hooks/useJobs';
+import { useRequestJobRefresh } from '@/lib/hooks/useSyncProgress';
 import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
 
 export default function JobDetailScreen({
@@ -39,16 +42,15 @@ export default function JobDetailScreen({
   // A job on this device keeps the rules of the last sync.
   const rules = (remote && officeRules) ?? syncedRules;
   const scroll = useRef<ScrollView>(null);
+  // A coordinator's own edit is not news to them.
+  const [hasEdited, setHasEdited] = useState(false);
+  const requestJobRefresh = useRequestJobRefresh();
+  useEffect(requestJobRefresh, [requestJobRefresh]);
 
   if (!job) {
     return (
       <Screen title={t('jobs.detail.title')}>
-        {!remote && (
-          <Notice
-            message={t('jobs.detail.gone')}
-            detail={t('jobs.detail.goneDetail')}
-          />
-        )}
+        {!remote && <JobGoneNotice jobId={jobId} />}
         {remote?.isPending && <Spinner />}
         {remote?.isError && (
           <FailureNotice
@@ -71,7 +73,10 @@ export default function JobDetailScreen({
             spokenLabel={t('jobs.detail.edit')}
             variant="secondary"
             size="small"
-            onPress={() => navigation.navigate('JobEditor', { jobId })}
+            onPress={() => {
+              setHasEdited(true);
+              navigation.navigate('JobEditor', { jobId });
+            }}
           />
         )
       }
@@ -82,6 +87,8 @@ export default function JobDetailScreen({
         job={job}
         rules={rules}
       />
+      {!remote && !hasEdited && <JobChangesBanner job={job} />}
+      {!remote && <RulesWaitingBanner />}
       <LocalAttempts
         job={job}
         scroll={scroll}

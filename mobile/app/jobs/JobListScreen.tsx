@@ -12,7 +12,9 @@ import { JobFilters } from '@/components/jobs/JobFilters';
 import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
 import { UnsavedForms } from '@/components/office/UnsavedForms';
 import {
+  HistoryTooLargeBanner,
   NotSyncedBanner,
+  RulesWaitingBanner,
   SentForReviewBanner,
   UnreadableBanner,
   UnsentBanner,
@@ -141,6 +143,8 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
             {isCoordinator && <OfficeShortcuts />}
             {isCoordinator && <UnsavedForms />}
             <NotSyncedBanner />
+            <RulesWaitingBanner />
+            <HistoryTooLargeBanner />
             <UnreadableBanner />
             <UnsentBanner />
             <SentForReviewBanner />

@@ -20,7 +20,11 @@ import { showConfirmation } from '@/components/ui/toast';
 import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { useSession } from '@/lib/hooks/useSession';
-import { useHasStoredHistory, useSettings } from '@/lib/hooks/useSettings';
+import {
+  useHasStoredHistory,
+  useIsHistoryTooLarge,
+  useSettings,
+} from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 
 export default function SettingsScreen({
@@ -31,6 +35,7 @@ export default function SettingsScreen({
   const { downloadAttemptHistory, setHistoryDownload } = useSettings();
   const { isRunning, failure, syncNow } = useSyncStatus();
   const hasHistory = useHasStoredHistory();
+  const isHistoryTooLarge = useIsHistoryTooLarge();
   const outbox = useOutbox();
   const lastSync = useLastSyncText();
   const [toggleError, setToggleError] = useState<unknown>();
@@ -83,7 +88,11 @@ export default function SettingsScreen({
             variant="label"
             tone="warning"
           >
-            {t('settings.historyAwaited')}
+            {t(
+              isHistoryTooLarge
+                ? 'settings.historyTooLarge'
+                : 'settings.historyAwaited'
+            )}
           </Text>
         )}
         <FailureBanner error={toggleError} />

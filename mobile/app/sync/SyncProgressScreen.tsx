@@ -11,7 +11,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/lib/hooks/useSession';
 import { useSyncProgress } from '@/lib/hooks/useSyncProgress';
-import type { SyncStep } from '@/lib/sync/synchronizer';
+import type { SyncStep } from '@/lib/sync/syncProgress';
 
 const fractionOf = ({ status, count, total }: SyncStep) =>
   status === 'done' ? 1 : total ? count / total : 0;

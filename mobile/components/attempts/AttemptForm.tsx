@@ -17,12 +17,13 @@ import {
   useAttemptState,
 } from './AttemptContext';
 import { AttemptFields } from './AttemptFields';
+import type { ReopenForm } from './JobChangesQuestion';
 import { LeaveGuard } from './LeaveGuard';
 import { LocationHelp } from './LocationHelp';
 import { SaveFooter } from './SaveFooter';
 import { SaveQuestions } from './SaveQuestions';
 
-function FormScreen() {
+function FormScreen({ onReopen }: Pick<AttemptFormProps, 'onReopen'>) {
   const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
   const basis = useAttemptState(({ draft }) => draft.basis);
@@ -40,7 +41,7 @@ function FormScreen() {
       title={t(isEdit ? 'attempts.editTitle' : 'attempts.title')}
       subtitle={`${basis.recipientName} · ${basis.addressLine}`}
       scrollRef={scroll}
-      footer={<SaveFooter />}
+      footer={<SaveFooter onReopen={onReopen} />}
     >
       {locationIssue === null || locationIssue === dismissedIssue ? (
         <AttemptFields scroll={scroll} />
@@ -59,9 +60,14 @@ interface AttemptFormProps {
   initial: InitialDraft;
   /** Used for a draft from 1.1.0 or earlier, whose snapshot names no client. */
   jobClientName: string | undefined;
+  onReopen: ReopenForm;
 }
 
-export function AttemptForm({ initial, jobClientName }: AttemptFormProps) {
+export function AttemptForm({
+  initial,
+  jobClientName,
+  onReopen,
+}: AttemptFormProps) {
   const { outbox, lastContact } = useUserStore();
   const [context] = useState<AttemptContextValue>(() => ({
     controller: createAttemptController(initial, {
@@ -82,7 +88,7 @@ export function AttemptForm({ initial, jobClientName }: AttemptFormProps) {
 
   return (
     <AttemptContext value={context}>
-      <FormScreen />
+      <FormScreen onReopen={onReopen} />
       <SaveQuestions />
       <LeaveGuard />
     </AttemptContext>

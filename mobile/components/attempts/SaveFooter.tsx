@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,12 @@ import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { missingSummary } from '@/lib/attempts/problemWording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
+import {
+  JobChangesQuestion,
+  type ReopenForm,
+  useUndecidedChanges,
+} from './JobChangesQuestion';
+import { JobNews } from './JobNews';
 
 // A spinner drawn at once would flicker, and drawing it delays a quick save.
 const SPINNER_DELAY_MS = 300;
@@ -51,7 +59,7 @@ function StorageError() {
   );
 }
 
-export function SaveFooter() {
+export function SaveFooter({ onReopen }: { onReopen: ReopenForm }) {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const isDisabled = useAttemptState(
@@ -59,16 +67,36 @@ export function SaveFooter() {
   );
   const isSaving = useAttemptState(({ saveStatus }) => saveStatus !== 'idle');
   const isSlow = useDelayedFlag(isSaving, SPINNER_DELAY_MS);
+  const changes = useUndecidedChanges();
+  const mustAsk =
+    !useAttemptState(({ isEdit }) => isEdit) && changes.length > 0;
+  const [askedBy, setAskedBy] = useState<'compare' | 'save'>();
+  // The question ends with its answer, or if the office undoes the change.
+  if (askedBy && !mustAsk) setAskedBy(undefined);
+
   return (
     <View className="gap-2">
+      <JobNews
+        changes={changes}
+        onCompare={mustAsk ? () => setAskedBy('compare') : undefined}
+      />
       <StorageError />
       <MissingSummary />
       <Button
         label={t('common.save')}
         disabled={isDisabled}
         loading={isSlow}
-        onPress={controller.save}
+        onPress={mustAsk ? () => setAskedBy('save') : controller.save}
       />
+      {askedBy && (
+        <JobChangesQuestion
+          onReopen={onReopen}
+          onKeepOld={() => {
+            if (askedBy === 'save') void controller.save();
+          }}
+          onDismiss={() => setAskedBy(undefined)}
+        />
+      )}
     </View>
   );
 }

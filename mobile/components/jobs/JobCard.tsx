@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
+import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { DUE_TONES, addressText, dueText, urgencyOf } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/session/jobList';
@@ -23,6 +24,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
   const { t } = useTranslation();
   const today = useToday(job.zoneOffsets);
   const unsentCount = useUnsentCount(job.id);
+  const attemptCount = useAttemptCount(job);
   const hasDraft = useHasDraft(job.id);
   return (
     <Card onPress={() => onOpen(job.id)}>
@@ -66,7 +68,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
           tone="muted"
           className="ml-auto"
         >
-          {t('jobs.attempts', { count: job.attemptCount + unsentCount })}
+          {t('jobs.attempts', { count: attemptCount })}
         </Text>
       </View>
     </Card>

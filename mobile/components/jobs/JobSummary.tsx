@@ -7,7 +7,7 @@ import type { Job } from '@psf/core';
 import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { useUnsentCount } from '@/lib/hooks/useOutbox';
+import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
 import { DUE_TONES, addressText, dayText, urgencyOf } from '@/lib/jobs/jobText';
 
 import { StatusTag } from './StatusTag';
@@ -16,7 +16,7 @@ import { StatusTag } from './StatusTag';
 export function JobSummary({ job }: { job: Job }) {
   const { t } = useTranslation();
   const urgency = urgencyOf(job, useToday(job.zoneOffsets));
-  const attemptCount = job.attemptCount + useUnsentCount(job.id);
+  const attemptCount = useAttemptCount(job);
   return (
     <View className="gap-3 rounded-lg border border-line px-4 pb-4">
       <StatusTag

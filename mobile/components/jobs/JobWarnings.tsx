@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
@@ -5,6 +7,7 @@ import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/useToday';
 import { requirementSource } from '@/lib/attempts/wording';
+import { useJobClosure } from '@/lib/hooks/useJobClosure';
 import { noServiceRequirementOn } from '@/lib/jobs/summarizeRules';
 import type { PhoneJob } from '@/lib/session/jobList';
 import { weekdayName } from '@/lib/utils/timeText';
@@ -21,19 +24,20 @@ export function JobWarnings({ job, rules }: JobWarningsProps) {
     rulesInScope(rules, job),
     weekdayOf(useToday(job.zoneOffsets))
   );
-  if (job.isNoLongerAssigned) {
+  const closure = useJobClosure(job.id, job);
+  const [closureOnOpening] = useState(closure);
+  const isNews = closure !== closureOnOpening;
+  // For a job that was opened as served, its ribbon says enough.
+  if (closure && (isNews || closure !== 'served')) {
     return (
       <Banner
-        title={t('jobs.detail.departed')}
-        detail={t('jobs.detail.departedDetail')}
-      />
-    );
-  }
-  if (job.status === 'cancelled' || job.status === 'nonserved') {
-    return (
-      <Banner
-        title={t('jobs.detail.closed')}
-        detail={t('jobs.detail.closedDetail')}
+        variant={isNews ? 'danger' : 'warning'}
+        title={t(`jobs.closure.${closure}`)}
+        detail={t(
+          closure === 'departed'
+            ? 'jobs.detail.departedDetail'
+            : 'jobs.detail.closedDetail'
+        )}
       />
     );
   }

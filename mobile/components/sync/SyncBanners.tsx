@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useHasRulesWaiting } from '@/lib/hooks/useJobs';
 import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutboxValue, useUnsentCount } from '@/lib/hooks/useOutbox';
-import { useSettings } from '@/lib/hooks/useSettings';
+import { useIsHistoryTooLarge, useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 
 import { isInReview } from './SyncStateTag';
@@ -25,6 +26,34 @@ export function NotSyncedBanner() {
       }
       actionLabel={t(isRunning ? 'sync.title' : 'sync.sync')}
       onPress={() => void syncNow()}
+    />
+  );
+}
+
+export function RulesWaitingBanner() {
+  const { t } = useTranslation();
+  const { failure, isRunning, syncNow } = useSyncStatus();
+  if (!useHasRulesWaiting()) return null;
+  const detail = t('sync.rulesWaitingDetail');
+  return (
+    <Banner
+      title={t('sync.rulesWaiting')}
+      detail={failure ? `${t(`sync.failure.${failure}`)} ${detail}` : detail}
+      actionLabel={t(isRunning ? 'sync.title' : 'sync.sync')}
+      onPress={() => void syncNow()}
+    />
+  );
+}
+
+export function HistoryTooLargeBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!useIsHistoryTooLarge()) return null;
+  return (
+    <Banner
+      title={t('sync.historyTooLarge')}
+      detail={t('sync.historyTooLargeDetail')}
+      onPress={() => navigation.navigate('Settings')}
     />
   );
 }

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createFormControl } from 'react-hook-form';
 
 import {
+  type Basis,
   type Draft,
   type ExceptionKind,
   type FormPlan,
@@ -63,6 +64,7 @@ export function createAttemptController(
     return plan;
   }
 
+  let { declinedBasis } = initial.draft;
   const form = createFormControl<AttemptFormValues, unknown, Draft>({
     defaultValues: toFormValues(initial.draft, planFor),
     resolver: createResolver(check),
@@ -99,6 +101,7 @@ export function createAttemptController(
   function check(values: AttemptFormValues = form.getValues()): CheckedForm {
     return checkForm(values, {
       initial,
+      declinedBasis,
       plan: planFor(values.outcome),
       gps: gps.state.get(),
       camera: camera.state.get(),
@@ -150,6 +153,13 @@ export function createAttemptController(
       // Once the visit is chosen, a later reading cannot take the claim's place.
       const visit = chosenVisit(state.get().visits);
       if (visit && kind === 'noGps' && isClaimed) gps.choose(visit.positions);
+    },
+
+    /** Notes that the server was offered this changed job, and did not take it. */
+    keepOldDetails(offered: Basis) {
+      declinedBasis = offered;
+      updateState();
+      void autosave.write();
     },
 
     startGps: gps.start,

@@ -44,6 +44,7 @@ export type FieldName =
 /** What the check needs besides the form's values. */
 interface CheckContext {
   initial: InitialDraft;
+  declinedBasis: Draft['declinedBasis'];
   plan: FormPlan;
   gps: GpsState;
   camera: CameraState;
@@ -104,6 +105,7 @@ export function checkForm(
   );
   const draft: Draft = {
     ...stored,
+    declinedBasis: context.declinedBasis,
     outcome: values.outcome,
     nonServiceReason: values.nonServiceReason,
     attemptedAt: values.editedTime ? atTheDoor(values.editedTime) : recordedAt,

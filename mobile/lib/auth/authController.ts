@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { Credentials, SignInResult, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
@@ -135,11 +137,12 @@ export class AuthController {
 
   signOut = () => this.closer.signOut();
 
-  /** Follows a change to the signed-in user's own name or email. */
-  updateOwnProfile = ({ id, name, email }: User) => {
+  /** Follows a change to the signed-in user's own name, email or role. */
+  updateOwnProfile = (user: User | undefined) => {
     const session = this.activeSession;
-    if (session?.user.id !== id) return;
-    session.user = { ...session.user, name, email };
+    if (!user || session?.user.id !== user.id) return;
+    if (replaceEqualDeep(session.user, user) === session.user) return;
+    session.user = user;
     this.state.patch({ user: session.user });
     void this.credentials.updateUser(session.user);
   };
@@ -202,6 +205,8 @@ export class AuthController {
       void this.closer.handleUnauthorized(error, session.user.email);
     });
     this.device.crashLog.identify(signedIn.user.id);
+    const { user } = session.synchronizer;
+    user.subscribe(() => this.updateOwnProfile(user.get()));
     this.session.set(session);
     return session;
   }

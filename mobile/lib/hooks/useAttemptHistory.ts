@@ -29,7 +29,7 @@ export function useAttemptHistory(jobId: string) {
       ).flatMap(({ attempt }) => attempt ?? []),
     [history, receipts, jobId]
   );
-  // A sync can download a job and then fail before it downloads the history.
+  // A job can be newer than the stored history, after a refresh or a failed sync.
   const isComplete =
     !!stored &&
     !!job &&
@@ -37,7 +37,8 @@ export function useAttemptHistory(jobId: string) {
     stored.length >= job.attemptCount;
 
   const { data, status, reload } = useOnDemandQuery(
-    jobId,
+    // With the setting off, only opening the screen may cause a request.
+    history ? `${jobId} ${job?.attemptCount}` : jobId,
     () => api.listJobAttempts(jobId),
     !isComplete
   );

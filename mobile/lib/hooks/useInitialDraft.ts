@@ -37,6 +37,7 @@ export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
   const outbox = useOutbox();
   const job = useJob(jobId);
   const rules = useRules();
+  const [formKey, setFormKey] = useState(0);
   const [initial, setInitial] = useState<InitialState>(() => {
     if (attemptId !== undefined) return { mode: 'loading' };
     const draft = outbox.snapshot().drafts.find((it) => it.jobId === jobId);
@@ -55,14 +56,23 @@ export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
     return () => void outbox.endEdit(attemptId);
   }, [outbox, attemptId]);
 
+  function resume(draft: Draft) {
+    // This stores a choice about a changed job. If it fails, the form's own
+    // next write tries again, and says so.
+    outbox.keepDraft(draft).catch(() => undefined);
+    setInitial({ mode: 'resumed', draft });
+  }
+
   return {
     initial,
+    /** Changes when an open form must start again from `initial`. */
+    formKey,
     jobClientName: job?.clientName,
-    resume(draft: Draft) {
-      // This stores a choice about a changed job. If it fails, the form's own
-      // next write tries again, and says so.
-      outbox.keepDraft(draft).catch(() => undefined);
-      setInitial({ mode: 'resumed', draft });
+    resume,
+    reopen(draft: Draft | null) {
+      if (draft) resume(draft);
+      else setInitial(blankForm(job, rules));
+      setFormKey(formKey + 1);
     },
     async discard(draft: Draft) {
       await outbox.discardDraft(draft.id);

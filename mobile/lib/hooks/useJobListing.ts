@@ -5,6 +5,7 @@ import {
   findJobs,
   prepareSearch,
   soonestDueFirst,
+  withNewerCopies,
 } from '@/lib/jobs/listing';
 
 import { useOfficeJobs } from './office/useOfficeJobs';
@@ -35,5 +36,6 @@ export function useJobListing(filter: JobFilter, query: string) {
     };
   }
   const isUnfiltered = filter === 'all' && query.trim() === '';
-  return { jobs: office.jobs, hasNoJobs: isUnfiltered, office };
+  const jobs = withNewerCopies(office.jobs, storedJobs);
+  return { jobs, hasNoJobs: isUnfiltered, office };
 }

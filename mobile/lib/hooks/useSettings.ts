@@ -15,3 +15,6 @@ export function useSettings() {
 
 export const useHasStoredHistory = () =>
   useObservable(useUserStore().history) !== null;
+
+export const useIsHistoryTooLarge = () =>
+  useObservable(useActiveSession().synchronizer.history.isTooLarge);

@@ -20,6 +20,9 @@ export function useSyncStatus() {
   );
 }
 
+/** Asks for a quiet refresh of this user's jobs. */
+export const useRequestJobRefresh = () => useActiveSession().refresher.request;
+
 /** Brings an edit just made at the backend onto this device. Never rejects. */
 export const useRefreshDownloads = () =>
   useActiveSession().synchronizer.runAgain;

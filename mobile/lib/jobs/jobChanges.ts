@@ -91,8 +91,18 @@ export const findJobChanges = (old: JobDetails, job: JobDetails) => [
   ...TEXT_FIELDS.flatMap((field) => textChange(field, old[field], job[field])),
 ];
 
+export const changesTitle = (changes: readonly JobChange[]) =>
+  t(
+    changes.some(({ detail }) => detail === 'address')
+      ? 'jobs.newAddress'
+      : 'jobs.newDetails'
+  );
+
 /** The server has already been offered the job as it is now. */
-export const hasDeclined = ({ declinedBasis }: Draft, job: Job) =>
+export const hasDeclined = (
+  { declinedBasis }: Pick<Draft, 'declinedBasis'>,
+  job: Job
+) =>
   declinedBasis !== undefined &&
   findJobChanges(declinedBasis, job).length === 0;
 

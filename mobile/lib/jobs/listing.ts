@@ -56,3 +56,12 @@ export function findJobs<Listed extends Job>(
   );
   return searchJobs(listed, query, cachedSearchTexts);
 }
+
+/** The office's rows, with any that a refresh has since brought to this phone. */
+export function withNewerCopies(rows: readonly Job[], stored: readonly Job[]) {
+  const copies = new Map(stored.map((job) => [job.id, job]));
+  return rows.map((row) => {
+    const copy = copies.get(row.id);
+    return copy && copy.version > row.version ? copy : row;
+  });
+}

@@ -92,6 +92,8 @@ describe('a temporary failure', () => {
   ])(
     '%s is retried after 1, 5 and 15 minutes, then fails',
     async (_, reply) => {
+      // Each answer to a refresh would add a try between the scheduled ones.
+      phone.session.refresher.stop();
       const spy = phone.intercept('/attempts', reply);
       const form = await phone.saveAttempt(job);
       for (const [done, minutes] of [1, 5, 15].entries()) {

@@ -45,6 +45,7 @@ export interface Clock {
 }
 
 export interface AppActivity {
+  isActive(): boolean;
   /** Calls back when the app comes to the front, and when it leaves. */
   onChange(listener: (isActive: boolean) => void): Unsubscribe;
 }

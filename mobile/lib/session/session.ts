@@ -6,6 +6,7 @@ import type { Api } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import { RestoreCheck } from '@/lib/outbox/restoreCheck';
 import { Uploader } from '@/lib/outbox/uploader';
+import { JobRefresher } from '@/lib/sync/jobRefresher';
 import { Synchronizer } from '@/lib/sync/synchronizer';
 
 import type { UserStore } from './userStore';
@@ -20,6 +21,7 @@ export class Session {
   readonly api: Api;
   readonly uploader: Uploader;
   readonly synchronizer: Synchronizer;
+  readonly refresher: JobRefresher;
   user: User;
   token: string;
   hasEnded = false;
@@ -45,7 +47,15 @@ export class Session {
       wrapCall: (call) => this.guardCall(call),
     });
     const { queue } = userStore;
-    this.uploader = new Uploader(device, this.api, queue, () => {});
+    this.refresher = new JobRefresher(device, () =>
+      this.synchronizer.refreshJobs()
+    );
+    this.uploader = new Uploader(
+      device,
+      this.api,
+      queue,
+      this.refresher.request
+    );
     const restoreCheck = new RestoreCheck(
       this.api,
       queue,
@@ -63,6 +73,7 @@ export class Session {
     if (this.hasEnded) return;
     this.hasEnded = true;
     this.uploader.stop();
+    this.refresher.stop();
     this.userStore.clearFetchedQueries();
   }
 

@@ -1,5 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type QueryClient, hashKey } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  hashKey,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { Mutex } from 'async-mutex';
@@ -12,6 +16,16 @@ import type { StoredFormat } from './storedFormat';
 
 /** The first part of the key of every query that is kept on the device. */
 export const STORED = 'stored';
+
+/** Gives the new value, with the old one's parts wherever they are equal. */
+export type KeepUnchanged<Value> = (old: Value, next: Value) => Value;
+
+interface PersistedQueryOptions<Value> {
+  key: string;
+  format: StoredFormat<Value>;
+  empty: Value;
+  keepUnchanged?: KeepUnchanged<Value>;
+}
 
 /**
  * One query that outlives the app. Nothing else reaches the persister, and
@@ -30,9 +44,9 @@ export class PersistedQuery<Value> implements Watchable<Value> {
   constructor(
     queryClient: QueryClient,
     store: KeyValueStore,
-    options: { key: string; format: StoredFormat<Value>; empty: Value }
+    options: PersistedQueryOptions<Value>
   ) {
-    const { key, format, empty } = options;
+    const { key, format, empty, keepUnchanged = replaceEqualDeep } = options;
     this.queryClient = queryClient;
     this.storage = chunkedStorage(store);
     this.key = key;
@@ -40,7 +54,11 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     this.hash = hashKey([STORED, key]);
     this.empty = empty;
     this.written = empty;
-    queryClient.setQueryDefaults([STORED], { gcTime: Infinity });
+    queryClient.setQueryDefaults([STORED, key], {
+      gcTime: Infinity,
+      structuralSharing: (old = empty, next) =>
+        keepUnchanged(old as Value, next as Value),
+    });
   }
 
   // Every render reads this, and `getQueryData` would hash the key each time.

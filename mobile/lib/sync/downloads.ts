@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Attempt, Rule } from '@psf/core';
 
@@ -8,14 +8,38 @@ import {
   type UnversionedJob,
   addJobVersion,
 } from '@/lib/storage/jobMigrations';
-import { PersistedQuery } from '@/lib/storage/persistedQuery';
+import {
+  type KeepUnchanged,
+  PersistedQuery,
+} from '@/lib/storage/persistedQuery';
 import { namesFor } from '@/lib/storage/storageNames';
 import { StoredFormat } from '@/lib/storage/storedFormat';
 
-/** One stored value, so that new jobs and new rules take effect together. */
+/** One stored value, so that a sync's jobs and rules take effect together. */
 export interface Caseload {
   jobs: AssignedJobs;
   rules: ListWithEtag<Rule>;
+  /** The `rulesEtag` that came with the jobs of the last full sync. */
+  rulesEtagAtSync?: string;
+}
+
+/**
+ * Either tag shows that the rules are current. A proxy may alter the rules' own,
+ * and the other is old if a rule changed between a sync's two requests.
+ */
+export function hasRulesWaiting({ jobs, rules, rulesEtagAtSync }: Caseload) {
+  return ![undefined, rules.etag, rulesEtagAtSync].includes(jobs.rulesEtag);
+}
+
+/** Matches jobs by id. By position, all below one that left would be redrawn. */
+function keepUnchangedJobs(old: Caseload | null, next: Caseload | null) {
+  const shared = replaceEqualDeep(old, next);
+  if (!old || !shared || shared.jobs.items === old.jobs.items) return shared;
+  const oldJobs = new Map(old.jobs.items.map((job) => [job.id, job]));
+  const items = shared.jobs.items.map((job) =>
+    replaceEqualDeep(oldJobs.get(job.id), job)
+  );
+  return { ...shared, jobs: { ...shared.jobs, items } };
 }
 
 export interface Settings {
@@ -57,11 +81,23 @@ export function createDownloads(
   const persisted = <Value>(
     key: string,
     format: StoredFormat<Value>,
-    empty: Value
-  ) => new PersistedQuery(queryClient, store, { key, format, empty });
+    empty: Value,
+    keepUnchanged?: KeepUnchanged<Value>
+  ) =>
+    new PersistedQuery(queryClient, store, {
+      key,
+      format,
+      empty,
+      keepUnchanged,
+    });
   return {
     settings: persisted(names.settings, settingsFormat, DEFAULT_SETTINGS),
-    caseload: persisted(names.caseload, caseloadFormat, null),
+    caseload: persisted(
+      names.caseload,
+      caseloadFormat,
+      null,
+      keepUnchangedJobs
+    ),
     history: persisted(names.history, historyFormat, null),
     /** The backend's time at its last reply, in epoch milliseconds. */
     lastContact: persisted(names.lastContact, lastContactFormat, null),

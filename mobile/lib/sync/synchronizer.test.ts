@@ -105,7 +105,7 @@ it.each(['/jobs', '/rules'])(
     await phone.auth.skipSync();
     expect([jobs(), rules()]).toEqual([[job], [rule]]);
 
-    await phone.clock.advance(60 * 86_400_000);
+    phone.clock.wallOffset += 60 * 86_400_000;
     await reopenOffline();
     expect([jobs(), rules()]).toEqual([[job], [rule]]);
     expect(phone.userStore.settings.get()).toMatchObject({

@@ -1,31 +1,23 @@
-import { ApiError, type FailureKind } from '@/lib/api/apiError';
+import { Mutex } from 'async-mutex';
+
+import type { User } from '@psf/core';
+
+import { ApiError } from '@/lib/api/apiError';
 import type { FieldApi, ListWithEtag } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import { Observable } from '@/lib/storage/observable';
 
 import type { Downloads } from './downloads';
+import { HistoryDownloader, hasGainedHistory } from './historyDownloader';
 import { type UploadCheck, downloadJobs } from './jobsDownload';
+import {
+  type StepName,
+  type SyncFailure,
+  SyncProgress,
+  type SyncStep,
+} from './syncProgress';
 
-export type StepName = 'uploads' | 'jobs' | 'rules' | 'history';
-
-export interface SyncStep {
-  name: StepName;
-  status: 'waiting' | 'running' | 'done' | 'failed';
-  /** Attempts sent so far, or records now on the phone. */
-  count: number;
-  /** Attempts to send. Null for a download. */
-  total: number | null;
-}
-
-export type SyncFailure = FailureKind | 'storage';
-
-export interface SyncProgress {
-  /** In the order that they run. History is there only when it is wanted. */
-  steps: readonly SyncStep[];
-  isRunning: boolean;
-  /** Why the last sync did not finish. */
-  failure: SyncFailure | null;
-}
+const UPLOAD_WAIT_MS = 15_000;
 
 /** What a sync asks of the outbox, before and after its downloads. */
 interface Uploads extends UploadCheck {
@@ -34,19 +26,19 @@ interface Uploads extends UploadCheck {
   prune(syncedIds: string[], jobIds: ReadonlySet<string>): Promise<void>;
 }
 
-const NO_PROGRESS: SyncProgress = {
-  steps: [],
-  isRunning: false,
-  failure: null,
-};
-
-/** A session's full sync: uploads, then jobs, rules and, if wanted, history. */
+/** A session's downloads: the full sync, and the quiet refresh of its jobs. */
 export class Synchronizer {
-  readonly progress = new Observable(NO_PROGRESS);
+  readonly progress = new SyncProgress();
+  /** The signed-in user, as the backend last described them. */
+  readonly user = new Observable<User | undefined>(undefined);
+  readonly history: HistoryDownloader;
   private readonly device: Device;
   private readonly api: FieldApi;
   private readonly downloads: Downloads;
   private readonly uploads: Uploads;
+  /** Held from asking for jobs to storing them, so that old never replaces new. */
+  private readonly caseloadMutex = new Mutex();
+  private runCount = 0;
   private running: Promise<SyncFailure | null> | null = null;
 
   constructor(
@@ -59,9 +51,13 @@ export class Synchronizer {
     this.api = api;
     this.downloads = downloads;
     this.uploads = uploads;
+    this.history = new HistoryDownloader(api, downloads, device.crashLog);
   }
 
-  /** Joins a sync that is running. Resolves to its failure; never rejects. */
+  /**
+   * Uploads, then downloads jobs, rules and, if wanted, history. Joins a sync
+   * that is running. Resolves to its failure; never rejects.
+   */
   run = () => {
     this.running ??= this.runSteps()
       .then(
@@ -82,54 +78,66 @@ export class Synchronizer {
     return this.run();
   };
 
+  /** Downloads jobs but not rules, and shows no progress or failure. */
+  refreshJobs = () =>
+    this.caseloadMutex
+      .runExclusive(async () => {
+        const { caseload, history } = this.downloads;
+        const stored = caseload.get();
+        // Before the first sync, a job would arrive without any of its rules.
+        if (!stored) return;
+        const jobs = await this.fetchJobs();
+        // Signing out meanwhile has wiped the downloads.
+        if (!jobs || caseload.get() !== stored) return;
+        if (history.get() && hasGainedHistory(stored.jobs, jobs)) {
+          this.history.download().catch(this.reportFailure);
+        }
+        await caseload.set({ ...stored, jobs });
+      })
+      .catch(this.reportFailure);
+
   /** Turning it on downloads the history, and turning it off deletes it. */
   setHistoryDownload = async (isOn: boolean) => {
-    const { settings, history } = this.downloads;
+    const { settings } = this.downloads;
     try {
       await settings.patch({ downloadAttemptHistory: isOn });
     } catch (error) {
       await settings.patch({ downloadAttemptHistory: !isOn }).catch(() => {});
       throw error;
     }
-    if (!isOn) await history.clear();
+    if (!isOn) await this.history.clear();
     // Until this or a later sync succeeds, history is fetched on demand.
-    else void this.fetchHistory().catch((error) => this.failureOf(error));
+    else this.history.download().catch(this.reportFailure);
+  };
+
+  /** A backend that fails or cannot be reached is no fault of the app's. */
+  private reportFailure = (error: unknown) => {
+    if (!(error instanceof ApiError)) this.device.crashLog.reportError(error);
   };
 
   private failureOf(error: unknown): SyncFailure {
-    if (error instanceof ApiError) return error.kind;
-    this.device.crashLog.reportError(error);
-    return 'storage';
+    this.reportFailure(error);
+    return error instanceof ApiError ? error.kind : 'storage';
   }
 
   private async runSteps() {
-    const { settings, caseload, history } = this.downloads;
+    const { settings, caseload } = this.downloads;
     const hasHistory = settings.get().downloadAttemptHistory;
     const names: StepName[] = ['uploads', 'jobs', 'rules'];
     if (hasHistory) names.push('history');
-    this.progress.set({
-      steps: names.map((name) => ({
-        name,
-        status: 'waiting',
-        count: 0,
-        total: null,
-      })),
-      isRunning: true,
-      failure: null,
-    });
+    this.progress.begin(names);
 
-    const isAllSent = await this.uploads.sendAll((count, total) =>
-      this.update('uploads', { status: 'running', count, total })
-    );
-    this.update('uploads', { status: isAllSent ? 'done' : 'failed' });
+    await this.startUploads();
     // The downloads are sure to include only what was synced before they began.
     const syncedIds = this.uploads.syncedIds();
-    const jobIds = await this.fetchCaseload();
+    const jobIds = await this.caseloadMutex.runExclusive(() =>
+      this.fetchCaseload()
+    );
     if (hasHistory) await this.fetchHistory();
     // Signing out has wiped what this sync brought.
     if (!caseload.get()) return;
     // Turning the history off may have been interrupted.
-    if (!settings.get().downloadAttemptHistory) await history.clear();
+    if (!settings.get().downloadAttemptHistory) await this.history.clear();
     await settings.patch({
       offlineMode: false,
       lastSyncAt: new Date(this.device.clock.now()).toISOString(),
@@ -139,56 +147,71 @@ export class Synchronizer {
       .catch(this.device.crashLog.reportError);
   }
 
+  /** Resolves when the uploads end, or when they have had their head start. */
+  private startUploads() {
+    const run = ++this.runCount;
+    const update = (change: Partial<SyncStep>) => {
+      // Slow uploads can outlast their sync, and the next one counts for itself.
+      if (run === this.runCount) this.progress.updateStep('uploads', change);
+    };
+    const sending = this.uploads.sendAll((count, total) =>
+      update({ status: 'running', count, total })
+    );
+    return new Promise<void>((resolve) => {
+      const cancelWait = this.device.clock.after(UPLOAD_WAIT_MS, resolve);
+      void sending.then((isAllSent) => {
+        update({ status: isAllSent ? 'done' : 'failed' });
+        cancelWait();
+        resolve();
+      });
+    });
+  }
+
+  private async fetchJobs() {
+    const stored = this.downloads.caseload.get()?.jobs;
+    const jobs = await downloadJobs(this.api, this.uploads, stored);
+    this.user.set(jobs?.user);
+    return jobs;
+  }
+
   private async fetchCaseload() {
     const { caseload } = this.downloads;
     const stored = caseload.get();
-    const { api, uploads } = this;
-    const jobs = await this.runStep('jobs', () =>
-      downloadJobs(api, uploads, stored?.jobs)
-    );
+    const jobs = await this.runStep('jobs', () => this.fetchJobs());
     const rules = await this.runStep(
       'rules',
       async () =>
-        (await api.downloadRules(stored?.rules.etag ?? null)) ?? stored?.rules
+        (await this.api.downloadRules(stored?.rules.etag ?? null)) ??
+        stored?.rules
     );
-    await caseload.set({ jobs, rules });
+    await caseload.set({ jobs, rules, rulesEtagAtSync: jobs.rulesEtag });
     return new Set(jobs.items.map(({ id }) => id));
   }
 
   private async fetchHistory() {
-    const { settings, history } = this.downloads;
-    const stored = history.get();
-    const fetched = await this.runStep(
-      'history',
-      async () =>
-        (await this.api.downloadHistory(stored?.etag ?? null)) ?? stored
-    );
-    if (settings.get().downloadAttemptHistory) await history.set(fetched);
+    await this.runStep('history', () => this.history.download());
+    if (this.history.isTooLarge.get()) {
+      this.progress.updateStep('history', { status: 'failed', count: 0 });
+    }
   }
 
   private async runStep<List extends ListWithEtag<unknown>>(
     name: StepName,
     download: () => Promise<List | null | undefined>
   ) {
-    this.update(name, { status: 'running' });
+    this.progress.updateStep(name, { status: 'running' });
     try {
       const isOffline = this.device.connectivity.isOffline();
       const list = !isOffline && (await download());
       if (!list) throw new ApiError('unavailable');
-      this.update(name, { status: 'done', count: list.items.length });
+      this.progress.updateStep(name, {
+        status: 'done',
+        count: list.items.length,
+      });
       return list;
     } catch (error) {
-      this.update(name, { status: 'failed' });
+      this.progress.updateStep(name, { status: 'failed' });
       throw error;
     }
-  }
-
-  private update(name: StepName, change: Partial<SyncStep>) {
-    const { steps } = this.progress.get();
-    const next = steps.map((it) =>
-      it.name === name ? { ...it, ...change } : it
-    );
-    if (JSON.stringify(next) === JSON.stringify(steps)) return;
-    this.progress.patch({ steps: next });
   }
 }

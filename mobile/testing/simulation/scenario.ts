@@ -71,6 +71,14 @@ class Scenario extends SimulatedUser {
     this.world.clock.wallOffset += pickFrom([DAY, -DAY, 4 * MINUTE], pick);
   }
 
+  /** Nobody keeps the app in front for days, refreshing each minute. */
+  async wait(ms) {
+    const { clock, disk } = this.world;
+    if (ms >= DAY) disk.appActivity.setActive(false);
+    await clock.advance(ms);
+    if (ms >= DAY) disk.appActivity.setActive(true);
+  }
+
   async recover() {
     const { world, office, invariants } = this;
     world.stopFaults();
@@ -97,7 +105,7 @@ class Scenario extends SimulatedUser {
 /** Throws at the first broken invariant. Resolves to what the backend took. */
 export async function simulate(office, events) {
   const scenario = new Scenario(office);
-  const { world, invariants } = scenario;
+  const { invariants } = scenario;
   await scenario.ensureSignedIn();
   for (const { name, pick, pause } of events) {
     await scenario.ensureSignedIn();
@@ -105,7 +113,7 @@ export async function simulate(office, events) {
     if (session || !(name in USER_ACTIONS)) {
       await scenario[name](pick, session);
     }
-    await world.clock.advance(pause);
+    await scenario.wait(pause);
     invariants.check();
   }
   await scenario.recover();

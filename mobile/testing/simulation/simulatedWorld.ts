@@ -81,6 +81,7 @@ export class World {
         onChange: (it) => disk.connectivity.onChange(whileAlive(it)),
       },
       appActivity: {
+        ...disk.appActivity,
         onChange: (it) => disk.appActivity.onChange(whileAlive(it)),
       },
     });

@@ -34,6 +34,14 @@ export default {
   unsent: '{{count}} unsent',
   draft: 'Draft',
   departed: 'No longer yours',
+  closure: {
+    departed: 'This job is no longer assigned to you',
+    cancelled: 'This job was cancelled',
+    nonserved: 'This job was closed as non-served',
+    served: 'This job has already been served',
+  },
+  newAddress: 'This job has a new address',
+  newDetails: 'This job has new details',
   due: {
     on: 'Due {{date}}',
     today: 'Due today',
@@ -63,6 +71,9 @@ export default {
     gone: 'This job is no longer on this device',
     goneDetail:
       'It has left your list. Every attempt you saved on it was sent.',
+    takenAway:
+      'The office has reassigned or deleted it. Do not serve {{name}} unless the office says so. Every attempt you saved on it was sent.',
+    was: '{{label}} before: {{value}}',
     documents: 'Documents to serve',
     noDocuments: 'None listed',
     due: { on: 'Due date', today: 'Due today', overdue: 'Overdue since' },
@@ -74,9 +85,7 @@ export default {
     directionsFailed: 'No map app opened',
     draftWaiting: 'Unfinished attempt',
     draftStarted: 'Started {{time}}',
-    departed: 'This job is no longer assigned to you',
     departedDetail: 'It leaves your list once your work on it has been sent.',
-    closed: 'This job is closed',
     closedDetail: 'A new attempt still reaches the office, with a flag.',
     done: 'This job is done. Another attempt is flagged.',
     noServiceToday: 'Today is a no-service day',

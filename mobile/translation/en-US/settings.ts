@@ -4,6 +4,8 @@ export default {
   history: 'Download attempt history',
   historyHint: 'Off gives faster login',
   historyAwaited: 'Not downloaded yet. It needs a sync, with a connection.',
+  historyTooLarge:
+    'It does not fit on this device. Turn this off to stop downloading it at each sync.',
   lastSync: 'Last sync',
   synced: 'Up to date',
   lock: 'Lock',

@@ -25,6 +25,14 @@ export default {
   },
   lastSync: 'Last sync: {{time}}',
   never: 'Never',
+  rulesWaiting: 'New rules are waiting',
+  rulesWaitingDetail: 'Attempts follow the old ones until you sync.',
+  historyTooLarge: 'Attempt history is too large to store',
+  historyTooLargeDetail: 'Each job’s history needs a connection.',
+  newRole: {
+    server: 'You are now a process server',
+    coordinator: 'You are now a coordinator',
+  },
   state: {
     pending: 'Pending',
     uploading: 'Uploading',

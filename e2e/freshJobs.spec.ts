@@ -1,0 +1,89 @@
+import {
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  expectFix,
+  field,
+  leaveAndReturn,
+  metresAway,
+  openJob,
+  openNewAttempt,
+  receivedAttempt,
+  signIn,
+  takePhotos,
+  test,
+  visibleText,
+} from './support';
+
+const changeJob = (office, { updatedAt, ...job }, change) =>
+  office.call('PUT', `/jobs/${job.id}`, { ...job, ...change });
+
+test('an open form hears of a new address, role and cancellation, and loses nothing', async ({
+  page,
+  office,
+  server,
+}) => {
+  const setRole = (role) => office.call('PUT', `/users/${server.id}`, { role });
+  await setRole('coordinator');
+  const job = await openNewAttempt({ page, office, server }, { minPhotos: 1 });
+  await choice(page, 'Posted').click();
+  await expectFix(page);
+  await takePhotos(page);
+  await expect(button(page, 'Photo 1')).toBeVisible();
+  await field(page, 'Notes').fill('Taped to the door');
+
+  const addressLine = '1010 Preston St';
+  await changeJob(office, job, { addressLine, lat: metresAway(60).latitude });
+  await leaveAndReturn(page);
+  await button(page, /^This job has a new address/).click();
+  await button(page, 'Use the new details').click();
+  await expect(visibleText(page, /Avery · 1010 Preston St/)).toBeVisible();
+
+  await setRole('server');
+  await office.post(`/jobs/${job.id}/status`, { status: 'cancelled' });
+  await leaveAndReturn(page);
+  await expect(page.getByRole('alert')).toContainText('This job was cancelled');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  expect(await receivedAttempt(office, job)).toMatchObject({
+    basis: { addressLine },
+    distanceM: expect.closeTo(60, 0),
+    notes: 'Taped to the door',
+    photoIds: [expect.any(String)],
+  });
+
+  await expect(visibleText(page, 'Synced')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  await expect(button(page, 'New job')).toHaveCount(0);
+});
+
+test('opening a job refreshes it, and it says why it changes or leaves', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  await signIn(page, server);
+  await office.addRule({ minPhotos: 3 });
+  await openJob(page, job);
+  const rulesBanner = button(page, /^New rules are waiting/);
+  await expect(rulesBanner).toBeVisible();
+  await expect(visibleText(page, '3 or more')).toHaveCount(0);
+
+  await changeJob(office, job, { addressLine: '1010 Preston St' });
+  await rulesBanner.click();
+  await expect(visibleText(page, '3 or more')).toHaveCount(2);
+  await expect(rulesBanner).toHaveCount(0);
+  await expect(page.getByRole('alert')).toContainText(
+    /new address.*before: 1001 Preston St/
+  );
+
+  const { id: assignedUserId } = await office.addServer();
+  await changeJob(office, job, { assignedUserId });
+  await leaveAndReturn(page);
+  await expect(visibleText(page, /reassigned or deleted it/)).toBeVisible();
+  await expect(button(page, 'New Attempt')).toHaveCount(0);
+});

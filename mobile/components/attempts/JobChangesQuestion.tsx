@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import type { Draft } from '@psf/core';
+
+import { useJob, useRules } from '@/lib/hooks/useJobs';
+import {
+  findJobChanges,
+  hasDeclined,
+  withNewDetails,
+  withOldDetails,
+} from '@/lib/jobs/jobChanges';
+
+import { useAttemptContext, useAttemptState } from './AttemptContext';
+import { JobChangesDialog } from './JobChangesDialog';
+
+/** How the job differs from the form's snapshot, unless the server chose that. */
+export function useUndecidedChanges() {
+  const job = useJob(useAttemptState(({ draft }) => draft.jobId));
+  const basis = useAttemptState(({ draft }) => draft.basis);
+  const declinedBasis = useAttemptState(({ draft }) => draft.declinedBasis);
+  return useMemo(
+    () =>
+      !job || hasDeclined({ declinedBasis }, job)
+        ? []
+        : findJobChanges(basis, job),
+    [job, basis, declinedBasis]
+  );
+}
+
+/** Opens the form again on this draft, or else blank. */
+export type ReopenForm = (draft: Draft | null) => void;
+
+interface JobChangesQuestionProps {
+  onReopen: ReopenForm;
+  onKeepOld: () => void;
+  onDismiss: () => void;
+}
+
+/** Asks which details to record, when the job has changed under an open form. */
+export function JobChangesQuestion({
+  onReopen,
+  onKeepOld,
+  onDismiss,
+}: JobChangesQuestionProps) {
+  const { controller } = useAttemptContext();
+  const draft = useAttemptState((state) => state.draft);
+  const job = useJob(draft.jobId);
+  const rules = useRules();
+  if (!job) return null;
+
+  function handleChoose(chosen: Draft) {
+    if (chosen.declinedBasis) {
+      controller.keepOldDetails(chosen.declinedBasis);
+      onKeepOld();
+    } else {
+      onReopen(controller.getState().hasInput ? chosen : null);
+    }
+  }
+
+  return (
+    <JobChangesDialog
+      changes={findJobChanges(draft.basis, job)}
+      oldDraft={withOldDetails(draft, job)}
+      newDraft={withNewDetails(draft, job, rules)}
+      onChoose={handleChoose}
+      onDismiss={onDismiss}
+    />
+  );
+}

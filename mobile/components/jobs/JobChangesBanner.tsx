@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import type { Job } from '@psf/core';
+
+import { Banner } from '@/components/ui/Banner';
+import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
+
+/** Says what the office has changed since the screen opened. */
+export function JobChangesBanner({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const [opened] = useState(job);
+  const changes = opened === job ? [] : findJobChanges(opened, job);
+  if (changes.length === 0) return null;
+  const lines = changes.map(({ detail, before }) =>
+    t('jobs.detail.was', {
+      label: t(`attempts.resume.changes.label.${detail}`),
+      value: before.replaceAll('\n', ', ') || t('attempts.resume.changes.none'),
+    })
+  );
+  return (
+    <Banner
+      variant="danger"
+      title={changesTitle(changes)}
+      detail={lines.join('\n')}
+    />
+  );
+}

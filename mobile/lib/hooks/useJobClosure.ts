@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { closureOf } from '@/lib/jobs/jobClosure';
+import type { PhoneJob } from '@/lib/session/jobList';
+
+import { useRecentAttemptIds } from './useJobs';
+import { useLocalAttempts } from './useOutbox';
+
+/** `job` is undefined once it has left this phone. */
+export function useJobClosure(jobId: string, job: PhoneJob | undefined) {
+  const recentIds = useRecentAttemptIds();
+  const serviceIds = useLocalAttempts(jobId)
+    .filter(({ outcome }) => outcome !== 'nonservice')
+    .filter((it) => it.syncState === 'synced' || recentIds.includes(it.id))
+    .map(({ id }) => id);
+  // The office reopened the job after these, so they cannot close it again.
+  const [reopenedIds] = useState(job?.status === 'open' ? serviceIds : []);
+  return closureOf(
+    job,
+    serviceIds.some((id) => !reopenedIds.includes(id))
+  );
+}
