@@ -66,3 +66,47 @@ describe('an attempt that arrives late', () => {
     ]);
   });
 });
+
+describe.each([
+  ['sent', upload],
+  [
+    'resent',
+    (attempt) => server.post('/attempts/resent', { attempt, photos: [] }),
+  ],
+])('the jobClosed flag of attempts that are %s', (_how, send) => {
+  // Steps are in order of arrival. A number is the hour at the door.
+  it.each([
+    ['service 14, visit 10', []],
+    ['service 14, visit 14', []],
+    ['service 14, visit 15', ['visit 15']],
+    ['visit 15, service 14', []],
+    ['service 14, service 10, service 15', ['service 10', 'service 15']],
+    ['service 10, service 14, visit 12', ['service 14', 'visit 12']],
+    ['service 14, cancelled, visit 10', []],
+    ['cancelled, service 14, visit 10', ['service 14', 'visit 10']],
+    ['nonserved, service 14, visit 10', ['service 14', 'visit 10']],
+    ['service 10, open, visit 11, service 14, visit 12', []],
+    ['service 10, open, nonserved, visit 12', ['visit 12']],
+  ])('after %s is on %j', async (steps, expected) => {
+    const job = await addJob();
+    const flagged = [];
+    for (const step of steps.split(', ')) {
+      const [kind, hour] = step.split(' ');
+      if (!hour) {
+        await office.post(`/jobs/${job.id}/status`, { status: kind });
+        continue;
+      }
+      // The zones differ, so that comparing the times as text would fail.
+      const { body } = await send(
+        attemptOn(
+          job,
+          kind === 'service'
+            ? { ...SERVED, attemptedAt: `2025-03-01T${hour}:00-06:00` }
+            : { attemptedAt: `2025-03-01T${Number(hour) + 6}:00Z` }
+        )
+      );
+      if (body.flags.includes('jobClosed')) flagged.push(step);
+    }
+    expect(flagged).toEqual(expected);
+  });
+});

@@ -29,7 +29,10 @@ export interface AttemptUpload {
   filing?: Decision;
 }
 
-type CurrentJob = Address & Point & Pick<JobsTable, 'recipientName' | 'status'>;
+interface CurrentJob extends Address, Point, Pick<JobsTable, 'recipientName'> {
+  /** Whether the job was closed in a way that this attempt conflicts with. */
+  isClosedToAttempt: boolean;
+}
 
 /** The flags that the backend adds, each with the test that raises it. */
 const BACKEND_FLAGS = {
@@ -41,7 +44,7 @@ const BACKEND_FLAGS = {
     );
   },
   photoMissing: ({ missingPhotos = [] }) => missingPhotos.length > 0,
-  jobClosed: (_upload, job) => job.status !== 'open',
+  jobClosed: (_upload, job) => job.isClosedToAttempt,
   jobChanged({ input: { basis } }, job) {
     if (!basis) return false;
     return (

@@ -1,5 +1,6 @@
 import {
   type Attempt,
+  type AttemptInput,
   type AttemptReceipt,
   type PhotoMeta,
   type ReviewReceipt,
@@ -53,6 +54,21 @@ const progressOf = ({ status, attemptCount, version }: JobRow) =>
     version,
   }) as const;
 
+/**
+ * A visit that the closing service only overtook on the way needs no review. A
+ * second service does, and so does a visit on a job that the office closed
+ * without having seen it. A service that is itself flagged closed nothing.
+ */
+async function isVisitBeforeService(db: Db, input: AttemptInput) {
+  if (input.outcome !== 'nonservice') return false;
+  return (await listAttemptsOfJob(db, input.jobId)).some(
+    ({ outcome, flags, attemptedAt }) =>
+      outcome !== 'nonservice' &&
+      !flags.includes('jobClosed') &&
+      Date.parse(attemptedAt) >= Date.parse(input.attemptedAt)
+  );
+}
+
 /** A filed attempt needs no assignment, and its photos were checked on arrival. */
 export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   const { user, input, filing } = upload;
@@ -67,7 +83,9 @@ export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   ) {
     throw neverAssigned();
   }
-  const attempt = buildRecord(upload, job);
+  const isClosedToAttempt =
+    job.status !== 'open' && !(await isVisitBeforeService(trx, input));
+  const attempt = buildRecord(upload, { ...job, isClosedToAttempt });
   if (!filing) await requireUploadedPhotos(trx, attempt);
   if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
 
