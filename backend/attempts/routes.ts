@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 
 import {
+  LIMITS,
   attemptIdsSchema,
   attemptInputSchema,
   resentAttemptSchema,
@@ -23,6 +24,12 @@ import {
 
 const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
 
+/** An attempt of the largest size must fit beside its photos and its refusal. */
+export const ATTEMPT_ENVELOPE = {
+  ...SIGNED_IN,
+  bodyLimit: 2 * LIMITS.jsonBytes,
+};
+
 export const arrivalOf = ({ caller, headers }: FastifyRequest) => ({
   user: caller,
   sentAt: headers['x-sent-at']?.toString(),
@@ -38,7 +45,7 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
     return sendCreated(reply, await storeAttempt(db, upload));
   });
 
-  app.post('/attempts/resent', SIGNED_IN, async (request, reply) => {
+  app.post('/attempts/resent', ATTEMPT_ENVELOPE, async (request, reply) => {
     const { attempt, photos } = readInput(resentAttemptSchema, request.body);
     const upload = { ...arrivalOf(request), input: attempt };
     return sendCreated(reply, await storeResentAttempt(stores, upload, photos));

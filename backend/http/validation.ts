@@ -12,7 +12,7 @@ import { id } from '@psf/core';
 
 import { HttpError, invalid } from './errors';
 
-const MAX_LIST_ITEMS = 2000;
+const MANY_LIST_ITEMS = 2000;
 const MAX_REPORTED_ERRORS = 20;
 
 export const isJsonObject = (
@@ -24,17 +24,10 @@ export const isJsonObject = (
 function knownFields(
   schema: unknown,
   value: unknown,
-  seen = { items: 0 }
+  seen: { items: number }
 ): unknown {
   if (schema instanceof ArraySchema && Array.isArray(value)) {
-    // Checking each of 100,000 junk items would stall every other request.
     seen.items += value.length;
-    if (seen.items > MAX_LIST_ITEMS) {
-      throw new HttpError(
-        'tooLarge',
-        `A request may list at most ${MAX_LIST_ITEMS} items.`
-      );
-    }
     return value.map((item) => knownFields(schema.innerType, item, seen));
   }
   if (!(schema instanceof ObjectSchema && isJsonObject(value))) return value;
@@ -46,20 +39,33 @@ function knownFields(
   return copy;
 }
 
+const tooLongToCheck = ({ path = 'body', message }: ValidationError) =>
+  new HttpError(
+    'tooLarge',
+    `This request lists too many items to report every fault. The first is ${path}: ${message}`,
+    { [path]: message }
+  );
+
 /** Checks input without converting it, and drops the fields it does not know. */
 export function readInput<Schema extends AnyObjectSchema>(
   schema: Schema,
   input: unknown
 ): InferType<Schema> {
   if (!isJsonObject(input)) throw invalid({ body: 'Must be a JSON object' });
+  const seen = { items: 0 };
+  const known = knownFields(schema, input, seen);
+  // Finding each fault in 100,000 junk items would stall every other request.
+  // A valid body is never refused for its items, since a phone may have saved it.
+  const isLong = seen.items > MANY_LIST_ITEMS;
   try {
-    return schema.validateSync(knownFields(schema, input), {
+    return schema.validateSync(known, {
       strict: true,
-      abortEarly: false,
+      abortEarly: isLong,
       disableStackTrace: true,
     });
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
+    if (isLong) throw tooLongToCheck(error);
     const fields: Record<string, string> = {};
     for (const { path, message } of error.inner.slice(0, MAX_REPORTED_ERRORS)) {
       fields[path || 'body'] ??= message;

@@ -25,6 +25,7 @@ import {
   lockRule,
   saveRule,
 } from './queries';
+import { requireRoomFor } from './sizeLimit';
 
 export const readRulesPage = async (db: Db) => singlePage(await listRules(db));
 
@@ -55,6 +56,7 @@ export const createRule = (db: Db, input: RuleInput) =>
     const fields = ruleFields(input);
     if (fields.clientId) await requireClient(trx, fields.clientId);
     const rule = { id, ...fields, updatedAt: new Date().toISOString() };
+    requireRoomFor(rule, await listRules(trx));
     if (await insertRule(trx, rule)) return { record: rule, isNew: true };
 
     const stored = await lockRule(trx, id);
@@ -71,6 +73,7 @@ export const updateRule = (db: Db, id: string, input: RuleInput) =>
     if (fields.clientId) await requireClient(trx, fields.clientId);
 
     const rule = { id, ...fields, updatedAt: nextUpdatedAt(stored.updatedAt) };
+    requireRoomFor(rule, await listRules(trx));
     await saveRule(trx, rule);
     return rule;
   });

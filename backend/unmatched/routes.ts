@@ -2,7 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
 
 import {
-  LIMITS,
   TRAY_STATUSES,
   filingInputSchema,
   jobInputSchema,
@@ -10,8 +9,7 @@ import {
   voidingInputSchema,
 } from '@psf/core';
 
-import { arrivalOf } from '../attempts/routes';
-import { SIGNED_IN } from '../auth/guard';
+import { ATTEMPT_ENVELOPE, arrivalOf } from '../attempts/routes';
 import { cursorSchema, singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
@@ -31,13 +29,10 @@ const listQuerySchema = object({
   cursor: cursorSchema(/^\d{1,9}$/),
 });
 
-/** An attempt of the largest size must fit beside its photos and its refusal. */
-const RECEIVING = { ...SIGNED_IN, bodyLimit: 2 * LIMITS.jsonBytes };
-
 export async function unmatchedRoutes(app: FastifyInstance, stores: Stores) {
   const { db } = stores;
 
-  app.post('/unmatched-attempts', RECEIVING, async (request, reply) => {
+  app.post('/unmatched-attempts', ATTEMPT_ENVELOPE, async (request, reply) => {
     const input = readInput(unmatchedInputSchema, request.body);
     const receipt = await receiveUnmatched(stores, arrivalOf(request), input);
     return sendCreated(reply, receipt);

@@ -7,6 +7,8 @@ export const LIMITS = {
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
   jsonBytes: 256 * 1024,
+  /** Leaves an attempt room for the longest job and for short answers. */
+  ruleBytesPerJob: 160 * 1024,
   documentsPerJob: 50,
   fieldsPerRule: 50,
   idsPerRequest: 1000,
