@@ -18,8 +18,8 @@ import {
   listIncomingAttempts,
   listJobAttempts,
   listMissingAttemptIds,
-  storeAttempt,
   storeResentAttempt,
+  storeUploadedAttempt,
 } from './service';
 
 const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
@@ -42,7 +42,7 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
   app.post('/attempts', SIGNED_IN, async (request, reply) => {
     const attempt = readInput(attemptInputSchema, request.body);
     const upload = { ...arrivalOf(request), input: attempt };
-    return sendCreated(reply, await storeAttempt(db, upload));
+    return sendCreated(reply, await storeUploadedAttempt(stores, upload));
   });
 
   app.post('/attempts/resent', ATTEMPT_ENVELOPE, async (request, reply) => {

@@ -1,5 +1,4 @@
 import {
-  type Attempt,
   type AttemptInput,
   type AttemptReceipt,
   type PhotoMeta,
@@ -19,9 +18,9 @@ import {
   wasEverAssigned,
 } from '../jobs/queries';
 import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
-import { rejoinPhotos, wasUploadedFor } from '../photos/attachments';
-import { findPhotos } from '../photos/queries';
+import { rejoinPhotos } from '../photos/attachments';
 import type { Stores } from '../stores';
+import { requireIntactFiles, requireUploadedPhotos } from './photoChecks';
 import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
 import { receiptIfFiled, requireNotVoided } from './reviewed';
@@ -32,19 +31,6 @@ export {
   listMissingAttemptIds,
   listRecentAttemptIds,
 } from './queries';
-
-async function requireUploadedPhotos(db: Db, attempt: Attempt) {
-  const photos = await findPhotos(db, attempt.photoIds);
-  for (const [index, photoId] of attempt.photoIds.entries()) {
-    if (attempt.missingPhotos?.some(({ id }) => id === photoId)) continue;
-    const photo = photos.find(({ id }) => id === photoId);
-    if (photo && wasUploadedFor(photo, attempt)) continue;
-    const message = `Photo ${photoId} was not uploaded for this attempt.`;
-    throw new HttpError('photoNotHeld', message, {
-      [`photoIds[${index}]`]: message,
-    });
-  }
-}
 
 /** To a phone, a deleted job is a cancelled one. */
 const progressOf = ({ status, attemptCount, version }: JobRow) =>
@@ -133,6 +119,15 @@ export async function storeAttempt(
     if (!record) throw error;
     return { record, isNew: false };
   }
+}
+
+/** A replay has its files checked too, since its phone still has the photos. */
+export async function storeUploadedAttempt(
+  stores: Stores,
+  upload: AttemptUpload
+) {
+  await requireIntactFiles(stores, { ...upload.input, userId: upload.user.id });
+  return storeAttempt(stores.db, upload);
 }
 
 /** Stores an attempt that a restore took, with those of its photos that are left. */

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { LIMITS, type Problem } from '@psf/core';
+import type { Problem } from '@psf/core';
 
 import { HttpError } from './errors';
 
@@ -9,14 +9,17 @@ const UNAVAILABLE: Problem = {
   message: 'The backend could not finish this. Try again shortly.',
 };
 
-function toHttpError(error: FastifyError | Error): HttpError | null {
+function toHttpError(
+  error: FastifyError | Error,
+  request: FastifyRequest
+): HttpError | null {
   if (error instanceof HttpError) return error;
   // Any other 4xx is Fastify's, for a request that it could not read.
   const status = ('statusCode' in error && error.statusCode) || 500;
   if (status === 413) {
     return new HttpError(
       'tooLarge',
-      `JSON may be at most ${LIMITS.jsonBytes / 1024} KB.`
+      `JSON may be at most ${request.routeOptions.bodyLimit / 1024} KB.`
     );
   }
   if (status === 415) {
@@ -34,8 +37,10 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply
 ) {
-  const httpError = toHttpError(error);
-  if (!httpError) request.log.error({ err: error }, 'request failed');
+  const httpError = toHttpError(error, request);
+  if (!httpError || httpError.cause) {
+    request.log.error({ err: error }, 'request failed');
+  }
   reply
     .code(httpError?.statusCode ?? 503)
     .removeHeader('etag')

@@ -14,11 +14,13 @@ const STATUS_OF = {
   invalid: 422,
   photoNotHeld: 422,
   tooManyLogins: 429,
+  photoDamaged: 500,
+  busy: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_OF;
 
-/** A fault in the request, which the caller can fix. Any other error is a 5xx. */
+/** A fault that the caller is told about. Any other error is a bare 503. */
 export class HttpError extends Error {
   readonly code: ErrorCode;
   readonly statusCode: number;
@@ -34,6 +36,12 @@ export class HttpError extends Error {
     this.code = code;
     this.statusCode = STATUS_OF[code];
     this.fields = fields;
+  }
+
+  /** Adds a fault of the backend's own, which only the log is told about. */
+  causedBy(cause: Error) {
+    this.cause = cause;
+    return this;
   }
 
   toProblem(): Problem {

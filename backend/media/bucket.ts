@@ -1,5 +1,6 @@
 import { AwsClient } from 'aws4fetch';
 import { createHash } from 'node:crypto';
+import { tmpdir } from 'node:os';
 
 import type { BucketConfig } from '../config';
 import { listBucket } from './listing';
@@ -20,7 +21,8 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     retries: RETRIES,
   });
 
-  async function send(method: string, path: string, body?: Buffer) {
+  /** Null if there is no such file to get. */
+  async function request(method: string, path: string, body?: Buffer) {
     const reply = await client.fetch(base + path, {
       method,
       headers: body && {
@@ -32,16 +34,21 @@ export function openBucketStore(config: BucketConfig): MediaStore {
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    const bytes = Buffer.from(await reply.arrayBuffer());
-    if (reply.ok) return bytes;
-    const code = /<Code>(\w+)</.exec(bytes.toString())?.[1] ?? '';
+    if (reply.ok) return reply;
+    const code = /<Code>(\w+)</.exec(await reply.text())?.[1] ?? '';
     if (method === 'GET' && code === 'NoSuchKey') return null;
     throw new Error(
       `The bucket answered ${method} with ${reply.status} ${code}`
     );
   }
 
+  async function send(method: string, path: string, body?: Buffer) {
+    const reply = await request(method, path, body);
+    return reply && Buffer.from(await reply.arrayBuffer());
+  }
+
   return {
+    temporaryFolder: tmpdir(),
     async put(key, bytes) {
       await send('PUT', `/photos/${key}`, bytes);
     },
@@ -49,6 +56,7 @@ export function openBucketStore(config: BucketConfig): MediaStore {
       await send('PUT', `/photos/${CHECK_KEY}`, Buffer.alloc(size));
     },
     get: (key) => send('GET', `/photos/${key}`),
+    read: async (key) => (await request('GET', `/photos/${key}`))?.body ?? null,
     async delete(key) {
       await send('DELETE', `/photos/${key}`);
     },

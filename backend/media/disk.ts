@@ -67,6 +67,7 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
   const madeFolders = new Set<string>();
 
   return {
+    temporaryFolder: partials,
     async put(key, bytes) {
       const path = join(root, key);
       const folder = dirname(path);
@@ -76,7 +77,11 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
         madeFolders.add(folder);
         await flush(partial, bytes);
         await inheritOwner(partial);
-        await rename(partial, path);
+        // A folder that was lost with its photos is needed again to mend them.
+        await rename(partial, path).catch(async () => {
+          await makeFolder(folder);
+          await rename(partial, path);
+        });
         await flushFolder(folder);
       } catch (error) {
         madeFolders.delete(folder);
@@ -94,6 +99,10 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
       }
     },
     get: (key) => readFile(join(root, key)).catch(nullIfAbsent),
+    async read(key) {
+      const file = await open(join(root, key)).catch(nullIfAbsent);
+      return file && file.createReadStream();
+    },
     delete: (key) => rm(join(root, key), { force: true }),
     list: () => listDisk(root),
   };

@@ -6,12 +6,16 @@ export interface StoredFile {
 
 /** Where photos are kept: a folder or a bucket. */
 export interface MediaStore {
+  /** A local folder for photos on their way in or out. */
+  temporaryFolder: string;
   /** Resolves only once the bytes would survive a power cut. */
   put(key: string, bytes: Buffer): Promise<void>;
   /** Writes that many bytes, which are no photo. Rejects as `put` would. */
   checkWrite(size: number): Promise<void>;
   /** Null if there is no such file. Throws if the store cannot say. */
   get(key: string): Promise<Buffer | null>;
+  /** Like `get`, a piece at a time. */
+  read(key: string): Promise<AsyncIterable<Uint8Array> | null>;
   /** Does nothing if there is no such file. */
   delete(key: string): Promise<void>;
   /** Every photo's file, a page at a time. */

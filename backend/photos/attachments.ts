@@ -2,7 +2,7 @@ import type { Attempt, MissingPhoto, PhotoMeta } from '@psf/core';
 
 import type { PhotosTable } from '../db/tables';
 import type { Stores } from '../stores';
-import { hasIntactFile } from './files';
+import { findDamage } from './files';
 import { findPhotos, insertPhoto } from './queries';
 import { keepPhotos } from './retention';
 
@@ -36,7 +36,7 @@ export async function rejoinPhotos(
     const isHeld =
       photo &&
       wasUploadedFor(photo, attempt) &&
-      (await hasIntactFile(media, photo));
+      !(await findDamage(media, photo));
     if (!isHeld) missing.push({ id, sha256: described?.sha256 ?? null });
     else if (!row) await insertPhoto(db, photo);
   }

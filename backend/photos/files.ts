@@ -1,13 +1,44 @@
+import { Semaphore } from 'async-mutex';
+import { createHash } from 'node:crypto';
+
+import type { PhotosTable } from '../db/tables';
 import { type MediaStore, photoKey } from '../media';
-import { sha256Of } from '../sha256';
+import type { Spool } from '../media/spool';
 
-interface HashedPhoto {
-  id: string;
-  sha256: string;
+const READS_AT_ONCE = 8;
+/** Confirming an attempt goes ahead of showing a photo. */
+const CHECK_PRIORITY = 1;
+
+const reads = new Semaphore(READS_AT_ONCE);
+
+/** The store has lost or changed a photo. The message is for the log. */
+class FileDamage extends Error {
+  readonly state: 'missing' | 'altered';
+
+  constructor(key: string, state: FileDamage['state']) {
+    super(`The file ${key} in the photo store is ${state}.`);
+    this.state = state;
+  }
 }
 
-/** Whether the store has the photo, byte for byte. Throws if it cannot say. */
-export async function hasIntactFile(media: MediaStore, photo: HashedPhoto) {
-  const bytes = await media.get(photoKey(photo));
-  return bytes !== null && sha256Of(bytes) === photo.sha256;
-}
+/**
+ * Reads a photo's file against its hash, and into `copy` if one is given.
+ * Returns null if it is intact, and throws if the store cannot say.
+ */
+export const findDamage = (
+  media: MediaStore,
+  photo: Pick<PhotosTable, 'id' | 'sha256'>,
+  copy?: Spool
+) =>
+  reads.runExclusive(async () => {
+    const key = photoKey(photo);
+    const chunks = await media.read(key);
+    if (!chunks) return new FileDamage(key, 'missing');
+    const hash = createHash('sha256');
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      await copy?.append(chunk);
+    }
+    const isIntact = hash.digest('hex') === photo.sha256;
+    return isIntact ? null : new FileDamage(key, 'altered');
+  }, 1, copy ? 0 : CHECK_PRIORITY);

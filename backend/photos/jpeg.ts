@@ -1,12 +1,19 @@
+import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 
 import { LIMITS } from '@psf/core';
 
 import { HttpError, invalid } from '../http/errors';
+import type { Spool } from '../media/spool';
 
 const START_MARKER = Buffer.from([0xff, 0xd8, 0xff]);
 const END_MARKER = Buffer.from([0xff, 0xd9]);
 const THUMBNAIL_PX = 400;
+/** A progressive JPEG is decoded whole, at up to 8 bytes for each pixel. */
+const MAX_PROGRESSIVE_PIXELS = 8_000_000;
+
+// Each takes one of the four threads that Node also needs for files.
+const decoders = new Semaphore(2);
 
 // Each photo is read once, so the library's cache would only hold memory.
 sharp.cache(false);
@@ -42,13 +49,21 @@ export async function requireWholeJpeg(bytes: Buffer) {
   }
 }
 
-/** Returns the photo itself if it cannot be decoded. */
-export const thumbnailOf = (bytes: Buffer) =>
-  sharp(bytes, { autoOrient: true, failOn: 'none' })
+async function shrink(bytes: Buffer) {
+  const image = sharp(bytes, { autoOrient: true, failOn: 'none' });
+  const { width, height, isProgressive } = await image.metadata();
+  if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS) return null;
+  return image
     .resize(THUMBNAIL_PX, THUMBNAIL_PX, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .jpeg()
-    .toBuffer()
-    .catch(() => bytes);
+    .toBuffer();
+}
+
+/** Null if the photo cannot be decoded, or not in a modest amount of memory. */
+export const thumbnailOf = (photo: Spool) =>
+  decoders.runExclusive(async () =>
+    shrink(await photo.toBuffer()).catch(() => null)
+  );

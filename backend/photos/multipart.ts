@@ -1,9 +1,11 @@
+import type { Multipart } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 
 import { LIMITS, photoInputSchema } from '@psf/core';
 
 import { HttpError, invalid } from '../http/errors';
 import { readInput } from '../http/validation';
+import type { Spool } from '../media/spool';
 
 /** Room for the text parts and their boundaries. */
 const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -30,25 +32,45 @@ function readCoordinate(part: unknown) {
 const readBoolean = (part: unknown) =>
   part === 'true' || part === 'false' ? part === 'true' : part;
 
-async function readParts(request: FastifyRequest) {
-  const fields: Record<string, unknown> = {};
-  let bytes: Buffer | undefined;
+const cutShort = () =>
+  new HttpError('malformed', 'The multipart body is cut short or damaged.');
+
+/** Each part, with a file's bytes after it. Any error here is the sender's. */
+async function* piecesOf(
+  request: FastifyRequest
+): AsyncGenerator<Multipart | Buffer> {
+  // The parser would wait for ever for a sender who has already gone.
+  if (request.raw.destroyed) throw cutShort();
   try {
     for await (const part of request.parts()) {
-      if (part.type === 'field') fields[part.fieldname] = part.value;
-      else bytes = await part.toBuffer();
+      yield part;
+      if (part.type === 'file') yield* part.file;
     }
   } catch (error) {
     if ((error as Partial<HttpError>).statusCode === 413) throw tooLarge();
-    throw new HttpError(
-      'malformed',
-      'The multipart body is cut short or damaged.'
-    );
+    throw cutShort();
   }
-  return { fields, bytes };
 }
 
-export async function readPhotoForm(request: FastifyRequest) {
+async function readParts(request: FastifyRequest, file: Spool) {
+  const fields: Record<string, unknown> = {};
+  let hasFile = false;
+  try {
+    for await (const piece of piecesOf(request)) {
+      if (Buffer.isBuffer(piece)) await file.append(piece);
+      else if (piece.type === 'file') hasFile = true;
+      else fields[piece.fieldname] = piece.value;
+    }
+  } catch (error) {
+    // A phone reads no reply until it has sent its whole request.
+    request.raw.unpipe().resume();
+    throw error;
+  }
+  return { fields, hasFile };
+}
+
+/** Returns the text parts, and puts the photo in `file`. */
+export async function readPhotoForm(request: FastifyRequest, file: Spool) {
   if (!request.isMultipart()) {
     throw new HttpError(
       'unsupportedType',
@@ -58,13 +80,13 @@ export async function readPhotoForm(request: FastifyRequest) {
   const declaredBytes = Number(request.headers['content-length']);
   if (declaredBytes > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
 
-  const { fields, bytes } = await readParts(request);
+  const { fields, hasFile } = await readParts(request, file);
   const input = readInput(photoInputSchema, {
     ...fields,
     lat: readCoordinate(fields.lat),
     lon: readCoordinate(fields.lon),
     forReview: readBoolean(fields.forReview),
   });
-  if (!bytes) throw invalid({ file: 'Required' });
-  return { input, bytes };
+  if (!hasFile) throw invalid({ file: 'Required' });
+  return input;
 }

@@ -1,20 +1,26 @@
 import multipart from '@fastify/multipart';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteHandler } from 'fastify';
 
 import { SIGNED_IN } from '../auth/guard';
 import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam } from '../http/validation';
 import type { Stores } from '../stores';
+import { thumbnailOf } from './jpeg';
 import { FORM_LIMITS, readPhotoForm } from './multipart';
-import { listJobPhotos, loadPhoto, loadThumbnail, storePhoto } from './service';
+import { listJobPhotos, loadPhoto, storePhoto } from './service';
+import { replyEnded, withBytesOf, withSpool } from './transfers';
 
 export async function photoRoutes(app: FastifyInstance, stores: Stores) {
   await app.register(multipart, { limits: FORM_LIMITS });
 
   app.post('/photos', SIGNED_IN, async (request, reply) => {
-    const { input, bytes } = await readPhotoForm(request);
-    const receipt = await storePhoto(stores, request.caller, input, bytes);
+    const receipt = await withSpool(stores.media, reply, async (file) => {
+      const input = await readPhotoForm(request, file);
+      return withBytesOf(file, (bytes) =>
+        storePhoto(stores, request.caller, input, bytes)
+      );
+    });
     return sendCreated(reply, receipt);
   });
 
@@ -24,15 +30,18 @@ export async function photoRoutes(app: FastifyInstance, stores: Stores) {
     )
   );
 
-  app.get('/photos/:id', SIGNED_IN, async (request, reply) => {
-    const id = readIdParam(request);
-    const jpeg = await loadPhoto(stores, request.caller, id);
-    return reply.type('image/jpeg').send(jpeg);
-  });
-
-  app.get('/photos/:id/thumbnail', SIGNED_IN, async (request, reply) => {
-    const id = readIdParam(request);
-    const jpeg = await loadThumbnail(stores, request.caller, id);
-    return reply.type('image/jpeg').send(jpeg);
-  });
+  const sendPhoto =
+    (size: 'full' | 'thumbnail'): RouteHandler =>
+    (request, reply) =>
+      withSpool(stores.media, reply, async (file) => {
+        await loadPhoto(stores, request.caller, readIdParam(request), file);
+        const thumbnail = size === 'thumbnail' ? await thumbnailOf(file) : null;
+        reply
+          .type('image/jpeg')
+          .header('content-length', thumbnail?.length ?? file.size)
+          .send(thumbnail ?? file.toStream());
+        await replyEnded(reply);
+      });
+  app.get('/photos/:id', SIGNED_IN, sendPhoto('full'));
+  app.get('/photos/:id/thumbnail', SIGNED_IN, sendPhoto('thumbnail'));
 }

@@ -8,13 +8,15 @@ import type {
 
 import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
-import { idTaken, invalid, notFound } from '../http/errors';
+import { HttpError, idTaken, invalid, notFound } from '../http/errors';
 import { findJobRow, wasEverAssigned } from '../jobs/queries';
 import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
 import { photoKey } from '../media';
+import type { Spool } from '../media/spool';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
-import { requireWholeJpeg, thumbnailOf } from './jpeg';
+import { findDamage } from './files';
+import { requireWholeJpeg } from './jpeg';
 import {
   findPhoto,
   findPhotos,
@@ -93,10 +95,12 @@ export async function describePhotos(
     }));
 }
 
+/** Puts the photo in `file`. It is checked whole before any of it is sent. */
 export async function loadPhoto(
   { db, media }: Stores,
   caller: User,
-  id: string
+  id: string,
+  file: Spool
 ) {
   const photo = await findPhoto(db, id);
   if (!photo) throw notFound('photo');
@@ -106,10 +110,11 @@ export async function loadPhoto(
   else if (caller.role !== 'coordinator' || !(await isInReview(db, photo))) {
     throw notFound('photo');
   }
-  const bytes = await media.get(photoKey(photo));
-  if (!bytes) throw new Error(`The file of photo ${id} is missing.`);
-  return bytes;
+  const damage = await findDamage(media, photo, file);
+  if (damage) {
+    throw new HttpError(
+      'photoDamaged',
+      `The file of photo ${id} is ${damage.state}. Restore it from a backup.`
+    ).causedBy(damage);
+  }
 }
-
-export const loadThumbnail = async (stores: Stores, caller: User, id: string) =>
-  thumbnailOf(await loadPhoto(stores, caller, id));
