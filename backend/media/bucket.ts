@@ -55,7 +55,6 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     async checkWrite(size) {
       await send('PUT', `/photos/${CHECK_KEY}`, Buffer.alloc(size));
     },
-    get: (key) => send('GET', `/photos/${key}`),
     read: async (key) => (await request('GET', `/photos/${key}`))?.body ?? null,
     async delete(key) {
       await send('DELETE', `/photos/${key}`);

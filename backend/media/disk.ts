@@ -4,7 +4,6 @@ import {
   access,
   constants,
   open,
-  readFile,
   readdir,
   rename,
   rm,
@@ -98,7 +97,6 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
         await rm(partial, { force: true });
       }
     },
-    get: (key) => readFile(join(root, key)).catch(nullIfAbsent),
     async read(key) {
       const file = await open(join(root, key)).catch(nullIfAbsent);
       return file && file.createReadStream();

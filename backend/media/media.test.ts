@@ -3,7 +3,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { readConfig } from '../config';
 import { sha256Of } from '../sha256';
-import { makeStorage } from '../testing/storage';
+import { makeStorage, storedBytes } from '../testing/storage';
 import { openMediaStore, photoKey } from './index';
 import { listBucket } from './listing';
 
@@ -26,7 +26,7 @@ it('lists only photos, and deletes one as often as it is asked', async () => {
   await media.delete(deleted);
   await media.delete(deleted);
 
-  expect(await media.get(deleted)).toBeNull();
+  expect(await storedBytes(media, deleted)).toBeNull();
   const files = await filesOf(media.list());
   expect(files).toMatchObject([{ key: kept }]);
   expect(files[0].storedAt).toBeGreaterThan(0);

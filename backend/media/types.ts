@@ -13,8 +13,6 @@ export interface MediaStore {
   /** Writes that many bytes, which are no photo. Rejects as `put` would. */
   checkWrite(size: number): Promise<void>;
   /** Null if there is no such file. Throws if the store cannot say. */
-  get(key: string): Promise<Buffer | null>;
-  /** Like `get`, a piece at a time. */
   read(key: string): Promise<AsyncIterable<Uint8Array> | null>;
   /** Does nothing if there is no such file. */
   delete(key: string): Promise<void>;

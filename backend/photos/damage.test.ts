@@ -6,6 +6,7 @@ import { photoFolderIn } from '../config';
 import { photoKey } from '../media';
 import { startTestBackend } from '../testing';
 import { attemptOn, makeJpeg, photoFor, setUpOffice } from '../testing/office';
+import { storedBytes } from '../testing/storage';
 
 const log = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
 const backend = await startTestBackend({ env: { LOG_LEVEL: 'error' } });
@@ -31,7 +32,7 @@ async function uploadPhoto() {
 
 async function expectMendedByUpload(photo) {
   expect((await server.post('/photos', photo.form)).status).toBe(200);
-  expect(await media.get(photoKey(photo))).toEqual(jpeg);
+  expect(await storedBytes(media, photoKey(photo))).toEqual(jpeg);
 }
 
 describe.each([

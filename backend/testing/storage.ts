@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import pg from 'pg';
+
+import type { MediaStore } from '../media';
 
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const TEST_S3_ENDPOINT = process.env.TEST_S3_ENDPOINT;
@@ -69,4 +72,10 @@ export async function makeStorage({ embedded = false } = {}) {
         await queryPostgres(`drop database ${database} with (force)`);
     },
   };
+}
+
+/** Null if the store has no such file. */
+export async function storedBytes(media: MediaStore, key: string) {
+  const chunks = await media.read(key);
+  return chunks && buffer(chunks);
 }

@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createServer as createTlsServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 
-/** A bucket that stores nothing, and answers as its `answer` says. */
+/** A bucket that keeps objects in memory, and answers as its `answer` says. */
 export async function startStubBucket(tls?: { cert: Buffer; key: Buffer }) {
   const server = tls ? createTlsServer(tls) : createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -20,11 +21,16 @@ export async function startStubBucket(tls?: { cert: Buffer; key: Buffer }) {
       S3_SECRET_ACCESS_KEY: 'hunter2',
     },
   };
+  const objects = new Map<string | undefined, Buffer>();
   server.on('request', async (request, response) => {
     const size = Number(request.headers['content-length'] ?? 0);
     bucket.sizes.push(size);
-    await once(request.resume(), 'end');
-    response.writeHead(await bucket.answer(size)).end();
+    const { method, url } = request;
+    const body = await buffer(request);
+    if (method === 'PUT') objects.set(url, body);
+    response
+      .writeHead(await bucket.answer(size))
+      .end(method === 'GET' ? objects.get(url) : undefined);
   });
   onTestFinished(() => server.close().closeAllConnections());
   return bucket;

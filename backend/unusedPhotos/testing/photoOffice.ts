@@ -8,6 +8,7 @@ import {
   photoFor,
   setUpOffice,
 } from '../../testing/office';
+import { storedBytes } from '../../testing/storage';
 
 /** A backend with one job, whose clock a test can move on. */
 export async function startPhotoOffice() {
@@ -44,7 +45,7 @@ export async function startPhotoOffice() {
     /** Those of the photos whose files are in the store. */
     async stored(...photos) {
       const files = await Promise.all(
-        photos.map((photo) => backend.media.get(photoKey(photo)))
+        photos.map((photo) => storedBytes(backend.media, photoKey(photo)))
       );
       return photos.filter((_photo, index) => files[index]);
     },
