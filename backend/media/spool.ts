@@ -46,9 +46,12 @@ export class Spool {
 
   async toBuffer() {
     const { head, headSize, tail, size } = this;
-    const bytes = Buffer.concat(head, size);
-    const read = await tail?.read(bytes, headSize, size - headSize, 0);
-    if (headSize + (read?.bytesRead ?? 0) < size) {
+    const start = Buffer.concat(head);
+    if (!tail) return start;
+    const bytes = Buffer.allocUnsafe(size);
+    start.copy(bytes);
+    const { bytesRead } = await tail.read(bytes, headSize, size - headSize, 0);
+    if (headSize + bytesRead < size) {
       throw new Error('The disk gave back only part of a photo.');
     }
     return bytes;
