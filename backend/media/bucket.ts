@@ -22,7 +22,11 @@ export function openBucketStore(config: BucketConfig): MediaStore {
   });
 
   /** Null if there is no such file to get. */
-  async function request(method: string, path: string, body?: Buffer) {
+  async function request(
+    method: string,
+    path: string,
+    body?: Buffer
+  ): Promise<Response | null> {
     const reply = await client.fetch(base + path, {
       method,
       headers: body && {
@@ -36,7 +40,10 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     });
     if (reply.ok) return reply;
     const code = /<Code>(\w+)</.exec(await reply.text())?.[1] ?? '';
-    if (method === 'GET' && code === 'NoSuchKey') return null;
+    const isAbsent =
+      method === 'GET' &&
+      (code === 'NoSuchKey' || (reply.status === 403 && (await mayRead(path))));
+    if (isAbsent) return null;
     throw new Error(
       `The bucket answered ${method} with ${reply.status} ${code}`
     );
@@ -45,6 +52,15 @@ export function openBucketStore(config: BucketConfig): MediaStore {
   async function send(method: string, path: string, body?: Buffer) {
     const reply = await request(method, path, body);
     return reply && Buffer.from(await reply.arrayBuffer());
+  }
+
+  /**
+   * To a key that may not list the bucket, Amazon answers 403 for a file that is
+   * not there. Reading the check's object tells that from a true refusal.
+   */
+  async function mayRead(path: string) {
+    if (!path.endsWith('.jpg')) return false;
+    return (await send('GET', `/photos/${CHECK_KEY}`)) !== null;
   }
 
   return {

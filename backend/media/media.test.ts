@@ -4,6 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { readConfig } from '../config';
 import { sha256Of } from '../sha256';
 import { makeStorage, storedBytes } from '../testing/storage';
+import { startStubBucket } from '../testing/stubBucket';
 import { openMediaStore, photoKey } from './index';
 import { listBucket } from './listing';
 
@@ -41,4 +42,13 @@ it("follows a bucket's listing to its last page", async () => {
       : `<NextContinuationToken>1u+G/x=</NextContinuationToken>${entry(keys[0])}`
   );
   expect((await filesOf(pages)).map(({ key }) => key)).toEqual(keys);
+});
+
+it("takes a bucket's 403 for a lost file only if it can read another", async () => {
+  const bucket = await startStubBucket();
+  const media = await openMediaStore(readConfig(bucket.env));
+  const statuses = [403, 200, 403, 403];
+  bucket.answer = () => statuses.shift();
+  expect(await media.read(newKey())).toBeNull();
+  await expect(media.read(newKey())).rejects.toThrow('403');
 });
