@@ -54,7 +54,11 @@ function StorageError() {
     <Banner
       variant="danger"
       title={t(`attempts.${failure}`)}
-      detail={t(`attempts.${failure}Detail`, { reason: reason ?? '' })}
+      detail={
+        reason === 'tooLarge'
+          ? t('attempts.tooLargeDetail')
+          : t(`attempts.${failure}Detail`, { reason: reason ?? '' })
+      }
     />
   );
 }

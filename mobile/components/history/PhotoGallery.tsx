@@ -63,6 +63,9 @@ export function PhotoGallery({
         <PhotoViewer
           title={t('history.photos.numbered', { number: openIndex + 1 })}
           source={'source' in open ? open.source : open.full}
+          failureDetail={
+            'source' in open ? undefined : t('history.photos.failedDetail')
+          }
           onClose={() => setOpenId(undefined)}
         >
           <Metrics

@@ -1,5 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { offsetsOfRecord } from '@psf/core';
 
+import { Banner } from '@/components/ui/Banner';
 import type { AttemptView } from '@/lib/history/attemptView';
 import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
 
@@ -12,8 +15,7 @@ interface StoredPhotosProps {
   attempt?: AttemptView;
 }
 
-/** The photos that the backend holds, fetched now and kept only in memory. */
-export function StoredPhotos({ jobId, attempt }: StoredPhotosProps) {
+function HeldPhotos({ jobId, attempt }: StoredPhotosProps) {
   const { photos: jobPhotos, status, reload } = useJobPhotos(jobId);
   const photos =
     attempt?.photoIds.flatMap((photoId) =>
@@ -35,5 +37,23 @@ export function StoredPhotos({ jobId, attempt }: StoredPhotosProps) {
       status={status}
       onRetry={reload}
     />
+  );
+}
+
+/** The photos that the backend holds, fetched now and kept only in memory. */
+export function StoredPhotos(props: StoredPhotosProps) {
+  const { t } = useTranslation();
+  const { attempt } = props;
+  const missingCount = attempt?.missingPhotos?.length ?? 0;
+  return (
+    <>
+      {missingCount > 0 && (
+        <Banner
+          title={t('history.photos.missing', { count: missingCount })}
+          detail={t('history.photos.missingDetail')}
+        />
+      )}
+      {missingCount !== attempt?.photoIds.length && <HeldPhotos {...props} />}
+    </>
   );
 }

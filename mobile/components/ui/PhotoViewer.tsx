@@ -16,6 +16,8 @@ import { Spinner } from './Spinner';
 interface PhotoViewerProps {
   title: string;
   source: ImageSource | null;
+  /** Said if the photo does not load. */
+  failureDetail?: string;
   /** Facts and actions under the photo. */
   children?: ReactNode;
   onClose: () => void;
@@ -25,6 +27,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   title,
   source,
+  failureDetail,
   children,
   onClose,
 }: PhotoViewerProps) {
@@ -50,6 +53,7 @@ export function PhotoViewer({
             {state === 'failed' ? (
               <Notice
                 message={t('common.photoFailed')}
+                detail={failureDetail}
                 action={{
                   label: t('common.retry'),
                   onPress: () => setState('loading'),

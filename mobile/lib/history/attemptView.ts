@@ -12,7 +12,12 @@ import { recordedTime } from '@/lib/utils/timeText';
 /** What can be shown of an attempt, whether or not the office has it yet. */
 export type AttemptView = Omit<AttemptInput, 'flags' | 'exceptions'> &
   Pick<Attempt, 'distanceM'> &
-  Partial<Pick<Attempt, 'flags' | 'exceptions' | 'userName' | 'receivedAt'>> &
+  Partial<
+    Pick<
+      Attempt,
+      'flags' | 'exceptions' | 'userName' | 'receivedAt' | 'missingPhotos'
+    >
+  > &
   Partial<Pick<IncomingAttempt, 'recipientName' | 'caseNumber'>>;
 
 /**

@@ -32,6 +32,8 @@ export default {
   draftKept: 'Draft kept',
   saveFailed: 'The attempt was not saved',
   saveFailedDetail: 'Everything is still here. Try Save again. ({{reason}})',
+  tooLargeDetail:
+    'It is too long to send. Shorten the notes or answers, then Save again.',
   autosaveFailed: 'This draft is not stored yet',
   autosaveFailedDetail:
     'Free some space on this device, and stay on this screen.',

@@ -34,6 +34,12 @@ export default {
     needsConnection: 'Photos need a connection',
     empty: 'No photos yet',
     emptyDetail: 'Photos appear here once their attempt is synced.',
+    missing_one: '1 photo is missing',
+    missing_other: '{{count}} photos are missing',
+    missingDetail:
+      'Neither the office nor the phone had a copy when this attempt arrived.',
+    failedDetail:
+      'If this goes on with a good connection, the office’s copy may be damaged.',
     numbered: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
     taken: 'Taken',
