@@ -8,14 +8,16 @@ import {
   simulatedOffice,
 } from '@/testing/simulation/simulatedOffices';
 
-import { startTestBackend } from '../../backend/testing';
 import { AttemptQueue } from './outbox/attemptQueue';
 import { AttemptUpload } from './outbox/attemptUpload';
 import { photoIdsOf } from './outbox/records';
+import { RestoreCheck } from './outbox/restoreCheck';
 import { nextState } from './outbox/transitions';
 import { JUST_SAVED } from './outbox/uploadState';
+import { Uploader } from './outbox/uploader';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);
+const REAL_RUNS = Math.max(20, Math.floor(RUNS / 100));
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const NO_TIME_LIMIT = { timeout: 0 };
 
@@ -29,25 +31,41 @@ it(`keeps the invariants through ${RUNS} runs`, NO_TIME_LIMIT, () =>
   fc.assert(onFake, settings(RUNS))
 );
 
+/** Checks that the office's own calls show what the backend confirmed. */
+async function expectOfficeToSee({ api, hashOf }, { held, lostPhotos }) {
+  for (const { job, isInTray, ...attempt } of held.values()) {
+    if (isInTray) continue;
+    const attempts = await api.listJobAttempts(attempt.jobId);
+    const photos = await api.listJobPhotos(attempt.jobId);
+    expect(attempts.filter(({ id }) => id === attempt.id)).toEqual([attempt]);
+    const missing = attempt.photoIds.filter(
+      (id) => !photos.some(({ sha256 }) => sha256 === hashOf(`camera:${id}`))
+    );
+    expect(missing.filter((id) => !lostPhotos.has(id))).toEqual([]);
+    expect(attempt.flags.includes('photoMissing')).toBe(missing.length > 0);
+  }
+}
+
 it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
-  const backend = await startTestBackend();
-  let storedCount = 0;
+  const seen = { stored: 0, resent: 0, inTray: 0 };
   const onReal = fc.asyncProperty(anyEvents, async (events) => {
-    const office = await realOffice(backend);
-    for (const { job, ...attempt } of await simulate(office, events)) {
-      const attempts = await office.api.listJobAttempts(attempt.jobId);
-      const photos = await office.api.listJobPhotos(attempt.jobId);
-      expect(attempts.filter(({ id }) => id === attempt.id)).toEqual([attempt]);
-      expect(photos.map(({ sha256 }) => sha256)).toEqual(
-        expect.arrayContaining(
-          attempt.photoIds.map((id) => office.hashOf(`camera:${id}`))
-        )
-      );
-      storedCount += 1;
+    const office = await realOffice();
+    try {
+      const result = await simulate(office, events);
+      await expectOfficeToSee(office, result);
+      for (const { id, isInTray } of result.held.values()) {
+        seen[isInTray ? 'inTray' : result.lost.has(id) ? 'resent' : 'stored']++;
+      }
+    } finally {
+      await office.close();
     }
   });
-  await fc.assert(onReal, settings(20)).finally(backend.close);
-  expect(storedCount).toBeGreaterThan(10);
+  const restored = ['record', 'addJob', 'record', 'restore'].map(
+    (name, at) => ({ name, pick: [2, 0, 1, 1][at], pause: 2000 })
+  );
+  await fc.assert(onReal, { ...settings(REAL_RUNS), examples: [[restored]] });
+  expect(seen.stored).toBeGreaterThan(10);
+  expect(Math.min(seen.resent, seen.inTray)).toBeGreaterThan(0);
 });
 
 describe('with a fault planted in the outbox', () => {
@@ -95,6 +113,23 @@ describe('with a fault planted in the outbox', () => {
       }
     );
     expect(await violation()).toMatch(/^Invariant 2/);
+  });
+
+  it('catches overlooking a restore', async () => {
+    vi.spyOn(RestoreCheck.prototype, 'findLost').mockResolvedValue([]);
+    expect(await violation()).toMatch(
+      /^Invariant 6: an attempt is not in front/
+    );
+  });
+
+  it("catches sending a job's attempts out of order", async () => {
+    const { nextDueId } = Uploader.prototype;
+    vi.spyOn(Uploader.prototype, 'nextDueId').mockImplementation(function () {
+      return (
+        nextDueId.call(this) && this.queue.unsent().findLast(this.isDue).id
+      );
+    });
+    expect(await violation()).toMatch(/^Invariant 9/);
   });
 
   it.each([

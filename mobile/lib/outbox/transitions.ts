@@ -89,6 +89,8 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
   },
   photoSent: {
     from: UNSENT,
+    // The tray never asks for a lost photo, so each try sends it all of them.
+    unless: ({ review }) => review !== null,
     change: ({ sentPhotoIds }, { photoId }) => ({
       sentPhotoIds: [...sentPhotoIds, photoId],
     }),
@@ -116,7 +118,6 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
       isLocked: isLocked && (!isInvalid || review !== null),
     }),
   },
-  // The tray takes an attempt that lacks a photo, so each one is sent again.
   reviewNeeded: {
     from: ['uploading', 'rejected'],
     change: (_, { refusal }) => ({

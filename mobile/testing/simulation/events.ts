@@ -25,6 +25,10 @@ const WEIGHTS = {
   failWrites: 3,
   wipe: 1,
   setClock: 1,
+  suspend: 3,
+  addJob: 2,
+  backUp: 1,
+  restore: 3,
 };
 const PAUSES = [0, 0, 60, 170, 280, 2000, 20_000, 7 * MINUTE, 3 * DAY];
 

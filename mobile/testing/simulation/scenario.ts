@@ -61,21 +61,68 @@ class Scenario extends SimulatedUser {
   wipe() {
     this.world.process.isKilled = true;
     this.world.disk.keyValue.values.clear();
-    // A recovery copy that outlived its sync comes back, and is sent again.
-    this.invariants.seenSynced.clear();
-    // Like a draft, an unsaved edit has no recovery copy.
-    for (const told of this.invariants.told.values()) told.edits = null;
+    this.invariants.wiped();
   }
 
   setClock(pick) {
     this.world.clock.wallOffset += pickFrom([DAY, -DAY, 4 * MINUTE], pick);
   }
 
-  /** Nobody keeps the app in front for days, refreshing each minute. */
-  async wait(ms) {
+  /** Into a pocket, perhaps with a background task, and out again. */
+  async suspend(pick) {
+    const { world } = this;
+    const { appActivity } = world.disk;
+    appActivity.setActive(false);
+    world.process.isSuspended = true;
+    await world.clock.advance(pickFrom([100, 20 * MINUTE, DAY], pick));
+    if (pick % 4 > 0) {
+      world.disk.connectivity.setOffline(false);
+      if (pick % 4 === 1) await world.launch();
+      world.wake();
+      // With nobody signed in, its tries are on no screen to be followed.
+      if (!this.session) this.invariants.retries.backoffs.clear();
+      void world.runtime.sendInBackground();
+      // The system ends the task's time when it chooses.
+      await world.clock.advance(pickFrom([130, 260, 30_000], pick >> 2));
+      world.process.isSuspended = true;
+      await world.clock.advance(20 * MINUTE);
+    }
+    world.wake();
+    if (pick % 5 > 1) await world.settle();
+    appActivity.setActive(true);
+    await world.settle();
+    const outbox = this.session?.userStore.outbox;
+    if (outbox) this.invariants.retries.checkNoneSpent(outbox);
+  }
+
+  async addJob() {
+    await this.office.addJob(this.user);
+    if (this.session) await this.act(this.session.synchronizer.run);
+  }
+
+  async backUp() {
+    await this.world.settle();
+    this.restoreSteps = [
+      await this.office.backUp(),
+      this.invariants.backedUp(),
+    ];
+  }
+
+  /** Other tools than ours leave sessions open, and a new disk has no photos. */
+  async restore(pick) {
+    const how = { endsSessions: pick % 2 === 0, keepsNewPhotos: pick % 3 > 0 };
+    await this.world.settle();
+    for (const step of this.restoreSteps) await step(how);
+  }
+
+  /** The app is not left in front for days. */
+  async pause(ms) {
     const { clock, disk } = this.world;
+    await this.world.settle();
+    this.invariants.openId = null;
     if (ms >= DAY) disk.appActivity.setActive(false);
     await clock.advance(ms);
+    this.invariants.check();
     if (ms >= DAY) disk.appActivity.setActive(true);
   }
 
@@ -96,16 +143,20 @@ class Scenario extends SimulatedUser {
       for (const { id, unfinishedEdit } of outbox.snapshot().attempts) {
         if (unfinishedEdit) await this.discardEdit(outbox, id);
       }
+      for (const { id, failure, isForReview } of outbox.snapshot().attempts) {
+        if (failure?.cause !== 'refused') continue;
+        await (isForReview ? outbox.retry(id) : outbox.sendForReview(id));
+      }
       await world.clock.advance(MINUTE);
       invariants.checkDrained(user, outbox);
     }
   }
 }
 
-/** Throws at the first broken invariant. Resolves to what the backend took. */
+/** Throws at the first broken invariant. Resolves to all that was seen. */
 export async function simulate(office, events) {
   const scenario = new Scenario(office);
-  const { invariants } = scenario;
+  await scenario.backUp();
   await scenario.ensureSignedIn();
   for (const { name, pick, pause } of events) {
     await scenario.ensureSignedIn();
@@ -113,9 +164,8 @@ export async function simulate(office, events) {
     if (session || !(name in USER_ACTIONS)) {
       await scenario[name](pick, session);
     }
-    await scenario.wait(pause);
-    invariants.check();
+    await scenario.pause(pause);
   }
   await scenario.recover();
-  return [...invariants.held.values()];
+  return scenario.invariants;
 }

@@ -110,6 +110,7 @@ export class SimulatedUser {
   /** Swaps a photo, and then saves, discards, walks away or is killed. */
   async edit(pick, { userStore: { outbox } }) {
     const id = pickAttempt(outbox, pick);
+    this.invariants.openId = id;
     const { value: form } = await this.act(() => outbox.beginEdit(id));
     if (!form) return;
     this.invariants.offered(form);
@@ -134,6 +135,7 @@ export class SimulatedUser {
     const told = this.invariants.told.get(id);
     const isLocked = () =>
       outbox.snapshot().attempts.find((it) => it.id === id)?.isLocked ?? true;
+    this.invariants.openId = id;
     const release = outbox.holdForQuestion(id);
     const wasLocked = isLocked();
     await this.world.settle();

@@ -6,6 +6,12 @@ const ONE_WAY_MS = 50;
 const WRITES = ['set', 'remove', 'importPhoto', 'writeText'];
 const never = () => new Promise(() => {});
 
+function whenRunning(process, run) {
+  if (process.isKilled) return;
+  if (!process.isSuspended) return run();
+  process.delayed.push(() => whenRunning(process, run));
+}
+
 const problem = (status, code) => ({
   status,
   body: { code, message: code },
@@ -25,9 +31,10 @@ export const NETWORK_FAULTS = [
   ...['lostReply', 'lateReply', '503AfterCommit'],
 ];
 
-/** A phone that can be killed between any two steps, on a bad network. */
+/** A phone that can be killed or suspended between any two steps, on a bad network. */
 export class World {
   clock = manualClock(() => this.settle());
+  runtime;
   auth;
   /** The fate of each coming request. `path` narrows it to one kind. */
   networkFaults = [];
@@ -64,12 +71,12 @@ export class World {
   /** Whatever the last process was doing never goes on. */
   async launch() {
     const { disk, clock } = this;
-    const process = { isKilled: false };
+    const process = { isKilled: false, isSuspended: false, delayed: [] };
     this.process.isKilled = true;
     this.process = process;
     const whileAlive = (callback) => (value) =>
-      process.isKilled || callback(value);
-    const { auth } = getRuntime({
+      whenRunning(process, () => callback(value));
+    this.runtime = getRuntime({
       ...disk,
       keyValue: this.killable(disk.keyValue, process),
       secrets: this.killable(disk.secrets, process),
@@ -85,9 +92,15 @@ export class World {
         onChange: (it) => disk.appActivity.onChange(whileAlive(it)),
       },
     });
-    this.auth = auth;
-    this.observer.launched(auth, process);
+    this.auth = this.runtime.auth;
+    this.observer.launched(this.auth, process);
     await this.settle();
+  }
+
+  /** Lets a suspended process go on, with all that fell due meanwhile. */
+  wake() {
+    this.process.isSuspended = false;
+    for (const run of this.process.delayed.splice(0)) run();
   }
 
   killable(service, process) {
@@ -106,6 +119,10 @@ export class World {
         }
         if (name === 'remove') this.observer.removing(args[0]);
         const [result] = await Promise.allSettled([service[name](...args)]);
+        if (process.isSuspended) {
+          await new Promise((resolve) => whenRunning(process, resolve));
+          if (name === 'send') throw new Error('Connection lost');
+        }
         if (isKilledNow()) return never();
         if (result.status === 'rejected') throw result.reason;
         return result.value;
