@@ -63,7 +63,11 @@ it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
   const restored = ['record', 'addJob', 'record', 'restore'].map(
     (name, at) => ({ name, pick: [2, 0, 1, 1][at], pause: 2000 })
   );
-  await fc.assert(onReal, { ...settings(REAL_RUNS), examples: [[restored]] });
+  await fc.assert(onReal, {
+    ...settings(REAL_RUNS),
+    examples: [[restored]],
+    endOnFailure: true,
+  });
   expect(seen.stored).toBeGreaterThan(10);
   expect(Math.min(seen.resent, seen.inTray)).toBeGreaterThan(0);
 });

@@ -58,6 +58,15 @@ it('starts the schedule afresh when the backend answers again', async () => {
   expect(phone.attempt(form.id).nextRetryAt).toBe(phone.clock.now() + MINUTE);
 });
 
+it('sends only attempts without photos while the photo store is down', async () => {
+  const problem = { code: 'photoStoreDown', message: 'No photos' };
+  phone.intercept('/health', answering(503, problem));
+  const withPhoto = await phone.saveAttempt(job);
+  const without = await phone.saveAttempt(otherJob, { photoCount: 0 });
+  expect([withPhoto, without].map(stateOf)).toEqual(['pending', 'synced']);
+  expect(phone.backend.requests).toEqual(['POST /attempts']);
+});
+
 describe("a job's attempts", () => {
   let visit, service, elsewhere;
   beforeEach(async () => {

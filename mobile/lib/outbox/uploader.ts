@@ -27,6 +27,7 @@ export class Uploader {
   private restartCount = 0;
   /** The last health check got no answer. */
   private isBackendDown = false;
+  private photoStoreFault: ApiError | null = null;
   private hasSent = false;
   private isStopped = false;
 
@@ -139,10 +140,13 @@ export class Uploader {
   }
 
   private async sendUntilFailure() {
-    const { device, api, queue } = this;
+    const { device, queue } = this;
     // Asking first keeps an attempt editable while the backend is down, and
     // costs a long queue one timeout instead of one each.
-    const healthCheck = { step: 'health', run: api.checkHealth } as const;
+    const healthCheck = {
+      step: 'health',
+      run: () => this.checkHealth(),
+    } as const;
     const dueIds = queue
       .unsent()
       .filter(this.isDue)
@@ -151,6 +155,11 @@ export class Uploader {
     if (this.isBackendDown) await queue.apply({ type: 'restarted' });
     this.isBackendDown = false;
 
+    // Photos that are sure to be refused would only waste the user's data.
+    const fault = this.photoStoreFault;
+    const api = fault
+      ? { ...this.api, uploadPhoto: () => Promise.reject(fault) }
+      : this.api;
     for (let id = this.nextDueId(); id; id = this.nextDueId()) {
       const [record] = await queue.apply({ type: 'uploadStarted' }, [id]);
       if (!record) continue;
@@ -158,6 +167,15 @@ export class Uploader {
       if (!(await this.tryWork(upload, [id]))) return;
       this.hasSent ||= isSynced(queue.storage.records.get(id));
     }
+  }
+
+  /** A backend whose photo store is down still takes attempts without photos. */
+  private async checkHealth() {
+    this.photoStoreFault = null;
+    await this.api.checkHealth().catch((error: ApiError) => {
+      if (error.problem?.code !== 'photoStoreDown') throw error;
+      this.photoStoreFault = error;
+    });
   }
 
   /** Resolves to false if the work failed, once these attempts show that. */
