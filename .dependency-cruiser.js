@@ -34,7 +34,7 @@ const LAYERS = {
     'components/sync components/history',
     'components/jobs components/attempts',
     'components/office',
-    'components/rules',
+    'components/rules components/unmatched',
     'app',
     'index.ts',
   ],

@@ -147,11 +147,13 @@ export const voidUnmatched = (
 ) =>
   withLocked(db, id, async (trx, unmatched) => {
     const { status, voiding } = unmatched;
-    if (status === 'waiting') {
+    // After a lost reply, its own author may send it again with another reason.
+    if (status !== 'waiting' && voiding?.userId !== caller.id) {
+      throw await alreadyDecided(trx, unmatched);
+    }
+    if (voiding?.reason !== reason) {
       const decision = { ...decisionBy(caller), reason };
       await saveUnmatched(trx, id, { voiding: JSON.stringify(decision) });
-    } else if (voiding?.userId !== caller.id || voiding.reason !== reason) {
-      throw await alreadyDecided(trx, unmatched);
     }
     return readUnmatched(trx, id);
   });

@@ -136,10 +136,7 @@ export function photosOf(row: UnmatchedRow) {
 
 export async function listUnmatchedPhotos(db: Db, id: string) {
   const row = await requireUnmatched(db, id);
-  const { attemptedAt, basis } = toUnmatched(row).attempt;
-  const zoneOffsets = attemptedAt
-    ? offsetsOfRecord({ attemptedAt, basis })
-    : basis.zoneOffsets;
+  const zoneOffsets = offsetsOfRecord(toUnmatched(row).attempt);
   const { heldIds } = photosOf(row);
   return describePhotos(
     db,

@@ -71,11 +71,11 @@ export function readInZone(localTime: string, offsets: ZoneOffsets) {
  * zone has only the offset of its own time.
  */
 export function offsetsOfRecord(record: {
-  attemptedAt: string;
+  attemptedAt?: string;
   basis?: { zoneOffsets?: ZoneOffsets } | null;
 }) {
   const { attemptedAt, basis } = record;
-  if (basis?.zoneOffsets?.length) return basis.zoneOffsets;
+  if (basis?.zoneOffsets?.length || !attemptedAt) return basis?.zoneOffsets;
   const wallClock = Date.parse(attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z'));
   const minutes = (wallClock - Date.parse(attemptedAt)) / MINUTE_MS;
   return [{ from: 0, minutes, name: zoneOf(attemptedAt) }];

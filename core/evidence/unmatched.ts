@@ -71,6 +71,8 @@ export type UnmatchedDetail = InferType<typeof unmatchedDetailSchema>;
 export const TRAY_STATUSES = ['waiting', 'void'] as const;
 export type TrayStatus = (typeof TRAY_STATUSES)[number];
 
+export const unmatchedCountSchema = object({ total: number().required() });
+
 export const filingInputSchema = object({ jobId: id().required() });
 
 export const voidingInputSchema = object({ reason: filledText() });

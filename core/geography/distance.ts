@@ -20,10 +20,10 @@ export function distanceBetween(from: Point, to: Point): number {
 }
 
 /** Coordinates that are null where there was no GPS fix. */
-export type MaybePoint = { [Axis in keyof Point]: number | null };
+export type MaybePoint = { [Axis in keyof Point]?: number | null };
 
 export const pointOf = ({ lat, lon }: MaybePoint): Point | null =>
-  lat === null || lon === null ? null : { lat, lon };
+  lat == null || lon == null ? null : { lat, lon };
 
 /** Null, and never 0, when there is no position to measure from. */
 export function distanceIfKnown(from: MaybePoint, to: Point) {

@@ -18,6 +18,10 @@ export type Routes = {
   ChangePassword: undefined;
   JobEditor: { jobId?: string };
   Incoming: undefined;
+  Unmatched: undefined;
+  UnmatchedAttempt: { unmatchedId: string };
+  FileAttempt: { unmatchedId: string };
+  MakeJob: { unmatchedId: string };
   Rules: undefined;
   RuleEditor: { ruleId?: string };
   Clients: undefined;

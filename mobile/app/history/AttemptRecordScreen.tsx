@@ -5,23 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { type Draft, offsetsOfRecord } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
+import { AttemptLines } from '@/components/history/AttemptLines';
 import { FlagTags } from '@/components/history/FlagTags';
 import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { StoredPhotos } from '@/components/history/StoredPhotos';
 import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
 import { Button } from '@/components/ui/Button';
-import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Metrics } from '@/components/ui/Metrics';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
-import {
-  type AttemptLine,
-  attemptSections,
-} from '@/lib/history/attemptSections';
+import { attemptSections } from '@/lib/history/attemptSections';
 import {
   type AttemptView,
   attemptHeading,
@@ -32,15 +29,6 @@ import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
 import { useReceipts } from '@/lib/hooks/useReceipts';
 import type { LocalAttempt } from '@/lib/outbox/types';
-
-const Lines = ({ lines }: { lines: AttemptLine[] }) =>
-  lines.map(({ id, label, value }) => (
-    <LabeledValue
-      key={id}
-      label={label}
-      value={value}
-    />
-  ));
 
 function LocalPhotos({ form }: { form: Draft }) {
   return (
@@ -73,7 +61,7 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         <Text variant="large">{attemptTimeText(attempt)}</Text>
         <View className="flex-row flex-wrap gap-1">
           <SyncStateTag state={unsent?.syncState ?? 'synced'} />
-          <FlagTags flags={attempt.flags} />
+          <FlagTags {...attempt} />
         </View>
         {unsent ? (
           <UnsentControls
@@ -90,8 +78,8 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         )}
       </View>
       <Metrics items={place} />
-      <Lines lines={exceptions} />
-      <Lines lines={answers} />
+      <AttemptLines lines={exceptions} />
+      <AttemptLines lines={answers} />
       {attempt.photoIds.length > 0 && (
         <Section title={t('history.record.photos')}>
           {unsent?.content ? (
@@ -105,7 +93,7 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         </Section>
       )}
       <Section title={t('history.record.trail')}>
-        <Lines lines={trail} />
+        <AttemptLines lines={trail} />
       </Section>
     </>
   );

@@ -27,6 +27,7 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { UnmatchedBanner } from '@/components/unmatched/UnmatchedBanner';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobListing } from '@/lib/hooks/useJobListing';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
@@ -141,6 +142,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         ListHeaderComponent={
           <View className="gap-3 pb-4">
             {isCoordinator && <OfficeShortcuts />}
+            {isCoordinator && <UnmatchedBanner />}
             {isCoordinator && <UnsavedForms />}
             <NotSyncedBanner />
             <RulesWaitingBanner />

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
 import { AttemptRow } from '@/components/history/AttemptRow';
+import { NextPageButton } from '@/components/office/NextPageButton';
 import { OfficeList } from '@/components/office/OfficeList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { UnmatchedBanner } from '@/components/unmatched/UnmatchedBanner';
 import { attemptHeading } from '@/lib/history/attemptView';
 import { useIncoming } from '@/lib/hooks/office/useIncoming';
 
@@ -20,10 +22,20 @@ export default function IncomingScreen({
       isList
       title={t('office.incoming.title')}
       subtitle={t('office.incoming.subtitle')}
+      action={
+        <Button
+          label={t('unmatched.shortTitle')}
+          spokenLabel={t('unmatched.title')}
+          variant="secondary"
+          size="snug"
+          onPress={() => navigation.navigate('Unmatched')}
+        />
+      }
     >
       <OfficeList
         query={query}
         rows={attempts}
+        header={<UnmatchedBanner />}
         renderRow={(attempt) => (
           <AttemptRow
             attempt={attempt}
@@ -38,15 +50,10 @@ export default function IncomingScreen({
         emptyMessage={t('office.incoming.empty')}
         emptyDetail={t('office.incoming.emptyDetail')}
         footer={
-          query.hasNextPage ? (
-            <Button
-              label={t('office.incoming.older')}
-              variant="outline"
-              className="mt-4"
-              loading={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          ) : null
+          <NextPageButton
+            label={t('office.incoming.older')}
+            query={query}
+          />
         }
       />
     </Screen>

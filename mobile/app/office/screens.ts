@@ -1,5 +1,9 @@
 import RuleEditorScreen from '@/app/rules/RuleEditorScreen';
 import RuleListScreen from '@/app/rules/RuleListScreen';
+import FileAttemptScreen from '@/app/unmatched/FileAttemptScreen';
+import MakeJobScreen from '@/app/unmatched/MakeJobScreen';
+import UnmatchedAttemptScreen from '@/app/unmatched/UnmatchedAttemptScreen';
+import UnmatchedListScreen from '@/app/unmatched/UnmatchedListScreen';
 
 import ClientListScreen from './ClientListScreen';
 import IncomingScreen from './IncomingScreen';
@@ -10,6 +14,10 @@ import UserListScreen from './UserListScreen';
 export const officeScreens = {
   JobEditor: JobEditorScreen,
   Incoming: IncomingScreen,
+  Unmatched: UnmatchedListScreen,
+  UnmatchedAttempt: UnmatchedAttemptScreen,
+  FileAttempt: FileAttemptScreen,
+  MakeJob: MakeJobScreen,
   Rules: RuleListScreen,
   RuleEditor: RuleEditorScreen,
   Clients: ClientListScreen,

@@ -38,10 +38,10 @@ export function AttemptRow({
       ]}
       onPress={onPress}
     >
-      {(tag || Boolean(attempt.flags?.length)) && (
+      {(tag || attempt.filing || Boolean(attempt.flags?.length)) && (
         <>
           {tag}
-          <FlagTags flags={attempt.flags} />
+          <FlagTags {...attempt} />
         </>
       )}
     </ListRow>

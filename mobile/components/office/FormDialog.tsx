@@ -19,6 +19,7 @@ import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
 interface FormDialogProps<Values extends FieldValues> {
   title: string;
   message?: string;
+  saveLabel?: string;
   editor: Editor<Values>;
   onClose: () => void;
   children: ReactNode;
@@ -28,6 +29,7 @@ interface FormDialogProps<Values extends FieldValues> {
 export function FormDialog<Values extends FieldValues>({
   title,
   message,
+  saveLabel,
   editor,
   onClose,
   children,
@@ -58,7 +60,7 @@ export function FormDialog<Values extends FieldValues>({
       actions={[
         { label: t('common.cancel'), onPress: cancel },
         {
-          label: t('common.save'),
+          label: saveLabel ?? t('common.save'),
           loading: editor.isSaving,
           onPress: editor.submit,
         },

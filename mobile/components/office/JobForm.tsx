@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Job } from '@psf/core';
+import type { Job, JobInput } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +11,12 @@ import { showConfirmation } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
 import { usePinCheck } from '@/lib/hooks/office/usePin';
+import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import {
+  type JobValues,
   jobResolverFor,
   jobValuesOf,
+  prefilledJobValues,
   splitFullAddress,
   toJobInput,
 } from '@/lib/office/jobForm';
@@ -27,13 +31,24 @@ import { PinFields } from './PinFields';
 import { RulesPreview } from './RulesPreview';
 import { PROPER_NAME, VERBATIM } from './inputPresets';
 
+/** Something that a new job is filled in from, and that saves it in its own way. */
+interface JobSource {
+  id: string;
+  title: string;
+  fields: Partial<JobInput>;
+  renderNotes: (form: UseFormReturn<JobValues>) => ReactNode;
+  save: (input: JobInput, target: SaveTarget<Job>) => Promise<Job>;
+  savedMessage: (job: Job) => string;
+}
+
 interface JobFormProps {
   /** The job to edit. Without one it creates a job. */
   job?: Job;
+  source?: JobSource;
   exits: Record<'saved' | 'deleted', () => void>;
 }
 
-export function JobForm({ job, exits }: JobFormProps) {
+export function JobForm({ job, source, exits }: JobFormProps) {
   const { t } = useTranslation();
   const mutations = useJobMutations();
   const checkPin = usePinCheck();
@@ -41,16 +56,19 @@ export function JobForm({ job, exits }: JobFormProps) {
   const { opened, ...editor } = useEditor({
     kind: 'job',
     record: job,
-    valuesOf: jobValuesOf,
+    sourceId: source?.id,
+    valuesOf: (saved) =>
+      source && !saved ? prefilledJobValues(source.fields) : jobValuesOf(saved),
     normalize: splitFullAddress,
     resolver: jobResolverFor(job),
     save: async (values, target) => {
       await checkPin(values, target.opened);
-      return mutations.save(toJobInput(values, target.opened), target);
+      const { save } = source ?? mutations;
+      return save(toJobInput(values, target.opened), target);
     },
     reload: mutations.reload,
-    onSaved: () => {
-      showConfirmation(t('office.job.saved'));
+    onSaved: (saved) => {
+      showConfirmation(source?.savedMessage(saved) ?? t('office.job.saved'));
       setResult('saved');
     },
   });
@@ -59,17 +77,18 @@ export function JobForm({ job, exits }: JobFormProps) {
 
   return (
     <EditorLayout
-      title={t(job ? 'office.job.edit' : 'office.job.add')}
+      title={source?.title ?? t(job ? 'office.job.edit' : 'office.job.add')}
       editor={editor}
       labels={labels}
       exit={result && exits[result]}
     >
+      {source?.renderNotes(editor.form)}
       <FieldRow>
         <FormInput
           control={control}
           name="caseNumber"
           label={labels.caseNumber}
-          autoFocus={!job}
+          autoFocus={!job && !source}
           {...VERBATIM}
           autoCapitalize="characters"
         />

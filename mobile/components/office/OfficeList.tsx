@@ -28,6 +28,7 @@ interface OfficeListProps<Row> extends QueryPlaceholderProps {
   /** The text to search in. With it, a long list gets a search box. */
   textOf?: (row: Row) => string;
   addAction?: { label: string; onPress: () => void };
+  header?: ReactElement;
   footer?: ReactElement | null;
 }
 
@@ -37,6 +38,7 @@ export function OfficeList<Row extends { id: string }>({
   renderRow,
   textOf,
   addAction,
+  header,
   footer,
   ...state
 }: OfficeListProps<Row>) {
@@ -72,6 +74,7 @@ export function OfficeList<Row extends { id: string }>({
       }
       ListHeaderComponent={
         <View className="gap-2">
+          {header}
           {query.error && rows.length > 0 && (
             <Banner
               title={t('office.outdated')}

@@ -12,6 +12,7 @@ import { type UnsavedForm, isKind } from '@/lib/office/unsavedForms';
 import { ClientDialog } from './ClientDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { UserDialog } from './UserDialog';
+import { VoidDialog } from './VoidDialog';
 
 /** Offers to resume each form that was open when the last session ended. */
 export function UnsavedForms() {
@@ -22,7 +23,10 @@ export function UnsavedForms() {
 
   const resume = (form: UnsavedForm) => {
     const id = form.record?.id;
-    if (form.kind === 'job') navigation.navigate('JobEditor', { jobId: id });
+    if (form.sourceId)
+      navigation.navigate('MakeJob', { unmatchedId: form.sourceId });
+    else if (form.kind === 'job')
+      navigation.navigate('JobEditor', { jobId: id });
     else if (form.kind === 'rule')
       navigation.navigate('RuleEditor', { ruleId: id });
     else setOpen(form);
@@ -63,6 +67,12 @@ export function UnsavedForms() {
         <PasswordDialog
           user={open.record}
           {...exits}
+        />
+      )}
+      {open && isKind(open, 'voiding') && open.record && (
+        <VoidDialog
+          unmatched={open.record}
+          onClose={onClose}
         />
       )}
     </>

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { useMutation } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
@@ -17,6 +19,7 @@ export interface ConfirmDialogProps {
   doneMessage?: string;
   onClose: () => void;
   onDone?: () => void;
+  children?: ReactNode;
 }
 
 /** Asks before a change, and stays open to say if it failed. */
@@ -30,6 +33,7 @@ export function ConfirmDialog({
   doneMessage,
   onClose,
   onDone,
+  children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useMutation({
@@ -60,6 +64,7 @@ export function ConfirmDialog({
         },
       ]}
     >
+      {children}
       <FailureBanner
         error={error}
         title={t('office.notDone')}

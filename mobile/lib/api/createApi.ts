@@ -13,6 +13,9 @@ import {
   ruleSchema,
   signInResultSchema,
   tokenHashesSchema,
+  unmatchedAttemptSchema,
+  unmatchedCountSchema,
+  unmatchedDetailSchema,
   userIdsSchema,
   userSchema,
 } from '@psf/core';
@@ -54,6 +57,8 @@ type Extras = Partial<Omit<ApiRequest, 'method' | 'path'>>;
 
 const at = (collection: string, id: string) =>
   `/${collection}/${encodeURIComponent(id)}`;
+
+const inTray = (id: string) => at('unmatched-attempts', id);
 
 export function createApi(transport: Transport, caller: Caller): Api {
   /** Calls that may have arrived. Trying one again offline does not undo that. */
@@ -199,6 +204,23 @@ export function createApi(transport: Transport, caller: Caller): Api {
       getList('/attempts', page(incomingAttemptSchema), {
         query: { cursor },
       }),
+    countUnmatched: () =>
+      call('GET', '/unmatched-attempts/count', record(unmatchedCountSchema)),
+    listUnmatched: (status, cursor) =>
+      getList('/unmatched-attempts', page(unmatchedAttemptSchema), {
+        query: { status, cursor },
+      }),
+    readUnmatched: (id) =>
+      call('GET', inTray(id), record(unmatchedDetailSchema)),
+    listUnmatchedPhotos: (id) => listAll(`${inTray(id)}/photos`, photoSchema),
+    listLikelyJobs: (id) => listAll(`${inTray(id)}/matches`, jobSchema),
+    fileUnmatched: (id, jobId) =>
+      post(`${inTray(id)}/file`, unmatchedDetailSchema, { jobId }),
+    makeJobForUnmatched: (id, job) => post(`${inTray(id)}/job`, jobSchema, job),
+    voidUnmatched: (id, reason) =>
+      post(`${inTray(id)}/void`, unmatchedDetailSchema, { reason }),
+    undoUnmatchedVoid: (id) =>
+      call('DELETE', `${inTray(id)}/void`, record(unmatchedDetailSchema)),
     createRule: (rule) => post('/rules', ruleSchema, rule),
     updateRule: (id, rule) => put(at('rules', id), ruleSchema, rule),
     deleteRule: (id) => remove(at('rules', id)),

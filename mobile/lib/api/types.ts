@@ -24,6 +24,9 @@ import type {
   SignInRequest,
   SignInResult,
   StatusChange,
+  TrayStatus,
+  UnmatchedAttempt,
+  UnmatchedDetail,
   User,
   UserChange,
 } from '@psf/core';
@@ -97,6 +100,18 @@ export interface OfficeApi {
   findPin(address: Address): Promise<Pin>;
   findTimeZone(pin: Point): Promise<{ timeZone: string }>;
   listIncoming(cursor?: string): Promise<Page<IncomingAttempt>>;
+  countUnmatched(): Promise<{ total: number }>;
+  listUnmatched(
+    status: TrayStatus,
+    cursor?: string
+  ): Promise<Page<UnmatchedAttempt>>;
+  readUnmatched(id: string): Promise<UnmatchedDetail>;
+  listUnmatchedPhotos(id: string): Promise<Photo[]>;
+  listLikelyJobs(unmatchedId: string): Promise<Job[]>;
+  fileUnmatched(id: string, jobId: string): Promise<UnmatchedDetail>;
+  makeJobForUnmatched(id: string, job: JobInput): Promise<Job>;
+  voidUnmatched(id: string, reason: string): Promise<UnmatchedDetail>;
+  undoUnmatchedVoid(id: string): Promise<UnmatchedDetail>;
   createRule(rule: RuleInput): Promise<Rule>;
   updateRule(id: string, rule: RuleInput): Promise<Rule>;
   deleteRule(id: string): Promise<void>;

@@ -16,7 +16,7 @@ import {
 } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
-import type { AttemptView } from './attemptView';
+import { type PartialView, decisionText } from './attemptView';
 
 export interface AttemptLine {
   id: string;
@@ -25,7 +25,7 @@ export interface AttemptLine {
 }
 
 /** One line for each value that is not empty, in the order given. */
-const linesOf = <Id extends string>(
+export const linesOf = <Id extends string>(
   values: Record<Id, string | null | undefined>,
   labelOf: (id: Id) => string
 ): AttemptLine[] =>
@@ -35,8 +35,13 @@ const linesOf = <Id extends string>(
   });
 
 /** Its distance and accuracy, worded against the limits that it was held to. */
-export function measurementsOf(attempt: AttemptView) {
-  const { basis, outcome, distanceM, accuracyM } = attempt;
+export function measurementsOf(attempt: PartialView) {
+  const {
+    basis,
+    outcome = 'nonservice',
+    distanceM = null,
+    accuracyM = null,
+  } = attempt;
   const { maxDistanceM, maxAccuracyM } = mergeRules(
     basis?.rules ?? [],
     outcome
@@ -51,7 +56,7 @@ export function measurementsOf(attempt: AttemptView) {
 /** Each exception that was claimed, with its statement. */
 export const exceptionLines = ({
   exceptions = [],
-}: AttemptView): AttemptLine[] =>
+}: PartialView): AttemptLine[] =>
   exceptions.map(({ kind, statement }) => ({
     id: kind,
     label: flagLabel(kind),
@@ -62,19 +67,21 @@ export const exceptionLines = ({
  * An attempt in words: where it was, what was answered and how it was recorded.
  * Nothing here comes from the job, which may have been edited since.
  */
-export function attemptSections(attempt: AttemptView) {
-  const { basis, fixAt, receivedAt, details = [] } = attempt;
+export function attemptSections(attempt: PartialView) {
+  const { basis, fixAt, receivedAt, filing, details = [] } = attempt;
   const { personServed, description, notes } = attempt;
   const { distance, accuracy } = measurementsOf(attempt);
   const point = pointOf(attempt);
+  const noPosition = attempt.lat === null ? t('fields.noPosition') : null;
   const zone = offsetsOfRecord(attempt);
-  const timeText = (stamp: string) => recordedTime(stamp, 'datetime', zone);
+  const timeText = (stamp?: string | null) =>
+    stamp && recordedTime(stamp, 'datetime', zone);
   return {
     place: linesOf(
       {
-        position: point ? coordinatesText(point) : t('fields.noPosition'),
+        position: point ? coordinatesText(point) : noPosition,
         accuracy,
-        distance: point && distance,
+        distance: attempt.distanceM == null ? null : distance,
       },
       (id) => t(`history.record.${id}`)
     ),
@@ -95,8 +102,9 @@ export function attemptSections(attempt: AttemptView) {
           ? documentsText(basis.documents)
           : t('history.record.notRecorded'),
         started: timeText(attempt.createdAt),
-        fixAt: fixAt && timeText(fixAt),
-        received: receivedAt && timeText(receivedAt),
+        fixAt: timeText(fixAt),
+        received: timeText(receivedAt),
+        filed: filing && decisionText(filing, attempt),
       },
       (id) => t(`history.record.${id}`)
     ),

@@ -1,6 +1,10 @@
+import { t } from 'i18next';
+
 import {
   type Attempt,
   type AttemptInput,
+  type Basis,
+  type Decision,
   type IncomingAttempt,
   distanceIfKnown,
   offsetsOfRecord,
@@ -15,10 +19,20 @@ export type AttemptView = Omit<AttemptInput, 'flags' | 'exceptions'> &
   Partial<
     Pick<
       Attempt,
-      'flags' | 'exceptions' | 'userName' | 'receivedAt' | 'missingPhotos'
+      | 'flags'
+      | 'exceptions'
+      | 'userName'
+      | 'receivedAt'
+      | 'missingPhotos'
+      | 'filing'
     >
   > &
   Partial<Pick<IncomingAttempt, 'recipientName' | 'caseNumber'>>;
+
+/** The same, for an unmatched attempt, of which any part may be unreadable. */
+export type PartialView = Partial<Omit<AttemptView, 'basis'>> & {
+  basis?: Partial<Basis> | null;
+};
 
 /**
  * The recipient and the case that an attempt recorded. In Incoming, an older
@@ -28,13 +42,25 @@ export const attemptHeading = ({
   basis,
   recipientName,
   caseNumber,
-}: AttemptView) =>
+}: PartialView) =>
   [basis?.recipientName ?? recipientName, basis?.caseNumber ?? caseNumber]
     .filter(Boolean)
     .join(' · ');
 
-export const attemptTimeText = (attempt: AttemptView) =>
-  recordedTime(attempt.attemptedAt, 'datetime', offsetsOfRecord(attempt));
+export const attemptTimeText = (attempt: PartialView) =>
+  attempt.attemptedAt
+    ? recordedTime(attempt.attemptedAt, 'datetime', offsetsOfRecord(attempt))
+    : '';
+
+/** Who filed or voided an attempt, and when, in the attempt's own zone. */
+export const decisionText = (
+  { userName, at }: Decision,
+  attempt: PartialView
+) =>
+  t('history.record.decision', {
+    name: userName,
+    time: recordedTime(at, 'datetime', offsetsOfRecord(attempt)),
+  });
 
 /** Null once the phone has dropped the content of a synced attempt. */
 export function toAttemptView({

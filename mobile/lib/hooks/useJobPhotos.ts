@@ -13,11 +13,9 @@ export interface JobPhoto extends Photo {
 }
 
 /** Fetched on each opening, and never stored. */
-export function useJobPhotos(jobId: string) {
+function usePhotos(list: 'listJobPhotos' | 'listUnmatchedPhotos', id: string) {
   const api = useApi();
-  const { data, status, reload } = useOnDemandQuery(jobId, () =>
-    api.listJobPhotos(jobId)
-  );
+  const { data, status, reload } = useOnDemandQuery(id, () => api[list](id));
   const photos = useMemo(
     () =>
       (data ?? []).map((photo): JobPhoto => ({
@@ -29,3 +27,9 @@ export function useJobPhotos(jobId: string) {
   );
   return { photos, status, reload };
 }
+
+export const useJobPhotos = (jobId: string) =>
+  usePhotos('listJobPhotos', jobId);
+
+export const useUnmatchedPhotos = (id: string) =>
+  usePhotos('listUnmatchedPhotos', id);

@@ -3,8 +3,13 @@ import { t } from 'i18next';
 
 import type { Address, Job, Point } from '@psf/core';
 
-export const addressText = (place: Address) =>
-  `${place.addressLine}, ${place.city}, ${place.state} ${place.postcode}`;
+export const addressText = ({
+  addressLine,
+  city,
+  state = '',
+  postcode = '',
+}: Partial<Address>) =>
+  [addressLine, city, `${state} ${postcode}`.trim()].filter(Boolean).join(', ');
 
 export const documentsText = (documents: readonly string[]) =>
   documents.join('\n') || t('jobs.detail.noDocuments');

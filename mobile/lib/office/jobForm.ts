@@ -55,6 +55,15 @@ export const jobValuesOf = (job?: Job): JobValues => ({
   isZonePicked: false,
 });
 
+/** The form for a new job of which some fields are known. */
+export const prefilledJobValues = (fields: Partial<JobInput>): JobValues => ({
+  ...jobValuesOf(),
+  ...mapTextFields((field) => fields[field] ?? ''),
+  documents: fields.documents?.join('\n') ?? '',
+  coordinates: fields.lat == null ? '' : `${fields.lat}, ${fields.lon}`,
+  timeZone: fields.timeZone ?? '',
+});
+
 /** Moves the parts of a whole address out of the street's field, into theirs. */
 export function splitFullAddress(
   values: JobValues,

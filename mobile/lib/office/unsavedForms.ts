@@ -1,6 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 
-import type { Client, Job, Rule, User } from '@psf/core';
+import type { Client, Job, Rule, UnmatchedDetail, User } from '@psf/core';
 
 import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
@@ -12,6 +12,7 @@ export interface RecordByFormKind {
   client: Client;
   user: User;
   password: User;
+  voiding: UnmatchedDetail;
 }
 
 export type FormKind = keyof RecordByFormKind;
@@ -23,6 +24,8 @@ export interface UnsavedForm<Kind extends FormKind = FormKind> {
   record: RecordByFormKind[Kind] | undefined;
   /** The id that a new record is created under, on every try. */
   newId: string;
+  /** The unmatched attempt that a new job was filled in from. */
+  sourceId?: string;
   values: FieldValues;
 }
 

@@ -29,6 +29,8 @@ export default {
     photos: 'Photos',
     started: 'Form opened',
     received: 'Reached the office',
+    filed: 'Filed after review',
+    decision: 'By {{name}}, {{time}}',
   },
   photos: {
     needsConnection: 'Photos need a connection',

@@ -8,6 +8,7 @@ import office from './office';
 import rules from './rules';
 import settings from './settings';
 import sync from './sync';
+import unmatched from './unmatched';
 
 export default {
   attempts,
@@ -20,4 +21,5 @@ export default {
   rules,
   settings,
   sync,
+  unmatched,
 };

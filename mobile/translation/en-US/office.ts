@@ -25,6 +25,7 @@ export default {
     client: 'Unsaved client',
     user: 'Unsaved user',
     password: 'Unsaved password',
+    voiding: 'Unsaved reason for voiding an attempt',
     detail: 'It was open when you were signed out.',
     resume: 'Resume',
     saved: 'Saved',

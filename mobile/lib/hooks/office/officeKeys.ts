@@ -1,4 +1,4 @@
-import type { Address, JobStatus, Point } from '@psf/core';
+import type { Address, JobStatus, Point, TrayStatus } from '@psf/core';
 
 /** Every query of the coordinator's screens. None is stored on the device. */
 export const officeKeys = {
@@ -10,6 +10,19 @@ export const officeKeys = {
     { status, q },
   ],
   incoming: ['office', 'incoming'],
+  unmatched: ['office', 'unmatched'],
+  unmatchedCount: ['office', 'unmatched', 'count'],
+  unmatchedList: (status: TrayStatus) => [
+    ...officeKeys.unmatched,
+    'list',
+    status,
+  ],
+  unmatchedAttempt: (id: string) => [...officeKeys.unmatched, 'one', id],
+  likelyJobs: (unmatchedId: string) => [
+    ...officeKeys.jobs,
+    'likely',
+    unmatchedId,
+  ],
   rules: ['office', 'rules'],
   clients: ['office', 'clients'],
   users: ['office', 'users'],

@@ -33,6 +33,8 @@ interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   kind: Kind;
   /** Undefined for a new record. Later renders cannot change it. */
   record: Saved | undefined;
+  /** Tells a new record that is filled in from something from a blank one. */
+  sourceId?: string;
   valuesOf: (record?: Saved) => Values;
   /** Corrections to make to typed values, such as splitting a pasted address. */
   normalize?: (values: Values, opened?: Saved) => Partial<Values>;
@@ -47,6 +49,7 @@ interface EditorOptions<Values extends FieldValues, Kind, Saved> {
 export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   kind,
   record,
+  sourceId,
   valuesOf,
   normalize,
   resolver,
@@ -54,7 +57,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   reload,
   onSaved,
 }: EditorOptions<Values, Kind, RecordByFormKind[Kind]>) {
-  const resumed = useUnsavedForm(kind, record?.id);
+  const resumed = useUnsavedForm(kind, sourceId ?? record?.id);
   const [opened, setOpened] = useState(resumed?.record ?? record);
   const [newId] = useState(() => resumed?.newId ?? randomId());
   const [failure, setFailure] = useState<unknown>(null);
@@ -69,7 +72,9 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     form.reset(resumed.values as Values, { keepDefaultValues: true });
   }, [form, resumed]);
   useRetainUnsavedForm(resumed, () =>
-    isDirty ? { kind, record: opened, newId, values: form.getValues() } : null
+    isDirty
+      ? { kind, record: opened, newId, sourceId, values: form.getValues() }
+      : null
   );
 
   const normalizeValues = () => {

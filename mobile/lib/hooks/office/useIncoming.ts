@@ -7,7 +7,7 @@ import { useApi } from '@/lib/hooks/useApi';
 import { officeKeys } from './officeKeys';
 import { CURSOR_PAGING, rowsOf } from './paging';
 
-const REFRESH_MS = 10_000;
+export const REFRESH_MS = 10_000;
 
 /** Every server's attempts, newest first, polled while `isPolling`. */
 export function useIncoming(isPolling: boolean) {

@@ -29,7 +29,7 @@ export function useUnsavedForm<Kind extends FormKind>(kind: Kind, id?: string) {
   const [found] = useState(() =>
     forms
       .filter((form) => isKind(form, kind))
-      .find(({ record }) => record?.id === id)
+      .find(({ record, sourceId }) => (sourceId ?? record?.id) === id)
   );
   return found;
 }
