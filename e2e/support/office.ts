@@ -5,6 +5,7 @@ import { HARRIS_ADDRESS } from './places';
 
 export type Account = User & { password: string };
 
+const EMAIL = 'dana@example.com';
 const PASSWORD = 'correct horse battery';
 
 /** A coordinator at the API, to arrange a test and see what arrived. */
@@ -19,15 +20,19 @@ export class Office {
 
   /** Adds the first coordinator, starts the backend and signs in. */
   async open() {
-    const email = 'dana@example.com';
-    const profile = ['--email', email, '--name', 'Dana Whitfield'];
+    const profile = ['--email', EMAIL, '--name', 'Dana Whitfield'];
     await this.backend.command(
       ['user', 'add', ...profile, '--role', 'coordinator', '--password-stdin'],
       PASSWORD
     );
     await this.backend.start();
+    await this.signIn();
+  }
+
+  /** To be called again after a restore, which ends every session. */
+  async signIn() {
     const session = await this.post('/auth/login', {
-      email,
+      email: EMAIL,
       password: PASSWORD,
     });
     this.token = session.token;

@@ -37,6 +37,9 @@ export function memoryFiles(
       values.set(name, uri);
       return hashOf(uri);
     },
+    async copy(from, to) {
+      if (values.has(from)) values.set(to, values.get(from));
+    },
     writeText: set,
     readText: get,
     viewUri: get,

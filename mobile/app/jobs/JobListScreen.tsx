@@ -11,6 +11,7 @@ import { JobCard } from '@/components/jobs/JobCard';
 import { JobFilters } from '@/components/jobs/JobFilters';
 import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
 import { UnsavedForms } from '@/components/office/UnsavedForms';
+import { LostAccountOffer } from '@/components/sync/LostAccountOffer';
 import {
   HistoryTooLargeBanner,
   NotSyncedBanner,
@@ -147,6 +148,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
             <NotSyncedBanner />
             <RulesWaitingBanner />
             <HistoryTooLargeBanner />
+            <LostAccountOffer />
             <UnreadableBanner />
             <UnsentBanner />
             <SentForReviewBanner />

@@ -10,6 +10,7 @@ import type { UserStore } from '@/lib/session/userStore';
 import { createAuthParts } from './authParts';
 import { signInErrorOf } from './authState';
 import type { AuthView } from './authView';
+import { LostAccounts } from './lostAccounts';
 import type { OfflineCredentials } from './offlineCredentials';
 import type { OutboxOwners } from './outboxOwners';
 import { PasswordChanger } from './passwordChanger';
@@ -22,6 +23,7 @@ export class AuthController {
   readonly state: AuthView['state'];
   readonly session: AuthView['session'];
   readonly passwordChanger: PasswordChanger;
+  readonly lostAccounts: LostAccounts;
   private readonly device: Device;
   private readonly credentials: OfflineCredentials;
   private readonly userStoreOf: (userId: string) => UserStore;
@@ -44,6 +46,7 @@ export class AuthController {
     this.session = parts.view.session;
     this.closer = new SessionCloser(parts);
     this.passwordChanger = new PasswordChanger(parts);
+    this.lostAccounts = new LostAccounts(parts);
     this.state.subscribe(() => {
       if (!this.state.get().skipDialog) this.methodToRetry = null;
     });

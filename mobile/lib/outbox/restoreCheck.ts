@@ -6,6 +6,20 @@ import type { AttemptQueue } from './attemptQueue';
 import { isUnsent } from './records';
 import type { SentAttempt } from './sentAttempts';
 
+/** Puts sent attempts back in the queue. */
+export async function requeueSent(queue: AttemptQueue, lost: SentAttempt[]) {
+  const { storage } = queue;
+  for (const entry of lost) {
+    await queue.change(async () => {
+      if (isUnsent(storage.records.get(entry.id))) return;
+      const record = await storage.sent.read(entry);
+      // Below every saved sequence, and in the order of their first arrival.
+      const sequence = entry.receivedAt + Number.MIN_SAFE_INTEGER;
+      if (record) await storage.putWithCopy({ ...record, sequence });
+    });
+  }
+}
+
 /**
  * Notices that a restore has taken sent attempts from the backend, whatever
  * tool made it, and puts them back in the queue.
@@ -67,17 +81,7 @@ export class RestoreCheck {
   }
 
   private async requeue(lost: SentAttempt[]) {
-    const { queue } = this;
-    const { storage } = queue;
-    for (const entry of lost) {
-      await queue.change(async () => {
-        if (isUnsent(storage.records.get(entry.id))) return;
-        const record = await storage.sent.read(entry);
-        // Below every saved sequence, and in the order of their first arrival.
-        const sequence = entry.receivedAt + Number.MIN_SAFE_INTEGER;
-        if (record) await storage.putWithCopy({ ...record, sequence });
-      });
-    }
+    await requeueSent(this.queue, lost);
     this.requestUpload();
   }
 }

@@ -95,6 +95,11 @@ export class SentAttempts {
     return isUnsent(record) ? record : null;
   }
 
+  async remove(entry: SentAttempt) {
+    await this.device.keyValue.remove(this.keyOf(entry));
+    this.entries = this.entries.filter((it) => it !== entry);
+  }
+
   /** Erases every user's, since another may never sign in here again. */
   async eraseExpired() {
     const { clock, keyValue } = this.device;

@@ -9,6 +9,8 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export interface FileStore {
   /** Moves a new photo in, leaving no other copy. Resolves to its SHA-256. */
   importPhoto(temporaryUri: string, name: string): Promise<string>;
+  /** Replaces `to`, perhaps by half if interrupted. Does nothing if `from` is gone. */
+  copy(from: string, to: string): Promise<void>;
   /** Replaces the whole file or, if interrupted, none of it. */
   writeText(name: string, text: string): Promise<void>;
   /** Null when there is no such file. */

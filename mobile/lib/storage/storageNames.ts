@@ -30,12 +30,14 @@ export function idsIn(
     .map((name) => name.slice(prefix.length, name.length - suffix.length));
 }
 
-/** The ids of the users who have a record or a recovery copy among these. */
+/** The ids of the users who have a record, a sent attempt or a file among these. */
 export const outboxOwnersIn = (
   keys: readonly string[],
   files: readonly string[]
 ) =>
   new Set([
-    ...keys.flatMap((key) => /^outbox\/([^/]+)\//.exec(key)?.[1] ?? []),
-    ...files.flatMap((name) => /^([^_]+)_.+\.json$/.exec(name)?.[1] ?? []),
+    ...keys.flatMap(
+      (key) => /^(?:outbox|sent)\/([^/]+)\//.exec(key)?.[1] ?? []
+    ),
+    ...files.flatMap((name) => /^([^_]+)_/.exec(name)?.[1] ?? []),
   ]);

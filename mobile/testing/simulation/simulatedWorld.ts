@@ -3,7 +3,7 @@ import { manualClock, memoryDevice, memoryFiles } from '@/testing/memoryDevice';
 import { settle } from '@/testing/testPhone';
 
 const ONE_WAY_MS = 50;
-const WRITES = ['set', 'remove', 'importPhoto', 'writeText'];
+const WRITES = ['set', 'remove', 'importPhoto', 'copy', 'writeText'];
 const never = () => new Promise(() => {});
 
 function whenRunning(process, run) {

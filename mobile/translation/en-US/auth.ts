@@ -22,6 +22,25 @@ export default {
     '1 attempt waits on this device. The office must reactivate you before it can be sent.',
   deactivatedDetail_other:
     '{{count}} attempts wait on this device. The office must reactivate you before they can be sent.',
+  lostAccount: {
+    title: '{{work}} from your earlier account',
+    waiting: 'None of this reaches the office until you accept it.',
+    attempts_one: '1 attempt',
+    attempts_other: '{{count}} attempts',
+    drafts_one: '1 draft',
+    drafts_other: '{{count}} drafts',
+    both: '{{attempts}} and {{drafts}}',
+    question: 'Is this your work?',
+    message:
+      '{{name}} ({{email}}) saved {{work}} on this device, under an account that the office no longer has. Accept only if that was you: attempts are sent in your name.',
+    accept: 'Accept',
+    later: 'Not now',
+    done: 'Moved to your account',
+    draftExists:
+      'A draft is for a job where you have begun another. Save or discard that one, then accept again. The rest was moved.',
+    storage:
+      'This device could not store all of it. Nothing was lost. Free some space, then accept again.',
+  },
   skip: {
     title: 'Server unavailable. Skip sync and work offline?',
     skip: 'Skip',

@@ -27,6 +27,10 @@ export const fileStore: FileStore = {
     return photoHash(await fileNamed(name).bytes());
   },
 
+  async copy(from, to) {
+    await find(from)?.copy(fileNamed(to), { overwrite: true });
+  },
+
   async writeText(name, text) {
     const current = find(name);
     if (current && current.name !== name) current.rename(name);

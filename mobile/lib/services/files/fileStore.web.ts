@@ -21,6 +21,11 @@ export const fileStore: FileStore = {
     return photoHash(bytes);
   },
 
+  async copy(from, to) {
+    const content = await files.get(from);
+    if (content !== null) await files.set(to, content);
+  },
+
   writeText: files.set,
 
   async readText(name) {

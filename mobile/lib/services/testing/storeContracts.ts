@@ -38,6 +38,17 @@ export function fileStoreContract({ test, expect }, files, shoot) {
     await files.remove('p.jpg');
   });
 
+  test('copies a photo over half of one, and copies nothing for one that is gone', async () => {
+    await files.importPhoto(shoot('abc'), 'p.jpg');
+    await files.importPhoto(shoot('a'), 'copy.jpg');
+    await files.copy('p.jpg', 'copy.jpg');
+    await files.copy('gone', 'none.jpg');
+    expect((await files.list()).sort()).toEqual(['copy.jpg', 'p.jpg']);
+    await files.remove('p.jpg');
+    expect(await files.readText('copy.jpg')).toBe('abc');
+    await files.remove('copy.jpg');
+  });
+
   test('replaces text whole', async () => {
     await files.writeText('a.json', 'a much longer first version');
     await files.writeText('a.json', AWKWARD_TEXT);
