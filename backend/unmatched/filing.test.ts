@@ -175,6 +175,13 @@ describe('voiding', () => {
   });
 });
 
+it("lets only a void's own author send it again with another reason", async () => {
+  const item = await addToTray(office, sender, lostAttempt());
+  await item.void('Trainig');
+  expect((await item.void('Mine', colleague)).status).toBe(409);
+  expect((await item.void('Training')).body.voiding.reason).toBe('Training');
+});
+
 describe('two decisions at once', () => {
   it('give one result for a double tap', async () => {
     const [filed, job] = [

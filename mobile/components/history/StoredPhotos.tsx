@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { offsetsOfRecord } from '@psf/core';
 
-import { Banner } from '@/components/ui/Banner';
 import type { AttemptView } from '@/lib/history/attemptView';
 import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
 
 import { FetchNotice } from './FetchNotice';
+import { MissingPhotos } from './MissingPhotos';
 import { PhotoGallery } from './PhotoGallery';
 
 interface StoredPhotosProps {
@@ -42,17 +40,11 @@ function HeldPhotos({ jobId, attempt }: StoredPhotosProps) {
 
 /** The photos that the backend holds, fetched now and kept only in memory. */
 export function StoredPhotos(props: StoredPhotosProps) {
-  const { t } = useTranslation();
   const { attempt } = props;
   const missingCount = attempt?.missingPhotos?.length ?? 0;
   return (
     <>
-      {missingCount > 0 && (
-        <Banner
-          title={t('history.photos.missing', { count: missingCount })}
-          detail={t('history.photos.missingDetail')}
-        />
-      )}
+      <MissingPhotos count={missingCount} />
       {missingCount !== attempt?.photoIds.length && <HeldPhotos {...props} />}
     </>
   );

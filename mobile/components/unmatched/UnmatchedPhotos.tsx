@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { FetchNotice } from '@/components/history/FetchNotice';
+import { MissingPhotos } from '@/components/history/MissingPhotos';
 import { PhotoGallery } from '@/components/history/PhotoGallery';
-import { Banner } from '@/components/ui/Banner';
 import { useUnmatchedPhotos } from '@/lib/hooks/useJobPhotos';
 
 interface UnmatchedPhotosProps {
@@ -12,7 +10,6 @@ interface UnmatchedPhotosProps {
 }
 
 export function UnmatchedPhotos({ id, namedCount }: UnmatchedPhotosProps) {
-  const { t } = useTranslation();
   const { photos, status, reload } = useUnmatchedPhotos(id);
   if (status !== 'ready') {
     return (
@@ -24,14 +21,13 @@ export function UnmatchedPhotos({ id, namedCount }: UnmatchedPhotosProps) {
       />
     );
   }
-  const count = namedCount - photos.length;
   return (
     <>
       <PhotoGallery
         photos={photos}
         isDated
       />
-      {count > 0 && <Banner title={t('unmatched.photosMissing', { count })} />}
+      <MissingPhotos count={namedCount - photos.length} />
     </>
   );
 }

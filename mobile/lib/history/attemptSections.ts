@@ -96,7 +96,9 @@ export function attemptSections(attempt: PartialView) {
     trail: linesOf(
       {
         server: attempt.userName,
-        recipient: basis && `${basis.recipientName}, ${addressText(basis)}`,
+        recipient:
+          basis?.recipientName &&
+          `${basis.recipientName}, ${addressText(basis)}`,
         caseNumber: basis?.caseNumber,
         documents: basis?.documents
           ? documentsText(basis.documents)

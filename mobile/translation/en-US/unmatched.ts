@@ -59,8 +59,6 @@ export default {
   snapshot: 'The job, as the phone had it',
   noSnapshot: 'The phone sent no details of the job.',
   address: 'Address',
-  photosMissing_one: '1 photo did not reach the office',
-  photosMissing_other: '{{count}} photos did not reach the office',
   showBody: 'Show exactly what was sent',
   hideBody: 'Hide what was sent',
   arrived: 'Its phone has since sent it to its job',
