@@ -94,7 +94,7 @@ test('Sign-in says what waits while the app is locked', async ({ page }) => {
   for (const name of ['Back', 'Settings', 'Lock'])
     await button(page, name).click();
   await expect(
-    visibleText(page, /^Nothing is sent until server1@/)
+    visibleText(page, /^Sign in as server1@.* to send now/)
   ).toBeVisible();
   await expect(visibleText(page, '1 unsent attempt')).toBeVisible();
 });

@@ -46,6 +46,7 @@ test('clients are added and renamed', async ({
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await context.setOffline(true);
+  await expect(visibleText(page, 'Saving needs a connection')).toBeVisible();
   await failToSave(page, 'Not saved');
   await context.setOffline(false);
   await save(page);

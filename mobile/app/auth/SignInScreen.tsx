@@ -42,7 +42,7 @@ function SessionNotice() {
 
 function WaitingNotices() {
   const { t } = useTranslation();
-  const { waiting, lastEmail, ending } = useSession();
+  const { waiting, cachedUserId, lastEmail, ending } = useSession();
   // A deactivated user's own notice counts theirs.
   const isCounted = ending?.reason === 'deactivated' && ending.waitingCount > 0;
   return waiting
@@ -51,7 +51,13 @@ function WaitingNotices() {
       <Banner
         key={id}
         title={t('sync.unsent.count', { count })}
-        detail={email ? t('auth.waiting', { email }) : t('auth.waitingUnnamed')}
+        detail={
+          email
+            ? t(id === cachedUserId ? 'auth.waitingCached' : 'auth.waiting', {
+                email,
+              })
+            : t('auth.waitingUnnamed')
+        }
       />
     ));
 }

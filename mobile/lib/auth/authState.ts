@@ -35,6 +35,8 @@ export interface AuthState {
   lastEmail: string;
   /** Who may come back in with one tap. */
   continueAs: User | null;
+  /** Whose token is kept, so that the background task may send their attempts. */
+  cachedUserId: string | null;
   /** Empty unless signed out. */
   waiting: WaitingUser[];
   /** Why the backend ended the last session, or refused a deactivated user. */
@@ -53,6 +55,7 @@ export const SIGNED_OUT: AuthState = {
   user: null,
   lastEmail: '',
   continueAs: null,
+  cachedUserId: null,
   waiting: [],
   ending: null,
   isSigningIn: false,

@@ -37,10 +37,11 @@ export class AuthView {
   }
 
   private signInState() {
-    const { lastUser, recentSession } = this.credentials;
+    const { lastUser, cachedSession, recentSession } = this.credentials;
     return {
       lastEmail: lastUser?.email ?? '',
       continueAs: recentSession?.user ?? null,
+      cachedUserId: cachedSession?.user.id ?? null,
       waiting: this.owners.waiting(lastUser),
     };
   }

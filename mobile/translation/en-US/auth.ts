@@ -9,6 +9,7 @@ export default {
     storage: 'This device’s storage could not be read. Nothing was erased.',
   },
   waiting: 'Nothing is sent until {{email}} signs in.',
+  waitingCached: 'Sign in as {{email}} to send now.',
   waitingUnnamed:
     'Saved by someone who used this device earlier. Nothing is sent until they sign in.',
   expired: 'Your session has ended',
