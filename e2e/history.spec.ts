@@ -4,6 +4,7 @@ import {
   cachedPaths,
   expect,
   expectAccessible,
+  interceptNext,
   leaveAndReturn,
   openJob,
   openNewJob,
@@ -144,7 +145,7 @@ test('history that the office does not answer offers Retry, and offline it waits
   page,
   context,
 }) => {
-  await page.route('**/attempts', (route) => route.abort(), { times: 1 });
+  await interceptNext(page, 'GET /jobs/*/attempts', (route) => route.abort());
   await button(page, 'Attempt History').click();
   await expect(
     visibleText(page, 'The office could not be reached.')

@@ -2,6 +2,8 @@ import {
   blockRefresh,
   button,
   expect,
+  interceptNext,
+  loseReply,
   openJob,
   openNewJob,
   receivedAttempt,
@@ -75,11 +77,7 @@ test('a lost reply locks the attempt, and Retry stores it once', async ({
   context,
 }) => {
   await blockRefresh(page);
-  await page.route(
-    '**/api/attempts',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 }
-  );
+  await loseReply(page, 'POST /attempts');
   await context.setOffline(false);
   await expect(
     page.getByText(/Next try at.*cannot be edited or deleted/s)
@@ -107,10 +105,8 @@ test('a refused attempt says that it is kept, and its job leaves only once it is
   const { id: assignedUserId } = await office.addServer();
   await office.call('PUT', `/jobs/${job.id}`, { ...job, assignedUserId });
   const json = { code: 'forbidden', message: 'Not now' };
-  await page.route(
-    '**/api/attempts',
-    (route) => route.fulfill({ status: 403, json }),
-    { times: 1 }
+  await interceptNext(page, 'POST /attempts', (route) =>
+    route.fulfill({ status: 403, json })
   );
   await context.setOffline(false);
   await expect(
@@ -154,15 +150,11 @@ test('a 401 in mid-queue returns to sign-in and loses nothing', async ({
 }) => {
   await recordAttempt(page);
   const password = 'a password set by the office';
-  await page.route(
-    '**/api/attempts',
-    async (route) => {
-      const response = await route.fetch();
-      await office.call('PUT', `/users/${server.id}`, { password });
-      await route.fulfill({ response });
-    },
-    { times: 1 }
-  );
+  await interceptNext(page, 'POST /attempts', async (route) => {
+    const response = await route.fetch();
+    await office.call('PUT', `/users/${server.id}`, { password });
+    await route.fulfill({ response });
+  });
   await context.setOffline(false);
   await expect(visibleText(page, 'Your session has ended')).toBeVisible();
   expect(await office.attemptsOf(job)).toHaveLength(1);

@@ -2,6 +2,7 @@ import {
   button,
   expect,
   expectAccessible,
+  loseReply,
   signIn,
   test,
   visibleText,
@@ -15,7 +16,6 @@ import {
   fillJob,
   goTo,
   input,
-  loseReply,
   row,
   save,
   tick,
@@ -125,7 +125,7 @@ test('offline, then with a lost reply, one job is made', async ({
   await failToSave(page, 'Not saved');
   await context.setOffline(false);
 
-  await loseReply(page, '/jobs');
+  await loseReply(page, 'POST /jobs');
   await button(page, 'Save').click();
   await expect.poll(() => allJobs(office)).toHaveLength(1);
   await expect(visibleText(page, 'This may have gone through')).toBeVisible();

@@ -3,6 +3,7 @@ import {
   button,
   expect,
   expectAccessible,
+  interceptNext,
   signIn,
   test,
 } from '../support';
@@ -69,14 +70,10 @@ test('what is typed during a slow save is not dropped with the form', async ({
   await signIn(page, office.coordinator);
   await editJob(page);
   await fill(page, { Recipient: 'Jordan B. Avery' });
-  await page.route(
-    '**/api/jobs/*',
-    async (route) => {
-      await fill(page, { Recipient: 'Jordan C. Avery' });
-      await route.continue();
-    },
-    { times: 1 }
-  );
+  await interceptNext(page, 'PUT /jobs/*', async (route) => {
+    await fill(page, { Recipient: 'Jordan C. Avery' });
+    await route.continue();
+  });
   await failToSave(page, 'Your last changes are not saved yet');
   await save(page);
   expect(await allJobs(office)).toMatchObject([
@@ -94,14 +91,10 @@ test('a change that is undone during a slow save is undone at the office', async
   await button(page, /Sam Ortega/).click();
   await button(page, 'Edit details').click();
   await page.getByRole('radio', { name: 'Coordinator' }).click();
-  await page.route(
-    '**/api/users/*',
-    async (route) => {
-      await page.getByRole('radio', { name: 'Server' }).click();
-      await route.continue();
-    },
-    { times: 1 }
-  );
+  await interceptNext(page, 'PUT /users/*', async (route) => {
+    await page.getByRole('radio', { name: 'Server' }).click();
+    await route.continue();
+  });
   await failToSave(page, 'Your last changes are not saved yet');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -18,7 +18,6 @@ import {
   fill,
   goTo,
   input,
-  loseReply,
   row,
   save,
   tick,
@@ -132,7 +131,7 @@ test('an unmatched attempt is announced, read and filed on a job', async ({
   await expect(dialog(page)).toContainText('The address is different');
   await expect(dialog(page)).not.toContainText('The recipient is different');
 
-  await loseReply(page, '/unmatched-attempts/*/file');
+  await loseReply(page, 'POST /unmatched-attempts/*/file');
   await button(page, 'File attempt').click();
   await expect(dialog(page)).toContainText('This may have gone through');
   await button(page, 'File attempt').click();
@@ -170,7 +169,7 @@ test('a lost job is made from its snapshot, and takes its attempts', async ({
   await expect(dialog(page)).toBeHidden();
   await tick(page, 'Use the ZIP center');
   await fill(page, { 'Due date': '2099-03-31' });
-  await loseReply(page, '/unmatched-attempts/*/job');
+  await loseReply(page, 'POST /unmatched-attempts/*/job');
   await failToSave(page, 'This may have gone through');
   await fill(page, { Instructions: 'Ring twice' });
   await save(page);

@@ -75,5 +75,6 @@ export type { Account, Office };
 export * from './attemptSteps';
 export * from './locators';
 export * from './places';
+export * from './requests';
 export * from './steps';
 export * from './storage';

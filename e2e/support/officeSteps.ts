@@ -87,18 +87,6 @@ export async function goTo(page: Page, office: Office, ...names: string[]) {
 export const allJobs = async (office: Office) =>
   (await office.get('/jobs')).items;
 
-/** Lets the next such request reach the backend, and drops its reply. */
-export function loseReply(page: Page, path: string) {
-  // A route that expires after one use can let go of the request that it holds.
-  let isLost = false;
-  return page.route(`**/api${path}`, async (route) => {
-    if (isLost) return route.fallback();
-    isLost = true;
-    await route.fetch();
-    await route.abort();
-  });
-}
-
 /** A "no answer" at the door of a job that is assigned to the coordinator. */
 export function addAttempt(office: Office, job: Job, change = {}) {
   const now = new Date().toISOString();

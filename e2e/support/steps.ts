@@ -56,16 +56,6 @@ export const leaveAndReturn = (page: Page) =>
     }
   });
 
-/**
- * Fails each download of the user's jobs, so that a refresh cannot get ahead of
- * what a test is about to do. Resolves to a function that ends this.
- */
-export async function blockRefresh(page: Page) {
-  const ownJobs = /\/api\/jobs\?assigned=me$/;
-  await page.route(ownJobs, (route) => route.abort());
-  return () => page.unroute(ownJobs);
-}
-
 /** Checks the screen against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
