@@ -11,7 +11,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { statSync } from 'node:fs';
+import { accessSync, constants, statSync } from 'node:fs';
 
 /** The driver reads rows twice as fast as arrays, so their objects are made here. */
 function withRawRows(statement: Sqlite.Statement): SqliteStatement {
@@ -92,6 +92,8 @@ class Adapter extends SqliteAdapter {
 
 export function sqliteDialect(path: string): Dialect {
   const file = new Sqlite(path);
+  // SQLite opens a file that it may not write, and says so only at a write.
+  accessSync(path, constants.W_OK);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('fullfsync = ON');
