@@ -1,13 +1,19 @@
 import { sql } from 'kysely';
 import { once } from 'node:events';
-import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  chmodSync,
+  readFileSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { readConfig, sqliteFileIn } from '../config';
+import { openDatabase } from '../db';
 import { listen } from '../http/listening';
-import { FILE_REMEDIES, explain } from '../remedies';
 import { startBackend } from '../server';
 import { makeCertificate } from '../testing/certificate';
 import { bundleProgram } from '../testing/process';
@@ -27,7 +33,7 @@ async function takePort() {
   return String(server.address().port);
 }
 
-// The tests may run as root, whom the system refuses nothing.
+// Root, and any user on some systems, may use a low port.
 const DENIED = Object.assign(new Error('permission denied'), {
   code: 'EACCES',
 });
@@ -94,10 +100,22 @@ describe('the data folder', () => {
     expect(stderr).toMatch(/must be a folder\. Move the file/);
   });
 
-  it('explains one that this user may not use', () => {
-    expect(explain('Cannot use /data', DENIED, FILE_REMEDIES).message).toMatch(
-      /^Cannot use \/data \(EACCES\)\. This user lacks permission\..*chown/
+  it.each([
+    ['a folder that this user may not read', 0o000, 'photos'],
+    ['a database that this user may not write', 0o777, 'psf.sqlite'],
+  ])('explains %s', async (_fault, folderMode, name) => {
+    const unprivileged = await bundleProgram(
+      'backend/testing/unprivilegedMain.ts'
     );
+    onTestFinished(unprivileged.remove);
+    const env = await emptyStorage({ embedded: true });
+    await (await openDatabase(readConfig(env))).destroy();
+    chmodSync(sqliteFileIn(env.DATA_DIR), 0o444);
+    chmodSync(env.DATA_DIR, folderMode);
+    const { stderr } = await unprivileged.run(['serve'], env);
+    chmodSync(env.DATA_DIR, 0o700);
+    expect(stderr).toContain(`${join(env.DATA_DIR, name)} (EACCES)`);
+    expect(stderr).toMatch(/lacks permission\..*chown/);
   });
 });
 
