@@ -13,12 +13,10 @@ import {
 test('a server whose account a restore lost is offered their attempts, and they reach the office', async ({
   page,
   office,
-  backend,
   context,
-}, info) => {
+}) => {
   test.slow();
-  const backup = info.outputPath('backup');
-  await backend.command(['backup', backup]);
+  const restore = await office.backUp();
   const server = await office.addServer();
   await openNewJob({ page, office, server });
   await waitForOfflineShell(page);
@@ -30,10 +28,7 @@ test('a server whose account a restore lost is offered their attempts, and they 
     await button(page, name).click();
   }
 
-  await backend.stop();
-  await backend.command(['restore', backup, '--replace']);
-  await backend.start();
-  await office.signIn();
+  await restore();
   const again = await office.addServer({ email: server.email });
   await context.setOffline(false);
   await submitSignIn(page, again);

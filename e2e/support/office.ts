@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import type { Client, Job, JobInput, Rule, RuleInput, User } from '@psf/core';
 
 import type { Backend } from './backend';
@@ -29,8 +31,20 @@ export class Office {
     await this.signIn();
   }
 
-  /** To be called again after a restore, which ends every session. */
-  async signIn() {
+  /** Resolves to the function that restores this backup, with `psf` itself. */
+  async backUp() {
+    const { backend } = this;
+    const folder = join(backend.dataDir, 'backup');
+    await backend.command(['backup', folder]);
+    return async () => {
+      await backend.stop();
+      await backend.command(['restore', folder, '--replace']);
+      await backend.start();
+      await this.signIn();
+    };
+  }
+
+  private async signIn() {
     const session = await this.post('/auth/login', {
       email: EMAIL,
       password: PASSWORD,

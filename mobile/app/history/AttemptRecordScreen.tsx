@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { useTranslation } from 'react-i18next';
 
 import { type Draft, offsetsOfRecord } from '@psf/core';
@@ -9,7 +11,11 @@ import { AttemptLines } from '@/components/history/AttemptLines';
 import { FlagTags } from '@/components/history/FlagTags';
 import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { StoredPhotos } from '@/components/history/StoredPhotos';
-import { SyncStateTag } from '@/components/sync/SyncStateTag';
+import {
+  SyncStateTag,
+  isInReview,
+  shownStateOf,
+} from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
 import { Button } from '@/components/ui/Button';
 import { Metrics } from '@/components/ui/Metrics';
@@ -42,12 +48,29 @@ function LocalPhotos({ form }: { form: Draft }) {
 
 interface RecordProps {
   attempt: AttemptView;
-  unsent?: LocalAttempt;
-  onDeleted: () => void;
+  /** Set if it was saved on this device. */
+  local?: LocalAttempt;
 }
 
-function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
+function Photos({ attempt, local }: RecordProps) {
   const { t } = useTranslation();
+  const unsent = local?.syncState === 'synced' ? undefined : local;
+  if (unsent?.isResend || (local && isInReview(local))) {
+    return <Text tone="muted">{t('history.record.photosSent')}</Text>;
+  }
+  return unsent?.content ? (
+    <LocalPhotos form={unsent.content.form} />
+  ) : (
+    <StoredPhotos
+      jobId={attempt.jobId}
+      attempt={attempt}
+    />
+  );
+}
+
+function AttemptRecord({ attempt, local }: RecordProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { place, exceptions, answers, trail } = attemptSections(attempt);
   return (
     <>
@@ -60,13 +83,13 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
         </Text>
         <Text variant="large">{attemptTimeText(attempt)}</Text>
         <View className="flex-row flex-wrap gap-1">
-          <SyncStateTag state={unsent?.syncState ?? 'synced'} />
+          <SyncStateTag state={local ? shownStateOf(local) : 'synced'} />
           <FlagTags {...attempt} />
         </View>
-        {unsent ? (
+        {local && local.syncState !== 'synced' ? (
           <UnsentControls
-            attempt={unsent}
-            onDeleted={onDeleted}
+            attempt={local}
+            onDeleted={navigation.goBack}
           />
         ) : (
           <Text
@@ -82,14 +105,10 @@ function AttemptRecord({ attempt, unsent, onDeleted }: RecordProps) {
       <AttemptLines lines={answers} />
       {attempt.photoIds.length > 0 && (
         <Section title={t('history.record.photos')}>
-          {unsent?.content ? (
-            <LocalPhotos form={unsent.content.form} />
-          ) : (
-            <StoredPhotos
-              jobId={attempt.jobId}
-              attempt={attempt}
-            />
-          )}
+          <Photos
+            attempt={attempt}
+            local={local}
+          />
         </Section>
       )}
       <Section title={t('history.record.trail')}>
@@ -136,8 +155,7 @@ export default function AttemptRecordScreen({
       {attempt ? (
         <AttemptRecord
           attempt={attempt}
-          unsent={local?.syncState === 'synced' ? undefined : local}
-          onDeleted={navigation.goBack}
+          local={local}
         />
       ) : (
         <Notice

@@ -13,7 +13,7 @@ import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { ReviewNote } from './ReviewNote';
-import { SyncStateTag, isInReview } from './SyncStateTag';
+import { SyncStateTag, isInReview, shownStateOf } from './SyncStateTag';
 import { UnsentControls } from './UnsentControls';
 
 interface LocalAttemptCardProps {
@@ -68,9 +68,7 @@ export function LocalAttemptCard({
             </Text>
           </View>
           <View aria-live="polite">
-            <SyncStateTag
-              state={isInReview(attempt) ? 'inReview' : syncState}
-            />
+            <SyncStateTag state={shownStateOf(attempt)} />
           </View>
         </View>
         <Icon

@@ -14,6 +14,9 @@ const FILL_BY_STATE: Record<SyncState | 'inReview', Fill> = {
 export const isInReview = ({ syncState, isForReview }: LocalAttempt) =>
   syncState === 'synced' && isForReview;
 
+export const shownStateOf = (attempt: LocalAttempt) =>
+  isInReview(attempt) ? 'inReview' : attempt.syncState;
+
 export function SyncStateTag({ state }: { state: keyof typeof FILL_BY_STATE }) {
   const { t } = useTranslation();
   return (

@@ -15,6 +15,7 @@ export default {
     openJob: 'Open job',
     gone: 'This attempt is no longer on this device',
     goneDetail: 'If it was synced, Attempt History has the whole record.',
+    photosSent: 'Its photos were sent, and are no longer on this device.',
     readOnly: 'The office has this attempt. It can no longer be changed.',
     trail: 'How it was recorded',
     server: 'Recorded by',
