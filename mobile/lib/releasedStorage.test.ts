@@ -6,6 +6,7 @@ import { SERVER, aPhoto } from '@/testing/fixtures';
 // Each was written by that release's own code, and is never edited or made again.
 import storage100 from '@/testing/released/storage-1.0.0.json';
 import storage110 from '@/testing/released/storage-1.1.0.json';
+import storage120 from '@/testing/released/storage-1.2.0.json';
 import { settle, startPhone } from '@/testing/testPhone';
 
 import { hashPassword } from './auth/hashPassword';
@@ -155,5 +156,31 @@ describe("forms from 1.1.0, under rules with a coordinator's own question", () =
       photoIds: photos.map(({ id }) => id),
       basis: draft.basis,
     });
+  });
+});
+
+describe('storage that 1.2.0 wrote', () => {
+  const [synced, waiting, edited] = recordsIn(storage120, 'saved');
+  beforeEach(() => openPhoneWith(storage120));
+
+  it('has every attempt, draft and unfinished edit', () => {
+    expect(phone.state).toMatchObject({ phase: 'ready', user: SERVER });
+    expect(phone.userStore.caseload.get()).toEqual(
+      downloadIn(storage120, 'caseload')
+    );
+    expect(phone.outbox.snapshot()).toMatchObject({
+      attempts: [
+        { content: synced.content, syncState: 'synced' },
+        { content: waiting.content, nextRetryAt: waiting.upload.retryAt },
+        { content: edited.content, unfinishedEdit: edited.upload.unsavedEdit },
+      ],
+      drafts: recordsIn(storage120, 'draft').map(({ content }) => content.form),
+      unreadableCount: 0,
+    });
+  });
+
+  it('sends the waiting attempt to its job, and holds the edited one', async () => {
+    const { attempts } = await reconnect(storage120);
+    expect([...attempts.values()]).toMatchObject([waiting.content.body]);
   });
 });

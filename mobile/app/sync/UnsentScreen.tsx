@@ -11,13 +11,15 @@ export default function UnsentScreen() {
   const { t } = useTranslation();
   const attempts = useLocalAttempts();
   const unsent = attempts.filter(({ syncState }) => syncState !== 'synced');
+  const inReview = attempts.filter(isInReview);
+  const isAllInReview = unsent.length === 0 && inReview.length > 0;
   return (
     <Screen
       isList
-      title={t('sync.unsent.title')}
+      title={t(isAllInReview ? 'sync.state.inReview' : 'sync.unsent.title')}
     >
       <CardList
-        data={[...unsent, ...attempts.filter(isInReview)]}
+        data={[...unsent, ...inReview]}
         renderItem={({ item }) => (
           <LocalAttemptCard
             attempt={item}
