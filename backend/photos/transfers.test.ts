@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { ServerResponse, request } from 'node:http';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeEach, expect, it, vi } from 'vitest';
 
@@ -98,6 +98,18 @@ it('frees the place of a reader who leaves midway, or asks only for headers', as
   const { headers } = await server.send('HEAD', path);
   expect(headers.get('content-length')).toBe(String(large.length));
   await waitForOpenTransfers(0);
+});
+
+it('drops a stalled sender, but not one who waits for the backend', async () => {
+  const timers = vi.spyOn(ServerResponse.prototype, 'setTimeout');
+  const timeOut = () => timers.mock.contexts.at(-1).socket.emit('timeout');
+  startStalledUpload();
+  await waitForOpenTransfers(1);
+  timeOut();
+  await waitForOpenTransfers(0);
+
+  vi.spyOn(backend.media, 'put').mockImplementationOnce(timeOut);
+  expect((await upload(small)).status).toBe(201);
 });
 
 it('does not blame the sender for a disk that cannot hold the upload', async () => {

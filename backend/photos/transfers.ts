@@ -16,6 +16,13 @@ const MEGABYTES_BEING_STORED = 24;
 let transfers = 0;
 const storingMegabytes = new Semaphore(MEGABYTES_BEING_STORED);
 
+function dropWhenStalled({ raw, request }: FastifyReply) {
+  raw.setTimeout(STALLED_AFTER_MS, () => {
+    const isWaitingForBackend = request.raw.complete && !raw.headersSent;
+    if (!isWaitingForBackend) raw.destroy();
+  });
+}
+
 /** Lends a spool to one upload or download, or asks the caller to come back. */
 export async function withSpool<Result>(
   media: MediaStore,
@@ -32,7 +39,7 @@ export async function withSpool<Result>(
   transfers += 1;
   const spool = new Spool(media.temporaryFolder);
   try {
-    reply.raw.setTimeout(STALLED_AFTER_MS);
+    dropWhenStalled(reply);
     return await transfer(spool);
   } finally {
     transfers -= 1;
