@@ -59,6 +59,28 @@ function readableParts(body: unknown): ReadableAttempt {
   };
 }
 
+const LISTED_FIELDS = attemptInputSchema.pick([
+  'id',
+  'jobId',
+  'outcome',
+  'nonServiceReason',
+  'attemptedAt',
+]);
+const LISTED_BASIS_FIELDS = basisSchema.pick([
+  'caseNumber',
+  'recipientName',
+  'addressLine',
+  'city',
+  'state',
+  'postcode',
+]);
+
+/** What a list shows. Checking 50 whole snapshots could hold up every upload. */
+export const summarizeBody = (body: unknown): ReadableAttempt => ({
+  ...validFields(LISTED_FIELDS, body),
+  basis: validFields(LISTED_BASIS_FIELDS, isJsonObject(body) && body.basis),
+});
+
 /** `input` is there only if the whole body is valid. */
 export function readBody(body: unknown) {
   const { input, problems } = tryInput(attemptInputSchema, body);

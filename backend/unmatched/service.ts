@@ -19,7 +19,7 @@ import { findJob, findJobRow } from '../jobs/queries';
 import { listJobs } from '../jobs/service';
 import { describePhotos } from '../photos/service';
 import { findUser } from '../users/queries';
-import { readBody } from './body';
+import { readBody, summarizeBody } from './body';
 import {
   type UnmatchedRow,
   countUnmatched,
@@ -32,7 +32,6 @@ const MAX_LIKELY_JOBS = 10;
 
 export function toUnmatched(row: UnmatchedRow): UnmatchedAttempt {
   const { id, userId, userName, receivedAt, cause, refusal } = row;
-  const { attempt, problems } = readBody(JSON.parse(row.body));
   const stored: Attempt | null = JSON.parse(row.record ?? 'null');
   const inTray = row.voiding ? 'void' : 'waiting';
   return {
@@ -42,8 +41,7 @@ export function toUnmatched(row: UnmatchedRow): UnmatchedAttempt {
     receivedAt,
     cause,
     refusal,
-    attempt,
-    problems,
+    attempt: summarizeBody(JSON.parse(row.body)),
     status: stored ? 'onJob' : inTray,
     jobId: stored?.jobId ?? null,
     filing: stored?.filing ?? null,
@@ -117,11 +115,14 @@ export async function readUnmatched(
   id: string
 ): Promise<UnmatchedDetail> {
   const row = await requireUnmatched(db, id);
-  const unmatched = toUnmatched(row);
+  const body = JSON.parse(row.body);
+  const { attempt, problems } = readBody(body);
   return {
-    ...unmatched,
-    body: JSON.parse(row.body),
-    lostJob: await describeLostJob(db, row, unmatched.attempt.basis),
+    ...toUnmatched(row),
+    attempt,
+    problems,
+    body,
+    lostJob: await describeLostJob(db, row, attempt.basis),
     siblingCount: (await listSiblings(db, row)).length,
   };
 }
@@ -136,7 +137,7 @@ export function photosOf(row: UnmatchedRow) {
 
 export async function listUnmatchedPhotos(db: Db, id: string) {
   const row = await requireUnmatched(db, id);
-  const zoneOffsets = offsetsOfRecord(toUnmatched(row).attempt);
+  const zoneOffsets = offsetsOfRecord(readBody(JSON.parse(row.body)).attempt);
   const { heldIds } = photosOf(row);
   return describePhotos(
     db,

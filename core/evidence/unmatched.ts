@@ -43,9 +43,8 @@ export const unmatchedAttemptSchema = object({
   receivedAt: instant().required(),
   cause: string<UnmatchedCause>().required(),
   refusal: string().nullable().defined(),
+  /** In a list, only its outcome, time, case, recipient and address. */
   attempt: mixed<ReadableAttempt>().required(),
-  /** What is wrong at each path. It can be filed only if this is empty. */
-  problems: mixed<Record<string, string>>().required(),
   status: string<'waiting' | 'onJob' | 'void'>().required(),
   /** The job that it is on. It has no `filing` if its phone got it there. */
   jobId: id().nullable().defined(),
@@ -58,6 +57,8 @@ export const unmatchedAttemptSchema = object({
 export type UnmatchedAttempt = InferType<typeof unmatchedAttemptSchema>;
 
 export const unmatchedDetailSchema = unmatchedAttemptSchema.shape({
+  /** What is wrong at each path. It can be filed only if this is empty. */
+  problems: mixed<Record<string, string>>().required(),
   /** The attempt exactly as it was sent. */
   body: mixed().required(),
   /** What its snapshot gives of a job. It has an `id` if the original is free. */
