@@ -7,6 +7,7 @@ import { flushFolder, openDiskStore } from '../media/disk';
 import { manifestIn } from './files';
 import {
   type Photo,
+  type PhotoFile,
   forEachPhoto,
   photoPathIn,
   readPhoto,
@@ -48,10 +49,10 @@ export async function backUpPhotos(dataDir: string, folder: string) {
     earlier: [],
   };
 
-  async function findEarlierCopy(photo: Photo) {
+  async function findEarlierCopy(photo: Photo, live: PhotoFile | null) {
     let hasRotted = false;
     for (const backup of earlierBackups) {
-      const copy = await readPhoto(backup, photo);
+      const copy = await readPhoto(backup, photo, live);
       if (copy?.isIntact) return { copy, hasRotted };
       hasRotted ||= copy !== null;
     }
@@ -61,7 +62,7 @@ export async function backUpPhotos(dataDir: string, folder: string) {
   await forEachPhoto(folder, async (photo) => {
     const key = photoKey(photo);
     const live = await readPhoto(dataDir, photo);
-    const { copy, hasRotted } = await findEarlierCopy(photo);
+    const { copy, hasRotted } = await findEarlierCopy(photo, live);
     // An altered file is kept too, if no better one exists.
     const best = copy ?? live;
     if (copy && (await tryToLink(copy.path, photoPathIn(folder, key)))) {

@@ -78,9 +78,11 @@ it('names a lost photo in the tray, but not one that was deleted as unused', asy
   expect((await backUp(live.config, folder)).lostPhotos).toEqual([
     {
       key: photoKey(named),
+      isUsed: true,
       name: expect.stringContaining('Sam Server sent for review'),
     },
   ]);
+  expect((await restore(target, folder)).lostPhotos).toHaveLength(1);
 });
 
 describe('a repeated backup', () => {

@@ -17,6 +17,7 @@ import {
   sha256OfFile,
 } from './files';
 import { namePhotos } from './photoNames';
+import type { Photo } from './photos';
 
 /** Copies in one read transaction, which sees one moment and blocks no upload. */
 function snapshot(from: string, to: string) {
@@ -27,6 +28,10 @@ function snapshot(from: string, to: string) {
     database.close();
   }
 }
+
+/** An unused photo is no loss, and may have been deleted while the backup ran. */
+const nameUsedPhotos = (folder: string, photos: Photo[]) =>
+  namePhotos(folder, photos).filter(({ isUsed }) => isUsed);
 
 /** Copies the database and its photos into a new or empty folder. */
 export async function backUp(storage: StorageConfig, folder: string) {
@@ -67,9 +72,9 @@ export async function backUp(storage: StorageConfig, folder: string) {
     return {
       ...manifest,
       ...counts,
-      lostPhotos: namePhotos(folder, damaged.everywhere),
-      damagedInDataDir: namePhotos(folder, damaged.inDataDir),
-      damagedEarlier: namePhotos(folder, damaged.earlier),
+      lostPhotos: nameUsedPhotos(folder, damaged.everywhere),
+      damagedInDataDir: nameUsedPhotos(folder, damaged.inDataDir),
+      damagedEarlier: nameUsedPhotos(folder, damaged.earlier),
     };
   } catch (error) {
     for (const path of [manifestFile, copy, photoFolderIn(folder)]) {

@@ -26,12 +26,12 @@ export type Manifest = InferType<typeof manifestSchema>;
 export function requireLocalStorage({ databaseUrl, s3 }: StorageConfig) {
   if (databaseUrl) {
     throw new Error(
-      'DATABASE_URL is set, so the records are in PostgreSQL. Use pg_dump and pg_restore, and copy the photos after each dump.'
+      'DATABASE_URL is set, so the records are in PostgreSQL. Use pg_dump and pg_restore, and copy the photos after each dump. After a restore, run "psf after-restore".'
     );
   }
   if (s3) {
     throw new Error(
-      "S3_BUCKET is set, so the photos are in a bucket. Copy the database with sqlite3's .backup, then the bucket with rclone or aws s3 sync."
+      'S3_BUCKET is set, so the photos are in a bucket. Copy the database with sqlite3\'s .backup, then the bucket with rclone or aws s3 sync. After a restore, run "psf after-restore".'
     );
   }
 }

@@ -15,6 +15,7 @@ export interface NamedPhoto {
   key: string;
   /** Its attempt, in words by which the office can find it. */
   name: string;
+  isUsed: boolean;
 }
 
 type Row<Column extends string> = Record<Column, string>;
@@ -54,14 +55,14 @@ function nameInTray(database: Sqlite.Database, photo: Photo) {
   );
 }
 
-/**
- * Leaves out a photo that no attempt names. It is no loss, and the backend may
- * have deleted it as unused while the backup ran.
- */
 export const namePhotos = (folder: string, photos: Photo[]): NamedPhoto[] =>
   readCopy(folder, (database) =>
-    photos.flatMap((photo) => {
+    photos.map((photo) => {
       const name = nameOnJob(database, photo) ?? nameInTray(database, photo);
-      return name ? [{ key: photoKey(photo), name }] : [];
+      return {
+        key: photoKey(photo),
+        name: name ?? 'A photo that no attempt names yet',
+        isUsed: Boolean(name),
+      };
     })
   );

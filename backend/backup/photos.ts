@@ -47,11 +47,26 @@ export async function forEachPhoto(
   }
 }
 
-/** One bad sector must not stop the rest, so an unreadable file counts as missing. */
-export async function readPhoto(folder: string, photo: Photo) {
+export interface PhotoFile {
+  path: string;
+  bytes: Buffer;
+  isIntact: boolean;
+}
+
+/**
+ * One bad sector must not stop the rest, so an unreadable file counts as missing.
+ * A file that equals `checked` is not hashed again.
+ */
+export async function readPhoto(
+  folder: string,
+  photo: Photo,
+  checked?: PhotoFile | null
+): Promise<PhotoFile | null> {
   const path = photoPathIn(folder, photoKey(photo));
   const bytes = await readFile(path).catch(() => null);
-  return bytes && { path, bytes, isIntact: sha256Of(bytes) === photo.sha256 };
+  if (!bytes) return null;
+  if (checked?.bytes.equals(bytes)) return { ...checked, path };
+  return { path, bytes, isIntact: sha256Of(bytes) === photo.sha256 };
 }
 
 /** Returns false where no hard link can be made, as on exFAT or between disks. */

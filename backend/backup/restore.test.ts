@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { beforeEach, expect, it } from 'vitest';
 
 import { sqliteFileIn } from '../config';
-import { createCaller } from '../testing/office';
+import { photoKey } from '../media';
+import { attemptOn, createCaller, makeJpeg, photoFor } from '../testing/office';
 import { backUp } from './backup';
 import { photoPathIn } from './photos';
 import { restore } from './restore';
@@ -99,6 +100,15 @@ it.each([
     });
   }
 );
+
+it('names a damaged photo whose attempt may have come after the backup', async () => {
+  const photo = photoFor(attemptOn(live.job), await makeJpeg());
+  await live.server.post('/photos', photo.form);
+  await backUp(live.config, folder);
+  const key = photoKey(photo);
+  await rot(photoPathIn(folder, key));
+  expect((await restore(target, folder)).lostPhotos).toMatchObject([{ key }]);
+});
 
 it('takes the good copy of each photo, from the backup or the replaced data', async () => {
   const sent = [await upload(), await upload()];

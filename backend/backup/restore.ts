@@ -7,8 +7,8 @@ import { basename, join } from 'node:path';
 import { photoFolderIn, sqliteFileIn } from '../config';
 import { openDatabase } from '../db';
 import { hasSqliteFile } from '../db/emptiness';
-import type { MediaStore } from '../media';
-import { flushFolder, openDiskStore } from '../media/disk';
+import { type WatchedStore, openMediaStore } from '../media';
+import { flushFolder } from '../media/disk';
 import { inheritOwner, makePrivateFolder } from '../ownership';
 import { recordRestore } from '../unusedPhotos/service';
 import {
@@ -20,6 +20,7 @@ import {
   requireLocalStorage,
   sha256OfFile,
 } from './files';
+import { namePhotos } from './photoNames';
 import { linkLivePhotos, restorePhotos } from './restorePhotos';
 import { signEveryoneOut } from './sessions';
 
@@ -66,7 +67,7 @@ async function copyDatabase(from: string, to: string, manifest: Manifest) {
 }
 
 /** Done before the database is in place, so that no old token ever works on it. */
-async function prepareDatabase(staged: string, media: MediaStore) {
+async function prepareDatabase(staged: string, media: WatchedStore) {
   const db = await openDatabase({ dataDir: staged, databaseUrl: null });
   try {
     const activeUsers = await signEveryoneOut(db);
@@ -128,14 +129,29 @@ export async function restore(
   try {
     await inheritOwner(staged);
     await copyDatabase(backup, staged, manifest);
-    const media = await openDiskStore(photoFolderIn(dataDir));
+    const media = await openMediaStore(storage);
     await linkLivePhotos(dataDir, media, staged);
-    const photos = await restorePhotos({ backup, staged, dataDir }, media);
+    const { photoCount, lost, recovered } = await restorePhotos(
+      { backup, staged, dataDir },
+      media
+    );
+    const recoveredPhotos = namePhotos(staged, recovered);
+    // A backup lacks an unused photo that was deleted while it ran.
+    const lostPhotos = namePhotos(staged, lost).filter(
+      ({ key, isUsed }) => isUsed || !manifest.damagedPhotos.includes(key)
+    );
     const prepared = await prepareDatabase(staged, media);
     // A backend may have started during the copy.
     requireRestorable();
     const setAsideIn = await swapIn(staged, dataDir);
-    return { manifest, setAsideIn, ...photos, ...prepared };
+    return {
+      manifest,
+      setAsideIn,
+      photoCount,
+      lostPhotos,
+      recoveredPhotos,
+      ...prepared,
+    };
   } finally {
     await rm(staged, { recursive: true, force: true });
   }

@@ -4,7 +4,6 @@ import { photoFolderIn } from '../config';
 import { type MediaStore, photoKey } from '../media';
 import { PARTIAL_FOLDER } from '../media/disk';
 import { inheritOwner } from '../ownership';
-import { namePhotos } from './photoNames';
 import {
   type Photo,
   forEachPhoto,
@@ -47,7 +46,7 @@ export async function restorePhotos(
   let photoCount = 0;
   await forEachPhoto(staged, async (photo) => {
     const live = await readPhoto(dataDir, photo);
-    const copy = await readPhoto(backup, photo);
+    const copy = await readPhoto(backup, photo, live);
     const isBetter = copy?.isIntact ? !live?.isIntact : !live;
     if (copy && isBetter) await media.put(photoKey(photo), copy.bytes);
 
@@ -55,9 +54,5 @@ export async function restorePhotos(
     photoCount += 1;
     if (!copy?.isIntact) recovered.push(photo);
   });
-  return {
-    photoCount,
-    lostPhotos: namePhotos(staged, lost),
-    recoveredPhotos: namePhotos(staged, recovered),
-  };
+  return { photoCount, lost, recovered };
 }

@@ -128,6 +128,9 @@ export const forgetLooseFile = (db: Db, { photoId, key }: LooseFile) =>
     .where((eb) => eb.and({ photoId, key }))
     .execute();
 
+export const forgetLooseFiles = (db: Db) =>
+  db.deleteFrom('looseFiles').where(isNotBeingDeleted).execute();
+
 export async function findKnownPhotoIds(db: Db, ids: string[]) {
   const rows = await db
     .selectFrom('photos')

@@ -6,6 +6,7 @@ import {
   findLastReceivedAttempt,
   findLastRestore,
   forgetLooseFile,
+  forgetLooseFiles,
   insertLooseFiles,
   insertRestore,
   listLooseFiles,
@@ -25,6 +26,8 @@ const KEPT_MS = 30 * 24 * 60 * 60 * 1000;
  */
 export async function recordRestore(stores: Stores) {
   await insertRestore(stores.db);
+  // The restored database may list files that this store never had.
+  await forgetLooseFiles(stores.db);
   for await (const files of listStoredFiles(stores)) {
     const unknown = files.filter(({ isKnown }) => !isKnown);
     if (unknown.length > 0) await insertLooseFiles(stores.db, unknown);
