@@ -22,6 +22,8 @@ async function reopenOffline() {
 
 async function openPhoneWith(storage) {
   phone = await startPhone();
+  // Its retries and expiries must not depend on the day that this test runs.
+  phone.clock.wallOffset = JSON.parse(storage.keyValue.session).value.usedAt;
   phone.device.hashPassword = hashPassword;
   for (const [name, values] of Object.entries(storage)) {
     for (const entry of Object.entries(values)) {
