@@ -23,8 +23,8 @@ import type { Stores } from './stores';
 import { unmatchedRoutes } from './unmatched/routes';
 import { userRoutes } from './users/routes';
 
-/** A little longer than the app gives a photo. */
-const REQUEST_TIMEOUT_MS = 6 * 60 * 1000;
+/** Enough for one of the app's photos at 3 kbit/s. */
+const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
 
 const RESOURCES = [
   healthRoutes,

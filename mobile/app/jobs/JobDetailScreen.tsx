@@ -45,7 +45,7 @@ export default function JobDetailScreen({
   // A coordinator's own edit is not news to them.
   const [hasEdited, setHasEdited] = useState(false);
   const requestJobRefresh = useRequestJobRefresh();
-  useEffect(requestJobRefresh, [requestJobRefresh]);
+  useEffect(() => requestJobRefresh(), [requestJobRefresh]);
 
   if (!job) {
     return (
@@ -86,8 +86,14 @@ export default function JobDetailScreen({
       <JobWarnings
         job={job}
         rules={rules}
+        scroll={scroll}
       />
-      {!remote && !hasEdited && <JobChangesBanner job={job} />}
+      {!remote && !hasEdited && (
+        <JobChangesBanner
+          job={job}
+          scroll={scroll}
+        />
+      )}
       {!remote && <RulesWaitingBanner />}
       <LocalAttempts
         job={job}

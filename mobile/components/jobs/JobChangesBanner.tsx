@@ -7,11 +7,19 @@ import type { Job } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
 
+import { type ScrollRef, useScrollToNews } from './useScrollToNews';
+
+interface JobChangesBannerProps {
+  job: Job;
+  scroll: ScrollRef;
+}
+
 /** Says what the office has changed since the screen opened. */
-export function JobChangesBanner({ job }: { job: Job }) {
+export function JobChangesBanner({ job, scroll }: JobChangesBannerProps) {
   const { t } = useTranslation();
   const [opened] = useState(job);
   const changes = opened === job ? [] : findJobChanges(opened, job);
+  useScrollToNews(changes.map(({ after }) => after).join(), scroll);
   if (changes.length === 0) return null;
   const lines = changes.map(({ detail, before }) =>
     t('jobs.detail.was', {

@@ -12,13 +12,16 @@ import { noServiceRequirementOn } from '@/lib/jobs/summarizeRules';
 import type { PhoneJob } from '@/lib/session/jobList';
 import { weekdayName } from '@/lib/utils/timeText';
 
+import { type ScrollRef, useScrollToNews } from './useScrollToNews';
+
 interface JobWarningsProps {
   job: PhoneJob;
   rules: readonly Rule[];
+  scroll: ScrollRef;
 }
 
 /** What a server should know before knocking. */
-export function JobWarnings({ job, rules }: JobWarningsProps) {
+export function JobWarnings({ job, rules, scroll }: JobWarningsProps) {
   const { t } = useTranslation();
   const ban = noServiceRequirementOn(
     rulesInScope(rules, job),
@@ -27,6 +30,7 @@ export function JobWarnings({ job, rules }: JobWarningsProps) {
   const closure = useJobClosure(job.id, job);
   const [closureOnOpening] = useState(closure);
   const isNews = closure !== closureOnOpening;
+  useScrollToNews(isNews ? closure : null, scroll);
   // For a job that was opened as served, its ribbon says enough.
   if (closure && (isNews || closure !== 'served')) {
     return (

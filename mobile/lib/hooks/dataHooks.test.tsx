@@ -1,9 +1,9 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
-import { RuntimeProvider } from '@/contexts/RuntimeContext';
 import { COORDINATOR, aDraft, aJob, aRule } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
+import { hasStatus, mount } from './testing/mount';
 import { useAttemptHistory } from './useAttemptHistory';
 import { useJobPhotos } from './useJobPhotos';
 import { useJob, useJobs, useRules } from './useJobs';
@@ -14,27 +14,6 @@ import { useSettings } from './useSettings';
 const job = aJob();
 const otherJob = aJob();
 const HISTORY_REQUEST = `GET /jobs/${job.id}/attempts`;
-
-function mount(phone, hook) {
-  const counter = { renders: 0 };
-  const view = renderHook(
-    () => {
-      counter.renders += 1;
-      return hook();
-    },
-    {
-      wrapper: ({ children }) => (
-        <RuntimeProvider runtime={phone.runtime}>{children}</RuntimeProvider>
-      ),
-    }
-  );
-  return { ...view, counter };
-}
-
-const hasStatus = (view, status) =>
-  waitFor(() => expect(view.result.current.status).toBe(status), {
-    timeout: 30_000,
-  });
 
 /** A phone whose one earlier attempt is known only to the backend. */
 async function phoneWithSentAttempt() {

@@ -2,7 +2,12 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { aJob } from '@/testing/fixtures';
 
-import { findJobs, prepareSearch, soonestDueFirst } from './listing';
+import {
+  findJobs,
+  prepareSearch,
+  soonestDueFirst,
+  withNewerCopies,
+} from './listing';
 
 const names = (jobs) => jobs.map((job) => job.recipientName);
 
@@ -57,4 +62,15 @@ it('reads the jobs for a search after the launch and before the first keystroke'
   expect(readCity).toHaveBeenCalledTimes(250);
   expect(findJobs(jobs, 'all', 'katy')).toHaveLength(250);
   expect(readCity).toHaveBeenCalledTimes(250);
+});
+
+it("shows a coordinator the newer of the office's row and the phone's copy", () => {
+  const rows = [aJob({ version: 2 }), aJob({ version: 2 }), aJob()];
+  const newer = { ...rows[0], version: 3 };
+  const older = { ...rows[1], version: 1 };
+  expect(withNewerCopies(rows, [older, newer])).toEqual([
+    newer,
+    rows[1],
+    rows[2],
+  ]);
 });

@@ -2,7 +2,12 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { fakeCoordinator } from '@/lib/api/testing/fakeCoordinator';
 import { OTHER_SERVER, SERVER, aJob, aRule } from '@/testing/fixtures';
-import { settle, signedInPhone, startPhone } from '@/testing/testPhone';
+import {
+  answering,
+  settle,
+  signedInPhone,
+  startPhone,
+} from '@/testing/testPhone';
 
 import { hasRulesWaiting } from './downloads';
 import { GATHER_MS } from './jobRefresher';
@@ -31,14 +36,8 @@ function refresh() {
   return phone.clock.advance(GATHER_MS);
 }
 
-function changeReplies(change) {
-  const send = backend.send.bind(backend);
-  return vi
-    .spyOn(backend, 'send')
-    .mockImplementation(async (request) =>
-      change(structuredClone(await send(request)), request)
-    );
-}
+const changeReplies = (change) =>
+  phone.intercept(null, async (send) => change(await send()));
 
 describe('when it happens', () => {
   it.each([
@@ -95,9 +94,7 @@ describe('when it happens', () => {
   it('not before the phone has any rules', async () => {
     phone = await startPhone({ jobs: [job], rules: [rule] });
     ({ backend } = phone);
-    changeReplies((reply, { path }) =>
-      path === '/rules' ? { ...reply, status: 503 } : reply
-    );
+    phone.intercept('/rules', answering(503));
     await phone.signIn();
     await phone.auth.skipSync();
     await refresh();
@@ -131,7 +128,7 @@ describe('what it leaves alone', () => {
   });
 
   it('keeps the identity of a job when the one above it leaves', async () => {
-    changeReplies((reply) => reply);
+    changeReplies(structuredClone);
     const [, before] = jobs();
     await office.deleteJob(job.id);
     await refresh();

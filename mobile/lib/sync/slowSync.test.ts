@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { aJob } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
@@ -18,13 +18,9 @@ it('downloads after 15 seconds while a stalled photo goes on', async () => {
   await phone.relaunch();
   await phone.setOffline(false);
   backend.data.putJob(aJob());
-  const send = backend.send.bind(backend);
-  vi.spyOn(backend, 'send').mockImplementation(async (request) => {
-    if (request.path === '/photos') {
-      await new Promise((resolve) => clock.after(40_000, resolve));
-    }
-    return send(request);
-  });
+  phone.intercept('/photos', (send) =>
+    new Promise((resolve) => clock.after(40_000, resolve)).then(() => send())
+  );
 
   void phone.signIn();
   await clock.advance(14_999);

@@ -1,0 +1,100 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { OTHER_SERVER } from '@/testing/fixtures';
+
+import {
+  JOB,
+  choose,
+  control,
+  openAgain,
+  openScreen,
+  press,
+  resetDevice,
+  standAt,
+  type,
+} from './testing/openScreen';
+
+const NEW_ADDRESS = { addressLine: '910 Bagby St' };
+let phone, saved;
+
+beforeEach(async () => {
+  resetDevice();
+  ({ phone, saved } = await openScreen({ minPhotos: 0 }));
+});
+afterEach(() => jest.restoreAllMocks());
+
+async function fillIn() {
+  await standAt(0);
+  await choose('Posted');
+  await type('Notes', 'Taped up');
+}
+
+/** The phone is online just long enough to hear of it. */
+const changeAtTheOffice = (change) =>
+  act(async () => {
+    phone.backend.data.putJob({ ...JOB, ...change, version: 2 });
+    await phone.setOffline(false);
+    await phone.session.synchronizer.refreshJobs();
+    await phone.setOffline();
+  });
+
+it.each([
+  ['This job was cancelled', { status: 'cancelled' }],
+  ['This job has already been served', { status: 'served' }],
+  [
+    'This job is no longer assigned to you',
+    { assignedUserId: OTHER_SERVER.id },
+  ],
+])('says "%s", and still saves', async (news, change) => {
+  await fillIn();
+  await changeAtTheOffice(change);
+  expect(screen.getByText(news)).toBeOnTheScreen();
+  await press('Save');
+  expect(saved()).toMatchObject({ outcome: 'posted', notes: 'Taped up' });
+});
+
+it('asks at Save which address to record, and shows a new one before saving', async () => {
+  await fillIn();
+  await changeAtTheOffice(NEW_ADDRESS);
+  await press('Save');
+  await press('Use the new details');
+  expect(saved()).toBeUndefined();
+  await press('Save');
+  expect(saved()).toMatchObject({ basis: NEW_ADDRESS, notes: 'Taped up' });
+});
+
+it('remembers that the old address was kept', async () => {
+  await fillIn();
+  await changeAtTheOffice(NEW_ADDRESS);
+  await press(/^This job has a new address/);
+  await press('Keep the old details');
+  expect(screen.queryByText('This job has a new address')).toBeNull();
+
+  await press('Back');
+  await openAgain();
+  await press('Resume');
+  await press('Save');
+  expect(saved().basis.addressLine).toBe(JOB.addressLine);
+});
+
+it('makes no draft of an untouched form that takes the new address', async () => {
+  await changeAtTheOffice(NEW_ADDRESS);
+  await press(/^This job has a new address/);
+  await press('Use the new details');
+  expect(screen.getByText(/· 910 Bagby St$/)).toBeOnTheScreen();
+  expect(phone.outbox.snapshot().drafts).toEqual([]);
+});
+
+it('tells an edit of a new address, and keeps its snapshot', async () => {
+  await fillIn();
+  await press('Save');
+  await openAgain({ attemptId: saved().id });
+  await changeAtTheOffice(NEW_ADDRESS);
+  expect(control(/^This job has a new address/, 'status')).toBeOnTheScreen();
+  await type('Notes', 'Taped to the gate');
+  await press('Save');
+  expect(saved()).toMatchObject({
+    basis: { addressLine: JOB.addressLine },
+    notes: 'Taped to the gate',
+  });
+});
