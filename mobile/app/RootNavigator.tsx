@@ -12,6 +12,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import { SkipDialog } from '@/components/sync/SkipDialog';
+import { useRoleNotice } from '@/components/sync/useRoleNotice';
 import { showConfirmation } from '@/components/ui/toast';
 import { usePalette } from '@/hooks/usePalette';
 import { useUnsavedFormsWarning } from '@/lib/hooks/office/useUnsavedForms';
@@ -69,6 +70,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const { phase, user } = useSession();
   useUnsavedFormsWarning();
+  useRoleNotice(user);
   useOnPasswordChanged(() => showConfirmation(t('settings.password.changed')));
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;

@@ -13,29 +13,31 @@ interface JobNewsProps {
   onCompare?: () => void;
 }
 
-/** What has happened to the job at the office, as an open form shows it. */
+/**
+ * What has happened to an open form's job. It is one banner at most, since two
+ * and a keyboard would fill a small phone.
+ */
 export function JobNews({ changes, onCompare }: JobNewsProps) {
   const { t } = useTranslation();
   const jobId = useAttemptState(({ draft }) => draft.jobId);
   const closure = useJobClosure(jobId, useJob(jobId));
+  if (closure) {
+    return (
+      <Banner
+        variant="danger"
+        title={t(`jobs.closure.${closure}`)}
+        detail={t('attempts.canStillSave')}
+      />
+    );
+  }
+  if (changes.length === 0) return null;
   return (
-    <>
-      {closure && (
-        <Banner
-          variant="danger"
-          title={t(`jobs.closure.${closure}`)}
-          detail={t('attempts.canStillSave')}
-        />
-      )}
-      {changes.length > 0 && (
-        <Banner
-          variant={onCompare ? 'danger' : 'warning'}
-          title={changesTitle(changes)}
-          detail={onCompare ? undefined : t('attempts.editKeepsDetails')}
-          actionLabel={t('attempts.resume.compare')}
-          onPress={onCompare}
-        />
-      )}
-    </>
+    <Banner
+      variant={onCompare ? 'danger' : 'warning'}
+      title={changesTitle(changes)}
+      detail={onCompare ? undefined : t('attempts.editKeepsDetails')}
+      actionLabel={t('attempts.resume.compare')}
+      onPress={onCompare}
+    />
   );
 }
