@@ -67,7 +67,11 @@ describe.each([
       downloadAttemptHistory: true,
       lastSyncAt: expect.stringMatching(/^2027-/),
     });
-    expect(caseload.get()).toMatchObject(downloadIn(storage, 'caseload'));
+    const { jobs, rules } = downloadIn(storage, 'caseload');
+    expect(caseload.get()).toMatchObject({
+      jobs: { ...jobs, etag: null },
+      rules,
+    });
     expect(history.get()).toEqual(downloadIn(storage, 'history'));
     expect(phone.device.crashLog.errors).toEqual([]);
   });

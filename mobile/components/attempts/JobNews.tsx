@@ -26,7 +26,7 @@ export function JobNews({ changes, onCompare }: JobNewsProps) {
       <Banner
         variant="danger"
         title={t(`jobs.closure.${closure}`)}
-        detail={t('attempts.canStillSave')}
+        detail={t('jobs.canStillSave')}
       />
     );
   }
@@ -35,7 +35,7 @@ export function JobNews({ changes, onCompare }: JobNewsProps) {
     <Banner
       variant={onCompare ? 'danger' : 'warning'}
       title={changesTitle(changes)}
-      detail={onCompare ? undefined : t('attempts.editKeepsDetails')}
+      detail={onCompare ? undefined : t('jobs.editKeepsDetails')}
       actionLabel={t('attempts.resume.compare')}
       onPress={onCompare}
     />

@@ -61,9 +61,15 @@ const addJobVersions = (caseload: { jobs: ListWithEtag<UnversionedJob> }) => ({
   jobs: { ...caseload.jobs, items: caseload.jobs.items.map(addJobVersion) },
 });
 
+/** 1.2.0 kept a later backend's ETag, but not the fields beside its jobs. */
+const dropJobsEtag = (caseload: Caseload) => ({
+  ...caseload,
+  jobs: { ...caseload.jobs, etag: null },
+});
+
 const settingsFormat = new StoredFormat<Settings>({ migrations: [] });
 const caseloadFormat = new StoredFormat<Caseload | null>({
-  migrations: [addJobVersions],
+  migrations: [addJobVersions, dropJobsEtag],
 });
 const historyFormat = new StoredFormat<ListWithEtag<Attempt> | null>({
   migrations: [],

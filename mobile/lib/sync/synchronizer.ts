@@ -149,7 +149,8 @@ export class Synchronizer {
 
   /** Resolves when the uploads end, or when they have had their head start. */
   private startUploads() {
-    const run = ++this.runCount;
+    this.runCount += 1;
+    const run = this.runCount;
     const update = (change: Partial<SyncStep>) => {
       // Slow uploads can outlast their sync, and the next one counts for itself.
       if (run === this.runCount) this.progress.updateStep('uploads', change);

@@ -37,8 +37,6 @@ export default {
   autosaveFailed: 'This draft is not stored yet',
   autosaveFailedDetail:
     'Free some space on this device, and stay on this screen.',
-  canStillSave: 'You can still save what happened.',
-  editKeepsDetails: 'This attempt keeps what it was saved with.',
   jobGone: 'This job is no longer on this device.',
   jobGoneDetail: 'Go back to your list, and ask the office if you expected it.',
   locked: 'This attempt can no longer be edited.',

@@ -40,6 +40,8 @@ export default {
     nonserved: 'This job was closed as non-served',
     served: 'This job has already been served',
   },
+  canStillSave: 'You can still save what happened.',
+  editKeepsDetails: 'This attempt keeps what it was saved with.',
   newAddress: 'This job has a new address',
   newDetails: 'This job has new details',
   due: {
