@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import type { Client, Job, JobInput, Rule, RuleInput, User } from '@psf/core';
@@ -34,7 +35,7 @@ export class Office {
   /** Resolves to the function that restores this backup, with `psf` itself. */
   async backUp() {
     const { backend } = this;
-    const folder = join(backend.dataDir, 'backup');
+    const folder = join(backend.dataDir, 'backups', randomUUID());
     await backend.command(['backup', folder]);
     return async () => {
       await backend.stop();
