@@ -175,6 +175,14 @@ describe('a temporary failure', () => {
       expect(stateOf(form)).toBe('synced');
     });
 
+    it('keeps a retry time that a kill left in the middle of an early try', async () => {
+      const later = await phone.saveAttempt(job);
+      await phone.userStore.queue.apply({ type: 'triedEarly' }, [later.id]);
+      await relaunchAndSkip();
+      await phone.clock.advance(MINUTE);
+      expect(phone.attempt(later.id).nextRetryAt).toBeNull();
+    });
+
     it('starts again if no retry was left', async () => {
       await phone.clock.advance(19 * MINUTE);
       expect(stateOf(form)).toBe('failed');

@@ -219,7 +219,7 @@ export class Uploader {
   }
 
   private startRetryTimer({ id, upload }: UnsentRecord) {
-    if (this.isStopped || upload.status !== 'waiting') return;
+    if (this.isStopped || upload.retryAt === null) return;
     const { clock } = this.device;
     const retry = () =>
       void this.queue.apply({ type: 'retryDue' }, [id]).then(() => this.run());

@@ -10,7 +10,7 @@ export default {
   synced: 'Up to date',
   lock: 'Lock',
   lockHint:
-    'Lock keeps your jobs on this device, and opens with your password even offline. Nothing is sent while it is locked.',
+    'Lock keeps your jobs on this device, and opens with your password even offline. Unsent attempts may wait until you return.',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutDetail:
