@@ -10,7 +10,7 @@ const START_MARKER = Buffer.from([0xff, 0xd8, 0xff]);
 const END_MARKER = Buffer.from([0xff, 0xd9]);
 const THUMBNAIL_PX = 400;
 /** A progressive JPEG is decoded whole, at up to 8 bytes for each pixel. */
-const MAX_PROGRESSIVE_PIXELS = 8_000_000;
+const MAX_PROGRESSIVE_PIXELS = 2_000_000;
 
 // Each takes one of the four threads that Node also needs for files.
 const decoders = new Semaphore(2);

@@ -120,7 +120,7 @@ it('does not blame the sender for a disk that cannot hold the upload', async () 
 
 it('gives the photo itself for a thumbnail that would take too much memory', async () => {
   const progressive = await sharp(small)
-    .resize(3300, 2500)
+    .resize(1700, 1200)
     .jpeg({ progressive: true })
     .toBuffer();
   const { body } = await server.get(`${await attach(progressive)}/thumbnail`);
