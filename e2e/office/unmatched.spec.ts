@@ -9,6 +9,7 @@ import {
   choice,
   expect,
   expectAccessible,
+  loseReply,
   visibleText,
 } from '../support';
 import {
