@@ -28,8 +28,6 @@ export class AttemptUpload {
   private readonly queue: AttemptQueue;
   private readonly record: UnsentRecord;
   private readonly photos: PhotoMeta[];
-  /** The first photo's fault that a retry would not cure. */
-  private photoFailure: UploadFailure | null = null;
 
   constructor(
     device: Device,
@@ -50,10 +48,10 @@ export class AttemptUpload {
     const { queue } = this;
     const { id, upload } = this.record;
     try {
-      if (!upload.isResend) await this.sendPhotos();
+      const photoFailure = upload.isResend ? null : await this.sendPhotos();
       // The backend may already hold a locked attempt, and only it can say.
-      if (this.photoFailure && !upload.isLocked) {
-        return await this.reject(this.photoFailure);
+      if (photoFailure && !upload.isLocked) {
+        return await this.reject(photoFailure);
       }
       this.step = 'attempt';
       if (await queue.lock(id)) await queue.confirm(id, await this.sendBody());
@@ -63,17 +61,20 @@ export class AttemptUpload {
     }
   }
 
+  /** Resolves to the first failure that a retry would not cure. */
   private async sendPhotos() {
     const { queue } = this;
     const { id, upload } = this.record;
+    let firstFailure: UploadFailure | null = null;
     for (const photo of this.photos) {
       // The user may have opened or deleted the attempt meanwhile.
       if (!queue.preview(id, { type: 'postStarted' })) break;
       if (upload.sentPhotoIds.includes(photo.id)) continue;
       const failure = await this.sendPhoto(photo);
-      if (failure) this.photoFailure ??= failure;
+      if (failure) firstFailure ??= failure;
       else await queue.apply({ type: 'photoSent', photoId: photo.id }, [id]);
     }
+    return firstFailure;
   }
 
   private async sendPhoto(photo: PhotoMeta): Promise<UploadFailure | null> {
@@ -116,15 +117,24 @@ export class AttemptUpload {
     } else if (!upload.review && (isUnmatched(error) || upload.isResend)) {
       await queue.apply({ type: 'reviewNeeded', refusal: message }, [id]);
     } else {
-      const refused = { cause: 'refused', message, photoId: null } as const;
-      await this.reject((lacksPhoto && this.photoFailure) || refused, status);
+      // The backend also asks for a lost photo of an attempt that it holds.
+      const isInvalid = status === 422 && !(lacksPhoto && upload.isLocked);
+      await this.reject(
+        { cause: 'refused', message, photoId: null },
+        status,
+        isInvalid
+      );
     }
   }
 
-  private async reject(failure: UploadFailure, status: number | null = null) {
+  private async reject(
+    failure: UploadFailure,
+    status: number | null = null,
+    isInvalid = false
+  ) {
     const { step, queue, record } = this;
     const [rejected] = await queue.apply(
-      { type: 'rejected', failure, isInvalid: status === 422 },
+      { type: 'rejected', failure, isInvalid },
       [record.id]
     );
     if (!rejected) return;

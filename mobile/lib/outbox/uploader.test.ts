@@ -279,6 +279,23 @@ describe('a refusal', () => {
     expect(stateOf(form)).toBe('synced');
   });
 
+  it('stays locked after a lost reply, if both sides then lose a photo', async () => {
+    phone.intercept('/attempts', losingTheReply);
+    const { id, photos } = await phone.saveAttempt(job);
+    phone.device.files.values.delete(`${SERVER.id}_${photos[0].id}.jpg`);
+    const problem = { code: 'photoNotHeld', message: 'Not held' };
+    phone.intercept('/attempts', answering(422, problem));
+    await phone.clock.advance(MINUTE);
+    expect(phone.attempt(id)).toMatchObject({
+      syncState: 'failed',
+      isLocked: true,
+    });
+
+    await phone.outbox.sendForReview(id).then(settle);
+    expect(stateOf({ id })).toBe('synced');
+    expect(phone.backend.data.unmatched.size).toBe(0);
+  });
+
   it.each(['photoMissing', 'photoRefused'])(
     '%s lets the attempt go without that photo, flagged',
     async (cause) => {
