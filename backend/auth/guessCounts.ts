@@ -3,6 +3,8 @@ const GUESSES_PER_EMAIL = 10;
 const GUESSES_PER_ADDRESS = 100;
 /** Guesses after an email's first. The rest are kept for colleagues' first tries. */
 const REPEATS_PER_ADDRESS = 50;
+/** First tries must end too, or a whole list of leaked passwords could be tried. */
+const EMAILS_PER_ADDRESS = 500;
 
 export interface Guess {
   /** What is being guessed: an account's password, or an email that has none. */
@@ -24,13 +26,15 @@ export class GuessCounts {
   }
 
   /** Whether the password may be checked. */
-  allows({ target, hasAccount, hasSession }: Guess) {
+  allows({ target, hasSession }: Guess) {
     const earlier = this.byTarget.get(target) ?? 0;
     if (earlier >= GUESSES_PER_EMAIL) return false;
     if (hasSession) return true;
     if (this.isExhausted) {
       return (
-        hasAccount && earlier === 0 && this.atAccounts < GUESSES_PER_ADDRESS
+        earlier === 0 &&
+        this.atAccounts < GUESSES_PER_ADDRESS &&
+        this.byTarget.size < EMAILS_PER_ADDRESS
       );
     }
     const repeats = this.total - this.byTarget.size;

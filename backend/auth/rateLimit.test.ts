@@ -158,6 +158,11 @@ describe('whatever one address guesses', () => {
     );
   });
 
+  it('a list of leaked emails is tried no further than its 500th', () => {
+    const strangers = Array.from({ length: 499 }, (_, n) => n + 2);
+    expect(attack([...strangers, 0, 1], 2).checked).toEqual([1, 0]);
+  });
+
   it('in a company of 50, anyone who was not guessed at has a try', () => {
     fc.assert(
       fc.property(attacks, (emails) => {
