@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { once } from 'node:events';
 import {
   chmodSync,
+  mkdirSync,
   readFileSync,
   statSync,
   truncateSync,
@@ -11,7 +12,7 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { readConfig, sqliteFileIn } from '../config';
+import { photoFolderIn, readConfig, sqliteFileIn } from '../config';
 import { openDatabase } from '../db';
 import { listen } from '../http/listening';
 import { startBackend } from '../server';
@@ -22,6 +23,8 @@ import { startStubBucket } from '../testing/stubBucket';
 
 const psf = await bundleProgram();
 afterAll(psf.remove);
+const unprivileged = await bundleProgram('backend/testing/unprivilegedMain.ts');
+afterAll(unprivileged.remove);
 
 /** Holds a port, and hangs up on whoever connects to it. */
 async function takePort() {
@@ -104,10 +107,6 @@ describe('the data folder', () => {
     ['a folder that this user may not read', 0o000, 'photos'],
     ['a database that this user may not write', 0o777, 'psf.sqlite'],
   ])('explains %s', async (_fault, folderMode, name) => {
-    const unprivileged = await bundleProgram(
-      'backend/testing/unprivilegedMain.ts'
-    );
-    onTestFinished(unprivileged.remove);
     const env = await emptyStorage({ embedded: true });
     await (await openDatabase(readConfig(env))).destroy();
     chmodSync(sqliteFileIn(env.DATA_DIR), 0o444);
@@ -116,6 +115,27 @@ describe('the data folder', () => {
     chmodSync(env.DATA_DIR, 0o700);
     expect(stderr).toContain(`${join(env.DATA_DIR, name)} (EACCES)`);
     expect(stderr).toMatch(/lacks permission\..*chown/);
+  });
+
+  it('may hold a few photo folders that this user may not write, but not most', async () => {
+    const env = await emptyStorage({ embedded: true });
+    chmodSync(env.DATA_DIR, 0o777);
+    const photos = photoFolderIn(env.DATA_DIR);
+    async function faultWithReadOnlyFolders(count: number) {
+      for (let n = 0; n < count; n += 1) {
+        const folder = join(photos, n.toString(16).padStart(2, '0'));
+        mkdirSync(folder, { recursive: true });
+        chmodSync(folder, 0o555);
+      }
+      chmodSync(photos, 0o777);
+      // The port is checked last, so it ends a start that passed the other checks.
+      const PORT = await takePort();
+      return (await unprivileged.run(['serve'], { ...env, PORT })).stderr;
+    }
+    expect(await faultWithReadOnlyFolders(3)).toContain('EADDRINUSE');
+    expect(await faultWithReadOnlyFolders(256)).toMatch(
+      /Cannot store photos .* lacks permission/
+    );
   });
 });
 

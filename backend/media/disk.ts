@@ -18,6 +18,8 @@ import type { MediaStore } from './types';
 /** Photos are written here first, and moved into place once they are whole. */
 export const PARTIAL_FOLDER = '.partial';
 
+/** A photo's folder is named by the first two hex digits of its id. */
+const FOLDER_COUNT = 256;
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
 async function writeAll(handle: FileHandle, bytes: Buffer) {
@@ -58,6 +60,20 @@ async function removeAbandonedFiles(folder: string) {
   }
 }
 
+/**
+ * Folders that root copied in refuse their photos. A few such must not fail the
+ * check, because phones would then hold back every other photo too.
+ */
+async function requireWritableFolders(root: string) {
+  await access(root, constants.W_OK);
+  const names = await readdir(root);
+  const checks = await Promise.allSettled(
+    names.map((name) => access(join(root, name), constants.W_OK))
+  );
+  const refusals = checks.filter((check) => check.status === 'rejected');
+  if (refusals.length > FOLDER_COUNT / 2) throw refusals[0]?.reason;
+}
+
 export async function openDiskStore(root: string): Promise<MediaStore> {
   const partials = join(root, PARTIAL_FOLDER);
   await makeFolder(root);
@@ -90,7 +106,9 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
     },
     async checkWrite(size) {
       const partial = join(partials, randomUUID());
-      await access(root, constants.W_OK);
+      await requireWritableFolders(root);
+      // It is usually empty, so a tidy-up may have removed it.
+      await makePrivateFolder(partials);
       try {
         await flush(partial, Buffer.alloc(size));
       } finally {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { rmdir } from 'node:fs/promises';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { readConfig } from '../config';
 import { sha256Of } from '../sha256';
+import { emptyStorage } from '../testing/startUp';
 import { makeStorage, storedBytes } from '../testing/storage';
 import { startStubBucket } from '../testing/stubBucket';
 import { openMediaStore, photoKey } from './index';
@@ -31,6 +33,16 @@ it('lists only photos, and deletes one as often as it is asked', async () => {
   const files = await filesOf(media.list());
   expect(files).toMatchObject([{ key: kept }]);
   expect(files[0].storedAt).toBeGreaterThan(0);
+});
+
+it('makes its temporary folder again if that was removed', async () => {
+  const env = await emptyStorage({ embedded: true });
+  const media = await openMediaStore(readConfig(env));
+  await rmdir(media.temporaryFolder);
+  await media.checkWrite(1);
+  const [key, bytes] = [newKey(), Buffer.from('bytes')];
+  await media.put(key, bytes);
+  expect(await storedBytes(media, key)).toEqual(bytes);
 });
 
 it("follows a bucket's listing to its last page", async () => {
