@@ -42,7 +42,8 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     const code = /<Code>(\w+)</.exec(await reply.text())?.[1] ?? '';
     const isAbsent =
       method === 'GET' &&
-      (code === 'NoSuchKey' || (reply.status === 403 && (await mayRead(path))));
+      (code === 'NoSuchKey' ||
+        (code === 'AccessDenied' && (await mayRead(path))));
     if (isAbsent) return null;
     throw new Error(
       `The bucket answered ${method} with ${reply.status} ${code}`

@@ -64,3 +64,12 @@ it("takes a bucket's 403 for a lost file only if it can read another", async () 
   expect(await media.read(newKey())).toBeNull();
   await expect(media.read(newKey())).rejects.toThrow('403');
 });
+
+it('does not take a file that the bucket has archived for a lost one', async () => {
+  const bucket = await startStubBucket();
+  const media = await openMediaStore(readConfig(bucket.env));
+  const statuses = [403, 200];
+  bucket.answer = () => statuses.shift();
+  bucket.codeFor403 = 'InvalidObjectState';
+  await expect(media.read(newKey())).rejects.toThrow('InvalidObjectState');
+});

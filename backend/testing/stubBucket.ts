@@ -12,6 +12,7 @@ export async function startStubBucket(tls?: { cert: Buffer; key: Buffer }) {
   const { port } = server.address() as AddressInfo;
   const bucket = {
     answer: (_size: number): number | Promise<number> => 200,
+    codeFor403: 'AccessDenied',
     /** The size of each request so far. */
     sizes: [] as number[],
     env: {
@@ -28,9 +29,10 @@ export async function startStubBucket(tls?: { cert: Buffer; key: Buffer }) {
     const { method, url } = request;
     const body = await buffer(request);
     if (method === 'PUT') objects.set(url, body);
-    response
-      .writeHead(await bucket.answer(size))
-      .end(method === 'GET' ? objects.get(url) : undefined);
+    const status = await bucket.answer(size);
+    response.writeHead(status);
+    if (status === 403) response.end(`<Code>${bucket.codeFor403}</Code>`);
+    else response.end(method === 'GET' ? objects.get(url) : undefined);
   });
   onTestFinished(() => server.close().closeAllConnections());
   return bucket;
