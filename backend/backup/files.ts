@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { chmod, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type InferType, array, number, object, string } from 'yup';
 
@@ -45,9 +45,10 @@ export async function sha256OfFile(path: string) {
 /** Makes a file durable, and private to its folder's owner. */
 export async function finishFile(path: string) {
   await inheritOwner(path);
+  // A copy of a read-only file is read-only too, so this comes before opening it.
+  await chmod(path, 0o600);
   const handle = await open(path, 'r+');
   try {
-    await handle.chmod(0o600);
     await handle.sync();
   } finally {
     await handle.close();

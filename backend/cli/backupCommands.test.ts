@@ -1,12 +1,14 @@
-import { chown, mkdir, readdir, stat } from 'node:fs/promises';
+import { chmod, chown, mkdir, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import { photoPathIn } from '../backup/photos';
 import { rot, startLiveOffice } from '../backup/testing/liveOffice';
+import { sqliteFileIn } from '../config';
 import { startTestBackend } from '../testing';
 import { attemptOn, makeJpeg, photoFor, setUpOffice } from '../testing/office';
 import { bundleProgram } from '../testing/process';
+import { emptyStorage } from '../testing/startUp';
 
 const psf = await bundleProgram();
 afterAll(psf.remove);
@@ -25,6 +27,23 @@ it('psf restore lists the accounts to check, and fails for a damaged photo', asy
   expect(stdout).toContain('A password changed since is the old one again');
   expect(stderr).toMatch(/2026-CV-01234, Dana Whitfield: .*Mar 1, 2025/);
   expect([code, stderr]).toEqual([1, expect.stringContaining(key)]);
+});
+
+it('psf restore needs no root for a backup that was made read-only', async () => {
+  const unprivileged = await bundleProgram(
+    'backend/testing/unprivilegedMain.ts'
+  );
+  onTestFinished(unprivileged.remove);
+  const env = await emptyStorage({ embedded: true });
+  await chmod(env.DATA_DIR, 0o777);
+  const folder = join(env.DATA_DIR, 'backup');
+  await unprivileged.addCoordinator(env);
+  await unprivileged.run(['backup', folder], env);
+  await chmod(sqliteFileIn(folder), 0o400);
+
+  expect(
+    await unprivileged.run(['restore', '--replace', folder], env)
+  ).toMatchObject({ code: 0, stderr: '' });
 });
 
 it('psf after-restore ends every session and keeps later photos, on any store', async () => {
