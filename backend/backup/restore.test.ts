@@ -188,3 +188,11 @@ it('will not restore beside a running backend', async () => {
   );
   await upload();
 });
+
+it('will not restore a backup over itself', async () => {
+  await backUp(live.config, folder);
+  await expect(
+    restore({ ...target, dataDir: folder }, folder, { replace: true })
+  ).rejects.toThrow('the backup itself');
+  expect((await restore(target, folder)).activeUsers).toHaveLength(2);
+});

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { existsSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import { copyFile, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
@@ -113,6 +113,11 @@ export async function restore(
   requireLocalStorage(storage);
   const { dataDir } = storage;
   const manifest = await readManifest(backup);
+  if (existsSync(dataDir) && realpathSync(dataDir) === realpathSync(backup)) {
+    throw new Error(
+      "DATA_DIR is the backup itself. Set it to the backend's data folder."
+    );
+  }
   const requireRestorable = () => {
     if (!hasSqliteFile(dataDir)) return;
     requireUnused(dataDir);
