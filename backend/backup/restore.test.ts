@@ -1,4 +1,4 @@
-import { readFile, readdir, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, expect, it } from 'vitest';
 
@@ -8,6 +8,7 @@ import { attemptOn, createCaller, makeJpeg, photoFor } from '../testing/office';
 import { backUp } from './backup';
 import { photoPathIn } from './photos';
 import { restore } from './restore';
+import { withStagingFolder } from './staging';
 import { expectPhotos, rot, startLiveOffice } from './testing/liveOffice';
 
 let live;
@@ -195,4 +196,17 @@ it('will not restore a backup over itself', async () => {
     restore({ ...target, dataDir: folder }, folder, { replace: true })
   ).rejects.toThrow('the backup itself');
   expect((await restore(target, folder)).activeUsers).toHaveLength(2);
+});
+
+it('will not restore beside another restore, and clears up after a killed one', async () => {
+  await backUp(live.config, folder);
+  await withStagingFolder(target.dataDir, async (staged) => {
+    await expect(restore(target, folder)).rejects.toThrow('Stop it first');
+    await cp(staged, `${staged}-killed`, { recursive: true });
+  });
+  await restore(target, folder);
+  expect((await readdir(target.dataDir)).sort()).toEqual([
+    'photos',
+    'psf.sqlite',
+  ]);
 });

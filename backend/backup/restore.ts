@@ -1,7 +1,6 @@
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { existsSync, realpathSync } from 'node:fs';
-import { copyFile, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import { copyFile, mkdtemp, readFile, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import { photoFolderIn, sqliteFileIn } from '../config';
@@ -9,7 +8,7 @@ import { openDatabase } from '../db';
 import { hasSqliteFile } from '../db/emptiness';
 import { type WatchedStore, openMediaStore } from '../media';
 import { flushFolder } from '../media/disk';
-import { inheritOwner, makePrivateFolder } from '../ownership';
+import { inheritOwner } from '../ownership';
 import { recordRestore } from '../unusedPhotos/service';
 import {
   type Manifest,
@@ -23,6 +22,7 @@ import {
 import { namePhotos } from './photoNames';
 import { linkLivePhotos, restorePhotos } from './restorePhotos';
 import { signEveryoneOut } from './sessions';
+import { requireUnused, withStagingFolder } from './staging';
 
 async function readManifest(folder: string) {
   const path = manifestIn(folder);
@@ -33,25 +33,6 @@ async function readManifest(folder: string) {
     throw new Error(
       `${folder} is not a finished backup that this version can read: ${(cause as Error).message}`
     );
-  }
-}
-
-/** SQLite refuses an exclusive lock while any other connection is open. */
-function requireUnused(dataDir: string) {
-  const database = new Sqlite(sqliteFileIn(dataDir), { timeout: 0 });
-  try {
-    database.exec('pragma locking_mode = exclusive; begin exclusive; commit');
-  } catch (error) {
-    const { code } = error as InstanceType<typeof Sqlite.SqliteError>;
-    if (code.startsWith('SQLITE_BUSY')) {
-      throw new Error(
-        `A backend or another command is using ${dataDir}. Stop it first.`
-      );
-    }
-    // A corrupt database is the usual reason to restore.
-    if (!/^SQLITE_(CORRUPT|NOTADB)/.test(code)) throw error;
-  } finally {
-    database.close();
   }
 }
 
@@ -120,7 +101,7 @@ export async function restore(
   }
   const requireRestorable = () => {
     if (!hasSqliteFile(dataDir)) return;
-    requireUnused(dataDir);
+    requireUnused(dataDir, sqliteFileIn(dataDir));
     if (!replace) {
       throw new Error(
         `${dataDir} already holds data. Add --replace to set it aside and restore.`
@@ -129,10 +110,7 @@ export async function restore(
   };
   requireRestorable();
 
-  await makePrivateFolder(dataDir);
-  const staged = await mkdtemp(join(dataDir, '.restoring-'));
-  try {
-    await inheritOwner(staged);
+  return withStagingFolder(dataDir, async (staged) => {
     await copyDatabase(backup, staged, manifest);
     const media = await openMediaStore(storage);
     await linkLivePhotos(dataDir, media, staged);
@@ -157,7 +135,5 @@ export async function restore(
       recoveredPhotos,
       ...prepared,
     };
-  } finally {
-    await rm(staged, { recursive: true, force: true });
-  }
+  });
 }
