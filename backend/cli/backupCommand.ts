@@ -8,6 +8,7 @@ import { restore } from '../backup/restore';
 import { signEveryoneOut } from '../backup/sessions';
 import { readConfig } from '../config';
 import { openMediaStore } from '../media';
+import { fits } from '../remedies';
 import { recordRestore } from '../unusedPhotos/service';
 import { withDatabase } from './withDatabase';
 
@@ -104,11 +105,22 @@ async function runRestore(folder: string, options: { replace?: boolean }) {
   );
 }
 
+/** A file that the database has never heard of is kept, so nothing is lost. */
+function allowUnlistedBucket(error: unknown) {
+  if (!fits(/with 403 AccessDenied/, error)) throw error;
+  console.log(
+    '\nThe key may not list the bucket. Photos from after the backup can still rejoin their attempts, and the rest are never deleted.'
+  );
+  return 0;
+}
+
 const runAfterRestore = () =>
   withDatabase(async (db) => {
     reportAccounts(await signEveryoneOut(db));
     const media = await openMediaStore(readConfig());
-    reportResending(await recordRestore({ db, media }));
+    reportResending(
+      await recordRestore({ db, media }).catch(allowUnlistedBucket)
+    );
   });
 
 export function addBackupCommands(program: Command) {

@@ -9,6 +9,7 @@ import { startTestBackend } from '../testing';
 import { attemptOn, makeJpeg, photoFor, setUpOffice } from '../testing/office';
 import { bundleProgram } from '../testing/process';
 import { emptyStorage } from '../testing/startUp';
+import { startStubBucket } from '../testing/stubBucket';
 
 const psf = await bundleProgram();
 afterAll(psf.remove);
@@ -60,6 +61,19 @@ it('psf after-restore ends every session and keeps later photos, on any store', 
     expect(stdout).toContain(user.email);
     expect((await user.get('/auth/me')).body.code).toBe('sessionEnded');
   }
+});
+
+it('psf after-restore works with a key that may not list the bucket, but not a wrong one', async () => {
+  const bucket = await startStubBucket();
+  bucket.answer = () => 403;
+  const env = { ...(await emptyStorage()), ...bucket.env };
+  await psf.addCoordinator(env);
+  expect(await psf.run(['after-restore'], env)).toMatchObject({
+    code: 0,
+    stdout: expect.stringMatching(/may not list.*Ask every server/s),
+  });
+  bucket.codeFor403 = 'SignatureDoesNotMatch';
+  expect((await psf.run(['after-restore'], env)).code).toBe(1);
 });
 
 it("leaves every file in a folder to that folder's owner", async () => {
