@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { link, rm, stat } from 'node:fs/promises';
+import { link, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { sqliteFileIn } from '../config';
 import { photoKey } from '../media';
 import { attemptOn, makeJpeg, photoFor } from '../testing/office';
 import { backUp } from './backup';
@@ -143,6 +144,18 @@ describe('a repeated backup', () => {
     });
     await expectWhole('tuesday');
   });
+});
+
+it('names a damaged database, and leaves no half of a backup', async () => {
+  await live.stop();
+  await writeFile(
+    sqliteFileIn(live.config.dataDir),
+    'not a database'.repeat(99)
+  );
+  await expect(backUp(live.config, folder)).rejects.toThrow(
+    /psf\.sqlite is damaged.*psf restore/
+  );
+  expect(await readdir(folder)).toEqual([]);
 });
 
 it('will not back up over another backup, or from no database', async () => {

@@ -3,10 +3,12 @@ import { rm, stat, writeFile } from 'node:fs/promises';
 
 import { photoFolderIn, sqliteFileIn } from '../config';
 import { hasSqliteFile } from '../db/emptiness';
+import { SQLITE_DAMAGED } from '../db/faults';
 import { photoKey } from '../media';
 import { flushFolder } from '../media/disk';
 import { listFolder } from '../media/listing';
 import { makePrivateFolder } from '../ownership';
+import { fits } from '../remedies';
 import { backUpPhotos } from './backUpPhotos';
 import {
   type Manifest,
@@ -24,6 +26,11 @@ function snapshot(from: string, to: string) {
   const database = new Sqlite(from, { fileMustExist: true });
   try {
     database.prepare('vacuum into ?').run(to);
+  } catch (error) {
+    if (!fits(SQLITE_DAMAGED, error)) throw error;
+    throw new Error(
+      `${from} is damaged, so nothing was backed up. Keep your earlier backups and a copy of its folder, and then run "psf restore --replace" with the latest.`
+    );
   } finally {
     database.close();
   }

@@ -3,7 +3,9 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { SQLITE_DAMAGED } from '../db/faults';
 import { inheritOwner, makePrivateFolder } from '../ownership';
+import { fits } from '../remedies';
 
 const PREFIX = '.restoring-';
 const TAKE_LOCK = 'pragma locking_mode = exclusive; begin exclusive; commit';
@@ -17,14 +19,13 @@ export function requireUnused(dataDir: string, sqliteFile: string) {
   try {
     database.exec(TAKE_LOCK);
   } catch (error) {
-    const { code } = error as InstanceType<typeof Sqlite.SqliteError>;
-    if (code.startsWith('SQLITE_BUSY')) {
+    if (fits(/^SQLITE_BUSY/, error)) {
       throw new Error(
         `A backend or another command is using ${dataDir}. Stop it first.`
       );
     }
     // A corrupt database is the usual reason to restore.
-    if (!/^SQLITE_(CORRUPT|NOTADB)/.test(code)) throw error;
+    if (!fits(SQLITE_DAMAGED, error)) throw error;
   } finally {
     database.close();
   }

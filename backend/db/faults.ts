@@ -9,6 +9,8 @@ import {
 
 export type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
+export const SQLITE_DAMAGED = /^SQLITE_(CORRUPT|NOTADB)/;
+
 const EITHER: Remedies = [
   [
     /previously executed migration .* is missing/,
@@ -20,8 +22,8 @@ const SQLITE: Remedies = [
   ...EITHER,
   ...FILE_REMEDIES,
   [
-    /^SQLITE_(CORRUPT|NOTADB)/,
-    'The file is damaged. Keep a copy of its folder, and then run "psf restore" with your latest backup.',
+    SQLITE_DAMAGED,
+    'The file is damaged. Keep a copy of its folder, and then run "psf restore --replace" with your latest backup.',
   ],
   [
     /^SQLITE_BUSY/,
