@@ -45,6 +45,12 @@ function downloadIn({ keyValue }, name) {
   return JSON.parse(keyValue[key]).clientState.queries[0].state.data;
 }
 
+/** An update drops the jobs' ETag, to download the fields that are new. */
+function caseloadIn(storage) {
+  const { jobs, rules } = downloadIn(storage, 'caseload');
+  return { jobs: { ...jobs, etag: null }, rules };
+}
+
 async function reconnect(storage) {
   const { data } = phone.backend;
   data.tokens.set(JSON.parse(storage.secrets.session).value.token, SERVER.id);
@@ -67,11 +73,7 @@ describe.each([
       downloadAttemptHistory: true,
       lastSyncAt: expect.stringMatching(/^2027-/),
     });
-    const { jobs, rules } = downloadIn(storage, 'caseload');
-    expect(caseload.get()).toMatchObject({
-      jobs: { ...jobs, etag: null },
-      rules,
-    });
+    expect(caseload.get()).toMatchObject(caseloadIn(storage));
     expect(history.get()).toEqual(downloadIn(storage, 'history'));
     expect(phone.device.crashLog.errors).toEqual([]);
   });
@@ -171,9 +173,7 @@ describe('storage that 1.2.0 wrote', () => {
 
   it('has every attempt, draft and unfinished edit', () => {
     expect(phone.state).toMatchObject({ phase: 'ready', user: SERVER });
-    expect(phone.userStore.caseload.get()).toEqual(
-      downloadIn(storage120, 'caseload')
-    );
+    expect(phone.userStore.caseload.get()).toEqual(caseloadIn(storage120));
     expect(phone.outbox.snapshot()).toMatchObject({
       attempts: [
         { content: synced.content, syncState: 'synced' },

@@ -54,7 +54,8 @@ it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
       const result = await simulate(office, events);
       await expectOfficeToSee(office, result);
       for (const { id, isInTray } of result.held.values()) {
-        seen[isInTray ? 'inTray' : result.lost.has(id) ? 'resent' : 'stored']++;
+        const onJob = result.lost.has(id) ? 'resent' : 'stored';
+        seen[isInTray ? 'inTray' : onJob] += 1;
       }
     } finally {
       await office.close();
