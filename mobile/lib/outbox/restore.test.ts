@@ -4,7 +4,8 @@ import { fakeCoordinator } from '@/lib/api/testing/fakeCoordinator';
 import { OTHER_SERVER, aJob } from '@/testing/fixtures';
 import { answering, settle, signedInPhone } from '@/testing/testPhone';
 
-const DAY = 24 * 60 * 60_000;
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
 const job = aJob();
 let phone, data, office;
 
@@ -67,6 +68,27 @@ describe('an attempt that synced after the backup', () => {
       expect([...data.attempts.keys()]).toEqual(idsOf(forms));
     }
   });
+
+  it.each([1, 25])(
+    'is found when a later backup, which holds the %i resent after it, replaces an earlier',
+    async (count) => {
+      const restoreEarlier = office.backUp();
+      const resent = await saveMany(count);
+      const restoreLater = office.backUp();
+      await phone.setOffline();
+      const queued = await saveMany(1);
+      restoreEarlier({ endsSessions: false });
+      await phone.setOffline(false);
+      await phone.clock.advance(2 * MINUTE);
+      expect([...data.attempts.keys()]).toEqual(idsOf([...queued, ...resent]));
+
+      restoreLater();
+      await phone.relaunch();
+      await phone.signIn();
+      expect([...data.attempts.keys()]).toEqual(idsOf([...resent, ...queued]));
+      expect(keptCount()).toBe(count + 1);
+    }
+  );
 
   it('stays read-only, and goes for review if it is refused', async () => {
     const restore = office.backUp();

@@ -71,7 +71,8 @@ export class RestoreCheck {
 
   private async markChecked(checked: SentAttempt[]) {
     const { sent } = this.queue.storage;
-    const newest = checked.at(-1);
+    // Another backup can hold a resent attempt, and lack those that went before it.
+    const newest = checked.filter(({ isResent }) => !isResent).at(-1);
     if (!newest) return;
     await this.queue.change(async () => {
       // An upload during the check may have put older attempts in doubt again.

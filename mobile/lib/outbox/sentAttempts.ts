@@ -10,18 +10,22 @@ import { decodeRecord, encodeRecord } from './recordFormat';
 import { type UnsentRecord, isUnsent, recoveryCopyOf } from './records';
 
 const KEPT_MS = 30 * 24 * 60 * 60_000;
+const RESENT_SUFFIX = '.resent';
 
 export interface SentAttempt {
   id: string;
   /** When the backend stored it, in epoch milliseconds. */
   receivedAt: number;
+  /** It arrived more than once, so a backup from before that time may hold it. */
+  isResent: boolean;
 }
 
 const checkedUpToFormat = new StoredFormat<number>({ migrations: [] });
 
 function parseKey(key: string): SentAttempt {
-  const [id = '', time] = key.split('/').slice(-2);
-  return { id, receivedAt: Number(time) };
+  const [id = '', time = ''] = key.split('/').slice(-2);
+  const isResent = time.endsWith(RESENT_SUFFIX);
+  return { id, receivedAt: parseInt(time, 10), isResent };
 }
 
 /**
@@ -70,21 +74,19 @@ export class SentAttempts {
   async add(record: UnsentRecord, receivedAt: number) {
     const { id } = record;
     const copies = this.entries.filter((it) => it.id === id);
-    const outdated = copies.filter((it) => it.receivedAt !== receivedAt);
+    const isResent = record.upload.isResend || copies.length > 0;
+    const entry = { id, receivedAt, isResent };
+    const key = this.keyOf(entry);
     // Either case breaks the order that `listToCheck` relies on.
-    if (outdated.length > 0 || receivedAt < this.checkedUpTo) {
-      await this.setCheckedUpTo(0);
-    }
+    if (isResent || receivedAt < this.checkedUpTo) await this.setCheckedUpTo(0);
     const upload = { ...recoveryCopyOf(record).upload, isResend: true };
     await this.device.keyValue.set(
-      this.keyOf({ id, receivedAt }),
+      key,
       encodeRecord({ ...record, job: null, upload })
     );
-    this.entries = this.entries
-      .filter((it) => it.id !== id)
-      .concat({ id, receivedAt });
-    for (const old of outdated) {
-      await this.device.keyValue.remove(this.keyOf(old));
+    this.entries = this.entries.filter((it) => it.id !== id).concat(entry);
+    for (const oldKey of copies.map((it) => this.keyOf(it))) {
+      if (oldKey !== key) await this.device.keyValue.remove(oldKey);
     }
   }
 
@@ -113,7 +115,8 @@ export class SentAttempts {
     }
   }
 
-  private keyOf({ id, receivedAt }: SentAttempt) {
-    return this.names.sentAttempt(`${id}/${receivedAt}`);
+  private keyOf({ id, receivedAt, isResent }: SentAttempt) {
+    const suffix = isResent ? RESENT_SUFFIX : '';
+    return this.names.sentAttempt(`${id}/${receivedAt}${suffix}`);
   }
 }
