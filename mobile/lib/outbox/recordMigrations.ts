@@ -125,5 +125,10 @@ export function toVersion3(record: Version2) {
 /** No earlier release sent an attempt again, or for review. */
 export const toVersion4 = (record: { upload?: object }) => ({
   ...record,
-  upload: record.upload && { ...record.upload, isResend: false, review: null },
+  upload: record.upload && {
+    ...record.upload,
+    isResend: false,
+    review: null,
+    failedUploadCount: 0,
+  },
 });

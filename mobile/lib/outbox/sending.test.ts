@@ -89,6 +89,17 @@ describe("a job's attempts", () => {
     expect([visit, service].map(stateOf)).toEqual(['failed', 'synced']);
   });
 
+  it('do not wait for ever behind one whose retries keep starting afresh', async () => {
+    failOnly(visit, 500);
+    for (let run = 0; run < 4; run++) {
+      expect(received()).not.toContain(service.id);
+      await phone.relaunch();
+      await phone.setOffline(false);
+      await phone.runtime.sendInBackground();
+    }
+    expect(received()).toEqual(idsOf(elsewhere, service));
+  });
+
   it.each([
     ['is refused', () => failOnly(visit, 422)],
     ['is being edited', () => phone.outbox.beginEdit(visit.id)],

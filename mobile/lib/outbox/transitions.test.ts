@@ -133,9 +133,9 @@ describe("an edit's changes", () => {
 });
 
 describe.each([
-  ['healthCheckFailed', 'pending'],
-  ['uploadFailed', 'uploading'],
-])('%s', (type, status) => {
+  ['healthCheckFailed', 'pending', 0],
+  ['uploadFailed', 'uploading', 1],
+])('%s', (type, status, failedUploadCount) => {
   it.each([
     [0, 'waiting', NOW + MINUTE],
     [1, 'waiting', NOW + 5 * MINUTE],
@@ -147,6 +147,7 @@ describe.each([
       status: expected,
       failure: OUTAGE,
       failureCount: failureCount + 1,
+      failedUploadCount,
       retryAt,
     });
   });

@@ -108,7 +108,14 @@ const TRANSITIONS: { [Type in EventType]: Transition<Type> } = {
     from: ['uploading'],
     change: () => ({ status: 'pending' }),
   },
-  uploadFailed: { from: ['uploading'], change: spendRetry },
+  uploadFailed: {
+    from: ['uploading'],
+    change: (state, event) => ({
+      ...spendRetry(state, event),
+      failedUploadCount:
+        state.failedUploadCount + (state.retryAt === null ? 1 : 0),
+    }),
+  },
   rejected: {
     from: ['uploading'],
     change: ({ isLocked, review }, { failure, isInvalid }) => ({

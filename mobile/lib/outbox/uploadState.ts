@@ -28,6 +28,8 @@ export interface UploadState {
   failure: UploadFailure | null;
   /** Tries that have failed since the retries last started afresh. */
   failureCount: number;
+  /** Scheduled tries that failed though the backend was up. Nothing resets it. */
+  failedUploadCount: number;
   /** Epoch milliseconds. It stays set through an early try. */
   retryAt: number | null;
 }
@@ -43,6 +45,7 @@ export const JUST_SAVED: UploadState = {
   isResend: false,
   review: null,
   sentPhotoIds: [],
+  failedUploadCount: 0,
   ...NO_EDIT,
   ...NO_FAILURE,
 };
@@ -50,6 +53,15 @@ export const JUST_SAVED: UploadState = {
 /** The attempt waits for a decision of the user's, and none of it is sent. */
 export const isHeld = (state: UploadState) =>
   state.isEditing || state.unsavedEdit !== null || state.isQuestionOpen;
+
+/**
+ * A job's later attempts wait for this one's retry, so that they arrive in order.
+ * They wait for one schedule's worth of tries, however often that starts afresh.
+ */
+export const holdsBackJob = (state: UploadState) =>
+  state.status === 'waiting' &&
+  !isHeld(state) &&
+  state.failedUploadCount <= RETRY_DELAYS_MS.length;
 
 export const stopUpload = ({ status }: UploadState) => ({
   status: status === 'uploading' ? 'pending' : status,

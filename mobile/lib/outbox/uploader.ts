@@ -8,7 +8,7 @@ import type { UploadFailureReport } from '@/lib/services/types';
 import type { AttemptQueue } from './attemptQueue';
 import { AttemptUpload } from './attemptUpload';
 import { type UnsentRecord, isSynced, isUnsent } from './records';
-import { isHeld, msUntilRetry } from './uploadState';
+import { holdsBackJob, isHeld, msUntilRetry } from './uploadState';
 
 interface UploadWork {
   step: UploadFailureReport['step'];
@@ -122,19 +122,13 @@ export class Uploader {
   private isDue = ({ id }: UnsentRecord) =>
     this.queue.preview(id, { type: 'uploadStarted' }) !== null;
 
-  /**
-   * An attempt that waits for a retry holds back its job's later ones, so that
-   * they arrive in order. One that waits for the user holds back nothing.
-   */
   private nextDueId() {
     if (this.isStopped || this.device.connectivity.isOffline()) return null;
     const waitingJobIds = new Set<string>();
     for (const record of this.queue.unsent()) {
       const { id, jobId, upload } = record;
       if (this.isDue(record) && !waitingJobIds.has(jobId)) return id;
-      if (upload.status === 'waiting' && !isHeld(upload)) {
-        waitingJobIds.add(jobId);
-      }
+      if (holdsBackJob(upload)) waitingJobIds.add(jobId);
     }
     return null;
   }

@@ -46,6 +46,8 @@ export class Invariants {
   /** The attempt that the user is editing, or being asked about. */
   openId = null;
   uploading;
+  /** The signed-in user's. */
+  records;
   retries = new RetryInvariant(this);
 
   require(number, isTrue, what) {
@@ -59,6 +61,7 @@ export class Invariants {
       const { user, userStore } = auth.session.get();
       const look = () => process.isKilled || this.shown(user, userStore.outbox);
       unsubscribe?.();
+      this.records = userStore.queue.storage.records;
       this.retries.resumeBackoffs(userStore.queue);
       unsubscribe = userStore.outbox.subscribe(look);
       look();
@@ -181,7 +184,8 @@ export class Invariants {
       it.jobId === started.jobId &&
       it.syncState === 'pending' &&
       it.id !== this.openId &&
-      !it.unfinishedEdit;
+      !it.unfinishedEdit &&
+      this.records.get(it.id).upload.failedUploadCount < 4;
     const isInOrder = !attempts.slice(0, at).some(isOvertaken);
     this.require(9, isInOrder, "a job's earlier attempt was overtaken");
   }
