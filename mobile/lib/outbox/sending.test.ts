@@ -58,6 +58,20 @@ it('starts the schedule afresh when the backend answers again', async () => {
   expect(phone.attempt(form.id).nextRetryAt).toBe(phone.clock.now() + MINUTE);
 });
 
+it('does not send a photo that a proxy refuses at every quiet refresh', async () => {
+  const minutes = [];
+  const proxy = phone.intercept('/photos', () => {
+    minutes.push(Math.round(phone.clock.elapsed / MINUTE));
+    return answering(413, '<html>Too large</html>')();
+  });
+  const form = await phone.saveAttempt(job);
+  await phone.clock.advance(60 * MINUTE);
+  expect(minutes).toEqual([0, 1, 6, 21, 37, 53]);
+  proxy.mockRestore();
+  await phone.clock.advance(16 * MINUTE);
+  expect(stateOf(form)).toBe('synced');
+});
+
 it('sends only attempts without photos while the photo store is down', async () => {
   const problem = { code: 'photoStoreDown', message: 'No photos' };
   phone.intercept('/health', answering(503, problem));

@@ -10,6 +10,8 @@ import { AttemptUpload } from './attemptUpload';
 import { type UnsentRecord, isSynced, isUnsent } from './records';
 import { holdsBackJob, isHeld, msUntilRetry } from './uploadState';
 
+const UNCHANGED_ANSWER_GAP_MS = 15 * 60_000;
+
 interface UploadWork {
   step: UploadFailureReport['step'];
   run(): Promise<void>;
@@ -27,6 +29,7 @@ export class Uploader {
   private restartCount = 0;
   /** The last health check got no answer. */
   private isBackendDown = false;
+  private lastFailureAt = -Infinity;
   private photoStoreFault: ApiError | null = null;
   private hasSent = false;
   private isStopped = false;
@@ -59,11 +62,15 @@ export class Uploader {
     await this.run();
   }
 
-  /** To be called on any answer from the backend. */
-  async backendAnswered() {
+  /** To be called on any answer from the backend. `isUnchanged` is for a 304. */
+  async backendAnswered({ isUnchanged }: { isUnchanged: boolean }) {
     // A run's own requests must not set off another run.
     if (this.mutex.isLocked()) return;
-    await (this.isBackendDown ? this.restart() : this.tryAll());
+    if (this.isBackendDown) return this.restart();
+    // A 304 comes every minute, and each try can cost the user whole photos.
+    const sinceFailure = Math.abs(this.device.clock.now() - this.lastFailureAt);
+    if (isUnchanged && sinceFailure <= UNCHANGED_ANSWER_GAP_MS) return;
+    await this.tryAll();
   }
 
   /** Starts every retry schedule afresh, and runs. */
@@ -201,6 +208,7 @@ export class Uploader {
     const status = error instanceof ApiError ? error.status : null;
     crashLog.reportUploadFailure({ step, cause, status });
     if (step === 'health') this.isBackendDown = true;
+    this.lastFailureAt = clock.now();
     const records = await this.queue.apply(
       {
         type: step === 'health' ? 'healthCheckFailed' : 'uploadFailed',

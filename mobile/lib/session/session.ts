@@ -84,7 +84,9 @@ export class Session {
     const [result] = await Promise.allSettled([call()]);
     this.throwIfEnded();
     if (result.status === 'fulfilled') {
-      void this.uploader.backendAnswered();
+      void this.uploader.backendAnswered({
+        isUnchanged: result.value === null,
+      });
       return result.value;
     }
 
