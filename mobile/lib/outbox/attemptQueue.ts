@@ -153,7 +153,6 @@ export class AttemptQueue {
           : storage.erase(id));
       });
     }
-    await this.change(() => storage.sent.eraseExpired());
     await this.change(() => storage.cleanUp());
   }
 

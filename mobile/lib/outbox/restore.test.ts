@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { fakeCoordinator } from '@/lib/api/testing/fakeCoordinator';
 import { OTHER_SERVER, aJob } from '@/testing/fixtures';
@@ -17,9 +17,9 @@ beforeEach(async () => {
 
 const sync = () => phone.session.synchronizer.run().then(settle);
 const idsOf = (forms) => forms.map(({ id }) => id);
+const isKept = (key) => key.startsWith('sent/');
 const keptCount = () =>
-  [...phone.device.keyValue.values.keys()].filter((it) => /^sent\//.test(it))
-    .length;
+  [...phone.device.keyValue.values.keys()].filter(isKept).length;
 
 async function saveMany(count) {
   const forms = [];
@@ -125,6 +125,30 @@ it("erases the text after 30 days, at anyone's sync", async () => {
   phone.clock.wallOffset += 2 * DAY;
   await sync();
   expect(keptCount()).toBe(0);
+});
+
+it("keeps the text while only the phone's clock is 30 days on", async () => {
+  const date = new Date(phone.clock.now()).toUTCString();
+  phone.intercept(null, async (send) => ({ ...(await send()), date }));
+  await saveMany(1);
+  phone.clock.wallOffset += 365 * DAY;
+  await sync();
+  await phone.auth.signOut();
+  expect(keptCount()).toBe(1);
+});
+
+it('does not make Save wait while old text is erased', async () => {
+  await saveMany(1);
+  const { keyValue } = phone.device;
+  const { remove } = keyValue;
+  const neverEnding = vi.fn(() => new Promise(() => {}));
+  keyValue.remove = (key) => (isKept(key) ? neverEnding() : remove(key));
+  phone.clock.wallOffset += 31 * DAY;
+  await sync();
+  expect(neverEnding).toHaveBeenCalled();
+  void saveMany(1);
+  await settle();
+  expect(data.attempts.size).toBe(2);
 });
 
 describe('an attempt on a job that was made after the backup', () => {

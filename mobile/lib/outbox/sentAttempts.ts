@@ -102,11 +102,15 @@ export class SentAttempts {
     this.entries = this.entries.filter((it) => it !== entry);
   }
 
-  /** Erases every user's, since another may never sign in here again. */
-  async eraseExpired() {
+  /**
+   * Erases every user's, since another may never sign in here again. Both clocks
+   * must agree. It touches no key that `add` writes, so it needs no lock.
+   */
+  async eraseExpired(backendTime: number | null) {
     const { clock, keyValue } = this.device;
+    const now = Math.min(clock.now(), backendTime ?? Infinity);
     const isExpired = ({ receivedAt }: SentAttempt) =>
-      receivedAt < clock.now() - KEPT_MS;
+      receivedAt < now - KEPT_MS;
     this.entries = this.entries.filter((it) => !isExpired(it));
     for (const key of await keyValue.keys()) {
       if (key.startsWith(SENT_PREFIX) && isExpired(parseKey(key))) {

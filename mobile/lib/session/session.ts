@@ -65,7 +65,7 @@ export class Session {
       sendAll: (onProgress) => this.uploader.sendAll(onProgress),
       beginCheck: restoreCheck.begin,
       syncedIds: () => queue.syncedIds(),
-      prune: (ids, jobIds) => queue.prune(ids, jobIds),
+      prune: (ids, jobIds) => userStore.pruneSent(ids, jobIds),
     });
   }
 

@@ -95,6 +95,12 @@ export class UserStore {
     });
   }
 
+  /** Drops what is no longer needed of sent attempts. */
+  async pruneSent(syncedIds: readonly string[], jobIds: ReadonlySet<string>) {
+    await this.queue.prune(syncedIds, jobIds);
+    await this.queue.storage.sent.eraseExpired(this.lastContact.get());
+  }
+
   /** Leaves only unsent attempts, drafts and settings. */
   async clearDownloads() {
     await this.tryLoad();
@@ -102,7 +108,7 @@ export class UserStore {
       this.caseload.clear(),
       this.history.clear(),
       this.settings.patch({ lastSyncAt: null }),
-      this.queue.prune(this.queue.syncedIds(), new Set()),
+      this.pruneSent(this.queue.syncedIds(), new Set()),
     ]).catch(this.device.crashLog.reportError);
   }
 }
