@@ -82,8 +82,6 @@ it('uploads first, and downloads even if that fails', async () => {
     'POST /photos',
     'GET /jobs',
     'GET /rules',
-    // The backend has answered, so the upload is tried again.
-    'GET /health',
   ]);
   expect(steps()).toEqual(['uploads failed 0', 'jobs done 1', 'rules done 1']);
   expect(phone.state.phase).toBe('ready');
