@@ -22,6 +22,10 @@ export const answering =
   (status, body = { code: 'no', message: 'Not so' }) =>
   () => ({ status, body, etag: null });
 
+export const loseRequest = () => Promise.reject(new Error('Lost'));
+
+export const loseReply = (deliver) => deliver().then(loseRequest);
+
 /** A fake backend with three accounts, and these jobs and rules. */
 export function fakeOffice(clock, { jobs = [], rules = [] } = {}) {
   const backend = new FakeBackend(clock);

@@ -10,8 +10,12 @@ import {
   bodyOf,
 } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
-import { interceptPath, loseRequest } from '@/testing/networkFaults';
-import { settle, signedInPhone, startPhone } from '@/testing/testPhone';
+import {
+  loseRequest,
+  settle,
+  signedInPhone,
+  startPhone,
+} from '@/testing/testPhone';
 
 const DAY = 86_400_000;
 const AGAIN = { ...SERVER, id: testId() };
@@ -131,10 +135,10 @@ describe('a server who is added again after a restore', () => {
   });
 
   it('is offered it only once the backend has answered', async () => {
-    const mend = interceptPath(backend, '/auth/missing-users', loseRequest);
+    const outage = phone.intercept('/auth/missing-users', loseRequest);
     await signInAgain();
     expect(offers()).toEqual([]);
-    mend();
+    outage.mockRestore();
     await phone.clock.advance(15_000);
     expect(offers()).toHaveLength(1);
   });

@@ -2,8 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { isUnconfirmed } from '@/lib/api/apiError';
 import { PASSWORD, SERVER, aJob } from '@/testing/fixtures';
-import { interceptPath, loseReply, loseRequest } from '@/testing/networkFaults';
-import { settle, signedInPhone } from '@/testing/testPhone';
+import {
+  loseReply,
+  loseRequest,
+  settle,
+  signedInPhone,
+} from '@/testing/testPhone';
 
 const NEW_PASSWORD = 'a different password';
 const job = aJob();
@@ -14,8 +18,7 @@ beforeEach(async () => {
   ({ backend } = phone);
 });
 
-const onChange = (intercept) =>
-  interceptPath(backend, '/auth/password', intercept);
+const onChange = (intercept) => phone.intercept('/auth/password', intercept);
 const change = (currentPassword = PASSWORD) =>
   phone.auth.passwordChanger
     .change({ currentPassword, newPassword: NEW_PASSWORD })
@@ -38,11 +41,11 @@ async function changeSlowly() {
 
 /** The signal goes with the request, so that nothing can be asked afterwards. */
 async function changeAsSignalGoes(fault, currentPassword) {
-  const mend = onChange((deliver) =>
+  const outage = onChange((deliver) =>
     fault(deliver).finally(() => phone.setOffline())
   );
   expect(await change(currentPassword)).toBe('unknown');
-  mend();
+  outage.mockRestore();
 }
 
 async function passwordsThatSkip() {

@@ -2,8 +2,12 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { droppedTokenKey, idsIn } from '@/lib/storage/storageNames';
 import { OTHER_SERVER, SERVER } from '@/testing/fixtures';
-import { interceptPath, loseReply, loseRequest } from '@/testing/networkFaults';
-import { settle, signedInPhone } from '@/testing/testPhone';
+import {
+  loseReply,
+  loseRequest,
+  settle,
+  signedInPhone,
+} from '@/testing/testPhone';
 
 let phone, backend;
 
@@ -57,14 +61,14 @@ it.each([
   ["a portal's page", portal('<html></html>')],
   ["a portal's JSON", portal({ ok: true })],
 ])('keeps asking about several sign-outs through %s', async (_, fault) => {
-  const mend = interceptPath(backend, '/auth/revoke', fault);
+  const outage = phone.intercept('/auth/revoke', fault);
   await phone.auth.signOut();
   await phone.signIn(OTHER_SERVER);
   await phone.auth.signOut();
   await phone.clock.advance(3_600_000);
   expect(notedHashes()).toHaveLength(2);
 
-  mend();
+  outage.mockRestore();
   await phone.clock.advance(15 * 60_000);
   expect([validTokens(), notedHashes()]).toEqual([[], []]);
 });
@@ -95,13 +99,13 @@ describe.each([
   });
 
   it('its token ends though the login sync fails', async () => {
-    interceptPath(backend, '/jobs', loseRequest);
+    phone.intercept('/jobs', loseRequest);
     await phone.signIn(user);
     expect(validTokens()).toEqual([phone.session.token]);
   });
 
   it('its token still serves Skip if the reply was lost', async () => {
-    interceptPath(backend, '/auth/login', loseReply);
+    phone.intercept('/auth/login', loseReply);
     await phone.signIn(user);
     await phone.signIn(SERVER);
     await phone.auth.skipSync();

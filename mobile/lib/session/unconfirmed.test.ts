@@ -2,8 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { isUnconfirmed } from '@/lib/api/apiError';
 import { COORDINATOR, SERVER } from '@/testing/fixtures';
-import { interceptPath, loseReply } from '@/testing/networkFaults';
-import { signedInPhone } from '@/testing/testPhone';
+import { loseReply, signedInPhone } from '@/testing/testPhone';
 
 let phone;
 
@@ -11,8 +10,7 @@ beforeEach(async () => {
   phone = await signedInPhone({ user: COORDINATOR });
 });
 
-const onReset = (fault) =>
-  interceptPath(phone.backend, `/users/${SERVER.id}`, fault);
+const onReset = (fault) => phone.intercept(`/users/${SERVER.id}`, fault);
 const mayHaveReset = () =>
   phone.session.api
     .changeUser(SERVER.id, { password: 'a new password' })
