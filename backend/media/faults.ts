@@ -31,7 +31,7 @@ const BUCKET: Remedies = [
   ],
   [
     /with 40[13]/,
-    'The key was refused. Check S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY, and that the key may write to S3_BUCKET.',
+    'The key was refused. Check S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY, and that the key may write and replace objects in S3_BUCKET.',
   ],
   [
     /with 404|InvalidBucketName/,
