@@ -15,7 +15,7 @@ export class JobRefresher {
   /** Null until it starts, and again once it stops. */
   private subscriptions: (() => void)[] | null = null;
   private cancelTimer: (() => void) | undefined;
-  private isQueued = false;
+  private isRequested = false;
 
   /** `refreshJobs` must not reject. */
   constructor(device: Device, refreshJobs: () => Promise<void>) {
@@ -44,13 +44,13 @@ export class JobRefresher {
    * causes one more, since the backend may already have answered.
    */
   request = () => {
-    if (this.isQueued || !this.isAllowed()) return;
-    this.isQueued = true;
+    if (this.isRequested || !this.isAllowed()) return;
+    this.isRequested = true;
     this.setTimer(GATHER_MS, () => void this.mutex.runExclusive(this.refresh));
   };
 
   private refresh = async () => {
-    this.isQueued = false;
+    this.isRequested = false;
     if (!this.isAllowed()) return;
     this.startInterval();
     await this.refreshJobs();
