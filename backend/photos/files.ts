@@ -30,15 +30,19 @@ export const findDamage = (
   photo: Pick<PhotosTable, 'id' | 'sha256'>,
   copy?: Spool
 ) =>
-  reads.runExclusive(async () => {
-    const key = photoKey(photo);
-    const chunks = await media.read(key);
-    if (!chunks) return new FileDamage(key, 'missing');
-    const hash = createHash('sha256');
-    for await (const chunk of chunks) {
-      hash.update(chunk);
-      await copy?.append(chunk);
-    }
-    const isIntact = hash.digest('hex') === photo.sha256;
-    return isIntact ? null : new FileDamage(key, 'altered');
-  }, 1, copy ? 0 : CHECK_PRIORITY);
+  reads.runExclusive(
+    async () => {
+      const key = photoKey(photo);
+      const chunks = await media.read(key);
+      if (!chunks) return new FileDamage(key, 'missing');
+      const hash = createHash('sha256');
+      for await (const chunk of chunks) {
+        hash.update(chunk);
+        await copy?.append(chunk);
+      }
+      const isIntact = hash.digest('hex') === photo.sha256;
+      return isIntact ? null : new FileDamage(key, 'altered');
+    },
+    1,
+    copy ? 0 : CHECK_PRIORITY
+  );
