@@ -113,8 +113,9 @@ export class Invariants {
     return ({ keepsNewPhotos }) => {
       for (const id of this.held.keys()) if (!held.has(id)) this.lost.add(id);
       this.held = new Map(held);
+      const keptPhotos = keepsNewPhotos ? this.heldPhotos : [];
+      this.heldPhotos = new Map([...keptPhotos, ...heldPhotos]);
       if (keepsNewPhotos) return;
-      this.heldPhotos = new Map(heldPhotos);
       for (const [id, { versions, receivedAt }] of this.told) {
         // The tray takes an attempt whose photo was lost a moment before.
         if (

@@ -6,6 +6,9 @@ import { NETWORK_FAULTS } from './simulatedWorld';
 
 /** The user's actions, and all that the world does to the phone meanwhile. */
 class Scenario extends SimulatedUser {
+  /** For each backup, the steps that restore it. */
+  backups = [];
+
   foreground() {
     this.world.disk.appActivity.setActive(true);
   }
@@ -102,17 +105,16 @@ class Scenario extends SimulatedUser {
 
   async backUp() {
     await this.world.settle();
-    this.restoreSteps = [
-      await this.office.backUp(),
-      this.invariants.backedUp(),
-    ];
+    this.backups.push([await this.office.backUp(), this.invariants.backedUp()]);
   }
 
   /** Other tools than ours leave sessions open, and a new disk has no photos. */
   async restore(pick) {
     const how = { endsSessions: pick % 2 === 0, keepsNewPhotos: pick % 3 > 0 };
     await this.world.settle();
-    for (const step of this.restoreSteps) await step(how);
+    for (const step of pickFrom(this.backups, Math.floor(pick / 6))) {
+      await step(how);
+    }
   }
 
   /** The app is not left in front for days. */

@@ -20,8 +20,7 @@ export function fakeCoordinator(data) {
         .map((table) => [table, structuredClone(table)]);
       return ({ endsSessions = true, keepsNewPhotos = true } = {}) => {
         for (const [table, copy] of tables) {
-          if (table === data.photos && keepsNewPhotos) continue;
-          table.clear();
+          if (table !== data.photos || !keepsNewPhotos) table.clear();
           copy.forEach(
             (value, key) => table.set?.(key, value) ?? table.add(key)
           );
