@@ -101,6 +101,31 @@ describe('an attempt that synced after the backup', () => {
   });
 });
 
+it.each([
+  [
+    'the backend fails it',
+    () => phone.intercept('/attempts/missing', answering(503)),
+  ],
+  [
+    'the disk is full',
+    () =>
+      vi
+        .spyOn(phone.device.files, 'writeText')
+        .mockRejectedValue(new Error('Full')),
+  ],
+])('shows new jobs, and checks again later, when %s', async (_, startFault) => {
+  const restore = office.backUp();
+  const forms = await saveMany(1);
+  restore({ endsSessions: false });
+  const fault = startFault();
+  const newJob = data.putJob(aJob());
+  await phone.clock.advance(MINUTE);
+  expect(phone.userStore.jobs.find(newJob.id)).toEqual(newJob);
+  fault.mockRestore();
+  await phone.clock.advance(MINUTE);
+  expect([...data.attempts.keys()]).toEqual(idsOf(forms));
+});
+
 it('asks nothing more while the backend holds everything', async () => {
   await saveMany(30);
   await sync();

@@ -63,7 +63,7 @@ export class Session {
     );
     this.synchronizer = new Synchronizer(device, this.api, userStore, {
       sendAll: (onProgress) => this.uploader.sendAll(onProgress),
-      beginCheck: restoreCheck.begin,
+      beginRestoreCheck: restoreCheck.begin,
       syncedIds: () => queue.syncedIds(),
       prune: (ids, jobIds) => userStore.pruneSent(ids, jobIds),
     });

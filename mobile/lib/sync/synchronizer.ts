@@ -9,7 +9,6 @@ import { Observable } from '@/lib/storage/observable';
 
 import type { Downloads } from './downloads';
 import { HistoryDownloader, hasGainedHistory } from './historyDownloader';
-import { type UploadCheck, downloadJobs } from './jobsDownload';
 import {
   type StepName,
   type SyncFailure,
@@ -20,8 +19,10 @@ import {
 const UPLOAD_WAIT_MS = 15_000;
 
 /** What a sync asks of the outbox, before and after its downloads. */
-interface Uploads extends UploadCheck {
+interface Uploads {
   sendAll(onProgress: (count: number, total: number) => void): Promise<boolean>;
+  /** Called just before a request for jobs. Its result hears the reply. */
+  beginRestoreCheck(): (recentAttemptIds: readonly string[]) => Promise<void>;
   syncedIds(): string[];
   prune(syncedIds: string[], jobIds: ReadonlySet<string>): Promise<void>;
 }
@@ -170,7 +171,12 @@ export class Synchronizer {
 
   private async fetchJobs() {
     const stored = this.downloads.caseload.get()?.jobs;
-    const jobs = await downloadJobs(this.api, this.uploads, stored);
+    const checkForRestore = this.uploads.beginRestoreCheck();
+    const jobs = (await this.api.downloadJobs(stored?.etag ?? null)) ?? stored;
+    if (jobs?.recentAttemptIds) {
+      // The next download checks again, so a failure need not cost this one.
+      await checkForRestore(jobs.recentAttemptIds).catch(this.reportFailure);
+    }
     this.user.set(jobs?.user);
     return jobs;
   }
