@@ -7,13 +7,15 @@ const {
 // Expo starts React Native when a scene connects, and iOS need not connect one
 // to run a background task. The wait leaves an ordinary launch to its scene,
 // which knows the link that opened it. A development client has no bundle yet.
+// A release build ignores the dev menu's configuration, and its `default()` is
+// nil there, on which Swift would crash.
 const START_WITHOUT_SCENE = `#if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 2) {
       if application.connectedScenes.isEmpty {
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: RCTDevMenuConfiguration.default())
+          devMenuConfiguration: RCTDevMenuConfiguration())
       }
     }
 #endif`;

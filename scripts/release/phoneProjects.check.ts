@@ -172,6 +172,10 @@ describe.each([
     expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
       /reactNativeFactory = factory[^]*connectedScenes.isEmpty[^]*initializeReactHost\(/
     );
+    // `default()` is nil in a release build, and this argument may not be.
+    expect(read(`${IOS}/AppDelegate.swift`)).toContain(
+      'devMenuConfiguration: RCTDevMenuConfiguration())'
+    );
     // Nothing here compiles that call, so it is held against its declaration.
     expect(
       readFileSync(
