@@ -1,5 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
+import { act, screen, within } from '@testing-library/react-native';
+
+import { north } from '@/lib/attempts/testing/openForm';
 import { OTHER_SERVER } from '@/testing/fixtures';
 
 import {
@@ -19,12 +22,12 @@ let phone, saved;
 
 beforeEach(async () => {
   resetDevice();
-  ({ phone, saved } = await openScreen({ minPhotos: 0 }));
+  ({ phone, saved } = await openScreen({ minPhotos: 0, maxDistanceM: 100 }));
 });
 afterEach(() => jest.restoreAllMocks());
 
-async function fillIn() {
-  await standAt(0);
+async function fillIn(metresAway = 0) {
+  await standAt(metresAway);
   await choose('Posted');
   await type('Notes', 'Taped up');
 }
@@ -61,6 +64,37 @@ it('asks at Save which address to record, and shows a new one before saving', as
   expect(saved()).toBeUndefined();
   await press('Save');
   expect(saved()).toMatchObject({ basis: NEW_ADDRESS, notes: 'Taped up' });
+});
+
+it('withdraws a question of Save’s when the address changes under it', async () => {
+  await fillIn(400);
+  await press('Save');
+  expect(control('Confirm and save')).toBeOnTheScreen();
+  await changeAtTheOffice({ ...NEW_ADDRESS, lat: north(400) });
+  expect(screen.queryByText('Confirm and save')).toBeNull();
+
+  for (const name of ['Save', 'Use the new details', 'Save']) await press(name);
+  expect(saved()).toMatchObject({ basis: NEW_ADDRESS, flags: [] });
+});
+
+it.each(['Take photo', 'Save'])(
+  'shows a cancellation in what %s has opened over the form',
+  async (name) => {
+    await fillIn(400);
+    await press(name);
+    await changeAtTheOffice({ status: 'cancelled' });
+    const cover = within(screen.UNSAFE_getByType(Modal));
+    expect(cover.getByText('This job was cancelled')).toBeOnTheScreen();
+  }
+);
+
+it('shows a cancellation before a draft is resumed', async () => {
+  await fillIn();
+  await press('Back');
+  await openAgain();
+  await changeAtTheOffice({ status: 'cancelled' });
+  expect(control('Resume')).toBeOnTheScreen();
+  expect(screen.getByText('This job was cancelled')).toBeOnTheScreen();
 });
 
 it('remembers that the old address was kept', async () => {

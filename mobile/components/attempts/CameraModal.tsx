@@ -23,6 +23,7 @@ import type { Shutter } from '@/lib/services/camera/types';
 import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
+import { JobNews } from './JobNews';
 
 type Phase = 'starting' | 'ready' | 'busy' | 'failed' | 'photoFailed';
 
@@ -108,15 +109,16 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
             }}
             onError={() => setPhase('failed')}
           />
-          {(phase === 'failed' || phase === 'photoFailed') && (
-            <View className="p-4">
+          <View className="gap-2 p-4">
+            <JobNews />
+            {(phase === 'failed' || phase === 'photoFailed') && (
               <Banner
                 variant="danger"
                 title={t(`attempts.camera.${phase}`)}
                 detail={t(`attempts.camera.${phase}Detail`)}
               />
-            </View>
-          )}
+            )}
+          </View>
         </View>
         <View className="w-full max-w-column flex-row items-center gap-2 self-center px-4 py-6">
           <View className="flex-1 items-center">

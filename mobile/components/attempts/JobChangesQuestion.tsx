@@ -1,31 +1,14 @@
-import { useMemo } from 'react';
-
 import type { Draft } from '@psf/core';
 
 import { useJob, useRules } from '@/lib/hooks/useJobs';
 import {
   findJobChanges,
-  hasDeclined,
   withNewDetails,
   withOldDetails,
 } from '@/lib/jobs/jobChanges';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { JobChangesDialog } from './JobChangesDialog';
-
-/** How the job differs from the form's snapshot, unless the server chose that. */
-export function useUndecidedChanges() {
-  const job = useJob(useAttemptState(({ draft }) => draft.jobId));
-  const basis = useAttemptState(({ draft }) => draft.basis);
-  const declinedBasis = useAttemptState(({ draft }) => draft.declinedBasis);
-  return useMemo(
-    () =>
-      !job || hasDeclined({ declinedBasis }, job)
-        ? []
-        : findJobChanges(basis, job),
-    [job, basis, declinedBasis]
-  );
-}
 
 /** Opens the form again on this draft, or else blank. */
 export type ReopenForm = (draft: Draft | null) => void;

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
 import { useJob } from '@/lib/hooks/useJobs';
-import { type JobChange, changesTitle } from '@/lib/jobs/jobChanges';
+import { changesTitle } from '@/lib/jobs/jobChanges';
 
 import { useAttemptState } from './AttemptContext';
+import { ClosureBanner } from './ClosureBanner';
+import { useUndecidedChanges } from './useUndecidedChanges';
 
 interface JobNewsProps {
-  changes: JobChange[];
-  /** Left out for an edit, which keeps the snapshot that it was saved with. */
+  /** Left out inside the camera or a dialog, where iOS can open no other. */
   onCompare?: () => void;
 }
 
@@ -17,25 +18,19 @@ interface JobNewsProps {
  * What has happened to an open form's job. It is one banner at most, since two
  * and a keyboard would fill a small phone.
  */
-export function JobNews({ changes, onCompare }: JobNewsProps) {
+export function JobNews({ onCompare }: JobNewsProps) {
   const { t } = useTranslation();
   const jobId = useAttemptState(({ draft }) => draft.jobId);
   const closure = useJobClosure(jobId, useJob(jobId));
-  if (closure) {
-    return (
-      <Banner
-        variant="danger"
-        title={t(`jobs.closure.${closure}`)}
-        detail={t('jobs.canStillSave')}
-      />
-    );
-  }
+  const changes = useUndecidedChanges();
+  const isEdit = useAttemptState((state) => state.isEdit);
+  if (closure) return <ClosureBanner closure={closure} />;
   if (changes.length === 0) return null;
   return (
     <Banner
-      variant={onCompare ? 'danger' : 'warning'}
+      variant={isEdit ? 'warning' : 'danger'}
       title={changesTitle(changes)}
-      detail={onCompare ? undefined : t('jobs.editKeepsDetails')}
+      detail={isEdit ? t('jobs.editKeepsDetails') : undefined}
       actionLabel={t('attempts.resume.compare')}
       onPress={onCompare}
     />

@@ -12,6 +12,7 @@ import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
+import { useJobClosure } from '@/lib/hooks/useJobClosure';
 import { useJob, useRules } from '@/lib/hooks/useJobs';
 import {
   findJobChanges,
@@ -21,6 +22,7 @@ import {
 } from '@/lib/jobs/jobChanges';
 import { recordedTime } from '@/lib/utils/timeText';
 
+import { ClosureBanner } from './ClosureBanner';
 import { JobChangesDialog } from './JobChangesDialog';
 
 interface ResumePromptProps {
@@ -37,6 +39,7 @@ export function ResumePrompt({
 }: ResumePromptProps) {
   const { t } = useTranslation();
   const job = useJob(draft.jobId);
+  const closure = useJobClosure(draft.jobId, job);
   const rules = useRules();
   const [question, setQuestion] = useState<'jobChanges' | 'discard'>();
   const { outcome, nonServiceReason, basis } = draft;
@@ -66,6 +69,7 @@ export function ResumePrompt({
       >
         {t('attempts.resume.title')}
       </Text>
+      {closure && <ClosureBanner closure={closure} />}
       {changes.length > 0 && (
         <Banner
           variant={isDecided ? 'plain' : 'warning'}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { View } from 'react-native';
 
@@ -11,12 +11,9 @@ import { useDelayedFlag } from '@/hooks/useDelayedFlag';
 import { missingSummary } from '@/lib/attempts/problemWording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
-import {
-  JobChangesQuestion,
-  type ReopenForm,
-  useUndecidedChanges,
-} from './JobChangesQuestion';
+import { JobChangesQuestion, type ReopenForm } from './JobChangesQuestion';
 import { JobNews } from './JobNews';
+import { useUndecidedChanges } from './useUndecidedChanges';
 
 // A spinner drawn at once would flicker, and drawing it delays a quick save.
 const SPINNER_DELAY_MS = 300;
@@ -77,13 +74,14 @@ export function SaveFooter({ onReopen }: { onReopen: ReopenForm }) {
   const [askedBy, setAskedBy] = useState<'compare' | 'save'>();
   // The question ends with its answer, or if the office undoes the change.
   if (askedBy && !mustAsk) setAskedBy(undefined);
+  // Answering a question that Save had already asked would store the old details.
+  useEffect(() => {
+    if (mustAsk) controller.dismissQuestion();
+  }, [mustAsk, controller]);
 
   return (
     <View className="gap-2">
-      <JobNews
-        changes={changes}
-        onCompare={mustAsk ? () => setAskedBy('compare') : undefined}
-      />
+      <JobNews onCompare={mustAsk ? () => setAskedBy('compare') : undefined} />
       <StorageError />
       <MissingSummary />
       <Button

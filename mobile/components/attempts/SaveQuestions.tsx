@@ -7,6 +7,7 @@ import type { SaveQuestion } from '@/lib/attempts/saveSteps';
 import { accuracyText, exactLengthText } from '@/lib/attempts/wording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
+import { JobNews } from './JobNews';
 import { VisitChoices } from './VisitChoices';
 import { WarningBanners } from './WarningBanners';
 
@@ -74,10 +75,14 @@ export function SaveQuestions() {
     };
   }
 
+  const { children, ...content } = contentOf(question);
   return (
     <Dialog
-      {...contentOf(question)}
+      {...content}
       onDismiss={controller.dismissQuestion}
-    />
+    >
+      <JobNews />
+      {children}
+    </Dialog>
   );
 }
