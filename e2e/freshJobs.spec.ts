@@ -9,12 +9,14 @@ import {
   metresAway,
   openJob,
   openNewAttempt,
+  openNewJob,
   receivedAttempt,
   signIn,
   takePhotos,
   test,
   visibleText,
 } from './support';
+import { fill, save } from './support/officeSteps';
 
 const changeJob = (office, { updatedAt, ...job }, change) =>
   office.call('PUT', `/jobs/${job.id}`, { ...job, ...change });
@@ -33,6 +35,8 @@ test('an open form hears of a new address, role and cancellation, and loses noth
   await expect(button(page, 'Photo 1')).toBeVisible();
   await field(page, 'Notes').fill('Taped to the door');
 
+  // The clicks below end the new role's toast, which axe could catch fading.
+  await setRole('server');
   const addressLine = '1010 Preston St';
   await changeJob(office, job, { addressLine, lat: metresAway(60).latitude });
   await leaveAndReturn(page);
@@ -40,7 +44,6 @@ test('an open form hears of a new address, role and cancellation, and loses noth
   await button(page, 'Use the new details').click();
   await expect(visibleText(page, /Avery · 1010 Preston St/)).toBeVisible();
 
-  await setRole('server');
   await office.post(`/jobs/${job.id}/status`, { status: 'cancelled' });
   await leaveAndReturn(page);
   await expect(page.getByRole('alert')).toContainText('This job was cancelled');
@@ -86,4 +89,27 @@ test('opening a job refreshes it, and it says why it changes or leaves', async (
   await leaveAndReturn(page);
   await expect(visibleText(page, /reassigned or deleted it/)).toBeVisible();
   await expect(button(page, 'New Attempt')).toHaveCount(0);
+});
+
+test('a coordinator hears of a colleague’s change to their job, but not their own', async ({
+  page,
+  office,
+  server,
+}) => {
+  const { id } = await openNewJob({ page, office, server: office.coordinator });
+  await button(page, 'Edit job').click();
+  await fill(page, { Recipient: 'Jordan Avery-Li' });
+  await save(page);
+  await expect(visibleText(page, 'Jordan Avery-Li')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  const job = await office.get(`/jobs/${id}`);
+  await changeJob(office, job, { addressLine: '1010 Preston St' });
+  await leaveAndReturn(page);
+  await expect(page.getByRole('alert')).toContainText('has a new address');
+  await expect(page.getByRole('alert')).not.toContainText('Avery');
+
+  await changeJob(office, job, { assignedUserId: server.id });
+  await leaveAndReturn(page);
+  await expect(visibleText(page, /no longer assigned to you/)).toBeVisible();
 });

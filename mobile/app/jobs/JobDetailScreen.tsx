@@ -17,6 +17,7 @@ import { RulesSummary } from '@/components/jobs/RulesSummary';
 import { JobOfficeActions } from '@/components/office/JobOfficeActions';
 import { FailureNotice } from '@/components/sync/Failure';
 import { RulesWaitingBanner } from '@/components/sync/SyncBanners';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
@@ -42,8 +43,7 @@ export default function JobDetailScreen({
   // A job on this device keeps the rules of the last sync.
   const rules = (remote && officeRules) ?? syncedRules;
   const scroll = useRef<ScrollView>(null);
-  // A coordinator's own edit is not news to them.
-  const [hasEdited, setHasEdited] = useState(false);
+  const [wasOnPhone] = useState(remote === null);
   const requestJobRefresh = useRequestJobRefresh();
   useEffect(() => requestJobRefresh(), [requestJobRefresh]);
 
@@ -73,22 +73,20 @@ export default function JobDetailScreen({
             spokenLabel={t('jobs.detail.edit')}
             variant="secondary"
             size="small"
-            onPress={() => {
-              setHasEdited(true);
-              navigation.navigate('JobEditor', { jobId });
-            }}
+            onPress={() => navigation.navigate('JobEditor', { jobId })}
           />
         )
       }
       footer={!remote && <NewAttemptButton job={job} />}
     >
       <JobSummary job={job} />
+      {remote && wasOnPhone && <Banner title={t('jobs.closure.departed')} />}
       <JobWarnings
         job={job}
         rules={rules}
         scroll={scroll}
       />
-      {!remote && !hasEdited && (
+      {!remote && (
         <JobChangesBanner
           job={job}
           scroll={scroll}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
+import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
 import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
 
 import { type ScrollRef, useScrollToNews } from './useScrollToNews';
@@ -18,7 +19,12 @@ interface JobChangesBannerProps {
 export function JobChangesBanner({ job, scroll }: JobChangesBannerProps) {
   const { t } = useTranslation();
   const [opened] = useState(job);
-  const changes = opened === job ? [] : findJobChanges(opened, job);
+  // What a coordinator saw or saved on an office screen is not news to them.
+  const edited = useOfficeJob(job.id, false).data;
+  const known = edited && edited.version > opened.version ? edited : opened;
+  const isKnown =
+    known === job || (known === edited && job.version <= known.version);
+  const changes = isKnown ? [] : findJobChanges(known, job);
   useScrollToNews(changes.map(({ after }) => after).join(), scroll);
   if (changes.length === 0) return null;
   const lines = changes.map(({ detail, before }) =>

@@ -28,8 +28,10 @@ export function JobWarnings({ job, rules, scroll }: JobWarningsProps) {
     weekdayOf(useToday(job.zoneOffsets))
   );
   const closure = useJobClosure(job.id, job);
-  const [closureOnOpening] = useState(closure);
-  const isNews = closure !== closureOnOpening;
+  const [knownClosure, setKnownClosure] = useState(closure);
+  // Once the job is reopened, closing it again is news.
+  if (knownClosure && !closure) setKnownClosure(null);
+  const isNews = closure !== knownClosure;
   useScrollToNews(isNews ? closure : null, scroll);
   // For a job that was opened as served, its ribbon says enough.
   if (closure && (isNews || closure !== 'served')) {

@@ -60,6 +60,7 @@ it('takes only someone else’s service as news, also after a reopening', async 
   changeJob({ status: 'served' });
   await refresh();
   expect(reopened.result.current).toBe('served');
+  expect(own.result.current).toBe('served');
 });
 
 it('does not show stored history as complete once its job has more attempts', async () => {

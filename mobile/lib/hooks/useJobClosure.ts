@@ -13,8 +13,14 @@ export function useJobClosure(jobId: string, job: PhoneJob | undefined) {
     .filter(({ outcome }) => outcome !== 'nonservice')
     .filter((it) => it.syncState === 'synced' || recentIds.includes(it.id))
     .map(({ id }) => id);
+  const isOpen = job?.status === 'open';
+  const [wasOpen, setWasOpen] = useState(isOpen);
   // The office reopened the job after these, so they cannot close it again.
-  const [reopenedIds] = useState(job?.status === 'open' ? serviceIds : []);
+  const [reopenedIds, setReopenedIds] = useState(isOpen ? serviceIds : []);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setReopenedIds(serviceIds);
+  }
   return closureOf(
     job,
     serviceIds.some((id) => !reopenedIds.includes(id))
