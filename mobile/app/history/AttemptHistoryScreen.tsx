@@ -37,8 +37,8 @@ export default function AttemptHistoryScreen({
             onRetry={reload}
           />
         }
-        renderItem={({ item: { id, attempt, unsent, syncState } }) => {
-          const facts = unsent ? toAttemptView(unsent) : attempt;
+        renderItem={({ item: { id, attempt, local, syncState } }) => {
+          const facts = local ? toAttemptView(local) : attempt;
           return (
             facts && (
               <AttemptRow

@@ -11,11 +11,7 @@ import { AttemptLines } from '@/components/history/AttemptLines';
 import { FlagTags } from '@/components/history/FlagTags';
 import { PhotoGallery } from '@/components/history/PhotoGallery';
 import { StoredPhotos } from '@/components/history/StoredPhotos';
-import {
-  SyncStateTag,
-  isInReview,
-  shownStateOf,
-} from '@/components/sync/SyncStateTag';
+import { SyncStateTag } from '@/components/sync/SyncStateTag';
 import { UnsentControls } from '@/components/sync/UnsentControls';
 import { Button } from '@/components/ui/Button';
 import { Metrics } from '@/components/ui/Metrics';
@@ -31,6 +27,7 @@ import {
   attemptTimeText,
   toAttemptView,
 } from '@/lib/history/attemptView';
+import { isInReview, shownStateOf } from '@/lib/history/shownState';
 import { useLocalPhotos } from '@/lib/hooks/useLocalPhotos';
 import { useOutboxValue } from '@/lib/hooks/useOutbox';
 import { useReceipts } from '@/lib/hooks/useReceipts';

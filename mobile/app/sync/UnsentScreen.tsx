@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
-import { isInReview } from '@/components/sync/SyncStateTag';
 import { CardList } from '@/components/ui/CardList';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { isInReview } from '@/lib/history/shownState';
 import { useLocalAttempts } from '@/lib/hooks/useOutbox';
 
 export default function UnsentScreen() {

@@ -9,11 +9,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
+import { isInReview, shownStateOf } from '@/lib/history/shownState';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { ReviewNote } from './ReviewNote';
-import { SyncStateTag, isInReview, shownStateOf } from './SyncStateTag';
+import { SyncStateTag } from './SyncStateTag';
 import { UnsentControls } from './UnsentControls';
 
 interface LocalAttemptCardProps {

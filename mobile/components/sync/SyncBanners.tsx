@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { isInReview } from '@/lib/history/shownState';
 import { useHasRulesWaiting } from '@/lib/hooks/useJobs';
 import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutboxValue, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { useIsHistoryTooLarge, useSettings } from '@/lib/hooks/useSettings';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
-
-import { isInReview } from './SyncStateTag';
 
 /** Shown while the jobs on this device may be out of date. */
 export function NotSyncedBanner() {

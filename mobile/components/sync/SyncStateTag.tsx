@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { type Fill, Tag } from '@/components/ui/Tag';
-import type { LocalAttempt, SyncState } from '@/lib/outbox/types';
+import type { ShownState } from '@/lib/history/shownState';
 
-const FILL_BY_STATE: Record<SyncState | 'inReview', Fill> = {
+const FILL_BY_STATE: Record<ShownState, Fill> = {
   pending: 'warning',
   uploading: 'plain',
   synced: 'success',
@@ -11,13 +11,7 @@ const FILL_BY_STATE: Record<SyncState | 'inReview', Fill> = {
   inReview: 'plain',
 };
 
-export const isInReview = ({ syncState, isForReview }: LocalAttempt) =>
-  syncState === 'synced' && isForReview;
-
-export const shownStateOf = (attempt: LocalAttempt) =>
-  isInReview(attempt) ? 'inReview' : attempt.syncState;
-
-export function SyncStateTag({ state }: { state: keyof typeof FILL_BY_STATE }) {
+export function SyncStateTag({ state }: { state: ShownState }) {
   const { t } = useTranslation();
   return (
     <Tag

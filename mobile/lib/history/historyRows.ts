@@ -1,15 +1,17 @@
 import type { Attempt } from '@psf/core';
 
-import type { LocalAttempt, SyncState } from '@/lib/outbox/types';
+import type { LocalAttempt } from '@/lib/outbox/types';
+
+import { type ShownState, shownStateOf } from './shownState';
 
 export interface HistoryRow {
   id: string;
   attemptedAt: string;
-  syncState: SyncState;
-  /** The backend's record. Null until the attempt is synced. */
+  syncState: ShownState;
+  /** The backend's record. Null until the attempt is on its job. */
   attempt: Attempt | null;
-  /** This phone's record. Null once the attempt is synced. */
-  unsent: LocalAttempt | null;
+  /** This phone's record. Null once the attempt is on its job. */
+  local: LocalAttempt | null;
 }
 
 const syncedRow = (attempt: Attempt): HistoryRow => ({
@@ -17,26 +19,28 @@ const syncedRow = (attempt: Attempt): HistoryRow => ({
   attemptedAt: attempt.attemptedAt,
   syncState: 'synced',
   attempt,
-  unsent: null,
+  local: null,
 });
 
 /** Merges the backend's records and the phone's by id, newest first. */
 export function historyRows(
   received: readonly Attempt[],
-  local: readonly LocalAttempt[]
+  onPhone: readonly LocalAttempt[]
 ): HistoryRow[] {
   const rows = new Map(
     received.map((attempt) => [attempt.id, syncedRow(attempt)])
   );
-  for (const unsent of local) {
-    const { id, attemptedAt, syncState } = unsent;
-    if (syncState === 'synced') continue;
+  for (const local of onPhone) {
+    const { id, attemptedAt } = local;
+    const syncState = shownStateOf(local);
+    const isFiled = syncState === 'inReview' && rows.has(id);
+    if (syncState === 'synced' || isFiled) continue;
     rows.set(id, {
       id,
       attemptedAt,
       syncState,
       attempt: null,
-      unsent,
+      local,
     });
   }
   return [...rows.values()].sort(
