@@ -32,6 +32,7 @@ export default function FileAttemptScreen({
   const unmatched = useUnmatched(params.unmatchedId, useIsFocused()).data;
   const likely = useLikelyJobs(params.unmatchedId);
   const found = useOfficeJobs({ q: search });
+  const isWaiting = unmatched?.status === 'waiting';
 
   return (
     <Screen
@@ -62,7 +63,7 @@ export default function FileAttemptScreen({
           <ListRow
             title={job.recipientName}
             lines={[addressText(job), `${job.caseNumber} · ${job.clientName}`]}
-            onPress={() => setChosen(job)}
+            onPress={isWaiting ? () => setChosen(job) : undefined}
           >
             <StatusTag status={job.status} />
             {unmatched &&

@@ -16,10 +16,12 @@ import {
 
 interface LostJobFormProps {
   unmatched: UnmatchedDetail;
+  /** As it stands now, since a colleague may decide while the form is open. */
+  latest: UnmatchedDetail;
   onDone: () => void;
 }
 
-function LostJobForm({ unmatched, onDone }: LostJobFormProps) {
+function LostJobForm({ unmatched, latest, onDone }: LostJobFormProps) {
   const { t } = useTranslation();
   const { makeJob } = useUnmatchedDecisions(unmatched);
   return (
@@ -30,7 +32,7 @@ function LostJobForm({ unmatched, onDone }: LostJobFormProps) {
         fields: unmatched.lostJob,
         renderNotes: (form) => (
           <LostJobNotes
-            unmatched={unmatched}
+            unmatched={latest}
             form={form}
           />
         ),
@@ -49,7 +51,7 @@ export default function MakeJobScreen({
   navigation,
 }: ScreenProps<'MakeJob'>) {
   const { t } = useTranslation();
-  const query = useUnmatched(route.params.unmatchedId);
+  const query = useUnmatched(route.params.unmatchedId, true);
   // Kept as it was opened, so that a save after a lost reply names the same job.
   const [opened, setOpened] = useState<UnmatchedDetail>();
   if (!opened && query.data && !query.isFetching) setOpened(query.data);
@@ -58,6 +60,7 @@ export default function MakeJobScreen({
     return (
       <LostJobForm
         unmatched={opened}
+        latest={query.data ?? opened}
         onDone={() => navigation.popTo('Unmatched')}
       />
     );

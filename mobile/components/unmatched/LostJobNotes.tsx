@@ -12,6 +12,8 @@ import { Banner } from '@/components/ui/Banner';
 import { useLikelyJobs } from '@/lib/hooks/office/useUnmatched';
 import type { JobValues } from '@/lib/office/jobForm';
 
+import { DecisionBanner } from './DecisionBanner';
+
 interface LostJobNotesProps {
   unmatched: UnmatchedDetail;
   form: UseFormReturn<JobValues>;
@@ -30,6 +32,9 @@ export function LostJobNotes({ unmatched, form }: LostJobNotesProps) {
     return caseNumber && recipient && job.id !== unmatched.lostJob.id;
   });
 
+  if (unmatched.status !== 'waiting') {
+    return <DecisionBanner unmatched={unmatched} />;
+  }
   return (
     <View className="gap-2">
       <Banner

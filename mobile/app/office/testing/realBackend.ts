@@ -20,12 +20,13 @@ export async function startRealBackend() {
   const transport = createHttpTransport(apiUrl);
   const apiFor = (token) =>
     createApi(transport, { token: () => token, now: Date.now });
-  const { email, password } = coordinator;
-  const { token } = await apiFor(null).signIn({ email, password });
+  const signIn = async ({ email, password }) =>
+    apiFor((await apiFor(null).signIn({ email, password })).token);
   return {
     transport,
     coordinator,
-    office: apiFor(token),
+    signIn,
+    office: await signIn(coordinator),
     async stop() {
       child.disconnect();
       await once(child, 'exit');
