@@ -2,11 +2,16 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Draft, answerTo } from '@psf/core';
+import { type Draft, type Job, answerTo } from '@psf/core';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { JobChange } from '@/lib/jobs/jobChanges';
+import { useRules } from '@/lib/hooks/useJobs';
+import {
+  findJobChanges,
+  withNewDetails,
+  withOldDetails,
+} from '@/lib/jobs/jobChanges';
 
 function Side({ side, value }: { side: 'old' | 'new'; value: string }) {
   const { t } = useTranslation();
@@ -27,18 +32,19 @@ function Side({ side, value }: { side: 'old' | 'new'; value: string }) {
 }
 
 interface JobChangesDialogProps {
-  changes: JobChange[];
-  /** The draft as each of the two answers would leave it. */
-  oldDraft: Draft;
-  newDraft: Draft;
+  draft: Draft;
+  job: Job;
   onChoose: (draft: Draft) => void;
   onDismiss: () => void;
 }
 
 /** Shows what the office changed, old beside new, and asks which to record. */
 export function JobChangesDialog(props: JobChangesDialogProps) {
-  const { changes, oldDraft, newDraft, onChoose, onDismiss } = props;
+  const { draft, job, onChoose, onDismiss } = props;
   const { t } = useTranslation();
+  const changes = findJobChanges(draft.basis, job);
+  const oldDraft = withOldDetails(draft, job);
+  const newDraft = withNewDetails(draft, job, useRules());
   return (
     <Dialog
       title={t('attempts.resume.changes.title')}

@@ -1,11 +1,6 @@
 import type { Draft } from '@psf/core';
 
-import { useJob, useRules } from '@/lib/hooks/useJobs';
-import {
-  findJobChanges,
-  withNewDetails,
-  withOldDetails,
-} from '@/lib/jobs/jobChanges';
+import { useJob } from '@/lib/hooks/useJobs';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { JobChangesDialog } from './JobChangesDialog';
@@ -28,7 +23,6 @@ export function JobChangesQuestion({
   const { controller } = useAttemptContext();
   const draft = useAttemptState((state) => state.draft);
   const job = useJob(draft.jobId);
-  const rules = useRules();
   if (!job) return null;
 
   function handleChoose(chosen: Draft) {
@@ -42,9 +36,8 @@ export function JobChangesQuestion({
 
   return (
     <JobChangesDialog
-      changes={findJobChanges(draft.basis, job)}
-      oldDraft={withOldDetails(draft, job)}
-      newDraft={withNewDetails(draft, job, rules)}
+      draft={draft}
+      job={job}
       onChoose={handleChoose}
       onDismiss={onDismiss}
     />

@@ -13,13 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
-import { useJob, useRules } from '@/lib/hooks/useJobs';
-import {
-  findJobChanges,
-  hasDeclined,
-  withNewDetails,
-  withOldDetails,
-} from '@/lib/jobs/jobChanges';
+import { useJob } from '@/lib/hooks/useJobs';
+import { findJobChanges, hasDeclined } from '@/lib/jobs/jobChanges';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { ClosureBanner } from './ClosureBanner';
@@ -40,7 +35,6 @@ export function ResumePrompt({
   const { t } = useTranslation();
   const job = useJob(draft.jobId);
   const closure = useJobClosure(draft.jobId, job);
-  const rules = useRules();
   const [question, setQuestion] = useState<'jobChanges' | 'discard'>();
   const { outcome, nonServiceReason, basis } = draft;
   const notes = answerTo(draft, 'notes');
@@ -127,9 +121,8 @@ export function ResumePrompt({
       )}
       {question === 'jobChanges' && job && changes.length > 0 && (
         <JobChangesDialog
-          changes={changes}
-          oldDraft={withOldDetails(draft, job)}
-          newDraft={withNewDetails(draft, job, rules)}
+          draft={draft}
+          job={job}
           onChoose={onResume}
           onDismiss={dismiss}
         />
