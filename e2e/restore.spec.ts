@@ -54,7 +54,7 @@ test('attempts on a job that the backup lacks go for review, and the server is t
   await expect(visibleText(page, 'Your session has ended')).toBeVisible();
   await signIn(page, server);
   await button(page, '2 attempts were sent for review').click();
-  await expect(visibleText(page, 'Sent for review')).toHaveCount(2);
+  await expect(button(page, /Sent for review$/)).toHaveCount(2);
   await expectAccessible(page);
   expect((await office.get('/unmatched-attempts')).items).toHaveLength(2);
 
