@@ -10,7 +10,11 @@ export const LIMITS = {
   /** Leaves an attempt room for the longest job and for short answers. */
   ruleBytesPerJob: 160 * 1024,
   documentsPerJob: 50,
+  otherAddresses: 10,
   fieldsPerRule: 50,
+  diligenceVisits: 12,
+  diligenceWindows: 6,
+  correctionsPerAttempt: 50,
   idsPerRequest: 1000,
   passwordMinLength: 10,
 } as const;

@@ -6,6 +6,15 @@ export const OUTCOMES = [
 ] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
+export const NON_SERVICE_REASONS = [
+  'noAnswer',
+  'vacant',
+  'wrongAddress',
+  'refused',
+  'other',
+] as const;
+export type NonServiceReason = (typeof NON_SERVICE_REASONS)[number];
+
 /** What a rule can let a server go without, given a written statement. */
 export const EXCEPTION_KINDS = [
   'noGps',

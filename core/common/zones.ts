@@ -73,9 +73,11 @@ export function readInZone(localTime: string, offsets: ZoneOffsets) {
 export function offsetsOfRecord(record: {
   attemptedAt?: string;
   basis?: { zoneOffsets?: ZoneOffsets } | null;
+  address?: { zoneOffsets?: ZoneOffsets } | null;
 }) {
-  const { attemptedAt, basis } = record;
-  if (basis?.zoneOffsets?.length || !attemptedAt) return basis?.zoneOffsets;
+  const { attemptedAt, address, basis } = record;
+  const recorded = (address ?? basis)?.zoneOffsets;
+  if (recorded?.length || !attemptedAt) return recorded;
   const wallClock = Date.parse(attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z'));
   const minutes = (wallClock - Date.parse(attemptedAt)) / MINUTE_MS;
   return [{ from: 0, minutes, name: zoneOf(attemptedAt) }];

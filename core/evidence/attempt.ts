@@ -1,7 +1,11 @@
 import { type InferType, array, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
-import { EXCEPTION_KINDS, OUTCOMES } from '../common/outcomes';
+import {
+  EXCEPTION_KINDS,
+  NON_SERVICE_REASONS,
+  OUTCOMES,
+} from '../common/outcomes';
 import {
   filledText,
   id,
@@ -13,24 +17,11 @@ import {
   text,
 } from '../common/primitives';
 import { jobProgressSchema } from '../jobs/job';
-import { basisSchema } from './basis';
+import { decisionSchema } from '../users/decision';
+import { amendmentListSchema } from './amendment';
+import { detailSchema } from './answers';
+import { attemptAddressSchema, basisSchema } from './basis';
 import { PHONE_FLAGS } from './flags';
-
-export const NON_SERVICE_REASONS = [
-  'noAnswer',
-  'vacant',
-  'wrongAddress',
-  'refused',
-  'other',
-] as const;
-export type NonServiceReason = (typeof NON_SERVICE_REASONS)[number];
-
-export const detailSchema = object({
-  field: filledText(),
-  value: text().defined(),
-});
-/** One answer: a catalogue key or a coordinator's question, and its text. */
-export type Detail = InferType<typeof detailSchema>;
 
 const exceptionSchema = object({
   kind: string().oneOf(EXCEPTION_KINDS).required(),
@@ -50,6 +41,17 @@ const FIX_FIELDS = [...POSITION_FIELDS, 'fixAt'] as const;
 
 const reason = string().oneOf(NON_SERVICE_REASONS).nullable();
 const details = array(detailSchema.required());
+
+export function findReasonFault(attempt: {
+  outcome?: string;
+  nonServiceReason?: string | null;
+}) {
+  const needsReason = attempt.outcome === 'nonservice';
+  if (needsReason === (attempt.nonServiceReason != null)) return null;
+  return needsReason
+    ? 'Required for a non-service outcome'
+    : 'Only a non-service outcome has a reason';
+}
 
 const commonSchema = object({
   id: id().required(),
@@ -79,6 +81,8 @@ export const attemptInputSchema = commonSchema
     personServed: text().nullable(),
     description: text().nullable(),
     notes: text(LIMITS.notesLength),
+    /** A warning for whoever goes next. It joins the job's. */
+    hazard: text().nullable(),
     details,
     exceptions: array(exceptionSchema.required()).test(
       'distinct',
@@ -92,14 +96,8 @@ export const attemptInputSchema = commonSchema
     basis: basisSchema.nullable().default(undefined),
   })
   .test('reason', (attempt, { createError }) => {
-    const needsReason = attempt?.outcome === 'nonservice';
-    if (needsReason === (attempt?.nonServiceReason != null)) return true;
-    return createError({
-      path: 'nonServiceReason',
-      message: needsReason
-        ? 'Required for a non-service outcome'
-        : 'Only a non-service outcome has a reason',
-    });
+    const message = findReasonFault(attempt ?? {});
+    return !message || createError({ path: 'nonServiceReason', message });
   })
   .test('noGps', (attempt, { createError }) => {
     const isClaimed = kindsIn(attempt?.exceptions).includes('noGps');
@@ -153,15 +151,7 @@ const missingPhotoSchema = object({
 /** A photo that an attempt names, and that was lost before the attempt was stored. */
 export type MissingPhoto = InferType<typeof missingPhotoSchema>;
 
-/** Which coordinator decided on an attempt that was sent for review, and when. */
-export const decisionSchema = object({
-  userId: id().required(),
-  userName: string().required(),
-  at: instant().required(),
-});
-export type Decision = InferType<typeof decisionSchema>;
-
-/** An attempt as the backend holds it. */
+/** An attempt as it arrived. `applyAmendments` gives it as it now stands. */
 export const attemptSchema = commonSchema.shape({
   userId: id().required(),
   userName: string().required(),
@@ -187,6 +177,11 @@ export const attemptSchema = commonSchema.shape({
   missingPhotos: array(missingPhotoSchema.required()),
   // Only on an attempt that a coordinator filed after review.
   filing: decisionSchema.optional().default(undefined),
+  hazard: string().nullable(),
+  // Only on an attempt with no basis. Read it through `addressOfAttempt`.
+  address: attemptAddressSchema.optional().default(undefined),
+  // Oldest first. A reply that a phone kept from 1.3.0 has none.
+  amendments: amendmentListSchema,
 });
 export type Attempt = InferType<typeof attemptSchema>;
 
@@ -197,7 +192,7 @@ export type AttemptReceipt = InferType<typeof attemptReceiptSchema>;
 
 /** A row of the coordinator's feed, which spans jobs. */
 export const incomingAttemptSchema = attemptSchema.shape({
-  caseNumber: string().required(),
+  caseNumber: string().defined(),
   recipientName: string().required(),
 });
 export type IncomingAttempt = InferType<typeof incomingAttemptSchema>;

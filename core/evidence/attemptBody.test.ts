@@ -88,7 +88,7 @@ describe('buildAttempt', () => {
     fc.assert(
       fc.property(formValues, (change) => {
         const draft = draftWithRule({ requiredFields: ['Dog?'] }, change);
-        const plan = planForm(draft.basis.rules, draft.outcome);
+        const plan = planForm(draft.basis, draft.outcome);
         const options = { now: Date.now(), isLowAccuracyAllowed: true };
         fc.pre(findProblems(draft, plan, options).length === 0);
         const body = buildAttempt(draft);

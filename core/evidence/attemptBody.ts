@@ -1,9 +1,6 @@
+import { toAnswerFields } from './answers';
 import type { AttemptInput } from './attempt';
-import {
-  LOW_ACCURACY_NOTE,
-  findWarnings,
-  hasLowAccuracy,
-} from './attemptCheck';
+import { LOW_ACCURACY_NOTE, hasLowAccuracy } from './attemptCheck';
 import { type FormPlan, answerTo, planForm, shownFields } from './attemptForm';
 import type { Draft } from './draft';
 import { claimedExceptions } from './exceptions';
@@ -15,9 +12,7 @@ import {
   photosOutside,
   wasClockBehind,
 } from './visits';
-
-/** Answers that have a place of their own in an attempt, outside `details`. */
-const TOP_LEVEL_FIELDS = ['personServed', 'description', 'notes'];
+import { findWarnings } from './warnings';
 
 function flagsOf(draft: Draft, plan: FormPlan): PhoneFlag[] {
   const { fix, positions, attemptedAt } = draft;
@@ -31,7 +26,7 @@ function flagsOf(draft: Draft, plan: FormPlan): PhoneFlag[] {
   if (photosOutside(visit, draft).length > 0) flags.push('photoElsewhere');
   return [
     ...flags,
-    ...findWarnings(draft, plan).map(({ flag }) => flag),
+    ...new Set(findWarnings(draft, plan).map(({ flag }) => flag)),
     ...claimedExceptions(draft, plan).map(({ kind }) => kind),
   ];
 }
@@ -41,11 +36,10 @@ export function buildAttempt(draft: Draft): AttemptInput {
   const { fix, outcome } = draft;
   if (!outcome) throw new Error('An attempt needs an outcome');
 
-  const plan = planForm(draft.basis.rules, outcome);
-  const answers = shownFields(plan)
-    .map((field) => ({ field, value: answerTo(draft, field) }))
-    .filter(({ value }) => value !== '');
-  const shownAnswer = (field: string) => answerTo({ answers, outcome }, field);
+  const plan = planForm(draft.basis, outcome);
+  const answers = toAnswerFields(
+    shownFields(plan).map((field) => ({ field, value: answerTo(draft, field) }))
+  );
   const flags = flagsOf(draft, plan);
 
   return {
@@ -58,15 +52,10 @@ export function buildAttempt(draft: Draft): AttemptInput {
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,
     fixAt: fix?.at ?? null,
-    personServed: shownAnswer('personServed') || null,
-    description: shownAnswer('description') || null,
-    notes: [
-      shownAnswer('notes'),
-      flags.includes('lowAccuracy') && LOW_ACCURACY_NOTE,
-    ]
+    ...answers,
+    notes: [answers.notes, flags.includes('lowAccuracy') && LOW_ACCURACY_NOTE]
       .filter(Boolean)
       .join('\n'),
-    details: answers.filter(({ field }) => !TOP_LEVEL_FIELDS.includes(field)),
     photoIds: draft.photos.map(({ id }) => id),
     exceptions: claimedExceptions(draft, plan).map(({ kind, statement }) => ({
       kind,

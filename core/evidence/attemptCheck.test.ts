@@ -5,7 +5,7 @@ import { OPENED_AT, draftWithRule, fixAt, texasRule } from '../testing/forms';
 import { findProblems, findWarnings } from './attemptCheck';
 import { planForm } from './attemptForm';
 
-const planOf = (draft) => planForm(draft.basis.rules, draft.outcome);
+const planOf = (draft) => planForm(draft.basis, draft.outcome);
 const warningsOf = (draft) => findWarnings(draft, planOf(draft));
 const problemsOf = (draft, options = {}) =>
   findProblems(draft, planOf(draft), {
@@ -19,7 +19,7 @@ describe('planForm', () => {
     const rules = [
       texasRule({ appliesTo: 'service', minPhotos: 3, maxAccuracyM: 20 }),
     ];
-    expect(planForm(rules, null)).toMatchObject({
+    expect(planForm({ rules }, null)).toMatchObject({
       minPhotos: { value: 1 },
       maxAccuracyM: { value: 20 },
     });
@@ -27,11 +27,13 @@ describe('planForm', () => {
 
   it('requires an age of a substitute only, where a rule sets a minimum', () => {
     const rules = [texasRule({ minRecipientAge: 16 })];
-    expect(planForm(rules, 'substitute').fields).toMatchObject([
+    expect(planForm({ rules }, 'substitute').fields).toMatchObject([
       { value: 'age' },
     ]);
-    expect(planForm(rules, 'substitute').optionalFields).not.toContain('age');
-    expect(planForm(rules, 'personal').fields).toEqual([]);
+    expect(planForm({ rules }, 'substitute').optionalFields).not.toContain(
+      'age'
+    );
+    expect(planForm({ rules }, 'personal').fields).toEqual([]);
   });
 });
 

@@ -1,29 +1,18 @@
 import { LIMITS } from '../common/limits';
 import type { ExceptionKind } from '../common/outcomes';
 import { text } from '../common/primitives';
-import { weekdayOf } from '../common/time';
-import { distanceBetween } from '../geography/distance';
 import {
-  FIELD_CATALOGUE,
   type NumberRange,
   parseNumberAnswer,
   specOf,
 } from '../rules/catalogue';
-import type { Requirement } from '../rules/merge';
 import { type FormPlan, answerTo, shownFields } from './attemptForm';
 import type { Draft } from './draft';
 import { claimedExceptions, hasException } from './exceptions';
+import { findWarnings } from './warnings';
 
 /** Appended to the notes of an attempt whose fix missed the limit. */
 export const LOW_ACCURACY_NOTE = 'lowAccuracy';
-
-/** A rule that the attempt breaks. It is saved once confirmed and explained. */
-export interface RuleWarning {
-  flag: 'tooFar' | 'approximatePin' | 'noServiceDay' | 'underAge';
-  /** Metres, a weekday or an age, in the unit of the limit. */
-  actual: number;
-  limit: Requirement<number>;
-}
 
 type AnswerProblem =
   | { code: 'missing' | 'unexplained' | 'invalidText' }
@@ -45,32 +34,6 @@ export const hasLowAccuracy = ({ fix }: Pick<Draft, 'fix'>, plan: FormPlan) =>
 /** "Other" says nothing by itself, so it needs a note. */
 export const hasOtherReason = (draft: Draft) =>
   draft.outcome === 'nonservice' && draft.nonServiceReason === 'other';
-
-export function findWarnings(draft: Draft, plan: FormPlan): RuleWarning[] {
-  const { fix, basis } = draft;
-  const { maxDistanceM, minRecipientAge } = plan;
-  const warnings: RuleWarning[] = [];
-
-  const distanceM = fix ? distanceBetween(fix, basis) : 0;
-  const isTooFar = maxDistanceM && distanceM > maxDistanceM.value;
-  if (isTooFar && !hasException(draft, plan, 'noDoorAccess')) {
-    const flag = basis.pinSource === 'zip' ? 'approximatePin' : 'tooFar';
-    warnings.push({ flag, actual: distanceM, limit: maxDistanceM });
-  }
-
-  const weekday = weekdayOf(draft.attemptedAt);
-  const day = plan.noServiceDays.find(({ value }) => value === weekday);
-  if (day) warnings.push({ flag: 'noServiceDay', actual: weekday, limit: day });
-
-  const age = parseNumberAnswer(
-    answerTo(draft, 'age'),
-    FIELD_CATALOGUE.age.range
-  );
-  if (minRecipientAge && age !== null && age < minRecipientAge.value) {
-    warnings.push({ flag: 'underAge', actual: age, limit: minRecipientAge });
-  }
-  return warnings;
-}
 
 const validText = text(Infinity);
 

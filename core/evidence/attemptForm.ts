@@ -2,11 +2,16 @@ import { OUTCOMES, type Outcome } from '../common/outcomes';
 import { toZone } from '../common/zones';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, specOf } from '../rules/catalogue';
-import { type MergedRules, type Requirement, mergeRules } from '../rules/merge';
+import {
+  type MergedRules,
+  type Requirement,
+  inFormOrder,
+  mergeRules,
+} from '../rules/merge';
 import { fieldKey } from '../rules/questions';
 import type { Rule } from '../rules/rule';
 import type { RuleSnapshot } from '../rules/snapshot';
-import { basisOf } from './basis';
+import { type Basis, basisOf } from './basis';
 import type { Answer, Draft } from './draft';
 
 /** What the form asks for, given a job's rules and the outcome so far. */
@@ -57,12 +62,22 @@ function planWithoutOutcome(jobRules: readonly RuleSnapshot[]): FormPlan {
     maxDistanceM: null,
     noServiceDays: [],
     minRecipientAge: null,
+    diligence: [],
+    mustBeYes: [],
+    mailWithinDays: null,
     exceptions: [...new Set(merged.flatMap(({ exceptions }) => exceptions))],
   };
 }
 
+interface FormBasis extends Pick<Basis, 'recipientKind'> {
+  rules: readonly RuleSnapshot[];
+}
+
+/** Someone must take a business's papers for it, whatever the rules say. */
+const BUSINESS_FIELDS = ['personServed', 'capacity'];
+
 export function planForm(
-  jobRules: readonly RuleSnapshot[],
+  { rules: jobRules, recipientKind }: FormBasis,
   outcome: Outcome | null
 ): FormPlan {
   if (outcome === null) return planWithoutOutcome(jobRules);
@@ -75,9 +90,17 @@ export function planForm(
       : { ...rule, minRecipientAge: null };
   });
   const merged = mergeRules(rules, outcome);
-  const required = new Set(merged.fields.map(({ value }) => value));
+  const isHandedToBusiness =
+    recipientKind === 'business' &&
+    (outcome === 'personal' || outcome === 'substitute');
+  const businessFields = (isHandedToBusiness ? BUSINESS_FIELDS : [])
+    .filter((field) => merged.fields.every(({ value }) => value !== field))
+    .map((value) => ({ value, rule: null }));
+  const fields = [...merged.fields, ...businessFields].sort(inFormOrder);
+  const required = new Set(fields.map(({ value }) => value));
   return {
     ...merged,
+    fields,
     optionalFields: CATALOGUE_FIELDS.filter(
       (field) =>
         !required.has(field) && specOf(field).offeredFor.includes(outcome)

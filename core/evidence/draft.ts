@@ -1,6 +1,8 @@
-import type { Outcome } from '../common/outcomes';
+import type { NonServiceReason, Outcome } from '../common/outcomes';
 import type { Point } from '../geography/distance';
-import type { AttemptException, Detail, NonServiceReason } from './attempt';
+import type { JobVisit } from '../jobs/job';
+import type { Detail } from './answers';
+import type { AttemptException } from './attempt';
 import type { Basis } from './basis';
 import type { PhotoMeta } from './photo';
 
@@ -55,4 +57,6 @@ export interface Draft {
   positions: Position[];
   photos: PhotoMeta[];
   exceptions: AttemptException[];
+  /** The job's other visits, as the phone last knew them. */
+  jobVisits?: JobVisit[];
 }

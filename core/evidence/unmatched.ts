@@ -2,9 +2,11 @@ import { type InferType, mixed, number, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
 import { filledText, id, instant, text } from '../common/primitives';
+import { findAddress } from '../jobs/addresses';
 import type { Job, JobInput } from '../jobs/job';
-import { sameAddress, sameWords } from '../jobs/sameAddress';
-import { type AttemptInput, decisionSchema } from './attempt';
+import { sameWords } from '../jobs/sameAddress';
+import { decisionSchema } from '../users/decision';
+import type { AttemptInput } from './attempt';
 import type { Basis } from './basis';
 import type { PhotoMeta } from './photo';
 
@@ -82,7 +84,8 @@ const NO_ADDRESS = { addressLine: '', city: '', state: '', postcode: '' };
 
 /** In which of three things a job agrees with an attempt's snapshot. */
 export const agreementWith = (basis: Partial<Basis>, job: Job) => ({
-  caseNumber: sameWords(basis.caseNumber ?? '', job.caseNumber),
+  caseNumber:
+    job.caseNumber !== '' && sameWords(basis.caseNumber ?? '', job.caseNumber),
   recipient: sameWords(basis.recipientName ?? '', job.recipientName),
-  address: sameAddress({ ...NO_ADDRESS, ...basis }, job),
+  address: Boolean(findAddress(job, { ...NO_ADDRESS, ...basis })),
 });

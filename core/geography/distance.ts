@@ -25,8 +25,8 @@ export type MaybePoint = { [Axis in keyof Point]?: number | null };
 export const pointOf = ({ lat, lon }: MaybePoint): Point | null =>
   lat == null || lon == null ? null : { lat, lon };
 
-/** Null, and never 0, when there is no position to measure from. */
-export function distanceIfKnown(from: MaybePoint, to: Point) {
-  const point = pointOf(from);
-  return point && distanceBetween(point, to);
+/** Null, and never 0, when there is no position or no pin. */
+export function distanceIfKnown(from: MaybePoint, to: MaybePoint) {
+  const [position, pin] = [pointOf(from), pointOf(to)];
+  return position && pin && distanceBetween(position, pin);
 }

@@ -1,4 +1,4 @@
-import { type InferType, array, number, object, string } from 'yup';
+import { type InferType, array, boolean, number, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
 import {
@@ -6,11 +6,15 @@ import {
   filledText,
   id,
   instant,
-  latitude,
-  longitude,
   text,
 } from '../common/primitives';
-import { zoneOffsetsSchema } from '../common/zones';
+import {
+  ADDRESS_KINDS,
+  addressInputSchema,
+  addressSchema,
+  otherAddressInputSchema,
+  otherAddressSchema,
+} from './address';
 
 export const JOB_STATUSES = [
   'open',
@@ -20,82 +24,113 @@ export const JOB_STATUSES = [
 ] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
 
-/** Where a job's coordinates came from, most exact first. */
-export const PIN_SOURCES = ['manual', 'point', 'range', 'zip'] as const;
-export type PinSource = (typeof PIN_SOURCES)[number];
+export const RECIPIENT_KINDS = ['person', 'business'] as const;
+export type RecipientKind = (typeof RECIPIENT_KINDS)[number];
 
-export const streetAddressSchema = object({
-  addressLine: filledText(),
-  city: filledText(),
-  state: filledText(),
-  postcode: filledText().matches(
-    /^\s*\d{5}([\s-]*\d{4})?\s*$/,
-    'Use five digits, or ZIP+4'
-  ),
-});
-export type Address = InferType<typeof streetAddressSchema>;
+/** A job's jurisdiction is this, or a state's code. */
+export const FEDERAL = 'federal';
 
-export const pinSchema = object({
-  lat: latitude().required(),
-  lon: longitude().required(),
-  pinSource: string().oneOf(PIN_SOURCES).required(),
-});
-export type Pin = InferType<typeof pinSchema>;
-
-/** The IANA time zone at a pin, such as `America/Chicago`. */
-export const pinZoneSchema = object({ timeZone: filledText() });
-
-const jobFields = {
-  caseNumber: filledText(),
+const requiredFields = {
   recipientName: filledText(),
   documents: array(filledText()).max(LIMITS.documentsPerJob).required(),
-  county: filledText(),
   clientId: id().required(),
-  assignedUserId: id().required(),
   dueDate: calendarDay().required(),
-  /** `manual` when the office chose the time zone. */
-  timeZoneSource: string().oneOf(['pin', 'manual'] as const),
 };
 
-/** With `lat` and `lon` the pin is manual; without, the backend geocodes. */
-export const jobInputSchema = streetAddressSchema.shape(jobFields).shape({
+export const jobInputSchema = addressInputSchema.shape(requiredFields).shape({
   id: id(),
-  instructions: text(LIMITS.notesLength),
-  lat: latitude().nullable(),
-  lon: longitude().nullable(),
-  /** Null or empty asks for the pin's zone. */
-  timeZone: text().nullable(),
+  caseNumber: text().nullable(),
+  assignedUserId: id().nullable(),
+  instructions: text(LIMITS.notesLength).nullable(),
+  court: text().nullable(),
+  plaintiff: text().nullable(),
+  defendant: text().nullable(),
+  clientReference: text().nullable(),
+  /** Null or empty follows the main address's state. */
+  jurisdiction: text().nullable(),
+  receivedAt: instant().nullable(),
+  recipientKind: string().oneOf(RECIPIENT_KINDS),
+  isRush: boolean(),
+  hazard: text(LIMITS.notesLength).nullable(),
+  otherAddresses: array(otherAddressInputSchema.required())
+    .max(LIMITS.otherAddresses, 'A job can have at most ${max} other addresses')
+    .nullable(),
   updatedAt: instant(),
 });
 export type JobInput = InferType<typeof jobInputSchema>;
 
-export const jobProgressSchema = object({
+const jobVisitSchema = object({
+  /** The attempt's. */
+  id: id().required(),
+  /** As the clocks read at the door. */
+  attemptedAt: instant().required(),
+  /** Null for the main address. Left out for one that the job does not have. */
+  addressId: id().nullable(),
+  addressKind: string().oneOf(ADDRESS_KINDS).required(),
+});
+/** An attempt that counts towards diligence. */
+export type JobVisit = InferType<typeof jobVisitSchema>;
+
+const briefProgress = {
   status: string().oneOf(JOB_STATUSES).required(),
+  /** Leaves out void attempts, so it can fall. */
   attemptCount: number().integer().min(0).required(),
   /** Rises with every change to the job, so the higher of two copies is newer. */
   version: number().integer().min(0).required(),
+};
+
+const visits = array(jobVisitSchema.required());
+
+/** What a receipt says of its job. Only those who may read the job get it all. */
+export const jobProgressSchema = object(briefProgress).shape({
+  /** Oldest first. */
+  visits,
+  /** Null unless a service waits for its copy to be mailed. */
+  mailingDueDate: calendarDay().nullable(),
+  /** It has had an attempt, even one that is now void or moved. */
+  hasAttempts: boolean(),
+  /** The office reopened it after a service, which therefore does not close it. */
+  isServiceSetAside: boolean(),
 });
 export type JobProgress = InferType<typeof jobProgressSchema>;
 
-export const jobSchema = streetAddressSchema
-  .shape(jobFields)
-  .concat(pinSchema)
-  .concat(jobProgressSchema)
+export const jobSchema = addressSchema
+  .shape(requiredFields)
+  .shape(briefProgress)
   .shape({
+    visits: visits.required(),
+    mailingDueDate: calendarDay().nullable().defined(),
+    hasAttempts: boolean().required(),
+    isServiceSetAside: boolean().required(),
     id: id().required(),
+    /** Empty until the case is filed. */
+    caseNumber: string().defined(),
+    assignedUserId: id().nullable().defined(),
     clientName: string().required(),
     instructions: string().defined(),
+    court: string().defined(),
+    plaintiff: string().defined(),
+    defendant: string().defined(),
+    clientReference: string().defined(),
+    jurisdiction: string().required(),
+    /** When the company got the papers. */
+    receivedAt: instant().nullable().defined(),
+    recipientKind: string().oneOf(RECIPIENT_KINDS).required(),
+    isRush: boolean().required(),
+    /** Warnings for whoever goes next, one on each line. */
+    hazard: string().defined(),
+    otherAddresses: array(otherAddressSchema.required()).required(),
+    /** By the office's rules of this moment. Null if none asks for diligence. */
+    isDiligent: boolean().nullable().defined(),
     updatedAt: instant().required(),
-    // A job that 1.1.0 stored on a phone has no zone until the next sync.
-    timeZone: string(),
-    zoneOffsets: zoneOffsetsSchema,
   });
 export type Job = InferType<typeof jobSchema>;
 
-/** `served` is missing: only a service attempt sets it. */
 export const statusChangeSchema = object({
-  status: string()
-    .oneOf(['open', 'nonserved', 'cancelled'] as const)
-    .required(),
+  /** `served` only brings back a service that was set aside. */
+  status: string().oneOf(JOB_STATUSES).required(),
+  /** The status that the caller saw. */
+  from: string().oneOf(JOB_STATUSES),
+  reason: text().nullable(),
 });
 export type StatusChange = InferType<typeof statusChangeSchema>;

@@ -1,12 +1,15 @@
 import { normalizedWords } from '../common/text';
-import type { Address } from './job';
+import type { Address } from './address';
 
 /** Compares two texts, ignoring case, accents and punctuation. */
 export const sameWords = (a: string, b: string) =>
   a === b || normalizedWords(a).join() === normalizedWords(b).join();
 
+/** A ZIP code that one of them lacks makes no difference. */
 export const sameAddress = (a: Address, b: Address) =>
   sameWords(a.addressLine, b.addressLine) &&
   sameWords(a.city, b.city) &&
   sameWords(a.state, b.state) &&
-  sameWords(a.postcode.slice(0, 5), b.postcode.slice(0, 5));
+  (!a.postcode ||
+    !b.postcode ||
+    sameWords(a.postcode.slice(0, 5), b.postcode.slice(0, 5)));

@@ -3,18 +3,20 @@
 // database give the same answer.
 import { LIMITS } from '../common/limits';
 import { fold } from '../common/text';
+import type { Address } from './address';
 import type { Job } from './job';
 
+const ADDRESS_FIELDS = ['addressLine', 'city', 'state', 'postcode'] as const;
 export const SEARCHED_FIELDS = [
   'recipientName',
   'caseNumber',
-  'addressLine',
-  'city',
-  'state',
-  'postcode',
+  ...ADDRESS_FIELDS,
   'clientName',
+  'clientReference',
 ] as const;
-type SearchedJob = Pick<Job, (typeof SEARCHED_FIELDS)[number]>;
+type SearchedJob = Pick<Job, (typeof SEARCHED_FIELDS)[number]> & {
+  otherAddresses?: Address[];
+};
 
 const MAX_QUERY_WORDS = 16;
 const MAX_PHRASE_WORDS = 10;
@@ -63,7 +65,12 @@ export interface SearchTexts {
  * empties the jobSearch table. The backend then fills it again when it starts.
  */
 export function searchTextsOf(job: SearchedJob): SearchTexts {
-  const fields = SEARCHED_FIELDS.map((field) => fold(job[field] ?? ''));
+  const fields = [
+    ...SEARCHED_FIELDS.map((field) => job[field] ?? ''),
+    ...(job.otherAddresses ?? []).flatMap((address) =>
+      ADDRESS_FIELDS.map((field) => address[field])
+    ),
+  ].map(fold);
   const phrases = fields
     .map((field) => field.split(' '))
     .map((words) => phrasesOf(words, words.length - 1))

@@ -150,6 +150,10 @@ export const CATALOGUE_FIELDS = Object.keys(
   FIELD_CATALOGUE
 ) as CatalogueField[];
 
+export const YES_NO_FIELDS = CATALOGUE_FIELDS.filter(
+  (field) => FIELD_CATALOGUE[field].kind === 'yesNo'
+);
+
 export const isCatalogueField = (field: string): field is CatalogueField =>
   Object.hasOwn(FIELD_CATALOGUE, field);
 

@@ -3,6 +3,7 @@ import {
   type ExceptionKind,
   type Outcome,
 } from '../common/outcomes';
+import type { Diligence } from '../jobs/diligence';
 import type { Job } from '../jobs/job';
 import { CATALOGUE_FIELDS, isCatalogueField } from './catalogue';
 import { fieldKey } from './questions';
@@ -22,6 +23,10 @@ export interface MergedRules {
   maxDistanceM: Requirement<number> | null;
   noServiceDays: Requirement<number>[];
   minRecipientAge: Requirement<number> | null;
+  /** Each must be met by itself. */
+  diligence: Requirement<Diligence>[];
+  mustBeYes: Requirement<string>[];
+  mailWithinDays: Requirement<number> | null;
   exceptions: ExceptionKind[];
 }
 
@@ -39,6 +44,13 @@ export const rulesInScope = (rules: readonly Rule[], job: JobScope): Rule[] =>
       (rule.clientId === null || rule.clientId === job.clientId)
   );
 
+/** The rules for a visit to one address, which may be in another county or state. */
+export const rulesAt = (
+  rules: readonly Rule[],
+  { clientId }: Pick<Job, 'clientId'>,
+  { state, county = '' }: { state: string; county?: string }
+) => rulesInScope(rules, { state, county, clientId });
+
 const fits = (target: RuleTarget, outcome: Outcome) =>
   target === 'any' ||
   target === outcome ||
@@ -52,13 +64,18 @@ const broadestFirst = (a: RuleSnapshot, b: RuleSnapshot) =>
 
 function strictest(
   rules: RuleSnapshot[],
-  key: 'minPhotos' | 'maxAccuracyM' | 'maxDistanceM' | 'minRecipientAge',
+  key:
+    | 'minPhotos'
+    | 'maxAccuracyM'
+    | 'maxDistanceM'
+    | 'minRecipientAge'
+    | 'mailWithinDays',
   choose: (a: number, b: number) => number
 ): Requirement<number> | null {
   let best: Requirement<number> | null = null;
   for (const rule of rules) {
     const value = rule[key];
-    if (value === null) continue;
+    if (value == null) continue;
     if (!best || choose(value, best.value) !== best.value) {
       best = { value, rule };
     }
@@ -87,6 +104,9 @@ const fieldRank = ({ value }: Requirement<string>) =>
     ? CATALOGUE_FIELDS.indexOf(value)
     : CATALOGUE_FIELDS.indexOf('notes') - 0.5;
 
+export const inFormOrder = (a: Requirement<string>, b: Requirement<string>) =>
+  fieldRank(a) - fieldRank(b);
+
 /**
  * Merges a job's rules (see `rulesInScope`) for one outcome. The defaults stand
  * only when no rule fits: they are not a floor.
@@ -98,10 +118,16 @@ export function mergeRules(
   const rules = jobRules
     .filter((rule) => fits(rule.appliesTo, outcome))
     .sort(broadestFirst);
+  const isService = outcome !== 'nonservice';
+  const yesesOf = (rule: RuleSnapshot) => (isService && rule.mustBeYes) || [];
+  // Serving the recipient in person needs no earlier visit.
+  const needsDiligence = isService && outcome !== 'personal';
   return {
-    fields: union(rules, (rule) => rule.requiredFields, fieldKey).sort(
-      (a, b) => fieldRank(a) - fieldRank(b)
-    ),
+    fields: union(
+      rules,
+      (rule) => [...rule.requiredFields, ...yesesOf(rule)],
+      fieldKey
+    ).sort(inFormOrder),
     minPhotos: strictest(rules, 'minPhotos', Math.max) ?? DEFAULT_PHOTOS,
     maxAccuracyM:
       strictest(rules, 'maxAccuracyM', Math.min) ?? DEFAULT_ACCURACY,
@@ -110,6 +136,13 @@ export function mergeRules(
       (a, b) => a.value - b.value
     ),
     minRecipientAge: strictest(rules, 'minRecipientAge', Math.max),
+    diligence: union(rules, ({ diligence }) =>
+      needsDiligence && diligence ? [diligence] : []
+    ),
+    mustBeYes: union(rules, yesesOf).sort(inFormOrder),
+    mailWithinDays: isService
+      ? strictest(rules, 'mailWithinDays', Math.min)
+      : null,
     exceptions: EXCEPTION_KINDS.filter((kind) =>
       rules.some((rule) => rule.exceptions?.includes(kind))
     ),

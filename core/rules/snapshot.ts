@@ -4,6 +4,24 @@ import { filledText, id, instant, metres, text } from '../common/primitives';
 
 const count = () => number().integer().min(0);
 
+const diligenceSnapshotSchema = object({
+  visits: count().nullable(),
+  days: count().nullable(),
+  hoursApart: number().min(0).nullable(),
+  clockHoursApart: number().min(0).nullable(),
+  atHome: count().nullable(),
+  windows: array(
+    object({
+      days: array(count().max(6).required()).required(),
+      from: filledText(),
+      to: filledText(),
+    }).required()
+  )
+    // The work of matching visits to windows doubles with each.
+    .max(6)
+    .nullable(),
+});
+
 /**
  * A rule in an attempt's basis. Like the rest of the basis it shares nothing
  * with the live schema, and may never refuse what it once accepted.
@@ -31,6 +49,9 @@ export const ruleSnapshotSchema = object({
   minRecipientAge: count().nullable().defined(),
   updatedAt: instant().required(),
   exceptions: array(filledText()),
+  diligence: diligenceSnapshotSchema.nullable().optional().default(undefined),
+  mustBeYes: array(filledText()),
+  mailWithinDays: count().max(36_500).nullable(),
 });
 /** A rule as a form keeps it. A live `Rule` has all of these fields too. */
 export type RuleSnapshot = InferType<typeof ruleSnapshotSchema>;

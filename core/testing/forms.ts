@@ -35,6 +35,7 @@ export function draftWithRule(
     ...{ id: randomUUID(), recipientName: 'Maria Alvarez' },
     ...{ addressLine: '901 Bagby St', city: 'Houston', state: 'TX' },
     ...{ postcode: '77002', pinSource: pinSource ?? 'point' },
+    otherAddresses: [],
   };
   const start = { id: randomUUID(), createdAt: OPENED_AT };
   return {

@@ -1,0 +1,98 @@
+import { type InferType, array, mixed, number, object, string } from 'yup';
+
+import { LIMITS } from '../common/limits';
+import { NON_SERVICE_REASONS, OUTCOMES } from '../common/outcomes';
+import { filledText, id, instant, text } from '../common/primitives';
+import type { Decision } from '../users/decision';
+import { detailSchema } from './answers';
+import type { AttemptAddress } from './basis';
+
+export const AMENDMENT_KINDS = [
+  'correct',
+  'void',
+  'reinstate',
+  'move',
+  'review',
+] as const;
+export type AmendmentKind = (typeof AMENDMENT_KINDS)[number];
+
+/** All that a correction can change. `details` replaces the whole list. */
+export const correctionSchema = object({
+  outcome: string().oneOf(OUTCOMES),
+  nonServiceReason: string().oneOf(NON_SERVICE_REASONS).nullable(),
+  attemptedAt: instant(),
+  personServed: text().nullable(),
+  description: text().nullable(),
+  notes: text(LIMITS.notesLength),
+  details: array(detailSchema.required()),
+});
+export type Correction = InferType<typeof correctionSchema>;
+
+/** As a move's `addressId`: the attempt was made at the address that it recorded. */
+export const RECORDED_ADDRESS = 'recorded';
+
+const onlyFor = (kind: AmendmentKind) => ({
+  name: 'kind',
+  message: `Only for the kind ${kind}`,
+  test: (value: unknown, { parent }: { parent: { kind?: unknown } }) =>
+    value === undefined || parent.kind === kind,
+});
+
+export const amendmentInputSchema = object({
+  id: id(),
+  kind: string().oneOf(AMENDMENT_KINDS).required(),
+  /** Only a review needs none. */
+  reason: text(LIMITS.statementLength).when('kind', {
+    is: 'review',
+    otherwise: () => filledText(LIMITS.statementLength),
+  }),
+  changes: correctionSchema
+    .optional()
+    .default(undefined)
+    .when('kind', { is: 'correct', then: (schema) => schema.required() })
+    .test(onlyFor('correct')),
+  jobId: id()
+    .when('kind', { is: 'move', then: (schema) => schema.required() })
+    .test(onlyFor('move')),
+  /** One of that job's, with null for its main one. By default, the likeliest. */
+  addressId: text().nullable().test(onlyFor('move')),
+  /** How many amendments the caller saw. With any other number it is refused. */
+  amendmentCount: number().integer().min(0),
+});
+export type AmendmentInput = InferType<typeof amendmentInputSchema>;
+
+/** A job as it was named at the time of a move. */
+export interface JobHeading {
+  id: string;
+  caseNumber: string;
+  recipientName: string;
+}
+
+export type AmendmentContent =
+  | { kind: 'void' | 'reinstate' | 'review' }
+  | {
+      kind: 'correct';
+      /** Only what differs. `replaced` has the same fields, as they were. */
+      changes: Correction;
+      replaced: Correction;
+      /** The flags that the attempt gains by it. */
+      flags: string[];
+    }
+  | {
+      kind: 'move';
+      jobId: string;
+      from: JobHeading;
+      to: JobHeading;
+      /** Where the attempt was made, and how far its fix is from there. */
+      address: AttemptAddress;
+      distanceM: number | null;
+      flags: string[];
+    };
+
+export type Amendment = AmendmentContent &
+  Decision & { id: string; reason: string };
+
+/** Unchecked, since the backend may know a kind that the app does not. */
+export const amendmentListSchema = mixed((value): value is Amendment[] =>
+  Array.isArray(value)
+);

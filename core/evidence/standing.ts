@@ -1,0 +1,39 @@
+import { type ZoneOffsets, toZone } from '../common/zones';
+import type { StandingAttempt } from '../jobs/progress';
+import { mergeRules } from '../rules/merge';
+import type { RuleSnapshot } from '../rules/snapshot';
+import type { Attempt, AttemptInput } from './attempt';
+import { addressOfAttempt } from './attemptAddress';
+
+type Summarized = Pick<
+  AttemptInput,
+  'id' | 'outcome' | 'nonServiceReason' | 'attemptedAt' | 'basis'
+> &
+  Pick<Attempt, 'address'>;
+
+/**
+ * Takes an attempt as amended, or the body of an unsent one. `doorOffsets` stand
+ * in where it recorded no time zone.
+ */
+export function toStandingAttempt(
+  attempt: Summarized,
+  rules: readonly RuleSnapshot[],
+  doorOffsets?: ZoneOffsets
+): StandingAttempt {
+  const { id, outcome, nonServiceReason, attemptedAt } = attempt;
+  const address = addressOfAttempt(attempt);
+  return {
+    id,
+    outcome,
+    isWrongAddress: nonServiceReason === 'wrongAddress',
+    attemptedAt: toZone(attemptedAt, address?.zoneOffsets ?? doorOffsets),
+    address: address && {
+      addressLine: address.addressLine,
+      city: address.city,
+      state: address.state,
+      postcode: address.postcode,
+      addressKind: address.addressKind,
+    },
+    mailWithinDays: mergeRules(rules, outcome).mailWithinDays?.value ?? null,
+  };
+}

@@ -1,0 +1,95 @@
+// All that a job says about its attempts is worked out here.
+import { addDays, format, parseISO } from 'date-fns';
+
+import type { Outcome } from '../common/outcomes';
+import type { Address, AddressKind } from './address';
+import { type JobAddresses, findAddress, mainAddressOf } from './addresses';
+import type { JobProgress, JobStatus, JobVisit } from './job';
+
+/** What a job needs of an attempt that is on it and not void, as amended. */
+export interface StandingAttempt {
+  id: string;
+  outcome: Outcome;
+  isWrongAddress: boolean;
+  /** As the clocks read at the door. */
+  attemptedAt: string;
+  /** Null if the attempt recorded none. */
+  address: (Address & { addressKind?: AddressKind }) | null;
+  mailWithinDays: number | null;
+  /** A service after which the office reopened the job. */
+  isSetAside?: boolean;
+}
+
+export interface JobFacts {
+  /** The office's last word on the job. */
+  decision: Exclude<JobStatus, 'served'>;
+  standingAttempts: StandingAttempt[];
+  /** The date of the latest mailing that is not void. */
+  lastMailedOn: string | null;
+}
+
+export const isService = ({ outcome }: { outcome: Outcome }) =>
+  outcome !== 'nonservice';
+
+const closesJob = (attempt: StandingAttempt) =>
+  isService(attempt) && !attempt.isSetAside;
+
+/** A cancelled job stays cancelled, so that the office sees the conflict. */
+export const jobStatusOf = ({
+  decision,
+  standingAttempts,
+}: Omit<JobFacts, 'lastMailedOn'>): JobStatus =>
+  decision !== 'cancelled' && standingAttempts.some(closesJob)
+    ? 'served'
+    : decision;
+
+export const earliestFirst = (
+  a: { attemptedAt: string },
+  b: { attemptedAt: string }
+) => Date.parse(a.attemptedAt) - Date.parse(b.attemptedAt);
+
+/** An address that the office has ruled out is a wrong address too. */
+export function visitsOf(job: JobAddresses, attempts: StandingAttempt[]) {
+  return attempts
+    .filter((attempt) => !isService(attempt) && !attempt.isWrongAddress)
+    .flatMap(({ id, attemptedAt, address }): JobVisit[] => {
+      const onJob = address ? findAddress(job, address) : mainAddressOf(job);
+      if (onJob?.isRuledOut) return [];
+      const addressKind = (onJob ?? address)?.addressKind ?? 'other';
+      return [{ id, attemptedAt, addressId: onJob?.id, addressKind }];
+    })
+    .sort(earliestFirst);
+}
+
+/** A mailing counts for a service of the same day or earlier. */
+export function mailingDueDateOf(
+  attempts: StandingAttempt[],
+  lastMailedOn: string | null
+) {
+  const dueDates = attempts.filter(closesJob).flatMap((service) => {
+    const day = service.attemptedAt.slice(0, 10);
+    const isMailed = lastMailedOn !== null && lastMailedOn >= day;
+    if (service.mailWithinDays === null || isMailed) return [];
+    return format(addDays(parseISO(day), service.mailWithinDays), 'yyyy-MM-dd');
+  });
+  return dueDates.sort()[0] ?? null;
+}
+
+export function progressOf(
+  job: JobAddresses & JobFacts
+): Required<Omit<JobProgress, 'version' | 'hasAttempts'>> {
+  const { standingAttempts, lastMailedOn } = job;
+  const status = jobStatusOf(job);
+  return {
+    status,
+    attemptCount: standingAttempts.length,
+    visits: visitsOf(job, standingAttempts),
+    mailingDueDate:
+      status === 'served'
+        ? mailingDueDateOf(standingAttempts, lastMailedOn)
+        : null,
+    isServiceSetAside:
+      status !== 'served' &&
+      standingAttempts.some((it) => isService(it) && it.isSetAside),
+  };
+}
