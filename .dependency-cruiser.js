@@ -9,12 +9,12 @@ const LAYERS = {
     'stores.ts',
     'users geocoding',
     'auth',
-    // These two may use each other: a job needs its client, and renaming a
-    // client changes its jobs.
-    '(jobs|clients)',
-    'health rules photos',
+    // These may use each other: jobs and rules need their clients, renaming a
+    // client changes its jobs, and rules say whether a job is diligent.
+    '(jobs|clients|rules)',
+    'health photos mailings',
     'attempts unusedPhotos',
-    'unmatched backup',
+    'amendments timeline unmatched backup',
     'jobList',
     'app.ts demo',
     'server.ts',

@@ -2,6 +2,7 @@ import fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { LIMITS } from '@psf/core';
 
+import { amendmentRoutes } from './amendments/routes';
 import { attemptRoutes } from './attempts/routes';
 import { ANYONE, guardRoutes } from './auth/guard';
 import { authRoutes } from './auth/routes';
@@ -17,9 +18,11 @@ import { logRequest, loggerOptions } from './http/logging';
 import { webBuild } from './http/webBuild';
 import { jobListRoutes } from './jobList/routes';
 import { jobRoutes } from './jobs/routes';
+import { mailingRoutes } from './mailings/routes';
 import { photoRoutes } from './photos/routes';
 import { ruleRoutes } from './rules/routes';
 import type { Stores } from './stores';
+import { timelineRoutes } from './timeline/routes';
 import { unmatchedRoutes } from './unmatched/routes';
 import { userRoutes } from './users/routes';
 
@@ -36,6 +39,9 @@ const RESOURCES = [
   jobRoutes,
   jobListRoutes,
   attemptRoutes,
+  amendmentRoutes,
+  mailingRoutes,
+  timelineRoutes,
   photoRoutes,
   unmatchedRoutes,
 ];

@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
+import { fillStandingAttempts } from './attempts/fillStanding';
 import type { Config } from './config';
 import { explainDatabaseFault } from './db/faults';
 import { listen } from './http/listening';
@@ -26,6 +27,7 @@ async function finishUpgrade(config: Config, { db }: Stores) {
   try {
     await fillSearchTable(db);
     await fillTimeZones(db);
+    await fillStandingAttempts(db);
   } catch (error) {
     throw explainDatabaseFault(config, error);
   }

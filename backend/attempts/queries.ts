@@ -1,4 +1,4 @@
-import type { Attempt, IncomingAttempt, Page } from '@psf/core';
+import type { Amendment, Attempt, IncomingAttempt, Page } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import { PAGE_SIZE, toPage } from '../http/paging';
@@ -6,14 +6,16 @@ import { onListOf } from '../jobs/queries';
 
 const RECENT_ATTEMPTS = 20;
 
-function toAttempt(row: { record: string }) {
+function toAttempt(row: { record: string; amendments: string }) {
   const attempt: Attempt = JSON.parse(row.record);
   // Releases up to 1.1.0 stored no exceptions.
   attempt.exceptions ??= [];
+  attempt.amendments = JSON.parse(row.amendments);
   return attempt;
 }
 
-const selectAttempts = (db: Db) => db.selectFrom('attempts').select('record');
+const selectAttempts = (db: Db) =>
+  db.selectFrom('attempts').select(['record', 'amendments']);
 
 const selectNewestFirst = (db: Db) =>
   selectAttempts(db)
@@ -24,6 +26,26 @@ export async function findAttempt(db: Db, id: string) {
   const row = await selectAttempts(db).where('id', '=', id).executeTakeFirst();
   return row && toAttempt(row);
 }
+
+export async function lockAttempt(trx: Db, id: string) {
+  const row = await selectAttempts(trx)
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+  return row && toAttempt(row);
+}
+
+export const saveAmendments = (
+  trx: Db,
+  id: string,
+  jobId: string,
+  amendments: Amendment[]
+) =>
+  trx
+    .updateTable('attempts')
+    .set({ jobId, amendments: JSON.stringify(amendments) })
+    .where('id', '=', id)
+    .execute();
 
 /** Returns false if the id is taken. */
 export const insertAttempt = (db: Db, attempt: Attempt) =>
@@ -95,7 +117,7 @@ export async function listReviewedAttempts(
 ) {
   const rows = await selectSentForReview(db, userId)
     .innerJoin('attempts', 'attempts.id', 'recordId')
-    .select('record')
+    .select(['record', 'amendments'])
     .where('attemptId', '=', attemptId)
     .execute();
   return rows.map(toAttempt);
@@ -103,6 +125,30 @@ export async function listReviewedAttempts(
 
 export async function listAttemptsOfJob(db: Db, jobId: string) {
   const rows = await selectNewestFirst(db).where('jobId', '=', jobId).execute();
+  return rows.map(toAttempt);
+}
+
+export async function listAttemptsOfJobs(db: Db, jobIds: string[]) {
+  const rows = await selectAttempts(db)
+    .where('jobId', 'in', jobIds)
+    .orderBy('seq')
+    .execute();
+  return rows.map(toAttempt);
+}
+
+/** Those on the job, and those of `formerIds`, which may have been moved away. */
+export async function listAttemptsEverOn(
+  db: Db,
+  jobId: string,
+  formerIds: string[]
+) {
+  const rows = await selectAttempts(db)
+    .where((eb) =>
+      // PostgreSQL refuses an empty list, and no id is empty.
+      eb('jobId', '=', jobId).or('id', 'in', ['', ...new Set(formerIds)])
+    )
+    .orderBy('seq')
+    .execute();
   return rows.map(toAttempt);
 }
 

@@ -1,24 +1,28 @@
 import {
-  type Address,
   type Attempt,
   type AttemptInput,
   CLOCK_TOLERANCE_MS,
   type Decision,
   type Flag,
+  type JobAddress,
   type MissingPhoto,
-  type Point,
   type User,
   completeAttemptInput,
   distanceIfKnown,
-  sameAddress,
+  findAddress,
+  nearestAddress,
+  pointOf,
   sameWords,
+  snapshotOfAddress,
+  wasAddedAtTheDoor,
 } from '@psf/core';
 
-import type { JobsTable } from '../db/tables';
+import { zoneOffsetsAround } from '../geocoding';
 import { isJsonObject } from '../http/validation';
+import type { StoredJob } from '../jobs/rows';
 
 export interface AttemptUpload {
-  user: Pick<User, 'id' | 'name'>;
+  user: Pick<User, 'id' | 'name'> & Partial<Pick<User, 'role'>>;
   input: AttemptInput;
   /** The sender's clock, if the request gave it. */
   sentAt?: string;
@@ -29,7 +33,7 @@ export interface AttemptUpload {
   filing?: Decision;
 }
 
-interface CurrentJob extends Address, Point, Pick<JobsTable, 'recipientName'> {
+interface CurrentJob extends StoredJob {
   /** Whether the job was closed in a way that this attempt conflicts with. */
   isClosedToAttempt: boolean;
 }
@@ -49,7 +53,7 @@ const BACKEND_FLAGS = {
     if (!basis) return false;
     return (
       !sameWords(basis.recipientName, job.recipientName) ||
-      !sameAddress(basis, job)
+      !(wasAddedAtTheDoor(basis) || findAddress(job, basis))
     );
   },
 } satisfies {
@@ -61,10 +65,19 @@ const submittedFields = ({ user, input }: AttemptUpload) => ({
   ...completeAttemptInput(input),
 });
 
+/** One of a job's addresses, with its zone's offsets at the time of an attempt. */
+export const snapshotAt = (address: JobAddress, attemptedAt: string) => ({
+  ...snapshotOfAddress(address),
+  zoneOffsets: zoneOffsetsAround(address.timeZone ?? 'UTC', attemptedAt),
+});
+
 /** The attempt as it is stored: what was submitted, and what the backend adds. */
 export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
   const submitted = submittedFields(upload);
   const { missingPhotos = [], filing } = upload;
+  const { basis, attemptedAt } = submitted;
+  const address =
+    basis ?? snapshotAt(nearestAddress(job, pointOf(submitted)), attemptedAt);
   const addedFlags = Object.entries(BACKEND_FLAGS)
     .filter(([, applies]) => applies(upload, job))
     .map(([flag]) => flag);
@@ -72,7 +85,8 @@ export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
     ...submitted,
     flags: [...new Set([...submitted.flags, ...addedFlags])],
     userName: upload.user.name,
-    distanceM: distanceIfKnown(submitted, submitted.basis ?? job),
+    distanceM: distanceIfKnown(submitted, address),
+    ...(!basis && { address }),
     receivedAt: upload.receivedAt.toISOString(),
     ...(missingPhotos.length > 0 && { missingPhotos }),
     ...(filing && { filing }),

@@ -1,25 +1,26 @@
 import {
-  type AttemptInput,
   type AttemptReceipt,
   type PhotoMeta,
   type ReviewReceipt,
   type User,
-  statusAfterAttempt,
+  applyAmendments,
+  earliestFirst,
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
 import type { Created } from '../http/edits';
 import { HttpError, idTaken } from '../http/errors';
+import { decisionBy } from '../jobs/events';
 import {
-  type JobRow,
-  countAttempt,
-  findJobRow,
-  saveJobStatus,
+  findStoredJob,
+  lockStoredJobs,
   wasEverAssigned,
 } from '../jobs/queries';
+import { progressFor } from '../jobs/saveJob';
 import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
 import { rejoinPhotos } from '../photos/attachments';
 import type { Stores } from '../stores';
+import { addToJob, isClosedTo } from './jobEffects';
 import { requireIntactFiles, requireUploadedPhotos } from './photoChecks';
 import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
@@ -32,35 +33,11 @@ export {
   listRecentAttemptIds,
 } from './queries';
 
-/** To a phone, a deleted job is a cancelled one. */
-const progressOf = ({ status, attemptCount, version }: JobRow) =>
-  ({
-    status: status === 'deleted' ? 'cancelled' : status,
-    attemptCount,
-    version,
-  }) as const;
-
-/**
- * A visit that the closing service only overtook on the way needs no review. A
- * second service does, and so does a visit on a job that the office closed
- * without having seen it. A service that is itself flagged closed nothing.
- */
-async function isVisitBeforeService(db: Db, input: AttemptInput) {
-  if (input.outcome !== 'nonservice') return false;
-  return (await listAttemptsOfJob(db, input.jobId)).some(
-    ({ outcome, flags, attemptedAt }) =>
-      outcome !== 'nonservice' &&
-      !flags.includes('jobClosed') &&
-      Date.parse(attemptedAt) >= Date.parse(input.attemptedAt)
-  );
-}
-
 /** A filed attempt needs no assignment, and its photos were checked on arrival. */
 export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   const { user, input, filing } = upload;
   if (!filing) await requireNotVoided(trx, upload);
-  // Counting comes first because it also locks the job. A refusal undoes it.
-  const job = await countAttempt(trx, input.jobId);
+  const [job] = await lockStoredJobs(trx, [input.jobId]);
   if (!job) throw noSuchJob();
   if (
     !filing &&
@@ -69,16 +46,14 @@ export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   ) {
     throw neverAssigned();
   }
-  const isClosedToAttempt =
-    job.status !== 'open' && !(await isVisitBeforeService(trx, input));
+  const isClosedToAttempt = await isClosedTo(trx, job, input);
   const attempt = buildRecord(upload, { ...job, isClosedToAttempt });
   if (!filing) await requireUploadedPhotos(trx, attempt);
   if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
 
-  const status = statusAfterAttempt(progressOf(job).status, attempt.outcome);
-  const saved =
-    status === job.status ? job : await saveJobStatus(trx, job, status);
-  return { ...attempt, job: progressOf(saved) };
+  const by = filing ?? decisionBy(user, upload.receivedAt);
+  const saved = await addToJob(trx, job, attempt, by);
+  return { ...attempt, amendments: [], job: progressFor(user, saved) };
 }
 
 /** Null if no attempt has this upload's id. */
@@ -88,8 +63,8 @@ async function receiptForReplay(db: Db, upload: AttemptUpload) {
   const stored = await findAttempt(db, upload.input.id);
   if (!stored) return null;
   if (!isReplayOf(upload, stored)) throw idTaken('attempt');
-  const job = await findJobRow(db, stored.jobId);
-  return job && { ...stored, job: progressOf(job) };
+  const job = await findStoredJob(db, stored.jobId);
+  return job && { ...stored, job: progressFor(upload.user, job) };
 }
 
 export function requireAuthor({
@@ -144,5 +119,8 @@ export async function storeResentAttempt(
 
 export async function listJobAttempts(db: Db, caller: User, jobId: string) {
   await requireJobReader(db, caller, jobId);
-  return listAttemptsOfJob(db, jobId);
+  // The query sorts by the times as first recorded.
+  return (await listAttemptsOfJob(db, jobId)).sort((a, b) =>
+    earliestFirst(applyAmendments(b), applyAmendments(a))
+  );
 }

@@ -2,6 +2,7 @@ import type { Generated } from 'kysely';
 
 import type {
   Job,
+  JobFacts,
   JobStatus,
   Role,
   SearchTexts,
@@ -47,15 +48,31 @@ export interface RulesTable {
   record: string;
 }
 
-/** Has a column for each field of a `Job`, but for those worked out on reading. */
-export interface JobsTable extends Omit<
-  Job,
-  'clientName' | 'documents' | 'status' | 'zoneOffsets'
-> {
+type JobLists = 'documents' | 'otherAddresses' | 'visits';
+type JobBits = 'isRush' | 'isRuledOut' | 'hasAttempts' | 'isServiceSetAside';
+
+/**
+ * Has a column for each field of a `Job`, but for those worked out on reading.
+ * Its lists are JSON.
+ */
+export interface JobsTable
+  extends
+    Omit<
+      Job,
+      | JobLists
+      | JobBits
+      | 'clientName'
+      | 'isDiligent'
+      | 'status'
+      | 'zoneOffsets'
+    >,
+    Omit<JobFacts, 'standingAttempts'>,
+    Record<JobLists, string>,
+    Record<JobBits, Bit> {
   /** The order of creation. */
   seq: Generated<number>;
-  /** A JSON list of strings. */
-  documents: string;
+  /** Null in a job of 1.3.0 or earlier, until the backend next starts. */
+  standingAttempts: string | null;
   /** A deleted job is kept, because a phone may still hold an attempt on it. */
   status: JobStatus | 'deleted';
   /** When the job leaves its assignee's list. */
@@ -83,12 +100,24 @@ export interface AttemptsTable {
   /** The order of arrival. */
   seq: Generated<number>;
   id: string;
+  /** The job that it is on now. Its record names the one that it arrived on. */
   jobId: string;
   userId: string;
+  /** As first recorded. */
   attemptedAt: number;
   /** Empty in new rows. Releases up to 1.1.0 recognised a replay by it. */
   digest: string;
-  /** The `Attempt`, as JSON. */
+  /** The `Attempt` as it arrived, as JSON. It never changes. */
+  record: string;
+  /** A JSON list of `Amendment`, which only grows. */
+  amendments: Generated<string>;
+}
+
+/** A job's events, or its mailings, each as JSON. */
+export interface JobRecordsTable {
+  seq: Generated<number>;
+  id: string;
+  jobId: string;
   record: string;
 }
 
@@ -148,6 +177,8 @@ export interface Tables extends AddressTables {
   rules: RulesTable;
   jobs: JobsTable;
   jobSearch: JobSearchTable;
+  jobEvents: JobRecordsTable;
+  mailings: JobRecordsTable;
   assignments: AssignmentsTable;
   attempts: AttemptsTable;
   unmatchedAttempts: UnmatchedAttemptsTable;

@@ -1,4 +1,9 @@
 export { canonicalCounty, countiesOf } from './regions/counties';
 export { canonicalState } from './regions/states';
-export { requirePin } from './service';
-export { requireTimeZone, timeZoneAt, zoneOffsetsOf } from './timeZones';
+export { findPin, requirePin } from './service';
+export {
+  requireTimeZone,
+  timeZoneAt,
+  zoneOffsetsAround,
+  zoneOffsetsOf,
+} from './timeZones';

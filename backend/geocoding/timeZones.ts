@@ -69,18 +69,24 @@ function scanOffsets(timeZone: string, year: number) {
   }));
 }
 
-const scans = new Map<string, { year: number; offsets: ZoneOffsets }>();
+const scans = new LRUCache<string, NonNullable<ZoneOffsets>>({ max: 500 });
+
+function offsetsInYear(timeZone: string, year: number) {
+  const key = `${year} ${timeZone}`;
+  const known = scans.get(key);
+  if (known) return known;
+  const offsets = scanOffsets(timeZone, year);
+  scans.set(key, offsets);
+  return offsets;
+}
 
 /**
  * A zone's offsets from the middle of last year to the middle of next. They
  * change only at New Year, so a list's ETag holds from day to day.
  */
-export function zoneOffsetsOf(timeZone: string) {
-  const year = new Date().getUTCFullYear();
-  let scan = scans.get(timeZone);
-  if (scan?.year !== year) {
-    scan = { year, offsets: scanOffsets(timeZone, year) };
-    scans.set(timeZone, scan);
-  }
-  return scan.offsets;
-}
+export const zoneOffsetsOf = (timeZone: string) =>
+  offsetsInYear(timeZone, new Date().getUTCFullYear());
+
+/** The same span about the year of a stamp, however old it is. */
+export const zoneOffsetsAround = (timeZone: string, stamp: string) =>
+  offsetsInYear(timeZone, new Date(stamp).getUTCFullYear());

@@ -59,6 +59,22 @@ export const invalid = (fields: Record<string, string>) =>
     fields
   );
 
+/** Runs a check of one part of a body, and reports its faults under other paths. */
+export async function renameFields<Value>(
+  pathOf: (name: string) => string,
+  check: () => Value | Promise<Value>
+) {
+  try {
+    return await check();
+  } catch (error) {
+    if (!(error instanceof HttpError && error.fields)) throw error;
+    const faults = Object.entries(error.fields);
+    throw invalid(
+      Object.fromEntries(faults.map(([name, fault]) => [pathOf(name), fault]))
+    );
+  }
+}
+
 export const notFound = (what: string) =>
   new HttpError('notFound', `No such ${what}.`);
 

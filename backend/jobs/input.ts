@@ -1,87 +1,94 @@
-import { type Address, type JobInput, type Pin, sameAddress } from '@psf/core';
+import {
+  CLOCK_TOLERANCE_MS,
+  FEDERAL,
+  type JobInput,
+  addressInputSchema,
+  jobInputSchema,
+  normalizedKey,
+} from '@psf/core';
 
 import type { Db } from '../db';
-import {
-  canonicalCounty,
-  canonicalState,
-  requirePin,
-  requireTimeZone,
-  timeZoneAt,
-} from '../geocoding';
-import { invalid } from '../http/errors';
+import { canonicalState } from '../geocoding';
+import { invalid, renameFields } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
-import type { JobRow } from './queries';
+import { resolveAddress, resolveOtherAddresses } from './addressInput';
+import type { JobFields } from './rows';
 
-const collapseSpacesInFields = <Fields extends object>(fields: Fields) =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      typeof value === 'string' ? collapseSpaces(value) : value,
-    ])
-  ) as Fields;
+/** What a new job has where its input is silent, and what a null resets to. */
+const EMPTY_FIELDS = {
+  caseNumber: '',
+  assignedUserId: null,
+  instructions: '',
+  court: '',
+  plaintiff: '',
+  defendant: '',
+  clientReference: '',
+  jurisdiction: '',
+  receivedAt: null,
+  recipientKind: 'person',
+  isRush: false,
+  hazard: '',
+} satisfies Partial<JobFields>;
 
-/**
- * What a coordinator typed, in the one spelling that phones compare. An optional
- * field that was left out stays out, so that an edit keeps its stored value.
- */
-export function jobFields(
-  { id, lat, lon, timeZone, timeZoneSource, updatedAt, ...typed }: JobInput,
-  stored?: JobRow
-) {
-  const state = canonicalState(typed.state);
-  return {
-    ...collapseSpacesInFields(typed),
-    documents: typed.documents.map(collapseSpaces),
-    instructions: typed.instructions?.trim() ?? stored?.instructions ?? '',
-    state,
-    county: canonicalCounty(state, typed.county),
-    postcode: typed.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),
-  };
+/** Taken from the schema, so that a new field needs only its migration. */
+const PLAIN_FIELDS = Object.keys(jobInputSchema.fields).filter(
+  (name) =>
+    !(name in addressInputSchema.fields) &&
+    !['id', 'updatedAt', 'otherAddresses'].includes(name)
+) as (keyof JobInput & keyof JobFields)[];
+
+const MULTILINE_FIELDS = ['instructions', 'hazard'];
+
+function tidied(name: string, value: unknown): unknown {
+  if (Array.isArray(value)) return value.map((item) => tidied(name, item));
+  if (typeof value !== 'string') return value;
+  return MULTILINE_FIELDS.includes(name) ? value.trim() : collapseSpaces(value);
 }
 
-/**
- * Coordinates make a manual pin, unless they only repeat a geocoded one. Nulls
- * ask for geocoding. Otherwise the pin stays for as long as the address does.
- */
-export async function choosePin(
+/** A field that was left out keeps its stored value. */
+function plainFields(input: JobInput, stored?: JobFields) {
+  const empty: Partial<JobFields> = EMPTY_FIELDS;
+  const entries = PLAIN_FIELDS.map((name) => {
+    const value = input[name] === undefined ? stored?.[name] : input[name];
+    return [name, tidied(name, value ?? empty[name])];
+  });
+  return Object.fromEntries(entries) as JobFields;
+}
+
+async function canonicalJurisdiction(typed: string) {
+  if (typed === '') return typed;
+  if (normalizedKey(typed) === FEDERAL) return FEDERAL;
+  return renameFields(
+    () => 'jurisdiction',
+    () => canonicalState(typed)
+  );
+}
+
+/** What a coordinator typed, in the one spelling that phones compare. */
+export async function jobFields(
   db: Db,
-  { lat, lon }: JobInput,
-  address: Address,
-  stored?: JobRow
-): Promise<Pin> {
-  if (lat != null || lon != null) {
-    if (lat == null) throw invalid({ lat: 'Required with a longitude' });
-    if (lon == null) throw invalid({ lon: 'Required with a latitude' });
-    if (lat === 0 && lon === 0) throw invalid({ lat: '0,0 is not an address' });
-    const repeatsGeocodedPin =
-      stored?.lat === lat &&
-      stored.lon === lon &&
-      stored.pinSource !== 'manual';
-    if (!repeatsGeocodedPin) return { lat, lon, pinSource: 'manual' };
+  input: JobInput,
+  stored?: JobFields
+): Promise<JobFields> {
+  const fields = plainFields(input, stored);
+  if (Date.parse(input.receivedAt ?? '') > Date.now() + CLOCK_TOLERANCE_MS) {
+    throw invalid({ receivedAt: 'Is in the future' });
   }
-  if (stored && lat !== null && sameAddress(stored, address)) {
-    return { lat: stored.lat, lon: stored.lon, pinSource: stored.pinSource };
-  }
-  return requirePin(db, address);
-}
-
-/**
- * A named zone is the office's choice, unless it only repeats the old pin's.
- * Left out, the office's choice stays for as long as the address does.
- */
-export function chooseTimeZone(
-  { timeZone, timeZoneSource }: JobInput,
-  place: Address & Pin,
-  stored?: JobRow
-): Pick<JobRow, 'timeZone' | 'timeZoneSource'> {
-  const wasChosen = stored?.timeZoneSource === 'manual';
-  const isChoice =
-    wasChosen || timeZoneSource === 'manual' || timeZone !== stored?.timeZone;
-  if (timeZone && isChoice) {
-    return { timeZone: requireTimeZone(timeZone), timeZoneSource: 'manual' };
-  }
-  if (timeZone === undefined && wasChosen && sameAddress(stored, place)) {
-    return { timeZone: stored.timeZone, timeZoneSource: 'manual' };
-  }
-  return { timeZone: timeZoneAt(place), timeZoneSource: 'pin' };
+  const usualKind = fields.recipientKind === 'business' ? 'work' : 'home';
+  const main = await resolveAddress(db, input, stored, usualKind);
+  const others = stored?.otherAddresses ?? [];
+  return {
+    ...fields,
+    ...main,
+    jurisdiction: await canonicalJurisdiction(fields.jurisdiction),
+    otherAddresses:
+      input.otherAddresses === undefined
+        ? others
+        : await resolveOtherAddresses(
+            db,
+            input.otherAddresses ?? [],
+            main,
+            others
+          ),
+  };
 }

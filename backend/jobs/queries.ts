@@ -1,40 +1,40 @@
-import { type ExpressionBuilder, type Selectable, sql } from 'kysely';
+import { type ExpressionBuilder, type Insertable, sql } from 'kysely';
 
 import { type Job, jobSchema } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import type { JobsTable, Tables } from '../db/tables';
-import { zoneOffsetsOf } from '../geocoding';
-import { nextUpdatedAt } from '../http/edits';
-
-export type JobRow = Selectable<JobsTable>;
-
-type StoredJob = Omit<Job, 'zoneOffsets'> & Pick<JobRow, 'timeZone'>;
-
-/** The fields of a job that a coordinator sets. */
-export type JobFields = Omit<
-  StoredJob,
-  'id' | 'clientName' | 'status' | 'attemptCount' | 'version' | 'updatedAt'
->;
+import { listRules } from '../rules/queries';
+import {
+  type JobFields,
+  type ListedRow,
+  type StoredJob,
+  toColumns,
+  toJob,
+  toStoredJob,
+} from './rows';
 
 const CLOSED_JOBS_LISTED_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** Taken from the schema, so that a new field needs only its migration. */
-const JOB_COLUMNS = Object.keys(
-  jobSchema.omit(['clientName', 'zoneOffsets']).fields
-).map(
-  (field) => `jobs.${field}` as `jobs.${Exclude<keyof StoredJob, 'clientName'>}`
-);
+const NOT_STORED = ['clientName', 'isDiligent', 'zoneOffsets'] as const;
+type JobColumn = Exclude<keyof Job, (typeof NOT_STORED)[number]>;
 
-/** Every change to a job sets this. */
+/** Taken from the schema, so that a new field needs only its migration. */
+const JOB_COLUMNS = (
+  Object.keys(jobSchema.omit(NOT_STORED).fields) as JobColumn[]
+).map((field) => `jobs.${field}` as const);
+
 const nextVersion = sql<number>`version + 1`;
 
-export function listedUntil(status: JobRow['status']) {
-  if (status === 'open') return Number.MAX_SAFE_INTEGER;
+export function listedUntil({
+  status,
+  mailingDueDate,
+}: Pick<StoredJob, 'status' | 'mailingDueDate'>) {
+  if (status === 'open' || mailingDueDate) return Number.MAX_SAFE_INTEGER;
   return status === 'deleted' ? 0 : Date.now() + CLOSED_JOBS_LISTED_MS;
 }
 
-/** A user's list holds their open jobs, and those closed in the last 30 days. */
+/** A user's list holds jobs that are open, await a mailing, or closed in the last 30 days. */
 export const onListOf =
   (userId: string) => (eb: ExpressionBuilder<Tables, 'jobs'>) =>
     eb('assignedUserId', '=', userId).and('listedUntil', '>', Date.now());
@@ -47,34 +47,42 @@ export const selectJobs = (db: Db) =>
     .where('jobs.status', '!=', 'deleted')
     .$narrowType<{ status: Job['status'] }>();
 
-/** Reuses the row, since copying each one slows a long list. */
-export const toJob = (
-  row: Omit<StoredJob, 'documents'> & { documents: string }
-): Job =>
-  Object.assign(row, {
-    documents: JSON.parse(row.documents),
-    zoneOffsets: zoneOffsetsOf(row.timeZone),
-  });
-
-const toColumns = (fields: JobFields) => ({
-  ...fields,
-  documents: JSON.stringify(fields.documents),
-});
+export async function toJobs(db: Db, rows: ListedRow[]) {
+  const rules = (await listRules(db)).filter(({ diligence }) => diligence);
+  return rows.map((row) => toJob(row, rules));
+}
 
 export async function findJob(db: Db, id: string) {
-  const row = await selectJobs(db).where('jobs.id', '=', id).executeTakeFirst();
-  return row && toJob(row);
+  const rows = await selectJobs(db).where('jobs.id', '=', id).execute();
+  return (await toJobs(db, rows))[0];
 }
 
 /** Selects a deleted job too, since a phone may still hold an attempt on it. */
-const selectJobRow = (db: Db, id: string) =>
-  db.selectFrom('jobs').selectAll().where('id', '=', id);
+const selectStored = (db: Db) => db.selectFrom('jobs').selectAll();
 
-export const findJobRow = (db: Db, id: string) =>
-  selectJobRow(db, id).executeTakeFirst();
+export async function findStoredJob(db: Db, id: string) {
+  const row = await selectStored(db).where('id', '=', id).executeTakeFirst();
+  return row && toStoredJob(row);
+}
 
-export const lockJobRow = (trx: Db, id: string) =>
-  selectJobRow(trx, id).forUpdate().executeTakeFirst();
+/** The fixed order keeps two transactions from waiting on each other. */
+const lockInOrder = async (jobs: ReturnType<typeof selectStored>) =>
+  (await jobs.orderBy('seq').forUpdate().execute()).map(toStoredJob);
+
+export const lockStoredJobs = (trx: Db, ids: string[]) =>
+  lockInOrder(selectStored(trx).where('id', 'in', ids));
+
+export const lockJobsWithoutStanding = (
+  trx: Db,
+  afterSeq: number,
+  limit: number
+) =>
+  lockInOrder(
+    selectStored(trx)
+      .where('standingAttempts', 'is', null)
+      .where('seq', '>', afterSeq)
+      .limit(limit)
+  );
 
 export async function listAssignedJobs(db: Db, userId: string) {
   const rows = await selectJobs(db)
@@ -83,58 +91,41 @@ export async function listAssignedJobs(db: Db, userId: string) {
     .execute();
   // Sorted here, so that PostgreSQL can send each row as soon as it finds it.
   rows.sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.seq - b.seq);
-  return rows.map((row) => toJob(Object.assign(row, { seq: undefined })));
+  return toJobs(
+    db,
+    rows.map((row) => Object.assign(row, { seq: undefined }))
+  );
 }
 
 /** Returns false if the id is taken. */
 export const insertJob = (trx: Db, id: string, fields: JobFields) =>
-  insertIfNew(trx, 'jobs', {
-    ...toColumns(fields),
-    id,
-    status: 'open',
-    listedUntil: listedUntil('open'),
-    attemptCount: 0,
-    version: 1,
-    updatedAt: new Date().toISOString(),
-  });
+  insertIfNew(
+    trx,
+    'jobs',
+    // The table has a default for each column that this leaves out.
+    toColumns({
+      ...fields,
+      id,
+      status: 'open',
+      listedUntil: Number.MAX_SAFE_INTEGER,
+      attemptCount: 0,
+      standingAttempts: [],
+      version: 1,
+      updatedAt: new Date().toISOString(),
+    }) as Insertable<JobsTable>
+  );
 
-const editJob = (trx: Db, job: JobRow) =>
-  trx
-    .updateTable('jobs')
-    .set({ version: nextVersion, updatedAt: nextUpdatedAt(job.updatedAt) })
-    .where('seq', '=', job.seq);
-
-export const saveJobFields = (trx: Db, job: JobRow, fields: JobFields) =>
-  editJob(trx, job).set(toColumns(fields)).execute();
-
-export async function saveJobStatus(
+/** Call it through `saveJob`, which keeps the rest of the job in step. */
+export const updateJobRow = (
   trx: Db,
-  job: JobRow,
-  status: JobRow['status']
-) {
-  const saved = await editJob(trx, job)
-    .set({ status, listedUntil: listedUntil(status) })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await trx
-    .updateTable('jobSearch')
-    .set({ status })
-    .where('seq', '=', job.seq)
-    .execute();
-  return saved;
-}
-
-/** Leaves `updatedAt` alone, so that a visit does not make an open edit stale. */
-export const countAttempt = (trx: Db, jobId: string) =>
+  seq: number,
+  changes: Partial<StoredJob>
+) =>
   trx
     .updateTable('jobs')
-    .set((eb) => ({
-      attemptCount: eb('attemptCount', '+', 1),
-      version: nextVersion,
-    }))
-    .where('id', '=', jobId)
-    .returningAll()
-    .executeTakeFirst();
+    .set(toColumns(changes))
+    .where('seq', '=', seq)
+    .execute();
 
 export const lockClientJobs = (trx: Db, clientId: string) =>
   trx
@@ -177,8 +168,13 @@ export const saveMissingZone = (db: Db, seqs: number[], timeZone: string) =>
     .where('timeZone', '=', '')
     .execute();
 
-export const recordAssignment = (trx: Db, userId: string, jobId: string) =>
-  insertIfNew(trx, 'assignments', { userId, jobId });
+export async function recordAssignment(
+  trx: Db,
+  userId: string | null,
+  jobId: string
+) {
+  if (userId) await insertIfNew(trx, 'assignments', { userId, jobId });
+}
 
 /** With no job given, says whether the user ever had any. */
 export async function wasEverAssigned(db: Db, userId: string, jobId?: string) {

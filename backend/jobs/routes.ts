@@ -5,35 +5,39 @@ import { jobInputSchema, statusChangeSchema } from '@psf/core';
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import {
-  changeJobStatus,
-  createJob,
-  deleteJob,
-  readJob,
-  updateJob,
-} from './service';
+import { createJob, deleteJob, readJob, updateJob } from './service';
+import { changeJobStatus } from './status';
 
 export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
-  app.post('/jobs', async ({ body }, reply) =>
-    sendCreated(reply, await createJob(db, readInput(jobInputSchema, body)))
+  app.post('/jobs', async ({ caller, body }, reply) =>
+    sendCreated(
+      reply,
+      await createJob(db, caller, readInput(jobInputSchema, body))
+    )
   );
 
   app.get('/jobs/:id', async (request) => readJob(db, readIdParam(request)));
 
   app.put('/jobs/:id', async (request) =>
-    updateJob(db, readIdParam(request), readInput(jobInputSchema, request.body))
+    updateJob(
+      db,
+      request.caller,
+      readIdParam(request),
+      readInput(jobInputSchema, request.body)
+    )
   );
 
   app.post('/jobs/:id/status', async (request) =>
     changeJobStatus(
       db,
+      request.caller,
       readIdParam(request),
       readInput(statusChangeSchema, request.body)
     )
   );
 
   app.delete('/jobs/:id', async (request) => {
-    await deleteJob(db, readIdParam(request));
+    await deleteJob(db, request.caller, readIdParam(request));
     return OK;
   });
 }

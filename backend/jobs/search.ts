@@ -12,7 +12,7 @@ import {
 import type { Db } from '../db';
 import type { JobSearchTable, Tables } from '../db/tables';
 import { PAGE_SIZE, toPage } from '../http/paging';
-import { selectJobs, toJob } from './queries';
+import { selectJobs, toJobs } from './queries';
 import { choosePrefilters } from './searchPrefilter';
 
 interface JobFilter {
@@ -105,5 +105,9 @@ export async function listJobs(db: Db, filter: JobFilter): Promise<Page<Job>> {
     .where('seq', 'in', seqs)
     .execute();
   rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
-  return { items: rows.map(({ seq, ...row }) => toJob(row)), nextCursor };
+  const jobs = await toJobs(
+    db,
+    rows.map(({ seq, ...row }) => row)
+  );
+  return { items: jobs, nextCursor };
 }

@@ -3,6 +3,7 @@ import { searchTextsOf } from '@psf/core';
 
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
+import type { StoredJob } from './rows';
 import { prefilterTextsOf } from './searchPrefilter';
 
 const JOBS_PER_INSERT = 500;
@@ -23,7 +24,8 @@ async function insertSearchRows(db: Db, jobs: { seq: number }[]) {
       .values(
         rows.map((job) => {
           const { seq, status, dueDate } = job;
-          const texts = searchTextsOf(job);
+          const otherAddresses = JSON.parse(job.otherAddresses);
+          const texts = searchTextsOf({ ...job, otherAddresses });
           return { seq, status, dueDate, ...texts, ...prefilterTextsOf(texts) };
         })
       )
@@ -55,3 +57,6 @@ export async function refreshSearchRows(
   await trx.deleteFrom('jobSearch').where('seq', 'in', jobs).execute();
   await insertSearchRows(trx, await jobs.execute());
 }
+
+export const saveSearchStatus = (trx: Db, { seq, status }: StoredJob) =>
+  trx.updateTable('jobSearch').set({ status }).where('seq', '=', seq).execute();

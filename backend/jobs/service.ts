@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Job, JobInput, StatusChange, User } from '@psf/core';
+import {
+  type AddressFields,
+  type Job,
+  type JobInput,
+  type User,
+  mainAddressOf,
+} from '@psf/core';
 
 import { requireClient } from '../clients/service';
 import { type Db, inTransaction } from '../db';
@@ -13,15 +19,18 @@ import {
   notFound,
 } from '../http/errors';
 import { findUser } from '../users/queries';
-import { choosePin, chooseTimeZone, jobFields } from './input';
+import { describeAssignment } from './changes';
+import { decisionBy, insertEvents } from './events';
+import { jobFields } from './input';
 import {
   findJob,
+  findStoredJob,
   insertJob,
-  lockJobRow,
+  lockStoredJobs,
   recordAssignment,
-  saveJobFields,
-  saveJobStatus,
 } from './queries';
+import type { JobFields, StoredJob } from './rows';
+import { mayReadJob, saveJob } from './saveJob';
 import { refreshSearchRows } from './searchTable';
 
 export { listJobs } from './search';
@@ -33,15 +42,16 @@ export async function readJob(db: Db, id: string) {
 }
 
 export async function lockJob(trx: Db, id: string) {
-  const job = await lockJobRow(trx, id);
+  const [job] = await lockStoredJobs(trx, [id]);
   if (!job || job.status === 'deleted') throw notFound('job');
-  return job;
+  return { ...job, status: job.status };
 }
 
 /** A job's history is for its present assignee and for coordinators. */
 export async function requireJobReader(db: Db, caller: User, jobId: string) {
-  const { assignedUserId } = await readJob(db, jobId);
-  if (caller.role !== 'coordinator' && caller.id !== assignedUserId) {
+  const job = await findStoredJob(db, jobId);
+  if (!job || job.status === 'deleted') throw notFound('job');
+  if (!mayReadJob(caller, job)) {
     throw new HttpError('forbidden', 'This job is not assigned to you.');
   }
 }
@@ -55,7 +65,11 @@ export const noSuchJob = () => jobRefusal('notFound', 'No such job.');
 export const neverAssigned = () =>
   jobRefusal('forbidden', 'This job was never assigned to you.');
 
-async function requireActiveAssignee(db: Db, userId: string) {
+/** A job may stay with a deactivated server, but not be given to one. */
+async function requireReferences(db: Db, fields: JobFields, old?: JobFields) {
+  await requireClient(db, fields.clientId);
+  const userId = fields.assignedUserId;
+  if (userId === null || userId === old?.assignedUserId) return;
   const user = await findUser(db, userId);
   if (!user) throw invalid({ assignedUserId: 'No such user' });
   if (!user.active) {
@@ -63,71 +77,68 @@ async function requireActiveAssignee(db: Db, userId: string) {
   }
 }
 
-export const createJob = (db: Db, input: JobInput) =>
+/** What the caller chose of an address. An import may since have improved a pin. */
+function chosenParts(address: AddressFields) {
+  const { lat, lon, pinSource, timeZone, timeZoneSource } = address;
+  return {
+    ...mainAddressOf(address),
+    ...{ lat: 0, lon: 0, pinSource: '', timeZone: '', zoneOffsets: undefined },
+    ...(pinSource === 'manual' && { lat, lon }),
+    ...(timeZoneSource === 'manual' && { timeZone }),
+  };
+}
+
+function isRetry(stored: StoredJob | undefined, asked: JobFields) {
+  const chosen = (job: JobFields) => ({
+    ...job,
+    ...chosenParts(job),
+    otherAddresses: job.otherAddresses.map(chosenParts),
+  });
+  if (!stored || stored.status === 'deleted') return false;
+  return hasValues(chosen(stored), chosen(asked));
+}
+
+export const createJob = (db: Db, caller: User, input: JobInput) =>
   inTransaction(db, async (trx): Promise<Created<Job>> => {
     const { id = randomUUID() } = input;
-    const fields = jobFields(input);
-    await requireClient(trx, fields.clientId);
-    await requireActiveAssignee(trx, fields.assignedUserId);
-    const pin = await choosePin(trx, input, fields);
-    const zone = chooseTimeZone(input, { ...fields, ...pin });
-    if (await insertJob(trx, id, { ...fields, ...pin, ...zone })) {
+    const fields = await jobFields(trx, input);
+    await requireReferences(trx, fields);
+    const isNew = await insertJob(trx, id, fields);
+    if (isNew) {
       await recordAssignment(trx, fields.assignedUserId, id);
       await refreshSearchRows(trx, 'jobs.id', id);
-      return { record: await readJob(trx, id), isNew: true };
+      await insertEvents(trx, id, decisionBy(caller), [
+        { kind: 'created' },
+        ...(await describeAssignment(trx, undefined, fields)),
+      ]);
+    } else if (!isRetry(await findStoredJob(trx, id), fields)) {
+      throw idTaken('job');
     }
-
-    // A geocoded pin is not compared, since an import may have improved it.
-    const asked = {
-      ...fields,
-      ...(pin.pinSource === 'manual' && pin),
-      ...(zone.timeZoneSource === 'manual' && { timeZone: zone.timeZone }),
-    };
-    const stored = await findJob(trx, id);
-    if (!stored || !hasValues(stored, asked)) throw idTaken('job');
-    return { record: stored, isNew: false };
+    return { record: await readJob(trx, id), isNew };
   });
 
-export const updateJob = (db: Db, id: string, input: JobInput) =>
+export const updateJob = (db: Db, caller: User, id: string, input: JobInput) =>
   inTransaction(db, async (trx) => {
     const job = await lockJob(trx, id);
     requireCurrent('job', job.updatedAt, input.updatedAt);
-    const fields = jobFields(input, job);
-    await requireClient(trx, fields.clientId);
-    // A job may stay with a deactivated server, but not be given to one.
-    if (fields.assignedUserId !== job.assignedUserId) {
-      await requireActiveAssignee(trx, fields.assignedUserId);
-      await recordAssignment(trx, fields.assignedUserId, id);
-    }
-    const pin = await choosePin(trx, input, fields, job);
-    const zone = chooseTimeZone(input, { ...fields, ...pin }, job);
-    await saveJobFields(trx, job, { ...fields, ...pin, ...zone });
-    await refreshSearchRows(trx, 'jobs.id', id);
+    const fields = await jobFields(trx, input, job);
+    await requireReferences(trx, fields, job);
+    await recordAssignment(trx, fields.assignedUserId, id);
+    await saveJob(trx, job, decisionBy(caller), { fields });
     return readJob(trx, id);
   });
 
-export const changeJobStatus = (db: Db, id: string, { status }: StatusChange) =>
+export const deleteJob = (db: Db, caller: User, id: string) =>
   inTransaction(db, async (trx) => {
     const job = await lockJob(trx, id);
-    // The service may have arrived after the coordinator's screen was drawn.
-    if (job.status === 'served' && status === 'nonserved') {
-      throw new HttpError(
-        'conflict',
-        'This job has been served. Reopen it before closing it as non-served.'
-      );
-    }
-    if (job.status !== status) await saveJobStatus(trx, job, status);
-    return readJob(trx, id);
-  });
-
-export const deleteJob = (db: Db, id: string) =>
-  inTransaction(db, async (trx) => {
-    const job = await lockJob(trx, id);
-    if (job.attemptCount > 0) {
+    if (job.hasAttempts) {
       throw new HttpError(
         'conflict',
         'A job with attempts cannot be deleted. Cancel it instead.'
       );
     }
-    await saveJobStatus(trx, job, 'deleted');
+    await saveJob(trx, job, decisionBy(caller), {
+      facts: { decision: 'cancelled' },
+      isDeletion: true,
+    });
   });

@@ -1,4 +1,4 @@
-import { type Attempt, offsetsOfRecord } from '@psf/core';
+import { type Attempt, applyAmendments, offsetsOfRecord } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import type { PhotosTable } from '../db/tables';
@@ -30,11 +30,14 @@ export async function listAttachments(
 ) {
   const rows = await db
     .selectFrom('attempts')
-    .select(['jobId', 'record'])
+    .select(['jobId', 'record', 'amendments'])
     .where((eb) => eb.and(attempts))
     .execute();
-  return rows.flatMap(({ jobId, record }) => {
-    const attempt: Attempt = JSON.parse(record);
+  return rows.flatMap(({ jobId, record, amendments }) => {
+    const attempt = applyAmendments<Attempt>({
+      ...JSON.parse(record),
+      amendments: JSON.parse(amendments),
+    });
     const zoneOffsets = offsetsOfRecord(attempt);
     // A photo counts as missing also if it is someone else's.
     const missingIds = attempt.missingPhotos?.map(({ id }) => id) ?? [];

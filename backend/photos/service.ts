@@ -9,7 +9,7 @@ import type {
 import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
 import { HttpError, idTaken, invalid, notFound } from '../http/errors';
-import { findJobRow, wasEverAssigned } from '../jobs/queries';
+import { findStoredJob, wasEverAssigned } from '../jobs/queries';
 import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
 import { photoKey } from '../media';
 import type { Spool } from '../media/spool';
@@ -29,7 +29,7 @@ import { keepPhotos } from './retention';
 /** A photo that names no job is accepted from anyone who ever had one. */
 async function requireUploader(db: Db, user: User, jobId?: string) {
   if (await wasEverAssigned(db, user.id, jobId)) return;
-  if (jobId && !(await findJobRow(db, jobId))) throw noSuchJob();
+  if (jobId && !(await findStoredJob(db, jobId))) throw noSuchJob();
   throw neverAssigned();
 }
 

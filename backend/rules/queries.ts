@@ -10,8 +10,12 @@ const toRow = (rule: Rule) => ({
 
 function toRule(row: { record: string }) {
   const rule: Rule = JSON.parse(row.record);
-  // Releases up to 1.1.0 stored no exceptions.
+  // Earlier releases stored none of these.
   rule.exceptions ??= [];
+  rule.diligence ??= null;
+  rule.mustBeYes ??= [];
+  rule.mailWithinDays ??= null;
+  rule.source ??= '';
   return rule;
 }
 

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  type Diligence,
   EXCEPTION_KINDS,
   type Rule,
   type RuleInput,
+  YES_NO_FIELDS,
   distinctFields,
+  findUnusableParts,
 } from '@psf/core';
 
 import { requireClient } from '../clients/service';
@@ -16,8 +19,9 @@ import {
   nextUpdatedAt,
   requireCurrent,
 } from '../http/edits';
-import { idTaken, notFound } from '../http/errors';
+import { idTaken, invalid, notFound } from '../http/errors';
 import { singlePage } from '../http/paging';
+import { collapseSpaces } from '../http/validation';
 import {
   deleteRuleRow,
   insertRule,
@@ -29,11 +33,26 @@ import { requireRoomFor } from './sizeLimit';
 
 export const readRulesPage = async (db: Db) => singlePage(await listRules(db));
 
+/** Without its empty parts, and null if it asks for nothing. */
+function canonicalDiligence({ windows, ...counts }: Diligence) {
+  const diligence: Diligence = {
+    ...Object.fromEntries(Object.entries(counts).filter(([, it]) => it)),
+    ...(windows?.length && {
+      windows: windows.map(({ days, from, to }) => ({
+        days: [...new Set(days)].sort(),
+        from,
+        to,
+      })),
+    }),
+  };
+  return Object.keys(diligence).length > 0 ? diligence : null;
+}
+
 /** Spells a rule's fields the one way that phones compare, and fills in defaults. */
 function ruleFields(input: RuleInput) {
   const state = canonicalState(input.state);
   const county = input.county?.trim();
-  return {
+  const fields = {
     state,
     county: county ? canonicalCounty(state, county) : null,
     clientId: input.clientId ?? null,
@@ -47,7 +66,14 @@ function ruleFields(input: RuleInput) {
     exceptions: EXCEPTION_KINDS.filter((kind) =>
       input.exceptions?.includes(kind)
     ),
+    diligence: canonicalDiligence(input.diligence ?? {}),
+    mustBeYes: YES_NO_FIELDS.filter((it) => input.mustBeYes?.includes(it)),
+    mailWithinDays: input.mailWithinDays ?? null,
+    source: collapseSpaces(input.source ?? ''),
   };
+  const faults = findUnusableParts(fields);
+  if (Object.keys(faults).length > 0) throw invalid(faults);
+  return fields;
 }
 
 export const createRule = (db: Db, input: RuleInput) =>

@@ -2,13 +2,14 @@
 // one that comes too late is refused with what was decided.
 import { randomUUID } from 'node:crypto';
 
-import type { Decision, JobInput, UnmatchedAttempt, User } from '@psf/core';
+import type { JobInput, UnmatchedAttempt, User } from '@psf/core';
 
 import { findAttempt } from '../attempts/queries';
 import { storeNewAttempt } from '../attempts/service';
 import { type Db, inTransaction } from '../db';
 import { HttpError, invalid } from '../http/errors';
-import { findJobRow } from '../jobs/queries';
+import { decisionBy } from '../jobs/events';
+import { findStoredJob } from '../jobs/queries';
 import { createJob, lockJob, readJob } from '../jobs/service';
 import { readBody } from './body';
 import {
@@ -26,12 +27,6 @@ import {
   toUnmatched,
 } from './service';
 
-const decisionBy = ({ id, name }: User): Decision => ({
-  userId: id,
-  userName: name,
-  at: new Date().toISOString(),
-});
-
 /** Its field tells it from the conflict of a job that is sent twice with changes. */
 const tooLate = (message: string) =>
   new HttpError('conflict', message, { status: message });
@@ -43,7 +38,7 @@ async function alreadyDecided(
   if (!jobId)
     return tooLate(`${voiding?.userName} has already voided this attempt.`);
   const { caseNumber, recipientName } = await readJob(db, jobId);
-  const job = `${caseNumber} (${recipientName})`;
+  const job = caseNumber ? `${caseNumber} (${recipientName})` : recipientName;
   return tooLate(
     filing
       ? `${filing.userName} has already filed this attempt on ${job}.`
@@ -124,15 +119,15 @@ export const makeJobFor = (db: Db, caller: User, id: string, input: JobInput) =>
       const isRepeat =
         filing?.userId === caller.id && jobId === (input.id ?? row.jobId);
       if (!jobId || !isRepeat) throw await alreadyDecided(trx, unmatched);
-      return createJob(trx, { ...input, id: jobId });
+      return createJob(trx, caller, { ...input, id: jobId });
     }
 
     const jobId = input.id ?? (await findLostJobId(trx, row)) ?? randomUUID();
-    if (await findJobRow(trx, jobId)) {
+    if (await findStoredJob(trx, jobId)) {
       throw tooLate('This job has already been made. File the attempt on it.');
     }
     const rows = [row, ...(await listSiblings(trx, row))];
-    await createJob(trx, { ...input, id: jobId });
+    await createJob(trx, caller, { ...input, id: jobId });
     for (const each of rows.sort((a, b) => timeOf(a) - timeOf(b))) {
       await file(trx, each, jobId, caller);
     }

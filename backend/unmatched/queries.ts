@@ -28,7 +28,11 @@ const selectRows = (tray: ReturnType<typeof fromTray>) =>
   tray
     .innerJoin('users', 'users.id', 'tray.userId')
     .selectAll('tray')
-    .select(['users.name as userName', 'attempts.record']);
+    .select([
+      'users.name as userName',
+      'attempts.record',
+      'attempts.jobId as presentJobId',
+    ]);
 
 export const findUnmatched = (db: Db, id: string) =>
   selectRows(fromTray(db)).where('tray.id', '=', id).executeTakeFirst();

@@ -14,7 +14,7 @@ import { type AttemptUpload, isReplayOf } from '../attempts/record';
 import type { Db } from '../db';
 import type { Created } from '../http/edits';
 import { isJsonObject } from '../http/validation';
-import { findJobRow, wasEverAssigned } from '../jobs/queries';
+import { findStoredJob, wasEverAssigned } from '../jobs/queries';
 import { rejoinPhotos } from '../photos/attachments';
 import type { Stores } from '../stores';
 import { digestOf, readBody, tryInput } from './body';
@@ -32,7 +32,7 @@ async function findCause(
   if (!input) return 'invalid';
   if ((input.userId ?? userId) !== userId) return 'otherUser';
   if (!isIdFree) return 'idTaken';
-  if (!(await findJobRow(db, input.jobId))) return 'noSuchJob';
+  if (!(await findStoredJob(db, input.jobId))) return 'noSuchJob';
   const wasAssigned = await wasEverAssigned(db, userId, input.jobId);
   return wasAssigned ? 'other' : 'neverAssigned';
 }

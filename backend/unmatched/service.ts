@@ -15,7 +15,7 @@ import { findClientByName } from '../clients/queries';
 import type { Db } from '../db';
 import { timeZoneAt } from '../geocoding';
 import { notFound } from '../http/errors';
-import { findJob, findJobRow } from '../jobs/queries';
+import { findJob, findStoredJob } from '../jobs/queries';
 import { listJobs } from '../jobs/service';
 import { describePhotos } from '../photos/service';
 import { findUser } from '../users/queries';
@@ -43,7 +43,7 @@ export function toUnmatched(row: UnmatchedRow): UnmatchedAttempt {
     refusal,
     attempt: summarizeBody(JSON.parse(row.body)),
     status: stored ? 'onJob' : inTray,
-    jobId: stored?.jobId ?? null,
+    jobId: row.presentJobId,
     filing: stored?.filing ?? null,
     voiding: JSON.parse(row.voiding ?? 'null'),
   };
@@ -67,7 +67,7 @@ export const countWaiting = async (db: Db) => ({
 
 /** The id of the job that the attempt names, unless the backend has that job. */
 export const findLostJobId = async (db: Db, { jobId }: UnmatchedRow) =>
-  jobId && !(await findJobRow(db, jobId)) ? jobId : undefined;
+  jobId && !(await findStoredJob(db, jobId)) ? jobId : undefined;
 
 /** The other attempts that wait for the same lost job, and for nothing else. */
 export async function listSiblings(db: Db, row: UnmatchedRow) {
@@ -80,7 +80,7 @@ export async function listSiblings(db: Db, row: UnmatchedRow) {
 
 /** Gives only what the office chose. A geocoded pin and its zone are found again. */
 function chosenPlaceOf({ lat, lon, pinSource, timeZone }: Partial<Basis>) {
-  if (lat === undefined || lon === undefined) return {};
+  if (lat == null || lon == null) return {};
   return {
     ...(pinSource === 'manual' && { lat, lon }),
     ...(timeZone && timeZone !== timeZoneAt({ lat, lon }) && { timeZone }),
@@ -98,6 +98,8 @@ async function describeLostJob(
     id: await findLostJobId(db, row),
     caseNumber: basis.caseNumber,
     recipientName: basis.recipientName,
+    recipientKind: basis.recipientKind,
+    addressKind: basis.addressKind,
     documents: basis.documents,
     addressLine: basis.addressLine,
     city: basis.city,

@@ -9,6 +9,7 @@ import { attemptsByUser } from './0006-attempts-by-user';
 import { unmatchedAttempts } from './0007-unmatched-attempts';
 import { unusedPhotos } from './0008-unused-photos';
 import { replacedSessions } from './0009-replaced-sessions';
+import { addressesAndAmendments } from './0010-addresses-and-amendments';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -24,6 +25,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0007-unmatched-attempts': unmatchedAttempts,
   '0008-unused-photos': unusedPhotos,
   '0009-replaced-sessions': replacedSessions,
+  '0010-addresses-and-amendments': addressesAndAmendments,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

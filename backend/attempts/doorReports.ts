@@ -1,0 +1,98 @@
+// What an attempt can add to its job: an address, and a hazard. Neither is ever
+// a reason to refuse the attempt, which keeps its own copy of both.
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Address,
+  type Attempt,
+  type AttemptAddress,
+  LIMITS,
+  type OtherAddress,
+  type Pin,
+  addressOfAttempt,
+  findAddress,
+  pointOf,
+  postcodeOrEmpty,
+  wasAddedAtTheDoor,
+  withHazard,
+} from '@psf/core';
+
+import type { Db } from '../db';
+import { canonicalCounty, findPin, timeZoneAt } from '../geocoding';
+import { HttpError } from '../http/errors';
+import { canonicalAddress } from '../jobs/addressInput';
+import type { JobFields, StoredJob } from '../jobs/rows';
+
+/** A fix that is any worse could be another house's. */
+const PIN_ACCURACY_M = 100;
+const DOUBTED_FIXES = ['staleFix', 'mockLocation', 'noDoorAccess'];
+
+async function nullIfInvalid<Value>(find: () => Value | Promise<Value>) {
+  try {
+    return await find();
+  } catch (error) {
+    if (error instanceof HttpError) return null;
+    throw error;
+  }
+}
+
+/** An imported door, else a good fix, else the ZIP code's centre, else any fix. */
+async function choosePin(db: Db, address: Address, attempt: Attempt) {
+  const geocoded = await nullIfInvalid(() => findPin(db, address));
+  const position = pointOf(attempt);
+  const visited: Pin | null = position && { ...position, pinSource: 'visit' };
+  const isGoodFix =
+    (attempt.accuracyM ?? Infinity) <= PIN_ACCURACY_M &&
+    !attempt.flags.some((flag) => DOUBTED_FIXES.includes(flag));
+  if (geocoded?.pinSource === 'zip' && isGoodFix) return visited;
+  return geocoded ?? visited;
+}
+
+async function toOtherAddress(
+  db: Db,
+  job: StoredJob,
+  typed: AttemptAddress,
+  attempt: Attempt
+): Promise<OtherAddress | null> {
+  const address = await nullIfInvalid(() => canonicalAddress(typed));
+  if (!address || findAddress(job, address)) return null;
+  if (!postcodeOrEmpty().isValidSync(address.postcode)) address.postcode = '';
+  const pin = await choosePin(db, address, attempt);
+  if (!pin) return null;
+  const { addressId, county = '' } = typed;
+  const isIdFree = job.otherAddresses.every(({ id }) => id !== addressId);
+  return {
+    id: (isIdFree && addressId) || randomUUID(),
+    ...address,
+    county:
+      county &&
+      ((await nullIfInvalid(() => canonicalCounty(address.state, county))) ??
+        ''),
+    addressKind: typed.addressKind ?? 'other',
+    isRuledOut: false,
+    ...pin,
+    timeZone: timeZoneAt(pin),
+    timeZoneSource: 'pin',
+  };
+}
+
+/** Takes an attempt as amended. Undefined if it adds nothing. */
+export async function reportedFields(
+  db: Db,
+  job: StoredJob,
+  attempt: Attempt
+): Promise<Partial<JobFields> | undefined> {
+  const typed = addressOfAttempt(attempt);
+  const hasRoom = job.otherAddresses.length < LIMITS.otherAddresses;
+  const added =
+    typed && wasAddedAtTheDoor(typed) && hasRoom
+      ? await toOtherAddress(db, job, typed, attempt)
+      : null;
+  // In a list that is full, the newest warnings matter most.
+  const hazard = withHazard(job.hazard, attempt.hazard)
+    .slice(-LIMITS.notesLength)
+    .replace(/^[\udc00-\udfff]/, '');
+  if (!added && hazard === job.hazard) return undefined;
+  const otherAddresses = [...job.otherAddresses, ...(added ? [added] : [])];
+  return { hazard, otherAddresses };
+}

@@ -1,0 +1,48 @@
+import { type Attempt, isService, progressOf } from '@psf/core';
+
+import { type Db, inTransaction } from '../db';
+import { lockJobsWithoutStanding, updateJobRow } from '../jobs/queries';
+import type { StoredJob } from '../jobs/rows';
+import { listAttemptsOfJobs } from './queries';
+import { summarize } from './standing';
+
+const JOBS_PER_TRANSACTION = 500;
+
+/** No status changes: a service on a job that was reopened is set aside. */
+function filledIn(job: StoredJob, attempts: Attempt[]) {
+  const isSetAside = job.status === 'open' || job.status === 'nonserved';
+  const standingAttempts = attempts.map((attempt) => ({
+    ...summarize(attempt, job, []),
+    ...(isSetAside && isService(attempt) && { isSetAside }),
+  }));
+  const { visits, isServiceSetAside } = progressOf({
+    ...job,
+    standingAttempts,
+  });
+  return { standingAttempts, visits, isServiceSetAside };
+}
+
+/** Gives the jobs of 1.3.0 and earlier their visits. If stopped, it resumes next time. */
+export async function fillStandingAttempts(db: Db) {
+  let lastSeq: number | undefined = 0;
+  while (lastSeq !== undefined) {
+    const after: number = lastSeq;
+    lastSeq = await inTransaction(db, async (trx) => {
+      const jobs = await lockJobsWithoutStanding(
+        trx,
+        after,
+        JOBS_PER_TRANSACTION
+      );
+      if (jobs.length === 0) return undefined;
+      const attempts = await listAttemptsOfJobs(
+        trx,
+        jobs.map(({ id }) => id)
+      );
+      for (const job of jobs) {
+        const own = attempts.filter(({ jobId }) => jobId === job.id);
+        await updateJobRow(trx, job.seq, filledIn(job, own));
+      }
+      return jobs.at(-1)?.seq;
+    });
+  }
+}

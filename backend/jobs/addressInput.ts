@@ -1,0 +1,147 @@
+// Turns the addresses that a coordinator typed into ones with a pin and a zone.
+import { randomUUID } from 'node:crypto';
+
+import {
+  type Address,
+  type AddressFields,
+  type AddressInput,
+  type AddressKind,
+  type OtherAddress,
+  type OtherAddressInput,
+  type Pin,
+  sameAddress,
+} from '@psf/core';
+
+import type { Db } from '../db';
+import {
+  canonicalCounty,
+  canonicalState,
+  requirePin,
+  requireTimeZone,
+  timeZoneAt,
+} from '../geocoding';
+import { invalid, renameFields } from '../http/errors';
+import { collapseSpaces } from '../http/validation';
+
+/** In the one spelling that phones compare. */
+export const canonicalAddress = (typed: Address): Address => ({
+  addressLine: collapseSpaces(typed.addressLine),
+  city: collapseSpaces(typed.city),
+  state: canonicalState(typed.state),
+  postcode: typed.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),
+});
+
+/**
+ * Coordinates make a manual pin, unless they only repeat a geocoded one. Nulls
+ * ask for geocoding. Otherwise the pin stays for as long as the address does.
+ */
+async function choosePin(
+  db: Db,
+  { lat, lon }: AddressInput,
+  address: Address,
+  stored?: AddressFields
+): Promise<Pin> {
+  if (lat != null || lon != null) {
+    if (lat == null) throw invalid({ lat: 'Required with a longitude' });
+    if (lon == null) throw invalid({ lon: 'Required with a latitude' });
+    if (lat === 0 && lon === 0) throw invalid({ lat: '0,0 is not an address' });
+    const repeatsGeocodedPin =
+      stored?.lat === lat &&
+      stored.lon === lon &&
+      stored.pinSource !== 'manual';
+    if (!repeatsGeocodedPin) return { lat, lon, pinSource: 'manual' };
+  }
+  if (stored && lat !== null && sameAddress(stored, address)) {
+    return { lat: stored.lat, lon: stored.lon, pinSource: stored.pinSource };
+  }
+  return requirePin(db, address);
+}
+
+/**
+ * A named zone is the office's choice, unless it only repeats the old pin's.
+ * Left out, the office's choice stays for as long as the address does.
+ */
+function chooseTimeZone(
+  { timeZone, timeZoneSource }: AddressInput,
+  place: Address & Pin,
+  stored?: AddressFields
+): Pick<AddressFields, 'timeZone' | 'timeZoneSource'> {
+  const wasChosen = stored?.timeZoneSource === 'manual';
+  const isChoice =
+    wasChosen || timeZoneSource === 'manual' || timeZone !== stored?.timeZone;
+  if (timeZone && isChoice) {
+    return { timeZone: requireTimeZone(timeZone), timeZoneSource: 'manual' };
+  }
+  if (timeZone === undefined && wasChosen && sameAddress(stored, place)) {
+    return { timeZone: stored.timeZone, timeZoneSource: 'manual' };
+  }
+  return { timeZone: timeZoneAt(place), timeZoneSource: 'pin' };
+}
+
+/** Only what the server did not know at the door may stay empty. */
+function requireKnown(input: AddressInput, stored?: AddressFields) {
+  for (const name of ['postcode', 'county'] as const) {
+    if (input[name].trim() === '' && stored?.[name] !== '') {
+      throw invalid({ [name]: 'Required' });
+    }
+  }
+}
+
+export async function resolveAddress(
+  db: Db,
+  input: AddressInput,
+  stored: AddressFields | undefined,
+  defaultKind: AddressKind
+): Promise<AddressFields> {
+  requireKnown(input, stored);
+  const address = canonicalAddress(input);
+  const typedCounty = input.county.trim();
+  const county = typedCounty && canonicalCounty(address.state, typedCounty);
+  const pin = await choosePin(db, input, address, stored);
+  return {
+    ...address,
+    county,
+    addressKind: input.addressKind ?? stored?.addressKind ?? defaultKind,
+    isRuledOut: input.isRuledOut ?? stored?.isRuledOut ?? false,
+    ...pin,
+    ...chooseTimeZone(input, { ...address, ...pin }, stored),
+  };
+}
+
+/** One that is sent without an id keeps the id of the same stored address. */
+async function resolveOtherAddress(
+  db: Db,
+  input: OtherAddressInput,
+  storedList: OtherAddress[],
+  earlier: (Address & { id?: string })[]
+): Promise<OtherAddress> {
+  const typed = canonicalAddress(input);
+  const stored = storedList.find((it) =>
+    input.id ? it.id === input.id : sameAddress(it, typed)
+  );
+  const id = input.id ?? stored?.id ?? randomUUID();
+  if (earlier.some((it) => sameAddress(it, typed))) {
+    throw invalid({ addressLine: 'The job already has this address' });
+  }
+  if (earlier.some((it) => it.id === id)) {
+    throw invalid({ id: 'Another address has this id' });
+  }
+  return { id, ...(await resolveAddress(db, input, stored, 'other')) };
+}
+
+export async function resolveOtherAddresses(
+  db: Db,
+  inputs: OtherAddressInput[],
+  main: Address,
+  storedList: OtherAddress[] = []
+) {
+  const resolved: OtherAddress[] = [];
+  for (const [index, input] of inputs.entries()) {
+    const address = await renameFields(
+      (name) => `otherAddresses[${index}].${name}`,
+      () => resolveOtherAddress(db, input, storedList, [main, ...resolved])
+    );
+    resolved.push(address);
+  }
+  return resolved;
+}

@@ -1,0 +1,81 @@
+// The one way in which a stored job changes, so that its status, visits, search
+// texts and timeline always follow.
+import {
+  type Decision,
+  type JobFacts,
+  type JobProgress,
+  type JobStatus,
+  type User,
+  progressOf,
+} from '@psf/core';
+
+import type { Db } from '../db';
+import { nextUpdatedAt } from '../http/edits';
+import { describeEdit, describeStatus } from './changes';
+import { type StoredEventContent, insertEvents } from './events';
+import { listedUntil, updateJobRow } from './queries';
+import type { JobFields, StoredJob } from './rows';
+import { refreshSearchRows, saveSearchStatus } from './searchTable';
+
+export interface JobUpdate {
+  fields?: Partial<JobFields>;
+  facts?: Partial<JobFacts & Pick<StoredJob, 'hasAttempts'>>;
+  /** What caused the update. The timeline has it before what follows from it. */
+  cause?: StoredEventContent;
+  /** Why the status changes, if it does. */
+  reason?: string;
+  isDeletion?: boolean;
+}
+
+/** To a phone, a deleted job is a cancelled one. */
+const visibleStatus = ({ status }: StoredJob): JobStatus =>
+  status === 'deleted' ? 'cancelled' : status;
+
+type Reader = Pick<User, 'id'> & Partial<Pick<User, 'role'>>;
+
+export const mayReadJob = (user: Reader, job: StoredJob) =>
+  user.role === 'coordinator' || user.id === job.assignedUserId;
+
+/** Someone who no longer has the job is not told of later visits. */
+export function progressFor(user: Reader, job: StoredJob): JobProgress {
+  const { attemptCount, version, visits, mailingDueDate } = job;
+  const brief = { status: visibleStatus(job), attemptCount, version };
+  if (!mayReadJob(user, job)) return brief;
+  const { hasAttempts, isServiceSetAside } = job;
+  return { ...brief, visits, mailingDueDate, hasAttempts, isServiceSetAside };
+}
+
+/** `trx` must hold the job's lock. Returns the job as it then is. */
+export async function saveJob(
+  trx: Db,
+  job: StoredJob,
+  by: Decision,
+  { fields, facts, cause, reason, isDeletion }: JobUpdate
+): Promise<StoredJob> {
+  const progress = progressOf({ ...job, ...fields, ...facts });
+  const status = isDeletion ? 'deleted' : progress.status;
+  const isNewStatus = status !== job.status;
+  const isRelisted =
+    isNewStatus || progress.mailingDueDate !== job.mailingDueDate;
+  const changes: Partial<StoredJob> = {
+    ...fields,
+    ...facts,
+    ...progress,
+    status,
+    version: job.version + 1,
+    ...(isRelisted && { listedUntil: listedUntil({ ...progress, status }) }),
+    // A visit by itself does not make an open edit stale.
+    ...((fields || isNewStatus) && { updatedAt: nextUpdatedAt(job.updatedAt) }),
+  };
+  const saved = { ...job, ...changes };
+  await updateJobRow(trx, job.seq, changes);
+
+  if (fields) await refreshSearchRows(trx, 'jobs.id', job.id);
+  else if (isNewStatus) await saveSearchStatus(trx, saved);
+  await insertEvents(trx, job.id, by, [
+    ...(cause ? [cause] : []),
+    ...(fields ? await describeEdit(trx, job, saved) : []),
+    ...describeStatus(visibleStatus(job), progress.status, reason),
+  ]);
+  return saved;
+}

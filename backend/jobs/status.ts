@@ -1,0 +1,74 @@
+import {
+  type JobFacts,
+  type JobStatus,
+  type StatusChange,
+  type User,
+  isService,
+} from '@psf/core';
+
+import { type Db, inTransaction } from '../db';
+import { HttpError, invalid } from '../http/errors';
+import { decisionBy, listStoredEvents } from './events';
+import type { StoredJob } from './rows';
+import { saveJob } from './saveJob';
+import { lockJob, readJob } from './service';
+
+const STATUS_WORDS: Record<JobStatus, string> = {
+  open: 'reopened',
+  served: 'served',
+  nonserved: 'closed as non-served',
+  cancelled: 'cancelled',
+};
+
+async function statusHasChanged(db: Db, jobId: string, status: JobStatus) {
+  const last = (await listStoredEvents(db, jobId)).findLast(
+    ({ kind }) => kind === 'closed' || kind === 'reopened'
+  );
+  const who = last ? ` (${last.userName})` : '';
+  const message = `This job has been ${STATUS_WORDS[status]} since you opened it${who}.`;
+  return new HttpError('stale', message, { from: message });
+}
+
+const withServices = (job: StoredJob, isSetAside: boolean) => ({
+  decision: 'open' as const,
+  standingAttempts: job.standingAttempts.map((attempt) =>
+    isService(attempt) ? { ...attempt, isSetAside } : attempt
+  ),
+});
+
+/** Reopening a served job sets its services aside, as when a court quashes one. */
+function factsFor(job: StoredJob, wanted: JobStatus): Partial<JobFacts> {
+  if (wanted === 'served') {
+    if (job.isServiceSetAside) return withServices(job, false);
+    throw invalid({ status: 'Only a service makes a job served' });
+  }
+  if (job.status !== 'served' || wanted === 'cancelled') {
+    return { decision: wanted };
+  }
+  if (wanted === 'open') return withServices(job, true);
+  throw new HttpError(
+    'conflict',
+    'This job has been served. Reopen it before closing it as non-served.'
+  );
+}
+
+export const changeJobStatus = (
+  db: Db,
+  caller: User,
+  id: string,
+  { status, from, reason }: StatusChange
+) =>
+  inTransaction(db, async (trx) => {
+    const job = await lockJob(trx, id);
+    // A repeat after a lost reply finds its own change, which is no news.
+    const isRepeat = job.status === status && (status !== 'served' || from);
+    if (isRepeat) return readJob(trx, id);
+    if (from && from !== job.status) {
+      throw await statusHasChanged(trx, id, job.status);
+    }
+    await saveJob(trx, job, decisionBy(caller), {
+      facts: factsFor(job, status),
+      reason: reason?.trim(),
+    });
+    return readJob(trx, id);
+  });
