@@ -19,8 +19,8 @@ import { FileDialog } from '@/components/unmatched/FileDialog';
 import { attemptHeading } from '@/lib/history/attemptView';
 import { useOfficeJobs } from '@/lib/hooks/office/useOfficeJobs';
 import { useLikelyJobs, useUnmatched } from '@/lib/hooks/office/useUnmatched';
-import { addressText } from '@/lib/jobs/jobText';
 import { likelyFirst, matchLabels } from '@/lib/office/unmatched';
+import { addressText } from '@/lib/utils/addressText';
 
 export default function FileAttemptScreen({
   route: { params },

@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { attemptHeading, attemptTimeText } from '@/lib/history/attemptView';
 import { useUnmatchedList } from '@/lib/hooks/office/useUnmatched';
-import { addressText } from '@/lib/jobs/jobText';
 import { causeText, unmatchedTitle } from '@/lib/office/unmatched';
+import { addressText } from '@/lib/utils/addressText';
 
 export default function UnmatchedListScreen({
   navigation,

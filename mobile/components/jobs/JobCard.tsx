@@ -10,8 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
-import { DUE_TONES, addressText, dueText, urgencyOf } from '@/lib/jobs/jobText';
+import { DUE_TONES, dueText, urgencyOf } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/session/jobList';
+import { addressText } from '@/lib/utils/addressText';
 
 import { StatusTag } from './StatusTag';
 

@@ -8,7 +8,8 @@ import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
-import { DUE_TONES, addressText, dayText, urgencyOf } from '@/lib/jobs/jobText';
+import { DUE_TONES, dayText, urgencyOf } from '@/lib/jobs/jobText';
+import { addressText } from '@/lib/utils/addressText';
 
 import { StatusTag } from './StatusTag';
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Job, type UnmatchedDetail, statusAfterAttempt } from '@psf/core';
+import { type Job, type UnmatchedDetail, isService } from '@psf/core';
 
 import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { Banner } from '@/components/ui/Banner';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { useUnmatchedDecisions } from '@/lib/hooks/office/useUnmatched';
-import { addressText } from '@/lib/jobs/jobText';
 import { filingWarnings } from '@/lib/office/unmatched';
+import { addressText } from '@/lib/utils/addressText';
 
 interface FileDialogProps {
   unmatched: UnmatchedDetail;
@@ -40,12 +40,13 @@ export function FileDialog({ unmatched, job, ...exits }: FileDialogProps) {
           {...warning}
         />
       ))}
-      {statusAfterAttempt(status, outcome) !== status && (
-        <Banner
-          variant="plain"
-          title={t('unmatched.file.serves')}
-        />
-      )}
+      {isService({ outcome }) &&
+        (status === 'open' || status === 'nonserved') && (
+          <Banner
+            variant="plain"
+            title={t('unmatched.file.serves')}
+          />
+        )}
     </ConfirmDialog>
   );
 }

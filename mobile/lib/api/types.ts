@@ -1,5 +1,6 @@
 import type {
   Address,
+  AmendmentInput,
   Attempt,
   AttemptInput,
   AttemptReceipt,
@@ -7,9 +8,12 @@ import type {
   ClientInput,
   IncomingAttempt,
   Job,
+  JobEvent,
   JobInput,
   JobListExtras,
   JobStatus,
+  Mailing,
+  MailingInput,
   NewUser,
   Page,
   PasswordChange,
@@ -87,6 +91,14 @@ export interface FieldApi {
   listJobAttempts(jobId: string): Promise<Attempt[]>;
   listJobPhotos(jobId: string): Promise<Photo[]>;
   imageRequest(path: string): ImageRequest;
+  readAttempt(id: string): Promise<Attempt>;
+  /** The receipt's `job` is the one that the attempt is then on. */
+  amendAttempt(id: string, amendment: AmendmentInput): Promise<AttemptReceipt>;
+  /** Oldest first. It may hold a kind that this release does not know. */
+  listJobEvents(jobId: string): Promise<JobEvent[]>;
+  listMailings(jobId: string): Promise<Mailing[]>;
+  recordMailing(jobId: string, mailing: MailingInput): Promise<Mailing>;
+  voidMailing(jobId: string, id: string, reason: string): Promise<Mailing>;
 }
 
 /** The calls that only a coordinator may make. */

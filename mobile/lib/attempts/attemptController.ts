@@ -58,8 +58,7 @@ export function createAttemptController(
   // Each plan is made once, since a new object would redraw every field.
   const plans = new Map<Outcome | null, FormPlan>();
   function planFor(outcome: Outcome | null): FormPlan {
-    const plan =
-      plans.get(outcome) ?? planForm(initial.draft.basis.rules, outcome);
+    const plan = plans.get(outcome) ?? planForm(initial.draft.basis, outcome);
     plans.set(outcome, plan);
     return plan;
   }

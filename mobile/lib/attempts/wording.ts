@@ -93,9 +93,10 @@ export const accuracyText = (metres: number, limitM?: number): string =>
 /** "48 m from the address". A ZIP center is never called the address. */
 export function distanceText(
   metres: number | null,
-  pinSource?: PinSource,
+  pinSource?: PinSource | null,
   limitM?: number
 ): string {
+  if (pinSource === null) return t('fields.noPin');
   if (metres === null) return t('fields.noPosition');
   const origin = pinSource === 'zip' ? 'fromZipCenter' : 'fromAddress';
   return t(`fields.distance.${origin}`, {

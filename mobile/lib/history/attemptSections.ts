@@ -9,11 +9,8 @@ import {
   fieldLabel,
   flagLabel,
 } from '@/lib/attempts/wording';
-import {
-  addressText,
-  coordinatesText,
-  documentsText,
-} from '@/lib/jobs/jobText';
+import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
+import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { type PartialView, decisionText } from './attemptView';

@@ -24,8 +24,9 @@ import {
   lengthText,
   outcomeText,
 } from '@/lib/attempts/wording';
+import { addressText } from '@/lib/utils/addressText';
 
-import { addressText, coordinatesText } from './jobText';
+import { coordinatesText } from './jobText';
 
 /** No phone's GPS could tell two pins apart that are closer than this. */
 const SAME_PIN_M = 5;
@@ -120,8 +121,7 @@ function answerLine(answer: Answer, draft: Draft) {
 
 /** Moves into the notes each answer and statement that the rules have no field for. */
 function moveUnaskedToNotes(draft: Draft): Draft {
-  const planFor = (outcome = draft.outcome) =>
-    planForm(draft.basis.rules, outcome);
+  const planFor = (outcome = draft.outcome) => planForm(draft.basis, outcome);
   const given = draft.answers.filter(({ field }) => field !== 'notes');
   const asked = given.filter(({ field, outcome }) =>
     shownFields(planFor(outcome)).map(fieldKey).includes(fieldKey(field))

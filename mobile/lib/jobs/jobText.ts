@@ -1,15 +1,21 @@
 import { format, parseISO } from 'date-fns';
 import { t } from 'i18next';
 
-import type { Address, Job, Point } from '@psf/core';
+import {
+  type AddressFields,
+  FEDERAL,
+  type Job,
+  type Point,
+  stateName,
+} from '@psf/core';
 
-export const addressText = ({
-  addressLine,
-  city,
-  state = '',
-  postcode = '',
-}: Partial<Address>) =>
-  [addressLine, city, `${state} ${postcode}`.trim()].filter(Boolean).join(', ');
+import { addressText } from '@/lib/utils/addressText';
+
+export const caseNumberText = (caseNumber: string | undefined) =>
+  caseNumber || t('jobs.noCaseNumber');
+
+export const jurisdictionText = (jurisdiction: string) =>
+  jurisdiction === FEDERAL ? t('jobs.federal') : stateName(jurisdiction);
 
 export const documentsText = (documents: readonly string[]) =>
   documents.join('\n') || t('jobs.detail.noDocuments');
@@ -43,5 +49,7 @@ export function dueText(job: Dated, today: string) {
 }
 
 /** A map app finds a door better from its address than from an estimate. */
-export const destinationOf = (job: Job) =>
-  job.pinSource === 'manual' ? `${job.lat},${job.lon}` : addressText(job);
+export const destinationOf = (address: AddressFields) =>
+  address.pinSource === 'manual' || address.pinSource === 'visit'
+    ? `${address.lat},${address.lon}`
+    : addressText(address);

@@ -91,7 +91,7 @@ export function summarizeRules(
   clientName?: string
 ): RuleSummary[] {
   const summaryFor = (outcome: Outcome) =>
-    describe(planForm(jobRules, outcome), clientName);
+    describe(planForm({ rules: jobRules }, outcome), clientName);
 
   const groups = new Map<string, [Outcome, ...Outcome[]]>();
   for (const manner of SERVICE_MANNERS) {
@@ -114,5 +114,5 @@ export const noServiceRequirementOn = (
   weekday: number
 ) =>
   SERVICE_MANNERS.flatMap(
-    (manner) => planForm(jobRules, manner).noServiceDays
+    (manner) => planForm({ rules: jobRules }, manner).noServiceDays
   ).find(({ value }) => value === weekday);

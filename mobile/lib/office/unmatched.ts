@@ -14,11 +14,8 @@ import {
 import { outcomeText } from '@/lib/attempts/wording';
 import { linesOf } from '@/lib/history/attemptSections';
 import type { PartialView } from '@/lib/history/attemptView';
-import {
-  addressText,
-  coordinatesText,
-  documentsText,
-} from '@/lib/jobs/jobText';
+import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
+import { addressText } from '@/lib/utils/addressText';
 
 import { resolverFor } from './forms';
 

@@ -120,6 +120,9 @@ export default {
     timeEdited: 'Time changed by hand',
     noServiceDay: 'No-service day',
     underAge: 'Under the minimum age',
+    diligenceShort: 'Too few earlier visits',
+    answeredNo: 'No where Yes is needed',
+    nameDiffers: 'Not the recipient’s name',
     photoMissing: 'Sent without a photo',
     photoElsewhere: 'Photo from another place or time',
     noGps: 'No GPS fix',
@@ -129,6 +132,8 @@ export default {
     jobClosed: 'Arrived after the job closed',
     jobChanged: 'Job changed since',
   } satisfies Record<Flag, string>,
+  addressKind: { home: 'Home', work: 'Work', other: 'Other' },
+  noPin: 'Added at the door: no distance',
   noPosition: 'No GPS position',
   outcomeWithReason: '{{outcome}}: {{reason}}',
   source: {

@@ -1,6 +1,7 @@
 import attempts from './attempts';
 import auth from './auth';
 import common from './common';
+import diligence from './diligence';
 import fields from './fields';
 import history from './history';
 import jobs from './jobs';
@@ -14,6 +15,7 @@ export default {
   attempts,
   auth,
   common,
+  diligence,
   fields,
   history,
   jobs,

@@ -1,0 +1,110 @@
+import {
+  type JobEvent,
+  attemptIdsSchema,
+  attemptReceiptSchema,
+  attemptSchema,
+  jobEventSchema,
+  mailingSchema,
+  photoReceiptSchema,
+  photoSchema,
+  ruleSchema,
+  signInResultSchema,
+  tokenHashesSchema,
+  userIdsSchema,
+  userSchema,
+} from '@psf/core';
+
+import {
+  type Reader,
+  assignedJobs,
+  confirmationOf,
+  healthSchema,
+  listWithEtag,
+  record,
+  unlessUnchanged,
+} from './replies';
+import { type Caller, type Requests, at } from './requests';
+import type { ApiRequest } from './transport';
+import type { FieldApi } from './types';
+
+// Progress ends once the system has buffered a photo, which on a slow link is
+// minutes before the last of it has left.
+const PHOTO_TIMEOUT = { timeoutMs: 5 * 60_000, isIdleTimeout: true };
+const MINE = { assigned: 'me' };
+
+const mailingsOf = (jobId: string) => `${at('jobs', jobId)}/mailings`;
+
+export function createFieldApi(
+  { call, getList, post, listAll, imageRequest }: Requests,
+  caller: Caller
+): FieldApi {
+  function sendAttempt(path: string, id: string, body: object) {
+    const sentAt = caller.now();
+    return call('POST', path, confirmationOf(id, sentAt), {
+      body,
+      headers: { 'X-Sent-At': new Date(sentAt).toISOString() },
+    });
+  }
+
+  const ifChanged =
+    <Value>(path: string, read: Reader<Value>, query?: ApiRequest['query']) =>
+    (etag: string | null) =>
+      getList(path, unlessUnchanged(read, etag), {
+        query,
+        headers: etag === null ? {} : { 'If-None-Match': etag },
+      });
+
+  return {
+    async checkHealth() {
+      await call('GET', '/health', record(healthSchema));
+    },
+    signIn: (request) => post('/auth/login', signInResultSchema, request),
+    revokeTokens: async (tokenHashes) =>
+      (await post('/auth/revoke', tokenHashesSchema, { tokenHashes }))
+        .tokenHashes,
+    findMissingUsers: async (ids) =>
+      (await post('/auth/missing-users', userIdsSchema, { ids })).ids,
+    whoAmI: () => call('GET', '/auth/me', record(userSchema)),
+    changePassword: (change) =>
+      post('/auth/password', signInResultSchema, change),
+
+    downloadJobs: ifChanged('/jobs', assignedJobs, MINE),
+    downloadRules: ifChanged('/rules', listWithEtag(ruleSchema)),
+    downloadHistory: ifChanged('/attempts', listWithEtag(attemptSchema), MINE),
+    uploadPhoto(photo, file) {
+      const { id, sha256 } = photo;
+      const echo = sha256 ? { id, sha256 } : { id };
+      return call('POST', '/photos', record(photoReceiptSchema, echo), {
+        body: photo,
+        file,
+        ...PHOTO_TIMEOUT,
+      });
+    },
+    uploadAttempt: (body) => sendAttempt('/attempts', body.id, body),
+    findMissingAttempts: async (ids) =>
+      (await post('/attempts/missing', attemptIdsSchema, { ids })).ids,
+    resendAttempt: (body) =>
+      sendAttempt('/attempts/resent', body.attempt.id, body),
+    sendForReview: (body) =>
+      sendAttempt('/unmatched-attempts', body.attempt.id, body),
+    listJobAttempts: (id) =>
+      listAll(`${at('jobs', id)}/attempts`, attemptSchema),
+    listJobPhotos: (id) => listAll(`${at('jobs', id)}/photos`, photoSchema),
+    imageRequest,
+
+    readAttempt: (id) => call('GET', at('attempts', id), record(attemptSchema)),
+    amendAttempt: (id, amendment) =>
+      post(`${at('attempts', id)}/amendments`, attemptReceiptSchema, amendment),
+    listJobEvents: async (id) =>
+      (await listAll(`${at('jobs', id)}/events`, jobEventSchema)) as JobEvent[],
+    listMailings: (jobId) => listAll(mailingsOf(jobId), mailingSchema),
+    recordMailing: (jobId, mailing) =>
+      post(mailingsOf(jobId), mailingSchema, mailing),
+    voidMailing: (jobId, id, reason) =>
+      post(
+        `${mailingsOf(jobId)}/${encodeURIComponent(id)}/void`,
+        mailingSchema,
+        { reason }
+      ),
+  };
+}

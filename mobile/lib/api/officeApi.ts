@@ -1,0 +1,69 @@
+import { string } from 'yup';
+
+import {
+  clientSchema,
+  incomingAttemptSchema,
+  jobSchema,
+  photoSchema,
+  pinSchema,
+  pinZoneSchema,
+  ruleSchema,
+  unmatchedAttemptSchema,
+  unmatchedCountSchema,
+  unmatchedDetailSchema,
+  userSchema,
+} from '@psf/core';
+
+import { page, record } from './replies';
+import { type Requests, at } from './requests';
+import type { OfficeApi } from './types';
+
+const inTray = (id: string) => at('unmatched-attempts', id);
+
+export function createOfficeApi(requests: Requests): OfficeApi {
+  const { call, getList, post, put, remove, listAll } = requests;
+  return {
+    searchJobs: (search) =>
+      getList('/jobs', page(jobSchema), { query: { ...search } }),
+    readJob: (id) => call('GET', at('jobs', id), record(jobSchema)),
+    createJob: (job) => post('/jobs', jobSchema, job),
+    updateJob: (id, job) => put(at('jobs', id), jobSchema, job),
+    deleteJob: (id) => remove(at('jobs', id)),
+    setJobStatus: (id, change) =>
+      post(`${at('jobs', id)}/status`, jobSchema, change),
+    findPin: (address) => post('/pins', pinSchema, address),
+    findTimeZone: (pin) => post('/time-zones', pinZoneSchema, pin),
+    listIncoming: (cursor) =>
+      getList('/attempts', page(incomingAttemptSchema), {
+        query: { cursor },
+      }),
+    countUnmatched: () =>
+      call('GET', '/unmatched-attempts/count', record(unmatchedCountSchema)),
+    listUnmatched: (status, cursor) =>
+      getList('/unmatched-attempts', page(unmatchedAttemptSchema), {
+        query: { status, cursor },
+      }),
+    readUnmatched: (id) =>
+      call('GET', inTray(id), record(unmatchedDetailSchema)),
+    listUnmatchedPhotos: (id) => listAll(`${inTray(id)}/photos`, photoSchema),
+    listLikelyJobs: (id) => listAll(`${inTray(id)}/matches`, jobSchema),
+    fileUnmatched: (id, jobId) =>
+      post(`${inTray(id)}/file`, unmatchedDetailSchema, { jobId }),
+    makeJobForUnmatched: (id, job) => post(`${inTray(id)}/job`, jobSchema, job),
+    voidUnmatched: (id, reason) =>
+      post(`${inTray(id)}/void`, unmatchedDetailSchema, { reason }),
+    undoUnmatchedVoid: (id) =>
+      call('DELETE', `${inTray(id)}/void`, record(unmatchedDetailSchema)),
+    createRule: (rule) => post('/rules', ruleSchema, rule),
+    updateRule: (id, rule) => put(at('rules', id), ruleSchema, rule),
+    deleteRule: (id) => remove(at('rules', id)),
+    listCounties: (state) =>
+      listAll('/counties', string().required(), { state }),
+    listClients: () => listAll('/clients', clientSchema),
+    addClient: (client) => post('/clients', clientSchema, client),
+    renameClient: (id, client) => put(at('clients', id), clientSchema, client),
+    listUsers: () => listAll('/users', userSchema),
+    addUser: (user) => post('/users', userSchema, user),
+    changeUser: (id, change) => put(at('users', id), userSchema, change),
+  };
+}

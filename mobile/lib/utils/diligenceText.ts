@@ -1,0 +1,93 @@
+import { t } from 'i18next';
+
+import {
+  type Diligence,
+  type DiligenceProgress,
+  READY_MADE_WINDOWS,
+  type VisitWindow,
+  formatWallClock,
+} from '@psf/core';
+
+import { weekdayName } from './timeText';
+
+type WindowName = keyof typeof READY_MADE_WINDOWS;
+
+/** "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function listText(items: string[], joiner: 'and' | 'or') {
+  const [first, last = ''] = [items.slice(0, -1).join(', '), items.at(-1)];
+  return first ? t(`diligence.${joiner}`, { first, last }) : last;
+}
+
+export const readyMadeNameOf = ({ days, from, to }: VisitWindow) =>
+  (Object.keys(READY_MADE_WINDOWS) as WindowName[]).find((name) => {
+    const ready = READY_MADE_WINDOWS[name];
+    const isSameDays = ready.days.join() === [...days].sort().join();
+    return isSameDays && ready.from === from && ready.to === to;
+  });
+
+/** Takes `HH:mm`, up to `24:00`. */
+export const timeOfDayText = (time: string) =>
+  time === '00:00' || time === '24:00'
+    ? t('diligence.midnight')
+    : formatWallClock(`2000-01-01T${time}`, t('common.patterns.time'));
+
+/** "an evening", or "a visit on Saturday from 9:00 AM to 1:00 PM". */
+export function windowText(window: VisitWindow) {
+  const name = readyMadeNameOf(window);
+  if (name) return t(`diligence.window.${name}`);
+  const days = listText(window.days.map(weekdayName), 'or');
+  const hours = {
+    from: timeOfDayText(window.from),
+    to: timeOfDayText(window.to),
+  };
+  if (new Set(window.days).size === 7) return t('diligence.anyDay', hours);
+  return window.from === '00:00' && window.to === '24:00'
+    ? t('diligence.allDay', { days })
+    : t('diligence.onDays', { days, ...hours });
+}
+
+/** The windows that are needed in any case, then the choice among the rest. */
+function missingWindowTexts(options: VisitWindow[][]) {
+  const [first = []] = options;
+  const certain = first.filter((it) => options.every((o) => o.includes(it)));
+  const choices = [...new Set(options.flat())]
+    .filter((it) => !certain.includes(it))
+    .map(windowText);
+  const count = first.length - certain.length;
+  const choice =
+    count > 1
+      ? t('diligence.someOf', { count, windows: choices.join(', ') })
+      : listText([...new Set(choices)], 'or');
+  return [...certain.map(windowText), choice].filter(Boolean);
+}
+
+/** "2 of 3 visits. Still needed: an evening or a weekend." */
+export function diligenceText(progress: DiligenceProgress) {
+  const { required, counted, missingDays, missingAtHome } = progress;
+  if (progress.isMet) return t('diligence.met');
+  const parts = [
+    ...missingWindowTexts(progress.missingWindows),
+    missingAtHome > 0 && t('diligence.atHome', { count: missingAtHome }),
+    // Before the first visit, any day will do.
+    missingDays > 0 &&
+      counted > 0 &&
+      t('diligence.days', { count: missingDays }),
+  ].filter((part) => part !== false);
+  const what =
+    listText(parts, 'and') ||
+    t('diligence.more', { count: required - counted });
+  return [
+    t('diligence.counted', { counted, count: required }),
+    t('diligence.stillNeeded', { what }),
+  ].join(' ');
+}
+
+/** Why a visit may not have counted. Empty if the rule sets no gap. */
+export const gapsText = ({ hoursApart, clockHoursApart }: Diligence) =>
+  [
+    hoursApart && t('diligence.hoursApart', { count: hoursApart }),
+    clockHoursApart &&
+      t('diligence.clockHoursApart', { count: clockHoursApart }),
+  ]
+    .filter(Boolean)
+    .join(' ');
