@@ -1,8 +1,6 @@
 // Whether a job's visits meet a rule. One choice of visits must meet every part
 // of it at once, so a visit that is too near another may have to be passed over.
-import { weekdayOf } from '../common/time';
 import type { JobVisit } from './job';
-import { earliestFirst } from './progress';
 
 export interface VisitWindow {
   /** 0 is Sunday. */
@@ -53,24 +51,22 @@ interface DoorTime {
   windowBits: number[];
 }
 
-export function isInWindow(stamp: string, { days, from, to }: VisitWindow) {
-  const time = stamp.slice(11, 16);
-  return days.includes(weekdayOf(stamp)) && from <= time && time < to;
-}
-
 function toDoorTime(
   { attemptedAt, addressKind }: Omit<JobVisit, 'id'>,
   windows: VisitWindow[]
 ): DoorTime {
-  const wallClock = attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z');
+  const wallClock = new Date(attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z'));
+  const time = attemptedAt.slice(11, 16);
+  const isIn = ({ days, from, to }: VisitWindow) =>
+    days.includes(wallClock.getUTCDay()) && from <= time && time < to;
   return {
     moment: Date.parse(attemptedAt),
     day: attemptedAt.slice(0, 10),
-    clock: Date.parse(`1970-01-01${wallClock.slice(10)}`),
+    clock: ((wallClock.getTime() % DAY_MS) + DAY_MS) % DAY_MS,
     isHome: addressKind === 'home',
-    windowBits: windows.flatMap((window, index) =>
-      isInWindow(attemptedAt, window) ? 1 << index : []
-    ),
+    windowBits: windows
+      .map((window, index) => (isIn(window) ? 1 << index : 0))
+      .filter(Boolean),
   };
 }
 
@@ -113,7 +109,7 @@ function shortfallOf(rule: Diligence, visits: DoorTime[], room: number) {
   const more = Math.max(...counts);
   // Lower is better: the fewest further visits, then the least missing in all.
   const rank = more * 1000 + counts.reduce((sum, count) => sum + count);
-  return { ...parts, more, rank, filledSets: filled.sets };
+  return { parts, more, rank, filledSets: filled.sets };
 }
 
 /** The most of these values that can be chosen with `gap` between each two. */
@@ -132,7 +128,6 @@ function mostSpaced(values: number[], gap: number) {
 function leastShortfall(rule: Diligence, visits: DoorTime[]) {
   const timeGap = (rule.hoursApart ?? 0) * HOUR_MS;
   const clockGap = (rule.clockHoursApart ?? 0) * HOUR_MS;
-  if (!timeGap && !clockGap) return shortfallOf(rule, visits, visits.length);
 
   function canFollow(earlier: DoorTime, later: DoorTime) {
     const apart = Math.abs(later.clock - earlier.clock);
@@ -141,6 +136,14 @@ function leastShortfall(rule: Diligence, visits: DoorTime[]) {
       Math.min(apart, DAY_MS - apart) >= clockGap
     );
   }
+
+  // Most jobs have no two visits too near, and need no search.
+  const keepsGaps =
+    !(timeGap || clockGap) ||
+    visits.every((later, index) =>
+      visits.slice(0, index).every((earlier) => canFollow(earlier, later))
+    );
+  if (keepsGaps) return shortfallOf(rule, visits, visits.length);
 
   let best = shortfallOf(rule, [], 0);
   let steps = 0;
@@ -171,17 +174,17 @@ export function checkDiligence(
   visits: readonly Omit<JobVisit, 'id'>[]
 ): DiligenceProgress {
   const windows = rule.windows ?? [];
-  const doorTimes = [...visits]
-    .sort(earliestFirst)
-    .map((visit) => toDoorTime(visit, windows));
+  const doorTimes = visits
+    .map((visit) => toDoorTime(visit, windows))
+    .sort((a, b) => a.moment - b.moment);
   const shortfall = leastShortfall(rule, doorTimes);
   const required = requiredVisits(rule);
   return {
     isMet: shortfall.more === 0,
     required,
     counted: required - shortfall.more,
-    missingDays: shortfall.days,
-    missingAtHome: shortfall.atHome,
+    missingDays: shortfall.parts.days,
+    missingAtHome: shortfall.parts.atHome,
     missingWindows: shortfall.filledSets
       .sort((a, b) => b - a)
       .map((set) => windows.filter((_, index) => !(set & (1 << index))))
