@@ -23,6 +23,13 @@ const OTHER_FIELDS = [
   'documents',
   'timeZone',
   'timeZoneSource',
+  'addressKind',
+  'isRuledOut',
+  'jurisdiction',
+  'receivedAt',
+  'recipientKind',
+  'isRush',
+  'otherAddresses',
 ] as const;
 
 type TextField = Exclude<keyof JobInput, (typeof OTHER_FIELDS)[number]>;
@@ -91,6 +98,7 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
     ...mapTextFields((field) => values[field].trim()),
     ...addressOf(values),
     documents: parseLines(values.documents),
+    assignedUserId: values.assignedUserId || null,
     lat: pin?.lat ?? null,
     lon: pin?.lon ?? null,
     timeZone,

@@ -19,7 +19,7 @@ export function assigneeLabel({ name, active, role }: User) {
 }
 
 /** Who can take a job. The current assignee is listed even if deactivated. */
-export function assigneeOptions(users: User[], assigneeId: string | undefined) {
+export function assigneeOptions(users: User[], assigneeId?: string | null) {
   const offered = users.filter(({ id, active }) => active || id === assigneeId);
   return offered.sort(serversFirst).map((user) => {
     const label = assigneeLabel(user);

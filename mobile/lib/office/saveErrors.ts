@@ -6,6 +6,10 @@ const problemOf = (error: unknown) =>
 export const hasErrorCode = (code: string, error: unknown) =>
   problemOf(error)?.code === code;
 
+/** The backend refused because the record is no longer as the caller saw it. */
+export const isConflict = (error: unknown) =>
+  hasErrorCode('stale', error) || hasErrorCode('conflict', error);
+
 /** What the backend found wrong, as pairs of an API path and a message. */
 export const fieldErrorsOf = (error: unknown) =>
   Object.entries(problemOf(error)?.fields ?? {});

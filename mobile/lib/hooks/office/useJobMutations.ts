@@ -5,7 +5,7 @@ import type { Job, JobInput, StatusChange } from '@psf/core';
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
 import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
-import { ignoreNotFound } from '@/lib/office/saveErrors';
+import { ignoreNotFound, isConflict } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
 import type { JobPages } from './useOfficeJobs';
@@ -38,6 +38,16 @@ function useUpdateJobCache() {
 export function useJobMutations() {
   const api = useApi();
   const updateCache = useUpdateJobCache();
+  const reload = async ({ id }: Job) => {
+    const job = await api.readJob(id);
+    updateCache(id, job);
+    return job;
+  };
+  // The refusal is the news, so it is reported even if the job cannot be read.
+  const reloadOnConflict = (job: Job) => async (error: unknown) => {
+    if (isConflict(error)) await reload(job).catch(() => undefined);
+    throw error;
+  };
   return {
     save: async (input: JobInput, target: SaveTarget<Job>) => {
       const calls = { create: api.createJob, update: api.updateJob };
@@ -45,16 +55,21 @@ export function useJobMutations() {
       updateCache(job.id, job);
       return job;
     },
-    reload: async ({ id }: Job) => {
-      const job = await api.readJob(id);
-      updateCache(id, job);
-      return job;
+    reload,
+    remove: async (job: Job) => {
+      await api
+        .deleteJob(job.id)
+        .catch(ignoreNotFound)
+        .catch(reloadOnConflict(job));
+      updateCache(job.id, null);
     },
-    remove: async ({ id }: Job) => {
-      await api.deleteJob(id).catch(ignoreNotFound);
-      updateCache(id, null);
+    /** `from` is the status that the user saw: unless given, that of `job`. */
+    setStatus: async (job: Job, change: StatusChange) => {
+      const changed = await api
+        .setJobStatus(job.id, { ...change, from: change.from ?? job.status })
+        .catch(reloadOnConflict(job));
+      updateCache(job.id, changed);
+      return changed;
     },
-    setStatus: async ({ id }: Job, change: StatusChange) =>
-      updateCache(id, await api.setJobStatus(id, change)),
   };
 }
