@@ -57,6 +57,8 @@ export function createOfficeApi(requests: Requests): OfficeApi {
     createRule: (rule) => post('/rules', ruleSchema, rule),
     updateRule: (id, rule) => put(at('rules', id), ruleSchema, rule),
     deleteRule: (id) => remove(at('rules', id)),
+    addStarterRules: (state) =>
+      call('POST', '/rules/starters', page(ruleSchema), { body: { state } }),
     listCounties: (state) =>
       listAll('/counties', string().required(), { state }),
     listClients: () => listAll('/clients', clientSchema),

@@ -127,6 +127,8 @@ export interface OfficeApi {
   createRule(rule: RuleInput): Promise<Rule>;
   updateRule(id: string, rule: RuleInput): Promise<Rule>;
   deleteRule(id: string): Promise<void>;
+  /** Gives the state's whole set as it is now stored. Safe to repeat. */
+  addStarterRules(state: string): Promise<Page<Rule>>;
   listCounties(state: string): Promise<string[]>;
   listClients(): Promise<Client[]>;
   addClient(client: ClientInput): Promise<Client>;
