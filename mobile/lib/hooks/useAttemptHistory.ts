@@ -1,50 +1,62 @@
 import { useMemo, useState } from 'react';
 
+import { isNewTo, withNewestCopies } from '@/lib/api/attemptCopies';
 import { historyRows } from '@/lib/history/historyRows';
+import {
+  attemptsOn,
+  currentReceipts,
+  historyOf,
+} from '@/lib/sync/storedHistory';
 
 import { useApi } from './useApi';
 import { useJob } from './useJobs';
 import { useObservable, useUserStore } from './useObservable';
 import { useOnDemandQuery } from './useOnDemandQuery';
 import { useLocalAttempts } from './useOutbox';
-import { useReceipts } from './useReceipts';
+import { useAmendedAttempts, useReceipts } from './useReceipts';
 
-/** `rows` always includes the attempts that were unsent when the screen opened. */
+/** `rows` includes the attempts that were unsent when the screen opened. */
 export function useAttemptHistory(jobId: string) {
   const api = useApi();
   const job = useJob(jobId);
   const local = useLocalAttempts(jobId);
   const history = useObservable(useUserStore().history);
   const receipts = useReceipts(local);
+  const amended = useAmendedAttempts();
   const [initiallyUnsent] = useState(() =>
     local.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id)
   );
 
   const stored = useMemo(
-    () =>
-      history &&
-      historyRows(
-        [...receipts, ...history.items.filter((it) => it.jobId === jobId)],
-        []
-      ).flatMap(({ attempt }) => attempt ?? []),
-    [history, receipts, jobId]
+    () => history && job && historyOf(job, history, receipts),
+    [history, job, receipts]
   );
   // A job can be newer than the stored history, after a refresh or a failed sync.
-  const isComplete =
-    !!stored &&
-    !!job &&
-    !job.isNoLongerAssigned &&
-    stored.length >= job.attemptCount;
+  const isComplete = !!stored?.isComplete && !job?.isNoLongerAssigned;
 
+  const replies = useMemo(
+    () => withNewestCopies(receipts, amended),
+    [receipts, amended]
+  );
   const { data, status, reload } = useOnDemandQuery(
     // With the setting off, only opening the screen may cause a request.
-    history ? `${jobId} ${job?.attemptCount}` : jobId,
-    () => api.listJobAttempts(jobId),
+    history ? `${jobId} ${job?.version}` : jobId,
+    async () => ({ earlier: replies, items: await api.listJobAttempts(jobId) }),
     !isComplete
   );
-  const rows = useMemo(() => {
+
+  const received = useMemo(() => {
+    if (data) {
+      // The list overrules an earlier reply, whose attempt may have moved away.
+      const later = replies.filter((it) => isNewTo(data.earlier, it));
+      return attemptsOn(jobId, data.items, later);
+    }
+    if (stored) return stored.attempts;
     const sentSince = receipts.filter(({ id }) => initiallyUnsent.includes(id));
-    return historyRows([...sentSince, ...(data ?? stored ?? [])], local);
-  }, [receipts, initiallyUnsent, data, stored, local]);
+    const current = job ? currentReceipts(job, sentSince).current : sentSince;
+    return attemptsOn(jobId, [], current);
+  }, [data, stored, replies, receipts, initiallyUnsent, job, jobId]);
+
+  const rows = useMemo(() => historyRows(received, local), [received, local]);
   return { rows, status, reload };
 }

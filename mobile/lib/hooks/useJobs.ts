@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Rule } from '@psf/core';
+import type { Job, Rule } from '@psf/core';
 
+import type { PhoneJob } from '@/lib/session/jobList';
 import { type Caseload, hasRulesWaiting } from '@/lib/sync/downloads';
 
 import { useObservable, useUserStore } from './useObservable';
@@ -16,6 +17,25 @@ export const useJobs = () => useObservable(useUserStore().jobs.view);
 export function useJob(id: string) {
   const { jobs } = useUserStore();
   return useSyncExternalStore(jobs.view.subscribe, () => jobs.find(id));
+}
+
+/**
+ * The newer of a job and this phone's copy of it, with the attempts that the
+ * phone has added since. A change to another job causes no render.
+ */
+export function useJobWithAdded(shown: Job) {
+  const { jobs } = useUserStore();
+  const onPhone = useJob(shown.id);
+  const added = useSyncExternalStore(jobs.added.subscribe, () =>
+    jobs.addedTo(shown.id)
+  );
+  // The office's copy does not say whether it has an attempt whose reply was lost.
+  const isInDoubt =
+    !onPhone?.isNoLongerAssigned &&
+    added.some(({ isLocked, receipt }) => isLocked && !receipt);
+  const job: PhoneJob =
+    onPhone && (isInDoubt || onPhone.version > shown.version) ? onPhone : shown;
+  return { job, added };
 }
 
 function useCaseloadValue<Value>(select: (from: Caseload | null) => Value) {

@@ -1,18 +1,31 @@
 import { useState } from 'react';
 
-import type { Attempt } from '@psf/core';
+import type { AttemptReceipt } from '@psf/core';
 
+import { withNewestCopies } from '@/lib/api/attemptCopies';
 import type { LocalAttempt } from '@/lib/outbox/types';
 
+import { useObservable, useUserStore } from './useObservable';
+
+/** The attempts that were amended on this device, in this session. */
+export const useAmendedAttempts = () => useObservable(useUserStore().amended);
+
 /**
- * The backend's confirmations of these attempts. A full sync drops them from
- * the phone, so they are kept here for as long as the screen is open.
+ * The backend's confirmations of these attempts, with the amendments that were
+ * made on this device. A full sync drops them from the phone, so they are kept
+ * here for as long as the screen is open.
  */
 export function useReceipts(attempts: readonly LocalAttempt[]) {
-  const [receipts, setReceipts] = useState<readonly Attempt[]>([]);
-  const added = attempts
-    .flatMap(({ receipt }) => receipt ?? [])
-    .filter(({ id }) => !receipts.some((receipt) => receipt.id === id));
-  if (added.length > 0) setReceipts([...receipts, ...added]);
+  const amended = useAmendedAttempts();
+  const [kept, setKept] = useState<readonly AttemptReceipt[]>([]);
+  const sent = withNewestCopies(
+    kept,
+    attempts.flatMap(({ receipt }) => receipt ?? [])
+  );
+  const receipts = withNewestCopies(
+    sent,
+    amended.filter(({ id }) => sent.some((it) => it.id === id))
+  );
+  if (receipts !== kept) setKept(receipts);
   return receipts;
 }

@@ -2,6 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { Mutex } from 'async-mutex';
 
+import type { AttemptReceipt } from '@psf/core';
+
+import { isNewTo, jobIdOf } from '@/lib/api/attemptCopies';
 import type { Confirmation } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import type { CrashLog } from '@/lib/services/types';
@@ -123,6 +126,25 @@ export class AttemptQueue {
       await this.storage.sent.add(synced, receivedAt);
       await this.storage.put({ ...synced, receipt });
       await this.storage.deleteFiles(id);
+    });
+  }
+
+  /** Leaves out a moved attempt's, which may tell of either job. */
+  receipts() {
+    return this.view
+      .get()
+      .attempts.flatMap(({ receipt }) => receipt ?? [])
+      .filter((receipt) => jobIdOf(receipt) === receipt.jobId);
+  }
+
+  /** Replaces the receipt of an attempt that was amended, if it still has one. */
+  keepAmended(receipt: AttemptReceipt) {
+    return this.change(async () => {
+      const record = this.storage.records.get(receipt.id);
+      if (record?.stage !== 'saved' || !record.receipt) return;
+      if (isNewTo([record.receipt], receipt)) {
+        await this.storage.put({ ...record, receipt });
+      }
     });
   }
 

@@ -4,7 +4,12 @@ import { MAX_VALUE_BYTES, exceedsBytes } from '@/lib/storage/chunkedStorage';
 import { StoredFormat } from '@/lib/storage/storedFormat';
 
 import { OutboxError } from './outboxError';
-import { toVersion2, toVersion3, toVersion4 } from './recordMigrations';
+import {
+  toVersion2,
+  toVersion3,
+  toVersion4,
+  toVersion5,
+} from './recordMigrations';
 import { type OutboxRecord, isSynced } from './records';
 import { storedState } from './uploadState';
 
@@ -26,7 +31,7 @@ function isUsable(record: OutboxRecord) {
 }
 
 const format = new StoredFormat<OutboxRecord>({
-  migrations: [toVersion2, toVersion3, toVersion4],
+  migrations: [toVersion2, toVersion3, toVersion4, toVersion5],
   schema: object().test((value) => isUsable(value as OutboxRecord)),
 });
 

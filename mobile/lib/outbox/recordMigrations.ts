@@ -2,7 +2,9 @@
 import { type Point, distanceBetween } from '@psf/core';
 
 import {
+  type OneAddressJob,
   type UnversionedJob,
+  addAddressesAndVisits,
   addJobVersion,
 } from '@/lib/storage/jobMigrations';
 
@@ -131,4 +133,10 @@ export const toVersion4 = (record: { upload?: object }) => ({
     review: null,
     failedUploadCount: 0,
   },
+});
+
+/** A receipt needs no step: all that 1.4.0 added to one is optional. */
+export const toVersion5 = (record: { job: OneAddressJob | null }) => ({
+  ...record,
+  job: record.job && addAddressesAndVisits(record.job),
 });

@@ -1,4 +1,4 @@
-import type { User } from '@psf/core';
+import type { AmendmentInput, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
 import { createApi } from '@/lib/api/createApi';
@@ -27,6 +27,7 @@ export class Session {
   hasEnded = false;
   /** Set while a change of password may have ended the token. It is tried on a 401. */
   recoverToken: (() => Promise<void>) | null = null;
+  private readonly device: Device;
   private readonly onUnauthorized: (error: ApiError) => void;
 
   constructor(
@@ -35,6 +36,7 @@ export class Session {
     { user, token }: { user: User; token: string },
     onUnauthorized: (error: ApiError) => void
   ) {
+    this.device = device;
     this.userStore = userStore;
     this.user = user;
     this.token = token;
@@ -65,8 +67,24 @@ export class Session {
       sendAll: (onProgress) => this.uploader.sendAll(onProgress),
       beginRestoreCheck: restoreCheck.begin,
       syncedIds: () => queue.syncedIds(),
+      receipts: () => queue.receipts(),
       prune: (ids, jobIds) => userStore.pruneSent(ids, jobIds),
     });
+  }
+
+  /** Rejects only if the call does. What the phone holds then follows the reply. */
+  async amendAttempt(id: string, amendment: AmendmentInput) {
+    try {
+      const receipt = await this.api.amendAttempt(id, amendment);
+      await Promise.all([
+        this.synchronizer.keepAmended(receipt),
+        this.userStore.keepAmended(receipt),
+      ]).catch(this.device.crashLog.reportError);
+      return receipt;
+    } finally {
+      // A move changes a second job, and a call that failed may have gone through.
+      void this.synchronizer.refreshJobs();
+    }
   }
 
   end() {

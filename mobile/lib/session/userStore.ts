@@ -1,7 +1,11 @@
+import type { AttemptReceipt } from '@psf/core';
+
+import { withNewestCopies } from '@/lib/api/attemptCopies';
 import type { Device } from '@/lib/device';
 import { AttemptQueue } from '@/lib/outbox/attemptQueue';
 import { createOutbox } from '@/lib/outbox/outbox';
 import type { Outbox } from '@/lib/outbox/types';
+import { Observable } from '@/lib/storage/observable';
 import { STORED } from '@/lib/storage/persistedQuery';
 import { createQueryClient } from '@/lib/storage/queryClient';
 import { type Downloads, createDownloads } from '@/lib/sync/downloads';
@@ -21,6 +25,8 @@ export class UserStore {
   readonly queue: AttemptQueue;
   readonly jobs: JobList;
   readonly outbox: Outbox;
+  /** The replies to this session's amendments, for open screens. Never stored. */
+  readonly amended = new Observable<readonly AttemptReceipt[]>([]);
   private readonly device: Device;
   private loading: Promise<boolean> | null = null;
 
@@ -88,8 +94,14 @@ export class UserStore {
       .catch(this.device.crashLog.reportError);
   }
 
+  keepAmended(receipt: AttemptReceipt) {
+    this.amended.set(withNewestCopies(this.amended.get(), [receipt]));
+    return this.queue.keepAmended(receipt);
+  }
+
   /** Drops what was fetched on demand, when a session ends. */
   clearFetchedQueries() {
+    this.amended.set([]);
     this.queryClient.removeQueries({
       predicate: ({ queryKey }) => queryKey[0] !== STORED,
     });

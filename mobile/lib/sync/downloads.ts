@@ -1,11 +1,13 @@
 import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
-import type { Attempt, Rule } from '@psf/core';
+import type { JobProgress, Rule } from '@psf/core';
 
 import type { AssignedJobs, ListWithEtag } from '@/lib/api/types';
 import type { KeyValueStore } from '@/lib/services/types';
 import {
+  type OneAddressJob,
   type UnversionedJob,
+  addAddressesAndVisits,
   addJobVersion,
 } from '@/lib/storage/jobMigrations';
 import {
@@ -15,12 +17,16 @@ import {
 import { namesFor } from '@/lib/storage/storageNames';
 import { StoredFormat } from '@/lib/storage/storedFormat';
 
+import type { StoredHistory } from './storedHistory';
+
 /** One stored value, so that a sync's jobs and rules take effect together. */
 export interface Caseload {
   jobs: AssignedJobs;
   rules: ListWithEtag<Rule>;
   /** The `rulesEtag` that came with the jobs of the last full sync. */
   rulesEtagAtSync?: string;
+  /** By job, what the replies to amendments have said since it was downloaded. */
+  amendedJobs?: Record<string, JobProgress>;
 }
 
 /**
@@ -67,12 +73,25 @@ const dropJobsEtag = (caseload: Caseload) => ({
   jobs: { ...caseload.jobs, etag: null },
 });
 
+/** With no ETag, the next request downloads the jobs' true values. */
+const addJobAddresses = (caseload: { jobs: ListWithEtag<OneAddressJob> }) => ({
+  ...caseload,
+  jobs: {
+    ...caseload.jobs,
+    items: caseload.jobs.items.map(addAddressesAndVisits),
+    etag: null,
+  },
+});
+
+const addUnknownJobVersions = (history: object | null) =>
+  history && { ...history, jobVersions: null };
+
 const settingsFormat = new StoredFormat<Settings>({ migrations: [] });
 const caseloadFormat = new StoredFormat<Caseload | null>({
-  migrations: [addJobVersions, dropJobsEtag],
+  migrations: [addJobVersions, dropJobsEtag, addJobAddresses],
 });
-const historyFormat = new StoredFormat<ListWithEtag<Attempt> | null>({
-  migrations: [],
+const historyFormat = new StoredFormat<StoredHistory | null>({
+  migrations: [addUnknownJobVersions],
 });
 
 const lastContactFormat = new StoredFormat<number | null>({ migrations: [] });

@@ -1,23 +1,13 @@
 import { Mutex } from 'async-mutex';
 
-import type { AssignedJobs, FieldApi } from '@/lib/api/types';
+import type { AttemptReceipt } from '@psf/core';
+
+import type { FieldApi } from '@/lib/api/types';
 import type { CrashLog } from '@/lib/services/types';
 import { Observable } from '@/lib/storage/observable';
 
 import type { Downloads } from './downloads';
-
-/** Whether the jobs have gained more attempts than this user has sent. */
-export function hasGainedHistory(before: AssignedJobs, after: AssignedJobs) {
-  const counts = new Map(before.items.map((it) => [it.id, it.attemptCount]));
-  const gained = after.items.reduce(
-    (sum, { id, attemptCount }) => sum + attemptCount - (counts.get(id) ?? 0),
-    0
-  );
-  const sent = (after.recentAttemptIds ?? []).filter(
-    (id) => !before.recentAttemptIds?.includes(id)
-  );
-  return gained > sent.length;
-}
+import { type StoredHistory, isBehind, withAmended } from './storedHistory';
 
 /** Keeps attempt history on the phone, while that setting is on. */
 export class HistoryDownloader {
@@ -35,26 +25,55 @@ export class HistoryDownloader {
   }
 
   download() {
-    const { settings, history } = this.downloads;
+    return this.mutex.runExclusive(() => this.fetchAndStore());
+  }
+
+  /** Downloads it only if it is stored, and the jobs have moved on since. */
+  catchUp(receipts: () => readonly AttemptReceipt[]) {
+    const { caseload, history } = this.downloads;
     return this.mutex.runExclusive(async () => {
       const stored = history.get();
-      const list =
-        (await this.api.downloadHistory(stored?.etag ?? null)) ?? stored;
-      if (!settings.get().downloadAttemptHistory) return list;
-      try {
-        await history.set(list);
-        this.isTooLarge.set(false);
-      } catch (error) {
-        this.crashLog.reportError(error);
-        this.isTooLarge.set(settings.get().downloadAttemptHistory);
-        await history.clear();
+      const jobs = caseload.get()?.jobs.items ?? [];
+      if (stored && isBehind(stored, jobs, receipts())) {
+        await this.fetchAndStore();
       }
-      return list;
     });
+  }
+
+  async keepAmended(receipt: AttemptReceipt) {
+    const stored = this.downloads.history.get();
+    if (stored) await this.store(withAmended(stored, receipt));
   }
 
   clear() {
     this.isTooLarge.set(false);
     return this.downloads.history.clear();
+  }
+
+  private async fetchAndStore() {
+    const { settings, caseload, history } = this.downloads;
+    const stored = history.get();
+    // Read before the request, so that the reply is at least as new.
+    const jobVersions = Object.fromEntries(
+      caseload.get()?.jobs.items.map((job) => [job.id, job.version]) ?? []
+    );
+    const list =
+      (await this.api.downloadHistory(stored?.etag ?? null)) ?? stored;
+    if (list && settings.get().downloadAttemptHistory) {
+      await this.store({ ...list, jobVersions });
+    }
+    return list;
+  }
+
+  private async store(list: StoredHistory) {
+    const { settings, history } = this.downloads;
+    try {
+      await history.set(list);
+      this.isTooLarge.set(false);
+    } catch (error) {
+      this.crashLog.reportError(error);
+      this.isTooLarge.set(settings.get().downloadAttemptHistory);
+      await history.clear();
+    }
   }
 }

@@ -1,14 +1,15 @@
 import { Mutex } from 'async-mutex';
 
-import type { User } from '@psf/core';
+import type { AttemptReceipt, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
+import { jobIdOf } from '@/lib/api/attemptCopies';
 import type { FieldApi, ListWithEtag } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import { Observable } from '@/lib/storage/observable';
 
 import type { Downloads } from './downloads';
-import { HistoryDownloader, hasGainedHistory } from './historyDownloader';
+import { HistoryDownloader } from './historyDownloader';
 import {
   type StepName,
   type SyncFailure,
@@ -24,6 +25,7 @@ interface Uploads {
   /** Called just before a request for jobs. Its result hears the reply. */
   beginRestoreCheck(): (recentAttemptIds: readonly string[]) => Promise<void>;
   syncedIds(): string[];
+  receipts(): AttemptReceipt[];
   prune(syncedIds: string[], jobIds: ReadonlySet<string>): Promise<void>;
 }
 
@@ -83,19 +85,32 @@ export class Synchronizer {
   refreshJobs = () =>
     this.caseloadMutex
       .runExclusive(async () => {
-        const { caseload, history } = this.downloads;
+        const { caseload } = this.downloads;
         const stored = caseload.get();
         // Before the first sync, a job would arrive without any of its rules.
         if (!stored) return;
         const jobs = await this.fetchJobs();
-        // Signing out meanwhile has wiped the downloads.
+        // A sign-out meanwhile has wiped them, and an amendment asks again.
         if (!jobs || caseload.get() !== stored) return;
-        if (history.get() && hasGainedHistory(stored.jobs, jobs)) {
-          this.history.download().catch(this.reportFailure);
-        }
-        await caseload.set({ ...stored, jobs });
+        const { amendedJobs, ...rest } = stored;
+        const storing = caseload.set({ ...rest, jobs });
+        this.history.catchUp(this.uploads.receipts).catch(this.reportFailure);
+        await storing;
       })
       .catch(this.reportFailure);
+
+  /** Shows an amendment at once, whether or not the next download succeeds. */
+  async keepAmended(receipt: AttemptReceipt) {
+    const { caseload } = this.downloads;
+    const stored = caseload.get();
+    const jobId = jobIdOf(receipt);
+    const amendedJobs = { ...stored?.amendedJobs, [jobId]: receipt.job };
+    await Promise.all([
+      this.history.keepAmended(receipt),
+      stored?.jobs.items.some(({ id }) => id === jobId) &&
+        caseload.patch({ amendedJobs }),
+    ]);
+  }
 
   /** Turning it on downloads the history, and turning it off deletes it. */
   setHistoryDownload = async (isOn: boolean) => {
@@ -191,7 +206,14 @@ export class Synchronizer {
         (await this.api.downloadRules(stored?.rules.etag ?? null)) ??
         stored?.rules
     );
-    await caseload.set({ jobs, rules, rulesEtagAtSync: jobs.rulesEtag });
+    const amendedJobs = caseload.get()?.amendedJobs;
+    await caseload.set({
+      jobs,
+      rules,
+      rulesEtagAtSync: jobs.rulesEtag,
+      // These jobs may be older than an amendment that was made meanwhile.
+      ...(amendedJobs !== stored?.amendedJobs && { amendedJobs }),
+    });
     return new Set(jobs.items.map(({ id }) => id));
   }
 

@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+
+import { officeKeys } from './office/officeKeys';
+import { useActiveSession } from './useObservable';
+
+/** For after a call that changed a job, such as a mailing. It never rejects. */
+export function useJobChanged() {
+  const { synchronizer, userStore } = useActiveSession();
+  const { queryClient } = userStore;
+  return useCallback(
+    async (jobId: string) => {
+      void queryClient.invalidateQueries({ queryKey: officeKeys.searches });
+      await Promise.all([
+        synchronizer.refreshJobs(),
+        queryClient.invalidateQueries({ queryKey: officeKeys.job(jobId) }),
+      ]);
+    },
+    [synchronizer, queryClient]
+  );
+}

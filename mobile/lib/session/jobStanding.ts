@@ -1,0 +1,103 @@
+// Where a job stands, with what this phone has done since it was downloaded.
+import {
+  type AttemptAddress,
+  type Job,
+  type JobVisit,
+  type Rule,
+  type RuleProgress,
+  applyAmendments,
+  diligenceOfJob,
+  earliestFirst,
+  findAddress,
+  mailingDueDateOf,
+  rulesAt,
+  sameAddress,
+  snapshotOfAddress,
+  toStandingAttempt,
+  visitsOf,
+  wasAddedAtTheDoor,
+  withHazard,
+} from '@psf/core';
+
+import type { LocalAttempt } from '@/lib/outbox/types';
+
+import type { PhoneJob } from './jobList';
+
+export interface JobStanding {
+  /** Oldest first. */
+  visits: JobVisit[];
+  /** While `job.hasUnknownVisits`, only the rules that are met in any case. */
+  diligence: RuleProgress[];
+  hazard: string;
+  /** Typed at the door, and not yet among the job's own. */
+  doorAddresses: AttemptAddress[];
+  mailingDueDate: string | null;
+}
+
+const isAmongVisits = (job: Job, attempt: LocalAttempt) =>
+  job.visits.some(({ id }) => id === attempt.id);
+
+/** `added` are from `JobList.addedTo`. A receipt brings the job's new count. */
+export const attemptCountOf = (job: Job, added: readonly LocalAttempt[]) =>
+  job.attemptCount +
+  added.filter((it) => !it.receipt && !isAmongVisits(job, it)).length;
+
+/** Those that the job's visits and mailing date do not take into account yet. */
+function uncountedAttempts(
+  job: Job,
+  rules: readonly Rule[],
+  added: readonly LocalAttempt[]
+) {
+  return added.flatMap((local) => {
+    const { receipt, content } = local;
+    if (!content || receipt?.job.visits || isAmongVisits(job, local)) return [];
+    const amended = receipt && applyAmendments(receipt);
+    if (amended?.isVoid) return [];
+    const { basis } = content.form;
+    const onJob = findAddress(job, basis);
+    return toStandingAttempt(
+      amended ?? content.body,
+      // As at the backend, a rule that came after the form opened applies too.
+      [...basis.rules, ...rulesAt(rules, job, onJob ?? basis)],
+      (onJob ?? job).zoneOffsets
+    );
+  });
+}
+
+function doorAddressesOf(job: Job, added: readonly LocalAttempt[]) {
+  const typed = added
+    .flatMap(({ content }) => content?.form.basis ?? [])
+    .filter((basis) => wasAddedAtTheDoor(basis) && !findAddress(job, basis));
+  return typed
+    .filter((it, at) => !typed.slice(0, at).some((old) => sameAddress(old, it)))
+    .map(snapshotOfAddress);
+}
+
+/** `added` are from `JobList.addedTo`, and `rules` are all of the office's. */
+export function jobStandingOf(
+  job: PhoneJob,
+  rules: readonly Rule[],
+  added: readonly LocalAttempt[]
+): JobStanding {
+  const uncounted = uncountedAttempts(job, rules, added);
+  const visits =
+    uncounted.length === 0
+      ? job.visits
+      : [...job.visits, ...visitsOf(job, uncounted)].sort(earliestFirst);
+  const dueDates = [
+    job.mailingDueDate,
+    job.status === 'cancelled' ? null : mailingDueDateOf(uncounted, null),
+  ];
+  return {
+    visits,
+    diligence: diligenceOfJob(job, rules, visits).filter(
+      ({ isMet }) => isMet || !job.hasUnknownVisits
+    ),
+    hazard: added.reduce(
+      (known, { content }) => withHazard(known, content?.body.hazard),
+      job.hazard
+    ),
+    doorAddresses: doorAddressesOf(job, added),
+    mailingDueDate: dueDates.filter(Boolean).sort()[0] ?? null,
+  };
+}
