@@ -13,6 +13,7 @@ export * from './evidence/attemptAddress';
 export * from './evidence/attemptBody';
 export * from './evidence/attemptCheck';
 export * from './evidence/attemptForm';
+export * from './evidence/attemptRules';
 export * from './evidence/basis';
 export * from './evidence/correction';
 export * from './evidence/draft';

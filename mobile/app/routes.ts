@@ -10,8 +10,9 @@ export type Routes = {
   /** With `attemptId`, edits an attempt that has not been sent. */
   NewAttempt: { jobId: string; attemptId?: string };
   AttemptHistory: { jobId: string };
-  /** A record from the backend, or the id of one on this phone. */
-  AttemptRecord: { attempt: Attempt } | { attemptId: string };
+  /** A copy from the backend, the id of one on this phone, or of one to load. */
+  AttemptRecord:
+    { attempt: Attempt } | { attemptId: string } | { remoteId: string };
   PhotoHistory: { jobId: string };
   Unsent: undefined;
   Settings: undefined;

@@ -4,8 +4,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import type { FetchStatus } from '@/lib/hooks/useOnDemandQuery';
 
+type Words = Record<'needsConnection' | 'empty' | 'emptyDetail', string>;
+
 interface FetchNoticeProps {
-  subject: 'attempts' | 'photos';
+  subject: 'attempts' | 'photos' | Words;
   status: FetchStatus;
   isEmpty: boolean;
   onRetry: () => void;
@@ -22,12 +24,12 @@ export function FetchNotice({
   if (status === 'loading') return <Spinner />;
   if (status === 'ready' && !isEmpty) return null;
 
-  const needsConnection = t(`history.${subject}.needsConnection`);
+  const { needsConnection, empty, emptyDetail } =
+    typeof subject === 'string'
+      ? t(`history.${subject}`, { returnObjects: true })
+      : subject;
   const notice = {
-    ready: {
-      message: t(`history.${subject}.empty`),
-      detail: t(`history.${subject}.emptyDetail`),
-    },
+    ready: { message: empty, detail: emptyDetail },
     offline: { message: needsConnection, detail: t('history.offline') },
     unreachable: {
       message: needsConnection,

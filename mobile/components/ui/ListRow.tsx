@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 interface ListRowProps {
   title: string;
+  /** Add a tag that says why, for those who cannot see the line. */
+  isStruckOut?: boolean;
   /** Grey lines under the title. */
   lines?: string[];
   icon?: IconName;
@@ -21,6 +23,7 @@ const ROW = 'min-h-16 flex-row items-center gap-3 border-b border-line py-3';
 
 export function ListRow({
   title,
+  isStruckOut,
   lines = [],
   icon,
   children,
@@ -35,7 +38,12 @@ export function ListRow({
         </View>
       )}
       <View className="flex-1 gap-1">
-        <Text variant="strong">{title}</Text>
+        <Text
+          variant="strong"
+          isStruckOut={isStruckOut}
+        >
+          {title}
+        </Text>
         {lines.map((line, index) => (
           <Text
             key={index}

@@ -29,6 +29,7 @@ const classesFor = cva('', {
       onSolid: 'text-onSolid',
       onDanger: 'text-onDanger',
     },
+    isStruckOut: { true: 'line-through' },
   },
   defaultVariants: { variant: 'body', tone: 'ink' },
 });
@@ -40,12 +41,13 @@ export type Tone = NonNullable<Variants['tone']>;
 export function Text({
   variant,
   tone,
+  isStruckOut,
   className,
   ...props
 }: TextProps & Variants) {
   return (
     <NativeText
-      className={classesFor({ variant, tone, className })}
+      className={classesFor({ variant, tone, isStruckOut, className })}
       maxFontSizeMultiplier={2}
       {...props}
     />

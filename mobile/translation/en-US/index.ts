@@ -1,3 +1,4 @@
+import amendments from './amendments';
 import attempts from './attempts';
 import auth from './auth';
 import common from './common';
@@ -12,6 +13,7 @@ import sync from './sync';
 import unmatched from './unmatched';
 
 export default {
+  amendments,
   attempts,
   auth,
   common,
