@@ -7,9 +7,13 @@ import { HttpError } from '../http/errors';
 const SHORT_ANSWER = 'x'.repeat(10);
 
 function fitInAnAttempt(rules: Rule[]) {
-  const fields = new Set(rules.flatMap((rule) => rule.requiredFields));
+  const fields = new Set(
+    rules.flatMap((rule) => [...rule.requiredFields, ...(rule.mustBeYes ?? [])])
+  );
   const details = [...fields].map((field) => ({ field, value: SHORT_ANSWER }));
-  const bytes = Buffer.byteLength(JSON.stringify([rules, details]));
+  // An attempt's copy of a rule has no source.
+  const copies = rules.map((rule) => ({ ...rule, source: undefined }));
+  const bytes = Buffer.byteLength(JSON.stringify([copies, details]));
   return bytes <= LIMITS.ruleBytesPerJob;
 }
 

@@ -2,6 +2,7 @@ import { array, number, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
 import { type VisitWindow, requiredVisits } from '../jobs/diligence';
+import { canSpaceAroundClock } from './clockSpacing';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -29,14 +30,14 @@ const windowSchema = object({
   to: timeOfDay().test(
     'after',
     'Must be later than the start, on the same day',
-    (to, { parent }) => !(to <= parent.from)
+    (to, { parent: { from } }) => !(typeof from === 'string' && to <= from)
   ),
 });
 
 const visitCount = () =>
   number().integer().min(1).max(LIMITS.diligenceVisits).nullable();
 
-export const diligenceSchema = object({
+const partsSchema = object({
   visits: visitCount(),
   days: visitCount(),
   hoursApart: number().positive('Must be above 0').max(720).nullable(),
@@ -45,11 +46,21 @@ export const diligenceSchema = object({
   windows: array(windowSchema.required())
     .max(LIMITS.diligenceWindows)
     .nullable(),
-}).test('fitsInADay', (rule, { path, createError }) => {
-  const visits = rule ? requiredVisits(rule) : 0;
-  if (!(visits * Number(rule?.clockHoursApart) > 24)) return true;
-  return createError({
-    path: [path, 'clockHoursApart'].filter(Boolean).join('.'),
-    message: `${visits} visits cannot all be this far apart in time of day`,
-  });
 });
+
+export const diligenceSchema = partsSchema.test(
+  'fitsInADay',
+  (rule, { path, createError }) => {
+    // This runs before the parts are checked, so they can be any JSON at all.
+    if (!rule || !partsSchema.isValidSync(rule, { strict: true })) return true;
+    if (canSpaceAroundClock(rule)) return true;
+    const visits = requiredVisits(rule);
+    const fitsWithoutWindows = visits * Number(rule.clockHoursApart) <= 24;
+    return createError({
+      path: [path, 'clockHoursApart'].filter(Boolean).join('.'),
+      message: fitsWithoutWindows
+        ? 'Visits in these windows cannot be this far apart in time of day'
+        : `${visits} visits cannot all be this far apart in time of day`,
+    });
+  }
+);

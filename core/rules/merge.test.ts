@@ -79,6 +79,47 @@ describe('mergeRules', () => {
     });
   });
 
+  it.each([
+    ['personal', { diligence: [], mustBeYes: ['toldContents'], mail: 5 }],
+    [
+      'posted',
+      { diligence: [{ visits: 3 }], mustBeYes: ['toldContents'], mail: 5 },
+    ],
+    [
+      'substitute',
+      {
+        diligence: [{ visits: 3 }, { atHome: 1 }],
+        mustBeYes: ['livesHere', 'toldContents'],
+        mail: 0,
+      },
+    ],
+    ['nonservice', { diligence: [], mustBeYes: [], mail: undefined }],
+  ])('merges visits, Yeses and mailing for %s', (outcome, expected) => {
+    const rules = [
+      texasRule({
+        diligence: { visits: 3 },
+        mustBeYes: ['toldContents'],
+        mailWithinDays: 5,
+      }),
+      texasRule({
+        county: 'Harris County',
+        appliesTo: 'substitute',
+        diligence: { atHome: 1 },
+        mustBeYes: ['toldContents', 'livesHere'],
+        mailWithinDays: 0,
+      }),
+      // As 1.3.0 stored it, with none of the three.
+      texasRule(),
+    ];
+    const merged = mergeRules(rules, outcome);
+    expect({
+      diligence: values(merged.diligence),
+      mustBeYes: values(merged.mustBeYes),
+      mail: merged.mailWithinDays?.value,
+    }).toEqual(expected);
+    expect(values(merged.fields)).toEqual(expected.mustBeYes);
+  });
+
   const small = fc.integer({ min: 1, max: 5 });
   const anyOutcome = fc.constantFrom(...OUTCOMES);
   const anyRule = fc.record({
@@ -92,6 +133,9 @@ describe('mergeRules', () => {
     maxDistanceM: fc.option(small),
     noServiceDays: fc.shuffledSubarray([0, 1, 6]),
     minRecipientAge: fc.option(small),
+    diligence: fc.option(fc.record({ visits: small })),
+    mustBeYes: fc.shuffledSubarray(['livesHere', 'toldContents']),
+    mailWithinDays: fc.option(fc.nat(3)),
   });
 
   it('gives the same result in any order', () => {
@@ -126,7 +170,12 @@ describe('mergeRules', () => {
           fc.pre(before.minPhotos.rule !== null);
           const after = mergeRules([...rules, added], outcome);
 
-          for (const key of ['fields', 'noServiceDays']) {
+          for (const key of [
+            'fields',
+            'noServiceDays',
+            'diligence',
+            'mustBeYes',
+          ]) {
             expect(values(after[key])).toEqual(
               expect.arrayContaining(values(before[key]))
             );
@@ -136,7 +185,11 @@ describe('mergeRules', () => {
               floor(before[key])
             );
           }
-          for (const key of ['maxAccuracyM', 'maxDistanceM']) {
+          for (const key of [
+            'maxAccuracyM',
+            'maxDistanceM',
+            'mailWithinDays',
+          ]) {
             expect(ceiling(after[key])).toBeLessThanOrEqual(
               ceiling(before[key])
             );
