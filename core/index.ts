@@ -49,5 +49,6 @@ export * from './rules/merge';
 export * from './rules/questions';
 export * from './rules/rule';
 export * from './rules/snapshot';
+export * from './rules/starters';
 export * from './users/decision';
 export * from './users/user';

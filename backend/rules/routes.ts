@@ -6,7 +6,13 @@ import { SIGNED_IN } from '../auth/guard';
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { createRule, deleteRule, readRulesPage, updateRule } from './service';
+import {
+  addStarterRules,
+  createRule,
+  deleteRule,
+  readRulesPage,
+  updateRule,
+} from './service';
 
 export async function ruleRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/rules', SIGNED_IN, async () => readRulesPage(db));
@@ -14,6 +20,11 @@ export async function ruleRoutes(app: FastifyInstance, { db }: Stores) {
   app.post('/rules', async ({ body }, reply) =>
     sendCreated(reply, await createRule(db, readInput(ruleInputSchema, body)))
   );
+
+  app.post('/rules/starters', async ({ body }, reply) => {
+    const { state } = readInput(ruleInputSchema.pick(['state']), body);
+    return sendCreated(reply, await addStarterRules(db, state));
+  });
 
   app.put('/rules/:id', async (request) =>
     updateRule(

@@ -3,11 +3,15 @@ import { randomUUID } from 'node:crypto';
 import {
   type Diligence,
   EXCEPTION_KINDS,
+  type Page,
   type Rule,
   type RuleInput,
+  STARTER_STATES,
   YES_NO_FIELDS,
   distinctFields,
   findUnusableParts,
+  startersFor,
+  stateName,
 } from '@psf/core';
 
 import { requireClient } from '../clients/service';
@@ -88,6 +92,33 @@ export const createRule = (db: Db, input: RuleInput) =>
     const stored = await lockRule(trx, id);
     if (!stored || !hasValues(stored, fields)) throw idTaken('rule');
     return { record: stored, isNew: false };
+  });
+
+function requireStarters(state: string) {
+  const { rules } = startersFor(state);
+  if (rules.length > 0) return rules;
+  const others = STARTER_STATES.map(stateName).join(', ');
+  throw invalid({
+    state: `There are no starter rules for ${stateName(state)}. These states have them: ${others}.`,
+  });
+}
+
+/** Adds those that the office lacks, and gives the whole set as it is stored. */
+export const addStarterRules = (db: Db, state: string) =>
+  inTransaction(db, async (trx): Promise<Created<Page<Rule>>> => {
+    const starters = requireStarters(canonicalState(state));
+    const updatedAt = new Date().toISOString();
+    const added: Rule[] = [];
+    for (const starter of starters) {
+      const rule = { id: starter.id, ...ruleFields(starter), updatedAt };
+      if (await insertRule(trx, rule)) added.push(rule);
+    }
+    const stored = await listRules(trx);
+    for (const rule of added) requireRoomFor(rule, stored);
+    const set = starters.flatMap(({ id }) =>
+      stored.filter((rule) => rule.id === id)
+    );
+    return { record: singlePage(set), isNew: added.length > 0 };
   });
 
 export const updateRule = (db: Db, id: string, input: RuleInput) =>
