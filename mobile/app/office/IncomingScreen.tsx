@@ -9,7 +9,6 @@ import { OfficeList } from '@/components/office/OfficeList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { UnmatchedBanner } from '@/components/unmatched/UnmatchedBanner';
-import { attemptHeading } from '@/lib/history/attemptView';
 import { useIncoming } from '@/lib/hooks/office/useIncoming';
 
 export default function IncomingScreen({
@@ -38,11 +37,8 @@ export default function IncomingScreen({
         header={<UnmatchedBanner />}
         renderRow={(attempt) => (
           <AttemptRow
-            attempt={attempt}
-            context={[
-              attemptHeading(attempt),
-              t('office.incoming.by', { name: attempt.userName }),
-            ]}
+            showsJob
+            original={attempt}
             onPress={() => navigation.navigate('AttemptRecord', { attempt })}
           />
         )}

@@ -2,11 +2,10 @@ import { LabeledValue } from '@/components/ui/LabeledValue';
 import type { AttemptLine } from '@/lib/history/attemptSections';
 
 export function AttemptLines({ lines }: { lines: AttemptLine[] }) {
-  return lines.map(({ id, label, value }) => (
+  return lines.map(({ id, ...line }, index) => (
     <LabeledValue
-      key={id}
-      label={label}
-      value={value}
+      key={`${index} ${id}`}
+      {...line}
     />
   ));
 }

@@ -13,7 +13,10 @@ import { coordinatesText } from '@/lib/jobs/jobText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 /** A file on this device, or a pair of images at the backend. */
-type GalleryPhoto = PhotoMeta & { zoneOffsets?: ZoneOffsets } & (
+type GalleryPhoto = PhotoMeta & {
+  zoneOffsets?: ZoneOffsets;
+  isVoid?: boolean;
+} & (
     | { source: ImageSource | null }
     | { thumbnail: ImageSource; full: ImageSource }
   );
@@ -38,6 +41,10 @@ export function PhotoGallery({
   const [openId, setOpenId] = useState<string>();
   const openIndex = photos.findIndex(({ id }) => id === openId);
   const open = photos[openIndex];
+  const captionOf = ({ takenAt, zoneOffsets, isVoid }: GalleryPhoto) => {
+    const time = recordedTime(takenAt, 'shortDatetime', zone ?? zoneOffsets);
+    return isVoid ? `${time}\n${t('history.photos.ofVoidAttempt')}` : time;
+  };
   return (
     <>
       <PhotoGrid
@@ -45,13 +52,7 @@ export function PhotoGallery({
           id: photo.id,
           label: t('history.photos.numbered', { number: index + 1 }),
           source: 'source' in photo ? photo.source : photo.thumbnail,
-          caption: isDated
-            ? recordedTime(
-                photo.takenAt,
-                'shortDatetime',
-                zone ?? photo.zoneOffsets
-              )
-            : undefined,
+          caption: isDated ? captionOf(photo) : undefined,
           onPress: () => setOpenId(photo.id),
           removal: onRemove && {
             label: t('history.photos.remove', { number: index + 1 }),
@@ -85,6 +86,14 @@ export function PhotoGallery({
                     ? t('history.photos.noPosition')
                     : coordinatesText({ lat: open.lat, lon: open.lon }),
               },
+              ...(open.isVoid
+                ? [
+                    {
+                      label: t('history.photos.attempt'),
+                      value: t('amendments.mark.void'),
+                    },
+                  ]
+                : []),
             ]}
           />
         </PhotoViewer>

@@ -17,7 +17,10 @@ function HeldPhotos({ jobId, attempt }: StoredPhotosProps) {
   const { photos: jobPhotos, status, reload } = useJobPhotos(jobId);
   const photos =
     attempt?.photoIds.flatMap((photoId) =>
-      jobPhotos.filter(({ id }) => id === photoId)
+      jobPhotos
+        .filter(({ id }) => id === photoId)
+        // The record says so itself, and may be newer than the photos.
+        .map((photo) => ({ ...photo, isVoid: false }))
     ) ?? jobPhotos;
   if (photos.length > 0) {
     return (

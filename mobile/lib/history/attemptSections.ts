@@ -1,6 +1,12 @@
 import { t } from 'i18next';
 
-import { mergeRules, offsetsOfRecord, pointOf } from '@psf/core';
+import {
+  type AttemptAddress,
+  addressOfAttempt,
+  mergeRules,
+  offsetsOfRecord,
+  pointOf,
+} from '@psf/core';
 
 import {
   accuracyText,
@@ -8,8 +14,13 @@ import {
   distanceText,
   fieldLabel,
   flagLabel,
+  lengthText,
 } from '@/lib/attempts/wording';
-import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
+import {
+  caseNumberText,
+  coordinatesText,
+  documentsText,
+} from '@/lib/jobs/jobText';
 import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
@@ -19,6 +30,7 @@ export interface AttemptLine {
   id: string;
   label: string;
   value: string;
+  tone?: 'danger';
 }
 
 /** One line for each value that is not empty, in the order given. */
@@ -43,8 +55,14 @@ export function measurementsOf(attempt: PartialView) {
     basis?.rules ?? [],
     outcome
   );
+  const address = addressOfAttempt<Partial<AttemptAddress>>(attempt);
   return {
-    distance: distanceText(distanceM, basis?.pinSource, maxDistanceM?.value),
+    distance:
+      address || distanceM === null
+        ? distanceText(distanceM, address?.pinSource, maxDistanceM?.value)
+        : t('history.fromFormerPin', { distance: lengthText(distanceM) }),
+    /** False where only the lack of a position explains the lack of a distance. */
+    isDistanceTold: distanceM !== null || address?.pinSource === null,
     accuracy:
       accuracyM === null ? null : accuracyText(accuracyM, maxAccuracyM.value),
   };
@@ -60,14 +78,29 @@ export const exceptionLines = ({
     value: statement,
   }));
 
+export function answerLines(attempt: PartialView) {
+  const { personServed, description, notes, details = [] } = attempt;
+  return [
+    ...linesOf({ personServed, description }, fieldLabel),
+    ...details.flatMap((detail) =>
+      linesOf({ [detail.field]: answerText(detail) }, fieldLabel)
+    ),
+    ...linesOf({ notes }, fieldLabel),
+  ];
+}
+
+const hazardLines = ({ hazard }: PartialView) =>
+  linesOf({ hazard }, () => t('history.record.hazard')).map(
+    (line): AttemptLine => ({ ...line, tone: 'danger' })
+  );
+
 /**
  * An attempt in words: where it was, what was answered and how it was recorded.
  * Nothing here comes from the job, which may have been edited since.
  */
 export function attemptSections(attempt: PartialView) {
-  const { basis, fixAt, receivedAt, filing, details = [] } = attempt;
-  const { personServed, description, notes } = attempt;
-  const { distance, accuracy } = measurementsOf(attempt);
+  const { basis, fixAt, receivedAt, filing } = attempt;
+  const { distance, accuracy, isDistanceTold } = measurementsOf(attempt);
   const point = pointOf(attempt);
   const noPosition = attempt.lat === null ? t('fields.noPosition') : null;
   const zone = offsetsOfRecord(attempt);
@@ -78,25 +111,22 @@ export function attemptSections(attempt: PartialView) {
       {
         position: point ? coordinatesText(point) : noPosition,
         accuracy,
-        distance: attempt.distanceM == null ? null : distance,
+        distance: isDistanceTold ? distance : null,
       },
       (id) => t(`history.record.${id}`)
     ),
     exceptions: exceptionLines(attempt),
-    answers: [
-      ...linesOf({ personServed, description }, fieldLabel),
-      ...details.flatMap((detail) =>
-        linesOf({ [detail.field]: answerText(detail) }, fieldLabel)
-      ),
-      ...linesOf({ notes }, fieldLabel),
-    ],
+    answers: [...hazardLines(attempt), ...answerLines(attempt)],
     trail: linesOf(
       {
         server: attempt.userName,
         recipient:
           basis?.recipientName &&
           `${basis.recipientName}, ${addressText(basis)}`,
-        caseNumber: basis?.caseNumber,
+        caseNumber:
+          basis?.caseNumber === undefined
+            ? null
+            : caseNumberText(basis.caseNumber),
         documents: basis?.documents
           ? documentsText(basis.documents)
           : t('history.record.notRecorded'),

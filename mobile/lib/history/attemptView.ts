@@ -1,17 +1,23 @@
 import { t } from 'i18next';
 
 import {
+  type AmendmentMarks,
   type Attempt,
+  type AttemptAddress,
   type AttemptInput,
   type Basis,
   type Decision,
   type IncomingAttempt,
+  addressOfAttempt,
   distanceIfKnown,
   offsetsOfRecord,
 } from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
+import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
+
+import { jobHeadingText } from './amendmentText';
 
 /** What can be shown of an attempt, whether or not the office has it yet. */
 export type AttemptView = Omit<AttemptInput, 'flags' | 'exceptions'> &
@@ -25,8 +31,11 @@ export type AttemptView = Omit<AttemptInput, 'flags' | 'exceptions'> &
       | 'receivedAt'
       | 'missingPhotos'
       | 'filing'
+      | 'address'
+      | 'amendments'
     >
   > &
+  Partial<AmendmentMarks> &
   Partial<Pick<IncomingAttempt, 'recipientName' | 'caseNumber'>>;
 
 /** The same, for an unmatched attempt, of which any part may be unreadable. */
@@ -35,24 +44,40 @@ export type PartialView = Partial<Omit<AttemptView, 'basis'>> & {
 };
 
 /**
- * The recipient and the case that an attempt recorded. In Incoming, an older
- * attempt that lacks one is headed by its job's, so that it can be told apart.
+ * The recipient and the case that an attempt recorded, or was moved to. In Incoming,
+ * an older attempt that lacks one is headed by its job's, so that it can be told apart.
  */
 export const attemptHeading = ({
   basis,
+  lastMove,
   recipientName,
   caseNumber,
 }: PartialView) =>
-  [basis?.recipientName ?? recipientName, basis?.caseNumber ?? caseNumber]
-    .filter(Boolean)
-    .join(' · ');
+  jobHeadingText(
+    lastMove?.to ?? {
+      recipientName: basis?.recipientName ?? recipientName,
+      caseNumber: basis?.caseNumber ?? caseNumber,
+    }
+  );
+
+/** Empty unless it was moved. */
+export const movedFromText = ({ lastMove }: PartialView) =>
+  lastMove
+    ? t('amendments.movedFrom', { job: jobHeadingText(lastMove.from) })
+    : '';
+
+/** Never the job's address, which may have been edited since. */
+export function attemptAddressText(attempt: PartialView) {
+  const address = addressOfAttempt<Partial<AttemptAddress>>(attempt);
+  return address ? addressText(address) : t('history.noAddress');
+}
 
 export const attemptTimeText = (attempt: PartialView) =>
   attempt.attemptedAt
     ? recordedTime(attempt.attemptedAt, 'datetime', offsetsOfRecord(attempt))
     : '';
 
-/** Who filed or voided an attempt, and when, in the attempt's own zone. */
+/** Who filed or amended an attempt, and when, in the attempt's own zone. */
 export const decisionText = (
   { userName, at }: Decision,
   attempt: PartialView

@@ -1,4 +1,4 @@
-import type { Attempt } from '@psf/core';
+import { type Attempt, applyAmendments } from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
 
@@ -6,6 +6,7 @@ import { type ShownState, shownStateOf } from './shownState';
 
 export interface HistoryRow {
   id: string;
+  /** As amended. */
   attemptedAt: string;
   syncState: ShownState;
   /** The backend's record. Null until the attempt is on its job. */
@@ -16,7 +17,7 @@ export interface HistoryRow {
 
 const syncedRow = (attempt: Attempt): HistoryRow => ({
   id: attempt.id,
-  attemptedAt: attempt.attemptedAt,
+  attemptedAt: applyAmendments(attempt).attemptedAt,
   syncState: 'synced',
   attempt,
   local: null,

@@ -10,13 +10,25 @@ export default {
   photoCount_zero: 'No photos',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',
+  noAddress: 'No address recorded',
+  fromFormerPin: '{{distance}} from the job’s pin at the time',
   record: {
     title: 'Attempt',
     openJob: 'Open job',
     gone: 'This attempt is no longer on this device',
     goneDetail: 'If it was synced, Attempt History has the whole record.',
     photosSent: 'Its photos were sent, and are no longer on this device.',
-    readOnly: 'The office has this attempt. It can no longer be changed.',
+    needsConnection: 'This attempt needs a connection',
+    readOnly:
+      'The office has this attempt. Only its author or a coordinator can correct it.',
+    amendable:
+      'The office has this attempt. The original is kept beside any correction.',
+    unchecked: 'This copy may be out of date',
+    uncheckedDetail:
+      'Seeing new amendments, or making one, needs a connection.',
+    unavailable: 'This attempt is no longer available to you',
+    unavailableDetail: 'It may have been moved, or its job reassigned.',
+    hazard: 'Hazard reported',
     trail: 'How it was recorded',
     server: 'Recorded by',
     position: 'GPS fix',
@@ -43,6 +55,8 @@ export default {
       'Neither the office nor the phone had a copy when this attempt arrived.',
     failedDetail:
       'If this goes on with a good connection, the office’s copy may be damaged.',
+    ofVoidAttempt: 'From a void attempt',
+    attempt: 'Attempt',
     numbered: 'Photo {{number}}',
     remove: 'Remove photo {{number}}',
     taken: 'Taken',

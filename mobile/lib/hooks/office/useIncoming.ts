@@ -9,7 +9,7 @@ import { CURSOR_PAGING, rowsOf } from './paging';
 
 export const REFRESH_MS = 10_000;
 
-/** Every server's attempts, newest first, polled while `isPolling`. */
+/** Every server's attempts, the last to arrive first, polled while `isPolling`. */
 export function useIncoming(isPolling: boolean) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -23,12 +23,13 @@ export function useIncoming(isPolling: boolean) {
   });
   const attempts = rowsOf(query.data);
 
-  // A new attempt changes its job's status and count.
+  // A new attempt or amendment changes its job's status and count.
   const newestId = attempts[0]?.id;
+  const amendmentCount = attempts.flatMap((it) => it.amendments ?? []).length;
   useEffect(() => {
     if (newestId)
       void queryClient.invalidateQueries({ queryKey: officeKeys.jobs });
-  }, [newestId, queryClient]);
+  }, [newestId, amendmentCount, queryClient]);
 
   return { query, attempts };
 }
