@@ -5,7 +5,7 @@ import {
   planForm,
 } from '@psf/core';
 
-import { rulesOfAttempt, summarize } from '../attempts/standing';
+import { doorTimeOf, rulesOfAttempt } from '../attempts/standing';
 import type { Db } from '../db';
 import type { StoredJob } from '../jobs/rows';
 
@@ -15,7 +15,7 @@ export async function ruleFlagsOf(db: Db, attempt: Attempt, job: StoredJob) {
   const { recipientName, recipientKind } = job;
   const account = {
     outcome: attempt.outcome,
-    attemptedAt: summarize(attempt, job, []).attemptedAt,
+    attemptedAt: doorTimeOf(attempt, job),
     answers: answersOf(attempt),
     jobVisits: job.visits.filter(({ id }) => id !== attempt.id),
     basis: { recipientName, recipientKind },

@@ -7,6 +7,7 @@ import {
   type AmendmentInput,
   type Attempt,
   type AttemptReceipt,
+  type Decision,
   type User,
   applyAmendments,
 } from '@psf/core';
@@ -71,14 +72,13 @@ async function plan(
 
 async function append(
   trx: Db,
-  caller: User,
+  by: Decision,
   original: Attempt,
   jobs: Jobs,
   input: AmendmentInput
 ) {
   const attempt = applyAmendments(original);
   requireAmendable(attempt, input);
-  const by = decisionBy(caller);
   const reason = input.reason?.trim() ?? '';
   const amendment = {
     id: input.id ?? randomUUID(),
@@ -94,11 +94,12 @@ async function append(
     cause: { kind: 'amended' as const, attemptId: original.id, amendment },
     reason,
   };
+  const now = applyAmendments(amended);
   if (input.kind !== 'move') {
-    return { amended, job: await updateOnJob(trx, jobs.to, amended, by, why) };
+    return { amended, job: await updateOnJob(trx, jobs.to, now, by, why) };
   }
-  await removeFromJob(trx, jobs.from, amended, by, why);
-  return { amended, job: await addToJob(trx, jobs.to, amended, by, why) };
+  await removeFromJob(trx, jobs.from, now, by, why);
+  return { amended, job: await addToJob(trx, jobs.to, now, by, why) };
 }
 
 /** The receipt's `job` is the one that the attempt is then on. */
@@ -106,7 +107,8 @@ export const amendAttempt = (
   db: Db,
   caller: User,
   attemptId: string,
-  input: AmendmentInput
+  input: AmendmentInput,
+  at?: Date
 ) =>
   inTransaction(db, async (trx): Promise<Created<AttemptReceipt>> => {
     const original = await lockAttempt(trx, attemptId);
@@ -120,7 +122,7 @@ export const amendAttempt = (
       isNew ? input.jobId : undefined
     );
     const { amended, job } = isNew
-      ? await append(trx, caller, original, jobs, input)
+      ? await append(trx, decisionBy(caller, at), original, jobs, input)
       : { amended: original, job: jobs.to };
     return { record: { ...amended, job: progressFor(caller, job) }, isNew };
   });

@@ -91,7 +91,7 @@ export async function reportedFields(
   // In a list that is full, the newest warnings matter most.
   const hazard = withHazard(job.hazard, attempt.hazard)
     .slice(-LIMITS.notesLength)
-    .replace(/^[\udc00-\udfff]/, '');
+    .replace(/^[\s\udc00-\udfff]+/, '');
   if (!added && hazard === job.hazard) return undefined;
   const otherAddresses = [...job.otherAddresses, ...(added ? [added] : [])];
   return { hazard, otherAddresses };

@@ -8,18 +8,32 @@ import { summarize } from './standing';
 
 const JOBS_PER_TRANSACTION = 500;
 
-/** No status changes: a service on a job that was reopened is set aside. */
+/**
+ * Changes no status. A service is set aside if the job was reopened after it, as
+ * its status shows, or a later service that found it open. `attempts` are in the
+ * order of their arrival.
+ */
 function filledIn(job: StoredJob, attempts: Attempt[]) {
-  const isSetAside = job.status === 'open' || job.status === 'nonserved';
-  const standingAttempts = attempts.map((attempt) => ({
-    ...summarize(attempt, job, []),
-    ...(isSetAside && isService(attempt) && { isSetAside }),
+  const isReopened = job.status === 'open' || job.status === 'nonserved';
+  const firstStanding = isReopened
+    ? attempts.length
+    : attempts.findLastIndex(
+        (it) => isService(it) && !it.flags.includes('jobClosed')
+      );
+  const standingAttempts = attempts.map((attempt, index) => ({
+    ...summarize(attempt, job),
+    ...(index < firstStanding && isService(attempt) && { isSetAside: true }),
   }));
   const { visits, isServiceSetAside } = progressOf({
     ...job,
     standingAttempts,
   });
-  return { standingAttempts, visits, isServiceSetAside };
+  return {
+    standingAttempts,
+    visits,
+    isServiceSetAside,
+    version: job.version + 1,
+  };
 }
 
 /** Gives the jobs of 1.3.0 and earlier their visits. If stopped, it resumes next time. */
@@ -40,7 +54,7 @@ export async function fillStandingAttempts(db: Db) {
       );
       for (const job of jobs) {
         const own = attempts.filter(({ jobId }) => jobId === job.id);
-        await updateJobRow(trx, job.seq, filledIn(job, own));
+        await updateJobRow(trx, job, filledIn(job, own));
       }
       return jobs.at(-1)?.seq;
     });

@@ -1,5 +1,7 @@
-// Keeps a job in step as attempts arrive on it, change, and leave it.
+// Keeps a job in step as attempts arrive on it, change, and leave it. Each
+// function takes the attempt as amended.
 import {
+  type AmendedAttempt,
   type Attempt,
   type Decision,
   type StandingAttempt,
@@ -39,8 +41,8 @@ export async function isClosedTo(
 
 type Cause = Pick<JobUpdate, 'cause' | 'reason'>;
 
-const without = (job: StoredJob, { id }: Attempt) =>
-  job.standingAttempts.filter((other) => other.id !== id);
+const without = (attempts: StandingAttempt[], { id }: Attempt) =>
+  attempts.filter((other) => other.id !== id);
 
 export async function addToJob(
   trx: Db,
@@ -49,35 +51,43 @@ export async function addToJob(
   by: Decision,
   cause: Cause = {}
 ) {
-  const fields = await reportedFields(trx, job, applyAmendments(attempt));
-  const added = await standingOf(trx, attempt, { ...job, ...fields });
-  const standingAttempts = job.standingAttempts.concat(added ?? []);
+  const fields = await reportedFields(trx, job, attempt);
+  const added = await standingOf(
+    trx,
+    attempt,
+    fields ? { ...job, ...fields } : job
+  );
+  const standingAttempts = [...job.standingAttempts, added];
   const facts = { standingAttempts, hasAttempts: true };
   return saveJob(trx, job, by, { fields, facts, ...cause });
 }
 
-/** A service that was set aside stays so. Only the office brings it back. */
+/**
+ * No amendment undoes what the office did: a service that was set aside stays
+ * so, and a rule that was added since asks for no mailing of it.
+ */
 export async function updateOnJob(
   trx: Db,
   job: StoredJob,
-  attempt: Attempt,
+  attempt: AmendedAttempt,
   by: Decision,
   cause: Cause
 ) {
-  const old = job.standingAttempts.find(({ id }) => id === attempt.id);
-  const now = await standingOf(trx, attempt, job);
-  const isSameService = old && now && old.outcome === now.outcome;
-  const standingAttempts = without(job, attempt).concat(
-    now
-      ? {
-          ...now,
-          isSetAside: old?.isSetAside && isService(now),
-          // A rule that is added later does not reach back through a review.
-          ...(isSameService && { mailWithinDays: old.mailWithinDays }),
-        }
-      : []
+  const old = [...job.standingAttempts, ...job.voidAttempts].find(
+    ({ id }) => id === attempt.id
   );
-  return saveJob(trx, job, by, { facts: { standingAttempts }, ...cause });
+  const facts = {
+    standingAttempts: without(job.standingAttempts, attempt),
+    voidAttempts: without(job.voidAttempts, attempt),
+  };
+  facts[attempt.isVoid ? 'voidAttempts' : 'standingAttempts'].push({
+    ...(await standingOf(trx, attempt, job)),
+    isSetAside: old?.isSetAside,
+    ...(old?.outcome === attempt.outcome && {
+      mailWithinDays: old.mailWithinDays,
+    }),
+  });
+  return saveJob(trx, job, by, { facts, ...cause });
 }
 
 export const removeFromJob = (
@@ -88,6 +98,6 @@ export const removeFromJob = (
   cause: Cause
 ) =>
   saveJob(trx, job, by, {
-    facts: { standingAttempts: without(job, attempt) },
+    facts: { standingAttempts: without(job.standingAttempts, attempt) },
     ...cause,
   });

@@ -33,9 +33,10 @@ export interface AttemptUpload {
   filing?: Decision;
 }
 
-interface CurrentJob extends StoredJob {
+interface Destination {
+  job: StoredJob;
   /** Whether the job was closed in a way that this attempt conflicts with. */
-  isClosedToAttempt: boolean;
+  isClosed: boolean;
 }
 
 /** The flags that the backend adds, each with the test that raises it. */
@@ -48,8 +49,8 @@ const BACKEND_FLAGS = {
     );
   },
   photoMissing: ({ missingPhotos = [] }) => missingPhotos.length > 0,
-  jobClosed: (_upload, job) => job.isClosedToAttempt,
-  jobChanged({ input: { basis } }, job) {
+  jobClosed: (_upload, { isClosed }) => isClosed,
+  jobChanged({ input: { basis } }, { job }) {
     if (!basis) return false;
     return (
       !sameWords(basis.recipientName, job.recipientName) ||
@@ -57,7 +58,7 @@ const BACKEND_FLAGS = {
     );
   },
 } satisfies {
-  [Name in Flag]?: (upload: AttemptUpload, job: CurrentJob) => boolean;
+  [Name in Flag]?: (upload: AttemptUpload, to: Destination) => boolean;
 };
 
 const submittedFields = ({ user, input }: AttemptUpload) => ({
@@ -72,14 +73,15 @@ export const snapshotAt = (address: JobAddress, attemptedAt: string) => ({
 });
 
 /** The attempt as it is stored: what was submitted, and what the backend adds. */
-export function buildRecord(upload: AttemptUpload, job: CurrentJob): Attempt {
+export function buildRecord(upload: AttemptUpload, to: Destination): Attempt {
   const submitted = submittedFields(upload);
   const { missingPhotos = [], filing } = upload;
   const { basis, attemptedAt } = submitted;
   const address =
-    basis ?? snapshotAt(nearestAddress(job, pointOf(submitted)), attemptedAt);
+    basis ??
+    snapshotAt(nearestAddress(to.job, pointOf(submitted)), attemptedAt);
   const addedFlags = Object.entries(BACKEND_FLAGS)
-    .filter(([, applies]) => applies(upload, job))
+    .filter(([, applies]) => applies(upload, to))
     .map(([flag]) => flag);
   return {
     ...submitted,

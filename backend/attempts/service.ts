@@ -46,8 +46,8 @@ export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   ) {
     throw neverAssigned();
   }
-  const isClosedToAttempt = await isClosedTo(trx, job, input);
-  const attempt = buildRecord(upload, { ...job, isClosedToAttempt });
+  const isClosed = await isClosedTo(trx, job, input);
+  const attempt = buildRecord(upload, { job, isClosed });
   if (!filing) await requireUploadedPhotos(trx, attempt);
   if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
 

@@ -1,13 +1,14 @@
+// What a job keeps of an attempt. Each function takes the attempt as amended.
 import {
   type Attempt,
   type RuleSnapshot,
-  type StandingAttempt,
   addressOfAttempt,
-  applyAmendments,
   findAddress,
   isService,
   rulesAt,
   toStandingAttempt,
+  toZone,
+  wasAddedAtTheDoor,
 } from '@psf/core';
 
 import type { Db } from '../db';
@@ -23,7 +24,7 @@ function placeOf(attempt: Attempt, job: StoredJob) {
 
 /**
  * The rules that the phone had, and those that the office has now: a phone may
- * be a day behind, or too old to know of mailing. Takes an attempt as amended.
+ * be a day behind, or too old to know of mailing.
  */
 export async function rulesOfAttempt(
   db: Db,
@@ -40,30 +41,33 @@ export async function rulesOfAttempt(
   return [...(recorded ?? []), ...current];
 }
 
-/** Takes an attempt as amended. */
-export function summarize(
-  attempt: Attempt,
-  job: StoredJob,
-  rules: RuleSnapshot[]
-) {
+/** A phone can only guess the zone of an address that was typed at the door. */
+function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
   const recorded = addressOfAttempt(attempt);
-  const { timeZone = 'UTC' } = (recorded && findAddress(job, recorded)) ?? job;
-  const offsets = recorded?.zoneOffsets
-    ? undefined
-    : zoneOffsetsAround(timeZone, attempt.attemptedAt);
-  return toStandingAttempt(attempt, rules, offsets);
+  const own = recorded?.zoneOffsets?.length ? recorded.zoneOffsets : null;
+  if (recorded && own && !wasAddedAtTheDoor(recorded)) return own;
+  const onJob = recorded && findAddress(job, recorded);
+  if (own && !onJob) return own;
+  const { timeZone = 'UTC' } = onJob ?? job;
+  return zoneOffsetsAround(timeZone, attempt.attemptedAt);
 }
 
-/** What a job keeps of one of its attempts. Null for a void one. */
-export async function standingOf(
-  db: Db,
-  original: Attempt,
-  job: StoredJob
-): Promise<StandingAttempt | null> {
-  const attempt = applyAmendments(original);
-  if (attempt.isVoid) return null;
-  const rules = isService(attempt)
-    ? await rulesOfAttempt(db, attempt, job)
-    : [];
-  return summarize(attempt, job, rules);
-}
+export const doorTimeOf = (attempt: Attempt, job: StoredJob) =>
+  toZone(attempt.attemptedAt, doorOffsetsOf(attempt, job));
+
+export const summarize = (
+  attempt: Attempt,
+  job: StoredJob,
+  rules: RuleSnapshot[] = []
+) => ({
+  ...toStandingAttempt(attempt, rules),
+  attemptedAt: doorTimeOf(attempt, job),
+});
+
+/** Only a service needs the rules, for its mailing. */
+export const standingOf = async (db: Db, attempt: Attempt, job: StoredJob) =>
+  summarize(
+    attempt,
+    job,
+    isService(attempt) ? await rulesOfAttempt(db, attempt, job) : []
+  );

@@ -48,24 +48,22 @@ export interface RulesTable {
   record: string;
 }
 
+/** The fields of a `Job` that are worked out on reading. */
+export const DERIVED_FIELDS = [
+  'clientName',
+  'isDiligent',
+  'jurisdictionSource',
+  'zoneOffsets',
+] as const;
+export type DerivedField = (typeof DERIVED_FIELDS)[number];
+
 type JobLists = 'documents' | 'otherAddresses' | 'visits';
 type JobBits = 'isRush' | 'isRuledOut' | 'hasAttempts' | 'isServiceSetAside';
 
-/**
- * Has a column for each field of a `Job`, but for those worked out on reading.
- * Its lists are JSON.
- */
+/** Has a column for each other field of a `Job`. Its lists are JSON. */
 export interface JobsTable
   extends
-    Omit<
-      Job,
-      | JobLists
-      | JobBits
-      | 'clientName'
-      | 'isDiligent'
-      | 'status'
-      | 'zoneOffsets'
-    >,
+    Omit<Job, JobLists | JobBits | DerivedField | 'status'>,
     Omit<JobFacts, 'standingAttempts'>,
     Record<JobLists, string>,
     Record<JobBits, Bit> {
@@ -73,6 +71,8 @@ export interface JobsTable
   seq: Generated<number>;
   /** Null in a job of 1.3.0 or earlier, until the backend next starts. */
   standingAttempts: string | null;
+  /** The same of its void attempts, which come back as they were if reinstated. */
+  voidAttempts: string;
   /** A deleted job is kept, because a phone may still hold an attempt on it. */
   status: JobStatus | 'deleted';
   /** When the job leaves its assignee's list. */

@@ -64,7 +64,8 @@ function scanOffsets(timeZone: string, year: number) {
     ...tzScan(timeZone, { start, end }),
   ].map(({ date, offset }) => ({
     from: date.getTime(),
-    minutes: offset,
+    // Before standard time, an offset had seconds too.
+    minutes: Math.round(offset),
     name: SHORT_NAMES[timeZone] ?? tzName(timeZone, date, 'short'),
   }));
 }

@@ -4,7 +4,8 @@ import { listRecentAttemptIds } from '../attempts/queries';
 import type { Db } from '../db';
 import { etagOfJson } from '../http/etag';
 import { singlePage } from '../http/paging';
-import { listAssignedJobs } from '../jobs/queries';
+import { listAssignedRows } from '../jobs/queries';
+import { toJobs } from '../jobs/rows';
 import { readRulesPage } from '../rules/service';
 
 /** Everything that a phone polls for, so that one 304 says nothing is new. */
@@ -12,11 +13,12 @@ export async function readOwnList(
   db: Db,
   user: User
 ): Promise<Page<Job> & Required<JobListExtras>> {
-  const [jobs, rules, recentAttemptIds] = await Promise.all([
-    listAssignedJobs(db, user.id),
+  const [rows, rules, recentAttemptIds] = await Promise.all([
+    listAssignedRows(db, user.id),
     readRulesPage(db),
     listRecentAttemptIds(db, user.id),
   ]);
+  const jobs = toJobs(rows, rules.items);
   const rulesEtag = etagOfJson(rules);
   return { ...singlePage(jobs), user, rulesEtag, recentAttemptIds };
 }

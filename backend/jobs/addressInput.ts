@@ -6,9 +6,12 @@ import {
   type AddressFields,
   type AddressInput,
   type AddressKind,
+  type JobAddresses,
   type OtherAddress,
   type OtherAddressInput,
   type Pin,
+  addressesOf,
+  findAddress,
   sameAddress,
 } from '@psf/core';
 
@@ -23,6 +26,12 @@ import {
 import { invalid, renameFields } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
 
+/** The stored address that an input edits, and its job. A new one has neither. */
+interface Edit {
+  stored?: AddressFields;
+  job?: JobAddresses;
+}
+
 /** In the one spelling that phones compare. */
 export const canonicalAddress = (typed: Address): Address => ({
   addressLine: collapseSpaces(typed.addressLine),
@@ -32,27 +41,30 @@ export const canonicalAddress = (typed: Address): Address => ({
 });
 
 /**
- * Coordinates make a manual pin, unless they only repeat a geocoded one. Nulls
- * ask for geocoding. Otherwise the pin stays for as long as the address does.
+ * Coordinates make a manual pin, unless they only repeat one of the job's: a
+ * server's fix stays theirs, and a geocoded pin is no choice. Nulls ask for
+ * geocoding. Otherwise the pin stays for as long as the address does.
  */
 async function choosePin(
   db: Db,
   { lat, lon }: AddressInput,
   address: Address,
-  stored?: AddressFields
+  { stored, job }: Edit
 ): Promise<Pin> {
+  const same = stored && sameAddress(stored, address) ? stored : undefined;
   if (lat != null || lon != null) {
     if (lat == null) throw invalid({ lat: 'Required with a longitude' });
     if (lon == null) throw invalid({ lon: 'Required with a latitude' });
     if (lat === 0 && lon === 0) throw invalid({ lat: '0,0 is not an address' });
-    const repeatsGeocodedPin =
-      stored?.lat === lat &&
-      stored.lon === lon &&
-      stored.pinSource !== 'manual';
-    if (!repeatsGeocodedPin) return { lat, lon, pinSource: 'manual' };
+    const known = [stored, ...(job && !same ? addressesOf(job) : [])];
+    const { pinSource = 'manual' } =
+      known.find((it) => it?.lat === lat && it.lon === lon) ?? {};
+    if (pinSource === 'manual' || pinSource === 'visit') {
+      return { lat, lon, pinSource };
+    }
   }
-  if (stored && lat !== null && sameAddress(stored, address)) {
-    return { lat: stored.lat, lon: stored.lon, pinSource: stored.pinSource };
+  if (same && lat !== null) {
+    return { lat: same.lat, lon: same.lon, pinSource: same.pinSource };
   }
   return requirePin(db, address);
 }
@@ -87,17 +99,27 @@ function requireKnown(input: AddressInput, stored?: AddressFields) {
   }
 }
 
+/**
+ * An input edits the address that it replaces, unless it only moves another of
+ * the job's into that place, which then keeps its pin, zone and kind.
+ */
+function editedAddress(input: AddressInput, { stored, job }: Edit) {
+  const moved = job && findAddress(job, canonicalAddress(input));
+  return moved && (input.lat ?? moved.lat) === moved.lat ? moved : stored;
+}
+
 export async function resolveAddress(
   db: Db,
   input: AddressInput,
-  stored: AddressFields | undefined,
+  edit: Edit,
   defaultKind: AddressKind
 ): Promise<AddressFields> {
+  const stored = editedAddress(input, edit);
   requireKnown(input, stored);
   const address = canonicalAddress(input);
   const typedCounty = input.county.trim();
   const county = typedCounty && canonicalCounty(address.state, typedCounty);
-  const pin = await choosePin(db, input, address, stored);
+  const pin = await choosePin(db, input, address, { ...edit, stored });
   return {
     ...address,
     county,
@@ -112,11 +134,11 @@ export async function resolveAddress(
 async function resolveOtherAddress(
   db: Db,
   input: OtherAddressInput,
-  storedList: OtherAddress[],
+  job: JobAddresses | undefined,
   earlier: (Address & { id?: string })[]
 ): Promise<OtherAddress> {
   const typed = canonicalAddress(input);
-  const stored = storedList.find((it) =>
+  const stored = job?.otherAddresses.find((it) =>
     input.id ? it.id === input.id : sameAddress(it, typed)
   );
   const id = input.id ?? stored?.id ?? randomUUID();
@@ -126,20 +148,24 @@ async function resolveOtherAddress(
   if (earlier.some((it) => it.id === id)) {
     throw invalid({ id: 'Another address has this id' });
   }
-  return { id, ...(await resolveAddress(db, input, stored, 'other')) };
+  return { id, ...(await resolveAddress(db, input, { stored, job }, 'other')) };
 }
 
 export async function resolveOtherAddresses(
   db: Db,
-  inputs: OtherAddressInput[],
+  inputs: OtherAddressInput[] | null | undefined,
   main: Address,
-  storedList: OtherAddress[] = []
+  job?: JobAddresses
 ) {
+  if (inputs === undefined) {
+    // They are kept, but for one that has become the main address.
+    return job?.otherAddresses.filter((it) => !sameAddress(it, main)) ?? [];
+  }
   const resolved: OtherAddress[] = [];
-  for (const [index, input] of inputs.entries()) {
+  for (const [index, input] of (inputs ?? []).entries()) {
     const address = await renameFields(
       (name) => `otherAddresses[${index}].${name}`,
-      () => resolveOtherAddress(db, input, storedList, [main, ...resolved])
+      () => resolveOtherAddress(db, input, job, [main, ...resolved])
     );
     resolved.push(address);
   }

@@ -4,7 +4,6 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   type Assignee,
   EDITED_FIELDS,
-  type JobAddress,
   type JobChange,
   type JobStatus,
   mainAddressOf,
@@ -16,21 +15,18 @@ import { findUser } from '../users/queries';
 import type { StoredEventContent } from './events';
 import { type JobFields, jurisdictionOf } from './rows';
 
-/** A zone's offsets are looked up on reading, and are no part of a change. */
-const bare = ({ zoneOffsets, ...address }: JobAddress): JobAddress => address;
-
 const differs = (change: JobChange) =>
   !isDeepStrictEqual(change.from, change.to);
 
 function addressChanges(before: JobFields, after: JobFields): JobChange[] {
   const others = [...before.otherAddresses, ...after.otherAddresses];
   const otherOf = (job: JobFields, id: string) =>
-    job.otherAddresses.map(bare).find((it) => it.id === id) ?? null;
+    job.otherAddresses.find((it) => it.id === id) ?? null;
   return [
     {
       field: 'address',
-      from: bare(mainAddressOf(before)),
-      to: bare(mainAddressOf(after)),
+      from: mainAddressOf(before),
+      to: mainAddressOf(after),
     },
     ...[...new Set(others.map(({ id }) => id))].map((id) => ({
       field: 'otherAddress' as const,

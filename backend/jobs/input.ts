@@ -23,7 +23,6 @@ const EMPTY_FIELDS = {
   plaintiff: '',
   defendant: '',
   clientReference: '',
-  jurisdiction: '',
   receivedAt: null,
   recipientKind: 'person',
   isRush: false,
@@ -34,7 +33,7 @@ const EMPTY_FIELDS = {
 const PLAIN_FIELDS = Object.keys(jobInputSchema.fields).filter(
   (name) =>
     !(name in addressInputSchema.fields) &&
-    !['id', 'updatedAt', 'otherAddresses'].includes(name)
+    !['id', 'updatedAt', 'otherAddresses', 'jurisdictionSource'].includes(name)
 ) as (keyof JobInput & keyof JobFields)[];
 
 const MULTILINE_FIELDS = ['instructions', 'hazard'];
@@ -55,13 +54,27 @@ function plainFields(input: JobInput, stored?: JobFields) {
   return Object.fromEntries(entries) as JobFields;
 }
 
-async function canonicalJurisdiction(typed: string) {
-  if (typed === '') return typed;
+/** Empty follows the address's state, and so does an input that only repeats that. */
+async function chooseJurisdiction(
+  {
+    jurisdiction,
+    jurisdictionSource,
+  }: Pick<JobInput, 'jurisdiction'> & { jurisdictionSource?: string },
+  state: string,
+  stored?: JobFields
+) {
+  if (jurisdiction === undefined) return stored?.jurisdiction ?? '';
+  const typed = jurisdiction?.trim();
+  if (!typed) return '';
   if (normalizedKey(typed) === FEDERAL) return FEDERAL;
-  return renameFields(
+  const code = await renameFields(
     () => 'jurisdiction',
     () => canonicalState(typed)
   );
+  if (stored?.jurisdiction !== '' || jurisdictionSource === 'manual')
+    return code;
+  const followed = jurisdictionSource === 'address' ? stored.state : state;
+  return code === followed ? '' : code;
 }
 
 /** What a coordinator typed, in the one spelling that phones compare. */
@@ -75,20 +88,21 @@ export async function jobFields(
     throw invalid({ receivedAt: 'Is in the future' });
   }
   const usualKind = fields.recipientKind === 'business' ? 'work' : 'home';
-  const main = await resolveAddress(db, input, stored, usualKind);
-  const others = stored?.otherAddresses ?? [];
+  const main = await resolveAddress(
+    db,
+    input,
+    { stored, job: stored },
+    usualKind
+  );
   return {
     ...fields,
     ...main,
-    jurisdiction: await canonicalJurisdiction(fields.jurisdiction),
-    otherAddresses:
-      input.otherAddresses === undefined
-        ? others
-        : await resolveOtherAddresses(
-            db,
-            input.otherAddresses ?? [],
-            main,
-            others
-          ),
+    jurisdiction: await chooseJurisdiction(input, main.state, stored),
+    otherAddresses: await resolveOtherAddresses(
+      db,
+      input.otherAddresses,
+      main,
+      stored
+    ),
   };
 }

@@ -3,26 +3,30 @@ import { type ExpressionBuilder, type Insertable, sql } from 'kysely';
 import { type Job, jobSchema } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
-import type { JobsTable, Tables } from '../db/tables';
+import {
+  DERIVED_FIELDS,
+  type DerivedField,
+  type JobsTable,
+  type Tables,
+} from '../db/tables';
 import { listRules } from '../rules/queries';
 import {
   type JobFields,
-  type ListedRow,
   type StoredJob,
   toColumns,
-  toJob,
+  toJobs,
   toStoredJob,
 } from './rows';
 
 const CLOSED_JOBS_LISTED_MS = 30 * 24 * 60 * 60 * 1000;
 
-const NOT_STORED = ['clientName', 'isDiligent', 'zoneOffsets'] as const;
-type JobColumn = Exclude<keyof Job, (typeof NOT_STORED)[number]>;
+const isStored = (field: string): field is Exclude<keyof Job, DerivedField> =>
+  DERIVED_FIELDS.every((derived) => derived !== field);
 
 /** Taken from the schema, so that a new field needs only its migration. */
-const JOB_COLUMNS = (
-  Object.keys(jobSchema.omit(NOT_STORED).fields) as JobColumn[]
-).map((field) => `jobs.${field}` as const);
+const JOB_COLUMNS = Object.keys(jobSchema.fields)
+  .filter(isStored)
+  .map((field) => `jobs.${field}` as const);
 
 const nextVersion = sql<number>`version + 1`;
 
@@ -47,14 +51,9 @@ export const selectJobs = (db: Db) =>
     .where('jobs.status', '!=', 'deleted')
     .$narrowType<{ status: Job['status'] }>();
 
-export async function toJobs(db: Db, rows: ListedRow[]) {
-  const rules = (await listRules(db)).filter(({ diligence }) => diligence);
-  return rows.map((row) => toJob(row, rules));
-}
-
 export async function findJob(db: Db, id: string) {
   const rows = await selectJobs(db).where('jobs.id', '=', id).execute();
-  return (await toJobs(db, rows))[0];
+  return toJobs(rows, await listRules(db))[0];
 }
 
 /** Selects a deleted job too, since a phone may still hold an attempt on it. */
@@ -84,17 +83,14 @@ export const lockJobsWithoutStanding = (
       .limit(limit)
   );
 
-export async function listAssignedJobs(db: Db, userId: string) {
+export async function listAssignedRows(db: Db, userId: string) {
   const rows = await selectJobs(db)
     .select('seq')
     .where(onListOf(userId))
     .execute();
   // Sorted here, so that PostgreSQL can send each row as soon as it finds it.
   rows.sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.seq - b.seq);
-  return toJobs(
-    db,
-    rows.map((row) => Object.assign(row, { seq: undefined }))
-  );
+  return rows.map((row) => Object.assign(row, { seq: undefined }));
 }
 
 /** Returns false if the id is taken. */
@@ -118,13 +114,13 @@ export const insertJob = (trx: Db, id: string, fields: JobFields) =>
 /** Call it through `saveJob`, which keeps the rest of the job in step. */
 export const updateJobRow = (
   trx: Db,
-  seq: number,
+  job: StoredJob,
   changes: Partial<StoredJob>
 ) =>
   trx
     .updateTable('jobs')
-    .set(toColumns(changes))
-    .where('seq', '=', seq)
+    .set(toColumns(changes, job))
+    .where('seq', '=', job.seq)
     .execute();
 
 export const lockClientJobs = (trx: Db, clientId: string) =>

@@ -5,86 +5,94 @@ import {
   type Job,
   type JobFacts,
   type JobProgress,
-  type OtherAddress,
   type Rule,
+  type StandingAttempt,
   diligenceOfJob,
   isDiligent,
 } from '@psf/core';
 
-import type { JobsTable } from '../db/tables';
+import type { DerivedField, JobsTable } from '../db/tables';
 import { zoneOffsetsOf } from '../geocoding';
 
 /** The fields of a job that a coordinator sets. */
 export type JobFields = Omit<
   Job,
-  | keyof JobProgress
-  | 'id'
-  | 'clientName'
-  | 'isDiligent'
-  | 'updatedAt'
-  | 'zoneOffsets'
+  keyof JobProgress | 'id' | 'updatedAt' | DerivedField
 >;
 
-/** All that is stored of a job. Its `jurisdiction` is empty if none was chosen. */
+/**
+ * All that is stored of a job. Its `jurisdiction` is empty if none was chosen,
+ * and its addresses have no `zoneOffsets`.
+ */
 export interface StoredJob
   extends
-    Omit<Job, 'clientName' | 'isDiligent' | 'status'>,
+    Omit<Job, DerivedField | 'status'>,
     JobFacts,
-    Pick<Selectable<JobsTable>, 'seq' | 'status' | 'listedUntil'> {}
+    Pick<JobRow, 'seq' | 'status' | 'listedUntil'> {
+  voidAttempts: StandingAttempt[];
+}
 
 type JobRow = Selectable<JobsTable>;
-export type ListedRow = Omit<JobRow, 'seq' | 'listedUntil' | keyof JobFacts> & {
-  clientName: string;
-  status: Job['status'];
-};
+type ShownColumns = Pick<JobRow, keyof JobRow & keyof Job>;
+export type ListedRow = ShownColumns & Pick<Job, 'clientName' | 'status'>;
 
-const withOffsets = (address: OtherAddress) => ({
-  ...address,
-  zoneOffsets: zoneOffsetsOf(address.timeZone ?? ''),
+const parseColumns = (row: ShownColumns) => ({
+  documents: JSON.parse(row.documents) as Job['documents'],
+  visits: JSON.parse(row.visits) as Job['visits'],
+  otherAddresses: JSON.parse(row.otherAddresses) as Job['otherAddresses'],
+  isRush: Boolean(row.isRush),
+  isRuledOut: Boolean(row.isRuledOut),
+  hasAttempts: Boolean(row.hasAttempts),
+  isServiceSetAside: Boolean(row.isServiceSetAside),
 });
-
-function parsedColumns(row: Omit<ListedRow, 'clientName' | 'status'>) {
-  const otherAddresses: OtherAddress[] = JSON.parse(row.otherAddresses);
-  return {
-    documents: JSON.parse(row.documents) as Job['documents'],
-    visits: JSON.parse(row.visits) as Job['visits'],
-    otherAddresses: otherAddresses.map(withOffsets),
-    isRush: Boolean(row.isRush),
-    isRuledOut: Boolean(row.isRuledOut),
-    hasAttempts: Boolean(row.hasAttempts),
-    isServiceSetAside: Boolean(row.isServiceSetAside),
-    zoneOffsets: zoneOffsetsOf(row.timeZone),
-  };
-}
 
 export const toStoredJob = (row: JobRow): StoredJob => ({
   ...row,
-  ...parsedColumns(row),
+  ...parseColumns(row),
   standingAttempts: JSON.parse(row.standingAttempts ?? '[]'),
+  voidAttempts: JSON.parse(row.voidAttempts),
 });
 
 export const jurisdictionOf = (job: Pick<Job, 'jurisdiction' | 'state'>) =>
   job.jurisdiction || job.state;
 
 /** Reuses the row, since copying each one slows a long list. */
-export function toJob(row: ListedRow, rules: Rule[]): Job {
-  const job: Job = Object.assign(row as object, row, parsedColumns(row), {
+function toJob(row: ListedRow, rules: Rule[]): Job {
+  const parsed = parseColumns(row);
+  const plain: Omit<ListedRow, keyof typeof parsed> = row;
+  const job: Job = Object.assign(plain, parsed, {
     jurisdiction: jurisdictionOf(row),
+    jurisdictionSource: row.jurisdiction ? 'manual' : 'address',
     isDiligent: null,
-  });
+  } as const);
+  for (const address of [job, ...job.otherAddresses]) {
+    address.zoneOffsets = zoneOffsetsOf(address.timeZone ?? 'UTC');
+  }
   job.isDiligent = isDiligent(diligenceOfJob(job, rules, job.visits));
   return job;
 }
 
-const withoutOffsets = (name: string, value: unknown) =>
-  name === 'zoneOffsets' ? undefined : value;
+export function toJobs(rows: ListedRow[], rules: Rule[]) {
+  const diligenceRules = rules.filter(({ diligence }) => diligence);
+  return rows.map((row) => toJob(row, diligenceRules));
+}
 
 function toColumn(value: unknown) {
-  if (Array.isArray(value)) return JSON.stringify(value, withoutOffsets);
+  if (Array.isArray(value)) return JSON.stringify(value);
   return typeof value === 'boolean' ? Number(value) : value;
 }
 
-export const toColumns = (fields: Partial<StoredJob>): Updateable<JobsTable> =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [name, toColumn(value)])
-  );
+/**
+ * Leaves out the values that are as `stored`, since SQLite rewrites the indexes
+ * of each column that an update names.
+ */
+export function toColumns(
+  fields: Partial<StoredJob>,
+  stored?: StoredJob
+): Updateable<JobsTable> {
+  const columns: Record<string, unknown> = {};
+  for (const name of Object.keys(fields) as (keyof StoredJob)[]) {
+    if (fields[name] !== stored?.[name]) columns[name] = toColumn(fields[name]);
+  }
+  return columns;
+}

@@ -19,7 +19,7 @@ import { refreshSearchRows, saveSearchStatus } from './searchTable';
 
 export interface JobUpdate {
   fields?: Partial<JobFields>;
-  facts?: Partial<JobFacts & Pick<StoredJob, 'hasAttempts'>>;
+  facts?: Partial<JobFacts & Pick<StoredJob, 'hasAttempts' | 'voidAttempts'>>;
   /** What caused the update. The timeline has it before what follows from it. */
   cause?: StoredEventContent;
   /** Why the status changes, if it does. */
@@ -52,23 +52,17 @@ export async function saveJob(
   by: Decision,
   { fields, facts, cause, reason, isDeletion }: JobUpdate
 ): Promise<StoredJob> {
-  const progress = progressOf({ ...job, ...fields, ...facts });
-  const status = isDeletion ? 'deleted' : progress.status;
-  const isNewStatus = status !== job.status;
-  const isRelisted =
-    isNewStatus || progress.mailingDueDate !== job.mailingDueDate;
-  const changes: Partial<StoredJob> = {
-    ...fields,
-    ...facts,
-    ...progress,
-    status,
-    version: job.version + 1,
-    ...(isRelisted && { listedUntil: listedUntil({ ...progress, status }) }),
-    // A visit by itself does not make an open edit stale.
-    ...((fields || isNewStatus) && { updatedAt: nextUpdatedAt(job.updatedAt) }),
-  };
-  const saved = { ...job, ...changes };
-  await updateJobRow(trx, job.seq, changes);
+  const saved = { ...job, ...fields, ...facts, version: job.version + 1 };
+  const progress = progressOf(saved);
+  Object.assign(saved, progress);
+  if (isDeletion) saved.status = 'deleted';
+  const isNewStatus = saved.status !== job.status;
+  if (isNewStatus || saved.mailingDueDate !== job.mailingDueDate) {
+    saved.listedUntil = listedUntil(saved);
+  }
+  // A visit by itself does not make an open edit stale.
+  if (fields || isNewStatus) saved.updatedAt = nextUpdatedAt(job.updatedAt);
+  await updateJobRow(trx, job, saved);
 
   if (fields) await refreshSearchRows(trx, 'jobs.id', job.id);
   else if (isNewStatus) await saveSearchStatus(trx, saved);

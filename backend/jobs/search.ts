@@ -12,7 +12,9 @@ import {
 import type { Db } from '../db';
 import type { JobSearchTable, Tables } from '../db/tables';
 import { PAGE_SIZE, toPage } from '../http/paging';
-import { selectJobs, toJobs } from './queries';
+import { listRules } from '../rules/queries';
+import { selectJobs } from './queries';
+import { toJobs } from './rows';
 import { choosePrefilters } from './searchPrefilter';
 
 interface JobFilter {
@@ -105,9 +107,9 @@ export async function listJobs(db: Db, filter: JobFilter): Promise<Page<Job>> {
     .where('seq', 'in', seqs)
     .execute();
   rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
-  const jobs = await toJobs(
-    db,
-    rows.map(({ seq, ...row }) => row)
+  const jobs = toJobs(
+    rows.map(({ seq, ...row }) => row),
+    await listRules(db)
   );
   return { items: jobs, nextCursor };
 }

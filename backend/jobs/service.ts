@@ -48,12 +48,16 @@ export async function lockJob(trx: Db, id: string) {
 }
 
 /** A job's history is for its present assignee and for coordinators. */
-export async function requireJobReader(db: Db, caller: User, jobId: string) {
-  const job = await findStoredJob(db, jobId);
-  if (!job || job.status === 'deleted') throw notFound('job');
+export function requireReaderOf(job: StoredJob, caller: User) {
   if (!mayReadJob(caller, job)) {
     throw new HttpError('forbidden', 'This job is not assigned to you.');
   }
+}
+
+export async function requireJobReader(db: Db, caller: User, jobId: string) {
+  const job = await findStoredJob(db, jobId);
+  if (!job || job.status === 'deleted') throw notFound('job');
+  requireReaderOf(job, caller);
 }
 
 /** By `fields.jobId` a phone knows to send the attempt for review. */
@@ -82,9 +86,10 @@ function chosenParts(address: AddressFields) {
   const { lat, lon, pinSource, timeZone, timeZoneSource } = address;
   return {
     ...mainAddressOf(address),
-    ...{ lat: 0, lon: 0, pinSource: '', timeZone: '', zoneOffsets: undefined },
-    ...(pinSource === 'manual' && { lat, lon }),
-    ...(timeZoneSource === 'manual' && { timeZone }),
+    lat: pinSource === 'manual' && lat,
+    lon: pinSource === 'manual' && lon,
+    pinSource: pinSource === 'manual',
+    timeZone: timeZoneSource === 'manual' && timeZone,
   };
 }
 
@@ -98,7 +103,8 @@ function isRetry(stored: StoredJob | undefined, asked: JobFields) {
   return hasValues(chosen(stored), chosen(asked));
 }
 
-export const createJob = (db: Db, caller: User, input: JobInput) =>
+/** Here and in the other services, only the demo's history gives an `at`. */
+export const createJob = (db: Db, caller: User, input: JobInput, at?: Date) =>
   inTransaction(db, async (trx): Promise<Created<Job>> => {
     const { id = randomUUID() } = input;
     const fields = await jobFields(trx, input);
@@ -107,7 +113,7 @@ export const createJob = (db: Db, caller: User, input: JobInput) =>
     if (isNew) {
       await recordAssignment(trx, fields.assignedUserId, id);
       await refreshSearchRows(trx, 'jobs.id', id);
-      await insertEvents(trx, id, decisionBy(caller), [
+      await insertEvents(trx, id, decisionBy(caller, at), [
         { kind: 'created' },
         ...(await describeAssignment(trx, undefined, fields)),
       ]);
@@ -117,14 +123,22 @@ export const createJob = (db: Db, caller: User, input: JobInput) =>
     return { record: await readJob(trx, id), isNew };
   });
 
-export const updateJob = (db: Db, caller: User, id: string, input: JobInput) =>
+export const updateJob = (
+  db: Db,
+  caller: User,
+  id: string,
+  input: JobInput,
+  at?: Date
+) =>
   inTransaction(db, async (trx) => {
     const job = await lockJob(trx, id);
     requireCurrent('job', job.updatedAt, input.updatedAt);
     const fields = await jobFields(trx, input, job);
-    await requireReferences(trx, fields, job);
-    await recordAssignment(trx, fields.assignedUserId, id);
-    await saveJob(trx, job, decisionBy(caller), { fields });
+    if (!hasValues<JobFields>(job, fields)) {
+      await requireReferences(trx, fields, job);
+      await recordAssignment(trx, fields.assignedUserId, id);
+      await saveJob(trx, job, decisionBy(caller, at), { fields });
+    }
     return readJob(trx, id);
   });
 

@@ -4,6 +4,7 @@ import {
   type StatusChange,
   type User,
   isService,
+  jobStatusOf,
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
@@ -42,31 +43,45 @@ function factsFor(job: StoredJob, wanted: JobStatus): Partial<JobFacts> {
     if (job.isServiceSetAside) return withServices(job, false);
     throw invalid({ status: 'Only a service makes a job served' });
   }
-  if (job.status !== 'served' || wanted === 'cancelled') {
-    return { decision: wanted };
+  if (wanted === 'open' && job.status === 'served') {
+    return withServices(job, true);
   }
-  if (wanted === 'open') return withServices(job, true);
-  throw new HttpError(
-    'conflict',
-    'This job has been served. Reopen it before closing it as non-served.'
-  );
+  // A cancelled job can have a service too.
+  if (
+    wanted === 'nonserved' &&
+    jobStatusOf({ ...job, decision: wanted }) === 'served'
+  ) {
+    throw new HttpError(
+      'conflict',
+      'This job has been served. Reopen it before closing it as non-served.'
+    );
+  }
+  return { decision: wanted };
+}
+
+/** A repeat after a lost reply finds its own result, which is no news. */
+function isDone({ status, from }: StatusChange, present: JobStatus) {
+  if (present !== 'served') return present === status;
+  return status === 'open'
+    ? from === 'cancelled'
+    : status === 'served' && Boolean(from);
 }
 
 export const changeJobStatus = (
   db: Db,
   caller: User,
   id: string,
-  { status, from, reason }: StatusChange
+  change: StatusChange,
+  at?: Date
 ) =>
   inTransaction(db, async (trx) => {
+    const { status, from, reason } = change;
     const job = await lockJob(trx, id);
-    // A repeat after a lost reply finds its own change, which is no news.
-    const isRepeat = job.status === status && (status !== 'served' || from);
-    if (isRepeat) return readJob(trx, id);
+    if (isDone(change, job.status)) return readJob(trx, id);
     if (from && from !== job.status) {
       throw await statusHasChanged(trx, id, job.status);
     }
-    await saveJob(trx, job, decisionBy(caller), {
+    await saveJob(trx, job, decisionBy(caller, at), {
       facts: factsFor(job, status),
       reason: reason?.trim(),
     });

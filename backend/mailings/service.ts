@@ -9,13 +9,14 @@ import {
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
+import { zoneOffsetsOf } from '../geocoding';
 import { type Created, hasValues } from '../http/edits';
 import { HttpError, idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
 import { decisionBy } from '../jobs/events';
 import type { StoredJob } from '../jobs/rows';
 import { saveJob } from '../jobs/saveJob';
-import { lockJob, requireJobReader } from '../jobs/service';
+import { lockJob, requireJobReader, requireReaderOf } from '../jobs/service';
 import { insertMailing, listMailings, saveMailing } from './queries';
 
 export async function listJobMailings(db: Db, caller: User, jobId: string) {
@@ -25,7 +26,7 @@ export async function listJobMailings(db: Db, caller: User, jobId: string) {
 
 async function lockOwnJob(trx: Db, caller: User, jobId: string) {
   const job = await lockJob(trx, jobId);
-  await requireJobReader(trx, caller, jobId);
+  requireReaderOf(job, caller);
   return job;
 }
 
@@ -47,7 +48,7 @@ async function updateJob(
 /** The sender may be east of the door, where it is already tomorrow. */
 function requireNotFuture(date: string, job: StoredJob) {
   const todays = [
-    stampInZone(Date.now(), job.zoneOffsets),
+    stampInZone(Date.now(), zoneOffsetsOf(job.timeZone ?? 'UTC')),
     new Date().toISOString(),
   ];
   if (todays.every((now) => date > now.slice(0, 10))) {
@@ -59,7 +60,8 @@ export const recordMailing = (
   db: Db,
   caller: User,
   jobId: string,
-  input: MailingInput
+  input: MailingInput,
+  at?: Date
 ) =>
   inTransaction(db, async (trx): Promise<Created<Mailing>> => {
     const job = await lockOwnJob(trx, caller, jobId);
@@ -74,7 +76,11 @@ export const recordMailing = (
       class: input.class,
       trackingNumber: collapseSpaces(input.trackingNumber ?? ''),
     };
-    const mailing = { ...fields, recording: decisionBy(caller), voiding: null };
+    const mailing = {
+      ...fields,
+      recording: decisionBy(caller, at),
+      voiding: null,
+    };
     if (await insertMailing(trx, mailing)) {
       await updateJob(trx, job, mailing.recording, mailing);
       return { record: mailing, isNew: true };

@@ -21,6 +21,7 @@ const NEW_JOB_COLUMNS = {
   otherAddresses: '[]',
   decision: 'open',
   visits: '[]',
+  voidAttempts: '[]',
   hasAttempts: 0,
   isServiceSetAside: 0,
 };
