@@ -132,6 +132,8 @@ it('opens what the first release stored, whole and searchable', async () => {
   expect(await found('q=CV-2098')).toEqual([jobs[1098].id]);
 
   const history = await office.get(`/jobs/${record.jobId}/attempts`);
-  expect(history.body.items).toEqual([{ ...record, exceptions: [] }]);
+  expect(history.body.items).toEqual([
+    { ...record, exceptions: [], amendments: [] },
+  ]);
   expect((await office.post('/attempts', submitted)).status).toBe(200);
 });
