@@ -3,10 +3,11 @@ import { afterAll, expect, it } from 'vitest';
 
 import { buildApp } from './app';
 import { startTestBackend } from './testing';
+import { UNAUTHORIZED, addCallers } from './testing/callers';
 import {
   PASSWORD,
   attemptOn,
-  createCaller,
+  mailingInput,
   makeJpeg,
   photoFor,
   ruleInput,
@@ -17,23 +18,10 @@ import { addToTray, lostAttempt } from './unmatched/testing/tray';
 
 const backend = await startTestBackend();
 afterAll(backend.close);
-const { office, server, client, addSignedInUser, addJob, jobInput } =
-  await setUpOffice(backend.url);
-
-const [expired, deactivated, unrelated, former, coordinator] = [
-  await addSignedInUser('coordinator'),
-  await addSignedInUser('coordinator'),
-  await addSignedInUser(),
-  await addSignedInUser(),
-  await addSignedInUser('coordinator'),
-];
-await backend.db
-  .updateTable('sessions')
-  .set({ usedAt: Date.now() - 31 * 86_400_000 })
-  .where('userId', '=', expired.id)
-  .execute();
-await office.put(`/users/${deactivated.id}`, { active: false });
-await addJob({ assignedUserId: unrelated.id });
+const people = await setUpOffice(backend.url);
+const { office, server, client, addJob, jobInput } = people;
+const CALLERS = await addCallers(backend, people);
+const { unrelated, former } = CALLERS;
 
 const job = await addJob({ assignedUserId: former.id });
 await office.put(`/jobs/${job.id}`, jobInput());
@@ -48,6 +36,17 @@ const newUnmatched = async (body?) => {
   const { id } = await addToTray(office, unrelated, lostAttempt());
   return { id, body };
 };
+const newAttempt = async (author, body?) => {
+  const { id } = (await author.post('/attempts', attemptOn(job))).body;
+  return { id, body: body && { reason: 'A test', ...body } };
+};
+const newMailing = async () => {
+  const { body } = await server.post(
+    `/jobs/${job.id}/mailings`,
+    mailingInput()
+  );
+  return { id: job.id, mailingId: body.id, body: { reason: 'A test' } };
+};
 const newUser = () => ({
   email: `${randomUUID()}@example.com`,
   name: 'New',
@@ -55,26 +54,15 @@ const newUser = () => ({
   password: PASSWORD,
 });
 
-const CALLERS = {
-  nobody: createCaller(backend.url),
-  expired,
-  deactivated,
-  unrelated,
-  former,
-  assignee: server,
-  coordinator,
-};
-const UNAUTHORIZED = {
-  nobody: '401 sessionEnded',
-  expired: '401 sessionEnded',
-  deactivated: '401 deactivated',
-};
-
 const ANYONE = Object.keys(CALLERS);
 const SIGNED_IN = ['unrelated', 'former', 'assignee', 'coordinator'];
 const EVER_ASSIGNED = ['former', 'assignee'];
 const READERS = ['assignee', 'coordinator'];
 const OFFICE = ['coordinator'];
+const FORMER_AUTHOR = ['former', 'coordinator'];
+
+const AMEND = 'POST /attempts/:id/amendments';
+const CORRECTION = { kind: 'correct', changes: { notes: 'Other' } };
 
 /** The route, who gets through, and the id and body of a valid request. */
 const ROUTES: [string, string[], (() => unknown)?][] = [
@@ -110,6 +98,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     OFFICE,
     async () => ({ ...(await newRule()), body: ruleInput() }),
   ],
+  ['POST /rules/starters', OFFICE, () => ({ body: { state: 'TX' } })],
   ['DELETE /rules/:id', OFFICE, newRule],
   ['GET /counties?state=TX', OFFICE],
   ['POST /pins', OFFICE, () => ({ body: jobInput() })],
@@ -139,6 +128,27 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['GET /attempts', OFFICE],
   ['GET /attempts?assigned=me', SIGNED_IN],
   ['GET /jobs/:id/attempts', READERS, () => job],
+  ['GET /attempts/:id', READERS, () => attempt],
+  ['GET /attempts/:id', ['former', ...READERS], () => newAttempt(former)],
+  [AMEND, READERS, () => newAttempt(server, CORRECTION)],
+  [AMEND, READERS, () => newAttempt(server, { kind: 'void' })],
+  [AMEND, FORMER_AUTHOR, () => newAttempt(former, CORRECTION)],
+  [AMEND, FORMER_AUTHOR, () => newAttempt(former, { kind: 'void' })],
+  [AMEND, OFFICE, () => newAttempt(server, { kind: 'review' })],
+  [
+    AMEND,
+    OFFICE,
+    async () =>
+      newAttempt(server, { kind: 'move', jobId: (await addJob()).id }),
+  ],
+  ['GET /jobs/:id/events', READERS, () => job],
+  ['GET /jobs/:id/mailings', READERS, () => job],
+  [
+    'POST /jobs/:id/mailings',
+    READERS,
+    () => ({ id: job.id, body: mailingInput() }),
+  ],
+  ['POST /jobs/:id/mailings/:mailingId/void', READERS, newMailing],
   [
     'POST /photos',
     EVER_ASSIGNED,
@@ -196,8 +206,9 @@ it.each(ROUTES)('%s allows only %j', async (route, allowed, prepare) => {
   const answers = {};
   const expected = {};
   for (const [name, caller] of Object.entries(CALLERS)) {
-    const { id, body } = (await prepare?.()) ?? {};
-    const reply = await caller.send(method, pattern.replace(':id', id), body);
+    const { body, ...ids } = (await prepare?.()) ?? {};
+    const path = pattern.replace(/:(\w+)/g, (_, param) => ids[param]);
+    const reply = await caller.send(method, path, body);
     expect(reply.headers.get('cache-control')).toBe('no-store');
     answers[name] =
       reply.status < 300 ? 'allowed' : `${reply.status} ${reply.body.code}`;

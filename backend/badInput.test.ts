@@ -1,13 +1,13 @@
-import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
-import { problemSchema } from '@psf/core';
-
 import { startTestBackend } from './testing';
+import { fuzzWith, replaceValue } from './testing/fuzz';
 import {
   PASSWORD,
+  WORKPLACE,
   attemptOn,
+  mailingInput,
   makeJpeg,
   photoFor,
   ruleInput,
@@ -25,7 +25,16 @@ const mine = { assignedUserId: office.id };
 const job = await addJob(mine);
 const rule = (await office.post('/rules', ruleInput())).body;
 const jpeg = await makeJpeg();
+const mailing = (await office.post(`/jobs/${job.id}/mailings`, mailingInput()))
+  .body;
 const long = (length) => 'x'.repeat(length);
+
+const OPTIONAL_FIELDS = {
+  ...{ instructions: 'Side gate', court: 'A', plaintiff: 'B', defendant: 'C' },
+  ...{ clientReference: 'D', jurisdiction: 'TX', receivedAt: job.updatedAt },
+  ...{ recipientKind: 'person', isRush: true, hazard: 'E', isRuledOut: false },
+  otherAddresses: [{ ...WORKPLACE, id: randomUUID(), timeZone: null }],
+};
 
 const VALID_BODIES = {
   'POST /attempts': () =>
@@ -33,12 +42,23 @@ const VALID_BODIES = {
       userId: office.id,
       details: [{ field: 'age', value: '40' }],
       flags: ['tooFar'],
+      hazard: 'Dog loose',
       fixAt: job.updatedAt,
       basis: { ...job, rules: [rule] },
     }),
-  'POST /jobs': () => jobInput({ id: randomUUID(), instructions: 'Side gate' }),
-  [`PUT /jobs/${job.id}`]: () => jobInput(mine),
-  [`POST /jobs/${job.id}/status`]: () => ({ status: 'open' }),
+  'POST /jobs': () => jobInput({ id: randomUUID(), ...OPTIONAL_FIELDS }),
+  [`PUT /jobs/${job.id}`]: () => jobInput({ ...mine, ...OPTIONAL_FIELDS }),
+  [`POST /jobs/${job.id}/status`]: () => ({
+    status: 'open',
+    from: 'open',
+    reason: 'Why',
+  }),
+  [`POST /jobs/${job.id}/mailings`]: () =>
+    mailingInput({ id: randomUUID(), sender: 'A', trackingNumber: '1' }),
+  [`POST /jobs/${job.id}/mailings/${mailing.id}/void`]: () => ({
+    reason: 'Why',
+  }),
+  'POST /rules/starters': () => ({ state: 'NY' }),
   'POST /pins': () => jobInput(),
   'POST /time-zones': () => jobInput(),
   'POST /rules': () =>
@@ -94,6 +114,8 @@ it.each([
   ['/attempts', { flags: ['jobClosed'] }, 'flags[0]'],
   ['/jobs', { dueDate: '2027-04-31' }, 'dueDate'],
   ['/jobs', { recipientName: '  ' }, 'recipientName'],
+  ['/attempts', { hazard: long(501) }, 'hazard'],
+  ['/jobs', { recipientKind: 'ghost' }, 'recipientKind'],
   ['/rules', { minPhotos: 21 }, 'minPhotos'],
   ['/users', { password: 'short' }, 'password'],
 ])('names the fault in a POST to %s (%#)', async (path, changes, field) => {
@@ -124,68 +146,11 @@ it('takes text at its limit, in any script', async () => {
   ).toBe(name);
 });
 
-const oddValue = fc.oneof(
-  fc.jsonValue({ maxDepth: 2 }),
-  fc.string({ unit: 'binary', maxLength: 600, size: 'max' }),
-  fc.constantFrom(
-    undefined,
-    null,
-    '',
-    ' ',
-    '\0',
-    '\ud800',
-    '%',
-    '\\',
-    '---',
-    '__proto__',
-    'constructor',
-    -1,
-    0,
-    0.5,
-    2 ** 31,
-    1e308,
-    5e-324,
-    [],
-    [null],
-    {},
-    { length: 1 },
-    { toString: 1 },
-    job.id,
-    client.id,
-    '1000-01-01',
-    '2999-12-31T23:59:59.999999999+14:00',
-    '1000-01-01T00:00Z'
-  )
-);
-
-/** The body with one value, at any depth, replaced. */
-function replaceValue(body, place: number, value) {
-  const copy = { body: structuredClone(body) };
-  const places = [];
-  (function walk(parent) {
-    for (const key of Object.keys(parent)) {
-      places.push([parent, key]);
-      if (parent[key] && typeof parent[key] === 'object') walk(parent[key]);
-    }
-  })(copy);
-  const [parent, key] = places[place % places.length];
-  parent[key] = value;
-  return copy.body;
-}
-
-const expectNo5xx = (numRuns, send) =>
-  fc.assert(
-    fc.asyncProperty(fc.noBias(fc.nat()), oddValue, async (place, value) => {
-      const { status, body } = await send(place, value);
-      expect(status).toBeLessThan(500);
-      if (status >= 400) problemSchema.validateSync(body);
-    }),
-    { seed: 20_270_106, numRuns }
-  );
+const expectNo5xx = fuzzWith([job.id, client.id]);
 
 it.each(
   Object.keys(VALID_BODIES).map((route) => [
-    route.replace(/[\w-]{36}/, ':id'),
+    route.replace(/[\w-]{36}/g, ':id'),
     route,
   ])
 )('has no body for %s that gives a 5xx', (_name, route) => {
@@ -195,6 +160,33 @@ it.each(
     office.send(method, path, replaceValue(VALID_BODIES[route](), place, value))
   );
 });
+
+it.each([
+  { kind: 'move', jobId: job.id, addressId: null },
+  {
+    kind: 'correct',
+    changes: {
+      ...{ outcome: 'posted', nonServiceReason: null, notes: 'A' },
+      ...{ attemptedAt: '2025-03-01T10:00:00Z', personServed: 'B' },
+      details: [{ field: 'age', value: '40' }],
+    },
+  },
+])('has no amendment of the kind $kind that gives a 5xx', (amendment) =>
+  expectNo5xx(150, async (place, value) => {
+    const attempt = attemptOn(await addJob(mine));
+    await office.post('/attempts', attempt);
+    const body = {
+      ...amendment,
+      id: randomUUID(),
+      reason: 'Why',
+      amendmentCount: 0,
+    };
+    return office.post(
+      `/attempts/${attempt.id}/amendments`,
+      replaceValue(body, place, value)
+    );
+  })
+);
 
 const asText = (value) =>
   typeof value === 'string' ? value : JSON.stringify(value);

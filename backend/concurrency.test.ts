@@ -117,3 +117,97 @@ it('stores services while their client is being renamed', async () => {
     ]);
   }
 });
+
+const amend = (caller, { id }, amendment) =>
+  caller.post(`/attempts/${id}/amendments`, { reason: 'A slip', ...amendment });
+const officeOnSecond = createCaller(second.url, office.token);
+
+async function addAttempt(changes = {}) {
+  const job = await addJob();
+  const attempt = attemptOn(job, changes);
+  await server.post('/attempts', attempt);
+  return { job, attempt };
+}
+
+it('keeps a service that arrives while another is being voided', () =>
+  inRounds(async () => {
+    const { job, attempt } = await addAttempt(SERVED);
+    const statuses = await statusesOf(
+      amend(office, attempt, { kind: 'void' }),
+      serverOnSecond.post('/attempts', attemptOn(job, SERVED))
+    );
+    expect(statuses).toEqual([201, 201]);
+    expect(await readJob(job)).toMatchObject({
+      status: 'served',
+      attemptCount: 1,
+    });
+  }));
+
+it('leaves an attempt void that is being sent again', () =>
+  inRounds(async () => {
+    const { job, attempt } = await addAttempt(SERVED);
+    const statuses = await statusesOf(
+      amend(office, attempt, { kind: 'void' }),
+      serverOnSecond.post('/attempts', attempt)
+    );
+    expect(statuses).toEqual([201, 200]);
+    expect(await readJob(job)).toMatchObject({
+      status: 'open',
+      attemptCount: 0,
+    });
+  }));
+
+it('moves two attempts in opposite directions', () =>
+  inRounds(async () => {
+    const [served, tried] = [await addAttempt(SERVED), await addAttempt()];
+    const statuses = await statusesOf(
+      amend(office, served.attempt, { kind: 'move', jobId: tried.job.id }),
+      amend(officeOnSecond, tried.attempt, {
+        kind: 'move',
+        jobId: served.job.id,
+      })
+    );
+    expect(statuses).toEqual([201, 201]);
+    expect([await readJob(served.job), await readJob(tried.job)]).toMatchObject(
+      [
+        { status: 'open', attemptCount: 1, visits: [{ id: tried.attempt.id }] },
+        { status: 'served', attemptCount: 1, visits: [] },
+      ]
+    );
+  }));
+
+it('takes one of two moves of an attempt that were made from the same page', () =>
+  inRounds(async () => {
+    const { attempt } = await addAttempt();
+    const jobs = [await addJob(), await addJob()];
+    const statuses = await statusesOf(
+      ...[office, officeOnSecond].map((caller, index) =>
+        amend(caller, attempt, {
+          kind: 'move',
+          jobId: jobs[index].id,
+          amendmentCount: 0,
+        })
+      )
+    );
+    expect(statuses.toSorted()).toEqual([201, 409]);
+    for (const [index, job] of jobs.entries()) {
+      const { attemptCount } = await readJob(job);
+      expect(attemptCount).toBe(statuses[index] === 201 ? 1 : 0);
+    }
+  }));
+
+it('never cancels a served job unseen', () =>
+  inRounds(async () => {
+    const job = await addJob();
+    const [cancelling, upload] = await Promise.all([
+      office.post(`/jobs/${job.id}/status`, {
+        status: 'cancelled',
+        from: 'open',
+      }),
+      serverOnSecond.post('/attempts', attemptOn(job, SERVED)),
+    ]);
+    const { status } = await readJob(job);
+    expect(['200 cancelled jobClosed', '409 served ']).toContain(
+      `${cancelling.status} ${status} ${upload.body.flags}`
+    );
+  }));

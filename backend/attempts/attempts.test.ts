@@ -50,6 +50,7 @@ describe('uploading an attempt', () => {
     expect(stored).toEqual({
       ...attempt,
       exceptions: [],
+      amendments: [],
       userName: 'Sam Server',
       distanceM: expect.closeTo(1.4, 0),
       receivedAt: expect.any(String),
@@ -58,6 +59,8 @@ describe('uploading an attempt', () => {
       status: 'served',
       attemptCount: 1,
       version: expect.any(Number),
+      ...{ visits: [], mailingDueDate: null },
+      ...{ hasAttempts: true, isServiceSetAside: false },
     });
     expect(progress.version).toBeGreaterThan(job.version);
     expect((await office.get(`/jobs/${job.id}`)).body).toMatchObject(progress);
@@ -90,7 +93,8 @@ describe('uploading an attempt', () => {
 
   it('checks and stores the rules in each basis as they were sent', async () => {
     const job = await addJob();
-    const rule = (await office.post('/rules', ruleInput())).body;
+    // A snapshot has no use for where a rule came from.
+    const { source, ...rule } = (await office.post('/rules', ruleInput())).body;
     const under = (rules) => attemptOn(job, { basis: basisOf(job, rules) });
     const attempt = under([rule]);
     expect((await upload(attempt)).status).toBe(201);

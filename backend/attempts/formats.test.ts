@@ -62,7 +62,11 @@ it('accepts a body that 1.1.0 queued, and then recognises its replay', async () 
 });
 
 describe('an attempt that a 1.1.0 backend stored', () => {
-  const record = { ...JSON.parse(storedRow.record), exceptions: [] };
+  const record = {
+    ...JSON.parse(storedRow.record),
+    exceptions: [],
+    amendments: [],
+  };
 
   it('is recognised in a replay, with or without the fields that 1.1.0 dropped', async () => {
     const { job, upload, storeOldRow, history } = await setUp();

@@ -91,7 +91,7 @@ it.each([
       lostPhotos: [
         {
           key,
-          name: '2026-CV-01234, Dana Whitfield: the attempt of Mar 1, 2025, 9:30 PM UTC-06:00 by Sam Server',
+          name: '2026-CV-01234, Dana Whitfield: the attempt of Mar 1, 2025, 9:30 PM CST by Sam Server',
         },
       ],
     });

@@ -5,32 +5,10 @@ import { JOB_STATUSES, SEARCHED_FIELDS, searchJobs } from '@psf/core';
 
 import { inTransaction } from '../db';
 import { startBackend } from '../server';
-import { startTestBackend } from '../testing';
-import { SERVED, attemptOn, setUpOffice } from '../testing/office';
-import { changeJobStatus, createJob, deleteJob, updateJob } from './service';
-
-async function startOffice() {
-  const backend = await startTestBackend();
-  const opened = await setUpOffice(backend.url);
-  /** The ids on every page of a search. */
-  async function found(filter) {
-    const ids = [];
-    let cursor;
-    do {
-      const query = new URLSearchParams({
-        ...filter,
-        ...(cursor && { cursor }),
-      });
-      const { body } = await opened.office.get(`/jobs?${query}`);
-      ids.push(...idsOf(body.items));
-      cursor = body.nextCursor;
-    } while (cursor);
-    return ids;
-  }
-  return { ...opened, backend, found };
-}
-
-const idsOf = (jobs) => jobs.map(({ id }) => id);
+import { SERVED, WORKPLACE, attemptOn } from '../testing/office';
+import { createJob, deleteJob, updateJob } from './service';
+import { changeJobStatus } from './status';
+import { idsOf, startOffice } from './testing/searchOffice';
 
 describe('a search', async () => {
   const { backend, office, server, client, addJob, jobInput, found } =
@@ -98,6 +76,20 @@ describe('a search', async () => {
     expect(await found({ q: 'right', status: 'served' })).toEqual([id]);
   });
 
+  it("finds a client's reference and another address, until they are gone", async () => {
+    const { id } = await addJob({
+      clientReference: 'HP-7731',
+      otherAddresses: [WORKPLACE],
+    });
+    expect(await found({ q: 'hp7731 sugar land 77479' })).toEqual([id]);
+    await office.put(
+      `/jobs/${id}`,
+      jobInput({ clientReference: null, otherAddresses: [] })
+    );
+    expect(await found({ q: 'hp7731' })).toEqual([]);
+    expect(await found({ q: 'sugar' })).toEqual([]);
+  });
+
   it("follows a client's new name, also for jobs that are saved meanwhile", async () => {
     const clientId = (await office.post('/clients', { name: 'Oldfirm' })).body
       .id;
@@ -134,12 +126,12 @@ describe('a search', async () => {
 it.each([49, 50, 51, 101])(
   'puts %i jobs of an exact case number first, across pages',
   async (count) => {
-    const { backend, jobInput, found } = await startOffice();
+    const { backend, office, jobInput, found } = await startOffice();
     onTestFinished(backend.close);
     const [exact, others] = [[], []];
     await inTransaction(backend.db, async (trx) => {
       const add = async (caseNumber) =>
-        (await createJob(trx, jobInput({ caseNumber }))).record.id;
+        (await createJob(trx, office, jobInput({ caseNumber }))).record.id;
       while (exact.length < count) {
         exact.push(await add('24-CV-012'));
         others.push(await add('24-CV-120'));
@@ -179,7 +171,8 @@ describe('with random jobs and queries', () => {
     ['-', '', ' ']
   );
   const fields = fc.record({
-    caseNumber,
+    caseNumber: fc.option(caseNumber),
+    clientReference: fc.option(caseNumber, { freq: 2 }),
     recipientName: name,
     addressLine: fc.oneof(name, caseNumber),
     postcode: fc.constantFrom('01200', '77002-0012'),
@@ -197,24 +190,24 @@ describe('with random jobs and queries', () => {
     ),
   });
 
-  async function addJobs(db, jobInput, histories) {
+  async function addJobs(db, office, jobInput, histories) {
     const jobs = [];
     for (const { created, edited, status } of histories) {
-      const { id } = (await createJob(db, jobInput(created))).record;
-      if (edited) await updateJob(db, id, jobInput(edited));
-      if (status === 'deleted') await deleteJob(db, id);
-      else jobs.push(await changeJobStatus(db, id, { status }));
+      const { id } = (await createJob(db, office, jobInput(created))).record;
+      if (edited) await updateJob(db, office, id, jobInput(edited));
+      if (status === 'deleted') await deleteJob(db, office, id);
+      else jobs.push(await changeJobStatus(db, office, id, { status }));
     }
     return jobs;
   }
 
   // The Job List calls `searchJobs`. CI runs this on SQLite and on PostgreSQL.
   it('the database gives the same jobs as a phone, in order', async () => {
-    const { backend, jobInput, found } = await startOffice();
+    const { backend, office, jobInput, found } = await startOffice();
     onTestFinished(backend.close);
     const seed = Date.now();
     const jobs = await inTransaction(backend.db, (trx) =>
-      addJobs(trx, jobInput, fc.sample(history, { seed, numRuns: 250 }))
+      addJobs(trx, office, jobInput, fc.sample(history, { seed, numRuns: 250 }))
     );
     const partOfAJob = fc
       .tuple(fc.constantFrom(...jobs), fc.nat(40), fc.nat(12))

@@ -108,6 +108,24 @@ export const ruleInput = (changes = {}) => ({
   ...changes,
 });
 
+export const mailingInput = (changes = {}) => ({
+  date: '2025-03-03',
+  city: 'Houston',
+  address: 'Dana Whitfield, 901 Bagby St, Houston, TX 77002',
+  class: 'firstClass',
+  ...changes,
+});
+
+/** Another address for a job, pinned at the centre of its ZIP code. */
+export const WORKPLACE = {
+  addressLine: '2700 Town Center Blvd N',
+  city: 'Sugar Land',
+  state: 'TX',
+  postcode: '77479',
+  county: 'Fort Bend County',
+  addressKind: 'work',
+};
+
 export const attemptOn = (job, changes = {}) => ({
   id: randomUUID(),
   jobId: job.id,
