@@ -8,6 +8,7 @@ import {
   simulatedOffice,
 } from '@/testing/simulation/simulatedOffices';
 
+import { jobIdOf } from './api/attemptCopies';
 import { AttemptQueue } from './outbox/attemptQueue';
 import { AttemptUpload } from './outbox/attemptUpload';
 import { photoIdsOf } from './outbox/records';
@@ -15,6 +16,8 @@ import { RestoreCheck } from './outbox/restoreCheck';
 import { nextState } from './outbox/transitions';
 import { JUST_SAVED } from './outbox/uploadState';
 import { Uploader } from './outbox/uploader';
+import { JobList } from './session/jobList';
+import { HistoryDownloader } from './sync/historyDownloader';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 500);
 const REAL_RUNS = Math.max(20, Math.floor(RUNS / 100));
@@ -35,9 +38,10 @@ it(`keeps the invariants through ${RUNS} runs`, NO_TIME_LIMIT, () =>
 async function expectOfficeToSee({ api, hashOf }, { held, lostPhotos }) {
   for (const { job, isInTray, ...attempt } of held.values()) {
     if (isInTray) continue;
-    const attempts = await api.listJobAttempts(attempt.jobId);
-    const photos = await api.listJobPhotos(attempt.jobId);
-    expect(attempts.filter(({ id }) => id === attempt.id)).toEqual([attempt]);
+    const stored = await api.readAttempt(attempt.id);
+    const attempts = await api.listJobAttempts(jobIdOf(stored));
+    const photos = await api.listJobPhotos(jobIdOf(stored));
+    expect(attempts.filter(({ id }) => id === attempt.id)).toEqual([stored]);
     const missing = attempt.photoIds.filter(
       (id) => !photos.some(({ sha256 }) => sha256 === hashOf(`camera:${id}`))
     );
@@ -47,12 +51,13 @@ async function expectOfficeToSee({ api, hashOf }, { held, lostPhotos }) {
 }
 
 it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
-  const seen = { stored: 0, resent: 0, inTray: 0 };
+  const seen = { stored: 0, resent: 0, inTray: 0, amended: 0 };
   const onReal = fc.asyncProperty(anyEvents, async (events) => {
     const office = await realOffice();
     try {
       const result = await simulate(office, events);
       await expectOfficeToSee(office, result);
+      seen.amended += result.jobs.amendedCount;
       for (const { id, isInTray } of result.held.values()) {
         const onJob = result.lost.has(id) ? 'resent' : 'stored';
         seen[isInTray ? 'inTray' : onJob] += 1;
@@ -70,7 +75,7 @@ it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
     endOnFailure: true,
   });
   expect(seen.stored + seen.resent).toBeGreaterThan(10);
-  expect(Math.min(seen.resent, seen.inTray)).toBeGreaterThan(0);
+  expect(Math.min(seen.resent, seen.inTray, seen.amended)).toBeGreaterThan(0);
 });
 
 describe('with a fault planted in the outbox', () => {
@@ -135,6 +140,30 @@ describe('with a fault planted in the outbox', () => {
       );
     });
     expect(await violation()).toMatch(/^Invariant 9/);
+  });
+
+  it('catches counting an attempt again after a lost reply', async () => {
+    const { isAdded } = JobList.prototype;
+    vi.spyOn(JobList.prototype, 'isAdded').mockImplementation(function (it) {
+      const isUnsent = it.syncState !== 'synced' && !it.isForReview;
+      return isUnsent || isAdded.call(this, it);
+    });
+    expect(await violation()).toMatch(/^Invariant 12/);
+  });
+
+  it('catches keeping a history that an amendment has made stale', async () => {
+    vi.spyOn(HistoryDownloader.prototype, 'catchUp').mockImplementation(
+      async function () {
+        const { history, caseload } = this.downloads;
+        const versions = caseload
+          .get()
+          .jobs.items.map((it) => [it.id, it.version]);
+        if (history.get()) {
+          await history.patch({ jobVersions: Object.fromEntries(versions) });
+        }
+      }
+    );
+    expect(await violation()).toMatch(/^Invariant 11: the stored history/);
   });
 
   it.each([

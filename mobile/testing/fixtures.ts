@@ -74,6 +74,15 @@ export const aRule = (change = {}) => ({
   ...change,
 });
 
+/** An address as a server types it at the door, with no pin or ZIP code. */
+export const aDoorAddress = (change = {}) => ({
+  addressId: testId(),
+  addressLine: '1200 Travis St',
+  ...{ city: 'Houston', state: 'TX', postcode: '', county: '' },
+  ...{ addressKind: 'work', lat: null, lon: null, pinSource: null },
+  ...change,
+});
+
 /** A "no answer" form at the job's door, complete but for photos. */
 export function aDraft(job, change = {}) {
   const { recipientName, addressLine, city, state, postcode, lat, lon } = job;

@@ -63,7 +63,7 @@ it('takes only someone else’s service as news, also after a reopening', async 
   expect(own.result.current).toBe('served');
 });
 
-it('does not show stored history as complete once its job has more attempts', async () => {
+it('does not show stored history as complete once its job has changed', async () => {
   await phone.session.synchronizer.setHistoryDownload(true);
   await settle();
   phone.intercept('/attempts', () => Promise.reject(new Error('Reset')));

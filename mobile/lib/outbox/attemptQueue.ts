@@ -2,9 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { Mutex } from 'async-mutex';
 
-import type { AttemptReceipt } from '@psf/core';
+import { type AttemptReceipt, applyAmendments } from '@psf/core';
 
-import { isNewTo, jobIdOf } from '@/lib/api/attemptCopies';
+import { jobIdOf } from '@/lib/api/attemptCopies';
 import type { Confirmation } from '@/lib/api/types';
 import type { Device } from '@/lib/device';
 import type { CrashLog } from '@/lib/services/types';
@@ -16,6 +16,7 @@ import {
   type UnsentRecord,
   isSynced,
   isUnsent,
+  sentVersionOf,
   toLocalAttempt,
 } from './records';
 import { type UploadEvent, nextState } from './transitions';
@@ -137,14 +138,17 @@ export class AttemptQueue {
       .filter((receipt) => jobIdOf(receipt) === receipt.jobId);
   }
 
-  /** Replaces the receipt of an attempt that was amended, if it still has one. */
+  /** A sent attempt's record follows its amendment, but gains no text back. */
   keepAmended(receipt: AttemptReceipt) {
     return this.change(async () => {
       const record = this.storage.records.get(receipt.id);
-      if (record?.stage !== 'saved' || !record.receipt) return;
-      if (isNewTo([record.receipt], receipt)) {
-        await this.storage.put({ ...record, receipt });
-      }
+      if (record?.stage !== 'saved' || !isSynced(record)) return;
+      const { outcome, attemptedAt } = applyAmendments(receipt);
+      await this.storage.put({
+        ...record,
+        ...{ outcome, attemptedAt, jobVersion: undefined },
+        receipt: record.receipt && receipt,
+      });
     });
   }
 
@@ -170,8 +174,9 @@ export class AttemptQueue {
       await this.change(async () => {
         // It may have been erased meanwhile, or be queued to be sent again.
         if (storage.records.get(id) !== record) return;
+        const jobVersion = sentVersionOf(record);
         await (isListed
-          ? storage.put({ ...record, ...emptied })
+          ? storage.put({ ...record, ...emptied, jobVersion })
           : storage.erase(id));
       });
     }

@@ -40,6 +40,15 @@ export const isUnsent = (
   record: OutboxRecord | undefined
 ): record is UnsentRecord => record?.stage === 'saved' && !isSynced(record);
 
+/** The version of its job at which a sent attempt was known to be unamended. */
+export function sentVersionOf({
+  receipt,
+  jobVersion,
+}: Pick<LocalAttempt, 'receipt' | 'jobVersion'>) {
+  if (!receipt) return jobVersion;
+  return receipt.amendments?.length ? undefined : receipt.job.version;
+}
+
 /** A copy cannot say how far its record got, so it counts as perhaps sent. */
 export function recoveryCopyOf(record: UnsentRecord): UnsentRecord {
   const { isResend, review } = record.upload;

@@ -21,6 +21,7 @@ export interface UploadFailure {
 export interface LocalAttempt {
   id: string;
   jobId: string;
+  /** These two follow a correction that is made on this phone. */
   outcome: Outcome;
   attemptedAt: string;
   syncState: SyncState;
@@ -33,6 +34,8 @@ export interface LocalAttempt {
   job: Job | null;
   /** The backend's copy, if this release can read it. Dropped with `content`. */
   receipt: AttemptReceipt | null;
+  /** What `sentVersionOf` gave when the receipt was dropped. */
+  jobVersion?: number;
   /** The backend may hold it, so it can no longer be edited or deleted. */
   isLocked: boolean;
   /** The office lost it in a restore, after this phone had deleted its photos. */

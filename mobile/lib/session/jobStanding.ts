@@ -19,7 +19,9 @@ import {
   withHazard,
 } from '@psf/core';
 
+import { sentVersionOf } from '@/lib/outbox/records';
 import type { LocalAttempt } from '@/lib/outbox/types';
+import { lastOtherChange } from '@/lib/sync/storedHistory';
 
 import type { PhoneJob } from './jobList';
 
@@ -41,6 +43,27 @@ const isAmongVisits = (job: Job, attempt: LocalAttempt) =>
 export const attemptCountOf = (job: Job, added: readonly LocalAttempt[]) =>
   job.attemptCount +
   added.filter((it) => !it.receipt && !isAmongVisits(job, it)).length;
+
+/**
+ * Leaves out each sent attempt that may have been voided, moved or corrected
+ * since, because the phone has only what it sent.
+ */
+export function withoutOutdated(job: Job, attempts: readonly LocalAttempt[]) {
+  const changedAt = lastOtherChange(job, attempts.map(sentVersionOf));
+  return attempts.filter((attempt) => {
+    const { id, attemptedAt, content, receipt } = attempt;
+    if (attempt.syncState !== 'synced' || attempt.isForReview) return true;
+    if (receipt?.amendments?.length) return false;
+    // A receipt that this release cannot read leaves nothing to compare.
+    if (content && !receipt) return true;
+    return (
+      (sentVersionOf(attempt) ?? -1) > changedAt ||
+      job.visits.some(
+        (it) => it.id === id && earliestFirst(it, { attemptedAt }) === 0
+      )
+    );
+  });
+}
 
 /** Those that the job's visits and mailing date do not take into account yet. */
 function uncountedAttempts(

@@ -21,14 +21,25 @@ export const attemptsOn = (
 ) => withNewestCopies(listed, receipts).filter((it) => jobIdOf(it) === jobId);
 
 /**
- * Each upload raises its job's version by one. Any other change may have been an
- * amendment, so only the receipts that came after the last such change hold.
+ * Each upload raises its job's version by one. This is the last version that is
+ * not among `sentVersions`, and which may therefore have been an amendment.
  */
+export function lastOtherChange(
+  { version }: Job,
+  sentVersions: readonly (number | undefined)[]
+) {
+  let last = version;
+  while (sentVersions.includes(last)) last -= 1;
+  return last;
+}
+
+/** The receipts on a job that nothing can have made stale. */
 export function currentReceipts(job: Job, receipts: readonly AttemptReceipt[]) {
   const onJob = receipts.filter((it) => jobIdOf(it) === job.id);
-  const versions = new Set(onJob.map((it) => it.job.version));
-  let sinceVersion = job.version;
-  while (versions.has(sinceVersion)) sinceVersion -= 1;
+  const sinceVersion = lastOtherChange(
+    job,
+    onJob.map((it) => it.job.version)
+  );
   const current = onJob.filter((it) => it.job.version > sinceVersion);
   return { sinceVersion, current };
 }
@@ -39,7 +50,9 @@ export function historyOf(
   { items, jobVersions }: StoredHistory,
   receipts: readonly AttemptReceipt[]
 ) {
-  const news = receipts.filter((it) => isNewTo(items, it));
+  const news = receipts.filter(
+    (it) => jobIdOf(it) === job.id && isNewTo(items, it)
+  );
   if (!jobVersions) {
     const attempts = attemptsOn(job.id, items, news);
     const standing = attempts.filter((it) => !applyAmendments(it).isVoid);

@@ -10,6 +10,7 @@ export const USER_ACTIONS = {
   record: 8,
   edit: 4,
   remove: 3,
+  amend: 3,
   retry: 1,
   sync: 2,
   foreground: 1,
@@ -18,6 +19,8 @@ export const USER_ACTIONS = {
 const WEIGHTS = {
   ...USER_ACTIONS,
   coordinate: 2,
+  changeAddress: 2,
+  amendAtOffice: 3,
   toggleOffline: 2,
   toggleBackend: 1,
   breakRequest: 7,

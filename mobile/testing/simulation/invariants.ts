@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { idsIn, namesFor } from '@/lib/storage/storageNames';
 
 import { DAY } from './events';
+import { JobInvariants } from './jobInvariants';
 import { RetryInvariant } from './retryInvariant';
 
 const UPLOADS = [
@@ -49,9 +50,17 @@ export class Invariants {
   /** The signed-in user's. */
   records;
   retries = new RetryInvariant(this);
+  jobs = new JobInvariants(this);
 
   require(number, isTrue, what) {
     if (!isTrue) this.violations.push(`Invariant ${number}: ${what}`);
+  }
+
+  /** The first receipts of the attempts that are on jobs, or of one user's. */
+  onJobs(user) {
+    return [...this.held.values()].filter(
+      ({ isInTray, userId }) => !isInTray && (user?.id ?? userId) === userId
+    );
   }
 
   launched(auth, process) {
@@ -111,6 +120,7 @@ export class Invariants {
   backedUp() {
     const [held, heldPhotos] = [new Map(this.held), new Map(this.heldPhotos)];
     return ({ keepsNewPhotos }) => {
+      this.jobs.hasRestored = true;
       for (const id of this.held.keys()) if (!held.has(id)) this.lost.add(id);
       this.held = new Map(held);
       const keptPhotos = keepsNewPhotos ? this.heldPhotos : [];

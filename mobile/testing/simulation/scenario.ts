@@ -1,8 +1,13 @@
 import { PASSWORD } from '@/testing/fixtures';
 
+import { anAddressChange, anAmendment } from './choices';
 import { DAY, MINUTE, USER_ACTIONS, pickFrom } from './events';
 import { SimulatedUser } from './simulatedUser';
 import { NETWORK_FAULTS } from './simulatedWorld';
+
+function ignoreRefusal(error) {
+  if (error.kind !== 'refused') throw error;
+}
 
 /** The user's actions, and all that the world does to the phone meanwhile. */
 class Scenario extends SimulatedUser {
@@ -27,9 +32,28 @@ class Scenario extends SimulatedUser {
       ],
       pick >> 2
     );
-    await change().catch((error) => {
-      if (error.kind !== 'refused') throw error;
-    });
+    await change().catch(ignoreRefusal);
+  }
+
+  async changeAddress(pick) {
+    const { api, jobs } = this.office;
+    const { id } = pickFrom(jobs, pick);
+    await api
+      .readJob(id)
+      .then((job) => api.updateJob(id, anAddressChange(job, pick >> 1)))
+      .catch(ignoreRefusal);
+  }
+
+  async amendAtOffice(pick) {
+    const { api, jobs } = this.office;
+    const attempt = pickFrom(this.invariants.onJobs().toReversed(), pick % 2);
+    if (!attempt) return;
+    const { id: jobId } = pickFrom(jobs, pick >> 1);
+    const amendment =
+      pick % 3 === 0
+        ? { kind: 'move', jobId, reason: 'Filed on the wrong job' }
+        : anAmendment(pick >> 2);
+    await api.amendAttempt(attempt.id, amendment).catch(ignoreRefusal);
   }
 
   toggleOffline() {
@@ -123,7 +147,9 @@ class Scenario extends SimulatedUser {
     await this.world.settle();
     this.invariants.openId = null;
     if (ms >= DAY) disk.appActivity.setActive(false);
+    await this.invariants.jobs.check(this.session);
     await clock.advance(ms);
+    await this.invariants.jobs.check(this.session);
     this.invariants.check();
     if (ms >= DAY) disk.appActivity.setActive(true);
   }
@@ -150,8 +176,11 @@ class Scenario extends SimulatedUser {
         await (isForReview ? outbox.retry(id) : outbox.sendForReview(id));
       }
       await world.clock.advance(MINUTE);
+      await invariants.jobs.checkSynced(this.session);
       invariants.checkDrained(user, outbox);
     }
+    await invariants.jobs.checkOriginals();
+    invariants.check();
   }
 }
 

@@ -1,7 +1,8 @@
 import { OutboxError } from '@/lib/outbox/outboxError';
-import { PASSWORD, aDraft, aPhoto, bodyOf } from '@/testing/fixtures';
+import { PASSWORD, aPhoto, bodyOf } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 
+import { aVisit, anAmendment } from './choices';
 import { MINUTE, pickFrom } from './events';
 import { Invariants } from './invariants';
 import { World } from './simulatedWorld';
@@ -67,7 +68,7 @@ export class SimulatedUser {
   async save(outbox, form) {
     const told = this.invariants.told.get(form.id);
     told.edits = null;
-    const body = { ...bodyOf(form), notes: testId() };
+    const body = { ...bodyOf(form), notes: testId(), hazard: told.hazard };
     const { isOk, isRefused } = await this.act(() => outbox.save(form, body));
     if (isOk) Object.assign(told, { versions: [body], fate: 'saved' });
     else if (!isRefused) told.versions.push(body);
@@ -78,10 +79,10 @@ export class SimulatedUser {
     const job = pickFrom(jobs.view.get(), pick);
     if (!job) return;
     const resumed = outbox.snapshot().drafts.find((it) => it.jobId === job.id);
-    const outcome = pick % 5 === 0 ? 'personal' : 'nonservice';
-    let form = resumed ?? aDraft(job, { outcome });
+    let form = resumed ?? aVisit(job, pick);
     if (!resumed) {
-      const told = { owner: user.id, versions: [], fate: 'unsaved' };
+      const hazard = pick % 11 < 3 ? `Dog ${form.id}` : null;
+      const told = { owner: user.id, versions: [], fate: 'unsaved', hazard };
       this.invariants.told.set(form.id, told);
     }
     const taken = Array.from({ length: pick % 3 }, testId);
@@ -150,14 +151,24 @@ export class SimulatedUser {
     release();
   }
 
+  /** The last or the last but one of the user's attempts that the office has. */
+  amend(pick, session) {
+    const own = this.invariants.onJobs(session.user);
+    const attempt = pickFrom(own.toReversed(), pick % 2);
+    const amendment = anAmendment(pick >> 1);
+    return (
+      attempt && this.act(() => session.amendAttempt(attempt.id, amendment))
+    );
+  }
+
   retry(pick, { userStore: { outbox } }) {
     const { id } = pickFrom(outbox.snapshot().attempts, pick) ?? {};
     return this.act(() => outbox.retry(id));
   }
 
   sync(pick, { synchronizer }) {
-    if (pick % 4 !== 3) return this.act(synchronizer.run);
-    return this.act(() => synchronizer.setHistoryDownload(pick % 8 === 3));
+    if (pick % 2 === 0) return this.act(synchronizer.run);
+    return this.act(() => synchronizer.setHistoryDownload(pick % 16 !== 3));
   }
 
   switchUser(pick) {
