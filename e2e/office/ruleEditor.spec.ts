@@ -1,5 +1,6 @@
 import {
   button,
+  choice,
   expect,
   expectAccessible,
   signIn,
@@ -124,4 +125,81 @@ test('offline, the rules say so and a form is kept', async ({
   await choose(page, 'County', 'Harris County', 'harris');
   await save(page);
   await expect(row(page, 'Texas')).toContainText('4 photos');
+});
+
+test('earlier visits are typed, corrected and read back', async ({
+  page,
+  office,
+}) => {
+  await goTo(page, office, 'Rules', 'New rule');
+  await choose(page, 'State', 'Ohio', 'ohio');
+  await choose(page, 'Applies to', 'Substitute');
+  await tick(page, 'Weekend, any time');
+  await button(page, 'Add other days and hours').click();
+  await tick(page, 'Fri');
+  await tick(page, 'Lives at this address: Yes');
+  await fill(page, {
+    'Number of visits': '4',
+    'Hours apart in time of day': '7',
+    From: '9pm',
+    Until: '8:30 p.m.',
+    'Days to mail a copy': '10',
+    Source: 'Office policy',
+  });
+  await failToSave(page, 'Must be after the start, and by midnight');
+  const tooFarApart = visibleText(page, /^4 visits cannot all be/);
+  await expect(tooFarApart).toBeVisible();
+  await expectAccessible(page);
+
+  // Each fault is cured in a field other than its own.
+  await fill(page, { 'Number of visits': '3', From: '6pm' });
+  await expect(visibleText(page, /^Check: /)).toBeHidden();
+  const visits =
+    'Before a substitute: 3 visits, at times of day that differ by 7 hours or more, ' +
+    'including a weekend and a visit on Friday from 6:00 PM to 8:30 PM';
+  await expect(
+    visibleText(page, /^At a substitute service in Ohio/)
+  ).toContainText(`and mail a copy within 10 days. ${visits}.`);
+
+  await choose(page, 'Applies to', 'Served personally');
+  await expect(input(page, 'Number of visits')).toBeHidden();
+  await failToSave(page, /^Remove what cannot apply/);
+  await choose(page, 'Applies to', 'Substitute');
+  await save(page);
+  await expect(row(page, 'Ohio')).toContainText(visits);
+  expect(await allRules(office)).toMatchObject([
+    { mustBeYes: ['livesHere'], mailWithinDays: 10, source: 'Office policy' },
+  ]);
+
+  await row(page, 'Ohio').click();
+  await choose(page, 'Applies to', 'Served personally');
+  await button(page, /^The earlier visits cannot apply/).click();
+  await save(page);
+  expect(await allRules(office)).toMatchObject([
+    { diligence: null, mailWithinDays: 10 },
+  ]);
+});
+
+test('a new office adds a state’s starter rules, once', async ({
+  page,
+  office,
+}) => {
+  await goTo(page, office, 'Rules', 'Start from a state’s rules');
+  await choice(page, 'New York').click();
+  await expect(visibleText(page, /no claim of compliance$/)).toBeVisible();
+  await expect(visibleText(page, /^Source: New York/)).toHaveCount(4);
+  await expect(visibleText(page, /^Evictions: /)).toBeVisible();
+  await expectAccessible(page);
+  expect(await allRules(office)).toEqual([]);
+
+  await button(page, 'Add 4 rules').click();
+  await row(page, 'New York · Posted').click();
+  await fill(page, { 'Number of visits': '4' });
+  await save(page);
+  await expect(row(page, 'New York · Posted')).toContainText('4 visits');
+
+  await button(page, 'Starter rules').click();
+  await choice(page, 'New York').click();
+  await expect(button(page, 'All are added')).toBeDisabled();
+  expect(await allRules(office)).toHaveLength(4);
 });

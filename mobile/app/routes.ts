@@ -25,6 +25,7 @@ export type Routes = {
   MakeJob: { unmatchedId: string };
   Rules: undefined;
   RuleEditor: { ruleId?: string };
+  StarterRules: undefined;
   Clients: undefined;
   Users: undefined;
 };

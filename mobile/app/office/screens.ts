@@ -1,5 +1,6 @@
 import RuleEditorScreen from '@/app/rules/RuleEditorScreen';
 import RuleListScreen from '@/app/rules/RuleListScreen';
+import StarterRulesScreen from '@/app/rules/StarterRulesScreen';
 import FileAttemptScreen from '@/app/unmatched/FileAttemptScreen';
 import MakeJobScreen from '@/app/unmatched/MakeJobScreen';
 import UnmatchedAttemptScreen from '@/app/unmatched/UnmatchedAttemptScreen';
@@ -20,6 +21,7 @@ export const officeScreens = {
   MakeJob: MakeJobScreen,
   Rules: RuleListScreen,
   RuleEditor: RuleEditorScreen,
+  StarterRules: StarterRulesScreen,
   Clients: ClientListScreen,
   Users: UserListScreen,
 };

@@ -4,27 +4,36 @@ import type { Rule } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { OfficeList } from '@/components/office/OfficeList';
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { useClients } from '@/lib/hooks/office/useClients';
-import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
+import {
+  useClientName,
+  useOfficeRules,
+} from '@/lib/hooks/office/useOfficeRules';
+import { sourceLine } from '@/lib/jobs/ruleClauses';
 import { byPlace, ruleLines, ruleTitle } from '@/lib/office/ruleText';
 
 export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
   const { t } = useTranslation();
   const rules = useOfficeRules();
-  const clients = useClients();
-  const clientOf = ({ clientId }: Rule) =>
-    clientId === null
-      ? t('rules.anyClient')
-      : (clients.data?.find(({ id }) => id === clientId)?.name ??
-        t('rules.oneClient'));
+  const clientName = useClientName();
+  const clientOf = (rule: Rule) => clientName(rule) ?? t('rules.anyClient');
+  const openStarters = () => navigation.navigate('StarterRules');
 
   return (
     <Screen
       isList
       title={t('rules.title')}
+      action={
+        <Button
+          label={t('rules.starters.title')}
+          variant="secondary"
+          size="small"
+          onPress={openStarters}
+        />
+      }
     >
       <OfficeList
         query={rules}
@@ -33,7 +42,9 @@ export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
         renderRow={(rule) => (
           <ListRow
             title={ruleTitle(rule)}
-            lines={ruleLines(rule)}
+            lines={[...ruleLines(rule), sourceLine(rule.source)].filter(
+              Boolean
+            )}
             onPress={() =>
               navigation.navigate('RuleEditor', { ruleId: rule.id })
             }
@@ -50,6 +61,15 @@ export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
           label: t('rules.add'),
           onPress: () => navigation.navigate('RuleEditor', {}),
         }}
+        footer={
+          rules.isSuccess && rules.data.length === 0 ? (
+            <Button
+              label={t('rules.starters.begin')}
+              className="self-center"
+              onPress={openStarters}
+            />
+          ) : null
+        }
         offlineMessage={t('rules.offline')}
         emptyMessage={t('rules.empty')}
         emptyDetail={t('rules.emptyDetail')}

@@ -1,44 +1,82 @@
+import { useState } from 'react';
+
 import { View } from 'react-native';
 
-import { type JobScope, type Rule, rulesInScope } from '@psf/core';
+import { useTranslation } from 'react-i18next';
 
+import { type Job, type JobScope, type Rule, rulesInScope } from '@psf/core';
+
+import { Button } from '@/components/ui/Button';
 import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
+import { sourceLine } from '@/lib/jobs/ruleClauses';
 import { summarizeRules } from '@/lib/jobs/summarizeRules';
 
 interface RulesSummaryProps {
   rules: readonly Rule[];
-  job: JobScope & { clientName?: string };
+  job: JobScope & Partial<Pick<Job, 'clientName' | 'recipientKind'>>;
+}
+
+/** Folded away, since a source can be a paragraph. */
+function Sources({ rules }: { rules: Rule[] }) {
+  const { t } = useTranslation();
+  const [isShown, setIsShown] = useState(false);
+  const lines = [
+    ...new Set(rules.flatMap((it) => sourceLine(it.source) || [])),
+  ];
+  if (lines.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <Button
+        label={t(isShown ? 'rules.hideSources' : 'rules.showSources')}
+        variant="secondary"
+        size="small"
+        className="self-start"
+        onPress={() => setIsShown(!isShown)}
+      />
+      {isShown &&
+        lines.map((line) => (
+          <Text
+            key={line}
+            selectable
+            variant="caption"
+            tone="muted"
+          >
+            {line}
+          </Text>
+        ))}
+    </View>
+  );
 }
 
 export function RulesSummary({ rules, job }: RulesSummaryProps) {
+  const jobRules = rulesInScope(rules, job);
   return (
     <View className="gap-4">
-      {summarizeRules(rulesInScope(rules, job), job.clientName).map(
-        (summary) => (
-          <View
-            key={summary.title}
-            className="gap-1.5"
-          >
-            <Text variant="strong">{summary.title}</Text>
-            <Metrics items={summary.figures} />
-            {summary.lines.map((line) => (
-              <Text
-                key={line}
-                tone="strong"
-              >
-                {line}
-              </Text>
-            ))}
+      {summarizeRules(jobRules, job).map((summary) => (
+        <View
+          key={summary.title}
+          className="gap-1.5"
+        >
+          <Text variant="strong">{summary.title}</Text>
+          <Metrics items={summary.figures} />
+          {summary.lines.map((line) => (
             <Text
-              variant="caption"
-              tone="muted"
+              key={line}
+              tone="strong"
             >
-              {summary.sources}
+              {line}
             </Text>
-          </View>
-        )
-      )}
+          ))}
+          <Text
+            variant="caption"
+            tone="muted"
+          >
+            {summary.sources}
+          </Text>
+        </View>
+      ))}
+      <Sources rules={jobRules} />
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { Chip, ChipGroup } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldProps } from '@/components/ui/Field';
 
-interface CheckChipsProps<Item> {
-  label: string;
+interface CheckChipsProps<Item> extends FieldProps {
   items: readonly Item[];
   /** Every item that `chosen` may hold, if other groups share it. */
   order?: readonly Item[];
@@ -13,6 +12,8 @@ interface CheckChipsProps<Item> {
 
 export function CheckChips<Item extends string | number>({
   label,
+  hint,
+  error,
   items,
   order = items,
   labelOf,
@@ -24,7 +25,11 @@ export function CheckChips<Item extends string | number>({
       order.filter((item) => chosen.includes(item) !== (item === pressed))
     );
   return (
-    <Field label={label}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+    >
       <ChipGroup
         role="group"
         label={label}

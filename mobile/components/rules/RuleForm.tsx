@@ -15,11 +15,17 @@ import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useRuleMutations } from '@/lib/hooks/office/useOfficeRules';
-import { ruleResolver, ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
+import { respellRule, ruleResolver } from '@/lib/office/ruleFaults';
+import { ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
 
 import { AllowedExceptions } from './AllowedExceptions';
+import { EarlierVisits } from './EarlierVisits';
+import { ReadBack } from './ReadBack';
 import { RequiredFields } from './RequiredFields';
+import { ServiceDuties } from './ServiceDuties';
 import { ServiceLimits } from './ServiceLimits';
+import { StrandedParts } from './StrandedParts';
+import { useRecheck } from './useRecheck';
 
 const NUMBER_FIELDS = ['minPhotos', 'maxAccuracyM', 'maxDistanceM'] as const;
 
@@ -37,6 +43,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
     kind: 'rule',
     record: rule,
     valuesOf: ruleValuesOf,
+    normalize: respellRule,
     resolver: ruleResolver,
     save: (values, target) => mutations.save(toRuleInput(values), target),
     reload: mutations.reload,
@@ -45,6 +52,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
       setIsDone(true);
     },
   });
+  useRecheck(editor.form);
   const { control, setValue } = editor.form;
   const labels = t('rules.label', { returnObjects: true });
 
@@ -84,6 +92,7 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
           }))}
         />
       </FieldRow>
+      <StrandedParts form={editor.form} />
 
       <FormSection title={t('rules.section.proof')}>
         <FieldRow>
@@ -108,7 +117,20 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
       </FormSection>
 
       <ServiceLimits control={control} />
+      <EarlierVisits control={control} />
+      <ServiceDuties control={control} />
 
+      <FormSection title={t('rules.section.source')}>
+        <FormInput
+          control={control}
+          name="source"
+          label={labels.source}
+          hint={t('rules.hint.source')}
+          multiline
+        />
+      </FormSection>
+
+      <ReadBack control={control} />
       <Text
         variant="caption"
         tone="muted"

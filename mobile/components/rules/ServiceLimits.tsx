@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSection } from '@/components/office/FormSection';
 import { FormInput } from '@/components/ui/FormInput';
-import { type RuleValues, coversSubstitute } from '@/lib/office/ruleForm';
+import { WEEK } from '@/lib/office/ruleDiligence';
+import type { RuleValues } from '@/lib/office/ruleForm';
+import { canUse } from '@/lib/office/ruleParts';
 import { weekdayName } from '@/lib/utils/timeText';
 
 import { CheckChips } from './CheckChips';
-
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 /** The days on which, and the people to whom, papers may not be served. */
 export function ServiceLimits({ control }: { control: Control<RuleValues> }) {
@@ -24,7 +24,7 @@ export function ServiceLimits({ control }: { control: Control<RuleValues> }) {
         chosen={days.value}
         onChange={days.onChange}
       />
-      {coversSubstitute(target) && (
+      {canUse('minRecipientAge', target) && (
         <FormInput
           control={control}
           name="minRecipientAge"

@@ -46,6 +46,40 @@ describe('the outline of a job’s rules', () => {
     ]);
   });
 
+  it('puts visits, Yeses and mailing under the outcomes that need them', () => {
+    const summaries = summarizeRules([
+      aRule({ diligence: { visits: 3, days: 3 } }),
+      aRule({
+        appliesTo: 'substitute',
+        mustBeYes: ['livesHere'],
+        mailWithinDays: 10,
+      }),
+      aRule({
+        appliesTo: 'nonservice',
+        county: null,
+        diligence: { atHome: 1 },
+      }),
+    ]);
+    const visits =
+      'Before a substitute or posting: 3 visits, on 3 different days';
+    expect(summaries.map(({ title, lines }) => [title, ...lines])).toEqual([
+      ['Served personally'],
+      [
+        'Substitute',
+        'Answer Yes to “Lives at this address”',
+        visits,
+        'Mail a copy within 10 days',
+      ],
+      ['Posted', visits],
+      ['Non-service', 'Before giving up: 1 visit, at home'],
+    ]);
+  });
+
+  it('says what a business’s form asks for', () => {
+    const [{ lines }] = summarizeRules([], { recipientKind: 'business' });
+    expect(lines).toEqual(['Record: Person served · Served as']);
+  });
+
   it('does not round a limit', () => {
     const [{ figures }] = summarizeRules([aRule({ maxDistanceM: 1250 })]);
     expect(figures[2].value).toBe('Up to 1.25 km');

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import {
   type FormPlan,
+  type Job,
   OUTCOMES,
   type Outcome,
   type Rule,
@@ -15,6 +16,13 @@ import {
   ruleScope,
 } from '@/lib/attempts/wording';
 import { weekdayName } from '@/lib/utils/timeText';
+
+import {
+  capitalize,
+  diligenceLine,
+  mailingClause,
+  mustBeYesClause,
+} from './ruleClauses';
 
 export interface RuleSummary {
   title: string;
@@ -36,6 +44,9 @@ function sourcesOf(plan: FormPlan, clientName?: string) {
     plan.minRecipientAge,
     ...plan.fields,
     ...plan.noServiceDays,
+    ...plan.diligence,
+    ...plan.mustBeYes,
+    plan.mailWithinDays,
   ]
     .flatMap((requirement) => requirement?.rule ?? [])
     .map((rule) => ruleScope(rule, clientName));
@@ -48,7 +59,12 @@ function describe(
   plan: FormPlan,
   clientName?: string
 ): Omit<RuleSummary, 'title'> {
+  const yeses = plan.mustBeYes.map(({ value }) => value);
+  const visits = plan.diligence.flatMap(({ rule }) =>
+    rule ? diligenceLine(rule) : []
+  );
   const fields = plan.fields
+    .filter(({ value }) => !yeses.includes(value))
     .map(({ value }) => fieldLabel(value))
     .join(SEPARATOR);
   const days = plan.noServiceDays.map(({ value }) => weekdayName(value));
@@ -73,14 +89,25 @@ function describe(
     ],
     lines: [
       fields && t('jobs.rules.fields', { fields }),
+      capitalize(mustBeYesClause(yeses)),
       days.length > 0 && t('jobs.rules.days', { days: days.join(', ') }),
       plan.minRecipientAge &&
         t('jobs.rules.age', { age: plan.minRecipientAge.value }),
+      ...new Set(visits),
+      capitalize(mailingClause(plan.mailWithinDays?.value)),
       allowedExceptionsText(plan.exceptions),
     ].flatMap((line) => line || []),
     sources: sourcesOf(plan, clientName),
   };
 }
+
+/** A non-service's form never asks for earlier visits, but its job counts them. */
+const diligenceToGiveUp = (jobRules: readonly Rule[]) =>
+  jobRules.flatMap((rule) =>
+    rule.appliesTo === 'nonservice' && rule.diligence
+      ? { value: rule.diligence, rule }
+      : []
+  );
 
 /**
  * What a job's rules ask for service and for non-service. Manners of service
@@ -88,10 +115,17 @@ function describe(
  */
 export function summarizeRules(
   jobRules: readonly Rule[],
-  clientName?: string
+  {
+    clientName,
+    recipientKind,
+  }: Partial<Pick<Job, 'clientName' | 'recipientKind'>> = {}
 ): RuleSummary[] {
-  const summaryFor = (outcome: Outcome) =>
-    describe(planForm({ rules: jobRules }, outcome), clientName);
+  function summaryFor(outcome: Outcome) {
+    const plan = planForm({ rules: jobRules, recipientKind }, outcome);
+    const diligence =
+      outcome === 'nonservice' ? diligenceToGiveUp(jobRules) : plan.diligence;
+    return describe({ ...plan, diligence }, clientName);
+  }
 
   const groups = new Map<string, [Outcome, ...Outcome[]]>();
   for (const manner of SERVICE_MANNERS) {

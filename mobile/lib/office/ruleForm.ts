@@ -1,25 +1,25 @@
-import { t } from 'i18next';
-
 import {
   CATALOGUE_FIELDS,
   type CatalogueField,
-  type Rule,
   type RuleInput,
   type RuleTarget,
   distinctFields,
   isCatalogueField,
   mergeRules,
   questionKey,
-  ruleInputSchema,
   specOf,
 } from '@psf/core';
 
 import { fieldLabel } from '@/lib/attempts/wording';
 
-import { resolverFor } from './forms';
 import { METERS, PHOTOS, YEARS, parseLines, parseNumber } from './parseText';
+import {
+  type DiligenceValues,
+  diligenceValuesOf,
+  toDiligence,
+} from './ruleDiligence';
 
-export interface RuleValues {
+export interface RuleValues extends DiligenceValues {
   state: string;
   /** Blank for every county; likewise the client. */
   county: string;
@@ -34,12 +34,15 @@ export interface RuleValues {
   noServiceDays: number[];
   minRecipientAge: string;
   exceptions: string[];
+  mustBeYes: string[];
+  mailWithinDays: string;
+  source: string;
 }
 
 // A rule replaces the defaults, so a new one starts from them.
 const DEFAULTS = mergeRules([], 'personal');
 
-export function ruleValuesOf(rule?: Rule): RuleValues {
+export function ruleValuesOf(rule?: RuleInput): RuleValues {
   const required = rule?.requiredFields ?? [];
   return {
     state: rule?.state ?? '',
@@ -54,6 +57,10 @@ export function ruleValuesOf(rule?: Rule): RuleValues {
     noServiceDays: [...new Set(rule?.noServiceDays)].sort(),
     minRecipientAge: String(rule?.minRecipientAge ?? ''),
     exceptions: rule?.exceptions ?? [],
+    ...diligenceValuesOf(rule?.diligence),
+    mustBeYes: rule?.mustBeYes ?? [],
+    mailWithinDays: String(rule?.mailWithinDays ?? ''),
+    source: rule?.source ?? '',
   };
 }
 
@@ -74,10 +81,6 @@ export const FIELD_GROUPS = GROUP_STARTS.map(([name, first], index) => {
   );
   return { name, fields };
 });
-
-/** A minimum age is only ever checked for a substitute. */
-export const coversSubstitute = (target: RuleTarget) =>
-  target === 'any' || target === 'service' || target === 'substitute';
 
 /**
  * The required fields that would be asked where they have no true answer: those
@@ -100,13 +103,18 @@ export function unanswerableFields(
   };
 }
 
-const numbersOf = (values: RuleValues) => ({
+const DAYS = [
+  [/^days?$/, 1],
+  [/^weeks?$/, 7],
+] as const;
+
+/** Null where blank, and NaN where unreadable. */
+export const numbersOf = (values: RuleValues) => ({
   minPhotos: parseNumber(values.minPhotos, PHOTOS),
   maxAccuracyM: parseNumber(values.maxAccuracyM, METERS),
   maxDistanceM: parseNumber(values.maxDistanceM, METERS),
-  minRecipientAge: coversSubstitute(values.appliesTo)
-    ? parseNumber(values.minRecipientAge, YEARS)
-    : null,
+  minRecipientAge: parseNumber(values.minRecipientAge, YEARS),
+  mailWithinDays: parseNumber(values.mailWithinDays, DAYS),
 });
 
 /** A question that repeats a catalogue field would have it asked twice. */
@@ -128,23 +136,11 @@ export function toRuleInput(values: RuleValues): RuleInput {
     ]),
     noServiceDays: values.noServiceDays,
     exceptions: values.exceptions,
+    diligence: toDiligence(values),
+    mustBeYes: values.mustBeYes,
+    source: values.source.trim().replace(/\s+/g, ' '),
     ...numbers,
     minPhotos: numbers.minPhotos ?? NaN,
     maxAccuracyM: numbers.maxAccuracyM ?? NaN,
   };
 }
-
-export const ruleResolver = resolverFor<RuleValues>(
-  // A kind of exception that only a newer backend knows is sent back to it.
-  ruleInputSchema.omit(['exceptions']),
-  toRuleInput,
-  (values) =>
-    Object.fromEntries(
-      Object.entries(numbersOf(values))
-        .filter(([, number]) => Number.isNaN(number))
-        .map(([field]) => [
-          field,
-          t(field.endsWith('M') ? 'rules.notMeters' : 'rules.notWhole'),
-        ])
-    )
-);

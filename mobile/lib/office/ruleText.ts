@@ -1,16 +1,28 @@
 import { t } from 'i18next';
 
-import { RULE_TARGETS, type Rule, distinctFields, stateName } from '@psf/core';
+import {
+  RULE_TARGETS,
+  type Rule,
+  type RuleInput,
+  distinctFields,
+  stateName,
+} from '@psf/core';
 
 import { allowedExceptionsText, fieldLabel } from '@/lib/attempts/wording';
+import {
+  capitalize,
+  diligenceLine,
+  mailingClause,
+  mustBeYesClause,
+} from '@/lib/jobs/ruleClauses';
 import { weekdayName } from '@/lib/utils/timeText';
 
 /** "Harris County, Texas", or "Texas". */
-const rulePlace = ({ state, county }: Rule) =>
-  county === null ? stateName(state) : `${county}, ${stateName(state)}`;
+export const rulePlace = ({ state, county }: RuleInput) =>
+  county ? `${county}, ${stateName(state)}` : stateName(state);
 
 /** Includes the outcome, because one place can have a rule for each. */
-export const ruleTitle = (rule: Rule) =>
+export const ruleTitle = (rule: RuleInput) =>
   `${rulePlace(rule)} · ${t(`rules.target.${rule.appliesTo}`)}`;
 
 /** By state, and within it the broadest first. */
@@ -21,9 +33,9 @@ export const byPlace = (a: Rule, b: Rule) =>
   RULE_TARGETS.indexOf(a.appliesTo) - RULE_TARGETS.indexOf(b.appliesTo) ||
   a.id.localeCompare(b.id);
 
-/** What a rule asks for, in up to four short lines. */
-export function ruleLines(rule: Rule): string[] {
-  const { maxDistanceM, minRecipientAge, noServiceDays } = rule;
+/** What a rule asks for, in a few short lines. */
+export function ruleLines(rule: RuleInput): string[] {
+  const { maxDistanceM, minRecipientAge, noServiceDays = [] } = rule;
   const days = noServiceDays.map(weekdayName).join(', ');
   return [
     [
@@ -32,10 +44,13 @@ export function ruleLines(rule: Rule): string[] {
       maxDistanceM && t('rules.summary.distance', { meters: maxDistanceM }),
     ],
     [distinctFields(rule.requiredFields).map(fieldLabel).join(', ')],
+    [capitalize(mustBeYesClause(rule.mustBeYes))],
     [
       days && t('rules.summary.days', { days }),
       minRecipientAge && t('rules.summary.age', { age: minRecipientAge }),
     ],
+    [diligenceLine(rule)],
+    [capitalize(mailingClause(rule.mailWithinDays))],
     [allowedExceptionsText(rule.exceptions)],
   ]
     .map((parts) => parts.filter(Boolean).join(' · '))

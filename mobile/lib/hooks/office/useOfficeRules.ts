@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { t } from 'i18next';
 
@@ -10,6 +10,7 @@ import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 import { ignoreNotFound } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
+import { useClients } from './useClients';
 import { useListCache } from './useListCache';
 
 /** The rules as the backend has them now, not as of the last sync. */
@@ -19,6 +20,29 @@ export function useOfficeRules(enabled = true) {
     queryKey: officeKeys.rules,
     queryFn: async () => (await api.downloadRules(null))?.items ?? [],
     enabled,
+  });
+}
+
+/** Names a rule's client. A rule for every client has none. */
+export function useClientName() {
+  const clients = useClients();
+  return ({ clientId }: RuleInput) =>
+    clientId
+      ? (clients.data?.find(({ id }) => id === clientId)?.name ??
+        t('rules.oneClient'))
+      : undefined;
+}
+
+export function useAddStarterRules() {
+  const api = useApi();
+  const list = useListCache<Rule>(officeKeys.rules);
+  const refreshDownloads = useRefreshDownloads();
+  return useMutation({
+    mutationFn: (state: string) => api.addStarterRules(state),
+    onSuccess: ({ items }) => {
+      items.forEach(list.upsert);
+      void refreshDownloads();
+    },
   });
 }
 
