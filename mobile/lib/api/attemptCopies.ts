@@ -27,3 +27,15 @@ export const withNewestCopies = <Copy extends Attempt>(
         : list,
     copies
   );
+
+/** The same attempts, each with the amendments of any newer copy in `others`. */
+export function withLaterAmendments<Copy extends Attempt>(
+  copies: readonly Copy[],
+  others: readonly Attempt[]
+) {
+  const updated = copies.flatMap((copy) => {
+    const { amendments } = others.find(({ id }) => id === copy.id) ?? copy;
+    return amendments === copy.amendments ? [] : { ...copy, amendments };
+  });
+  return withNewestCopies(copies, updated);
+}

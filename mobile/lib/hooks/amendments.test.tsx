@@ -13,6 +13,7 @@ import { useJobChanged } from './useJobChanged';
 import { useJobStanding } from './useJobStanding';
 import { useJob, useRules } from './useJobs';
 import { useLocalAttempts } from './useOutbox';
+import { useReadAttempt } from './useReadAttempt';
 import { useReceipts } from './useReceipts';
 
 const [job, otherJob] = [aJob(), aJob()];
@@ -70,6 +71,22 @@ it('shows an amendment on the screens that are open, with no request for history
     'GET /jobs',
   ]);
 });
+
+it.each([false, true])(
+  "shows a colleague's amendment in the list once it is read, with history stored: %s",
+  async (isStored) => {
+    const { id } = await phone.saveAttempt(job);
+    await phone.session.synchronizer.setHistoryDownload(isStored);
+    await phone.session.synchronizer.run().then(settle);
+    const history = await openHistory();
+    await office.amendAttempt(id, VOID);
+    const { result } = mount(phone, useReadAttempt);
+    await act(() => result.current(id));
+    expect(history.current.rows).toMatchObject([
+      { attempt: { amendments: [{ kind: 'void' }] } },
+    ]);
+  }
+);
 
 it('lists no attempt that the office has moved, though its receipt is kept', async () => {
   const { id } = await phone.saveAttempt(job);

@@ -1,6 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { isNewTo, withNewestCopies } from '@/lib/api/attemptCopies';
+import {
+  isNewTo,
+  withLaterAmendments,
+  withNewestCopies,
+} from '@/lib/api/attemptCopies';
 import { historyRows } from '@/lib/history/historyRows';
 import {
   attemptsOn,
@@ -35,7 +39,7 @@ export function useAttemptHistory(jobId: string) {
   const isComplete = !!stored?.isComplete && !job?.isNoLongerAssigned;
 
   const replies = useMemo(
-    () => withNewestCopies(receipts, amended),
+    () => withNewestCopies(amended, receipts),
     [receipts, amended]
   );
   const { data, status, reload } = useOnDemandQuery(
@@ -51,11 +55,13 @@ export function useAttemptHistory(jobId: string) {
       const later = replies.filter((it) => isNewTo(data.earlier, it));
       return attemptsOn(jobId, data.items, later);
     }
-    if (stored) return stored.attempts;
+    if (stored) {
+      return attemptsOn(jobId, withLaterAmendments(stored.attempts, amended));
+    }
     const sentSince = receipts.filter(({ id }) => initiallyUnsent.includes(id));
     const current = job ? currentReceipts(job, sentSince).current : sentSince;
-    return attemptsOn(jobId, [], current);
-  }, [data, stored, replies, receipts, initiallyUnsent, job, jobId]);
+    return attemptsOn(jobId, current);
+  }, [data, stored, amended, replies, receipts, initiallyUnsent, job, jobId]);
 
   const rows = useMemo(() => historyRows(received, local), [received, local]);
   return { rows, status, reload };

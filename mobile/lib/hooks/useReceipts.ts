@@ -2,17 +2,17 @@ import { useState } from 'react';
 
 import type { AttemptReceipt } from '@psf/core';
 
-import { withNewestCopies } from '@/lib/api/attemptCopies';
+import { withLaterAmendments, withNewestCopies } from '@/lib/api/attemptCopies';
 import type { LocalAttempt } from '@/lib/outbox/types';
 
 import { useObservable, useUserStore } from './useObservable';
 
-/** The attempts that were amended on this device, in this session. */
+/** The amended attempts that this session has made or read. */
 export const useAmendedAttempts = () => useObservable(useUserStore().amended);
 
 /**
- * The backend's confirmations of these attempts, with the amendments that were
- * made on this device. A full sync drops them from the phone, so they are kept
+ * The backend's confirmations of these attempts, with the amendments that
+ * this session knows of. A full sync drops them from the phone, so they are kept
  * here for as long as the screen is open.
  */
 export function useReceipts(attempts: readonly LocalAttempt[]) {
@@ -22,10 +22,7 @@ export function useReceipts(attempts: readonly LocalAttempt[]) {
     kept,
     attempts.flatMap(({ receipt }) => receipt ?? [])
   );
-  const receipts = withNewestCopies(
-    sent,
-    amended.filter(({ id }) => sent.some((it) => it.id === id))
-  );
+  const receipts = withLaterAmendments(sent, amended);
   if (receipts !== kept) setKept(receipts);
   return receipts;
 }

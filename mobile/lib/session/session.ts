@@ -76,9 +76,10 @@ export class Session {
   async amendAttempt(id: string, amendment: AmendmentInput) {
     try {
       const receipt = await this.api.amendAttempt(id, amendment);
+      this.userStore.showAmended(receipt);
       await Promise.all([
         this.synchronizer.keepAmended(receipt),
-        this.userStore.keepAmended(receipt),
+        this.userStore.queue.keepAmended(receipt),
       ]).catch(this.device.crashLog.reportError);
       return receipt;
     } finally {

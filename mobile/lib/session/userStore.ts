@@ -1,4 +1,4 @@
-import type { AttemptReceipt } from '@psf/core';
+import type { Attempt } from '@psf/core';
 
 import { withNewestCopies } from '@/lib/api/attemptCopies';
 import type { Device } from '@/lib/device';
@@ -25,8 +25,8 @@ export class UserStore {
   readonly queue: AttemptQueue;
   readonly jobs: JobList;
   readonly outbox: Outbox;
-  /** The replies to this session's amendments, for open screens. Never stored. */
-  readonly amended = new Observable<readonly AttemptReceipt[]>([]);
+  /** The amended attempts that this session has heard of, for open screens. Never stored. */
+  readonly amended = new Observable<readonly Attempt[]>([]);
   private readonly device: Device;
   private loading: Promise<boolean> | null = null;
 
@@ -94,9 +94,9 @@ export class UserStore {
       .catch(this.device.crashLog.reportError);
   }
 
-  keepAmended(receipt: AttemptReceipt) {
-    this.amended.set(withNewestCopies(this.amended.get(), [receipt]));
-    return this.queue.keepAmended(receipt);
+  showAmended(attempt: Attempt) {
+    if (!attempt.amendments?.length) return;
+    this.amended.set(withNewestCopies(this.amended.get(), [attempt]));
   }
 
   /** Drops what was fetched on demand, when a session ends. */

@@ -17,7 +17,7 @@ export interface StoredHistory extends ListWithEtag<Attempt> {
 export const attemptsOn = (
   jobId: string,
   listed: readonly Attempt[],
-  receipts: readonly Attempt[]
+  receipts: readonly Attempt[] = []
 ) => withNewestCopies(listed, receipts).filter((it) => jobIdOf(it) === jobId);
 
 /**
