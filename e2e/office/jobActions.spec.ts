@@ -2,11 +2,14 @@ import {
   button,
   expect,
   expectAccessible,
+  leaveAndReturn,
   signIn,
   test,
   visibleText,
 } from '../support';
 import { addAttempt, dialog, editJob, fill, row } from '../support/officeSteps';
+
+const POSTED = { outcome: 'posted', nonServiceReason: null };
 
 test('only a job with no attempts is deleted', async ({
   page,
@@ -64,4 +67,50 @@ test('a job is closed, reopened and cancelled', async ({
   await expect(button(page, 'Reopen job')).toBeVisible();
   await button(page, 'Back').click();
   await expect(row(page, 'Jordan Avery')).toContainText('Cancelled');
+});
+
+test('a job that was served meanwhile is not cancelled, and its service can be set aside and brought back', async ({
+  page,
+  office,
+}) => {
+  const job = await office.addJob(office.coordinator);
+  await signIn(page, office.coordinator);
+  await row(page, 'Jordan Avery').click();
+  await button(page, 'Cancel job').click();
+  await addAttempt(office, job, POSTED);
+  // The page learns of the service under the open dialog.
+  await leaveAndReturn(page);
+  await expect(page.getByText('already been served')).toBeAttached();
+  await button(dialog(page), 'Cancel job').click();
+  await expect(dialog(page)).toContainText('served since you opened it');
+  await button(dialog(page), 'Close').click();
+  await expect(visibleText(page, 'Served')).toBeVisible();
+
+  await button(page, 'Reopen job').click();
+  await expect(dialog(page)).toContainText('void that attempt instead');
+  await fill(dialog(page), { Reason: 'Quashed on March 3' });
+  await button(dialog(page), 'Reopen').click();
+  await expect(visibleText(page, /service was set aside/)).toBeVisible();
+  await expect(page.getByText('already been served')).toHaveCount(0);
+  await button(page, 'Mark as served again').click();
+  await button(dialog(page), 'Mark as served').click();
+  await expect(visibleText(page, 'Served')).toBeVisible();
+
+  await button(page, /^Timeline/).click();
+  await expect(visibleText(page, /Reason: Quashed on March 3/)).toBeVisible();
+  await expect(visibleText(page, 'Cancelled')).toHaveCount(0);
+});
+
+test('reopening a cancelled job says that its service still stands', async ({
+  page,
+  office,
+}) => {
+  const job = await office.addJob(office.coordinator);
+  await office.post(`/jobs/${job.id}/status`, { status: 'cancelled' });
+  await addAttempt(office, job, POSTED);
+  await signIn(page, office.coordinator);
+  await row(page, 'Jordan Avery').click();
+  await button(page, 'Reopen job').click();
+  await button(dialog(page), 'Reopen').click();
+  await expect(dialog(page)).toContainText('it became served, not open');
 });

@@ -26,6 +26,9 @@ import AttemptRecordScreen from './history/AttemptRecordScreen';
 import PhotoHistoryScreen from './history/PhotoHistoryScreen';
 import JobDetailScreen from './jobs/JobDetailScreen';
 import JobListScreen from './jobs/JobListScreen';
+import MailingsScreen from './jobs/MailingsScreen';
+import RecordMailingScreen from './jobs/RecordMailingScreen';
+import TimelineScreen from './jobs/TimelineScreen';
 import { officeScreens } from './office/screens';
 import type { Routes, ScreenProps } from './routes';
 import ChangePasswordScreen from './settings/ChangePasswordScreen';
@@ -43,6 +46,9 @@ const SERVER_SCREENS: Screens = {
   AttemptHistory: AttemptHistoryScreen,
   AttemptRecord: AttemptRecordScreen,
   PhotoHistory: PhotoHistoryScreen,
+  Timeline: TimelineScreen,
+  Mailings: MailingsScreen,
+  RecordMailing: RecordMailingScreen,
   Unsent: UnsentScreen,
   Settings: SettingsScreen,
   ChangePassword: ChangePasswordScreen,

@@ -14,6 +14,9 @@ export type Routes = {
   AttemptRecord:
     { attempt: Attempt } | { attemptId: string } | { remoteId: string };
   PhotoHistory: { jobId: string };
+  Timeline: { jobId: string };
+  Mailings: { jobId: string };
+  RecordMailing: { jobId: string };
   Unsent: undefined;
   Settings: undefined;
   ChangePassword: undefined;

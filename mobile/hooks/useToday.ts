@@ -15,8 +15,10 @@ function subscribe(listener: () => void) {
   };
 }
 
-/** The calendar day at a door, which turns over while a screen stays open. */
-export const useToday = (zone: ZoneOffsets) =>
+/** The calendar day at each door, which turns over while a screen stays open. */
+export const useTodayAtEach = (zones: readonly ZoneOffsets[]) =>
   useSyncExternalStore(subscribe, () =>
-    stampInZone(Date.now(), zone).slice(0, 10)
-  );
+    zones.map((zone) => stampInZone(Date.now(), zone).slice(0, 10)).join()
+  ).split(',');
+
+export const useToday = (zone: ZoneOffsets) => useTodayAtEach([zone]).join();

@@ -2,69 +2,76 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ScrollView } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
+import { AddressList } from '@/components/jobs/AddressList';
+import { DiligencePanel } from '@/components/jobs/DiligencePanel';
 import { JobChangesBanner } from '@/components/jobs/JobChangesBanner';
-import { JobGoneNotice } from '@/components/jobs/JobGoneNotice';
+import { JobLinks } from '@/components/jobs/JobLinks';
+import { JobRules } from '@/components/jobs/JobRules';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { JobTiles } from '@/components/jobs/JobTiles';
 import { JobWarnings } from '@/components/jobs/JobWarnings';
 import { LocalAttempts } from '@/components/jobs/LocalAttempts';
+import { MailingDue } from '@/components/jobs/MailingDue';
+import { MissingJob } from '@/components/jobs/MissingJob';
 import { NewAttemptButton } from '@/components/jobs/NewAttemptButton';
 import { PinMap } from '@/components/jobs/PinMap';
-import { RulesSummary } from '@/components/jobs/RulesSummary';
+import { useScrollToNews } from '@/components/jobs/useScrollToNews';
 import { JobOfficeActions } from '@/components/office/JobOfficeActions';
-import { FailureNotice } from '@/components/sync/Failure';
+import { HazardBanner } from '@/components/sync/HazardBanner';
 import { RulesWaitingBanner } from '@/components/sync/SyncBanners';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { Spinner } from '@/components/ui/Spinner';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
+import { useJobStanding } from '@/lib/hooks/useJobStanding';
 import { useRules } from '@/lib/hooks/useJobs';
+import { useLocalAttempts } from '@/lib/hooks/useOutbox';
 import { useRequestJobRefresh } from '@/lib/hooks/useSyncProgress';
-import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
+import { placesOf } from '@/lib/jobs/jobPlaces';
+import {
+  caseLinesOf,
+  caseNumberText,
+  coordinatesText,
+  documentsText,
+} from '@/lib/jobs/jobText';
+import type { PhoneJob } from '@/lib/session/jobList';
 
-export default function JobDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'JobDetail'>) {
+interface JobDetailProps {
+  job: PhoneJob;
+  /** A coordinator's view of a job that is not on this device. */
+  isRemote: boolean;
+  wasOnPhone: boolean;
+}
+
+function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
   const { t } = useTranslation();
-  const { jobId } = route.params;
+  const navigation = useNavigation();
   const isCoordinator = useIsCoordinator();
-  const { job, remote } = useJobDetail(jobId);
   const syncedRules = useRules();
-  const officeRules = useOfficeRules(remote !== null).data;
+  const officeRules = useOfficeRules(isRemote).data;
   // A job on this device keeps the rules of the last sync.
-  const rules = (remote && officeRules) ?? syncedRules;
+  const rules = (isRemote && officeRules) || syncedRules;
+  const standing = useJobStanding(job, rules);
+  const places = placesOf(job, standing, useLocalAttempts(job.id));
+  const hasOneAddress = places.length === 1;
   const scroll = useRef<ScrollView>(null);
-  const [wasOnPhone] = useState(remote === null);
-  const requestJobRefresh = useRequestJobRefresh();
-  useEffect(() => requestJobRefresh(), [requestJobRefresh]);
-
-  if (!job) {
-    return (
-      <Screen title={t('jobs.detail.title')}>
-        {!remote && <JobGoneNotice jobId={jobId} />}
-        {remote?.isPending && <Spinner />}
-        {remote?.isError && (
-          <FailureNotice
-            error={remote.error}
-            onRetry={() => void remote.refetch()}
-          />
-        )}
-      </Screen>
-    );
-  }
+  const [knownHazard] = useState(standing.hazard);
+  useScrollToNews(
+    standing.hazard === knownHazard ? null : standing.hazard,
+    scroll
+  );
 
   return (
     <Screen
-      title={job.caseNumber}
+      title={caseNumberText(job.caseNumber)}
       scrollRef={scroll}
       action={
         isCoordinator && (
@@ -73,26 +80,37 @@ export default function JobDetailScreen({
             spokenLabel={t('jobs.detail.edit')}
             variant="secondary"
             size="small"
-            onPress={() => navigation.navigate('JobEditor', { jobId })}
+            onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
           />
         )
       }
-      footer={!remote && <NewAttemptButton job={job} />}
+      footer={!isRemote && <NewAttemptButton job={job} />}
     >
-      <JobSummary job={job} />
-      {remote && wasOnPhone && <Banner title={t('jobs.closure.departed')} />}
+      <JobSummary
+        job={job}
+        places={places}
+      />
+      <HazardBanner hazard={standing.hazard} />
+      {isRemote && wasOnPhone && <Banner title={t('jobs.closure.departed')} />}
       <JobWarnings
         job={job}
+        places={places}
         rules={rules}
         scroll={scroll}
       />
-      {!remote && (
+      {!isRemote && (
         <JobChangesBanner
           job={job}
           scroll={scroll}
         />
       )}
-      {!remote && <RulesWaitingBanner />}
+      {!isRemote && <RulesWaitingBanner />}
+      {standing.mailingDueDate && (
+        <MailingDue
+          job={job}
+          dueDate={standing.mailingDueDate}
+        />
+      )}
       <LocalAttempts
         job={job}
         scroll={scroll}
@@ -103,27 +121,66 @@ export default function JobDetailScreen({
           value={job.instructions}
         />
       )}
-      <JobTiles job={job} />
+      <DiligencePanel
+        job={job}
+        standing={standing}
+        places={places}
+      />
+      <JobTiles
+        job={job}
+        hasDirections={hasOneAddress}
+      />
+      {!hasOneAddress && <AddressList places={places} />}
       {isCoordinator && <JobOfficeActions job={job} />}
       <LabeledValue
         label={t('jobs.detail.documents')}
         value={documentsText(job.documents)}
       />
-      <LabeledValue
-        label={t('jobs.label.clientId')}
-        value={job.clientName}
-      />
-      <LabeledValue
-        label={t(`jobs.pin.${job.pinSource}`)}
-        value={coordinatesText(job)}
-      />
-      <PinMap pin={job} />
-      <Section title={t('jobs.rules.title')}>
-        <RulesSummary
-          rules={rules}
-          job={job}
+      {caseLinesOf(job).map((line) => (
+        <LabeledValue
+          key={line.label}
+          {...line}
         />
-      </Section>
+      ))}
+      {hasOneAddress && (
+        <>
+          <LabeledValue
+            label={t(`jobs.pin.${job.pinSource}`)}
+            value={coordinatesText(job)}
+          />
+          <PinMap pin={job} />
+        </>
+      )}
+      <JobLinks job={job} />
+      <JobRules
+        job={job}
+        places={places}
+        rules={rules}
+      />
     </Screen>
+  );
+}
+
+export default function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
+  const { jobId } = route.params;
+  const { job, remote } = useJobDetail(jobId);
+  const [wasOnPhone] = useState(remote === null);
+  const requestJobRefresh = useRequestJobRefresh();
+  useEffect(() => requestJobRefresh(), [requestJobRefresh]);
+
+  if (job) {
+    return (
+      <JobDetail
+        job={job}
+        isRemote={remote !== null}
+        wasOnPhone={wasOnPhone}
+      />
+    );
+  }
+  return (
+    <MissingJob
+      jobId={jobId}
+      remote={remote}
+    />
   );
 }

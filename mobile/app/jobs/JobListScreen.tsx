@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { JobCard } from '@/components/jobs/JobCard';
 import { JobFilters } from '@/components/jobs/JobFilters';
+import { MailingsDueBanner } from '@/components/jobs/MailingsDueBanner';
 import { OfficeShortcuts } from '@/components/jobs/OfficeShortcuts';
 import { UnsavedForms } from '@/components/office/UnsavedForms';
 import { LostAccountOffer } from '@/components/sync/LostAccountOffer';
@@ -152,6 +153,12 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
             <UnreadableBanner />
             <UnsentBanner />
             <SentForReviewBanner />
+            {!isCoordinator && (
+              <MailingsDueBanner
+                onOpen={handleOpen}
+                onShowAll={() => setFilter('served')}
+              />
+            )}
             {office?.isError && (
               <Banner
                 title={t('jobs.officeUnreachable')}

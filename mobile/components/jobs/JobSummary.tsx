@@ -5,25 +5,49 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '@psf/core';
 
 import { Metrics } from '@/components/ui/Metrics';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
+import { type JobPlace, headlineOf } from '@/lib/jobs/jobPlaces';
 import { DUE_TONES, dayText, urgencyOf } from '@/lib/jobs/jobText';
-import { addressText } from '@/lib/utils/addressText';
 
 import { StatusTag } from './StatusTag';
+import { ZoneNote } from './ZoneNote';
+
+interface JobSummaryProps {
+  job: Job;
+  places: JobPlace[];
+}
 
 /** The card at the head of Job Detail, with its status as a ribbon. */
-export function JobSummary({ job }: { job: Job }) {
+export function JobSummary({ job, places }: JobSummaryProps) {
   const { t } = useTranslation();
   const urgency = urgencyOf(job, useToday(job.zoneOffsets));
   const attemptCount = useAttemptCount(job);
+  const headline = headlineOf(places);
+  const caption = [headline.address.county, headline.more].filter(Boolean);
   return (
     <View className="gap-3 rounded-lg border border-line px-4 pb-4">
-      <StatusTag
-        status={job.status}
-        isRibbon
-      />
+      <View className="flex-row flex-wrap items-start gap-1.5">
+        <View className="mr-auto">
+          <StatusTag
+            status={job.status}
+            isRibbon
+          />
+        </View>
+        <View className="mt-2 flex-row flex-wrap gap-1.5">
+          {job.isRush && (
+            <Tag
+              label={t('jobs.label.isRush')}
+              variant="danger"
+            />
+          )}
+          {job.recipientKind === 'business' && (
+            <Tag label={t('jobs.recipientKind.business')} />
+          )}
+        </View>
+      </View>
       <View className="gap-1">
         <Text
           selectable
@@ -35,15 +59,22 @@ export function JobSummary({ job }: { job: Job }) {
         <Text
           selectable
           variant="large"
+          tone={headline.isRuledOut ? 'danger' : 'ink'}
         >
-          {addressText(job)}
+          {headline.text}
         </Text>
         <Text
           variant="caption"
           tone="muted"
         >
-          {job.county}
+          {caption.join(' · ')}
         </Text>
+        {places.length === 1 && (
+          <ZoneNote
+            address={job}
+            places={places}
+          />
+        )}
       </View>
       <Metrics
         items={[

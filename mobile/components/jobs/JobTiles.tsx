@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
@@ -8,15 +6,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '@psf/core';
 
-import { Banner } from '@/components/ui/Banner';
 import { Tile } from '@/components/ui/Tile';
-import { destinationOf } from '@/lib/jobs/jobText';
-import { openDirections } from '@/lib/services/linking/directions';
 
-export function JobTiles({ job }: { job: Job }) {
+import { useDirections } from './useDirections';
+
+interface JobTilesProps {
+  job: Job;
+  /** With several addresses, each has its own. */
+  hasDirections: boolean;
+}
+
+export function JobTiles({ job, hasDirections }: JobTilesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [hasNoMapApp, setHasNoMapApp] = useState(false);
+  const directions = useDirections(job);
   const jobId = job.id;
   return (
     <>
@@ -31,20 +34,15 @@ export function JobTiles({ job }: { job: Job }) {
           icon="photos"
           onPress={() => navigation.navigate('PhotoHistory', { jobId })}
         />
-        <Tile
-          label={t('jobs.detail.directions')}
-          icon="directions"
-          onPress={() =>
-            openDirections(destinationOf(job)).catch(() => setHasNoMapApp(true))
-          }
-        />
+        {hasDirections && (
+          <Tile
+            label={t('jobs.detail.directions')}
+            icon="directions"
+            onPress={directions.open}
+          />
+        )}
       </View>
-      {hasNoMapApp && (
-        <Banner
-          variant="danger"
-          title={t('jobs.detail.directionsFailed')}
-        />
-      )}
+      {directions.failure}
     </>
   );
 }

@@ -2,31 +2,29 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Rule, rulesInScope, weekdayOf } from '@psf/core';
+import type { Rule } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
-import { useToday } from '@/hooks/useToday';
-import { requirementSource } from '@/lib/attempts/wording';
+import { useTodayAtEach } from '@/hooks/useToday';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
-import { noServiceRequirementOn } from '@/lib/jobs/summarizeRules';
+import { type JobPlace, placesToTry } from '@/lib/jobs/jobPlaces';
+import { noServiceWarning } from '@/lib/jobs/placeRules';
 import type { PhoneJob } from '@/lib/session/jobList';
-import { weekdayName } from '@/lib/utils/timeText';
 
 import { type ScrollRef, useScrollToNews } from './useScrollToNews';
 
 interface JobWarningsProps {
   job: PhoneJob;
+  places: JobPlace[];
   rules: readonly Rule[];
   scroll: ScrollRef;
 }
 
 /** What a server should know before knocking. */
-export function JobWarnings({ job, rules, scroll }: JobWarningsProps) {
+export function JobWarnings({ job, places, rules, scroll }: JobWarningsProps) {
   const { t } = useTranslation();
-  const ban = noServiceRequirementOn(
-    rulesInScope(rules, job),
-    weekdayOf(useToday(job.zoneOffsets))
-  );
+  const toTry = placesToTry(places);
+  const todays = useTodayAtEach(toTry.map((it) => it.address.zoneOffsets));
   const closure = useJobClosure(job.id, job);
   const [knownClosure, setKnownClosure] = useState(closure);
   // Once the job is reopened, closing it again is news.
@@ -47,14 +45,18 @@ export function JobWarnings({ job, rules, scroll }: JobWarningsProps) {
       />
     );
   }
-  if (!ban || job.status === 'served') return null;
+  if (job.status === 'served') return null;
+  const noService = noServiceWarning(job, rules, toTry, todays);
   return (
-    <Banner
-      title={t('jobs.detail.noServiceToday')}
-      detail={t('jobs.detail.noServiceTodayDetail', {
-        day: weekdayName(ban.value),
-        source: requirementSource(ban, job.clientName),
-      })}
-    />
+    <>
+      {job.isServiceSetAside && (
+        <Banner
+          variant="plain"
+          title={t('jobs.detail.setAside')}
+          detail={t('jobs.detail.setAsideDetail')}
+        />
+      )}
+      {noService && <Banner {...noService} />}
+    </>
   );
 }

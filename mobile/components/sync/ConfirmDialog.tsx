@@ -14,10 +14,14 @@ export interface ConfirmDialogProps {
   label: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Runs first, and stops the change by returning false. */
+  validate?: () => boolean;
   onConfirm: () => Promise<unknown>;
   /** The toast once it has gone through. */
   doneMessage?: string;
   onClose: () => void;
+  /** Takes the place of `onClose` when the user backs out. */
+  onCancel?: () => void;
   onDone?: () => void;
   children?: ReactNode;
 }
@@ -29,9 +33,11 @@ export function ConfirmDialog({
   label,
   cancelLabel,
   isDestructive = false,
+  validate = () => true,
   onConfirm,
   doneMessage,
   onClose,
+  onCancel = onClose,
   onDone,
   children,
 }: ConfirmDialogProps) {
@@ -49,18 +55,18 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       message={message}
-      onDismiss={isPending ? undefined : onClose}
+      onDismiss={isPending ? undefined : onCancel}
       actions={[
         {
           label: cancelLabel ?? t('office.goBack'),
           disabled: isPending,
-          onPress: onClose,
+          onPress: onCancel,
         },
         {
           label,
           variant: isDestructive ? 'danger' : 'primary',
           loading: isPending,
-          onPress: mutate,
+          onPress: () => validate() && mutate(),
         },
       ]}
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { closureOf } from '@/lib/jobs/jobClosure';
+import { closureOf, isStandingService } from '@/lib/jobs/jobClosure';
 import type { PhoneJob } from '@/lib/session/jobList';
 
 import { useRecentAttemptIds } from './useJobs';
@@ -10,7 +10,7 @@ import { useLocalAttempts } from './useOutbox';
 export function useJobClosure(jobId: string, job: PhoneJob | undefined) {
   const recentIds = useRecentAttemptIds();
   const serviceIds = useLocalAttempts(jobId)
-    .filter(({ outcome }) => outcome !== 'nonservice')
+    .filter(isStandingService)
     .filter((it) => it.syncState === 'synced' || recentIds.includes(it.id))
     .map(({ id }) => id);
   const isOpen = job?.status === 'open';

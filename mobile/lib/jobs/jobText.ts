@@ -2,14 +2,16 @@ import { format, parseISO } from 'date-fns';
 import { t } from 'i18next';
 
 import {
-  type AddressFields,
+  type AttemptAddress,
   FEDERAL,
   type Job,
   type Point,
+  type Rule,
   stateName,
 } from '@psf/core';
 
 import { addressText } from '@/lib/utils/addressText';
+import { recordedTime } from '@/lib/utils/timeText';
 
 export const caseNumberText = (caseNumber: string | undefined) =>
   caseNumber || t('jobs.noCaseNumber');
@@ -29,10 +31,13 @@ export const dayText = (day: string) =>
 
 type Dated = Pick<Job, 'status' | 'dueDate'>;
 
-export function urgencyOf({ status, dueDate }: Dated, today: string) {
-  if (status !== 'open' || dueDate > today) return 'on';
+export function urgencyOn(dueDate: string, today: string) {
+  if (dueDate > today) return 'on';
   return dueDate === today ? 'today' : 'overdue';
 }
+
+export const urgencyOf = ({ status, dueDate }: Dated, today: string) =>
+  status === 'open' ? urgencyOn(dueDate, today) : 'on';
 
 export const DUE_TONES = {
   on: 'strong',
@@ -40,16 +45,57 @@ export const DUE_TONES = {
   overdue: 'danger',
 } as const;
 
-export function dueText(job: Dated, today: string) {
-  const isThisYear = job.dueDate.slice(0, 4) === today.slice(0, 4);
+export function shortDayText(day: string, today: string) {
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   const pattern = isThisYear ? 'shortDate' : 'shortDateWithYear';
-  return t(`jobs.due.${urgencyOf(job, today)}`, {
-    date: format(parseISO(job.dueDate), t(`common.patterns.${pattern}`)),
+  return format(parseISO(day), t(`common.patterns.${pattern}`));
+}
+
+export const dueText = (job: Dated, today: string) =>
+  t(`jobs.due.${urgencyOf(job, today)}`, {
+    date: shortDayText(job.dueDate, today),
   });
+
+/** "Mailing due Jan 12", and the fill to show it on. */
+export function mailingDueOf(dueDate: string, today: string) {
+  const urgency = urgencyOn(dueDate, today);
+  return {
+    text: t(`mailings.due.${urgency}`, { date: shortDayText(dueDate, today) }),
+    variant: urgency === 'overdue' ? 'danger' : 'warning',
+  } as const;
 }
 
 /** A map app finds a door better from its address than from an estimate. */
-export const destinationOf = (address: AddressFields) =>
+export const destinationOf = (address: AttemptAddress) =>
   address.pinSource === 'manual' || address.pinSource === 'visit'
     ? `${address.lat},${address.lon}`
     : addressText(address);
+
+/** The facts of the case that are filled in. */
+export function caseLinesOf(job: Job) {
+  const { jurisdiction, receivedAt } = job;
+  // With no other word of the case, the address's own state is only a default.
+  const isJurisdictionKnown = job.court !== '' || jurisdiction !== job.state;
+  const values = {
+    court: job.court,
+    jurisdiction: isJurisdictionKnown && jurisdictionText(jurisdiction),
+    plaintiff: job.plaintiff,
+    defendant: job.defendant,
+    clientId: job.clientName,
+    clientReference: job.clientReference,
+    receivedAt:
+      receivedAt && recordedTime(receivedAt, 'datetime', job.zoneOffsets),
+  };
+  return (Object.keys(values) as (keyof typeof values)[]).flatMap((field) => {
+    const value = values[field];
+    return value ? { label: t(`jobs.label.${field}`), value } : [];
+  });
+}
+
+/** What a rule's diligence must come before. */
+export function neededForText({ appliesTo }: Pick<Rule, 'appliesTo'>) {
+  const isForAnyService = appliesTo === 'any' || appliesTo === 'personal';
+  return t(
+    `jobs.diligence.neededFor.${isForAnyService ? 'service' : appliesTo}`
+  );
+}

@@ -22,6 +22,22 @@ describe('the order', () => {
     expect(names(soonestDueFirst(jobs))).toEqual(['A', 'B', 'Later', 'Done']);
     expect(jobs[0].recipientName).toBe('Done');
   });
+
+  it('puts the served jobs that wait for a mailing before the rest', () => {
+    const served = { status: 'served', dueDate: '2027-01-01' };
+    const jobs = [
+      aJob({ ...served, recipientName: 'Done' }),
+      aJob({ ...served, recipientName: 'Later', mailingDueDate: '2027-01-09' }),
+      aJob({ ...served, recipientName: 'Soon', mailingDueDate: '2027-01-08' }),
+      aJob({ recipientName: 'Open' }),
+    ];
+    expect(names(soonestDueFirst(jobs))).toEqual([
+      'Open',
+      'Soon',
+      'Later',
+      'Done',
+    ]);
+  });
 });
 
 describe('a search', () => {

@@ -37,12 +37,20 @@ export function prepareSearch(jobs: readonly Job[]) {
 
 const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
-/** Open jobs come first, so that last month's closed ones never bury them. */
+const workRank = ({ status, mailingDueDate }: Job) =>
+  status === 'open' ? 0 : mailingDueDate ? 1 : 2;
+
+const nextDateOf = (job: Job) => job.mailingDueDate ?? job.dueDate;
+
+/**
+ * Open jobs come first, and then those that wait for a mailing, so that last
+ * month's closed ones never bury them.
+ */
 export const soonestDueFirst = <Listed extends Job>(jobs: readonly Listed[]) =>
   [...jobs].sort(
     (a, b) =>
-      Number(b.status === 'open') - Number(a.status === 'open') ||
-      compare(a.dueDate, b.dueDate) ||
+      workRank(a) - workRank(b) ||
+      compare(nextDateOf(a), nextDateOf(b)) ||
       compare(a.caseNumber, b.caseNumber)
   );
 

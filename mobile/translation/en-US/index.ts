@@ -5,11 +5,14 @@ import common from './common';
 import diligence from './diligence';
 import fields from './fields';
 import history from './history';
+import jobStatus from './jobStatus';
 import jobs from './jobs';
+import mailings from './mailings';
 import office from './office';
 import rules from './rules';
 import settings from './settings';
 import sync from './sync';
+import timeline from './timeline';
 import unmatched from './unmatched';
 
 export default {
@@ -20,10 +23,13 @@ export default {
   diligence,
   fields,
   history,
+  jobStatus,
   jobs,
+  mailings,
   office,
   rules,
   settings,
   sync,
+  timeline,
   unmatched,
 };

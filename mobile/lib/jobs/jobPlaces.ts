@@ -1,0 +1,92 @@
+// A job's addresses as this phone knows them, with any that were typed at the
+// door and are not sent yet.
+import { t } from 'i18next';
+
+import {
+  type AttemptAddress,
+  type JobAddresses,
+  type JobVisit,
+  addressesOf,
+  sameAddress,
+  stampInZone,
+  zoneOf,
+} from '@psf/core';
+
+import type { LocalAttempt } from '@/lib/outbox/types';
+import { addressKindText, addressText } from '@/lib/utils/addressText';
+
+export interface JobPlace {
+  key: string;
+  address: AttemptAddress;
+  origin: 'main' | 'other' | 'unsent';
+  isRuledOut: boolean;
+  visits: JobVisit[];
+}
+
+interface PhoneFacts {
+  visits: readonly JobVisit[];
+  doorAddresses: readonly AttemptAddress[];
+}
+
+/** Those still to try come first, in the job's order. */
+export function placesOf(
+  job: JobAddresses,
+  { visits, doorAddresses }: PhoneFacts,
+  local: readonly LocalAttempt[] = []
+): JobPlace[] {
+  // Until the job lists an address, only the attempt says that a visit was there.
+  const wasAt = (visit: JobVisit, address: AttemptAddress) => {
+    const basis = local.find(({ id }) => id === visit.id)?.content?.form.basis;
+    return basis !== undefined && sameAddress(basis, address);
+  };
+  const listed = addressesOf(job).map((address): JobPlace => ({
+    key: address.id ?? 'main',
+    address,
+    origin: address.id === null ? 'main' : 'other',
+    isRuledOut: address.isRuledOut,
+    visits: visits.filter(({ addressId }) => addressId === address.id),
+  }));
+  const unsent = doorAddresses.map((address): JobPlace => ({
+    key: addressText(address),
+    address,
+    origin: 'unsent',
+    isRuledOut: false,
+    visits: visits.filter((visit) => wasAt(visit, address)),
+  }));
+  return [...listed, ...unsent].sort(
+    (a, b) => Number(a.isRuledOut) - Number(b.isRuledOut)
+  );
+}
+
+/** If all are ruled out, every one, as for the job's diligence. */
+export const placesToTry = (places: JobPlace[]) =>
+  places.filter(({ isRuledOut }) => isRuledOut === places[0]?.isRuledOut);
+
+/** The one address to name for a job, and a word on the others. */
+export function headlineOf(places: JobPlace[]) {
+  const [first, ...others] = placesToTry(places);
+  if (!first) throw new Error('A job has a main address');
+  const { address, isRuledOut } = first;
+  const { addressKind = 'home' } = address;
+  const words = { address: addressText(address), count: others.length };
+
+  let text = words.address;
+  if (isRuledOut) text = t('jobs.address.ruledOut', words);
+  else if (addressKind === 'work') {
+    const kind = addressKindText(addressKind);
+    text = t('jobs.address.withKind', { ...words, kind });
+  }
+  const more =
+    others.length === 0
+      ? ''
+      : t(isRuledOut ? 'jobs.address.allRuledOut' : 'jobs.address.more', words);
+  return { address, isRuledOut, text, more };
+}
+
+/** Whether the clocks at these doors and on this device do not all agree. */
+export function haveOtherClocks(places: JobPlace[], now: number) {
+  const ownOffset = zoneOf(stampInZone(now, undefined));
+  return places.some(
+    ({ address }) => zoneOf(stampInZone(now, address.zoneOffsets)) !== ownOffset
+  );
+}

@@ -1,0 +1,95 @@
+// An edit's old and new values, worded as Job Detail words them.
+import { t } from 'i18next';
+
+import {
+  EDITED_FIELDS,
+  type EditedField,
+  type JobAddress,
+  type JobChange,
+  type ZoneOffsets,
+} from '@psf/core';
+
+import type { ValueChange } from '@/lib/history/amendmentText';
+import { coordinatesText, dayText, jurisdictionText } from '@/lib/jobs/jobText';
+import { zoneLabel } from '@/lib/office/jobZone';
+import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { recordedTime } from '@/lib/utils/timeText';
+
+const yesOrNo = (value: boolean) => t(`fields.choice.${value ? 'yes' : 'no'}`);
+
+function valueText(field: EditedField, value: unknown, zone: ZoneOffsets) {
+  if (typeof value === 'boolean') return yesOrNo(value);
+  const text = [value ?? []].flat().join('\n');
+  if (text === '') return null;
+  if (field === 'dueDate') return dayText(text);
+  if (field === 'receivedAt') return recordedTime(text, 'datetime', zone);
+  if (field === 'jurisdiction') return jurisdictionText(text);
+  if (field === 'recipientKind' && (text === 'person' || text === 'business')) {
+    return t(`jobs.recipientKind.${text}`);
+  }
+  return text;
+}
+
+/** A field that a later release adds is shown by its name. */
+function fieldLabel(field: EditedField): string {
+  if (!EDITED_FIELDS.includes(field)) return field;
+  return t(`jobs.label.${field === 'clientName' ? 'clientId' : field}`);
+}
+
+const ADDRESS_PARTS = {
+  addressKind: (it) => addressKindText(it.addressKind),
+  isRuledOut: (it) => yesOrNo(it.isRuledOut),
+  county: (it) => it.county || null,
+  acceptedPin: (it) =>
+    `${coordinatesText(it)} (${t(`jobs.pin.${it.pinSource}`)})`,
+  timeZone: (it) => (it.timeZone ? zoneLabel(it.timeZone) : null),
+} satisfies Record<string, (address: JobAddress) => string | null>;
+
+const withKind = (address: JobAddress) =>
+  t('jobs.address.withKind', {
+    kind: addressKindText(address.addressKind),
+    address: addressText(address),
+  });
+
+function addressLines(
+  from: JobAddress | null,
+  to: JobAddress | null
+): ValueChange[] {
+  if (!from || !to) {
+    const label = t(to ? 'timeline.addressAdded' : 'timeline.addressRemoved');
+    return [{ label, from: from && withKind(from), to: to && withKind(to) }];
+  }
+  const parts = Object.keys(ADDRESS_PARTS) as (keyof typeof ADDRESS_PARTS)[];
+  return [
+    {
+      label: t(to.id === null ? 'jobs.address.main' : 'timeline.otherAddress'),
+      from: addressText(from),
+      to: addressText(to),
+    },
+    ...parts.map((part) => ({
+      label: t('timeline.addressPart', {
+        part: t(`jobs.label.${part}`),
+        address: to.addressLine,
+      }),
+      from: ADDRESS_PARTS[part](from),
+      to: ADDRESS_PARTS[part](to),
+    })),
+  ].filter((part) => part.from !== part.to);
+}
+
+export function jobValueChanges(
+  change: JobChange,
+  zone: ZoneOffsets
+): ValueChange[] {
+  if (change.field === 'address' || change.field === 'otherAddress') {
+    return addressLines(change.from, change.to);
+  }
+  const { field, from, to } = change;
+  return [
+    {
+      label: fieldLabel(field),
+      from: valueText(field, from, zone),
+      to: valueText(field, to, zone),
+    },
+  ];
+}

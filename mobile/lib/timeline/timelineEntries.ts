@@ -1,0 +1,154 @@
+import { t } from 'i18next';
+
+import {
+  type AttemptBrief,
+  type JobEvent,
+  type ZoneOffsets,
+  offsetsOfRecord,
+} from '@psf/core';
+
+import { outcomeText } from '@/lib/attempts/wording';
+import {
+  type ValueChange,
+  amendmentChanges,
+  amendmentTitle,
+} from '@/lib/history/amendmentText';
+import { mailingLines, mailingTitle } from '@/lib/mailings/mailingText';
+import { addressText } from '@/lib/utils/addressText';
+import { recordedTime } from '@/lib/utils/timeText';
+
+import { jobValueChanges } from './jobChangeText';
+
+interface EventWords {
+  title: string;
+  lines?: string[];
+  changes?: ValueChange[];
+  /** What has since become of an attempt. */
+  marks?: string[];
+  isStruckOut?: boolean;
+  /** The record that it opens. */
+  attemptId?: string;
+}
+
+export interface TimelineEntry extends EventWords {
+  id: string;
+  /** Who did it, and when the office learned of it. */
+  byline: string;
+}
+
+const reasonLines = (reason: string | undefined) =>
+  reason ? [t('timeline.reason', { reason })] : [];
+
+const timeAtTheDoor = (attempt: AttemptBrief) =>
+  recordedTime(attempt.attemptedAt, 'datetime', offsetsOfRecord(attempt));
+
+function attemptWords(attempt: AttemptBrief, isCorrected: boolean): EventWords {
+  const { id, address, isVoid, isMovedAway } = attempt;
+  return {
+    title: outcomeText(attempt),
+    lines: [
+      t('timeline.attempted', { time: timeAtTheDoor(attempt) }),
+      ...(address ? [addressText(address)] : []),
+    ],
+    marks: [
+      isVoid && t('amendments.mark.void'),
+      isCorrected && t('amendments.mark.corrected'),
+      isMovedAway && t('timeline.movedAway'),
+    ].flatMap((mark) => mark || []),
+    isStruckOut: isVoid,
+    attemptId: id,
+  };
+}
+
+function wordsOf(
+  event: JobEvent,
+  zone: ZoneOffsets,
+  correctedIds: Set<string>
+): EventWords {
+  switch (event.kind) {
+    case 'created':
+      return { title: t('timeline.created') };
+    case 'edited':
+      return {
+        title: t('timeline.edited'),
+        changes: event.changes.flatMap((it) => jobValueChanges(it, zone)),
+      };
+    case 'assigned':
+      return {
+        title: event.to
+          ? t('timeline.assigned', { name: event.to.name })
+          : t('jobs.unassigned'),
+        lines: event.from
+          ? [t('timeline.was', { value: event.from.name })]
+          : [],
+      };
+    case 'closed':
+    case 'reopened':
+      return {
+        title: t(`timeline.status.${event.to}`),
+        lines: [
+          ...(event.from === 'open'
+            ? []
+            : [t('timeline.was', { value: t(`jobs.status.${event.from}`) })]),
+          ...reasonLines(event.reason),
+        ],
+      };
+    case 'mailed':
+    case 'mailingVoided':
+      return {
+        title: t(`timeline.${event.kind}`),
+        lines: [
+          mailingTitle(event.mailing),
+          ...mailingLines(event.mailing),
+          ...reasonLines(event.mailing.voiding?.reason),
+        ],
+      };
+    case 'attempted':
+      return attemptWords(event.attempt, correctedIds.has(event.attempt.id));
+    case 'amended': {
+      const { attempt, amendment } = event;
+      return {
+        title: amendmentTitle(amendment),
+        lines: [
+          t('timeline.amendedAttempt', {
+            outcome: outcomeText(attempt),
+            time: timeAtTheDoor(attempt),
+          }),
+          ...reasonLines(amendment.reason),
+        ],
+        changes: amendmentChanges(amendment, offsetsOfRecord(attempt)),
+        attemptId: attempt.id,
+      };
+    }
+    default:
+      // A kind that a later release adds is shown by its name.
+      return { title: (event as Pick<JobEvent, 'kind'>).kind };
+  }
+}
+
+/** Newest first. `zone` is the job's, and an attempt's own times keep theirs. */
+export function timelineEntries(
+  events: readonly JobEvent[],
+  zone: ZoneOffsets
+): TimelineEntry[] {
+  const correctedIds = new Set(
+    events.flatMap((event) =>
+      event.kind === 'amended' && event.amendment.kind === 'correct'
+        ? event.attempt.id
+        : []
+    )
+  );
+  return events
+    .map((event) => ({
+      ...wordsOf(event, zone, correctedIds),
+      id: event.id,
+      byline: [event.userName, recordedTime(event.at, 'datetime', zone)]
+        .filter(Boolean)
+        .join(' · '),
+    }))
+    .reverse();
+}
+
+/** A job from before timelines were kept has no event for its creation. */
+export const isOlderThanTimeline = (events: readonly JobEvent[]) =>
+  !events.some(({ kind }) => kind === 'created');

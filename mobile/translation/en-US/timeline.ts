@@ -1,0 +1,35 @@
+export default {
+  title: 'Timeline',
+  about: 'What changed, when and by whom',
+  list: {
+    needsConnection: 'The timeline needs a connection',
+    empty: 'Nothing in the timeline yet',
+    emptyDetail: 'Each attempt and each change is listed here from now on.',
+  },
+  older: 'This job is older than its timeline',
+  olderDetail:
+    'All of its attempts are here. Its creation, and its earlier edits, assignments and closings, were not recorded.',
+  unsent_one: '1 attempt on this device is listed once it has been sent.',
+  unsent_other:
+    '{{count}} attempts on this device are listed once they have been sent.',
+  created: 'Created',
+  edited: 'Edited',
+  assigned: 'Assigned to {{name}}',
+  was: 'Was: {{value}}',
+  status: {
+    open: 'Reopened',
+    served: 'Closed as served',
+    nonserved: 'Closed as non-served',
+    cancelled: 'Cancelled',
+  },
+  mailed: 'Mailing recorded',
+  mailingVoided: 'Mailing voided',
+  attempted: 'Attempted {{time}}',
+  amendedAttempt: '{{outcome}}, {{time}}',
+  reason: 'Reason: {{reason}}',
+  movedAway: 'Moved to another job',
+  otherAddress: 'Other address',
+  addressAdded: 'Address added',
+  addressRemoved: 'Address removed',
+  addressPart: '{{part}} ({{address}})',
+} as const;
