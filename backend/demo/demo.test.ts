@@ -50,10 +50,38 @@ it('serves a company that shows each kind of job', async () => {
     jobs.filter((job) => rulesInScope(rules, job).length === 0)
   ).toMatchObject([{ county: 'Calcasieu Parish' }]);
 
-  const served = jobs.find(({ status }) => status === 'served');
+  const served = jobs.find(
+    ({ recipientName }) => recipientName === 'Harriet Okonkwo'
+  );
   const photos = await itemsOf(server, `/jobs/${served.id}/photos`);
   expect(photos).toHaveLength(3);
   expect((await server.get(photos[0].thumbnailUrl)).status).toBe(200);
+});
+
+it('shows each thing that a job can have', async () => {
+  const [office, server] = await signInAsEveryone();
+  const jobs = await itemsOf(server, '/jobs?assigned=me');
+  for (const fields of [
+    {
+      hazard: 'Dog loose in the side yard',
+      isDiligent: false,
+      attemptCount: 2,
+    },
+    { isRush: true, court: expect.stringContaining('Court') },
+    { recipientKind: 'business' },
+    {
+      isRuledOut: true,
+      otherAddresses: [expect.anything(), expect.anything()],
+    },
+    { caseNumber: '' },
+    { mailingDueDate: expect.any(String), isDiligent: true },
+    { hasAttempts: true, attemptCount: 0 },
+  ]) {
+    expect(jobs).toContainEqual(expect.objectContaining(fields));
+  }
+  expect(await itemsOf(office, '/jobs?q=lindgren')).toMatchObject([
+    { assignedUserId: null },
+  ]);
 });
 
 it.each([
@@ -74,6 +102,29 @@ it.each([
       ).toBeTruthy();
     }
   }
+});
+
+it.each([
+  '2027-01-04T06:30:00Z',
+  '2027-01-05T18:00:00Z',
+  '2027-03-15T05:30:00Z',
+])('has timelines that run forward, and end before %s', async (now) => {
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date(now) });
+  const [office] = await signInAsEveryone();
+  const kinds = {};
+  for (const { id, recipientName } of await itemsOf(office, '/jobs')) {
+    const events = await itemsOf(office, `/jobs/${id}/events`);
+    const times = [...events.map(({ at }) => at), now];
+    expect(times).toEqual(times.toSorted());
+    kinds[recipientName] = events.map(({ kind }) => kind).join(' ');
+    expect(kinds[recipientName]).toMatch(/^created/);
+  }
+  expect(kinds).toMatchObject({
+    'Dana Whitlock': 'created assigned attempted edited attempted amended',
+    'Anjali Raghunathan': 'created assigned attempted edited attempted',
+    'Lucas Brandvold': 'created assigned attempted attempted closed',
+    'Owen Delacroix': `created assigned ${'attempted '.repeat(4)}closed mailed`,
+  });
 });
 
 it('keeps its passwords over a restart, and shares them with no other demo', async () => {
