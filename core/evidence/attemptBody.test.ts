@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { OUTCOMES } from '../common/outcomes';
+import { NON_SERVICE_REASONS, OUTCOMES } from '../common/outcomes';
 import { draftWithRule, fixAt } from '../testing/forms';
-import { NON_SERVICE_REASONS, attemptInputSchema } from './attempt';
+import { attemptInputSchema } from './attempt';
 import { buildAttempt } from './attemptBody';
 import { findProblems } from './attemptCheck';
 import { planForm } from './attemptForm';

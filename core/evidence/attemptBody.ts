@@ -1,6 +1,10 @@
 import { toAnswerFields } from './answers';
 import type { AttemptInput } from './attempt';
-import { LOW_ACCURACY_NOTE, hasLowAccuracy } from './attemptCheck';
+import {
+  LOW_ACCURACY_NOTE,
+  hasLowAccuracy,
+  reportedHazard,
+} from './attemptCheck';
 import { type FormPlan, answerTo, planForm, shownFields } from './attemptForm';
 import type { Draft } from './draft';
 import { claimedExceptions } from './exceptions';
@@ -35,12 +39,16 @@ function flagsOf(draft: Draft, plan: FormPlan): PhoneFlag[] {
 export function buildAttempt(draft: Draft): AttemptInput {
   const { fix, outcome } = draft;
   if (!outcome) throw new Error('An attempt needs an outcome');
+  if (draft.addressSource === 'unsure') {
+    throw new Error('An attempt needs an address');
+  }
 
   const plan = planForm(draft.basis, outcome);
   const answers = toAnswerFields(
     shownFields(plan).map((field) => ({ field, value: answerTo(draft, field) }))
   );
   const flags = flagsOf(draft, plan);
+  const hazard = reportedHazard(draft);
 
   return {
     id: draft.id,
@@ -56,6 +64,7 @@ export function buildAttempt(draft: Draft): AttemptInput {
     notes: [answers.notes, flags.includes('lowAccuracy') && LOW_ACCURACY_NOTE]
       .filter(Boolean)
       .join('\n'),
+    ...(hazard !== '' && { hazard }),
     photoIds: draft.photos.map(({ id }) => id),
     exceptions: claimedExceptions(draft, plan).map(({ kind, statement }) => ({
       kind,

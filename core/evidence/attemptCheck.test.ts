@@ -2,8 +2,9 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { FIELD_CATALOGUE } from '../rules/catalogue';
 import { OPENED_AT, draftWithRule, fixAt, texasRule } from '../testing/forms';
-import { findProblems, findWarnings } from './attemptCheck';
+import { findProblems } from './attemptCheck';
 import { planForm } from './attemptForm';
+import { findWarnings } from './warnings';
 
 const planOf = (draft) => planForm(draft.basis, draft.outcome);
 const warningsOf = (draft) => findWarnings(draft, planOf(draft));

@@ -1,15 +1,17 @@
 import { LIMITS } from '../common/limits';
 import type { ExceptionKind } from '../common/outcomes';
 import { text } from '../common/primitives';
+import { normalizedWords } from '../common/text';
+import { postcodeOrEmpty } from '../jobs/address';
 import {
   type NumberRange,
   parseNumberAnswer,
   specOf,
 } from '../rules/catalogue';
 import { type FormPlan, answerTo, shownFields } from './attemptForm';
-import type { Draft } from './draft';
+import type { Draft, TypedAddress } from './draft';
 import { claimedExceptions, hasException } from './exceptions';
-import { findWarnings } from './warnings';
+import { type RuleWarning, findWarnings } from './warnings';
 
 /** Appended to the notes of an attempt whose fix missed the limit. */
 export const LOW_ACCURACY_NOTE = 'lowAccuracy';
@@ -19,10 +21,15 @@ type AnswerProblem =
   | { code: 'outOfRange'; range: NumberRange }
   | { code: 'tooLong'; excess: number };
 
+type TypedField = Exclude<keyof TypedAddress, 'county'>;
+type AddressProblem = AnswerProblem | { code: 'partialZip' | 'invalidZip' };
+
 /** Something that blocks Save. */
 export type FormProblem =
+  | ({ part: 'typedAddress'; field: TypedField } & AddressProblem)
+  | ({ part: 'hazard' } & AnswerProblem)
   | { part: 'fix'; code: 'missing' | 'imprecise' }
-  | { part: 'outcome' | 'reason'; code: 'missing' }
+  | { part: 'address' | 'outcome' | 'reason'; code: 'missing' }
   | { part: 'photos'; code: 'missing'; count: number }
   | { part: 'time'; code: 'missing' | 'future' }
   | ({ part: 'answer'; field: string } & AnswerProblem)
@@ -34,6 +41,8 @@ export const hasLowAccuracy = ({ fix }: Pick<Draft, 'fix'>, plan: FormPlan) =>
 /** "Other" says nothing by itself, so it needs a note. */
 export const hasOtherReason = (draft: Draft) =>
   draft.outcome === 'nonservice' && draft.nonServiceReason === 'other';
+
+export const reportedHazard = ({ hazard = '' }: Draft) => hazard.trim();
 
 const validText = text(Infinity);
 
@@ -56,10 +65,39 @@ function checkTypedText(
   return validText.isValidSync(answer) ? null : { code: 'invalidText' };
 }
 
+const validZip = postcodeOrEmpty();
+const START_OF_ZIP = /^(\d{1,4}|\d{5}[\s-]*\d{0,3})$/;
+
+function checkZip(postcode: string): AddressProblem | null {
+  if (validZip.isValidSync(postcode)) return null;
+  return { code: START_OF_ZIP.test(postcode) ? 'partialZip' : 'invalidZip' };
+}
+
+const checkWords = (field: string, words: string): AnswerProblem | null =>
+  normalizedWords(words).length === 0
+    ? { code: 'missing' }
+    : checkTypedText(field, words, LIMITS.textLength);
+
+function checkAddress({ addressSource, basis }: Draft): FormProblem[] {
+  if (addressSource === 'unsure') return [{ part: 'address', code: 'missing' }];
+  if (addressSource !== 'typed') return [];
+  const found: [TypedField, AddressProblem | null][] = [
+    ['addressLine', checkWords('addressLine', basis.addressLine)],
+    ['city', checkWords('city', basis.city)],
+    ['state', checkWords('state', basis.state)],
+    ['postcode', checkZip(basis.postcode)],
+    ['addressKind', basis.addressKind ? null : { code: 'missing' }],
+  ];
+  return found.flatMap(([field, problem]) =>
+    problem ? { part: 'typedAddress', field, ...problem } : []
+  );
+}
+
 function checkAnswer(
   draft: Draft,
   plan: FormPlan,
-  field: string
+  field: string,
+  warnings: RuleWarning[]
 ): AnswerProblem | null {
   const answer = answerTo(draft, field);
   const isRequired = plan.fields.some(({ value }) => value === field);
@@ -70,7 +108,7 @@ function checkAnswer(
   }
 
   if (answer.replaceAll(LOW_ACCURACY_NOTE, '').trim() === '') {
-    if (findWarnings(draft, plan).length > 0) return { code: 'unexplained' };
+    if (warnings.length > 0) return { code: 'unexplained' };
     if (isRequired || hasOtherReason(draft)) return { code: 'missing' };
   }
   const reserved = hasLowAccuracy(draft, plan)
@@ -98,15 +136,21 @@ interface CheckOptions {
   now: number;
   /** The wait for a better fix has run out. */
   isLowAccuracyAllowed: boolean;
+  /** Those that the notes must explain. By default, all of the draft's. */
+  warnings?: RuleWarning[];
 }
 
 /** Everything that blocks Save, in the order of the form. */
 export function findProblems(
   draft: Draft,
   plan: FormPlan,
-  { now, isLowAccuracyAllowed }: CheckOptions
+  {
+    now,
+    isLowAccuracyAllowed,
+    warnings = findWarnings(draft, plan),
+  }: CheckOptions
 ): FormProblem[] {
-  const problems: FormProblem[] = [];
+  const problems = checkAddress(draft);
 
   if (!draft.fix && !hasException(draft, plan, 'noGps')) {
     problems.push({ part: 'fix', code: 'missing' });
@@ -130,9 +174,16 @@ export function findProblems(
   );
 
   for (const field of shownFields(plan)) {
-    const code = checkAnswer(draft, plan, field);
+    const code = checkAnswer(draft, plan, field, warnings);
     if (code) problems.push({ part: 'answer', field, ...code });
   }
+
+  const hazard = checkTypedText(
+    'hazard',
+    reportedHazard(draft),
+    LIMITS.textLength
+  );
+  if (hazard) problems.push({ part: 'hazard', ...hazard });
 
   // Only an edited time is checked, so setting the clock back cannot block Save.
   if (draft.isTimeEdited && Date.parse(draft.attemptedAt) > now) {

@@ -1,7 +1,12 @@
 import { OUTCOMES, type Outcome } from '../common/outcomes';
 import { toZone } from '../common/zones';
 import type { Job } from '../jobs/job';
-import { CATALOGUE_FIELDS, specOf } from '../rules/catalogue';
+import {
+  CATALOGUE_FIELDS,
+  type Choice,
+  choicesOf,
+  specOf,
+} from '../rules/catalogue';
 import {
   type MergedRules,
   type Requirement,
@@ -75,6 +80,23 @@ interface FormBasis extends Pick<Basis, 'recipientKind'> {
 
 /** Someone must take a business's papers for it, whatever the rules say. */
 const BUSINESS_FIELDS = ['personServed', 'capacity'];
+
+const BUSINESS_CAPACITIES: Choice[] = [
+  'registeredAgent',
+  'officer',
+  'inCharge',
+];
+
+/** A field's choices, with those that suit a business first when it is one. */
+export function choicesFor(
+  field: string,
+  { recipientKind }: Pick<Basis, 'recipientKind'>
+) {
+  const choices = choicesOf(field);
+  return field === 'capacity' && recipientKind === 'business'
+    ? [...new Set([...BUSINESS_CAPACITIES, ...choices])]
+    : choices;
+}
 
 export function planForm(
   { rules: jobRules, recipientKind }: FormBasis,

@@ -1,5 +1,6 @@
 import type { NonServiceReason, Outcome } from '../common/outcomes';
 import type { Point } from '../geography/distance';
+import type { AddressKind } from '../jobs/address';
 import type { JobVisit } from '../jobs/job';
 import type { Detail } from './answers';
 import type { AttemptException } from './attempt';
@@ -33,6 +34,16 @@ export interface Answer extends Detail {
   outcome?: Outcome;
 }
 
+/** The fields of "Somewhere else", as typed. An empty county is not known. */
+export interface TypedAddress {
+  addressLine: string;
+  city: string;
+  state: string;
+  postcode: string;
+  county: string;
+  addressKind: AddressKind | null;
+}
+
 /**
  * The New Attempt form at any moment. It is stored as typed, past any limit,
  * so that nothing is lost before Save says what is wrong.
@@ -59,4 +70,19 @@ export interface Draft {
   exceptions: AttemptException[];
   /** The job's other visits, as the phone last knew them. */
   jobVisits?: JobVisit[];
+  /**
+   * How `basis` got its address. Left out when the job has only one.
+   * - `nearest`: from the fix, which it goes on following.
+   * - `unsure`: it is only the likeliest, and the server must choose.
+   * - `chosen`: the server picked it.
+   * - `typed`: from `typedAddress`.
+   * - `recognized`: `typedAddress` spells one that the phone already has.
+   */
+  addressSource?: 'nearest' | 'unsure' | 'chosen' | 'typed' | 'recognized';
+  /** Kept when another address is picked, in case the server comes back to it. */
+  typedAddress?: TypedAddress;
+  /** Claims made under another address's or outcome's rules. They are not sent. */
+  disallowedExceptions?: AttemptException[];
+  /** A warning for whoever goes next. */
+  hazard?: string;
 }

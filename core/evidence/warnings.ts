@@ -6,6 +6,7 @@ import {
   type DiligenceProgress,
   checkDiligence,
 } from '../jobs/diligence';
+import type { JobVisit } from '../jobs/job';
 import { earliestFirst } from '../jobs/progress';
 import { isRecipientName } from '../jobs/sameName';
 import { FIELD_CATALOGUE, parseNumberAnswer } from '../rules/catalogue';
@@ -54,11 +55,28 @@ const checkAge: Check = (account, { minRecipientAge: limit }) => {
     : [];
 };
 
+// A form is checked at every keystroke, and the search can take thousands of steps.
+const lastSearches = new WeakMap<
+  Diligence,
+  { visits: JobVisit[]; progress: DiligenceProgress }
+>();
+
+function progressWith(rule: Diligence, visits: JobVisit[]) {
+  const last = lastSearches.get(rule);
+  const isRepeat =
+    last?.visits.length === visits.length &&
+    last.visits.every((visit, at) => visit === visits[at]);
+  if (isRepeat) return last.progress;
+  const progress = checkDiligence(rule, visits);
+  lastSearches.set(rule, { visits, progress });
+  return progress;
+}
+
 const checkEarlierVisits: Check = (account, { diligence }) => {
   const { jobVisits = [] } = account;
   const earlier = jobVisits.filter((it) => earliestFirst(it, account) < 0);
   return diligence.flatMap((limit) => {
-    const progress = checkDiligence(limit.value, earlier);
+    const progress = progressWith(limit.value, earlier);
     return progress.isMet ? [] : { flag: 'diligenceShort', progress, limit };
   });
 };
@@ -88,6 +106,7 @@ export const findAccountWarnings: Check = (account, plan) =>
 function checkDistance(draft: Draft, plan: FormPlan): RuleWarning[] {
   const { fix, basis } = draft;
   const { maxDistanceM: limit } = plan;
+  if (draft.addressSource === 'unsure') return [];
   const actual = fix && distanceIfKnown(fix, basis);
   if (!limit || actual === null || actual <= limit.value) return [];
   if (hasException(draft, plan, 'noDoorAccess')) return [];

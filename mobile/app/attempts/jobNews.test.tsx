@@ -2,7 +2,7 @@ import { Modal } from 'react-native';
 
 import { act, screen, within } from '@testing-library/react-native';
 
-import { north } from '@/lib/attempts/testing/openForm';
+import { north, workAt } from '@/lib/attempts/testing/openForm';
 import { OTHER_SERVER } from '@/testing/fixtures';
 
 import {
@@ -35,7 +35,7 @@ async function fillIn(metresAway = 0) {
 /** The phone is online just long enough to hear of it. */
 const changeAtTheOffice = (change) =>
   act(async () => {
-    phone.backend.data.putJob({ ...JOB, ...change, version: 2 });
+    phone.backend.data.putJob({ ...JOB, version: 2, ...change });
     await phone.setOffline(false);
     await phone.session.synchronizer.refreshJobs();
     await phone.setOffline();
@@ -130,5 +130,32 @@ it('tells an edit of a new address, and keeps its snapshot', async () => {
   expect(saved()).toMatchObject({
     basis: { addressLine: JOB.addressLine },
     notes: 'Taped to the gate',
+  });
+});
+
+it('says that the address was ruled out, and still saves', async () => {
+  await fillIn();
+  await changeAtTheOffice({ isRuledOut: true, otherAddresses: [workAt(4000)] });
+  expect(
+    control('The office has ruled out this address', 'alert')
+  ).toBeOnTheScreen();
+  await press('Save');
+  expect(saved().basis.addressLine).toBe(JOB.addressLine);
+});
+
+it.each([
+  ['Keep the old details', '12 Mill Rd'],
+  ['Use the new details', JOB.addressLine],
+])('after its address is removed, "%s" records %s', async (answer, street) => {
+  await changeAtTheOffice({ otherAddresses: [workAt(4000)] });
+  await fillIn(4000);
+  await changeAtTheOffice({ version: 3 });
+  await press(/^This address was removed from the job/);
+  await press(answer);
+  await press('Save');
+  if (!saved()) await press('Confirm and save');
+  expect(saved()).toMatchObject({
+    basis: { addressLine: street },
+    notes: 'Taped up',
   });
 });

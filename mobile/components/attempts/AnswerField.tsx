@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   type CatalogueField,
-  choicesOf,
+  choicesFor,
   isCatalogueField,
   specOf,
 } from '@psf/core';
@@ -16,10 +16,17 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
+import { NAME_FIELD } from '@/lib/attempts/nameTyping';
 import { choiceLabel, fieldLabel } from '@/lib/attempts/wording';
 
-import { useAnswer, useAttemptState, useFieldError } from './AttemptContext';
+import {
+  useAnswer,
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
 import { ScrollTarget } from './ScrollTarget';
+import { WarningsBeside } from './WarningBanners';
 
 // Autocorrect would turn an unusual name into a common word.
 const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
@@ -64,13 +71,19 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
   const { t } = useTranslation();
   const { name, value, onChange } = useAnswer(field);
   const error = useFieldError(name);
+  const { controller } = useAttemptContext();
+  const recipientKind = useAttemptState(
+    ({ draft }) => draft.basis.recipientKind
+  );
+  const isName = field === NAME_FIELD;
+  const isForBusiness = isName && recipientKind === 'business';
   const recipient = useAttemptState(({ draft }) =>
-    field === 'personServed' && draft.outcome === 'personal'
+    isName && !isForBusiness && draft.outcome === 'personal'
       ? draft.basis.recipientName
       : null
   );
   const label = fieldLabel(field);
-  const choices = choicesOf(field);
+  const choices = choicesFor(field, { recipientKind });
 
   return (
     <ScrollTarget name={name}>
@@ -102,9 +115,14 @@ export function AnswerField({ field, hint, above }: AnswerFieldProps) {
           value={value}
           onChangeText={onChange}
           autoComplete="off"
+          onBlur={isName ? controller.leaveName : undefined}
           {...inputPropsOf(field, t)}
+          {...(isForBusiness && {
+            placeholder: t('attempts.placeholder.takenForBusiness'),
+          })}
         />
       )}
+      <WarningsBeside field={field} />
       {recipient !== null && value === '' && (
         <Button
           label={t('attempts.fillRecipient', { name: recipient })}

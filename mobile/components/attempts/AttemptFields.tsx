@@ -2,10 +2,13 @@ import { Fragment, type RefObject } from 'react';
 
 import { type ScrollView, View } from 'react-native';
 
+import { AddressAdvice } from './AddressAdvice';
+import { AddressPanel, OnlyAddressField } from './AddressPanel';
 import { useAttemptState } from './AttemptContext';
 import { CAUSE, CauseField } from './CauseField';
 import { ExceptionField } from './ExceptionField';
 import { GpsPanel } from './GpsPanel';
+import { HazardField } from './HazardField';
 import { MoreDetails } from './MoreDetails';
 import { OutcomeChoices } from './OutcomeChoices';
 import { PhotoSection } from './PhotoSection';
@@ -32,7 +35,9 @@ export function AttemptFields({ scroll }: AttemptFieldsProps) {
       collapsable={false}
       className="gap-5"
     >
+      <AddressPanel />
       <GpsPanel />
+      <AddressAdvice />
       <PlaceAndTimeNotices />
       <ExceptionField kind="noGps" />
       <OutcomeChoices />
@@ -44,7 +49,9 @@ export function AttemptFields({ scroll }: AttemptFieldsProps) {
         <RuleFields />
         <MoreDetails />
       </Fragment>
+      <HazardField />
       <TimeField />
+      <OnlyAddressField />
     </View>
   );
 }

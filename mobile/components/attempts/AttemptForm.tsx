@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
+import { formSubtitle } from '@/lib/attempts/addressWording';
 import { createAttemptController } from '@/lib/attempts/attemptController';
 import type { InitialDraft } from '@/lib/attempts/initialDraft';
 import { useUserStore } from '@/lib/hooks/useObservable';
@@ -18,6 +19,7 @@ import {
 } from './AttemptContext';
 import { AttemptFields } from './AttemptFields';
 import type { ReopenForm } from './JobChangesQuestion';
+import { JobStanding } from './JobStanding';
 import { LeaveGuard } from './LeaveGuard';
 import { LocationHelp } from './LocationHelp';
 import { SaveFooter } from './SaveFooter';
@@ -26,7 +28,7 @@ import { SaveQuestions } from './SaveQuestions';
 function FormScreen({ onReopen }: Pick<AttemptFormProps, 'onReopen'>) {
   const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
-  const basis = useAttemptState(({ draft }) => draft.basis);
+  const subtitle = useAttemptState(({ draft }) => formSubtitle(draft));
   const isEdit = useAttemptState((state) => state.isEdit);
   const locationIssue = useAttemptState(({ gps: { access }, blockedSaves }) => {
     if (isEdit || access === 'granted') return null;
@@ -39,10 +41,11 @@ function FormScreen({ onReopen }: Pick<AttemptFormProps, 'onReopen'>) {
   return (
     <Screen
       title={t(isEdit ? 'attempts.editTitle' : 'attempts.title')}
-      subtitle={`${basis.recipientName} · ${basis.addressLine}`}
+      subtitle={subtitle}
       scrollRef={scroll}
       footer={<SaveFooter onReopen={onReopen} />}
     >
+      <JobStanding />
       {locationIssue === null || locationIssue === dismissedIssue ? (
         <AttemptFields scroll={scroll} />
       ) : (

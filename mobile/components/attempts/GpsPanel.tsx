@@ -3,7 +3,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
-import { distanceBetween, hasLowAccuracy } from '@psf/core';
+import { distanceIfKnown, hasLowAccuracy } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
@@ -16,6 +16,7 @@ import {
   gpsStatusOf,
   movedSinceFix,
 } from '@/lib/attempts/gpsStatus';
+import { isAboutDistance } from '@/lib/attempts/warningWording';
 import {
   accuracyText,
   exactLengthText,
@@ -39,9 +40,7 @@ const hasProblem = (status: GpsStatus) =>
   status === 'none' || status === 'poor';
 
 const useIsFar = () =>
-  useAttemptState(({ warnings }) =>
-    warnings.some(({ flag }) => flag === 'tooFar' || flag === 'approximatePin')
-  );
+  useAttemptState(({ warnings }) => warnings.some(isAboutDistance));
 
 function StatusIcon({ status }: { status: GpsStatus }) {
   if (hasProblem(status) || status === 'excused') {
@@ -64,10 +63,14 @@ function StatusIcon({ status }: { status: GpsStatus }) {
 function FixMeasurements() {
   const { t } = useTranslation();
   const fix = useAttemptState(({ draft }) => draft.fix);
-  const pin = useAttemptState(({ draft }) => draft.basis);
+  const pinSource = useAttemptState(({ draft }) =>
+    draft.addressSource === 'unsure' ? undefined : draft.basis.pinSource
+  );
   const plan = useAttemptState((state) => state.plan);
-  const distanceM = fix && distanceBetween(fix, pin);
-  const maxDistanceM = plan.maxDistanceM?.value;
+  const distanceM = useAttemptState(({ draft }) =>
+    fix && pinSource ? distanceIfKnown(fix, draft.basis) : null
+  );
+  const maxDistanceM = pinSource ? plan.maxDistanceM?.value : undefined;
   const maxAccuracyM = plan.maxAccuracyM.value;
   const isFar = useIsFar();
 
@@ -75,7 +78,7 @@ function FixMeasurements() {
     limitM === undefined
       ? label
       : t('attempts.gps.withLimit', { label, limit: exactLengthText(limitM) });
-  const origin = pin.pinSource === 'zip' ? 'fromZipCenter' : 'distance';
+  const origin = pinSource === 'zip' ? 'fromZipCenter' : 'distance';
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-2">
       <View className={MEASUREMENT}>
@@ -94,7 +97,11 @@ function FixMeasurements() {
           label={labelled(t(`attempts.gps.${origin}`), maxDistanceM)}
           value={
             distanceM === null
-              ? t('attempts.gps.unknown')
+              ? t(
+                  pinSource === null
+                    ? 'attempts.address.noDistance'
+                    : 'attempts.gps.unknown'
+                )
               : lengthText(distanceM, maxDistanceM)
           }
           tone={isFar ? 'warning' : 'strong'}

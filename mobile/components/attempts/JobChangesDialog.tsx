@@ -8,7 +8,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useRules } from '@/lib/hooks/useJobs';
 import {
-  findJobChanges,
+  findDraftChanges,
   withNewDetails,
   withOldDetails,
 } from '@/lib/jobs/jobChanges';
@@ -42,7 +42,7 @@ interface JobChangesDialogProps {
 export function JobChangesDialog(props: JobChangesDialogProps) {
   const { draft, job, onChoose, onDismiss } = props;
   const { t } = useTranslation();
-  const changes = findJobChanges(draft.basis, job);
+  const changes = findDraftChanges(draft, job);
   const oldDraft = withOldDetails(draft, job);
   const newDraft = withNewDetails(draft, job, useRules());
   return (

@@ -1,4 +1,8 @@
+import { useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
+import { findAddress } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
@@ -21,11 +25,25 @@ interface JobNewsProps {
 export function JobNews({ onCompare }: JobNewsProps) {
   const { t } = useTranslation();
   const jobId = useAttemptState(({ draft }) => draft.jobId);
-  const closure = useJobClosure(jobId, useJob(jobId));
+  const job = useJob(jobId);
+  const closure = useJobClosure(jobId, job);
+  // One that was ruled out all along is marked at the top of the form.
+  const [openedJob] = useState(job);
+  const isNewlyRuledOut = useAttemptState(
+    ({ address: { isRuledOut, basis } }) =>
+      isRuledOut && !!openedJob && !findAddress(openedJob, basis)?.isRuledOut
+  );
   const changes = useUndecidedChanges();
   const isEdit = useAttemptState((state) => state.isEdit);
   if (closure) return <ClosureBanner closure={closure} />;
-  if (changes.length === 0) return null;
+  if (changes.length === 0) {
+    return isNewlyRuledOut ? (
+      <Banner
+        variant="danger"
+        title={t('attempts.address.ruledOut')}
+      />
+    ) : null;
+  }
   return (
     <Banner
       variant={isEdit ? 'warning' : 'danger'}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { View, useWindowDimensions } from 'react-native';
 
 import { useController } from 'react-hook-form';
@@ -5,11 +7,18 @@ import { useTranslation } from 'react-i18next';
 
 import { NON_SERVICE_REASONS, OUTCOMES } from '@psf/core';
 
+import { Banner } from '@/components/ui/Banner';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Field } from '@/components/ui/Field';
+import { mailingText } from '@/lib/attempts/warningWording';
 
-import { useAttemptContext, useFieldError } from './AttemptContext';
+import {
+  useAttemptContext,
+  useAttemptState,
+  useFieldError,
+} from './AttemptContext';
 import { ScrollTarget } from './ScrollTarget';
+import { WarningsBeside } from './WarningBanners';
 
 interface RadioGroupProps<Value> {
   name: 'outcome' | 'nonServiceReason';
@@ -18,6 +27,8 @@ interface RadioGroupProps<Value> {
   chosen: Value | null;
   labelOf: (option: Value) => string;
   onChoose: (option: Value) => void;
+  /** Shown under the choices, and scrolled into view with them. */
+  children?: ReactNode;
 }
 
 function RadioGroup<Value extends string>({
@@ -27,6 +38,7 @@ function RadioGroup<Value extends string>({
   chosen,
   labelOf,
   onChoose,
+  children,
 }: RadioGroupProps<Value>) {
   const error = useFieldError(name);
   // Two choices to a line save scrolling, but large text needs the whole line.
@@ -54,7 +66,21 @@ function RadioGroup<Value extends string>({
           ))}
         </View>
       </Field>
+      {children}
     </ScrollTarget>
+  );
+}
+
+function MailingNotice() {
+  const { clientName } = useAttemptContext();
+  const days = useAttemptState(({ plan }) => plan.mailWithinDays);
+  return (
+    days && (
+      <Banner
+        variant="plain"
+        {...mailingText(days, clientName)}
+      />
+    )
   );
 }
 
@@ -72,7 +98,10 @@ export function OutcomeChoices() {
         chosen={outcome.value}
         labelOf={(option) => t(`fields.outcome.${option}`)}
         onChoose={outcome.onChange}
-      />
+      >
+        <WarningsBeside />
+        <MailingNotice />
+      </RadioGroup>
       {outcome.value === 'nonservice' && (
         <RadioGroup
           name="nonServiceReason"

@@ -11,10 +11,11 @@ import { Card } from '@/components/ui/Card';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { formSubtitle } from '@/lib/attempts/addressWording';
 import { outcomeText } from '@/lib/attempts/wording';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
 import { useJob } from '@/lib/hooks/useJobs';
-import { findJobChanges, hasDeclined } from '@/lib/jobs/jobChanges';
+import { findDraftChanges, hasDeclined } from '@/lib/jobs/jobChanges';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { ClosureBanner } from './ClosureBanner';
@@ -38,7 +39,7 @@ export function ResumePrompt({
   const [question, setQuestion] = useState<'jobChanges' | 'discard'>();
   const { outcome, nonServiceReason, basis } = draft;
   const notes = answerTo(draft, 'notes');
-  const changes = job ? findJobChanges(basis, job) : [];
+  const changes = job ? findDraftChanges(draft, job) : [];
   const isDecided = changes.length === 0 || (job && hasDeclined(draft, job));
 
   const dismiss = () => setQuestion(undefined);
@@ -47,7 +48,7 @@ export function ResumePrompt({
   return (
     <Screen
       title={t('attempts.title')}
-      subtitle={`${basis.recipientName} · ${basis.addressLine}`}
+      subtitle={formSubtitle(draft)}
       footer={
         <Button
           label={t('attempts.resume.resume')}

@@ -1,45 +1,50 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Requirement, hasOtherReason } from '@psf/core';
+import { hasOtherReason } from '@psf/core';
 
-import { requirementSource } from '@/lib/attempts/wording';
+import { explanationHint } from '@/lib/attempts/warningWording';
+import { requiredFieldHint } from '@/lib/attempts/wording';
 
 import { AnswerField } from './AnswerField';
 import { useAttemptContext, useAttemptState } from './AttemptContext';
-import { WarningBanners } from './WarningBanners';
+import { WarningsAboveNotes } from './WarningBanners';
+
+function NotesField() {
+  const { t } = useTranslation();
+  const { clientName } = useAttemptContext();
+  const hint = useAttemptState(({ draft, plan, warnings }) => {
+    if (warnings.length > 0) return explanationHint(warnings);
+    const required = plan.fields.find(({ value }) => value === 'notes');
+    if (required) return requiredFieldHint(required, clientName);
+    return t(
+      hasOtherReason(draft) ? 'attempts.requiredForOther' : 'attempts.optional'
+    );
+  });
+  return (
+    <AnswerField
+      field="notes"
+      hint={hint}
+      above={<WarningsAboveNotes />}
+    />
+  );
+}
 
 /** The fields that the rules require, each naming its rule, and the notes. */
 export function RuleFields() {
-  const { t } = useTranslation();
   const { clientName } = useAttemptContext();
   const fields = useAttemptState(({ plan }) => plan.fields);
-  const ownNotesHint = useAttemptState(({ draft, warnings }) => {
-    if (warnings.length > 0) return 'required';
-    return hasOtherReason(draft) ? 'requiredForOther' : 'optional';
-  });
-
-  const requiredBy = (requirement: Requirement<string>) =>
-    t('attempts.requiredBy', {
-      source: requirementSource(requirement, clientName),
-    });
-  const notes = fields.find(({ value }) => value === 'notes');
-
   return (
     <>
       {fields
-        .filter((requirement) => requirement !== notes)
+        .filter(({ value }) => value !== 'notes')
         .map((requirement) => (
           <AnswerField
             key={requirement.value}
             field={requirement.value}
-            hint={requiredBy(requirement)}
+            hint={requiredFieldHint(requirement, clientName)}
           />
         ))}
-      <AnswerField
-        field="notes"
-        hint={notes ? requiredBy(notes) : t(`attempts.${ownNotesHint}`)}
-        above={<WarningBanners />}
-      />
+      <NotesField />
     </>
   );
 }

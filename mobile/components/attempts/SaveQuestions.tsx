@@ -6,6 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import type { SaveQuestion } from '@/lib/attempts/saveSteps';
 import { accuracyText, exactLengthText } from '@/lib/attempts/wording';
 
+import { AddressChoices } from './AddressChoices';
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { JobNews } from './JobNews';
 import { VisitChoices } from './VisitChoices';
@@ -65,6 +66,14 @@ export function SaveQuestions() {
             },
           },
         ],
+      };
+    }
+
+    if (asked.kind === 'whichAddress') {
+      return {
+        title: t('attempts.address.question'),
+        children: <AddressChoices />,
+        actions: [{ ...goBack, variant: 'ghost' }],
       };
     }
 

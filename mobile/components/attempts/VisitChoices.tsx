@@ -44,9 +44,10 @@ interface VisitChoiceProps {
 function VisitChoice({ visit, isRecommended }: VisitChoiceProps) {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
-  const basis = useAttemptState(({ draft }) => draft.basis);
+  const address = useAttemptState(() => controller.addressAt(visit));
+  const hasSeveral = useAttemptState((state) => state.address.hasSeveral);
   const plan = useAttemptState((state) => state.plan);
-  const { time, place, photos } = visitText(visit, basis, plan);
+  const { time, place, photos } = visitText(visit, address, plan);
   return (
     <Pressable
       role="button"
@@ -63,6 +64,7 @@ function VisitChoice({ visit, isRecommended }: VisitChoiceProps) {
         />
       )}
       <Text variant="strong">{time}</Text>
+      {hasSeveral && <Text variant="value">{address.addressLine}</Text>}
       <Text>{place}</Text>
       <View className="flex-row flex-wrap items-center gap-2">
         <VisitPhotos ids={visit.photoIds} />
@@ -75,12 +77,13 @@ function VisitChoice({ visit, isRecommended }: VisitChoiceProps) {
 /** The answers to "Where and when did this attempt happen?", in time order. */
 export function VisitChoices({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
+  const { controller } = useAttemptContext();
   const basis = useAttemptState(({ draft }) => draft.basis);
   const hasPhotos = useAttemptState(({ draft }) => draft.photos.length > 0);
   const editedTime = useAttemptState(
     ({ draft }) => draft.isTimeEdited && draft.attemptedAt
   );
-  const recommended = recommendedVisit(visits, basis);
+  const recommended = recommendedVisit(visits, controller.addressAt);
   const notes = [
     hasPhotos && t('attempts.whichVisit.otherPhotos'),
     editedTime &&

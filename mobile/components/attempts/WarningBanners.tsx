@@ -1,16 +1,55 @@
-import { Banner } from '@/components/ui/Banner';
-import { warningText } from '@/lib/attempts/problemWording';
+import { Fragment } from 'react';
 
+import { useTranslation } from 'react-i18next';
+
+import type { RuleWarning } from '@psf/core';
+
+import { Banner } from '@/components/ui/Banner';
+import {
+  isAboutDistance,
+  placeOf,
+  warningText,
+} from '@/lib/attempts/warningWording';
+
+import { WrongAddressButton } from './AddressAdvice';
 import { useAttemptContext, useAttemptState } from './AttemptContext';
+
+const useWarnings = () => useAttemptState((state) => state.warnings);
+
+function Banners({ warnings }: { warnings: RuleWarning[] }) {
+  const { clientName } = useAttemptContext();
+  return warnings.map((warning, index) => (
+    <Fragment key={index}>
+      <Banner {...warningText(warning, clientName)} />
+      {isAboutDistance(warning) && <WrongAddressButton />}
+    </Fragment>
+  ));
+}
 
 /** Each rule that the attempt breaks as it stands. */
 export function WarningBanners() {
+  return <Banners warnings={useWarnings()} />;
+}
+
+/** Those that no single choice on the form causes. */
+export function WarningsAboveNotes() {
+  return <Banners warnings={useWarnings().filter((it) => !placeOf(it))} />;
+}
+
+/** Those that the answer to `field` causes or, with no field, the outcome. */
+export function WarningsBeside({ field }: { field?: string }) {
+  const { t } = useTranslation();
   const { clientName } = useAttemptContext();
-  const warnings = useAttemptState((state) => state.warnings);
-  return warnings.map((warning) => (
-    <Banner
-      key={warning.flag}
-      {...warningText(warning, clientName)}
-    />
-  ));
+  return useWarnings().map((warning, index) => {
+    const place = placeOf(warning);
+    if (!place || place.field !== field) return null;
+    const { title, detail } = warningText(warning, clientName);
+    return (
+      <Banner
+        key={index}
+        title={title}
+        detail={t('attempts.warning.canStillSave', { detail })}
+      />
+    );
+  });
 }

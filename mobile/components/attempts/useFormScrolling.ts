@@ -7,6 +7,10 @@ import {
   type View,
 } from 'react-native';
 
+import { isTypingAddress } from '@/lib/attempts/addressTracker';
+import type { AttemptState } from '@/lib/attempts/attemptController';
+import type { FieldName } from '@/lib/attempts/formCheck';
+import { type AttemptFormValues, answerName } from '@/lib/attempts/formValues';
 import { missingSummary } from '@/lib/attempts/problemWording';
 import { haptics } from '@/lib/services/haptics/haptics';
 
@@ -34,6 +38,29 @@ async function reveal(scroll: ScrollView, body: View, target: View) {
   scroll.scrollTo({ y: part.top - content.top - spaceAbove });
 }
 
+/** A tap on the outcome or on a No can raise these, and they must be seen at once. */
+const hasOutcomeNotice = ({ warnings, plan }: AttemptState) =>
+  plan.mailWithinDays !== null ||
+  warnings.some(({ flag }) => flag === 'diligenceShort');
+
+const fieldsAnsweredNo = ({ warnings }: AttemptState) =>
+  warnings.flatMap((it) => (it.flag === 'answeredNo' ? it.limit.value : []));
+
+const TOP_PARTS = ['address', 'typedAddress', 'fix'];
+
+function targetAfter(
+  before: AttemptState,
+  now: AttemptState,
+  values: AttemptFormValues
+): FieldName | undefined {
+  const isNewOutcome = now.draft.outcome !== before.draft.outcome;
+  if (isNewOutcome && hasOutcomeNotice(now)) return 'outcome';
+  const known = fieldsAnsweredNo(before);
+  const newNo = fieldsAnsweredNo(now).find((field) => !known.includes(field));
+  if (newNo) return answerName(values, newNo);
+  return now.problems.find(({ part }) => !TOP_PARTS.includes(part))?.name;
+}
+
 /** Keeps the next thing needed in view. Returns the ref for the form's body. */
 export function useFormScrolling(scroll: RefObject<ScrollView | null>) {
   const { controller, scrollTargets } = useAttemptContext();
@@ -53,21 +80,37 @@ export function useFormScrolling(scroll: RefObject<ScrollView | null>) {
       ?.measureLayout(body.current, (_, y) => scroll.current?.scrollTo({ y }));
   }, [blockedSaves, controller, scrollTargets, scroll]);
 
-  // Only these taps move the form on. It must stay still while someone types.
-  const step = useAttemptState(({ draft }) =>
-    [
-      draft.outcome,
-      draft.nonServiceReason,
-      draft.photos.length,
-      draft.exceptions.length,
-    ].join()
+  // The choice can be made from the foot of the form, and its fields are at the top.
+  const isElsewhere = useAttemptState(({ draft }) =>
+    isTypingAddress(draft.addressSource)
   );
-  const lastStep = useRef(step);
   useEffect(() => {
-    if (step === lastStep.current) return;
-    lastStep.current = step;
-    const next = controller.getState().problems.find((it) => it.part !== 'fix');
-    const target = next && scrollTargets.get(next.name);
+    if (isElsewhere) scroll.current?.scrollTo({ y: 0 });
+  }, [isElsewhere, scroll]);
+
+  // Only these taps move the form on. It must stay still while someone types.
+  const step = useAttemptState((state) => {
+    const { outcome, nonServiceReason, photos, exceptions } = state.draft;
+    const noes = fieldsAnsweredNo(state).length;
+    return [
+      outcome,
+      nonServiceReason,
+      photos.length,
+      exceptions.length,
+      noes,
+    ].join();
+  });
+  const last = useRef({ step, state: controller.getState() });
+  useEffect(() => {
+    if (step === last.current.step) return;
+    const state = controller.getState();
+    const name = targetAfter(
+      last.current.state,
+      state,
+      controller.form.getValues()
+    );
+    last.current = { step, state };
+    const target = name && scrollTargets.get(name);
     if (target && scroll.current && body.current) {
       void reveal(scroll.current, body.current, target);
     }

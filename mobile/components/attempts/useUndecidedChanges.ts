@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useJob } from '@/lib/hooks/useJobs';
-import { findJobChanges, hasDeclined } from '@/lib/jobs/jobChanges';
+import { findDraftChanges, hasDeclined } from '@/lib/jobs/jobChanges';
 
 import { useAttemptState } from './AttemptContext';
 
@@ -10,11 +10,9 @@ export function useUndecidedChanges() {
   const job = useJob(useAttemptState(({ draft }) => draft.jobId));
   const basis = useAttemptState(({ draft }) => draft.basis);
   const declinedBasis = useAttemptState(({ draft }) => draft.declinedBasis);
-  return useMemo(
-    () =>
-      !job || hasDeclined({ declinedBasis }, job)
-        ? []
-        : findJobChanges(basis, job),
-    [job, basis, declinedBasis]
-  );
+  const addressSource = useAttemptState(({ draft }) => draft.addressSource);
+  return useMemo(() => {
+    const draft = { basis, declinedBasis, addressSource };
+    return !job || hasDeclined(draft, job) ? [] : findDraftChanges(draft, job);
+  }, [job, basis, declinedBasis, addressSource]);
 }

@@ -44,7 +44,7 @@ describe('a first photo 1.5 km from the fix', () => {
     expect(form.state.draft.fix.lat).toBe(north(0));
     const visits = await visitsAskedBy(form);
     expect(visits.map(({ fix }) => fix.lat)).toEqual([north(0), north(1500)]);
-    const recommended = recommendedVisit(visits, form.state.draft.basis);
+    const recommended = recommendedVisit(visits, form.controller.addressAt);
     expect(visits.indexOf(recommended)).toBe(index);
   });
 

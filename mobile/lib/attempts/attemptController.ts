@@ -3,29 +3,33 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createFormControl } from 'react-hook-form';
 
 import {
+  type AttemptAddress,
   type Basis,
   type Draft,
   type ExceptionKind,
-  type FormPlan,
   type Outcome,
   chosenVisit,
-  planForm,
 } from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
 import type { WatchLocation } from '@/lib/services/location/types';
 import { Observable } from '@/lib/storage/observable';
 
+import type { KnownJob } from './addressList';
+import { createAddressTracker } from './addressTracker';
 import { toLocalTime, toTimestamp } from './attemptTime';
 import { type AutosaveState, createDraftAutosave } from './draftAutosave';
 import { type CheckedForm, checkForm, createResolver } from './formCheck';
+import { createPlanner } from './formPlans';
 import {
   type AttemptFormValues,
+  answersToAdd,
   exceptionName,
   toFormValues,
 } from './formValues';
 import { createGpsTracker } from './gpsTracker';
 import type { InitialDraft } from './initialDraft';
+import { createNameTyping } from './nameTyping';
 import { createPhotoCapture } from './photoCapture';
 import { type SaveState, createSaveFlow } from './saveFlow';
 
@@ -48,24 +52,22 @@ export interface AttemptState extends CheckedForm, AutosaveState, SaveState {
 export type AttemptController = ReturnType<typeof createAttemptController>;
 
 /**
- * Connects one open form to the GPS, the camera, its stored draft and Save.
+ * Connects one open form to its job, the GPS, the camera, its stored draft and Save.
  * It needs no screen, so a test can drive it directly.
  */
 export function createAttemptController(
   initial: InitialDraft,
   { outbox, watchLocation, randomId, getLastContact }: AttemptServices
 ) {
-  // Each plan is made once, since a new object would redraw every field.
-  const plans = new Map<Outcome | null, FormPlan>();
-  function planFor(outcome: Outcome | null): FormPlan {
-    const plan = plans.get(outcome) ?? planForm(initial.draft.basis, outcome);
-    plans.set(outcome, plan);
-    return plan;
-  }
+  const { draft: stored } = initial;
+  let { declinedBasis, jobVisits } = stored;
+  const planUnder = createPlanner();
+  const address = createAddressTracker({ initial, randomId, planUnder });
+  const planFor = (outcome: Outcome | null) =>
+    planUnder(address.get().basis, outcome);
 
-  let { declinedBasis } = initial.draft;
   const form = createFormControl<AttemptFormValues, unknown, Draft>({
-    defaultValues: toFormValues(initial.draft, planFor),
+    defaultValues: toFormValues(stored, planFor),
     resolver: createResolver(check),
     // Fields select their error from `AttemptState`, since a GPS reading or a
     // photo can change it too, and validating again would redraw them all.
@@ -95,12 +97,26 @@ export function createAttemptController(
     randomId,
     onPhotosChange: autosave.handleInput,
   });
-  const saveFlow = createSaveFlow({ initial, form, gps, outbox, check });
+  const saveFlow = createSaveFlow({
+    initial,
+    form,
+    gps,
+    address,
+    outbox,
+    check,
+  });
+  const nameTyping = createNameTyping(stored);
 
-  function check(values: AttemptFormValues = form.getValues()): CheckedForm {
+  function check(
+    values: AttemptFormValues = form.getValues(),
+    isTypingName = false
+  ): CheckedForm {
     return checkForm(values, {
       initial,
       declinedBasis,
+      jobVisits,
+      isTypingName,
+      address: address.get(),
       plan: planFor(values.outcome),
       gps: gps.state.get(),
       camera: camera.state.get(),
@@ -109,28 +125,50 @@ export function createAttemptController(
   }
 
   const deriveState = (): AttemptState => ({
-    ...check(),
+    ...check(form.getValues(), nameTyping.state.get()),
     ...autosave.state.get(),
     ...saveFlow.state.get(),
     isCameraDenied: camera.state.get().isDenied,
   });
   const state = new Observable(deriveState());
 
+  let isAddingAnswers = false;
+  function updateAddress() {
+    const { rules } = address.get().basis;
+    const { typedAddress: typed, outcome, answers } = form.getValues();
+    address.update({ typed, outcome, positions: gps.state.get().positions });
+    if (address.get().basis.rules === rules) return;
+    isAddingAnswers = true;
+    for (const { index, answer } of answersToAdd(answers, planFor)) {
+      form.setValue(`answers.${index}`, answer);
+    }
+    isAddingAnswers = false;
+  }
+
   function updateState() {
+    updateAddress();
     const next = deriveState();
     const warnings = replaceEqualDeep(state.get().warnings, next.warnings);
     state.set({ ...next, warnings });
   }
 
-  for (const part of [autosave, gps, camera, saveFlow]) {
+  function handleInput() {
+    const isWarned = state
+      .get()
+      .warnings.some((it) => it.flag === 'nameDiffers');
+    nameTyping.noteInput(form.getValues(), isWarned);
+    gps.noteInput();
+    updateState();
+    void autosave.handleInput();
+  }
+
+  for (const part of [autosave, gps, camera, saveFlow, nameTyping]) {
     part.state.subscribe(updateState);
   }
   form.subscribe({
     formState: { values: true },
     callback() {
-      gps.noteInput();
-      updateState();
-      void autosave.handleInput();
+      if (!isAddingAnswers) handleInput();
     },
   });
 
@@ -139,9 +177,29 @@ export function createAttemptController(
     getState: state.get,
     subscribe: state.subscribe,
 
+    /** Call it when the form opens, and whenever the phone learns more of the job. */
+    setJob(known: KnownJob) {
+      const { basis } = address.get();
+      jobVisits = known.visits.filter(({ id }) => id !== stored.id);
+      address.setJob(known);
+      updateState();
+      // Confirming it would store an address that the server has not seen.
+      if (address.get().basis !== basis) saveFlow.dismissQuestion();
+    },
+    addressAt: address.addressAt,
+    askWhichAddress: saveFlow.askWhichAddress,
+    /** Null is somewhere else. */
+    chooseAddress(picked: AttemptAddress | null) {
+      address.choose(picked);
+      if (picked || form.getValues('typedAddress.state')) handleInput();
+      else form.setValue('typedAddress.state', address.get().basis.state);
+      return saveFlow.afterAddress(picked !== null);
+    },
+    leaveName: nameTyping.leaveField,
+
     /** Takes the time field's text. Until it is whole, the last time stands. */
     setLocalTime(text: string) {
-      const time = toTimestamp(text, initial.draft.basis.zoneOffsets);
+      const time = toTimestamp(text, address.get().basis.zoneOffsets);
       const isPutBack = text === toLocalTime(state.get().recordedAt);
       if (time) form.setValue('editedTime', isPutBack ? null : time);
       form.setValue('partialTime', time ? null : text);
@@ -173,7 +231,10 @@ export function createAttemptController(
     addPhoto: camera.addPhoto,
     removePhoto: camera.removePhoto,
 
-    save: saveFlow.save,
+    save(options?: { isConfirmed?: boolean }) {
+      nameTyping.finish();
+      return saveFlow.save(options);
+    },
     askWhichVisit: saveFlow.askWhichVisit,
     chooseVisit: saveFlow.chooseVisit,
     dismissQuestion: saveFlow.dismissQuestion,

@@ -16,10 +16,12 @@ import {
   wasClockBehind,
 } from '@psf/core';
 
+import type { AddressState } from './addressTracker';
 import {
   type AnswerName,
   type AttemptFormValues,
   type StatementName,
+  type TypedAddressName,
   answerName,
   claimsIn,
   exceptionName,
@@ -30,6 +32,8 @@ import { type InitialDraft, wasSavedWith } from './initialDraft';
 import type { CameraState } from './photoCapture';
 
 const FIELD_NAMES = {
+  address: 'address',
+  hazard: 'hazard',
   fix: 'fix',
   outcome: 'outcome',
   reason: 'nonServiceReason',
@@ -37,22 +41,30 @@ const FIELD_NAMES = {
   time: 'editedTime',
 } as const;
 
-/** Where an error can be: a path in the form's values, the fix or the photos. */
+/** Where an error can be: a path in the form's values, or a part outside them. */
 export type FieldName =
-  (typeof FIELD_NAMES)[keyof typeof FIELD_NAMES] | AnswerName | StatementName;
+  | (typeof FIELD_NAMES)[keyof typeof FIELD_NAMES]
+  | AnswerName
+  | StatementName
+  | TypedAddressName;
 
 /** What the check needs besides the form's values. */
 interface CheckContext {
   initial: InitialDraft;
   declinedBasis: Draft['declinedBasis'];
+  jobVisits: Draft['jobVisits'];
+  address: AddressState;
   plan: FormPlan;
   gps: GpsState;
   camera: CameraState;
   isClockBehindNow: boolean;
+  /** Holds back the warning about the name. Save never does. */
+  isTypingName: boolean;
 }
 
 export interface CheckedForm {
   draft: Draft;
+  address: AddressState;
   plan: FormPlan;
   gps: GpsState;
   /** The form changes a saved attempt, whose fix stays as it is. */
@@ -70,6 +82,7 @@ export interface CheckedForm {
 
 function nameOf(problem: FormProblem, values: AttemptFormValues): FieldName {
   if (problem.part === 'answer') return answerName(values, problem.field);
+  if (problem.part === 'typedAddress') return `typedAddress.${problem.field}`;
   return problem.part === 'statement'
     ? `${exceptionName(problem.kind)}.statement`
     : FIELD_NAMES[problem.part];
@@ -88,7 +101,7 @@ export function checkForm(
   values: AttemptFormValues,
   context: CheckContext
 ): CheckedForm {
-  const { initial, plan, gps, camera, isClockBehindNow } = context;
+  const { initial, address, plan, gps, camera, isClockBehindNow } = context;
   const { draft: stored } = initial;
   const isEdit = initial.mode === 'edit';
   const { positions } = gps;
@@ -98,13 +111,26 @@ export function checkForm(
   const visit = chosenVisit(visits);
   const fix = isEdit ? stored.fix : (visit?.fix ?? null);
   const savedAt = isEdit && !stored.isTimeEdited ? stored.attemptedAt : null;
-  const atTheDoor = (stamp: string) => toZone(stamp, stored.basis.zoneOffsets);
+  const atTheDoor = (stamp: string) => toZone(stamp, address.basis.zoneOffsets);
   const recordedAt = atTheDoor(savedAt ?? visit?.at ?? stored.createdAt);
   const offeredExceptions = possibleExceptions({ fix, photos }, plan).filter(
     (kind) => isExcusable(kind, context)
   );
+  const claims = claimsIn(values);
+  const disallowed = claims.filter(
+    ({ kind }) => !plan.exceptions.includes(kind)
+  );
   const draft: Draft = {
     ...stored,
+    createdAt: atTheDoor(stored.createdAt),
+    basis: address.basis,
+    addressSource: address.source,
+    // The state is filled in when "Somewhere else" is first chosen.
+    typedAddress: values.typedAddress.state
+      ? { ...values.typedAddress }
+      : undefined,
+    jobVisits: context.jobVisits,
+    hazard: values.hazard || undefined,
     declinedBasis: context.declinedBasis,
     outcome: values.outcome,
     nonServiceReason: values.nonServiceReason,
@@ -114,15 +140,18 @@ export function checkForm(
     fix,
     positions,
     photos,
-    exceptions: claimsIn(values).filter(({ kind }) =>
-      offeredExceptions.includes(kind)
-    ),
+    exceptions: claims.filter(({ kind }) => offeredExceptions.includes(kind)),
+    disallowedExceptions: disallowed.length > 0 ? disallowed : undefined,
   };
 
+  const warnings = findWarnings(draft, plan).filter(
+    ({ flag }) => !context.isTypingName || flag !== 'nameDiffers'
+  );
   const problems = findProblems(draft, plan, {
     // To a clock that is behind, the true time would seem to be in the future.
     now: isClockBehindNow ? Infinity : Date.now(),
     isLowAccuracyAllowed: gps.isWaitOver || gps.isLowAccuracyAccepted,
+    warnings,
   });
   if (values.partialTime !== null) {
     problems.push({ part: 'time', code: 'missing' });
@@ -133,6 +162,7 @@ export function checkForm(
     camera.isDenied && problems.some(({ part }) => part === 'photos');
   return {
     draft,
+    address,
     plan,
     gps,
     isEdit,
@@ -141,7 +171,7 @@ export function checkForm(
     isClockBehind: visit ? wasClockBehind(visit) : isClockBehindNow,
     offeredExceptions,
     problems: problems.map((it) => ({ ...it, name: nameOf(it, values) })),
-    warnings: findWarnings(draft, plan),
+    warnings,
     missingPermission: needsLocation
       ? 'location'
       : needsCamera

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import * as visits from '../../../core/evidence/visits';
+import * as addressProposal from './addressProposal';
 import * as formValues from './formValues';
 import * as saveSteps from './saveSteps';
 import { anyEvents, anySetting, ordinaryEvents } from './testing/formEvents';
+import { UNSENT } from './testing/formPlaces';
 import { FormRun } from './testing/formRun';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 1000);
@@ -16,14 +18,26 @@ const KINDS_OF_SAVE = [
   ...['whichVisit asked', 'lowAccuracy asked', 'warnings asked'],
   ...['lowAccuracy', 'staleFix', 'tooFar', 'approximatePin', 'mockLocation'],
   ...['timeEdited', 'noServiceDay', 'photoElsewhere', 'clockSkew'],
-  ...['noGps', 'unsafePhoto', 'noDoorAccess'],
+  ...['noGps', 'unsafePhoto', 'noDoorAccess', 'nameDiffers'],
+  ...['whichAddress asked', 'address moved in an edit', 'hazard'],
+  ...['nearest', 'chosen', 'typed', 'recognized', 'unsent address'],
 ];
 
 const kindsIn = ({ saves, questions }) => [
   ...[...questions].map((kind) => `${kind} asked`),
   ...saves.slice(1).map(() => 'edit'),
-  ...saves.flatMap(({ body: { outcome, flags } }) => [
+  ...saves
+    .filter(
+      ({ body }) => body.basis.addressLine !== saves[0].body.basis.addressLine
+    )
+    .map(() => 'address moved in an edit'),
+  ...saves.flatMap(({ body: { outcome, flags, basis, hazard }, source }) => [
     outcome,
+    ...[
+      source,
+      hazard && 'hazard',
+      basis.addressLine === UNSENT && 'unsent address',
+    ].filter(Boolean),
     ...(flags.length > 0 ? flags : ['unflagged']),
   ]),
 ];
@@ -62,11 +76,15 @@ it('asks and flags nothing on an ordinary visit', NO_TIME_LIMIT, () => {
     anySetting,
     ordinaryEvents,
     fc.boolean(),
-    async ({ rule, pin, ...setting }, events, drivesOff) => {
+    async ({ rule, pin, work, ...setting }, events, drivesOff) => {
       const maxDistanceM = pin.source === 'zip' ? null : rule.maxDistanceM;
       const run = await FormRun.start({
         ...setting,
         pin,
+        // At an exact pin, other addresses raise no question.
+        work: pin.source !== 'zip' && work?.pin.metres > 1000 ? work : null,
+        hasUnsent: pin.source !== 'zip' && setting.hasUnsent,
+        isNameRight: true,
         rule: { ...rule, maxDistanceM, noServiceDays: [] },
       });
       // The last reading answers a Refresh that may still be waiting.
@@ -99,6 +117,14 @@ describe('with a fault planted in the form', () => {
   it('catches a photo from elsewhere that is not flagged', async () => {
     vi.spyOn(visits, 'photosOutside').mockReturnValue([]);
     expect(await violation()).toMatch(/^(One visit|Time: neither)/);
+  });
+
+  it('catches an address that is guessed', async () => {
+    const { proposeAddress } = addressProposal;
+    vi.spyOn(addressProposal, 'proposeAddress').mockImplementation(
+      (addresses, fix) => ({ ...proposeAddress(addresses, fix), doubt: null })
+    );
+    expect(await violation()).toMatch(/^Address: (guessed|not the nearest)/);
   });
 
   it('catches a Save that picks the visit by itself', async () => {

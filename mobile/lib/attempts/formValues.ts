@@ -7,10 +7,14 @@ import {
   type FormPlan,
   OUTCOMES,
   type Outcome,
+  type TypedAddress,
+  fieldKey,
   isAnswerTo,
   shownFields,
   storedAnswer,
 } from '@psf/core';
+
+import { BLANK_ADDRESS } from './doorAddress';
 
 /** What the server taps and types. react-hook-form holds the only copy. */
 export interface AttemptFormValues extends Pick<
@@ -21,13 +25,19 @@ export interface AttemptFormValues extends Pick<
   editedTime: string | null;
   /** The time field's text while it is not a whole date and time. */
   partialTime: string | null;
-  /** One for each field of each outcome, blank or not. */
+  /**
+   * One for each field of each outcome, blank or not. One that only another
+   * address's rules ask for stays here, unseen and unsent.
+   */
   answers: Answer[];
   /** One for each kind. A statement outlasts a claim that is taken back. */
   exceptions: (AttemptException & { isClaimed: boolean })[];
+  typedAddress: TypedAddress;
+  hazard: string;
 }
 
 export type AnswerName = `answers.${number}.value`;
+export type TypedAddressName = `typedAddress.${keyof TypedAddress}`;
 export type StatementName = `exceptions.${number}.statement`;
 
 /**
@@ -43,31 +53,61 @@ export const answerName = (
 export const exceptionName = (kind: ExceptionKind) =>
   `exceptions.${EXCEPTION_KINDS.indexOf(kind)}` as const;
 
-export function toFormValues(
-  draft: Draft,
-  planFor: (outcome: Outcome) => FormPlan
-): AttemptFormValues {
-  const answersUnder = (outcome: Outcome) =>
+type PlanFor = (outcome: Outcome) => FormPlan;
+
+const blankAnswers = (planFor: PlanFor) =>
+  OUTCOMES.flatMap((outcome) =>
     shownFields(planFor(outcome))
       .filter((field) => field !== 'notes')
-      .map((field) => ({
-        field,
-        value: storedAnswer(draft, field, outcome),
-        outcome,
-      }));
+      .map((field) => ({ field, value: '', outcome }))
+  );
+
+const keyOf = ({ field, outcome }: Answer) => `${outcome} ${fieldKey(field)}`;
+
+/**
+ * What to write into the answers, and where, when other rules come to apply. No
+ * answer moves, so no field's name changes. One may take a new spelling.
+ */
+export function answersToAdd(answers: Answer[], planFor: PlanFor) {
+  const indexes = new Map(answers.map((answer, at) => [keyOf(answer), at]));
+  let nextIndex = answers.length;
+  return blankAnswers(planFor).flatMap((blank) => {
+    const index = indexes.get(keyOf(blank)) ?? nextIndex++;
+    const { field, value = '' } = answers[index] ?? {};
+    return field === blank.field ? [] : { index, answer: { ...blank, value } };
+  });
+}
+
+export function toFormValues(
+  draft: Draft,
+  planFor: PlanFor
+): AttemptFormValues {
+  const asked = blankAnswers(planFor).map(({ field, outcome }) => ({
+    field,
+    value: storedAnswer(draft, field, outcome),
+    outcome,
+  }));
+  const askedKeys = new Set(asked.map(keyOf));
+  const unasked = draft.answers.filter(
+    (it) => it.outcome && it.field !== 'notes' && !askedKeys.has(keyOf(it))
+  );
+  const claims = [...draft.exceptions, ...(draft.disallowedExceptions ?? [])];
   return {
     outcome: draft.outcome,
     nonServiceReason: draft.nonServiceReason,
     editedTime: draft.isTimeEdited ? draft.attemptedAt : null,
     partialTime: null,
     answers: [
-      ...OUTCOMES.flatMap(answersUnder),
+      ...asked,
+      ...unasked,
       { field: 'notes', value: storedAnswer(draft, 'notes', null) },
     ],
     exceptions: EXCEPTION_KINDS.map((kind) => {
-      const claimed = draft.exceptions.find((it) => it.kind === kind);
+      const claimed = claims.find((it) => it.kind === kind);
       return { kind, statement: '', ...claimed, isClaimed: !!claimed };
     }),
+    typedAddress: draft.typedAddress ?? BLANK_ADDRESS,
+    hazard: draft.hazard ?? '',
   };
 }
 

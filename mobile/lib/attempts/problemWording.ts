@@ -1,17 +1,10 @@
 import { t } from 'i18next';
 
-import type { FormProblem, NumberRange, RuleWarning } from '@psf/core';
-
-import { weekdayName } from '@/lib/utils/timeText';
+import type { FormProblem, NumberRange } from '@psf/core';
 
 import type { AttemptState } from './attemptController';
 import type { FieldName } from './formCheck';
-import {
-  distanceText,
-  exactLengthText,
-  fieldLabel,
-  requirementSource,
-} from './wording';
+import { fieldLabel } from './wording';
 
 const MAX_LISTED = 3;
 
@@ -21,9 +14,10 @@ const rangeText = ({ min, max, example }: NumberRange) =>
     : t('attempts.error.numberBetween', { min, max, example });
 
 /** The line under a field. */
-function errorText(problem: FormProblem): string {
+function errorText(problem: FormProblem, isEdit: boolean): string {
   switch (problem.part) {
     case 'fix':
+      if (isEdit) return t('attempts.error.fix.inEdit');
       return t(`attempts.error.fix.${problem.code}`);
     case 'time':
       return t(`attempts.error.time.${problem.code}`);
@@ -31,6 +25,11 @@ function errorText(problem: FormProblem): string {
       return t('attempts.error.photos', { count: problem.count });
     case 'answer':
     case 'statement':
+    case 'hazard':
+    case 'typedAddress':
+      if (problem.code === 'partialZip' || problem.code === 'invalidZip') {
+        return t('attempts.error.zip');
+      }
       if (problem.code === 'outOfRange') return rangeText(problem.range);
       return problem.code === 'tooLong'
         ? t('attempts.error.tooLong', { count: problem.excess })
@@ -40,18 +39,20 @@ function errorText(problem: FormProblem): string {
   }
 }
 
-const isBlank = ({ code }: FormProblem) =>
-  code === 'missing' || code === 'unexplained' || code === 'imprecise';
+const isUnfinished = ({ code }: FormProblem) =>
+  ['missing', 'unexplained', 'imprecise', 'partialZip'].includes(code);
 
-/** An invalid value shows its error at once, and a blank one only after Save. */
+/** An invalid value shows its error at once, and an unfinished one only after Save. */
 export function fieldError(state: AttemptState, name: FieldName) {
   const problem = state.problems.find((found) => found.name === name);
-  const isShown = problem && (state.blockedSaves > 0 || !isBlank(problem));
-  return isShown ? errorText(problem) : undefined;
+  const isShown = problem && (state.blockedSaves > 0 || !isUnfinished(problem));
+  return isShown ? errorText(problem, state.isEdit) : undefined;
 }
 
 function shortName(problem: FormProblem): string {
   if (problem.part === 'answer') return fieldLabel(problem.field);
+  if (problem.part === 'typedAddress')
+    return t(`attempts.address.label.${problem.field}`);
   if (problem.part === 'photos') {
     return t('attempts.needed.photos', { count: problem.count });
   }
@@ -76,40 +77,6 @@ export function missingSummary(
         count: names.length - maxListed,
       })
     : t('attempts.needed.list', { list });
-}
-
-/** What the attempt does, and the rule that it breaks. */
-export function warningText(
-  { flag, actual, limit }: RuleWarning,
-  clientName?: string
-) {
-  const source = requirementSource(limit, clientName);
-  switch (flag) {
-    case 'noServiceDay':
-      return {
-        title: t('attempts.warning.day', {
-          day: weekdayName(actual),
-        }),
-        detail: t('attempts.warning.dayRule', { source }),
-      };
-    case 'underAge':
-      return {
-        title: t('attempts.warning.age', { age: actual }),
-        detail: t('attempts.warning.ageRule', { source, age: limit.value }),
-      };
-    default:
-      return {
-        title: distanceText(
-          actual,
-          flag === 'tooFar' ? undefined : 'zip',
-          limit.value
-        ),
-        detail: t(`attempts.warning.${flag}Rule`, {
-          source,
-          limit: exactLengthText(limit.value),
-        }),
-      };
-  }
 }
 
 /** "1 of 2 taken", and past the minimum "3 taken". */

@@ -12,6 +12,7 @@ import {
 import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 
+import type { AddressTracker } from './addressTracker';
 import type { CheckedForm } from './formCheck';
 import type { AttemptFormValues } from './formValues';
 import type { GpsTracker } from './gpsTracker';
@@ -30,6 +31,7 @@ interface SaveFlowOptions {
   initial: InitialDraft;
   form: Pick<UseFormReturn<AttemptFormValues, unknown, Draft>, 'handleSubmit'>;
   gps: GpsTracker;
+  address: Pick<AddressTracker, 'addressAt'>;
   outbox: Pick<Outbox, 'save'>;
   check(): CheckedForm;
 }
@@ -39,7 +41,7 @@ const positionIds = (visit: Visit | undefined) =>
 
 /** Runs Save: submits the form, asks each question, and stores the attempt. */
 export function createSaveFlow(options: SaveFlowOptions) {
-  const { initial, form, gps, outbox, check } = options;
+  const { initial, form, gps, address, outbox, check } = options;
   const state = new Observable<SaveState>({
     saveStatus: 'idle',
     saveError: null,
@@ -85,10 +87,17 @@ export function createSaveFlow(options: SaveFlowOptions) {
     const checked = check();
     const { saveStatus, blockedSaves } = state.get();
     // Both taps of a double tap pass the resolver, so the second stops here.
-    if (saveStatus !== 'idle' || checked.missingPermission) return;
+    if (saveStatus !== 'idle') return;
+    // An answer can bring rules that need the camera, and the form says so.
+    if (checked.missingPermission) return state.patch({ question: null });
 
+    const undecidedVisits = isDecided(checked)
+      ? []
+      : visitsToChooseFrom(checked);
     const step = nextSaveStep(validDraft, checked, {
-      undecidedVisits: isDecided(checked) ? [] : visitsToChooseFrom(checked),
+      undecidedVisits,
+      doAddressesDiffer:
+        new Set(undecidedVisits.map(address.addressAt)).size > 1,
       areWarningsConfirmed:
         isConfirmed ||
         checked.warnings.every(({ flag }) => wasSavedWith(initial, flag)),
@@ -130,6 +139,15 @@ export function createSaveFlow(options: SaveFlowOptions) {
       gps.choose(visit.positions);
       // The dialog stays open for Save's next question, if it has one.
       if (question.isSaving) await save();
+      else state.patch({ question: null });
+    },
+    askWhichAddress: () =>
+      state.patch({ question: { kind: 'whichAddress', isSaving: false } }),
+    /** Save goes on if it asked, unless the address has yet to be typed. */
+    async afterAddress(isComplete: boolean) {
+      const { question } = state.get();
+      const wasSaving = question?.kind === 'whichAddress' && question.isSaving;
+      if (wasSaving && isComplete) await save();
       else state.patch({ question: null });
     },
     dismissQuestion: () => state.patch({ question: null }),

@@ -5,6 +5,7 @@ import type { CheckedForm } from './formCheck';
 /** What Save asks before it stores anything. */
 export type SaveQuestion =
   | { kind: 'whichVisit'; visits: Visit[]; isSaving: boolean }
+  | { kind: 'whichAddress'; isSaving: boolean }
   | { kind: 'lowAccuracy'; accuracyM: number }
   | { kind: 'warnings' };
 
@@ -16,6 +17,8 @@ type SaveStep =
 interface SaveContext {
   /** The visits that the server has yet to choose between, if any. */
   undecidedVisits: Visit[];
+  /** They are not all at one address. */
+  doAddressesDiffer: boolean;
   areWarningsConfirmed: boolean;
 }
 
@@ -25,14 +28,25 @@ const ask = (question: SaveQuestion): SaveStep => ({ action: 'ask', question });
 export function nextSaveStep(
   validDraft: Draft | null,
   { draft, plan, gps, problems }: CheckedForm,
-  { undecidedVisits: visits, areWarningsConfirmed }: SaveContext
+  {
+    undecidedVisits: visits,
+    doAddressesDiffer,
+    areWarningsConfirmed,
+  }: SaveContext
 ): SaveStep {
   // The wrong visit may be the only cause of a poor fix or of a warning, so the
   // visit is chosen before either of those blocks Save.
   const blockers = problems.filter(({ code }) => code !== 'unexplained');
-  if (visits.length > 1 && blockers.every(({ part }) => part === 'fix')) {
+  const isUnsure = draft.addressSource === 'unsure';
+  // The visit decides the address, whose rules decide what else is missing.
+  const isVisitFirst =
+    isUnsure ||
+    doAddressesDiffer ||
+    blockers.every(({ part }) => part === 'fix');
+  if (visits.length > 1 && isVisitFirst) {
     return ask({ kind: 'whichVisit', visits, isSaving: true });
   }
+  if (isUnsure) return ask({ kind: 'whichAddress', isSaving: true });
   const isPoor = hasLowAccuracy(draft, plan) && !gps.isLowAccuracyAccepted;
   if (draft.fix && isPoor && blockers.length === 0) {
     return ask({ kind: 'lowAccuracy', accuracyM: draft.fix.accuracyM });

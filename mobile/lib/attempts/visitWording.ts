@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
 import {
-  type Basis,
+  type AttemptAddress,
   type FormPlan,
   type Visit,
-  distanceBetween,
+  distanceIfKnown,
 } from '@psf/core';
 
 import { recordedTime } from '@/lib/utils/timeText';
@@ -16,15 +16,15 @@ const AT_THE_PIN_M = 100;
 /** One choice of "Where and when did this attempt happen?". */
 export const visitText = (
   { at, fix, photoIds }: Visit,
-  basis: Basis,
+  address: AttemptAddress,
   { maxDistanceM, maxAccuracyM }: FormPlan
 ) => ({
-  time: recordedTime(at, 'datetime', basis.zoneOffsets),
+  time: recordedTime(at, 'datetime', address.zoneOffsets),
   place: fix
     ? [
         distanceText(
-          distanceBetween(fix, basis),
-          basis.pinSource,
+          distanceIfKnown(fix, address),
+          address.pinSource,
           maxDistanceM?.value
         ),
         accuracyText(fix.accuracyM, maxAccuracyM.value),
@@ -34,14 +34,20 @@ export const visitText = (
 });
 
 /** The only visit that was at an exact pin. An estimated pin proves nothing. */
-export function recommendedVisit(visits: Visit[], basis: Basis) {
-  const isExact = basis.pinSource === 'manual' || basis.pinSource === 'point';
+export function recommendedVisit(
+  visits: Visit[],
+  addressAt: (visit: Visit) => AttemptAddress
+) {
+  function metresFromPin(visit: Visit) {
+    const address = addressAt(visit);
+    const isExact =
+      address.pinSource === 'manual' || address.pinSource === 'point';
+    return isExact && visit.fix ? distanceIfKnown(visit.fix, address) : null;
+  }
   // A visit with no fix, or a poor one, may have been at the door too.
   const [visit, ...others] = visits.filter(
-    ({ fix }) =>
-      !fix || distanceBetween(fix, basis) <= AT_THE_PIN_M + fix.accuracyM
+    (it) => (metresFromPin(it) ?? 0) <= AT_THE_PIN_M + (it.fix?.accuracyM ?? 0)
   );
-  const isAtPin =
-    visit?.fix && distanceBetween(visit.fix, basis) <= AT_THE_PIN_M;
-  return isExact && isAtPin && others.length === 0 ? visit : undefined;
+  const isAtPin = visit && (metresFromPin(visit) ?? Infinity) <= AT_THE_PIN_M;
+  return isAtPin && others.length === 0 ? visit : undefined;
 }

@@ -52,6 +52,15 @@ export const requirementSource = (
     ? t('fields.source.office', { scope: ruleScope(rule, clientName) })
     : t('fields.source.default');
 
+/** "Required: office rule for Texas". Only a business needs a field by no rule. */
+export const requiredFieldHint = (
+  field: Requirement<string>,
+  clientName?: string
+): string =>
+  field.rule
+    ? t('attempts.requiredBy', { source: requirementSource(field, clientName) })
+    : t('attempts.requiredForBusiness');
+
 /** "Posted", or "Non-service: No answer". */
 export function outcomeText(attempt: {
   outcome: Outcome;

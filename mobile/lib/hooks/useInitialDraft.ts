@@ -4,11 +4,11 @@ import {
   type Draft,
   type Job,
   type Rule,
-  rulesInScope,
   stampWithOffset,
   startDraft,
 } from '@psf/core';
 
+import { rulesForVisit } from '@/lib/attempts/doorAddress';
 import type { InitialDraft } from '@/lib/attempts/initialDraft';
 import { randomId } from '@/lib/services/ids/randomId';
 
@@ -27,7 +27,7 @@ function blankForm(job: Job | undefined, rules: readonly Rule[]): InitialState {
   const start = { id: randomId(), createdAt: stampWithOffset(Date.now()) };
   return {
     mode: 'new',
-    draft: startDraft(job, rulesInScope(rules, job), start),
+    draft: startDraft(job, rulesForVisit(rules, job, job), start),
   };
 }
 

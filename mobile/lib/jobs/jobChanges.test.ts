@@ -2,11 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { answerTo, basisOf } from '@psf/core';
 
+import { UNSENT_ADDRESS, workAt } from '@/lib/attempts/testing/openForm';
 import { aDraft, aJob, aRule } from '@/testing/fixtures';
 
 import '@/translation';
 
 import {
+  findDraftChanges,
   findJobChanges,
   hasDeclined,
   withNewDetails,
@@ -41,6 +43,8 @@ it.each([
   ['documents', { documents: [] }],
   ['county', { county: 'Fort Bend County' }],
   ['clientName', { clientName: 'Bayou Legal' }],
+  ['recipientKind', { recipientKind: 'business' }],
+  ['caseNumber', { caseNumber: '' }],
   ['timeZone', { timeZone: 'America/Denver' }],
 ])('finds a change of %s', (detail, change) => {
   expect(changesAfter(change)).toMatchObject([{ detail }]);
@@ -117,5 +121,82 @@ describe('the new details', () => {
       createdAt: '2027-01-04T08:00:00.000-07:00',
       attemptedAt: '2027-01-04T08:00:00.000-07:00',
     });
+  });
+});
+
+describe('a draft at another address', () => {
+  const work = workAt(4000);
+  const withWork = (change = {}) => ({
+    ...job,
+    otherAddresses: [{ ...work, ...change }],
+  });
+  const draft = aDraft(job, {
+    basis: basisOf(job, [], work),
+    addressSource: 'chosen',
+  });
+  const detailsOf = (from, now) =>
+    findDraftChanges(from, now).map(({ detail }) => detail);
+
+  it('has no change when the main one is edited, or its own is ruled out or made main', () => {
+    expect(
+      detailsOf(draft, { ...withWork(), ...moved, otherAddresses: [work] })
+    ).toEqual([]);
+    expect(detailsOf(draft, withWork({ isRuledOut: true }))).toEqual([]);
+    expect(detailsOf(draft, { ...job, ...work, id: job.id })).toEqual([]);
+  });
+
+  it('follows an edit of its own, with the rules of its county', () => {
+    const edited = withWork({ addressLine: '21 Mill Rd' });
+    const rule = aRule({ county: work.county });
+    expect(detailsOf(draft, edited)).toEqual(['address']);
+    expect(withNewDetails(draft, edited, [aRule(), rule])).toMatchObject({
+      addressSource: 'chosen',
+      basis: { addressLine: '21 Mill Rd', addressId: work.id, rules: [rule] },
+    });
+  });
+
+  it('can keep one that was removed, or be left to choose again', () => {
+    expect(findDraftChanges(draft, job)).toEqual([
+      {
+        detail: 'removed',
+        before: '12 Mill Rd, Katy, TX 77494',
+        after: 'Removed from the job',
+      },
+    ]);
+    expect(hasDeclined(withOldDetails(draft, job), job)).toBe(true);
+    expect(withNewDetails(draft, job, []).addressSource).toBe('unsure');
+  });
+
+  it('is asked about a removal that follows a change that it declined', () => {
+    const renumbered = { ...withWork(), caseNumber: 'CV-9' };
+    const kept = withOldDetails(draft, renumbered);
+    expect(hasDeclined(kept, renumbered)).toBe(true);
+    expect(hasDeclined(kept, { ...renumbered, otherAddresses: [] })).toBe(
+      false
+    );
+  });
+
+  it('compares only the job when the address was typed, or is not chosen yet', () => {
+    const typed = {
+      ...draft,
+      basis: basisOf(job, [], UNSENT_ADDRESS),
+      addressSource: 'typed',
+    };
+    const changed = { ...moved, caseNumber: 'CV-9' };
+    expect(detailsOf(typed, changed)).toEqual(['caseNumber']);
+    expect(detailsOf({ ...draft, addressSource: 'unsure' }, changed)).toEqual([
+      'caseNumber',
+    ]);
+    expect(withNewDetails(typed, changed, []).basis).toMatchObject({
+      ...UNSENT_ADDRESS,
+      caseNumber: 'CV-9',
+    });
+
+    const kept = withOldDetails(typed, changed);
+    const typedOn = {
+      ...kept,
+      basis: { ...kept.basis, addressLine: '5 Oak Street' },
+    };
+    expect(hasDeclined(typedOn, changed)).toBe(true);
   });
 });

@@ -1,4 +1,11 @@
+import address from './attemptAddress';
+import capture from './attemptCapture';
+import drafts from './attemptDrafts';
+
 export default {
+  ...capture,
+  ...drafts,
+  address,
   title: 'New Attempt',
   editTitle: 'Edit Attempt',
   outcome: 'Outcome',
@@ -12,18 +19,33 @@ export default {
     'The attempt is dated {{time}}, and will be flagged. Correct the clock, and then tap Refresh.',
   requiredBy: 'Required: {{source}}',
   requiredForOther: 'Required for “Other”',
+  requiredForBusiness: 'Required for a business',
+  requiredToExplain: 'Required to explain: {{warnings}}',
   goBack: 'Go back',
   required: 'Required',
   optional: 'Optional',
   fillRecipient: 'Use {{name}}',
   placeholder: {
     personServed: 'Full name',
+    takenForBusiness: 'Who took the papers',
     personTitle: 'Office manager, registered agent',
     newAddress: 'Street, city, state and ZIP',
     description: 'Sex, age, height, build, hair',
     features: 'Glasses, beard, tattoos',
     vehicles: 'Make, color, plate',
     notes: 'What you saw and heard',
+  },
+  hazard: {
+    report: 'Report a hazard',
+    label: 'Hazard',
+    hint: 'Shown to whoever goes next',
+    placeholder: 'Dog loose, made threats',
+  },
+  mailing: {
+    title_zero: 'A copy must be mailed the same day',
+    title_one: 'A copy must be mailed within 1 day',
+    title_other: 'A copy must be mailed within {{count}} days',
+    detail: 'This is the {{source}}. Record it on the job afterwards.',
   },
   noCause: 'Leave blank',
   moreDetails: 'More details',
@@ -45,6 +67,8 @@ export default {
     nothing: 'Ready to save',
     list: 'Still needed: {{list}}',
     listAndMore: 'Still needed: {{list}}, +{{count}} more',
+    address: 'Address',
+    hazard: 'Hazard',
     fix: 'GPS fix',
     betterFix: 'Better GPS fix',
     outcome: 'Outcome',
@@ -59,8 +83,12 @@ export default {
   error: {
     fix: {
       missing: 'Wait for a GPS fix',
+      inEdit:
+        'The rules for this address and outcome need a fix, which an edit cannot take',
       imprecise: 'Wait for a better fix, 30 seconds at most',
     },
+    address: 'Choose the address',
+    zip: 'Use five digits, or ZIP+4',
     outcome: 'Choose an outcome',
     reason: 'Choose a reason',
     photos_one: 'Take 1 more photo',
@@ -80,94 +108,17 @@ export default {
       invalidText: 'Holds a broken character. Type it again',
     },
   },
-  gps: {
-    searching: 'Finding your position',
-    refreshing: 'Refreshing the fix',
-    good: 'GPS fix held',
-    improving: 'Improving the fix',
-    poor: 'Low accuracy',
-    none: 'No GPS fix yet',
-    excused: 'Saved with no GPS position',
-    recorded: 'Recorded at {{time}}',
-    noCoordinates: 'You can keep going',
-    accuracy: 'Accuracy',
-    distance: 'Distance',
-    withLimit: '{{label}}, limit {{limit}}',
-    unknown: '—',
-    fromZipCenter: 'From ZIP center',
-    refresh: 'Refresh',
-    acceptLowAccuracy: 'Accept low accuracy',
-    noneAdvice: 'Move into the open and retry. What you enter is kept.',
-    poorAdvice: 'Retry in the open, or accept it and the office will be told.',
-    poorAccepted: 'It will be saved with a low accuracy flag.',
-    moved:
-      'You are now {{distance}} from this fix. Refresh if you are at the door.',
-    tooFar: 'Past the distance limit: a note is needed.',
-    mocked: 'Another app is simulating this location. The office will be told.',
-  },
-  access: {
-    denied: {
-      title: 'Location permission is needed',
-      detail:
-        'Each attempt records where you stood, as proof that you went to the address. It cannot be saved without that. Your location is read only while this form is open.',
-      steps: 'In settings, allow Location while using the app.',
-    },
-    approximate: {
-      title: 'Precise location is off',
-      detail:
-        'An approximate position can be a mile off, so it cannot show that you were at the door.',
-      steps: 'In settings, open Location and turn on Precise location.',
-    },
-    off: {
-      title: 'Location is switched off',
-      detail:
-        'Each attempt records where you stood, and this phone gives no position while location is off.',
-      steps: 'Turn on Location in the phone’s settings.',
-    },
-    browserSteps:
-      'Open this site’s settings from the address bar, and allow Location.',
-    inputKept: 'What you have entered is kept.',
-    openSettings: 'Open settings',
-    checkAgain: 'Check again',
-    continueAnyway: 'Continue anyway',
-  },
-  photos: {
-    label: 'Photos',
-    count: '{{count}} of {{min}} taken',
-    countPastMin_one: '1 taken',
-    countPastMin_other: '{{count}} taken',
-    take: 'Take photo',
-    full: 'An attempt holds at most {{count}} photos.',
-    elsewhere_one:
-      'Photo {{list}} is from another place or time than the attempt.',
-    elsewhere_other:
-      'Photos {{list}} are from another place or time than the attempt.',
-    removeTitle: 'Remove photo {{number}}?',
-    removeDetail: 'It cannot be brought back.',
-    removeAction: 'Remove',
-    keepAction: 'Keep',
-    denied: 'Camera permission is needed',
-    deniedDetail:
-      'Photos are taken in the app, as proof of the visit. Allow the camera in settings.',
-    deniedInBrowser:
-      'Photos are taken in the app, as proof of the visit. Allow the camera in this site’s settings, from the address bar.',
-  },
-  camera: {
-    title: 'Camera',
-    shutter: 'Shutter',
-    lastPhoto: 'The last photo taken',
-    torch: { off: 'Light on', on: 'Light off' },
-    failed: 'The camera did not start',
-    failedDetail: 'Close any other app that is using it, then try again.',
-    photoFailed: 'The photo was not kept',
-    photoFailedDetail: 'Try again. If it goes on, free some space.',
-  },
   warning: {
     tooFarRule: 'The {{source}} sets a limit of {{limit}}.',
     approximatePinRule:
-      'The {{source}} sets a limit of {{limit}}, but this job’s pin is not the exact address.',
+      'The {{source}} sets a limit of {{limit}}, but this pin is not the exact address.',
     day: '{{day}} is a no-service day',
-    dayRule: 'This is the {{source}}.',
+    byRule: 'This is the {{source}}.',
+    mustBeYes: '“{{field}}” must be Yes',
+    name: 'This is not the recipient’s name',
+    nameDetail:
+      'The papers are for {{name}}. If someone else takes them, choose Substitute.',
+    canStillSave: '{{detail}} You can still save it with a note.',
     age: 'The person served is about {{age}}',
     ageRule: 'The {{source}} sets a minimum age of {{age}}.',
     title: 'Save this attempt anyway?',
@@ -205,53 +156,5 @@ export default {
       claim: 'I cannot reach the door',
       statement: 'What stopped you? Photograph the gate or entrance',
     },
-  },
-  resume: {
-    title: 'You have an unfinished attempt',
-    started: 'Started',
-    noOutcome: 'Not chosen',
-    resume: 'Resume',
-    discard: 'Discard',
-    discardDetail: 'Discard erases it and its photos, and starts a new one.',
-    discardTitle: 'Discard this draft?',
-    discardLoses_zero:
-      'What you entered, with its place and time, will be erased for good.',
-    discardLoses_one:
-      'Its photo and what you entered, with their place and time, will be erased for good.',
-    discardLoses_other:
-      'Its {{count}} photos and what you entered, with their place and time, will be erased for good.',
-    discardAction: 'Discard draft',
-    outOfDate: 'The job has changed since you started',
-    keptOld: 'You kept the job’s old details',
-    compare: 'Compare',
-    changes: {
-      title: 'The office changed this job',
-      detail:
-        'Keep the old details only if you made this attempt with them. What you entered is kept either way.',
-      movedToNotes:
-        'The new details bring other rules. What those do not ask for moves to Notes.',
-      old: 'Old',
-      new: 'New',
-      none: 'None',
-      keepOld: 'Keep the old details',
-      useNew: 'Use the new details',
-      pinMoved: 'Moved {{distance}}',
-      label: {
-        address: 'Address',
-        pin: 'Map pin',
-        recipientName: 'Recipient',
-        caseNumber: 'Case number',
-        documents: 'Documents',
-        county: 'County',
-        clientName: 'Client',
-        timeZone: 'Time zone',
-      },
-    },
-  },
-  leave: {
-    editDetail:
-      'Your changes and any new photos are erased. The attempt stays as it was last saved.',
-    unsavedTitle: 'Leave and lose your latest entries?',
-    unsavedDetail: 'They could not be stored on this device.',
   },
 } as const;

@@ -28,7 +28,7 @@ export default {
     features: 'Other features',
     postedWhere: 'Where posted',
     doorColor: 'Door color',
-    courtOrder: 'Posted under a court order',
+    courtOrder: 'Allowed by a court order',
     spokeWith: 'Spoke with',
     vehicles: 'Vehicles seen',
     militaryStatus: 'Military status',

@@ -34,6 +34,10 @@ export const anyEvents = eventsFrom(
   {
     ...ORDINARY_TAPS,
     toggleException: [2, EXCEPTION_KINDS],
+    pickAddress: [2, PICKS],
+    typeAddress: [1, PICKS],
+    servePerson: [1],
+    reportHazard: [1],
     typeMinutesAgo: [1, [0, 5, 45, 1440, -60]],
     killAndResume: [2, [false, true]],
     pressSave: [3],
@@ -44,7 +48,7 @@ export const anyEvents = eventsFrom(
     read: [6, [5, 5, 30, 150, 1500]],
     readMocked: [1],
     readInvalid: [1],
-    moveTo: [5, [0, 0, 60, 130, 500, 1500, 4000]],
+    moveTo: [5, [0, 0, 60, 130, 500, 1500, 4000, 4000]],
     moveUnseenTo: [2, [0, 130, 500, 4000]],
     wait: [6, [5000, 31_000, 31_000, 70_000, 6 * MINUTE, 11 * MINUTE, 2 * DAY]],
     setClockError: [1, [0, -400 * DAY, -8 * MINUTE, 60 * MINUTE]],
@@ -65,15 +69,33 @@ export const ordinaryEvents = eventsFrom(
   18
 );
 
-export const anySetting = fc.record({
-  rule: fc.record({
+const ruleAsking = (fields) =>
+  fc.record({
     minPhotos: fc.constantFrom(0, 1, 2),
     maxAccuracyM: fc.constantFrom(100, 20),
     maxDistanceM: fc.constantFrom(null, 200),
     noServiceDays: fc.constantFrom([], [0]),
-    requiredFields: fc.subarray(['description', 'Gate code?']),
+    requiredFields: fc.subarray(fields),
     exceptions: fc.subarray([...EXCEPTION_KINDS]),
-  }),
+  });
+
+export const anySetting = fc.record({
+  rule: ruleAsking(['description', 'Gate code?']),
+  // A second address, in another county and time zone even when it is next door.
+  work: fc.option(
+    fc.record({
+      rule: ruleAsking(['description', 'Which dock?']),
+      pin: fc.constantFrom(
+        { source: 'point', metres: 4000 },
+        { source: 'point', metres: 4000 },
+        { source: 'point', metres: 20 },
+        { source: 'zip', metres: 4000 }
+      ),
+    }),
+    { freq: 2 }
+  ),
+  hasUnsent: fc.constantFrom(false, false, false, true),
+  isNameRight: fc.boolean(),
   pin: fc.constantFrom(
     { source: 'point', metres: 0 },
     { source: 'range', metres: 90 },

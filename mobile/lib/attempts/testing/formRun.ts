@@ -1,43 +1,25 @@
 import { isDeepStrictEqual } from 'node:util';
 import { vi } from 'vitest';
 
-import { MINUTE } from '@/testing/simulation/events';
 import { settle } from '@/testing/testPhone';
 
-import { CENTRAL } from '../../../../core/testing/zones';
-import { checkSaved, ensure } from './formInvariants';
-import { FormWorld, doorTime } from './formWorld';
-import { north, openBlank } from './openForm';
+import { ensure } from './ensure';
+import { FormEntries, claimOf } from './formEntries';
+import { checkSaved } from './formInvariants';
+import { openAt, streetsOf } from './formPlaces';
 
-const TEXT_FIELDS = {
-  personal: ['personServed', 'description'],
-  substitute: ['personServed', 'vehicles'],
-  posted: ['doorColor', 'vehicles'],
-  nonservice: ['doorColor', 'newAddress'],
-};
 const MAX_PRESSES = 12;
 
-const claimOf = (kind) => ({ kind, statement: `Statement of ${kind}` });
-
-/** A server at one form. It keeps its own record of all that they enter. */
-export class FormRun extends FormWorld {
-  entered = { outcome: null, answers: {}, notes: '', photos: [], time: null };
-  firstInput = null;
-  hasTakenPhoto = false;
+/** One form from opening to Save, through kills, edits and Save's questions. */
+export class FormRun extends FormEntries {
   /** The last answer to "Where and when did this attempt happen?". */
   choice = null;
-  saves = [];
   questions = new Set();
-  typedCount = 0;
 
   static async start(setting) {
-    const { rule, pin, phoneZone, openedAt } = setting;
+    const { phoneZone, openedAt } = setting;
     vi.clearAllTimers().stubEnv('TZ', phoneZone).setSystemTime(openedAt);
-    const form = await openBlank(rule, {
-      lat: north(pin.metres),
-      pinSource: pin.source,
-      zoneOffsets: CENTRAL,
-    });
+    const form = await openAt(setting);
     await form.phone.userStore.lastContact.set(Date.now());
     return new FormRun(setting, form);
   }
@@ -48,92 +30,6 @@ export class FormRun extends FormWorld {
       await this[name](value);
       await settle();
     }
-  }
-
-  get isSaved() {
-    return this.form.state.saveStatus === 'saved';
-  }
-
-  async reopen(open) {
-    this.form.controller.stopGps();
-    this.form = await open();
-    this.opening += 1;
-  }
-
-  /** Goes back from a question, or opens a saved attempt to edit it. */
-  async reachForm() {
-    if (this.isSaved) await this.reopen(this.form.edit);
-    if (this.form.state.question) this.form.controller.dismissQuestion();
-    return this.form;
-  }
-
-  async enter(change) {
-    const form = await this.reachForm();
-    this.firstInput ??= this.now();
-    this.entered = { ...this.entered, ...change };
-    return form;
-  }
-
-  async chooseOutcome(outcome) {
-    const form = await this.enter({ outcome });
-    await form.setValue('outcome', outcome);
-    if (outcome !== 'nonservice') return;
-    await form.setValue('nonServiceReason', 'noAnswer');
-  }
-
-  typeAnswer(pick) {
-    const own = TEXT_FIELDS[this.entered.outcome];
-    const shown = own ? [...own, ...this.setting.rule.requiredFields] : [];
-    return this.type(shown[pick] ?? 'notes');
-  }
-
-  async type(field) {
-    const { outcome, answers } = this.entered;
-    this.typedCount += 1;
-    const text = `Text ${this.typedCount}, under ${outcome}`;
-    const own = { ...answers[outcome], [field]: text };
-    const form = await this.enter(
-      field === 'notes'
-        ? { notes: text }
-        : { answers: { ...answers, [outcome]: own } }
-    );
-    await form.answer(field, text);
-  }
-
-  async takePhoto() {
-    const form = await this.enter();
-    await form.takePhoto();
-    const photo = { ...this.now(), id: form.state.draft.photos.at(-1).id };
-    await this.enter({ photos: [...this.entered.photos, photo] });
-    this.hasTakenPhoto = true;
-  }
-
-  async removePhoto(pick) {
-    const { photos } = this.entered;
-    const photo = photos[pick % photos.length];
-    if (!photo) return;
-    const kept = photos.filter((it) => it !== photo);
-    await (await this.enter({ photos: kept })).controller.removePhoto(photo.id);
-  }
-
-  async refresh() {
-    if (this.saves.length > 0) return;
-    (await this.reachForm()).controller.refreshFix();
-  }
-
-  async toggleException(kind) {
-    const { state, controller } = await this.reachForm();
-    if (!state.offeredExceptions.includes(kind)) return;
-    const form = await this.enter();
-    if (state.draft.exceptions.some((it) => it.kind === kind)) {
-      controller.claimException(kind, false);
-    } else await form.claim(kind, claimOf(kind).statement);
-  }
-
-  async typeMinutesAgo(minutes) {
-    const time = doorTime(Date.now() - minutes * MINUTE);
-    if (this.form.state.draft.attemptedAt.startsWith(time)) return;
-    (await this.enter({ time })).controller.setLocalTime(time);
   }
 
   async killAndResume(hasSignal) {
@@ -164,7 +60,8 @@ export class FormRun extends FormWorld {
     if (question) this.questions.add(question.kind);
     if (!this.isSaved) return;
     checkSaved(this.form.saved, shown, this);
-    this.saves.push({ body: this.form.saved, entered: this.entered });
+    const { addressSource: source } = this.form.state.draft;
+    this.saves.push({ body: this.form.saved, entered: this.entered, source });
   }
 
   async pressSave() {
@@ -176,12 +73,25 @@ export class FormRun extends FormWorld {
     (await this.reachForm()).controller.askWhichVisit();
   }
 
+  /** The choice also sets the address, and with it the zone and the rules. */
+  async chooseVisitAndAddress(index) {
+    const { addressLine } = this.form.controller.addressAt(this.choice);
+    const answered = this.form.chooseVisit(index);
+    await this.press(() => answered);
+    ensure(
+      !this.isSaved || this.form.saved.basis.addressLine === addressLine,
+      'Address: not the one that the chosen visit showed'
+    );
+  }
+
   async answerQuestion(pick) {
     const { controller, state, chooseVisit } = this.form;
     const { question, draft } = state;
     if (question?.kind === 'whichVisit') {
       const index = pick % question.visits.length;
       this.choice = question.visits[index];
+      if (streetsOf(this.setting).length > 1 || !this.place.pin)
+        return this.chooseVisitAndAddress(index);
       const { fix, at } = this.choice;
       const attemptedAt = draft.isTimeEdited ? draft.attemptedAt : at;
       // The choice also shows whether the attempt goes without a position.
@@ -189,6 +99,12 @@ export class FormRun extends FormWorld {
       const exceptions = fix ? others : [claimOf('noGps'), ...others];
       const shown = { fix, attemptedAt, exceptions };
       await this.press(() => chooseVisit(index), shown);
+    } else if (question?.kind === 'whichAddress') {
+      const streets = streetsOf(this.setting);
+      const street = streets[pick % streets.length];
+      this.note({ street });
+      const answered = this.form.chooseAddress(street);
+      await this.press(() => answered);
     } else if (question?.kind === 'warnings') {
       await this.press(() => controller.save({ isConfirmed: true }));
     } else if (question && pick < 4) {
@@ -198,6 +114,10 @@ export class FormRun extends FormWorld {
   }
 
   async solve({ part, code, field }, pick) {
+    if (part === 'address') return;
+    if (part === 'typedAddress') return this.typeAddress(0);
+    // An edit takes no fix, so only the saved address can excuse the lack of one.
+    if (part === 'fix' && this.saves.length > 0) return this.abandonEdit();
     if (part === 'outcome') return this.chooseOutcome('nonservice');
     if (part === 'answer') return this.type(field);
     if (part === 'time') return this.typeMinutesAgo(5);
@@ -223,7 +143,12 @@ export class FormRun extends FormWorld {
       const answer = presses < 4 ? pick : Math.max(withFix, 0);
       if (question) await this.answerQuestion(answer);
       else {
-        for (const problem of problems) await this.solve(problem, pick);
+        for (const problem of problems) {
+          const isLeft = this.form.state.problems.some(
+            (it) => it.name === problem.name
+          );
+          if (isLeft) await this.solve(problem, pick);
+        }
         await this.pressSave();
       }
     }

@@ -2,18 +2,20 @@ import { vi } from 'vitest';
 
 import { MINUTE } from '@/testing/simulation/events';
 
+import { placeOf } from './formPlaces';
 import { north } from './openForm';
 
 const MS_PER_METRE = 70;
 
-const doorClock = new Intl.DateTimeFormat('sv-SE', {
-  timeZone: 'America/Chicago',
-  dateStyle: 'short',
-  timeStyle: 'short',
-});
+const clocks = new Map();
 
-/** `YYYY-MM-DDTHH:mm` at the door, from Node's zone data and not the app's. */
-export const doorTime = (moment) => doorClock.format(moment).replace(' ', 'T');
+/** `YYYY-MM-DDTHH:mm` in a zone, from Node's zone data and not the app's. */
+export function doorTime(moment, timeZone) {
+  const style = { timeZone, dateStyle: 'short', timeStyle: 'short' };
+  if (!clocks.has(timeZone))
+    clocks.set(timeZone, new Intl.DateTimeFormat('sv-SE', style));
+  return clocks.get(timeZone).format(moment).replace(' ', 'T');
+}
 
 /**
  * Where the phone really is, and everything that it has been told. Places are
@@ -41,6 +43,13 @@ export class FormWorld {
       isClockBehind: this.lastContact - Date.now() > 5 * MINUTE,
       readingCount: this.readings.length,
     };
+  }
+
+  /** The rule and time zone that are due at the address on the screen. */
+  get place() {
+    const { basis, fix } = this.form.state.draft;
+    const reading = this.readings.find(({ lat }) => lat === fix?.lat);
+    return placeOf(this.setting, basis, reading?.toldMetres);
   }
 
   /** A reading is off by half of its accuracy, to each side in turn. */

@@ -1,0 +1,115 @@
+import { View } from 'react-native';
+
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+
+import { wasAddedAtTheDoor } from '@psf/core';
+
+import { Banner } from '@/components/ui/Banner';
+import { PickerField } from '@/components/ui/PickerField';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { isTypingAddress } from '@/lib/attempts/addressTracker';
+import {
+  addressDetail,
+  addressTitle,
+  isWaitingForFix,
+} from '@/lib/attempts/addressWording';
+
+import { useAttemptContext, useAttemptState } from './AttemptContext';
+import { TypedAddressFields } from './TypedAddressFields';
+
+/** With only the job's one address, the top of the form is left to the visit. */
+const useIsAtTop = () =>
+  useAttemptState(
+    ({ address: { hasSeveral, source, basis } }) =>
+      hasSeveral ||
+      source === 'unsure' ||
+      isTypingAddress(source) ||
+      wasAddedAtTheDoor(basis)
+  );
+
+/** It has two lines in every state, so that a fix moves nothing under the thumb. */
+function AddressCard() {
+  const { t } = useTranslation();
+  const { controller } = useAttemptContext();
+  const title = useAttemptState(addressTitle);
+  const detail = useAttemptState(addressDetail);
+  const isUnsure = useAttemptState(
+    ({ address }) => address.source === 'unsure'
+  );
+  const isAsking = !useAttemptState(isWaitingForFix) && isUnsure;
+  const tone = isAsking ? 'warning' : 'ink';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('attempts.address.title')}: ${title}`}
+      accessibilityHint={detail}
+      onPress={controller.askWhichAddress}
+      className={clsx(
+        'min-h-14 flex-row items-center gap-3 rounded-md border-[1.5px] px-3 py-2 active:opacity-70',
+        isAsking ? 'border-warning bg-warningWash' : 'border-edge'
+      )}
+    >
+      <View className="flex-1">
+        <Text
+          variant="strong"
+          tone={tone}
+        >
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          tone={isAsking ? 'warning' : 'muted'}
+        >
+          {detail}
+        </Text>
+      </View>
+      <Text
+        variant="strong"
+        tone={tone}
+        className="underline"
+      >
+        {t(isUnsure ? 'common.choose' : 'attempts.address.change')}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Which address the attempt is at, and the way to change it. */
+export function AddressPanel() {
+  const { t } = useTranslation();
+  const isAtTop = useIsAtTop();
+  const isTyping = useAttemptState(({ address }) =>
+    isTypingAddress(address.source)
+  );
+  const isRuledOut = useAttemptState(({ address }) => address.isRuledOut);
+  return (
+    <>
+      {isAtTop && <AddressCard />}
+      {isTyping && <TypedAddressFields />}
+      {isRuledOut && (
+        <Banner
+          title={t('attempts.address.ruledOut')}
+          detail={t('attempts.address.ruledOutDetail')}
+        />
+      )}
+    </>
+  );
+}
+
+/** At the foot of the form, where it costs a job with one address nothing. */
+export function OnlyAddressField() {
+  const { t } = useTranslation();
+  const { controller } = useAttemptContext();
+  const title = useAttemptState(addressTitle);
+  if (useIsAtTop()) return null;
+  return (
+    <PickerField
+      label={t('attempts.address.title')}
+      shown={title}
+      onPress={controller.askWhichAddress}
+    />
+  );
+}
