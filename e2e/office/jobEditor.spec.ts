@@ -1,5 +1,6 @@
 import {
   button,
+  choice,
   expect,
   expectAccessible,
   loseReply,
@@ -69,9 +70,12 @@ test('acceptance check 2: coordinator creates a job', async ({
 test('a blank job names what is missing', async ({ page, office }) => {
   await goTo(page, office, 'New job');
   await button(page, 'Save').click();
-  await expect(visibleText(page, 'Required')).toHaveCount(9);
+  await expect(visibleText(page, 'Required')).toHaveCount(7);
+  await expect(
+    visibleText(page, 'Choose a server, or Unassigned')
+  ).toBeVisible();
   await expect(visibleText(page, /^Give a real date/)).toBeVisible();
-  await expect(input(page, 'Case number')).toBeFocused();
+  await expect(button(page, 'Client: Choose')).toBeFocused();
   await expectAccessible(page);
   await fill(page, { 'Case number': 'CV-1' });
   await expect(
@@ -84,6 +88,58 @@ test('a blank job names what is missing', async ({ page, office }) => {
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(button(page, 'New job')).toBeVisible();
+});
+
+test('a job is entered before it is filed or assigned, with all its details', async ({
+  page,
+  office,
+  server,
+}) => {
+  await startJob(page, office);
+  await choose(page, 'Assigned server', 'Unassigned');
+  await tick(page, 'Use the ZIP center');
+  await choice(page, 'Business').click();
+  await page.getByRole('switch', { name: 'Rush' }).click();
+  await fill(page, {
+    'Case number': '',
+    Hazard: 'Dog loose',
+    Court: '11th District Court',
+    Plaintiff: 'Ames',
+    Defendant: 'Núñez Tile LLC',
+    'Client’s reference': 'LS-88',
+  });
+  const offered = await input(page, 'Papers received').inputValue();
+  await fill(page, { 'Papers received': '2099-01-02T09:00' });
+  await failToSave(page, 'That time is in the future');
+  await button(page, 'Clear the time received').click();
+  await input(page, 'Papers received').pressSequentially('0102');
+  await failToSave(page, 'Give the date and the time, or clear it');
+  await fill(page, { 'Papers received': offered });
+  await save(page);
+  const [job] = await allJobs(office);
+  expect(job).toMatchObject({
+    ...{ caseNumber: '', assignedUserId: null, isRush: true },
+    ...{ recipientKind: 'business', addressKind: 'work', hazard: 'Dog loose' },
+    ...{ court: '11th District Court', clientReference: 'LS-88' },
+    ...{ plaintiff: 'Ames', defendant: 'Núñez Tile LLC' },
+    ...{ jurisdiction: 'TX', jurisdictionSource: 'address' },
+    receivedAt: expect.any(String),
+  });
+
+  await editJob(page, 'María Núñez');
+  await expect(
+    button(page, 'Jurisdiction: Texas, from the address')
+  ).toBeVisible();
+  await choose(page, 'Jurisdiction', 'Federal');
+  await choose(page, 'Assigned server', 'Sam Ortega');
+  await save(page);
+  expect(await allJobs(office)).toMatchObject([
+    {
+      assignedUserId: server.id,
+      jurisdiction: 'federal',
+      receivedAt: job.receivedAt,
+    },
+  ]);
 });
 
 test('refusals stand beside their fields, and coordinates rescue an unknown ZIP', async ({

@@ -34,6 +34,18 @@ async function enter(page, words: string, ...keys: string[]) {
   await press(page, ...keys);
 }
 
+/** Tabs past the fields that can stay as they are. */
+const tabTo = (page, control) =>
+  expect
+    .poll(
+      async () => {
+        await press(page, 'Tab');
+        return control.evaluate((node) => node === document.activeElement);
+      },
+      { intervals: [0] }
+    )
+    .toBe(true);
+
 const search = (page) => dialog(page).getByRole('searchbox');
 
 test('at a desk, a job is entered with the keyboard alone', async ({
@@ -52,7 +64,7 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await expect(button(page, 'Client: Lone Star Law')).toBeFocused();
 
   await press(page, 'Tab');
-  await enter(page, 'Ana Ruiz', 'Tab');
+  await enter(page, 'Ana Ruiz', 'Tab', 'Tab', 'Tab');
   await enter(page, '1. Citation\n2. Petition', 'Tab');
   await paste(page, '1001 Preston St\nSuite 4\nHouston, Texas 77002\n');
   await expect(input(page, 'City')).toHaveValue('Houston');
@@ -65,13 +77,14 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await expect(visibleText(page, 'Use the ZIP center')).toBeVisible();
   await press(page, 'Tab', 'Space', 'Tab', 'Tab');
   await expect(button(page, 'Time zone: Central, from the pin')).toBeFocused();
-  await press(page, 'Tab', 'Enter');
+  await tabTo(page, button(page, 'Assigned server: Choose'));
+  await press(page, 'Enter');
   await expect(visibleText(page, 'Sam Ortega')).toBeVisible();
   await press(page, 'Tab', 'Tab', 'Tab', 'Space');
   await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
   await press(page, 'Tab');
-  await enter(page, '3/4/99', 'Tab', 'Tab', 'Tab');
-  await expect(button(page, 'Save')).toBeFocused();
+  await enter(page, '3/4/99');
+  await tabTo(page, button(page, 'Save'));
   await press(page, 'Enter');
 
   await expect

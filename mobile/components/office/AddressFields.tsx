@@ -1,28 +1,53 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormInput } from '@/components/ui/FormInput';
-import type { Editor } from '@/lib/hooks/office/useEditor';
-import type { JobValues } from '@/lib/office/jobForm';
+import { ADDRESS_KINDS } from '@psf/core';
 
+import { FormInput } from '@/components/ui/FormInput';
+import type { FormAddress } from '@/lib/hooks/office/useAddress';
+import { addressKindText } from '@/lib/utils/addressText';
+
+import { FormChips } from './FormChips';
 import { FieldRow } from './FormSection';
+import { FormToggle } from './FormToggle';
+import { PinFields } from './PinFields';
 import { CountyPicker, StatePicker } from './PlacePickers';
+import { TimeZonePicker } from './TimeZonePicker';
 import { PROPER_NAME } from './inputPresets';
 
-export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
+interface AddressFieldsProps {
+  address: FormAddress;
+  canRuleOut: boolean;
+  /** Spreads a whole address over its fields. */
+  onStreetEntered: () => void;
+}
+
+/** Every field of one address, whether or not it is the main one. */
+export function AddressFields({
+  address,
+  canRuleOut,
+  onStreetEntered,
+}: AddressFieldsProps) {
   const { t } = useTranslation();
-  const { control, setValue } = editor.form;
-  const { field: street } = useController({ control, name: 'addressLine' });
+  const { form, name, stored } = address;
+  const { control, setValue } = form;
+  const { field: street } = useController({
+    control,
+    name: `${name}.addressLine`,
+  });
   const handleStreet = (text: string) => {
     const isPasted = text.length > street.value.length + 1;
     street.onChange(text);
-    if (isPasted) editor.normalizeValues();
+    if (isPasted) onStreetEntered();
   };
+  const unknownHint = (part: 'postcode' | 'county') =>
+    stored?.[part] === '' ? t('jobEditor.address.unknownAtTheDoor') : undefined;
+
   return (
     <>
       <FormInput
         control={control}
-        name="addressLine"
+        name={`${name}.addressLine`}
         label={t('jobs.label.addressLine')}
         hint={t('office.job.wholeAddress')}
         {...PROPER_NAME}
@@ -30,35 +55,58 @@ export function AddressFields({ editor }: { editor: Editor<JobValues> }) {
         multiline
         style={{ minHeight: 48 }}
         onChangeText={handleStreet}
-        onBlur={editor.normalizeValues}
+        onBlur={onStreetEntered}
       />
       <FieldRow>
         <FormInput
           control={control}
-          name="city"
+          name={`${name}.city`}
           label={t('jobs.label.city')}
           {...PROPER_NAME}
         />
         <StatePicker
           control={control}
-          name="state"
-          onChanged={() => setValue('county', '', { shouldDirty: true })}
+          name={`${name}.state`}
+          onChanged={() =>
+            setValue(`${name}.county`, '', { shouldDirty: true })
+          }
         />
       </FieldRow>
       <FieldRow>
         <FormInput
           control={control}
-          name="postcode"
+          name={`${name}.postcode`}
           label={t('jobs.label.postcode')}
+          hint={unknownHint('postcode')}
           inputMode="numeric"
           autoComplete="off"
         />
         <CountyPicker
           control={control}
-          name="county"
-          stateName="state"
+          name={`${name}.county`}
+          stateName={`${name}.state`}
+          hint={unknownHint('county')}
         />
       </FieldRow>
+      <PinFields address={address} />
+      <FieldRow>
+        <TimeZonePicker address={address} />
+        <FormChips
+          control={control}
+          name={`${name}.addressKind`}
+          label={t('jobs.label.addressKind')}
+          choices={ADDRESS_KINDS}
+          labelOf={addressKindText}
+        />
+      </FieldRow>
+      {canRuleOut && (
+        <FormToggle
+          control={control}
+          name={`${name}.isRuledOut`}
+          label={t('jobs.label.isRuledOut')}
+          hint={t('jobEditor.address.ruledOutHint')}
+        />
+      )}
     </>
   );
 }

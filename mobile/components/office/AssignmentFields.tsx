@@ -1,4 +1,4 @@
-import { type Control, Controller } from 'react-hook-form';
+import { type Control, Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '@psf/core';
@@ -6,11 +6,12 @@ import type { Job } from '@psf/core';
 import { DateField } from '@/components/ui/DateField';
 import { FormInput } from '@/components/ui/FormInput';
 import { useUsers } from '@/lib/hooks/office/useUsers';
-import type { JobValues } from '@/lib/office/jobForm';
+import { type JobValues, UNASSIGNED } from '@/lib/office/jobForm';
 import { assigneeOptions } from '@/lib/office/people';
 
 import { FieldRow } from './FormSection';
 import { FormSelect } from './FormSelect';
+import { FormToggle } from './FormToggle';
 import { UserDialog } from './UserDialog';
 
 interface AssignmentFieldsProps {
@@ -22,6 +23,7 @@ interface AssignmentFieldsProps {
 export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
   const { t } = useTranslation();
   const users = useUsers();
+  const assignee = useWatch({ control, name: 'assignedUserId' });
   return (
     <>
       <FieldRow>
@@ -29,7 +31,13 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
           control={control}
           name="assignedUserId"
           label={t('jobs.label.assignedUserId')}
-          options={assigneeOptions(users.data ?? [], job?.assignedUserId)}
+          hint={
+            assignee === UNASSIGNED ? t('jobEditor.unassignedHint') : undefined
+          }
+          options={[
+            ...assigneeOptions(users.data ?? [], job?.assignedUserId),
+            { value: UNASSIGNED, label: t('jobs.unassigned') },
+          ]}
           source={users}
           addAction={{ label: t('office.users.add'), Dialog: UserDialog }}
         />
@@ -48,6 +56,19 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
           )}
         />
       </FieldRow>
+      <FormToggle
+        control={control}
+        name="isRush"
+        label={t('jobs.label.isRush')}
+      />
+      <FormInput
+        control={control}
+        name="hazard"
+        label={t('jobs.label.hazard')}
+        hint={t('jobEditor.hazardHint')}
+        multiline
+        style={{ minHeight: 48 }}
+      />
       <FormInput
         control={control}
         name="instructions"

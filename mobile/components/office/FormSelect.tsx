@@ -24,6 +24,7 @@ export interface ControlledSelectProps<Values extends FieldValues> {
   blankLabel?: string;
   /** The chosen value's name, for when the options have not loaded. */
   knownName?: string;
+  hint?: string;
 }
 
 interface AddDialogProps {
@@ -54,6 +55,7 @@ export function FormSelect<Values extends FieldValues>({
   options,
   blankLabel,
   knownName,
+  hint,
   source,
   prerequisite,
   addAction,
@@ -82,6 +84,7 @@ export function FormSelect<Values extends FieldValues>({
             ref(node);
           },
           label,
+          hint,
           placeholder: prerequisite,
           error: fieldState.error?.message,
           shown: value ? (knownName ?? placeholderName(source)) : undefined,

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import type { UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Job, JobInput } from '@psf/core';
@@ -14,22 +14,27 @@ import { usePinCheck } from '@/lib/hooks/office/usePin';
 import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import {
   type JobValues,
-  jobResolverFor,
+  jobFieldForPath,
+  jobResolver,
   jobValuesOf,
   prefilledJobValues,
-  splitFullAddress,
+  splitFullAddresses,
   toJobInput,
 } from '@/lib/office/jobForm';
+import { jobFieldLabels, jobName } from '@/lib/office/jobLabels';
+import { jobMerge } from '@/lib/office/jobMerge';
+import { randomId } from '@/lib/services/ids/randomId';
 
-import { AddressFields } from './AddressFields';
+import { AddressSection } from './AddressSection';
 import { AssignmentFields } from './AssignmentFields';
+import { CaseFields } from './CaseFields';
 import { ClientPicker } from './ClientPicker';
 import { DeleteButton } from './DeleteButton';
 import { EditorLayout } from './EditorLayout';
 import { FieldRow, FormSection } from './FormSection';
-import { PinFields } from './PinFields';
+import { RecipientFields } from './RecipientFields';
 import { RulesPreview } from './RulesPreview';
-import { PROPER_NAME, VERBATIM } from './inputPresets';
+import { VERBATIM } from './inputPresets';
 
 /** Something that a new job is filled in from, and that saves it in its own way. */
 interface JobSource {
@@ -53,14 +58,20 @@ export function JobForm({ job, source, exits }: JobFormProps) {
   const mutations = useJobMutations();
   const checkPin = usePinCheck();
   const [result, setResult] = useState<keyof typeof exits>();
+  // A job that is made from something else was received at some earlier time.
+  const [known] = useState(
+    () => source?.fields ?? { receivedAt: new Date().toISOString() }
+  );
   const { opened, ...editor } = useEditor({
     kind: 'job',
     record: job,
     sourceId: source?.id,
     valuesOf: (saved) =>
-      source && !saved ? prefilledJobValues(source.fields) : jobValuesOf(saved),
-    normalize: splitFullAddress,
-    resolver: jobResolverFor(job),
+      saved ? jobValuesOf(saved) : prefilledJobValues(known),
+    normalize: splitFullAddresses,
+    resolver: jobResolver,
+    fieldFor: jobFieldForPath,
+    merge: jobMerge(randomId),
     save: async (values, target) => {
       await checkPin(values, target.opened);
       const { save } = source ?? mutations;
@@ -68,18 +79,29 @@ export function JobForm({ job, source, exits }: JobFormProps) {
     },
     reload: mutations.reload,
     onSaved: (saved) => {
-      showConfirmation(source?.savedMessage(saved) ?? t('office.job.saved'));
+      showConfirmation(
+        source?.savedMessage(saved) ??
+          t(
+            saved.assignedUserId
+              ? 'office.job.saved'
+              : 'jobEditor.savedUnassigned'
+          )
+      );
       setResult('saved');
     },
   });
   const { control } = editor.form;
-  const labels = t('jobs.label', { returnObjects: true });
+  const addressCount = useWatch({
+    control,
+    name: 'addresses',
+    compute: (addresses) => addresses.length,
+  });
 
   return (
     <EditorLayout
       title={source?.title ?? t(job ? 'office.job.edit' : 'office.job.add')}
       editor={editor}
-      labels={labels}
+      labels={jobFieldLabels(addressCount)}
       exit={result && exits[result]}
     >
       {source?.renderNotes(editor.form)}
@@ -87,7 +109,8 @@ export function JobForm({ job, source, exits }: JobFormProps) {
         <FormInput
           control={control}
           name="caseNumber"
-          label={labels.caseNumber}
+          label={t('jobs.label.caseNumber')}
+          hint={t('jobEditor.notFiledYet')}
           autoFocus={!job && !source}
           {...VERBATIM}
           autoCapitalize="characters"
@@ -98,27 +121,22 @@ export function JobForm({ job, source, exits }: JobFormProps) {
           knownName={opened?.clientName}
         />
       </FieldRow>
-      <FormInput
-        control={control}
-        name="recipientName"
-        label={labels.recipientName}
-        {...PROPER_NAME}
+      <RecipientFields
+        form={editor.form}
+        isNew={!opened}
       />
       <FormInput
         control={control}
         name="documents"
-        label={labels.documents}
+        label={t('jobs.label.documents')}
         hint={t('office.form.oneEachLine')}
         multiline
       />
 
-      <FormSection title={t('office.job.section.address')}>
-        <AddressFields editor={editor} />
-        <PinFields
-          form={editor.form}
-          job={opened}
-        />
-      </FormSection>
+      <AddressSection
+        editor={editor}
+        job={opened}
+      />
 
       <FormSection title={t('office.job.section.assignment')}>
         <AssignmentFields
@@ -127,18 +145,24 @@ export function JobForm({ job, source, exits }: JobFormProps) {
         />
       </FormSection>
 
+      <FormSection title={t('jobEditor.caseDetails')}>
+        <CaseFields control={control} />
+      </FormSection>
+
       <FormSection title={t('office.job.section.rules')}>
         <RulesPreview control={control} />
       </FormSection>
 
       {opened &&
-        (opened.attemptCount === 0 ? (
+        (!opened.hasAttempts ? (
           <DeleteButton
             label={t('office.job.delete')}
-            title={t('office.job.deleteTitle', {
-              caseNumber: opened.caseNumber,
-            })}
-            message={t('office.job.deleteDetail')}
+            title={t('office.job.deleteTitle', { job: jobName(opened) })}
+            message={t(
+              opened.assignedUserId
+                ? 'office.job.deleteDetail'
+                : 'office.job.deleteUnassigned'
+            )}
             onConfirm={() => mutations.remove(opened)}
             doneMessage={t('office.job.deleted')}
             onDone={() => setResult('deleted')}

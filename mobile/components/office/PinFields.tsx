@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 
-import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
-import type { Job } from '@psf/core';
 
 import { failureText } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
@@ -13,58 +11,41 @@ import { ErrorLine } from '@/components/ui/Field';
 import { FormInput } from '@/components/ui/FormInput';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Text } from '@/components/ui/Text';
-import { useGeocodedPin } from '@/lib/hooks/office/usePin';
+import type { FormAddress } from '@/lib/hooks/office/useAddress';
+import { usePinPreview } from '@/lib/hooks/office/usePin';
 import { coordinatesText } from '@/lib/jobs/jobText';
-import type { JobValues } from '@/lib/office/jobForm';
-import {
-  FAR_KM,
-  needsGeocoding,
-  pinToSave,
-  pinValuesOf,
-  pinWarningFor,
-} from '@/lib/office/jobPin';
+import { FAR_KM } from '@/lib/office/jobPin';
 import { fieldErrorsOf } from '@/lib/office/saveErrors';
 
-import { TimeZonePicker } from './TimeZonePicker';
 import { VERBATIM } from './inputPresets';
 
-interface PinFieldsProps {
-  form: UseFormReturn<JobValues>;
-  job: Job | undefined;
-}
-
-/** The pin that saving would give a job, ways to make it exact, and its zone. */
-export function PinFields({ form, job }: PinFieldsProps) {
+/** The pin that saving would give an address, and ways to make it exact. */
+export function PinFields({ address }: { address: FormAddress }) {
   const { t } = useTranslation();
+  const { form, name, values, stored } = address;
   const { control, setValue, setFocus, clearErrors, trigger } = form;
-  const values = useWatch({ control, compute: pinValuesOf });
   const { field: accepted, fieldState } = useController({
     control,
-    name: 'acceptedPin',
+    name: `${name}.acceptedPin`,
   });
-  const given = pinToSave(values, job);
-  const { query, isComplete } = useGeocodedPin(
-    values,
-    needsGeocoding(values, job)
-  );
-  const pin = given ?? query.data;
-  const warning = pinWarningFor(values, job, query.data);
+  const preview = usePinPreview(values, stored);
+  const { pin, warning, isComplete } = preview;
   const error = fieldState.error?.message;
 
   // When the pin blocks a save, focusing the nearest input scrolls it into view.
   const { ref: setFocusTarget } = accepted;
   useEffect(() => {
-    setFocusTarget({ focus: () => setFocus('coordinates') });
-  }, [setFocusTarget, setFocus]);
+    setFocusTarget({ focus: () => setFocus(`${name}.coordinates`) });
+  }, [setFocusTarget, setFocus, name]);
 
   const hasWarning = warning !== null;
   useEffect(() => {
-    if (!hasWarning) clearErrors('acceptedPin');
-  }, [hasWarning, clearErrors]);
+    if (!hasWarning) clearErrors(`${name}.acceptedPin`);
+  }, [hasWarning, clearErrors, name]);
 
   const failure =
-    query.error &&
-    (fieldErrorsOf(query.error)[0]?.[1] ?? failureText(query.error));
+    preview.error &&
+    (fieldErrorsOf(preview.error)[0]?.[1] ?? failureText(preview.error));
   const waiting = t(isComplete ? 'office.pin.finding' : 'office.pin.pending');
 
   return (
@@ -101,30 +82,25 @@ export function PinFields({ form, job }: PinFieldsProps) {
           </>
         )}
         <ErrorLine>{error}</ErrorLine>
-        {given && given.pinSource !== 'manual' && (
+        {preview.isRenewable && (
           <Button
             label={t('office.pin.renew')}
             variant="outline"
             size="small"
             className="self-start"
             onPress={() =>
-              setValue('isPinRenewed', true, { shouldDirty: true })
+              setValue(`${name}.isPinRenewed`, true, { shouldDirty: true })
             }
           />
         )}
       </Card>
       <FormInput
         control={control}
-        name="coordinates"
+        name={`${name}.coordinates`}
         label={t('jobs.label.coordinates')}
         hint={t('office.pin.hint')}
         {...VERBATIM}
-        onBlur={() => void trigger('coordinates')}
-      />
-      <TimeZonePicker
-        form={form}
-        job={job}
-        pin={pin}
+        onBlur={() => void trigger(`${name}.coordinates`)}
       />
     </>
   );

@@ -7,10 +7,12 @@ import { useCounties } from '@/lib/hooks/office/useCounties';
 
 import { type ControlledSelectProps, FormSelect } from './FormSelect';
 
-const STATES = Object.entries(STATE_NAMES).map(([value, label]) => ({
-  value,
-  label,
-}));
+export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(
+  ([value, label]) => ({
+    value,
+    label,
+  })
+);
 
 /** The caller clears the county in `onChanged`. */
 export function StatePicker<Values extends FieldValues>(
@@ -21,7 +23,7 @@ export function StatePicker<Values extends FieldValues>(
     <FormSelect
       {...select}
       label={t('jobs.label.state')}
-      options={STATES}
+      options={STATE_OPTIONS}
     />
   );
 }

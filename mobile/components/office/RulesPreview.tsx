@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,32 +8,67 @@ import { Text } from '@/components/ui/Text';
 import { useClients } from '@/lib/hooks/office/useClients';
 import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import type { JobValues } from '@/lib/office/jobForm';
+import { groupByRules } from '@/lib/office/rulesByPlace';
 
 import { QueryPlaceholder } from './QueryPlaceholder';
 
-/** The merged rules that the job being edited will get. */
+/** The merged rules that the job being edited will get at each address. */
 export function RulesPreview({ control }: { control: Control<JobValues> }) {
   const { t } = useTranslation();
   const rules = useOfficeRules();
   const clients = useClients();
-  const [state, county, clientId] = useWatch({
+  const clientId = useWatch({ control, name: 'clientId' });
+  const addresses = useWatch({
     control,
-    name: ['state', 'county', 'clientId'],
+    name: 'addresses',
+    compute: (all) =>
+      all.map(({ addressLine, state, county }) => ({
+        addressLine,
+        state,
+        county,
+      })),
   });
   const clientName = clients.data?.find(({ id }) => id === clientId)?.name;
 
-  if (!county || !clientId) {
+  if (!addresses[0]?.county || !clientId) {
     return <Text tone="muted">{t('office.job.rulesPending')}</Text>;
   }
-  return rules.data ? (
-    <RulesSummary
-      rules={rules.data}
-      job={{ state, county, clientId, clientName }}
-    />
-  ) : (
-    <QueryPlaceholder
-      query={rules}
-      offlineMessage={t('rules.offline')}
-    />
-  );
+  if (!rules.data) {
+    return (
+      <QueryPlaceholder
+        query={rules}
+        offlineMessage={t('rules.offline')}
+      />
+    );
+  }
+  const groups = groupByRules(addresses, rules.data, clientId);
+  return groups.map(({ state, county, streets, hasNoCounty }) => (
+    <View
+      key={`${state} ${county}`}
+      className="gap-3"
+    >
+      {groups.length > 1 && (
+        <View className="border-t border-line pt-3">
+          <Text
+            variant="large"
+            tone="strong"
+          >
+            {t('jobEditor.rulesAt', { streets: streets.join('; ') })}
+          </Text>
+          {hasNoCounty && (
+            <Text
+              variant="caption"
+              tone="muted"
+            >
+              {t('jobEditor.rulesWithoutCounty')}
+            </Text>
+          )}
+        </View>
+      )}
+      <RulesSummary
+        rules={rules.data}
+        job={{ state, county, clientId, clientName }}
+      />
+    </View>
+  ));
 }

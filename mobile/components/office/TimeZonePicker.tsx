@@ -1,32 +1,23 @@
-import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type Job, type Point, US_TIME_ZONES } from '@psf/core';
+import { US_TIME_ZONES } from '@psf/core';
 
 import { Select } from '@/components/ui/Select';
-import { usePinZone } from '@/lib/hooks/office/usePin';
-import type { JobValues } from '@/lib/office/jobForm';
+import type { FormAddress } from '@/lib/hooks/office/useAddress';
+import { usePinPreview, usePinZone } from '@/lib/hooks/office/usePin';
 import { zoneLabel, zoneToSave } from '@/lib/office/jobZone';
 
-interface TimeZonePickerProps {
-  form: UseFormReturn<JobValues>;
-  job: Job | undefined;
-  /** The pin that saving would give the job, once it is known. */
-  pin: Point | undefined;
-}
-
-export function TimeZonePicker({ form, job, pin }: TimeZonePickerProps) {
+export function TimeZonePicker({ address }: { address: FormAddress }) {
   const { t } = useTranslation();
+  const { form, name, values, stored } = address;
   const { control, setValue } = form;
   const {
-    field: { ref, value: lastChoice, onChange },
+    field: { ref, onChange },
     fieldState,
-  } = useController({ control, name: 'timeZone' });
-  const chosen = useWatch({
-    control,
-    compute: (values) => zoneToSave(values, job),
-  });
-  const pinZone = usePinZone(pin);
+  } = useController({ control, name: `${name}.timeZone` });
+  const chosen = zoneToSave(values, stored);
+  const pinZone = usePinZone(usePinPreview(values, stored).pin);
   const fromPin = pinZone
     ? t('office.zone.namedFromPin', { zone: zoneLabel(pinZone) })
     : t('office.zone.fromPin');
@@ -36,7 +27,7 @@ export function TimeZonePicker({ form, job, pin }: TimeZonePickerProps) {
       field={{
         ref,
         label: t('jobs.label.timeZone'),
-        hint: chosen === lastChoice ? undefined : t('office.zone.lapsed'),
+        hint: chosen === values.timeZone ? undefined : t('office.zone.lapsed'),
         error: fieldState.error?.message,
         shown: zoneLabel(chosen),
       }}
@@ -49,7 +40,7 @@ export function TimeZonePicker({ form, job, pin }: TimeZonePickerProps) {
       ]}
       value={chosen}
       onChange={(timeZone) => {
-        setValue('isZonePicked', true);
+        setValue(`${name}.isZonePicked`, true);
         onChange(timeZone);
       }}
     />

@@ -13,6 +13,7 @@ export function DateField({
   mode,
   value,
   onChange,
+  onLeave,
   ...field
 }: DateFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -28,8 +29,9 @@ export function DateField({
           value={value}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => {
+          onBlur={({ target }) => {
             setIsFocused(false);
+            onLeave?.(target.validity.badInput);
             if (withCentury(value) !== value) onChange(withCentury(value));
           }}
           onPaste={({ clipboardData }) => {

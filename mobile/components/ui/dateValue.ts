@@ -9,6 +9,8 @@ export interface DateFieldProps extends FieldProps {
   /** `YYYY-MM-DD` or `YYYY-MM-DDTHH:mm` on the wall clock; empty for none. */
   value: string;
   onChange: (value: string) => void;
+  /** Only a browser's box can be left half filled, and its value is then empty. */
+  onLeave?: (isHalfFilled: boolean) => void;
 }
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', datetime: "yyyy-MM-dd'T'HH:mm" };

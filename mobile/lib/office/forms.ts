@@ -1,7 +1,12 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from 'i18next';
-import type { FieldErrors, FieldValues, Resolver } from 'react-hook-form';
-import type { AnyObjectSchema } from 'yup';
+import {
+  type FieldErrors,
+  type FieldValues,
+  type Resolver,
+  get,
+  set,
+} from 'react-hook-form';
+import { type AnyObjectSchema, ValidationError } from 'yup';
 
 /** Form fields that go by another name in the API. */
 const FIELD_NAMES: Record<string, string> = {
@@ -19,8 +24,16 @@ export function fieldForPath(path: string) {
 const isBlank = (value: unknown) =>
   typeof value === 'string' && value.trim() === '';
 
-const messageOf = (error: FieldErrors[string]): unknown =>
-  Array.isArray(error) ? messageOf(error.find(Boolean)) : error?.message;
+/** The first message for a path comes last, so that it wins. */
+async function schemaErrors(schema: AnyObjectSchema, input: FieldValues) {
+  try {
+    await schema.validate(input, { abortEarly: false });
+    return [];
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return [...error.inner].reverse();
+  }
+}
 
 /**
  * Validates the body that a form would send, with the backend's own schema.
@@ -29,31 +42,24 @@ const messageOf = (error: FieldErrors[string]): unknown =>
 export function resolverFor<Values extends FieldValues>(
   schema: AnyObjectSchema,
   toInput: (values: Values) => FieldValues,
-  inputErrors?: (values: Values) => Record<string, string>
+  inputErrors?: (values: Values) => Record<string, string>,
+  fieldFor = fieldForPath
 ): Resolver<Values> {
-  const validate = yupResolver<FieldValues, unknown, FieldValues>(schema);
   return async (values) => {
-    const { errors } = await validate(toInput(values), undefined, {
-      fields: {},
-      shouldUseNativeValidation: false,
-    });
+    const found = await schemaErrors(schema, toInput(values));
     const messages = [
-      ...Object.entries<FieldErrors[string]>(errors).map(([path, error]) => [
-        fieldForPath(path),
-        isBlank(values[path]) ? t('office.form.required') : messageOf(error),
+      ...found.map(({ path = '', message }) => [
+        fieldFor(path),
+        isBlank(values[path]) ? t('office.form.required') : message,
       ]),
       ...Object.entries(inputErrors?.(values) ?? {}),
     ];
     if (messages.length === 0) return { values, errors: {} };
-    return {
-      values: {},
-      errors: Object.fromEntries(
-        messages.map(([field, message]) => [
-          field,
-          { type: 'validate', message },
-        ])
-      ),
-    };
+    const errors: FieldErrors<Values> = {};
+    for (const [field = '', message] of messages) {
+      set(errors, field, { type: 'validate', message });
+    }
+    return { values: {}, errors };
   };
 }
 
@@ -62,7 +68,7 @@ export const isEqual = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
 /** Someone else's newer values, except in the fields that this user changed. */
-export function mergeEdits<Values extends object>(
+function mergeEdits<Values extends object>(
   opened: Values,
   mine: Values,
   theirs: Values
@@ -75,7 +81,7 @@ export function mergeEdits<Values extends object>(
 }
 
 /** Whether someone else changed a field to anything but what this user has. */
-export const hasRemoteChanges = <Values extends object>(
+const hasRemoteChanges = <Values extends object>(
   opened: Values,
   mine: Values,
   theirs: Values
@@ -86,11 +92,40 @@ export const hasRemoteChanges = <Values extends object>(
       !isEqual(theirs[field], mine[field])
   );
 
+export interface Merged<Values> {
+  values: Values;
+  /** Someone else changed something, which the user must see before saving. */
+  hasNews: boolean;
+}
+
+/** Joins what this user typed with what someone else has saved since `opened`. */
+export type Merge<Values> = (
+  opened: Values,
+  mine: Values,
+  theirs: Values
+) => Merged<Values>;
+
+export const mergeFields = <Values extends object>(
+  ...versions: Parameters<Merge<Values>>
+): Merged<Values> => ({
+  values: mergeEdits(...versions),
+  hasNews: hasRemoteChanges(...versions),
+});
+
+/**
+ * Takes the whole form state, because its `errors` are changed in place, which
+ * the React Compiler would not notice.
+ */
+export const errorAt = (
+  state: { errors: object },
+  field: string
+): { message?: string } | undefined => get(state.errors, field);
+
 /** The labels of the fields that hold an error, in the order of `labels`. */
 export const invalidFieldLabels = (
   state: { errors: object },
   labels: Record<string, string>
 ) =>
   Object.entries(labels)
-    .filter(([field]) => field in state.errors)
+    .filter(([field]) => errorAt(state, field))
     .map(([, label]) => label);

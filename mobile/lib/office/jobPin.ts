@@ -1,14 +1,14 @@
 import {
   type Address,
-  type Job,
   type Pin,
   distanceBetween,
   parseCoordinates,
+  sameAddress,
 } from '@psf/core';
 
 import { oneLine } from './parseAddress';
 
-/** The job form's values that decide where its pin goes. */
+/** The values of an address that decide where its pin goes. */
 export interface PinValues extends Address {
   /** An exact position, as typed or pasted. Blank leaves it to the backend. */
   coordinates: string;
@@ -23,22 +23,25 @@ export const addressOf = (values: Address): Address => ({
   postcode: values.postcode.trim(),
 });
 
-export const pinValuesOf = (values: PinValues): PinValues => ({
-  ...addressOf(values),
-  coordinates: values.coordinates,
-  isPinRenewed: values.isPinRenewed,
-});
+/** An address as the backend has it, with its pin. */
+type Stored = Address & Pin;
 
 export const addressKey = (values: Address) =>
   Object.values(addressOf(values)).join('\n').toLowerCase();
 
+/** As the backend judges it. Adding a ZIP code that was missing moves nothing. */
+export const isSamePlace = (values: Address, stored: Address) =>
+  sameAddress(addressOf(values), stored);
+
 /** The pin that a save would send. With null, the backend geocodes the address. */
-export function pinToSave(values: PinValues, job?: Job): Pin | null {
+export function pinToSave(values: PinValues, stored?: Stored): Pin | null {
   const typed = parseCoordinates(values.coordinates);
   if (typed.ok) return { ...typed.point, pinSource: 'manual' };
-  if (!job || job.pinSource === 'manual' || values.isPinRenewed) return null;
-  const { lat, lon, pinSource } = job;
-  return addressKey(values) === addressKey(job)
+  if (!stored || stored.pinSource === 'manual' || values.isPinRenewed)
+    return null;
+  const { lat, lon, pinSource } = stored;
+  // Where a server stood outlasts a correction of what they typed there.
+  return pinSource === 'visit' || isSamePlace(values, stored)
     ? { lat, lon, pinSource }
     : null;
 }
@@ -46,17 +49,17 @@ export function pinToSave(values: PinValues, job?: Job): Pin | null {
 /** Further than the edge of all but the largest ZIP codes. */
 export const FAR_KM = 30;
 
-const isStored = (pin: Pin, job?: Job) =>
-  pin.lat === job?.lat && pin.lon === job.lon;
+const isStored = (pin: Pin, stored?: Stored) =>
+  pin.lat === stored?.lat && pin.lon === stored.lon;
 
-/** The address is geocoded to give the job a pin, or to check new coordinates. */
-export function needsGeocoding(values: PinValues, job?: Job) {
-  const given = pinToSave(values, job);
-  return !given || !isStored(given, job);
+/** The address is geocoded to give it a pin, or to check new coordinates. */
+export function needsGeocoding(values: PinValues, stored?: Stored) {
+  const given = pinToSave(values, stored);
+  return !given || !isStored(given, stored);
 }
 
 interface PinWarning {
-  kind: 'zipCenter' | 'oldCoordinates' | 'farAway';
+  kind: 'zipCenter' | 'oldCoordinates' | 'oldVisit' | 'farAway';
   /** What `acceptedPin` holds once the coordinator has accepted it. */
   key: string;
 }
@@ -64,20 +67,20 @@ interface PinWarning {
 /** The warning that the coordinator must accept before this pin is saved, if any. */
 export function pinWarningFor(
   values: PinValues,
-  job: Job | undefined,
+  stored: Stored | undefined,
   found: Pin | undefined
 ): PinWarning | null {
-  const given = pinToSave(values, job);
+  const given = pinToSave(values, stored);
   if (!given) {
     return found?.pinSource === 'zip'
       ? { kind: 'zipCenter', key: `${found.lat},${found.lon}` }
       : null;
   }
   const address = addressKey(values);
-  if (job && isStored(given, job)) {
-    return address === addressKey(job)
-      ? null
-      : { kind: 'oldCoordinates', key: address };
+  if (stored && isStored(given, stored)) {
+    if (isSamePlace(values, stored)) return null;
+    const kind = given.pinSource === 'visit' ? 'oldVisit' : 'oldCoordinates';
+    return { kind, key: address };
   }
   // Distant coordinates are usually the last job's, pasted again by mistake.
   return found && distanceBetween(given, found) > FAR_KM * 1000

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
-import { type Address, type Job, zoneGroupOf } from '@psf/core';
+import { type Address, zoneGroupOf } from '@psf/core';
 
-import { addressKey } from './jobPin';
+import { isSamePlace } from './jobPin';
 
-/** The job form's values that decide its time zone. */
+/** The values of an address that decide its time zone. */
 export interface ZoneValues extends Address {
   /** The office's choice. Blank leaves it to the pin. */
   timeZone: string;
@@ -13,8 +13,8 @@ export interface ZoneValues extends Address {
 }
 
 /** A stored choice was made for the stored address, so it lapses with it. */
-export const zoneToSave = (values: ZoneValues, job?: Job) =>
-  !job || values.isZonePicked || addressKey(values) === addressKey(job)
+export const zoneToSave = (values: ZoneValues, stored?: Address) =>
+  !stored || values.isZonePicked || isSamePlace(values, stored)
     ? values.timeZone
     : '';
 

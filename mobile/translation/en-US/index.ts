@@ -5,6 +5,7 @@ import common from './common';
 import diligence from './diligence';
 import fields from './fields';
 import history from './history';
+import jobEditor from './jobEditor';
 import jobStatus from './jobStatus';
 import jobs from './jobs';
 import mailings from './mailings';
@@ -24,6 +25,7 @@ export default {
   fields,
   history,
   jobStatus,
+  jobEditor,
   jobs,
   mailings,
   office,

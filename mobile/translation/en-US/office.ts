@@ -42,9 +42,10 @@ export default {
     saved: 'Job saved',
     deleted: 'Job deleted',
     delete: 'Delete job',
-    deleteTitle: 'Delete {{caseNumber}}?',
+    deleteTitle: 'Delete {{job}}?',
     deleteDetail:
       'It leaves the server’s list at their next sync. You cannot undo this.',
+    deleteUnassigned: 'You cannot undo this.',
     undeletable: 'A job with attempts cannot be deleted.',
     section: {
       address: 'Address',
@@ -91,6 +92,12 @@ export default {
         'The address has changed, but these coordinates have not. Replace them, clear them to look the address up, or keep them.',
       accept: 'Keep these coordinates',
       fault: 'Replace, clear or keep the coordinates',
+    },
+    oldVisit: {
+      warning:
+        'The address has changed, but its pin is still where a server stood. Keep it only if this is the same place.',
+      accept: 'Keep this pin',
+      fault: 'Keep the pin, or look the address up again',
     },
     farAway: {
       warning:

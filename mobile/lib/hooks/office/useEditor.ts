@@ -7,16 +7,17 @@ import {
   type FieldValues,
   type Path,
   type Resolver,
+  get,
   useForm,
   useFormState,
 } from 'react-hook-form';
 
 import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import {
+  type Merge,
   fieldForPath,
-  hasRemoteChanges,
   isEqual,
-  mergeEdits,
+  mergeFields,
 } from '@/lib/office/forms';
 import {
   EditedWhileSavingError,
@@ -36,9 +37,14 @@ interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   /** Tells a new record that is filled in from something from a blank one. */
   sourceId?: string;
   valuesOf: (record?: Saved) => Values;
-  /** Corrections to make to typed values, such as splitting a pasted address. */
-  normalize?: (values: Values, opened?: Saved) => Partial<Values>;
+  /** Corrections to typed values, by field, such as splitting a pasted address. */
+  normalize?: (values: Values, opened?: Saved) => FieldValues;
+  /** Its context is the record that the form is over. */
   resolver: Resolver<Values>;
+  /** The field that shows the backend's error for a path. */
+  fieldFor?: (path: string) => string;
+  /** For a form in which a field holds several values, each to be merged. */
+  merge?: Merge<Values>;
   save: (values: Values, target: SaveTarget<Saved>) => Promise<Saved>;
   /** Reads the record again, after the backend has refused a save as stale. */
   reload?: (opened: Saved) => Promise<Saved>;
@@ -53,6 +59,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   valuesOf,
   normalize,
   resolver,
+  fieldFor = fieldForPath,
+  merge,
   save,
   reload,
   onSaved,
@@ -64,6 +72,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   const form = useForm<Values>({
     defaultValues: valuesOf(opened) as DefaultValues<Values>,
     resolver,
+    context: opened,
   });
   const { isDirty, isSubmitted } = useFormState({ control: form.control });
 
@@ -106,18 +115,21 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     if (isEqual(sent, typed)) return onSaved(saved);
     // Later saves update the saved record. A new user is created again instead,
     // under the same id, because only that request carries the password.
-    if (reload || opened) rebase(saved, typed);
+    if (reload || opened) {
+      rebase(saved, merge?.(sent, typed, valuesOf(saved)).values ?? typed);
+    }
     setFailure(new EditedWhileSavingError());
   };
 
   const resolveConflict = async (values: Values, error: unknown) => {
     if (!opened || !reload || !hasErrorCode('stale', error)) throw error;
     const newer = await reload(opened);
-    const [before, theirs] = [valuesOf(opened), valuesOf(newer)];
+    const withTheirs = (mine: Values) =>
+      (merge ?? mergeFields)(valuesOf(opened), mine, valuesOf(newer));
+    const merged = withTheirs(values);
     // A new attempt, or our own save whose reply was lost, changes no field.
-    if (!hasRemoteChanges(before, values, theirs))
-      return save(values, { opened: newer, newId });
-    rebase(newer, mergeEdits(before, form.getValues(), theirs));
+    if (!merged.hasNews) return save(merged.values, { opened: newer, newId });
+    rebase(newer, withTheirs(form.getValues()).values);
     throw error;
   };
 
@@ -125,13 +137,14 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     const errors =
       error instanceof FieldSaveError
         ? [[error.field, error.message] as const]
-        : fieldErrorsOf(error);
+        : fieldErrorsOf(error).map(
+            ([path, message]) => [fieldFor(path), message] as const
+          );
     const ownErrors = errors.filter(
-      ([path]) => fieldForPath(path) in form.getValues()
+      ([field]) => get(form.getValues(), field) !== undefined
     );
-    for (const [path, message] of ownErrors) {
-      const field = fieldForPath(path) as Path<Values>;
-      form.setError(field, { message }, { shouldFocus: true });
+    for (const [field, message] of ownErrors) {
+      form.setError(field as Path<Values>, { message }, { shouldFocus: true });
     }
     if (ownErrors.length === 0) setFailure(error);
   };

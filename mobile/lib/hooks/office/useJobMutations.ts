@@ -4,8 +4,9 @@ import type { Job, JobInput, StatusChange } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
-import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
+import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import { ignoreNotFound, isConflict } from '@/lib/office/saveErrors';
+import { saveJob } from '@/lib/office/saveJob';
 
 import { officeKeys } from './officeKeys';
 import type { JobPages } from './useOfficeJobs';
@@ -50,8 +51,7 @@ export function useJobMutations() {
   };
   return {
     save: async (input: JobInput, target: SaveTarget<Job>) => {
-      const calls = { create: api.createJob, update: api.updateJob };
-      const job = await createOrUpdate(calls, input, target);
+      const job = await saveJob(api, input, target);
       updateCache(job.id, job);
       return job;
     },

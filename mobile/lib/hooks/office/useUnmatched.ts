@@ -8,7 +8,8 @@ import type { Job, JobInput, TrayStatus, UnmatchedDetail } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
-import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
+import type { SaveTarget } from '@/lib/office/createOrUpdate';
+import { saveJob } from '@/lib/office/saveJob';
 
 import { officeKeys } from './officeKeys';
 import { CURSOR_PAGING, rowsOf } from './paging';
@@ -85,12 +86,9 @@ export function useUnmatchedDecisions({ id, lostJob }: UnmatchedDetail) {
       void refreshDownloads();
     },
     makeJob: async (input: JobInput, { opened, newId }: SaveTarget<Job>) => {
-      const calls = {
-        create: (job: JobInput) => api.makeJobForUnmatched(id, job),
-        update: api.updateJob,
-      };
+      const create = (job: JobInput) => api.makeJobForUnmatched(id, job);
       const target = { opened, newId: lostJob.id ?? newId };
-      const job = await decide(createOrUpdate(calls, input, target));
+      const job = await decide(saveJob(api, input, target, create));
       void refreshDownloads();
       return job;
     },

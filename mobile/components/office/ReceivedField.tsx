@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { View } from 'react-native';
+
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '@/components/ui/DateField';
+import { IconOnlyButton } from '@/components/ui/IconOnlyButton';
+import type { JobValues } from '@/lib/office/jobForm';
+import { INCOMPLETE_TIME } from '@/lib/office/receivedTime';
+
+/** When the papers were received. A phone's picker cannot be emptied, hence the button. */
+export function ReceivedField({ control }: { control: Control<JobValues> }) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'receivedAt' });
+  // A browser drops a half-typed time only with its box.
+  const [timesCleared, setTimesCleared] = useState(0);
+  const isIncomplete = value === INCOMPLETE_TIME;
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <DateField
+          key={timesCleared}
+          ref={ref}
+          mode="datetime"
+          label={t('jobs.label.receivedAt')}
+          error={fieldState.error?.message}
+          value={isIncomplete ? '' : value}
+          onChange={onChange}
+          onLeave={(isHalfFilled) => {
+            if (isHalfFilled) onChange(INCOMPLETE_TIME);
+            else if (isIncomplete) onChange('');
+          }}
+        />
+      </View>
+      {value !== '' && (
+        <View className="mt-6">
+          <IconOnlyButton
+            label={t('jobEditor.received.clear')}
+            icon="close"
+            onPress={() => {
+              onChange('');
+              setTimesCleared(timesCleared + 1);
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
