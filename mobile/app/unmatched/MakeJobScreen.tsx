@@ -29,7 +29,7 @@ function LostJobForm({ unmatched, latest, onDone }: LostJobFormProps) {
       source={{
         id: unmatched.id,
         title: t('unmatched.make.action'),
-        fields: unmatched.lostJob,
+        fields: { ...unmatched.lostJob, hazard: unmatched.attempt.hazard },
         renderNotes: (form) => (
           <LostJobNotes
             unmatched={latest}

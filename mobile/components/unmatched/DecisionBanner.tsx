@@ -11,6 +11,10 @@ export function DecisionBanner({ unmatched }: { unmatched: UnmatchedAttempt }) {
   const { status, filing, voiding } = unmatched;
   if (status === 'waiting') return null;
   const decision = filing ?? voiding;
+  const detail = [
+    decision && decisionText(decision, unmatched.attempt),
+    status === 'onJob' && t('unmatched.onJobDetail'),
+  ];
   return (
     <Banner
       title={
@@ -18,7 +22,7 @@ export function DecisionBanner({ unmatched }: { unmatched: UnmatchedAttempt }) {
           ? t('unmatched.voided', { reason: voiding.reason })
           : t(filing ? 'history.record.filed' : 'unmatched.arrived')
       }
-      detail={decision ? decisionText(decision, unmatched.attempt) : undefined}
+      detail={detail.filter(Boolean).join('\n')}
     />
   );
 }

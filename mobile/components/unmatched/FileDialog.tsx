@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Job, type UnmatchedDetail, isService } from '@psf/core';
+import type { Job, UnmatchedDetail } from '@psf/core';
 
 import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { Banner } from '@/components/ui/Banner';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { useUnmatchedDecisions } from '@/lib/hooks/office/useUnmatched';
-import { filingWarnings } from '@/lib/office/unmatched';
-import { addressText } from '@/lib/utils/addressText';
+import { jobName } from '@/lib/office/jobLabels';
+import {
+  addressLinesOf,
+  filingEffects,
+  filingWarnings,
+} from '@/lib/office/unmatched';
 
 interface FileDialogProps {
   unmatched: UnmatchedDetail;
@@ -19,20 +23,18 @@ interface FileDialogProps {
 export function FileDialog({ unmatched, job, ...exits }: FileDialogProps) {
   const { t } = useTranslation();
   const decisions = useUnmatchedDecisions(unmatched);
-  const { caseNumber, status } = job;
-  const { outcome = 'nonservice' } = unmatched.attempt;
   return (
     <ConfirmDialog
-      title={t('unmatched.file.title', { caseNumber })}
+      title={t('unmatched.file.title', { job: jobName(job) })}
       message={t('unmatched.file.detail', { name: unmatched.userName })}
       label={t('unmatched.file.confirm')}
       onConfirm={() => decisions.file(job)}
-      doneMessage={t('unmatched.file.done', { caseNumber })}
+      doneMessage={t('unmatched.file.done', { job: jobName(job) })}
       {...exits}
     >
       <LabeledValue
         label={job.recipientName}
-        value={addressText(job)}
+        value={addressLinesOf(job)}
       />
       {filingWarnings(unmatched, job).map((warning) => (
         <Banner
@@ -40,13 +42,13 @@ export function FileDialog({ unmatched, job, ...exits }: FileDialogProps) {
           {...warning}
         />
       ))}
-      {isService({ outcome }) &&
-        (status === 'open' || status === 'nonserved') && (
-          <Banner
-            variant="plain"
-            title={t('unmatched.file.serves')}
-          />
-        )}
+      {filingEffects(unmatched, job).map((title) => (
+        <Banner
+          key={title}
+          variant="plain"
+          title={title}
+        />
+      ))}
     </ConfirmDialog>
   );
 }

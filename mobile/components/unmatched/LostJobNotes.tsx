@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type UnmatchedDetail, agreementWith } from '@psf/core';
+import type { UnmatchedDetail } from '@psf/core';
 
 import { ClientDialog } from '@/components/office/ClientDialog';
 import { Banner } from '@/components/ui/Banner';
 import { useLikelyJobs } from '@/lib/hooks/office/useUnmatched';
 import type { JobValues } from '@/lib/office/jobForm';
+import { hasDoorAddress, isTwin } from '@/lib/office/unmatched';
 
 import { DecisionBanner } from './DecisionBanner';
 
@@ -26,11 +27,9 @@ export function LostJobNotes({ unmatched, form }: LostJobNotesProps) {
   const { clientName = '' } = basis;
   const clientId = useWatch({ control: form.control, name: 'clientId' });
   const [isAddingClient, setIsAddingClient] = useState(false);
-  // The office may have typed the lost job in again already.
-  const twin = useLikelyJobs(unmatched.id).data?.find((job) => {
-    const { caseNumber, recipient } = agreementWith(basis, job);
-    return caseNumber && recipient && job.id !== unmatched.lostJob.id;
-  });
+  const twin = useLikelyJobs(unmatched.id).data?.find(
+    (job) => isTwin(basis, job) && job.id !== unmatched.lostJob.id
+  );
 
   if (unmatched.status !== 'waiting') {
     return <DecisionBanner unmatched={unmatched} />;
@@ -42,12 +41,21 @@ export function LostJobNotes({ unmatched, form }: LostJobNotesProps) {
         title={t('unmatched.make.note', { count: unmatched.siblingCount + 1 })}
         detail={t('unmatched.make.noteDetail')}
       />
+      {hasDoorAddress(basis) && (
+        <Banner
+          title={t('unmatched.make.doorAddress')}
+          detail={t('unmatched.make.doorAddressDetail')}
+        />
+      )}
       {twin && (
         <Banner
-          title={t('unmatched.make.twin', {
-            caseNumber: twin.caseNumber,
-            recipientName: twin.recipientName,
-          })}
+          title={t(
+            `unmatched.make.${twin.caseNumber ? 'twin' : 'twinWithoutCase'}`,
+            {
+              caseNumber: twin.caseNumber,
+              recipientName: twin.recipientName,
+            }
+          )}
           detail={t('unmatched.make.twinDetail')}
         />
       )}

@@ -10,7 +10,9 @@ import '@/translation';
 import { prefilledJobValues, toJobInput } from './jobForm';
 import {
   causeText,
+  filingEffects,
   filingWarnings,
+  isTwin,
   likelyFirst,
   snapshotLines,
   toPartialView,
@@ -51,6 +53,46 @@ it.each([
   expect(warnings.map(({ title }) => title)).toEqual(titles);
 });
 
+const AT_THE_DOOR = {
+  ...{ addressLine: '7 Oak St', city: 'Katy', state: 'TX', postcode: '' },
+  ...{ county: '', lat: null, lon: null, pinSource: null, addressKind: 'work' },
+};
+
+it('words a snapshot with no case number, pin, ZIP code or county', () => {
+  const basis = basisOf({ ...job, caseNumber: '' }, [], AT_THE_DOOR);
+  const lines = snapshotLines(basis).map(({ label, value }) => [label, value]);
+  expect(Object.fromEntries(lines)).toMatchObject({
+    Address: '7 Oak St, Katy, TX',
+    'Map pin': 'None: the address was typed at the door',
+    'Case number': 'No case number',
+  });
+  const view = toPartialView(unmatchedWith({ lat: 29.7, lon: -95.8, basis }));
+  expect(view.distanceM).toBeUndefined();
+});
+
+it('says what an attempt would add to a job, unless the job has it', () => {
+  const basis = basisOf(job, [], AT_THE_DOOR);
+  const unmatched = unmatchedWith({ basis, hazard: 'Dog loose' });
+  expect(filingEffects(unmatched, job)).toEqual([
+    'Its address, typed at the door, will join the job',
+    'Its hazard will be added to the job',
+  ]);
+  const informed = {
+    ...job,
+    hazard: 'dog loose',
+    otherAddresses: [{ ...AT_THE_DOOR, postcode: '77449' }],
+  };
+  expect(filingEffects(unmatched, informed)).toEqual([]);
+  expect(filingWarnings(unmatched, informed)).toEqual([]);
+});
+
+it('knows a twin with no case number by its recipient and address', () => {
+  const basis = basisOf({ ...job, caseNumber: '' }, []);
+  expect(isTwin(basis, job)).toBe(true);
+  expect(isTwin(basis, { ...job, city: 'Katy' })).toBe(false);
+  expect(isTwin({ ...basis, caseNumber: 'CV-2' }, job)).toBe(false);
+});
+
 it('puts likely jobs first, and lets a search drop them', () => {
   const [a, b, c] = ['a', 'b', 'c'].map((id) => ({ id }));
   expect(likelyFirst([a, b], [c, b], false)).toEqual([a, b, c]);
@@ -64,5 +106,6 @@ it("keeps the office's own pin and zone, and invents neither", () => {
     lat: null,
     lon: null,
     timeZoneSource: 'pin',
+    receivedAt: null,
   });
 });

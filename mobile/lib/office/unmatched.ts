@@ -4,18 +4,26 @@ import { t } from 'i18next';
 import {
   type Basis,
   type Job,
+  LIMITS,
   type UnmatchedAttempt,
+  addressesOf,
   agreementWith,
   distanceIfKnown,
+  isService,
   pointOf,
   voidingInputSchema,
+  withHazard,
 } from '@psf/core';
 
 import { outcomeText } from '@/lib/attempts/wording';
 import { linesOf } from '@/lib/history/attemptSections';
 import type { PartialView } from '@/lib/history/attemptView';
-import { coordinatesText, documentsText } from '@/lib/jobs/jobText';
-import { addressText } from '@/lib/utils/addressText';
+import {
+  caseNumberText,
+  coordinatesText,
+  documentsText,
+} from '@/lib/jobs/jobText';
+import { addressKindText, addressText } from '@/lib/utils/addressText';
 
 import { resolverFor } from './forms';
 
@@ -42,9 +50,14 @@ export function causeText({ cause, userName }: UnmatchedAttempt) {
   return causes[cause] ?? causes.other;
 }
 
+/** A snapshot that is only unreadable has no `lat` at all. */
+export const hasDoorAddress = ({ lat }: Partial<Basis>) => lat === null;
+
 /** The job, as the phone had it. */
 export function snapshotLines(basis: Partial<Basis>) {
+  const { recipientKind, addressKind, caseNumber } = basis;
   const pin = pointOf(basis);
+  const noPin = hasDoorAddress(basis) ? t('unmatched.noPin') : null;
   const labels = {
     ...t('jobs.label', { returnObjects: true }),
     address: t('unmatched.address'),
@@ -53,10 +66,12 @@ export function snapshotLines(basis: Partial<Basis>) {
   return linesOf(
     {
       recipientName: basis.recipientName,
+      recipientKind: recipientKind && t(`jobs.recipientKind.${recipientKind}`),
       address: addressText(basis),
+      addressKind: addressKind && addressKindText(addressKind),
       county: basis.county,
-      pin: pin && coordinatesText(pin),
-      caseNumber: basis.caseNumber,
+      pin: pin ? coordinatesText(pin) : noPin,
+      caseNumber: caseNumber === undefined ? null : caseNumberText(caseNumber),
       clientId: basis.clientName,
       documents: basis.documents && documentsText(basis.documents),
     },
@@ -75,6 +90,10 @@ export function matchLabels({ attempt }: UnmatchedAttempt, job: Job) {
     : shared;
 }
 
+/** Every address of a job, one on each line. */
+export const addressLinesOf = (job: Job) =>
+  addressesOf(job).map(addressText).join('\n');
+
 /** Where a job's recipient or address is not the one that the attempt recorded. */
 export function filingWarnings(
   { attempt: { basis } }: UnmatchedAttempt,
@@ -83,7 +102,7 @@ export function filingWarnings(
   const agreement = agreementWith(basis, job);
   const pairs = [
     ['recipient', basis.recipientName ?? '', job.recipientName],
-    ['address', addressText(basis), addressText(job)],
+    ['address', addressText(basis), addressLinesOf(job)],
   ] as const;
   return pairs
     .filter(([part, recorded]) => recorded && !agreement[part])
@@ -91,6 +110,31 @@ export function filingWarnings(
       title: t(`unmatched.file.differs.${part}`),
       detail: t('unmatched.file.difference', { recorded, current }),
     }));
+}
+
+/** What filing the attempt would do to the job, besides adding to its history. */
+export function filingEffects({ attempt }: UnmatchedAttempt, job: Job) {
+  const { basis, hazard, outcome = 'nonservice' } = attempt;
+  const effects = {
+    serves:
+      isService({ outcome }) &&
+      (job.status === 'open' || job.status === 'nonserved'),
+    addsAddress:
+      hasDoorAddress(basis) &&
+      !agreementWith(basis, job).address &&
+      job.otherAddresses.length < LIMITS.otherAddresses,
+    addsHazard: withHazard(job.hazard, hazard) !== job.hazard,
+  };
+  return (['serves', 'addsAddress', 'addsHazard'] as const)
+    .filter((effect) => effects[effect])
+    .map((effect) => t(`unmatched.file.${effect}`));
+}
+
+/** Whether the office seems to have typed the attempt's lost job in again. */
+export function isTwin(basis: Partial<Basis>, job: Job) {
+  const { caseNumber, recipient, address } = agreementWith(basis, job);
+  const canCompareCases = !!basis.caseNumber && !!job.caseNumber;
+  return recipient && (canCompareCases ? caseNumber : address);
 }
 
 /** Likely jobs come first. A search keeps only those of them that it finds. */

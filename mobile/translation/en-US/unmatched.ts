@@ -59,9 +59,12 @@ export default {
   snapshot: 'The job, as the phone had it',
   noSnapshot: 'The phone sent no details of the job.',
   address: 'Address',
+  noPin: 'None: the address was typed at the door',
   showBody: 'Show exactly what was sent',
   hideBody: 'Hide what was sent',
   arrived: 'Its phone has since sent it to its job',
+  onJobDetail:
+    'Corrections and moves show in its job’s Attempt History, where Move puts it on another job.',
   voided: 'Voided: {{reason}}',
   file: {
     action: 'File on a job',
@@ -79,22 +82,29 @@ export default {
     more: 'Show more jobs',
     noJobs: 'No job found',
     noJobsDetail: 'Try other words, or go back and make the job.',
-    title: 'File it on {{caseNumber}}?',
+    title: 'File it on {{job}}?',
     detail:
-      'It becomes an attempt by {{name}} on this job. You cannot undo this.',
+      'It becomes an attempt by {{name}} on this job. If that proves wrong, open it in the job’s Attempt History and choose Move.',
     serves: 'The job will be marked Served',
+    addsAddress: 'Its address, typed at the door, will join the job',
+    addsHazard: 'Its hazard will be added to the job',
     confirm: 'File attempt',
-    done: 'Attempt filed on {{caseNumber}}',
+    done: 'Attempt filed on {{job}}',
   },
   make: {
     action: 'Make the job',
     note_one: 'Saving files the attempt on this job',
     note_other: 'Saving files {{count}} attempts on this job',
     noteDetail:
-      'It is filled in from the phone’s copy, which has no due date or instructions.',
+      'It is filled in from the phone’s copy, which has one address, and no due date, instructions or case details.',
+    doorAddress: 'The server typed this address at the door',
+    doorAddressDetail:
+      'It may not be the job’s main address. Check it, and fill in what is missing.',
     clientGone: 'Its client, {{name}}, is not in your list',
     addClient: 'Add',
     twin: '{{caseNumber}} already has a job for {{recipientName}}',
+    twinWithoutCase:
+      'There is already a job for {{recipientName}} at this address',
     twinDetail: 'If it is the same job, go back and file the attempt on it.',
     done_one: 'Job made, with 1 attempt',
     done_other: 'Job made, with {{count}} attempts',
