@@ -121,14 +121,14 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
           value={job.instructions}
         />
       )}
+      <JobTiles
+        job={job}
+        places={places}
+      />
       <DiligencePanel
         job={job}
         standing={standing}
         places={places}
-      />
-      <JobTiles
-        job={job}
-        hasDirections={hasOneAddress}
       />
       {!hasOneAddress && <AddressList places={places} />}
       {isCoordinator && <JobOfficeActions job={job} />}

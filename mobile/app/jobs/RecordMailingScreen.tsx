@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/app/routes';
 import { MissingJob } from '@/components/jobs/MissingJob';
 import { MailingFields } from '@/components/mailings/MailingFields';
 import { EditorLayout } from '@/components/office/EditorLayout';
+import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
@@ -24,6 +25,10 @@ function MailingForm({ job }: { job: Job }) {
   const service = useServiceToMail(job);
   const [saved, setSaved] = useState<Mailing>();
   const editor = useMailingForm(job, service, setSaved);
+  const [wasDue] = useState(job.mailingDueDate !== null);
+  // A colleague may have recorded it, or the service may have been voided.
+  const isNoLongerDue =
+    wasDue && !job.mailingDueDate && !editor.isSaving && !saved;
 
   function exit() {
     showConfirmation(t('mailings.recorded'));
@@ -46,6 +51,7 @@ function MailingForm({ job }: { job: Job }) {
       >
         {job.recipientName}
       </Text>
+      {isNoLongerDue && <Banner title={t('mailings.noLongerDue')} />}
       <MailingFields
         control={editor.form.control}
         job={job}

@@ -26,7 +26,7 @@ interface AddressCardProps {
 function AddressCard({ place, places }: AddressCardProps) {
   const { t } = useTranslation();
   const { address, origin, isRuledOut, visits } = place;
-  const directions = useDirections(address);
+  const directions = useDirections();
   const point = pointOf(address);
   const { pinSource, county } = address;
   const pin = point && pinSource && { ...point, pinSource };
@@ -86,7 +86,7 @@ function AddressCard({ place, places }: AddressCardProps) {
         variant={isRuledOut ? 'secondary' : 'outline'}
         size="small"
         className="self-start"
-        onPress={directions.open}
+        onPress={() => directions.open(address)}
       />
       {directions.failure}
     </Card>

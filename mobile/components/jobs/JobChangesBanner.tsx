@@ -7,6 +7,8 @@ import type { Job } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
 import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
+import { droppedAddresses } from '@/lib/jobs/jobPlaces';
+import { addressText } from '@/lib/utils/addressText';
 
 import { type ScrollRef, useScrollToNews } from './useScrollToNews';
 
@@ -25,8 +27,12 @@ export function JobChangesBanner({ job, scroll }: JobChangesBannerProps) {
   const isKnown =
     known === job || (known === edited && job.version <= known.version);
   const changes = isKnown ? [] : findJobChanges(known, job);
-  useScrollToNews(changes.map(({ after }) => after).join(), scroll);
-  if (changes.length === 0) return null;
+  const dropped = isKnown ? [] : droppedAddresses(known, job).map(addressText);
+  useScrollToNews(
+    [...changes.map(({ after }) => after), ...dropped].join(),
+    scroll
+  );
+  if (changes.length + dropped.length === 0) return null;
   const lines = changes.map(({ detail, before }) =>
     t('jobs.detail.was', {
       label: t(`attempts.resume.changes.label.${detail}`),
@@ -37,7 +43,10 @@ export function JobChangesBanner({ job, scroll }: JobChangesBannerProps) {
     <Banner
       variant="danger"
       title={changesTitle(changes)}
-      detail={lines.join('\n')}
+      detail={[
+        ...lines,
+        ...dropped.map((address) => t('jobs.address.dropped', { address })),
+      ].join('\n')}
     />
   );
 }

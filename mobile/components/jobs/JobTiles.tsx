@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
@@ -6,20 +8,26 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '@psf/core';
 
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
 import { Tile } from '@/components/ui/Tile';
+import { type JobPlace, placesToTry } from '@/lib/jobs/jobPlaces';
+import { addressKindText, addressText } from '@/lib/utils/addressText';
 
 import { useDirections } from './useDirections';
 
 interface JobTilesProps {
   job: Job;
-  /** With several addresses, each has its own. */
-  hasDirections: boolean;
+  places: JobPlace[];
 }
 
-export function JobTiles({ job, hasDirections }: JobTilesProps) {
+export function JobTiles({ job, places }: JobTilesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const directions = useDirections(job);
+  const directions = useDirections();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const toTry = placesToTry(places);
+  const only = toTry.length === 1 ? toTry[0] : undefined;
   const jobId = job.id;
   return (
     <>
@@ -34,15 +42,39 @@ export function JobTiles({ job, hasDirections }: JobTilesProps) {
           icon="photos"
           onPress={() => navigation.navigate('PhotoHistory', { jobId })}
         />
-        {hasDirections && (
-          <Tile
-            label={t('jobs.detail.directions')}
-            icon="directions"
-            onPress={directions.open}
-          />
-        )}
+        <Tile
+          label={t('jobs.detail.directions')}
+          icon="directions"
+          onPress={() =>
+            only ? directions.open(only.address) : setIsChoosing(true)
+          }
+        />
       </View>
       {directions.failure}
+      {isChoosing && (
+        <Sheet
+          title={t('jobs.detail.directions')}
+          onClose={() => setIsChoosing(false)}
+        >
+          <View>
+            {toTry.map(({ key, address, isRuledOut }) => (
+              <ListRow
+                key={key}
+                title={addressText(address)}
+                lines={[
+                  isRuledOut
+                    ? t('jobs.label.isRuledOut')
+                    : addressKindText(address.addressKind ?? 'other'),
+                ]}
+                onPress={() => {
+                  setIsChoosing(false);
+                  directions.open(address);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </>
   );
 }

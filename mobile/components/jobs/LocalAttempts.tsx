@@ -6,13 +6,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Job, isService } from '@psf/core';
+import type { Job } from '@psf/core';
 
 import { LocalAttemptCard } from '@/components/sync/LocalAttemptCard';
 import { Banner } from '@/components/ui/Banner';
-import { useJobWithAdded } from '@/lib/hooks/useJobs';
-import { useLocalAttempts, useOutboxValue } from '@/lib/hooks/useOutbox';
-import type { LocalAttempt } from '@/lib/outbox/types';
+import { useCurrentAttempts } from '@/lib/hooks/useCurrentAttempts';
+import { useOutboxValue } from '@/lib/hooks/useOutbox';
 import { recordedTime } from '@/lib/utils/timeText';
 
 const MAX_SYNCED = 2;
@@ -41,17 +40,9 @@ export function LocalAttempts({ job, scroll }: LocalAttemptsProps) {
   }, [draftStart, navigation, scroll]);
 
   // Older synced attempts are for Attempt History.
-  const attempts = [...useLocalAttempts(jobId)]
+  const attempts = [...useCurrentAttempts(job)]
     .reverse()
     .filter(({ syncState }, at) => syncState !== 'synced' || at < MAX_SYNCED);
-  const { added } = useJobWithAdded(job);
-  // The office may have voided it or set it aside, which its receipt cannot say.
-  const isOverruled = (attempt: LocalAttempt) =>
-    (job.status === 'open' || job.status === 'nonserved') &&
-    isService(attempt) &&
-    attempt.syncState === 'synced' &&
-    !attempt.isForReview &&
-    !added.includes(attempt);
   if (!draftStart && attempts.length === 0) return null;
 
   return (
@@ -70,7 +61,6 @@ export function LocalAttempts({ job, scroll }: LocalAttemptsProps) {
           key={attempt.id}
           attempt={attempt}
           jobZone={zoneOffsets}
-          isOverruled={isOverruled(attempt)}
         />
       ))}
     </View>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { type JobVisit, type ZoneOffsets, toZone, weekdayOf } from '@psf/core';
+import { type JobVisit, type ZoneOffsets, weekdayOf } from '@psf/core';
 
 import { LabeledValue } from '@/components/ui/LabeledValue';
+import { zoneIfItAgrees } from '@/lib/jobs/jobText';
 import { recordedTime, weekdayName } from '@/lib/utils/timeText';
 
 interface VisitTimesProps {
@@ -20,8 +21,8 @@ export function VisitTimes({
   const { t } = useTranslation();
   if (visits.length === 0) return null;
   const times = visits.map(({ attemptedAt }) => {
-    const day = weekdayName(weekdayOf(toZone(attemptedAt, zone)));
-    return `${day}, ${recordedTime(attemptedAt, 'shortDatetime', zone)}`;
+    const day = weekdayName(weekdayOf(attemptedAt));
+    return `${day}, ${recordedTime(attemptedAt, 'shortDatetime', zoneIfItAgrees(attemptedAt, zone))}`;
   });
   return (
     <LabeledValue

@@ -9,11 +9,11 @@ import { destinationOf } from '@/lib/jobs/jobText';
 import { openDirections } from '@/lib/services/linking/directions';
 
 /** Hands an address to the map app. Render `failure` beside the control. */
-export function useDirections(address: AttemptAddress) {
+export function useDirections() {
   const { t } = useTranslation();
   const [hasNoMapApp, setHasNoMapApp] = useState(false);
   return {
-    open: () =>
+    open: (address: AttemptAddress) =>
       void openDirections(destinationOf(address)).catch(() =>
         setHasNoMapApp(true)
       ),

@@ -5,7 +5,12 @@ import { testId } from '@/testing/memoryDevice';
 
 import '@/translation';
 
-import { headlineOf, placesOf, placesToTry } from './jobPlaces';
+import {
+  droppedAddresses,
+  headlineOf,
+  placesOf,
+  placesToTry,
+} from './jobPlaces';
 import { caseLinesOf, mailingDueOf } from './jobText';
 import { groupByRules, noServiceWarning, placeNames } from './placeRules';
 import { statusActionsOf } from './statusActions';
@@ -62,6 +67,17 @@ it('gives each address its own visits, also one that is not sent yet', () => {
   expect(places.map((it) => it.visits)).toEqual(
     visits.slice(0, 3).map((visit) => [visit])
   );
+});
+
+it('notices an address that the office has taken back', () => {
+  const before = aJob({ otherAddresses: [work, ruledOut(reno)] });
+  const dropped = (change) =>
+    droppedAddresses(before, { ...before, ...change }).map(
+      (it) => it.addressLine
+    );
+  expect(dropped({ addressLine: '1 New St' })).toEqual([]);
+  expect(dropped({ otherAddresses: [] })).toEqual(['5 Mill Rd']);
+  expect(dropped({ isRuledOut: true })).toEqual(['901 Bagby St']);
 });
 
 describe('rules at several addresses', () => {

@@ -7,6 +7,7 @@ import {
   type JobAddresses,
   type JobVisit,
   addressesOf,
+  findAddress,
   sameAddress,
   stampInZone,
   zoneOf,
@@ -82,6 +83,16 @@ export function headlineOf(places: JobPlace[]) {
       : t(isRuledOut ? 'jobs.address.allRuledOut' : 'jobs.address.more', words);
   return { address, isRuledOut, text, more };
 }
+
+/**
+ * Those that were to be tried and have been ruled out, changed or removed. A new
+ * main address is left out, because `findJobChanges` reports it.
+ */
+export const droppedAddresses = (before: JobAddresses, after: JobAddresses) =>
+  addressesOf(before).filter((address) => {
+    const now = findAddress(after, address);
+    return !address.isRuledOut && (now?.isRuledOut ?? address.id !== null);
+  });
 
 /** Whether the clocks at these doors and on this device do not all agree. */
 export function haveOtherClocks(places: JobPlace[], now: number) {

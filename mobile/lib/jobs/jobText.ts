@@ -7,7 +7,10 @@ import {
   type Job,
   type Point,
   type Rule,
+  type ZoneOffsets,
   stateName,
+  toZone,
+  zoneOf,
 } from '@psf/core';
 
 import { addressText } from '@/lib/utils/addressText';
@@ -28,6 +31,10 @@ export const coordinatesText = ({ lat, lon }: Point) =>
 
 export const dayText = (day: string) =>
   format(parseISO(day), t('common.patterns.date'));
+
+/** A zone may name a time from the door, but must not move it. */
+export const zoneIfItAgrees = (stamp: string, zone: ZoneOffsets) =>
+  zoneOf(toZone(stamp, zone)) === zoneOf(stamp) ? zone : undefined;
 
 type Dated = Pick<Job, 'status' | 'dueDate'>;
 

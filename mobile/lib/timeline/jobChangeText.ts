@@ -45,8 +45,8 @@ const ADDRESS_PARTS = {
   timeZone: (it) => (it.timeZone ? zoneLabel(it.timeZone) : null),
 } satisfies Record<string, (address: JobAddress) => string | null>;
 
-const withKind = (address: JobAddress) =>
-  t('jobs.address.withKind', {
+const wholeAddressText = (address: JobAddress) =>
+  t(address.isRuledOut ? 'jobs.address.ruledOut' : 'jobs.address.withKind', {
     kind: addressKindText(address.addressKind),
     address: addressText(address),
   });
@@ -57,7 +57,13 @@ function addressLines(
 ): ValueChange[] {
   if (!from || !to) {
     const label = t(to ? 'timeline.addressAdded' : 'timeline.addressRemoved');
-    return [{ label, from: from && withKind(from), to: to && withKind(to) }];
+    return [
+      {
+        label,
+        from: from && wholeAddressText(from),
+        to: to && wholeAddressText(to),
+      },
+    ];
   }
   const parts = Object.keys(ADDRESS_PARTS) as (keyof typeof ADDRESS_PARTS)[];
   return [

@@ -40,7 +40,7 @@ const reasonLines = (reason: string | undefined) =>
   reason ? [t('timeline.reason', { reason })] : [];
 
 const timeAtTheDoor = (attempt: AttemptBrief) =>
-  recordedTime(attempt.attemptedAt, 'datetime', offsetsOfRecord(attempt));
+  recordedTime(attempt.attemptedAt, 'shortDatetime', offsetsOfRecord(attempt));
 
 function attemptWords(attempt: AttemptBrief, isCorrected: boolean): EventWords {
   const { id, address, isVoid, isMovedAway } = attempt;
@@ -142,9 +142,10 @@ export function timelineEntries(
     .map((event) => ({
       ...wordsOf(event, zone, correctedIds),
       id: event.id,
-      byline: [event.userName, recordedTime(event.at, 'datetime', zone)]
-        .filter(Boolean)
-        .join(' · '),
+      byline: t('timeline.byline', {
+        time: recordedTime(event.at, 'datetime', zone),
+        name: event.userName,
+      }),
     }))
     .reverse();
 }

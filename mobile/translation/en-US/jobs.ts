@@ -90,6 +90,7 @@ export default {
     more_one: '1 more address',
     more_other: '{{count}} more addresses',
     allRuledOut: 'Every address is ruled out',
+    dropped: 'No longer to be tried: {{address}}',
     main: 'Main address',
     unsent: 'Not sent yet',
     noPin: 'Added at the door. It gets a pin once its attempt is sent.',

@@ -20,6 +20,7 @@ export default {
     overdue_one: 'Overdue since {{date}}',
     overdue_other: 'The first is overdue since {{date}}',
   },
+  noLongerDue: 'This job no longer waits for a mailing',
   record: 'Record mailing',
   recorded: 'Mailing recorded',
   // In the order of the form.

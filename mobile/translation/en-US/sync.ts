@@ -59,7 +59,6 @@ export default {
     offline: 'Saved on this device. It is sent when the connection returns.',
     queued: 'Saved on this device, and waiting its turn.',
     kept: 'The attempt is still saved on this device.',
-    overruled: 'No longer counts as service',
     nextRetry: 'Next try at {{time}}.',
     locked:
       'The office may already have it, so it cannot be edited or deleted.',

@@ -12,6 +12,7 @@ export default {
   unsent_one: '1 attempt on this device is listed once it has been sent.',
   unsent_other:
     '{{count}} attempts on this device are listed once they have been sent.',
+  byline: '{{time}}\nBy {{name}}',
   created: 'Created',
   edited: 'Edited',
   assigned: 'Assigned to {{name}}',
