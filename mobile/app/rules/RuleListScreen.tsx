@@ -4,6 +4,7 @@ import type { Rule } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { OfficeList } from '@/components/office/OfficeList';
+import { SourceNote } from '@/components/rules/SourceNote';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import {
   useClientName,
   useOfficeRules,
 } from '@/lib/hooks/office/useOfficeRules';
-import { sourceLine } from '@/lib/jobs/ruleClauses';
 import { byPlace, ruleLines, ruleTitle } from '@/lib/office/ruleText';
 
 export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
@@ -42,9 +42,7 @@ export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
         renderRow={(rule) => (
           <ListRow
             title={ruleTitle(rule)}
-            lines={[...ruleLines(rule), sourceLine(rule.source)].filter(
-              Boolean
-            )}
+            lines={ruleLines(rule)}
             onPress={() =>
               navigation.navigate('RuleEditor', { ruleId: rule.id })
             }
@@ -55,6 +53,7 @@ export default function RuleListScreen({ navigation }: ScreenProps<'Rules'>) {
                 variant="success"
               />
             )}
+            <SourceNote source={rule.source} />
           </ListRow>
         )}
         addAction={{

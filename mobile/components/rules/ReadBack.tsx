@@ -5,7 +5,7 @@ import { FormSection } from '@/components/office/FormSection';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useClientName } from '@/lib/hooks/office/useOfficeRules';
-import { diligenceLine, sourceLine } from '@/lib/jobs/ruleClauses';
+import { diligenceLine } from '@/lib/jobs/ruleClauses';
 import { fieldForPath, invalidFieldLabels } from '@/lib/office/forms';
 import { findDiligenceFaults } from '@/lib/office/ruleDiligence';
 import { findTypingFaults } from '@/lib/office/ruleFaults';
@@ -15,12 +15,11 @@ import { ruleSentence } from '@/lib/office/ruleSentence';
 
 interface PanelProps {
   text: string;
-  note?: string;
   /** By the form's path. The text may leave these fields out. */
   faults: Record<string, string>;
 }
 
-function Panel({ text, note, faults }: PanelProps) {
+function Panel({ text, faults }: PanelProps) {
   const { t } = useTranslation();
   const errors = Object.fromEntries(
     Object.keys(faults).map((path) => [fieldForPath(path), true])
@@ -36,14 +35,6 @@ function Panel({ text, note, faults }: PanelProps) {
       >
         {text}
       </Text>
-      {note ? (
-        <Text
-          variant="caption"
-          tone="muted"
-        >
-          {note}
-        </Text>
-      ) : null}
       {fields ? (
         <Text
           variant="label"
@@ -83,7 +74,6 @@ export function ReadBack({ control }: { control: Control<RuleValues> }) {
     <FormSection title={t('rules.section.sentence')}>
       <Panel
         text={ruleSentence(rule, clientName(rule))}
-        note={sourceLine(rule.source)}
         faults={faults}
       />
     </FormSection>

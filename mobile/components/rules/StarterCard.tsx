@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 
 import type { RuleInput } from '@psf/core';
@@ -5,8 +7,9 @@ import type { RuleInput } from '@psf/core';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { sourceLine } from '@/lib/jobs/ruleClauses';
 import { ruleLines, ruleTitle } from '@/lib/office/ruleText';
+
+import { SourceNote } from './SourceNote';
 
 interface StarterCardProps {
   rule: RuleInput;
@@ -30,13 +33,17 @@ export function StarterCard({ rule, isAdded }: StarterCardProps) {
           variant="success"
         />
       )}
-      <Text tone="strong">{ruleLines(rule).join('\n')}</Text>
-      <Text
-        variant="caption"
-        tone="muted"
-      >
-        {sourceLine(rule.source)}
-      </Text>
+      <View className="gap-1.5">
+        {ruleLines(rule).map((line) => (
+          <Text
+            key={line}
+            tone="strong"
+          >
+            {line}
+          </Text>
+        ))}
+      </View>
+      <SourceNote source={rule.source} />
     </Card>
   );
 }

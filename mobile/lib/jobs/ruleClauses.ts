@@ -77,6 +77,7 @@ export const quotedList = (texts: readonly string[]) =>
 export const mustBeYesClause = (fields: readonly string[] = []) =>
   fields.length > 0
     ? t('rules.clause.mustBeYes', {
+        count: fields.length,
         fields: quotedList(fields.map(fieldLabel)),
       })
     : '';

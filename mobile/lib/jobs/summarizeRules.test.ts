@@ -66,7 +66,7 @@ describe('the outline of a job’s rules', () => {
       ['Served personally'],
       [
         'Substitute',
-        'Answer Yes to “Lives at this address”',
+        'Check that “Lives at this address” is true',
         visits,
         'Mail a copy within 10 days',
       ],

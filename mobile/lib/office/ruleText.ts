@@ -37,13 +37,14 @@ export const byPlace = (a: Rule, b: Rule) =>
 export function ruleLines(rule: RuleInput): string[] {
   const { maxDistanceM, minRecipientAge, noServiceDays = [] } = rule;
   const days = noServiceDays.map(weekdayName).join(', ');
+  const fields = distinctFields(rule.requiredFields).map(fieldLabel).join(', ');
   return [
     [
       t('rules.summary.photos', { count: rule.minPhotos }),
       t('rules.summary.accuracy', { meters: rule.maxAccuracyM }),
       maxDistanceM && t('rules.summary.distance', { meters: maxDistanceM }),
     ],
-    [distinctFields(rule.requiredFields).map(fieldLabel).join(', ')],
+    [fields && t('jobs.rules.fields', { fields })],
     [capitalize(mustBeYesClause(rule.mustBeYes))],
     [
       days && t('rules.summary.days', { days }),

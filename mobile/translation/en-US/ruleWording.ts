@@ -22,7 +22,9 @@ export const clause = {
   window_one: '{{window}}',
   window_other: '{{window}} ({{count}} times)',
   quoted: '“{{text}}”',
-  mustBeYes: 'answer Yes to {{fields}}',
+  // Never "answer Yes", which would tell a server what to swear to.
+  mustBeYes_one: 'check that {{fields}} is true',
+  mustBeYes_other: 'check that {{fields}} are true',
   mail_zero: 'mail a copy the same day',
   mail_one: 'mail a copy within 1 day',
   mail_other: 'mail a copy within {{count}} days',

@@ -65,7 +65,7 @@ export default {
     visits: 'Optional',
     days: 'Different dates',
     hoursApart: 'From one to the next',
-    clockHoursApart: '9 AM and 1 PM are 4',
+    clockHoursApart: '9 AM to 1 PM is 4',
     atHome: 'At an address marked Home',
     readyWindows: 'Each needs its own visit',
     mustBeYes: 'A No is flagged',
@@ -161,7 +161,7 @@ export default {
     isAdded: 'Already added',
     leftOut: 'Not included',
     leftOutDetail:
-      'This holds for only some jobs, and a state’s rule binds them all. If a client sends you such papers, add a rule for that client.',
+      'This differs from job to job, and a state’s rule binds them all. Where it holds for a client’s papers, add a rule for that client.',
     add_zero: 'All are added',
     add_one: 'Add 1 rule',
     add_other: 'Add {{count}} rules',
