@@ -56,10 +56,7 @@ function plainFields(input: JobInput, stored?: JobFields) {
 
 /** Empty follows the address's state, and so does an input that only repeats that. */
 async function chooseJurisdiction(
-  {
-    jurisdiction,
-    jurisdictionSource,
-  }: Pick<JobInput, 'jurisdiction'> & { jurisdictionSource?: string },
+  { jurisdiction, jurisdictionSource }: JobInput,
   state: string,
   stored?: JobFields
 ) {

@@ -30,14 +30,16 @@ export type RecipientKind = (typeof RECIPIENT_KINDS)[number];
 /** A job's jurisdiction is this, or a state's code. */
 export const FEDERAL = 'federal';
 
-const requiredFields = {
+const commonFields = {
   recipientName: filledText(),
   documents: array(filledText()).max(LIMITS.documentsPerJob).required(),
   clientId: id().required(),
   dueDate: calendarDay().required(),
+  /** `manual` when the office chose the jurisdiction. */
+  jurisdictionSource: string().oneOf(['address', 'manual'] as const),
 };
 
-export const jobInputSchema = addressInputSchema.shape(requiredFields).shape({
+export const jobInputSchema = addressInputSchema.shape(commonFields).shape({
   id: id(),
   caseNumber: text().nullable(),
   assignedUserId: id().nullable(),
@@ -95,7 +97,7 @@ export const jobProgressSchema = object(briefProgress).shape({
 export type JobProgress = InferType<typeof jobProgressSchema>;
 
 export const jobSchema = addressSchema
-  .shape(requiredFields)
+  .shape(commonFields)
   .shape(briefProgress)
   .shape({
     visits: visits.required(),

@@ -87,7 +87,7 @@ export const prefilledJobValues = (fields: Partial<JobInput>): JobValues => ({
   addresses: [prefilledAddressValues(OPENED_MAIN, fields)],
 });
 
-const chosenJurisdictionOf = (job: Job & { jurisdictionSource?: string }) =>
+const chosenJurisdictionOf = (job: Job) =>
   job.jurisdictionSource === 'manual' || job.jurisdiction !== job.state
     ? job.jurisdiction
     : '';
