@@ -23,6 +23,7 @@ interface FileDialogProps {
 export function FileDialog({ unmatched, job, ...exits }: FileDialogProps) {
   const { t } = useTranslation();
   const decisions = useUnmatchedDecisions(unmatched);
+  const effects = filingEffects(unmatched, job);
   return (
     <ConfirmDialog
       title={t('unmatched.file.title', { job: jobName(job) })}
@@ -42,13 +43,12 @@ export function FileDialog({ unmatched, job, ...exits }: FileDialogProps) {
           {...warning}
         />
       ))}
-      {filingEffects(unmatched, job).map((title) => (
+      {effects.length > 0 && (
         <Banner
-          key={title}
           variant="plain"
-          title={title}
+          title={effects.join('\n')}
         />
-      ))}
+      )}
     </ConfirmDialog>
   );
 }

@@ -74,7 +74,7 @@ it('says what an attempt would add to a job, unless the job has it', () => {
   const basis = basisOf(job, [], AT_THE_DOOR);
   const unmatched = unmatchedWith({ basis, hazard: 'Dog loose' });
   expect(filingEffects(unmatched, job)).toEqual([
-    'Its address, typed at the door, will join the job',
+    'Its address will be added to the job',
     'Its hazard will be added to the job',
   ]);
   const informed = {

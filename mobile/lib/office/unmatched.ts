@@ -100,9 +100,13 @@ export function filingWarnings(
   job: Job
 ) {
   const agreement = agreementWith(basis, job);
+  const addresses = t('unmatched.file.addresses', {
+    main: addressText(job),
+    count: job.otherAddresses.length,
+  });
   const pairs = [
     ['recipient', basis.recipientName ?? '', job.recipientName],
-    ['address', addressText(basis), addressLinesOf(job)],
+    ['address', addressText(basis), addresses],
   ] as const;
   return pairs
     .filter(([part, recorded]) => recorded && !agreement[part])

@@ -114,34 +114,6 @@ export default {
         'A short link holds no coordinates. Open it, then copy the numbers or the full link.',
     } satisfies Record<CoordinatesProblem, string>,
   },
-  status: {
-    section: 'Office',
-    assignedTo: 'Assigned to',
-    nonserved: {
-      action: 'Close as non-served',
-      title: 'Close as non-served?',
-      detail:
-        'It leaves the server’s open jobs at their next sync. You can reopen it.',
-      confirm: 'Close job',
-      done: 'Job closed as non-served',
-    },
-    cancelled: {
-      action: 'Cancel job',
-      title: 'Cancel this job?',
-      detail:
-        'The server learns of it at their next sync, so call them if it is urgent. Its attempts are kept.',
-      confirm: 'Cancel job',
-      done: 'Job cancelled',
-    },
-    open: {
-      action: 'Reopen job',
-      title: 'Reopen this job?',
-      detail:
-        'It returns to the server’s open jobs at their next sync. Its attempts are kept.',
-      confirm: 'Reopen',
-      done: 'Job reopened',
-    },
-  },
   incoming: {
     title: 'Incoming',
     subtitle: 'Refreshes by itself',

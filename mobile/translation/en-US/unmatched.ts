@@ -79,6 +79,9 @@ export default {
       address: 'The address is different',
     },
     difference: 'Attempt: {{recorded}}\nJob: {{current}}',
+    addresses_zero: '{{main}}',
+    addresses_one: '{{main}}, and 1 other',
+    addresses_other: '{{main}}, and {{count}} others',
     more: 'Show more jobs',
     noJobs: 'No job found',
     noJobsDetail: 'Try other words, or go back and make the job.',
@@ -86,7 +89,7 @@ export default {
     detail:
       'It becomes an attempt by {{name}} on this job. If that proves wrong, open it in the job’s Attempt History and choose Move.',
     serves: 'The job will be marked Served',
-    addsAddress: 'Its address, typed at the door, will join the job',
+    addsAddress: 'Its address will be added to the job',
     addsHazard: 'Its hazard will be added to the job',
     confirm: 'File attempt',
     done: 'Attempt filed on {{job}}',
