@@ -144,6 +144,20 @@ describe('an amendment that is sent again', () => {
     }
   );
 
+  it('is refused if it asks for less, or for another address', async () => {
+    const attempt = await upload(await addJob());
+    const codeOf = async (kind, more) =>
+      (await amend(attempt, kind, more)).body.code;
+    const move = { id: randomUUID(), jobId: (await addJob()).id };
+    await amend(attempt, 'move', { ...move, addressId: 'recorded' });
+    expect(await codeOf('move', { ...move, addressId: null })).toBe('conflict');
+
+    const id = randomUUID();
+    const changes = { ...CORRECTION.changes, nonServiceReason: 'vacant' };
+    await amend(attempt, 'correct', { id, changes });
+    expect(await codeOf('correct', { id, ...CORRECTION })).toBe('conflict');
+  });
+
   it('undoes no later one', async () => {
     const job = await addJob();
     const attempt = await upload(job, SERVED);

@@ -10,6 +10,7 @@ import {
 } from '@psf/core';
 
 import type { Db } from '../db';
+import { hasValues } from '../http/edits';
 import { HttpError, idTaken } from '../http/errors';
 import { wasEverAssigned } from '../jobs/queries';
 
@@ -43,23 +44,28 @@ export async function requireAmender(
 export function isRepeat(
   original: Attempt,
   caller: User,
-  { id, kind, reason = '', changes = {}, jobId }: AmendmentInput
+  { id, kind, reason = '', changes = {}, jobId, addressId }: AmendmentInput
 ) {
   const { amendments = [] } = original;
   const index = amendments.findIndex((it) => it.id === id);
   const stored = amendments[index];
   if (!stored) return false;
-  const after = applyAmendments({
+  const before = applyAmendments({
     ...original,
-    amendments: amendments.slice(0, index + 1),
+    amendments: amendments.slice(0, index),
   });
-  const isSame =
-    stored.userId === caller.id &&
-    stored.kind === kind &&
-    stored.reason === reason.trim() &&
-    (jobId ?? after.jobId) === after.jobId &&
-    completeCorrection(after, changes).isEmpty;
-  if (!isSame) throw idTaken('amendment');
+  const asked = {
+    userId: caller.id,
+    kind,
+    reason: reason.trim(),
+    changes:
+      kind === 'correct'
+        ? completeCorrection(before, changes).changes
+        : undefined,
+    jobId,
+    addressId,
+  };
+  if (!hasValues<object>(stored, asked)) throw idTaken('amendment');
   return true;
 }
 

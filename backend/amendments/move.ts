@@ -54,6 +54,8 @@ export async function planMove(
   const move = {
     kind: 'move' as const,
     jobId: to.id,
+    // As asked, so that a repeat is told from a change of mind.
+    addressId,
     from: headingOf(from),
     to: headingOf(to),
     address,

@@ -3,15 +3,17 @@ import {
   answersOf,
   findAccountWarnings,
   planForm,
+  rulesOfAttempt,
 } from '@psf/core';
 
-import { doorTimeOf, rulesOfAttempt } from '../attempts/standing';
+import { doorTimeOf } from '../attempts/standing';
 import type { Db } from '../db';
 import type { StoredJob } from '../jobs/rows';
+import { listRules } from '../rules/queries';
 
 /** The flags that the form would raise for an attempt, as amended, on this job. */
 export async function ruleFlagsOf(db: Db, attempt: Attempt, job: StoredJob) {
-  const rules = await rulesOfAttempt(db, attempt, job);
+  const rules = rulesOfAttempt(attempt, job, await listRules(db));
   const { recipientName, recipientKind } = job;
   const account = {
     outcome: attempt.outcome,

@@ -5,7 +5,7 @@ import {
   addressOfAttempt,
   findAddress,
   isService,
-  rulesAt,
+  rulesOfAttempt,
   toStandingAttempt,
   toZone,
   wasAddedAtTheDoor,
@@ -15,31 +15,6 @@ import type { Db } from '../db';
 import { zoneOffsetsAround } from '../geocoding';
 import type { StoredJob } from '../jobs/rows';
 import { listRules } from '../rules/queries';
-
-/** The job's own copy of the address, where it has one: the office keeps that right. */
-function placeOf(attempt: Attempt, job: StoredJob) {
-  const recorded = addressOfAttempt(attempt);
-  return recorded && (findAddress(job, recorded) ?? recorded);
-}
-
-/**
- * The rules that the phone had, and those that the office has now: a phone may
- * be a day behind, or too old to know of mailing.
- */
-export async function rulesOfAttempt(
-  db: Db,
-  attempt: Attempt,
-  job: StoredJob
-): Promise<RuleSnapshot[]> {
-  const wasMoved = attempt.amendments?.some(({ kind }) => kind === 'move');
-  const recorded = wasMoved || attempt.filing ? [] : attempt.basis?.rules;
-  const current = rulesAt(
-    await listRules(db),
-    job,
-    placeOf(attempt, job) ?? job
-  );
-  return [...(recorded ?? []), ...current];
-}
 
 /** A phone can only guess the zone of an address that was typed at the door. */
 function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
@@ -69,5 +44,5 @@ export const standingOf = async (db: Db, attempt: Attempt, job: StoredJob) =>
   summarize(
     attempt,
     job,
-    isService(attempt) ? await rulesOfAttempt(db, attempt, job) : []
+    isService(attempt) ? rulesOfAttempt(attempt, job, await listRules(db)) : []
   );

@@ -60,12 +60,9 @@ function factsFor(job: StoredJob, wanted: JobStatus): Partial<JobFacts> {
 }
 
 /** A repeat after a lost reply finds its own result, which is no news. */
-function isDone({ status, from }: StatusChange, present: JobStatus) {
-  if (present !== 'served') return present === status;
-  return status === 'open'
-    ? from === 'cancelled'
-    : status === 'served' && Boolean(from);
-}
+const isDone = ({ status, from }: StatusChange, present: JobStatus) =>
+  present === status ||
+  (present === 'served' && status === 'open' && from === 'cancelled');
 
 export const changeJobStatus = (
   db: Db,
