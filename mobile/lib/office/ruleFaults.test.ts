@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { READY_MADE_WINDOWS } from '@psf/core';
 
-import { hasRemoteChanges, mergeEdits } from './forms';
+import { mergeFields } from './forms';
 import { respellRule } from './ruleFaults';
 import { ruleValuesOf, toRuleInput } from './ruleForm';
 import { errorsIn, typed } from './testing/rules';
@@ -95,17 +95,19 @@ describe('a save that is refused as stale', () => {
       },
       mailWithinDays: 14,
     });
-    expect(hasRemoteChanges(opened, mine, ruleValuesOf(stored))).toBe(false);
+    expect(mergeFields(opened, mine, ruleValuesOf(stored)).hasNews).toBe(false);
   });
 
   it('keeps both changes to one rule’s visits', () => {
     const opened = typed({ visits: '3' });
     const mine = { ...opened, visits: '4' };
     const theirs = { ...opened, readyWindows: ['evening'], source: 'Lee' };
-    expect(toRuleInput(mergeEdits(opened, mine, theirs))).toMatchObject({
-      diligence: { visits: 4, windows: [evening] },
-      source: 'Lee',
-    });
+    expect(toRuleInput(mergeFields(opened, mine, theirs).values)).toMatchObject(
+      {
+        diligence: { visits: 4, windows: [evening] },
+        source: 'Lee',
+      }
+    );
   });
 });
 

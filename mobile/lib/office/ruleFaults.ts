@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { type FieldErrors, type Resolver, set } from 'react-hook-form';
 
 import { ruleInputSchema } from '@psf/core';
 
@@ -30,23 +29,12 @@ export function findTypingFaults(values: RuleValues): Record<string, string> {
   };
 }
 
-const checkBody = resolverFor<RuleValues>(
+export const ruleResolver = resolverFor<RuleValues>(
   // An exception or a field that only a newer backend knows is sent back to it.
   ruleInputSchema.omit(['exceptions', 'mustBeYes', 'diligence']),
-  (values) => toRuleInput(withoutStrandedParts(values))
+  (values) => toRuleInput(withoutStrandedParts(values)),
+  findTypingFaults
 );
-
-export const ruleResolver: Resolver<RuleValues> = async (values, ...rest) => {
-  const errors: FieldErrors<RuleValues> = {
-    ...(await checkBody(values, ...rest)).errors,
-  };
-  for (const [path, message] of Object.entries(findTypingFaults(values))) {
-    set(errors, path, { type: 'validate', message });
-  }
-  return Object.keys(errors).length > 0
-    ? { values: {}, errors }
-    : { values, errors: {} };
-};
 
 /**
  * Respells "6pm" or "2 weeks" as the stored rule will read. After a lost reply,
