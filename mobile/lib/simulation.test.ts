@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { anyEvents } from '@/testing/simulation/events';
+import { anyEvents, eventsAmong } from '@/testing/simulation/events';
 import { simulate } from '@/testing/simulation/scenario';
 import {
   realOffice,
@@ -24,14 +24,15 @@ const REAL_RUNS = Math.max(20, Math.floor(RUNS / 100));
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const NO_TIME_LIMIT = { timeout: 0 };
 
-const onFake = fc.asyncProperty(anyEvents, async (events) => {
-  await simulate(simulatedOffice(), events);
-});
+const onFake = (runs = anyEvents) =>
+  fc.asyncProperty(runs, async (events) => {
+    await simulate(simulatedOffice(), events);
+  });
 
 const settings = (numRuns) => ({ numRuns, seed: SEED, unbiased: true });
 
 it(`keeps the invariants through ${RUNS} runs`, NO_TIME_LIMIT, () =>
-  fc.assert(onFake, settings(RUNS))
+  fc.assert(onFake(), settings(RUNS))
 );
 
 /** Checks that the office's own calls show what the backend confirmed. */
@@ -81,9 +82,11 @@ it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
 describe('with a fault planted in the outbox', () => {
   afterEach(() => vi.restoreAllMocks());
 
-  async function violation() {
+  /** Naming the events that matter finds a rare fault in fewer runs. */
+  async function violation(...names) {
+    const runs = names.length > 0 ? eventsAmong(names) : anyEvents;
     const limits = { ...settings(3000), endOnFailure: true };
-    return (await fc.check(onFake, limits)).errorInstance?.message;
+    return (await fc.check(onFake(runs), limits)).errorInstance?.message;
   }
 
   it('catches deleting files early', async () => {
@@ -148,7 +151,9 @@ describe('with a fault planted in the outbox', () => {
       const isUnsent = it.syncState !== 'synced' && !it.isForReview;
       return isUnsent || isAdded.call(this, it);
     });
-    expect(await violation()).toMatch(/^Invariant 12/);
+    expect(await violation('record', 'breakRequest', 'sync')).toMatch(
+      /^Invariant 12/
+    );
   });
 
   it('catches keeping a history that an amendment has made stale', async () => {
@@ -184,6 +189,8 @@ describe('with a fault planted in the outbox', () => {
           : preview.call(this, id, event);
       }
     );
-    expect(await violation()).toMatch(expected);
+    expect(
+      await violation('record', 'edit', 'remove', 'toggleOffline')
+    ).toMatch(expected);
   });
 });

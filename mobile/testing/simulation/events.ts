@@ -35,13 +35,17 @@ const WEIGHTS = {
 };
 const PAUSES = [0, 0, 60, 170, 280, 2000, 20_000, 7 * MINUTE, 3 * DAY];
 
-export const anyEvents = fc.array(
-  fc.record({
-    name: fc.constantFrom(
-      ...Object.entries(WEIGHTS).flatMap(([name, n]) => Array(n).fill(name))
-    ),
-    pick: fc.nat(719),
-    pause: fc.constantFrom(...PAUSES),
-  }),
-  { minLength: 1, maxLength: 24, size: 'max' }
-);
+/** Runs that are drawn from these events only. */
+export const eventsAmong = (names) =>
+  fc.array(
+    fc.record({
+      name: fc.constantFrom(
+        ...names.flatMap((name) => Array(WEIGHTS[name]).fill(name))
+      ),
+      pick: fc.nat(719),
+      pause: fc.constantFrom(...PAUSES),
+    }),
+    { minLength: 1, maxLength: 24, size: 'max' }
+  );
+
+export const anyEvents = eventsAmong(Object.keys(WEIGHTS));

@@ -70,10 +70,10 @@ class Scenario extends SimulatedUser {
       ['/attempts', '/photos', null],
       Math.floor(pick / 11)
     );
-    this.world.networkFaults.push({
-      kind: pickFrom(NETWORK_FAULTS, pick),
-      path,
-    });
+    const fault = { kind: pickFrom(NETWORK_FAULTS, pick), path };
+    // A fault that outlasts a retry lets a download come before the receipt.
+    const times = pick % 4 === 0 ? 3 : 1;
+    this.world.networkFaults.push(...Array(times).fill(fault));
   }
 
   killSoon(pick) {
