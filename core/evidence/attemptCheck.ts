@@ -16,7 +16,7 @@ import { type RuleWarning, findWarnings } from './warnings';
 /** Appended to the notes of an attempt whose fix missed the limit. */
 export const LOW_ACCURACY_NOTE = 'lowAccuracy';
 
-type AnswerProblem =
+export type AnswerProblem =
   | { code: 'missing' | 'unexplained' | 'invalidText' }
   | { code: 'outOfRange'; range: NumberRange }
   | { code: 'tooLong'; excess: number };
@@ -46,7 +46,7 @@ export const reportedHazard = ({ hazard = '' }: Draft) => hazard.trim();
 
 const validText = text(Infinity);
 
-function checkTypedText(
+export function checkTypedText(
   field: string,
   answer: string,
   maxLength: number

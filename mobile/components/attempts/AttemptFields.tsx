@@ -9,6 +9,7 @@ import { CAUSE, CauseField } from './CauseField';
 import { ExceptionField } from './ExceptionField';
 import { GpsPanel } from './GpsPanel';
 import { HazardField } from './HazardField';
+import { JobStanding } from './JobStanding';
 import { MoreDetails } from './MoreDetails';
 import { OutcomeChoices } from './OutcomeChoices';
 import { PhotoSection } from './PhotoSection';
@@ -35,6 +36,7 @@ export function AttemptFields({ scroll }: AttemptFieldsProps) {
       collapsable={false}
       className="gap-5"
     >
+      <JobStanding />
       <AddressPanel />
       <GpsPanel />
       <AddressAdvice />

@@ -45,14 +45,16 @@ function FormScreen({ onReopen }: Pick<AttemptFormProps, 'onReopen'>) {
       scrollRef={scroll}
       footer={<SaveFooter onReopen={onReopen} />}
     >
-      <JobStanding />
       {locationIssue === null || locationIssue === dismissedIssue ? (
         <AttemptFields scroll={scroll} />
       ) : (
-        <LocationHelp
-          access={locationIssue}
-          onContinue={() => setDismissedIssue(locationIssue)}
-        />
+        <>
+          <JobStanding />
+          <LocationHelp
+            access={locationIssue}
+            onContinue={() => setDismissedIssue(locationIssue)}
+          />
+        </>
       )}
     </Screen>
   );

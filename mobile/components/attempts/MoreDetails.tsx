@@ -1,18 +1,11 @@
 import { useState } from 'react';
 
-import { View } from 'react-native';
-
-import { useTranslation } from 'react-i18next';
-
 import { answerTo } from '@psf/core';
-
-import { Icon } from '@/components/ui/Icon';
-import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
 
 import { AnswerField } from './AnswerField';
 import { useAttemptState } from './AttemptContext';
 import { CAUSE } from './CauseField';
+import { MoreDetailsButton } from './MoreDetailsButton';
 
 /** An answer that will be sent is never out of sight. */
 function OptionalField({ field, isOpen }: { field: string; isOpen: boolean }) {
@@ -25,7 +18,6 @@ function OptionalField({ field, isOpen }: { field: string; isOpen: boolean }) {
 
 /** The fields that suit the outcome and that no rule requires. */
 export function MoreDetails() {
-  const { t } = useTranslation();
   const fields = useAttemptState(({ plan }) => plan.optionalFields).filter(
     (field) => field !== 'notes' && field !== CAUSE
   );
@@ -37,30 +29,11 @@ export function MoreDetails() {
 
   return (
     <>
-      <Pressable
-        role="button"
-        aria-expanded={isOpen}
+      <MoreDetailsButton
+        isOpen={isOpen}
+        filledCount={filledCount}
         onPress={() => setIsOpen(!isOpen)}
-        className="min-h-14 flex-row items-center gap-3 rounded-md bg-soft px-4 py-2 active:opacity-70"
-      >
-        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text variant="strong">{t('attempts.moreDetails')}</Text>
-          <Text
-            variant="caption"
-            tone="muted"
-          >
-            {filledCount > 0
-              ? t('attempts.moreFilled', { count: filledCount })
-              : t('attempts.optional')}
-          </Text>
-        </View>
-        <View style={{ transform: [{ scaleY: isOpen ? -1 : 1 }] }}>
-          <Icon
-            name="down"
-            size={20}
-          />
-        </View>
-      </Pressable>
+      />
       {fields.map((field) => (
         <OptionalField
           key={field}

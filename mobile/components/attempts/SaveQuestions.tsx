@@ -71,7 +71,7 @@ export function SaveQuestions() {
 
     if (asked.kind === 'whichAddress') {
       return {
-        title: t('attempts.address.question'),
+        title: t('attempts.address.which'),
         children: <AddressChoices />,
         actions: [{ ...goBack, variant: 'ghost' }],
       };

@@ -12,6 +12,7 @@ import type { AttemptState } from '@/lib/attempts/attemptController';
 import type { FieldName } from '@/lib/attempts/formCheck';
 import { type AttemptFormValues, answerName } from '@/lib/attempts/formValues';
 import { missingSummary } from '@/lib/attempts/problemWording';
+import { placeOf } from '@/lib/attempts/warningWording';
 import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
@@ -38,16 +39,25 @@ async function reveal(scroll: ScrollView, body: View, target: View) {
   scroll.scrollTo({ y: part.top - content.top - spaceAbove });
 }
 
-/** A tap on the outcome or on a No can raise these, and they must be seen at once. */
+const TOP_PARTS = ['address', 'typedAddress', 'fix'];
+
+/** Only these taps move the form on. It must stay still while someone types. */
+const stepOf = ({ draft }: AttemptState) =>
+  [
+    draft.outcome,
+    draft.nonServiceReason,
+    draft.photos.length,
+    draft.exceptions.length,
+  ].join();
+
+const warnedFields = ({ warnings }: AttemptState) =>
+  warnings.flatMap((warning) => placeOf(warning)?.field ?? []);
+
 const hasOutcomeNotice = ({ warnings, plan }: AttemptState) =>
   plan.mailWithinDays !== null ||
   warnings.some(({ flag }) => flag === 'diligenceShort');
 
-const fieldsAnsweredNo = ({ warnings }: AttemptState) =>
-  warnings.flatMap((it) => (it.flag === 'answeredNo' ? it.limit.value : []));
-
-const TOP_PARTS = ['address', 'typedAddress', 'fix'];
-
+/** A new warning must be seen before the papers change hands, so it comes first. */
 function targetAfter(
   before: AttemptState,
   now: AttemptState,
@@ -55,9 +65,10 @@ function targetAfter(
 ): FieldName | undefined {
   const isNewOutcome = now.draft.outcome !== before.draft.outcome;
   if (isNewOutcome && hasOutcomeNotice(now)) return 'outcome';
-  const known = fieldsAnsweredNo(before);
-  const newNo = fieldsAnsweredNo(now).find((field) => !known.includes(field));
-  if (newNo) return answerName(values, newNo);
+  const known = warnedFields(before);
+  const warned = warnedFields(now).find((field) => !known.includes(field));
+  if (warned) return answerName(values, warned);
+  if (stepOf(now) === stepOf(before)) return undefined;
   return now.problems.find(({ part }) => !TOP_PARTS.includes(part))?.name;
 }
 
@@ -88,18 +99,9 @@ export function useFormScrolling(scroll: RefObject<ScrollView | null>) {
     if (isElsewhere) scroll.current?.scrollTo({ y: 0 });
   }, [isElsewhere, scroll]);
 
-  // Only these taps move the form on. It must stay still while someone types.
-  const step = useAttemptState((state) => {
-    const { outcome, nonServiceReason, photos, exceptions } = state.draft;
-    const noes = fieldsAnsweredNo(state).length;
-    return [
-      outcome,
-      nonServiceReason,
-      photos.length,
-      exceptions.length,
-      noes,
-    ].join();
-  });
+  const step = useAttemptState((state) =>
+    [stepOf(state), ...warnedFields(state)].join()
+  );
   const last = useRef({ step, state: controller.getState() });
   useEffect(() => {
     if (step === last.current.step) return;

@@ -14,7 +14,7 @@ const rangeText = ({ min, max, example }: NumberRange) =>
     : t('attempts.error.numberBetween', { min, max, example });
 
 /** The line under a field. */
-function errorText(problem: FormProblem, isEdit: boolean): string {
+export function errorText(problem: FormProblem, isEdit = false): string {
   switch (problem.part) {
     case 'fix':
       if (isEdit) return t('attempts.error.fix.inEdit');

@@ -1,7 +1,6 @@
 export default {
   title: 'Address',
   which: 'Which address?',
-  question: 'Which address is this attempt at?',
   change: 'Change',
   changeAddress: 'Change address',
   nearest: 'nearest to the GPS fix',
