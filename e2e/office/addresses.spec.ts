@@ -7,6 +7,7 @@ import {
   expect,
   expectAccessible,
   loseReply,
+  signIn,
   test,
   visibleText,
 } from '../support';
@@ -20,6 +21,7 @@ import {
   goTo,
   input,
   save,
+  tick,
 } from '../support/officeSteps';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
@@ -160,4 +162,39 @@ test('what a server reports during an edit is kept, and can be completed', async
       ],
     },
   ]);
+});
+
+test('a new address never keeps the old coordinates unasked', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { 'Street address': '6100 Main St', 'ZIP code': '77005' });
+  await failToSave(page, /^Replace, clear or keep/);
+
+  await fill(page, { 'Exact coordinates': '' });
+  await tick(page, 'Use the ZIP center');
+  await save(page);
+  const [moved] = await allJobs(office);
+  expect(moved.pinSource).toBe('zip');
+  expect(moved.lon).not.toBe(job.lon);
+});
+
+test('coordinates from another city wait to be accepted', async ({
+  page,
+  office,
+  server,
+}) => {
+  await office.addJob(server);
+  await signIn(page, office.coordinator);
+  await editJob(page);
+  await fill(page, { 'Exact coordinates': '32.7767, -96.797' });
+  await failToSave(page, /more than 30.km from this address/);
+  await expect(visibleText(page, 'Check: Map pin')).toBeVisible();
+  await tick(page, 'Keep these coordinates');
+  await save(page);
+  expect(await allJobs(office)).toMatchObject([{ lat: 32.7767 }]);
 });

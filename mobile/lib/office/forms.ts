@@ -68,7 +68,7 @@ export const isEqual = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
 /** Someone else's newer values, except in the fields that this user changed. */
-function mergeEdits<Values extends object>(
+export function mergeEdits<Values extends object>(
   opened: Values,
   mine: Values,
   theirs: Values
@@ -81,7 +81,7 @@ function mergeEdits<Values extends object>(
 }
 
 /** Whether someone else changed a field to anything but what this user has. */
-const hasRemoteChanges = <Values extends object>(
+export const hasRemoteChanges = <Values extends object>(
   opened: Values,
   mine: Values,
   theirs: Values

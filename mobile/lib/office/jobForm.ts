@@ -48,9 +48,9 @@ type TextValues = Record<TextField, string>;
 const isAddressField = (name: string) => name in addressInputSchema.fields;
 
 // These come from the schema, so a new text field needs no change in this file.
-const TEXT_FIELDS = Object.keys(jobInputSchema.fields).filter(
-  (name) => !isAddressField(name) && !OTHER_FIELDS.some((it) => it === name)
-) as TextField[];
+const TEXT_FIELDS = Object.keys(
+  jobInputSchema.omit(OTHER_FIELDS).fields
+).filter((name) => !isAddressField(name)) as TextField[];
 
 const mapTextFields = (read: (field: TextField) => string) =>
   Object.fromEntries(
@@ -87,15 +87,10 @@ export const prefilledJobValues = (fields: Partial<JobInput>): JobValues => ({
   addresses: [prefilledAddressValues(OPENED_MAIN, fields)],
 });
 
-const chosenJurisdictionOf = (job: Job) =>
-  job.jurisdictionSource === 'manual' || job.jurisdiction !== job.state
-    ? job.jurisdiction
-    : '';
-
 export const jobValuesOf = (job: Job): JobValues => ({
   ...prefilledJobValues(job),
   assignedUserId: job.assignedUserId ?? UNASSIGNED,
-  jurisdiction: chosenJurisdictionOf(job),
+  jurisdiction: job.jurisdictionSource === 'manual' ? job.jurisdiction : '',
   addresses: addressesOf(job).map(addressValuesOf),
 });
 
@@ -134,7 +129,7 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
     documents: parseLines(values.documents),
     assignedUserId: assignedUserId === UNASSIGNED ? null : assignedUserId,
     jurisdiction: values.jurisdiction,
-    ...(values.jurisdiction !== '' && { jurisdictionSource: 'manual' }),
+    jurisdictionSource: values.jurisdiction ? 'manual' : 'address',
     receivedAt: receivedToSave(values.receivedAt, job?.receivedAt),
     recipientKind: values.recipientKind,
     isRush: values.isRush,
