@@ -174,6 +174,30 @@ test('open history is not fetched again on a return or a reconnection', async ({
   expect(requests).toHaveLength(1);
 });
 
+test('a row keeps its own address, and its record shows a void that the list missed', async ({
+  page,
+  office,
+}) => {
+  const { updatedAt, ...fields } = job;
+  await office.call('PUT', `/jobs/${job.id}`, {
+    ...fields,
+    addressLine: '77 Elm St',
+  });
+  await button(page, 'Attempt History').click();
+  await expect(row(page)).toBeVisible();
+  const [{ id }] = await office.attemptsOf(job);
+  await office.post(`/attempts/${id}/amendments`, {
+    kind: 'void',
+    reason: 'A training run',
+  });
+
+  await row(page).click();
+  await expect(visibleText(page, 'A training run')).toBeVisible();
+  await expect(button(page, 'Correct')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(row(page)).toContainText('Void');
+});
+
 test('a record opened from Incoming names its case and leads to its job', async ({
   office,
   newDevice,

@@ -23,6 +23,7 @@ import NewAttemptScreen from './attempts/NewAttemptScreen';
 import SignInScreen from './auth/SignInScreen';
 import AttemptHistoryScreen from './history/AttemptHistoryScreen';
 import AttemptRecordScreen from './history/AttemptRecordScreen';
+import CorrectAttemptScreen from './history/CorrectAttemptScreen';
 import PhotoHistoryScreen from './history/PhotoHistoryScreen';
 import JobDetailScreen from './jobs/JobDetailScreen';
 import JobListScreen from './jobs/JobListScreen';
@@ -45,6 +46,7 @@ const SERVER_SCREENS: Screens = {
   NewAttempt: NewAttemptScreen,
   AttemptHistory: AttemptHistoryScreen,
   AttemptRecord: AttemptRecordScreen,
+  CorrectAttempt: CorrectAttemptScreen,
   PhotoHistory: PhotoHistoryScreen,
   Timeline: TimelineScreen,
   Mailings: MailingsScreen,

@@ -2,6 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Attempt } from '@psf/core';
 
+import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
+
 export type Routes = {
   SignIn: undefined;
   SyncProgress: undefined;
@@ -10,9 +12,9 @@ export type Routes = {
   /** With `attemptId`, edits an attempt that has not been sent. */
   NewAttempt: { jobId: string; attemptId?: string };
   AttemptHistory: { jobId: string };
-  /** A copy from the backend, the id of one on this phone, or of one to load. */
-  AttemptRecord:
-    { attempt: Attempt } | { attemptId: string } | { remoteId: string };
+  AttemptRecord: RecordSource;
+  CorrectAttempt: { original: Attempt };
+  MoveAttempt: { original: Attempt };
   PhotoHistory: { jobId: string };
   Timeline: { jobId: string };
   Mailings: { jobId: string };

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { applyAmendments } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
+import { AmendActions } from '@/components/amendments/AmendActions';
 import { Amendments } from '@/components/history/Amendments';
 import { AttemptLines } from '@/components/history/AttemptLines';
 import { RecordHeading } from '@/components/history/RecordHeading';
@@ -59,6 +60,12 @@ function AttemptRecord({
             onDeleted={navigation.goBack}
           />
         )}
+        {original && status !== 'refused' && (
+          <AmendActions
+            original={original}
+            onReload={reload}
+          />
+        )}
         <UncheckedCopy
           status={status}
           onRetry={reload}
@@ -92,18 +99,17 @@ export default function AttemptRecordScreen({
   const { original, local, status, reload } = record;
   const recorded = original ?? (local && toAttemptView(local));
   const attempt = recorded && applyAmendments<AttemptView>(recorded);
+  const listed: AttemptView | undefined =
+    'attempt' in params ? params.attempt : undefined;
   // Only Incoming adds the job's case number. Other records open from their job.
-  const isFromIncoming = 'attempt' in params && 'caseNumber' in params.attempt;
+  const isFromIncoming = listed?.caseNumber !== undefined;
   const leadsToJob =
     useIsCoordinator() && (isFromIncoming || Boolean(attempt?.lastMove));
-  const listed = 'attempt' in params ? params.attempt : undefined;
 
   return (
     <Screen
       title={t('history.record.title')}
-      subtitle={
-        (attempt && attemptHeading({ ...listed, ...attempt })) || undefined
-      }
+      subtitle={(attempt && attemptHeading(attempt, listed)) || undefined}
       action={
         attempt && leadsToJob ? (
           <Button

@@ -1,3 +1,4 @@
+import MoveAttemptScreen from '@/app/history/MoveAttemptScreen';
 import RuleEditorScreen from '@/app/rules/RuleEditorScreen';
 import RuleListScreen from '@/app/rules/RuleListScreen';
 import StarterRulesScreen from '@/app/rules/StarterRulesScreen';
@@ -15,6 +16,7 @@ import UserListScreen from './UserListScreen';
 export const officeScreens = {
   JobEditor: JobEditorScreen,
   Incoming: IncomingScreen,
+  MoveAttempt: MoveAttemptScreen,
   Unmatched: UnmatchedListScreen,
   UnmatchedAttempt: UnmatchedAttemptScreen,
   FileAttempt: FileAttemptScreen,

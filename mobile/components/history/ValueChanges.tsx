@@ -21,7 +21,7 @@ function Value({ side, text }: { side: 'from' | 'to'; text: string | null }) {
         selectable
         variant={isNew ? 'value' : 'body'}
         tone={isNew ? 'strong' : 'muted'}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {text ?? t('amendments.change.empty')}
       </Text>

@@ -8,6 +8,7 @@ import {
   type Basis,
   type Decision,
   type IncomingAttempt,
+  type JobHeading,
   addressOfAttempt,
   distanceIfKnown,
   offsetsOfRecord,
@@ -44,21 +45,21 @@ export type PartialView = Partial<Omit<AttemptView, 'basis'>> & {
 };
 
 /**
- * The recipient and the case that an attempt recorded, or was moved to. In Incoming,
- * an older attempt that lacks one is headed by its job's, so that it can be told apart.
+ * The recipient and the case that an attempt recorded, or was moved to. One that
+ * lacks them is headed by its job's, which a row of Incoming carries itself.
  */
-export const attemptHeading = ({
-  basis,
-  lastMove,
-  recipientName,
-  caseNumber,
-}: PartialView) =>
-  jobHeadingText(
+export function attemptHeading(
+  attempt: PartialView,
+  job: Partial<JobHeading> = attempt
+) {
+  const { basis, lastMove } = attempt;
+  return jobHeadingText(
     lastMove?.to ?? {
-      recipientName: basis?.recipientName ?? recipientName,
-      caseNumber: basis?.caseNumber ?? caseNumber,
+      recipientName: basis?.recipientName ?? job.recipientName,
+      caseNumber: basis?.caseNumber ?? job.caseNumber,
     }
   );
+}
 
 /** Empty unless it was moved. */
 export const movedFromText = ({ lastMove }: PartialView) =>

@@ -3,9 +3,9 @@ import type { Attempt } from '@psf/core';
 import { withNewestCopies } from '@/lib/api/attemptCopies';
 import { shownStateOf } from '@/lib/history/shownState';
 
-import { useApi } from './useApi';
 import { useOnDemandQuery } from './useOnDemandQuery';
 import { useOutboxValue } from './useOutbox';
+import { useReadAttempt } from './useReadAttempt';
 import { useAmendedAttempts, useReceipts } from './useReceipts';
 
 /** A copy from the backend, the id of one on this phone, or of one to load. */
@@ -22,7 +22,7 @@ function idOf(source: RecordSource) {
  * given at once and read again, since anyone may have amended it meanwhile.
  */
 export function useAttemptRecord(source: RecordSource) {
-  const api = useApi();
+  const readAttempt = useReadAttempt();
   const id = idOf(source);
   const isOnPhone = 'attemptId' in source;
   const local = useOutboxValue(({ attempts }) =>
@@ -35,7 +35,7 @@ export function useAttemptRecord(source: RecordSource) {
 
   const { data, status, reload } = useOnDemandQuery(
     id,
-    () => api.readAttempt(id),
+    () => readAttempt(id),
     isOnJob
   );
   const copy = data ?? ('attempt' in source ? source.attempt : receipt);

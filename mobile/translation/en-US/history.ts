@@ -23,6 +23,7 @@ export default {
       'The office has this attempt. Only its author or a coordinator can correct it.',
     amendable:
       'The office has this attempt. The original is kept beside any correction.',
+    void: 'This attempt is void. It stays on record, but counts for nothing.',
     unchecked: 'This copy may be out of date',
     uncheckedDetail:
       'Seeing new amendments, or making one, needs a connection.',

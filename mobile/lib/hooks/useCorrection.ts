@@ -1,0 +1,74 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { type Attempt, applyAmendments } from '@psf/core';
+
+import { checkCorrection } from '@/lib/amendments/correctionCheck';
+import {
+  type CorrectionValues,
+  UNTOUCHED,
+  planCorrection,
+} from '@/lib/amendments/correctionForm';
+import { reasonResolver } from '@/lib/amendments/reasonResolver';
+import type { SendResult } from '@/lib/amendments/sendAmendment';
+
+import { useAmendmentSender } from './useAmendmentSender';
+import { useJobDetail } from './useJobDetail';
+import { useRules } from './useJobs';
+
+const resolver = reasonResolver<CorrectionValues>('correct');
+
+/** The state of the form that corrects this attempt. */
+export function useCorrection(opened: Attempt, onDone: () => void) {
+  const sender = useAmendmentSender(opened, onDone);
+  const attempt = applyAmendments(sender.seen);
+  const { job } = useJobDetail(attempt.jobId);
+  const subject = { attempt, job, officeRules: useRules() };
+  const form = useForm<CorrectionValues>({
+    defaultValues: UNTOUCHED,
+    resolver,
+    shouldFocusError: false,
+  });
+  const values = useWatch({
+    control: form.control,
+    compute: (all: CorrectionValues) => all,
+  });
+  const { isDirty, submitCount, errors: formErrors } = form.formState;
+  const isSubmitted = submitCount > 0;
+  const plan = planCorrection(values, subject);
+  const errors = checkCorrection(plan, attempt);
+
+  // The user may have typed on, during this try or since one that seemed lost.
+  const isAllSaved = ({ status, latest }: SendResult) =>
+    status !== 'overtaken' &&
+    planCorrection(form.getValues(), {
+      ...subject,
+      attempt: applyAmendments(latest),
+    }).isEmpty;
+
+  const isReady = errors.length === 0 && !plan.isEmpty;
+  const submit = () =>
+    void form.handleSubmit(
+      ({ reason }) =>
+        isReady &&
+        sender.send(
+          { kind: 'correct', changes: plan.request, reason },
+          isAllSaved
+        ),
+      // The reason comes last on the form, so any other error goes first.
+      () => isReady && form.setFocus('reason')
+    )();
+
+  return {
+    control: form.control,
+    sender,
+    subject,
+    plan,
+    errors: errors.filter(({ isBlank }) => isSubmitted || !isBlank),
+    hasReasonError: formErrors.reason !== undefined,
+    submitCount,
+    hasUnsavedChanges: isDirty && !sender.isDone,
+    submit,
+  };
+}
+
+export type CorrectionState = ReturnType<typeof useCorrection>;
