@@ -143,19 +143,30 @@ it('says that the address was ruled out, and still saves', async () => {
   expect(saved().basis.addressLine).toBe(JOB.addressLine);
 });
 
-it.each([
-  ['Keep the old details', '12 Mill Rd'],
-  ['Use the new details', JOB.addressLine],
-])('after its address is removed, "%s" records %s', async (answer, street) => {
-  await changeAtTheOffice({ otherAddresses: [workAt(4000)] });
-  await fillIn(4000);
-  await changeAtTheOffice({ version: 3 });
-  await press(/^This address was removed from the job/);
-  await press(answer);
-  await press('Save');
-  if (!saved()) await press('Confirm and save');
-  expect(saved()).toMatchObject({
-    basis: { addressLine: street },
-    notes: 'Taped up',
+describe('when the attempt’s address is removed', () => {
+  beforeEach(async () => {
+    const work = workAt(4000, { county: JOB.county });
+    await changeAtTheOffice({ otherAddresses: [work] });
+    await fillIn(4000);
+    await changeAtTheOffice({ version: 3 });
+    await press(/^This address was removed from the job/);
+  });
+
+  it('can still record it', async () => {
+    for (const name of ['Keep the old details', 'Save']) await press(name);
+    expect(saved()).toMatchObject({
+      basis: { addressLine: '12 Mill Rd' },
+      flags: [],
+    });
+  });
+
+  it('can take the address that is left, with its own distance', async () => {
+    for (const name of ['Use the new details', 'Save', 'Confirm and save'])
+      await press(name);
+    expect(saved()).toMatchObject({
+      basis: { addressLine: JOB.addressLine },
+      notes: 'Taped up',
+      flags: ['tooFar'],
+    });
   });
 });

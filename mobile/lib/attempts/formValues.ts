@@ -72,7 +72,8 @@ export function answersToAdd(answers: Answer[], planFor: PlanFor) {
   const indexes = new Map(answers.map((answer, at) => [keyOf(answer), at]));
   let nextIndex = answers.length;
   return blankAnswers(planFor).flatMap((blank) => {
-    const index = indexes.get(keyOf(blank)) ?? nextIndex++;
+    const index = indexes.get(keyOf(blank)) ?? nextIndex;
+    if (index === nextIndex) nextIndex += 1;
     const { field, value = '' } = answers[index] ?? {};
     return field === blank.field ? [] : { index, answer: { ...blank, value } };
   });

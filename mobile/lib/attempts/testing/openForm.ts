@@ -34,7 +34,8 @@ export const UNSENT_ADDRESS = {
 };
 
 /** A form with no screen, on a real outbox and a GPS that the test drives. */
-export function openForm(phone, initial, known) {
+export function openForm(phone, initial, knownAtFirst) {
+  let known = knownAtFirst;
   let watcher;
   const controller = createAttemptController(initial, {
     outbox: phone.outbox,
