@@ -116,6 +116,17 @@ describe('the jurisdiction', () => {
     });
   });
 
+  it('follows a new state if a PUT sends back the rest of what it read', async () => {
+    const { body } = await edit(await addJob(), IN_LOUISIANA);
+    expect(body.jurisdiction).toBe('LA');
+  });
+
+  it('can be fixed at the state that it followed', async () => {
+    const job = await addJob();
+    await edit(job, { jurisdictionSource: 'manual' });
+    expect((await edit(job, IN_LOUISIANA)).body.jurisdiction).toBe('TX');
+  });
+
   it('stays once it is chosen', async () => {
     const job = await addJob({ jurisdiction: 'texas' });
     expect(await putAsBefore(job, IN_LOUISIANA)).toMatchObject({
