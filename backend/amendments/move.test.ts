@@ -216,6 +216,22 @@ describe('an attempt that was filed after review', () => {
   });
 });
 
+it("says of each of a job's photos whether its attempt is void", async () => {
+  const job = await addJob();
+  const photo = photoFor(attemptOn(job), await makeJpeg());
+  await server.post('/photos', photo.form);
+  const attempt = await upload(job, {
+    id: photo.attemptId,
+    photoIds: [photo.id],
+  });
+  for (const kind of ['void', 'reinstate']) {
+    await amend(attempt, kind);
+    expect(await list(`/jobs/${job.id}/photos`)).toMatchObject([
+      { isVoid: kind === 'void' },
+    ]);
+  }
+});
+
 it('tells an author nothing of the visits on a job that is not theirs', async () => {
   const attempt = await upload(await addJob());
   await move(attempt, await addJob({ assignedUserId: null }));

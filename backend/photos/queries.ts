@@ -43,7 +43,12 @@ export async function listAttachments(
     const missingIds = attempt.missingPhotos?.map(({ id }) => id) ?? [];
     return attempt.photoIds
       .filter((id) => !missingIds.includes(id))
-      .map((photoId) => ({ jobId, photoId, zoneOffsets }));
+      .map((photoId) => ({
+        jobId,
+        photoId,
+        zoneOffsets,
+        isVoid: attempt.isVoid,
+      }));
   });
 }
 

@@ -73,12 +73,15 @@ export async function listJobPhotos(db: Db, caller: User, jobId: string) {
 /** Newest first. */
 export async function describePhotos(
   db: Db,
-  attachments: { photoId: string; zoneOffsets: ZoneOffsets }[]
+  attachments: { photoId: string; zoneOffsets: ZoneOffsets; isVoid: boolean }[]
 ): Promise<Photo[]> {
-  const zones = new Map(
-    attachments.map(({ photoId, zoneOffsets }) => [photoId, zoneOffsets])
+  const ofAttempt = new Map(
+    attachments.map(({ photoId, zoneOffsets, isVoid }) => [
+      photoId,
+      { zoneOffsets, isVoid },
+    ])
   );
-  const photos = await findPhotos(db, [...zones.keys()]);
+  const photos = await findPhotos(db, [...ofAttempt.keys()]);
   return photos
     .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt))
     .map(({ id, attemptId, takenAt, lat, lon, sha256 }) => ({
@@ -91,7 +94,7 @@ export async function describePhotos(
       remoteId: id,
       thumbnailUrl: `/api/photos/${id}/thumbnail`,
       fullUrl: `/api/photos/${id}`,
-      zoneOffsets: zones.get(id),
+      ...ofAttempt.get(id),
     }));
 }
 

@@ -143,7 +143,11 @@ export async function listUnmatchedPhotos(db: Db, id: string) {
   const { heldIds } = photosOf(row);
   return describePhotos(
     db,
-    heldIds.map((photoId) => ({ photoId, zoneOffsets }))
+    heldIds.map((photoId) => ({
+      photoId,
+      zoneOffsets,
+      isVoid: row.voiding !== null,
+    }))
   );
 }
 
