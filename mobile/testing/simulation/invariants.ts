@@ -5,15 +5,7 @@ import { idsIn, namesFor } from '@/lib/storage/storageNames';
 import { DAY } from './events';
 import { JobInvariants } from './jobInvariants';
 import { RetryInvariant } from './retryInvariant';
-
-const UPLOADS = [
-  '/photos',
-  '/attempts',
-  '/attempts/resent',
-  '/unmatched-attempts',
-];
-
-const attemptIdIn = (body) => body?.attemptId ?? (body?.attempt ?? body)?.id;
+import { UPLOADS, attemptIdIn } from './simulatedWorld';
 
 const isSameVisit = (a, b) =>
   a.notes === b.notes && a.photoIds.join() === b.photoIds.join();
@@ -54,13 +46,6 @@ export class Invariants {
 
   require(number, isTrue, what) {
     if (!isTrue) this.violations.push(`Invariant ${number}: ${what}`);
-  }
-
-  /** The first receipts of the attempts that are on jobs, or of one user's. */
-  onJobs(user) {
-    return [...this.held.values()].filter(
-      ({ isInTray, userId }) => !isInTray && (user?.id ?? userId) === userId
-    );
   }
 
   launched(auth, process) {

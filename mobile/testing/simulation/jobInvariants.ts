@@ -36,6 +36,13 @@ export class JobInvariants {
     this.invariants.require(number, isTrue, what);
   }
 
+  /** The first receipts of the attempts that are on jobs, or of one user's. */
+  onJobs(user) {
+    return [...this.invariants.held.values()].filter(
+      ({ isInTray, userId }) => !isInTray && (user?.id ?? userId) === userId
+    );
+  }
+
   /** For any moment at which no request is at the backend. */
   async check(session) {
     if (!session || this.hasRestored) return;
@@ -125,7 +132,7 @@ export class JobInvariants {
   }
 
   async checkOriginals() {
-    for (const receipt of this.invariants.onJobs()) {
+    for (const receipt of this.onJobs()) {
       const { amendments, ...now } = await this.api.readAttempt(receipt.id);
       const first = withoutProgress(receipt);
       const isSame = isSameJson({ ...now, amendments: [] }, first);

@@ -46,7 +46,10 @@ class Scenario extends SimulatedUser {
 
   async amendAtOffice(pick) {
     const { api, jobs } = this.office;
-    const attempt = pickFrom(this.invariants.onJobs().toReversed(), pick % 2);
+    const attempt = pickFrom(
+      this.invariants.jobs.onJobs().toReversed(),
+      pick % 2
+    );
     if (!attempt) return;
     const { id: jobId } = pickFrom(jobs, pick >> 1);
     const amendment =

@@ -153,7 +153,7 @@ export class SimulatedUser {
 
   /** The last or the last but one of the user's attempts that the office has. */
   amend(pick, session) {
-    const own = this.invariants.onJobs(session.user);
+    const own = this.invariants.jobs.onJobs(session.user);
     const attempt = pickFrom(own.toReversed(), pick % 2);
     const amendment = anAmendment(pick >> 1);
     return (

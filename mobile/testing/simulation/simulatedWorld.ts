@@ -25,6 +25,16 @@ const CANNED_REPLIES = {
   503: problem(503, 'unavailable'),
 };
 
+export const UPLOADS = [
+  '/photos',
+  '/attempts',
+  '/attempts/resent',
+  '/unmatched-attempts',
+];
+
+export const attemptIdIn = (body) =>
+  body?.attemptId ?? (body?.attempt ?? body)?.id;
+
 export const NETWORK_FAULTS = [
   ...Object.keys(CANNED_REPLIES),
   ...['lostRequest', 'lateRequest', 'doubled'],
