@@ -48,5 +48,7 @@ export const photoSchema = photoMetaSchema.shape({
   fullUrl: originPath,
   /** The zone of its attempt. */
   zoneOffsets: zoneOffsetsSchema,
+  /** Its attempt is void. */
+  isVoid: boolean(),
 });
 export type Photo = InferType<typeof photoSchema>;

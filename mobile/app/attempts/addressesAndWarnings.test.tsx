@@ -32,7 +32,7 @@ it('warns of a No at once, and saves it with a note and a confirmation', async (
     screen.getByText('“Lives at this address” must be Yes')
   ).toBeOnTheScreen();
   expect(
-    screen.getByText('Required to explain: No where Yes is needed')
+    screen.getByText('Required to explain: A key answer was No')
   ).toBeOnTheScreen();
 
   await type('Notes', 'A house guest');

@@ -61,24 +61,31 @@ function missingWindowTexts(options: VisitWindow[][]) {
   return [...certain.map(windowText), choice].filter(Boolean);
 }
 
+function stillNeeded(progress: DiligenceProgress) {
+  const { required, counted, missingAtHome, missingWindows } = progress;
+  // Before the first visit, any day will do.
+  const missingDays = counted > 0 ? progress.missingDays : 0;
+  const parts = [
+    ...missingWindowTexts(missingWindows),
+    missingAtHome > 0 && t('diligence.atHome', { count: missingAtHome }),
+    missingDays > 0 && t('diligence.days', { count: missingDays }),
+  ].filter((part) => part !== false);
+  const count = required - counted;
+  if (parts.length === 0) return t('diligence.more', { count });
+  const what = listText(parts, 'and');
+  const windowCount = missingWindows[0]?.length ?? 0;
+  return count > Math.max(windowCount, missingAtHome, missingDays)
+    ? t('diligence.moreIncluding', { count, what })
+    : what;
+}
+
 /** "2 of 3 visits. Still needed: an evening or a weekend." */
 export function diligenceText(progress: DiligenceProgress) {
-  const { required, counted, missingDays, missingAtHome } = progress;
-  if (progress.isMet) return t('diligence.met');
-  const parts = [
-    ...missingWindowTexts(progress.missingWindows),
-    missingAtHome > 0 && t('diligence.atHome', { count: missingAtHome }),
-    // Before the first visit, any day will do.
-    missingDays > 0 &&
-      counted > 0 &&
-      t('diligence.days', { count: missingDays }),
-  ].filter((part) => part !== false);
-  const what =
-    listText(parts, 'and') ||
-    t('diligence.more', { count: required - counted });
+  const { isMet, required, counted } = progress;
+  if (isMet) return t('diligence.met');
   return [
     t('diligence.counted', { counted, count: required }),
-    t('diligence.stillNeeded', { what }),
+    t('diligence.stillNeeded', { what: stillNeeded(progress) }),
   ].join(' ');
 }
 

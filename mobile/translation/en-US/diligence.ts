@@ -5,6 +5,7 @@ export default {
   stillNeeded: 'Still needed: {{what}}.',
   more_one: '1 more',
   more_other: '{{count}} more',
+  moreIncluding: '{{count}} more, including {{what}}',
   days_one: 'another day',
   days_other: '{{count}} other days',
   atHome_one: 'a visit at home',

@@ -121,7 +121,7 @@ export default {
     noServiceDay: 'No-service day',
     underAge: 'Under the minimum age',
     diligenceShort: 'Too few earlier visits',
-    answeredNo: 'No where Yes is needed',
+    answeredNo: 'A key answer was No',
     nameDiffers: 'Not the recipient’s name',
     photoMissing: 'Sent without a photo',
     photoElsewhere: 'Photo from another place or time',
