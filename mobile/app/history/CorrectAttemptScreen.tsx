@@ -20,6 +20,11 @@ import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { attemptHeading } from '@/lib/history/attemptView';
 import { useCorrection } from '@/lib/hooks/useCorrection';
 
+// A child's effects run first, so the guard is down before a saved form leaves.
+function DiscardGuard({ isDirty }: { isDirty: boolean }) {
+  return useLeaveGuard(isDirty);
+}
+
 export default function CorrectAttemptScreen({
   route: { params },
   navigation,
@@ -29,7 +34,6 @@ export default function CorrectAttemptScreen({
     showConfirmation(t('amendments.correct.done'));
     navigation.goBack();
   });
-  const discardDialog = useLeaveGuard(state.hasUnsavedChanges);
   const scroll = useRef<ScrollView>(null);
   const body = useRef<View>(null);
   const firstError = useRef<View>(null);
@@ -84,7 +88,7 @@ export default function CorrectAttemptScreen({
             multiline
           />
         </View>
-        {discardDialog}
+        <DiscardGuard isDirty={state.hasUnsavedChanges} />
       </Screen>
     </LeaveGuardContext>
   );

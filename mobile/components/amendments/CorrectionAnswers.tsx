@@ -7,7 +7,7 @@ import { AnswerInput } from '@/components/attempts/AnswerInput';
 import { MoreDetailsButton } from '@/components/attempts/MoreDetailsButton';
 import { isNeeded } from '@/lib/amendments/correctionCheck';
 import { valueOf, withAnswer } from '@/lib/amendments/correctionForm';
-import { requirementSource } from '@/lib/attempts/wording';
+import { requiredFieldHint } from '@/lib/attempts/wording';
 import type { CorrectionState } from '@/lib/hooks/useCorrection';
 
 import { ErrorTarget } from './FirstError';
@@ -24,10 +24,9 @@ export function CorrectionAnswers({ state }: { state: CorrectionState }) {
   const hintOf = (field: string) => {
     if (!isNeeded(field, plan, attempt)) return undefined;
     const requirement = fields.required.find(({ value }) => value === field);
-    if (!requirement) return t('attempts.requiredForOther');
-    if (!requirement.rule) return t('attempts.required');
-    const source = requirementSource(requirement, job?.clientName);
-    return t('attempts.requiredBy', { source });
+    return requirement
+      ? requiredFieldHint(requirement, job?.clientName)
+      : t('attempts.requiredForOther');
   };
   const input = (field: string) => (
     <ErrorTarget
