@@ -120,6 +120,13 @@ describe('moving an attempt', () => {
     expect((await readJob(right)).mailingDueDate).toBeNull();
   });
 
+  it("flags a fix that is too far from the new job's address", async () => {
+    const right = await addJobUnder([{ maxDistanceM: 200 }], ELSEWHERE);
+    const attempt = await upload(await addJob());
+    const { body } = await move(attempt, right, { addressId: null });
+    expect(applyAmendments(body).flags).toEqual(['tooFar']);
+  });
+
   it('brings the hazard and the address that it reported', async () => {
     const [wrong, right] = [await addJob(), await addJob(ELSEWHERE)];
     const basis = basisOf(wrong, [], typedAddress());

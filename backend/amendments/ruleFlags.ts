@@ -1,19 +1,19 @@
 import {
   type Attempt,
+  addressOfAttempt,
   answersOf,
   findAccountWarnings,
+  findDistanceWarnings,
   planForm,
-  rulesOfAttempt,
 } from '@psf/core';
 
-import { doorTimeOf } from '../attempts/standing';
+import { doorTimeOf, listRulesOf } from '../attempts/standing';
 import type { Db } from '../db';
 import type { StoredJob } from '../jobs/rows';
-import { listRules } from '../rules/queries';
 
 /** The flags that the form would raise for an attempt, as amended, on this job. */
 export async function ruleFlagsOf(db: Db, attempt: Attempt, job: StoredJob) {
-  const rules = rulesOfAttempt(attempt, job, await listRules(db));
+  const rules = await listRulesOf(db, attempt, job);
   const { recipientName, recipientKind } = job;
   const account = {
     outcome: attempt.outcome,
@@ -23,6 +23,11 @@ export async function ruleFlagsOf(db: Db, attempt: Attempt, job: StoredJob) {
     basis: { recipientName, recipientKind },
   };
   const plan = planForm({ rules, recipientKind }, attempt.outcome);
-  const flags = findAccountWarnings(account, plan).map(({ flag }) => flag);
-  return [...new Set<string>(flags)];
+  const address = addressOfAttempt(attempt);
+  const isMeasured = address && !attempt.flags.includes('noDoorAccess');
+  const warnings = [
+    ...(isMeasured ? findDistanceWarnings(attempt, address, plan) : []),
+    ...findAccountWarnings(account, plan),
+  ];
+  return [...new Set<string>(warnings.map(({ flag }) => flag))];
 }

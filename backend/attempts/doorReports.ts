@@ -12,7 +12,6 @@ import {
   addressOfAttempt,
   findAddress,
   pointOf,
-  postcodeOrEmpty,
   wasAddedAtTheDoor,
   withHazard,
 } from '@psf/core';
@@ -20,7 +19,7 @@ import {
 import type { Db } from '../db';
 import { canonicalCounty, findPin, timeZoneAt } from '../geocoding';
 import { HttpError } from '../http/errors';
-import { canonicalAddress } from '../jobs/addressInput';
+import { canonicalDoorAddress } from '../jobs/addressInput';
 import type { JobFields, StoredJob } from '../jobs/rows';
 
 /** A fix that is any worse could be another house's. */
@@ -54,9 +53,8 @@ async function toOtherAddress(
   typed: AttemptAddress,
   attempt: Attempt
 ): Promise<OtherAddress | null> {
-  const address = await nullIfInvalid(() => canonicalAddress(typed));
+  const address = canonicalDoorAddress(typed);
   if (!address || findAddress(job, address)) return null;
-  if (!postcodeOrEmpty().isValidSync(address.postcode)) address.postcode = '';
   const pin = await choosePin(db, address, attempt);
   if (!pin) return null;
   const { addressId, county = '' } = typed;

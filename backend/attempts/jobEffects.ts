@@ -41,9 +41,19 @@ export async function isClosedTo(
 
 type Cause = Pick<JobUpdate, 'cause' | 'reason'>;
 
-const without = (attempts: StandingAttempt[], { id }: Attempt) =>
-  attempts.filter((other) => other.id !== id);
+/** What the job keeps of the attempt, if it ever had it, and its lists without it. */
+function takeOut({ standingAttempts, formerAttempts }: StoredJob, id: string) {
+  const isOther = (attempt: StandingAttempt) => attempt.id !== id;
+  return {
+    old: [...standingAttempts, ...formerAttempts].find((it) => it.id === id),
+    lists: {
+      standingAttempts: standingAttempts.filter(isOther),
+      formerAttempts: formerAttempts.filter(isOther),
+    },
+  };
+}
 
+/** A service that was set aside here is still so when it is moved back. */
 export async function addToJob(
   trx: Db,
   job: StoredJob,
@@ -52,19 +62,18 @@ export async function addToJob(
   cause: Cause = {}
 ) {
   const fields = await reportedFields(trx, job, attempt);
-  const added = await standingOf(
-    trx,
-    attempt,
-    fields ? { ...job, ...fields } : job
-  );
-  const standingAttempts = [...job.standingAttempts, added];
-  const facts = { standingAttempts, hasAttempts: true };
+  const { old, lists } = takeOut(job, attempt.id);
+  lists.standingAttempts.push({
+    ...old,
+    ...(await standingOf(trx, attempt, { ...job, ...fields })),
+  });
+  const facts = { ...lists, hasAttempts: true };
   return saveJob(trx, job, by, { fields, facts, ...cause });
 }
 
 /**
- * No amendment undoes what the office did: a service that was set aside stays
- * so, and a rule that was added since asks for no mailing of it.
+ * Only what an amendment changes is worked out again. A service that was set
+ * aside stays so, and no later rule or zone applies to it.
  */
 export async function updateOnJob(
   trx: Db,
@@ -73,31 +82,26 @@ export async function updateOnJob(
   by: Decision,
   cause: Cause
 ) {
-  const old = [...job.standingAttempts, ...job.voidAttempts].find(
-    ({ id }) => id === attempt.id
-  );
-  const facts = {
-    standingAttempts: without(job.standingAttempts, attempt),
-    voidAttempts: without(job.voidAttempts, attempt),
-  };
-  facts[attempt.isVoid ? 'voidAttempts' : 'standingAttempts'].push({
-    ...(await standingOf(trx, attempt, job)),
-    isSetAside: old?.isSetAside,
-    ...(old?.outcome === attempt.outcome && {
-      mailWithinDays: old.mailWithinDays,
-    }),
+  const now = await standingOf(trx, attempt, job);
+  const { old = now, lists } = takeOut(job, attempt.id);
+  const { outcome, isWrongAddress, mailWithinDays, attemptedAt } = now;
+  lists[attempt.isVoid ? 'formerAttempts' : 'standingAttempts'].push({
+    ...old,
+    isWrongAddress,
+    ...(outcome !== old.outcome && { outcome, mailWithinDays }),
+    ...(earliestFirst(now, old) !== 0 && { attemptedAt }),
   });
-  return saveJob(trx, job, by, { facts, ...cause });
+  return saveJob(trx, job, by, { facts: lists, ...cause });
 }
 
-export const removeFromJob = (
+export function removeFromJob(
   trx: Db,
   job: StoredJob,
   attempt: Attempt,
   by: Decision,
   cause: Cause
-) =>
-  saveJob(trx, job, by, {
-    facts: { standingAttempts: without(job.standingAttempts, attempt) },
-    ...cause,
-  });
+) {
+  const { old, lists } = takeOut(job, attempt.id);
+  if (old) lists.formerAttempts.push(old);
+  return saveJob(trx, job, by, { facts: lists, ...cause });
+}

@@ -9,22 +9,43 @@ import {
   toStandingAttempt,
   toZone,
   wasAddedAtTheDoor,
+  zoneGroupOf,
 } from '@psf/core';
 
 import type { Db } from '../db';
 import { zoneOffsetsAround } from '../geocoding';
+import { canonicalDoorAddress } from '../jobs/addressInput';
 import type { StoredJob } from '../jobs/rows';
 import { listRules } from '../rules/queries';
 
-/** A phone can only guess the zone of an address that was typed at the door. */
-function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
+/** The attempt, with its address in the words by which the job knows it. */
+function asKnownTo(job: StoredJob, attempt: Attempt): Attempt {
   const recorded = addressOfAttempt(attempt);
-  const own = recorded?.zoneOffsets?.length ? recorded.zoneOffsets : null;
-  if (recorded && own && !wasAddedAtTheDoor(recorded)) return own;
-  const onJob = recorded && findAddress(job, recorded);
-  if (own && !onJob) return own;
-  const { timeZone = 'UTC' } = onJob ?? job;
-  return zoneOffsetsAround(timeZone, attempt.attemptedAt);
+  if (!recorded) return attempt;
+  const words =
+    job.standingAttempts.find(({ id }) => id === attempt.id)?.address ??
+    (wasAddedAtTheDoor(recorded) ? canonicalDoorAddress(recorded) : null);
+  return words ? { ...attempt, address: { ...recorded, ...words } } : attempt;
+}
+
+/**
+ * The offsets that the attempt recorded, unless its time is before their span,
+ * or they are a phone's guess for an address that was typed at the door.
+ */
+function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
+  const { attemptedAt } = attempt;
+  const recorded = addressOfAttempt(asKnownTo(job, attempt));
+  if (!recorded) return zoneOffsetsAround(job.timeZone ?? 'UTC', attemptedAt);
+  const { zoneOffsets = [], timeZone = '' } = recorded;
+  const isSpanned = zoneOffsets.some(
+    (it) => it.from <= Date.parse(attemptedAt)
+  );
+  if (isSpanned && !wasAddedAtTheDoor(recorded)) return zoneOffsets;
+  const onJob = findAddress(job, recorded);
+  if (isSpanned && !onJob) return zoneOffsets;
+  const zone =
+    onJob?.timeZone ?? (zoneGroupOf(timeZone) ? timeZone : job.timeZone);
+  return zoneOffsetsAround(zone ?? 'UTC', attemptedAt);
 }
 
 export const doorTimeOf = (attempt: Attempt, job: StoredJob) =>
@@ -35,14 +56,17 @@ export const summarize = (
   job: StoredJob,
   rules: RuleSnapshot[] = []
 ) => ({
-  ...toStandingAttempt(attempt, rules),
+  ...toStandingAttempt(asKnownTo(job, attempt), rules),
   attemptedAt: doorTimeOf(attempt, job),
 });
+
+export const listRulesOf = async (db: Db, attempt: Attempt, job: StoredJob) =>
+  rulesOfAttempt(asKnownTo(job, attempt), job, await listRules(db));
 
 /** Only a service needs the rules, for its mailing. */
 export const standingOf = async (db: Db, attempt: Attempt, job: StoredJob) =>
   summarize(
     attempt,
     job,
-    isService(attempt) ? rulesOfAttempt(attempt, job, await listRules(db)) : []
+    isService(attempt) ? await listRulesOf(db, attempt, job) : []
   );

@@ -71,8 +71,8 @@ export interface JobsTable
   seq: Generated<number>;
   /** Null in a job of 1.3.0 or earlier, until the backend next starts. */
   standingAttempts: string | null;
-  /** The same of its void attempts, which come back as they were if reinstated. */
-  voidAttempts: string;
+  /** The same of those that are void or moved away, in case they come back. */
+  formerAttempts: string;
   /** A deleted job is kept, because a phone may still hold an attempt on it. */
   status: JobStatus | 'deleted';
   /** When the job leaves its assignee's list. */

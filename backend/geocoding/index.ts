@@ -1,6 +1,7 @@
 export { canonicalCounty, countiesOf } from './regions/counties';
-export { canonicalState } from './regions/states';
+export { canonicalState, findStateCode } from './regions/states';
 export { findPin, requirePin } from './service';
+export { isSameLine } from './streets/streetAddress';
 export {
   requireTimeZone,
   timeZoneAt,

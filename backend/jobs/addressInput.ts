@@ -12,6 +12,7 @@ import {
   type Pin,
   addressesOf,
   findAddress,
+  postcodeOrEmpty,
   sameAddress,
 } from '@psf/core';
 
@@ -19,6 +20,7 @@ import type { Db } from '../db';
 import {
   canonicalCounty,
   canonicalState,
+  findStateCode,
   requirePin,
   requireTimeZone,
   timeZoneAt,
@@ -39,6 +41,16 @@ export const canonicalAddress = (typed: Address): Address => ({
   state: canonicalState(typed.state),
   postcode: typed.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),
 });
+
+const validPostcode = postcodeOrEmpty();
+
+/** The same for what a server typed, with no bad ZIP code. Null if it has no state. */
+export function canonicalDoorAddress(typed: Address) {
+  if (!findStateCode(typed.state)) return null;
+  const address = canonicalAddress(typed);
+  const isValid = validPostcode.isValidSync(address.postcode);
+  return isValid ? address : { ...address, postcode: '' };
+}
 
 /**
  * Coordinates make a manual pin, unless they only repeat one of the job's: a

@@ -163,3 +163,9 @@ describe('a job with no server and no case number', () => {
     expect((await list('/attempts'))[0]).toMatchObject({ id, caseNumber: '' });
   });
 });
+
+it('takes the same time received in another zone for no edit', async () => {
+  const job = await addJob({ receivedAt: '2025-03-01T09:00:00-06:00' });
+  const { body } = await edit(job, { receivedAt: '2025-03-01T15:00:00Z' });
+  expect(body).toEqual(job);
+});

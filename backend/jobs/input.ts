@@ -81,8 +81,13 @@ export async function jobFields(
   stored?: JobFields
 ): Promise<JobFields> {
   const fields = plainFields(input, stored);
-  if (Date.parse(input.receivedAt ?? '') > Date.now() + CLOCK_TOLERANCE_MS) {
+  const received = Date.parse(input.receivedAt ?? '');
+  if (received > Date.now() + CLOCK_TOLERANCE_MS) {
     throw invalid({ receivedAt: 'Is in the future' });
+  }
+  // The same moment in another zone's words is no edit.
+  if (stored?.receivedAt && Date.parse(stored.receivedAt) === received) {
+    fields.receivedAt = stored.receivedAt;
   }
   const usualKind = fields.recipientKind === 'business' ? 'work' : 'home';
   const main = await resolveAddress(
@@ -94,6 +99,8 @@ export async function jobFields(
   return {
     ...fields,
     ...main,
+    // Apps up to 1.3.0 cannot save an attempt at a pin of a source they do not know.
+    ...(main.pinSource === 'visit' && { pinSource: 'manual' }),
     jurisdiction: await chooseJurisdiction(input, main.state, stored),
     otherAddresses: await resolveOtherAddresses(
       db,

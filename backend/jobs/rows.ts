@@ -29,7 +29,7 @@ export interface StoredJob
     Omit<Job, DerivedField | 'status'>,
     JobFacts,
     Pick<JobRow, 'seq' | 'status' | 'listedUntil'> {
-  voidAttempts: StandingAttempt[];
+  formerAttempts: StandingAttempt[];
 }
 
 type JobRow = Selectable<JobsTable>;
@@ -50,7 +50,7 @@ export const toStoredJob = (row: JobRow): StoredJob => ({
   ...row,
   ...parseColumns(row),
   standingAttempts: JSON.parse(row.standingAttempts ?? '[]'),
-  voidAttempts: JSON.parse(row.voidAttempts),
+  formerAttempts: JSON.parse(row.formerAttempts),
 });
 
 export const jurisdictionOf = (job: Pick<Job, 'jurisdiction' | 'state'>) =>

@@ -13,13 +13,14 @@ import type { Db } from '../db';
 import { nextUpdatedAt } from '../http/edits';
 import { describeEdit, describeStatus } from './changes';
 import { type StoredEventContent, insertEvents } from './events';
+import { followAddresses } from './followAddresses';
 import { listedUntil, updateJobRow } from './queries';
 import type { JobFields, StoredJob } from './rows';
 import { refreshSearchRows, saveSearchStatus } from './searchTable';
 
 export interface JobUpdate {
   fields?: Partial<JobFields>;
-  facts?: Partial<JobFacts & Pick<StoredJob, 'hasAttempts' | 'voidAttempts'>>;
+  facts?: Partial<JobFacts & Pick<StoredJob, 'hasAttempts' | 'formerAttempts'>>;
   /** What caused the update. The timeline has it before what follows from it. */
   cause?: StoredEventContent;
   /** Why the status changes, if it does. */
@@ -53,6 +54,11 @@ export async function saveJob(
   { fields, facts, cause, reason, isDeletion }: JobUpdate
 ): Promise<StoredJob> {
   const saved = { ...job, ...fields, ...facts, version: job.version + 1 };
+  if (fields) {
+    for (const list of ['standingAttempts', 'formerAttempts'] as const) {
+      saved[list] = followAddresses(job, saved, saved[list]);
+    }
+  }
   const progress = progressOf(saved);
   Object.assign(saved, progress);
   if (isDeletion) saved.status = 'deleted';

@@ -116,6 +116,38 @@ describe('reopening a served job', () => {
     });
   });
 
+  it('is not undone by moving the service away and back', async () => {
+    const [{ job, service }, other] = [await addServedJob(), await addJob()];
+    await changeStatus(job, 'open');
+    const moveTo = async ({ id }) =>
+      (await amend(service, 'move', { jobId: id })).body.job.status;
+    expect([await moveTo(other), await moveTo(job)]).toEqual([
+      'served',
+      'open',
+    ]);
+  });
+
+  it('is undone without an earlier reopening', async () => {
+    const { job } = await addServedJob();
+    await changeStatus(job, 'open');
+    const second = await upload(job, SERVED);
+    await changeStatus(job, 'open');
+    expect(await statusAfter(job, 'served')).toBe('served');
+    expect((await amend(second, 'void')).body.job.status).toBe('open');
+  });
+
+  it('is not on offer to undo on a job that was served again and cancelled', async () => {
+    const { job } = await addServedJob();
+    await changeStatus(job, 'open');
+    await upload(job, SERVED);
+    const { body } = await changeStatus(job, 'cancelled');
+    expect(body.isServiceSetAside).toBe(false);
+    expect(faultsOf(await changeStatus(job, 'served'))).toEqual([
+      422,
+      'status',
+    ]);
+  });
+
   it("is not undone by any of the author's amendments", async () => {
     const { job, service } = await addServedJob();
     await changeStatus(job, 'open');

@@ -1,8 +1,10 @@
 import {
   type JobFacts,
   type JobStatus,
+  type StandingAttempt,
   type StatusChange,
   type User,
+  closesJob,
   isService,
   jobStatusOf,
 } from '@psf/core';
@@ -30,21 +32,38 @@ async function statusHasChanged(db: Db, jobId: string, status: JobStatus) {
   return new HttpError('stale', message, { from: message });
 }
 
-const withServices = (job: StoredJob, isSetAside: boolean) => ({
+const changeServices = (
+  job: StoredJob,
+  isPicked: (service: StandingAttempt) => boolean,
+  change: Partial<StandingAttempt>
+) => ({
   decision: 'open' as const,
-  standingAttempts: job.standingAttempts.map((attempt) =>
-    isService(attempt) ? { ...attempt, isSetAside } : attempt
+  standingAttempts: job.standingAttempts.map((it) =>
+    isService(it) && isPicked(it) ? { ...it, ...change } : it
   ),
 });
 
-/** Reopening a served job sets its services aside, as when a court quashes one. */
+/** As when a court quashes them. */
+const setServicesAside = (job: StoredJob) =>
+  changeServices(job, closesJob, { isSetAside: true, setAsideIn: job.version });
+
+/** Undoes the last reopening alone, so that a service quashed earlier stays so. */
+function bringServicesBack(job: StoredJob) {
+  const versionOf = ({ setAsideIn = 0 }: StandingAttempt) => setAsideIn;
+  const services = job.standingAttempts.filter(isService);
+  const last = Math.max(...services.map(versionOf));
+  return changeServices(job, (it) => versionOf(it) === last, {
+    isSetAside: false,
+  });
+}
+
 function factsFor(job: StoredJob, wanted: JobStatus): Partial<JobFacts> {
   if (wanted === 'served') {
-    if (job.isServiceSetAside) return withServices(job, false);
+    if (job.isServiceSetAside) return bringServicesBack(job);
     throw invalid({ status: 'Only a service makes a job served' });
   }
   if (wanted === 'open' && job.status === 'served') {
-    return withServices(job, true);
+    return setServicesAside(job);
   }
   // A cancelled job can have a service too.
   if (

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { basisOf, mailingSchema } from '@psf/core';
 
@@ -193,4 +193,12 @@ describe('voiding a mailing', () => {
     expect((await voidMailing(elsewhere, office)).status).toBe(404);
     expect((await voidMailing(mailing, server)).status).toBe(403);
   });
+});
+
+it("refuses tomorrow's date in the evening, when it is that day in UTC", async () => {
+  const job = await addJob();
+  const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date(`${tomorrow}T01:00Z`) });
+  onTestFinished(() => void vi.useRealTimers());
+  expect(faultsOf(await mail(job, { date: tomorrow }))).toEqual([422, 'date']);
 });

@@ -5,6 +5,7 @@ import {
   type Mailing,
   type MailingInput,
   type User,
+  addressesOf,
   stampInZone,
 } from '@psf/core';
 
@@ -46,12 +47,13 @@ async function updateJob(
 }
 
 /** The sender may be east of the door, where it is already tomorrow. */
+const EASTMOST_ZONE = 'America/Puerto_Rico';
+
 function requireNotFuture(date: string, job: StoredJob) {
-  const todays = [
-    stampInZone(Date.now(), zoneOffsetsOf(job.timeZone ?? 'UTC')),
-    new Date().toISOString(),
-  ];
-  if (todays.every((now) => date > now.slice(0, 10))) {
+  const zones = addressesOf(job).map(({ timeZone = 'UTC' }) => timeZone);
+  const todayIn = (zone: string) =>
+    stampInZone(Date.now(), zoneOffsetsOf(zone)).slice(0, 10);
+  if ([...zones, EASTMOST_ZONE].every((zone) => date > todayIn(zone))) {
     throw invalid({ date: 'Is in the future' });
   }
 }

@@ -25,13 +25,13 @@ function briefOf(original: Attempt, jobId: string): AttemptBrief {
   };
 }
 
-const arrivalOf = (attempt: Attempt, jobId: string): JobEvent => ({
+const arrivalOf = (attempt: Attempt, brief: AttemptBrief): JobEvent => ({
   id: attempt.id,
   kind: 'attempted',
   userId: attempt.userId,
   userName: attempt.userName,
   at: attempt.filing?.at ?? attempt.receivedAt,
-  attempt: briefOf(attempt, jobId),
+  attempt: brief,
 });
 
 /** Within one moment, a job is made and assigned, then attempted, then closed. */
@@ -61,15 +61,18 @@ export async function listJobEvents(db: Db, caller: User, jobId: string) {
   const amendedIds = stored.flatMap((it) =>
     it.kind === 'amended' ? it.attemptId : []
   );
-  const attempts = await listAttemptsEverOn(db, jobId, amendedIds);
-  const arrivals = attempts
-    .filter((attempt) => attempt.jobId === jobId)
-    .map((attempt) => arrivalOf(attempt, jobId));
+  const briefs = new Map<string, AttemptBrief>();
+  const arrivals: JobEvent[] = [];
+  for (const attempt of await listAttemptsEverOn(db, jobId, amendedIds)) {
+    const brief = briefOf(attempt, jobId);
+    briefs.set(attempt.id, brief);
+    if (attempt.jobId === jobId) arrivals.push(arrivalOf(attempt, brief));
+  }
   const changes = stored.flatMap((event): JobEvent[] => {
     if (event.kind !== 'amended') return [event];
     const { attemptId, ...rest } = event;
-    const attempt = attempts.find(({ id }) => id === attemptId);
-    return attempt ? [{ ...rest, attempt: briefOf(attempt, jobId) }] : [];
+    const attempt = briefs.get(attemptId);
+    return attempt ? [{ ...rest, attempt }] : [];
   });
   return mergeByTime(changes, arrivals);
 }

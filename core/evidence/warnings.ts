@@ -1,6 +1,6 @@
 // The rules that an attempt breaks. It is saved once confirmed and explained.
 import { weekdayOf } from '../common/time';
-import { distanceIfKnown } from '../geography/distance';
+import { type MaybePoint, distanceIfKnown } from '../geography/distance';
 import {
   type Diligence,
   type DiligenceProgress,
@@ -12,7 +12,7 @@ import { isRecipientName } from '../jobs/sameName';
 import { FIELD_CATALOGUE, parseNumberAnswer } from '../rules/catalogue';
 import type { Requirement } from '../rules/merge';
 import { type FormPlan, answerTo } from './attemptForm';
-import type { Basis } from './basis';
+import type { AttemptAddress, Basis } from './basis';
 import type { Draft } from './draft';
 import { hasException } from './exceptions';
 
@@ -103,16 +103,21 @@ const CHECKS = [checkDay, checkEarlierVisits, checkAge, checkYeses, checkName];
 export const findAccountWarnings: Check = (account, plan) =>
   CHECKS.flatMap((check) => check(account, plan));
 
-function checkDistance(draft: Draft, plan: FormPlan): RuleWarning[] {
-  const { fix, basis } = draft;
-  const { maxDistanceM: limit } = plan;
-  if (draft.addressSource === 'unsure') return [];
-  const actual = fix && distanceIfKnown(fix, basis);
+export function findDistanceWarnings(
+  position: MaybePoint,
+  address: AttemptAddress,
+  { maxDistanceM: limit }: FormPlan
+): RuleWarning[] {
+  const actual = distanceIfKnown(position, address);
   if (!limit || actual === null || actual <= limit.value) return [];
-  if (hasException(draft, plan, 'noDoorAccess')) return [];
-  const flag = basis.pinSource === 'zip' ? 'approximatePin' : 'tooFar';
+  const flag = address.pinSource === 'zip' ? 'approximatePin' : 'tooFar';
   return [{ flag, actual, limit }];
 }
+
+const checkDistance = (draft: Draft, plan: FormPlan) =>
+  draft.addressSource === 'unsure' || hasException(draft, plan, 'noDoorAccess')
+    ? []
+    : findDistanceWarnings(draft.fix ?? {}, draft.basis, plan);
 
 export const findWarnings = (draft: Draft, plan: FormPlan) => [
   ...checkDistance(draft, plan),

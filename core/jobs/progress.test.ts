@@ -89,3 +89,9 @@ it('adds each reported hazard once, on a line of its own', () => {
   const reports = [' Dog\nloose ', null, 'dog loose!', 'Armed', ' '];
   expect(reports.reduce(withHazard, '')).toBe('Dog loose\nArmed');
 });
+
+it('loses no hazard for having no words', () => {
+  expect(['🔫', '🐕', '🔫'].reduce(withHazard, 'Step\n\nWasps')).toBe(
+    'Step\n\nWasps\n🔫\n🐕'
+  );
+});

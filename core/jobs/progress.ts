@@ -2,9 +2,11 @@
 import { addDays, format, parseISO } from 'date-fns';
 
 import type { Outcome } from '../common/outcomes';
-import type { Address, AddressKind } from './address';
+import type { Address, AddressFields } from './address';
 import { type JobAddresses, findAddress, mainAddressOf } from './addresses';
 import type { JobProgress, JobStatus, JobVisit } from './job';
+
+type AddressMarks = Pick<AddressFields, 'addressKind' | 'isRuledOut'>;
 
 /** What a job needs of an attempt that is on it and not void, as amended. */
 export interface StandingAttempt {
@@ -13,11 +15,13 @@ export interface StandingAttempt {
   isWrongAddress: boolean;
   /** As the clocks read at the door. */
   attemptedAt: string;
-  /** Null if the attempt recorded none. */
-  address: (Address & { addressKind?: AddressKind }) | null;
+  /** As the job last had it, or else as recorded. Null if neither is known. */
+  address: (Address & Partial<AddressMarks>) | null;
   mailWithinDays: number | null;
   /** A service after which the office reopened the job. */
   isSetAside?: boolean;
+  /** The job's version at that reopening, which tells it from earlier ones. */
+  setAsideIn?: number;
 }
 
 export interface JobFacts {
@@ -31,7 +35,7 @@ export interface JobFacts {
 export const isService = ({ outcome }: { outcome: Outcome }) =>
   outcome !== 'nonservice';
 
-const closesJob = (attempt: StandingAttempt) =>
+export const closesJob = (attempt: StandingAttempt) =>
   isService(attempt) && !attempt.isSetAside;
 
 /** A cancelled job stays cancelled, so that the office sees the conflict. */
@@ -54,8 +58,8 @@ export function visitsOf(job: JobAddresses, attempts: StandingAttempt[]) {
     .filter((attempt) => !isService(attempt) && !attempt.isWrongAddress)
     .flatMap(({ id, attemptedAt, address }): JobVisit[] => {
       const onJob = address ? findAddress(job, address) : mainAddressOf(job);
-      if (onJob?.isRuledOut) return [];
-      const addressKind = (onJob ?? address)?.addressKind ?? 'other';
+      const { isRuledOut, addressKind = 'other' } = onJob ?? address ?? {};
+      if (isRuledOut) return [];
       return [{ id, attemptedAt, addressId: onJob?.id, addressKind }];
     })
     .sort(earliestFirst);
@@ -89,7 +93,6 @@ export function progressOf(
         ? mailingDueDateOf(standingAttempts, lastMailedOn)
         : null,
     isServiceSetAside:
-      status !== 'served' &&
-      standingAttempts.some((it) => isService(it) && it.isSetAside),
+      standingAttempts.some(isService) && !standingAttempts.some(closesJob),
   };
 }

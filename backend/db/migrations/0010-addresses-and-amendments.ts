@@ -21,7 +21,7 @@ const NEW_JOB_COLUMNS = {
   otherAddresses: '[]',
   decision: 'open',
   visits: '[]',
-  voidAttempts: '[]',
+  formerAttempts: '[]',
   hasAttempts: 0,
   isServiceSetAside: 0,
 };

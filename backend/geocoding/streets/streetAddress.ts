@@ -137,3 +137,12 @@ export function splitAddressLine(line: string) {
   // Two addresses on one line leave it open which is meant.
   return found.length === 1 ? found[0] : undefined;
 }
+
+const shortWordsOf = (line: string) =>
+  normalizedWords(normalize(line))
+    .map((word) => DIRECTIONS.get(word) ?? SHORT_SPELLINGS.get(word) ?? word)
+    .join(' ');
+
+/** Whether two lines, with their units, differ only in what they abbreviate. */
+export const isSameLine = (a: string, b: string) =>
+  shortWordsOf(a) === shortWordsOf(b);
