@@ -27,6 +27,7 @@ import {
 } from '../geocoding';
 import { invalid, renameFields } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
+import { isRespelled } from './followAddresses';
 
 /** The stored address that an input edits, and its job. A new one has neither. */
 interface Edit {
@@ -132,11 +133,13 @@ export async function resolveAddress(
   const typedCounty = input.county.trim();
   const county = typedCounty && canonicalCounty(address.state, typedCounty);
   const pin = await choosePin(db, input, address, { ...edit, stored });
+  // A program that knows nothing of ruling out must not rule out a new address.
+  const wasRuledOut = !!stored?.isRuledOut && isRespelled(stored, address);
   return {
     ...address,
     county,
     addressKind: input.addressKind ?? stored?.addressKind ?? defaultKind,
-    isRuledOut: input.isRuledOut ?? stored?.isRuledOut ?? false,
+    isRuledOut: input.isRuledOut ?? wasRuledOut,
     ...pin,
     ...chooseTimeZone(input, { ...address, ...pin }, stored),
   };

@@ -106,3 +106,15 @@ it("never gives a main address a visit's pin, which apps up to 1.3.0 refuse", as
     visits: [{ addressId: null }],
   });
 });
+
+it.each([
+  ['901 Bagby Street', true],
+  ['1 Elm St', false],
+])(
+  'leaves %s ruled out after a PUT that does not say: %s',
+  async (addressLine, expected) => {
+    const job = await addJob({ isRuledOut: true });
+    const { body } = await edit(job, { addressLine, isRuledOut: undefined });
+    expect(body.isRuledOut).toBe(expected);
+  }
+);

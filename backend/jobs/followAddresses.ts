@@ -13,7 +13,7 @@ import {
 import { isSameLine } from '../geocoding';
 
 /** One door, though its street is abbreviated or its city or ZIP code put right. */
-const isRespelled = (old: Address, now: Address) =>
+export const isRespelled = (old: Address, now: Address) =>
   isSameLine(old.addressLine, now.addressLine) &&
   [{ city: old.city }, { postcode: old.postcode }].some((part) =>
     sameAddress(old, { ...now, addressLine: old.addressLine, ...part })
