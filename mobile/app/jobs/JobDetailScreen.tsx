@@ -33,7 +33,6 @@ import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useJobStanding } from '@/lib/hooks/useJobStanding';
 import { useRules } from '@/lib/hooks/useJobs';
-import { useLocalAttempts } from '@/lib/hooks/useOutbox';
 import { useRequestJobRefresh } from '@/lib/hooks/useSyncProgress';
 import { placesOf } from '@/lib/jobs/jobPlaces';
 import {
@@ -60,7 +59,7 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
   // A job on this device keeps the rules of the last sync.
   const rules = (isRemote && officeRules) || syncedRules;
   const standing = useJobStanding(job, rules);
-  const places = placesOf(job, standing, useLocalAttempts(job.id));
+  const places = placesOf(job, standing.doorAddresses);
   const hasOneAddress = places.length === 1;
   const scroll = useRef<ScrollView>(null);
   const [knownHazard] = useState(standing.hazard);
@@ -130,7 +129,13 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
         standing={standing}
         places={places}
       />
-      {!hasOneAddress && <AddressList places={places} />}
+      {!hasOneAddress && (
+        <AddressList
+          jobId={job.id}
+          places={places}
+          visits={standing.visits}
+        />
+      )}
       {isCoordinator && <JobOfficeActions job={job} />}
       <LabeledValue
         label={t('jobs.detail.documents')}

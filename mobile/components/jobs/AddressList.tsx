@@ -2,14 +2,15 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { pointOf } from '@psf/core';
+import { type JobVisit, pointOf } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import type { JobPlace } from '@/lib/jobs/jobPlaces';
+import { useLocalAttempts } from '@/lib/hooks/useOutbox';
+import { type JobPlace, visitsAt } from '@/lib/jobs/jobPlaces';
 import { coordinatesText } from '@/lib/jobs/jobText';
 import { addressKindText, addressText } from '@/lib/utils/addressText';
 
@@ -21,11 +22,12 @@ import { useDirections } from './useDirections';
 interface AddressCardProps {
   place: JobPlace;
   places: JobPlace[];
+  visits: JobVisit[];
 }
 
-function AddressCard({ place, places }: AddressCardProps) {
+function AddressCard({ place, places, visits }: AddressCardProps) {
   const { t } = useTranslation();
-  const { address, origin, isRuledOut, visits } = place;
+  const { address, origin, isRuledOut } = place;
   const directions = useDirections();
   const point = pointOf(address);
   const { pinSource, county } = address;
@@ -93,7 +95,14 @@ function AddressCard({ place, places }: AddressCardProps) {
   );
 }
 
-export function AddressList({ places }: { places: JobPlace[] }) {
+interface AddressListProps {
+  jobId: string;
+  places: JobPlace[];
+  visits: JobVisit[];
+}
+
+export function AddressList({ jobId, places, visits }: AddressListProps) {
+  const local = useLocalAttempts(jobId);
   const { t } = useTranslation();
   return (
     <Section title={t('jobs.address.title')}>
@@ -102,6 +111,7 @@ export function AddressList({ places }: { places: JobPlace[] }) {
           key={place.key}
           place={place}
           places={places}
+          visits={visitsAt(place, visits, local)}
         />
       ))}
     </Section>

@@ -10,7 +10,8 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { requirementSource } from '@/lib/attempts/wording';
 import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
-import type { JobPlace } from '@/lib/jobs/jobPlaces';
+import { useLocalAttempts } from '@/lib/hooks/useOutbox';
+import { type JobPlace, visitsAt } from '@/lib/jobs/jobPlaces';
 import { neededForText } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/session/jobList';
 import type { JobStanding } from '@/lib/session/jobStanding';
@@ -66,7 +67,8 @@ interface DiligencePanelProps {
 export function DiligencePanel({ job, standing, places }: DiligencePanelProps) {
   const { t } = useTranslation();
   const { diligence, visits } = standing;
-  const listed = places.flatMap((place) => place.visits);
+  const local = useLocalAttempts(job.id);
+  const listed = places.flatMap((place) => visitsAt(place, visits, local));
   const hasUncounted =
     useAttemptCount(job) > visits.length && !job.hasUnknownVisits;
   // It also tells the office whether a job was rightly closed as non-served.

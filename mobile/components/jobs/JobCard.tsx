@@ -61,7 +61,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
   const hasDraft = useHasDraft(job.id);
   const standing = useJobStanding(job, useRules());
   const { hazard, mailingDueDate } = standing;
-  const headline = headlineOf(placesOf(job, standing));
+  const headline = headlineOf(placesOf(job, standing.doorAddresses));
   const diligence = job.status === 'open' && standing.diligence[0];
   const mailing = mailingDueDate && mailingDueOf(mailingDueDate, today);
   return (

@@ -20,7 +20,7 @@ interface JobRulesProps {
 export function JobRules({ job, places, rules }: JobRulesProps) {
   const { t } = useTranslation();
   const groups = groupByRules(job, rules, placesToTry(places));
-  const { clientId, clientName } = job;
+  const { clientId, clientName, recipientKind } = job;
   return (
     <View className="gap-5">
       {groups.map((group) => {
@@ -37,7 +37,7 @@ export function JobRules({ job, places, rules }: JobRulesProps) {
           >
             <RulesSummary
               rules={rules}
-              job={{ state, county, clientId, clientName }}
+              job={{ state, county, clientId, clientName, recipientKind }}
             />
           </Section>
         );

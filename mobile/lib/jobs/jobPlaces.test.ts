@@ -10,12 +10,12 @@ import {
   headlineOf,
   placesOf,
   placesToTry,
+  visitsAt,
 } from './jobPlaces';
 import { caseLinesOf, mailingDueOf } from './jobText';
 import { groupByRules, noServiceWarning, placeNames } from './placeRules';
 import { statusActionsOf } from './statusActions';
 
-const NOTHING = { visits: [], doorAddresses: [] };
 const anAddress = (addressLine, change = {}) => ({
   ...aJob(),
   id: testId(),
@@ -50,7 +50,7 @@ describe('the address that names a job', () => {
   ])(
     'is one still to try, or says that it is not: %#',
     (job, doorAddresses, text, more) => {
-      const places = placesOf(aJob(job), { visits: [], doorAddresses });
+      const places = placesOf(aJob(job), doorAddresses);
       expect(headlineOf(places)).toMatchObject({ text, more });
     }
   );
@@ -63,8 +63,8 @@ it('gives each address its own visits, also one that is not sent yet', () => {
   }));
   const local = [{ id: visits[2].id, content: { form: { basis: door } } }];
   const job = aJob({ otherAddresses: [work] });
-  const places = placesOf(job, { visits, doorAddresses: [door] }, local);
-  expect(places.map((it) => it.visits)).toEqual(
+  const places = placesOf(job, [door]);
+  expect(places.map((it) => visitsAt(it, visits, local))).toEqual(
     visits.slice(0, 3).map((visit) => [visit])
   );
 });
@@ -82,7 +82,7 @@ it('notices an address that the office has taken back', () => {
 
 describe('rules at several addresses', () => {
   const job = aJob({ otherAddresses: [reno, work] });
-  const places = placesOf(job, NOTHING);
+  const places = placesOf(job, []);
   const texas = aRule({ county: null, noServiceDays: [0] });
   const [SATURDAY, SUNDAY] = ['2027-01-09', '2027-01-10'];
   const why = 'The office rule for Texas allows no service on Sunday.';
@@ -106,7 +106,7 @@ describe('rules at several addresses', () => {
 
   it('name no address when those still to try agree', () => {
     const left = placesToTry(
-      placesOf({ ...job, otherAddresses: [ruledOut(reno), work] }, NOTHING)
+      placesOf({ ...job, otherAddresses: [ruledOut(reno), work] }, [])
     );
     expect(noServiceWarning(job, [texas], left, [SUNDAY, SUNDAY])).toEqual({
       title: 'Today is a no-service day',

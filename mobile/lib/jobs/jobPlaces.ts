@@ -16,48 +16,51 @@ import {
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { addressKindText, addressText } from '@/lib/utils/addressText';
 
+const MAIN_KEY = 'main';
+
 export interface JobPlace {
   key: string;
   address: AttemptAddress;
   origin: 'main' | 'other' | 'unsent';
   isRuledOut: boolean;
-  visits: JobVisit[];
-}
-
-interface PhoneFacts {
-  visits: readonly JobVisit[];
-  doorAddresses: readonly AttemptAddress[];
 }
 
 /** Those still to try come first, in the job's order. */
 export function placesOf(
   job: JobAddresses,
-  { visits, doorAddresses }: PhoneFacts,
-  local: readonly LocalAttempt[] = []
+  doorAddresses: readonly AttemptAddress[]
 ): JobPlace[] {
-  // Until the job lists an address, only the attempt says that a visit was there.
-  const wasAt = (visit: JobVisit, address: AttemptAddress) => {
-    const basis = local.find(({ id }) => id === visit.id)?.content?.form.basis;
-    return basis !== undefined && sameAddress(basis, address);
-  };
   const listed = addressesOf(job).map((address): JobPlace => ({
-    key: address.id ?? 'main',
+    key: address.id ?? MAIN_KEY,
     address,
     origin: address.id === null ? 'main' : 'other',
     isRuledOut: address.isRuledOut,
-    visits: visits.filter(({ addressId }) => addressId === address.id),
   }));
   const unsent = doorAddresses.map((address): JobPlace => ({
     key: addressText(address),
     address,
     origin: 'unsent',
     isRuledOut: false,
-    visits: visits.filter((visit) => wasAt(visit, address)),
   }));
   return [...listed, ...unsent].sort(
     (a, b) => Number(a.isRuledOut) - Number(b.isRuledOut)
   );
 }
+
+/** Apart from the places, so that a new visit redraws only what shows visits. */
+export const visitsAt = (
+  { key, address, origin }: JobPlace,
+  visits: readonly JobVisit[],
+  local: readonly LocalAttempt[]
+) =>
+  visits.filter(({ id, addressId }) => {
+    if (origin !== 'unsent') {
+      return (addressId === null ? MAIN_KEY : addressId) === key;
+    }
+    // Until the job lists an address, only the attempt says that a visit was there.
+    const basis = local.find((it) => it.id === id)?.content?.form.basis;
+    return basis !== undefined && sameAddress(basis, address);
+  });
 
 /** If all are ruled out, every one, as for the job's diligence. */
 export const placesToTry = (places: JobPlace[]) =>

@@ -32,9 +32,11 @@ export interface JobStanding {
   diligence: RuleProgress[];
   hazard: string;
   /** Typed at the door, and not yet among the job's own. */
-  doorAddresses: AttemptAddress[];
+  doorAddresses: readonly AttemptAddress[];
   mailingDueDate: string | null;
 }
+
+const NO_ADDRESSES: readonly AttemptAddress[] = [];
 
 const isAmongVisits = (job: Job, attempt: LocalAttempt) =>
   job.visits.some(({ id }) => id === attempt.id);
@@ -91,6 +93,7 @@ function doorAddressesOf(job: Job, added: readonly LocalAttempt[]) {
   const typed = added
     .flatMap(({ content }) => content?.form.basis ?? [])
     .filter((basis) => wasAddedAtTheDoor(basis) && !findAddress(job, basis));
+  if (typed.length === 0) return NO_ADDRESSES;
   return typed
     .filter((it, at) => !typed.slice(0, at).some((old) => sameAddress(old, it)))
     .map(snapshotOfAddress);
