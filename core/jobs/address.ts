@@ -73,16 +73,16 @@ export const otherAddressInputSchema = addressInputSchema.shape({
 export type OtherAddressInput = InferType<typeof otherAddressInputSchema>;
 
 /** The main address is these fields of the job itself. */
-export const addressSchema = addressInputSchema.concat(pinSchema).shape({
+export const pinnedAddressSchema = addressInputSchema.concat(pinSchema).shape({
   addressKind: string().oneOf(ADDRESS_KINDS).required(),
   isRuledOut: boolean().required(),
   // A job that 1.1.0 stored on a phone has no zone until the next sync.
   timeZone: string(),
   zoneOffsets: zoneOffsetsSchema,
 });
-export type AddressFields = InferType<typeof addressSchema>;
+export type AddressFields = InferType<typeof pinnedAddressSchema>;
 
-export const otherAddressSchema = addressSchema.shape({
+export const otherAddressSchema = pinnedAddressSchema.shape({
   id: id().required(),
   ...unknownAtTheDoor,
 });

@@ -11,9 +11,9 @@ import {
 import {
   ADDRESS_KINDS,
   addressInputSchema,
-  addressSchema,
   otherAddressInputSchema,
   otherAddressSchema,
+  pinnedAddressSchema,
 } from './address';
 
 export const JOB_STATUSES = [
@@ -65,7 +65,7 @@ const jobVisitSchema = object({
   /** The attempt's. */
   id: id().required(),
   /** As the clocks read at the door. */
-  attemptedAt: instant().required(),
+  attemptedAt: string().required(),
   /** Null for the main address. Left out for one that the job does not have. */
   addressId: id().nullable(),
   addressKind: string().oneOf(ADDRESS_KINDS).required(),
@@ -88,7 +88,7 @@ export const jobProgressSchema = object(briefProgress).shape({
   /** Oldest first. */
   visits,
   /** Null unless a service waits for its copy to be mailed. */
-  mailingDueDate: calendarDay().nullable(),
+  mailingDueDate: string().nullable(),
   /** It has had an attempt, even one that is now void or moved. */
   hasAttempts: boolean(),
   /** The office reopened it after a service, which therefore does not close it. */
@@ -96,12 +96,12 @@ export const jobProgressSchema = object(briefProgress).shape({
 });
 export type JobProgress = InferType<typeof jobProgressSchema>;
 
-export const jobSchema = addressSchema
+export const jobSchema = pinnedAddressSchema
   .shape(commonFields)
   .shape(briefProgress)
   .shape({
     visits: visits.required(),
-    mailingDueDate: calendarDay().nullable().defined(),
+    mailingDueDate: string().nullable().defined(),
     hasAttempts: boolean().required(),
     isServiceSetAside: boolean().required(),
     id: id().required(),
