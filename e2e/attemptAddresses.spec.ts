@@ -33,6 +33,7 @@ test('an attempt is filed at the nearest address, under its rules', async ({
   const job = await office.addJob(server, {
     otherAddresses: [WORK],
     hazard: 'Dog loose',
+    recipientKind: 'business',
   });
   await office.addRule({ requiredFields: ['Gate code?'] });
   await office.addRule({
@@ -43,6 +44,9 @@ test('an attempt is filed at the nearest address, under its rules', async ({
   await page.context().setGeolocation(AT_WORK);
   await signIn(page, server);
   await openJob(page, job);
+  await expect(
+    page.getByText(/Person served · Served as/).first()
+  ).toBeVisible();
   await button(page, 'New Attempt').click();
   await expect(visibleText(page, 'Hazard: Dog loose')).toBeInViewport();
   await expect(button(page, 'Address: 12 Mill Rd')).toContainText(
@@ -97,12 +101,12 @@ test('a place and a hazard that are typed offline join the job once', async ({
   await field(page, 'Hazard').fill('Threatened me');
   await expectAccessible(page);
   await button(page, 'Save').click();
+  await expect(button(page, /^Non-service.*77 Elm St/)).toBeVisible();
 
   await button(page, 'New Attempt').click();
   await expect(visibleText(page, 'Hazard: Threatened me')).toBeInViewport();
   await expectFix(page);
-  await button(page, 'Address: Which address?').click();
-  await choice(page, /^77 Elm St/).click();
+  await expect(button(page, 'Address: 77 Elm St')).toBeVisible();
   await choice(page, 'Substitute').click();
   await expect(visibleText(page, 'Too few earlier visits')).toBeInViewport();
   await expect(

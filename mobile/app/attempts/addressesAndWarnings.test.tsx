@@ -81,3 +81,11 @@ it('suggests the job’s own address from another spelling of its street', async
   await press('Use 901 Bagby St, Houston, TX 77002');
   expect(control(`Address: ${JOB.addressLine}`)).toBeOnTheScreen();
 });
+
+it('warns of a no-service day under the outcome, before any photo is taken', async () => {
+  await openScreen({ noServiceDays: [0, 1, 2, 3, 4, 5, 6] });
+  await standAt(0);
+  await choose('Posted');
+  const [first] = screen.getAllByText(/^Take photo$|can still save it/);
+  expect(first).toHaveTextContent(/can still save it/);
+});

@@ -143,6 +143,13 @@ it('says that the address was ruled out, and still saves', async () => {
   expect(saved().basis.addressLine).toBe(JOB.addressLine);
 });
 
+it('shows a hazard that comes meanwhile beside Save, and at the top', async () => {
+  await fillIn();
+  await changeAtTheOffice({ hazard: 'Armed' });
+  expect(control('New hazard: Armed', 'alert')).toBeOnTheScreen();
+  expect(control('Hazard: Armed', 'alert')).toBeOnTheScreen();
+});
+
 describe('when the attempt’s address is removed', () => {
   beforeEach(async () => {
     const work = workAt(4000, { county: JOB.county });

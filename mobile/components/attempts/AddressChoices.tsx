@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sameAddress } from '@psf/core';
 
-import { isTypingAddress } from '@/lib/attempts/addressTracker';
+import { isTypingAddress } from '@/lib/attempts/addressState';
 import { listedAddressDetail } from '@/lib/attempts/addressWording';
 import { addressText } from '@/lib/utils/addressText';
 

@@ -9,12 +9,8 @@ import { Banner } from '@/components/ui/Banner';
 import { PickerField } from '@/components/ui/PickerField';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { isTypingAddress } from '@/lib/attempts/addressTracker';
-import {
-  addressDetail,
-  addressTitle,
-  isWaitingForFix,
-} from '@/lib/attempts/addressWording';
+import { isAskingAddress, isTypingAddress } from '@/lib/attempts/addressState';
+import { addressDetail, addressTitle } from '@/lib/attempts/addressWording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { TypedAddressFields } from './TypedAddressFields';
@@ -29,7 +25,7 @@ const useIsAtTop = () =>
       wasAddedAtTheDoor(basis)
   );
 
-/** It has two lines in every state, so that a fix moves nothing under the thumb. */
+/** The street has the whole width, so that a fix seldom moves the form under the thumb. */
 function AddressCard() {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
@@ -38,7 +34,7 @@ function AddressCard() {
   const isUnsure = useAttemptState(
     ({ address }) => address.source === 'unsure'
   );
-  const isAsking = !useAttemptState(isWaitingForFix) && isUnsure;
+  const isAsking = useAttemptState(isAskingAddress);
   const tone = isAsking ? 'warning' : 'ink';
 
   return (
@@ -48,31 +44,32 @@ function AddressCard() {
       accessibilityHint={detail}
       onPress={controller.askWhichAddress}
       className={clsx(
-        'min-h-14 flex-row items-center gap-3 rounded-md border-[1.5px] px-3 py-2 active:opacity-70',
+        'min-h-14 justify-center rounded-md border-[1.5px] px-3 py-2 active:opacity-70',
         isAsking ? 'border-warning bg-warningWash' : 'border-edge'
       )}
     >
-      <View className="flex-1">
-        <Text
-          variant="strong"
-          tone={tone}
-        >
-          {title}
-        </Text>
-        <Text
-          variant="caption"
-          tone={isAsking ? 'warning' : 'muted'}
-        >
-          {detail}
-        </Text>
-      </View>
       <Text
         variant="strong"
         tone={tone}
-        className="underline"
       >
-        {t(isUnsure ? 'common.choose' : 'attempts.address.change')}
+        {title}
       </Text>
+      <View className="flex-row items-center gap-3">
+        <Text
+          variant="caption"
+          tone={isAsking ? 'warning' : 'muted'}
+          className="flex-1"
+        >
+          {detail}
+        </Text>
+        <Text
+          variant="tag"
+          tone={tone}
+          className="underline"
+        >
+          {t(isUnsure ? 'common.choose' : 'attempts.address.change')}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -14,8 +14,9 @@ export function CauseField() {
   const { t } = useTranslation();
   const { value, onChange } = useAnswer(CAUSE);
   // Where the cause is optional, leaving it blank already says "not known".
+  // It can still come from another address, whose rules required an answer.
   const options = choicesOf(CAUSE)
-    .filter((choice) => choice !== 'notKnown')
+    .filter((choice) => choice !== 'notKnown' || choice === value)
     .map((choice) => ({
       value: choice,
       label: choiceLabel(choice),

@@ -7,7 +7,9 @@ import { findAddress } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
 import { useJob } from '@/lib/hooks/useJobs';
+import { useLocalAttempts } from '@/lib/hooks/useOutbox';
 import { changesTitle } from '@/lib/jobs/jobChanges';
+import { newHazardText } from '@/lib/jobs/newHazard';
 
 import { useAttemptState } from './AttemptContext';
 import { ClosureBanner } from './ClosureBanner';
@@ -33,16 +35,25 @@ export function JobNews({ onCompare }: JobNewsProps) {
     ({ address: { isRuledOut, basis } }) =>
       isRuledOut && !!openedJob && !findAddress(openedJob, basis)?.isRuledOut
   );
+  const own = useLocalAttempts(jobId);
+  const hazard =
+    job && openedJob && newHazardText(openedJob.hazard, job.hazard, own);
   const changes = useUndecidedChanges();
   const isEdit = useAttemptState((state) => state.isEdit);
   if (closure) return <ClosureBanner closure={closure} />;
   if (changes.length === 0) {
-    return isNewlyRuledOut ? (
-      <Banner
-        variant="danger"
-        title={t('attempts.address.ruledOut')}
-      />
-    ) : null;
+    const news = [
+      hazard && t('attempts.hazard.news', { hazard }),
+      isNewlyRuledOut && t('attempts.address.ruledOut'),
+    ].filter(Boolean);
+    return (
+      news.length > 0 && (
+        <Banner
+          variant="danger"
+          title={news.join('\n')}
+        />
+      )
+    );
   }
   return (
     <Banner

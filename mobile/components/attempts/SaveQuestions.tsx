@@ -22,6 +22,7 @@ export function SaveQuestions() {
   const question = useAttemptState((state) => state.question);
   const limitM = useAttemptState(({ plan }) => plan.maxAccuracyM.value);
   const isEdit = useAttemptState((state) => state.isEdit);
+  const atFix = useAttemptState(({ address }) => address.atFix?.addressLine);
   if (!question) return null;
 
   const goBack = {
@@ -72,6 +73,7 @@ export function SaveQuestions() {
     if (asked.kind === 'whichAddress') {
       return {
         title: t('attempts.address.which'),
+        message: atFix && t('attempts.address.atFix', { address: atFix }),
         children: <AddressChoices />,
         actions: [{ ...goBack, variant: 'ghost' }],
       };

@@ -7,6 +7,7 @@ import type { RuleWarning } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import {
   isAboutDistance,
+  isBeside,
   placeOf,
   warningText,
 } from '@/lib/attempts/warningWording';
@@ -41,8 +42,7 @@ export function WarningsBeside({ field }: { field?: string }) {
   const { t } = useTranslation();
   const { clientName } = useAttemptContext();
   return useWarnings().map((warning, index) => {
-    const place = placeOf(warning);
-    if (!place || place.field !== field) return null;
+    if (!isBeside(warning, field)) return null;
     const { title, detail } = warningText(warning, clientName);
     return (
       <Banner

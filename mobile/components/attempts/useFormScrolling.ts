@@ -7,12 +7,12 @@ import {
   type View,
 } from 'react-native';
 
-import { isTypingAddress } from '@/lib/attempts/addressTracker';
+import { isTypingAddress } from '@/lib/attempts/addressState';
 import type { AttemptState } from '@/lib/attempts/attemptController';
 import type { FieldName } from '@/lib/attempts/formCheck';
 import { type AttemptFormValues, answerName } from '@/lib/attempts/formValues';
 import { missingSummary } from '@/lib/attempts/problemWording';
-import { placeOf } from '@/lib/attempts/warningWording';
+import { isBeside, placeOf } from '@/lib/attempts/warningWording';
 import { haptics } from '@/lib/services/haptics/haptics';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
@@ -53,9 +53,14 @@ const stepOf = ({ draft }: AttemptState) =>
 const warnedFields = ({ warnings }: AttemptState) =>
   warnings.flatMap((warning) => placeOf(warning)?.field ?? []);
 
-const hasOutcomeNotice = ({ warnings, plan }: AttemptState) =>
-  plan.mailWithinDays !== null ||
-  warnings.some(({ flag }) => flag === 'diligenceShort');
+/** What stands under the outcome. Empty if nothing does. */
+const outcomeNoticeOf = ({ warnings, plan }: AttemptState) =>
+  [
+    plan.mailWithinDays && 'mailing',
+    ...warnings.filter((it) => isBeside(it)).map(({ flag }) => flag),
+  ]
+    .filter(Boolean)
+    .join();
 
 /** A new warning must be seen before the papers change hands, so it comes first. */
 function targetAfter(
@@ -64,7 +69,12 @@ function targetAfter(
   values: AttemptFormValues
 ): FieldName | undefined {
   const isNewOutcome = now.draft.outcome !== before.draft.outcome;
-  if (isNewOutcome && hasOutcomeNotice(now)) return 'outcome';
+  const notice = outcomeNoticeOf(now);
+  // Another address can bring one too.
+  const isNewNotice =
+    notice !== outcomeNoticeOf(before) && !isTypingAddress(now.address.source);
+  const isService = now.draft.outcome !== 'nonservice';
+  if (isService && notice && (isNewOutcome || isNewNotice)) return 'outcome';
   const known = warnedFields(before);
   const warned = warnedFields(now).find((field) => !known.includes(field));
   if (warned) return answerName(values, warned);
@@ -100,7 +110,7 @@ export function useFormScrolling(scroll: RefObject<ScrollView | null>) {
   }, [isElsewhere, scroll]);
 
   const step = useAttemptState((state) =>
-    [stepOf(state), ...warnedFields(state)].join()
+    [stepOf(state), outcomeNoticeOf(state), ...warnedFields(state)].join()
   );
   const last = useRef({ step, state: controller.getState() });
   useEffect(() => {

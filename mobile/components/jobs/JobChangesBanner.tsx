@@ -7,7 +7,7 @@ import type { Job } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
 import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
-import { droppedAddresses } from '@/lib/jobs/jobPlaces';
+import { atFormerMain, droppedAddresses } from '@/lib/jobs/jobPlaces';
 import { addressText } from '@/lib/utils/addressText';
 
 import { type ScrollRef, useScrollToNews } from './useScrollToNews';
@@ -26,7 +26,9 @@ export function JobChangesBanner({ job, scroll }: JobChangesBannerProps) {
   const known = edited && edited.version > opened.version ? edited : opened;
   const isKnown =
     known === job || (known === edited && job.version <= known.version);
-  const changes = isKnown ? [] : findJobChanges(known, job);
+  const changes = isKnown
+    ? []
+    : findJobChanges(known, atFormerMain(known, job));
   const dropped = isKnown ? [] : droppedAddresses(known, job).map(addressText);
   useScrollToNews(
     [...changes.map(({ after }) => after), ...dropped].join(),

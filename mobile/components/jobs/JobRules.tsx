@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { Job, Rule } from '@psf/core';
 
 import { Section } from '@/components/ui/Section';
+import { rulesForVisit } from '@/lib/attempts/doorAddress';
 import { type JobPlace, placesToTry } from '@/lib/jobs/jobPlaces';
 import { groupByRules, placeNames } from '@/lib/jobs/placeRules';
 
-import { RulesSummary } from './RulesSummary';
+import { FittingRules } from './RulesSummary';
 
 interface JobRulesProps {
   job: Job;
@@ -20,12 +21,10 @@ interface JobRulesProps {
 export function JobRules({ job, places, rules }: JobRulesProps) {
   const { t } = useTranslation();
   const groups = groupByRules(job, rules, placesToTry(places));
-  const { clientId, clientName, recipientKind } = job;
   return (
     <View className="gap-5">
       {groups.map((group) => {
         const [{ key, address }] = group;
-        const { state, county = '' } = address;
         const title =
           groups.length === 1
             ? t('jobs.rules.title')
@@ -35,9 +34,9 @@ export function JobRules({ job, places, rules }: JobRulesProps) {
             key={key}
             title={title}
           >
-            <RulesSummary
-              rules={rules}
-              job={{ state, county, clientId, clientName, recipientKind }}
+            <FittingRules
+              rules={rulesForVisit(rules, job, address)}
+              job={job}
             />
           </Section>
         );

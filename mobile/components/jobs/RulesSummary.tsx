@@ -12,13 +12,13 @@ import { Text } from '@/components/ui/Text';
 import { sourceLine } from '@/lib/jobs/ruleClauses';
 import { summarizeRules } from '@/lib/jobs/summarizeRules';
 
-interface RulesSummaryProps {
+interface SummaryProps<Scope = object> {
   rules: readonly Rule[];
-  job: JobScope & Partial<Pick<Job, 'clientName' | 'recipientKind'>>;
+  job: Scope & Partial<Pick<Job, 'clientName' | 'recipientKind'>>;
 }
 
 /** Folded away, since a source can be a paragraph. */
-function Sources({ rules }: { rules: Rule[] }) {
+function Sources({ rules }: { rules: readonly Rule[] }) {
   const { t } = useTranslation();
   const [isShown, setIsShown] = useState(false);
   const lines = [
@@ -49,11 +49,11 @@ function Sources({ rules }: { rules: Rule[] }) {
   );
 }
 
-export function RulesSummary({ rules, job }: RulesSummaryProps) {
-  const jobRules = rulesInScope(rules, job);
+/** Takes only the rules that fit. */
+export function FittingRules({ rules, job }: SummaryProps) {
   return (
     <View className="gap-4">
-      {summarizeRules(jobRules, job).map((summary) => (
+      {summarizeRules(rules, job).map((summary) => (
         <View
           key={summary.title}
           className="gap-1.5"
@@ -76,7 +76,17 @@ export function RulesSummary({ rules, job }: RulesSummaryProps) {
           </Text>
         </View>
       ))}
-      <Sources rules={jobRules} />
+      <Sources rules={rules} />
     </View>
+  );
+}
+
+/** Takes all of the office's rules. */
+export function RulesSummary({ rules, job }: SummaryProps<JobScope>) {
+  return (
+    <FittingRules
+      rules={rulesInScope(rules, job)}
+      job={job}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { ZoneOffsets } from '@psf/core';
+import { type ZoneOffsets, sameAddress } from '@psf/core';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +12,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
 import { isInReview, shownStateOf } from '@/lib/history/shownState';
+import { useJob } from '@/lib/hooks/useJobs';
 import { zoneIfItAgrees } from '@/lib/jobs/jobText';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { recordedTime } from '@/lib/utils/timeText';
@@ -34,15 +35,20 @@ export function LocalAttemptCard({
 }: LocalAttemptCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, jobId, job, content, syncState } = attempt;
-  const zone = content
-    ? content.form.basis.zoneOffsets
+  const { id, jobId, content, syncState } = attempt;
+  const job = useJob(jobId) ?? attempt.job;
+  const basis = content?.form.basis;
+  const zone = basis
+    ? basis.zoneOffsets
     : zoneIfItAgrees(attempt.attemptedAt, jobZone);
   const time = recordedTime(attempt.attemptedAt, 'shortDatetime', zone);
-  const caseNumber = content?.form.basis.caseNumber ?? job?.caseNumber;
+  const caseNumber = basis?.caseNumber ?? job?.caseNumber;
   const isAmendable = syncState === 'synced' && !isInReview(attempt);
+  const isAtOnlyAddress =
+    basis && job?.otherAddresses.length === 0 && sameAddress(job, basis);
   const lines = [
     showsJob && caseNumber,
+    !isAtOnlyAddress && basis?.addressLine,
     time,
     isAmendable && t('amendments.cardHint'),
   ];
@@ -63,9 +69,7 @@ export function LocalAttemptCard({
             <Text variant="strong">
               {outcomeText(content?.body ?? attempt)}
             </Text>
-            {showsJob && (
-              <Text tone="strong">{content?.form.basis.recipientName}</Text>
-            )}
+            {showsJob && <Text tone="strong">{basis?.recipientName}</Text>}
             <Text
               variant="caption"
               tone="muted"

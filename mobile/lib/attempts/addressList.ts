@@ -8,6 +8,8 @@ import {
   snapshotOfAddress,
 } from '@psf/core';
 
+import type { DoorAddress } from '@/lib/session/jobStanding';
+
 import type { ListedAddress } from './addressProposal';
 
 /** What the phone knows of an open form's job, unsent attempts included. */
@@ -15,7 +17,7 @@ export interface KnownJob {
   job: Job;
   rules: readonly Rule[];
   visits: readonly JobVisit[];
-  doorAddresses: readonly AttemptAddress[];
+  doorAddresses: readonly DoorAddress[];
 }
 
 const listedAs =
@@ -36,7 +38,10 @@ export function listAddresses(
   const onJob = known ? addressesOf(known.job) : [];
   const all = [
     ...onJob.filter((it) => !it.isRuledOut).map(listedAs('toTry')),
-    ...(known?.doorAddresses ?? []).map(listedAs('unsent')),
+    ...(known?.doorAddresses ?? []).map((it): ListedAddress => ({
+      ...it,
+      status: 'unsent',
+    })),
     ...onJob.filter((it) => it.isRuledOut).map(listedAs('ruledOut')),
     ...remembered.map(listedAs(known ? 'removed' : 'toTry')),
   ];

@@ -22,10 +22,17 @@ const WORK = pinned('12 Mill Rd', 4000);
 const ZIP_WORK = pinned('12 Mill Rd', 30, 'zip');
 const RULED_OUT = { ...WORK, status: 'ruledOut' };
 const TYPED = pinned('5 Oak St', 0, null);
+const seenAt = (...fix) => ({ ...TYPED, seenAt: fixAt(...fix) });
 
 it.each([
   ['the only address, with no fix', [HOME], null, HOME],
   ['the only address, however far', [RULED_OUT], fixAt(90_000), RULED_OUT],
+  [
+    'an unsent address where it was typed',
+    [HOME, seenAt(900)],
+    fixAt(900),
+    seenAt(900),
+  ],
   ['the nearest', [HOME, WORK], fixAt(3950), WORK],
   ['the clearly nearer of two far ones', [HOME, WORK], fixAt(1000), HOME],
   ['an exact pin over a nearer ZIP centre', [ZIP_WORK, HOME], fixAt(30), HOME],
@@ -56,6 +63,18 @@ it.each([
     [HOME, pinned('901 Bagby St #2', 12)],
     fixAt(0),
     'equallyNear',
+  ],
+  [
+    'at an unsent address next door',
+    [HOME, seenAt(40)],
+    fixAt(20),
+    'equallyNear',
+  ],
+  [
+    'if a poor fix placed an unsent address',
+    [HOME, seenAt(900, 300)],
+    fixAt(900),
+    'roughPin',
   ],
   ['halfway between two', [HOME, WORK], fixAt(1900), 'equallyNear'],
   ['with a fix too poor to tell', [HOME, WORK], fixAt(0, 2500), 'equallyNear'],

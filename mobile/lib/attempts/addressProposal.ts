@@ -1,14 +1,15 @@
 // Which of a job's addresses a fix was taken at, and whether that is certain.
 import {
   type Address,
-  type AttemptAddress,
   type Fix,
   distanceIfKnown,
   normalizedWords,
 } from '@psf/core';
 
+import type { DoorAddress } from '@/lib/session/jobStanding';
+
 /** An address that the form offers. An `unsent` one was typed for another attempt. */
-export interface ListedAddress extends AttemptAddress {
+export interface ListedAddress extends DoorAddress {
   status: 'toTry' | 'ruledOut' | 'unsent' | 'removed';
 }
 
@@ -41,9 +42,16 @@ export function isSameBuilding(a: Pick<Address, 'addressLine'>, b: Address) {
   return words.length === 2 && words.join() === buildingOf(b).join();
 }
 
+/** A good fix stands in for the pin that an unsent address will get from it. */
+const pinOf = ({ seenAt, ...address }: ListedAddress) =>
+  seenAt && seenAt.accuracyM <= PIN_ERROR_M.visit
+    ? { ...seenAt, pinSource: 'visit' as const }
+    : address;
+
 function measure(address: ListedAddress, fix: Fix) {
-  const { pinSource } = address;
-  const metres = distanceIfKnown(fix, address) ?? Number.MAX_VALUE;
+  const pin = pinOf(address);
+  const { pinSource } = pin;
+  const metres = distanceIfKnown(fix, pin) ?? Number.MAX_VALUE;
   const errorM = pinSource ? PIN_ERROR_M[pinSource] : Infinity;
   const isRough = pinSource === null || pinSource === 'zip';
   const isAtPin = !isRough && metres + fix.accuracyM <= AT_THE_PIN_M + errorM;
@@ -90,6 +98,6 @@ export function proposeAddress(
 /** Even allowing for the errors of the fix and of each pin. */
 export const isFarFromAll = (addresses: readonly ListedAddress[], fix: Fix) =>
   addresses
-    .filter(({ pinSource }) => pinSource !== null)
+    .filter((address) => pinOf(address).pinSource !== null)
     .map((address) => measure(address, fix))
     .every((it) => it.metres - fix.accuracyM > AT_THE_PIN_M + it.errorM);

@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   type AttemptAddress,
   type Basis,
-  type Draft,
+  type Fix,
   type FormPlan,
   type Outcome,
   type Position,
@@ -11,6 +11,7 @@ import {
   chosenVisit,
   findAddress,
   findVisits,
+  isSameSpot,
   sameAddress,
   wasAddedAtTheDoor,
 } from '@psf/core';
@@ -20,27 +21,17 @@ import { keepIfSame } from '@/lib/storage/observable';
 import { type PlaceAndTime, createBasisMaker } from './addressBasis';
 import { type KnownJob, listAddresses } from './addressList';
 import {
-  type Doubt,
   type ListedAddress,
   isFarFromAll,
   proposeAddress,
 } from './addressProposal';
-import { toDoorAddress } from './doorAddress';
+import {
+  type AddressState,
+  isTypingAddress,
+  storedAddressState,
+} from './addressState';
+import { rulesKeyAt, toDoorAddress } from './doorAddress';
 import type { InitialDraft } from './initialDraft';
-
-export interface AddressState {
-  basis: Basis;
-  source: Draft['addressSource'];
-  /** Why the server must choose. */
-  doubt: Doubt | null;
-  listed: ListedAddress[];
-  /** The job has more than one, counting those that unsent attempts add. */
-  hasSeveral: boolean;
-  isRuledOut: boolean;
-  isFarFromAll: boolean;
-  /** The address that the fix is at, when that is not the attempt's. */
-  atFix: ListedAddress | null;
-}
 
 /** Everything in the form that can change the address, or its time zone. */
 interface AddressInputs {
@@ -59,10 +50,11 @@ type Decision = Pick<AddressState, 'basis' | 'source' | 'doubt'>;
 
 export type AddressTracker = ReturnType<typeof createAddressTracker>;
 
-export const isTypingAddress = (source: Draft['addressSource']) =>
-  source === 'typed' || source === 'recognized';
-
 const isCurrent = ({ status }: ListedAddress) => status !== 'removed';
+
+/** A poor fix that a good one has replaced somewhere else has moved too. */
+const hasMovedFrom = (old: Fix | null, fix: Fix | null) =>
+  fix !== null && !(old && isSameSpot({ ...old, accuracyM: 0 }, fix));
 
 /** Works out the attempt's address: the server's choice, or else the fix's. */
 export function createAddressTracker(options: AddressTrackerOptions) {
@@ -81,16 +73,9 @@ export function createAddressTracker(options: AddressTrackerOptions) {
       : null;
   let form: Omit<AddressInputs, 'typed'> = initial.draft;
   let lastInputs: readonly unknown[] = [];
-  let state: AddressState = {
-    basis: opened,
-    source: storedSource,
-    doubt: storedSource === 'unsure' ? 'noFix' : null,
-    listed: [],
-    hasSeveral: false,
-    isRuledOut: false,
-    isFarFromAll: false,
-    atFix: null,
-  };
+  let state = storedAddressState(initial.draft);
+  /** The fix when the address stopped following it. Undefined after a choice. */
+  let settledFix: Fix | null | undefined;
 
   /** The chosen visit, whose fix depends on the accuracy that the rules ask for. */
   function visitUnder(basis: Basis): PlaceAndTime {
@@ -170,6 +155,9 @@ export function createAddressTracker(options: AddressTrackerOptions) {
     const current = listed.filter(isCurrent);
     const { basis, source, doubt } = decide(typed, listed);
     const { fix } = visitUnder(basis);
+    const isFollowing = !choice && !isAwaitingAnswer();
+    if (isFollowing || settledFix === undefined) settledFix = fix;
+    const hasMoved = hasMovedFrom(settledFix, fix);
     const proposal = proposeAddress(current, fix);
     const isAtAnother =
       proposal?.isAtPin &&
@@ -185,7 +173,11 @@ export function createAddressTracker(options: AddressTrackerOptions) {
       hasSeveral: current.length > 1,
       isRuledOut: source !== 'unsure' && status === 'ruledOut',
       isFarFromAll: fix !== null && isFarFromAll(listed, fix),
-      atFix: isAtAnother && !isAwaitingAnswer() ? proposal.address : null,
+      atFix:
+        isAtAnother && (hasMoved || !isAwaitingAnswer())
+          ? proposal.address
+          : null,
+      isContradicted: !!isAtAnother && hasMoved,
     };
   }
 
@@ -196,6 +188,7 @@ export function createAddressTracker(options: AddressTrackerOptions) {
     },
     /** Null is somewhere else, which the server types. */
     choose(address: AttemptAddress | null) {
+      settledFix = undefined;
       choice = address
         ? { source: 'chosen', address }
         : { source: 'typed', address: state.basis };
@@ -214,6 +207,12 @@ export function createAddressTracker(options: AddressTrackerOptions) {
       form = { positions, outcome };
       state = derive(typed);
     },
+    doRulesDiffer: () =>
+      new Set(
+        state.listed.map(
+          (it) => known && rulesKeyAt(known.rules, known.job, it)
+        )
+      ).size > 1,
     /** The likeliest address of the attempt, were it this visit. */
     addressAt({ fix }: PlaceAndTime): AttemptAddress {
       if (choice || isAwaitingAnswer()) return state.basis;

@@ -5,6 +5,7 @@ import { type Draft, type Fix, distanceIfKnown } from '@psf/core';
 import { addressKindText } from '@/lib/utils/addressText';
 
 import type { ListedAddress } from './addressProposal';
+import { isAskingAddress, isTypingAddress } from './addressState';
 import type { AttemptState } from './attemptController';
 import { distanceText } from './wording';
 
@@ -29,28 +30,28 @@ export function listedAddressDetail(address: ListedAddress, fix: Fix | null) {
   );
 }
 
-/** A fix that is still on its way will probably settle it, so it is no warning yet. */
-export const isWaitingForFix = ({ address, gps }: AttemptState) =>
-  address.doubt === 'noFix' && !gps.isWaitOver;
-
 export function addressTitle({ address: { basis, source } }: AttemptState) {
   if (source === 'unsure') return t('attempts.address.which');
-  return source === 'typed' || source === 'recognized'
+  return isTypingAddress(source)
     ? t('attempts.address.elsewhere')
     : basis.addressLine;
 }
 
 /** How the form came to its address, or why it could not. */
 export function addressDetail(state: AttemptState) {
-  const { basis, source, doubt } = state.address;
-  if (isWaitingForFix(state)) return t('attempts.address.waiting');
-  if (doubt) return t(`attempts.address.doubt.${doubt}`);
-  if (source === 'typed' || source === 'recognized') {
+  const { basis, source, doubt, isFarFromAll } = state.address;
+  if (doubt) {
+    return isAskingAddress(state)
+      ? t(
+          `attempts.address.doubt.${isFarFromAll && doubt === 'equallyNear' ? 'far' : doubt}`
+        )
+      : t('attempts.address.waiting');
+  }
+  if (isTypingAddress(source)) {
     return t('attempts.address.typeBelow');
   }
-  const isExplained = source === 'nearest' || source === 'chosen';
-  return joined(
-    basis.addressKind && addressKindText(basis.addressKind),
-    isExplained ? t(`attempts.address.${source}`) : basis.city
-  );
+  const kind = basis.addressKind && addressKindText(basis.addressKind);
+  return source === 'nearest' || source === 'chosen'
+    ? joined(kind ?? basis.city, t(`attempts.address.${source}`))
+    : joined(kind, basis.city);
 }

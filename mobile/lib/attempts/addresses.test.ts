@@ -79,6 +79,30 @@ describe('the proposed address', () => {
     expect(form.saved.basis.addressLine).toBe(WORK.addressLine);
   });
 
+  it.each([
+    ['posted', WORK.county, 'whichAddress'],
+    ['posted', JOB.county, undefined],
+    ['nonservice', WORK.county, undefined],
+  ])(
+    'is asked for at once only if a service’s rules depend on it: %s, %s',
+    async (outcome, county, kind) => {
+      const form = await open({ others: [workAt(10, { county })] });
+      form.standAt(0);
+      await form.setValue('outcome', outcome);
+      expect(form.state.question?.kind).toBe(kind);
+    }
+  );
+
+  it('is asked for when it was removed, and the visit is at another', async () => {
+    const form = await postedAt(4000);
+    form.learn({ job: JOB });
+    form.standAt(0);
+    await form.takePhoto();
+    await form.controller.save();
+    await form.chooseVisit(1);
+    expect(form.state.question).toMatchObject({ kind: 'whichAddress' });
+  });
+
   it('stays as it was when the office edits or removes it, and is marked when ruled out', async () => {
     const form = await postedAt(4000);
     const { basis } = form.state.draft;
@@ -112,6 +136,31 @@ describe('the server’s choice', () => {
     await edit.chooseAddress(HOME);
     await edit.controller.save();
     expect(edit.saved).toMatchObject({ lat, basis: { addressId: null } });
+  });
+
+  it.each([HOME, WORK.addressLine])(
+    'is asked for again after a drive to another address, and can be %s',
+    async (street) => {
+      const form = await postedAt(0);
+      await form.chooseAddress(HOME);
+      form.standAt(4000);
+      await form.takePhoto();
+      await form.controller.save();
+      await form.chooseVisit(1);
+      expect(form.saved).toBeUndefined();
+      expect(form.state.question).toMatchObject({ kind: 'whichAddress' });
+      await form.chooseAddress(street);
+      expect(form.saved.basis.addressLine).toBe(street);
+    }
+  );
+
+  it('is asked for again when the first fix comes later, at another address', async () => {
+    const form = await open();
+    await form.chooseAddress(HOME);
+    form.standAt(4000);
+    await form.setValue('outcome', 'posted');
+    await form.controller.save();
+    expect(form.state.question).toMatchObject({ kind: 'whichAddress' });
   });
 
   const strict = {

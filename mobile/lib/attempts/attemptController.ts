@@ -16,6 +16,7 @@ import type { WatchLocation } from '@/lib/services/location/types';
 import { Observable } from '@/lib/storage/observable';
 
 import type { KnownJob } from './addressList';
+import { isTypingAddress } from './addressState';
 import { createAddressTracker } from './addressTracker';
 import { toLocalTime, toTimestamp } from './attemptTime';
 import { type AutosaveState, createDraftAutosave } from './draftAutosave';
@@ -153,12 +154,12 @@ export function createAttemptController(
   }
 
   function handleInput() {
-    const isWarned = state
-      .get()
-      .warnings.some((it) => it.flag === 'nameDiffers');
+    const { warnings, draft } = state.get();
+    const isWarned = warnings.some((it) => it.flag === 'nameDiffers');
     nameTyping.noteInput(form.getValues(), isWarned);
     gps.noteInput();
     updateState();
+    if (state.get().draft.outcome !== draft.outcome) saveFlow.afterOutcome();
     void autosave.handleInput();
   }
 
@@ -190,10 +191,11 @@ export function createAttemptController(
     askWhichAddress: saveFlow.askWhichAddress,
     /** Null is somewhere else. */
     chooseAddress(picked: AttemptAddress | null) {
+      const isComplete = !!picked || isTypingAddress(address.get().source);
       address.choose(picked);
       if (picked || form.getValues('typedAddress.state')) handleInput();
       else form.setValue('typedAddress.state', address.get().basis.state);
-      return saveFlow.afterAddress(picked !== null);
+      return saveFlow.afterAddress(isComplete);
     },
     leaveName: nameTyping.leaveField,
 

@@ -53,6 +53,15 @@ describe('somewhere else', () => {
     expect(form.state.draft.attemptedAt).toBe('2027-03-13T09:00:00.000-07:00');
   });
 
+  it('names the job’s zone far from it too, if the phone keeps that time', async () => {
+    vi.stubEnv('TZ', 'America/Chicago');
+    const form = await elsewhereAt(40_000);
+    expect(form.state.draft.basis).toMatchObject({
+      timeZone: 'America/Chicago',
+      zoneOffsets: CENTRAL,
+    });
+  });
+
   it('keeps its id and time zone in an edit, until its words change', async () => {
     const form = await elsewhereAt(500_000);
     await form.typeAddress(ELM);

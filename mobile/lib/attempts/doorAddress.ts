@@ -10,6 +10,7 @@ import {
   distanceBetween,
   nearestAddress,
   rulesAt,
+  stampInZone,
   stampWithOffset,
   zoneOf,
 } from '@psf/core';
@@ -76,6 +77,13 @@ export function rulesForVisit(
   return [...own, ...borrowed];
 }
 
+/** Equal for two addresses at which the form asks the same. */
+export const rulesKeyAt = (...args: Parameters<typeof rulesForVisit>) =>
+  rulesForVisit(...args)
+    .map(({ id, exceptions = [] }) => `${id} ${exceptions.length}`)
+    .sort()
+    .join();
+
 const phoneOffsetFrom = (from: number) => ({
   from,
   minutes: 0 - new Date(from).getTimezoneOffset(),
@@ -94,22 +102,28 @@ function phoneOffsetsAround(moment: number) {
   return [{ ...first, from: 0 }, phoneOffsetFrom(change)];
 }
 
-/** That of a job's address near the fix and in the same state, else the phone's. */
+/**
+ * That of a job's address in the same state, if it is near the fix or keeps the
+ * phone's time. Otherwise the phone's own, which has no name.
+ */
 export function zoneAtTheDoor(
   job: Job | undefined,
   state: string,
   { fix, at }: { fix: Fix | null; at: string }
 ): Pick<AttemptAddress, 'timeZone' | 'zoneOffsets'> {
+  const moment = Date.parse(at);
   const nearest = job && fix && nearestAddress(job, fix);
-  const isNear =
-    nearest?.state === state &&
-    fix &&
-    distanceBetween(fix, nearest) <= SAME_ZONE_M;
-  if (isNear && nearest.zoneOffsets?.length) {
-    return { timeZone: nearest.timeZone, zoneOffsets: nearest.zoneOffsets };
-  }
+  const isNear = nearest && distanceBetween(fix, nearest) <= SAME_ZONE_M;
+  const onPhoneTime = (job ? addressesOf(job) : []).filter(
+    ({ zoneOffsets }) =>
+      zoneOf(stampInZone(moment, zoneOffsets)) ===
+      zoneOf(stampWithOffset(moment))
+  );
+  const known = [...(isNear ? [nearest] : []), ...onPhoneTime].find(
+    (it) => it.state === state && it.zoneOffsets?.length
+  );
   return {
-    timeZone: undefined,
-    zoneOffsets: phoneOffsetsAround(Date.parse(at)),
+    timeZone: known?.timeZone,
+    zoneOffsets: known?.zoneOffsets ?? phoneOffsetsAround(moment),
   };
 }

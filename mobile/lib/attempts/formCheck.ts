@@ -16,7 +16,7 @@ import {
   wasClockBehind,
 } from '@psf/core';
 
-import type { AddressState } from './addressTracker';
+import type { AddressState } from './addressState';
 import {
   type AnswerName,
   type AttemptFormValues,

@@ -7,11 +7,13 @@ import {
   chosenVisit,
   findVisits,
   isSameTime,
+  isService,
 } from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 
+import { isAskingAddress } from './addressState';
 import type { AddressTracker } from './addressTracker';
 import type { CheckedForm } from './formCheck';
 import type { AttemptFormValues } from './formValues';
@@ -31,7 +33,7 @@ interface SaveFlowOptions {
   initial: InitialDraft;
   form: Pick<UseFormReturn<AttemptFormValues, unknown, Draft>, 'handleSubmit'>;
   gps: GpsTracker;
-  address: Pick<AddressTracker, 'addressAt'>;
+  address: Pick<AddressTracker, 'addressAt' | 'doRulesDiffer'>;
   outbox: Pick<Outbox, 'save'>;
   check(): CheckedForm;
 }
@@ -113,6 +115,9 @@ export function createSaveFlow(options: SaveFlowOptions) {
       () => runNextStep(null, isConfirmed)
     )();
 
+  const askWhichAddress = () =>
+    state.patch({ question: { kind: 'whichAddress', isSaving: false } });
+
   return {
     state,
     save,
@@ -141,8 +146,15 @@ export function createSaveFlow(options: SaveFlowOptions) {
       if (question.isSaving) await save();
       else state.patch({ question: null });
     },
-    askWhichAddress: () =>
-      state.patch({ question: { kind: 'whichAddress', isSaving: false } }),
+    askWhichAddress,
+    /** Save would ask too, but an address's warnings must come before the papers go. */
+    afterOutcome() {
+      const checked = check();
+      const { outcome } = checked.draft;
+      if (!outcome || !isService({ outcome }) || !isAskingAddress(checked))
+        return;
+      if (address.doRulesDiffer()) askWhichAddress();
+    },
     /** Save goes on if it asked, unless the address has yet to be typed. */
     async afterAddress(isComplete: boolean) {
       const { question } = state.get();

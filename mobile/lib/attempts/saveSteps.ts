@@ -27,7 +27,7 @@ const ask = (question: SaveQuestion): SaveStep => ({ action: 'ask', question });
 /** What a press of Save does. `validDraft` is null if the resolver refused it. */
 export function nextSaveStep(
   validDraft: Draft | null,
-  { draft, plan, gps, problems }: CheckedForm,
+  { draft, address, plan, gps, problems }: CheckedForm,
   {
     undecidedVisits: visits,
     doAddressesDiffer,
@@ -37,7 +37,7 @@ export function nextSaveStep(
   // The wrong visit may be the only cause of a poor fix or of a warning, so the
   // visit is chosen before either of those blocks Save.
   const blockers = problems.filter(({ code }) => code !== 'unexplained');
-  const isUnsure = draft.addressSource === 'unsure';
+  const isUnsure = address.source === 'unsure' || address.isContradicted;
   // The visit decides the address, whose rules decide what else is missing.
   const isVisitFirst =
     isUnsure ||

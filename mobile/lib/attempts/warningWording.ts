@@ -22,6 +22,7 @@ interface WarningPlace {
 /** A warning stands beside the choice that causes it. Null is above the notes. */
 export function placeOf(warning: RuleWarning): WarningPlace | null {
   switch (warning.flag) {
+    case 'noServiceDay':
     case 'diligenceShort':
       return {};
     case 'answeredNo':
@@ -31,6 +32,12 @@ export function placeOf(warning: RuleWarning): WarningPlace | null {
     default:
       return null;
   }
+}
+
+/** With no field, whether it stands beside the outcome. */
+export function isBeside(warning: RuleWarning, field?: string) {
+  const place = placeOf(warning);
+  return place !== null && place.field === field;
 }
 
 export const isAboutDistance = ({ flag }: RuleWarning) =>

@@ -5,7 +5,9 @@ import { testId } from '@/testing/memoryDevice';
 
 import '@/translation';
 
+import { findJobChanges } from './jobChanges';
 import {
+  atFormerMain,
   droppedAddresses,
   headlineOf,
   placesOf,
@@ -80,6 +82,14 @@ it('notices an address that the office has taken back', () => {
   expect(dropped({ isRuledOut: true })).toEqual(['901 Bagby St']);
 });
 
+it('takes no swap of the main address for a new one', () => {
+  const before = aJob({ otherAddresses: [work] });
+  const changes = (otherAddresses) =>
+    findJobChanges(before, atFormerMain(before, { ...work, otherAddresses }));
+  expect(changes([anAddress(before.addressLine)])).toEqual([]);
+  expect(changes([])).toMatchObject([{ detail: 'address' }]);
+});
+
 describe('rules at several addresses', () => {
   const job = aJob({ otherAddresses: [reno, work] });
   const places = placesOf(job, []);
@@ -102,6 +112,15 @@ describe('rules at several addresses', () => {
       title: 'Today is a no-service day at 1 address',
       detail: `5 Mill Rd: ${why}`,
     });
+  });
+
+  it('are those of the form at an address with no county', () => {
+    const harris = aRule({ noServiceDays: [0] });
+    const both = placesOf(aJob(), [{ ...door, county: '' }]);
+    expect(groupByRules(aJob(), [harris], both)).toHaveLength(1);
+    expect(
+      noServiceWarning(aJob(), [harris], both, [SUNDAY, SUNDAY]).title
+    ).toBe('Today is a no-service day');
   });
 
   it('name no address when those still to try agree', () => {

@@ -87,6 +87,12 @@ export function headlineOf(places: JobPlace[]) {
   return { address, isRuledOut, text, more };
 }
 
+/** The job at what was its main address, which may since have become another. */
+export const atFormerMain = <After extends JobAddresses>(
+  before: JobAddresses,
+  after: After
+) => ({ ...after, ...findAddress(after, before) });
+
 /**
  * Those that were to be tried and have been ruled out, changed or removed. A new
  * main address is left out, because `findJobChanges` reports it.

@@ -1,8 +1,9 @@
 // Each address has the rules of its own state and county, and its own today.
 import { t } from 'i18next';
 
-import { type Job, type Rule, rulesAt, weekdayOf } from '@psf/core';
+import { type Job, type Rule, weekdayOf } from '@psf/core';
 
+import { rulesForVisit, rulesKeyAt } from '@/lib/attempts/doorAddress';
 import { requirementSource } from '@/lib/attempts/wording';
 import { listText } from '@/lib/utils/diligenceText';
 import { weekdayName } from '@/lib/utils/timeText';
@@ -10,7 +11,6 @@ import { weekdayName } from '@/lib/utils/timeText';
 import type { JobPlace } from './jobPlaces';
 import { noServiceRequirementOn } from './summarizeRules';
 
-type JobClient = Pick<Job, 'clientId' | 'clientName'>;
 type Group = [JobPlace, ...JobPlace[]];
 
 function groupPlaces(
@@ -35,27 +35,28 @@ export const placeNames = (places: JobPlace[]) =>
 
 /** Addresses that the same rules fit share a group. */
 export const groupByRules = (
-  job: JobClient,
+  job: Job,
   rules: readonly Rule[],
   places: JobPlace[]
 ) => [
   ...groupPlaces(places, ({ address }) =>
-    rulesAt(rules, job, address)
-      .map(({ id }) => id)
-      .join()
+    rulesKeyAt(rules, job, address)
   ).values(),
 ];
 
 /** `todays` has the calendar day at each place. Null if service is allowed at each. */
 export function noServiceWarning(
-  job: JobClient,
+  job: Job,
   rules: readonly Rule[],
   places: JobPlace[],
   todays: readonly string[]
 ) {
   const bans = groupPlaces(places, ({ address }, index) => {
     const weekday = weekdayOf(todays[index] ?? '');
-    const ban = noServiceRequirementOn(rulesAt(rules, job, address), weekday);
+    const ban = noServiceRequirementOn(
+      rulesForVisit(rules, job, address),
+      weekday
+    );
     if (!ban) return '';
     return t('jobs.detail.noServiceTodayDetail', {
       day: weekdayName(ban.value),

@@ -161,12 +161,24 @@ describe('a hazard and an address from the door', () => {
     ]);
   });
 
+  it('come with the fix that places the address', async () => {
+    await phone.setOffline();
+    const { fix } = await report();
+    expect(standing().doorAddresses[0].seenAt).toEqual(fix);
+  });
+
   it('do not come back once the office has removed them', async () => {
     await report();
     await office.updateJob(job.id, { hazard: '', otherAddresses: [] });
     await refresh();
     expect(standing()).toMatchObject({ hazard: '', doorAddresses: [] });
   });
+});
+
+it('asks for no more visits after an unsent service', async () => {
+  await phone.setOffline();
+  await save({ outcome: 'personal' });
+  expect(standing().diligence).toEqual([]);
 });
 
 describe('an unsent service that needs a mailing', () => {

@@ -1,6 +1,7 @@
 // Where a job stands, with what this phone has done since it was downloaded.
 import {
   type AttemptAddress,
+  type Fix,
   type Job,
   type JobVisit,
   type Rule,
@@ -9,6 +10,7 @@ import {
   diligenceOfJob,
   earliestFirst,
   findAddress,
+  isService,
   mailingDueDateOf,
   rulesAt,
   sameAddress,
@@ -25,18 +27,23 @@ import { lastOtherChange } from '@/lib/sync/storedHistory';
 
 import type { PhoneJob } from './jobList';
 
+/** It has no pin, but the fix of the attempt that typed it shows where it is. */
+export interface DoorAddress extends AttemptAddress {
+  seenAt?: Fix;
+}
+
 export interface JobStanding {
   /** Oldest first. */
   visits: JobVisit[];
-  /** While `job.hasUnknownVisits`, only the rules that are met in any case. */
+  /** No shortfall while `job.hasUnknownVisits`, or once an unsent attempt served it. */
   diligence: RuleProgress[];
   hazard: string;
   /** Typed at the door, and not yet among the job's own. */
-  doorAddresses: readonly AttemptAddress[];
+  doorAddresses: readonly DoorAddress[];
   mailingDueDate: string | null;
 }
 
-const NO_ADDRESSES: readonly AttemptAddress[] = [];
+const NO_ADDRESSES: readonly DoorAddress[] = [];
 
 const isAmongVisits = (job: Job, attempt: LocalAttempt) =>
   job.visits.some(({ id }) => id === attempt.id);
@@ -90,13 +97,18 @@ function uncountedAttempts(
 }
 
 function doorAddressesOf(job: Job, added: readonly LocalAttempt[]) {
-  const typed = added
-    .flatMap(({ content }) => content?.form.basis ?? [])
-    .filter((basis) => wasAddedAtTheDoor(basis) && !findAddress(job, basis));
+  const typed = added.flatMap(({ content }): DoorAddress[] => {
+    if (!content) return [];
+    const { basis, fix } = content.form;
+    if (!wasAddedAtTheDoor(basis) || findAddress(job, basis)) return [];
+    // An attempt that was written up later has the fix of wherever that was.
+    const wasThere = fix && !content.body.flags?.includes('staleFix');
+    return [{ ...snapshotOfAddress(basis), ...(wasThere && { seenAt: fix }) }];
+  });
   if (typed.length === 0) return NO_ADDRESSES;
-  return typed
-    .filter((it, at) => !typed.slice(0, at).some((old) => sameAddress(old, it)))
-    .map(snapshotOfAddress);
+  return typed.filter(
+    (it, at) => !typed.slice(0, at).some((old) => sameAddress(old, it))
+  );
 }
 
 /** `added` are from `JobList.addedTo`, and `rules` are all of the office's. */
@@ -114,10 +126,11 @@ export function jobStandingOf(
     job.mailingDueDate,
     job.status === 'cancelled' ? null : mailingDueDateOf(uncounted, null),
   ];
+  const mayFallShort = !job.hasUnknownVisits && !uncounted.some(isService);
   return {
     visits,
     diligence: diligenceOfJob(job, rules, visits).filter(
-      ({ isMet }) => isMet || !job.hasUnknownVisits
+      ({ isMet }) => isMet || mayFallShort
     ),
     hazard: added.reduce(
       (known, { content }) => withHazard(known, content?.body.hazard),

@@ -9,6 +9,7 @@ export default {
   doubt: {
     noFix: 'There is no GPS fix to go by',
     equallyNear: 'GPS cannot tell them apart',
+    far: 'The GPS fix is far from each',
     roughPin: 'Not all have an exact pin',
     ruledOut: 'The nearest is ruled out',
   },

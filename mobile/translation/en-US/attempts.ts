@@ -40,6 +40,7 @@ export default {
     label: 'Hazard',
     hint: 'Shown to whoever goes next',
     placeholder: 'Dog loose, made threats',
+    news: 'New hazard: {{hazard}}',
   },
   mailing: {
     title_zero: 'A copy must be mailed the same day',
