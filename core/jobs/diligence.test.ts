@@ -221,7 +221,7 @@ describe('against trying every choice of visits', () => {
         const more = fewestMoreVisits(rule, made.map(read));
         expect(progress.required - progress.counted).toBe(more);
         expect(progress.isMet).toBe(more === 0);
-        verdicts[progress.isMet]++;
+        verdicts[progress.isMet] += 1;
       }),
       { seed: 41520, numRuns: 3000 }
     );

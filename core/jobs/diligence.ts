@@ -119,7 +119,7 @@ function mostSpaced(values: number[], gap: number) {
   for (const value of values.sort((a, b) => a - b)) {
     if (value - last < gap) continue;
     last = value;
-    count++;
+    count += 1;
   }
   return count;
 }
@@ -157,7 +157,8 @@ function leastShortfall(rule: Diligence, visits: DoorTime[]) {
       Math.min(mostSpaced(moments, timeGap), mostSpaced(clocks, clockGap));
     const hope = shortfallOf(rule, [...chosen, ...candidates], room).rank;
     for (const [index, next] of candidates.entries()) {
-      if (hope >= best.rank || ++steps > MAX_SEARCH_STEPS) return;
+      if (hope >= best.rank || steps === MAX_SEARCH_STEPS) return;
+      steps += 1;
       search(
         [...chosen, next],
         candidates.slice(index + 1).filter((it) => canFollow(next, it))
