@@ -7,6 +7,7 @@ import {
   type JobAddress,
   type JobChange,
   type ZoneOffsets,
+  sameAddress,
 } from '@psf/core';
 
 import type { ValueChange } from '@/lib/history/amendmentText';
@@ -51,6 +52,12 @@ const wholeAddressText = (address: JobAddress) =>
     address: addressText(address),
   });
 
+const wordsLine = (from: JobAddress, to: JobAddress): ValueChange => ({
+  label: t(to.id === null ? 'jobs.address.main' : 'timeline.otherAddress'),
+  from: addressText(from),
+  to: addressText(to),
+});
+
 function addressLines(
   from: JobAddress | null,
   to: JobAddress | null
@@ -67,11 +74,7 @@ function addressLines(
   }
   const parts = Object.keys(ADDRESS_PARTS) as (keyof typeof ADDRESS_PARTS)[];
   return [
-    {
-      label: t(to.id === null ? 'jobs.address.main' : 'timeline.otherAddress'),
-      from: addressText(from),
-      to: addressText(to),
-    },
+    wordsLine(from, to),
     ...parts.map((part) => ({
       label: t('timeline.addressPart', {
         part: t(`jobs.label.${part}`),
@@ -83,19 +86,42 @@ function addressLines(
   ].filter((part) => part.from !== part.to);
 }
 
-export function jobValueChanges(
-  change: JobChange,
-  zone: ZoneOffsets
-): ValueChange[] {
-  if (change.field === 'address' || change.field === 'otherAddress') {
-    return addressLines(change.from, change.to);
-  }
-  const { field, from, to } = change;
+type AddressChange = Extract<JobChange, { field: 'address' | 'otherAddress' }>;
+
+const isAddressChange = (change: JobChange): change is AddressChange =>
+  change.field === 'address' || change.field === 'otherAddress';
+
+/**
+ * An edit lists its addresses by id, and one that is made the main one changes
+ * its id. It is compared with itself, not with the one that it displaced.
+ */
+function placeLines({ from, to }: AddressChange, all: AddressChange[]) {
+  const samePlace = (address: JobAddress | null, side: 'from' | 'to') =>
+    all
+      .map((change) => change[side])
+      .find((other) => address && other && sameAddress(address, other)) ?? null;
+  const origin = samePlace(to, 'from');
+  const isKept = samePlace(from, 'to') !== null;
+  if (origin === from || (!origin && !isKept)) return addressLines(from, to);
   return [
-    {
-      label: fieldLabel(field),
-      from: valueText(field, from, zone),
-      to: valueText(field, to, zone),
-    },
+    ...(from && to?.id === null ? [wordsLine(from, to)] : []),
+    ...(from && !isKept ? addressLines(from, null) : []),
+    ...(to ? addressLines(origin, to) : []),
   ];
 }
+
+/** The changes of one edit. */
+export const jobValueChanges = (changes: JobChange[], zone: ZoneOffsets) =>
+  changes.flatMap((change): ValueChange[] => {
+    if (isAddressChange(change)) {
+      return placeLines(change, changes.filter(isAddressChange));
+    }
+    const { field, from, to } = change;
+    return [
+      {
+        label: fieldLabel(field),
+        from: valueText(field, from, zone),
+        to: valueText(field, to, zone),
+      },
+    ];
+  });

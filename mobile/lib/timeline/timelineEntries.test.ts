@@ -50,13 +50,49 @@ it('gives only the parts of an address that changed', () => {
   expect(
     changesOf(
       { field: 'address', from: home, to: { ...home, isRuledOut: true } },
-      { field: 'otherAddress', from: null, to: work },
-      { field: 'otherAddress', from: work, to: null }
+      {
+        field: 'otherAddress',
+        from: null,
+        to: { ...work, addressLine: '2 Elm St' },
+      },
+      {
+        field: 'otherAddress',
+        from: { ...work, addressLine: '3 Oak St' },
+        to: null,
+      }
     )
   ).toEqual([
     ['Ruled out (901 Bagby St)', 'No', 'Yes'],
-    ['Address added', null, 'Work: 901 Bagby St, Houston, TX 77002'],
-    ['Address removed', 'Work: 901 Bagby St, Houston, TX 77002', null],
+    ['Address added', null, 'Work: 2 Elm St, Houston, TX 77002'],
+    ['Address removed', 'Work: 3 Oak St, Houston, TX 77002', null],
+  ]);
+});
+
+it('says of a new main address only what changed about each place', () => {
+  const home = mainAddressOf(aJob());
+  const work = {
+    ...home,
+    id: testId(),
+    addressLine: '2 Elm St',
+    county: 'Waller County',
+    addressKind: 'work',
+  };
+  const promotion = [
+    { field: 'address', from: home, to: { ...work, id: null } },
+    { field: 'otherAddress', from: work, to: null },
+  ];
+  const newMain = [
+    'Main address',
+    '901 Bagby St, Houston, TX 77002',
+    '2 Elm St, Houston, TX 77002',
+  ];
+  const demoted = { ...home, id: testId(), isRuledOut: true };
+  expect(
+    changesOf(...promotion, { field: 'otherAddress', from: null, to: demoted })
+  ).toEqual([newMain, ['Ruled out (901 Bagby St)', 'No', 'Yes']]);
+  expect(changesOf(...promotion)).toEqual([
+    newMain,
+    ['Address removed', 'Home: 901 Bagby St, Houston, TX 77002', null],
   ]);
 });
 
@@ -92,6 +128,7 @@ it('shows an attempt as first recorded, at its own door’s time, and what becam
     attemptId: attempt.id,
   });
   expect(attempted.lines[0]).toBe('Attempted Jan 4, 7:30 PM MST');
+  expect(corrected.lines[0]).toMatch(/^First recorded as Posted/);
   expect(corrected.changes).toEqual([
     { label: 'Notes', from: null, to: 'On the gate' },
   ]);

@@ -71,7 +71,7 @@ function wordsOf(
     case 'edited':
       return {
         title: t('timeline.edited'),
-        changes: event.changes.flatMap((it) => jobValueChanges(it, zone)),
+        changes: jobValueChanges(event.changes, zone),
       };
     case 'assigned':
       return {

@@ -26,7 +26,7 @@ export default {
   mailed: 'Mailing recorded',
   mailingVoided: 'Mailing voided',
   attempted: 'Attempted {{time}}',
-  amendedAttempt: '{{outcome}}, {{time}}',
+  amendedAttempt: 'First recorded as {{outcome}}, {{time}}',
   reason: 'Reason: {{reason}}',
   movedAway: 'Moved to another job',
   otherAddress: 'Other address',
