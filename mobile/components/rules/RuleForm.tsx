@@ -45,7 +45,8 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
     valuesOf: ruleValuesOf,
     normalize: respellRule,
     resolver: ruleResolver,
-    save: (values, target) => mutations.save(toRuleInput(values), target),
+    save: (values, target) =>
+      mutations.save(toRuleInput(values, target.opened), target),
     reload: mutations.reload,
     onSaved: () => {
       showConfirmation(t('rules.saved'));

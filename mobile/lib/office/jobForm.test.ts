@@ -37,6 +37,7 @@ describe('the body', () => {
       ...{ jurisdiction: 'federal', jurisdictionSource: 'manual' },
       ...{ recipientKind: 'business', isRush: true, hazard: 'Dog\nGun' },
       ...{ caseNumber: '', assignedUserId: null, isRuledOut: true },
+      documents: ['1. Summons', '- Exhibit A'],
       receivedAt: '2020-11-01T01:30:12.345-06:00',
       otherAddresses: [
         anAddress('2 Elm St', {

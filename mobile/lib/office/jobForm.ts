@@ -126,7 +126,7 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
       ...(address.addressId !== OPENED_MAIN && { id: address.addressId }),
       ...inputOf(address),
     })),
-    documents: parseLines(values.documents),
+    documents: parseLines(values.documents, job?.documents),
     assignedUserId: assignedUserId === UNASSIGNED ? null : assignedUserId,
     jurisdiction: values.jurisdiction,
     jurisdictionSource: values.jurisdiction ? 'manual' : 'address',

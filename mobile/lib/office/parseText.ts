@@ -27,8 +27,14 @@ export function parseNumber(typed: string, units: Units): number | null {
 
 const LIST_MARK = /^\s*(?:[•*–-]|\(?(\d{1,2})[.)])(?:\s|$)/;
 
-/** The lines that hold something, without a pasted list's bullets or numbers. */
-export function parseLines(typed: string): string[] {
+/**
+ * The lines that hold something, without a pasted list's bullets or numbers. A
+ * line that is already stored was not pasted, and stays as it is.
+ */
+export function parseLines(
+  typed: string,
+  stored: readonly string[] = []
+): string[] {
   let nextNumber = 1;
   const dropMark = (mark: string, number?: string) => {
     // A number out of turn may be a quantity, as in "(2) Subpoenas".
@@ -38,6 +44,8 @@ export function parseLines(typed: string): string[] {
   };
   return typed
     .split(/[\r\n\u2028\u2029]/)
-    .map((line) => line.replace(LIST_MARK, dropMark).trim())
+    .map((line) =>
+      stored.includes(line) ? line : line.replace(LIST_MARK, dropMark).trim()
+    )
     .filter((line) => line !== '');
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { ruleInputSchema } from '@psf/core';
+import { type RuleInput, ruleInputSchema } from '@psf/core';
 
 import { isEqual, resolverFor } from './forms';
 import { findDiligenceFaults } from './ruleDiligence';
@@ -40,8 +40,11 @@ export const ruleResolver = resolverFor<RuleValues>(
  * Respells "6pm" or "2 weeks" as the stored rule will read. After a lost reply,
  * the difference would otherwise be taken for a colleague's change.
  */
-export function respellRule(values: RuleValues): Partial<RuleValues> {
-  const input = toRuleInput(values);
+export function respellRule(
+  values: RuleValues,
+  stored?: RuleInput
+): Partial<RuleValues> {
+  const input = toRuleInput(values, stored);
   const isComplete = !Number.isNaN(input.minPhotos + input.maxAccuracyM);
   const hasFaults = Object.keys(findTypingFaults(values)).length > 0;
   if (!isComplete || hasFaults) return {};

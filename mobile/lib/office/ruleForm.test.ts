@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { CATALOGUE_FIELDS } from '@psf/core';
+import { CATALOGUE_FIELDS, STARTER_STATES, startersFor } from '@psf/core';
 
 import { respellRule } from './ruleFaults';
 import {
@@ -12,6 +12,27 @@ import {
 import { diligent, errorsIn, strict, typed } from './testing/rules';
 
 describe('the body', () => {
+  it('keeps a stored question that looks like an item of a list', () => {
+    const stored = { ...strict, requiredFields: ['1. Who answered?'] };
+    const values = {
+      ...ruleValuesOf(stored),
+      ...respellRule(ruleValuesOf(stored), stored),
+    };
+    expect(toRuleInput(values, stored).requiredFields).toEqual([
+      '1. Who answered?',
+    ]);
+  });
+
+  it.each(STARTER_STATES)('repeats each starter rule of %s', async (state) => {
+    for (const { id: _, requiredFields, ...rule } of startersFor(state).rules) {
+      const values = ruleValuesOf({ ...rule, requiredFields });
+      const input = toRuleInput(values);
+      expect(await errorsIn(values)).toEqual({});
+      expect(input).toMatchObject(rule);
+      expect(new Set(input.requiredFields)).toEqual(new Set(requiredFields));
+    }
+  });
+
   it('starts from the defaults, for every county and client', () => {
     expect(toRuleInput(typed({}))).toEqual({
       state: 'TX',

@@ -123,7 +123,7 @@ const asField = (question: string) =>
     (field) => questionKey(fieldLabel(field)) === questionKey(question)
   ) ?? question;
 
-export function toRuleInput(values: RuleValues): RuleInput {
+export function toRuleInput(values: RuleValues, stored?: RuleInput): RuleInput {
   const numbers = numbersOf(values);
   return {
     state: values.state,
@@ -132,7 +132,7 @@ export function toRuleInput(values: RuleValues): RuleInput {
     appliesTo: values.appliesTo,
     requiredFields: distinctFields([
       ...values.fields,
-      ...parseLines(values.questions).map(asField),
+      ...parseLines(values.questions, stored?.requiredFields).map(asField),
     ]),
     noServiceDays: values.noServiceDays,
     exceptions: values.exceptions,
