@@ -49,11 +49,20 @@ test('a mailing is due from the door until one that counts is recorded', async (
   await button(dialog(page), 'Void mailing').click();
   await expect(dialog(page)).toContainText('Required');
   await fill(dialog(page), { Reason: 'Wrong year' });
+  await loseReply(page, 'POST /jobs/*/mailings/*/void');
   await button(dialog(page), 'Void mailing').click();
+  await expect(dialog(page)).toContainText('This may have gone through');
+  await button(page, 'Go back').click();
+  await button(page, /^Discard/).click();
   await expect(visibleText(page, /^Voided by Sam Ortega/)).toBeVisible();
   await button(page, 'Record mailing').click();
   await choice(page, 'First class').click();
   await fill(page, { 'Mailed from': 'Katy' });
+  await loseReply(page, 'POST /jobs/*/mailings');
+  await button(page, 'Save').click();
+  await expect(
+    visibleText(page, /no longer waits for a mailing/)
+  ).toBeVisible();
   await button(page, 'Save').click();
   await expect(visibleText(page, /First class, from Katy/)).toBeVisible();
   await expect(due).toHaveCount(0);

@@ -3,6 +3,7 @@ import {
   expect,
   expectAccessible,
   leaveAndReturn,
+  loseReply,
   signIn,
   test,
   visibleText,
@@ -63,7 +64,10 @@ test('a job is closed, reopened and cancelled', async ({
   await button(page, 'Reopen job').click();
   await button(dialog(page), 'Reopen').click();
   await button(page, 'Cancel job').click();
+  await loseReply(page, 'POST /jobs/*/status');
   await button(dialog(page), 'Cancel job').click();
+  await expect(dialog(page)).toContainText('This may have gone through');
+  await button(page, 'Go back').click();
   await expect(button(page, 'Reopen job')).toBeVisible();
   await button(page, 'Back').click();
   await expect(row(page, 'Jordan Avery')).toContainText('Cancelled');

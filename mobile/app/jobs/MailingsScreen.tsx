@@ -36,11 +36,12 @@ function Mailings({ job }: { job: Job }) {
     mailingDueDate !== null && items.some(({ voiding }) => !voiding)
   );
 
-  async function voidMailing(id: string, reason: string) {
-    await api.voidMailing(jobId, id, reason);
-    reload();
-    await jobChanged(jobId);
-  }
+  // Also after a failure, since it may be only the reply that was lost.
+  const voidMailing = (id: string, reason: string) =>
+    api.voidMailing(jobId, id, reason).finally(() => {
+      reload();
+      void jobChanged(jobId);
+    });
 
   return (
     <Screen

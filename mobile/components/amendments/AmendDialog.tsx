@@ -11,7 +11,7 @@ import { attemptTimeText } from '@/lib/history/attemptView';
 import { useAmendmentSender } from '@/lib/hooks/useAmendmentSender';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 
-import { ReasonDialog } from './ReasonDialog';
+import { AmendmentPrompt } from './AmendmentPrompt';
 
 export interface AmendDialogProps {
   kind: 'void' | 'reinstate' | 'review';
@@ -31,7 +31,7 @@ export function AmendDialog({ kind, original, onClose }: AmendDialogProps) {
   const { job } = useJobDetail(attempt.jobId);
   const effect = jobEffectText(attempt, { isVoid: kind === 'void' }, job);
   return (
-    <ReasonDialog
+    <AmendmentPrompt
       sender={sender}
       request={{ kind }}
       onClose={() => onClose(sender.seen)}
@@ -47,6 +47,6 @@ export function AmendDialog({ kind, original, onClose }: AmendDialogProps) {
         />
       )}
       {effect !== '' && <Banner title={effect} />}
-    </ReasonDialog>
+    </AmendmentPrompt>
   );
 }

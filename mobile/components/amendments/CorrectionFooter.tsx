@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { FieldsToCheck } from '@/components/office/FormBanners';
 import { FailureBanner } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
 import type { CorrectionState } from '@/lib/hooks/useCorrection';
 
 import { AmendDialog } from './AmendDialog';
-
-const MAX_NAMED_FIELDS = 3;
 
 function Problems({ state }: { state: CorrectionState }) {
   const { t } = useTranslation();
@@ -20,15 +19,7 @@ function Problems({ state }: { state: CorrectionState }) {
   }
   const labels = errors.map(({ label }) => label);
   if (hasReasonError) labels.push(t('amendments.correct.reason'));
-  if (labels.length === 0) return null;
-  return (
-    <ErrorLine>
-      {t('office.form.check', {
-        fields: labels.slice(0, MAX_NAMED_FIELDS).join(', '),
-        count: Math.max(0, labels.length - MAX_NAMED_FIELDS),
-      })}
-    </ErrorLine>
-  );
+  return <FieldsToCheck labels={labels} />;
 }
 
 /** For an attempt that someone voided while the form was open. */

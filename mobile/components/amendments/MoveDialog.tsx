@@ -16,7 +16,7 @@ import { jobHeadingText } from '@/lib/history/amendmentText';
 import type { AmendmentSender } from '@/lib/hooks/useAmendmentSender';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 
-import { ReasonDialog } from './ReasonDialog';
+import { AmendmentPrompt } from './AmendmentPrompt';
 
 interface MoveDialogProps {
   sender: AmendmentSender;
@@ -30,14 +30,14 @@ export function MoveDialog({ sender, job, ...exits }: MoveDialogProps) {
   const { t } = useTranslation();
   const attempt = applyAmendments(sender.seen);
   const { job: from } = useJobDetail(attempt.jobId);
-  const { choices, likelyId } = moveChoices(attempt, job);
+  const { choices, likelyId } = moveChoices(sender.seen, job);
   const [chosen, setChosen] = useState<MoveChoice>();
   const stillOffered = choices.find(({ label }) => label === chosen?.label);
   const addressId = stillOffered ? stillOffered.id : likelyId;
   const where = t('amendments.move.where');
 
   return (
-    <ReasonDialog
+    <AmendmentPrompt
       sender={sender}
       request={{ kind: 'move', jobId: job.id, addressId }}
       {...exits}
@@ -75,6 +75,6 @@ export function MoveDialog({ sender, job, ...exits }: MoveDialogProps) {
           />
         </View>
       )}
-    </ReasonDialog>
+    </AmendmentPrompt>
   );
 }

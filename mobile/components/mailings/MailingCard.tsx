@@ -4,14 +4,8 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import {
-  type Decision,
-  type Job,
-  type Mailing,
-  voidingInputSchema,
-} from '@psf/core';
+import type { Decision, Job, Mailing } from '@psf/core';
 
-import { ReasonDialog } from '@/components/sync/ReasonDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
@@ -23,6 +17,7 @@ import type { ServiceToMail } from '@/lib/mailings/serviceToMail';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { TooEarlyBanner } from './TooEarlyBanner';
+import { VoidMailingDialog } from './VoidMailingDialog';
 
 interface MailingCardProps {
   mailing: Mailing;
@@ -106,15 +101,8 @@ export function MailingCard({
         />
       )}
       {isVoiding && (
-        <ReasonDialog
-          title={t('mailings.void.title')}
-          message={t('mailings.void.detail')}
-          label={t('mailings.void.confirm')}
-          isDestructive
-          field={{ label: t('mailings.void.reason') }}
-          schema={voidingInputSchema}
-          onConfirm={onVoid}
-          doneMessage={t('mailings.void.done')}
+        <VoidMailingDialog
+          onVoid={onVoid}
           onClose={() => setIsVoiding(false)}
         />
       )}

@@ -9,21 +9,23 @@ import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ErrorLine } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import type { Editor } from '@/lib/hooks/office/useEditor';
+import type { SavingForm } from '@/lib/hooks/office/useEditor';
 import { invalidFieldLabels } from '@/lib/office/forms';
 
-import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
-
-const MAX_NAMED_FIELDS = 3;
+import {
+  FieldsToCheck,
+  OfflineWarning,
+  ResumedNote,
+  SaveFailure,
+} from './FormBanners';
 
 /** Whether the form around a dialog already asks before its screen is left. */
 export const LeaveGuardContext = createContext(false);
 
 interface FooterProps<Values extends FieldValues> {
-  editor: Editor<Values>;
+  editor: SavingForm<Values>;
   /** By field, in the order that the form shows them. */
   labels: Record<string, string>;
 }
@@ -34,18 +36,10 @@ function Footer<Values extends FieldValues>({
 }: FooterProps<Values>) {
   const { t } = useTranslation();
   const state = useFormState({ control: editor.form.control });
-  const invalidLabels = invalidFieldLabels(state, labels);
   return (
     <>
       <SaveFailure failure={editor.failure} />
-      {invalidLabels.length > 0 && (
-        <ErrorLine>
-          {t('office.form.check', {
-            fields: invalidLabels.slice(0, MAX_NAMED_FIELDS).join(', '),
-            count: Math.max(0, invalidLabels.length - MAX_NAMED_FIELDS),
-          })}
-        </ErrorLine>
-      )}
+      <FieldsToCheck labels={invalidFieldLabels(state, labels)} />
       <Button
         label={t('common.save')}
         loading={editor.isSaving}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FailureBanner } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
+import { ErrorLine } from '@/components/ui/Field';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { EditedWhileSavingError, hasErrorCode } from '@/lib/office/saveErrors';
 
@@ -17,6 +18,22 @@ export function SaveFailure({ failure }: { failure: unknown }) {
       title={t(`office.form.${cause}`)}
       detail={t(`office.form.${cause}Detail`)}
     />
+  );
+}
+
+const MAX_NAMED_FIELDS = 3;
+
+/** Names the fields that hold an error, which may be out of sight. */
+export function FieldsToCheck({ labels }: { labels: string[] }) {
+  const { t } = useTranslation();
+  if (labels.length === 0) return null;
+  return (
+    <ErrorLine>
+      {t('office.form.check', {
+        fields: labels.slice(0, MAX_NAMED_FIELDS).join(', '),
+        count: Math.max(0, labels.length - MAX_NAMED_FIELDS),
+      })}
+    </ErrorLine>
   );
 }
 

@@ -4,36 +4,39 @@ import { View } from 'react-native';
 
 import { usePreventRemove } from '@react-navigation/native';
 
-import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { DiscardDialog } from '@/components/ui/useLeaveGuard';
 import { useFocusReturn } from '@/components/ui/webFocus';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
-import type { Editor } from '@/lib/hooks/office/useEditor';
+import type { SaveState } from '@/lib/hooks/office/useEditor';
 
 import { LeaveGuardContext } from './EditorLayout';
 import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
 
-interface FormDialogProps<Values extends FieldValues> {
+export interface FormDialogProps {
   title: string;
   message?: string;
   saveLabel?: string;
-  editor: Editor<Values>;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  editor: SaveState;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A short form in a dialog. The screen under it keeps its state. */
-export function FormDialog<Values extends FieldValues>({
+export function FormDialog({
   title,
   message,
   saveLabel,
+  cancelLabel,
+  isDestructive,
   editor,
   onClose,
   children,
-}: FormDialogProps<Values>) {
+}: FormDialogProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const cancel = () => (editor.isDirty ? setIsConfirming(true) : onClose());
@@ -56,11 +59,17 @@ export function FormDialog<Values extends FieldValues>({
     <Dialog
       title={title}
       message={message}
-      onDismiss={cancel}
+      // A save that is on its way cannot be called back.
+      onDismiss={editor.isSaving ? undefined : cancel}
       actions={[
-        { label: t('common.cancel'), onPress: cancel },
+        {
+          label: cancelLabel ?? t('common.cancel'),
+          disabled: editor.isSaving,
+          onPress: cancel,
+        },
         {
           label: saveLabel ?? t('common.save'),
+          variant: isDestructive ? 'danger' : 'primary',
           loading: editor.isSaving,
           onPress: editor.submit,
         },

@@ -153,7 +153,12 @@ export function OtherAddressCard({
         <Dialog
           title={t('jobEditor.address.removeTitle')}
           message={
-            address.stored ? t('jobEditor.address.removeDetail') : undefined
+            address.stored &&
+            t(
+              address.stored.isRuledOut && job?.hasAttempts
+                ? 'jobEditor.address.removeRuledOutDetail'
+                : 'jobEditor.address.removeDetail'
+            )
           }
           onDismiss={() => setIsRemoving(false)}
           actions={[

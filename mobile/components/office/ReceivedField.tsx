@@ -29,6 +29,7 @@ export function ReceivedField({ control }: { control: Control<JobValues> }) {
           ref={ref}
           mode="datetime"
           label={t('jobs.label.receivedAt')}
+          hint={t('jobEditor.received.hint')}
           error={fieldState.error?.message}
           value={isIncomplete ? '' : value}
           onChange={onChange}

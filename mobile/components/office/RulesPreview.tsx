@@ -17,7 +17,10 @@ export function RulesPreview({ control }: { control: Control<JobValues> }) {
   const { t } = useTranslation();
   const rules = useOfficeRules();
   const clients = useClients();
-  const clientId = useWatch({ control, name: 'clientId' });
+  const [clientId, recipientKind] = useWatch({
+    control,
+    name: ['clientId', 'recipientKind'],
+  });
   const addresses = useWatch({
     control,
     name: 'addresses',
@@ -67,7 +70,7 @@ export function RulesPreview({ control }: { control: Control<JobValues> }) {
       )}
       <RulesSummary
         rules={rules.data}
-        job={{ state, county, clientId, clientName }}
+        job={{ state, county, clientId, clientName, recipientKind }}
       />
     </View>
   ));

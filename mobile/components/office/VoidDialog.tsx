@@ -35,6 +35,7 @@ export function VoidDialog({ unmatched, onClose }: VoidDialogProps) {
       title={t('unmatched.void.title')}
       message={t('unmatched.void.detail')}
       saveLabel={t('unmatched.void.confirm')}
+      isDestructive
       editor={editor}
       onClose={onClose}
     >

@@ -14,14 +14,10 @@ export interface ConfirmDialogProps {
   label: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Runs first, and stops the change by returning false. */
-  validate?: () => boolean;
   onConfirm: () => Promise<unknown>;
   /** The toast once it has gone through. */
   doneMessage?: string;
   onClose: () => void;
-  /** Takes the place of `onClose` when the user backs out. */
-  onCancel?: () => void;
   onDone?: () => void;
   children?: ReactNode;
 }
@@ -33,11 +29,9 @@ export function ConfirmDialog({
   label,
   cancelLabel,
   isDestructive = false,
-  validate = () => true,
   onConfirm,
   doneMessage,
   onClose,
-  onCancel = onClose,
   onDone,
   children,
 }: ConfirmDialogProps) {
@@ -55,18 +49,18 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       message={message}
-      onDismiss={isPending ? undefined : onCancel}
+      onDismiss={isPending ? undefined : onClose}
       actions={[
         {
           label: cancelLabel ?? t('office.goBack'),
           disabled: isPending,
-          onPress: onCancel,
+          onPress: onClose,
         },
         {
           label,
           variant: isDestructive ? 'danger' : 'primary',
           loading: isPending,
-          onPress: () => validate() && mutate(),
+          onPress: () => mutate(),
         },
       ]}
     >

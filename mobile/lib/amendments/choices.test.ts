@@ -61,3 +61,17 @@ it('offers an address that both jobs have once', () => {
     { id: RECORDED_ADDRESS, detail: 'As recorded · 0 m from the address' },
   ]);
 });
+
+it('offers an attempt that is moved back the address that it recorded', () => {
+  const address = aJob({ addressLine: '5 Elm St' });
+  const amendments = [anAmendment('move', { address, distanceM: null })];
+  const noFix = anAttempt(job, { lat: null, lon: null, amendments });
+  const { choices, likelyId } = moveChoices(noFix, job);
+  expect(choices.map(({ id, detail }) => [id, detail.split(' · ')[0]])).toEqual(
+    [
+      [RECORDED_ADDRESS, 'As last moved, not on this job'],
+      [null, 'As recorded'],
+    ]
+  );
+  expect(likelyId).toBeNull();
+});

@@ -7,9 +7,11 @@ import {
   RECORDED_ADDRESS,
   addressOfAttempt,
   addressesOf,
+  applyAmendments,
   distanceIfKnown,
   findAddress,
   likelyAddressOn,
+  pointOf,
   sameAddress,
 } from '@psf/core';
 
@@ -23,23 +25,48 @@ export interface MoveChoice {
   detail: string;
 }
 
-/** Where an attempt, as amended, can have been made if it is moved to this job. */
-export function moveChoices(attempt: Attempt, job: Job) {
+/** Where an attempt can have been made if it is moved to this job. */
+export function moveChoices(original: Attempt, job: Job) {
+  const attempt = applyAmendments(original);
   const choice = (id: string | null, at: AttemptAddress, what: string) => ({
     id,
     label: addressText(at),
     detail: `${what} · ${distanceText(distanceIfKnown(attempt, at), at.pinSource)}`,
   });
-  const recorded = addressOfAttempt(attempt);
-  const choices: MoveChoice[] = addressesOf(job)
-    .filter((address) => !recorded || !sameAddress(address, recorded))
-    .map((it) => choice(it.id, it, addressKindText(it.addressKind)));
-  if (recorded) {
-    const kind = findAddress(job, recorded) ? 'recorded' : 'recordedElsewhere';
+  // These differ once a move has given it another address.
+  const recorded = addressOfAttempt(original);
+  const present = addressOfAttempt(attempt);
+  const isRecorded = (at: AttemptAddress) =>
+    recorded !== null && sameAddress(at, recorded);
+
+  const others = addressesOf(job).filter(
+    (it) => !present || !sameAddress(it, present)
+  );
+  const choices: MoveChoice[] = others.map((it) =>
+    choice(
+      it.id,
+      it,
+      isRecorded(it)
+        ? t('amendments.move.recorded')
+        : addressKindText(it.addressKind)
+    )
+  );
+  const isOnJob = present !== null && findAddress(job, present) !== undefined;
+  if (present) {
+    const what = t(
+      `amendments.move.${isRecorded(present) ? 'recorded' : 'lastMoved'}`
+    );
     choices.unshift(
-      choice(RECORDED_ADDRESS, recorded, t(`amendments.move.${kind}`))
+      choice(
+        RECORDED_ADDRESS,
+        present,
+        isOnJob ? what : t('amendments.move.elsewhere', { what })
+      )
     );
   }
-  const likely = likelyAddressOn(job, attempt);
+  // With no fix to go by, an attempt that is moved back returns to its own address.
+  const returning =
+    pointOf(attempt) || isOnJob ? undefined : others.find(isRecorded);
+  const likely = returning ?? likelyAddressOn(job, attempt);
   return { choices, likelyId: likely ? likely.id : RECORDED_ADDRESS };
 }

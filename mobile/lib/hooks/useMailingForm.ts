@@ -15,11 +15,11 @@ import {
   toMailingInput,
 } from '@/lib/mailings/mailingForm';
 import type { ServiceToMail } from '@/lib/mailings/serviceToMail';
-import { isEqual } from '@/lib/office/forms';
+import { isEqual, showFieldErrors } from '@/lib/office/forms';
 import { fieldErrorsOf, hasErrorCode } from '@/lib/office/saveErrors';
 import { randomId } from '@/lib/services/ids/randomId';
 
-import type { Editor } from './office/useEditor';
+import type { SavingForm } from './office/useEditor';
 import { useApi } from './useApi';
 import { useJobChanged } from './useJobChanged';
 import { useSession } from './useSession';
@@ -29,7 +29,7 @@ export function useMailingForm(
   job: Job,
   service: ServiceToMail | null,
   onSaved: (mailing: Mailing) => void
-): Editor<MailingValues> {
+): SavingForm<MailingValues> {
   const api = useApi();
   const jobChanged = useJobChanged();
   const [id, setId] = useState(randomId);
@@ -67,18 +67,10 @@ export function useMailingForm(
   }
 
   function showFailure(error: unknown) {
+    // It may be only the reply that was lost.
+    void jobChanged(job.id);
     if (hasErrorCode('conflict', error)) return startAnother();
-    const errors = fieldErrorsOf(error).filter(
-      ([field]) => field in form.getValues()
-    );
-    for (const [field, message] of errors) {
-      form.setError(
-        field as keyof MailingValues,
-        { message },
-        { shouldFocus: true }
-      );
-    }
-    if (errors.length === 0) setFailure(error);
+    if (!showFieldErrors(form, fieldErrorsOf(error))) setFailure(error);
   }
 
   const { mutate, isPending } = useMutation({
@@ -96,8 +88,6 @@ export function useMailingForm(
   return {
     form,
     isDirty,
-    isResumed: false,
-    normalizeValues: () => undefined,
     isSaving: isPending,
     failure,
     submit: () => {

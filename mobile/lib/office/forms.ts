@@ -2,7 +2,9 @@ import { t } from 'i18next';
 import {
   type FieldErrors,
   type FieldValues,
+  type Path,
   type Resolver,
+  type UseFormReturn,
   get,
   set,
 } from 'react-hook-form';
@@ -61,6 +63,20 @@ export function resolverFor<Values extends FieldValues>(
     }
     return { values: {}, errors };
   };
+}
+
+/** Puts each message on its field. False if the form has none of those fields. */
+export function showFieldErrors<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  errors: (readonly [field: string, message: string])[]
+) {
+  const own = errors.filter(
+    ([field]) => get(form.getValues(), field) !== undefined
+  );
+  for (const [field, message] of own) {
+    form.setError(field as Path<Values>, { message }, { shouldFocus: true });
+  }
+  return own.length > 0;
 }
 
 /** Compares form values, whose keys are always in the same order. */

@@ -11,6 +11,7 @@ export default {
     namedFromAddress: '{{state}}, from the address',
   },
   received: {
+    hint: 'Your local time',
     clear: 'Clear the time received',
     incomplete: 'Give the date and the time, or clear it',
     future: 'That time is in the future',
@@ -32,6 +33,8 @@ export default {
     removeTitle: 'Remove this address?',
     removeDetail:
       'Attempts made there stay on the job. To tell servers not to go there, rule it out instead.',
+    removeRuledOutDetail:
+      'Visits made there will count toward diligence again. Keep it to leave them out.',
   },
   rulesAt: 'At {{streets}}',
   rulesWithoutCounty: 'With no county, only the state’s rules apply.',

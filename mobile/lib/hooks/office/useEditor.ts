@@ -7,7 +7,7 @@ import {
   type FieldValues,
   type Path,
   type Resolver,
-  get,
+  type UseFormReturn,
   useForm,
   useFormState,
 } from 'react-hook-form';
@@ -18,6 +18,7 @@ import {
   fieldForPath,
   isEqual,
   mergeFields,
+  showFieldErrors,
 } from '@/lib/office/forms';
 import {
   EditedWhileSavingError,
@@ -29,6 +30,19 @@ import type { FormKind, RecordByFormKind } from '@/lib/office/unsavedForms';
 import { randomId } from '@/lib/services/ids/randomId';
 
 import { useRetainUnsavedForm, useUnsavedForm } from './useUnsavedForms';
+
+/** What the frame around a form needs to know of it. */
+export interface SaveState {
+  isDirty: boolean;
+  isResumed?: boolean;
+  isSaving: boolean;
+  failure: unknown;
+  submit: () => void;
+}
+
+export interface SavingForm<Values extends FieldValues> extends SaveState {
+  form: UseFormReturn<Values>;
+}
 
 interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   kind: Kind;
@@ -140,13 +154,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
         : fieldErrorsOf(error).map(
             ([path, message]) => [fieldFor(path), message] as const
           );
-    const ownErrors = errors.filter(
-      ([field]) => get(form.getValues(), field) !== undefined
-    );
-    for (const [field, message] of ownErrors) {
-      form.setError(field as Path<Values>, { message }, { shouldFocus: true });
-    }
-    if (ownErrors.length === 0) setFailure(error);
+    if (!showFieldErrors(form, errors)) setFailure(error);
   };
 
   const { mutate, isPending } = useMutation({

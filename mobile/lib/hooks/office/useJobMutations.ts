@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { Job, JobInput, StatusChange } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
+import { useJobChanged } from '@/lib/hooks/useJobChanged';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
 import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import { ignoreNotFound, isConflict } from '@/lib/office/saveErrors';
@@ -39,35 +40,38 @@ function useUpdateJobCache() {
 export function useJobMutations() {
   const api = useApi();
   const updateCache = useUpdateJobCache();
+  const jobChanged = useJobChanged();
   const reload = async ({ id }: Job) => {
     const job = await api.readJob(id);
     updateCache(id, job);
     return job;
   };
-  // The refusal is the news, so it is reported even if the job cannot be read.
-  const reloadOnConflict = (job: Job) => async (error: unknown) => {
+  const catchUp = (job: Job) => async (error: unknown) => {
+    // The refusal is the news, so it is reported even if the job cannot be read.
     if (isConflict(error)) await reload(job).catch(() => undefined);
+    // It may be only the reply that was lost.
+    else void jobChanged(job.id);
     throw error;
   };
   return {
     save: async (input: JobInput, target: SaveTarget<Job>) => {
-      const job = await saveJob(api, input, target);
+      const job = await saveJob(api, input, target).catch((error: unknown) => {
+        if (!isConflict(error))
+          void jobChanged(target.opened?.id ?? target.newId);
+        throw error;
+      });
       updateCache(job.id, job);
       return job;
     },
     reload,
     remove: async (job: Job) => {
-      await api
-        .deleteJob(job.id)
-        .catch(ignoreNotFound)
-        .catch(reloadOnConflict(job));
+      await api.deleteJob(job.id).catch(ignoreNotFound).catch(catchUp(job));
       updateCache(job.id, null);
     },
-    /** `from` is the status that the user saw: unless given, that of `job`. */
     setStatus: async (job: Job, change: StatusChange) => {
       const changed = await api
-        .setJobStatus(job.id, { ...change, from: change.from ?? job.status })
-        .catch(reloadOnConflict(job));
+        .setJobStatus(job.id, change)
+        .catch(catchUp(job));
       updateCache(job.id, changed);
       return changed;
     },

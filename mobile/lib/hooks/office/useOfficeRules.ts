@@ -38,7 +38,8 @@ export function useAddStarterRules() {
   const list = useListCache<Rule>(officeKeys.rules);
   const refreshDownloads = useRefreshDownloads();
   return useMutation({
-    mutationFn: (state: string) => api.addStarterRules(state),
+    mutationFn: (state: string) =>
+      api.addStarterRules(state).catch(list.refetchAndThrow),
     onSuccess: ({ items }) => {
       items.forEach(list.upsert);
       void refreshDownloads();
@@ -53,7 +54,9 @@ export function useRuleMutations() {
   return {
     save: async (input: RuleInput, target: SaveTarget<Rule>) => {
       const calls = { create: api.createRule, update: api.updateRule };
-      const rule = await createOrUpdate(calls, input, target);
+      const rule = await createOrUpdate(calls, input, target).catch(
+        list.refetchAndThrow
+      );
       list.upsert(rule);
       void refreshDownloads();
       return rule;
@@ -66,7 +69,10 @@ export function useRuleMutations() {
       return rule;
     },
     remove: async ({ id }: Rule) => {
-      await api.deleteRule(id).catch(ignoreNotFound);
+      await api
+        .deleteRule(id)
+        .catch(ignoreNotFound)
+        .catch(list.refetchAndThrow);
       list.remove(id);
       void refreshDownloads();
     },

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type AmendmentKind, applyAmendments } from '@psf/core';
 
-import { FormDialog } from '@/components/office/FormDialog';
+import { ReasonDialog } from '@/components/office/ReasonDialog';
 import { Dialog } from '@/components/ui/Dialog';
-import { FormInput } from '@/components/ui/FormInput';
 import { amendmentsOpenTo } from '@/lib/amendments/amendmentRights';
 import { reasonResolver } from '@/lib/amendments/reasonResolver';
 import type { AmendmentRequest } from '@/lib/amendments/sendAmendment';
@@ -18,7 +16,7 @@ import { NewAmendments, News } from './News';
 
 type DialogKind = Exclude<AmendmentKind, 'correct'>;
 
-interface ReasonDialogProps {
+interface AmendmentPromptProps {
   sender: AmendmentSender;
   request: Omit<AmendmentRequest, 'reason'> & { kind: DialogKind };
   onClose: () => void;
@@ -29,33 +27,17 @@ interface ReasonDialogProps {
 }
 
 /** Asks why, and sends an amendment that has no form of its own. */
-export function ReasonDialog({
+export function AmendmentPrompt({
   sender,
   request,
   onClose,
   onSettled = onClose,
   children,
-}: ReasonDialogProps) {
+}: AmendmentPromptProps) {
   const { t } = useTranslation();
   const { user } = useSession();
   const { kind } = request;
   const { seen, news } = sender;
-  const form = useForm({
-    defaultValues: { reason: '' },
-    resolver: reasonResolver<{ reason: string }>(kind),
-  });
-  const editor = {
-    form,
-    isDirty: form.formState.isDirty && !sender.isDone,
-    isResumed: false,
-    normalizeValues: () => undefined,
-    isSaving: sender.isSending,
-    failure: sender.failure,
-    submit: () =>
-      void form.handleSubmit((values) =>
-        sender.send({ ...request, ...values })
-      )(),
-  };
 
   const isStillOpen =
     amendmentsOpenTo(user, seen).includes(kind) &&
@@ -74,23 +56,27 @@ export function ReasonDialog({
     );
   }
   return (
-    <FormDialog
+    <ReasonDialog
       title={t(`amendments.${kind}.title`)}
       message={t(`amendments.${kind}.detail`)}
       saveLabel={t(`amendments.${kind}.confirm`)}
-      editor={editor}
+      isDestructive={kind === 'void'}
+      field={{
+        label: t(`amendments.${kind}.reason`),
+        hint: kind === 'review' ? t('attempts.optional') : undefined,
+        placeholder: t(`amendments.${kind}.example`),
+      }}
+      resolver={reasonResolver(kind)}
+      change={{
+        mutate: (reason) => sender.send({ ...request, reason }),
+        isPending: sender.isSending,
+        isSuccess: sender.isDone,
+        error: sender.failure,
+      }}
+      footer={<News news={news} />}
       onClose={onClose}
     >
       {children}
-      <FormInput
-        control={form.control}
-        name="reason"
-        label={t(`amendments.${kind}.reason`)}
-        hint={kind === 'review' ? t('attempts.optional') : undefined}
-        placeholder={t(`amendments.${kind}.example`)}
-        multiline
-      />
-      <News news={news} />
-    </FormDialog>
+    </ReasonDialog>
   );
 }
