@@ -102,6 +102,8 @@ test("a correction outlasts a colleague's amendments and a lost reply", async ({
   await goTo(page, office, 'Incoming');
   await row(page, 'No answer').click();
   await button(page, 'Correct').click();
+  await choice(page, 'Refused').click();
+  await choice(page, 'No answer').click();
   await field(page, 'Notes').fill('Lights on');
   await field(page, 'Reason for the correction').fill('Mixed up two visits');
 

@@ -1,5 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { offsetsOfRecord } from '@psf/core';
 
+import { Text } from '@/components/ui/Text';
 import type { AttemptView } from '@/lib/history/attemptView';
 import { useJobPhotos } from '@/lib/hooks/useJobPhotos';
 
@@ -14,6 +17,7 @@ interface StoredPhotosProps {
 }
 
 function HeldPhotos({ jobId, attempt }: StoredPhotosProps) {
+  const { t } = useTranslation();
   const { photos: jobPhotos, status, reload } = useJobPhotos(jobId);
   const photos =
     attempt?.photoIds.flatMap((photoId) =>
@@ -30,6 +34,10 @@ function HeldPhotos({ jobId, attempt }: StoredPhotosProps) {
         isDated
       />
     );
+  }
+  // Its author can still read an attempt that was moved to a colleague's job.
+  if (attempt && status === 'refused') {
+    return <Text tone="muted">{t('history.photos.onAnotherJob')}</Text>;
   }
   return (
     <FetchNotice

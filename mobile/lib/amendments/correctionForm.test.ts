@@ -7,7 +7,12 @@ import { aJob, aRule } from '@/testing/fixtures';
 import '@/translation';
 
 import { checkCorrection } from './correctionCheck';
-import { UNTOUCHED, earnedWarnings, planCorrection } from './correctionForm';
+import {
+  UNTOUCHED,
+  earnedWarnings,
+  planCorrection,
+  withoutReverted,
+} from './correctionForm';
 import { anAmendment, anAttempt } from './testing/attempts';
 
 const job = aJob();
@@ -100,6 +105,24 @@ describe('the correction', () => {
   });
 });
 
+it('forgets what was changed and then changed back', () => {
+  const age = { field: 'age', value: '' };
+  const values = {
+    ...{ outcome: 'substitute', time: '2027-01-04T09:00', reason: 'A slip' },
+    answers: [
+      { field: 'personServed', value: 'Ana Ruiz ' },
+      { field: 'hair', value: '' },
+      age,
+    ],
+  };
+  const attempt = applyAmendments(anAttempt(job, SUBSTITUTE));
+  expect(withoutReverted({ ...UNTOUCHED, ...values }, attempt)).toEqual({
+    ...UNTOUCHED,
+    reason: 'A slip',
+    answers: [age],
+  });
+});
+
 it("offers each of the office's questions once, as the attempt spelled it", () => {
   const rule = under({ requiredFields: ['GATE CODE?', 'Any dog?'] });
   expect(correct(SUBSTITUTE, {}, rule).fields.main).toEqual([
@@ -157,6 +180,19 @@ describe('the warnings', () => {
     const rule = under({ minRecipientAge: 50, noServiceDays: [0] });
     const onSunday = { time: '2027-01-03T23:30' };
     expect(correct(SUBSTITUTE, onSunday, rule).flags).toEqual(['noServiceDay']);
+  });
+
+  it("go by the job's day for an old record that holds no zone", () => {
+    // Sunday evening at the door.
+    const old = { basis: null, attemptedAt: '2027-01-04T02:00:00Z' };
+    const zoneOffsets = [{ from: 0, minutes: -360, name: 'CST' }];
+    const around = {
+      ...under({ appliesTo: 'posted', noServiceDays: [0] }),
+      job: { ...job, zoneOffsets },
+    };
+    const { flags, changes } = correct(old, { outcome: 'posted' }, around);
+    expect(flags).toEqual(['noServiceDay']);
+    expect(changes).toEqual({ outcome: 'posted', nonServiceReason: null });
   });
 
   it('do not count the attempt as a visit before itself', () => {

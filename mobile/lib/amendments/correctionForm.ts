@@ -6,6 +6,7 @@ import {
   type NonServiceReason,
   type Outcome,
   type Rule,
+  addressOfAttempt,
   answersOf,
   completeCorrection,
   fieldKey,
@@ -57,6 +58,28 @@ export const withAnswer = (answers: Detail[], answer: Detail) => [
 
 export const valueOf = (answers: Detail[], field: string) =>
   answers.find((answer) => answer.field === field)?.value;
+
+const localTimeOf = (attempt: AmendedAttempt) =>
+  toLocalTime(toZone(attempt.attemptedAt, offsetsOfRecord(attempt)));
+
+/** Forgets what was changed and then changed back, lest it undo a colleague's. */
+export function withoutReverted(
+  values: CorrectionValues,
+  attempt: AmendedAttempt
+): CorrectionValues {
+  const unless = <Value>(recorded: unknown, value: Value) =>
+    value === recorded ? null : value;
+  return {
+    ...values,
+    outcome: unless(attempt.outcome, values.outcome),
+    nonServiceReason: unless(attempt.nonServiceReason, values.nonServiceReason),
+    time: unless(localTimeOf(attempt), values.time),
+    answers: values.answers.filter(
+      ({ field, value }) =>
+        value.trim() !== (valueOf(answersOf(attempt), field) ?? '').trim()
+    ),
+  };
+}
 
 function basisFor({ attempt, job, officeRules }: CorrectionSubject) {
   const { recipientName = '', recipientKind } = job ?? attempt.basis ?? {};
@@ -132,7 +155,7 @@ export function planCorrection(
   );
 
   const zone = offsetsOfRecord(attempt);
-  const recordedTime = toLocalTime(toZone(attempt.attemptedAt, zone));
+  const recordedTime = localTimeOf(attempt);
   const time = values.time ?? recordedTime;
   // The field has no seconds, so its first value must not count as a change.
   const attemptedAt =
@@ -174,11 +197,13 @@ export type CorrectionPlan = ReturnType<typeof planCorrection>;
 
 /** The rules that the attempt would break, and that it does not break now. */
 export function earnedWarnings(
-  { corrected, zone }: CorrectionPlan,
+  { corrected }: CorrectionPlan,
   subject: CorrectionSubject
 ) {
   const { attempt, job } = subject;
   const basis = basisFor(subject);
+  // As at the backend, an old record that holds no zone goes by its job's.
+  const zone = addressOfAttempt(attempt)?.zoneOffsets ?? job?.zoneOffsets;
   const warningsOf = (version: AmendedAttempt) =>
     findAccountWarnings(
       {

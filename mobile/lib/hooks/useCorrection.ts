@@ -7,6 +7,7 @@ import {
   type CorrectionValues,
   UNTOUCHED,
   planCorrection,
+  withoutReverted,
 } from '@/lib/amendments/correctionForm';
 import { reasonResolver } from '@/lib/amendments/reasonResolver';
 import type { SendResult } from '@/lib/amendments/sendAmendment';
@@ -37,23 +38,27 @@ export function useCorrection(opened: Attempt, onDone: () => void) {
   const plan = planCorrection(values, subject);
   const errors = checkCorrection(plan, attempt);
 
-  // The user may have typed on, during this try or since one that seemed lost.
-  const isAllSaved = ({ status, latest }: SendResult) =>
-    status !== 'overtaken' &&
-    planCorrection(form.getValues(), {
-      ...subject,
-      attempt: applyAmendments(latest),
-    }).isEmpty;
+  /** Whether nothing is left to save. */
+  const settle = ({ status, latest }: SendResult) => {
+    const typed = form.getValues();
+    if (status === 'overtaken') {
+      form.reset(withoutReverted(typed, attempt), {
+        keepDefaultValues: true,
+        keepSubmitCount: true,
+      });
+      return false;
+    }
+    // The user may have typed on, during this try or since one that seemed lost.
+    const saved = { ...subject, attempt: applyAmendments(latest) };
+    return planCorrection(typed, saved).isEmpty;
+  };
 
   const isReady = errors.length === 0 && !plan.isEmpty;
   const submit = () =>
     void form.handleSubmit(
       ({ reason }) =>
         isReady &&
-        sender.send(
-          { kind: 'correct', changes: plan.request, reason },
-          isAllSaved
-        ),
+        sender.send({ kind: 'correct', changes: plan.request, reason }, settle),
       // The reason comes last on the form, so any other error goes first.
       () => isReady && form.setFocus('reason')
     )();

@@ -56,6 +56,7 @@ export default {
       'Neither the office nor the phone had a copy when this attempt arrived.',
     failedDetail:
       'If this goes on with a good connection, the office’s copy may be damaged.',
+    onAnotherJob: 'The office has them, on a job that is not assigned to you.',
     ofVoidAttempt: 'From a void attempt',
     attempt: 'Attempt',
     numbered: 'Photo {{number}}',
