@@ -153,12 +153,7 @@ export function OtherAddressCard({
         <Dialog
           title={t('jobEditor.address.removeTitle')}
           message={
-            address.stored &&
-            t(
-              address.stored.isRuledOut && job?.hasAttempts
-                ? 'jobEditor.address.removeRuledOutDetail'
-                : 'jobEditor.address.removeDetail'
-            )
+            address.stored ? t('jobEditor.address.removeDetail') : undefined
           }
           onDismiss={() => setIsRemoving(false)}
           actions={[

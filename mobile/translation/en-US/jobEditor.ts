@@ -33,8 +33,6 @@ export default {
     removeTitle: 'Remove this address?',
     removeDetail:
       'Attempts made there stay on the job. To tell servers not to go there, rule it out instead.',
-    removeRuledOutDetail:
-      'Visits made there will count toward diligence again. Keep it to leave them out.',
   },
   rulesAt: 'At {{streets}}',
   rulesWithoutCounty: 'With no county, only the state’s rules apply.',
