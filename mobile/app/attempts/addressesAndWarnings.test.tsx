@@ -29,7 +29,7 @@ it('warns of a No at once, and saves it with a note and a confirmation', async (
   await choose('Substitute');
   await choose('No');
   expect(
-    screen.getByText('“Lives at this address” must be Yes')
+    screen.getByText('“Lives at this address”: a No breaks the rule')
   ).toBeOnTheScreen();
   expect(
     screen.getByText('Required to explain: A key answer was No')

@@ -115,7 +115,7 @@ export default {
       'The {{source}} sets a limit of {{limit}}, but this pin is not the exact address.',
     day: '{{day}} is a no-service day',
     byRule: 'This is the {{source}}.',
-    mustBeYes: '“{{field}}” must be Yes',
+    mustBeYes: '“{{field}}”: a No breaks the rule',
     name: 'This is not the recipient’s name',
     nameDetail:
       'The papers are for {{name}}. If someone else takes them, choose Substitute.',
