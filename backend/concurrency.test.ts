@@ -1,5 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
 
+import { visitRefOf } from '@psf/core';
+
 import {
   SERVED,
   attemptOn,
@@ -170,7 +172,11 @@ it('moves two attempts in opposite directions', () =>
     expect(statuses).toEqual([201, 201]);
     expect([await readJob(served.job), await readJob(tried.job)]).toMatchObject(
       [
-        { status: 'open', attemptCount: 1, visits: [{ id: tried.attempt.id }] },
+        {
+          status: 'open',
+          attemptCount: 1,
+          visits: [{ ref: visitRefOf(tried.attempt) }],
+        },
         { status: 'served', attemptCount: 1, visits: [] },
       ]
     );

@@ -94,7 +94,7 @@ test('the timeline is fetched only on demand, and follows a void that reopens th
   await button(page, 'Back').click();
   await leaveAndReturn(page);
   await expect(visibleText(page, 'Open')).toBeVisible();
-  await expect(page.getByText(/already been served|job is done/)).toHaveCount(
-    0
-  );
+  await expect(
+    page.getByText(/already been served|Already served/)
+  ).toHaveCount(0);
 });

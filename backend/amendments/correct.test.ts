@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { LIMITS, applyAmendments } from '@psf/core';
+import { LIMITS, applyAmendments, visitRefOf } from '@psf/core';
 
 import { storeAttempt } from '../attempts/service';
 import { startJobOffice } from '../testing/jobOffice';
@@ -29,7 +29,7 @@ it('reopens a job that a wrong tap served, and drops the answers of a service', 
   expect(receipt.job).toMatchObject({
     status: 'open',
     attemptCount: 1,
-    visits: [{ id: service.id }],
+    visits: [{ ref: visitRefOf(service) }],
   });
   expect(receipt.amendments[0].replaced).toEqual({ ...SERVED, ...answers });
   expect(applyAmendments(receipt)).toMatchObject({
@@ -46,7 +46,7 @@ it('serves a job, and flags a second service', async () => {
     amendments: [
       { changes: { outcome: 'posted', nonServiceReason: null }, flags: [] },
     ],
-    job: { status: 'served', visits: [{ id: second.id }] },
+    job: { status: 'served', visits: [{ ref: visitRefOf(second) }] },
   });
   expect(
     (await correct(second, { outcome: 'posted' })).amendments

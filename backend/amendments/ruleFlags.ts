@@ -4,6 +4,7 @@ import {
   answersOf,
   findAccountWarnings,
   findDistanceWarnings,
+  isVisitOf,
   planForm,
 } from '@psf/core';
 
@@ -19,7 +20,7 @@ export async function ruleFlagsOf(db: Db, attempt: Attempt, job: StoredJob) {
     outcome: attempt.outcome,
     attemptedAt: doorTimeOf(attempt, job),
     answers: answersOf(attempt),
-    jobVisits: job.visits.filter(({ id }) => id !== attempt.id),
+    jobVisits: job.visits.filter((it) => !isVisitOf(it, attempt)),
     basis: { recipientName, recipientKind },
   };
   const plan = planForm({ rules, recipientKind }, attempt.outcome);

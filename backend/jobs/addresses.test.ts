@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
-import { basisOf, mainAddressOf } from '@psf/core';
+import { basisOf, mainAddressOf, visitRefOf } from '@psf/core';
 
 import { faultsOf, startJobOffice } from '../testing/jobOffice';
 import { DOOR, WORKPLACE } from '../testing/office';
@@ -166,7 +166,11 @@ describe('an attempt on a job with several addresses', () => {
       const { address, basis } = (await office.get(`/attempts/${id}`)).body;
       expect((address ?? basis).addressLine).toBe('901 Bagby St');
       expect(body.visits).toEqual([
-        { id, attemptedAt: expect.any(String), addressKind: 'home' },
+        {
+          ref: visitRefOf({ id }),
+          attemptedAt: expect.any(String),
+          addressKind: 'home',
+        },
       ]);
     }
   );

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { basisOf } from '@psf/core';
+import { basisOf, visitRefOf } from '@psf/core';
 
 import { startJobOffice } from '../testing/jobOffice';
 import { SERVED, WORKPLACE, ruleInput } from '../testing/office';
@@ -54,7 +54,7 @@ it("counts every server's visits, and no service or wrong address", async () => 
   });
   expect(await readJob(job)).toMatchObject({
     isDiligent: true,
-    visits: [{ id: earlier.id }, { id: first.id }],
+    visits: [{ ref: visitRefOf(earlier) }, { ref: visitRefOf(first) }],
   });
   await amend(first, 'void');
   expect(await isDiligent(job)).toBe(false);

@@ -8,6 +8,7 @@ import {
   addressesOf,
   applyAmendments,
   basisOf,
+  visitRefOf,
 } from '@psf/core';
 
 import { startJobOffice, typedAddress } from '../testing/jobOffice';
@@ -105,7 +106,12 @@ class Model {
         const house = houseOf(addressOfAttempt(attempt));
         const { isRuledOut, addressKind } = this.addresses.get(house);
         const onJob = addressesOf(this.job).find((it) => houseOf(it) === house);
-        const visit = [attempt.id, dayAtDoor(attempt), addressKind, onJob?.id];
+        const visit = [
+          visitRefOf(attempt),
+          dayAtDoor(attempt),
+          addressKind,
+          onJob?.id,
+        ];
         return isRuledOut ? [] : [visit];
       });
     expect(this.job).toMatchObject({
@@ -117,7 +123,7 @@ class Model {
     expect(
       this.job.visits
         .map((it) => [
-          it.id,
+          it.ref,
           it.attemptedAt.slice(0, 10),
           it.addressKind,
           it.addressId,

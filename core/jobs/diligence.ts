@@ -52,7 +52,7 @@ interface DoorTime {
 }
 
 function toDoorTime(
-  { attemptedAt, addressKind }: Omit<JobVisit, 'id'>,
+  { attemptedAt, addressKind }: Omit<JobVisit, 'ref'>,
   windows: VisitWindow[]
 ): DoorTime {
   const wallClock = new Date(attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z'));
@@ -172,7 +172,7 @@ function leastShortfall(rule: Diligence, visits: DoorTime[]) {
 /** Days and times are read from each visit's own stamp, and so are the door's. */
 export function checkDiligence(
   rule: Diligence,
-  visits: readonly Omit<JobVisit, 'id'>[]
+  visits: readonly Omit<JobVisit, 'ref'>[]
 ): DiligenceProgress {
   const windows = rule.windows ?? [];
   const doorTimes = visits

@@ -62,8 +62,8 @@ export const jobInputSchema = addressInputSchema.shape(commonFields).shape({
 export type JobInput = InferType<typeof jobInputSchema>;
 
 const jobVisitSchema = object({
-  /** The attempt's. */
-  id: id().required(),
+  /** Tells which attempt it is: see `isVisitOf`. */
+  ref: string().required(),
   /** As the clocks read at the door. */
   attemptedAt: string().required(),
   /** Null for the main address. Left out for one that the job does not have. */

@@ -50,7 +50,7 @@ describe('visits', () => {
     ];
     expect(progressWith(made, { isRuledOut: true })).toMatchObject({
       attemptCount: 4,
-      visits: [{ id: 'at work', addressId: WORK.id, addressKind: 'work' }],
+      visits: [{ ref: 'at work', addressId: WORK.id, addressKind: 'work' }],
     });
   });
 

@@ -52,6 +52,12 @@ export const earliestFirst = (
   b: { attemptedAt: string }
 ) => Date.parse(a.attemptedAt) - Date.parse(b.attemptedAt);
 
+/** Whole ids would be two fifths of a phone's download of its jobs. */
+export const visitRefOf = ({ id }: { id: string }) => id.slice(-8);
+
+export const isVisitOf = (visit: JobVisit, attempt: { id: string }) =>
+  visit.ref === visitRefOf(attempt);
+
 /** An address that the office has ruled out is a wrong address too. */
 export function visitsOf(job: JobAddresses, attempts: StandingAttempt[]) {
   return attempts
@@ -60,7 +66,14 @@ export function visitsOf(job: JobAddresses, attempts: StandingAttempt[]) {
       const onJob = address ? findAddress(job, address) : mainAddressOf(job);
       const { isRuledOut, addressKind = 'other' } = onJob ?? address ?? {};
       if (isRuledOut) return [];
-      return [{ id, attemptedAt, addressId: onJob?.id, addressKind }];
+      return [
+        {
+          ref: visitRefOf({ id }),
+          attemptedAt,
+          addressId: onJob?.id,
+          addressKind,
+        },
+      ];
     })
     .sort(earliestFirst);
 }

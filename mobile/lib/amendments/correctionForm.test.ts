@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { applyAmendments, completeCorrection } from '@psf/core';
+import { applyAmendments, completeCorrection, visitRefOf } from '@psf/core';
 
 import { aJob, aRule } from '@/testing/fixtures';
 
@@ -198,7 +198,7 @@ describe('the warnings', () => {
   it('do not count the attempt as a visit before itself', () => {
     const id = 'this-attempt';
     const visit = {
-      id,
+      ref: visitRefOf({ id }),
       attemptedAt: '2027-01-01T09:00:00-06:00',
       addressKind: 'home',
     };
@@ -209,6 +209,6 @@ describe('the warnings', () => {
         { ...under({ diligence: { visits: 1 } }), job: { ...job, visits } }
       ).flags;
     expect(flagsAfter([visit])).toEqual(['diligenceShort']);
-    expect(flagsAfter([{ ...visit, id: 'another' }])).toEqual([]);
+    expect(flagsAfter([{ ...visit, ref: 'another' }])).toEqual([]);
   });
 });

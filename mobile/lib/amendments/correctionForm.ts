@@ -12,6 +12,7 @@ import {
   fieldKey,
   findAccountWarnings,
   inFormOrder,
+  isVisitOf,
   offsetsOfRecord,
   planForm,
   recordedRulesOf,
@@ -210,7 +211,7 @@ export function earnedWarnings(
         outcome: version.outcome,
         attemptedAt: toZone(version.attemptedAt, zone),
         answers: answersOf(version),
-        jobVisits: job?.visits.filter(({ id }) => id !== attempt.id),
+        jobVisits: job?.visits.filter((it) => !isVisitOf(it, attempt)),
         basis,
       },
       planForm(basis, version.outcome)

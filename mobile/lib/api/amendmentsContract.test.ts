@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { applyAmendments, basisOf } from '@psf/core';
+import { applyAmendments, basisOf, visitRefOf } from '@psf/core';
 
 import { aDoorAddress } from '@/testing/fixtures';
 
@@ -48,13 +48,18 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
       hazard: 'Dog loose',
       basis: basisOf(on, [], door),
     }));
-    const { id, attemptedAt } = body;
+    const { attemptedAt } = body;
     expect(receipt).toMatchObject({ distanceM: null, amendments: [] });
     expect(receipt.job).toEqual({
       ...{ status: 'open', attemptCount: 1, version: job.version + 1 },
       ...{ mailingDueDate: null, hasAttempts: true, isServiceSetAside: false },
       visits: [
-        { id, attemptedAt, addressId: door.addressId, addressKind: 'work' },
+        {
+          ref: visitRefOf(body),
+          attemptedAt,
+          addressId: door.addressId,
+          addressKind: 'work',
+        },
       ],
     });
     expect(await listed()).toMatchObject({
@@ -118,7 +123,11 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     expect(await correct(changes)).toMatchObject({
       outcome: 'personal',
       amendments: [{ changes, replaced: { outcome: 'personal' } }],
-      job: { status: 'open', attemptCount: 1, visits: [{ id: body.id }] },
+      job: {
+        status: 'open',
+        attemptCount: 1,
+        visits: [{ ref: visitRefOf(body) }],
+      },
     });
   });
 

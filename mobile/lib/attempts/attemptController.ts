@@ -9,6 +9,7 @@ import {
   type ExceptionKind,
   type Outcome,
   chosenVisit,
+  isVisitOf,
 } from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
@@ -181,7 +182,7 @@ export function createAttemptController(
     /** Call it when the form opens, and whenever the phone learns more of the job. */
     setJob(known: KnownJob) {
       const { basis } = address.get();
-      jobVisits = known.visits.filter(({ id }) => id !== stored.id);
+      jobVisits = known.visits.filter((it) => !isVisitOf(it, stored));
       address.setJob(known);
       updateState();
       // Confirming it would store an address that the server has not seen.

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { LIMITS, choicesFor } from '@psf/core';
+import { LIMITS, choicesFor, visitRefOf } from '@psf/core';
 
 import '@/translation';
 
@@ -11,7 +11,7 @@ import { warningText } from './warningWording';
 import { requiredFieldHint } from './wording';
 
 const visitOn = (day, id = `visit ${day}`) => ({
-  id,
+  ref: visitRefOf({ id }),
   attemptedAt: `2027-01-0${day}T09:00:00.000-06:00`,
   addressKind: 'home',
 });

@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+import { visitRefOf } from '@psf/core';
+
 import { fakeCoordinator } from '@/lib/api/testing/fakeCoordinator';
 import { COORDINATOR, aJob, aRule } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
@@ -48,7 +50,10 @@ it("redraws no other card through an attempt's whole life", async () => {
   const other = mount(phone, () => useCard(otherJob.id));
   const { id } = await act(() => phone.saveAttempt(job));
   await act(phone.session.synchronizer.refreshJobs);
-  expect(card.result.current).toMatchObject([1, { visits: [{ id }] }]);
+  expect(card.result.current).toMatchObject([
+    1,
+    { visits: [{ ref: visitRefOf({ id }) }] },
+  ]);
   await amend(id, VOID);
   await act(() => phone.session.synchronizer.run().then(settle));
   expect(card.result.current).toMatchObject([0, { visits: [] }]);

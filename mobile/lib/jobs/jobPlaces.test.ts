@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { visitRefOf } from '@psf/core';
+
 import { aJob, aRule } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 
@@ -60,10 +62,10 @@ describe('the address that names a job', () => {
 
 it('gives each address its own visits, also one that is not sent yet', () => {
   const visits = [null, work.id, undefined, undefined].map((addressId) => ({
-    id: testId(),
+    ref: visitRefOf({ id: testId() }),
     addressId,
   }));
-  const local = [{ id: visits[2].id, content: { form: { basis: door } } }];
+  const local = [{ id: visits[2].ref, content: { form: { basis: door } } }];
   const job = aJob({ otherAddresses: [work] });
   const places = placesOf(job, [door]);
   expect(places.map((it) => visitsAt(it, visits, local))).toEqual(

@@ -8,6 +8,7 @@ import {
   type JobVisit,
   addressesOf,
   findAddress,
+  isVisitOf,
   sameAddress,
   stampInZone,
   zoneOf,
@@ -53,12 +54,13 @@ export const visitsAt = (
   visits: readonly JobVisit[],
   local: readonly LocalAttempt[]
 ) =>
-  visits.filter(({ id, addressId }) => {
+  visits.filter((visit) => {
+    const { addressId } = visit;
     if (origin !== 'unsent') {
       return (addressId === null ? MAIN_KEY : addressId) === key;
     }
     // Until the job lists an address, only the attempt says that a visit was there.
-    const basis = local.find((it) => it.id === id)?.content?.form.basis;
+    const basis = local.find((it) => isVisitOf(visit, it))?.content?.form.basis;
     return basis !== undefined && sameAddress(basis, address);
   });
 

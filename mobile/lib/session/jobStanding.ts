@@ -11,6 +11,7 @@ import {
   earliestFirst,
   findAddress,
   isService,
+  isVisitOf,
   mailingDueDateOf,
   rulesAt,
   sameAddress,
@@ -46,7 +47,7 @@ export interface JobStanding {
 const NO_ADDRESSES: readonly DoorAddress[] = [];
 
 const isAmongVisits = (job: Job, attempt: LocalAttempt) =>
-  job.visits.some(({ id }) => id === attempt.id);
+  job.visits.some((it) => isVisitOf(it, attempt));
 
 /** `added` are from `JobList.addedTo`. A receipt brings the job's new count. */
 export const attemptCountOf = (job: Job, added: readonly LocalAttempt[]) =>
@@ -60,7 +61,7 @@ export const attemptCountOf = (job: Job, added: readonly LocalAttempt[]) =>
 export function withoutOutdated(job: Job, attempts: readonly LocalAttempt[]) {
   const changedAt = lastOtherChange(job, attempts.map(sentVersionOf));
   return attempts.filter((attempt) => {
-    const { id, attemptedAt, content, receipt } = attempt;
+    const { content, receipt } = attempt;
     if (attempt.syncState !== 'synced' || attempt.isForReview) return true;
     if (receipt?.amendments?.length) return false;
     // A receipt that this release cannot read leaves nothing to compare.
@@ -68,7 +69,7 @@ export function withoutOutdated(job: Job, attempts: readonly LocalAttempt[]) {
     return (
       (sentVersionOf(attempt) ?? -1) > changedAt ||
       job.visits.some(
-        (it) => it.id === id && earliestFirst(it, { attemptedAt }) === 0
+        (it) => isVisitOf(it, attempt) && earliestFirst(it, attempt) === 0
       )
     );
   });

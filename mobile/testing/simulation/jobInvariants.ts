@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { findAddress, sameAddress, wasAddedAtTheDoor } from '@psf/core';
+import {
+  findAddress,
+  isVisitOf,
+  sameAddress,
+  wasAddedAtTheDoor,
+} from '@psf/core';
 
 import { attemptCountOf, jobStandingOf } from '@/lib/session/jobStanding';
 import { historyOf } from '@/lib/sync/storedHistory';
@@ -101,14 +106,14 @@ export class JobInvariants {
     const added = jobs.addedTo(job.id);
     const { visits, hazard, doorAddresses } = jobStandingOf(job, [], added);
 
-    const ids = visits.map(({ id }) => id);
+    const ids = visits.map(({ ref }) => ref);
     this.require(12, new Set(ids).size === ids.length, 'a visit counted twice');
     const notArrived = own.filter((it) => arrivalOf(it) > job.version);
     // A later receipt names only the visits among the attempts that it counts.
     const inDoubt = own.filter(
       (it) =>
         !it.receipt &&
-        !job.visits.some(({ id }) => id === it.id) &&
+        !job.visits.some((visit) => isVisitOf(visit, it)) &&
         arrivalOf(it) > listed.version &&
         arrivalOf(it) <= job.version
     );
