@@ -1,21 +1,32 @@
 // Imports run one way. Each list goes from the lowest layer to the highest, and
 // a folder may import only from the layers before its own.
 const LAYERS = {
-  core: ['common', 'geography users', 'jobs', 'rules', 'evidence', 'index.ts'],
+  core: [
+    'common',
+    'geography users',
+    'jobs',
+    'rules',
+    'evidence',
+    'proofs',
+    'jobListExtras.ts',
+    'index.ts',
+  ],
   backend: [
     'config.ts ownership.ts remedies.ts sha256.ts',
     'http',
     'db media',
     'stores.ts',
-    'users geocoding',
+    'geocoding',
+    'users',
     'auth',
     // These may use each other: jobs and rules need their clients, renaming a
     // client changes its jobs, and rules say whether a job is diligent.
     '(jobs|clients|rules)',
-    'health photos mailings',
+    'health photos mailings company',
     'attempts unusedPhotos',
     'amendments timeline unmatched backup',
-    'jobList',
+    'proofs',
+    'jobList evidence',
     'app.ts demo',
     'server.ts',
     'cli',

@@ -4,12 +4,14 @@ import { LIMITS } from '@psf/core';
 
 import { amendmentRoutes } from './amendments/routes';
 import { attemptRoutes } from './attempts/routes';
-import { ANYONE, guardRoutes } from './auth/guard';
+import { guardRoutes } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
+import { companyRoutes } from './company/routes';
 import type { Config } from './config';
 import { geocodingRoutes } from './geocoding/routes';
 import { aliasHealthUrl, healthRoutes } from './health/routes';
+import { ANYONE } from './http/access';
 import { sendError } from './http/errorHandler';
 import { notFound } from './http/errors';
 import { setUpJsonApi } from './http/jsonApi';
@@ -20,6 +22,7 @@ import { jobListRoutes } from './jobList/routes';
 import { jobRoutes } from './jobs/routes';
 import { mailingRoutes } from './mailings/routes';
 import { photoRoutes } from './photos/routes';
+import { proofRoutes } from './proofs/routes';
 import { ruleRoutes } from './rules/routes';
 import type { Stores } from './stores';
 import { timelineRoutes } from './timeline/routes';
@@ -44,6 +47,8 @@ const RESOURCES = [
   timelineRoutes,
   photoRoutes,
   unmatchedRoutes,
+  companyRoutes,
+  proofRoutes,
 ];
 
 async function api(app: FastifyInstance, { db, media }: Stores) {

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { amendmentInputSchema, correctionSchema } from '@psf/core';
 
-import { SIGNED_IN } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { invalid } from '../http/errors';
 import { sendCreated } from '../http/replies';
 import { isJsonObject, readIdParam, readInput } from '../http/validation';

@@ -18,7 +18,7 @@ import {
 } from '@psf/core';
 
 import { zoneOffsetsAround } from '../geocoding';
-import { isJsonObject } from '../http/validation';
+import { matchesStored } from '../http/edits';
 import type { StoredJob } from '../jobs/rows';
 
 export interface AttemptUpload {
@@ -93,22 +93,6 @@ export function buildRecord(upload: AttemptUpload, to: Destination): Attempt {
     ...(missingPhotos.length > 0 && { missingPhotos }),
     ...(filing && { filing }),
   };
-}
-
-/** Compares JSON values, ignoring object fields that only `sent` has. */
-function matchesStored(sent: unknown, stored: unknown): boolean {
-  if (Array.isArray(sent) && Array.isArray(stored)) {
-    return (
-      sent.length === stored.length &&
-      stored.every((item, index) => matchesStored(sent[index], item))
-    );
-  }
-  if (isJsonObject(sent) && isJsonObject(stored)) {
-    return Object.keys(stored).every((name) =>
-      matchesStored(sent[name], stored[name])
-    );
-  }
-  return sent === stored;
 }
 
 const withoutBackendFlags = (attempt: Attempt) => ({

@@ -8,7 +8,8 @@ import {
   resentAttemptSchema,
 } from '@psf/core';
 
-import { SIGNED_IN, asksForOwnList } from '../auth/guard';
+import { asksForOwnList } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { cursorSchema, singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';

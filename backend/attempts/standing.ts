@@ -1,5 +1,6 @@
 // What a job keeps of an attempt. Each function takes the attempt as amended.
 import {
+  type Address,
   type Attempt,
   type RuleSnapshot,
   addressOfAttempt,
@@ -28,11 +29,17 @@ function asKnownTo(job: StoredJob, attempt: Attempt): Attempt {
   return words ? { ...attempt, address: { ...recorded, ...words } } : attempt;
 }
 
+/** The words of the address at which the attempt was made, with the office's respelling. */
+export const knownAddressOf = (attempt: Attempt, job: StoredJob): Address =>
+  job.standingAttempts.find(({ id }) => id === attempt.id)?.address ??
+  addressOfAttempt(attempt) ??
+  job;
+
 /**
  * The offsets that the attempt recorded, unless its time is before their span,
  * or they are a phone's guess for an address that was typed at the door.
  */
-function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
+export function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
   const { attemptedAt } = attempt;
   const recorded = addressOfAttempt(asKnownTo(job, attempt));
   if (!recorded) return zoneOffsetsAround(job.timeZone ?? 'UTC', attemptedAt);

@@ -1,37 +1,16 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
 
-import type { User } from '@psf/core';
-
 import type { Db } from '../db';
-import { HttpError } from '../http/errors';
+import { requireCoordinator } from '../http/access';
 import { readInput } from '../http/validation';
 import { authenticate, sessionEnded } from './service';
-
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    access?: 'anyone' | 'signedIn';
-  }
-  interface FastifyRequest {
-    /** Set on every route that needs a token. */
-    caller: User;
-  }
-}
-
-export const ANYONE = { config: { access: 'anyone' } } as const;
-export const SIGNED_IN = { config: { access: 'signedIn' } } as const;
 
 export function readBearerToken(request: FastifyRequest) {
   const header = request.headers.authorization ?? '';
   const token = /^Bearer +(\S+)$/i.exec(header)?.[1];
   if (!token) throw sessionEnded();
   return token;
-}
-
-function requireCoordinator(caller: User) {
-  if (caller.role !== 'coordinator') {
-    throw new HttpError('forbidden', 'Only a coordinator may do this.');
-  }
 }
 
 const listScopeSchema = object({ assigned: string().oneOf(['me']) });

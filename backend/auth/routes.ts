@@ -7,12 +7,13 @@ import {
   userIdsSchema,
 } from '@psf/core';
 
+import { ANYONE, SIGNED_IN } from '../http/access';
 import { OK } from '../http/replies';
 import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { findMissingUserIds } from '../users/service';
 import { dropForwardedPorts } from './clientAddress';
-import { ANYONE, SIGNED_IN, readBearerToken } from './guard';
+import { readBearerToken } from './guard';
 import { createPasswordLimiter } from './rateLimit';
 import { changePassword, revokeTokens, signIn, signOut } from './service';
 

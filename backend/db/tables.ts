@@ -10,6 +10,7 @@ import type {
 } from '@psf/core';
 
 import type { AddressTables } from './addressTables';
+import type { ProofTables } from './proofTables';
 
 // Columns are text, integer or double precision, which both databases return
 // alike. Times that are only compared are milliseconds since 1970.
@@ -79,6 +80,11 @@ export interface JobsTable
   listedUntil: number;
   /** Empty in a job of 1.1.0, until the backend next starts. */
   timeZone: string;
+  /**
+   * Whether `awaitedProofs` is up to date with it. Null until the job closes or a
+   * proof is signed, so a job that closed before 1.5.0 awaits nobody.
+   */
+  proofCheck: 'due' | 'done' | null;
 }
 
 /** All that a search reads of each job. A narrow table is faster to scan. */
@@ -170,7 +176,7 @@ export interface LooseFilesTable {
   deletingSince: Generated<number>;
 }
 
-export interface Tables extends AddressTables {
+export interface Tables extends AddressTables, ProofTables {
   users: UsersTable;
   sessions: SessionsTable;
   clients: ClientsTable;

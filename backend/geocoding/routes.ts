@@ -3,6 +3,7 @@ import { object } from 'yup';
 
 import { filledText, pinSchema, streetAddressSchema } from '@psf/core';
 
+import { SIGNED_IN } from '../http/access';
 import { singlePage } from '../http/paging';
 import { readInput } from '../http/validation';
 import type { Stores } from '../stores';
@@ -15,7 +16,7 @@ const countyQuerySchema = object({ state: filledText() });
 const pointSchema = pinSchema.pick(['lat', 'lon']);
 
 export async function geocodingRoutes(app: FastifyInstance, { db }: Stores) {
-  app.get('/counties', async ({ query }) => {
+  app.get('/counties', SIGNED_IN, async ({ query }) => {
     const { state } = readInput(countyQuerySchema, query);
     return singlePage(countiesOf(canonicalState(state)));
   });

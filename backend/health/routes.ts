@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Problem } from '@psf/core';
 
-import { ANYONE } from '../auth/guard';
+import { ANYONE } from '../http/access';
 import type { Stores } from '../stores';
 
 /** Phones know this code, and go on to send what needs no photo. */

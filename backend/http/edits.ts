@@ -1,4 +1,5 @@
 import { stale } from './errors';
+import { isJsonObject } from './validation';
 
 /** The result of a create. It is not new if the request was a retry. */
 export interface Created<Item> {
@@ -24,3 +25,34 @@ export const hasValues = <Item extends object>(
     ([name, value]) =>
       JSON.stringify(stored[name as keyof Item]) === JSON.stringify(value)
   );
+
+/** Compares JSON values, ignoring object fields that only `sent` has. */
+export function matchesStored(sent: unknown, stored: unknown): boolean {
+  if (Array.isArray(sent) && Array.isArray(stored)) {
+    return (
+      sent.length === stored.length &&
+      stored.every((item, index) => matchesStored(sent[index], item))
+    );
+  }
+  if (isJsonObject(sent) && isJsonObject(stored)) {
+    return Object.keys(stored).every((name) =>
+      matchesStored(sent[name], stored[name])
+    );
+  }
+  return sent === stored;
+}
+
+/** The `updatedAt` of a setting that nobody has made yet. */
+export const NEVER_UPDATED = new Date(0).toISOString();
+
+/** An edit that changes nothing is never stale, since it may repeat one whose reply was lost. */
+export function applyEdit<Item extends { updatedAt: string }>(
+  what: string,
+  stored: Item,
+  seenAt: string | undefined,
+  values: Partial<Item>
+): Item {
+  if (hasValues(stored, values)) return stored;
+  requireCurrent(what, stored.updatedAt, seenAt);
+  return { ...stored, ...values, updatedAt: nextUpdatedAt(stored.updatedAt) };
+}

@@ -15,6 +15,7 @@ const STATUS_OF = {
   photoNotHeld: 422,
   tooManyLogins: 429,
   photoDamaged: 500,
+  proofDamaged: 500,
   busy: 503,
 } as const;
 

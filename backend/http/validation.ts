@@ -82,3 +82,14 @@ export const readIdParam = (request: FastifyRequest) =>
 /** One line of typed text, without stray spaces. */
 export const collapseSpaces = (text: string) =>
   text.trim().replace(/\s+/g, ' ');
+
+/** An address on one line, however many it was typed on. */
+export const joinLines = (text: string) =>
+  collapseSpaces(
+    text
+      .trim()
+      .split(/[\r\n]+/)
+      .map((line) => line.trim().replace(/,$/, ''))
+      .filter(Boolean)
+      .join(', ')
+  );

@@ -3,11 +3,13 @@ import { object, string } from 'yup';
 
 import { JOB_STATUSES } from '@psf/core';
 
-import { SIGNED_IN, asksForOwnList } from '../auth/guard';
+import { asksForOwnList } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { cursorSchema } from '../http/paging';
 import { readInput } from '../http/validation';
 import { JOB_CURSOR } from '../jobs/search';
 import { listJobs } from '../jobs/service';
+import { refreshAwaitedProofs } from '../proofs/awaited';
 import type { Stores } from '../stores';
 import { readOwnList } from './service';
 
@@ -17,11 +19,14 @@ const listQuerySchema = object({
   cursor: cursorSchema(JOB_CURSOR),
 });
 
-/** Apart from the other job routes, since it also reads rules and attempts. */
+/** Apart from the other job routes, since it also reads rules, attempts and proofs. */
 export async function jobListRoutes(app: FastifyInstance, { db }: Stores) {
-  app.get('/jobs', SIGNED_IN, async (request) =>
-    asksForOwnList(request)
-      ? readOwnList(db, request.caller)
-      : listJobs(db, readInput(listQuerySchema, request.query))
-  );
+  app.get('/jobs', SIGNED_IN, async (request) => {
+    if (!asksForOwnList(request)) {
+      return listJobs(db, readInput(listQuerySchema, request.query));
+    }
+    // A phone must get its jobs even when nothing can be written, as on a full disk.
+    await refreshAwaitedProofs(db).catch((error) => request.log.error(error));
+    return readOwnList(db, request.caller);
+  });
 }

@@ -6,6 +6,7 @@ import { etagOfJson } from '../http/etag';
 import { singlePage } from '../http/paging';
 import { listAssignedRows } from '../jobs/queries';
 import { toJobs } from '../jobs/rows';
+import { listAwaitedProofs } from '../proofs/queries';
 import { readRulesPage } from '../rules/service';
 
 /** Everything that a phone polls for, so that one 304 says nothing is new. */
@@ -13,12 +14,19 @@ export async function readOwnList(
   db: Db,
   user: User
 ): Promise<Page<Job> & Required<JobListExtras>> {
-  const [rows, rules, recentAttemptIds] = await Promise.all([
+  const [rows, rules, recentAttemptIds, awaitedProofs] = await Promise.all([
     listAssignedRows(db, user.id),
     readRulesPage(db),
     listRecentAttemptIds(db, user.id),
+    listAwaitedProofs(db, user.id),
   ]);
   const jobs = toJobs(rows, rules.items);
   const rulesEtag = etagOfJson(rules);
-  return { ...singlePage(jobs), user, rulesEtag, recentAttemptIds };
+  return {
+    ...singlePage(jobs),
+    user,
+    rulesEtag,
+    recentAttemptIds,
+    awaitedProofs,
+  };
 }

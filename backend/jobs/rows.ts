@@ -28,7 +28,7 @@ export interface StoredJob
   extends
     Omit<Job, DerivedField | 'status'>,
     JobFacts,
-    Pick<JobRow, 'seq' | 'status' | 'listedUntil'> {
+    Pick<JobRow, 'seq' | 'status' | 'listedUntil' | 'proofCheck'> {
   formerAttempts: StandingAttempt[];
 }
 

@@ -20,7 +20,9 @@ import { refreshSearchRows, saveSearchStatus } from './searchTable';
 
 export interface JobUpdate {
   fields?: Partial<JobFields>;
-  facts?: Partial<JobFacts & Pick<StoredJob, 'hasAttempts' | 'formerAttempts'>>;
+  facts?: Partial<
+    JobFacts & Pick<StoredJob, 'hasAttempts' | 'formerAttempts' | 'proofCheck'>
+  >;
   /** What caused the update. The timeline has it before what follows from it. */
   cause?: StoredEventContent;
   /** Why the status changes, if it does. */
@@ -65,6 +67,9 @@ export async function saveJob(
   const isNewStatus = saved.status !== job.status;
   if (isNewStatus || saved.mailingDueDate !== job.mailingDueDate) {
     saved.listedUntil = listedUntil(saved);
+  }
+  if (saved.proofCheck || (isNewStatus && saved.status !== 'open')) {
+    saved.proofCheck = 'due';
   }
   // A visit by itself does not make an open edit stale.
   if (fields || isNewStatus) saved.updatedAt = nextUpdatedAt(job.updatedAt);

@@ -3,15 +3,18 @@ import type { Mailing } from '@psf/core';
 import { type Db, insertIfNew } from '../db';
 
 /** Oldest recorded first. */
-export async function listMailings(db: Db, jobId: string) {
+export async function listMailingsOfJobs(db: Db, jobIds: string[]) {
   const rows = await db
     .selectFrom('mailings')
     .select('record')
-    .where('jobId', '=', jobId)
+    .where('jobId', 'in', jobIds)
     .orderBy('seq')
     .execute();
   return rows.map(({ record }): Mailing => JSON.parse(record));
 }
+
+export const listMailings = (db: Db, jobId: string) =>
+  listMailingsOfJobs(db, [jobId]);
 
 /** Returns false if the id is taken. */
 export const insertMailing = (trx: Db, mailing: Mailing) =>

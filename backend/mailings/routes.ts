@@ -3,7 +3,7 @@ import { object } from 'yup';
 
 import { id, mailingInputSchema, voidingInputSchema } from '@psf/core';
 
-import { SIGNED_IN } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';

@@ -6,7 +6,7 @@ import { listDisk } from './listing';
 import type { StoredFile } from './types';
 import { watchStore } from './watch';
 
-export { type MediaStore, photoKey } from './types';
+export { type MediaStore, photoKey, proofKey } from './types';
 export type { WatchedStore } from './watch';
 
 export const openMediaStore = async ({ s3, dataDir }: Location) =>

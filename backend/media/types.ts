@@ -24,6 +24,9 @@ export interface MediaStore {
 export const photoKey = ({ id, sha256 }: { id: string; sha256: string }) =>
   `${id.slice(0, 2)}/${id}-${sha256.slice(0, 16)}.jpg`;
 
+export const proofKey = ({ id, sha256 }: { id: string; sha256: string }) =>
+  `${id.slice(0, 2)}/${id}-${sha256.slice(0, 16)}.pdf`;
+
 /** Empty if the key is not a photo's. */
 export const photoIdOf = (key: string) =>
   /^[\da-f]{2}\/([\da-f-]{36})-[\da-f]{16}\.jpg$/.exec(key)?.[1] ?? '';

@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, RouteHandler } from 'fastify';
 
-import { SIGNED_IN } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam } from '../http/validation';

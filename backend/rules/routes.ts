@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { ruleInputSchema } from '@psf/core';
 
-import { SIGNED_IN } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';

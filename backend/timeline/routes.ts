@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { SIGNED_IN } from '../auth/guard';
+import { SIGNED_IN } from '../http/access';
 import { singlePage } from '../http/paging';
 import { readIdParam } from '../http/validation';
 import type { Stores } from '../stores';

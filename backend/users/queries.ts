@@ -1,4 +1,4 @@
-import { type User, canonicalEmail } from '@psf/core';
+import { type Profile, type User, canonicalEmail } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import type { UsersTable } from '../db/tables';
@@ -80,3 +80,21 @@ export const endSessionsOf = (db: Db, userId: string) =>
     .set({ usedAt: 0 })
     .where('userId', '=', userId)
     .execute();
+
+export async function findProfile(db: Db, userId: string) {
+  const row = await db
+    .selectFrom('profiles')
+    .select('record')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row && (JSON.parse(row.record) as Profile);
+}
+
+export function saveProfile(db: Db, userId: string, profile: Profile) {
+  const record = JSON.stringify(profile);
+  return db
+    .insertInto('profiles')
+    .values({ userId, record })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ record }))
+    .execute();
+}

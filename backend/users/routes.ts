@@ -2,11 +2,18 @@ import type { FastifyInstance } from 'fastify';
 
 import { newUserSchema, userChangeSchema } from '@psf/core';
 
+import { SIGNED_IN, requireSelfOrCoordinator } from '../http/access';
 import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import { addUser, changeUser, listUsers } from './service';
+import {
+  addUser,
+  changeUser,
+  listUsers,
+  onlyProfileOf,
+  readUser,
+} from './service';
 
 export async function userRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/users', async () => singlePage(await listUsers(db)));
@@ -15,11 +22,22 @@ export async function userRoutes(app: FastifyInstance, { db }: Stores) {
     sendCreated(reply, await addUser(db, readInput(newUserSchema, body)))
   );
 
-  app.put('/users/:id', async (request) =>
-    changeUser(
+  app.get('/users/:id', SIGNED_IN, async (request) => {
+    const id = readIdParam(request);
+    requireSelfOrCoordinator(request.caller, id);
+    return readUser(db, id);
+  });
+
+  app.put('/users/:id', SIGNED_IN, async (request) => {
+    const { caller } = request;
+    const id = readIdParam(request);
+    requireSelfOrCoordinator(caller, id);
+    const change = readInput(userChangeSchema, request.body);
+    const isCoordinator = caller.role === 'coordinator';
+    return changeUser(
       db,
-      readIdParam(request),
-      readInput(userChangeSchema, request.body)
-    )
-  );
+      id,
+      isCoordinator ? change : onlyProfileOf(caller, change)
+    );
+  });
 }

@@ -4,16 +4,20 @@ import {
   type NewUser,
   type User,
   type UserChange,
+  type UserWithProfile,
   canonicalEmail,
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
+import { requireCoordinator } from '../http/access';
 import { type Created, hasValues } from '../http/edits';
 import { HttpError, idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
 import { hashPassword, passwordMatches } from './passwords';
+import { changeProfile, readProfile } from './profiles';
 import {
   endSessionsOf,
+  findUser,
   insertAccount,
   listUsers,
   lockAccount,
@@ -54,9 +58,19 @@ export async function addUser(db: Db, input: NewUser) {
   });
 }
 
-export async function changeUser(db: Db, id: string, change: UserChange) {
+export async function readUser(db: Db, id: string): Promise<UserWithProfile> {
+  const user = await findUser(db, id);
+  if (!user) throw notFound('user');
+  return { ...user, profile: await readProfile(db, id) };
+}
+
+export async function changeUser(
+  db: Db,
+  id: string,
+  { profile, ...change }: UserChange
+) {
   const newHash = change.password && (await hashPassword(change.password));
-  return inTransaction(db, async (trx): Promise<User> => {
+  return inTransaction(db, async (trx) => {
     // All are locked, or two coordinators could each remove the other.
     const accounts = await lockAllAccounts(trx);
     const stored = accounts.find(({ user }) => user.id === id);
@@ -83,8 +97,18 @@ export async function changeUser(db: Db, id: string, change: UserChange) {
       passwordHash: newHash || stored.passwordHash,
     });
     if (newHash || !user.active) await endSessionsOf(trx, id);
-    return user;
+    if (profile) await changeProfile(trx, id, profile);
+    return readUser(trx, id);
   });
+}
+
+/** A server may send their own account back as it is, beside their profile. */
+export function onlyProfileOf(
+  caller: User,
+  { profile, ...account }: UserChange
+): UserChange {
+  if (!hasValues<object>(caller, account)) requireCoordinator(caller);
+  return { profile };
 }
 
 /** Accounts are never deleted, so only a restore makes an id go missing. */

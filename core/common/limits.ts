@@ -15,6 +15,10 @@ export const LIMITS = {
   diligenceVisits: 12,
   diligenceWindows: 6,
   correctionsPerAttempt: 50,
+  licensesPerUser: 20,
+  signaturePoints: 5000,
+  /** A server's list holds the newest so many. */
+  awaitedProofs: 200,
   idsPerRequest: 1000,
   passwordMinLength: 10,
 } as const;

@@ -49,6 +49,10 @@ export const id = () => string().matches(UUID, 'Must be a lower-case UUID');
 export const sha256Hex = () =>
   string().matches(/^[0-9a-f]{64}$/, 'Must be a SHA-256 in lower-case hex');
 
+/** A path from the origin only: the token is sent along to fetch it. */
+export const apiPath = () =>
+  string().matches(/^\/api\/[\w/?=&.-]+$/, 'Must be a path under /api');
+
 export const text = (max: number = LIMITS.textLength) =>
   string()
     .max(max)

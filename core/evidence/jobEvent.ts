@@ -60,6 +60,12 @@ export type JobEventContent =
       reason: string;
     }
   | { kind: 'mailed' | 'mailingVoided'; mailing: Mailing }
+  | {
+      /** `isOnPaper` if the event's user only recorded it. */
+      kind: 'proofSigned';
+      proof: { id: string; title: string; userId: string; userName: string };
+      isOnPaper: boolean;
+    }
   | { kind: 'attempted'; attempt: AttemptBrief }
   | { kind: 'amended'; attempt: AttemptBrief; amendment: Amendment };
 

@@ -1,6 +1,7 @@
 import { type InferType, boolean, object, string } from 'yup';
 
 import {
+  apiPath,
   id,
   instant,
   latitude,
@@ -36,16 +37,11 @@ export const photoReceiptSchema = object({
 });
 export type PhotoReceipt = InferType<typeof photoReceiptSchema>;
 
-// A path from the origin only: the token is sent along to fetch it.
-const originPath = string()
-  .matches(/^\/api\/[\w/?=&.-]+$/, 'Must be a path under /api')
-  .required();
-
 export const photoSchema = photoMetaSchema.shape({
   attemptId: id().required(),
   remoteId: string().required(),
-  thumbnailUrl: originPath,
-  fullUrl: originPath,
+  thumbnailUrl: apiPath().required(),
+  fullUrl: apiPath().required(),
   /** The zone of its attempt. */
   zoneOffsets: zoneOffsetsSchema,
   /** Its attempt is void. */

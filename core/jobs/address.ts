@@ -36,6 +36,14 @@ export const streetAddressSchema = object({
 });
 export type Address = InferType<typeof streetAddressSchema>;
 
+export const addressText = ({
+  addressLine,
+  city,
+  state = '',
+  postcode = '',
+}: Partial<Address>) =>
+  [addressLine, city, `${state} ${postcode}`.trim()].filter(Boolean).join(', ');
+
 export const pinSchema = object({
   lat: latitude().required(),
   lon: longitude().required(),

@@ -72,6 +72,7 @@ export const FIELD_CATALOGUE = {
     choices: ['statedName', 'photoId', 'photograph', 'thirdParty', 'known'],
   },
   livesHere: { kind: 'yesNo', offeredFor: ['substitute'] },
+  usualAbode: { kind: 'yesNo', offeredFor: ['substitute', 'posted'] },
   toldContents: { kind: 'yesNo', offeredFor: HANDED_OVER },
   description: { kind: 'text', offeredFor: HANDED_OVER },
   sex: {

@@ -2,6 +2,7 @@ import { type InferType, array, boolean, object, string } from 'yup';
 
 import { LIMITS } from '../common/limits';
 import { filledText, id, sha256Hex, text } from '../common/primitives';
+import { profileChangeSchema, profileSchema } from './profile';
 
 export const ROLES = ['server', 'coordinator'] as const;
 export type Role = (typeof ROLES)[number];
@@ -15,21 +16,27 @@ const email = filledText().matches(
 );
 const newPassword = text().min(LIMITS.passwordMinLength);
 
-const profile = {
+const account = {
   email,
   name: filledText(),
   role: string().oneOf(ROLES).required(),
 };
 
 export const userSchema = object({
-  ...profile,
+  ...account,
   id: id().required(),
   active: boolean().required(),
 });
 export type User = InferType<typeof userSchema>;
 
+/** What `GET` and `PUT /users/:id` give. No other reply holds a profile. */
+export const userWithProfileSchema = userSchema.shape({
+  profile: profileSchema.required(),
+});
+export type UserWithProfile = InferType<typeof userWithProfileSchema>;
+
 export const newUserSchema = object({
-  ...profile,
+  ...account,
   id: id(),
   password: newPassword.required(),
 });
@@ -37,9 +44,10 @@ export type NewUser = InferType<typeof newUserSchema>;
 
 /** Only the fields that are present change. */
 export const userChangeSchema = object({
-  ...profile,
+  ...account,
   active: boolean(),
   password: newPassword,
+  profile: profileChangeSchema.default(undefined),
 }).partial();
 export type UserChange = InferType<typeof userChangeSchema>;
 

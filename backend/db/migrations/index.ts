@@ -10,6 +10,7 @@ import { unmatchedAttempts } from './0007-unmatched-attempts';
 import { unusedPhotos } from './0008-unused-photos';
 import { replacedSessions } from './0009-replaced-sessions';
 import { addressesAndAmendments } from './0010-addresses-and-amendments';
+import { proofs } from './0011-proofs';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -26,6 +27,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0008-unused-photos': unusedPhotos,
   '0009-replaced-sessions': replacedSessions,
   '0010-addresses-and-amendments': addressesAndAmendments,
+  '0011-proofs': proofs,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import { TRAY_STATUSES, type TrayStatus } from '@psf/core';
+import { TRAY_STATUSES, type TrayStatus, addressText } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { NextPageButton } from '@/components/office/NextPageButton';
@@ -16,7 +16,6 @@ import { Tag } from '@/components/ui/Tag';
 import { attemptHeading, attemptTimeText } from '@/lib/history/attemptView';
 import { useUnmatchedList } from '@/lib/hooks/office/useUnmatched';
 import { causeText, unmatchedTitle } from '@/lib/office/unmatched';
-import { addressText } from '@/lib/utils/addressText';
 
 export default function UnmatchedListScreen({
   navigation,

@@ -2,11 +2,10 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { sameAddress } from '@psf/core';
+import { addressText, sameAddress } from '@psf/core';
 
 import { isTypingAddress } from '@/lib/attempts/addressState';
 import { listedAddressDetail } from '@/lib/attempts/addressWording';
-import { addressText } from '@/lib/utils/addressText';
 
 import { AddressChoice } from './AddressChoice';
 import { useAttemptContext, useAttemptState } from './AttemptContext';

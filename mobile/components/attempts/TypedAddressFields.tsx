@@ -3,7 +3,12 @@ import { type TextInputProps, View } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ADDRESS_KINDS, STATE_NAMES, type TypedAddress } from '@psf/core';
+import {
+  ADDRESS_KINDS,
+  STATE_NAMES,
+  type TypedAddress,
+  addressText,
+} from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +21,7 @@ import { isSameBuilding } from '@/lib/attempts/addressProposal';
 import { countyChoices } from '@/lib/attempts/doorAddress';
 import { useJob, useRules } from '@/lib/hooks/useJobs';
 import { findOptions } from '@/lib/office/choiceSearch';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 import {
   useAttemptContext,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { type JobVisit, pointOf } from '@psf/core';
+import { type JobVisit, addressText, pointOf } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocalAttempts } from '@/lib/hooks/useOutbox';
 import { type JobPlace, visitsAt } from '@/lib/jobs/jobPlaces';
 import { coordinatesText } from '@/lib/jobs/jobText';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 import { PinMap } from './PinMap';
 import { VisitTimes } from './VisitTimes';

@@ -2,13 +2,12 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import type { Job } from '@psf/core';
+import { type Job, addressText } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
 import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
 import { atFormerMain, droppedAddresses } from '@/lib/jobs/jobPlaces';
-import { addressText } from '@/lib/utils/addressText';
 
 import { type ScrollRef, useScrollToNews } from './useScrollToNews';
 

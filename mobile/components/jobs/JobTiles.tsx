@@ -6,13 +6,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { Job } from '@psf/core';
+import { type Job, addressText } from '@psf/core';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tile } from '@/components/ui/Tile';
 import { type JobPlace, placesToTry } from '@/lib/jobs/jobPlaces';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 import { useDirections } from './useDirections';
 

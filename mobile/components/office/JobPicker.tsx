@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
 
-import type { Job } from '@psf/core';
+import { type Job, addressText } from '@psf/core';
 
 import { StatusTag } from '@/components/jobs/StatusTag';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +12,6 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { useOfficeJobs } from '@/lib/hooks/office/useOfficeJobs';
 import { caseNumberText } from '@/lib/jobs/jobText';
 import { likelyFirst } from '@/lib/office/unmatched';
-import { addressText } from '@/lib/utils/addressText';
 
 import { NextPageButton } from './NextPageButton';
 import { OfficeList } from './OfficeList';

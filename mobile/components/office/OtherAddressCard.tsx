@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Job } from '@psf/core';
+import { type Job, addressText } from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,7 @@ import { type AddressValues, missingParts } from '@/lib/office/addressForm';
 import { errorAt } from '@/lib/office/forms';
 import type { JobValues } from '@/lib/office/jobForm';
 import { ADDRESS_FIELDS, otherAddressTitle } from '@/lib/office/jobLabels';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 import { AddressFields } from './AddressFields';
 

@@ -6,6 +6,7 @@ import {
   type Job,
   RECORDED_ADDRESS,
   addressOfAttempt,
+  addressText,
   addressesOf,
   applyAmendments,
   distanceIfKnown,
@@ -16,7 +17,7 @@ import {
 } from '@psf/core';
 
 import { distanceText } from '@/lib/attempts/wording';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 export interface MoveChoice {
   /** A move's `addressId`. */

@@ -1,3 +1,5 @@
+import { string } from 'yup';
+
 import {
   type JobEvent,
   attemptIdsSchema,
@@ -7,11 +9,16 @@ import {
   mailingSchema,
   photoReceiptSchema,
   photoSchema,
+  proofDetailSchema,
+  proofSchema,
   ruleSchema,
   signInResultSchema,
+  signedProofDetailSchema,
+  signedProofSchema,
   tokenHashesSchema,
   userIdsSchema,
   userSchema,
+  userWithProfileSchema,
 } from '@psf/core';
 
 import {
@@ -33,9 +40,10 @@ const PHOTO_TIMEOUT = { timeoutMs: 5 * 60_000, isIdleTimeout: true };
 const MINE = { assigned: 'me' };
 
 const mailingsOf = (jobId: string) => `${at('jobs', jobId)}/mailings`;
+const proofsOf = (jobId: string) => `${at('jobs', jobId)}/proofs`;
 
 export function createFieldApi(
-  { call, getList, post, listAll, imageRequest }: Requests,
+  { call, getList, post, put, listAll, imageRequest }: Requests,
   caller: Caller
 ): FieldApi {
   function sendAttempt(path: string, id: string, body: object) {
@@ -106,5 +114,25 @@ export function createFieldApi(
         mailingSchema,
         { reason }
       ),
+
+    listProofs: (jobId) => listAll(proofsOf(jobId), proofSchema),
+    readProof: ({ jobId, userId, kind }) =>
+      call(
+        'GET',
+        `${proofsOf(jobId)}/${encodeURIComponent(userId)}/${kind}`,
+        record(proofDetailSchema)
+      ),
+    readSignedProof: (id) =>
+      call('GET', at('proofs', id), record(signedProofDetailSchema)),
+    signProof: (jobId, signing) =>
+      post(proofsOf(jobId), signedProofSchema, signing),
+    recordPaperProof: (jobId, signing) =>
+      post(`${proofsOf(jobId)}/on-paper`, signedProofSchema, signing),
+    readUser: (id) =>
+      call('GET', at('users', id), record(userWithProfileSchema)),
+    changeProfile: (id, profile) =>
+      put(at('users', id), userWithProfileSchema, { profile }),
+    listCounties: (state) =>
+      listAll('/counties', string().required(), { state }),
   };
 }

@@ -1,7 +1,6 @@
-import { string } from 'yup';
-
 import {
   clientSchema,
+  companySchema,
   incomingAttemptSchema,
   jobSchema,
   photoSchema,
@@ -12,6 +11,7 @@ import {
   unmatchedCountSchema,
   unmatchedDetailSchema,
   userSchema,
+  wordingSchema,
 } from '@psf/core';
 
 import { page, record } from './replies';
@@ -59,13 +59,16 @@ export function createOfficeApi(requests: Requests): OfficeApi {
     deleteRule: (id) => remove(at('rules', id)),
     addStarterRules: (state) =>
       call('POST', '/rules/starters', page(ruleSchema), { body: { state } }),
-    listCounties: (state) =>
-      listAll('/counties', string().required(), { state }),
     listClients: () => listAll('/clients', clientSchema),
     addClient: (client) => post('/clients', clientSchema, client),
     renameClient: (id, client) => put(at('clients', id), clientSchema, client),
     listUsers: () => listAll('/users', userSchema),
     addUser: (user) => post('/users', userSchema, user),
     changeUser: (id, change) => put(at('users', id), userSchema, change),
+    readCompany: () => call('GET', '/company', record(companySchema)),
+    changeCompany: (change) => put('/company', companySchema, change),
+    listWordings: () => listAll('/wordings', wordingSchema),
+    changeWording: (jurisdiction, change) =>
+      put(at('wordings', jurisdiction), wordingSchema, change),
   };
 }

@@ -6,6 +6,8 @@ import type {
   AttemptReceipt,
   Client,
   ClientInput,
+  Company,
+  CompanyChange,
   IncomingAttempt,
   Job,
   JobEvent,
@@ -16,23 +18,34 @@ import type {
   MailingInput,
   NewUser,
   Page,
+  PaperSigningInput,
   PasswordChange,
   Photo,
   PhotoInput,
   PhotoReceipt,
   Pin,
   Point,
+  ProfileChange,
+  Proof,
+  ProofDetail,
+  ProofKey,
   ResentAttempt,
   Rule,
   RuleInput,
   SignInRequest,
   SignInResult,
+  SignedProof,
+  SignedProofDetail,
+  SigningInput,
   StatusChange,
   TrayStatus,
   UnmatchedAttempt,
   UnmatchedDetail,
   User,
   UserChange,
+  UserWithProfile,
+  Wording,
+  WordingChange,
 } from '@psf/core';
 
 import type { UploadPart } from '@/lib/services/types';
@@ -99,6 +112,19 @@ export interface FieldApi {
   listMailings(jobId: string): Promise<Mailing[]>;
   recordMailing(jobId: string, mailing: MailingInput): Promise<Mailing>;
   voidMailing(jobId: string, id: string, reason: string): Promise<Mailing>;
+  /** A server gets only their own. */
+  listProofs(jobId: string): Promise<Proof[]>;
+  readProof(key: ProofKey): Promise<ProofDetail>;
+  readSignedProof(id: string): Promise<SignedProofDetail>;
+  signProof(jobId: string, signing: SigningInput): Promise<SignedProof>;
+  recordPaperProof(
+    jobId: string,
+    signing: PaperSigningInput
+  ): Promise<SignedProof>;
+  /** A server may read and change only their own. */
+  readUser(id: string): Promise<UserWithProfile>;
+  changeProfile(id: string, profile: ProfileChange): Promise<UserWithProfile>;
+  listCounties(state: string): Promise<string[]>;
 }
 
 /** The calls that only a coordinator may make. */
@@ -129,13 +155,17 @@ export interface OfficeApi {
   deleteRule(id: string): Promise<void>;
   /** Gives the state's whole set as it is now stored. Safe to repeat. */
   addStarterRules(state: string): Promise<Page<Rule>>;
-  listCounties(state: string): Promise<string[]>;
   listClients(): Promise<Client[]>;
   addClient(client: ClientInput): Promise<Client>;
   renameClient(id: string, client: ClientInput): Promise<Client>;
   listUsers(): Promise<User[]>;
   addUser(user: NewUser): Promise<User>;
   changeUser(id: string, change: UserChange): Promise<User>;
+  readCompany(): Promise<Company>;
+  changeCompany(change: CompanyChange): Promise<Company>;
+  /** The general wording, the federal one, and every state's. */
+  listWordings(): Promise<Wording[]>;
+  changeWording(jurisdiction: string, change: WordingChange): Promise<Wording>;
 }
 
 export type Api = FieldApi & OfficeApi;

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import {
   type AttemptAddress,
   addressOfAttempt,
+  addressText,
   mergeRules,
   offsetsOfRecord,
   pointOf,
@@ -21,7 +22,6 @@ import {
   coordinatesText,
   documentsText,
 } from '@/lib/jobs/jobText';
-import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { type PartialView, decisionText } from './attemptView';

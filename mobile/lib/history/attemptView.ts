@@ -10,12 +10,12 @@ import {
   type IncomingAttempt,
   type JobHeading,
   addressOfAttempt,
+  addressText,
   distanceIfKnown,
   offsetsOfRecord,
 } from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
-import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { jobHeadingText } from './amendmentText';

@@ -8,6 +8,7 @@ import {
   type Draft,
   type Job,
   type Rule,
+  addressText,
   addressesOf,
   answerTo,
   basisOf,
@@ -30,7 +31,6 @@ import {
   lengthText,
   outcomeText,
 } from '@/lib/attempts/wording';
-import { addressText } from '@/lib/utils/addressText';
 
 import { coordinatesText } from './jobText';
 

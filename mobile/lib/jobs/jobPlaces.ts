@@ -6,6 +6,7 @@ import {
   type AttemptAddress,
   type JobAddresses,
   type JobVisit,
+  addressText,
   addressesOf,
   findAddress,
   isVisitOf,
@@ -15,7 +16,7 @@ import {
 } from '@psf/core';
 
 import type { LocalAttempt } from '@/lib/outbox/types';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 const MAIN_KEY = 'main';
 

@@ -8,12 +8,12 @@ import {
   type Point,
   type Rule,
   type ZoneOffsets,
+  addressText,
   stateName,
   toZone,
   zoneOf,
 } from '@psf/core';
 
-import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 export const caseNumberText = (caseNumber: string | undefined) =>

@@ -3,13 +3,13 @@ import { t } from 'i18next';
 import {
   type Job,
   type MailClass,
+  addressText,
   addressesOf,
   calendarDay,
   mailingInputSchema,
 } from '@psf/core';
 
 import { resolverFor } from '@/lib/office/forms';
-import { addressText } from '@/lib/utils/addressText';
 
 import type { ServiceToMail } from './serviceToMail';
 

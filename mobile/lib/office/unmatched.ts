@@ -6,6 +6,7 @@ import {
   type Job,
   LIMITS,
   type UnmatchedAttempt,
+  addressText,
   addressesOf,
   agreementWith,
   distanceIfKnown,
@@ -23,7 +24,7 @@ import {
   coordinatesText,
   documentsText,
 } from '@/lib/jobs/jobText';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 
 import { resolverFor } from './forms';
 

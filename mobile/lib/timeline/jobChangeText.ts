@@ -7,13 +7,14 @@ import {
   type JobAddress,
   type JobChange,
   type ZoneOffsets,
+  addressText,
   sameAddress,
 } from '@psf/core';
 
 import type { ValueChange } from '@/lib/history/amendmentText';
 import { coordinatesText, dayText, jurisdictionText } from '@/lib/jobs/jobText';
 import { zoneLabel } from '@/lib/office/jobZone';
-import { addressKindText, addressText } from '@/lib/utils/addressText';
+import { addressKindText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 const yesOrNo = (value: boolean) => t(`fields.choice.${value ? 'yes' : 'no'}`);

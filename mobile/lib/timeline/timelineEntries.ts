@@ -4,6 +4,7 @@ import {
   type AttemptBrief,
   type JobEvent,
   type ZoneOffsets,
+  addressText,
   offsetsOfRecord,
 } from '@psf/core';
 
@@ -14,7 +15,6 @@ import {
   amendmentTitle,
 } from '@/lib/history/amendmentText';
 import { mailingLines, mailingTitle } from '@/lib/mailings/mailingText';
-import { addressText } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { jobValueChanges } from './jobChangeText';

@@ -16,6 +16,7 @@ export default {
     capacity: 'Served as',
     identifiedBy: 'Identified by',
     livesHere: 'Lives at this address',
+    usualAbode: 'This is the recipient’s usual home',
     toldContents: 'Told what the papers are',
     description: 'Description',
     sex: 'Sex',

@@ -1,6 +1,7 @@
 import { type InferType, array, object, string } from 'yup';
 
-import { userSchema } from '../users/user';
+import { awaitedProofSchema } from './proofs/proof';
+import { userSchema } from './users/user';
 
 /** What comes beside a user's own jobs. Backends up to 1.2.0 send none of it. */
 export const jobListExtrasSchema = object({
@@ -9,5 +10,7 @@ export const jobListExtrasSchema = object({
   rulesEtag: string(),
   /** The last attempts that the backend received from this user. */
   recentAttemptIds: array(string().required()),
+  /** Newest first, also on jobs since reassigned. Sent from 1.5.0. */
+  awaitedProofs: array(awaitedProofSchema.required()),
 });
 export type JobListExtras = InferType<typeof jobListExtrasSchema>;

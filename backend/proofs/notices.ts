@@ -1,0 +1,105 @@
+// What a signer should know before signing. None of it stops them.
+import type { FlaggedAttempt, ProofNotice } from '@psf/core';
+
+import { hasValues } from '../http/edits';
+import { type ProofContent, settingsHashOf } from './content';
+import { type JobRecord, type ProofFacts, isSetAside } from './facts';
+import { findJurisdiction } from './jurisdictions';
+import { dayText, timeText, weekdayTimeText } from './words/times';
+
+/** Each attempt of the proof, beside its whole record. */
+const withRecords = ({ attempts }: JobRecord, facts: ProofFacts) =>
+  facts.attempts.flatMap((sworn) => {
+    const attempt = attempts.find(({ id }) => id === sworn.id);
+    return attempt ? { sworn, attempt } : [];
+  });
+
+export const listFlagged = (
+  record: JobRecord,
+  facts: ProofFacts
+): FlaggedAttempt[] =>
+  withRecords(record, facts)
+    .filter(({ attempt }) => attempt.flags.length > 0)
+    .map(({ sworn, attempt: { id, flags } }) => ({
+      attemptId: id,
+      when: weekdayTimeText(sworn.time),
+      flags,
+    }));
+
+function attemptNotices(record: JobRecord, facts: ProofFacts) {
+  const { expectsPhotos } = findJurisdiction(facts.caption.jurisdiction);
+  return withRecords(record, facts).flatMap(({ sworn, attempt }) => {
+    const named = `attempt of ${timeText(sworn.time)}`;
+    const editors = (attempt.amendments ?? [])
+      .filter(({ kind }) => kind === 'correct' || kind === 'move')
+      .filter(({ userId }) => userId !== attempt.userId)
+      .map(({ userName }) => userName);
+    const isExcused = sworn.exceptions.some(
+      ({ kind }) => kind === 'unsafePhoto'
+    );
+    return Object.entries({
+      amendedByOffice:
+        editors.length > 0 &&
+        `The ${named} was changed by ${[...new Set(editors)].join(' and ')}. The proof gives it as it now stands.`,
+      noPhoto:
+        expectsPhotos &&
+        sworn.photoIds.length === 0 &&
+        !isExcused &&
+        `The ${named} has no photo, and no statement of why. This court may ask for one.`,
+      setAside:
+        sworn.isProved &&
+        isSetAside(record.job, sworn) &&
+        `The office reopened the job after the ${named}, and set that service aside.`,
+    }).flatMap(([code, message]): ProofNotice[] =>
+      message ? [{ code, message, attemptId: sworn.id }] : []
+    );
+  });
+}
+
+function papersNotices({ job }: JobRecord, facts: ProofFacts): ProofNotice[] {
+  const papers = { recipientName: job.recipientName, documents: job.documents };
+  if (papers.documents.length === 0 || hasValues(facts.papers, papers))
+    return [];
+  const shown = {
+    recipientName: facts.papers.recipientName,
+    documents: facts.papers.documents,
+  };
+  return [
+    {
+      code: 'papersChanged',
+      message:
+        'The office has changed the recipient or the documents since the attempt. The proof gives those that the phone showed at the door.',
+      corrections: facts.attempts
+        .filter((attempt) => hasValues(attempt.papers, shown))
+        .map(({ id }) => ({ attemptId: id, papers })),
+    },
+  ];
+}
+
+export function listNotices(
+  record: JobRecord,
+  content: ProofContent
+): ProofNotice[] {
+  const { facts, kind, wording, earlier } = content;
+  const { mailingDueDate } = record.job;
+  const last = earlier.at(-1);
+  const general = Object.entries({
+    jurisdiction: findJurisdiction(facts.caption.jurisdiction).notice,
+    mailingDue:
+      kind === 'service' &&
+      mailingDueDate &&
+      `A copy is still to be mailed, by ${dayText(mailingDueDate)}. A proof that is signed before then will need amending.`,
+    notary:
+      wording.hasNotaryBlock &&
+      'This proof has a notary block. If it is to be notarized, print an unsigned copy and sign it before the notary.',
+    settingsChanged:
+      last &&
+      last.settingsHash !== settingsHashOf(content) &&
+      'The signer’s profile, the company’s details or the closing has changed since the signing. That does not outdate a proof, but an amended one would have the change.',
+  }).flatMap(([code, message]) => (message ? { code, message } : []));
+  return [
+    ...general,
+    ...papersNotices(record, facts),
+    ...attemptNotices(record, facts),
+  ];
+}

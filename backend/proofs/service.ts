@@ -1,0 +1,118 @@
+import type { ProofDetail, ProofKey, SignedProofDetail, User } from '@psf/core';
+
+import type { Db } from '../db';
+import { requireSelfOrCoordinator } from '../http/access';
+import { notFound } from '../http/errors';
+import { findStoredJob } from '../jobs/queries';
+import { requireReaderOf } from '../jobs/service';
+import type { Stores } from '../stores';
+import { loadDraft, loadProof, proofChanged, refuseIfAny } from './drafts';
+import { readProofFile } from './files';
+import { loadJobRecord } from './jobRecords';
+import { countPages, drawDraftPage, drawSignedPage, makePdf } from './pdf';
+import { findProof } from './queries';
+import { draftFileName, toProof, toProofDraft, toSignedProof } from './replies';
+import { listStandings } from './standing';
+
+/** A server gets only their own. */
+export async function listProofs(db: Db, caller: User, jobId: string) {
+  const job = await findStoredJob(db, jobId);
+  if (!job || job.status === 'deleted') throw notFound('job');
+  const { record, signed } = await loadJobRecord(db, job);
+  const standings = listStandings(record, signed).filter(
+    ({ userId }) => caller.role === 'coordinator' || userId === caller.id
+  );
+  if (standings.length === 0) requireReaderOf(job, caller);
+  return Promise.all(
+    standings.map(async (standing) =>
+      toProof(record, standing, await loadDraft(db, record, standing))
+    )
+  );
+}
+
+export async function readProof(
+  db: Db,
+  caller: User,
+  key: ProofKey
+): Promise<ProofDetail> {
+  const { record, standing, draft } = await loadProof(db, caller, key);
+  const canPrint = draft?.unprintable.length === 0;
+  const pageCount = canPrint ? await countPages(draft.document) : 0;
+  return {
+    ...toProof(record, standing, draft),
+    draft: draft && toProofDraft(record, key, draft, pageCount),
+  };
+}
+
+async function loadPrintableDraft(db: Db, caller: User, key: ProofKey) {
+  const { draft } = await loadProof(db, caller, key);
+  if (!draft) throw notFound('draft');
+  refuseIfAny(draft.unprintable);
+  return draft;
+}
+
+export async function printUnsigned(
+  { db, media }: Stores,
+  caller: User,
+  key: ProofKey,
+  copy: 'draft' | 'unsigned'
+) {
+  const draft = await loadPrintableDraft(db, caller, key);
+  if (copy === 'unsigned') refuseIfAny(draft.missing);
+  const { bytes } = await makePdf(media, draft.document, {
+    isDraft: copy === 'draft',
+    strokes: null,
+    createdAt: new Date(),
+  });
+  return { bytes, fileName: `${copy}-${draftFileName(draft)}` };
+}
+
+/** The hash keeps a reader from seeing pages of two versions as one. */
+export async function pictureOfDraftPage(
+  { db, media }: Stores,
+  caller: User,
+  key: ProofKey,
+  { page, contentHash }: { page: number; contentHash?: string }
+) {
+  const draft = await loadPrintableDraft(db, caller, key);
+  if (contentHash && contentHash !== draft.contentHash) throw proofChanged();
+  const picture = await drawDraftPage(media, draft.document, page);
+  if (!picture) throw notFound('page');
+  return picture;
+}
+
+async function loadSigned(db: Db, caller: User, id: string) {
+  const stored = await findProof(db, id);
+  if (!stored) throw notFound('proof');
+  requireSelfOrCoordinator(caller, stored.proof.userId);
+  return stored;
+}
+
+export async function readSignedProof(
+  db: Db,
+  caller: User,
+  id: string
+): Promise<SignedProofDetail> {
+  const { proof, document } = await loadSigned(db, caller, id);
+  return { ...toSignedProof(proof), document };
+}
+
+export async function readSignedPdf(
+  { db, media }: Stores,
+  caller: User,
+  id: string
+) {
+  const { proof } = await loadSigned(db, caller, id);
+  return { bytes: await readProofFile(media, proof), fileName: proof.fileName };
+}
+
+export async function pictureOfSignedPage(
+  { db, media }: Stores,
+  caller: User,
+  id: string,
+  page: number
+) {
+  const { proof } = await loadSigned(db, caller, id);
+  if (page > proof.pageCount) throw notFound('page');
+  return drawSignedPage(proof.sha256, () => readProofFile(media, proof), page);
+}

@@ -1,0 +1,149 @@
+import {
+  type AttemptRow,
+  type NonServiceReason,
+  type ProofParagraph,
+  addressText,
+  isRecipientName,
+} from '@psf/core';
+
+import { type AttemptFacts, type ProofFacts, answerTo } from '../facts';
+import {
+  answerSentences,
+  descriptionSentences,
+  notesSentences,
+} from './answers';
+import { counted, positionText, quoted, sentence } from './phrases';
+import { timeText, weekdayTimeText } from './times';
+
+const REASONS: Record<NonServiceReason, string> = {
+  noAnswer: 'There was no answer.',
+  vacant: 'The premises were vacant.',
+  wrongAddress: 'This was the wrong address.',
+  refused: 'Service was refused.',
+  other: 'I could not serve the papers.',
+};
+
+const EXCEPTIONS: Record<string, string> = {
+  noGps: 'My phone could get no GPS position.',
+  unsafePhoto: 'It was not safe to take the photographs required.',
+  noDoorAccess: 'I could not reach the door.',
+};
+
+const FLAGS: Record<AttemptFacts['flags'][number], string> = {
+  timeEdited: 'The time of this attempt was entered by hand.',
+  mockLocation: 'My phone reported that its position was simulated.',
+  clockSkew: 'My phone’s clock was found to differ from the office’s.',
+};
+
+/** A fix from further than this before or after the attempt has its own time told. */
+const SAME_MOMENT_MS = 10 * 60_000;
+
+function positionSentences({ fix, time, flags }: AttemptFacts) {
+  if (!fix) return [];
+  const apartMs = Date.parse(fix.time?.stamp ?? '') - Date.parse(time.stamp);
+  const isApart =
+    flags.includes('timeEdited') || Math.abs(apartMs) > SAME_MOMENT_MS;
+  const lead = fix.time && isApart ? `On ${timeText(fix.time)}, my` : 'My';
+  const accuracy = counted(Math.ceil(fix.accuracyM), 'meter');
+  return [
+    `${lead} phone recorded my GPS position as ${positionText(fix.lat, fix.lon)}, with an accuracy of ${accuracy}.`,
+  ];
+}
+
+/** How the time, position and photos were got, or why they were not. */
+const evidenceSentences = (attempt: AttemptFacts) => [
+  ...positionSentences(attempt),
+  ...attempt.flags.map((flag) => FLAGS[flag]),
+  ...attempt.exceptions
+    .flatMap(({ kind, statement }) => [
+      EXCEPTIONS[kind] ?? [],
+      sentence(`My statement reads: ${quoted(statement)}`),
+    ])
+    .flat(),
+  ...(attempt.lostPhotoCount > 0
+    ? [
+        `The office did not receive ${counted(attempt.lostPhotoCount, 'photograph')} that I took.`,
+      ]
+    : []),
+];
+
+/** It names the recipient as served only where the record does. */
+function mannerOf(attempt: AttemptFacts, { papers }: ProofFacts) {
+  const { recipientName } = attempt.papers;
+  const named = answerTo(attempt, 'personServed')?.trim();
+  const taker = named ?? 'a person whose name I did not record';
+  if (attempt.outcome === 'posted') {
+    return `I served ${recipientName} by posting the papers at that address`;
+  }
+  if (attempt.outcome === 'substitute') {
+    return `I made substituted service on ${recipientName} by leaving the papers with ${taker}`;
+  }
+  return papers.recipientKind === 'business'
+    ? `I served ${recipientName} by personally delivering the papers to ${taker}`
+    : `I personally delivered the papers to ${named ?? recipientName}`;
+}
+
+/** The office can change a job between one visit and the next. */
+function otherPapersSentences(
+  { papers: then, outcome }: AttemptFacts,
+  { papers }: ProofFacts
+) {
+  const isSameList =
+    JSON.stringify(then.documents) === JSON.stringify(papers.documents);
+  return [
+    ...(then.recipientName === papers.recipientName ||
+    isRecipientName(then.recipientName, papers.recipientName)
+      ? []
+      : [`The papers were then to be served on ${then.recipientName}`]),
+    ...(isSameList || outcome === 'nonservice'
+      ? []
+      : [`The papers then were: ${then.documents.join('; ')}`]),
+  ].map(sentence);
+}
+
+export function serviceParagraphs(
+  service: AttemptFacts,
+  facts: ProofFacts
+): ProofParagraph[] {
+  const { time, address } = service;
+  const county = address.county ? `, in ${address.county}` : '';
+  const delivery = `On ${weekdayTimeText(time)}, at ${addressText(address)}${county}, ${mannerOf(service, facts)}`;
+  return [
+    [
+      sentence(delivery),
+      ...answerSentences(service),
+      ...otherPapersSentences(service, facts),
+    ],
+    descriptionSentences(service),
+    notesSentences(service),
+    evidenceSentences(service),
+  ]
+    .filter((sentences) => sentences.length > 0)
+    .map((sentences) => ({ text: sentences.join(' ') }));
+}
+
+export const attemptRow = (
+  attempt: AttemptFacts,
+  number: number,
+  facts: ProofFacts
+): AttemptRow => ({
+  number,
+  when: weekdayTimeText(attempt.time),
+  address: addressText(attempt.address),
+  result: [
+    [
+      attempt.nonServiceReason
+        ? REASONS[attempt.nonServiceReason]
+        : sentence(mannerOf(attempt, facts)),
+    ],
+    [
+      ...answerSentences(attempt),
+      ...otherPapersSentences(attempt, facts),
+      ...descriptionSentences(attempt),
+    ],
+    notesSentences(attempt),
+    evidenceSentences(attempt),
+  ]
+    .map((sentences) => sentences.join(' '))
+    .filter(Boolean),
+});

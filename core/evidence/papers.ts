@@ -1,0 +1,32 @@
+import { type InferType, array, object } from 'yup';
+
+import { LIMITS } from '../common/limits';
+import { filledText } from '../common/primitives';
+
+export const papersSchema = object({
+  recipientName: filledText(),
+  documents: array(filledText()).max(LIMITS.documentsPerJob).required(),
+});
+/** What was to be served, and on whom. */
+export type Papers = InferType<typeof papersSchema>;
+
+interface WithPapers {
+  /** From a correction. */
+  papers?: Papers;
+  basis: Partial<Papers> | null;
+  filing?: object;
+  lastMove: object | null;
+}
+
+/**
+ * The papers that the phone showed at the door, whatever the office has changed
+ * since, unless they were another job's. Takes an attempt as amended.
+ */
+export function papersOfAttempt(attempt: WithPapers, job: Papers): Papers {
+  const shown = attempt.lastMove || attempt.filing ? null : attempt.basis;
+  const { recipientName, documents } = attempt.papers ?? shown ?? {};
+  return {
+    recipientName: recipientName ?? job.recipientName,
+    documents: documents?.length ? documents : job.documents,
+  };
+}
