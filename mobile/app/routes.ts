@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Attempt } from '@psf/core';
+import type { Attempt, ProofKey } from '@psf/core';
 
 import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
 
@@ -19,6 +19,8 @@ export type Routes = {
   Timeline: { jobId: string };
   Mailings: { jobId: string };
   RecordMailing: { jobId: string };
+  Proofs: { jobId: string };
+  Proof: ProofKey;
   Unsent: undefined;
   Settings: undefined;
   ChangePassword: undefined;
