@@ -24,6 +24,7 @@ export type Routes = {
   Unsent: undefined;
   Settings: undefined;
   ChangePassword: undefined;
+  Profile: { userId: string };
   JobEditor: { jobId?: string };
   Incoming: undefined;
   Unmatched: undefined;
@@ -35,6 +36,10 @@ export type Routes = {
   StarterRules: undefined;
   Clients: undefined;
   Users: undefined;
+  Company: undefined;
+  Wordings: undefined;
+  /** A state's code, `federal` or `general`. */
+  Wording: { jurisdiction: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
