@@ -139,3 +139,13 @@ export async function aPhoto(outbox, id = testId()) {
   const sha256 = await outbox.keepPhoto(id, `camera:${id}`);
   return { id, takenAt: STAMP, lat: 29.7602, lon: -95.3694, sha256 };
 }
+
+/** A line of the list of awaited proofs: by default, a new proof of service. */
+export const anAwaitedProof = (
+  { id, caseNumber, recipientName },
+  change = {}
+) => ({
+  ...{ jobId: id, caseNumber, recipientName },
+  ...{ kind: 'service', reason: 'unsigned' },
+  ...change,
+});

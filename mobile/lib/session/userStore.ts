@@ -10,6 +10,7 @@ import { STORED } from '@/lib/storage/persistedQuery';
 import { createQueryClient } from '@/lib/storage/queryClient';
 import { type Downloads, createDownloads } from '@/lib/sync/downloads';
 
+import { AwaitedProofs } from './awaitedProofs';
 import { JobList } from './jobList';
 
 /** Storing the time of every reply would slow a long upload. */
@@ -24,6 +25,7 @@ export class UserStore {
   readonly lastContact: Downloads['lastContact'];
   readonly queue: AttemptQueue;
   readonly jobs: JobList;
+  readonly awaitedProofs: AwaitedProofs;
   readonly outbox: Outbox;
   /** The amended attempts that this session has heard of, for open screens. Never stored. */
   readonly amended = new Observable<readonly Attempt[]>([]);
@@ -40,6 +42,7 @@ export class UserStore {
     this.lastContact = downloads.lastContact;
     this.queue = new AttemptQueue(device, userId);
     this.jobs = new JobList(this.caseload, this.queue);
+    this.awaitedProofs = new AwaitedProofs(this.caseload, this.jobs);
     this.outbox = createOutbox({
       queue: this.queue,
       files,

@@ -67,7 +67,10 @@ const addJobVersions = (caseload: { jobs: ListWithEtag<UnversionedJob> }) => ({
   jobs: { ...caseload.jobs, items: caseload.jobs.items.map(addJobVersion) },
 });
 
-/** 1.2.0 kept a later backend's ETag, but not the fields beside its jobs. */
+/**
+ * 1.2.0 kept a later backend's ETag, but not the fields beside its jobs, and
+ * 1.4.0 did the same with `awaitedProofs`.
+ */
 const dropJobsEtag = (caseload: Caseload) => ({
   ...caseload,
   jobs: { ...caseload.jobs, etag: null },
@@ -88,7 +91,7 @@ const addUnknownJobVersions = (history: object | null) =>
 
 const settingsFormat = new StoredFormat<Settings>({ migrations: [] });
 const caseloadFormat = new StoredFormat<Caseload | null>({
-  migrations: [addJobVersions, dropJobsEtag, addJobAddresses],
+  migrations: [addJobVersions, dropJobsEtag, addJobAddresses, dropJobsEtag],
 });
 const historyFormat = new StoredFormat<StoredHistory | null>({
   migrations: [addUnknownJobVersions],
