@@ -11,8 +11,10 @@ import { Banner } from '@/components/ui/Banner';
 import { SCROLL_CONTENT, Screen } from '@/components/ui/Screen';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useTimeline } from '@/lib/hooks/useJobRecords';
+import { useActiveSession } from '@/lib/hooks/useObservable';
 import { useUnsentCount } from '@/lib/hooks/useOutbox';
 import {
+  type TimelineEntry,
   isOlderThanTimeline,
   timelineEntries,
 } from '@/lib/timeline/timelineEntries';
@@ -26,11 +28,19 @@ export default function TimelineScreen({
   const { job } = useJobDetail(jobId);
   const { items: events, status, reload } = useTimeline(jobId);
   const unsentCount = useUnsentCount(jobId);
+  const { user } = useActiveSession();
   const zone = job?.zoneOffsets;
   const entries = useMemo(
-    () => timelineEntries(events ?? [], zone),
-    [events, zone]
+    () => timelineEntries(events ?? [], zone, user),
+    [events, zone, user]
   );
+
+  function openerOf({ attemptId: remoteId, proof }: TimelineEntry) {
+    if (remoteId) {
+      return () => navigation.navigate('AttemptRecord', { remoteId });
+    }
+    return proof && (() => navigation.navigate('Proofs', { jobId }));
+  }
 
   return (
     <Screen
@@ -69,9 +79,7 @@ export default function TimelineScreen({
           <TimelineRow
             entry={item}
             isLast={index === entries.length - 1}
-            onOpenAttempt={(remoteId) =>
-              navigation.navigate('AttemptRecord', { remoteId })
-            }
+            onOpen={openerOf(item)}
           />
         )}
       />

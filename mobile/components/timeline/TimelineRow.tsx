@@ -12,14 +12,11 @@ import type { TimelineEntry } from '@/lib/timeline/timelineEntries';
 interface TimelineRowProps {
   entry: TimelineEntry;
   isLast: boolean;
-  onOpenAttempt: (id: string) => void;
+  /** Left out for an entry that opens nothing. */
+  onOpen?: () => void;
 }
 
-export function TimelineRow({
-  entry,
-  isLast,
-  onOpenAttempt,
-}: TimelineRowProps) {
+export function TimelineRow({ entry, isLast, onOpen }: TimelineRowProps) {
   const { lines = [], changes = [], marks = [], attemptId } = entry;
   const content = (
     <View className="flex-1 gap-1">
@@ -67,10 +64,10 @@ export function TimelineRow({
         {!isLast && <View className="w-0.5 flex-1 bg-line" />}
       </View>
       <View className="flex-1 flex-row pb-5">
-        {attemptId ? (
+        {onOpen ? (
           <Pressable
             role="button"
-            onPress={() => onOpenAttempt(attemptId)}
+            onPress={onOpen}
             className="min-h-12 flex-1 flex-row gap-2 active:opacity-70"
           >
             {content}

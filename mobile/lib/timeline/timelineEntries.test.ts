@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { mainAddressOf } from '@psf/core';
 
-import { aJob } from '@/testing/fixtures';
+import { COORDINATOR, OTHER_SERVER, SERVER, aJob } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 
 import '@/translation';
@@ -16,7 +16,8 @@ const anEvent = (kind, content = {}) => ({
   ...{ id: testId(), kind, at: AT, userName: 'Lee Tran' },
   ...content,
 });
-const entryOf = (...event) => timelineEntries([anEvent(...event)], CENTRAL)[0];
+const entryOf = (...event) =>
+  timelineEntries([anEvent(...event)], CENTRAL, SERVER)[0];
 const changesOf = (...changes) =>
   entryOf('edited', { changes }).changes.map(Object.values);
 
@@ -120,7 +121,8 @@ it('shows an attempt as first recorded, at its own door’s time, and what becam
       anEvent('attempted', { attempt }),
       anEvent('amended', { attempt, amendment }),
     ],
-    CENTRAL
+    CENTRAL,
+    SERVER
   );
   expect(attempted).toMatchObject({
     marks: ['Void', 'Corrected'],
@@ -135,11 +137,46 @@ it('shows an attempt as first recorded, at its own door’s time, and what becam
 });
 
 it('shows a kind that it does not know by its name', () => {
-  expect(entryOf('proofSigned').title).toBe('proofSigned');
+  expect(entryOf('invoiced').title).toBe('invoiced');
 });
 
 it('knows a job that is older than its timeline', () => {
   expect(isOlderThanTimeline([])).toBe(true);
   expect(isOlderThanTimeline([anEvent('edited')])).toBe(true);
   expect(isOlderThanTimeline([anEvent('created')])).toBe(false);
+});
+
+describe('a signed proof', () => {
+  const proof = {
+    id: testId(),
+    kind: 'service',
+    title: 'Return of Service',
+    userId: SERVER.id,
+    userName: SERVER.name,
+  };
+
+  it.each([
+    [false, 'Proof signed', ['Return of Service']],
+    [
+      true,
+      'Proof signed on paper',
+      ['Return of Service', 'Signed in ink by Dana Reyes'],
+    ],
+  ])('says whether it is on paper: %s', (isOnPaper, title, lines) => {
+    expect(entryOf('proofSigned', { proof, isOnPaper })).toMatchObject({
+      title,
+      lines,
+    });
+  });
+
+  it('opens only for its signer and coordinators', () => {
+    const events = [anEvent('proofSigned', { proof, isOnPaper: false })];
+    const openedBy = (reader) =>
+      timelineEntries(events, CENTRAL, reader)[0].proof;
+    expect([SERVER, COORDINATOR, OTHER_SERVER].map(openedBy)).toEqual([
+      proof,
+      proof,
+      undefined,
+    ]);
+  });
 });

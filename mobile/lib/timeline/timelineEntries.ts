@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import {
   type AttemptBrief,
   type JobEvent,
+  type User,
   type ZoneOffsets,
   addressText,
   offsetsOfRecord,
@@ -19,6 +20,9 @@ import { recordedTime } from '@/lib/utils/timeText';
 
 import { jobValueChanges } from './jobChangeText';
 
+type ProofSigning = Extract<JobEvent, { kind: 'proofSigned' }>;
+type Reader = Pick<User, 'id' | 'role'>;
+
 interface EventWords {
   title: string;
   lines?: string[];
@@ -28,6 +32,8 @@ interface EventWords {
   isStruckOut?: boolean;
   /** The record that it opens. */
   attemptId?: string;
+  /** The proof that it opens. */
+  proof?: ProofSigning['proof'];
 }
 
 export interface TimelineEntry extends EventWords {
@@ -60,9 +66,31 @@ function attemptWords(attempt: AttemptBrief, isCorrected: boolean): EventWords {
   };
 }
 
+/** Only its signer and coordinators may read a proof. */
+function proofWords(
+  { proof, isOnPaper }: ProofSigning,
+  reader: Reader
+): EventWords {
+  const mayRead = reader.role === 'coordinator' || reader.id === proof.userId;
+  return {
+    title: t(
+      isOnPaper ? 'timeline.proofSignedOnPaper' : 'timeline.proofSigned'
+    ),
+    lines: [
+      proof.title,
+      // The byline names whoever recorded it, who may be a coordinator.
+      ...(isOnPaper
+        ? [t('timeline.signedInInk', { name: proof.userName })]
+        : []),
+    ],
+    ...(mayRead && { proof }),
+  };
+}
+
 function wordsOf(
   event: JobEvent,
   zone: ZoneOffsets,
+  reader: Reader,
   correctedIds: Set<string>
 ): EventWords {
   switch (event.kind) {
@@ -103,6 +131,8 @@ function wordsOf(
           ...reasonLines(event.mailing.voiding?.reason),
         ],
       };
+    case 'proofSigned':
+      return proofWords(event, reader);
     case 'attempted':
       return attemptWords(event.attempt, correctedIds.has(event.attempt.id));
     case 'amended': {
@@ -129,7 +159,8 @@ function wordsOf(
 /** Newest first. `zone` is the job's, and an attempt's own times keep theirs. */
 export function timelineEntries(
   events: readonly JobEvent[],
-  zone: ZoneOffsets
+  zone: ZoneOffsets,
+  reader: Reader
 ): TimelineEntry[] {
   const correctedIds = new Set(
     events.flatMap((event) =>
@@ -140,7 +171,7 @@ export function timelineEntries(
   );
   return events
     .map((event) => ({
-      ...wordsOf(event, zone, correctedIds),
+      ...wordsOf(event, zone, reader, correctedIds),
       id: event.id,
       byline: t('timeline.byline', {
         time: recordedTime(event.at, 'datetime', zone),
