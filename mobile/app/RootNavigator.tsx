@@ -25,6 +25,7 @@ import AttemptHistoryScreen from './history/AttemptHistoryScreen';
 import AttemptRecordScreen from './history/AttemptRecordScreen';
 import CorrectAttemptScreen from './history/CorrectAttemptScreen';
 import PhotoHistoryScreen from './history/PhotoHistoryScreen';
+import AwaitedProofsScreen from './jobs/AwaitedProofsScreen';
 import JobDetailScreen from './jobs/JobDetailScreen';
 import JobListScreen from './jobs/JobListScreen';
 import MailingsScreen from './jobs/MailingsScreen';
@@ -42,6 +43,7 @@ type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
 const SERVER_SCREENS: Screens = {
   JobList: JobListScreen,
+  AwaitedProofs: AwaitedProofsScreen,
   JobDetail: JobDetailScreen,
   NewAttempt: NewAttemptScreen,
   AttemptHistory: AttemptHistoryScreen,

@@ -8,6 +8,7 @@ export type Routes = {
   SignIn: undefined;
   SyncProgress: undefined;
   JobList: undefined;
+  AwaitedProofs: undefined;
   JobDetail: { jobId: string };
   /** With `attemptId`, edits an attempt that has not been sent. */
   NewAttempt: { jobId: string; attemptId?: string };

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { AddressList } from '@/components/jobs/AddressList';
 import { DiligencePanel } from '@/components/jobs/DiligencePanel';
+import { JobActions } from '@/components/jobs/JobActions';
 import { JobChangesBanner } from '@/components/jobs/JobChangesBanner';
 import { JobLinks } from '@/components/jobs/JobLinks';
 import { JobRules } from '@/components/jobs/JobRules';
@@ -18,8 +19,9 @@ import { JobWarnings } from '@/components/jobs/JobWarnings';
 import { LocalAttempts } from '@/components/jobs/LocalAttempts';
 import { MailingDue } from '@/components/jobs/MailingDue';
 import { MissingJob } from '@/components/jobs/MissingJob';
-import { NewAttemptButton } from '@/components/jobs/NewAttemptButton';
 import { PinMap } from '@/components/jobs/PinMap';
+import { ProofWarnings } from '@/components/jobs/ProofWarnings';
+import { SignProofButton } from '@/components/jobs/SignProofButton';
 import { useScrollToNews } from '@/components/jobs/useScrollToNews';
 import { JobOfficeActions } from '@/components/office/JobOfficeActions';
 import { HazardBanner } from '@/components/sync/HazardBanner';
@@ -33,6 +35,7 @@ import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useJobStanding } from '@/lib/hooks/useJobStanding';
 import { useRules } from '@/lib/hooks/useJobs';
+import { useProofToSign } from '@/lib/hooks/useProofToSign';
 import { useRequestJobRefresh } from '@/lib/hooks/useSyncProgress';
 import { placesOf } from '@/lib/jobs/jobPlaces';
 import {
@@ -59,6 +62,7 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
   // A job on this device keeps the rules of the last sync.
   const rules = (isRemote && officeRules) || syncedRules;
   const standing = useJobStanding(job, rules);
+  const { proof, waitsForService } = useProofToSign(job);
   const places = placesOf(job, standing.doorAddresses);
   const hasOneAddress = places.length === 1;
   const scroll = useRef<ScrollView>(null);
@@ -83,7 +87,17 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
           />
         )
       }
-      footer={!isRemote && <NewAttemptButton job={job} />}
+      footer={
+        isRemote ? (
+          proof && <SignProofButton proof={proof} />
+        ) : (
+          <JobActions
+            job={job}
+            proof={proof}
+            waitsForService={waitsForService}
+          />
+        )
+      }
     >
       <JobSummary
         job={job}
@@ -104,6 +118,7 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
         />
       )}
       {!isRemote && <RulesWaitingBanner />}
+      <ProofWarnings jobId={job.id} />
       {standing.mailingDueDate && (
         <MailingDue
           job={job}

@@ -7,6 +7,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
+import { AwaitedProofsBanner } from '@/components/jobs/AwaitedProofsBanner';
 import { JobCard } from '@/components/jobs/JobCard';
 import { JobFilters } from '@/components/jobs/JobFilters';
 import { MailingsDueBanner } from '@/components/jobs/MailingsDueBanner';
@@ -159,6 +160,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
                 onShowAll={() => setFilter('served')}
               />
             )}
+            <AwaitedProofsBanner />
             {office?.isError && (
               <Banner
                 title={t('jobs.officeUnreachable')}

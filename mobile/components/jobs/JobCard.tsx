@@ -10,9 +10,11 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
+import { useAwaitedProofs } from '@/lib/hooks/useAwaitedProofs';
 import { useJobStanding } from '@/lib/hooks/useJobStanding';
 import { useRules } from '@/lib/hooks/useJobs';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
+import { REASON_VARIANTS } from '@/lib/jobs/awaitedProofs';
 import { headlineOf, placesOf } from '@/lib/jobs/jobPlaces';
 import {
   DUE_TONES,
@@ -59,6 +61,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
   const unsentCount = useUnsentCount(job.id);
   const attemptCount = useAttemptCount(job);
   const hasDraft = useHasDraft(job.id);
+  const [proof] = useAwaitedProofs(job.id);
   const standing = useJobStanding(job, useRules());
   const { hazard, mailingDueDate } = standing;
   const headline = headlineOf(placesOf(job, standing.doorAddresses));
@@ -128,6 +131,12 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
           <Tag
             label={mailing.text}
             variant={mailing.variant}
+          />
+        )}
+        {proof && (
+          <Tag
+            label={t(`awaitedProofs.mark.${proof.reason}`)}
+            variant={REASON_VARIANTS[proof.reason]}
           />
         )}
         {unsentCount > 0 && (

@@ -6,7 +6,12 @@ import { FailureNotice } from '@/components/sync/Failure';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
+import { useAwaitedProofs } from '@/lib/hooks/useAwaitedProofs';
 import { useUserStore } from '@/lib/hooks/useObservable';
+import { firstToSign } from '@/lib/jobs/awaitedProofs';
+
+import { ProofWarnings } from './ProofWarnings';
+import { SignProofButton } from './SignProofButton';
 
 /** Says why a job is not on this phone. */
 function JobGoneNotice({ jobId }: { jobId: string }) {
@@ -35,8 +40,14 @@ interface MissingJobProps {
 /** Stands in for a job's screen while there is no job to show. */
 export function MissingJob({ jobId, remote }: MissingJobProps) {
   const { t } = useTranslation();
+  // A reassigned job leaves the phone as soon as its service is sent.
+  const proof = firstToSign(useAwaitedProofs(jobId));
   return (
-    <Screen title={t('jobs.detail.title')}>
+    <Screen
+      title={t('jobs.detail.title')}
+      footer={proof && <SignProofButton proof={proof} />}
+    >
+      <ProofWarnings jobId={jobId} />
       {!remote && <JobGoneNotice jobId={jobId} />}
       {remote?.isPending && <Spinner />}
       {remote?.isError && (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { FILLS } from './Tag';
 import { Text } from './Text';
@@ -11,6 +11,7 @@ interface BannerProps {
   title: string;
   detail?: string;
   variant?: 'warning' | 'danger' | 'plain';
+  icon?: IconName;
   /** Makes the whole strip a button, with a chevron or `actionLabel`. */
   onPress?: () => void;
   actionLabel?: string;
@@ -20,6 +21,7 @@ export function Banner({
   title,
   detail,
   variant = 'warning',
+  icon = 'warning',
   onPress,
   actionLabel,
 }: BannerProps) {
@@ -31,7 +33,7 @@ export function Banner({
   const content = (
     <>
       <Icon
-        name="warning"
+        name={icon}
         color={tone}
       />
       <View className="flex-1">

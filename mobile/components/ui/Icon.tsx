@@ -53,6 +53,10 @@ const STROKES = {
   history: [ring(12, 12, 20), bar(12, 10, 7, 90), bar(14, 13.5, 6, 25)],
   warning: [ring(12, 12, 20), bar(12, 10, 6, 90), bar(12, 16, 2)],
   mail: [box(12, 12, 22, 16, 3), bar(7.5, 10, 12, 35), bar(16.5, 10, 12, -35)],
+  pen: [
+    { ...box(13, 10, 19, 7, 2), transform: [{ rotate: '-45deg' }] },
+    bar(12, 21.5, 20),
+  ],
   timeline: [6, 12, 18].flatMap((y) => [bar(4, y, 3), bar(15, y, 13)]),
   camera: [box(12, 13.5, 20, 15, 3), ring(12, 13.5, 7), bar(12, 4, 8)],
   photos: [box(14, 14, 16, 16, 3), bar(9.5, 3, 15), bar(3, 9.5, 15, 90)],

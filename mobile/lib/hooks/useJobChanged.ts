@@ -3,7 +3,10 @@ import { useCallback } from 'react';
 import { officeKeys } from './office/officeKeys';
 import { useActiveSession } from './useObservable';
 
-/** For after a call that changed a job, such as a mailing. It never rejects. */
+/**
+ * For after a call that changed a job, such as a mailing or a signing. It also
+ * brings the awaited proofs up to date, and never rejects.
+ */
 export function useJobChanged() {
   const { synchronizer, userStore } = useActiveSession();
   const { queryClient } = userStore;

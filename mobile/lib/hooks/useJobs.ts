@@ -54,3 +54,7 @@ export const useHasRulesWaiting = () =>
 /** The user's last attempts that the backend held when it listed these jobs. */
 export const useRecentAttemptIds = (): readonly string[] =>
   useCaseloadValue((caseload) => caseload?.jobs.recentAttemptIds ?? NO_IDS);
+
+/** False while the jobs are from a backend older than 1.5.0, which has none. */
+export const useHasProofs = () =>
+  useCaseloadValue((caseload) => !!caseload?.jobs.awaitedProofs);

@@ -1,6 +1,7 @@
 import amendments from './amendments';
 import attempts from './attempts';
 import auth from './auth';
+import awaitedProofs from './awaitedProofs';
 import common from './common';
 import diligence from './diligence';
 import fields from './fields';
@@ -20,6 +21,7 @@ export default {
   amendments,
   attempts,
   auth,
+  awaitedProofs,
   common,
   diligence,
   fields,

@@ -1,0 +1,21 @@
+import { type Job, isService } from '@psf/core';
+
+import { firstToSign } from '@/lib/jobs/awaitedProofs';
+
+import { useAwaitedProofs } from './useAwaitedProofs';
+import { useHasProofs, useJobWithAdded } from './useJobs';
+
+/** The proof that is a job's main action, if one is. It makes no request. */
+export function useProofToSign(job: Job) {
+  const awaited = useAwaitedProofs(job.id);
+  const { added } = useJobWithAdded(job);
+  const waitsForService =
+    useHasProofs() &&
+    added.some((it) => it.syncState !== 'synced' && isService(it));
+  // While a job is open, the next attempt matters more than an amended proof.
+  const isTimeToSign = job.status !== 'open' && !waitsForService;
+  return {
+    proof: isTimeToSign ? firstToSign(awaited) : undefined,
+    waitsForService,
+  };
+}

@@ -1,0 +1,41 @@
+export default {
+  title: 'Proofs to sign',
+  empty: 'No proofs to sign',
+  emptyDetail: 'A proof is listed here once your service reaches the office.',
+  full: 'Only the newest are listed',
+  fullDetail: 'Any older ones appear as you sign these.',
+  count: {
+    toSign_one: '1 proof to sign',
+    toSign_other: '{{count}} proofs to sign',
+    toSignOrMore: '{{count}} or more proofs to sign',
+    outdated_one: '1 that you signed is outdated',
+    outdated_other: '{{count}} that you signed are outdated',
+    withdrawn_one: '1 signed proof is withdrawn',
+    withdrawn_other: '{{count}} signed proofs are withdrawn',
+  },
+  kind: {
+    service: 'Proof of service',
+    diligence: 'Declaration of diligence',
+  },
+  reason: { unsigned: 'New', outdated: 'Outdated', withdrawn: 'Withdrawn' },
+  mark: {
+    unsigned: 'Proof to sign',
+    outdated: 'Proof outdated',
+    withdrawn: 'Proof withdrawn',
+  },
+  outdated: {
+    service: 'Your signed proof is outdated',
+    diligence: 'Your signed declaration is outdated',
+    detail: 'The record has changed since. Sign the amended one.',
+  },
+  withdrawn: {
+    service: 'Your signed proof is withdrawn',
+    diligence: 'Your signed declaration is withdrawn',
+    detail: 'Its attempts no longer stand. Tell the office if it was filed.',
+  },
+  sign: 'Sign proof',
+  diligenceNeeded: 'The office needs your declaration of diligence.',
+  waitsForService: 'You can sign the proof once your service has been sent.',
+  link: 'Proofs',
+  about: 'Proofs of service, and declarations of diligence',
+} as const;
