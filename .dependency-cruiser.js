@@ -49,6 +49,7 @@ const LAYERS = {
     'components/jobs components/attempts',
     'components/office components/timeline',
     'components/amendments components/mailings components/rules components/unmatched',
+    'components/proofSettings',
     'app',
     'index.ts',
   ],

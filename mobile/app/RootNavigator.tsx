@@ -34,6 +34,7 @@ import TimelineScreen from './jobs/TimelineScreen';
 import { officeScreens } from './office/screens';
 import type { Routes, ScreenProps } from './routes';
 import ChangePasswordScreen from './settings/ChangePasswordScreen';
+import ProfileScreen from './settings/ProfileScreen';
 import SettingsScreen from './settings/SettingsScreen';
 import { stackOptions } from './stackOptions';
 import SyncProgressScreen from './sync/SyncProgressScreen';
@@ -56,6 +57,7 @@ const SERVER_SCREENS: Screens = {
   Unsent: UnsentScreen,
   Settings: SettingsScreen,
   ChangePassword: ChangePasswordScreen,
+  Profile: ProfileScreen,
 };
 
 /** Only these exist in each state, and the first is where it opens. */

@@ -66,6 +66,10 @@ export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
         <UserActions
           user={chosen}
           isSelf={chosen.id === ownId}
+          onProfile={() => {
+            setChosen(null);
+            navigation.navigate('Profile', { userId: chosen.id });
+          }}
           onOwnPassword={() => {
             setChosen(null);
             navigation.navigate('ChangePassword');

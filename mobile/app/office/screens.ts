@@ -8,9 +8,12 @@ import UnmatchedAttemptScreen from '@/app/unmatched/UnmatchedAttemptScreen';
 import UnmatchedListScreen from '@/app/unmatched/UnmatchedListScreen';
 
 import ClientListScreen from './ClientListScreen';
+import CompanyScreen from './CompanyScreen';
 import IncomingScreen from './IncomingScreen';
 import JobEditorScreen from './JobEditorScreen';
 import UserListScreen from './UserListScreen';
+import WordingEditorScreen from './WordingEditorScreen';
+import WordingListScreen from './WordingListScreen';
 
 /** The navigator shows these to coordinators only. */
 export const officeScreens = {
@@ -26,4 +29,7 @@ export const officeScreens = {
   StarterRules: StarterRulesScreen,
   Clients: ClientListScreen,
   Users: UserListScreen,
+  Company: CompanyScreen,
+  Wordings: WordingListScreen,
+  Wording: WordingEditorScreen,
 };

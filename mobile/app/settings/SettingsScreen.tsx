@@ -99,10 +99,19 @@ export default function SettingsScreen({
       </Card>
       <View>
         {user && (
-          <ListRow
-            title={user.name}
-            lines={[t(`settings.role.${user.role}`)]}
-          />
+          <>
+            <ListRow
+              title={user.name}
+              lines={[t(`settings.role.${user.role}`)]}
+            />
+            <ListRow
+              title={t('profile.title')}
+              lines={[t('profile.contents')]}
+              onPress={() =>
+                navigation.navigate('Profile', { userId: user.id })
+              }
+            />
+          </>
         )}
         <ListRow
           title={t('settings.password.title')}

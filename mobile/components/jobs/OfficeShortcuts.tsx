@@ -6,10 +6,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 
+const TITLES = {
+  Incoming: 'office.incoming.title',
+  Rules: 'rules.title',
+  Clients: 'office.clients.title',
+  Users: 'office.users.title',
+  Company: 'company.title',
+  Wordings: 'wordings.title',
+} as const;
+
 // In pairs, so that a narrow screen wraps them two by two.
 const PAIRS = [
   ['Incoming', 'Rules'],
   ['Clients', 'Users'],
+  ['Company', 'Wordings'],
 ] as const;
 
 export function OfficeShortcuts() {
@@ -25,7 +35,7 @@ export function OfficeShortcuts() {
           {pair.map((place) => (
             <Button
               key={place}
-              label={t(`jobs.office.${place}`)}
+              label={t(TITLES[place])}
               variant="secondary"
               size="snug"
               className="grow"

@@ -53,6 +53,7 @@ interface EditorLayoutProps<
   Values extends FieldValues,
 > extends FooterProps<Values> {
   title: string;
+  subtitle?: string;
   /** Set once the record is saved or deleted, to leave without the discard dialog. */
   exit: (() => void) | undefined;
   children: ReactNode;
@@ -61,6 +62,7 @@ interface EditorLayoutProps<
 /** A full-screen form with a pinned Save, which asks before dropping edits. */
 export function EditorLayout<Values extends FieldValues>({
   title,
+  subtitle,
   exit,
   children,
   ...footer
@@ -76,6 +78,7 @@ export function EditorLayout<Values extends FieldValues>({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       footer={<Footer {...footer} />}
     >
       <OfflineWarning />

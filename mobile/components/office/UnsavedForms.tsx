@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { showConfirmation } from '@/components/ui/toast';
 import { useUnsavedForms } from '@/lib/hooks/office/useUnsavedForms';
+import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { type UnsavedForm, isKind } from '@/lib/office/unsavedForms';
 
 import { ClientDialog } from './ClientDialog';
@@ -18,7 +19,11 @@ import { VoidDialog } from './VoidDialog';
 export function UnsavedForms() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const forms = useUnsavedForms();
+  const isCoordinator = useIsCoordinator();
+  // A coordinator who was made a server can no longer open the office's forms.
+  const forms = useUnsavedForms().filter(
+    ({ kind }) => isCoordinator || kind === 'profile'
+  );
   const [open, setOpen] = useState<UnsavedForm>();
 
   const resume = (form: UnsavedForm) => {
@@ -29,6 +34,11 @@ export function UnsavedForms() {
       navigation.navigate('JobEditor', { jobId: id });
     else if (form.kind === 'rule')
       navigation.navigate('RuleEditor', { ruleId: id });
+    else if (form.kind === 'company') navigation.navigate('Company');
+    else if (form.kind === 'wording' && id)
+      navigation.navigate('Wording', { jurisdiction: id });
+    else if (form.kind === 'profile' && id)
+      navigation.navigate('Profile', { userId: id });
     else setOpen(form);
   };
   const onClose = () => setOpen(undefined);

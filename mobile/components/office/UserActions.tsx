@@ -19,6 +19,7 @@ interface UserActionsProps {
   user: User;
   /** Coordinators cannot lock themselves out here: another one must do it. */
   isSelf: boolean;
+  onProfile: () => void;
   onOwnPassword: () => void;
   onClose: () => void;
 }
@@ -27,6 +28,7 @@ interface UserActionsProps {
 export function UserActions({
   user,
   isSelf,
+  onProfile,
   onOwnPassword,
   onClose,
 }: UserActionsProps) {
@@ -78,6 +80,11 @@ export function UserActions({
             <ListRow
               title={t('office.users.edit')}
               onPress={() => setStep('edit')}
+            />
+            <ListRow
+              title={t('profile.title')}
+              lines={[t('profile.contents')]}
+              onPress={onProfile}
             />
             {isSelf ? (
               <ListRow

@@ -11,9 +11,9 @@ import { useUserMutations } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import {
   newUserResolver,
-  profileResolver,
   toNewUser,
   toUserChange,
+  userChangeResolver,
   userValuesOf,
 } from '@/lib/office/userForm';
 
@@ -41,7 +41,7 @@ export function UserDialog({
     kind: 'user',
     record: user,
     valuesOf: (opened) => userValuesOf(opened ?? { name: suggestedName }),
-    resolver: user ? profileResolver : newUserResolver,
+    resolver: user ? userChangeResolver : newUserResolver,
     save: (values, target) =>
       target.opened
         ? mutations.change(target.opened, toUserChange(values, target.opened))

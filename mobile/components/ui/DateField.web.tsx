@@ -2,8 +2,10 @@ import { useState } from 'react';
 
 import { View } from 'react-native';
 
+import { readDay } from '@/translation/readDay';
+
 import { Field, underline } from './Field';
-import { type DateFieldProps, readDay, withCentury } from './dateValue';
+import { type DateFieldProps, withCentury } from './dateValue';
 
 // Without a limit, the year takes six digits.
 const LATEST = { date: '9999-12-31', datetime: '9999-12-31T23:59' };

@@ -69,3 +69,12 @@ it('keeps the office to coordinators, and keeps one of them', async () => {
   const resign = office.changeUser(office.id, { active: false });
   await expectFailure(resign, 409, 'conflict');
 });
+
+it('leaves the profile out of a changed account, which a device may store', async () => {
+  const { id } = await company.addServer();
+  await office.changeProfile(id, { dateOfBirth: '1988-04-17' });
+  const changed = await office.changeUser(id, { name: 'Sam Renamed' });
+  expect(changed.name).toBe('Sam Renamed');
+  expect(await office.listUsers()).toContainEqual(changed);
+  expect(changed).not.toHaveProperty('profile');
+});

@@ -1,4 +1,5 @@
 import {
+  type User,
   clientSchema,
   companySchema,
   incomingAttemptSchema,
@@ -19,6 +20,15 @@ import { type Requests, at } from './requests';
 import type { OfficeApi } from './types';
 
 const inTray = (id: string) => at('unmatched-attempts', id);
+
+/** A changed account can become the session's user, which the device stores. */
+const withoutProfile = ({ id, email, name, role, active }: User): User => ({
+  id,
+  email,
+  name,
+  role,
+  active,
+});
 
 export function createOfficeApi(requests: Requests): OfficeApi {
   const { call, getList, post, put, remove, listAll } = requests;
@@ -64,7 +74,8 @@ export function createOfficeApi(requests: Requests): OfficeApi {
     renameClient: (id, client) => put(at('clients', id), clientSchema, client),
     listUsers: () => listAll('/users', userSchema),
     addUser: (user) => post('/users', userSchema, user),
-    changeUser: (id, change) => put(at('users', id), userSchema, change),
+    changeUser: (id, change) =>
+      put(at('users', id), userSchema, change).then(withoutProfile),
     readCompany: () => call('GET', '/company', record(companySchema)),
     changeCompany: (change) => put('/company', companySchema, change),
     listWordings: () => listAll('/wordings', wordingSchema),

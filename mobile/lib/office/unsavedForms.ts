@@ -1,11 +1,20 @@
 import type { FieldValues } from 'react-hook-form';
 
-import type { Client, Job, Rule, UnmatchedDetail, User } from '@psf/core';
+import type {
+  Client,
+  Company,
+  Job,
+  Rule,
+  UnmatchedDetail,
+  User,
+  UserWithProfile,
+  Wording,
+} from '@psf/core';
 
 import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
 
-/** What each of the coordinator's forms edits. */
+/** What each form edits. */
 export interface RecordByFormKind {
   job: Job;
   rule: Rule;
@@ -13,6 +22,10 @@ export interface RecordByFormKind {
   user: User;
   password: User;
   voiding: UnmatchedDetail;
+  profile: UserWithProfile;
+  company: Company & { id: 'company' };
+  /** Its id is its jurisdiction. */
+  wording: Wording & { id: string };
 }
 
 export type FormKind = keyof RecordByFormKind;

@@ -18,20 +18,20 @@ export const userValuesOf = (user?: Partial<User>): UserValues => ({
   password: '',
 });
 
-const profileOf = ({ name, email, role }: Omit<UserValues, 'password'>) => ({
+const accountOf = ({ name, email, role }: Omit<UserValues, 'password'>) => ({
   name: name.trim(),
   email: canonicalEmail(email),
   role,
 });
 
 export const toNewUser = (values: UserValues): NewUser => ({
-  ...profileOf(values),
+  ...accountOf(values),
   password: values.password,
 });
 
 /** Only what changed, so that another coordinator's change is not undone. */
 export function toUserChange(values: UserValues, user: User): UserChange {
-  const { name, email, role } = profileOf(values);
+  const { name, email, role } = accountOf(values);
   return {
     ...(name !== user.name && { name }),
     ...(email !== user.email && { email }),
@@ -41,9 +41,9 @@ export function toUserChange(values: UserValues, user: User): UserChange {
 
 export const newUserResolver = resolverFor(newUserSchema, toNewUser);
 
-export const profileResolver = resolverFor<UserValues>(
+export const userChangeResolver = resolverFor<UserValues>(
   userChangeSchema,
-  profileOf
+  accountOf
 );
 
 export const passwordResolver = resolverFor(

@@ -3,6 +3,7 @@ import attempts from './attempts';
 import auth from './auth';
 import awaitedProofs from './awaitedProofs';
 import common from './common';
+import company from './company';
 import diligence from './diligence';
 import fields from './fields';
 import history from './history';
@@ -11,11 +12,13 @@ import jobStatus from './jobStatus';
 import jobs from './jobs';
 import mailings from './mailings';
 import office from './office';
+import profile from './profile';
 import rules from './rules';
 import settings from './settings';
 import sync from './sync';
 import timeline from './timeline';
 import unmatched from './unmatched';
+import wordings from './wordings';
 
 export default {
   amendments,
@@ -23,6 +26,7 @@ export default {
   auth,
   awaitedProofs,
   common,
+  company,
   diligence,
   fields,
   history,
@@ -31,9 +35,11 @@ export default {
   jobs,
   mailings,
   office,
+  profile,
   rules,
   settings,
   sync,
   timeline,
   unmatched,
+  wordings,
 };

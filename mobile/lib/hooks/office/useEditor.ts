@@ -44,7 +44,7 @@ export interface SavingForm<Values extends FieldValues> extends SaveState {
   form: UseFormReturn<Values>;
 }
 
-interface EditorOptions<Values extends FieldValues, Kind, Saved> {
+export interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   kind: Kind;
   /** Undefined for a new record. Later renders cannot change it. */
   record: Saved | undefined;

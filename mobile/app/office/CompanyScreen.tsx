@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import { EditorLoader } from '@/components/office/EditorLoader';
+import { CompanyForm } from '@/components/proofSettings/CompanyForm';
+import { COMPANY_ID, useCompany } from '@/lib/hooks/office/useCompany';
+
+export default function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
+  const { t } = useTranslation();
+  const query = useCompany();
+  return (
+    <EditorLoader
+      kind="company"
+      id={COMPANY_ID}
+      title={t('company.title')}
+      record={query.data}
+      query={query}
+      offlineMessage={t('company.offline')}
+    >
+      {(company) => (
+        <CompanyForm
+          company={company}
+          onDone={() => navigation.goBack()}
+        />
+      )}
+    </EditorLoader>
+  );
+}

@@ -1,0 +1,45 @@
+export default {
+  title: 'Profile',
+  contents: 'Address, date of birth and licenses',
+  ownPurpose:
+    'Your proofs of service print these where a court asks for them. Only you and coordinators can open your profile, and it is not stored on this device.',
+  othersPurpose:
+    'Their proofs of service print these where a court asks for them. Only they and coordinators can open their profile, and it is not stored on this device.',
+  offline: 'A profile needs a connection',
+  saved: 'Profile saved',
+  label: {
+    address: 'Address',
+    dateOfBirth: 'Date of birth',
+    licenses: 'Licenses',
+  },
+  addressHint: 'Street, city, state and ZIP code',
+  license: {
+    title: 'License {{position}}',
+    none: 'Add each license, certification or registration for serving papers. A proof prints those of the state where the attempts were made.',
+    add: 'Add a license',
+    number: 'Number',
+    expires: 'Expires',
+    expiresHint: 'Blank if it never does',
+    noCounty: 'Whole state',
+    countyHint: 'If a county issued it',
+    repeated: 'This license is already listed. Remove one of the two.',
+    expired: 'Expired',
+    expiring_zero: 'Expires today',
+    expiring_one: 'Expires tomorrow',
+    expiring_other: 'Expires in {{count}} days',
+    remove: 'Remove',
+    removeNamed: 'Remove license {{position}}',
+    removeTitle: 'Remove this license?',
+  },
+  day: {
+    placeholder: 'MM/DD/YYYY',
+    hint: 'Month, day, year',
+    typed: 'MM/dd/yyyy',
+    inWords: 'MMMM d, yyyy',
+    unreadable: 'Give a real month, day and year, such as 04/17/1988',
+    dayFirst: 'Put the month first, as in {{day}}',
+    ambiguous:
+      'This could be {{first}} or {{second}}. Type all eight digits: month, day, year.',
+    future: 'This date is in the future',
+  },
+} as const;
