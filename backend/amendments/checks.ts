@@ -4,9 +4,14 @@ import {
   type Amendment,
   type AmendmentInput,
   type Attempt,
+  type Correction,
+  NO_PAPERS,
   type User,
+  addressOfAttempt,
   applyAmendments,
   completeCorrection,
+  papersOfAttempt,
+  sameAddress,
 } from '@psf/core';
 
 import type { Db } from '../db';
@@ -40,6 +45,25 @@ export async function requireAmender(
   );
 }
 
+/** The stored correction stands in for the job, which may have been edited since. */
+function isSameCorrection(
+  before: AmendedAttempt,
+  stored: Extract<Amendment, { kind: 'correct' }>,
+  asked: Correction
+) {
+  const after = { ...before, ...stored.changes };
+  const address = addressOfAttempt(after) ?? undefined;
+  if (asked.address && !(address && sameAddress(asked.address, address))) {
+    return false;
+  }
+  const { changes } = completeCorrection(
+    { ...before, papers: stored.replaced.papers ?? before.papers },
+    { ...asked, address: asked.address && address },
+    papersOfAttempt(after, asked.papers ?? NO_PAPERS)
+  );
+  return hasValues(stored, { changes });
+}
+
 /** Whether the attempt already has this amendment. Throws if its id is another's. */
 export function isRepeat(
   original: Attempt,
@@ -58,14 +82,13 @@ export function isRepeat(
     userId: caller.id,
     kind,
     reason: reason.trim(),
-    changes:
-      kind === 'correct'
-        ? completeCorrection(before, changes).changes
-        : undefined,
     jobId,
     addressId,
   };
-  if (!hasValues<object>(stored, asked)) throw idTaken('amendment');
+  const isSame =
+    hasValues<object>(stored, asked) &&
+    (stored.kind !== 'correct' || isSameCorrection(before, stored, changes));
+  if (!isSame) throw idTaken('amendment');
   return true;
 }
 

@@ -61,8 +61,8 @@ export async function planMove(
     address,
     distanceM: distanceIfKnown(attempt, address),
   };
-  // Without its basis it is held to the new job's rules alone.
-  const moved = { ...attempt, address, basis: null };
+  // Without its basis it is held to the new job's rules and papers alone.
+  const moved = { ...attempt, address, basis: null, papers: undefined };
   const flags = await ruleFlagsOf(db, moved, to);
   if (await isClosedTo(db, to, attempt)) flags.push('jobClosed');
   return { ...move, flags };

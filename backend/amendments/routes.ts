@@ -19,7 +19,7 @@ function requireCorrectableFields(body: unknown) {
     .slice(0, MAX_NAMED_FIELDS)
     .map((name) => [
       `changes.${name}`,
-      'Cannot be corrected: only answers, notes, outcome, reason and time can',
+      'Cannot be corrected: only the outcome, reason, time, answers, notes, statements, papers and address can',
     ]);
   if (faults.length > 0) throw invalid(Object.fromEntries(faults));
 }

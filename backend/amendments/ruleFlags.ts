@@ -1,10 +1,11 @@
 import {
-  type Attempt,
+  type AmendedAttempt,
   addressOfAttempt,
   answersOf,
   findAccountWarnings,
   findDistanceWarnings,
   isVisitOf,
+  papersOfAttempt,
   planForm,
 } from '@psf/core';
 
@@ -13,9 +14,14 @@ import type { Db } from '../db';
 import type { StoredJob } from '../jobs/rows';
 
 /** The flags that the form would raise for an attempt, as amended, on this job. */
-export async function ruleFlagsOf(db: Db, attempt: Attempt, job: StoredJob) {
+export async function ruleFlagsOf(
+  db: Db,
+  attempt: AmendedAttempt,
+  job: StoredJob
+) {
   const rules = await listRulesOf(db, attempt, job);
-  const { recipientName, recipientKind } = job;
+  const { recipientKind } = job;
+  const { recipientName } = papersOfAttempt(attempt, job);
   const account = {
     outcome: attempt.outcome,
     attemptedAt: doorTimeOf(attempt, job),

@@ -57,12 +57,15 @@ async function lockJobs(trx: Db, fromId: string, toId = fromId): Promise<Jobs> {
 
 async function plan(
   trx: Db,
+  caller: User,
   attempt: AmendedAttempt,
   jobs: Jobs,
   input: AmendmentInput
 ): Promise<AmendmentContent> {
   const { kind, changes } = input;
-  if (kind === 'correct') return planCorrection(trx, attempt, jobs.to, changes);
+  if (kind === 'correct') {
+    return planCorrection(trx, caller, attempt, jobs.to, changes);
+  }
   if (kind !== 'move') return { kind };
   if (jobs.from.id === jobs.to.id) {
     throw invalid({ jobId: 'The attempt is already on this job' });
@@ -72,6 +75,7 @@ async function plan(
 
 async function append(
   trx: Db,
+  caller: User,
   by: Decision,
   original: Attempt,
   jobs: Jobs,
@@ -82,7 +86,7 @@ async function append(
   const reason = input.reason?.trim() ?? '';
   const amendment = {
     id: input.id ?? randomUUID(),
-    ...(await plan(trx, attempt, jobs, input)),
+    ...(await plan(trx, caller, attempt, jobs, input)),
     reason,
     ...by,
   };
@@ -122,7 +126,7 @@ export const amendAttempt = (
       isNew ? input.jobId : undefined
     );
     const { amended, job } = isNew
-      ? await append(trx, decisionBy(caller, at), original, jobs, input)
+      ? await append(trx, caller, decisionBy(caller, at), original, jobs, input)
       : { amended: original, job: jobs.to };
     return { record: { ...amended, job: progressFor(caller, job) }, isNew };
   });

@@ -7,6 +7,7 @@ import {
   type StandingAttempt,
   applyAmendments,
   earliestFirst,
+  isSameCounty,
   isService,
 } from '@psf/core';
 
@@ -15,7 +16,7 @@ import type { StoredJob } from '../jobs/rows';
 import { type JobUpdate, saveJob } from '../jobs/saveJob';
 import { reportedFields } from './doorReports';
 import { listAttemptsOfJob } from './queries';
-import { standingOf } from './standing';
+import { standingOf, withoutAttempt } from './standing';
 
 /**
  * A visit that the closing service only overtook on the way needs no review. A
@@ -71,6 +72,14 @@ export async function addToJob(
   return saveJob(trx, job, by, { fields, facts, ...cause });
 }
 
+/** The addresses between which the attempt's last amendment corrected it, if it did. */
+function lastAddressChange({ amendments = [] }: Attempt) {
+  const last = amendments.at(-1);
+  return last?.kind === 'correct'
+    ? { from: last.replaced.address, to: last.changes.address }
+    : {};
+}
+
 /**
  * Only what an amendment changes is worked out again. A service that was set
  * aside stays so, and no later rule or zone applies to it.
@@ -82,14 +91,18 @@ export async function updateOnJob(
   by: Decision,
   cause: Cause
 ) {
-  const now = await standingOf(trx, attempt, job);
+  const { from = job, to } = lastAddressChange(attempt);
+  const knownTo = to ? withoutAttempt(job, attempt) : job;
+  const now = await standingOf(trx, attempt, knownTo);
   const { old = now, lists } = takeOut(job, attempt.id);
-  const { outcome, isWrongAddress, mailWithinDays, attemptedAt } = now;
+  const { outcome, isWrongAddress, mailWithinDays, attemptedAt, address } = now;
   lists[attempt.isVoid ? 'formerAttempts' : 'standingAttempts'].push({
     ...old,
     isWrongAddress,
     ...(outcome !== old.outcome && { outcome, mailWithinDays }),
     ...(earliestFirst(now, old) !== 0 && { attemptedAt }),
+    ...(to && { address, attemptedAt }),
+    ...(to && !isSameCounty(from, to) && { mailWithinDays }),
   });
   return saveJob(trx, job, by, { facts: lists, ...cause });
 }

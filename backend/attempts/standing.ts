@@ -29,6 +29,15 @@ function asKnownTo(job: StoredJob, attempt: Attempt): Attempt {
   return words ? { ...attempt, address: { ...recorded, ...words } } : attempt;
 }
 
+/** For an attempt whose address is corrected: the job's words are for the old one. */
+export const withoutAttempt = (
+  job: StoredJob,
+  attempt: Attempt
+): StoredJob => ({
+  ...job,
+  standingAttempts: job.standingAttempts.filter(({ id }) => id !== attempt.id),
+});
+
 /** The words of the address at which the attempt was made, with the office's respelling. */
 export const knownAddressOf = (attempt: Attempt, job: StoredJob): Address =>
   job.standingAttempts.find(({ id }) => id === attempt.id)?.address ??

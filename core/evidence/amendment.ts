@@ -3,9 +3,11 @@ import { type InferType, array, mixed, number, object, string } from 'yup';
 import { LIMITS } from '../common/limits';
 import { NON_SERVICE_REASONS, OUTCOMES } from '../common/outcomes';
 import { filledText, id, instant, text } from '../common/primitives';
+import { postcodeOrEmpty, streetAddressSchema } from '../jobs/address';
 import type { Decision } from '../users/decision';
 import { detailSchema } from './answers';
 import type { AttemptAddress } from './basis';
+import { papersSchema } from './papers';
 
 export const AMENDMENT_KINDS = [
   'correct',
@@ -16,7 +18,7 @@ export const AMENDMENT_KINDS = [
 ] as const;
 export type AmendmentKind = (typeof AMENDMENT_KINDS)[number];
 
-/** All that a correction can change. `details` replaces the whole list. */
+/** All that a correction can change. Each list replaces the whole list. */
 export const correctionSchema = object({
   outcome: string().oneOf(OUTCOMES),
   nonServiceReason: string().oneOf(NON_SERVICE_REASONS).nullable(),
@@ -25,8 +27,27 @@ export const correctionSchema = object({
   description: text().nullable(),
   notes: text(LIMITS.notesLength),
   details: array(detailSchema.required()),
+  exceptions: array(
+    object({
+      kind: filledText(),
+      statement: filledText(LIMITS.statementLength),
+    }).required()
+  ),
+  papers: papersSchema.optional().default(undefined),
+  /** One of the job's, by its words, since an edit can give an id to another place. */
+  address: streetAddressSchema
+    .shape({ postcode: postcodeOrEmpty().defined() })
+    .optional()
+    .default(undefined),
 });
 export type Correction = InferType<typeof correctionSchema>;
+
+/** A correction as it is stored, with its address whole and measured again. */
+export interface CorrectedValues extends Omit<Correction, 'address'> {
+  /** As replaced, it is left out for an old attempt that recorded none. */
+  address?: AttemptAddress;
+  distanceM?: number | null;
+}
 
 /** As a move's `addressId`: the attempt was made at the address that it recorded. */
 export const RECORDED_ADDRESS = 'recorded';
@@ -73,8 +94,8 @@ export type AmendmentContent =
   | {
       kind: 'correct';
       /** Only what differs. `replaced` has the same fields, as they were. */
-      changes: Correction;
-      replaced: Correction;
+      changes: CorrectedValues;
+      replaced: CorrectedValues;
       /** The flags that the attempt gains by it. */
       flags: string[];
     }

@@ -1,5 +1,6 @@
 import type { Amendment } from './amendment';
 import type { Attempt } from './attempt';
+import type { Papers } from './papers';
 
 /** What amendments have done to an attempt, besides changing its fields. */
 export interface AmendmentMarks {
@@ -8,6 +9,8 @@ export interface AmendmentMarks {
   /** A coordinator has seen its flags, and it has gained none since. */
   isReviewed: boolean;
   lastMove: Extract<Amendment, { kind: 'move' }> | null;
+  /** Only from a correction. Read it through `papersOfAttempt`. */
+  papers?: Papers;
 }
 
 export type AmendedAttempt = Attempt & AmendmentMarks;
@@ -40,6 +43,8 @@ function applyOne<Record extends Amendable & AmendmentMarks>(
         distanceM: amendment.distanceM,
         ...withFlags(attempt, amendment.flags),
         lastMove: amendment,
+        // Any that a correction gave it were another job's.
+        papers: undefined,
       };
     case 'void':
     case 'reinstate':

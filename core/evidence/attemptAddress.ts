@@ -17,7 +17,7 @@ interface Located<Address> {
 }
 
 /**
- * Where an attempt was made. Apply its amendments first, since a move can change
+ * Where an attempt was made. Apply its amendments first, since they can change
  * it. Null for one that a program sent to 1.3.0 or earlier with no snapshot.
  */
 export const addressOfAttempt = <Address = AttemptAddress>({

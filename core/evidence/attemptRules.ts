@@ -1,15 +1,27 @@
 import { type JobAddresses, findAddress } from '../jobs/addresses';
 import type { Job } from '../jobs/job';
+import { sameWords } from '../jobs/sameAddress';
 import { rulesAt } from '../rules/merge';
 import type { Rule } from '../rules/rule';
 import type { RuleSnapshot } from '../rules/snapshot';
 import type { Attempt } from './attempt';
 import { addressOfAttempt } from './attemptAddress';
 
-/** The rules in an attempt's snapshot, unless they may be another job's. */
-export function recordedRulesOf({ amendments, filing, basis }: Attempt) {
+interface Place {
+  state: string;
+  county?: string;
+}
+
+/** Rules go by state and county, so another door in the same one has the same. */
+export const isSameCounty = (a: Place, b: Place) =>
+  sameWords(a.state, b.state) && sameWords(a.county ?? '', b.county ?? '');
+
+/** The rules in an attempt's snapshot, unless they may be another job's or county's. */
+export function recordedRulesOf(attempt: Attempt) {
+  const { amendments, filing, basis, address } = attempt;
   const wasMoved = amendments?.some(({ kind }) => kind === 'move');
-  return wasMoved || filing ? [] : (basis?.rules ?? []);
+  if (!basis || wasMoved || filing) return [];
+  return isSameCounty(address ?? basis, basis) ? basis.rules : [];
 }
 
 /**

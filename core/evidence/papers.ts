@@ -10,6 +10,8 @@ export const papersSchema = object({
 /** What was to be served, and on whom. */
 export type Papers = InferType<typeof papersSchema>;
 
+export const NO_PAPERS: Papers = { recipientName: '', documents: [] };
+
 interface WithPapers {
   /** From a correction. */
   papers?: Papers;

@@ -72,7 +72,6 @@ export const FIELD_CATALOGUE = {
     choices: ['statedName', 'photoId', 'photograph', 'thirdParty', 'known'],
   },
   livesHere: { kind: 'yesNo', offeredFor: ['substitute'] },
-  usualAbode: { kind: 'yesNo', offeredFor: ['substitute', 'posted'] },
   toldContents: { kind: 'yesNo', offeredFor: HANDED_OVER },
   description: { kind: 'text', offeredFor: HANDED_OVER },
   sex: {
@@ -120,6 +119,8 @@ export const FIELD_CATALOGUE = {
     choices: ['black', 'brown', 'blond', 'red', 'gray', 'bald', 'other'],
   },
   features: { kind: 'text', offeredFor: HANDED_OVER },
+  // It is about the recipient, so it follows all that is about who took the papers.
+  usualAbode: { kind: 'yesNo', offeredFor: ['substitute', 'posted'] },
   postedWhere: {
     kind: 'choice',
     offeredFor: ['posted'],

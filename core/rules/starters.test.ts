@@ -37,7 +37,7 @@ it.each(STARTER_STATES)('leaves a “no answer” in %s as quick', (state) => {
 
 it.each([
   ['CA', 18, [], 3, []],
-  ['FL', 15, ['livesHere', 'toldContents'], undefined, [0]],
+  ['FL', 15, ['livesHere', 'toldContents', 'usualAbode'], undefined, [0]],
   ['IL', 13, ['toldContents'], 3, []],
   ['NY', undefined, [], 20, [0]],
   ['TX', 17, ['courtOrder'], undefined, [0]],

@@ -64,12 +64,9 @@ const STARTER_SETS: Record<string, StarterSet> = {
         source: 'Florida Statutes 48.20: papers are not served on a Sunday.',
       },
       substitute: {
-        requiredFields: [
-          ...WHO_TOOK_THEM,
-          'How do you know that the recipient usually lives here?',
-        ],
+        requiredFields: WHO_TOOK_THEM,
         minRecipientAge: 15,
-        mustBeYes: ['livesHere', 'toldContents'],
+        mustBeYes: ['livesHere', 'toldContents', 'usualAbode'],
         source:
           'Florida Statutes 48.031: at the recipient’s usual home, a resident of 15 or older takes the papers and is told what they are.',
       },

@@ -14,7 +14,8 @@ export type Routes = {
   NewAttempt: { jobId: string; attemptId?: string };
   AttemptHistory: { jobId: string };
   AttemptRecord: RecordSource;
-  CorrectAttempt: { original: Attempt };
+  /** `field` is an answer, `papers`, `address` or `exceptions`, to bring into view. */
+  CorrectAttempt: { original: Attempt; field?: string };
   MoveAttempt: { original: Attempt };
   PhotoHistory: { jobId: string };
   Timeline: { jobId: string };

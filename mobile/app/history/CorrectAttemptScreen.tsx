@@ -1,6 +1,4 @@
-import { useEffect, useRef } from 'react';
-
-import { type ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +6,9 @@ import type { ScreenProps } from '@/app/routes';
 import { CorrectionFields } from '@/components/amendments/CorrectionFields';
 import { CorrectionFooter } from '@/components/amendments/CorrectionFooter';
 import { CorrectionSummary } from '@/components/amendments/CorrectionSummary';
-import { FirstErrorContext } from '@/components/amendments/FirstError';
+import { FieldTargetContext } from '@/components/amendments/FieldTarget';
 import { News } from '@/components/amendments/News';
+import { useCorrectionScrolling } from '@/components/amendments/useCorrectionScrolling';
 import { LeaveGuardContext } from '@/components/office/EditorLayout';
 import { OfflineWarning } from '@/components/office/FormBanners';
 import { FormInput } from '@/components/ui/FormInput';
@@ -30,27 +29,16 @@ export default function CorrectAttemptScreen({
   navigation,
 }: ScreenProps<'CorrectAttempt'>) {
   const { t } = useTranslation();
-  const state = useCorrection(params.original, () => {
-    showConfirmation(t('amendments.correct.done'));
-    navigation.goBack();
-  });
-  const scroll = useRef<ScrollView>(null);
-  const body = useRef<View>(null);
-  const firstError = useRef<View>(null);
-  const {
-    sender: { news },
-    subject: { attempt, job },
-    submitCount,
-  } = state;
-  useEffect(() => {
-    if (news) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [news]);
-  useEffect(() => {
-    if (!body.current) return;
-    firstError.current?.measureLayout(body.current, (_, y) =>
-      scroll.current?.scrollTo({ y })
-    );
-  }, [submitCount]);
+  const state = useCorrection(
+    params.original,
+    () => {
+      showConfirmation(t('amendments.correct.done'));
+      navigation.goBack();
+    },
+    params.field
+  );
+  const { scroll, body, target } = useCorrectionScrolling(state);
+  const { attempt, job } = state.subject;
 
   return (
     <LeaveGuardContext value={state.hasUnsavedChanges}>
@@ -66,18 +54,16 @@ export default function CorrectAttemptScreen({
           className="gap-5"
         >
           <OfflineWarning />
-          <News news={news} />
+          <News news={state.sender.news} />
           <Text
             variant="caption"
             tone="muted"
           >
             {t('amendments.correct.detail')}
           </Text>
-          <FirstErrorContext
-            value={{ error: state.errors[0], view: firstError }}
-          >
+          <FieldTargetContext value={target}>
             <CorrectionFields state={state} />
-          </FirstErrorContext>
+          </FieldTargetContext>
           <CorrectionSummary state={state} />
           <FormInput
             control={state.control}

@@ -3,14 +3,16 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { choicesOf } from '@psf/core';
+
 import { AnswerInput } from '@/components/attempts/AnswerInput';
 import { MoreDetailsButton } from '@/components/attempts/MoreDetailsButton';
-import { isNeeded } from '@/lib/amendments/correctionCheck';
-import { valueOf, withAnswer } from '@/lib/amendments/correctionForm';
+import { errorAt, isNeeded } from '@/lib/amendments/correctionCheck';
+import { valueOf, withAnswer } from '@/lib/amendments/correctionValues';
 import { requiredFieldHint } from '@/lib/attempts/wording';
 import type { CorrectionState } from '@/lib/hooks/useCorrection';
 
-import { ErrorTarget } from './FirstError';
+import { FieldTarget } from './FieldTarget';
 
 /** The answers that were given or are required, and then the outcome's others. */
 export function CorrectionAnswers({ state }: { state: CorrectionState }) {
@@ -21,7 +23,19 @@ export function CorrectionAnswers({ state }: { state: CorrectionState }) {
   const typed = useController({ control, name: 'answers' }).field;
   const [isOpen, setIsOpen] = useState(false);
 
+  // An answer that will be sent is never out of sight.
+  const isTouched = (field: string) =>
+    valueOf(typed.value, field) !== undefined;
   const hintOf = (field: string) => {
+    const value = valueOf(shownAnswers, field);
+    const choices: readonly string[] = choicesOf(field);
+    // An older phone takes a newer field as typed text, which no choice shows.
+    if (value && choices.length > 0 && !choices.includes(value)) {
+      return t('amendments.correct.typedAs', { value });
+    }
+    if (field === fields.wanted && !value && !isTouched(field)) {
+      return t('amendments.correct.forProof');
+    }
     if (!isNeeded(field, plan, attempt)) return undefined;
     const requirement = fields.required.find(({ value }) => value === field);
     return requirement
@@ -29,7 +43,7 @@ export function CorrectionAnswers({ state }: { state: CorrectionState }) {
       : t('attempts.requiredForOther');
   };
   const input = (field: string) => (
-    <ErrorTarget
+    <FieldTarget
       key={field}
       part="answer"
       field={field}
@@ -37,7 +51,7 @@ export function CorrectionAnswers({ state }: { state: CorrectionState }) {
       <AnswerInput
         field={field}
         hint={hintOf(field)}
-        error={errors.find((error) => error.field === field)?.message}
+        error={errorAt(errors, 'answer', field)}
         value={valueOf(shownAnswers, field) ?? ''}
         onChange={(value) =>
           typed.onChange(withAnswer(typed.value, { field, value }))
@@ -48,15 +62,12 @@ export function CorrectionAnswers({ state }: { state: CorrectionState }) {
         }
         recipientName={
           field === 'personServed' && corrected.outcome === 'personal'
-            ? job?.recipientName
+            ? plan.papers.shown.recipientName.trim()
             : undefined
         }
       />
-    </ErrorTarget>
+    </FieldTarget>
   );
-  // An answer that will be sent is never out of sight.
-  const isTouched = (field: string) =>
-    valueOf(typed.value, field) !== undefined;
 
   return (
     <>

@@ -6,11 +6,15 @@ import { NON_SERVICE_REASONS, OUTCOMES, zoneNameOf } from '@psf/core';
 import { RadioGroup } from '@/components/attempts/RadioGroup';
 import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateField';
+import { errorAt } from '@/lib/amendments/correctionCheck';
 import { answerText, fieldLabel } from '@/lib/attempts/wording';
 import type { CorrectionState } from '@/lib/hooks/useCorrection';
 
+import { CorrectionAddress } from './CorrectionAddress';
 import { CorrectionAnswers } from './CorrectionAnswers';
-import { ErrorTarget } from './FirstError';
+import { CorrectionPapers } from './CorrectionPapers';
+import { CorrectionStatements } from './CorrectionStatements';
+import { FieldTarget } from './FieldTarget';
 
 /** All that a correction can change. */
 export function CorrectionFields({ state }: { state: CorrectionState }) {
@@ -20,8 +24,6 @@ export function CorrectionFields({ state }: { state: CorrectionState }) {
   const outcome = useController({ control, name: 'outcome' }).field;
   const reason = useController({ control, name: 'nonServiceReason' }).field;
   const time = useController({ control, name: 'time' }).field;
-  const errorOf = (part: 'reason' | 'time') =>
-    errors.find((error) => error.part === part)?.message;
 
   return (
     <>
@@ -33,16 +35,16 @@ export function CorrectionFields({ state }: { state: CorrectionState }) {
         onChoose={outcome.onChange}
       />
       {corrected.outcome === 'nonservice' && (
-        <ErrorTarget part="reason">
+        <FieldTarget part="reason">
           <RadioGroup
             label={t('attempts.reason')}
-            error={errorOf('reason')}
+            error={errorAt(errors, 'reason')}
             options={NON_SERVICE_REASONS}
             chosen={corrected.nonServiceReason}
             labelOf={(option) => t(`fields.reason.${option}`)}
             onChoose={reason.onChange}
           />
-        </ErrorTarget>
+        </FieldTarget>
       )}
       {dropped.length > 0 && (
         <Banner
@@ -53,18 +55,21 @@ export function CorrectionFields({ state }: { state: CorrectionState }) {
         />
       )}
       <CorrectionAnswers state={state} />
-      <ErrorTarget part="time">
+      <CorrectionStatements state={state} />
+      <FieldTarget part="time">
         <DateField
           mode="datetime"
           label={t('attempts.time')}
           hint={t('amendments.correct.timeHint', {
             zone: zoneNameOf(corrected.attemptedAt, plan.zone),
           })}
-          error={errorOf('time')}
+          error={errorAt(errors, 'time')}
           value={plan.time}
           onChange={time.onChange}
         />
-      </ErrorTarget>
+      </FieldTarget>
+      <CorrectionAddress state={state} />
+      <CorrectionPapers state={state} />
     </>
   );
 }

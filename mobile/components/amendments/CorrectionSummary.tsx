@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { earnedWarnings } from '@/lib/amendments/correctionForm';
+import { earnedWarnings } from '@/lib/amendments/correctionRules';
 import { jobEffectText } from '@/lib/amendments/jobEffect';
 import { warningText } from '@/lib/attempts/warningWording';
 import { correctionChanges } from '@/lib/history/amendmentText';
@@ -19,7 +19,7 @@ export function CorrectionSummary({ state }: { state: CorrectionState }) {
   const effect = jobEffectText(attempt, plan.corrected, job);
   // The attempt's copy of a rule and the office's can both raise one warning.
   const warnings = new Map(
-    earnedWarnings(plan, subject)
+    earnedWarnings(plan.corrected, subject)
       .map((warning) => warningText(warning, job?.clientName))
       .map((text) => [JSON.stringify(text), text])
   );

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { outcomeText } from '@/lib/attempts/wording';
 import { amendmentEntries } from '@/lib/history/amendmentEntries';
-import { answerLines } from '@/lib/history/attemptSections';
+import { answerLines, exceptionLines } from '@/lib/history/attemptSections';
 import { attemptAddressText } from '@/lib/history/attemptView';
 import { recordedTime } from '@/lib/utils/timeText';
 
@@ -35,7 +35,11 @@ function Original({ original }: { original: Attempt }) {
         <Text>{recordedTime(original.attemptedAt, 'datetime', zone)}</Text>
         <Text>{attemptAddressText(original)}</Text>
       </View>
-      {attempt.isCorrected && <AttemptLines lines={answerLines(original)} />}
+      {attempt.isCorrected && (
+        <AttemptLines
+          lines={[...exceptionLines(original), ...answerLines(original)]}
+        />
+      )}
     </Card>
   );
 }

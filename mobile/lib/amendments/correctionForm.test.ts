@@ -6,17 +6,10 @@ import { aJob, aRule } from '@/testing/fixtures';
 
 import '@/translation';
 
-import { checkCorrection } from './correctionCheck';
-import {
-  UNTOUCHED,
-  earnedWarnings,
-  planCorrection,
-  withoutReverted,
-} from './correctionForm';
+import { UNTOUCHED, withoutReverted } from './correctionValues';
 import { anAmendment, anAttempt } from './testing/attempts';
+import { correct, job, under } from './testing/correct';
 
-const job = aJob();
-const NOW = Date.parse('2027-01-06T12:00:00-06:00');
 const SUBSTITUTE = {
   outcome: 'substitute',
   nonServiceReason: null,
@@ -28,25 +21,6 @@ const SUBSTITUTE = {
     { field: 'age', value: '40' },
   ],
 };
-
-function correct(recorded, { typed = {}, ...values }, around = {}) {
-  const attempt = applyAmendments(anAttempt(job, recorded));
-  const subject = { attempt, job, officeRules: [], ...around };
-  const answers = Object.entries(typed).map(([field, value]) => ({
-    field,
-    value,
-  }));
-  const plan = planCorrection({ ...UNTOUCHED, ...values, answers }, subject);
-  return {
-    ...plan,
-    attempt,
-    errors: checkCorrection(plan, attempt, NOW).map(
-      (it) => `${it.label}: ${it.message}`
-    ),
-    flags: earnedWarnings(plan, subject).map(({ flag }) => flag),
-  };
-}
-const under = (rule) => ({ officeRules: [aRule(rule)] });
 
 describe('the correction', () => {
   it('is empty while the form reads as the record, whatever its seconds and spaces', () => {
@@ -116,7 +90,13 @@ it('forgets what was changed and then changed back', () => {
     ],
   };
   const attempt = applyAmendments(anAttempt(job, SUBSTITUTE));
-  expect(withoutReverted({ ...UNTOUCHED, ...values }, attempt)).toEqual({
+  expect(
+    withoutReverted(
+      { ...UNTOUCHED, ...values },
+      attempt,
+      correct(SUBSTITUTE, values)
+    )
+  ).toEqual({
     ...UNTOUCHED,
     reason: 'A slip',
     answers: [age],

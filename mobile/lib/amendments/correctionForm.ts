@@ -1,93 +1,43 @@
 import {
   type AmendedAttempt,
+  type Correction,
   type Detail,
   type FormPlan,
-  type Job,
-  type NonServiceReason,
   type Outcome,
-  type Rule,
-  addressOfAttempt,
   answersOf,
   completeCorrection,
   fieldKey,
-  findAccountWarnings,
   inFormOrder,
-  isVisitOf,
   offsetsOfRecord,
   planForm,
-  recordedRulesOf,
-  rulesOfAttempt,
   shownFields,
   toAnswerFields,
-  toZone,
 } from '@psf/core';
 
-import { toLocalTime, toTimestamp } from '@/lib/attempts/attemptTime';
+import { toTimestamp } from '@/lib/attempts/attemptTime';
 
-/**
- * Only what the user has touched. The rest is read from the record, so the form
- * can be laid over a newer copy and keep both people's changes.
- */
-export interface CorrectionValues {
-  outcome: Outcome | null;
-  nonServiceReason: NonServiceReason | null;
-  /** The door's time, as the field holds it. */
-  time: string | null;
-  answers: Detail[];
-  reason: string;
-}
+import { planAddress } from './correctionAddress';
+import { jobPapersOf, planPapers } from './correctionPapers';
+import { basisFor } from './correctionRules';
+import {
+  type CorrectionSubject,
+  type CorrectionValues,
+  localTimeOf,
+  recordedStatements,
+  valueOf,
+} from './correctionValues';
 
-export const UNTOUCHED: CorrectionValues = {
-  outcome: null,
-  nonServiceReason: null,
-  time: null,
-  answers: [],
-  reason: '',
-};
+/** What a proof can point to besides an answer. */
+const PARTS = ['address', 'papers', 'exceptions'];
 
-export interface CorrectionSubject {
-  attempt: AmendedAttempt;
-  /** Undefined once it has left this device. */
-  job: Job | undefined;
-  officeRules: readonly Rule[];
-}
-
-export const withAnswer = (answers: Detail[], answer: Detail) => [
-  ...answers.filter(({ field }) => field !== answer.field),
-  answer,
-];
-
-export const valueOf = (answers: Detail[], field: string) =>
-  answers.find((answer) => answer.field === field)?.value;
-
-const localTimeOf = (attempt: AmendedAttempt) =>
-  toLocalTime(toZone(attempt.attemptedAt, offsetsOfRecord(attempt)));
-
-/** Forgets what was changed and then changed back, lest it undo a colleague's. */
-export function withoutReverted(
-  values: CorrectionValues,
-  attempt: AmendedAttempt
-): CorrectionValues {
-  const unless = <Value>(recorded: unknown, value: Value) =>
-    value === recorded ? null : value;
-  return {
-    ...values,
-    outcome: unless(attempt.outcome, values.outcome),
-    nonServiceReason: unless(attempt.nonServiceReason, values.nonServiceReason),
-    time: unless(localTimeOf(attempt), values.time),
-    answers: values.answers.filter(
-      ({ field, value }) =>
-        value.trim() !== (valueOf(answersOf(attempt), field) ?? '').trim()
-    ),
-  };
-}
-
-function basisFor({ attempt, job, officeRules }: CorrectionSubject) {
-  const { recipientName = '', recipientKind } = job ?? attempt.basis ?? {};
-  const rules = job
-    ? rulesOfAttempt(attempt, job, officeRules)
-    : recordedRulesOf(attempt);
-  return { recipientName, recipientKind, rules };
+/** The answer that the form was opened for, as the record spells its question. */
+function wantedAnswerOf({ attempt, wantedField }: CorrectionSubject) {
+  if (!wantedField) return undefined;
+  const recorded = answersOf(attempt).map(({ field }) => field);
+  if (recorded.includes(wantedField)) return wantedField;
+  if (PARTS.includes(wantedField)) return undefined;
+  const key = fieldKey(wantedField);
+  return recorded.find((field) => fieldKey(field) === key) ?? wantedField;
 }
 
 /** The recorded answers that this outcome keeps, and those that it drops. */
@@ -110,8 +60,8 @@ function splitAnswers(
 }
 
 /** A question that the attempt answered goes by the spelling that it recorded. */
-function fieldsOf(plan: FormPlan, kept: Detail[]) {
-  const answered = kept.map(({ field }) => field);
+function fieldsOf(plan: FormPlan, kept: Detail[], wanted?: string) {
+  const answered = kept.map(({ field }) => field).concat(wanted ?? []);
   const required = plan.fields.map((requirement) => ({
     ...requirement,
     value:
@@ -124,7 +74,7 @@ function fieldsOf(plan: FormPlan, kept: Detail[]) {
     .sort(inFormOrder)
     .map(({ value }) => value);
   const more = plan.optionalFields.filter((field) => !main.includes(field));
-  return { required, main, more };
+  return { required, main, more, wanted };
 }
 
 /** An answer that was not changed stays exactly as it was recorded. */
@@ -141,29 +91,38 @@ function mergeAnswers(kept: Detail[], typed: Detail[]) {
   ];
 }
 
+/** Each of the attempt's exceptions, with its statement as the form has it. */
+const statementsOf = (attempt: AmendedAttempt, typed: Detail[]) =>
+  mergeAnswers(recordedStatements(attempt), typed).map(({ field, value }) => ({
+    kind: field,
+    statement: value,
+  }));
+
 /** What the form shows, and the correction that it would send. */
 export function planCorrection(
   values: CorrectionValues,
   subject: CorrectionSubject
 ) {
   const { attempt } = subject;
+  const place = planAddress(values, subject);
+  const placed = { ...attempt, address: place.address ?? attempt.address };
+  const papers = planPapers(values, subject);
   const outcome = values.outcome ?? attempt.outcome;
-  const plan = planForm(basisFor(subject), outcome);
+  const plan = planForm(basisFor(placed, subject), outcome);
   const { kept, dropped } = splitAnswers(attempt, outcome, plan);
-  const fields = fieldsOf(plan, kept);
+  const fields = fieldsOf(plan, kept, wantedAnswerOf(subject));
   const typed = values.answers.filter(({ field }) =>
     [...fields.main, ...fields.more].includes(field)
   );
 
-  const zone = offsetsOfRecord(attempt);
-  const recordedTime = localTimeOf(attempt);
+  const zone = offsetsOfRecord(placed);
+  const recordedTime = localTimeOf(placed);
   const time = values.time ?? recordedTime;
   // The field has no seconds, so its first value must not count as a change.
   const attemptedAt =
     time === recordedTime ? attempt.attemptedAt : toTimestamp(time, zone);
 
-  const corrected = {
-    ...attempt,
+  const account = {
     outcome,
     nonServiceReason:
       outcome === 'nonservice'
@@ -173,21 +132,27 @@ export function planCorrection(
     ...toAnswerFields(mergeAnswers(kept, typed)),
   };
   const asked = {
-    outcome,
-    nonServiceReason: corrected.nonServiceReason,
-    attemptedAt: corrected.attemptedAt,
-    ...toAnswerFields(answersOf(corrected)),
+    ...account,
+    exceptions: statementsOf(attempt, values.statements),
+    papers: papers.asked,
+    address: place.address,
   };
-  const correction = completeCorrection(attempt, asked);
+  const correction = completeCorrection(attempt, asked, jobPapersOf(subject));
+  const { changes } = correction;
+  // The backend measures the distance itself.
+  const { distanceM: _, ...sent } = changes;
+  // A new outcome would drop what is left out, so it is sent every answer.
+  const request: Correction = { ...sent, ...(changes.outcome && account) };
   return {
     ...correction,
-    /** A new outcome would drop what is left out, so it is sent every answer. */
-    request: correction.changes.outcome ? asked : correction.changes,
-    corrected,
+    request,
+    corrected: { ...attempt, ...changes, ...account },
     fields,
     dropped,
     /** As typed, spaces and all. */
     shownAnswers: [...typed, ...kept],
+    place,
+    papers,
     zone,
     time,
     isTimeWhole: attemptedAt !== null,
@@ -195,30 +160,3 @@ export function planCorrection(
 }
 
 export type CorrectionPlan = ReturnType<typeof planCorrection>;
-
-/** The rules that the attempt would break, and that it does not break now. */
-export function earnedWarnings(
-  { corrected }: CorrectionPlan,
-  subject: CorrectionSubject
-) {
-  const { attempt, job } = subject;
-  const basis = basisFor(subject);
-  // As at the backend, an old record that holds no zone goes by its job's.
-  const zone = addressOfAttempt(attempt)?.zoneOffsets ?? job?.zoneOffsets;
-  const warningsOf = (version: AmendedAttempt) =>
-    findAccountWarnings(
-      {
-        outcome: version.outcome,
-        attemptedAt: toZone(version.attemptedAt, zone),
-        answers: answersOf(version),
-        jobVisits: job?.visits.filter((it) => !isVisitOf(it, attempt)),
-        basis,
-      },
-      planForm(basis, version.outcome)
-    );
-  const before = warningsOf(attempt).map(({ flag }) => flag);
-  return warningsOf(corrected).filter(
-    // Without the job, its visits are not known.
-    ({ flag }) => !before.includes(flag) && (job || flag !== 'diligenceShort')
-  );
-}

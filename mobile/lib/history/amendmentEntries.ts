@@ -34,6 +34,7 @@ const afterFirst = (original: Attempt, count: number) =>
     amendments: original.amendments?.slice(0, count),
   });
 
+/** A move does not keep the address that it replaced, as a correction does. */
 function placeChanges(before: Attempt, after: Attempt): ValueChange[] {
   const change = (label: string, read: (attempt: Attempt) => string) => ({
     label,
@@ -59,7 +60,7 @@ export function amendmentEntries(original: Attempt): AmendmentEntry[] {
       reason: amendment.reason,
       changes: [
         ...amendmentChanges(amendment, offsetsOfRecord(attempt)),
-        ...placeChanges(before, after),
+        ...(amendment.kind === 'move' ? placeChanges(before, after) : []),
       ],
       gainedFlags: after.flags
         .filter((flag) => !before.flags.includes(flag))

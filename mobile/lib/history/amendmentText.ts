@@ -3,13 +3,20 @@ import { t } from 'i18next';
 import {
   AMENDMENT_KINDS,
   type Amendment,
-  type Correction,
+  type CorrectedValues,
   type JobHeading,
   type ZoneOffsets,
+  addressText,
   answersOf,
 } from '@psf/core';
 
-import { answerText, fieldLabel, outcomeText } from '@/lib/attempts/wording';
+import {
+  answerText,
+  distanceText,
+  fieldLabel,
+  flagLabel,
+  outcomeText,
+} from '@/lib/attempts/wording';
 import { recordedTime } from '@/lib/utils/timeText';
 
 /** Null stands for an empty value. */
@@ -36,27 +43,27 @@ const answersIn = ({
   description = null,
   notes = '',
   details = [],
-}: Correction) => answersOf({ personServed, description, notes, details });
+}: CorrectedValues) => answersOf({ personServed, description, notes, details });
 
-function answerIn(values: Correction, field: string) {
+function answerIn(values: CorrectedValues, field: string) {
   const answers = answersIn(values).filter((it) => it.field === field);
   return answers.map(answerText).join(' / ') || null;
 }
 
-function outcomeIn({ outcome, nonServiceReason }: Correction) {
+function outcomeIn({ outcome, nonServiceReason }: CorrectedValues) {
   if (outcome) return outcomeText({ outcome, nonServiceReason });
   return nonServiceReason ? t(`fields.reason.${nonServiceReason}`) : null;
 }
 
 /** A correction replaces all details at once, so those that stayed are left out. */
 export function correctionChanges(
-  { replaced, changes }: Record<'replaced' | 'changes', Correction>,
+  { replaced, changes }: Record<'replaced' | 'changes', CorrectedValues>,
   zone: ZoneOffsets
 ): ValueChange[] {
   const change = (
     label: string,
-    read: (values: Correction) => string | null
-  ) => ({ label, from: read(replaced), to: read(changes) });
+    read: (values: CorrectedValues) => string | null | undefined
+  ) => ({ label, from: read(replaced) || null, to: read(changes) || null });
   const fields = [replaced, changes].flatMap(answersIn).map((it) => it.field);
   return [
     change(
@@ -70,6 +77,31 @@ export function correctionChanges(
     ),
     ...[...new Set(fields)].map((field) =>
       change(fieldLabel(field), (values) => answerIn(values, field))
+    ),
+    ...(changes.exceptions ?? []).map(({ kind }) =>
+      change(
+        flagLabel(kind),
+        ({ exceptions }) =>
+          exceptions?.find((it) => it.kind === kind)?.statement
+      )
+    ),
+    change(
+      t('amendments.change.address'),
+      ({ address }) => address && addressText(address)
+    ),
+    change(t('amendments.change.county'), ({ address }) => address?.county),
+    change(t('amendments.change.timeZone'), ({ address }) => address?.timeZone),
+    change(
+      t('history.record.distance'),
+      ({ address, distanceM = null }) =>
+        address && distanceText(distanceM, address.pinSource)
+    ),
+    change(
+      t('jobs.label.recipientName'),
+      ({ papers }) => papers?.recipientName
+    ),
+    change(t('jobs.label.documents'), ({ papers }) =>
+      papers?.documents.join('\n')
     ),
   ].filter(({ from, to }) => from !== to);
 }

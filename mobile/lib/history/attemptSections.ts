@@ -89,6 +89,16 @@ export function answerLines(attempt: PartialView) {
   ];
 }
 
+/** Only once they are corrected. The trail has those that the phone showed. */
+const papersLines = ({ papers }: PartialView) =>
+  linesOf(
+    {
+      correctedRecipient: papers?.recipientName,
+      correctedDocuments: papers?.documents.join('\n'),
+    },
+    (id) => t(`history.record.${id}`)
+  );
+
 const hazardLines = ({ hazard }: PartialView) =>
   linesOf({ hazard }, () => t('history.record.hazard')).map(
     (line): AttemptLine => ({ ...line, tone: 'danger' })
@@ -116,7 +126,11 @@ export function attemptSections(attempt: PartialView) {
       (id) => t(`history.record.${id}`)
     ),
     exceptions: exceptionLines(attempt),
-    answers: [...hazardLines(attempt), ...answerLines(attempt)],
+    answers: [
+      ...hazardLines(attempt),
+      ...answerLines(attempt),
+      ...papersLines(attempt),
+    ],
     trail: linesOf(
       {
         server: attempt.userName,

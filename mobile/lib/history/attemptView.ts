@@ -45,20 +45,20 @@ export type PartialView = Partial<Omit<AttemptView, 'basis'>> & {
 };
 
 /**
- * The recipient and the case that an attempt recorded, or was moved to. One that
+ * The recipient and the case that an attempt recorded, as amended. One that
  * lacks them is headed by its job's, which a row of Incoming carries itself.
  */
 export function attemptHeading(
   attempt: PartialView,
   job: Partial<JobHeading> = attempt
 ) {
-  const { basis, lastMove } = attempt;
-  return jobHeadingText(
-    lastMove?.to ?? {
-      recipientName: basis?.recipientName ?? job.recipientName,
-      caseNumber: basis?.caseNumber ?? job.caseNumber,
-    }
-  );
+  const { basis, lastMove, papers } = attempt;
+  const named = lastMove?.to ?? basis;
+  return jobHeadingText({
+    recipientName:
+      papers?.recipientName ?? named?.recipientName ?? job.recipientName,
+    caseNumber: named?.caseNumber ?? job.caseNumber,
+  });
 }
 
 /** Empty unless it was moved. */

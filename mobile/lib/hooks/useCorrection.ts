@@ -3,12 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { type Attempt, applyAmendments } from '@psf/core';
 
 import { checkCorrection } from '@/lib/amendments/correctionCheck';
+import { planCorrection } from '@/lib/amendments/correctionForm';
 import {
   type CorrectionValues,
   UNTOUCHED,
-  planCorrection,
   withoutReverted,
-} from '@/lib/amendments/correctionForm';
+} from '@/lib/amendments/correctionValues';
 import { reasonResolver } from '@/lib/amendments/reasonResolver';
 import type { SendResult } from '@/lib/amendments/sendAmendment';
 
@@ -19,11 +19,15 @@ import { useRules } from './useJobs';
 const resolver = reasonResolver<CorrectionValues>('correct');
 
 /** The state of the form that corrects this attempt. */
-export function useCorrection(opened: Attempt, onDone: () => void) {
+export function useCorrection(
+  opened: Attempt,
+  onDone: () => void,
+  wantedField?: string
+) {
   const sender = useAmendmentSender(opened, onDone);
   const attempt = applyAmendments(sender.seen);
   const { job } = useJobDetail(attempt.jobId);
-  const subject = { attempt, job, officeRules: useRules() };
+  const subject = { attempt, job, officeRules: useRules(), wantedField };
   const form = useForm<CorrectionValues>({
     defaultValues: UNTOUCHED,
     resolver,
@@ -42,7 +46,8 @@ export function useCorrection(opened: Attempt, onDone: () => void) {
   const settle = ({ status, latest }: SendResult) => {
     const typed = form.getValues();
     if (status === 'overtaken') {
-      form.reset(withoutReverted(typed, attempt), {
+      const correction = planCorrection(typed, subject);
+      form.reset(withoutReverted(typed, attempt, correction), {
         keepDefaultValues: true,
         keepSubmitCount: true,
       });

@@ -29,6 +29,8 @@ export default {
     nonServiceReason: 'Non-service reason',
     job: 'Job',
     address: 'Address',
+    county: 'County',
+    timeZone: 'Time zone',
   },
   effect: {
     reopens: 'This is the job’s only service, so the job reopens.',
@@ -62,6 +64,26 @@ export default {
     drops_other: 'This outcome drops {{count}} answers',
     timeHint: '{{zone}}; a change is flagged',
     afterArrival: 'This is after the attempt reached the office, on {{time}}',
+    forProof: 'Needed for the proof',
+    typedAs: 'Recorded as “{{value}}”',
+    statement: 'Statement: {{exception}}',
+    address: {
+      title: 'Address',
+      present: 'On the record now',
+      notListed:
+        'These are the job’s addresses. If the right one is missing or misspelled, the office must edit the job first.',
+      noJob:
+        'This job has left your list, so only the office can change the address.',
+      gone: 'The address that you chose is no longer on offer. Choose again.',
+    },
+    papers: {
+      title: 'Recipient and documents',
+      detail:
+        'Who the papers were for, and which you had at the door. This changes the attempt and its proof, and not the job.',
+      unknown: 'One on each line; blank keeps the job’s',
+      tooMany: 'Give at most {{count}} documents',
+      inDocument: 'Document {{number}}: {{problem}}',
+    },
     summary: 'What changes',
     nothingYet: 'Nothing yet',
     nothingChanged: 'Nothing differs from the record',

@@ -39,6 +39,8 @@ export default {
     recipient: 'Recorded against',
     caseNumber: 'Case number',
     documents: 'Documents',
+    correctedRecipient: 'Recipient, as corrected',
+    correctedDocuments: 'Documents, as corrected',
     notRecorded: 'Not recorded with this attempt',
     photos: 'Photos',
     started: 'Form opened',
