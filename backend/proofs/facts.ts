@@ -95,7 +95,10 @@ function factsOfAttempt(
     address: { addressLine, city, state, postcode, county },
     papers: papersOfAttempt(attempt, job),
     fix: hasFix ? { lat, lon, accuracyM, time: fixTime } : null,
-    answers: answersOf(attempt).filter(({ value }) => value.trim() !== ''),
+    // Sorted, since a correction that is undone can leave them in another order.
+    answers: answersOf(attempt)
+      .filter(({ value }) => value.trim() !== '')
+      .sort((a, b) => (a.field < b.field ? -1 : 1)),
     exceptions: attempt.exceptions ?? [],
     flags: PRINTED_FLAGS.filter((flag) => attempt.flags.includes(flag)),
     photoIds: attempt.photoIds.filter((photoId) => !lostIds.includes(photoId)),

@@ -41,6 +41,7 @@ function changesSince(signed: ProofFacts, facts: ProofFacts | null) {
  * other visits if the job failed, or if a substitute or posting rests on them.
  */
 function isNeeded({ job, attempts }: JobRecord, { userId, kind }: ProofKey) {
+  if (job.proofCheck === null) return false;
   if (job.status === 'nonserved') return kind === 'diligence';
   if (job.status !== 'served') return false;
   const closingIds = job.standingAttempts.filter(closesJob).map(({ id }) => id);
