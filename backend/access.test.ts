@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
 import { buildApp } from './app';
+import { proofAccessRoutes } from './proofs/testing/accessRoutes';
 import { startTestBackend } from './testing';
 import { UNAUTHORIZED, addCallers } from './testing/callers';
 import {
@@ -87,7 +88,11 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['POST /auth/missing-users', SIGNED_IN, () => ({ body: { ids: [] } })],
   ['GET /users', OFFICE],
   ['POST /users', OFFICE, () => ({ body: newUser() })],
-  ['PUT /users/:id', OFFICE, () => ({ id: server.id, body: { name: 'Sam' } })],
+  [
+    'PUT /users/:id',
+    OFFICE,
+    () => ({ id: server.id, body: { name: randomUUID() } }),
+  ],
   ['GET /clients', OFFICE],
   ['POST /clients', OFFICE, () => ({ body: { name: randomUUID() } })],
   ['PUT /clients/:id', OFFICE, () => ({ id: client.id, body: client })],
@@ -100,7 +105,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ],
   ['POST /rules/starters', OFFICE, () => ({ body: { state: 'TX' } })],
   ['DELETE /rules/:id', OFFICE, newRule],
-  ['GET /counties?state=TX', OFFICE],
+  ['GET /counties?state=TX', SIGNED_IN],
   ['POST /pins', OFFICE, () => ({ body: jobInput() })],
   ['POST /time-zones', OFFICE, () => ({ body: jobInput() })],
   ['GET /jobs', OFFICE],
@@ -184,6 +189,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     () => newUnmatched({ reason: 'A test' }),
   ],
   ['DELETE /unmatched-attempts/:id/void', OFFICE, newUnmatched],
+  ...(await proofAccessRoutes(people, former)),
 ];
 
 it('has every route in the table', async () => {

@@ -36,13 +36,18 @@ export async function loadDraft(
 export type Draft = NonNullable<Awaited<ReturnType<typeof loadDraft>>>;
 
 /** Whoever made an attempt may have its proof, also once the job is another's. */
-export async function loadProof(db: Db, caller: User, key: ProofKey) {
+export async function loadProof(
+  db: Db,
+  caller: User,
+  key: ProofKey,
+  ifNone = () => notFound('proof')
+) {
   requireSelfOrCoordinator(caller, key.userId);
   const job = await findStoredJob(db, key.jobId);
-  if (!job) throw notFound('proof');
+  if (!job) throw notFound('job');
   const { record, signed } = await loadJobRecord(db, job);
   const standing = standingOfProof(record, signed, key);
-  if (!exists(standing)) throw notFound('proof');
+  if (!exists(standing)) throw ifNone();
   return { record, standing, draft: await loadDraft(db, record, standing) };
 }
 

@@ -13,7 +13,7 @@ import type {
 import { type Db, inTransaction } from '../db';
 import { canonicalCounty, canonicalState, zoneOffsetsOf } from '../geocoding';
 import { type Created, hasValues } from '../http/edits';
-import { idTaken, renameFields } from '../http/errors';
+import { HttpError, idTaken, renameFields } from '../http/errors';
 import { decisionBy } from '../jobs/events';
 import { saveJob } from '../jobs/saveJob';
 import { lockJob } from '../jobs/service';
@@ -38,12 +38,18 @@ interface Signing {
   at: Date;
 }
 
+const notTheAuthor = () =>
+  new HttpError(
+    'forbidden',
+    'Only the server who made the attempts can sign for them.'
+  );
+
 /** Gives the proof that this request repeats, or else the draft that it signs. */
 async function checkSigning(
   db: Db,
   { id, key, contentHash, caller }: Signing
 ): Promise<{ repeated: StoredProof } | { draft: Draft }> {
-  const { standing, draft } = await loadProof(db, caller, key);
+  const { standing, draft } = await loadProof(db, caller, key, notTheAuthor);
   const sameId = (await findProof(db, id))?.proof;
   if (sameId) {
     if (!hasValues(sameId, { ...key, contentHash })) throw idTaken('proof');

@@ -1,0 +1,61 @@
+import { SERVED, attemptOn } from '../../testing/office';
+import {
+  CASE,
+  COMPANY,
+  PLACE,
+  PROFILE,
+  STROKES,
+} from '../../testing/proofInputs';
+
+const OFFICE = ['coordinator'];
+const SIGNER = ['former', 'coordinator'];
+
+/** Rows for the table in `access.test.ts`. The signer has since lost the job. */
+export async function proofAccessRoutes({ office, addJob, jobInput }, former) {
+  await office.put('/company', COMPANY);
+  await office.put(`/users/${former.id}`, { profile: PROFILE });
+
+  async function newProof() {
+    const job = await addJob({ ...CASE, assignedUserId: former.id });
+    await former.post('/attempts', attemptOn(job, SERVED));
+    await office.put(`/jobs/${job.id}`, jobInput());
+    const [proof] = (await office.get(`/jobs/${job.id}/proofs`)).body.items;
+    const { userId, kind, contentHash } = proof;
+    const body = { userId, kind, contentHash, strokes: STROKES, place: PLACE };
+    return { id: job.id, jobId: job.id, userId, kind, page: 1, body };
+  }
+  const { body: signing, ...key } = await newProof();
+  const { body: signed } = await former.post(`/jobs/${key.id}/proofs`, signing);
+  const ONE_PROOF = 'GET /jobs/:jobId/proofs/:userId/:kind';
+
+  return [
+    ['GET /users/:id', SIGNER, () => ({ id: former.id })],
+    [
+      'PUT /users/:id',
+      SIGNER,
+      () => ({ id: former.id, body: { profile: PROFILE } }),
+    ],
+    ['GET /company', OFFICE],
+    ['PUT /company', OFFICE, () => ({ body: COMPANY })],
+    ['GET /wordings', OFFICE],
+    [
+      'PUT /wordings/:jurisdiction',
+      OFFICE,
+      () => ({ jurisdiction: 'OH', body: {} }),
+    ],
+    // The assignee gets an empty list.
+    ['GET /jobs/:id/proofs', ['assignee', ...SIGNER], () => key],
+    ['POST /jobs/:id/proofs', ['former'], newProof],
+    ['POST /jobs/:id/proofs/on-paper', SIGNER, newProof],
+    ...['', '/draft', '/unsigned', '/pages/:page'].map((path) => [
+      `${ONE_PROOF}${path}`,
+      SIGNER,
+      () => key,
+    ]),
+    ...['', '/pdf', '/pages/:page'].map((path) => [
+      `GET /proofs/:id${path}`,
+      SIGNER,
+      () => ({ id: signed.id, page: 1 }),
+    ]),
+  ];
+}
