@@ -1,36 +1,123 @@
-import type { ProofDocument, Strokes } from '@psf/core';
+// A proof as a PDF, and its pages as pictures. The work is done in threads.
+import type { ProofDocument } from '@psf/core';
 
 import type { MediaStore } from '../../media';
+import { sha256Of } from '../../sha256';
+import type { PdfInput, PdfOptions } from './draw/writePdf';
+import { PHOTO_BUDGET_BYTES, largeLane, smallLane, withPhotos } from './lanes';
+import type { Page } from './marks';
+import { cachedWork, sharedWork } from './memo';
+import { asBuffer, runInWorker } from './pool';
+
+export { findUnprintable } from './text/families';
+export type { PdfOptions };
 
 export const PAGE_PICTURE_TYPE = 'image/webp';
 
-export interface PdfOptions {
-  isDraft: boolean;
-  strokes: Strokes | null;
-  createdAt: Date;
+/** Of a document as JSON. */
+const SMALL_TEXT_LENGTH = 50_000;
+const MOST_MARKS_KEPT = 50_000;
+const MEGABYTE = 2 ** 20;
+
+const sizeOf = ({ length }: Uint8Array) => length;
+const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);
+const pictures = cachedWork<Buffer>(8 * MEGABYTE, sizeOf);
+const signedPdfs = cachedWork<Uint8Array>(
+  PHOTO_BUDGET_BYTES + 8 * MEGABYTE,
+  sizeOf
+);
+const pdfs = sharedWork<Buffer>();
+
+async function layoutOf(document: ProofDocument) {
+  const json = JSON.stringify(document);
+  const key = sha256Of(json);
+  const layOut = () => runInWorker('layOut', document);
+  const pages = await layouts(key, () =>
+    json.length > SMALL_TEXT_LENGTH ? largeLane.runExclusive(layOut) : layOut()
+  );
+  return { key, pages };
 }
 
-/** The distinct characters of a text that no font has. */
-export declare function findUnprintable(text: string): string[];
+async function render(
+  task: 'writePdf' | 'drawFirstPage',
+  media: MediaStore,
+  { title, caption, signer, exhibits }: ProofDocument,
+  input: PdfOptions & Pick<PdfInput, 'pages'>,
+  priority = 0
+) {
+  const about = { title, author: signer[0] ?? '', subject: caption.caseNumber };
+  const bytes = await withPhotos(
+    { media, pages: input.pages, exhibitCount: exhibits.length, priority },
+    (photos) =>
+      runInWorker(
+        task,
+        { ...input, ...about, photos },
+        photos.map((photo) => photo.bytes.buffer)
+      )
+  );
+  return asBuffer(bytes);
+}
 
-export declare function makePdf(
+/** The same document and options always give the same bytes. */
+export async function makePdf(
   media: MediaStore,
   document: ProofDocument,
   options: PdfOptions
-): Promise<{ bytes: Buffer; pageCount: number }>;
+) {
+  const { key, pages } = await layoutOf(document);
+  // A PDF's dates have no milliseconds.
+  const createdAt = new Date(new Date(options.createdAt).setMilliseconds(0));
+  const settings = { ...options, createdAt };
+  const bytes = await pdfs(key + JSON.stringify(settings), () =>
+    render('writePdf', media, document, { ...settings, pages })
+  );
+  return { bytes, pageCount: pages.length };
+}
 
-/** Of the draft. It reads no photo. */
-export declare function countPages(document: ProofDocument): Promise<number>;
+/** It reads no photo. */
+export const countPages = async (document: ProofDocument) =>
+  (await layoutOf(document)).pages.length;
 
 /** Pages count from 1. Null if the draft has no such page. */
-export declare function drawDraftPage(
+export async function drawDraftPage(
   media: MediaStore,
   document: ProofDocument,
   page: number
-): Promise<Buffer | null>;
+) {
+  const { key, pages } = await layoutOf(document);
+  const marks = pages[page - 1];
+  if (!marks) return null;
+  // Only this page is made, and only its photos are read.
+  const input = { isDraft: true, strokes: null, createdAt: new Date() };
+  // Pictures wait for PDFs, and everyone's first page comes before later ones.
+  return pictures(`${key} ${page}`, () =>
+    render(
+      'drawFirstPage',
+      media,
+      document,
+      { ...input, pages: [marks] },
+      -page
+    )
+  );
+}
 
-export declare function drawSignedPage(
+/** In memory that threads share, the PDF is not copied for each of its pages. */
+function toShared(bytes: Buffer) {
+  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
+  shared.set(bytes);
+  return shared;
+}
+
+export function drawSignedPage(
   sha256: string,
   readPdf: () => Promise<Buffer>,
   page: number
-): Promise<Buffer>;
+) {
+  async function draw() {
+    const pdf = await signedPdfs(sha256, async () => toShared(await readPdf()));
+    return asBuffer(await runInWorker('drawPage', { pdf, page }));
+  }
+  return pictures(`${sha256} ${page}`, () =>
+    smallLane.runExclusive(draw, 1, -page)
+  );
+}

@@ -1,0 +1,91 @@
+// Each exhibit has the same room whatever its shape, so no photo moves a page.
+import type { ProofExhibit } from '@psf/core';
+
+import { type EmbeddedPhoto, type Mark, type MarkOf, moved } from '../marks';
+import type { TextStyle } from '../text/line';
+import { type Line, setText, widthOfText } from '../text/wrap';
+import { type Block, HOLD } from './paginate';
+import { BODY, FULL_WIDTH, GRAY, bold } from './styles';
+
+const WORDS = { x: 0, width: 126 };
+const PHOTO = { x: 140, width: BODY.width - 140 };
+const DESCRIPTION = { size: 10, leading: 14 };
+const STAMP = { size: 9, leading: 12, isBold: true, color: 'white' };
+const STAMP_PADDING = 4;
+const SMALL_PRINT = { size: 7, leading: 9, color: GRAY };
+const GAP = 8;
+const PADDING = 6;
+/** Two exhibits fill a page. */
+const LINES = 22;
+
+const stacked = (lines: Line[], { leading }: TextStyle) =>
+  lines.flatMap((line, index) => moved(line, 0, index * leading));
+
+const setAll = (texts: string[], style: TextStyle, inset: number) =>
+  texts.flatMap((text) =>
+    setText(text, style, { x: inset, width: PHOTO.width - 2 * inset })
+  );
+
+function blockOf(exhibit: ProofExhibit, index: number): Block {
+  const room = Array.from({ length: LINES - 1 }, (): Line => []);
+  return {
+    columns: [
+      [
+        ...setText(exhibit.title, bold(DESCRIPTION, 13), WORDS),
+        ...setText(exhibit.description, DESCRIPTION, WORDS).map((line) =>
+          moved(line, 0, PADDING / 2)
+        ),
+      ],
+      [[{ kind: 'exhibit', x: PHOTO.x, y: 2, exhibit }], ...room],
+    ],
+    leading: DESCRIPTION.leading,
+    spaceBefore: GAP,
+    padding: PADDING,
+    startsPage: index === 0,
+    holdWithin: HOLD.tight,
+    frame: () => [{ kind: 'rule', ...FULL_WIDTH, y: 0, height: 0 }],
+  };
+}
+
+export const exhibitBlocks = (exhibits: ProofExhibit[]) =>
+  exhibits.map(blockOf);
+
+/** The photo and its stamp share one black frame. The hash stands below it. */
+export function photoMarks(
+  { x, y, exhibit }: MarkOf<'exhibit'>,
+  photo: EmbeddedPhoto
+) {
+  const stamp = setAll(exhibit.stamp, STAMP, STAMP_PADDING);
+  const copy = photo.isReduced ? 'This is a reduced copy. ' : '';
+  const smallPrint = setAll(
+    [`${copy}SHA-256 of the original file:`, exhibit.photo.sha256],
+    SMALL_PRINT,
+    0
+  );
+  const stampHeight = stamp.length * STAMP.leading + 2 * STAMP_PADDING;
+  const room =
+    LINES * DESCRIPTION.leading -
+    stampHeight -
+    smallPrint.length * SMALL_PRINT.leading;
+
+  const scale = Math.min(PHOTO.width / photo.width, room / photo.height);
+  const [width, height] = [photo.width * scale, photo.height * scale];
+  const stampWidths = exhibit.stamp.map(
+    (line) => widthOfText(line, STAMP) + 2 * STAMP_PADDING
+  );
+  const frame = {
+    width: Math.min(PHOTO.width, Math.max(width, ...stampWidths)),
+    height: height + stampHeight,
+  };
+  const marks: Mark[] = [
+    { kind: 'box', x: 0, y: 0, ...frame, fill: 'black' },
+    {
+      kind: 'picture',
+      photoId: photo.id,
+      ...{ x: (frame.width - width) / 2, y: 0, width, height },
+    },
+    ...moved(stacked(stamp, STAMP), 0, height + STAMP_PADDING),
+    ...moved(stacked(smallPrint, SMALL_PRINT), 0, frame.height + 2),
+  ];
+  return moved(marks, x, y);
+}

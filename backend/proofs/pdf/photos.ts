@@ -1,0 +1,86 @@
+// Gets a stored photo ready for a PDF. The stored file is only ever read.
+import { Semaphore } from 'async-mutex';
+import sharp from 'sharp';
+
+import type { ProofExhibit } from '@psf/core';
+
+import { HttpError } from '../../http/errors';
+import type { MediaStore } from '../../media';
+import { Spool } from '../../media/spool';
+import { findDamage } from '../../photos/files';
+import type { EmbeddedPhoto } from './marks';
+
+/** The largest is 440 pixels to the inch on the page, and the smallest 100. */
+const REDUCED_SIDES = [2000, 1400, 1000, 700, 450];
+/** Baseline, extended and progressive. PDF readers know no other coding. */
+const PLAIN_FRAMES = [0xc0, 0xc1, 0xc2];
+
+// Decoding can take much memory, and one of the four threads that files need.
+const decoder = new Semaphore(1);
+
+const photoDamaged = (id: string, state: string, cause: Error) =>
+  new HttpError(
+    'photoDamaged',
+    `The file of photo ${id} is ${state}. Restore it from a backup.`
+  ).causedBy(cause);
+
+export async function readPhoto(
+  media: MediaStore,
+  photo: ProofExhibit['photo']
+) {
+  const spool = new Spool(media.temporaryFolder);
+  try {
+    const damage = await findDamage(media, photo, spool);
+    if (damage) throw photoDamaged(photo.id, damage.state, damage);
+    return await spool.toBuffer();
+  } finally {
+    await spool.close();
+  }
+}
+
+/** Whether its segments lead, with no padding, to a frame of 8-bit samples. */
+function isPlainJpeg(bytes: Buffer) {
+  for (let at = 2; bytes[at] === 0xff && at + 4 < bytes.length;) {
+    const marker = bytes.readUInt8(at + 1);
+    if (marker === 0xff) return false;
+    if (PLAIN_FRAMES.includes(marker)) return bytes[at + 4] === 8;
+    at += 2 + bytes.readUInt16BE(at + 2);
+  }
+  return false;
+}
+
+const open = (bytes: Buffer) =>
+  sharp(bytes, { autoOrient: true, failOn: 'none' });
+
+async function reduce(original: Buffer, mostBytes: number) {
+  let bytes = original;
+  // A side is not tried if its copy would surely be too large.
+  const sides = REDUCED_SIDES.filter((side) => side ** 2 / 16 <= mostBytes);
+  for (const side of sides.length > 0 ? sides : REDUCED_SIDES.slice(-1)) {
+    bytes = await open(bytes)
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 75 })
+      .toBuffer();
+    if (bytes.length <= mostBytes) break;
+  }
+  return bytes;
+}
+
+/** The JPEG itself if it is within `mostBytes`, and otherwise a reduced copy. */
+export async function toEmbedded(
+  id: string,
+  original: Buffer,
+  mostBytes: number
+): Promise<EmbeddedPhoto> {
+  const isReduced = original.length > mostBytes || !isPlainJpeg(original);
+  try {
+    const bytes = isReduced
+      ? await decoder.runExclusive(() => reduce(original, mostBytes))
+      : original;
+    const { width, height } = (await open(bytes).metadata()).autoOrient;
+    // Only memory that nothing else shares can be handed to a thread.
+    return { id, bytes: new Uint8Array(bytes), width, height, isReduced };
+  } catch (error) {
+    throw photoDamaged(id, 'not a readable picture', error as Error);
+  }
+}
