@@ -97,7 +97,8 @@ export async function changeUser(
       passwordHash: newHash || stored.passwordHash,
     });
     if (newHash || !user.active) await endSessionsOf(trx, id);
-    if (profile) await changeProfile(trx, id, profile);
+    if (!profile) return user;
+    await changeProfile(trx, id, profile);
     return readUser(trx, id);
   });
 }

@@ -29,7 +29,7 @@ export const userSchema = object({
 });
 export type User = InferType<typeof userSchema>;
 
-/** What `GET` and `PUT /users/:id` give. No other reply holds a profile. */
+/** What `GET /users/:id` gives, and a `PUT` of a profile. No other reply holds one. */
 export const userWithProfileSchema = userSchema.shape({
   profile: profileSchema.required(),
 });
