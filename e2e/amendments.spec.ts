@@ -176,3 +176,45 @@ test('a coordinator reviews an attempt, and moves it to the right job', async ({
   expect(await statusOf(office, wrong)).toBe('open');
   expect(await statusOf(office, right)).toBe('served');
 });
+
+test('a server corrects the address and the documents that the office had wrong', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await openNewJob({ page, office, server });
+  await recordAttempt(page);
+  const attempt = await receivedAttempt(office, job);
+  await expect(visibleText(page, 'Synced')).toBeVisible();
+  await row(page, 'Posted').click();
+  await button(page, 'Correct').click();
+
+  const addressLine = `${job.addressLine} Apt 4`;
+  const stored = await office.get(`/jobs/${job.id}`);
+  await office.call('PUT', `/jobs/${job.id}`, { ...stored, addressLine });
+  await button(page, 'Address').click();
+  await choice(page, /Apt 4/).click();
+  await button(page, 'Recipient and documents').click();
+  await field(page, 'Documents').fill('');
+  await button(page, 'Recipient and documents').click();
+  await field(page, 'Reason for the correction').fill('The job had it wrong');
+  await button(page, 'Save correction').click();
+  await expect(field(page, 'Documents')).toHaveAttribute(
+    'aria-invalid',
+    'true'
+  );
+  await field(page, 'Documents').fill('Citation\nAmended Petition');
+  await expectAccessible(page);
+  await button(page, 'Save correction').click();
+
+  await expect(visibleText(page, 'Documents, as corrected')).toBeVisible();
+  expect(await amendmentsOf(office, attempt)).toMatchObject([
+    {
+      changes: {
+        address: { addressLine },
+        papers: { documents: ['Citation', 'Amended Petition'] },
+      },
+      replaced: { address: { addressLine: job.addressLine } },
+    },
+  ]);
+});

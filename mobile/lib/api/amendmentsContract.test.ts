@@ -131,6 +131,25 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     });
   });
 
+  it("corrects the papers, and takes no address but the job's and no new exception", async () => {
+    const { job, amend } = await send({});
+    const correct = (changes) => amend('correct', { changes });
+    for (const refused of [
+      { address: { ...job, addressLine: '1 Nowhere Ln' } },
+      { exceptions: [{ kind: 'noDoorAccess', statement: 'Gate' }] },
+    ]) {
+      await expectFailure(correct(refused), 422, 'invalid');
+    }
+    const { recipientName, documents } = job;
+    const papers = { recipientName: 'Lee Park', documents: ['Writ'] };
+    expect((await correct({ papers })).amendments).toMatchObject([
+      {
+        changes: { papers },
+        replaced: { papers: { recipientName, documents } },
+      },
+    ]);
+  });
+
   it('lets only the office move an attempt, and no stranger near it', async () => {
     const { server, job, body, amend, listed } = await send({
       outcome: 'personal',

@@ -8,6 +8,7 @@ import { aJob } from '@/testing/fixtures';
 import '@/translation';
 
 import { amendmentEntries } from './amendmentEntries';
+import { attemptSections } from './attemptSections';
 import { attemptHeading, movedFromText } from './attemptView';
 
 const job = aJob();
@@ -87,6 +88,37 @@ it('heads a moved attempt by its new job, and keeps the old job and address in v
     ],
     ['Distance', '0 m from the address', '40 m from the address'],
   ]);
+});
+
+it('shows corrected papers and a corrected address once, with the first still in the trail', () => {
+  const address = snapshotOfAddress(job);
+  const original = amended(
+    anAmendment('correct', {
+      replaced: { papers: job, address, distanceM: 0 },
+      changes: {
+        papers: { recipientName: 'Lee Park', documents: job.documents },
+        address: { ...address, addressLine: '5 Elm St' },
+        distanceM: 40,
+      },
+    })
+  );
+  expect(rowsOf(amendmentEntries(original)[0])).toEqual([
+    [
+      'Address',
+      '901 Bagby St, Houston, TX 77002',
+      '5 Elm St, Houston, TX 77002',
+    ],
+    ['Distance', '0 m from the address', '40 m from the address'],
+    ['Recipient', 'Maria Alvarez', 'Lee Park'],
+  ]);
+  const attempt = applyAmendments(original);
+  expect(attemptHeading(attempt)).toBe('Lee Park · 2027-CV-0142');
+  const { answers, trail } = attemptSections(attempt);
+  expect(answers[0]).toMatchObject({
+    label: 'Recipient, as corrected',
+    value: 'Lee Park',
+  });
+  expect(trail[1].value).toMatch(/^Maria Alvarez, 901 Bagby St/);
 });
 
 it('lists a kind that a later release added', () => {
