@@ -16,6 +16,7 @@ import { useRoleNotice } from '@/components/sync/useRoleNotice';
 import { showConfirmation } from '@/components/ui/toast';
 import { usePalette } from '@/hooks/usePalette';
 import { useUnsavedFormsWarning } from '@/lib/hooks/office/useUnsavedForms';
+import { useSharedFileSweep } from '@/lib/hooks/proofs/useSharing';
 import { useOnPasswordChanged } from '@/lib/hooks/useOnPasswordChanged';
 import { useSession } from '@/lib/hooks/useSession';
 
@@ -32,6 +33,10 @@ import MailingsScreen from './jobs/MailingsScreen';
 import RecordMailingScreen from './jobs/RecordMailingScreen';
 import TimelineScreen from './jobs/TimelineScreen';
 import { officeScreens } from './office/screens';
+import EarlierProofScreen from './proofs/EarlierProofScreen';
+import ProofListScreen from './proofs/ProofListScreen';
+import ProofScreen from './proofs/ProofScreen';
+import SignProofScreen from './proofs/SignProofScreen';
 import type { Routes, ScreenProps } from './routes';
 import ChangePasswordScreen from './settings/ChangePasswordScreen';
 import ProfileScreen from './settings/ProfileScreen';
@@ -54,6 +59,10 @@ const SERVER_SCREENS: Screens = {
   Timeline: TimelineScreen,
   Mailings: MailingsScreen,
   RecordMailing: RecordMailingScreen,
+  Proofs: ProofListScreen,
+  Proof: ProofScreen,
+  SignProof: SignProofScreen,
+  EarlierProof: EarlierProofScreen,
   Unsent: UnsentScreen,
   Settings: SettingsScreen,
   ChangePassword: ChangePasswordScreen,
@@ -83,6 +92,7 @@ export function RootNavigator() {
   const { phase, user } = useSession();
   useUnsavedFormsWarning();
   useRoleNotice(user);
+  useSharedFileSweep(user?.id);
   useOnPasswordChanged(() => showConfirmation(t('settings.password.changed')));
   const palette = usePalette();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;

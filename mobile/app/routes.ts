@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Attempt, ProofKey } from '@psf/core';
+import type { Attempt, ProofDraft, ProofKey, SignedProof } from '@psf/core';
 
 import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
 
@@ -23,6 +23,8 @@ export type Routes = {
   RecordMailing: { jobId: string };
   Proofs: { jobId: string };
   Proof: ProofKey;
+  SignProof: { proof: ProofKey; draft: ProofDraft };
+  EarlierProof: { version: SignedProof; state: 'outdated' | 'superseded' };
   Unsent: undefined;
   Settings: undefined;
   ChangePassword: undefined;

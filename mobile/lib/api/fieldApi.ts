@@ -43,7 +43,7 @@ const mailingsOf = (jobId: string) => `${at('jobs', jobId)}/mailings`;
 const proofsOf = (jobId: string) => `${at('jobs', jobId)}/proofs`;
 
 export function createFieldApi(
-  { call, getList, post, put, listAll, imageRequest }: Requests,
+  { call, getList, post, put, listAll, imageRequest, downloadFile }: Requests,
   caller: Caller
 ): FieldApi {
   function sendAttempt(path: string, id: string, body: object) {
@@ -99,6 +99,7 @@ export function createFieldApi(
       listAll(`${at('jobs', id)}/attempts`, attemptSchema),
     listJobPhotos: (id) => listAll(`${at('jobs', id)}/photos`, photoSchema),
     imageRequest,
+    downloadFile,
 
     readAttempt: (id) => call('GET', at('attempts', id), record(attemptSchema)),
     amendAttempt: (id, amendment) =>

@@ -28,7 +28,7 @@ const fits = <Value>(schema: Schema<Value>, value: unknown): value is Value =>
   value != null && schema.isValidSync(value, { strict: true });
 
 /** Only the API's own JSON can refuse a request or end a session. */
-function failureOf({ status, body }: ApiReply) {
+export function failureOf({ status, body }: Pick<ApiReply, 'status' | 'body'>) {
   const problem = status >= 400 && fits(problemSchema, body) ? body : null;
   if (!problem || status >= 500 || TEMPORARY_STATUSES.includes(status)) {
     return new ApiError('unavailable', status, problem);

@@ -1,8 +1,10 @@
 // How a call is made. The calls themselves are in `fieldApi` and `officeApi`.
 import type { Schema } from 'yup';
 
+import type { FetchFile } from '@/lib/services/sharing/types';
+
 import { ApiError, NotDeliveredError, isUnconfirmed } from './apiError';
-import { type Reader, doneSchema, page, record } from './replies';
+import { type Reader, doneSchema, failureOf, page, record } from './replies';
 import type { ApiReply, ApiRequest, Transport } from './transport';
 
 const CALL_TIMEOUT_MS = 15_000;
@@ -104,5 +106,25 @@ export function createRequests(transport: Transport, caller: Caller) {
     headers: authorization(),
   });
 
-  return { call, getList, post, put, remove, listAll, imageRequest };
+  function downloadFile(path: string, name: string, fetchFile: FetchFile) {
+    async function exchange() {
+      const reply = await fetchFile({ ...imageRequest(path), name }).catch(() =>
+        Promise.reject(new ApiError('unavailable'))
+      );
+      if ('file' in reply) return reply.file;
+      throw failureOf(reply);
+    }
+    return caller.wrapCall?.(exchange) ?? exchange();
+  }
+
+  return {
+    call,
+    getList,
+    post,
+    put,
+    remove,
+    listAll,
+    imageRequest,
+    downloadFile,
+  };
 }

@@ -48,6 +48,7 @@ import type {
   WordingChange,
 } from '@psf/core';
 
+import type { FetchFile, FetchedFile } from '@/lib/services/sharing/types';
 import type { UploadPart } from '@/lib/services/types';
 
 export interface ListWithEtag<Item> {
@@ -104,6 +105,12 @@ export interface FieldApi {
   listJobAttempts(jobId: string): Promise<Attempt[]>;
   listJobPhotos(jobId: string): Promise<Photo[]>;
   imageRequest(path: string): ImageRequest;
+  /** A PDF or a zip. The device fetches it, to keep it out of the app's memory. */
+  downloadFile(
+    path: string,
+    name: string,
+    fetchFile: FetchFile
+  ): Promise<FetchedFile>;
   readAttempt(id: string): Promise<Attempt>;
   /** The receipt's `job` is the one that the attempt is then on. */
   amendAttempt(id: string, amendment: AmendmentInput): Promise<AttemptReceipt>;

@@ -13,6 +13,7 @@ import jobs from './jobs';
 import mailings from './mailings';
 import office from './office';
 import profile from './profile';
+import proofs from './proofs';
 import rules from './rules';
 import settings from './settings';
 import sync from './sync';
@@ -36,6 +37,7 @@ export default {
   mailings,
   office,
   profile,
+  proofs,
   rules,
   settings,
   sync,

@@ -1,0 +1,124 @@
+import { View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/routes';
+import {
+  UncheckedBanner,
+  UnsentBanner,
+} from '@/components/proofs/ProofBanners';
+import { ProofCard } from '@/components/proofs/ProofCard';
+import { ShareButton } from '@/components/proofs/ShareButton';
+import { FailureNotice } from '@/components/sync/Failure';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { at } from '@/lib/api/requests';
+import { useProofs } from '@/lib/hooks/proofs/useProofs';
+import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
+import { useJobDetail } from '@/lib/hooks/useJobDetail';
+import { evidenceFileName, groupProofs } from '@/lib/proofs/proofText';
+
+interface EvidenceProps {
+  jobId: string;
+  caseNumber?: string;
+}
+
+function Evidence({ jobId, caseNumber }: EvidenceProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text
+        variant="caption"
+        tone="muted"
+        className="text-center"
+      >
+        {t('proofs.list.evidenceDetail')}
+      </Text>
+      <ShareButton
+        variant="outline"
+        labels={t('proofs.list.evidence', { returnObjects: true })}
+        file={{
+          path: `/api${at('jobs', jobId)}/evidence`,
+          name: evidenceFileName(caseNumber),
+        }}
+      />
+    </>
+  );
+}
+
+export default function ProofListScreen({ route }: ScreenProps<'Proofs'>) {
+  const { t } = useTranslation();
+  const { jobId } = route.params;
+  const { data: proofs, error, unsentCount, reload } = useProofs(jobId);
+  const heading = useJobDetail(jobId).job ?? proofs?.[0];
+  const isCoordinator = useIsCoordinator();
+  const { needed, optional } = groupProofs(proofs ?? []);
+
+  return (
+    <Screen
+      title={t('proofs.list.title')}
+      subtitle={heading?.recipientName}
+      footer={
+        isCoordinator &&
+        proofs && (
+          <Evidence
+            jobId={jobId}
+            caseNumber={heading?.caseNumber}
+          />
+        )
+      }
+    >
+      <UnsentBanner count={unsentCount} />
+      {!proofs && !error && <Spinner />}
+      {!proofs && error && (
+        <FailureNotice
+          error={error}
+          offlineMessage={t('proofs.list.needsConnection')}
+          onRetry={reload}
+        />
+      )}
+      {proofs && (
+        <UncheckedBanner
+          error={error}
+          onRetry={reload}
+        />
+      )}
+      {proofs?.length === 0 && (
+        <Notice
+          message={t('proofs.list.empty')}
+          detail={t('proofs.list.emptyDetail')}
+        />
+      )}
+      {needed.length > 0 && (
+        <View className="gap-3">
+          {needed.map((proof) => (
+            <ProofCard
+              key={`${proof.userId} ${proof.kind}`}
+              proof={proof}
+            />
+          ))}
+        </View>
+      )}
+      {optional.length > 0 && (
+        <Section title={t('proofs.list.optional')}>
+          <Text
+            variant="caption"
+            tone="muted"
+          >
+            {t('proofs.list.optionalDetail')}
+          </Text>
+          {optional.map((proof) => (
+            <ProofCard
+              key={`${proof.userId} ${proof.kind}`}
+              proof={proof}
+              isOptional
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import type { Proof } from '@psf/core';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { proofLines, shownStateOfProof } from '@/lib/proofs/proofText';
+
+import { ProofStateTag } from './ProofStateTag';
+
+interface ProofCardProps {
+  proof: Proof;
+  isOptional?: boolean;
+}
+
+export function ProofCard({ proof, isOptional }: ProofCardProps) {
+  const navigation = useNavigation();
+  const { jobId, userId, kind } = proof;
+  return (
+    <Card onPress={() => navigation.navigate('Proof', { jobId, userId, kind })}>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1.5">
+          <ProofStateTag
+            state={shownStateOfProof(proof)}
+            isQuiet={isOptional}
+          />
+          <Text variant={isOptional ? 'value' : 'heading'}>{proof.title}</Text>
+          {proofLines(proof).map((line) => (
+            <Text
+              key={line}
+              variant="caption"
+              tone="muted"
+            >
+              {line}
+            </Text>
+          ))}
+        </View>
+        <Icon
+          name="forward"
+          color="muted"
+          size={20}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { t } from 'i18next';
+
+import {
+  type Proof,
+  type ProofState,
+  type SignedProof,
+  stateName,
+} from '@psf/core';
+
+import { recordedTime } from '@/lib/utils/timeText';
+
+export type ShownProofState = ProofState | 'withdrawn';
+
+export const shownStateOfProof = (proof: Proof): ShownProofState =>
+  proof.state === 'outdated' && proof.contentHash === null
+    ? 'withdrawn'
+    : proof.state;
+
+export const caseHeadingOf = (proof: Proof) =>
+  [proof.recipientName, proof.caseNumber].filter(Boolean).join(' · ');
+
+/** Who signed it, when and where. */
+export function signingText(signed: SignedProof) {
+  const { userName: name, place, onPaper } = signed;
+  const time = recordedTime(signed.signedAt);
+  if (onPaper || !place) {
+    return t('proofs.signed.onPaper', {
+      name,
+      time,
+      recorder: onPaper?.userName ?? name,
+    });
+  }
+  return t('proofs.signed.drawn', {
+    name,
+    time,
+    county: place.county,
+    state: stateName(place.state),
+  });
+}
+
+/** A proof's lines in its job's list. */
+export function proofLines(proof: Proof): string[] {
+  const last = proof.versions.at(-1);
+  if (last && proof.state === 'signed') return [signingText(last)];
+  const [lack, ...others] = proof.missing;
+  return [
+    t('proofs.whose', { name: proof.userName }),
+    ...proof.changes,
+    ...(lack
+      ? [t('proofs.lacks', { first: lack.message, count: others.length })]
+      : []),
+  ];
+}
+
+/** Those that the office awaits, then the signed, and apart the rest. */
+export function groupProofs(proofs: readonly Proof[]) {
+  const others = proofs.filter(({ isAwaited }) => !isAwaited);
+  return {
+    needed: [
+      ...proofs.filter(({ isAwaited }) => isAwaited),
+      ...others.filter(({ versions }) => versions.length > 0),
+    ],
+    optional: others.filter(({ versions }) => versions.length === 0),
+  };
+}
+
+export const evidenceFileName = (caseNumber = '') =>
+  `${['evidence', ...(caseNumber.match(/[a-z\d]+/gi) ?? [])].join('-')}.zip`;
