@@ -156,3 +156,15 @@ it('is not stopped by a character in a text that it does not print', async () =>
   const { job } = await addServed({ instructions: '🐕', hazard: '🐕' });
   expect((await proofOf(job)).state).toBe('ready');
 });
+
+it('finds such a character in an office’s own question, whatever that is called', async () => {
+  const details = [
+    { field: 'address', value: '🏠' },
+    { field: 'Dog 🐕?', value: 'None' },
+  ];
+  const { job } = await addServed({}, { details });
+  expect(await missingOf(job)).toEqual([
+    expect.stringMatching(/^attempt.address: In an answer .*U\+1F3E0/),
+    expect.stringMatching(/U\+1F415.*Clear its answer/),
+  ]);
+});

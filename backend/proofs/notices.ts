@@ -1,5 +1,5 @@
 // What a signer should know before signing. None of it stops them.
-import type { FlaggedAttempt, ProofNotice } from '@psf/core';
+import { type FlaggedAttempt, type ProofNotice, findAddress } from '@psf/core';
 
 import { hasValues } from '../http/edits';
 import { type ProofContent, settingsHashOf } from './content';
@@ -46,6 +46,10 @@ function attemptNotices(record: JobRecord, facts: ProofFacts) {
         sworn.photoIds.length === 0 &&
         !isExcused &&
         `The ${named} has no photo, and no statement of why. This court may ask for one.`,
+      addressChanged:
+        (sworn.isProved || sworn === facts.attempts.at(-1)) &&
+        !findAddress(record.job, sworn.address) &&
+        `The ${named} was recorded at an address that the job no longer has. If that address was a slip, correct the attempt.`,
       setAside:
         sworn.isProved &&
         isSetAside(record.job, sworn) &&
@@ -68,7 +72,7 @@ function papersNotices({ job }: JobRecord, facts: ProofFacts): ProofNotice[] {
     {
       code: 'papersChanged',
       message:
-        'The office has changed the recipient or the documents since the attempt. The proof gives those that the phone showed at the door.',
+        'The job now has a different recipient or other documents than the attempt. The proof gives the attempt’s.',
       corrections: facts.attempts
         .filter((attempt) => hasValues(attempt.papers, shown))
         .map(({ id }) => ({ attemptId: id, papers })),

@@ -112,12 +112,12 @@ async function sign(
       const again = await checkSigning(trx, signing);
       if ('repeated' in again) return again.repeated;
       if (!(await insertProof(trx, proof, document))) throw idTaken('proof');
-      const { id, title, userId, userName } = proof;
+      const { id, kind, title, userId, userName } = proof;
       await saveJob(trx, job, decisionBy(signing.caller, signing.at), {
         facts: { proofCheck: 'due' },
         cause: {
           kind: 'proofSigned',
-          proof: { id, title, userId, userName },
+          proof: { id, kind, title, userId, userName },
           isOnPaper: !signing.drawn,
         },
       });

@@ -26,17 +26,15 @@ function textsOfAttempt({
   papers,
 }: AttemptFacts) {
   const of = `of the attempt on ${timeText(time)}`;
-  return textsOf('attempt', {
-    ...Object.fromEntries(
-      answers.map(({ field, value }) => [
-        field,
-        [
-          `${field === 'notes' ? 'the notes' : 'an answer'} ${of}`,
-          field,
-          value,
-        ],
-      ])
-    ),
+  const typed = answers.flatMap(({ field, value }) =>
+    textsOf('attempt', {
+      [field]: [
+        `${field === 'notes' ? 'the notes' : 'an answer'} ${of}`,
+        value,
+      ],
+    })
+  );
+  const others = textsOf('attempt', {
     exceptions: [
       `the statement ${of}`,
       ...exceptions.map((it) => it.statement),
@@ -47,8 +45,17 @@ function textsOfAttempt({
       papers.recipientName,
       ...papers.documents,
     ],
-  }).map((text) => ({ ...text, attemptId: id }));
+  });
+  return [...typed, ...others].map((text) => ({ ...text, attemptId: id }));
 }
+
+/** A question is the office's, so all that a correction can do is leave it out. */
+const unprintableQuestions = ({ id, answers }: AttemptFacts) =>
+  answers.flatMap(({ field }): MissingItem[] => {
+    const fault = describeUnprintable(field);
+    const message = `The office’s question “${field}” holds ${fault}. Clear its answer, and give it in the notes`;
+    return fault ? [{ message, source: 'attempt', field, attemptId: id }] : [];
+  });
 
 function typedTextsOf(content: ProofContent) {
   const { facts, signer, company, wording } = content;
@@ -102,8 +109,9 @@ export function listUnprintable(
 ): MissingItem[] {
   // Some typed texts are not printed, so the document has the last word.
   if (!describeUnprintable(JSON.stringify(document))) return [];
-  return typedTextsOf(content).flatMap(({ where, text, ...item }) => {
+  const typed = typedTextsOf(content).flatMap(({ where, text, ...item }) => {
     const fault = describeUnprintable(text);
     return fault ? { ...item, message: `In ${where}, replace ${fault}` } : [];
   });
+  return [...typed, ...content.facts.attempts.flatMap(unprintableQuestions)];
 }

@@ -63,7 +63,13 @@ export type JobEventContent =
   | {
       /** `isOnPaper` if the event's user only recorded it. */
       kind: 'proofSigned';
-      proof: { id: string; title: string; userId: string; userName: string };
+      proof: {
+        id: string;
+        kind: 'service' | 'diligence';
+        title: string;
+        userId: string;
+        userName: string;
+      };
       isOnPaper: boolean;
     }
   | { kind: 'attempted'; attempt: AttemptBrief }

@@ -161,7 +161,11 @@ it('keeps the door at which it happened when the office moves the job, but takes
   const { job } = await addServed();
   await edit(job, { addressLine: '901 Bagby Street' });
   expect(await wordsOf(job)).toContain('at 901 Bagby Street, Houston');
+  expect((await detailOf(job)).notices).toEqual([]);
   await edit(job, { addressLine: '5 Other Rd' });
+  expect((await detailOf(job)).notices).toMatchObject([
+    { code: 'addressChanged' },
+  ]);
   expect(await wordsOf(job)).toContain('at 901 Bagby Street, Houston');
 });
 
