@@ -6,7 +6,7 @@ import { sqliteFileIn } from '../config';
 import { photoKey } from '../media';
 import { attemptOn, makeJpeg, photoFor } from '../testing/office';
 import { backUp } from './backup';
-import { photoPathIn } from './photos';
+import { mediaPathIn } from './mediaFiles';
 import { restore } from './restore';
 import { expectPhotos, rot, startLiveOffice } from './testing/liveOffice';
 
@@ -53,14 +53,14 @@ it('is whole when made during uploads', async () => {
 
 it('names a photo that was already lost, and saves the rest', async () => {
   const [{ key }] = [await upload(), await upload()];
-  await rm(photoPathIn(live.config.dataDir, key));
+  await rm(mediaPathIn(live.config.dataDir, key));
   const manifest = { photoCount: 1, damagedPhotos: [key] };
-  const lostPhotos = [{ key }];
+  const lostFiles = [{ key }];
   expect(await backUp(live.config, folder)).toMatchObject({
     ...manifest,
-    lostPhotos,
+    lostFiles,
   });
-  expect(await restore(target, folder)).toMatchObject({ manifest, lostPhotos });
+  expect(await restore(target, folder)).toMatchObject({ manifest, lostFiles });
 });
 
 it('names a lost photo in the tray, but not one that was deleted as unused', async () => {
@@ -74,16 +74,16 @@ it('names a lost photo in the tray, but not one that was deleted as unused', asy
     photos: [],
   });
   for (const photo of [named, unused]) {
-    await rm(photoPathIn(live.config.dataDir, photoKey(photo)));
+    await rm(mediaPathIn(live.config.dataDir, photoKey(photo)));
   }
-  expect((await backUp(live.config, folder)).lostPhotos).toEqual([
+  expect((await backUp(live.config, folder)).lostFiles).toEqual([
     {
       key: photoKey(named),
       isUsed: true,
       name: expect.stringContaining('Sam Server sent for review'),
     },
   ]);
-  expect((await restore(target, folder)).lostPhotos).toHaveLength(1);
+  expect((await restore(target, folder)).lostFiles).toHaveLength(1);
 });
 
 describe('a repeated backup', () => {
@@ -98,7 +98,7 @@ describe('a repeated backup', () => {
   });
 
   async function expectWhole(day: string) {
-    expect((await restore(target, on(day))).lostPhotos).toEqual([]);
+    expect((await restore(target, on(day))).lostFiles).toEqual([]);
     await live.withRestored(target, (caller) =>
       expectPhotos(caller, [old, recent])
     );
@@ -110,7 +110,7 @@ describe('a repeated backup', () => {
       linkedCount: 1,
     });
     const linksIn = async (path) =>
-      (await stat(photoPathIn(path, old.key))).nlink;
+      (await stat(mediaPathIn(path, old.key))).nlink;
     expect(await linksIn(on('tuesday'))).toBe(2);
     expect(await linksIn(live.config.dataDir)).toBe(1);
     await rm(on('monday'), { recursive: true });
@@ -118,7 +118,7 @@ describe('a repeated backup', () => {
   });
 
   it('names a shared file that has rotted, and does not share it again', async () => {
-    await rot(photoPathIn(on('monday'), old.key));
+    await rot(mediaPathIn(on('monday'), old.key));
     expect(await backUp(live.config, on('tuesday'))).toMatchObject({
       linkedCount: 0,
       damagedEarlier: [{ key: old.key }],
@@ -127,10 +127,10 @@ describe('a repeated backup', () => {
   });
 
   it('carries on a good copy of a photo that has rotted in the data folder', async () => {
-    await rot(photoPathIn(live.config.dataDir, old.key));
+    await rot(mediaPathIn(live.config.dataDir, old.key));
     expect(await backUp(live.config, on('tuesday'))).toMatchObject({
       damagedInDataDir: [{ key: old.key }],
-      lostPhotos: [],
+      lostFiles: [],
     });
     await expectWhole('tuesday');
   });

@@ -4,12 +4,13 @@ import { rm, stat, writeFile } from 'node:fs/promises';
 import { photoFolderIn, sqliteFileIn } from '../config';
 import { hasSqliteFile } from '../db/emptiness';
 import { SQLITE_DAMAGED } from '../db/faults';
-import { photoKey } from '../media';
+import { type FileKind, type MediaFile, keyOf } from '../media';
 import { flushFolder } from '../media/disk';
 import { listFolder } from '../media/listing';
 import { makePrivateFolder } from '../ownership';
 import { fits } from '../remedies';
-import { backUpPhotos } from './backUpPhotos';
+import { backUpMedia } from './backUpMedia';
+import { nameFiles } from './fileNames';
 import {
   type Manifest,
   type StorageConfig,
@@ -18,8 +19,6 @@ import {
   requireLocalStorage,
   sha256OfFile,
 } from './files';
-import { namePhotos } from './photoNames';
-import type { Photo } from './photos';
 
 /** Copies in one read transaction, which sees one moment and blocks no upload. */
 function snapshot(from: string, to: string) {
@@ -37,10 +36,10 @@ function snapshot(from: string, to: string) {
 }
 
 /** An unused photo is no loss, and may have been deleted while the backup ran. */
-const nameUsedPhotos = (folder: string, photos: Photo[]) =>
-  namePhotos(folder, photos).filter(({ isUsed }) => isUsed);
+const nameUsedFiles = (folder: string, files: MediaFile[]) =>
+  nameFiles(folder, files).filter(({ isUsed }) => isUsed);
 
-/** Copies the database and its photos into a new or empty folder. */
+/** Copies the database with its photos and proofs into a new or empty folder. */
 export async function backUp(storage: StorageConfig, folder: string) {
   requireLocalStorage(storage);
   const source = sqliteFileIn(storage.dataDir);
@@ -60,17 +59,22 @@ export async function backUp(storage: StorageConfig, folder: string) {
 
   try {
     const createdAt = new Date().toISOString();
-    // A photo is stored before its row and stays while an attempt names it, so
-    // with the database copied first, every photo in use is there to be read.
+    // A file is stored before its row and stays while a record names it, so
+    // with the database copied first, every file in use is there to be read.
     snapshot(source, copy);
     await finishFile(copy);
-    const { damaged, ...counts } = await backUpPhotos(storage.dataDir, folder);
+    const { damaged, ...counts } = await backUpMedia(storage.dataDir, folder);
+    const lostKeys = (kind: FileKind) =>
+      damaged.everywhere.filter((file) => file.kind === kind).map(keyOf);
+    const damagedProofs = lostKeys('proof');
     const manifest: Manifest = {
-      version: 1,
+      version: counts.proofCount + damagedProofs.length > 0 ? 2 : 1,
       createdAt,
       databaseSha256: await sha256OfFile(copy),
       photoCount: counts.photoCount,
-      damagedPhotos: damaged.everywhere.map(photoKey),
+      damagedPhotos: lostKeys('photo'),
+      proofCount: counts.proofCount,
+      damagedProofs,
     };
     // The manifest is written last, because it marks the backup as finished.
     await writeFile(manifestFile, `${JSON.stringify(manifest, null, 2)}\n`);
@@ -79,9 +83,9 @@ export async function backUp(storage: StorageConfig, folder: string) {
     return {
       ...manifest,
       ...counts,
-      lostPhotos: nameUsedPhotos(folder, damaged.everywhere),
-      damagedInDataDir: nameUsedPhotos(folder, damaged.inDataDir),
-      damagedEarlier: nameUsedPhotos(folder, damaged.earlier),
+      lostFiles: nameUsedFiles(folder, damaged.everywhere),
+      damagedInDataDir: nameUsedFiles(folder, damaged.inDataDir),
+      damagedEarlier: nameUsedFiles(folder, damaged.earlier),
     };
   } catch (error) {
     for (const path of [manifestFile, copy, photoFolderIn(folder)]) {

@@ -14,24 +14,31 @@ export type StorageConfig = Pick<Config, 'dataDir' | 'databaseUrl' | 's3'>;
 export const manifestIn = (folder: string) => join(folder, 'backup.json');
 
 export const manifestSchema = object({
-  version: number().oneOf([1]).required(),
+  /**
+   * 2 if it has signed proofs, so that a release that would leave them behind
+   * refuses it. One made before an upgrade must still restore in the old release.
+   */
+  version: number().oneOf([1, 2]).required(),
   createdAt: string().required(),
   databaseSha256: string().required(),
   photoCount: number().required(),
   /** Photos that were already missing or altered when the backup was made. */
   damagedPhotos: array(string().required()).required(),
+  // Releases up to 1.4.0 wrote neither.
+  proofCount: number(),
+  damagedProofs: array(string().required()),
 });
 export type Manifest = InferType<typeof manifestSchema>;
 
 export function requireLocalStorage({ databaseUrl, s3 }: StorageConfig) {
   if (databaseUrl) {
     throw new Error(
-      'DATABASE_URL is set, so the records are in PostgreSQL. Use pg_dump and pg_restore, and copy the photos after each dump. After a restore, run "psf after-restore".'
+      'DATABASE_URL is set, so the records are in PostgreSQL. Use pg_dump and pg_restore, and copy the photos and proofs after each dump. After a restore, run "psf after-restore".'
     );
   }
   if (s3) {
     throw new Error(
-      'S3_BUCKET is set, so the photos are in a bucket. Copy the database with sqlite3\'s .backup, then the bucket with rclone or aws s3 sync. After a restore, run "psf after-restore".'
+      'S3_BUCKET is set, so the photos and proofs are in a bucket. Copy the database with sqlite3\'s .backup, then the bucket with rclone or aws s3 sync. After a restore, run "psf after-restore".'
     );
   }
 }

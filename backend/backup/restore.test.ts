@@ -6,7 +6,7 @@ import { sqliteFileIn } from '../config';
 import { photoKey } from '../media';
 import { attemptOn, createCaller, makeJpeg, photoFor } from '../testing/office';
 import { backUp } from './backup';
-import { photoPathIn } from './photos';
+import { mediaPathIn } from './mediaFiles';
 import { restore } from './restore';
 import { withStagingFolder } from './staging';
 import { expectPhotos, rot, startLiveOffice } from './testing/liveOffice';
@@ -84,11 +84,11 @@ it.each([
   async (_how, damage) => {
     const [{ key }, whole] = [await upload(), await upload()];
     await backUp(live.config, folder);
-    await damage(photoPathIn(folder, key));
+    await damage(mediaPathIn(folder, key));
 
     expect(await restore(target, folder)).toMatchObject({
       photoCount: 1,
-      lostPhotos: [
+      lostFiles: [
         {
           key,
           name: '2026-CV-01234, Dana Whitfield: the attempt of Mar 1, 2025, 9:30 PM CST by Sam Server',
@@ -107,21 +107,21 @@ it('names a damaged photo whose attempt may have come after the backup', async (
   await live.server.post('/photos', photo.form);
   await backUp(live.config, folder);
   const key = photoKey(photo);
-  await rot(photoPathIn(folder, key));
-  expect((await restore(target, folder)).lostPhotos).toMatchObject([{ key }]);
+  await rot(mediaPathIn(folder, key));
+  expect((await restore(target, folder)).lostFiles).toMatchObject([{ key }]);
 });
 
 it('takes the good copy of each photo, from the backup or the replaced data', async () => {
   const sent = [await upload(), await upload()];
   await backUp(live.config, folder);
   await live.stop();
-  await rot(photoPathIn(folder, sent[0].key));
-  await rot(photoPathIn(live.config.dataDir, sent[1].key));
+  await rot(mediaPathIn(folder, sent[0].key));
+  await rot(mediaPathIn(live.config.dataDir, sent[1].key));
 
   expect(await restore(live.config, folder, { replace: true })).toMatchObject({
     photoCount: 2,
-    lostPhotos: [],
-    recoveredPhotos: [{ key: sent[0].key }],
+    lostFiles: [],
+    recoveredFiles: [{ key: sent[0].key }],
   });
   await live.withRestored(live.config, (caller) => expectPhotos(caller, sent));
 });
@@ -176,7 +176,7 @@ it('replaces data only when told to, even ruined data, and keeps it', async () =
   expect(await readFile(sqliteFileIn(setAsideIn), 'utf8')).toBe(
     'not a database any more'
   );
-  expect(await readFile(photoPathIn(setAsideIn, key))).toEqual(bytes);
+  expect(await readFile(mediaPathIn(setAsideIn, key))).toEqual(bytes);
   await live.withRestored(target, async (_caller, { db }) => {
     expect((await everyRow(db)).attempts).toHaveLength(1);
   });

@@ -10,6 +10,7 @@ import { type WatchedStore, openMediaStore } from '../media';
 import { flushFolder } from '../media/disk';
 import { inheritOwner } from '../ownership';
 import { recordRestore } from '../unusedPhotos/service';
+import { nameFiles } from './fileNames';
 import {
   type Manifest,
   type StorageConfig,
@@ -19,8 +20,7 @@ import {
   requireLocalStorage,
   sha256OfFile,
 } from './files';
-import { namePhotos } from './photoNames';
-import { linkLivePhotos, restorePhotos } from './restorePhotos';
+import { linkLiveFiles, restoreMedia } from './restoreMedia';
 import { signEveryoneOut } from './sessions';
 import { requireUnused, withStagingFolder } from './staging';
 
@@ -52,10 +52,10 @@ async function prepareDatabase(staged: string, media: WatchedStore) {
   const db = await openDatabase({ dataDir: staged, databaseUrl: null });
   try {
     const activeUsers = await signEveryoneOut(db);
-    const laterPhotoCount = await recordRestore({ db, media });
+    const later = await recordRestore({ db, media });
     // Only the main file is moved, and closing would hide a failure to fill it.
     await sql`pragma wal_checkpoint(truncate)`.execute(db);
-    return { activeUsers, laterPhotoCount };
+    return { activeUsers, ...later };
   } finally {
     await db.destroy();
   }
@@ -113,14 +113,14 @@ export async function restore(
   return withStagingFolder(dataDir, async (staged) => {
     await copyDatabase(backup, staged, manifest);
     const media = await openMediaStore(storage);
-    await linkLivePhotos(dataDir, media, staged);
-    const { photoCount, lost, recovered } = await restorePhotos(
+    await linkLiveFiles(dataDir, media, staged);
+    const { lost, recovered, ...counts } = await restoreMedia(
       { backup, staged, dataDir },
       media
     );
-    const recoveredPhotos = namePhotos(staged, recovered);
+    const recoveredFiles = nameFiles(staged, recovered);
     // A backup lacks an unused photo that was deleted while it ran.
-    const lostPhotos = namePhotos(staged, lost).filter(
+    const lostFiles = nameFiles(staged, lost).filter(
       ({ key, isUsed }) => isUsed || !manifest.damagedPhotos.includes(key)
     );
     const prepared = await prepareDatabase(staged, media);
@@ -130,9 +130,9 @@ export async function restore(
     return {
       manifest,
       setAsideIn,
-      photoCount,
-      lostPhotos,
-      recoveredPhotos,
+      ...counts,
+      lostFiles,
+      recoveredFiles,
       ...prepared,
     };
   });

@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import type { User } from '@psf/core';
 
 import { backUp } from '../backup/backup';
-import type { NamedPhoto } from '../backup/photoNames';
+import type { NamedFile } from '../backup/fileNames';
 import { restore } from '../backup/restore';
 import { signEveryoneOut } from '../backup/sessions';
 import { readConfig } from '../config';
@@ -12,10 +12,18 @@ import { fits } from '../remedies';
 import { recordRestore } from '../unusedPhotos/service';
 import { withDatabase } from './withDatabase';
 
-const photos = (count: number) =>
-  `${count} ${count === 1 ? 'photo' : 'photos'}`;
+type Counts = Record<'photoCount' | 'proofCount', number>;
+type LaterFiles = Awaited<ReturnType<typeof recordRestore>>;
 
-function warnOfPhotos(named: NamedPhoto[], heading: string) {
+const counted = (count: number, noun: string) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const contents = ({ photoCount, proofCount }: Counts) =>
+  proofCount > 0
+    ? `the database, ${counted(photoCount, 'photo')} and ${counted(proofCount, 'signed proof')}`
+    : `the database and ${counted(photoCount, 'photo')}`;
+
+function warnOfFiles(named: NamedFile[], heading: string) {
   if (named.length === 0) return;
   console.error(`\n${heading}`);
   for (const { key, name } of named) {
@@ -24,8 +32,8 @@ function warnOfPhotos(named: NamedPhoto[], heading: string) {
 }
 
 /** Fails the command, so that a nightly job tells someone. */
-function failForPhotos(named: NamedPhoto[], heading: string) {
-  warnOfPhotos(named, heading);
+function failForFiles(named: NamedFile[], heading: string) {
+  warnOfFiles(named, heading);
   if (named.length > 0) process.exitCode = 1;
 }
 
@@ -45,88 +53,98 @@ function reportAccounts(activeUsers: User[]) {
   );
 }
 
-function reportResending(laterPhotoCount: number) {
+function reportLosses({ laterPhotoCount, laterProofs }: LaterFiles) {
   console.log(
     '\nAsk every server to sign in soon. Phones keep 30 days of attempts, and send again those that the backup lacks.'
   );
   if (laterPhotoCount > 0) {
     console.log(
-      `Kept ${photos(laterPhotoCount)} from after the backup, for those attempts.`
+      `Kept ${counted(laterPhotoCount, 'photo')} from after the backup, for those attempts.`
     );
+  }
+  console.log(
+    '\nAny proof signed since the backup is no longer on record. Ask its server to sign it again.'
+  );
+  if (laterProofs.length === 0) return;
+  console.log(
+    `Kept ${counted(laterProofs.length, 'PDF')} from such signings. A court may have them, and later backups will not, so copy them to your case files:`
+  );
+  for (const { key, storedAt } of laterProofs) {
+    console.log(`  ${new Date(storedAt).toISOString()}\tphotos/${key}`);
   }
 }
 
 async function runBackup(folder: string) {
   const config = readConfig();
   const backup = await backUp(config, folder);
-  const { photoCount, linkedCount, unlinkableCount } = backup;
-  console.log(`Backed up the database and ${photos(photoCount)} to ${folder}.`);
+  const { photoCount, proofCount, linkedCount, unlinkableCount } = backup;
+  console.log(`Backed up ${contents(backup)} to ${folder}.`);
   if (linkedCount > 0) {
     console.log(
-      `Copied ${photoCount - linkedCount}, and shared ${linkedCount} with earlier backups.`
+      `Copied ${photoCount + proofCount - linkedCount}, and shared ${linkedCount} with earlier backups.`
     );
   }
   if (unlinkableCount > 0) {
     console.log(
-      `Copied ${photos(unlinkableCount)} again, because the disk refused a hard link to the earlier backup.`
+      `Copied ${counted(unlinkableCount, 'file')} again, because the disk refused a hard link to the earlier backup.`
     );
   }
-  warnOfPhotos(
+  warnOfFiles(
     backup.damagedEarlier,
-    'These photos are whole in this backup, but damaged in earlier ones. Check the backup disk:'
+    'These files are whole in this backup, but damaged in earlier ones. Check the backup disk:'
   );
-  failForPhotos(
+  failForFiles(
     backup.damagedInDataDir,
-    `These photos are missing or altered in ${config.dataDir}, but whole in this backup. Copy them back:`
+    `These files are missing or altered in ${config.dataDir}, but whole in this backup. Copy them back:`
   );
-  failForPhotos(
-    backup.lostPhotos,
-    'These photos were missing or altered in the data folder. Look for them in an earlier backup:'
+  failForFiles(
+    backup.lostFiles,
+    'These files were missing or altered in the data folder. Look for them in an earlier backup:'
   );
 }
 
 async function runRestore(folder: string, options: { replace?: boolean }) {
   const config = readConfig();
   const restored = await restore(config, folder, options);
-  const { manifest, photoCount, setAsideIn } = restored;
+  const { manifest, setAsideIn } = restored;
   console.log(
-    `Restored the database and ${photos(photoCount)}, as of ${manifest.createdAt}, to ${config.dataDir}.`
+    `Restored ${contents(restored)}, as of ${manifest.createdAt}, to ${config.dataDir}.`
   );
   if (setAsideIn) console.log(`What was there is now in ${setAsideIn}.`);
   reportAccounts(restored.activeUsers);
-  reportResending(restored.laterPhotoCount);
-  warnOfPhotos(
-    restored.recoveredPhotos,
-    `These photos are missing or altered in the backup. The good copies in ${config.dataDir} were kept:`
+  reportLosses(restored);
+  warnOfFiles(
+    restored.recoveredFiles,
+    `These files are missing or altered in the backup. The good copies in ${config.dataDir} were kept:`
   );
-  failForPhotos(
-    restored.lostPhotos,
-    `All else is restored, but these photos are missing or altered in the backup. Copy them from another into ${config.dataDir}:`
+  failForFiles(
+    restored.lostFiles,
+    `All else is restored, but these files are missing or altered in the backup. Copy them from another into ${config.dataDir}:`
   );
 }
 
 /** A file that the database has never heard of is kept, so nothing is lost. */
-function allowUnlistedBucket(error: unknown) {
+function allowUnlistedBucket(error: unknown): LaterFiles {
   if (!fits(/with 403 AccessDenied/, error)) throw error;
   console.log(
-    '\nThe key may not list the bucket. Photos from after the backup can still rejoin their attempts, and the rest are never deleted.'
+    '\nThe key may not list the bucket. Photos from after the backup can still rejoin their attempts, and the other photos and signed proofs are never deleted.'
   );
-  return 0;
+  return { laterPhotoCount: 0, laterProofs: [] };
 }
 
 const runAfterRestore = () =>
   withDatabase(async (db) => {
     reportAccounts(await signEveryoneOut(db));
     const media = await openMediaStore(readConfig());
-    reportResending(
-      await recordRestore({ db, media }).catch(allowUnlistedBucket)
-    );
+    reportLosses(await recordRestore({ db, media }).catch(allowUnlistedBucket));
   });
 
 export function addBackupCommands(program: Command) {
   program
     .command('backup')
-    .description('copy the database and new photos, even while serving')
+    .description(
+      'copy the database, and new photos and proofs, even while serving'
+    )
     .argument('<folder>', 'a new or empty folder, beside any earlier backups')
     .action(runBackup);
 

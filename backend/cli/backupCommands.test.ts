@@ -2,7 +2,7 @@ import { chmod, chown, mkdir, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 
-import { photoPathIn } from '../backup/photos';
+import { mediaPathIn } from '../backup/mediaFiles';
 import { rot, startLiveOffice } from '../backup/testing/liveOffice';
 import { sqliteFileIn } from '../config';
 import { startTestBackend } from '../testing';
@@ -18,7 +18,7 @@ it('psf restore lists the accounts to check, and fails for a damaged photo', asy
   const { env, folder, target, server, upload } = await startLiveOffice();
   const [{ key }] = [await upload(), await upload()];
   expect((await psf.run(['backup', folder], env)).code).toBe(0);
-  await rot(photoPathIn(folder, key));
+  await rot(mediaPathIn(folder, key));
 
   const { code, stdout, stderr } = await psf.run(['restore', folder], {
     DATA_DIR: target.dataDir,

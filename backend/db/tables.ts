@@ -176,6 +176,15 @@ export interface LooseFilesTable {
   deletingSince: Generated<number>;
 }
 
+/** A request that is storing a proof's PDF, or that failed or was killed doing so. */
+export interface UnfinishedSigningsTable {
+  id: string;
+  proofId: string;
+  /** Of the PDF. */
+  sha256: string;
+  startedAt: number;
+}
+
 export interface Tables extends AddressTables, ProofTables {
   users: UsersTable;
   sessions: SessionsTable;
@@ -190,5 +199,6 @@ export interface Tables extends AddressTables, ProofTables {
   unmatchedAttempts: UnmatchedAttemptsTable;
   photos: PhotosTable;
   looseFiles: LooseFilesTable;
+  unfinishedSignings: UnfinishedSigningsTable;
   restores: { restoredAt: number };
 }

@@ -4,13 +4,15 @@ import { tmpdir } from 'node:os';
 
 import type { BucketConfig } from '../config';
 import { listBucket } from './listing';
-import type { MediaStore } from './types';
+import { type MediaStore, contentTypeOf, parseKey } from './types';
 
 const TIMEOUT_MS = 60_000;
 // A busy bucket answers 500 or 503 now and then, and expects to be asked again.
 const RETRIES = 7;
 /** Each check overwrites this one object. */
 const CHECK_KEY = '.health';
+
+const keyAt = (path: string) => path.replace('/photos/', '');
 
 export function openBucketStore(config: BucketConfig): MediaStore {
   const { endpoint, bucket, ...credentials } = config;
@@ -30,7 +32,7 @@ export function openBucketStore(config: BucketConfig): MediaStore {
     const reply = await client.fetch(base + path, {
       method,
       headers: body && {
-        'content-type': 'image/jpeg',
+        'content-type': contentTypeOf(keyAt(path)),
         // The bucket refuses bytes that were damaged on the way.
         'content-md5': createHash('md5').update(body).digest('base64'),
       },
@@ -60,7 +62,7 @@ export function openBucketStore(config: BucketConfig): MediaStore {
    * not there. Reading the check's object tells that from a true refusal.
    */
   async function mayRead(path: string) {
-    if (!path.endsWith('.jpg')) return false;
+    if (!parseKey(keyAt(path))) return false;
     return (await send('GET', `/photos/${CHECK_KEY}`)) !== null;
   }
 
@@ -77,5 +79,7 @@ export function openBucketStore(config: BucketConfig): MediaStore {
       await send('DELETE', `/photos/${key}`);
     },
     list: () => listBucket((query) => send('GET', `?${query}`)),
+    // An object is stored whole or not at all.
+    deletePartialFiles: async () => undefined,
   };
 }

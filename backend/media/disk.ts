@@ -12,13 +12,13 @@ import {
 import { dirname, join } from 'node:path';
 
 import { inheritOwner, makePrivateFolder } from '../ownership';
-import { listDisk, nullIfAbsent } from './listing';
+import { listDisk, listFolder, nullIfAbsent } from './listing';
 import type { MediaStore } from './types';
 
-/** Photos are written here first, and moved into place once they are whole. */
+/** Files are written here first, and moved into place once they are whole. */
 export const PARTIAL_FOLDER = '.partial';
 
-/** A photo's folder is named by the first two hex digits of its id. */
+/** A file's folder is named by the first two hex digits of its id. */
 const FOLDER_COUNT = 256;
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 
@@ -26,7 +26,7 @@ async function writeAll(handle: FileHandle, bytes: Buffer) {
   const { bytesWritten } = await handle.write(bytes);
   // A disk that fills midway gives a short count, and no error.
   if (bytesWritten < bytes.length) {
-    throw new Error('The disk took only part of a photo. It may be full.');
+    throw new Error('The disk took only part of a file. It may be full.');
   }
 }
 
@@ -51,7 +51,7 @@ async function makeFolder(path: string) {
 
 /** Removes what a crash left. Another process may still be writing a recent file. */
 async function removeAbandonedFiles(folder: string) {
-  for (const name of await readdir(folder)) {
+  for (const name of await listFolder(folder)) {
     const path = join(folder, name);
     const file = await stat(path).catch(() => null);
     if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) {
@@ -121,5 +121,6 @@ export async function openDiskStore(root: string): Promise<MediaStore> {
     },
     delete: (key) => rm(join(root, key), { force: true }),
     list: () => listDisk(root),
+    deletePartialFiles: () => removeAbandonedFiles(partials),
   };
 }

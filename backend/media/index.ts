@@ -6,7 +6,15 @@ import { listDisk } from './listing';
 import type { StoredFile } from './types';
 import { watchStore } from './watch';
 
-export { type MediaStore, photoKey, proofKey } from './types';
+export {
+  type FileKind,
+  type MediaFile,
+  type MediaStore,
+  type StoredFile,
+  keyOf,
+  photoKey,
+  proofKey,
+} from './types';
 export type { WatchedStore } from './watch';
 
 export const openMediaStore = async ({ s3, dataDir }: Location) =>

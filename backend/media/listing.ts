@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { type StoredFile, photoIdOf } from './types';
+import { type StoredFile, parseKey } from './types';
 
 export function nullIfAbsent(error: NodeJS.ErrnoException) {
   if (error.code !== 'ENOENT') throw error;
@@ -18,19 +18,19 @@ export async function* listDisk(root: string) {
     const files: StoredFile[] = [];
     for (const name of await listFolder(join(root, folder))) {
       const key = `${folder}/${name}`;
-      const photoId = photoIdOf(key);
-      const file = photoId && (await stat(join(root, key)).catch(nullIfAbsent));
-      if (file) files.push({ photoId, key, storedAt: file.mtimeMs });
+      const named = parseKey(key);
+      const file = named && (await stat(join(root, key)).catch(nullIfAbsent));
+      if (file) files.push({ ...named, key, storedAt: file.mtimeMs });
     }
     yield files;
   }
 }
 
-// A photo's key, a time and a token hold nothing that XML would escape.
+// A file's key, a time and a token hold nothing that XML would escape.
 const textOf = (tag: string, xml: string) =>
   new RegExp(`<${tag}>([^<]*)<`).exec(xml)?.[1] ?? '';
 
-/** Lists a bucket's photos through S3's ListObjectsV2. */
+/** Lists a bucket's files through S3's ListObjectsV2. */
 export async function* listBucket(
   request: (query: URLSearchParams) => Promise<Buffer | null>
 ) {
@@ -38,14 +38,12 @@ export async function* listBucket(
   const query = new URLSearchParams({ 'list-type': '2', prefix });
   do {
     const xml = String(await request(query));
-    yield xml
-      .split('<Contents>')
-      .map((entry) => ({
-        key: textOf('Key', entry).slice(prefix.length),
-        storedAt: Date.parse(textOf('LastModified', entry)),
-      }))
-      .map((file) => ({ ...file, photoId: photoIdOf(file.key) }))
-      .filter(({ photoId }) => photoId);
+    yield xml.split('<Contents>').flatMap((entry) => {
+      const key = textOf('Key', entry).slice(prefix.length);
+      const storedAt = Date.parse(textOf('LastModified', entry));
+      const named = parseKey(key);
+      return named ? { ...named, key, storedAt } : [];
+    });
     query.set('continuation-token', textOf('NextContinuationToken', xml));
   } while (query.get('continuation-token'));
 }

@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { rmdir } from 'node:fs/promises';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { readConfig } from '../config';
 import { sha256Of } from '../sha256';
 import { emptyStorage } from '../testing/startUp';
 import { makeStorage, storedBytes } from '../testing/storage';
 import { startStubBucket } from '../testing/stubBucket';
-import { openMediaStore, photoKey } from './index';
+import { openMediaStore, photoKey, proofKey } from './index';
 import { listBucket } from './listing';
 
 const newKey = () => photoKey({ id: randomUUID(), sha256: sha256Of('') });
+const newProofKey = () => proofKey({ id: randomUUID(), sha256: sha256Of('') });
 
 async function filesOf(pages) {
   const files = [];
@@ -18,12 +19,12 @@ async function filesOf(pages) {
   return files;
 }
 
-it('lists only photos, and deletes one as often as it is asked', async () => {
+it('lists only photos and proofs, and deletes one as often as it is asked', async () => {
   const { env, remove } = await makeStorage();
   onTestFinished(remove);
   const media = await openMediaStore(readConfig(env));
-  const [kept, deleted] = [newKey(), newKey()];
-  for (const key of [kept, deleted, 'ab/notes.txt']) {
+  const [kept, deleted, proof] = [newKey(), newKey(), newProofKey()];
+  for (const key of [kept, deleted, proof, 'ab/notes.txt']) {
     await media.put(key, Buffer.from('bytes'));
   }
   await media.delete(deleted);
@@ -31,7 +32,10 @@ it('lists only photos, and deletes one as often as it is asked', async () => {
 
   expect(await storedBytes(media, deleted)).toBeNull();
   const files = await filesOf(media.list());
-  expect(files).toMatchObject([{ key: kept }]);
+  expect(files.sort((a, b) => a.kind.localeCompare(b.kind))).toMatchObject([
+    { kind: 'photo', key: kept },
+    { kind: 'proof', key: proof },
+  ]);
   expect(files[0].storedAt).toBeGreaterThan(0);
 });
 
@@ -59,9 +63,10 @@ it("follows a bucket's listing to its last page", async () => {
 it("takes a bucket's 403 for a lost file only if it can read another", async () => {
   const bucket = await startStubBucket();
   const media = await openMediaStore(readConfig(bucket.env));
-  const statuses = [403, 200, 403, 403];
+  const statuses = [403, 200, 403, 200, 403, 403];
   bucket.answer = () => statuses.shift();
   expect(await media.read(newKey())).toBeNull();
+  expect(await media.read(newProofKey())).toBeNull();
   await expect(media.read(newKey())).rejects.toThrow('403');
 });
 
@@ -72,4 +77,17 @@ it('does not take a file that the bucket has archived for a lost one', async () 
   bucket.answer = () => statuses.shift();
   bucket.codeFor403 = 'InvalidObjectState';
   await expect(media.read(newKey())).rejects.toThrow('InvalidObjectState');
+});
+
+it('tells a bucket the type of each file', async () => {
+  const bucket = await startStubBucket();
+  const media = await openMediaStore(readConfig(bucket.env));
+  const sent = vi.spyOn(globalThis, 'fetch');
+  onTestFinished(() => sent.mockRestore());
+  for (const key of [newKey(), newProofKey()]) {
+    await media.put(key, Buffer.from('bytes'));
+  }
+  expect(
+    sent.mock.calls.map(([request]) => request.headers.get('content-type'))
+  ).toEqual(['image/jpeg', 'application/pdf']);
 });

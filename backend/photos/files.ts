@@ -2,7 +2,7 @@ import { Semaphore } from 'async-mutex';
 import { createHash } from 'node:crypto';
 
 import type { PhotosTable } from '../db/tables';
-import { type MediaStore, photoKey } from '../media';
+import { type MediaFile, type MediaStore, keyOf } from '../media';
 import type { Spool } from '../media/spool';
 
 const READS_AT_ONCE = 8;
@@ -11,8 +11,8 @@ const CHECK_PRIORITY = 1;
 
 const reads = new Semaphore(READS_AT_ONCE);
 
-/** The store has lost or changed a photo. The message is for the log. */
-class FileDamage extends Error {
+/** The store has lost or changed a file. The message is for the log. */
+export class FileDamage extends Error {
   readonly state: 'missing' | 'altered';
 
   constructor(key: string, state: FileDamage['state']) {
@@ -22,17 +22,17 @@ class FileDamage extends Error {
 }
 
 /**
- * Reads a photo's file against its hash, and into `copy` if one is given.
+ * Reads a file against its hash, and into `copy` if one is given.
  * Returns null if it is intact, and throws if the store cannot say.
  */
-export const findDamage = (
+export const findFileDamage = (
   media: MediaStore,
-  photo: Pick<PhotosTable, 'id' | 'sha256'>,
-  copy?: Spool
+  file: MediaFile,
+  copy?: Pick<Spool, 'append'>
 ) =>
   reads.runExclusive(
     async () => {
-      const key = photoKey(photo);
+      const key = keyOf(file);
       const chunks = await media.read(key);
       if (!chunks) return new FileDamage(key, 'missing');
       const hash = createHash('sha256');
@@ -40,9 +40,15 @@ export const findDamage = (
         hash.update(chunk);
         await copy?.append(chunk);
       }
-      const isIntact = hash.digest('hex') === photo.sha256;
+      const isIntact = hash.digest('hex') === file.sha256;
       return isIntact ? null : new FileDamage(key, 'altered');
     },
     1,
     copy ? 0 : CHECK_PRIORITY
   );
+
+export const findDamage = (
+  media: MediaStore,
+  { id, sha256 }: Pick<PhotosTable, 'id' | 'sha256'>,
+  copy?: Spool
+) => findFileDamage(media, { kind: 'photo', id, sha256 }, copy);

@@ -23,11 +23,10 @@ function dropWhenStalled({ raw, request }: FastifyReply) {
   });
 }
 
-/** Lends a spool to one upload or download, or asks the caller to come back. */
-export async function withSpool<Result>(
-  media: MediaStore,
+/** Gives one upload or download a place, or asks the caller to come back. */
+export async function asTransfer<Result>(
   reply: FastifyReply,
-  transfer: (spool: Spool) => Promise<Result>
+  transfer: () => Promise<Result>
 ) {
   if (transfers >= MAX_TRANSFERS) {
     reply.header('retry-after', RETRY_AFTER_SECONDS);
@@ -37,15 +36,28 @@ export async function withSpool<Result>(
     );
   }
   transfers += 1;
-  const spool = new Spool(media.temporaryFolder);
   try {
     dropWhenStalled(reply);
-    return await transfer(spool);
+    return await transfer();
   } finally {
     transfers -= 1;
-    await spool.close();
   }
 }
+
+/** Lends a spool to one transfer. */
+export const withSpool = <Result>(
+  media: MediaStore,
+  reply: FastifyReply,
+  transfer: (spool: Spool) => Promise<Result>
+) =>
+  asTransfer(reply, async () => {
+    const spool = new Spool(media.temporaryFolder);
+    try {
+      return await transfer(spool);
+    } finally {
+      await spool.close();
+    }
+  });
 
 /** Awaiting the reply itself would wait for ever for a reader who has left. */
 export const replyEnded = ({ raw, request: { socket } }: FastifyReply) =>

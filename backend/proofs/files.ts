@@ -1,10 +1,14 @@
 // A signed proof's PDF in the media store.
+import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import { HttpError } from '../http/errors';
 import { type MediaStore, proofKey } from '../media';
+import { FileDamage } from '../photos/files';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
+import { forgetSigning, insertSigning } from '../unusedPhotos/signingQueries';
+import { SIGNING_TIMEOUT_MS } from '../unusedPhotos/unfinishedSignings';
 import { findProof } from './queries';
 
 interface ProofFile {
@@ -14,28 +18,53 @@ interface ProofFile {
 
 /** It is checked whole before any of it is used. */
 export async function readProofFile(media: MediaStore, proof: ProofFile) {
-  const chunks = await media.read(proofKey(proof));
+  const key = proofKey(proof);
+  const chunks = await media.read(key);
   const bytes = chunks && (await buffer(chunks));
   if (bytes && sha256Of(bytes) === proof.sha256) return bytes;
+  const damage = new FileDamage(key, bytes ? 'altered' : 'missing');
   throw new HttpError(
     'proofDamaged',
-    `The file of proof ${proof.id} is ${bytes ? 'altered' : 'missing'}. Restore it from a backup.`
-  );
+    `The file of proof ${proof.id} is ${damage.state}. Restore it from a backup.`
+  ).causedBy(damage);
 }
 
-/** Stores the file first, so that no row names a missing one. */
-export async function withProofFile<Result>(
+/**
+ * With no row nothing is settled: a commit that seemed to fail may yet land, and
+ * so may that of a request with the same bytes. A row, though, never changes.
+ */
+async function finishSigning(
   { db, media }: Stores,
+  signingId: string,
+  proof: ProofFile
+) {
+  const stored = (await findProof(db, proof.id))?.proof;
+  if (!stored) return;
+  if (stored.sha256 !== proof.sha256) await media.delete(proofKey(proof));
+  await forgetSigning(db, signingId);
+}
+
+/**
+ * Stores the file first, so that no row names a missing one. What a failure
+ * leaves is for `deleteUnfinishedSignings`.
+ */
+export async function withProofFile<Result>(
+  stores: Stores,
   proof: ProofFile,
   bytes: Buffer,
   insertRow: () => Promise<Result>
 ) {
-  await media.put(proofKey(proof), bytes);
+  const { id: proofId, sha256 } = proof;
+  const signing = { id: randomUUID(), proofId, sha256, startedAt: Date.now() };
+  await insertSigning(stores.db, signing);
   try {
+    await stores.media.put(proofKey(proof), bytes);
+    if (Date.now() - signing.startedAt > SIGNING_TIMEOUT_MS) {
+      throw new Error(`The PDF of proof ${proofId} took too long to store.`);
+    }
     return await insertRow();
   } finally {
-    const stored = await findProof(db, proof.id);
-    if (stored?.proof.sha256 !== proof.sha256)
-      await media.delete(proofKey(proof));
+    // The daily clean-up does this too, so it must not fail a signing.
+    await finishSigning(stores, signing.id, proof).catch(() => undefined);
   }
 }

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
-import { photoKey } from '../media';
+import { type FileKind, photoKey } from '../media';
 import type { Stores } from '../stores';
 import {
   type AttemptText,
@@ -18,6 +18,7 @@ import {
   listTextsAfter,
   markUsed,
 } from './queries';
+import { findKnownProofIds } from './signingQueries';
 
 const UUIDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -81,12 +82,38 @@ export async function withoutNamedFiles(db: Db, files: UnusedFile[]) {
 export async function* listStoredFiles({ db, media }: Stores) {
   for await (const page of media.list()) {
     for (const files of inChunks(page, PAGE_SIZE)) {
-      const ids = files.map(({ photoId }) => photoId);
-      const known = await findKnownPhotoIds(db, ids);
+      const ids = files.map(({ id }) => id);
+      const known = {
+        photo: await findKnownPhotoIds(db, ids),
+        proof: await findKnownProofIds(db, ids),
+      };
       yield files.map((file) => ({
         ...file,
-        isKnown: known.has(file.photoId),
+        isKnown: known[file.kind].has(file.id),
       }));
     }
   }
+}
+
+/**
+ * A later file of these kinds that the database has never heard of shows that the
+ * database may be an old copy, and that the real one may hold the absent record.
+ */
+export async function withoutDoubtfulFiles<File extends { key: string }>(
+  stores: Stores,
+  files: File[],
+  kinds: FileKind[]
+) {
+  if (files.length === 0) return files;
+  const storedAt = new Map(files.map(({ key }) => [key, Infinity]));
+  let lastUnknownAt = -Infinity;
+  for await (const page of listStoredFiles(stores)) {
+    for (const file of page) {
+      if (storedAt.has(file.key)) storedAt.set(file.key, file.storedAt);
+      if (!file.isKnown && kinds.includes(file.kind)) {
+        lastUnknownAt = Math.max(lastUnknownAt, file.storedAt);
+      }
+    }
+  }
+  return files.filter(({ key }) => Number(storedAt.get(key)) > lastUnknownAt);
 }

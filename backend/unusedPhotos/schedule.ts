@@ -2,11 +2,17 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Stores } from '../stores';
 import { deleteUnusedPhotos } from './service';
+import { deleteUnfinishedSignings } from './unfinishedSignings';
 
 const INTERVAL_MS = 24 * 60 * 60 * 1000;
 
+const CLEAN_UPS = {
+  'unused photos': deleteUnusedPhotos,
+  'unfinished signings': deleteUnfinishedSignings,
+};
+
 /**
- * Deletes unused photos now and once a day, until the returned function is
+ * Deletes unused files now and once a day, until the returned function is
  * called. A run may be cut short anywhere, so nothing waits for one to end.
  */
 export function deleteUnusedPhotosDaily(
@@ -15,13 +21,13 @@ export function deleteUnusedPhotosDaily(
 ) {
   let isStopped = false;
   async function run() {
-    try {
-      const counts = await deleteUnusedPhotos(stores);
-      if (counts.deleted || counts.keptInDoubt) {
-        log.info(counts, 'unused photos');
+    for (const [name, cleanUp] of Object.entries(CLEAN_UPS)) {
+      try {
+        const counts = await cleanUp(stores);
+        if (counts.deleted || counts.keptInDoubt) log.info(counts, name);
+      } catch (err) {
+        if (!isStopped) log.error({ err }, `could not delete ${name}`);
       }
-    } catch (err) {
-      if (!isStopped) log.error({ err }, 'could not delete unused photos');
     }
   }
   void run();

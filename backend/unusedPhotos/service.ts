@@ -1,4 +1,5 @@
 import type { Db } from '../db';
+import type { StoredFile } from '../media';
 import type { Stores } from '../stores';
 import {
   claimLooseFile,
@@ -15,24 +16,36 @@ import {
   type UnusedFile,
   listStoredFiles,
   sortDuePhotos,
+  withoutDoubtfulFiles,
   withoutNamedFiles,
 } from './scans';
+import { forgetUndecidedSignings } from './signingQueries';
 
 const KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 
 /**
- * Notes a restore, and the files that it left without a row, and counts them.
- * A file that the database has never heard of is never deleted.
+ * Notes a restore, and finds the files that it left without a row. A file that the
+ * database has never heard of is never deleted, so only the photos are noted.
  */
 export async function recordRestore(stores: Stores) {
-  await insertRestore(stores.db);
+  const { db } = stores;
+  await insertRestore(db);
   // The restored database may list files that this store never had.
-  await forgetLooseFiles(stores.db);
+  await forgetLooseFiles(db);
+  await forgetUndecidedSignings(db);
+  const laterProofs: StoredFile[] = [];
   for await (const files of listStoredFiles(stores)) {
     const unknown = files.filter(({ isKnown }) => !isKnown);
-    if (unknown.length > 0) await insertLooseFiles(stores.db, unknown);
+    laterProofs.push(...unknown.filter(({ kind }) => kind === 'proof'));
+    const photos = unknown
+      .filter(({ kind }) => kind === 'photo')
+      .map(({ id, key }) => ({ photoId: id, key }));
+    if (photos.length > 0) await insertLooseFiles(db, photos);
   }
-  return (await listLooseFiles(stores.db)).length;
+  return {
+    laterPhotoCount: (await listLooseFiles(db)).length,
+    laterProofs: laterProofs.sort((a, b) => a.storedAt - b.storedAt),
+  };
 }
 
 /**
@@ -44,23 +57,6 @@ async function mayStillBeResent(db: Db) {
   if (!restore) return false;
   const { attemptedAt = 0 } = (await findLastReceivedAttempt(db)) ?? {};
   return Math.min(Date.now(), attemptedAt) - restore.restoredAt < KEPT_MS;
-}
-
-/**
- * A later file that the database has never heard of shows that the database may
- * be an old copy, and that the real one may hold the absent attempt.
- */
-async function withoutDoubtfulFiles(stores: Stores, files: UnusedFile[]) {
-  if (files.length === 0) return files;
-  const storedAt = new Map(files.map(({ key }) => [key, Infinity]));
-  let lastUnknownAt = -Infinity;
-  for await (const page of listStoredFiles(stores)) {
-    for (const file of page) {
-      if (storedAt.has(file.key)) storedAt.set(file.key, file.storedAt);
-      if (!file.isKnown) lastUnknownAt = Math.max(lastUnknownAt, file.storedAt);
-    }
-  }
-  return files.filter(({ key }) => Number(storedAt.get(key)) > lastUnknownAt);
 }
 
 /** The row goes first, so that no attempt can be stored with a deleted file. */
@@ -85,7 +81,8 @@ export async function deleteUnusedPhotos(stores: Stores) {
   const withoutAttempt = (await mayStillBeResent(db))
     ? []
     : [...abandoned, ...(await listLooseFiles(db))];
-  const certain = await withoutDoubtfulFiles(stores, withoutAttempt);
+  // The proofs that a restore lost stay unknown for ever, so they raise no doubt.
+  const certain = await withoutDoubtfulFiles(stores, withoutAttempt, ['photo']);
   return {
     deleted: await deleteUnnamedFiles(stores, [...removed, ...certain]),
     keptInDoubt: withoutAttempt.length - certain.length,

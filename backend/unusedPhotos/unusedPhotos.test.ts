@@ -99,7 +99,7 @@ describe('after a restore', () => {
     [inFlight, later] = [await office.upload(), await office.upload()];
     await forget(later);
     await office.passDays(40);
-    expect(await recordRestore(office.backend)).toBe(1);
+    expect((await recordRestore(office.backend)).laterPhotoCount).toBe(1);
   });
 
   async function workFor(days: number) {

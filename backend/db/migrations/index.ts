@@ -11,6 +11,7 @@ import { unusedPhotos } from './0008-unused-photos';
 import { replacedSessions } from './0009-replaced-sessions';
 import { addressesAndAmendments } from './0010-addresses-and-amendments';
 import { proofs } from './0011-proofs';
+import { unfinishedSignings } from './0012-unfinished-signings';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -28,6 +29,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0009-replaced-sessions': replacedSessions,
   '0010-addresses-and-amendments': addressesAndAmendments,
   '0011-proofs': proofs,
+  '0012-unfinished-signings': unfinishedSignings,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -4,16 +4,13 @@ import { dirname, join } from 'node:path';
 
 import { photoFolderIn, sqliteFileIn } from '../config';
 import { inChunks } from '../db/chunks';
-import type { PhotosTable } from '../db/tables';
-import { photoKey } from '../media';
+import { type MediaFile, keyOf } from '../media';
 import { makePrivateFolder } from '../ownership';
 import { sha256Of } from '../sha256';
 
-export type Photo = Pick<PhotosTable, 'id' | 'attemptId' | 'sha256'>;
+const FILES_AT_ONCE = 8;
 
-const PHOTOS_AT_ONCE = 8;
-
-export const photoPathIn = (folder: string, key: string) =>
+export const mediaPathIn = (folder: string, key: string) =>
   join(photoFolderIn(folder), key);
 
 /** Reads a copy of the database as it is, since migrating would change its hash. */
@@ -29,17 +26,31 @@ export function readCopy<Result>(
   }
 }
 
-/** Visits each photo that the database in `folder` has a row for. */
-export async function forEachPhoto(
-  folder: string,
-  visit: (photo: Photo) => Promise<void>
-) {
-  const photos = readCopy(folder, (database) =>
-    database
-      .prepare<[], Photo>('select id, attemptId, sha256 from photos')
-      .all()
+/** The database may be that of an earlier release. */
+export const hasTable = (database: Sqlite.Database, name: string) =>
+  Boolean(
+    database.prepare('select 1 from sqlite_schema where name = ?').get(name)
   );
-  for (const chunk of inChunks(photos, PHOTOS_AT_ONCE)) {
+
+const FILE_TABLES = { photo: 'photos', proof: 'proofs' };
+
+const listFiles = (database: Sqlite.Database) =>
+  Object.entries(FILE_TABLES)
+    .filter(([, table]) => hasTable(database, table))
+    .flatMap(([kind, table]) =>
+      database
+        .prepare<[string], MediaFile>(
+          `select ? as kind, id, sha256 from ${table}`
+        )
+        .all(kind)
+    );
+
+/** Visits each photo and proof that the database in `folder` has a row for. */
+export async function forEachFile(
+  folder: string,
+  visit: (file: MediaFile) => Promise<void>
+) {
+  for (const chunk of inChunks(readCopy(folder, listFiles), FILES_AT_ONCE)) {
     const visits = chunk.map(visit);
     // After a failure, nothing may still be writing when the caller cleans up.
     await Promise.allSettled(visits);
@@ -47,7 +58,7 @@ export async function forEachPhoto(
   }
 }
 
-export interface PhotoFile {
+export interface FileCopy {
   path: string;
   bytes: Buffer;
   isIntact: boolean;
@@ -57,16 +68,16 @@ export interface PhotoFile {
  * One bad sector must not stop the rest, so an unreadable file counts as missing.
  * A file that equals `checked` is not hashed again.
  */
-export async function readPhoto(
+export async function readMediaFile(
   folder: string,
-  photo: Photo,
-  checked?: PhotoFile | null
-): Promise<PhotoFile | null> {
-  const path = photoPathIn(folder, photoKey(photo));
+  file: MediaFile,
+  checked?: FileCopy | null
+): Promise<FileCopy | null> {
+  const path = mediaPathIn(folder, keyOf(file));
   const bytes = await readFile(path).catch(() => null);
   if (!bytes) return null;
   if (checked?.bytes.equals(bytes)) return { ...checked, path };
-  return { path, bytes, isIntact: sha256Of(bytes) === photo.sha256 };
+  return { path, bytes, isIntact: sha256Of(bytes) === file.sha256 };
 }
 
 /** Returns false where no hard link can be made, as on exFAT or between disks. */

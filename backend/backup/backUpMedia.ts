@@ -2,17 +2,16 @@ import { readdir, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
 import { photoFolderIn } from '../config';
-import { photoKey } from '../media';
+import { type MediaFile, keyOf } from '../media';
 import { flushFolder, openDiskStore } from '../media/disk';
 import { manifestIn } from './files';
 import {
-  type Photo,
-  type PhotoFile,
-  forEachPhoto,
-  photoPathIn,
-  readPhoto,
+  type FileCopy,
+  forEachFile,
+  mediaPathIn,
+  readMediaFile,
   tryToLink,
-} from './photos';
+} from './mediaFiles';
 
 /** More than one, in case the latest is another company's, or is being deleted. */
 const EARLIER_BACKUPS = 5;
@@ -36,49 +35,54 @@ async function findEarlierBackups(dataDir: string, folder: string) {
 }
 
 /**
- * Gives `folder` each photo that its database names: a hard link to an earlier
+ * Gives `folder` each photo and proof that its database names: a hard link to an earlier
  * backup's file where that still has its hash, or else a copy.
  */
-export async function backUpPhotos(dataDir: string, folder: string) {
+export async function backUpMedia(dataDir: string, folder: string) {
   const earlierBackups = await findEarlierBackups(dataDir, folder);
   const store = await openDiskStore(photoFolderIn(folder));
-  const counts = { photoCount: 0, linkedCount: 0, unlinkableCount: 0 };
-  const damaged: Record<'everywhere' | 'inDataDir' | 'earlier', Photo[]> = {
+  const counts = {
+    photoCount: 0,
+    proofCount: 0,
+    linkedCount: 0,
+    unlinkableCount: 0,
+  };
+  const damaged: Record<'everywhere' | 'inDataDir' | 'earlier', MediaFile[]> = {
     everywhere: [],
     inDataDir: [],
     earlier: [],
   };
 
-  async function findEarlierCopy(photo: Photo, live: PhotoFile | null) {
+  async function findEarlierCopy(file: MediaFile, live: FileCopy | null) {
     let hasRotted = false;
     for (const backup of earlierBackups) {
-      const copy = await readPhoto(backup, photo, live);
+      const copy = await readMediaFile(backup, file, live);
       if (copy?.isIntact) return { copy, hasRotted };
       hasRotted ||= copy !== null;
     }
     return { copy: null, hasRotted };
   }
 
-  await forEachPhoto(folder, async (photo) => {
-    const key = photoKey(photo);
-    const live = await readPhoto(dataDir, photo);
-    const { copy, hasRotted } = await findEarlierCopy(photo, live);
+  await forEachFile(folder, async (file) => {
+    const key = keyOf(file);
+    const live = await readMediaFile(dataDir, file);
+    const { copy, hasRotted } = await findEarlierCopy(file, live);
     // An altered file is kept too, if no better one exists.
     const best = copy ?? live;
-    if (copy && (await tryToLink(copy.path, photoPathIn(folder, key)))) {
+    if (copy && (await tryToLink(copy.path, mediaPathIn(folder, key)))) {
       counts.linkedCount += 1;
     } else if (best) {
       await store.put(key, best.bytes);
       if (copy) counts.unlinkableCount += 1;
     }
 
-    if (!best?.isIntact) return void damaged.everywhere.push(photo);
-    counts.photoCount += 1;
-    if (!live?.isIntact) damaged.inDataDir.push(photo);
-    if (hasRotted) damaged.earlier.push(photo);
+    if (!best?.isIntact) return void damaged.everywhere.push(file);
+    counts[`${file.kind}Count`] += 1;
+    if (!live?.isIntact) damaged.inDataDir.push(file);
+    if (hasRotted) damaged.earlier.push(file);
   });
   for (const name of await readdir(photoFolderIn(folder))) {
-    await flushFolder(photoPathIn(folder, name));
+    await flushFolder(mediaPathIn(folder, name));
   }
   return { ...counts, damaged };
 }

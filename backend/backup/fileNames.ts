@@ -1,0 +1,87 @@
+import type Sqlite from 'better-sqlite3';
+
+import {
+  type Attempt,
+  type SignedProof,
+  formatWallClock,
+  offsetsOfRecord,
+  toZone,
+  zoneNameOf,
+} from '@psf/core';
+
+import { type MediaFile, keyOf } from '../media';
+import { hasTable, readCopy } from './mediaFiles';
+
+export interface NamedFile {
+  key: string;
+  /** Its attempt or signing, in words by which the office can find it. */
+  name: string;
+  isUsed: boolean;
+}
+
+type Row<Column extends string> = Record<Column, string>;
+type JobRow = Row<'caseNumber' | 'recipientName' | 'record'>;
+
+const TIME = 'MMM d, yyyy, h:mm a';
+
+const jobName = ({ caseNumber, recipientName }: JobRow) =>
+  [caseNumber, recipientName].filter(Boolean).join(', ');
+
+function nameOnJob(database: Sqlite.Database, photo: MediaFile) {
+  const row = database
+    .prepare<MediaFile, JobRow>(
+      `select caseNumber, recipientName, record
+      from attempts join jobs on jobs.id = jobId
+      where attempts.id = (select attemptId from photos where id = :id)
+        and instr(record, :id)`
+    )
+    .get(photo);
+  if (!row) return undefined;
+  const attempt: Attempt = JSON.parse(row.record);
+  const offsets = offsetsOfRecord(attempt);
+  const stamp = toZone(attempt.attemptedAt, offsets);
+  const time = `${formatWallClock(stamp, TIME)} ${zoneNameOf(stamp, offsets)}`;
+  return `${jobName(row)}: the attempt of ${time} by ${attempt.userName}`;
+}
+
+function nameInTray(database: Sqlite.Database, photo: MediaFile) {
+  if (!hasTable(database, 'unmatchedAttempts')) return undefined;
+  const row = database
+    .prepare<MediaFile, Row<'name' | 'receivedAt'>>(
+      `select name, receivedAt
+      from unmatchedAttempts join users on users.id = userId
+      where attemptId = (select attemptId from photos where id = :id)
+        and instr(photoIds, :id)`
+    )
+    .get(photo);
+  return (
+    row && `The attempt that ${row.name} sent for review at ${row.receivedAt}`
+  );
+}
+
+function nameOfProof(database: Sqlite.Database, file: MediaFile) {
+  const row = database
+    .prepare<MediaFile, JobRow>(
+      `select caseNumber, recipientName, record
+      from proofs join jobs on jobs.id = jobId where proofs.id = :id`
+    )
+    .get(file);
+  if (!row) return undefined;
+  const { title, userName, signedAt }: SignedProof = JSON.parse(row.record);
+  return `${jobName(row)}: the ${title} of ${formatWallClock(signedAt, TIME)} by ${userName}`;
+}
+
+export const nameFiles = (folder: string, files: MediaFile[]): NamedFile[] =>
+  readCopy(folder, (database) =>
+    files.map((file) => {
+      const name =
+        file.kind === 'proof'
+          ? nameOfProof(database, file)
+          : (nameOnJob(database, file) ?? nameInTray(database, file));
+      return {
+        key: keyOf(file),
+        name: name ?? 'A photo that no attempt names yet',
+        isUsed: Boolean(name),
+      };
+    })
+  );
