@@ -147,6 +147,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
       newAttempt(server, { kind: 'move', jobId: (await addJob()).id }),
   ],
   ['GET /jobs/:id/events', READERS, () => job],
+  ['GET /jobs/:id/evidence', OFFICE, () => job],
   ['GET /jobs/:id/mailings', READERS, () => job],
   [
     'POST /jobs/:id/mailings',

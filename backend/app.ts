@@ -9,6 +9,7 @@ import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import { companyRoutes } from './company/routes';
 import type { Config } from './config';
+import { evidenceRoutes } from './evidence/routes';
 import { geocodingRoutes } from './geocoding/routes';
 import { aliasHealthUrl, healthRoutes } from './health/routes';
 import { ANYONE } from './http/access';
@@ -49,6 +50,7 @@ const RESOURCES = [
   unmatchedRoutes,
   companyRoutes,
   proofRoutes,
+  evidenceRoutes,
 ];
 
 async function api(app: FastifyInstance, { db, media }: Stores) {
