@@ -1,6 +1,12 @@
+import { readdir } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 
+import { readConfig } from './config';
+import { proofKey } from './media';
+import { startBackend } from './server';
+import { sha256Of } from './sha256';
+import { COORDINATOR } from './testing';
 import {
   attemptOn,
   createCaller,
@@ -9,10 +15,15 @@ import {
   setUpOffice,
 } from './testing/office';
 import { bundleProgram } from './testing/process';
+import { addReadyProof, listProofKeys } from './testing/readyProof';
+import { emptyStorage } from './testing/startUp';
 import { makeStorage } from './testing/storage';
+import { addUser } from './users/service';
 
 const psf = await bundleProgram();
 afterAll(psf.remove);
+const dying = await bundleProgram('backend/testing/dyingMain.ts');
+afterAll(dying.remove);
 
 async function setUp() {
   const { env, remove } = await makeStorage();
@@ -123,4 +134,55 @@ it('keeps each upload once when two processes take it together', async () => {
   );
   await expectStored(phoneAt(backend), uploads);
   for (const each of backends) await each.stop();
+});
+
+it.each([
+  ['before the PDF is stored', 0],
+  ['while the PDF is written', 0],
+  ['after the PDF is stored', 0],
+  ['before the commit', 0],
+  ['after the commit', 1],
+])('leaves a whole proof or none when killed %s', async (DIE_AT, count) => {
+  const env = await emptyStorage();
+  const config = readConfig(env);
+  const backend = await startBackend(config);
+  onTestFinished(backend.close);
+  await addUser(backend.db, COORDINATOR);
+  const people = await setUpOffice(backend.url);
+  const { server } = people;
+  const { job, sign } = await addReadyProof(people);
+  async function expectSigned(times: number) {
+    const list = async (part: string) =>
+      (await server.get(`/jobs/${job.id}/${part}`)).body.items;
+    const [{ versions }] = await list('proofs');
+    const events = await list('events');
+    expect(versions).toHaveLength(times);
+    expect(events.filter((it) => it.kind === 'proofSigned')).toHaveLength(
+      times
+    );
+    for (const { pdfUrl, sha256 } of versions) {
+      expect(sha256Of((await server.get(pdfUrl)).body)).toBe(sha256);
+    }
+  }
+
+  const killed = await dying.serve({ ...env, DIE_AT });
+  await expect(sign(createCaller(killed.url, server.token))).rejects.toThrow();
+  expect((await killed.stop()).code).toBeNull();
+  await expectSigned(count);
+  const retry = await sign();
+  expect(retry.status).toBe(count ? 200 : 201);
+  await expectSigned(1);
+
+  // A backend that starts two days later removes what the kill left.
+  const later = Date.now() + 2 * 86_400_000;
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(later);
+  onTestFinished(() => clock.mockRestore());
+  onTestFinished((await startBackend(config)).close);
+  const listSignings = () =>
+    backend.db.selectFrom('unfinishedSignings').selectAll().execute();
+  await expect.poll(listSignings, { timeout: 60_000 }).toEqual([]);
+  expect(await listProofKeys(backend.media)).toEqual([proofKey(retry.body)]);
+  if (!config.s3) {
+    expect(await readdir(backend.media.temporaryFolder)).toEqual([]);
+  }
 });

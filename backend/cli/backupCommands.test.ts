@@ -5,9 +5,11 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { mediaPathIn } from '../backup/mediaFiles';
 import { rot, startLiveOffice } from '../backup/testing/liveOffice';
 import { sqliteFileIn } from '../config';
+import { proofKey } from '../media';
 import { startTestBackend } from '../testing';
 import { attemptOn, makeJpeg, photoFor, setUpOffice } from '../testing/office';
 import { bundleProgram } from '../testing/process';
+import { addSignedProof } from '../testing/readyProof';
 import { emptyStorage } from '../testing/startUp';
 import { startStubBucket } from '../testing/stubBucket';
 
@@ -30,6 +32,25 @@ it('psf restore lists the accounts to check, and fails for a damaged photo', asy
   expect([code, stderr]).toEqual([1, expect.stringContaining(key)]);
 });
 
+it('psf backup counts signed proofs, and psf restore lists those signed since', async () => {
+  const live = await startLiveOffice();
+  await addSignedProof(live);
+  const contents = 'the database, 1 photo and 1 signed proof';
+  expect((await psf.run(['backup', live.folder], live.env)).stdout).toContain(
+    `Backed up ${contents}`
+  );
+  const { proof } = await addSignedProof(live);
+  await live.stop();
+
+  const { code, stdout } = await psf.run(
+    ['restore', '--replace', live.folder],
+    live.env
+  );
+  expect([code, stdout]).toEqual([0, expect.stringContaining(contents)]);
+  expect(stdout).toMatch(/no longer on record.*Kept 1 PDF /s);
+  expect(stdout).toContain(`photos/${proofKey(proof)}`);
+});
+
 it('psf restore needs no root for a backup that was made read-only', async () => {
   const unprivileged = await bundleProgram(
     'backend/testing/unprivilegedMain.ts'
@@ -47,16 +68,18 @@ it('psf restore needs no root for a backup that was made read-only', async () =>
   ).toMatchObject({ code: 0, stderr: '' });
 });
 
-it('psf after-restore ends every session and keeps later photos, on any store', async () => {
+it('psf after-restore ends every session and keeps later files, on any store', async () => {
   const { url, db, storage, close } = await startTestBackend();
   onTestFinished(close);
-  const { office, server, addJob } = await setUpOffice(url);
-  const { form } = photoFor(attemptOn(await addJob()), await makeJpeg());
-  await server.post('/photos', form);
+  const people = await setUpOffice(url);
+  const { office, server } = people;
+  const { proof } = await addSignedProof(people);
   await db.deleteFrom('photos').execute();
+  await db.deleteFrom('proofs').execute();
 
   const { code, stdout } = await psf.run(['after-restore'], storage.env);
   expect([code, stdout]).toEqual([0, expect.stringContaining('Kept 1 photo ')]);
+  expect(stdout).toContain(proofKey(proof));
   for (const user of [office, server]) {
     expect(stdout).toContain(user.email);
     expect((await user.get('/auth/me')).body.code).toBe('sessionEnded');

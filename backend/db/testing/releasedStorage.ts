@@ -14,7 +14,7 @@ import { sqliteDialect } from '../sqlite';
 
 const DATABASE_FILE = 'psf.sqlite';
 
-async function writeReleasedStorage(released, config) {
+export async function writeReleasedStorage(released, config) {
   const { schema, rows, backupManifest } = released;
   const { databaseUrl, dataDir } = config;
   const db = new Kysely({

@@ -13,7 +13,8 @@ import { storedBytes } from '../../testing/storage';
 /** A backend with one job, whose clock a test can move on. */
 export async function startPhotoOffice() {
   const backend = await startTestBackend();
-  const { server, addJob } = await setUpOffice(backend.url);
+  const people = await setUpOffice(backend.url);
+  const { server, addJob } = people;
   const job = await addJob();
   const realNow = Date.now;
   let offset = 0;
@@ -21,6 +22,7 @@ export async function startPhotoOffice() {
 
   return {
     backend,
+    people,
     server,
     job,
     async passDays(days: number) {
