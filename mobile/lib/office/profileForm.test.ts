@@ -1,3 +1,5 @@
+import '@/translation';
+
 import { describe, expect, it } from 'vitest';
 
 import {

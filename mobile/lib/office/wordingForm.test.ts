@@ -1,3 +1,5 @@
+import '@/translation';
+
 import { expect, it } from 'vitest';
 
 import {
