@@ -156,7 +156,7 @@ test('a state gets its own wording, and then the standard back', async ({
   await goTo(page, office, 'Wording');
   await expect(row(page, 'General')).toContainText('Notary block');
   await expectAccessible(page);
-  await openPicker(page, 'Another state');
+  await openPicker(page, 'Edit any state');
   await choice(page, 'Alaska').click();
 
   const closing = input(page, 'Closing');

@@ -71,14 +71,14 @@ export default function WordingListScreen({
             onPress={() => open(wording.id)}
           />
         )}
-        header={<Text tone="muted">{t('wordings.purpose')}</Text>}
-        footer={
-          wordings.data && (
-            <View className="pt-6">
+        header={
+          <View className="gap-5 pb-2">
+            <Text tone="muted">{t('wordings.purpose')}</Text>
+            {wordings.data && (
               <Select
                 field={{
-                  label: t('wordings.anotherState'),
-                  hint: t('wordings.anotherStateHint'),
+                  label: t('wordings.anyState'),
+                  hint: t('wordings.anyStateHint'),
                   shown: undefined,
                 }}
                 options={STATE_OPTIONS}
@@ -86,8 +86,8 @@ export default function WordingListScreen({
                 find={findOptions}
                 onChange={open}
               />
-            </View>
-          )
+            )}
+          </View>
         }
         offlineMessage={t('wordings.offline')}
       />

@@ -2,7 +2,7 @@ import type { ClosingField } from '@psf/core';
 
 export default {
   title: 'Wording',
-  purpose: 'How a proof of service ends, by the court that it is for.',
+  purpose: 'How a proof of service ends, for each court.',
   responsibility:
     'Your office is responsible for checking this wording. A change affects only proofs signed afterwards.',
   offline: 'The wording needs a connection',
@@ -12,8 +12,8 @@ export default {
   generalUse: 'For every state without wording of its own',
   replacesGeneral: 'In place of the general wording',
   tag: { edited: 'Edited', standard: 'Standard', notary: 'Notary block' },
-  anotherState: 'Another state',
-  anotherStateHint: 'The rest use the general wording',
+  anyState: 'Edit any state',
+  anyStateHint: 'Unlisted ones use General',
   editorTitle: '{{jurisdiction}} wording',
   label: { closing: 'Closing', hasNotaryBlock: 'Notary block' },
   closingHint: 'Printed above the signature',
