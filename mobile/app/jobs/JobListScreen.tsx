@@ -146,7 +146,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
           <View className="gap-3 pb-4">
             {isCoordinator && <OfficeShortcuts />}
             {isCoordinator && <UnmatchedBanner />}
-            {isCoordinator && <UnsavedForms />}
+            <UnsavedForms />
             <NotSyncedBanner />
             <RulesWaitingBanner />
             <HistoryTooLargeBanner />

@@ -21,12 +21,6 @@ export default {
   },
   noCaseNumber: 'No case number',
   newJob: 'New job',
-  office: {
-    Incoming: 'Incoming',
-    Rules: 'Rules',
-    Clients: 'Clients',
-    Users: 'Users',
-  },
   officeUnreachable: 'The office’s list needs a connection',
   officeUnreachableDetail: 'Jobs may be missing or out of date.',
   attempts_zero: 'No attempts',

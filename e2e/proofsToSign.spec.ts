@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+
+import { CASE, COMPANY, PROFILE } from '../backend/testing/proofInputs';
+import {
+  HARRIS_ADDRESS,
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  jobCard,
+  leaveAndReturn,
+  signIn,
+  test,
+  visibleText,
+} from './support';
+
+const SERVICE = {
+  outcome: 'personal',
+  attemptedAt: '2025-03-01T18:30:00.000-06:00',
+  createdAt: '2025-03-01T18:30:00.000-06:00',
+  lat: HARRIS_ADDRESS.lat,
+  lon: HARRIS_ADDRESS.lon,
+  accuracyM: 8,
+  notes: '',
+  photoIds: [],
+};
+
+test('a server is told of each proof that awaits them, wherever its job is', async ({
+  page,
+  context,
+  request,
+  office,
+  server,
+}) => {
+  await office.call('PUT', '/company', COMPANY);
+  await office.call('PUT', `/users/${server.id}`, { profile: PROFILE });
+  const { email, password } = server;
+  const login = await request.post('/api/auth/login', {
+    data: { email, password },
+  });
+  const headers = { authorization: `Bearer ${(await login.json()).token}` };
+  async function addServed(recipientName: string) {
+    const job = await office.addJob(server, { ...CASE, recipientName });
+    const data = { ...SERVICE, id: randomUUID(), jobId: job.id };
+    await expect(
+      await request.post('/api/attempts', { headers, data })
+    ).toBeOK();
+    return job;
+  }
+  async function edit({ id }, change: object) {
+    const job = await office.get(`/jobs/${id}`);
+    await office.call('PUT', `/jobs/${id}`, { ...job, ...change });
+  }
+  const reassigned = await addServed('Ada Kowalska');
+  await edit(reassigned, { assignedUserId: (await office.addServer()).id });
+  const signed = await addServed('Tom Nguyen');
+  const proofs = `/jobs/${signed.id}/proofs`;
+  const [{ kind, contentHash }] = (await office.get(proofs)).items;
+  await office.post(`${proofs}/on-paper`, {
+    kind,
+    contentHash,
+    userId: server.id,
+  });
+
+  const asked: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().includes('/proofs')) asked.push(request.url());
+  });
+  await signIn(page, server);
+  await expect(button(page, '1 proof to sign')).toBeVisible();
+  await edit(signed, { plaintiff: 'Bayou Savings Bank' });
+  await leaveAndReturn(page);
+  const row = button(page, /^2 proofs to sign.*1 that you signed is outdated/);
+  await expect(row).toBeVisible();
+
+  await context.setOffline(true);
+  await row.click();
+  await expect(button(page, /Proof of service/)).toHaveText([
+    /^Tom Nguyen.*CV-1002.*Outdated/,
+    /^Ada Kowalska.*CV-1001.*New/,
+  ]);
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await context.setOffline(false);
+  await choice(page, 'Served').click();
+  await expect(jobCard(page, signed)).toContainText('Proof outdated');
+  await jobCard(page, signed).click();
+  await expect(button(page, /^Your signed proof is outdated/)).toBeVisible();
+  await expect(button(page, 'Sign proof')).toBeVisible();
+  await expectAccessible(page);
+  expect(asked).toEqual([]);
+
+  await button(page, /^Timeline/).click();
+  await expect(visibleText(page, /Signed in ink by Sam Ortega/)).toBeVisible();
+  await button(page, /^Proof signed on paper/).click();
+  await expect.poll(() => asked[0]).toContain(proofs);
+});
