@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { CASE, COMPANY, PROFILE } from '../backend/testing/proofInputs';
 import {
   HARRIS_ADDRESS,
   button,
@@ -13,6 +12,7 @@ import {
   test,
   visibleText,
 } from './support';
+import { addProvableJob, changeJob } from './support/proofs';
 
 const SERVICE = {
   outcome: 'personal',
@@ -32,27 +32,25 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
   office,
   server,
 }) => {
-  await office.call('PUT', '/company', COMPANY);
-  await office.call('PUT', `/users/${server.id}`, { profile: PROFILE });
   const { email, password } = server;
   const login = await request.post('/api/auth/login', {
     data: { email, password },
   });
   const headers = { authorization: `Bearer ${(await login.json()).token}` };
   async function addServed(recipientName: string) {
-    const job = await office.addJob(server, { ...CASE, recipientName });
+    const job = await addProvableJob(office, server, {
+      job: { recipientName },
+    });
     const data = { ...SERVICE, id: randomUUID(), jobId: job.id };
     await expect(
       await request.post('/api/attempts', { headers, data })
     ).toBeOK();
     return job;
   }
-  async function edit({ id }, change: object) {
-    const job = await office.get(`/jobs/${id}`);
-    await office.call('PUT', `/jobs/${id}`, { ...job, ...change });
-  }
   const reassigned = await addServed('Ada Kowalska');
-  await edit(reassigned, { assignedUserId: (await office.addServer()).id });
+  await changeJob(office, reassigned, {
+    assignedUserId: (await office.addServer()).id,
+  });
   const signed = await addServed('Tom Nguyen');
   const proofs = `/jobs/${signed.id}/proofs`;
   const [{ kind, contentHash }] = (await office.get(proofs)).items;
@@ -68,7 +66,7 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
   });
   await signIn(page, server);
   await expect(button(page, '1 proof to sign')).toBeVisible();
-  await edit(signed, { plaintiff: 'Bayou Savings Bank' });
+  await changeJob(office, signed, { plaintiff: 'Bayou Savings Bank' });
   await leaveAndReturn(page);
   const row = button(page, /^2 proofs to sign.*1 that you signed is outdated/);
   await expect(row).toBeVisible();
@@ -80,6 +78,10 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
     /^Ada Kowalska.*CV-1001.*New/,
   ]);
   await expectAccessible(page);
+  await jobCard(page, reassigned).click();
+  await expect(visibleText(page, 'A proof needs a connection')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(visibleText(page, 'Proofs to sign')).toBeVisible();
   await button(page, 'Back').click();
   await context.setOffline(false);
   await choice(page, 'Served').click();

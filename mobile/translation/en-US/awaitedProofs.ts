@@ -37,5 +37,5 @@ export default {
   diligenceNeeded: 'The office needs your declaration of diligence.',
   waitsForService: 'You can sign the proof once your service has been sent.',
   link: 'Proofs',
-  about: 'Proofs of service, and declarations of diligence',
+  about: 'Of service, or of diligence',
 } as const;
