@@ -60,10 +60,6 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
     userId: server.id,
   });
 
-  const asked: string[] = [];
-  page.on('request', (request) => {
-    if (request.url().includes('/proofs')) asked.push(request.url());
-  });
   await signIn(page, server);
   await expect(button(page, '1 proof to sign')).toBeVisible();
   await changeJob(office, signed, { plaintiff: 'Bayou Savings Bank' });
@@ -84,6 +80,11 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
   await expect(visibleText(page, 'Proofs to sign')).toBeVisible();
   await button(page, 'Back').click();
   await context.setOffline(false);
+
+  const asked: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().includes('/proofs')) asked.push(request.url());
+  });
   await choice(page, 'Served').click();
   await expect(jobCard(page, signed)).toContainText('Proof outdated');
   await jobCard(page, signed).click();
@@ -95,5 +96,5 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
   await button(page, /^Timeline/).click();
   await expect(visibleText(page, /Signed in ink by Sam Ortega/)).toBeVisible();
   await button(page, /^Proof signed on paper/).click();
-  await expect.poll(() => asked[0]).toContain(proofs);
+  await expect(visibleText(page, 'The signed proof is outdated')).toBeVisible();
 });

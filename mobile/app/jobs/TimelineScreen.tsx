@@ -39,7 +39,9 @@ export default function TimelineScreen({
     if (remoteId) {
       return () => navigation.navigate('AttemptRecord', { remoteId });
     }
-    return proof && (() => navigation.navigate('Proofs', { jobId }));
+    if (!proof) return undefined;
+    const { userId, kind } = proof;
+    return () => navigation.navigate('Proof', { jobId, userId, kind });
   }
 
   return (

@@ -35,7 +35,7 @@ export default {
   },
   sign: 'Sign proof',
   diligenceNeeded: 'The office needs your declaration of diligence.',
-  waitsForService: 'You can sign the proof once your service has been sent.',
+  waitsForService: 'You can sign the proof once your service is sent.',
   link: 'Proofs',
   about: 'Of service, or of diligence',
 } as const;
