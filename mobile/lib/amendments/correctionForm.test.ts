@@ -2,8 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { applyAmendments, completeCorrection, visitRefOf } from '@psf/core';
 
-import { aJob, aRule } from '@/testing/fixtures';
-
 import '@/translation';
 
 import { UNTOUCHED, withoutReverted } from './correctionValues';

@@ -17,6 +17,7 @@ import {
   flagLabel,
   outcomeText,
 } from '@/lib/attempts/wording';
+import { zoneLabel } from '@/lib/utils/addressText';
 import { recordedTime } from '@/lib/utils/timeText';
 
 /** Null stands for an empty value. */
@@ -90,7 +91,10 @@ export function correctionChanges(
       ({ address }) => address && addressText(address)
     ),
     change(t('amendments.change.county'), ({ address }) => address?.county),
-    change(t('amendments.change.timeZone'), ({ address }) => address?.timeZone),
+    change(
+      t('amendments.change.timeZone'),
+      ({ address }) => address?.timeZone && zoneLabel(address.timeZone)
+    ),
     change(
       t('history.record.distance'),
       ({ address, distanceM = null }) =>

@@ -1,6 +1,4 @@
-import { t } from 'i18next';
-
-import { type Address, zoneGroupOf } from '@psf/core';
+import type { Address } from '@psf/core';
 
 import { isSamePlace } from './jobPin';
 
@@ -18,7 +16,4 @@ export const zoneToSave = (values: ZoneValues, stored?: Address) =>
     ? values.timeZone
     : '';
 
-export function zoneLabel(timeZone: string) {
-  const group = zoneGroupOf(timeZone);
-  return group ? t(`office.zone.name.${group}`) : timeZone;
-}
+export { zoneLabel } from '@/lib/utils/addressText';

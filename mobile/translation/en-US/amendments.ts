@@ -71,7 +71,7 @@ export default {
       title: 'Address',
       present: 'On the record now',
       notListed:
-        'These are the job’s addresses. If the right one is missing or misspelled, the office must edit the job first.',
+        'If the right address is not listed, the office must put it on the job first.',
       noJob:
         'This job has left your list, so only the office can change the address.',
       gone: 'The address that you chose is no longer on offer. Choose again.',
@@ -79,7 +79,7 @@ export default {
     papers: {
       title: 'Recipient and documents',
       detail:
-        'Who the papers were for, and which you had at the door. This changes the attempt and its proof, and not the job.',
+        'Who the papers were for, and which were at the door. This changes the attempt and its proof, and not the job.',
       unknown: 'One on each line; blank keeps the job’s',
       tooMany: 'Give at most {{count}} documents',
       inDocument: 'Document {{number}}: {{problem}}',
