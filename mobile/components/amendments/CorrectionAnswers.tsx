@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { choicesOf } from '@psf/core';
+import { answersOf, choicesOf } from '@psf/core';
 
 import { AnswerInput } from '@/components/attempts/AnswerInput';
 import { MoreDetailsButton } from '@/components/attempts/MoreDetailsButton';
@@ -27,13 +27,14 @@ export function CorrectionAnswers({ state }: { state: CorrectionState }) {
   const isTouched = (field: string) =>
     valueOf(typed.value, field) !== undefined;
   const hintOf = (field: string) => {
-    const value = valueOf(shownAnswers, field);
+    // From the record, so that no hint goes and moves the choices under a thumb.
+    const value = valueOf(answersOf(attempt), field);
     const choices: readonly string[] = choicesOf(field);
     // An older phone takes a newer field as typed text, which no choice shows.
     if (value && choices.length > 0 && !choices.includes(value)) {
       return t('amendments.correct.typedAs', { value });
     }
-    if (field === fields.wanted && !value && !isTouched(field)) {
+    if (field === fields.wanted && !value) {
       return t('amendments.correct.forProof');
     }
     if (!isNeeded(field, plan, attempt)) return undefined;
