@@ -36,7 +36,8 @@ export function openBucketStore(config: BucketConfig): MediaStore {
         // The bucket refuses bytes that were damaged on the way.
         'content-md5': createHash('md5').update(body).digest('base64'),
       },
-      body,
+      // The types of the DOM refuse a buffer that could be shared, which ours never is.
+      body: body as Uint8Array<ArrayBuffer> | undefined,
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });

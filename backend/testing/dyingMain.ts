@@ -41,4 +41,4 @@ media.put = async (key, bytes) => {
     },
   });
 };
-console.log(url);
+process.stdout.write(`${url}\n`);
