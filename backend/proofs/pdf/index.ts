@@ -1,13 +1,15 @@
 // A proof as a PDF, and its pages as pictures. The work is done in threads.
+import sharp from 'sharp';
+
 import type { ProofDocument } from '@psf/core';
 
 import type { MediaStore } from '../../media';
 import { sha256Of } from '../../sha256';
+import { asBuffer, toShared } from './bytes';
 import type { PdfInput, PdfOptions } from './draw/writePdf';
 import { PHOTO_BUDGET_BYTES, largeLane, smallLane, withPhotos } from './lanes';
-import type { Page } from './marks';
+import { PAGE, PIXELS_PER_POINT, type Page } from './marks';
 import { cachedWork, sharedWork } from './memo';
-import { asBuffer, runInWorker } from './pool';
 
 export { findUnprintable } from './text/families';
 export type { PdfOptions };
@@ -31,31 +33,39 @@ const pdfs = sharedWork<Buffer>();
 async function layoutOf(document: ProofDocument) {
   const json = JSON.stringify(document);
   const key = sha256Of(json);
-  const layOut = () => runInWorker('layOut', document);
-  const pages = await layouts(key, () =>
-    json.length > SMALL_TEXT_LENGTH ? largeLane.runExclusive(layOut) : layOut()
-  );
+  const { thread } = json.length > SMALL_TEXT_LENGTH ? largeLane : smallLane;
+  const pages = await layouts(key, () => thread.run('layOut', document));
   return { key, pages };
 }
 
-async function render(
-  task: 'writePdf' | 'drawFirstPage',
+function toPicture(pixels: Uint8Array) {
+  const width = PAGE.width * PIXELS_PER_POINT;
+  const height = PAGE.height * PIXELS_PER_POINT;
+  return sharp(pixels, { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .webp({ quality: 75, effort: 1 })
+    .toBuffer();
+}
+
+function render(
+  task: 'makePdf' | 'drawFirstPage',
   media: MediaStore,
   { title, caption, signer, exhibits }: ProofDocument,
   input: PdfOptions & Pick<PdfInput, 'pages'>,
   priority = 0
 ) {
   const about = { title, author: signer[0] ?? '', subject: caption.caseNumber };
-  const bytes = await withPhotos(
+  return withPhotos(
     { media, pages: input.pages, exhibitCount: exhibits.length, priority },
-    (photos) =>
-      runInWorker(
+    async (thread, photos) => {
+      const bytes = await thread.run(
         task,
         { ...input, ...about, photos },
         photos.map((photo) => photo.bytes.buffer)
-      )
+      );
+      return task === 'makePdf' ? asBuffer(bytes) : toPicture(bytes);
+    }
   );
-  return asBuffer(bytes);
 }
 
 /** The same document and options always give the same bytes. */
@@ -69,7 +79,7 @@ export async function makePdf(
   const createdAt = new Date(new Date(options.createdAt).setMilliseconds(0));
   const settings = { ...options, createdAt };
   const bytes = await pdfs(key + JSON.stringify(settings), () =>
-    render('writePdf', media, document, { ...settings, pages })
+    render('makePdf', media, document, { ...settings, pages })
   );
   return { bytes, pageCount: pages.length };
 }
@@ -101,13 +111,6 @@ export async function drawDraftPage(
   );
 }
 
-/** In memory that threads share, the PDF is not copied for each of its pages. */
-function toShared(bytes: Buffer) {
-  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
-  shared.set(bytes);
-  return shared;
-}
-
 export function drawSignedPage(
   sha256: string,
   readPdf: () => Promise<Buffer>,
@@ -115,9 +118,9 @@ export function drawSignedPage(
 ) {
   async function draw() {
     const pdf = await signedPdfs(sha256, async () => toShared(await readPdf()));
-    return asBuffer(await runInWorker('drawPage', { pdf, page }));
+    return toPicture(await smallLane.thread.run('drawPage', { pdf, page }));
   }
   return pictures(`${sha256} ${page}`, () =>
-    smallLane.runExclusive(draw, 1, -page)
+    smallLane.turns.runExclusive(draw, 1, -page)
   );
 }

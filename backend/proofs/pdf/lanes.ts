@@ -6,6 +6,7 @@ import type { ProofExhibit } from '@psf/core';
 import type { MediaStore } from '../../media';
 import type { EmbeddedPhoto, Page } from './marks';
 import { readPhoto, toEmbedded } from './photos';
+import { RenderThread } from './thread';
 
 /** For all the photos of one proof. Each has an equal share. */
 export const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
@@ -13,8 +14,16 @@ export const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
 const SMALL = { pages: 20, photoBytes: 12 * 2 ** 20 };
 const READS_AT_ONCE = 3;
 
-export const smallLane = new Semaphore(2);
-export const largeLane = new Semaphore(1);
+/** `turns` bounds how many renders hold photos, or a page's pixels, at once. */
+export const smallLane = {
+  turns: new Semaphore(2),
+  thread: new RenderThread({ idleMs: 5 * 60_000 }),
+};
+/** Its thread ends soon, which gives back all the memory that it took. */
+export const largeLane = {
+  turns: new Semaphore(1),
+  thread: new RenderThread({ idleMs: 500 }),
+};
 
 interface Rendering {
   media: MediaStore;
@@ -55,13 +64,13 @@ async function readPhotos(
 /** A photo's size is known only once it is read, so a proof may change lanes. */
 export async function withPhotos(
   rendering: Rendering,
-  render: (photos: EmbeddedPhoto[]) => Promise<Uint8Array>
+  render: (thread: RenderThread, photos: EmbeddedPhoto[]) => Promise<Buffer>
 ) {
-  const runIn = (lane: Semaphore, mostBytes: number) =>
-    lane.runExclusive(
+  const runIn = ({ turns, thread }: typeof smallLane, mostBytes: number) =>
+    turns.runExclusive(
       async () => {
         const photos = await readPhotos(rendering, mostBytes);
-        return photos && render(photos);
+        return photos && render(thread, photos);
       },
       1,
       rendering.priority

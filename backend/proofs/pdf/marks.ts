@@ -3,6 +3,9 @@ import type { ProofExhibit } from '@psf/core';
 
 export const PAGE = { width: 612, height: 792 };
 
+/** Of a page's picture: 180 to the inch, at which the smallest print can be read. */
+export const PIXELS_PER_POINT = 2.5;
+
 interface Lettering {
   text: string;
   font: string;
@@ -18,6 +21,7 @@ export type Mark = { x: number; y: number } & (
       kind: 'outline';
       isRightToLeft: boolean;
       degrees?: number;
+      opacity?: number;
     } & Lettering)
   /** Text that only a search finds. Its characters go from left to right. */
   | { kind: 'hiddenText'; text: string; font: string; width: number }

@@ -8,6 +8,7 @@ import { HttpError } from '../../http/errors';
 import type { MediaStore } from '../../media';
 import { Spool } from '../../media/spool';
 import { findDamage } from '../../photos/files';
+import { unshared } from './bytes';
 import type { EmbeddedPhoto } from './marks';
 
 /** The largest is 440 pixels to the inch on the page, and the smallest 100. */
@@ -79,7 +80,8 @@ export async function toEmbedded(
       : original;
     const { width, height } = (await open(bytes).metadata()).autoOrient;
     // Only memory that nothing else shares can be handed to a thread.
-    return { id, bytes: new Uint8Array(bytes), width, height, isReduced };
+    const own = isReduced ? new Uint8Array(bytes) : unshared(bytes);
+    return { id, bytes: own, width, height, isReduced };
   } catch (error) {
     throw photoDamaged(id, 'not a readable picture', error as Error);
   }

@@ -1,21 +1,20 @@
 // All that would hold up the main thread. The build bundles this file by itself.
-import sharp from 'sharp';
+import { move } from 'piscina';
 
+import { unshared } from './bytes';
 import { rasterize } from './draw/rasterize';
 import { type PdfInput, writePdf } from './draw/writePdf';
 
 export { layOut } from './layout';
-export { writePdf };
 
-sharp.cache(false);
+/** The caller gets these very bytes, and no copy. */
+const handBack = (bytes: Uint8Array) => move(unshared(bytes)) as Uint8Array;
 
-export async function drawPage(input: { pdf: Uint8Array; page: number }) {
-  const { data, width, height } = await rasterize(input.pdf, input.page);
-  return sharp(data, { raw: { width, height, channels: 4 } })
-    .removeAlpha()
-    .webp({ quality: 75, effort: 1 })
-    .toBuffer();
-}
+export const makePdf = async (input: PdfInput) =>
+  handBack(await writePdf(input));
+
+export const drawPage = async (input: { pdf: Uint8Array; page: number }) =>
+  handBack(await rasterize(input.pdf, input.page));
 
 export const drawFirstPage = async (input: PdfInput) =>
   drawPage({ pdf: await writePdf(input), page: 1 });

@@ -1,7 +1,6 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 
-/** 180 to the inch, at which the smallest print can still be read. */
-const PIXELS_PER_POINT = 2.5;
+import { PIXELS_PER_POINT } from '../marks';
 
 let library: Promise<PDFiumLibrary> | undefined;
 
@@ -13,10 +12,14 @@ export async function rasterize(pdf: Uint8Array, page: number) {
     if (page < 1 || page > document.getPageCount()) {
       throw new Error(`The PDF has no page ${page}.`);
     }
-    const { data, width, height } = await document
+    const { data } = await document
       .getPage(page - 1)
       .render({ scale: PIXELS_PER_POINT, render: 'bitmap' });
-    return { data, width, height };
+    return data;
+  } catch (error) {
+    // After a failure, such as a lack of memory, the library is not to be trusted.
+    library = undefined;
+    throw error;
   } finally {
     document.destroy();
   }

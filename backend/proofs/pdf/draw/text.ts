@@ -1,14 +1,8 @@
-import type { CanvasElement, Content } from 'pdfmake/interfaces';
+import type { Content } from 'pdfmake/interfaces';
 
 import type { MarkOf } from '../marks';
 import { reversed } from '../text/line';
-import {
-  openFont,
-  outlineOf,
-  unshaped,
-  widthOf,
-  wordsOf,
-} from '../text/shaping';
+import { openFont, unshaped } from '../text/shaping';
 
 export function textContent({ x, y, text, font, size, color }: MarkOf<'text'>) {
   const { ascent, unitsPerEm } = openFont(font).font;
@@ -36,14 +30,4 @@ export function hiddenTextContent(mark: MarkOf<'hiddenText'>): Content[] {
   // PDFKit documents this way to turn features off. The types have only lists.
   const fontFeatures = unshaped() as unknown as [];
   return [{ ...content, fontFeatures, opacity: 0 }];
-}
-
-export function outlineShapes(mark: MarkOf<'outline'>): CanvasElement[] {
-  const { y, size, color, degrees } = mark;
-  let pen = mark.x;
-  return wordsOf(mark).flatMap((word) => {
-    const [x, d] = [pen, outlineOf(word, size, degrees)];
-    pen += widthOf(word) * size;
-    return d ? { type: 'path', d, x, y, color } : [];
-  });
 }

@@ -8,8 +8,9 @@ import { photoMarks } from '../layout/exhibits';
 import { draftNotice, watermark } from '../layout/margins';
 import { type EmbeddedPhoto, type Mark, PAGE, type Page } from '../marks';
 import { openFont } from '../text/shaping';
+import { outlineDrawer } from './outlines';
 import { signatureShapes } from './signature';
-import { hiddenTextContent, outlineShapes, textContent } from './text';
+import { hiddenTextContent, textContent } from './text';
 
 export interface PdfOptions {
   isDraft: boolean;
@@ -34,7 +35,7 @@ pdfmake.setLocalAccessPolicy(() => false);
 const shapes = (canvas: CanvasElement[]): Content[] =>
   canvas.length > 0 ? [{ canvas, absolutePosition: { x: 0, y: 0 } }] : [];
 
-function contentOf(mark: Mark, input: PdfInput): Content[] {
+function contentOf(mark: Mark, strokes: Strokes): Content[] {
   const { x, y } = mark;
   if ('font' in mark && mark.kind !== 'outline') {
     pdfmake.addFonts({ [mark.font]: { normal: openFont(mark.font).bytes } });
@@ -44,10 +45,8 @@ function contentOf(mark: Mark, input: PdfInput): Content[] {
       return [textContent(mark)];
     case 'hiddenText':
       return hiddenTextContent(mark);
-    case 'outline':
-      return shapes(outlineShapes(mark));
     case 'signature':
-      return shapes(signatureShapes(mark, input.strokes ?? []));
+      return shapes(signatureShapes(mark, strokes));
     case 'rule': {
       const end = { x2: x + mark.width, y2: y + mark.height };
       return shapes([
@@ -60,34 +59,47 @@ function contentOf(mark: Mark, input: PdfInput): Content[] {
         { type: 'rect', x, y, w, h, color, lineColor, lineWidth: RULE_WIDTH },
       ]);
     }
-    case 'picture': {
-      const { photoId: image, width, height } = mark;
-      return [{ image, width, height, absolutePosition: { x, y } }];
-    }
-    case 'exhibit': {
-      const { id } = mark.exhibit.photo;
-      const photo = input.photos.find((it) => it.id === id);
-      if (!photo) throw new Error(`Photo ${id} was not given.`);
-      return photoMarks(mark, photo).flatMap((it) => contentOf(it, input));
-    }
+    default:
+      return [];
   }
 }
 
-export function writePdf(input: PdfInput) {
-  const { title, author, subject, createdAt, isDraft, pages, photos } = input;
-  const content = pages.map((page, index): Content => {
-    const marks = isDraft ? [...watermark(), ...page, ...draftNotice()] : page;
-    return {
-      stack: marks.flatMap((mark) => contentOf(mark, input)),
-      pageBreak: index > 0 ? 'before' : undefined,
-    };
+function findPhoto({ photos }: PdfInput, id: string) {
+  const photo = photos.find((it) => it.id === id);
+  if (!photo) throw new Error(`Photo ${id} was not given.`);
+  return photo;
+}
+
+const completed = (page: Page, input: PdfInput) => [
+  ...page.flatMap((mark) =>
+    mark.kind === 'exhibit'
+      ? photoMarks(mark, findPhoto(input, mark.exhibit.photo.id))
+      : mark
+  ),
+  ...(input.isDraft ? [...draftNotice(), ...watermark()] : []),
+];
+
+/** pdfmake would hash each photo, and write out each outline anew. PDFKit does not. */
+function drawOver(pdf: PDFKit.PDFDocument, pages: Page[], input: PdfInput) {
+  const drawOutline = outlineDrawer(pdf);
+  pages.forEach((page, index) => {
+    pdf.switchToPage(index);
+    pdf.opacity(1);
+    for (const mark of page) {
+      if (mark.kind === 'outline') drawOutline(mark);
+      if (mark.kind !== 'picture') continue;
+      const { x, y, width, height, photoId } = mark;
+      const { buffer } = findPhoto(input, photoId).bytes;
+      pdf.image(Buffer.from(buffer), x, y, { width, height });
+    }
   });
-  // pdfmake takes a named picture as bytes too. The types have only addresses.
-  const images = Object.fromEntries(
-    photos.map(({ id, bytes }) => [id, bytes as unknown as string])
-  );
-  return pdfmake
-    .createPdf({
+}
+
+export async function writePdf(input: PdfInput) {
+  const { title, author, subject, createdAt, isDraft, strokes } = input;
+  const pages = input.pages.map((page) => completed(page, input));
+  const pdf = pdfmake.createPdf(
+    {
       version: '1.7',
       language: 'en-US',
       displayTitle: true,
@@ -99,8 +111,13 @@ export function writePdf(input: PdfInput) {
       },
       pageSize: { ...PAGE },
       pageMargins: 0,
-      content,
-      images,
-    })
-    .getBuffer();
+      content: pages.map((page, index) => ({
+        stack: page.flatMap((mark) => contentOf(mark, strokes ?? [])),
+        pageBreak: index > 0 ? 'before' : undefined,
+      })),
+    },
+    { bufferPages: true }
+  );
+  drawOver(await pdf.getStream(), pages, input);
+  return pdf.getBuffer();
 }

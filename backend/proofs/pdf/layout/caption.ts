@@ -1,5 +1,6 @@
 import type { ProofCaption, ProofDocument } from '@psf/core';
 
+import { moved } from '../marks';
 import { type Line, setText, widthOfText } from '../text/wrap';
 import type { Block } from './paginate';
 import { BODY, FULL_WIDTH, TEXT, bold } from './styles';
@@ -22,7 +23,7 @@ const partyLines = ({ plaintiff, defendant }: ProofCaption) =>
     ? [
         ...party(plaintiff),
         ...indented('Plaintiff,', 108),
-        ...indented('v.', 36),
+        ...indented('v.', 36).map((line) => moved(line, 0, TEXT.leading / 2)),
         BLANK_LINE,
         ...party(defendant),
         ...indented('Defendant.', 108),

@@ -11,7 +11,7 @@ const SIGNER_TEXT = { size: 10, leading: 13 };
 /** These lines are filled in by hand. */
 const NOTARY_TEXT = { size: 10, leading: 20 };
 const SIGNATURE = { width: 160, room: 58 };
-const SEAL = { x: 0, width: 190, height: 76 };
+const SEAL = { x: 0, width: 190, height: 90 };
 const ROOM_TO_SIGN = 44;
 
 const lineToSignOn = (y: number): Mark => ({

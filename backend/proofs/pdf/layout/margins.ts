@@ -10,8 +10,9 @@ const FOOTER_TOP = BODY.y + BODY.height + 16;
 const ROOM_FOR_PAGE_NUMBER = 90;
 const NOTICE = { size: 11, leading: 14, isBold: true, color: '#a3241c' };
 const NOTICE_TOP = 38;
-const WATERMARK = { size: 150, leading: 0, isBold: true, color: '#ececec' };
+const WATERMARK = { size: 150, leading: 0, isBold: true };
 const WATERMARK_DEGREES = 45;
+const WATERMARK_OPACITY = 0.07;
 
 /** A long case number is cut short here. The caption has all of it. */
 export function footerMaker({ caption, title }: ProofDocument) {
@@ -52,6 +53,7 @@ export function watermark() {
       kind: 'outline',
       isRightToLeft: false,
       degrees: WATERMARK_DEGREES,
+      opacity: WATERMARK_OPACITY,
       x: PAGE.width / 2 + x * cos + y * sin,
       y: PAGE.height / 2 - x * sin + y * cos,
     }));

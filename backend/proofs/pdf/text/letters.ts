@@ -14,24 +14,40 @@ export const bidi = bidiFactory();
 
 const LETTER = /.[\p{M}\u200c\u200d]{0,8}/gsu;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff]/;
-const COMMA_BEFORE_NUMBER = /,(?= [\d(+])/g;
+const QUOTATION_OR_COMMA = new RegExp(
+  `“(\\P{L}{0,20}${RIGHT_TO_LEFT.source}[^”]*)(”?)|,(?= [\\d(+])`,
+  'gu'
+);
+const HYPHEN_IN_NUMBER = /(?<=\d)-(?=\d)/g;
+const START_OF_ISOLATE = '\u2067';
+const END_OF_ISOLATE = '\u2069';
 
 export const isOdd = (level: number) => level % 2 === 1;
 
+/**
+ * A right-to-left quotation keeps its own numbers and full stop. Outside one, a
+ * phone or house number after an Arabic name is no part of that name.
+ */
+const asEnglishSentence = (text: string) =>
+  text.replace(QUOTATION_OR_COMMA, (_match, quoted?: string, end?: string) =>
+    quoted ? START_OF_ISOLATE + quoted + (end && END_OF_ISOLATE) : 'a'
+  );
+
+/** The levels are those of a stand-in of the same length, which holds hints. */
 function findLevels(text: string, direction: 'ltr' | 'auto') {
   if (!RIGHT_TO_LEFT.test(text)) return { levels: [], level: 0 };
-  // A phone or house number after an Arabic name is no part of that name.
-  const guarded =
-    direction === 'ltr' ? text.replace(COMMA_BEFORE_NUMBER, 'a') : text;
-  const { levels, paragraphs } = bidi.getEmbeddingLevels(guarded, direction);
+  // After Arabic, 555-0142 would otherwise print as 0142-555.
+  const standIn = text.replace(HYPHEN_IN_NUMBER, '/');
+  const { levels, paragraphs } = bidi.getEmbeddingLevels(
+    direction === 'ltr' ? asEnglishSentence(standIn) : standIn,
+    direction
+  );
   return { levels, level: paragraphs[0]?.level ?? 0 };
 }
 
-function toLetters(text: string, level: number, last?: Letter): Letter[] {
-  // A right-to-left phrase keeps one font, or a reader would take it for several.
-  const continues =
-    level > 0 && last?.family.isRightToLeft && canPrint(last.family, text);
-  const family = continues ? last.family : findFamily(text);
+function toLetters(text: string, level: number, preferred?: Family): Letter[] {
+  const family =
+    preferred && canPrint(preferred, text) ? preferred : findFamily(text);
   if (family) return [{ text, family, level }];
   const characters = [...text];
   if (characters.length > 1) {
@@ -45,8 +61,14 @@ function toLetters(text: string, level: number, last?: Letter): Letter[] {
 export function readLetters(text: string, direction: 'ltr' | 'auto') {
   const { levels, level } = findLevels(text, direction);
   const letters: Letter[] = [];
+  let script: Family | undefined;
   for (const { 0: letter, index } of text.matchAll(LETTER)) {
-    letters.push(...toLetters(letter, levels[index] ?? 0, letters.at(-1)));
+    const depth = levels[index] ?? 0;
+    const last = letters.at(-1)?.family;
+    if (last?.isRightToLeft) script = last;
+    // A right-to-left phrase keeps one font, or a reader would take it for several.
+    const isInPhrase = isOdd(depth) || (depth > 0 && last === script);
+    letters.push(...toLetters(letter, depth, isInPhrase ? script : undefined));
   }
   return { letters, level };
 }

@@ -11,6 +11,11 @@ export interface Phrase {
   isRightToLeft: boolean;
 }
 
+interface Shape {
+  glyphs: { id: number; x: number; y: number }[];
+  width: number;
+}
+
 /** With these features off, each character has one glyph, and the other way round. */
 export const unshaped = () =>
   Object.fromEntries(
@@ -20,9 +25,9 @@ export const unshaped = () =>
   );
 
 const fonts = new Map<string, { bytes: Buffer; font: Font }>();
-const widths = new LRUCache<string, number>({
-  maxSize: 500_000,
-  sizeCalculation: (_width, key) => key.length,
+const shapes = new LRUCache<string, Shape>({
+  maxSize: 100_000,
+  sizeCalculation: ({ glyphs }) => glyphs.length + 1,
 });
 
 export function openFont(name: string) {
@@ -46,53 +51,36 @@ const mirrored = (text: string, font: Font) =>
       : character;
   });
 
-function shape({ text, font: name, isRightToLeft }: Phrase) {
+function shape({ text, font: name, isRightToLeft }: Phrase): Shape {
   const { font } = openFont(name);
-  const run = isRightToLeft
+  const { glyphs, positions } = isRightToLeft
     ? font.layout(mirrored(text, font), { rtlm: false }, null, null, 'rtl')
     : font.layout(text, [], null, null, 'ltr');
-  if (run.glyphs.some(({ id }) => id === 0)) {
-    throw new Error(`${name} lacks a glyph that a proof needs.`);
-  }
-  return { run, em: font.unitsPerEm };
+  const em = font.unitsPerEm;
+  let width = 0;
+  const placed = positions.map(({ xAdvance, xOffset, yOffset }, index) => {
+    const id = glyphs[index]?.id;
+    if (!id) throw new Error(`${name} lacks a glyph that a proof needs.`);
+    const x = width + xOffset / em;
+    width += xAdvance / em;
+    return { id, x, y: yOffset / em };
+  });
+  return { glyphs: placed, width };
 }
 
 /** Each word with its space, as pdfmake shapes them, from left to right. */
-export function wordsOf(phrase: Phrase): Phrase[] {
-  const words = phrase.text
-    .split(/(?<= )/)
-    .map((text) => ({ ...phrase, text }));
+export function shapeWords(phrase: Phrase) {
+  const words = phrase.text.split(/(?<= )/).map((text) => {
+    const key = `${phrase.font} ${phrase.isRightToLeft} ${text}`;
+    let word = shapes.get(key);
+    if (!word) {
+      word = shape({ ...phrase, text });
+      shapes.set(key, word);
+    }
+    return word;
+  });
   return phrase.isRightToLeft ? words.reverse() : words;
 }
 
-function widthOfWord(word: Phrase) {
-  const key = `${word.font} ${word.isRightToLeft} ${word.text}`;
-  let width = widths.get(key);
-  if (width === undefined) {
-    const { run, em } = shape(word);
-    width = run.advanceWidth / em;
-    widths.set(key, width);
-  }
-  return width;
-}
-
 export const widthOf = (phrase: Phrase) =>
-  wordsOf(phrase).reduce((sum, word) => sum + widthOfWord(word), 0);
-
-/** An SVG path in points, which starts at the left of the baseline. */
-export function outlineOf(word: Phrase, size: number, degrees = 0) {
-  const { run, em } = shape(word);
-  const scale = size / em;
-  let pen = 0;
-  return run.glyphs
-    .map(({ path }, index) => {
-      const { xOffset = 0, yOffset = 0 } = run.positions[index] ?? {};
-      const placed = path.translate(pen + xOffset, yOffset);
-      pen += run.positions[index]?.xAdvance ?? 0;
-      return placed
-        .rotate((degrees * Math.PI) / 180)
-        .scale(scale, -scale)
-        .toSVG();
-    })
-    .join('');
-}
+  shapeWords(phrase).reduce((sum, { width }) => sum + width, 0);

@@ -15,6 +15,9 @@ export interface Column {
 
 const SHARE_OF_SLACK = { left: 0, center: 0.5, right: 1 };
 const NEVER_STARTS_A_LINE = /[、。，．：；！？）」』】》”]/;
+/** Such as "March 1,", "9:30 PM" and "(713) 555-0142". */
+const READ_AS_ONE =
+  /^([a-z]{3,9} \d\d?[,.:]?|\d\d?:\d\d [AP]M|\(\d{3}\) \d{3}-\d{4}[,.]?) ?$/i;
 /** The middle of a lowercase line of text, over its baseline, in ems. */
 const MIDDLE = 0.33;
 
@@ -22,6 +25,14 @@ const isSpace = (letter?: Letter) => letter?.text === ' ';
 
 const trimmed = (letters: Letter[]) =>
   isSpace(letters.at(-1)) ? letters.slice(0, -1) : letters;
+
+const textOf = (letters: Letter[]) => letters.map(({ text }) => text).join('');
+
+const wordsOf = (letters: Letter[]) =>
+  groupNeighbors(
+    groupNeighbors(letters, (last) => !isSpace(last)),
+    (last, next) => READ_AS_ONE.test(textOf(last) + textOf(next))
+  ).map((words) => words.flat());
 
 function countFitting(letters: Letter[], style: TextStyle, room: number) {
   let count = 0;
@@ -51,8 +62,8 @@ function breakLines(letters: Letter[], style: TextStyle, width: number) {
     used = 0;
   }
 
-  for (const word of groupNeighbors(letters, (last) => !isSpace(last))) {
-    let rest: Letter[] = word;
+  for (const word of wordsOf(letters)) {
+    let rest = word;
     const needed = measure(trimmed(word), style);
     if (needed <= width && used + needed > width) endLine();
     while (needed > width) {
@@ -103,5 +114,5 @@ export function shortened(text: string, style: TextStyle, width: number) {
   const whole = toPrinted(text).replace(/\n+/g, ' ');
   if (widthOfText(whole, style) <= width) return whole;
   const [first] = linesOf(whole, style, width - widthOfText('…', style));
-  return `${first?.letters.map((it) => it.text).join('')}…`;
+  return `${textOf(first?.letters ?? [])}…`;
 }
