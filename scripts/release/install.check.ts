@@ -20,6 +20,20 @@ import {
   test,
 } from 'vitest';
 
+import {
+  attemptOn,
+  makeJpeg,
+  photoFor,
+  signInAt,
+} from '../../backend/testing/office';
+import {
+  CASE,
+  COMPANY,
+  PLACE,
+  PROFILE,
+  STROKES,
+} from '../../backend/testing/proofInputs';
+import { readPdf } from '../../backend/testing/readPdf';
 import { Backend } from '../../e2e/support/backend';
 import { Office } from '../../e2e/support/office';
 import { ROOT, fromRoot } from '../lib/run.mjs';
@@ -128,6 +142,34 @@ describe.each(Object.keys(INSTALLS))('installed from %s', (source) => {
 
     expect(job.pinSource).toBe('zip');
     await expectWebBuild(backend);
+  });
+
+  test('psf serve signs a proof with every font, and draws its page', async () => {
+    const backend = await installedBackend();
+    const office = new Office(backend);
+    await office.open();
+    const account = await office.addServer();
+    await office.call('PUT', '/company', COMPANY);
+    await office.call('PUT', `/users/${account.id}`, { profile: PROFILE });
+    const defendant = 'Nguyễn 张伟 김민준 محمد';
+    const job = await office.addJob(account, { ...CASE, defendant });
+    const server = await signInAt(backend.url, account.email, account.password);
+    const attempt = attemptOn(job);
+    const photo = photoFor(attempt, await makeJpeg());
+    await server.post('/photos', photo.form);
+    await server.post('/attempts', { ...attempt, photoIds: [photo.id] });
+
+    const proofs = `/jobs/${job.id}/proofs`;
+    const [{ kind, contentHash }] = (await server.get(proofs)).body.items;
+    const signing = { kind, contentHash, strokes: STROKES, place: PLACE };
+    const { status, body: proof } = await server.post(proofs, signing);
+
+    expect(status, proof.message).toBe(201);
+    const text = await readPdf(await office.download(proof.pdfUrl));
+    expect(text).toContain(defendant);
+    expect(text).toContain(photo.sha256);
+    const page = await server.get(`/proofs/${proof.id}/pages/2`);
+    expect(page.headers.get('content-type')).toBe('image/webp');
   });
 
   test('psf demo serves the sample company', async () => {

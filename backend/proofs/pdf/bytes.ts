@@ -7,12 +7,5 @@ export const unshared = (bytes: Uint8Array) =>
     ? new Uint8Array(bytes.buffer)
     : new Uint8Array(bytes);
 
-/** Every thread can read these, so they are not copied for each task. */
-export function toShared(bytes: Uint8Array) {
-  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
-  shared.set(bytes);
-  return shared;
-}
-
 export const asBuffer = ({ buffer, byteOffset, length }: Uint8Array) =>
   Buffer.from(buffer, byteOffset, length);

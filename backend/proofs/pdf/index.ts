@@ -1,13 +1,14 @@
 // A proof as a PDF, and its pages as pictures. The work is done in threads.
+import { Mutex } from 'async-mutex';
 import sharp from 'sharp';
 
 import type { ProofDocument } from '@psf/core';
 
 import type { MediaStore } from '../../media';
 import { sha256Of } from '../../sha256';
-import { asBuffer, toShared } from './bytes';
+import { asBuffer, unshared } from './bytes';
 import type { PdfInput, PdfOptions } from './draw/writePdf';
-import { PHOTO_BUDGET_BYTES, largeLane, smallLane, withPhotos } from './lanes';
+import { largeLane, smallLane, withPhotos } from './lanes';
 import { PAGE, PIXELS_PER_POINT, type Page } from './marks';
 import { cachedWork, sharedWork } from './memo';
 
@@ -19,16 +20,13 @@ export const PAGE_PICTURE_TYPE = 'image/webp';
 /** Of a document as JSON. */
 const SMALL_TEXT_LENGTH = 50_000;
 const MOST_MARKS_KEPT = 50_000;
-const MEGABYTE = 2 ** 20;
+const MOST_PICTURE_BYTES_KEPT = 8 * 2 ** 20;
 
-const sizeOf = ({ length }: Uint8Array) => length;
 const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);
-const pictures = cachedWork<Buffer>(8 * MEGABYTE, sizeOf);
-const signedPdfs = cachedWork<Uint8Array>(
-  PHOTO_BUDGET_BYTES + 8 * MEGABYTE,
-  sizeOf
-);
+const pictures = cachedWork<Buffer>(MOST_PICTURE_BYTES_KEPT, (it) => it.length);
 const pdfs = sharedWork<Buffer>();
+/** Pages that are asked for together read their PDF once. */
+const signedPdfReader = new Mutex();
 
 async function layoutOf(document: ProofDocument) {
   const json = JSON.stringify(document);
@@ -111,16 +109,25 @@ export async function drawDraftPage(
   );
 }
 
+/** The thread keeps the PDF open. The buffer that `readPdf` gives is moved there. */
 export function drawSignedPage(
   sha256: string,
   readPdf: () => Promise<Buffer>,
   page: number
 ) {
+  const { thread, turns } = smallLane;
+  async function rasterize() {
+    const kept = await thread.run('drawKeptPage', { sha256, page });
+    if (kept) return kept;
+    const pdf = unshared(await readPdf());
+    return thread.run('drawKeptPage', { sha256, page, pdf }, [pdf.buffer]);
+  }
   async function draw() {
-    const pdf = await signedPdfs(sha256, async () => toShared(await readPdf()));
-    return toPicture(await smallLane.thread.run('drawPage', { pdf, page }));
+    const pixels = await signedPdfReader.runExclusive(rasterize);
+    if (!pixels) throw new Error('The PDF was not opened.');
+    return toPicture(pixels);
   }
   return pictures(`${sha256} ${page}`, () =>
-    smallLane.turns.runExclusive(draw, 1, -page)
+    turns.runExclusive(draw, 1, -page)
   );
 }

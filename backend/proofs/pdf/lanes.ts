@@ -9,7 +9,7 @@ import { readPhoto, toEmbedded } from './photos';
 import { RenderThread } from './thread';
 
 /** For all the photos of one proof. Each has an equal share. */
-export const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
+const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
 
 const SMALL = { pages: 20, photoBytes: 12 * 2 ** 20 };
 const READS_AT_ONCE = 3;

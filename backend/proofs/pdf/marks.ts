@@ -3,8 +3,8 @@ import type { ProofExhibit } from '@psf/core';
 
 export const PAGE = { width: 612, height: 792 };
 
-/** Of a page's picture: 180 to the inch, at which the smallest print can be read. */
-export const PIXELS_PER_POINT = 2.5;
+/** Of a page's picture: 162 to the inch, at which the smallest print can be read. */
+export const PIXELS_PER_POINT = 2.25;
 
 interface Lettering {
   text: string;

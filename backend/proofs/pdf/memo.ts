@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 /** Long enough to read a proof and sign it. */
-const KEPT_MS = 2 * 60_000;
+export const KEPT_MS = 2 * 60_000;
 
 type Memo<Value> = (key: string, make: () => Promise<Value>) => Promise<Value>;
 

@@ -2,7 +2,7 @@
 import { move } from 'piscina';
 
 import { unshared } from './bytes';
-import { rasterize } from './draw/rasterize';
+import { rasterize, rasterizeKept } from './draw/rasterize';
 import { type PdfInput, writePdf } from './draw/writePdf';
 
 export { layOut } from './layout';
@@ -13,8 +13,10 @@ const handBack = (bytes: Uint8Array) => move(unshared(bytes)) as Uint8Array;
 export const makePdf = async (input: PdfInput) =>
   handBack(await writePdf(input));
 
-export const drawPage = async (input: { pdf: Uint8Array; page: number }) =>
-  handBack(await rasterize(input.pdf, input.page));
-
 export const drawFirstPage = async (input: PdfInput) =>
-  drawPage({ pdf: await writePdf(input), page: 1 });
+  handBack(await rasterize(await writePdf(input), 1));
+
+export async function drawKeptPage(input: Parameters<typeof rasterizeKept>[0]) {
+  const pixels = await rasterizeKept(input);
+  return pixels && handBack(pixels);
+}

@@ -1,26 +1,62 @@
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+// Gives a page's pixels, each as red, green, blue and alpha. Pages count from 1.
+import { type PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
+import { LRUCache } from 'lru-cache';
 
 import { PIXELS_PER_POINT } from '../marks';
+import { KEPT_MS } from '../memo';
 
-let library: Promise<PDFiumLibrary> | undefined;
+const MOST_BYTES_KEPT = 24 * 2 ** 20;
 
-/** Gives red, green, blue and alpha for each pixel. Pages count from 1. */
+let library: PDFiumLibrary | undefined;
+
+const kept = new LRUCache<string, PDFiumDocument>({
+  maxSize: MOST_BYTES_KEPT,
+  ttl: KEPT_MS,
+  ttlAutopurge: true,
+  updateAgeOnGet: true,
+  dispose: (document) => document.destroy(),
+});
+
+async function open(pdf: Uint8Array) {
+  library ??= await PDFiumLibrary.init();
+  return library.loadDocument(pdf);
+}
+
+async function pixelsOf(document: PDFiumDocument, page: number) {
+  if (page < 1 || page > document.getPageCount()) {
+    throw new Error(`The PDF has no page ${page}.`);
+  }
+  const { data } = await document
+    .getPage(page - 1)
+    .render({ scale: PIXELS_PER_POINT, render: 'bitmap' });
+  return data;
+}
+
 export async function rasterize(pdf: Uint8Array, page: number) {
-  library ??= PDFiumLibrary.init();
-  const document = await (await library).loadDocument(pdf);
+  const document = await open(pdf);
   try {
-    if (page < 1 || page > document.getPageCount()) {
-      throw new Error(`The PDF has no page ${page}.`);
-    }
-    const { data } = await document
-      .getPage(page - 1)
-      .render({ scale: PIXELS_PER_POINT, render: 'bitmap' });
-    return data;
-  } catch (error) {
-    // After a failure, such as a lack of memory, the library is not to be trusted.
-    library = undefined;
-    throw error;
+    return await pixelsOf(document, page);
   } finally {
     document.destroy();
   }
+}
+
+/** Null if the PDF is neither given nor still open from an earlier page. */
+export async function rasterizeKept({
+  sha256,
+  page,
+  pdf,
+}: {
+  sha256: string;
+  page: number;
+  pdf?: Uint8Array;
+}) {
+  if (pdf) {
+    // One that is over the limit is kept too, but alone, and takes the others' room.
+    if (pdf.length >= MOST_BYTES_KEPT) kept.clear();
+    const size = Math.min(pdf.length, MOST_BYTES_KEPT);
+    kept.set(sha256, await open(pdf), { size });
+  }
+  const document = kept.get(sha256);
+  return document ? pixelsOf(document, page) : null;
 }

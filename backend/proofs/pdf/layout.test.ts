@@ -1,0 +1,241 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  CAPTION,
+  DRAFT,
+  NOTARY,
+  NO_PHOTOS,
+  SIGNED,
+  documentOf,
+  pdfOf,
+  rowOf,
+  wordsUpTo,
+} from '../../testing/proofDocuments';
+import {
+  openPdf,
+  readPdf,
+  readPdfPages,
+  readPdfPieces,
+} from '../../testing/readPdf';
+import { signatureShapes } from './draw/signature';
+import { countPages, makePdf } from './index';
+import { layOut } from './layout';
+
+const upTo = (length: number) => Array.from({ length }, (_, n) => n + 1);
+const withoutSpaces = (text: string) => text.replace(/\s/g, '');
+const HEADER = 'No. Date and time Address Result';
+
+async function expectInsideMargins(pdf: Buffer) {
+  const pieces = (await readPdfPieces(pdf)).flat();
+  const outside = pieces.filter(
+    ({ text, x, y, width, isInMargin }) =>
+      text.trim() &&
+      (x < 71.9 || x + width > 540.1 || (isInMargin && (y < 740 || y > 756)))
+  );
+  expect(outside).toEqual([]);
+}
+
+test('a proof reads in order, on US Letter, and says what it is', async () => {
+  const bytes = await pdfOf({ notary: NOTARY });
+  const [page] = await readPdfPages(bytes);
+  expect(page).toBe(
+    [
+      CAPTION.court,
+      'Bayou Credit Union, Plaintiff, v. Dana Whitfield, Defendant.',
+      'Cause No. 2025-01234 Return of Service',
+      'I, Sam Ortega, declare as follows:',
+      '1. I am at least 18 years old, and I am not a party to this case.',
+      '2. The office received: (a) Citation (b) Original Petition',
+      `3. I made the following attempts: ${HEADER}`,
+      `1 ${rowOf(1).when} ${rowOf(1).address} There was no answer.`,
+      'Cause No. 2025-01234 · Return of Service Page 1 of 2',
+    ].join(' ')
+  );
+
+  const pdf = await openPdf(bytes);
+  expect((await pdf.getPage(1)).view).toEqual([0, 0, 612, 792]);
+  expect((await pdf.getMetadata()).info).toMatchObject({
+    Title: 'Return of Service',
+    Author: 'Sam Ortega',
+    Language: 'en-US',
+    CreationDate: 'D:20250302034000Z',
+    ModDate: 'D:20250302034000Z',
+  });
+  await pdf.destroy();
+});
+
+test('the same proof gives the same bytes', async () => {
+  expect((await pdfOf()).equals(await pdfOf())).toBe(true);
+});
+
+test('a case with one party names no plaintiff or defendant', async () => {
+  const caption = {
+    ...CAPTION,
+    plaintiff: 'In re Estate of Lee',
+    defendant: '',
+  };
+  expect(await readPdf(await pdfOf({ caption }))).toContain(
+    'District In re Estate of Lee Cause No.'
+  );
+});
+
+test('only a draft is marked, once on each page and outside its sentences', async () => {
+  const text = wordsUpTo(1500);
+  const draft = await pdfOf({ paragraphs: [{ text }] }, DRAFT);
+  const pages = await readPdfPages(draft);
+  expect(pages.length).toBeGreaterThan(2);
+  for (const page of pages) expect(page.match(/DRAFT/g)).toHaveLength(1);
+  expect(await readPdf(draft)).toContain(text);
+  expect(await readPdf(await pdfOf())).not.toContain('DRAFT');
+});
+
+describe('no text is lost, or leaves the margins', () => {
+  test('30 attempts, 50 documents and notes of 10,000 characters', async () => {
+    const notes = wordsUpTo(1200).replace(/(0) /g, '$1\n');
+    const items = upTo(50).map((n) => `Paper ${n} ${wordsUpTo(n % 20)}`.trim());
+    const attempts = upTo(30).map((n) =>
+      rowOf(n, [`Visit ${n}.`, n % 15 ? wordsUpTo(n * 2) : notes])
+    );
+    const document = documentOf({
+      paragraphs: [
+        { text: notes, items },
+        { text: 'Attempts:', attempts },
+      ],
+      closing: wordsUpTo(220, 'sworn'),
+    });
+    const { bytes, pageCount } = await makePdf(NO_PHOTOS, document, SIGNED);
+
+    const text = (await readPdf(bytes)).replaceAll(`${HEADER} `, '');
+    for (const typed of [
+      notes,
+      document.closing,
+      `(z) ${items[25]} (aa) ${items[26]}`,
+      ...items,
+      ...attempts.map(({ result }) => result.join(' ')),
+    ]) {
+      expect(text).toContain(typed.replaceAll('\n', ' '));
+    }
+    await expectInsideMargins(bytes);
+
+    const pages = await readPdfPages(bytes);
+    expect([pageCount, await countPages(document)]).toEqual([
+      pages.length,
+      pages.length,
+    ]);
+    const first = pages.findIndex((page) => page.includes('Visit 1.'));
+    const last = pages.findLastIndex((page) => page.includes('word1200'));
+    pages.forEach((page, index) => {
+      expect(page).toContain(`Page ${index + 1} of ${pages.length}`);
+      if (index > first && index <= last) expect(page).toMatch(/^No\. Date/);
+    });
+  });
+
+  test.each([
+    ['a word', 'W'.repeat(500)],
+    ['an address on the web', `https://example.com/${'a1?b=2&'.repeat(68)}`],
+    ['Chinese', '我到了门口，没有人应门。'.repeat(41)],
+    ['Arabic', 'بم'.repeat(250)],
+    ['short lines', 'x\n'.repeat(250).trim()],
+  ])('%s of 500 characters, in every place', async (_name, long) => {
+    const row = { number: 1, when: long, address: long, result: [long] };
+    const bytes = await pdfOf({
+      caption: {
+        ...{ court: long, plaintiff: long, defendant: long },
+        caseNumber: `No. ${long}`,
+      },
+      paragraphs: [{ text: long, items: [long], attempts: [row] }],
+      closing: long,
+      signer: [long, long],
+      notary: [long, 'Notary public'],
+    });
+    await expectInsideMargins(bytes);
+
+    const pages = await readPdfPieces(bytes);
+    const body = pages.flat().filter(({ isInMargin }) => !isInMargin);
+    const [letter] = withoutSpaces(long).slice(-1);
+    const count = (text: string) => text.split(letter).length - 1;
+    expect(count(body.map(({ text }) => text).join(''))).toBe(13 * count(long));
+    for (const page of await readPdfPages(bytes)) {
+      expect(page).toMatch(/… · Return of Service Page \d+ of \d+$/);
+    }
+  });
+});
+
+describe('the signature never stands alone', () => {
+  function pagesOf(changes) {
+    const pages = layOut(documentOf(changes));
+    const signed = pages.findIndex((page) =>
+      page.some(({ kind }) => kind === 'signature')
+    );
+    const texts = pages.map((page) =>
+      page.map((it) => it.text ?? '').join(' ')
+    );
+    return { texts, signedPage: texts[signed] };
+  }
+
+  const ENDINGS = {
+    'a paragraph': (n) => ({ text: `${wordsUpTo(n * 11)} LAST` }),
+    'a list': (n) => ({
+      text: 'Papers:',
+      items: [...upTo(n).map(String), 'LAST'],
+    }),
+    'a table': (n) => ({
+      text: 'Attempts:',
+      attempts: [
+        rowOf(1, upTo(n % 3).map(String)),
+        ...upTo(n / 3).map((it) => rowOf(it + 1)),
+        rowOf(99, ['LAST']),
+      ],
+    }),
+    'a long row': (n) => ({
+      text: 'Attempts:',
+      attempts: [rowOf(1, [`${wordsUpTo(n * 6)} LAST`])],
+    }),
+  };
+
+  test.each(Object.entries(ENDINGS))(
+    'after %s of any length',
+    (_name, last) => {
+      for (const length of upTo(60)) {
+        const paragraphs = [last(length)];
+        const short = pagesOf({ paragraphs, closing: 'I swear.' });
+        expect(short.signedPage).toMatch(/LAST.*I swear.*PSC-14402/);
+
+        const closing = wordsUpTo(220, 'sworn');
+        const long = pagesOf({ paragraphs, closing, notary: NOTARY });
+        expect(long.signedPage).toMatch(/LAST.*sworn1 .*sworn220.*PSC-14402/);
+        expect(long.texts.at(-1)).toMatch(/State of.*Notary public/);
+      }
+    }
+  );
+
+  test('a closing that is longer than a page ends above the signature', () => {
+    for (const length of upTo(60)) {
+      const closing = wordsUpTo(length + 1).replaceAll(' ', '\n');
+      const { texts, signedPage } = pagesOf({ closing });
+      expect(signedPage).toMatch(
+        new RegExp(`word${length} word${length + 1} .*PSC-14402`)
+      );
+      expect(texts.join(' ').match(/word\d+/g)).toHaveLength(length + 1);
+    }
+  });
+});
+
+test('a signature keeps its shape, and a touch is a dot', () => {
+  const place = { kind: 'signature', x: 100, y: 200, width: 150 } as const;
+  const stroke = [
+    [0, 0],
+    [1, 1],
+  ];
+  const [line, dot, ...rest] = signatureShapes(place, [
+    stroke,
+    [],
+    [[0.5, 0.5]],
+  ]);
+  expect(line.points).toEqual([
+    { x: 100, y: 143 },
+    { x: 250, y: 203 },
+  ]);
+  expect(dot).toMatchObject({ type: 'ellipse', x: 175, y: 173 });
+  expect(rest).toEqual([]);
+});
