@@ -54,7 +54,7 @@ it('proves a service of 1.0.0, in the time zone of its door', async () => {
   const text = await proofOf('María García');
   expectPhrases(text, [
     'On Tuesday, January 5, 2027, at 9:30 AM CST, at 901 Bagby St, Houston, TX 77002',
-    'I personally delivered the papers to María García',
+    'I personally delivered a copy of the papers to María García',
     'Red scarf',
     'Citation',
   ]);
@@ -66,7 +66,7 @@ it('proves a service of 1.1.0, with its answers and its photo', async () => {
   const text = await proofOf('Pat O’Neil');
   expectPhrases(text, [
     'On Friday, January 8, 2027, at 9:15 AM CST, at 901 Bagby St',
-    'I personally delivered the papers to Pat O’Neil',
+    'I personally delivered a copy of the papers to Pat O’Neil',
     'approximate age, 52',
     'Tall, gray coat',
     'Exhibit 1 is a photograph',
@@ -90,7 +90,7 @@ it('proves a service of 1.4.0 as it was amended and mailed', async () => {
   const text = await proofOf('Mei Substitute');
   expectPhrases(text, [
     'On Thursday, December 10, 2026, at 6:40 PM CST',
-    'by leaving the papers with John Li',
+    'by leaving a copy of the papers with John Li',
     'Town Center',
     'On December 12, 2026, I mailed a copy of the papers by certified mail',
     '7020 0002',
@@ -103,6 +103,9 @@ it('proves a service of 1.4.0 as it was amended and mailed', async () => {
     ({ recipientName }) => recipientName === 'Moved To'
   );
   const moved = await proofOf('Moved To');
-  expectPhrases(moved, [addressLine, 'delivered the papers to Moved To']);
+  expectPhrases(moved, [
+    addressLine,
+    'delivered a copy of the papers to Moved To',
+  ]);
   expect(moved).not.toContain('Moved From');
 });

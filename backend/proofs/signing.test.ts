@@ -55,11 +55,11 @@ it('goes from ready to signed, outdated and amended, and keeps both PDFs', async
   expect(await proofOf(job)).toMatchObject({
     state: 'outdated',
     title: 'Amended Return of Service',
-    changes: ['An attempt was corrected, added or taken out.'],
+    changes: ['An attempt was corrected.'],
   });
   const second = await sign(job);
   expect(await textOf(second)).toMatch(
-    /This amends the Return of Service that I signed on .*Blue door/
+    /This amends and replaces the Return of Service that I signed on .*It corrects the account of an attempt.*Blue door/
   );
   expect((await proofOf(job)).versions).toEqual([first, second]);
   expect((await server.get(first.pdfUrl)).body.equals(bytes)).toBe(true);

@@ -6,7 +6,7 @@ import {
   closesJob,
 } from '@psf/core';
 
-import { matchesStored } from '../http/edits';
+import { listChanges } from './changes';
 import { type JobRecord, type ProofFacts, factsOf } from './facts';
 import type { StoredProof } from './queries';
 
@@ -19,22 +19,11 @@ export interface ProofStanding extends ProofKey {
   awaited: AwaitedReason | null;
 }
 
-const CHANGES: Record<keyof ProofFacts, string> = {
-  caption: 'The court, parties, case number or jurisdiction changed.',
-  papers:
-    'The recipient, the documents or the time they were received changed.',
-  attempts: 'An attempt was corrected, added or taken out.',
-  mailings: 'A mailing was recorded or voided.',
-};
 const WITHDRAWN =
   'The record no longer has the attempts that it swears to. They were voided, moved, or corrected to another outcome.';
 
-function changesSince(signed: ProofFacts, facts: ProofFacts | null) {
-  if (!facts) return [WITHDRAWN];
-  return (Object.keys(signed) as (keyof ProofFacts)[])
-    .filter((part) => !matchesStored(facts[part], signed[part]))
-    .map((part) => CHANGES[part]);
-}
+const changesSince = (signed: ProofFacts, facts: ProofFacts | null) =>
+  facts ? listChanges(signed, facts).map(({ shown }) => shown) : [WITHDRAWN];
 
 /**
  * The office needs a proof of each service that closes the job. It needs the

@@ -127,7 +127,7 @@ export const FIELD_CATALOGUE = {
     choices: ['frontDoor', 'sideDoor', 'gate', 'other'],
   },
   doorColor: { kind: 'text', offeredFor: ['posted', 'nonservice'] },
-  courtOrder: { kind: 'yesNo', offeredFor: ['posted'] },
+  courtOrder: { kind: 'yesNo', offeredFor: ['substitute', 'posted'] },
   spokeWith: { kind: 'text', offeredFor: ['posted', 'nonservice'] },
   vehicles: { kind: 'text', offeredFor: RECIPIENT_NOT_SERVED },
   militaryStatus: {

@@ -144,7 +144,7 @@ describe.each([
     received: '7:05 AM PST',
     says: [
       'My California registration number is 7781, issued in Los Angeles County.',
-      'was served as a resident',
+      'Lee Whitfield took the papers as a resident',
       'I certify (or declare) under penalty of perjury under the laws of the State of California that the foregoing is true and correct',
     ],
     omits: ['0099', 'PSC-14402', '1988', 'Pecan'],
@@ -157,7 +157,7 @@ describe.each([
     received: '10:05 AM EST',
     says: [
       'usual place of abode',
-      'lives at this address',
+      'Lee Whitfield lives at that address',
       'of the contents of the papers',
       'Under penalties of perjury, I declare that I have read the foregoing Verified Return of Service and that the facts stated in it are true. Sam Server',
     ],
@@ -225,7 +225,7 @@ describe.each([
         'at least 18 years old, and I am not a party',
         'Gulf Coast Process, LLC',
         `On Saturday, March 1, 2025, at ${time}, at ${door.addressLine}, ${door.city}, ${door.state} ${door.postcode}`,
-        'on Dana Whitfield by leaving the papers with Lee Whitfield.',
+        'on Dana Whitfield by leaving a copy of the papers with Lee Whitfield.',
         'sex, male; race, White; skin color, light; approximate age, 44; height, 5 ft 9 in to 6 ft; weight, 161 to 200 lb; hair, gray.',
         ...says,
       ]) {

@@ -19,7 +19,7 @@ export const ANSWER_WORDS: { [Field in CatalogueField]: WordsOf<Field> } = {
     name: 'the cause',
     says: {
       moved: 'I learned that the recipient had moved',
-      unknownThere: 'The recipient was not known at this address',
+      unknownThere: 'The recipient was not known at that address',
       noSuchAddress: 'I found no such address',
       noAccess: 'I could not gain access',
       businessClosed: 'The business was closed',
@@ -40,25 +40,25 @@ export const ANSWER_WORDS: { [Field in CatalogueField]: WordsOf<Field> } = {
       relative: 'PERSON is a relative of the recipient',
       roommate: 'PERSON is the recipient’s roommate',
       coworker: 'PERSON is the recipient’s coworker',
-      other: 'I recorded the relationship to the recipient as “other”',
+      other: 'I noted the relationship to the recipient as “other”',
     },
   },
   capacity: {
     name: 'the capacity in which the person was served',
     says: {
-      individual: 'PERSON was served as an individual',
-      resident: 'PERSON was served as a resident',
-      registeredAgent: 'PERSON was served as the registered agent',
-      officer: 'PERSON was served as an officer of the company',
-      inCharge: 'PERSON was served as the person in charge',
-      other:
-        'I recorded the capacity in which the person was served as “other”',
+      individual: 'PERSON took the papers as an individual',
+      resident: 'PERSON took the papers as a resident of that address',
+      registeredAgent:
+        'PERSON took the papers as the recipient’s registered agent',
+      officer: 'PERSON took the papers as an officer of the business',
+      inCharge: 'PERSON took the papers as the person in charge',
+      other: 'I noted the capacity in which the papers were taken as “other”',
     },
   },
   identifiedBy: {
     name: 'how the person was identified',
     says: {
-      statedName: 'PERSON stated their name',
+      statedName: 'PERSON identified themselves to me by name',
       photoId: 'I identified PERSON by photo identification',
       photograph: 'I identified PERSON from a photograph',
       thirdParty: 'Another person identified PERSON to me',
@@ -68,15 +68,15 @@ export const ANSWER_WORDS: { [Field in CatalogueField]: WordsOf<Field> } = {
   livesHere: {
     name: 'whether the person lives at the address',
     says: {
-      yes: 'PERSON lives at this address',
-      no: 'PERSON does not live at this address',
+      yes: 'PERSON lives at that address',
+      no: 'PERSON does not live at that address',
     },
   },
   usualAbode: {
     name: 'whether this is the recipient’s usual home',
     says: {
-      yes: 'This address is the recipient’s usual place of abode',
-      no: 'This address is not the recipient’s usual place of abode',
+      yes: 'That address is the recipient’s usual place of abode',
+      no: 'That address is not the recipient’s usual place of abode',
     },
   },
   toldContents: {
@@ -151,10 +151,10 @@ export const ANSWER_WORDS: { [Field in CatalogueField]: WordsOf<Field> } = {
   postedWhere: {
     name: 'where the papers were posted',
     says: {
-      frontDoor: 'I posted them on the front door',
-      sideDoor: 'I posted them on a side door',
-      gate: 'I posted them on the gate',
-      other: 'I recorded the place of posting as “other”',
+      frontDoor: 'I posted the papers on the front door',
+      sideDoor: 'I posted the papers on a side door',
+      gate: 'I posted the papers on the gate',
+      other: 'I noted the place of posting as “other”',
     },
   },
   doorColor: { name: 'the color of the door' },
@@ -170,8 +170,8 @@ export const ANSWER_WORDS: { [Field in CatalogueField]: WordsOf<Field> } = {
   militaryStatus: {
     name: 'the recipient’s military status',
     says: {
-      notServing: 'I recorded the recipient’s military status as not serving',
-      activeDuty: 'I recorded the recipient’s military status as active duty',
+      notServing: 'I noted the recipient’s military status as not serving',
+      activeDuty: 'I noted the recipient’s military status as active duty',
       notKnown: 'I do not know the recipient’s military status',
     },
   },

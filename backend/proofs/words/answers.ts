@@ -24,11 +24,11 @@ export const TRAITS: Partial<Record<CatalogueField, string>> = {
 /** The sentences that lead to what a server typed. */
 const LEADS: Partial<Record<CatalogueField, string>> = {
   newAddress: 'I learned of a new address:',
-  personServed: 'I recorded the name of PERSON as',
+  personServed: 'I noted the name of PERSON as',
   personTitle: 'The title of PERSON is',
-  doorColor: 'I recorded the color of the door as',
-  spokeWith: 'I recorded speaking with',
-  vehicles: 'I recorded these vehicles:',
+  doorColor: 'I noted the color of the door as',
+  spokeWith: 'I spoke with',
+  vehicles: 'I noted these vehicles:',
 };
 
 export const wasHandedOver = ({ outcome }: AttemptFacts) =>
@@ -45,9 +45,14 @@ function wordsOfChoice(field: CatalogueField, value: string) {
 
 /** Takes only our own words, so that nothing in a user's text is replaced. */
 function aboutPerson(words: string, attempt: AttemptFacts) {
-  const person = wasHandedOver(attempt) ? 'that person' : 'the person I saw';
-  const text = words.replace('PERSON', person);
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  const name =
+    wasHandedOver(attempt) && answerTo(attempt, 'personServed')?.trim();
+  const unnamed = wasHandedOver(attempt) ? 'that person' : 'the person I saw';
+  const opening = unnamed.charAt(0).toUpperCase() + unnamed.slice(1);
+  return words.replace(
+    'PERSON',
+    (_, index) => name || (index === 0 ? opening : unnamed)
+  );
 }
 
 function answerSentence(
@@ -57,7 +62,7 @@ function answerSentence(
 ) {
   const said = wordsOfChoice(field, value);
   if (said) return aboutPerson(said, attempt);
-  const lead = LEADS[field] ?? `As to ${ANSWER_WORDS[field].name}, I recorded`;
+  const lead = LEADS[field] ?? `As to ${ANSWER_WORDS[field].name}, I noted`;
   return `${aboutPerson(lead, attempt)} ${quoted(value)}`;
 }
 
@@ -91,14 +96,12 @@ export function descriptionSentences(attempt: AttemptFacts) {
     return `${TRAITS[field]}, ${wordsOfChoice(field, value) ?? value.trim()}`;
   });
   const typed = answerTo(attempt, 'description');
+  const lead = `I describe ${person} as follows:`;
+  const typedLead = wasHandedOver(attempt) ? lead : 'My description reads:';
   return [
-    ...(traits.length > 0
-      ? [`I describe ${person} as follows: ${traits.join('; ')}`]
-      : []),
+    ...(traits.length > 0 ? [`${lead} ${traits.join('; ')}`] : []),
     ...(typed
-      ? [
-          `My description${wasHandedOver(attempt) ? ` of ${person}` : ''} reads: ${quoted(typed)}`,
-        ]
+      ? [`${traits.length > 0 ? 'I also noted:' : typedLead} ${quoted(typed)}`]
       : []),
   ].map(sentence);
 }

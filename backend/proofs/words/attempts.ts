@@ -38,15 +38,17 @@ const FLAGS: Record<AttemptFacts['flags'][number], string> = {
 /** A fix from further than this before or after the attempt has its own time told. */
 const SAME_MOMENT_MS = 10 * 60_000;
 
-function positionSentences({ fix, time, flags }: AttemptFacts) {
+function positionSentences({ fix, time, flags, isProved }: AttemptFacts) {
   if (!fix) return [];
   const apartMs = Date.parse(fix.time?.stamp ?? '') - Date.parse(time.stamp);
   const isApart =
     flags.includes('timeEdited') || Math.abs(apartMs) > SAME_MOMENT_MS;
-  const lead = fix.time && isApart ? `On ${timeText(fix.time)}, my` : 'My';
-  const accuracy = counted(Math.ceil(fix.accuracyM), 'meter');
+  const when = fix.time && isApart ? timeText(fix.time) : null;
+  const position = `${positionText(fix.lat, fix.lon)}, accurate to ${counted(Math.ceil(fix.accuracyM), 'meter')}`;
+  // In a table the whole sentence would drown the result.
+  if (!isProved) return [`GPS${when ? ` on ${when}` : ''}: ${position}.`];
   return [
-    `${lead} phone recorded my GPS position as ${positionText(fix.lat, fix.lon)}, with an accuracy of ${accuracy}.`,
+    `${when ? `On ${when}` : 'At that time'}, my phone recorded my GPS position as ${position}.`,
   ];
 }
 
@@ -71,16 +73,16 @@ const evidenceSentences = (attempt: AttemptFacts) => [
 function mannerOf(attempt: AttemptFacts, { papers }: ProofFacts) {
   const { recipientName } = attempt.papers;
   const named = answerTo(attempt, 'personServed')?.trim();
-  const taker = named ?? 'a person whose name I did not record';
+  const taker = named ?? 'a person whose name I did not note';
   if (attempt.outcome === 'posted') {
-    return `I served ${recipientName} by posting the papers at that address`;
+    return `I served ${recipientName} by posting a copy of the papers at that address`;
   }
   if (attempt.outcome === 'substitute') {
-    return `I made substituted service on ${recipientName} by leaving the papers with ${taker}`;
+    return `I made substituted service on ${recipientName} by leaving a copy of the papers with ${taker}`;
   }
   return papers.recipientKind === 'business'
-    ? `I served ${recipientName} by personally delivering the papers to ${taker}`
-    : `I personally delivered the papers to ${named ?? recipientName}`;
+    ? `I served ${recipientName} by personally delivering a copy of the papers to ${taker}`
+    : `I personally delivered a copy of the papers to ${named ?? recipientName}`;
 }
 
 /** The office can change a job between one visit and the next. */

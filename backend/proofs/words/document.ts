@@ -5,6 +5,7 @@ import type {
   ProofParagraph,
 } from '@psf/core';
 
+import { listChanges } from '../changes';
 import type { PhotoFacts, ProofContent } from '../content';
 import type { AttemptFacts, ProofFacts } from '../facts';
 import { findJurisdiction } from '../jurisdictions';
@@ -36,12 +37,24 @@ function titleOf({ facts, kind, hasFailed, earlier }: ProofContent) {
   return `${ORDINALS[earlier.length - 1] ?? 'Further '}Amended ${title}`;
 }
 
-function amendmentParagraphs({ earlier }: ProofContent): ProofParagraph[] {
+function amendmentParagraphs({
+  earlier,
+  facts,
+}: ProofContent): ProofParagraph[] {
   const last = earlier.at(-1);
   if (!last) return [];
   // The day on which a paper was signed in ink is not on record.
   const when = last.onPaper ? 'earlier' : `on ${dayText(last.signedAt)}`;
-  return [{ text: `This amends the ${last.title} that I signed ${when}.` }];
+  const changes = listChanges(last.facts, facts).map(({ printed }) => printed);
+  const what =
+    changes.length > 0
+      ? `It ${new Intl.ListFormat('en-US').format(changes)}.`
+      : 'Its account of the attempts is unchanged.';
+  return [
+    {
+      text: `This amends and replaces the ${last.title} that I signed ${when}. ${what}`,
+    },
+  ];
 }
 
 function receiptParagraph({ papers }: ProofFacts): ProofParagraph {
@@ -70,7 +83,7 @@ function tableParagraphs({ facts, kind }: ProofContent): ProofParagraph[] {
   return [
     { text: `I made the following ${these} to serve the papers:`, attempts },
     {
-      text: `I did not serve the papers on ${attempts.length === 1 ? 'that attempt' : 'any of those attempts'}.`,
+      text: `I did not serve the papers on ${['that attempt', 'either attempt'][attempts.length - 1] ?? 'any of those attempts'}.`,
     },
   ];
 }

@@ -40,11 +40,12 @@ export function signerSentences(content: ProofContent) {
   ];
 }
 
-function closingOf(
-  { wording, signer }: ProofContent,
-  title: string,
-  execution: Execution
-) {
+/** Louisiana has parishes, and Alaska boroughs. */
+const blankCounty = ({ doors }: ProofContent) =>
+  doors.at(-1)?.county.endsWith(' County') ? `${BLANK} County` : BLANK;
+
+function closingOf(content: ProofContent, title: string, execution: Execution) {
+  const { wording, signer } = content;
   const day = (pattern: string, blank: string) =>
     execution ? formatDay(execution.time.stamp, pattern) : blank;
   return fillClosing(wording.closing, {
@@ -52,7 +53,7 @@ function closingOf(
     dateOfBirth: signer.dateOfBirth ? dayText(signer.dateOfBirth) : BLANK,
     address: signer.address || BLANK,
     document: title,
-    county: execution?.place.county ?? `${BLANK} County`,
+    county: execution?.place.county ?? blankCounty(content),
     state: execution ? stateName(execution.place.state) : BLANK,
     date: execution ? dayText(execution.time.stamp) : BLANK,
     day: day('do', SHORT_BLANK),
@@ -80,7 +81,10 @@ export function endingOf(
             `Signed on ${timeText(execution.time)}`,
             `in ${execution.place.county}, ${stateName(execution.place.state)}`,
           ]
-        : [`Signed on ${BLANK}${BLANK}`, `in ${BLANK} County, ${BLANK}`]),
+        : [
+            `Signed on ${BLANK}${BLANK}`,
+            `in ${blankCounty(content)}, ${BLANK}`,
+          ]),
     ].filter(Boolean),
     notary: wording.hasNotaryBlock
       ? [

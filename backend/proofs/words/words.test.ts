@@ -26,26 +26,26 @@ const answer = (field: string, value: string) => ({
 });
 
 it.each([
-  [{}, {}, 'I personally delivered the papers to Dana Whitfield.'],
+  [{}, {}, 'I personally delivered a copy of the papers to Dana Whitfield.'],
   [
     {},
     { personServed: 'Pat Doe' },
-    'I personally delivered the papers to Pat Doe.',
+    'I personally delivered a copy of the papers to Pat Doe.',
   ],
   [
     { recipientKind: 'business', recipientName: 'Acme, Inc.' },
     { personServed: 'Kim Lee, Jr.', ...answer('capacity', 'registeredAgent') },
-    'I served Acme, Inc. by personally delivering the papers to Kim Lee, Jr. That person was served as the registered agent.',
+    'I served Acme, Inc. by personally delivering a copy of the papers to Kim Lee, Jr. Kim Lee, Jr. took the papers as the recipient’s registered agent.',
   ],
   [
     {},
     { outcome: 'substitute', description: 'Tall' },
-    'leaving the papers with a person whose name I did not record.',
+    'leaving a copy of the papers with a person whose name I did not note.',
   ],
   [
     {},
     { outcome: 'posted', ...answer('postedWhere', 'gate') },
-    'I served Dana Whitfield by posting the papers at that address. I posted them on the gate.',
+    'I served Dana Whitfield by posting a copy of the papers at that address. I posted the papers on the gate.',
   ],
 ])('words each manner of service (%#)', async (jobChanges, attempt, words) => {
   expect(await wordsOf((await addServed(jobChanges, attempt)).job)).toContain(
@@ -61,7 +61,7 @@ it('assumes nothing that was not answered, and prints a No as a No', async () =>
   );
   await amend(service, 'correct', { changes: answer('toldContents', 'no') });
   expect(await wordsOf(job)).toContain(
-    'I did not tell that person what the papers are.'
+    'I did not tell Lee what the papers are.'
   );
 });
 
@@ -199,7 +199,7 @@ it('says that a time was entered by hand, and shows the flag before signing', as
   });
   const { draft, notices } = await detailOf(job);
   expect(JSON.stringify(draft.document)).toContain(
-    'On March 1, 2025, at 9:29 PM CST, my phone recorded my GPS position as 29.76040, -95.36980, with an accuracy of 8 meters. The time of this attempt was entered by hand.'
+    'On March 1, 2025, at 9:29 PM CST, my phone recorded my GPS position as 29.76040, -95.36980, accurate to 8 meters. The time of this attempt was entered by hand.'
   );
   expect(draft.flagged).toEqual([
     {
@@ -275,7 +275,7 @@ it('proves the new service after one was set aside, and lists the old one', asyn
   await upload(await readJob(job), SERVED);
   expect(await wordsOf(job)).toContain('I personally delivered');
   expect((await rowsOf(job)).map(({ result }) => result[0])).toEqual([
-    'I served Dana Whitfield by posting the papers at that address.',
+    'I served Dana Whitfield by posting a copy of the papers at that address.',
   ]);
 });
 
