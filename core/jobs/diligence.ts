@@ -51,22 +51,31 @@ interface DoorTime {
   windowBits: number[];
 }
 
+function offsetMsOf(stamp: string) {
+  if (stamp.endsWith('Z')) return 0;
+  const minutes = Number(stamp.slice(-5, -3)) * 60 + Number(stamp.slice(-2));
+  return (stamp.at(-6) === '-' ? -minutes : minutes) * 60_000;
+}
+
 function toDoorTime(
   { attemptedAt, addressKind }: Omit<JobVisit, 'ref'>,
   windows: VisitWindow[]
 ): DoorTime {
-  const wallClock = new Date(attemptedAt.replace(/[+-]\d\d:\d\d$/, 'Z'));
+  const moment = Date.parse(attemptedAt);
+  const wallClock = moment + offsetMsOf(attemptedAt);
+  const weekday = new Date(wallClock).getUTCDay();
   const time = attemptedAt.slice(11, 16);
-  const isIn = ({ days, from, to }: VisitWindow) =>
-    days.includes(wallClock.getUTCDay()) && from <= time && time < to;
+  const windowBits: number[] = [];
+  windows.forEach(({ days, from, to }, index) => {
+    const isIn = days.includes(weekday) && from <= time && time < to;
+    if (isIn) windowBits.push(1 << index);
+  });
   return {
-    moment: Date.parse(attemptedAt),
+    moment,
     day: attemptedAt.slice(0, 10),
-    clock: ((wallClock.getTime() % DAY_MS) + DAY_MS) % DAY_MS,
+    clock: ((wallClock % DAY_MS) + DAY_MS) % DAY_MS,
     isHome: addressKind === 'home',
-    windowBits: windows
-      .map((window, index) => (isIn(window) ? 1 << index : 0))
-      .filter(Boolean),
+    windowBits,
   };
 }
 
@@ -81,16 +90,20 @@ export const requiredVisits = (rule: Diligence) =>
 
 /** The largest sets of windows that can each have a visit of their own, as bits. */
 function fillWindows(visits: DoorTime[]) {
-  const sizes = new Map([[0, 0]]);
+  const fills = [{ set: 0, size: 0 }];
+  const seen = new Set<number>();
+  let count = 0;
   for (const { windowBits } of visits) {
-    for (const [set, size] of [...sizes]) {
+    for (const { set, size } of fills.slice()) {
       for (const bit of windowBits) {
-        if (!(set & bit)) sizes.set(set | bit, size + 1);
+        if (set & bit || seen.has(set | bit)) continue;
+        seen.add(set | bit);
+        fills.push({ set: set | bit, size: size + 1 });
+        count = Math.max(count, size + 1);
       }
     }
   }
-  const count = Math.max(...sizes.values());
-  const sets = [...sizes.keys()].filter((set) => sizes.get(set) === count);
+  const sets = fills.filter(({ size }) => size === count).map(({ set }) => set);
   return { count, sets };
 }
 

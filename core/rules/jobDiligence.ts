@@ -22,18 +22,18 @@ export function diligenceOfJob(
   rules: readonly Rule[],
   visits: readonly JobVisit[]
 ): RuleProgress[] {
-  const asking = rules.filter(({ diligence }) => diligence);
-  if (asking.length === 0) return [];
-  const fitting = new Set(
-    addressesToTry(job).flatMap((address) => rulesAt(asking, job, address))
+  const addresses = addressesToTry(job);
+  const progress: RuleProgress[] = [];
+  for (const rule of rules) {
+    const { diligence } = rule;
+    if (!diligence) continue;
+    if (addresses.some((it) => rulesAt([rule], job, it).length > 0)) {
+      progress.push({ rule, diligence, ...checkDiligence(diligence, visits) });
+    }
+  }
+  return progress.sort(
+    (a, b) => b.required - b.counted - (a.required - a.counted)
   );
-  return [...fitting]
-    .flatMap((rule) => {
-      const { diligence } = rule;
-      if (!diligence) return [];
-      return { rule, diligence, ...checkDiligence(diligence, visits) };
-    })
-    .sort((a, b) => b.required - b.counted - (a.required - a.counted));
 }
 
 /** Null if no rule asks for diligence. */
