@@ -18,11 +18,8 @@ function withRawRows(statement: Sqlite.Statement): SqliteStatement {
   // A migration can change which columns a `*` stands for.
   if (!statement.reader || statement.source.includes('*')) return statement;
   const names = statement.columns().map(({ name }) => name);
-  const emptyRow = Object.fromEntries<unknown>(
-    names.map((name) => [name, null])
-  );
   function toRow(values: unknown[]) {
-    const row = { ...emptyRow };
+    const row: Record<string, unknown> = {};
     names.forEach((name, index) => (row[name] = values[index]));
     return row;
   }
