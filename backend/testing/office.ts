@@ -44,7 +44,7 @@ export function createCaller(url: string, token?: string) {
   };
 }
 
-async function bodyOrThrow(
+export async function bodyOrThrow(
   call: ReturnType<ReturnType<typeof createCaller>['get']>
 ) {
   const { status, body } = await call;
