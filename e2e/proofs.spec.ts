@@ -35,10 +35,11 @@ import {
   versionsOf,
 } from './support/proofs';
 
+test.use({ actionTimeout: 9000 }); //TMP
 async function serve(page, server, job) {
   await signIn(page, server);
   await openJob(page, job);
-  await recordAttempt(page, ['Personal']);
+  await recordAttempt(page, ['Served personally']);
   await expect(button(page, 'Sign proof')).toBeVisible();
 }
 
@@ -55,7 +56,7 @@ test('an offline service becomes a signed proof, and after a correction an amend
   await waitForOfflineShell(page);
   await openJob(page, job);
   await context.setOffline(true);
-  await recordAttempt(page, ['Personal']);
+  await recordAttempt(page, ['Served personally']);
   await expect(button(page, 'Sign proof')).toHaveCount(0);
   await context.setOffline(false);
 
@@ -90,7 +91,7 @@ test('an offline service becomes a signed proof, and after a correction an amend
 
   await button(page, 'Back').click();
   await expect(button(page, 'Sign proof')).toHaveCount(0);
-  await row(page, 'Personal').click();
+  await row(page, 'Served personally').click();
   await button(page, 'Correct').click();
   await field(page, 'Notes').fill('She took them at the gate');
   await field(page, 'Reason for the correction').fill('Left out');

@@ -29,7 +29,7 @@ import { useChangeNotice } from '@/lib/hooks/proofs/useChangeNotice';
 import { useProof } from '@/lib/hooks/proofs/useProofs';
 import { useSession } from '@/lib/hooks/useSession';
 import { hasErrorCode } from '@/lib/office/saveErrors';
-import { caseHeadingOf } from '@/lib/proofs/proofText';
+import { caseHeadingOf, groupNotices } from '@/lib/proofs/proofText';
 
 interface LoadedProofProps extends Omit<ReturnType<typeof useProof>, 'data'> {
   proof: ProofDetail;
@@ -51,6 +51,7 @@ function LoadedProof({
   const isAmending = isCurrent && amendedId === last?.id;
   const draft = isCurrent && !isAmending ? null : proof.draft;
   const shown = draft ?? last;
+  const notices = groupNotices(proof, draft !== null);
   const isComplete = draft?.missing.length === 0;
   const change = useChangeNotice(isComplete ? draft.contentHash : undefined);
 
@@ -119,12 +120,13 @@ function LoadedProof({
             amendedTitle={isAmending ? draft?.document.title : undefined}
           />
           {draft && <MissingItems {...{ proof, draft, isSigner }} />}
+          <ProofNotices
+            notices={notices.first}
+            onCorrected={reload}
+          />
           {draft && <FlaggedAttempts flagged={draft.flagged} />}
           <ProofNotices
-            // The notary's is about how to sign, which is then past.
-            notices={proof.notices.filter(
-              ({ code }) => draft || code !== 'notary'
-            )}
+            notices={notices.others}
             onCorrected={reload}
           />
           <EarlierVersions proof={proof} />

@@ -8,10 +8,15 @@ import {
 
 import type { ScrollView } from 'react-native';
 
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type SigningPlace, type Strokes, isSignature } from '@psf/core';
+import {
+  type SigningPlace,
+  type Strokes,
+  isSignature,
+  stateName,
+} from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { CountyPicker, StatePicker } from '@/components/office/PlacePickers';
@@ -65,6 +70,10 @@ export default function SignProofScreen({
     params.proof,
     contentHash
   );
+  const [county, state] = useWatch({
+    control: form.control,
+    name: ['county', 'state'],
+  });
   const hasChanged = hasProofChanged(error);
   const isBusy = isPending || isSuccess;
 
@@ -125,6 +134,12 @@ export default function SignProofScreen({
             strokes={strokes}
             onChange={setStrokes}
             isLocked={isBusy}
+            // The pickers can be scrolled out of sight.
+            hint={
+              county
+                ? t('proofs.sign.in', { county, state: stateName(state) })
+                : undefined
+            }
             error={
               hasTried && !isSignature(strokes)
                 ? t('proofs.sign.tooShort')

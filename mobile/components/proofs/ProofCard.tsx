@@ -7,6 +7,7 @@ import type { Proof } from '@psf/core';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useSession } from '@/lib/hooks/useSession';
 import { proofLines, shownStateOfProof } from '@/lib/proofs/proofText';
 
 import { ProofStateTag } from './ProofStateTag';
@@ -19,6 +20,7 @@ interface ProofCardProps {
 export function ProofCard({ proof, isOptional }: ProofCardProps) {
   const navigation = useNavigation();
   const { jobId, userId, kind } = proof;
+  const isSigner = useSession().user?.id === userId;
   return (
     <Card onPress={() => navigation.navigate('Proof', { jobId, userId, kind })}>
       <View className="flex-row items-center gap-3">
@@ -28,7 +30,7 @@ export function ProofCard({ proof, isOptional }: ProofCardProps) {
             isQuiet={isOptional}
           />
           <Text variant={isOptional ? 'value' : 'heading'}>{proof.title}</Text>
-          {proofLines(proof).map((line) => (
+          {proofLines(proof, isSigner).map((line) => (
             <Text
               key={line}
               variant="caption"

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,9 @@ import {
 } from '@/lib/proofs/signature';
 
 const PEN = 2.5;
+const MAX_WIDTH = 480;
+/** Leaves a short window room for the closing. */
+const MAX_SHARE_OF_HEIGHT = 0.25;
 
 // Each move draws one more piece, and must not draw the earlier ones again.
 const Piece = memo(function Piece({
@@ -66,6 +69,7 @@ function Stroke({ points, width }: { points: StrokePoint[]; width: number }) {
 interface SignaturePadProps {
   strokes: Strokes;
   onChange: (change: (strokes: Strokes) => Strokes) => void;
+  hint?: string;
   error?: string;
   isLocked: boolean;
 }
@@ -74,11 +78,14 @@ interface SignaturePadProps {
 export function SignaturePad({
   strokes,
   onChange,
+  hint,
   error,
   isLocked,
 }: SignaturePadProps) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
+  const tallest = useWindowDimensions().height * MAX_SHARE_OF_HEIGHT;
+  const maxWidth = Math.min(MAX_WIDTH, tallest * SIGNATURE_ASPECT);
   const draw = (add: typeof startStroke, at: { x: number; y: number }) => {
     const point = pointOnPad(at, width);
     onChange((drawn) => add(drawn, point));
@@ -94,13 +101,25 @@ export function SignaturePad({
     .onUpdate((at) => draw(extendStroke, at));
 
   return (
-    <View className="w-full max-w-120 self-center">
+    <View
+      className="w-full self-center"
+      style={{ maxWidth }}
+    >
       <View className="min-h-12 flex-row items-center gap-3">
         <View className="flex-1">
           {error ? (
             <ErrorLine>{error}</ErrorLine>
           ) : (
             <Text variant="tag">{t('proofs.sign.prompt')}</Text>
+          )}
+          {hint !== undefined && (
+            <Text
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+            >
+              {hint}
+            </Text>
           )}
         </View>
         {strokes.length > 0 && !isLocked && (

@@ -39,12 +39,14 @@ export function signingText(signed: SignedProof) {
 }
 
 /** A proof's lines in its job's list. */
-export function proofLines(proof: Proof): string[] {
+export function proofLines(proof: Proof, isSigner: boolean): string[] {
   const last = proof.versions.at(-1);
-  if (last && proof.state === 'signed') return [signingText(last)];
+  if (last && ['signed', 'withdrawn'].includes(shownStateOfProof(proof))) {
+    return [signingText(last), ...proof.changes];
+  }
   const [lack, ...others] = proof.missing;
   return [
-    t('proofs.whose', { name: proof.userName }),
+    t(isSigner ? 'proofs.own' : 'proofs.whose', { name: proof.userName }),
     ...proof.changes,
     ...(lack
       ? [t('proofs.lacks', { first: lack.message, count: others.length })]
@@ -61,6 +63,20 @@ export function groupProofs(proofs: readonly Proof[]) {
       ...others.filter(({ versions }) => versions.length > 0),
     ],
     optional: others.filter(({ versions }) => versions.length === 0),
+  };
+}
+
+/** These bear only on whether, or how, to sign. */
+const BEFORE_SIGNING = ['notary', 'noPhoto', 'amendedByOffice'];
+
+/** A jurisdiction's own notice stands apart, since it must not be missed. */
+export function groupNotices({ notices }: Proof, isDraftShown: boolean) {
+  const shown = notices.filter(
+    ({ code }) => isDraftShown || !BEFORE_SIGNING.includes(code)
+  );
+  return {
+    first: shown.filter(({ code }) => code === 'jurisdiction'),
+    others: shown.filter(({ code }) => code !== 'jurisdiction'),
   };
 }
 

@@ -5,7 +5,12 @@ import { ApiError, NotDeliveredError } from '@/lib/api/apiError';
 import '@/translation';
 
 import { placeOfMissing } from './missingPlaces';
-import { evidenceFileName, groupProofs, proofLines } from './proofText';
+import {
+  evidenceFileName,
+  groupNotices,
+  groupProofs,
+  proofLines,
+} from './proofText';
 import { signAndConfirm } from './signing';
 
 describe('where a lack is filled in', () => {
@@ -79,6 +84,17 @@ it('names the first lack of a proof, and counts the rest', () => {
   expect(linesFor('Add the court', 'b', 'c')[1]).toBe(
     'Add the court, and 2 more'
   );
+});
+
+it('keeps the jurisdiction’s notice in view after the signing', () => {
+  const notices = ['notary', 'mailingDue', 'jurisdiction'].map((code) => ({
+    code,
+  }));
+  expect(groupNotices({ notices }, false)).toEqual({
+    first: [{ code: 'jurisdiction' }],
+    others: [{ code: 'mailingDue' }],
+  });
+  expect(groupNotices({ notices }, true).others).toHaveLength(2);
 });
 
 it('makes a file name of any case number', () => {

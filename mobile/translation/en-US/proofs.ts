@@ -1,6 +1,7 @@
 export default {
   title: 'Proof',
   whose: 'For {{name}} to sign',
+  own: 'For you to sign',
   lacks_zero: '{{first}}',
   lacks_one: '{{first}}, and 1 more',
   lacks_other: '{{first}}, and {{count}} more',
@@ -145,6 +146,7 @@ export default {
     title: 'Sign',
     blanks: 'The date and the place are filled in as you sign.',
     place: 'Where you are signing',
+    in: 'In {{county}}, {{state}}',
     pad: 'Signature pad',
     padHint: 'To sign in ink instead, go back and choose More.',
     prompt: 'Draw your signature',
