@@ -91,12 +91,14 @@ test('an offline service becomes a signed proof, and after a correction an amend
 
   await button(page, 'Back').click();
   await expect(button(page, 'Sign proof')).toHaveCount(0);
+  await button(page, 'Attempt History').click();
   await row(page, 'Served personally').click();
   await button(page, 'Correct').click();
   await field(page, 'Notes').fill('She took them at the gate');
   await field(page, 'Reason for the correction').fill('Left out');
   await button(page, 'Save correction').click();
   await expect(visibleText(page, 'As first recorded')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Back').click();
 
   await button(page, 'Sign proof').click();
