@@ -29,7 +29,7 @@ const press = async (name) => {
   await act(settle);
 };
 
-const JOB = aJob();
+const JOB = aJob({ hasAttempts: true });
 const PLACE = { county: 'Harris County', state: 'TX' };
 const TITLE = 'Return of Service';
 const READY = {
