@@ -60,9 +60,13 @@ export const documentOf = (
   ...changes,
 });
 
+export const upTo = (length: number) => Array.from({ length }, (_, n) => n + 1);
+
 /** Numbered words, so that a lost one shows. */
 export const wordsUpTo = (count: number, stem = 'word') =>
-  Array.from({ length: count }, (_, index) => `${stem}${index + 1}`).join(' ');
+  upTo(count)
+    .map((number) => `${stem}${number}`)
+    .join(' ');
 
 /** A store that holds these photos, and their exhibits. */
 export function exhibitsOf(jpegs: Buffer[]) {

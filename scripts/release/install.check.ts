@@ -169,7 +169,7 @@ describe.each(Object.keys(INSTALLS))('installed from %s', (source) => {
     expect(text).toContain(defendant);
     expect(text).toContain(photo.sha256);
     const page = await server.get(`/proofs/${proof.id}/pages/2`);
-    expect(page.headers.get('content-type')).toBe('image/webp');
+    expect(page.headers.get('content-type')).toBe('image/jpeg');
   });
 
   test('psf demo serves the sample company', async () => {

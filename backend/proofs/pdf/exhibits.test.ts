@@ -155,7 +155,7 @@ test('a photo over its share of 60 MB is reduced, and says so', async () => {
     `${REDUCED} SHA-256 of the original file: ${exhibits[0].photo.sha256}`
   );
   expect(large.equals(before)).toBe(true);
-  expect(await toEmbedded('id', large, 2 * MEGABYTE)).toMatchObject({
+  expect(await toEmbedded('id', before, 2 * MEGABYTE)).toMatchObject({
     width: 1333,
     height: 2000,
   });

@@ -6,21 +6,27 @@ import type { ProofDocument } from '@psf/core';
 
 import type { MediaStore } from '../../media';
 import { sha256Of } from '../../sha256';
-import { asBuffer, unshared } from './bytes';
+import { asBuffer, release, unshared } from './bytes';
 import type { PdfInput, PdfOptions } from './draw/writePdf';
-import { largeLane, smallLane, withPhotos } from './lanes';
+import { smallLane, withPhotos } from './lanes';
 import { PAGE, PIXELS_PER_POINT, type Page } from './marks';
 import { cachedWork, sharedWork } from './memo';
+import { RenderThread } from './thread';
 
 export { findUnprintable } from './text/families';
 export type { PdfOptions };
 
-export const PAGE_PICTURE_TYPE = 'image/webp';
+export const PAGE_PICTURE_TYPE = 'image/jpeg';
 
-/** Of a document as JSON. */
-const SMALL_TEXT_LENGTH = 50_000;
+/** Of a document as JSON. A longer one can take seconds. */
+const LONG_TEXT = 80_000;
+const MANY_MARKS = 3000;
 const MOST_MARKS_KEPT = 50_000;
 const MOST_PICTURE_BYTES_KEPT = 8 * 2 ** 20;
+
+const usualThread = new RenderThread({ idleMs: 5 * 60_000 });
+/** Keeps a very long text from holding up other proofs. */
+const spareThread = new RenderThread({ idleMs: 1000 });
 
 const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);
 const pictures = cachedWork<Buffer>(MOST_PICTURE_BYTES_KEPT, (it) => it.length);
@@ -31,18 +37,19 @@ const signedPdfReader = new Mutex();
 async function layoutOf(document: ProofDocument) {
   const json = JSON.stringify(document);
   const key = sha256Of(json);
-  const { thread } = json.length > SMALL_TEXT_LENGTH ? largeLane : smallLane;
+  const thread = json.length > LONG_TEXT ? spareThread : usualThread;
   const pages = await layouts(key, () => thread.run('layOut', document));
   return { key, pages };
 }
 
+/** WebP would be half the size, but takes thrice the time and much more memory. */
 function toPicture(pixels: Uint8Array) {
   const width = PAGE.width * PIXELS_PER_POINT;
   const height = PAGE.height * PIXELS_PER_POINT;
   return sharp(pixels, { raw: { width, height, channels: 4 } })
-    .removeAlpha()
-    .webp({ quality: 75, effort: 1 })
-    .toBuffer();
+    .jpeg({ quality: 70, optimizeCoding: false })
+    .toBuffer()
+    .finally(() => release(pixels));
 }
 
 function render(
@@ -53,9 +60,17 @@ function render(
   priority = 0
 ) {
   const about = { title, author: signer[0] ?? '', subject: caption.caseNumber };
+  const isLong = input.pages.flat().length > MANY_MARKS;
+  const thread = isLong ? spareThread : usualThread;
   return withPhotos(
-    { media, pages: input.pages, exhibitCount: exhibits.length, priority },
-    async (thread, photos) => {
+    {
+      media,
+      pages: input.pages,
+      exhibitCount: exhibits.length,
+      isLong,
+      priority,
+    },
+    async (photos) => {
       const bytes = await thread.run(
         task,
         { ...input, ...about, photos },
@@ -115,12 +130,11 @@ export function drawSignedPage(
   readPdf: () => Promise<Buffer>,
   page: number
 ) {
-  const { thread, turns } = smallLane;
   async function rasterize() {
-    const kept = await thread.run('drawKeptPage', { sha256, page });
+    const kept = await usualThread.run('drawKeptPage', { sha256, page });
     if (kept) return kept;
     const pdf = unshared(await readPdf());
-    return thread.run('drawKeptPage', { sha256, page, pdf }, [pdf.buffer]);
+    return usualThread.run('drawKeptPage', { sha256, page, pdf }, [pdf.buffer]);
   }
   async function draw() {
     const pixels = await signedPdfReader.runExclusive(rasterize);
@@ -128,6 +142,6 @@ export function drawSignedPage(
     return toPicture(pixels);
   }
   return pictures(`${sha256} ${page}`, () =>
-    turns.runExclusive(draw, 1, -page)
+    smallLane.runExclusive(draw, 1, -page)
   );
 }

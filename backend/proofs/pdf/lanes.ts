@@ -6,32 +6,26 @@ import type { ProofExhibit } from '@psf/core';
 import type { MediaStore } from '../../media';
 import type { EmbeddedPhoto, Page } from './marks';
 import { readPhoto, toEmbedded } from './photos';
-import { RenderThread } from './thread';
 
 /** For all the photos of one proof. Each has an equal share. */
 const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
 
-const SMALL = { pages: 20, photoBytes: 12 * 2 ** 20 };
+const SMALL = { photos: 20, photoBytes: 12 * 2 ** 20 };
 const READS_AT_ONCE = 3;
 
-/** `turns` bounds how many renders hold photos, or a page's pixels, at once. */
-export const smallLane = {
-  turns: new Semaphore(2),
-  thread: new RenderThread({ idleMs: 5 * 60_000 }),
-};
-/** Its thread ends soon, which gives back all the memory that it took. */
-export const largeLane = {
-  turns: new Semaphore(1),
-  thread: new RenderThread({ idleMs: 500 }),
-};
+/** How many renders hold photos, or a page's pixels, at once. */
+export const smallLane = new Semaphore(2);
+const largeLane = new Semaphore(1);
 
 interface Rendering {
   media: MediaStore;
   pages: Page[];
   /** Of the whole proof, of which `pages` may be a part. */
   exhibitCount: number;
+  /** Whether its text alone takes long to draw. */
+  isLong: boolean;
   /** A higher one goes first. */
-  priority?: number;
+  priority: number;
 }
 
 const photosOn = (pages: Page[]): ProofExhibit['photo'][] =>
@@ -64,18 +58,19 @@ async function readPhotos(
 /** A photo's size is known only once it is read, so a proof may change lanes. */
 export async function withPhotos(
   rendering: Rendering,
-  render: (thread: RenderThread, photos: EmbeddedPhoto[]) => Promise<Buffer>
+  render: (photos: EmbeddedPhoto[]) => Promise<Buffer>
 ) {
-  const runIn = ({ turns, thread }: typeof smallLane, mostBytes: number) =>
-    turns.runExclusive(
+  const runIn = (lane: Semaphore, mostBytes: number) =>
+    lane.runExclusive(
       async () => {
         const photos = await readPhotos(rendering, mostBytes);
-        return photos && render(thread, photos);
+        return photos && render(photos);
       },
       1,
       rendering.priority
     );
-  const mayBeSmall = rendering.pages.length <= SMALL.pages;
+  const mayBeSmall =
+    !rendering.isLong && photosOn(rendering.pages).length <= SMALL.photos;
   const rendered =
     (mayBeSmall ? await runIn(smallLane, SMALL.photoBytes) : null) ??
     (await runIn(largeLane, Infinity));

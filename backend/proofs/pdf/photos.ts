@@ -8,7 +8,7 @@ import { HttpError } from '../../http/errors';
 import type { MediaStore } from '../../media';
 import { Spool } from '../../media/spool';
 import { findDamage } from '../../photos/files';
-import { unshared } from './bytes';
+import { release, unshared } from './bytes';
 import type { EmbeddedPhoto } from './marks';
 
 /** The largest is 440 pixels to the inch on the page, and the smallest 100. */
@@ -67,7 +67,7 @@ async function reduce(original: Buffer, mostBytes: number) {
   return bytes;
 }
 
-/** The JPEG itself if it is within `mostBytes`, and otherwise a reduced copy. */
+/** The JPEG itself if it is within `mostBytes`, and otherwise a reduced copy. Takes `original` over. */
 export async function toEmbedded(
   id: string,
   original: Buffer,
@@ -79,6 +79,7 @@ export async function toEmbedded(
       ? await decoder.runExclusive(() => reduce(original, mostBytes))
       : original;
     const { width, height } = (await open(bytes).metadata()).autoOrient;
+    if (isReduced) release(original);
     // Only memory that nothing else shares can be handed to a thread.
     const own = isReduced ? new Uint8Array(bytes) : unshared(bytes);
     return { id, bytes: own, width, height, isReduced };

@@ -1,14 +1,14 @@
 // All that would hold up the main thread. The build bundles this file by itself.
 import { move } from 'piscina';
 
-import { unshared } from './bytes';
+import { release } from './bytes';
 import { rasterize, rasterizeKept } from './draw/rasterize';
 import { type PdfInput, writePdf } from './draw/writePdf';
 
 export { layOut } from './layout';
 
 /** The caller gets these very bytes, and no copy. */
-const handBack = (bytes: Uint8Array) => move(unshared(bytes)) as Uint8Array;
+const handBack = (bytes: Uint8Array) => move(bytes) as Uint8Array;
 
 export const makePdf = async (input: PdfInput) =>
   handBack(await writePdf(input));
@@ -18,5 +18,6 @@ export const drawFirstPage = async (input: PdfInput) =>
 
 export async function drawKeptPage(input: Parameters<typeof rasterizeKept>[0]) {
   const pixels = await rasterizeKept(input);
+  if (input.pdf) release(input.pdf);
   return pixels && handBack(pixels);
 }

@@ -1,13 +1,16 @@
 // Hands pages that are already laid out to pdfmake.
+import { setImmediate } from 'node:timers/promises';
 import pdfmake from 'pdfmake';
 import type { CanvasElement, Content } from 'pdfmake/interfaces';
 
 import type { Strokes } from '@psf/core';
 
+import { asBuffer, release } from '../bytes';
 import { photoMarks } from '../layout/exhibits';
 import { draftNotice, watermark } from '../layout/margins';
 import { type EmbeddedPhoto, type Mark, PAGE, type Page } from '../marks';
 import { openFont } from '../text/shaping';
+import { collect } from './collect';
 import { outlineDrawer } from './outlines';
 import { signatureShapes } from './signature';
 import { hiddenTextContent, textContent } from './text';
@@ -64,8 +67,9 @@ function contentOf(mark: Mark, strokes: Strokes): Content[] {
   }
 }
 
+/** A photo is emptied once it is drawn. One that is shown twice is given twice. */
 function findPhoto({ photos }: PdfInput, id: string) {
-  const photo = photos.find((it) => it.id === id);
+  const photo = photos.find((it) => it.id === id && it.bytes.length > 0);
   if (!photo) throw new Error(`Photo ${id} was not given.`);
   return photo;
 }
@@ -80,19 +84,26 @@ const completed = (page: Page, input: PdfInput) => [
 ];
 
 /** pdfmake would hash each photo, and write out each outline anew. PDFKit does not. */
-function drawOver(pdf: PDFKit.PDFDocument, pages: Page[], input: PdfInput) {
+async function drawOver(
+  pdf: PDFKit.PDFDocument,
+  pages: Page[],
+  input: PdfInput
+) {
   const drawOutline = outlineDrawer(pdf);
-  pages.forEach((page, index) => {
+  for (const [index, page] of pages.entries()) {
     pdf.switchToPage(index);
     pdf.opacity(1);
     for (const mark of page) {
       if (mark.kind === 'outline') drawOutline(mark);
       if (mark.kind !== 'picture') continue;
       const { x, y, width, height, photoId } = mark;
-      const { buffer } = findPhoto(input, photoId).bytes;
-      pdf.image(Buffer.from(buffer), x, y, { width, height });
+      const { bytes } = findPhoto(input, photoId);
+      pdf.image(asBuffer(bytes), x, y, { width, height });
+      release(bytes);
+      // Lets the stream pass this photo on before it takes the next.
+      await setImmediate();
     }
-  });
+  }
 }
 
 export async function writePdf(input: PdfInput) {
@@ -118,6 +129,11 @@ export async function writePdf(input: PdfInput) {
     },
     { bufferPages: true }
   );
-  drawOver(await pdf.getStream(), pages, input);
-  return pdf.getBuffer();
+  const stream = await pdf.getStream();
+  const photoBytes = input.photos.reduce((sum, it) => sum + it.bytes.length, 0);
+  const [bytes] = await Promise.all([
+    collect(stream, photoBytes),
+    drawOver(stream, pages, input).then(() => stream.end()),
+  ]);
+  return bytes;
 }

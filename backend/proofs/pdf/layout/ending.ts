@@ -1,16 +1,15 @@
 // The closing and the signature, which hold on to the last lines before them.
-import type { ProofDocument } from '@psf/core';
+import { type ProofDocument, SIGNATURE_ASPECT } from '@psf/core';
 
+import { groupNeighbors } from '../groupNeighbors';
 import type { Mark } from '../marks';
 import { setText } from '../text/wrap';
 import { type Block, HOLD } from './paginate';
-import { BODY, FULL_WIDTH, GRAY, SMALL, TEXT, bold } from './styles';
+import { BODY, FULL_WIDTH, GRAY, SMALL, type Spacing, bold } from './styles';
 
 const SIGNER = { x: 216, width: BODY.width - 216 };
-const SIGNER_TEXT = { size: 10, leading: 13 };
-/** These lines are filled in by hand. */
-const NOTARY_TEXT = { size: 10, leading: 20 };
-const SIGNATURE = { width: 160, room: 58 };
+const SIGNER_TEXT = { size: 10, leading: 12.5 };
+const FILLED_IN_BY_HAND = { size: 10, leading: 20 };
 const SEAL = { x: 0, width: 190, height: 90 };
 const ROOM_TO_SIGN = 44;
 
@@ -21,30 +20,36 @@ const lineToSignOn = (y: number): Mark => ({
   height: 0,
 });
 
-function signatureBlocks([name = '', ...details]: string[]): Block[] {
-  const { width, room } = SIGNATURE;
-  const signature: Mark = { kind: 'signature', x: SIGNER.x, y: room, width };
-  return [
-    {
-      columns: [[[lineToSignOn(room), signature]]],
-      leading: room,
-      spaceBefore: 2,
-      holdBefore: HOLD.tight,
-    },
-    {
-      columns: [
-        [
-          ...setText(name, bold(SIGNER_TEXT, TEXT.size), SIGNER),
-          ...details.flatMap((line) => setText(line, SIGNER_TEXT, SIGNER)),
-        ],
-      ],
-      leading: SIGNER_TEXT.leading,
-      spaceBefore: 4,
-      holdBefore: HOLD.tight,
-      holdWithin: HOLD.firm,
-    },
-  ];
+const hasBlank = (line: string) => line.includes('____');
+
+function signatureBlock({ signatureHeight }: Spacing): Block {
+  const width = signatureHeight * SIGNATURE_ASPECT;
+  const y = signatureHeight;
+  return {
+    columns: [
+      [[lineToSignOn(y), { kind: 'signature', x: SIGNER.x, y, width }]],
+    ],
+    leading: signatureHeight + 4,
+    holdBefore: HOLD.tight,
+  };
 }
+
+const signerBlocks = (lines: string[]) =>
+  groupNeighbors(lines, (last, next) => hasBlank(last) === hasBlank(next)).map(
+    (group, position): Block => {
+      const style = hasBlank(group[0]) ? FILLED_IN_BY_HAND : SIGNER_TEXT;
+      const column = group.flatMap((line, index) => {
+        const isName = position === 0 && index === 0;
+        return setText(line, isName ? bold(style) : style, SIGNER);
+      });
+      return {
+        columns: [column],
+        leading: style.leading,
+        holdBefore: HOLD.tight,
+        holdWithin: HOLD.firm,
+      };
+    }
+  );
 
 function notaryBlocks(lines: string[]): Block[] {
   const seal = setText(
@@ -67,9 +72,9 @@ function notaryBlocks(lines: string[]): Block[] {
       columns: [
         lines
           .slice(0, -1)
-          .flatMap((line) => setText(line, NOTARY_TEXT, FULL_WIDTH)),
+          .flatMap((line) => setText(line, FILLED_IN_BY_HAND, FULL_WIDTH)),
       ],
-      leading: NOTARY_TEXT.leading,
+      leading: FILLED_IN_BY_HAND.leading,
       spaceBefore: 12,
       padding: 6,
       holdBefore: HOLD.light,
@@ -80,18 +85,18 @@ function notaryBlocks(lines: string[]): Block[] {
   ];
 }
 
-export const endingBlocks = ({
-  closing,
-  signer,
-  notary,
-}: ProofDocument): Block[] => [
+export const endingBlocks = (
+  { closing, signer, notary }: ProofDocument,
+  spacing: Spacing
+): Block[] => [
   {
-    columns: [setText(closing, TEXT, FULL_WIDTH)],
-    leading: TEXT.leading,
-    spaceBefore: 12,
+    columns: [setText(closing, spacing.text, FULL_WIDTH)],
+    leading: spacing.text.leading,
+    spaceBefore: spacing.gap * 1.5,
     holdBefore: HOLD.tight,
     holdWithin: HOLD.firm,
   },
-  ...signatureBlocks(signer),
+  signatureBlock(spacing),
+  ...signerBlocks(signer),
   ...(notary ? notaryBlocks(notary) : []),
 ];

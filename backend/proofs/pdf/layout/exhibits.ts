@@ -26,7 +26,7 @@ const setAll = (texts: string[], style: TextStyle, inset: number) =>
     setText(text, style, { x: inset, width: PHOTO.width - 2 * inset })
   );
 
-function blockOf(exhibit: ProofExhibit, index: number): Block {
+function blockOf(exhibit: ProofExhibit): Block {
   const room = Array.from({ length: LINES - 1 }, (): Line => []);
   return {
     columns: [
@@ -41,7 +41,6 @@ function blockOf(exhibit: ProofExhibit, index: number): Block {
     leading: DESCRIPTION.leading,
     spaceBefore: GAP,
     padding: PADDING,
-    startsPage: index === 0,
     holdWithin: HOLD.tight,
     frame: () => [{ kind: 'rule', ...FULL_WIDTH, y: 0, height: 0 }],
   };

@@ -1,6 +1,6 @@
 // Fills pages with blocks of lines. Any block can be split, so nothing is lost.
+import { groupNeighbors } from '../groupNeighbors';
 import { type Mark, type Page, moved } from '../marks';
-import { groupNeighbors } from '../text/letters';
 import type { Line } from '../text/wrap';
 import { BODY } from './styles';
 
@@ -17,7 +17,6 @@ export interface Block {
   padding?: number;
   holdBefore?: Hold;
   holdWithin?: Hold;
-  startsPage?: boolean;
   /** Stands above the block wherever that is first on a page. */
   header?: Block;
   /** Drawn behind each page's part of the block. */
@@ -63,10 +62,7 @@ function findNextPage(rows: Row[], start: number) {
   let used = 0;
   let best = { at: start + 1, hold: Infinity };
   for (let at = start, row = rows[at]; row; at++, row = rows[at]) {
-    if (at > start) {
-      if (row.index === 0 && row.block.startsPage) return at;
-      if (row.hold <= best.hold) best = { at, hold: row.hold };
-    }
+    if (at > start && row.hold <= best.hold) best = { at, hold: row.hold };
     used += roomFor(row, at === start);
     if (used > BODY.height) return best.at;
   }

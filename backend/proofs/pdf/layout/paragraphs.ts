@@ -1,8 +1,9 @@
 import type { ProofDocument, ProofParagraph } from '@psf/core';
 
+import type { TextStyle } from '../text/line';
 import { setText } from '../text/wrap';
 import { type Block, HOLD } from './paginate';
-import { BODY, FULL_WIDTH, PARAGRAPH_GAP, TEXT } from './styles';
+import { BODY, FULL_WIDTH, type Spacing } from './styles';
 import { tableBlocks } from './table';
 
 const INDENT = 28;
@@ -14,35 +15,43 @@ const letterOf = (index: number) =>
     Math.floor(index / ALPHABET.length) + 1
   );
 
-const hanging = (label: string, text: string, x: number): Block => ({
+const hanging = (
+  label: string,
+  text: string,
+  x: number,
+  style: TextStyle
+): Block => ({
   columns: [
-    setText(label, TEXT, { x, width: INDENT }),
-    setText(text, TEXT, { x: x + INDENT, width: BODY.width - x - INDENT }),
+    setText(label, style, { x, width: INDENT }),
+    setText(text, style, { x: x + INDENT, width: BODY.width - x - INDENT }),
   ],
-  leading: TEXT.leading,
+  leading: style.leading,
 });
 
 const blocksOf = (
   { text, items = [], attempts = [] }: ProofParagraph,
-  number: number
+  number: number,
+  { text: style, gap }: Spacing
 ): Block[] => [
-  { ...hanging(`${number}.`, text, 0), spaceBefore: PARAGRAPH_GAP },
+  { ...hanging(`${number}.`, text, 0, style), spaceBefore: gap },
   ...items.map((item, index) => ({
-    ...hanging(`(${letterOf(index)})`, item, INDENT),
-    spaceBefore: index === 0 ? 3 : 1,
+    ...hanging(`(${letterOf(index)})`, item, INDENT, style),
+    spaceBefore: index === 0 ? gap / 3 : 1,
     holdBefore: index === 0 ? HOLD.tight : HOLD.none,
   })),
   ...tableBlocks(attempts),
 ];
 
-export const paragraphBlocks = ({
-  opening,
-  paragraphs,
-}: ProofDocument): Block[] => [
+export const paragraphBlocks = (
+  { opening, paragraphs }: ProofDocument,
+  spacing: Spacing
+): Block[] => [
   {
-    columns: [setText(opening, TEXT, FULL_WIDTH)],
-    leading: TEXT.leading,
-    spaceBefore: 14,
+    columns: [setText(opening, spacing.text, FULL_WIDTH)],
+    leading: spacing.text.leading,
+    spaceBefore: spacing.gap * 1.75,
   },
-  ...paragraphs.flatMap((paragraph, index) => blocksOf(paragraph, index + 1)),
+  ...paragraphs.flatMap((paragraph, index) =>
+    blocksOf(paragraph, index + 1, spacing)
+  ),
 ];

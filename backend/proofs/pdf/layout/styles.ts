@@ -12,9 +12,25 @@ export const BODY = {
 };
 
 export const FULL_WIDTH = { x: 0, width: BODY.width };
-export const PARAGRAPH_GAP = 8;
 
-export const TEXT: TextStyle = { size: 11, leading: 15 };
+export interface Spacing {
+  text: TextStyle;
+  /** Between paragraphs. */
+  gap: number;
+  signatureHeight: number;
+}
+
+export const ROOMY: Spacing = {
+  text: { size: 11, leading: 15 },
+  gap: 8,
+  signatureHeight: 60,
+};
+export const COMPACT: Spacing = {
+  text: { size: 10.5, leading: 12.5 },
+  gap: 5,
+  signatureHeight: 48,
+};
+
 export const SMALL: TextStyle = { size: 9.5, leading: 12.5 };
 export const GRAY = '#444444';
 

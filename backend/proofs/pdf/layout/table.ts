@@ -3,15 +3,16 @@ import type { AttemptRow } from '@psf/core';
 import type { TextStyle } from '../text/line';
 import { setText } from '../text/wrap';
 import { type Block, HOLD, countLines } from './paginate';
-import { PARAGRAPH_GAP, SMALL, bold } from './styles';
+import { SMALL, bold } from './styles';
 
 const COLUMNS = [
   { title: 'No.', x: 0, width: 28 },
-  { title: 'Date and time', x: 28, width: 108 },
-  { title: 'Address', x: 136, width: 112 },
-  { title: 'Result', x: 248, width: 220 },
+  { title: 'Date and time', x: 28, width: 104 },
+  { title: 'Address', x: 132, width: 108 },
+  { title: 'Result', x: 240, width: 228 },
 ];
 const PADDING = 5;
+const BETWEEN_DAY_DATE_AND_TIME = /(?<=day,) | (?=at )/;
 /** A longer row would leave too much of a page empty, and is split instead. */
 const MOST_LINES_KEPT_WHOLE = 10;
 
@@ -35,7 +36,15 @@ export function tableBlocks(attempts: AttemptRow[]): Block[] {
   const titles = COLUMNS.map(({ title }) => [title]);
   const header = rowOf(titles, bold(SMALL), '#eeeeee');
   const rows = attempts.map(({ number, when, address, result }, index) => {
-    const row = rowOf([[String(number)], [when], [address], result], SMALL);
+    const row = rowOf(
+      [
+        [String(number)],
+        when.split(BETWEEN_DAY_DATE_AND_TIME),
+        [address],
+        result,
+      ],
+      SMALL
+    );
     const isShort = countLines(row) <= MOST_LINES_KEPT_WHOLE;
     return {
       ...row,
@@ -44,8 +53,5 @@ export function tableBlocks(attempts: AttemptRow[]): Block[] {
       holdWithin: isShort ? HOLD.firm : HOLD.none,
     };
   });
-  return [
-    { ...header, spaceBefore: PARAGRAPH_GAP - 2, holdBefore: HOLD.tight },
-    ...rows,
-  ];
+  return [{ ...header, spaceBefore: PADDING, holdBefore: HOLD.tight }, ...rows];
 }

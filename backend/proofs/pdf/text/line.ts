@@ -1,6 +1,7 @@
 // Sets one line of letters, in any mix of fonts and directions.
+import { groupNeighbors } from '../groupNeighbors';
 import type { Mark } from '../marks';
-import { type Letter, bidi, groupNeighbors, isOdd } from './letters';
+import { type Letter, bidi, isOdd } from './letters';
 import { type Phrase, widthOf } from './shaping';
 
 export interface TextStyle {

@@ -1,7 +1,8 @@
 // pdfmake cannot wrap right-to-left text or mix fonts, so lines are broken here.
+import { groupNeighbors } from '../groupNeighbors';
 import { type Mark, moved } from '../marks';
 import { toPrinted } from './families';
-import { type Letter, groupNeighbors, isOdd, readLetters } from './letters';
+import { type Letter, isOdd, readLetters } from './letters';
 import { type TextStyle, measure, setLine } from './line';
 
 /** A line's marks, measured from its top. */

@@ -1,0 +1,26 @@
+import { finished } from 'node:stream/promises';
+
+import { release } from '../bytes';
+
+const ROOM_FOR_TEXT = 2 ** 19;
+/** A chunk of this size is a photo's, or a font's. */
+const WORTH_RELEASING = 2 ** 16;
+
+/** Joins a PDF as it is written, so that its photos are not all held twice. */
+export async function collect(pdf: NodeJS.ReadableStream, photoBytes: number) {
+  let bytes = new Uint8Array(photoBytes + ROOM_FOR_TEXT);
+  let length = 0;
+  pdf.on('data', (chunk: Uint8Array) => {
+    if (length + chunk.length > bytes.length) {
+      const full = bytes;
+      bytes = new Uint8Array(2 * (length + chunk.length));
+      bytes.set(full);
+      release(full);
+    }
+    bytes.set(chunk, length);
+    length += chunk.length;
+    if (chunk.length >= WORTH_RELEASING) release(chunk);
+  });
+  await finished(pdf);
+  return bytes.subarray(0, length);
+}
