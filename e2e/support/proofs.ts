@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { CASE, COMPANY, PROFILE } from '../../backend/testing/proofInputs';
 import { button, visibleText } from './locators';
 import type { Account, Office } from './office';
+import { storedValues } from './storage';
 
 /** A job whose proof lacks nothing but what `profile` or `job` takes away. */
 export async function addProvableJob(
@@ -88,4 +89,15 @@ export async function download(page: Page, name: string | RegExp) {
     name: file.suggestedFilename(),
     bytes: await readFile(await file.path()),
   };
+}
+
+/** All that the origin stores, with each byte of a file as one character. */
+export async function storedText(page: Page) {
+  const values = Object.values(await storedValues(page)).map((value) =>
+    typeof value === 'string' ? value : Buffer.from(value).toString('latin1')
+  );
+  const others = await page.evaluate(() =>
+    JSON.stringify([{ ...localStorage }, { ...sessionStorage }, history.state])
+  );
+  return [...values, others].join();
 }
