@@ -60,7 +60,7 @@ async function reduce(original: Buffer, mostBytes: number) {
   for (const side of sides.length > 0 ? sides : REDUCED_SIDES.slice(-1)) {
     bytes = await open(bytes)
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 75 })
+      .jpeg({ quality: 75, optimizeCoding: false })
       .toBuffer();
     if (bytes.length <= mostBytes) break;
   }

@@ -11,6 +11,7 @@ const WORDS = { x: 0, width: 126 };
 const PHOTO = { x: 140, width: BODY.width - 140 };
 const DESCRIPTION = { size: 10, leading: 14 };
 const STAMP = { size: 9, leading: 12, isBold: true, color: 'white' };
+const SMALLEST_STAMP_SIZE = 7.75;
 const STAMP_PADDING = 4;
 const SMALL_PRINT = { size: 7, leading: 9, color: GRAY };
 const GAP = 8;
@@ -49,19 +50,36 @@ function blockOf(exhibit: ProofExhibit): Block {
 export const exhibitBlocks = (exhibits: ProofExhibit[]) =>
   exhibits.map(blockOf);
 
+/** The stamp shrinks a little to fit an upright photo. A narrower one gets borders. */
+function fitStamp(lines: string[], photoWidth: number) {
+  const needed = Math.max(1, ...lines.map((line) => widthOfText(line, STAMP)));
+  const room = photoWidth - 2 * STAMP_PADDING;
+  const scale = Math.min(
+    1,
+    Math.max(room / needed, SMALLEST_STAMP_SIZE / STAMP.size)
+  );
+  const width = Math.max(photoWidth, needed * scale + 2 * STAMP_PADDING);
+  return {
+    style: { ...STAMP, size: STAMP.size * scale },
+    width: Math.min(PHOTO.width, width),
+  };
+}
+
 /** The photo and its stamp share one black frame. The hash stands below it. */
 export function photoMarks(
   { x, y, exhibit }: MarkOf<'exhibit'>,
   photo: EmbeddedPhoto
 ) {
-  const stamp = setAll(exhibit.stamp, STAMP, STAMP_PADDING);
+  const setStamp = (style: TextStyle) =>
+    setAll(exhibit.stamp, style, STAMP_PADDING);
   const copy = photo.isReduced ? 'This is a reduced copy. ' : '';
   const smallPrint = setAll(
     [`${copy}SHA-256 of the original file:`, exhibit.photo.sha256],
     SMALL_PRINT,
     0
   );
-  const stampHeight = stamp.length * STAMP.leading + 2 * STAMP_PADDING;
+  const stampHeight =
+    setStamp(STAMP).length * STAMP.leading + 2 * STAMP_PADDING;
   const room =
     LINES * DESCRIPTION.leading -
     stampHeight -
@@ -69,13 +87,8 @@ export function photoMarks(
 
   const scale = Math.min(PHOTO.width / photo.width, room / photo.height);
   const [width, height] = [photo.width * scale, photo.height * scale];
-  const stampWidths = exhibit.stamp.map(
-    (line) => widthOfText(line, STAMP) + 2 * STAMP_PADDING
-  );
-  const frame = {
-    width: Math.min(PHOTO.width, Math.max(width, ...stampWidths)),
-    height: height + stampHeight,
-  };
+  const stamp = fitStamp(exhibit.stamp, width);
+  const frame = { width: stamp.width, height: height + stampHeight };
   const marks: Mark[] = [
     { kind: 'box', x: 0, y: 0, ...frame, fill: 'black' },
     {
@@ -83,7 +96,7 @@ export function photoMarks(
       photoId: photo.id,
       ...{ x: (frame.width - width) / 2, y: 0, width, height },
     },
-    ...moved(stacked(stamp, STAMP), 0, height + STAMP_PADDING),
+    ...moved(stacked(setStamp(stamp.style), STAMP), 0, height + STAMP_PADDING),
     ...moved(stacked(smallPrint, SMALL_PRINT), 0, frame.height + 2),
   ];
   return moved(marks, x, y);
