@@ -2,8 +2,9 @@ import { Semaphore } from 'async-mutex';
 import { createHash } from 'node:crypto';
 
 import type { PhotosTable } from '../db/tables';
+import { HttpError } from '../http/errors';
 import { type MediaFile, type MediaStore, keyOf } from '../media';
-import type { Spool } from '../media/spool';
+import { Spool } from '../media/spool';
 
 const READS_AT_ONCE = 8;
 /** Confirming an attempt goes ahead of showing a photo. */
@@ -49,6 +50,36 @@ export const findFileDamage = (
 
 export const findDamage = (
   media: MediaStore,
-  { id, sha256 }: Pick<PhotosTable, 'id' | 'sha256'>,
-  copy?: Spool
-) => findFileDamage(media, { kind: 'photo', id, sha256 }, copy);
+  { id, sha256 }: Pick<PhotosTable, 'id' | 'sha256'>
+) => findFileDamage(media, { kind: 'photo', id, sha256 });
+
+export const fileDamaged = (
+  { kind, id }: Pick<MediaFile, 'kind' | 'id'>,
+  state: string,
+  cause: Error
+) =>
+  new HttpError(
+    `${kind}Damaged`,
+    `The file of ${kind} ${id} is ${state}. Restore it from a backup.`
+  ).causedBy(cause);
+
+/** Throws unless the whole file is intact. */
+export async function copyIntactFile(
+  media: MediaStore,
+  file: MediaFile,
+  copy: Spool
+) {
+  const damage = await findFileDamage(media, file, copy);
+  if (damage) throw fileDamaged(file, damage.state, damage);
+}
+
+/** Through a spool, so that a large file is in memory only once. */
+export async function readIntactFile(media: MediaStore, file: MediaFile) {
+  const spool = new Spool(media.temporaryFolder);
+  try {
+    await copyIntactFile(media, file, spool);
+    return await spool.toBuffer();
+  } finally {
+    await spool.close();
+  }
+}

@@ -8,14 +8,14 @@ import type {
 
 import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
-import { HttpError, idTaken, invalid, notFound } from '../http/errors';
+import { idTaken, invalid, notFound } from '../http/errors';
 import { findStoredJob, wasEverAssigned } from '../jobs/queries';
 import { neverAssigned, noSuchJob, requireJobReader } from '../jobs/service';
 import { photoKey } from '../media';
 import type { Spool } from '../media/spool';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
-import { findDamage } from './files';
+import { copyIntactFile } from './files';
 import { requireWholeJpeg } from './jpeg';
 import {
   findPhoto,
@@ -113,11 +113,5 @@ export async function loadPhoto(
   else if (caller.role !== 'coordinator' || !(await isInReview(db, photo))) {
     throw notFound('photo');
   }
-  const damage = await findDamage(media, photo, file);
-  if (damage) {
-    throw new HttpError(
-      'photoDamaged',
-      `The file of photo ${id} is ${damage.state}. Restore it from a backup.`
-    ).causedBy(damage);
-  }
+  await copyIntactFile(media, { ...photo, kind: 'photo' }, file);
 }

@@ -1,11 +1,8 @@
 // A signed proof's PDF in the media store.
 import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 
-import { HttpError } from '../http/errors';
 import { type MediaStore, proofKey } from '../media';
-import { FileDamage } from '../photos/files';
-import { sha256Of } from '../sha256';
+import { readIntactFile } from '../photos/files';
 import type { Stores } from '../stores';
 import { forgetSigning, insertSigning } from '../unusedPhotos/signingQueries';
 import { SIGNING_TIMEOUT_MS } from '../unusedPhotos/unfinishedSignings';
@@ -17,17 +14,8 @@ interface ProofFile {
 }
 
 /** It is checked whole before any of it is used. */
-export async function readProofFile(media: MediaStore, proof: ProofFile) {
-  const key = proofKey(proof);
-  const chunks = await media.read(key);
-  const bytes = chunks && (await buffer(chunks));
-  if (bytes && sha256Of(bytes) === proof.sha256) return bytes;
-  const damage = new FileDamage(key, bytes ? 'altered' : 'missing');
-  throw new HttpError(
-    'proofDamaged',
-    `The file of proof ${proof.id} is ${damage.state}. Restore it from a backup.`
-  ).causedBy(damage);
-}
+export const readProofFile = (media: MediaStore, { id, sha256 }: ProofFile) =>
+  readIntactFile(media, { kind: 'proof', id, sha256 });
 
 /**
  * With no row nothing is settled: a commit that seemed to fail may yet land, and

@@ -4,8 +4,9 @@ import { Semaphore } from 'async-mutex';
 import type { ProofExhibit } from '@psf/core';
 
 import type { MediaStore } from '../../media';
+import { readIntactFile } from '../../photos/files';
 import type { EmbeddedPhoto, Page } from './marks';
-import { readPhoto, toEmbedded } from './photos';
+import { toEmbedded } from './photos';
 
 /** For all the photos of one proof. Each has an equal share. */
 const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
@@ -44,7 +45,7 @@ async function readPhotos(
   let total = 0;
   while (unread.length > 0) {
     const batch = unread.splice(0, READS_AT_ONCE).map(async (photo) => {
-      const original = await readPhoto(media, photo);
+      const original = await readIntactFile(media, { ...photo, kind: 'photo' });
       total += original.length;
       if (total > mostBytes) return;
       photos.push(await toEmbedded(photo.id, original, share));

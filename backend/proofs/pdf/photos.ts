@@ -2,12 +2,7 @@
 import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 
-import type { ProofExhibit } from '@psf/core';
-
-import { HttpError } from '../../http/errors';
-import type { MediaStore } from '../../media';
-import { Spool } from '../../media/spool';
-import { findDamage } from '../../photos/files';
+import { fileDamaged } from '../../photos/files';
 import { release, unshared } from './bytes';
 import type { EmbeddedPhoto } from './marks';
 
@@ -18,26 +13,6 @@ const PLAIN_FRAMES = [0xc0, 0xc1, 0xc2];
 
 // Decoding can take much memory, and one of the four threads that files need.
 const decoder = new Semaphore(1);
-
-const photoDamaged = (id: string, state: string, cause: Error) =>
-  new HttpError(
-    'photoDamaged',
-    `The file of photo ${id} is ${state}. Restore it from a backup.`
-  ).causedBy(cause);
-
-export async function readPhoto(
-  media: MediaStore,
-  photo: ProofExhibit['photo']
-) {
-  const spool = new Spool(media.temporaryFolder);
-  try {
-    const damage = await findDamage(media, photo, spool);
-    if (damage) throw photoDamaged(photo.id, damage.state, damage);
-    return await spool.toBuffer();
-  } finally {
-    await spool.close();
-  }
-}
 
 /** Whether its segments lead, with no padding, to a frame of 8-bit samples. */
 function isPlainJpeg(bytes: Buffer) {
@@ -84,6 +59,10 @@ export async function toEmbedded(
     const own = isReduced ? new Uint8Array(bytes) : unshared(bytes);
     return { id, bytes: own, width, height, isReduced };
   } catch (error) {
-    throw photoDamaged(id, 'not a readable picture', error as Error);
+    throw fileDamaged(
+      { kind: 'photo', id },
+      'not a readable picture',
+      error as Error
+    );
   }
 }
