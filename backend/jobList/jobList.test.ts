@@ -57,6 +57,7 @@ it('also changes with the caller, the rules and their own attempts', async () =>
     user: (await user.get('/auth/me')).body,
     rulesEtag: await rulesEtag(),
     recentAttemptIds: [],
+    awaitedProofs: [],
   });
 
   await office.post('/rules', ruleInput());
