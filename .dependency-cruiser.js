@@ -16,7 +16,7 @@ const LAYERS = {
     'http',
     'db media',
     'stores.ts',
-    'geocoding',
+    'geocoding edits',
     'users',
     'auth',
     // These may use each other: jobs and rules need their clients, renaming a

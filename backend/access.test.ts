@@ -96,6 +96,8 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['GET /clients', OFFICE],
   ['POST /clients', OFFICE, () => ({ body: { name: randomUUID() } })],
   ['PUT /clients/:id', OFFICE, () => ({ id: client.id, body: client })],
+  ['GET /edits/:kind/:id', OFFICE, () => ({ kind: 'user', id: server.id })],
+  ['GET /edits/:kind/:id', READERS, () => ({ kind: 'profile', id: server.id })],
   ['GET /rules', SIGNED_IN],
   ['POST /rules', OFFICE, () => ({ body: ruleInput() })],
   [

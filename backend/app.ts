@@ -9,6 +9,7 @@ import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import { companyRoutes } from './company/routes';
 import type { Config } from './config';
+import { editRoutes } from './edits/routes';
 import { evidenceRoutes } from './evidence/routes';
 import { geocodingRoutes } from './geocoding/routes';
 import { aliasHealthUrl, healthRoutes } from './health/routes';
@@ -49,6 +50,7 @@ const RESOURCES = [
   photoRoutes,
   unmatchedRoutes,
   companyRoutes,
+  editRoutes,
   proofRoutes,
   evidenceRoutes,
 ];

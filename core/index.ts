@@ -56,5 +56,6 @@ export * from './rules/rule';
 export * from './rules/snapshot';
 export * from './rules/starters';
 export * from './users/decision';
+export * from './users/fieldEdit';
 export * from './users/profile';
 export * from './users/user';

@@ -14,6 +14,9 @@ export const listClients = (db: Db): Promise<Client[]> =>
 export const findClient = (db: Db, id: string) =>
   selectClients(db).where('id', '=', id).executeTakeFirst();
 
+export const lockClient = (trx: Db, id: string) =>
+  selectClients(trx).where('id', '=', id).forUpdate().executeTakeFirst();
+
 export const findClientByName = (db: Db, name: string) =>
   selectClients(db).where('nameKey', '=', nameKeyOf(name)).executeTakeFirst();
 

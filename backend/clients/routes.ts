@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { clientInputSchema } from '@psf/core';
+import { clientChangeSchema, clientInputSchema } from '@psf/core';
 
 import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
@@ -19,7 +19,8 @@ export async function clientRoutes(app: FastifyInstance, { db }: Stores) {
     changeClient(
       db,
       readIdParam(request),
-      readInput(clientInputSchema, request.body)
+      readInput(clientChangeSchema, request.body),
+      request.caller
     )
   );
 }

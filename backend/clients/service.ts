@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Client, ClientInput } from '@psf/core';
+import type { Client, ClientChange, ClientInput } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
-import { type Created, hasValues } from '../http/edits';
+import { type Editor, recordEdit } from '../edits/service';
+import { type Created, hasValues, requireUnchanged } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
 import { lockClientJobs, raiseClientJobVersions } from '../jobs/queries';
@@ -12,6 +13,7 @@ import {
   findClient,
   findClientByName,
   insertClient,
+  lockClient,
   saveClient,
 } from './queries';
 
@@ -40,18 +42,28 @@ export const addClient = (db: Db, input: ClientInput) =>
     return { record: stored, isNew: false };
   });
 
-export const changeClient = (db: Db, id: string, input: ClientInput) =>
+export const changeClient = (
+  db: Db,
+  id: string,
+  change: ClientChange,
+  editor: Editor
+) =>
   inTransaction(db, async (trx): Promise<Client> => {
-    const stored = await findClient(trx, id);
-    if (!stored) throw notFound('client');
-    const client = { id, ...clientFields({ ...stored, ...input }) };
-    const sameName = await findClientByName(trx, client.name);
-    if (sameName && sameName.id !== id) throw nameTaken();
-
     // An upload locks its job and then, by the foreign key, the job's client.
     // Locking them in the other order would deadlock on PostgreSQL.
     await lockClientJobs(trx, id);
+    const stored = await lockClient(trx, id);
+    if (!stored) throw notFound('client');
+    const client = { id, ...clientFields({ ...stored, ...change }) };
+    requireUnchanged('client', stored, client, change.from);
+    const sameName = await findClientByName(trx, client.name);
+    if (sameName && sameName.id !== id) throw nameTaken();
+
     await saveClient(trx, client);
+    await recordEdit(trx, { kind: 'client', id }, editor, {
+      from: stored,
+      to: client,
+    });
     // Jobs carry their client's name, and are found by it.
     if (client.name !== stored.name) {
       await raiseClientJobVersions(trx, id);

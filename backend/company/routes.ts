@@ -9,7 +9,7 @@ import { changeCompany, readCompany } from './service';
 export async function companyRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/company', () => readCompany(db));
 
-  app.put('/company', async ({ body }) =>
-    changeCompany(db, readInput(companyChangeSchema, body))
+  app.put('/company', async ({ body, caller }) =>
+    changeCompany(db, readInput(companyChangeSchema, body), caller)
   );
 }

@@ -1,6 +1,7 @@
-import type { Company, CompanyChange } from '@psf/core';
+import { COMPANY_ID, type Company, type CompanyChange } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
+import { type Editor, recordEdit } from '../edits/service';
 import { NEVER_UPDATED, applyEdit } from '../http/edits';
 import { collapseSpaces, joinLines } from '../http/validation';
 import {
@@ -20,7 +21,7 @@ export const companyIn = (settings: Settings): Company => ({
 
 export const readCompany = async (db: Db) => companyIn(await readSettings(db));
 
-export const changeCompany = (db: Db, change: CompanyChange) =>
+export const changeCompany = (db: Db, change: CompanyChange, editor?: Editor) =>
   inTransaction(db, async (trx) => {
     const stored = companyIn(await lockSetting(trx, SETTING));
     const { name, address, phone, license } = { ...stored, ...change };
@@ -31,5 +32,9 @@ export const changeCompany = (db: Db, change: CompanyChange) =>
       license: collapseSpaces(license),
     });
     await saveSetting(trx, SETTING, company);
+    await recordEdit(trx, { kind: 'company', id: COMPANY_ID }, editor, {
+      from: stored,
+      to: company,
+    });
     return company;
   });

@@ -26,6 +26,16 @@ export const hasValues = <Item extends object>(
       JSON.stringify(stored[name as keyof Item]) === JSON.stringify(value)
   );
 
+/** For a record with no `updatedAt`: refuses an edit of values that it no longer has. */
+export function requireUnchanged(
+  what: string,
+  stored: object,
+  wanted: object,
+  from: object = {}
+) {
+  if (!hasValues(stored, from) && !hasValues(stored, wanted)) throw stale(what);
+}
+
 /** Compares JSON values, ignoring object fields that only `sent` has. */
 export function matchesStored(sent: unknown, stored: unknown): boolean {
   if (Array.isArray(sent) && Array.isArray(stored)) {

@@ -132,11 +132,12 @@ export async function proofRoutes(app: FastifyInstance, stores: Stores) {
 
   app.get('/wordings', async () => singlePage(await listWordings(db)));
 
-  app.put('/wordings/:jurisdiction', async ({ params, body }) =>
+  app.put('/wordings/:jurisdiction', async ({ params, body, caller }) =>
     changeWording(
       db,
       readInput(wordingParamsSchema, params).jurisdiction,
-      readInput(wordingChangeSchema, body)
+      readInput(wordingChangeSchema, body),
+      caller
     )
   );
 }

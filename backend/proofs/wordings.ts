@@ -14,6 +14,7 @@ import {
   saveSetting,
 } from '../company/queries';
 import { type Db, inTransaction } from '../db';
+import { type Editor, recordEdit } from '../edits/service';
 import { NEVER_UPDATED, applyEdit } from '../http/edits';
 import { invalid } from '../http/errors';
 import { findJurisdiction, hasOwnWording } from './jurisdictions';
@@ -60,7 +61,12 @@ export async function listWordings(db: Db) {
   return WORDING_CODES.map((code) => wordingIn(settings, code));
 }
 
-export const changeWording = (db: Db, code: string, change: WordingChange) =>
+export const changeWording = (
+  db: Db,
+  code: string,
+  change: WordingChange,
+  editor?: Editor
+) =>
   inTransaction(db, async (trx) => {
     const fault = describeUnprintable(change.closing ?? '');
     if (fault) throw invalid({ closing: `Remove ${fault}` });
@@ -77,5 +83,9 @@ export const changeWording = (db: Db, code: string, change: WordingChange) =>
       hasNotaryBlock: unlessStandard(hasNotaryBlock, standard.hasNotaryBlock),
     });
     await saveSetting(trx, name, changed);
+    await recordEdit(trx, { kind: 'wording', id: code }, editor, {
+      from: stored,
+      to: changed,
+    });
     return wordingIn(settings.set(name, changed), code);
   });

@@ -30,7 +30,8 @@ export async function ruleRoutes(app: FastifyInstance, { db }: Stores) {
     updateRule(
       db,
       readIdParam(request),
-      readInput(ruleInputSchema, request.body)
+      readInput(ruleInputSchema, request.body),
+      request.caller
     )
   );
 

@@ -16,6 +16,7 @@ import {
 
 import { requireClient } from '../clients/service';
 import { type Db, inTransaction } from '../db';
+import { type Editor, deleteEdits, recordEdit } from '../edits/service';
 import { canonicalCounty, canonicalState } from '../geocoding';
 import {
   type Created,
@@ -121,7 +122,12 @@ export const addStarterRules = (db: Db, state: string) =>
     return { record: singlePage(set), isNew: added.length > 0 };
   });
 
-export const updateRule = (db: Db, id: string, input: RuleInput) =>
+export const updateRule = (
+  db: Db,
+  id: string,
+  input: RuleInput,
+  editor: Editor
+) =>
   inTransaction(db, async (trx): Promise<Rule> => {
     const stored = await lockRule(trx, id);
     if (!stored) throw notFound('rule');
@@ -132,9 +138,15 @@ export const updateRule = (db: Db, id: string, input: RuleInput) =>
     const rule = { id, ...fields, updatedAt: nextUpdatedAt(stored.updatedAt) };
     requireRoomFor(rule, await listRules(trx));
     await saveRule(trx, rule);
+    await recordEdit(trx, { kind: 'rule', id }, editor, {
+      from: stored,
+      to: rule,
+    });
     return rule;
   });
 
-export async function deleteRule(db: Db, id: string) {
-  if (!(await deleteRuleRow(db, id))) throw notFound('rule');
-}
+export const deleteRule = (db: Db, id: string) =>
+  inTransaction(db, async (trx) => {
+    if (!(await deleteRuleRow(trx, id))) throw notFound('rule');
+    await deleteEdits(trx, { kind: 'rule', id });
+  });

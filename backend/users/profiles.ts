@@ -1,6 +1,7 @@
 import type { License, Profile, ProfileChange } from '@psf/core';
 
 import type { Db } from '../db';
+import { type Editor, recordEdit } from '../edits/service';
 import { canonicalCounty, canonicalState } from '../geocoding';
 import { NEVER_UPDATED, applyEdit } from '../http/edits';
 import { invalid, renameFields } from '../http/errors';
@@ -32,7 +33,8 @@ function licenseFields(input: LicenseInput): License {
 export async function changeProfile(
   trx: Db,
   userId: string,
-  change: ProfileChange
+  change: ProfileChange,
+  editor: Editor
 ) {
   const stored = await readProfile(trx, userId);
   const { address, dateOfBirth, licenses } = { ...stored, ...change };
@@ -52,4 +54,8 @@ export async function changeProfile(
     ),
   });
   await saveProfile(trx, userId, profile);
+  await recordEdit(trx, { kind: 'profile', id: userId }, editor, {
+    from: stored,
+    to: profile,
+  });
 }

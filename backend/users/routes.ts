@@ -37,7 +37,8 @@ export async function userRoutes(app: FastifyInstance, { db }: Stores) {
     return changeUser(
       db,
       id,
-      isCoordinator ? change : onlyProfileOf(caller, change)
+      isCoordinator ? change : onlyProfileOf(caller, change),
+      caller
     );
   });
 }

@@ -9,8 +9,9 @@ import {
 } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
+import { type Editor, recordEdit } from '../edits/service';
 import { requireCoordinator } from '../http/access';
-import { type Created, hasValues } from '../http/edits';
+import { type Created, hasValues, requireUnchanged } from '../http/edits';
 import { HttpError, idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
 import { hashPassword, passwordMatches } from './passwords';
@@ -67,7 +68,8 @@ export async function readUser(db: Db, id: string): Promise<UserWithProfile> {
 export async function changeUser(
   db: Db,
   id: string,
-  { profile, ...change }: UserChange
+  { profile, from, ...change }: UserChange,
+  editor?: Editor
 ) {
   const newHash = change.password && (await hashPassword(change.password));
   return inTransaction(db, async (trx) => {
@@ -77,6 +79,7 @@ export async function changeUser(
     if (!stored) throw notFound('user');
     const merged = { ...stored.user, ...change };
     const user = { id, ...userFields(merged), active: merged.active };
+    requireUnchanged('user', stored.user, user, from);
 
     const others = accounts
       .map((account) => account.user)
@@ -96,9 +99,13 @@ export async function changeUser(
       user,
       passwordHash: newHash || stored.passwordHash,
     });
+    await recordEdit(trx, { kind: 'user', id }, editor, {
+      from: stored.user,
+      to: user,
+    });
     if (newHash || !user.active) await endSessionsOf(trx, id);
     if (!profile) return user;
-    await changeProfile(trx, id, profile);
+    await changeProfile(trx, id, profile, editor);
     return readUser(trx, id);
   });
 }

@@ -48,6 +48,10 @@ export const userChangeSchema = object({
   active: boolean(),
   password: newPassword,
   profile: profileChangeSchema.default(undefined),
+  /** The values that are being replaced. The change is refused if one differs. */
+  from: object({ name: text(), email: text(), role: text() }).default(
+    undefined
+  ),
 }).partial();
 export type UserChange = InferType<typeof userChangeSchema>;
 
