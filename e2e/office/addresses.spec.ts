@@ -21,6 +21,7 @@ import {
   goTo,
   input,
   save,
+  takeTheirChanges,
   tick,
 } from '../support/officeSteps';
 
@@ -138,7 +139,7 @@ test('what a server reports during an edit is kept, and can be completed', async
       ...{ addressId: randomUUID(), recipientName: job.recipientName },
     },
   });
-  await failToSave(page, /^Someone else changed/);
+  await takeTheirChanges(page);
   await expect(input(page, 'Hazard')).toHaveValue(
     'Ice on the steps\nDog loose'
   );

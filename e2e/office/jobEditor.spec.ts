@@ -19,6 +19,7 @@ import {
   input,
   row,
   save,
+  takeTheirChanges,
   tick,
 } from '../support/officeSteps';
 
@@ -206,7 +207,7 @@ test('an edit keeps both its own changes and a colleague’s', async ({
     dueDate: '2099-07-04',
   });
 
-  await failToSave(page, /^Someone else changed/);
+  await takeTheirChanges(page);
   await expect(input(page, 'Due date')).toHaveValue('2099-07-04');
   await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
   await save(page);

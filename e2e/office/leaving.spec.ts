@@ -19,6 +19,7 @@ import {
   openPicker,
   row,
   save,
+  takeTheirChanges,
   tick,
 } from '../support/officeSteps';
 
@@ -155,7 +156,7 @@ test('a resumed edit notices what changed meanwhile, and can be discarded', asyn
 
   await signIn(page, kim);
   await row(page, 'Unsaved job').click();
-  await failToSave(page, /^Someone else changed/);
+  await takeTheirChanges(page);
   await expect(input(page, 'Case number')).toHaveValue('CV-9');
   await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
   await button(page, 'Back').click();

@@ -10,12 +10,12 @@ import {
   allJobs,
   dialog,
   editJob,
-  failToSave,
   fill,
   goTo,
   input,
   row,
   save,
+  takeTheirChanges,
 } from '../support/officeSteps';
 
 test('a list that failed offline loads when the network returns', async ({
@@ -72,7 +72,7 @@ for (const [name, trigger] of Object.entries(TRIGGERS)) {
     await refetch(page, `/jobs/${job.id}`);
     await page.keyboard.type(' Avery');
     await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
-    await failToSave(page, /^Someone else changed/);
+    await takeTheirChanges(page, /^Yours/);
     await save(page);
     expect(await allJobs(office)).toMatchObject([
       { recipientName: 'Jordan B. Avery', dueDate: '2099-07-04' },

@@ -18,6 +18,7 @@ import {
   openPicker,
   row,
   save,
+  takeTheirChanges,
   tick,
 } from '../support/officeSteps';
 
@@ -93,11 +94,11 @@ test('an edit outlasts a colleague’s change, and their delete', async ({
   await fill(page, { 'Minimum photos': '3' });
 
   await office.call('PUT', path, { ...rule, maxDistanceM: 200 });
-  await failToSave(page, /^Someone else changed/);
+  await takeTheirChanges(page);
   await expect(input(page, 'Maximum distance')).toHaveValue('200');
 
   await office.call('DELETE', path);
-  await failToSave(page, 'No such rule.');
+  await failToSave(page, 'This rule has been deleted.');
   await expect(input(page, 'Minimum photos')).toHaveValue('3');
 });
 

@@ -3,10 +3,10 @@ import {
   allJobs,
   choose,
   editJob,
-  failToSave,
   fill,
   goTo,
   save,
+  takeTheirChanges,
 } from '../support/officeSteps';
 
 const EL_PASO = {
@@ -69,7 +69,7 @@ test('a zone that a colleague chose meanwhile is kept', async ({
   await fill(page, { Documents: 'Subpoena' });
   const timeZone = 'America/New_York';
   await office.call('PUT', `/jobs/${job.id}`, { ...job, timeZone });
-  await failToSave(page, 'Someone else changed this meanwhile');
+  await takeTheirChanges(page);
   await expectZone(page, 'Eastern');
   await expectToSave(page, office, timeZone, 'manual');
 });

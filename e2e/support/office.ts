@@ -45,9 +45,19 @@ export class Office {
     };
   }
 
-  private async signIn() {
+  /** Kim Lee, a second coordinator, at the API. */
+  async addColleague() {
+    const email = 'kim.lee@example.com';
+    const account = { email, name: 'Kim Lee', role: 'coordinator' };
+    await this.post('/users', { ...account, password: PASSWORD });
+    const colleague = new Office(this.backend);
+    await colleague.signIn(email);
+    return colleague;
+  }
+
+  private async signIn(email = EMAIL) {
     const session = await this.post('/auth/login', {
-      email: EMAIL,
+      email,
       password: PASSWORD,
     });
     this.token = session.token;

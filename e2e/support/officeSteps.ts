@@ -78,6 +78,13 @@ export async function failToSave(page: Page, words: string | RegExp) {
   await expect(visibleText(page, words)).toBeVisible();
 }
 
+/** Tries to save, and takes what someone else changed meanwhile into the form. */
+export async function takeTheirChanges(page: Page, keep?: RegExp) {
+  await failToSave(page, /changed this meanwhile$/);
+  if (keep) await choice(page, keep).click();
+  await button(page, 'Back to the form').click();
+}
+
 /** Signs the coordinator in, and presses these buttons in turn. */
 export async function goTo(page: Page, office: Office, ...names: string[]) {
   await signIn(page, office.coordinator);

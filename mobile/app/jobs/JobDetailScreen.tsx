@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ScrollView } from 'react-native';
 
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -183,7 +183,7 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
 
 export default function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
   const { jobId } = route.params;
-  const { job, remote } = useJobDetail(jobId);
+  const { job, remote } = useJobDetail(jobId, useIsFocused());
   const [wasOnPhone] = useState(remote === null);
   const requestJobRefresh = useRequestJobRefresh();
   useEffect(() => requestJobRefresh(), [requestJobRefresh]);

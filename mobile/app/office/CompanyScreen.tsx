@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { COMPANY_ID } from '@psf/core';
+
 import type { ScreenProps } from '@/app/routes';
 import { EditorLoader } from '@/components/office/EditorLoader';
 import { CompanyForm } from '@/components/proofSettings/CompanyForm';
-import { COMPANY_ID, useCompany } from '@/lib/hooks/office/useCompany';
+import { useCompany } from '@/lib/hooks/office/useCompany';
 
 export default function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
   const { t } = useTranslation();

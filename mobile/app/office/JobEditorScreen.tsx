@@ -23,9 +23,10 @@ export default function JobEditorScreen({
       kind="job"
       id={jobId}
       title={t('office.job.edit')}
-      record={query.data}
+      record={query.data ?? undefined}
       query={query}
       offlineMessage={t('office.job.offline')}
+      goneMessage={t('office.job.gone')}
     >
       {(job) => (
         <JobForm

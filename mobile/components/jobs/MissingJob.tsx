@@ -50,7 +50,8 @@ export function MissingJob({ jobId, remote }: MissingJobProps) {
       <ProofWarnings jobId={jobId} />
       {!remote && <JobGoneNotice jobId={jobId} />}
       {remote?.isPending && <Spinner />}
-      {remote?.isError && (
+      {remote?.data === null && <Notice message={t('office.job.gone')} />}
+      {remote?.isError && remote.data !== null && (
         <FailureNotice
           error={remote.error}
           onRetry={() => void remote.refetch()}

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Client } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
-import { useSaveClient } from '@/lib/hooks/office/useClients';
+import { useReloadClient, useSaveClient } from '@/lib/hooks/office/useClients';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { clientResolver, toClientInput } from '@/lib/office/clientForm';
+import { formMerge } from '@/lib/office/merging/merge';
 
 import { FormDialog } from './FormDialog';
 import { PROPER_NAME } from './inputPresets';
@@ -26,12 +27,18 @@ export function ClientDialog({
 }: ClientDialogProps) {
   const { t } = useTranslation();
   const saveClient = useSaveClient();
+  const reload = useReloadClient();
   const editor = useEditor({
     kind: 'client',
     record: client,
     valuesOf: (opened) => ({ name: opened?.name ?? suggestedName }),
     resolver: clientResolver,
     save: (values, target) => saveClient(toClientInput(values), target),
+    sharing: {
+      kind: 'client',
+      reload,
+      merge: formMerge({ name: t('office.clients.name') }),
+    },
     onSaved,
   });
   return (

@@ -1,6 +1,7 @@
 import {
   type ReactNode,
   createContext,
+  use,
   useEffect,
   useEffectEvent,
 } from 'react';
@@ -8,6 +9,7 @@ import {
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
@@ -20,9 +22,13 @@ import {
   ResumedNote,
   SaveFailure,
 } from './FormBanners';
+import { ReviewDialog } from './ReviewDialog';
 
 /** Whether the form around a dialog already asks before its screen is left. */
 export const LeaveGuardContext = createContext(false);
+
+/** Says so, once the record that a form opened has been deleted. */
+export const GoneContext = createContext<string | undefined>(undefined);
 
 interface FooterProps<Values extends FieldValues> {
   editor: SavingForm<Values>;
@@ -36,9 +42,18 @@ function Footer<Values extends FieldValues>({
 }: FooterProps<Values>) {
   const { t } = useTranslation();
   const state = useFormState({ control: editor.form.control });
+  const goneMessage = use(GoneContext);
   return (
     <>
-      <SaveFailure failure={editor.failure} />
+      {goneMessage ? (
+        <Banner
+          variant="danger"
+          title={goneMessage}
+          detail={t('office.form.cannotSave')}
+        />
+      ) : (
+        <SaveFailure failure={editor.failure} />
+      )}
       <FieldsToCheck labels={invalidFieldLabels(state, labels)} />
       <Button
         label={t('common.save')}
@@ -67,6 +82,7 @@ export function EditorLayout<Values extends FieldValues>({
   children,
   ...footer
 }: EditorLayoutProps<Values>) {
+  const { review } = footer.editor;
   const isFinished = exit !== undefined;
   const isGuarded = footer.editor.isDirty && !isFinished;
   const discardDialog = useLeaveGuard(isGuarded);
@@ -84,7 +100,7 @@ export function EditorLayout<Values extends FieldValues>({
       <OfflineWarning />
       {footer.editor.isResumed && <ResumedNote />}
       <LeaveGuardContext value={isGuarded}>{children}</LeaveGuardContext>
-      {discardDialog}
+      {discardDialog ?? (review && <ReviewDialog review={review} />)}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useUnsavedForm } from '@/lib/hooks/office/useUnsavedForms';
 import type { FormKind, RecordByFormKind } from '@/lib/office/unsavedForms';
 
+import { GoneContext } from './EditorLayout';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface EditorLoaderProps<Kind, Saved> {
@@ -36,7 +37,14 @@ export function EditorLoader<Kind extends FormKind>({
 }: EditorLoaderProps<Kind, RecordByFormKind[Kind]>) {
   const [opened, setOpened] = useState(useUnsavedForm(kind, id)?.record);
   if (!opened && record && !query.isFetching) setOpened(record);
-  if (opened) return children(opened);
+  if (opened) {
+    const isGone = query.data !== undefined && !record;
+    return (
+      <GoneContext value={isGone ? goneMessage : undefined}>
+        {children(opened)}
+      </GoneContext>
+    );
+  }
   return (
     <Screen title={title}>
       <QueryPlaceholder

@@ -4,19 +4,17 @@ import { FailureBanner } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
 import { ErrorLine } from '@/components/ui/Field';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { EditedWhileSavingError, hasErrorCode } from '@/lib/office/saveErrors';
+import { EditedWhileSavingError } from '@/lib/office/saveErrors';
 
 export function SaveFailure({ failure }: { failure: unknown }) {
   const { t } = useTranslation();
-  const cause =
-    failure instanceof EditedWhileSavingError
-      ? 'typedSince'
-      : hasErrorCode('stale', failure) && 'stale';
-  if (!cause) return <FailureBanner error={failure} />;
+  if (!(failure instanceof EditedWhileSavingError)) {
+    return <FailureBanner error={failure} />;
+  }
   return (
     <Banner
-      title={t(`office.form.${cause}`)}
-      detail={t(`office.form.${cause}Detail`)}
+      title={t('office.form.typedSince')}
+      detail={t('office.form.typedSinceDetail')}
     />
   );
 }

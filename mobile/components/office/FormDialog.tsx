@@ -14,6 +14,7 @@ import type { SaveState } from '@/lib/hooks/office/useEditor';
 
 import { LeaveGuardContext } from './EditorLayout';
 import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
+import { ReviewDialog } from './ReviewDialog';
 
 export interface FormDialogProps {
   title: string;
@@ -46,7 +47,7 @@ export function FormDialog({
   // A browser's Back button would take the screen from under the dialog.
   usePreventRemove(editor.isDirty && !isScreenGuarded, cancel);
 
-  // This replaces the form, because iOS cannot show two dialogs at once.
+  // These replace the form, because iOS cannot show two dialogs at once.
   if (isConfirming) {
     return (
       <DiscardDialog
@@ -55,6 +56,7 @@ export function FormDialog({
       />
     );
   }
+  if (editor.review) return <ReviewDialog review={editor.review} />;
   return (
     <Dialog
       title={title}

@@ -8,9 +8,11 @@ import type { Job, JobInput } from '@psf/core';
 import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
+import { useClients } from '@/lib/hooks/office/useClients';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
 import { usePinCheck } from '@/lib/hooks/office/usePin';
+import { useUsers } from '@/lib/hooks/office/useUsers';
 import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import {
   type JobValues,
@@ -22,7 +24,8 @@ import {
   toJobInput,
 } from '@/lib/office/jobForm';
 import { jobFieldLabels, jobName } from '@/lib/office/jobLabels';
-import { jobMerge } from '@/lib/office/jobMerge';
+import { jobMerge } from '@/lib/office/merging/jobMerge';
+import { nameIn } from '@/lib/office/merging/nameIn';
 import { randomId } from '@/lib/services/ids/randomId';
 
 import { AddressSection } from './AddressSection';
@@ -57,6 +60,7 @@ export function JobForm({ job, source, exits }: JobFormProps) {
   const { t } = useTranslation();
   const mutations = useJobMutations();
   const checkPin = usePinCheck();
+  const nameOf = nameIn(useClients().data, useUsers().data);
   const [result, setResult] = useState<keyof typeof exits>();
   // A job that is made from something else was received at some earlier time.
   const [known] = useState(
@@ -71,13 +75,16 @@ export function JobForm({ job, source, exits }: JobFormProps) {
     normalize: splitFullAddresses,
     resolver: jobResolver,
     fieldFor: jobFieldForPath,
-    merge: jobMerge(randomId),
     save: async (values, target) => {
       await checkPin(values, target.opened);
       const { save } = source ?? mutations;
       return save(toJobInput(values, target.opened), target);
     },
-    reload: mutations.reload,
+    sharing: {
+      kind: 'job',
+      reload: mutations.reload,
+      merge: jobMerge(randomId, nameOf),
+    },
     onSaved: (saved) => {
       showConfirmation(
         source?.savedMessage(saved) ??

@@ -11,9 +11,11 @@ import { useUserMutations } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import {
   newUserResolver,
+  respellEmail,
   toNewUser,
   toUserChange,
   userChangeResolver,
+  userMerge,
   userValuesOf,
 } from '@/lib/office/userForm';
 
@@ -41,11 +43,17 @@ export function UserDialog({
     kind: 'user',
     record: user,
     valuesOf: (opened) => userValuesOf(opened ?? { name: suggestedName }),
+    normalize: respellEmail,
     resolver: user ? userChangeResolver : newUserResolver,
     save: (values, target) =>
       target.opened
         ? mutations.change(target.opened, toUserChange(values, target.opened))
         : mutations.add(toNewUser(values), target),
+    sharing: user && {
+      kind: 'user',
+      reload: mutations.reload,
+      merge: userMerge(),
+    },
     onSaved,
   });
   const { control } = editor.form;

@@ -46,8 +46,6 @@ export function WordingForm({ wording, onDone }: WordingFormProps) {
   const { form, opened } = editor;
   const closing = useWatch({ control: form.control, name: 'closing' });
   const labels = t('wordings.label', { returnObjects: true });
-  // Two closings cannot be merged, so a colleague's is shown before it is replaced.
-  const isReplacingNewer = ![wording.closing, closing].includes(opened.closing);
 
   return (
     <EditorLayout
@@ -57,12 +55,6 @@ export function WordingForm({ wording, onDone }: WordingFormProps) {
       exit={exit}
     >
       <Text tone="muted">{t('wordings.responsibility')}</Text>
-      {isReplacingNewer && (
-        <ClosingCard
-          title={t('wordings.storedClosing')}
-          text={opened.closing}
-        />
-      )}
       <ClosingInput form={form} />
       <ClosingCard
         title={t('wordings.preview')}

@@ -13,8 +13,11 @@ import { CountyPicker, StatePicker } from '@/components/office/PlacePickers';
 import { FormInput } from '@/components/ui/FormInput';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
+import { useClients } from '@/lib/hooks/office/useClients';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useRuleMutations } from '@/lib/hooks/office/useOfficeRules';
+import { nameIn } from '@/lib/office/merging/nameIn';
+import { ruleMerge } from '@/lib/office/merging/ruleMerge';
 import { respellRule, ruleResolver } from '@/lib/office/ruleFaults';
 import { ruleValuesOf, toRuleInput } from '@/lib/office/ruleForm';
 
@@ -38,6 +41,7 @@ interface RuleFormProps {
 export function RuleForm({ rule, onDone }: RuleFormProps) {
   const { t } = useTranslation();
   const mutations = useRuleMutations();
+  const nameOf = nameIn(useClients().data);
   const [isDone, setIsDone] = useState(false);
   const editor = useEditor({
     kind: 'rule',
@@ -47,7 +51,11 @@ export function RuleForm({ rule, onDone }: RuleFormProps) {
     resolver: ruleResolver,
     save: (values, target) =>
       mutations.save(toRuleInput(values, target.opened), target),
-    reload: mutations.reload,
+    sharing: {
+      kind: 'rule',
+      reload: mutations.reload,
+      merge: ruleMerge(nameOf),
+    },
     onSaved: () => {
       showConfirmation(t('rules.saved'));
       setIsDone(true);

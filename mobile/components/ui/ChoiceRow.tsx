@@ -32,16 +32,20 @@ export const asChoice = ({
 interface ChoiceRowProps extends ChoiceProps {
   /** Shares a wrapping line with another row. */
   isCompact?: boolean;
+  /** A text of any length, under the label. */
+  detail?: string;
 }
 
-export function ChoiceRow({ isCompact, ...choice }: ChoiceRowProps) {
+export function ChoiceRow({ isCompact, detail, ...choice }: ChoiceRowProps) {
   const { label, isChosen, role, hasError } = choice;
-  const [plain, chosen] = isCompact
-    ? (['value', 'strong'] as const)
-    : (['large', 'heading'] as const);
+  const [plain, chosen] =
+    isCompact || detail
+      ? (['value', 'strong'] as const)
+      : (['large', 'heading'] as const);
   return (
     <Pressable
       {...asChoice(choice)}
+      aria-label={detail ? `${label}: ${detail}` : label}
       className={clsx(
         'min-h-14 flex-row items-center rounded-md border-[1.5px] active:opacity-70',
         isCompact
@@ -54,12 +58,10 @@ export function ChoiceRow({ isCompact, ...choice }: ChoiceRowProps) {
             : 'border-edge'
       )}
     >
-      <Text
-        variant={isChosen ? chosen : plain}
-        className="flex-1"
-      >
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text variant={isChosen ? chosen : plain}>{label}</Text>
+        {detail !== undefined && <Text tone="strong">{detail}</Text>}
+      </View>
       <View
         className={clsx(
           'size-6 items-center justify-center border-[1.5px]',

@@ -5,6 +5,7 @@ import {
   attemptIdsSchema,
   attemptReceiptSchema,
   attemptSchema,
+  fieldEditSchema,
   jobEventSchema,
   mailingSchema,
   photoReceiptSchema,
@@ -133,6 +134,7 @@ export function createFieldApi(
       call('GET', at('users', id), record(userWithProfileSchema)),
     changeProfile: (id, profile) =>
       put(at('users', id), userWithProfileSchema, { profile }),
+    listEdits: (kind, id) => listAll(at(`edits/${kind}`, id), fieldEditSchema),
     listCounties: (state) =>
       listAll('/counties', string().required(), { state }),
   };

@@ -5,9 +5,12 @@ import type {
   AttemptInput,
   AttemptReceipt,
   Client,
+  ClientChange,
   ClientInput,
   Company,
   CompanyChange,
+  EditedKind,
+  FieldEdit,
   IncomingAttempt,
   Job,
   JobEvent,
@@ -131,6 +134,8 @@ export interface FieldApi {
   /** A server may read and change only their own. */
   readUser(id: string): Promise<UserWithProfile>;
   changeProfile(id: string, profile: ProfileChange): Promise<UserWithProfile>;
+  /** Who last changed each field. A server may ask only of their own profile. */
+  listEdits(kind: EditedKind, id: string): Promise<FieldEdit[]>;
   listCounties(state: string): Promise<string[]>;
 }
 
@@ -164,7 +169,7 @@ export interface OfficeApi {
   addStarterRules(state: string): Promise<Page<Rule>>;
   listClients(): Promise<Client[]>;
   addClient(client: ClientInput): Promise<Client>;
-  renameClient(id: string, client: ClientInput): Promise<Client>;
+  renameClient(id: string, change: ClientChange): Promise<Client>;
   listUsers(): Promise<User[]>;
   addUser(user: NewUser): Promise<User>;
   changeUser(id: string, change: UserChange): Promise<User>;

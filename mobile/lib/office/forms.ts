@@ -83,50 +83,15 @@ export function showFieldErrors<Values extends FieldValues>(
 export const isEqual = (a: unknown, b: unknown) =>
   JSON.stringify(a) === JSON.stringify(b);
 
-/** Someone else's newer values, except in the fields that this user changed. */
-export function mergeEdits<Values extends object>(
+export const changedFields = <Values extends object>(
   opened: Values,
-  mine: Values,
-  theirs: Values
-): Values {
-  const merged = { ...theirs };
-  for (const field of Object.keys(opened) as (keyof Values)[]) {
-    if (!isEqual(mine[field], opened[field])) merged[field] = mine[field];
-  }
-  return merged;
-}
-
-/** Whether someone else changed a field to anything but what this user has. */
-export const hasRemoteChanges = <Values extends object>(
-  opened: Values,
-  mine: Values,
-  theirs: Values
+  mine: Values
 ) =>
-  (Object.keys(opened) as (keyof Values)[]).some(
-    (field) =>
-      !isEqual(theirs[field], opened[field]) &&
-      !isEqual(theirs[field], mine[field])
-  );
-
-export interface Merged<Values> {
-  values: Values;
-  /** Someone else changed something, which the user must see before saving. */
-  hasNews: boolean;
-}
-
-/** Joins what this user typed with what someone else has saved since `opened`. */
-export type Merge<Values> = (
-  opened: Values,
-  mine: Values,
-  theirs: Values
-) => Merged<Values>;
-
-export const mergeFields = <Values extends object>(
-  ...versions: Parameters<Merge<Values>>
-): Merged<Values> => ({
-  values: mergeEdits(...versions),
-  hasNews: hasRemoteChanges(...versions),
-});
+  Object.fromEntries(
+    Object.entries(mine).filter(
+      ([field, value]) => !isEqual(value, opened[field as keyof Values])
+    )
+  ) as Partial<Values>;
 
 /**
  * Takes the whole form state, because its `errors` are changed in place, which

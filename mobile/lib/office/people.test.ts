@@ -45,5 +45,8 @@ it('tidies a new user, but never the password', () => {
 
 it('sends only the details that changed', () => {
   const values = { ...userValuesOf(SERVER), name: 'Dana Reyes-Li' };
-  expect(toUserChange(values, SERVER)).toEqual({ name: 'Dana Reyes-Li' });
+  expect(toUserChange(values, SERVER)).toEqual({
+    name: 'Dana Reyes-Li',
+    from: { name: 'Dana Reyes' },
+  });
 });

@@ -10,7 +10,7 @@ import {
   stampWithOffset,
 } from '@psf/core';
 
-import { type Merge, isEqual, mergeFields, resolverFor } from './forms';
+import { resolverFor } from './forms';
 import { type ParsedDay, dayAsTyped, parseDay } from './parseDay';
 
 const EXPIRY_WARNING_DAYS = 30;
@@ -78,15 +78,15 @@ export const respellDays = (values: ProfileValues) =>
     )
   );
 
+export const licenseKey = ({ state, county, number }: LicenseValues) =>
+  [state, county, normalizedKey(number)].join();
+
 function findTypingFaults(values: ProfileValues) {
   const faults: Record<string, string> = {};
   for (const [field, { fault }] of daysIn(values)) {
     if (fault) faults[field] = fault;
   }
-  const keys = values.licenses.map(
-    ({ state, county, number }) =>
-      number.trim() && [state, county, normalizedKey(number)].join()
-  );
+  const keys = values.licenses.map((it) => it.number.trim() && licenseKey(it));
   keys.forEach((key, index) => {
     if (key && keys.indexOf(key) < index) {
       faults[`licenses.${index}.number`] = t('profile.license.repeated');
@@ -105,21 +105,6 @@ export const profileResolver = resolverFor<ProfileValues>(
   findTypingFaults,
   profileFieldFor
 );
-
-const has = (list: LicenseValues[], wanted: LicenseValues) =>
-  list.some((license) => isEqual(license, wanted));
-
-/** My licenses, less those that they removed or changed, and then their new ones. */
-export const profileMerge: Merge<ProfileValues> = (opened, mine, theirs) => {
-  const { values, hasNews } = mergeFields(opened, mine, theirs);
-  const kept = mine.licenses.filter(
-    (it) => !has(opened.licenses, it) || has(theirs.licenses, it)
-  );
-  const added = theirs.licenses.filter(
-    (it) => !has(opened.licenses, it) && !has(kept, it)
-  );
-  return { values: { ...values, licenses: [...kept, ...added] }, hasNews };
-};
 
 /** For a license that has expired, or soon will. It is valid on its last day. */
 export function expiryMark(typedExpiry: string, on = today()) {

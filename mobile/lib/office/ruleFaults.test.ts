@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { READY_MADE_WINDOWS } from '@psf/core';
 
-import { mergeFields } from './forms';
+import { ruleMerge } from './merging/ruleMerge';
 import { respellRule } from './ruleFaults';
 import { ruleValuesOf, toRuleInput } from './ruleForm';
 import { errorsIn, typed } from './testing/rules';
@@ -74,6 +74,8 @@ it('puts a window’s fault by its own end', async () => {
 });
 
 describe('a save that is refused as stale', () => {
+  const merge = ruleMerge(String);
+
   it('finds no colleague in its own change, whose reply was lost', () => {
     const opened = typed({});
     const asTyped = typed({
@@ -95,19 +97,19 @@ describe('a save that is refused as stale', () => {
       },
       mailWithinDays: 14,
     });
-    expect(mergeFields(opened, mine, ruleValuesOf(stored)).hasNews).toBe(false);
+    expect(
+      merge({ opened, mine, theirs: ruleValuesOf(stored) }).changes
+    ).toEqual([]);
   });
 
   it('keeps both changes to one rule’s visits', () => {
     const opened = typed({ visits: '3' });
     const mine = { ...opened, visits: '4' };
     const theirs = { ...opened, readyWindows: ['evening'], source: 'Lee' };
-    expect(toRuleInput(mergeFields(opened, mine, theirs).values)).toMatchObject(
-      {
-        diligence: { visits: 4, windows: [evening] },
-        source: 'Lee',
-      }
-    );
+    expect(toRuleInput(merge({ opened, mine, theirs }).values)).toMatchObject({
+      diligence: { visits: 4, windows: [evening] },
+      source: 'Lee',
+    });
   });
 });
 

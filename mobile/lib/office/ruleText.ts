@@ -18,7 +18,10 @@ import {
 import { weekdayName } from '@/lib/utils/timeText';
 
 /** "Harris County, Texas", or "Texas". */
-export const rulePlace = ({ state, county }: RuleInput) =>
+export const rulePlace = ({
+  state,
+  county,
+}: Pick<RuleInput, 'state' | 'county'>) =>
   county ? `${county}, ${stateName(state)}` : stateName(state);
 
 /** Includes the outcome, because one place can have a rule for each. */

@@ -3,7 +3,7 @@ import type { Job, JobInput } from '@psf/core';
 import type { Api } from '@/lib/api/types';
 
 import { type SaveTarget, createOrUpdate } from './createOrUpdate';
-import { withDoorReports } from './jobMerge';
+import { withDoorReports } from './merging/jobMerge';
 
 export function saveJob(
   api: Api,

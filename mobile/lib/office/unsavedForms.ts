@@ -40,6 +40,8 @@ export interface UnsavedForm<Kind extends FormKind = FormKind> {
   /** The unmatched attempt that a new job was filled in from. */
   sourceId?: string;
   values: FieldValues;
+  /** What it sent in saves whose reply was lost. */
+  unconfirmed?: FieldValues[];
 }
 
 // They are kept for each user, and only in memory because some hold a password.

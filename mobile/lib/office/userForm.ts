@@ -1,3 +1,5 @@
+import { t } from 'i18next';
+
 import {
   type NewUser,
   type User,
@@ -7,7 +9,8 @@ import {
   userChangeSchema,
 } from '@psf/core';
 
-import { resolverFor } from './forms';
+import { changedFields, resolverFor } from './forms';
+import { formMerge, valuePart } from './merging/merge';
 
 export type UserValues = Omit<NewUser, 'id'>;
 
@@ -29,14 +32,27 @@ export const toNewUser = (values: UserValues): NewUser => ({
   password: values.password,
 });
 
-/** Only what changed, so that another coordinator's change is not undone. */
+/** Only what changed, and from what, so that another coordinator's change is not undone. */
 export function toUserChange(values: UserValues, user: User): UserChange {
-  const { name, email, role } = accountOf(values);
+  const [opened, typed] = [accountOf(user), accountOf(values)];
   return {
-    ...(name !== user.name && { name }),
-    ...(email !== user.email && { email }),
-    ...(role !== user.role && { role }),
+    ...changedFields(opened, typed),
+    from: changedFields(typed, opened),
   };
+}
+
+/** Spells the email as it will be stored, lest the difference seem a colleague's. */
+export const respellEmail = ({ email }: UserValues) =>
+  email === canonicalEmail(email) ? {} : { email: canonicalEmail(email) };
+
+export function userMerge() {
+  const labels = t('office.users.label', { returnObjects: true });
+  return formMerge<UserValues>(labels, [
+    valuePart(['role'], {
+      label: labels.role,
+      text: ({ role }) => t(`office.users.role.${role}`),
+    }),
+  ]);
 }
 
 export const newUserResolver = resolverFor(newUserSchema, toNewUser);

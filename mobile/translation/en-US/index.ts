@@ -11,6 +11,7 @@ import jobEditor from './jobEditor';
 import jobStatus from './jobStatus';
 import jobs from './jobs';
 import mailings from './mailings';
+import merging from './merging';
 import office from './office';
 import profile from './profile';
 import proofs from './proofs';
@@ -35,6 +36,7 @@ export default {
   jobEditor,
   jobs,
   mailings,
+  merging,
   office,
   profile,
   proofs,

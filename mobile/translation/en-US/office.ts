@@ -9,10 +9,8 @@ export default {
     check_one: 'Check: {{fields}} and 1 more',
     check_other: 'Check: {{fields}} and {{count}} more',
     offline: 'Saving needs a connection',
+    cannotSave: 'What you typed cannot be saved.',
     kept: 'What you typed stays here.',
-    stale: 'Someone else changed this meanwhile',
-    staleDetail:
-      'The form now has their changes, except in fields that you changed. Check it, then save again.',
     typedSince: 'Your last changes are not saved yet',
     typedSinceDetail:
       'You made them while the rest was being saved. Save again.',
@@ -44,6 +42,7 @@ export default {
     offline: 'Editing a job needs a connection',
     saved: 'Job saved',
     deleted: 'Job deleted',
+    gone: 'This job has been deleted.',
     delete: 'Delete job',
     deleteTitle: 'Delete {{job}}?',
     deleteDetail:
@@ -135,6 +134,7 @@ export default {
     emptyDetail: 'Add the firms and people who send you papers.',
     offline: 'Clients need a connection',
     saved: 'Client saved',
+    gone: 'The office no longer has this client.',
   },
   users: {
     title: 'Users',
@@ -142,6 +142,7 @@ export default {
     edit: 'Edit details',
     offline: 'Users need a connection',
     saved: 'User saved',
+    gone: 'The office no longer has this user.',
     you: 'You',
     deactivatedTag: 'Deactivated',
     deactivatedName: '{{name}} (deactivated)',

@@ -18,7 +18,6 @@ export default {
   label: { closing: 'Closing', hasNotaryBlock: 'Notary block' },
   closingHint: 'Printed above the signature',
   notaryHint: 'Leaves room for a notary under the signature',
-  storedClosing: 'The closing that is saved now',
   fields: {
     title: 'Insert a field',
     insert: 'Insert {{field}}',

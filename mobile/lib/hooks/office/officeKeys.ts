@@ -4,6 +4,7 @@ import type { Address, JobStatus, Point, TrayStatus } from '@psf/core';
 export const officeKeys = {
   jobs: ['office', 'jobs'],
   job: (id: string | undefined) => [...officeKeys.jobs, 'one', id],
+  ownJob: (id: string) => [...officeKeys.job(id), 'own'],
   searches: ['office', 'jobs', 'search'],
   search: (status: JobStatus | undefined, q: string) => [
     ...officeKeys.searches,

@@ -1,6 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { Client, ClientInput } from '@psf/core';
+import { t } from 'i18next';
+
+import type { Client, ClientChange, ClientInput } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
@@ -24,13 +26,29 @@ export function useSaveClient() {
   const refreshDownloads = useRefreshDownloads();
   return async (input: ClientInput, target: SaveTarget<Client>) => {
     const calls = { create: api.addClient, update: api.renameClient };
-    const client = await createOrUpdate(calls, input, target);
+    const from = target.opened && { name: target.opened.name };
+    const client = await createOrUpdate<ClientChange, Client>(
+      calls,
+      { ...input, from },
+      target
+    );
     list.upsert(client);
     // Jobs carry their client's name.
     if (target.opened) {
       void queryClient.invalidateQueries({ queryKey: officeKeys.jobs });
       void refreshDownloads();
     }
+    return client;
+  };
+}
+
+export function useReloadClient() {
+  const api = useApi();
+  const list = useListCache<Client>(officeKeys.clients);
+  return async ({ id }: Client) => {
+    const client = (await api.listClients()).find((it) => it.id === id);
+    if (!client) throw new Error(t('office.clients.gone'));
+    list.upsert(client);
     return client;
   };
 }

@@ -1,15 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { Company } from '@psf/core';
+import { t } from 'i18next';
+
+import { COMPANY_ID, type Company } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { companyResolver, companyValuesOf } from '@/lib/office/companyForm';
+import { formMerge } from '@/lib/office/merging/merge';
 
 import { officeKeys } from './officeKeys';
 import { usePartialEditor } from './usePartialEditor';
-
-/** There is one company, but every form's record has an id. */
-export const COMPANY_ID = 'company';
 
 const withId = (company: Company) => ({ ...company, id: COMPANY_ID }) as const;
 
@@ -35,7 +35,11 @@ export function useCompanyEditor(company: Company, onSaved: () => void) {
     resolver: companyResolver,
     send: (changed, { updatedAt }) =>
       api.changeCompany({ ...changed, updatedAt }).then(updateCache),
-    reload: () => api.readCompany().then(updateCache),
+    sharing: {
+      kind: 'company',
+      reload: () => api.readCompany().then(updateCache),
+      merge: formMerge(t('company.label', { returnObjects: true })),
+    },
     onSaved,
   });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useMutation } from '@tanstack/react-query';
 
@@ -13,22 +13,17 @@ import {
 } from 'react-hook-form';
 
 import type { SaveTarget } from '@/lib/office/createOrUpdate';
-import {
-  type Merge,
-  fieldForPath,
-  isEqual,
-  mergeFields,
-  showFieldErrors,
-} from '@/lib/office/forms';
+import { fieldForPath, isEqual, showFieldErrors } from '@/lib/office/forms';
+import type { Review } from '@/lib/office/merging/review';
 import {
   EditedWhileSavingError,
   FieldSaveError,
   fieldErrorsOf,
-  hasErrorCode,
 } from '@/lib/office/saveErrors';
 import type { FormKind, RecordByFormKind } from '@/lib/office/unsavedForms';
 import { randomId } from '@/lib/services/ids/randomId';
 
+import { type Sharing, useSharedSave } from './useSharedSave';
 import { useRetainUnsavedForm, useUnsavedForm } from './useUnsavedForms';
 
 /** What the frame around a form needs to know of it. */
@@ -37,6 +32,7 @@ export interface SaveState {
   isResumed?: boolean;
   isSaving: boolean;
   failure: unknown;
+  review?: Review;
   submit: () => void;
 }
 
@@ -57,11 +53,9 @@ export interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   resolver: Resolver<Values>;
   /** The field that shows the backend's error for a path. */
   fieldFor?: (path: string) => string;
-  /** For a form in which a field holds several values, each to be merged. */
-  merge?: Merge<Values>;
   save: (values: Values, target: SaveTarget<Saved>) => Promise<Saved>;
-  /** Reads the record again, after the backend has refused a save as stale. */
-  reload?: (opened: Saved) => Promise<Saved>;
+  /** Left out where a save can undo nobody's, as of a new password. */
+  sharing?: Sharing<Values, Saved>;
   onSaved: (saved: Saved) => void;
 }
 
@@ -74,9 +68,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   normalize,
   resolver,
   fieldFor = fieldForPath,
-  merge,
   save,
-  reload,
+  sharing,
   onSaved,
 }: EditorOptions<Values, Kind, RecordByFormKind[Kind]>) {
   const resumed = useUnsavedForm(kind, sourceId ?? record?.id);
@@ -88,7 +81,22 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     resolver,
     context: opened,
   });
-  const { isDirty, isSubmitted } = useFormState({ control: form.control });
+  const formState = useFormState({ control: form.control });
+  const { isSubmitted } = formState;
+  const [submitsAsked, setSubmitsAsked] = useState(0);
+  const shared = useSharedSave({
+    form,
+    sharing,
+    resumed,
+    valuesOf,
+    send: (values, over) => save(values, { opened: over, newId }),
+    opened,
+    setOpened,
+    submitAgain: () => setSubmitsAsked(submitsAsked + 1),
+  });
+  const { unconfirmed, review } = shared;
+  // A form that was changed back may still differ from what is stored.
+  const isDirty = formState.isDirty || unconfirmed.length > 0;
 
   useEffect(() => {
     if (!resumed) return;
@@ -96,7 +104,14 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   }, [form, resumed]);
   useRetainUnsavedForm(resumed, () =>
     isDirty
-      ? { kind, record: opened, newId, sourceId, values: form.getValues() }
+      ? {
+          kind,
+          record: opened,
+          newId,
+          sourceId,
+          values: form.getValues(),
+          unconfirmed,
+        }
       : null
   );
 
@@ -118,33 +133,16 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     [form]
   );
 
-  const rebase = (newer: RecordByFormKind[Kind], values: Values) => {
-    setOpened(newer);
-    form.reset(valuesOf(newer));
-    form.reset(values, { keepDefaultValues: true });
-  };
-
   const finish = (saved: RecordByFormKind[Kind], sent: Values) => {
     const typed = form.getValues();
     if (isEqual(sent, typed)) return onSaved(saved);
     // Later saves update the saved record. A new user is created again instead,
     // under the same id, because only that request carries the password.
-    if (reload || opened) {
-      rebase(saved, merge?.(sent, typed, valuesOf(saved)).values ?? typed);
+    if (sharing || opened) {
+      const versions = { opened: sent, mine: typed, theirs: valuesOf(saved) };
+      shared.rebase(saved, sharing?.merge(versions).values ?? typed);
     }
     setFailure(new EditedWhileSavingError());
-  };
-
-  const resolveConflict = async (values: Values, error: unknown) => {
-    if (!opened || !reload || !hasErrorCode('stale', error)) throw error;
-    const newer = await reload(opened);
-    const withTheirs = (mine: Values) =>
-      (merge ?? mergeFields)(valuesOf(opened), mine, valuesOf(newer));
-    const merged = withTheirs(values);
-    // A new attempt, or our own save whose reply was lost, changes no field.
-    if (!merged.hasNews) return save(merged.values, { opened: newer, newId });
-    rebase(newer, withTheirs(form.getValues()).values);
-    throw error;
   };
 
   const showFailure = (error: unknown) => {
@@ -158,13 +156,35 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   };
 
   const { mutate, isPending } = useMutation({
-    mutationFn: (values: Values) =>
-      save(values, { opened, newId }).catch((error) =>
-        resolveConflict(values, error)
-      ),
+    mutationFn: shared.save,
     // The values may hold a password.
     gcTime: 0,
   });
+
+  // The form is checked before `isPending` is set, and a second click fits in between.
+  const isSubmitting = useRef(false);
+  const submit = () => {
+    if (isSubmitting.current || review) return;
+    isSubmitting.current = true;
+    const end = () => void (isSubmitting.current = false);
+    setFailure(null);
+    normalizeValues();
+    void form.handleSubmit(
+      (values) =>
+        mutate(values, {
+          onSuccess: (result) => result && finish(result.saved, result.sent),
+          onError: showFailure,
+          onSettled: end,
+        }),
+      end
+    )();
+  };
+
+  // This waits for a render, so that the form is over the newer record.
+  const submitAgain = useEffectEvent(submit);
+  useEffect(() => {
+    if (submitsAsked > 0) submitAgain();
+  }, [submitsAsked]);
 
   return {
     form,
@@ -174,17 +194,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     normalizeValues,
     isSaving: isPending,
     failure,
-    submit: () => {
-      if (isPending) return;
-      setFailure(null);
-      normalizeValues();
-      void form.handleSubmit((values) =>
-        mutate(values, {
-          onSuccess: finish,
-          onError: showFailure,
-        })
-      )();
-    },
+    review,
+    submit,
   };
 }
 

@@ -10,9 +10,11 @@ import type { Job, JobStatus, Page } from '@psf/core';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useApi } from '@/lib/hooks/useApi';
+import { ignoreNotFound } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
 import { CURSOR_PAGING, rowsOf } from './paging';
+import { REFRESH_MS } from './useIncoming';
 
 export type JobPages = InfiniteData<Page<Job>>;
 
@@ -40,13 +42,26 @@ export function useOfficeJobs({ status, q }: OfficeJobsFilter, enabled = true) {
   return { ...query, jobs };
 }
 
-/** Starts from the job's row in a list, if one has loaded. */
-export function useOfficeJob(id: string, enabled = true) {
+/** Null is kept like any answer, so a later failure cannot bring a deleted job back. */
+function useReadJobOrNull(id: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
+  return () =>
+    api.readJob(id).catch((error: unknown) => {
+      ignoreNotFound(error);
+      void queryClient.invalidateQueries({ queryKey: officeKeys.searches });
+      return null;
+    });
+}
+
+/** Starts from the job's row in a list, if one has loaded. Null once it is deleted. */
+export function useOfficeJob(id: string, enabled = true, isPolling = false) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: officeKeys.job(id),
-    queryFn: () => api.readJob(id),
+    queryFn: useReadJobOrNull(id),
+    refetchInterval: ({ state }) =>
+      isPolling && state.data !== null && REFRESH_MS,
     initialData: () =>
       queryClient
         .getQueriesData<JobPages>({ queryKey: officeKeys.searches })
@@ -57,3 +72,15 @@ export function useOfficeJob(id: string, enabled = true) {
     enabled,
   });
 }
+
+/**
+ * Polls a job that is also on this device. It is kept apart from `useOfficeJob`,
+ * whose copy counts as seen, so that a colleague's change is still announced.
+ */
+export const useOwnJobAtOffice = (id: string, enabled: boolean) =>
+  useQuery({
+    queryKey: officeKeys.ownJob(id),
+    queryFn: useReadJobOrNull(id),
+    refetchInterval: REFRESH_MS,
+    enabled,
+  });

@@ -1,10 +1,6 @@
-import { useState } from 'react';
-
 import type { FieldValues } from 'react-hook-form';
 
-import { isUnconfirmed } from '@/lib/api/apiError';
-import { mergeFields } from '@/lib/office/forms';
-import { fieldsToSend, withOwnSaves } from '@/lib/office/partialEdits';
+import { changedFields } from '@/lib/office/forms';
 import type { FormKind, RecordByFormKind } from '@/lib/office/unsavedForms';
 
 import { type EditorOptions, useEditor } from './useEditor';
@@ -17,7 +13,6 @@ interface PartialEditorOptions<
   record: Saved;
   valuesOf: (record: Saved) => Values;
   send: (changed: Partial<Values>, opened: Saved) => Promise<Saved>;
-  reload: (opened: Saved) => Promise<Saved>;
 }
 
 /** An editor of a record that always exists, and takes only its changed fields. */
@@ -27,37 +22,16 @@ export function usePartialEditor<
 >({
   valuesOf,
   send,
-  merge = mergeFields,
   ...options
 }: PartialEditorOptions<Values, Kind, RecordByFormKind[Kind]>) {
   const { record } = options;
-  const [unconfirmed, setUnconfirmed] = useState<Partial<Values>[]>([]);
-
   const editor = useEditor<Values, Kind>({
     ...options,
     valuesOf: (opened) => valuesOf(opened ?? record),
-    merge: (opened, mine, theirs) =>
-      merge(withOwnSaves(opened, theirs, unconfirmed), mine, theirs),
     save: (values, target) => {
       const opened = target.opened ?? record;
-      const changed = fieldsToSend(valuesOf(opened), values, unconfirmed);
-      return send(changed, opened).then(
-        (saved) => {
-          setUnconfirmed([]);
-          return saved;
-        },
-        (error: unknown) => {
-          if (isUnconfirmed(error)) setUnconfirmed((all) => [...all, changed]);
-          throw error;
-        }
-      );
+      return send(changedFields(valuesOf(opened), values), opened);
     },
   });
-
-  return {
-    ...editor,
-    opened: editor.opened ?? record,
-    // A form that was changed back may still differ from what is stored.
-    isDirty: editor.isDirty || unconfirmed.length > 0,
-  };
+  return { ...editor, opened: editor.opened ?? record };
 }

@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { UserWithProfile } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
+import { profileMerge } from '@/lib/office/merging/profileMerge';
 import {
   profileFieldFor,
-  profileMerge,
   profileResolver,
   profileValuesOf,
   respellDays,
@@ -34,13 +34,16 @@ export function useProfileEditor(user: UserWithProfile, onSaved: () => void) {
     normalize: respellDays,
     resolver: profileResolver,
     fieldFor: profileFieldFor,
-    merge: profileMerge,
     send: (changed, { id, profile }) =>
       api.changeProfile(id, {
         ...toProfileChange(changed),
         updatedAt: profile.updatedAt,
       }),
-    reload: ({ id }) => api.readUser(id),
+    sharing: {
+      kind: 'profile',
+      reload: ({ id }) => api.readUser(id),
+      merge: profileMerge(),
+    },
     onSaved,
   });
 }

@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { t } from 'i18next';
+
 import type { NewUser, User, UserChange } from '@psf/core';
 
 import { useAuthController } from '@/contexts/RuntimeContext';
@@ -33,6 +35,11 @@ export function useUserMutations() {
         user,
         target
       ).then(updateCache),
+    reload: async ({ id }: User) => {
+      const user = (await api.listUsers()).find((it) => it.id === id);
+      if (!user) throw new Error(t('office.users.gone'));
+      return updateCache(user);
+    },
     change: ({ id }: User, change: UserChange) =>
       api.changeUser(id, change).then(updateCache),
   };

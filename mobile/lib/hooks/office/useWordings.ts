@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import type { Wording } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
+import { formMerge } from '@/lib/office/merging/merge';
 import type { RecordByFormKind } from '@/lib/office/unsavedForms';
 import {
   toWordingChange,
@@ -42,11 +43,15 @@ export function useWordingEditor(wording: Wording, onSaved: () => void) {
       api
         .changeWording(opened.id, toWordingChange(changed, opened))
         .then(updateCache, list.refetchAndThrow),
-    reload: async ({ id }) => {
-      const all = await api.listWordings();
-      const stored = all.find(({ jurisdiction }) => jurisdiction === id);
-      if (!stored) throw new Error(t('wordings.gone'));
-      return updateCache(stored);
+    sharing: {
+      kind: 'wording',
+      reload: async ({ id }) => {
+        const all = await api.listWordings();
+        const stored = all.find(({ jurisdiction }) => jurisdiction === id);
+        if (!stored) throw new Error(t('wordings.gone'));
+        return updateCache(stored);
+      },
+      merge: formMerge(t('wordings.label', { returnObjects: true })),
     },
     onSaved,
   });

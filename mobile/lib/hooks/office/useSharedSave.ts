@@ -1,0 +1,165 @@
+import { useState } from 'react';
+
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import type { EditedKind, FieldEdit } from '@psf/core';
+
+import { ApiError, NotDeliveredError, isUnconfirmed } from '@/lib/api/apiError';
+import { useApi } from '@/lib/hooks/useApi';
+import { isEqual } from '@/lib/office/forms';
+import { jobEditsIn } from '@/lib/office/merging/jobMerge';
+import type { Choices, Merge, Versions } from '@/lib/office/merging/merge';
+import { type Review, withEditors } from '@/lib/office/merging/review';
+import { hasErrorCode } from '@/lib/office/saveErrors';
+
+import { officeKeys } from './officeKeys';
+
+/** How often a save is repeated over changes that touch none of its fields. */
+const MAX_REPEATS = 2;
+
+/** How to edit a record that others may change while its form is open. */
+export interface Sharing<Values, Saved> {
+  kind: EditedKind | 'job';
+  reload: (opened: Saved) => Promise<Saved>;
+  merge: Merge<Values>;
+}
+
+interface SharedSaveOptions<Values extends FieldValues, Saved> {
+  form: UseFormReturn<Values>;
+  sharing: Sharing<Values, Saved> | undefined;
+  resumed: { unconfirmed?: FieldValues[] } | undefined;
+  valuesOf: (record?: Saved) => Values;
+  send: (values: Values, opened: Saved | undefined) => Promise<Saved>;
+  opened: Saved | undefined;
+  setOpened: (record: Saved) => void;
+  submitAgain: () => void;
+}
+
+interface Meeting<Values, Saved> {
+  newer: Saved;
+  versions: Versions<Values>;
+  edits: FieldEdit[];
+}
+
+/** Null if the save waits for the user to read what others have changed. */
+type Result<Values, Saved> = { saved: Saved; sent: Values } | null;
+
+/** Saves a form without undoing what others saved, or doubting its own lost saves. */
+export function useSharedSave<
+  Values extends FieldValues,
+  Saved extends { id: string },
+>({
+  form,
+  sharing,
+  resumed,
+  valuesOf,
+  send,
+  opened,
+  setOpened,
+  submitAgain,
+}: SharedSaveOptions<Values, Saved>) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const [unconfirmed, setUnconfirmed] = useState(
+    (resumed?.unconfirmed ?? []) as Values[]
+  );
+  const [meeting, setMeeting] = useState<Meeting<Values, Saved>>();
+
+  const rebase = (newer: Saved, values: Values) => {
+    setOpened(newer);
+    setUnconfirmed([]);
+    setMeeting(undefined);
+    form.reset(valuesOf(newer));
+    form.reset(values, { keepDefaultValues: true });
+  };
+
+  /** The changes are worth showing even if nobody can be named. */
+  async function readEdits(kind: EditedKind | 'job', id: string) {
+    const reading =
+      kind === 'job'
+        ? api.listJobEvents(id).then(jobEditsIn)
+        : api.listEdits(kind, id);
+    // They may have chosen a client or a server whom they had just added.
+    for (const queryKey of [officeKeys.clients, officeKeys.users]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+    return reading.catch(() => []);
+  }
+
+  async function catchUp(
+    values: Values,
+    over: Saved,
+    { kind, reload, merge }: Sharing<Values, Saved>,
+    lost: Values[]
+  ) {
+    const newer = await reload(over).catch((error: unknown) => {
+      // Being offline now says nothing of the save whose reply was lost.
+      const isInDoubt = lost.length > 0 && error instanceof NotDeliveredError;
+      throw isInDoubt ? new ApiError('unavailable') : error;
+    });
+    const stored = { opened: valuesOf(over), theirs: valuesOf(newer) };
+    const withTheirs = (mine: Values) =>
+      merge({ ...stored, mine }, { unconfirmed: lost });
+    const typed = form.getValues();
+    const toSend = withTheirs(values);
+    const toShow = isEqual(typed, values) ? toSend : withTheirs(typed);
+    if (toSend.changes.length + toShow.changes.length === 0) {
+      rebase(newer, toShow.values);
+      return { newer, values: toSend.values };
+    }
+    const edits = await readEdits(kind, newer.id);
+    const versions = { ...stored, mine: form.getValues() };
+    setMeeting({ newer, versions, edits });
+    return null;
+  }
+
+  async function saveOver(
+    values: Values,
+    over: Saved | undefined,
+    lost: Values[],
+    repeats = 0
+  ): Promise<Result<Values, Saved>> {
+    const sendNow = async () => ({
+      saved: await send(values, over),
+      sent: values,
+    });
+    if (!over || !sharing) return sendNow();
+    const catchUpAndSave = async () => {
+      const next = await catchUp(values, over, sharing, lost);
+      return next && saveOver(next.values, next.newer, [], repeats + 1);
+    };
+    // A field that was changed back looks unchanged until the record is read.
+    if (lost.length > 0) return catchUpAndSave();
+    return sendNow().catch((error: unknown) => {
+      if (isUnconfirmed(error)) setUnconfirmed([values]);
+      if (!hasErrorCode('stale', error) || repeats >= MAX_REPEATS) throw error;
+      return catchUpAndSave();
+    });
+  }
+
+  function reviewOf(
+    { newer, versions, edits }: Meeting<Values, Saved>,
+    merge: Merge<Values>
+  ): Review {
+    const accept = (choices: Choices) =>
+      rebase(newer, merge(versions, { choices, unconfirmed }).values);
+    return {
+      changes: withEditors(merge(versions, { unconfirmed }).changes, edits),
+      accept,
+      acceptAndSave: (choices) => {
+        accept(choices);
+        submitAgain();
+      },
+      postpone: () => setMeeting(undefined),
+    };
+  }
+
+  return {
+    save: (values: Values) => saveOver(values, opened, unconfirmed),
+    rebase,
+    unconfirmed,
+    review: meeting && sharing && reviewOf(meeting, sharing.merge),
+  };
+}
