@@ -105,6 +105,15 @@ test("a court's long name is broken after a comma", () => {
   expect(page.slice(0, 2).map(({ text }) => text)).toEqual(lines);
 });
 
+test('a long title leaves the footer its whole case number', async () => {
+  const caseNumber = 'Case No. 50-2025-CA-012345-XXXX-MB-Division-AF';
+  const title = 'Second Amended Verified Return of Non-Service';
+  const pdf = await pdfOf({ title, caption: { ...CAPTION, caseNumber } });
+  expect(await readPdf(pdf)).toMatch(
+    new RegExp(`${caseNumber} · Second Amended [\\w -]+… Page 1 of 1$`)
+  );
+});
+
 test('only a draft is marked, once on each page and outside its sentences', async () => {
   const text = wordsUpTo(1500);
   const draft = await pdfOf({ paragraphs: [{ text }] }, DRAFT);

@@ -87,6 +87,15 @@ test('a name or number is not split at the end of a line', async () => {
   expect(await paragraph(text)).toContain(text);
 });
 
+test('a name that is wider than its column is split at its hyphen', () => {
+  const lines = marksOf('Jan Brzęczyszczykiewicz-Źdźbło', 115);
+  expect(lines.map(([{ text }]) => text)).toEqual([
+    'Jan',
+    'Brzęczyszczykiewicz-',
+    'Źdźbło',
+  ]);
+});
+
 describe('right-to-left text', () => {
   test('a long note keeps its order from line to line', async () => {
     const note = Array.from({ length: 100 }, (_, n) => `${SENTENCE} ${n} مرة`);
@@ -104,7 +113,13 @@ describe('right-to-left text', () => {
   test.each([
     ['by علي 12 حسن today', ['by', 'حسن', '12', 'علي', 'today']],
     ['شركة النور, (713) 555-0142', ['شركة النور', ', (713) 555-0142']],
-    ['call علي 555-0142', ['call', '555-0142', 'علي']],
+    ['call علي 555-0142', ['call', 'علي', '555-0142']],
+    ['by علي 2020 LLC', ['by', 'علي', '2020 LLC']],
+    ['with علي. حسن lives here', ['with', 'علي', '.', 'حسن', 'lives here']],
+    ['with דוד. שרה lives here', ['with', 'דוד', '.', 'שרה', 'lives here']],
+    ['with د. حسن today', ['with', 'د. حسن', 'today']],
+    ['“رقم (713) 555-0142 فقط”', ['“', 'فقط', '(713) 555-0142', 'رقم', '”']],
+    ['“إلى 1200 Main St فقط”', ['“', 'فقط', '1200 Main St', 'إلى', '”']],
     ['read: “علي Apt حسن.”', ['read: “', 'حسن.', 'Apt', 'علي', '”']],
   ])('%s is in the right order', (text, expected) => {
     expect(fromLeftToRight(text)).toEqual(expected);

@@ -14,12 +14,12 @@ const WATERMARK = { size: 150, leading: 0, isBold: true };
 const WATERMARK_DEGREES = 45;
 const WATERMARK_OPACITY = 0.07;
 
-/** A long case number is cut short here. The caption has all of it. */
+/** The title is cut short before the case number is. The caption has all of both. */
 export function footerMaker({ caption, title }: ProofDocument) {
   const width = BODY.width - ROOM_FOR_PAGE_NUMBER;
-  const ending = ` · ${shortened(title, FOOTER, width * 0.7)}`;
-  const room = width - widthOfText(ending, FOOTER) - FOOTER.size;
-  const label = shortened(caption.caseNumber, FOOTER, room) + ending;
+  const start = `${shortened(caption.caseNumber, FOOTER, width * 0.7)} ·`;
+  const room = width - widthOfText(start, FOOTER) - FOOTER.size;
+  const label = `${start} ${shortened(title, FOOTER, room)}`;
   const constant: Mark[] = [
     { kind: 'rule', ...FULL_WIDTH, y: 0, height: 0 },
     ...setText(label, FOOTER, FULL_WIDTH).flat(),

@@ -14,22 +14,27 @@ export const bidi = bidiFactory();
 
 const LETTER = /.[\p{M}\u200c\u200d]{0,8}/gsu;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff]/;
-const QUOTATION_OR_COMMA = new RegExp(
-  `“(\\P{L}{0,20}${RIGHT_TO_LEFT.source}[^”]*)(”?)|,(?= [\\d(+])`,
+const QUOTATION = `“(\\P{L}{0,20}${RIGHT_TO_LEFT.source}[^”]*)(”?)`;
+const COMMA_BEFORE_NUMBER = ',(?= [\\d(+])';
+/** After one letter, it ends an initial or a title. */
+const FULL_STOP = '(?<=[\\p{L}\\p{M})]{2})\\.(?= )';
+const QUOTATION_OR_PAUSE = new RegExp(
+  [QUOTATION, COMMA_BEFORE_NUMBER, FULL_STOP].join('|'),
   'gu'
 );
-const HYPHEN_IN_NUMBER = /(?<=\d)-(?=\d)/g;
+/** Such as "(713) 555-0142", and the number of "1200 Main St". */
+const AMERICAN_NUMBER = /(\(\d{3}\) ?)?\d+(-\d+)+|\d+(?= [A-Z])/g;
 const START_OF_ISOLATE = '\u2067';
 const END_OF_ISOLATE = '\u2069';
 
 export const isOdd = (level: number) => level % 2 === 1;
 
 /**
- * A right-to-left quotation keeps its own numbers and full stop. Outside one, a
- * phone or house number after an Arabic name is no part of that name.
+ * A right-to-left quotation keeps its own numbers and full stop. Outside one, an
+ * Arabic name does not run on into a number after a comma, or the next sentence.
  */
 const asEnglishSentence = (text: string) =>
-  text.replace(QUOTATION_OR_COMMA, (_match, quoted?: string, end?: string) =>
+  text.replace(QUOTATION_OR_PAUSE, (_match, quoted?: string, end?: string) =>
     quoted ? START_OF_ISOLATE + quoted + (end && END_OF_ISOLATE) : 'a'
   );
 
@@ -37,7 +42,7 @@ const asEnglishSentence = (text: string) =>
 function findLevels(text: string, direction: 'ltr' | 'auto') {
   if (!RIGHT_TO_LEFT.test(text)) return { levels: [], level: 0 };
   // After Arabic, 555-0142 would otherwise print as 0142-555.
-  const standIn = text.replace(HYPHEN_IN_NUMBER, '/');
+  const standIn = text.replace(AMERICAN_NUMBER, (it) => 'a'.repeat(it.length));
   const { levels, paragraphs } = bidi.getEmbeddingLevels(
     direction === 'ltr' ? asEnglishSentence(standIn) : standIn,
     direction

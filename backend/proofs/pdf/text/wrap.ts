@@ -52,7 +52,10 @@ function countFitting(letters: Letter[], style: TextStyle, room: number) {
   return strandsPunctuation && count > 1 ? count - 1 : count;
 }
 
-/** Only a word longer than a line is split, so a search finds each name and number. */
+/**
+ * Only a word longer than a line is split, so a search finds each name and number.
+ * That is after a hyphen, if it has one.
+ */
 function breakLines(letters: Letter[], style: TextStyle, width: number) {
   const lines: Letter[][] = [];
   let line: Letter[] = [];
@@ -63,7 +66,12 @@ function breakLines(letters: Letter[], style: TextStyle, width: number) {
     used = 0;
   }
 
-  for (const word of wordsOf(letters)) {
+  const words = wordsOf(letters).flatMap((word) =>
+    measure(trimmed(word), style) > width
+      ? groupNeighbors(word, (last) => last.text !== '-')
+      : [word]
+  );
+  for (const word of words) {
     let rest = word;
     const needed = measure(trimmed(word), style);
     if (needed <= width && used + needed > width) endLine();
@@ -114,6 +122,7 @@ export const widthOfText = (text: string, style: TextStyle) =>
 export function shortened(text: string, style: TextStyle, width: number) {
   const whole = toPrinted(text).replace(/\n+/g, ' ');
   if (widthOfText(whole, style) <= width) return whole;
-  const [first] = linesOf(whole, style, width - widthOfText('…', style));
-  return `${textOf(first?.letters ?? [])}…`;
+  const { letters } = readLetters(whole, 'ltr');
+  const count = countFitting(letters, style, width - widthOfText('…', style));
+  return `${textOf(trimmed(letters.slice(0, count)))}…`;
 }
