@@ -1,5 +1,5 @@
 // A proof as a PDF, and its pages as pictures. The work is done in threads.
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 
 import type { ProofDocument } from '@psf/core';
@@ -8,9 +8,9 @@ import type { MediaStore } from '../../media';
 import { sha256Of } from '../../sha256';
 import { asBuffer, release, unshared } from './bytes';
 import type { PdfInput, PdfOptions } from './draw/writePdf';
-import { smallLane, withPhotos } from './lanes';
 import { PAGE, PIXELS_PER_POINT, type Page } from './marks';
 import { cachedWork, sharedWork } from './memo';
+import { withPhotos } from './staging';
 import { RenderThread } from './thread';
 
 export { findUnprintable } from './text/families';
@@ -32,7 +32,7 @@ const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);
 const pictures = cachedWork<Buffer>(MOST_PICTURE_BYTES_KEPT, (it) => it.length);
 const pdfs = sharedWork<Buffer>();
 /** Pages that are asked for together read their PDF once. */
-const signedPdfReader = new Mutex();
+const signedPdfReader = new Semaphore(1);
 
 async function layoutOf(document: ProofDocument) {
   const json = JSON.stringify(document);
@@ -52,32 +52,19 @@ function toPicture(pixels: Uint8Array) {
     .finally(() => release(pixels));
 }
 
+/** The lowest `page` goes first, so nobody's first page waits for a long proof. */
 function render(
   task: 'makePdf' | 'drawFirstPage',
   media: MediaStore,
   { title, caption, signer, exhibits }: ProofDocument,
   input: PdfOptions & Pick<PdfInput, 'pages'>,
-  priority = 0
+  page: number
 ) {
   const about = { title, author: signer[0] ?? '', subject: caption.caseNumber };
-  const isLong = input.pages.flat().length > MANY_MARKS;
-  const thread = isLong ? spareThread : usualThread;
-  return withPhotos(
-    {
-      media,
-      pages: input.pages,
-      exhibitCount: exhibits.length,
-      isLong,
-      priority,
-    },
-    async (photos) => {
-      const bytes = await thread.run(
-        task,
-        { ...input, ...about, photos },
-        photos.map((photo) => photo.bytes.buffer)
-      );
-      return task === 'makePdf' ? asBuffer(bytes) : toPicture(bytes);
-    }
+  const { pages } = input;
+  const thread = pages.flat().length > MANY_MARKS ? spareThread : usualThread;
+  return withPhotos(media, { pages, exhibitCount: exhibits.length }, (photos) =>
+    thread.run(task, { ...input, ...about, photos }, { priority: -page })
   );
 }
 
@@ -92,7 +79,13 @@ export async function makePdf(
   const createdAt = new Date(new Date(options.createdAt).setMilliseconds(0));
   const settings = { ...options, createdAt };
   const bytes = await pdfs(key + JSON.stringify(settings), () =>
-    render('makePdf', media, document, { ...settings, pages })
+    render(
+      'makePdf',
+      media,
+      document,
+      { ...settings, pages },
+      pages.length
+    ).then(asBuffer)
   );
   return { bytes, pageCount: pages.length };
 }
@@ -112,15 +105,14 @@ export async function drawDraftPage(
   if (!marks) return null;
   // Only this page is made, and only its photos are read.
   const input = { isDraft: true, strokes: null, createdAt: new Date() };
-  // Pictures wait for PDFs, and everyone's first page comes before later ones.
   return pictures(`${key} ${page}`, () =>
     render(
       'drawFirstPage',
       media,
       document,
       { ...input, pages: [marks] },
-      -page
-    )
+      page
+    ).then(toPicture)
   );
 }
 
@@ -130,18 +122,21 @@ export function drawSignedPage(
   readPdf: () => Promise<Buffer>,
   page: number
 ) {
+  const priority = -page;
   async function rasterize() {
-    const kept = await usualThread.run('drawKeptPage', { sha256, page });
+    const input = { sha256, page };
+    const kept = await usualThread.run('drawKeptPage', input, { priority });
     if (kept) return kept;
     const pdf = unshared(await readPdf());
-    return usualThread.run('drawKeptPage', { sha256, page, pdf }, [pdf.buffer]);
+    return usualThread.run(
+      'drawKeptPage',
+      { ...input, pdf },
+      { priority, transferList: [pdf.buffer] }
+    );
   }
-  async function draw() {
-    const pixels = await signedPdfReader.runExclusive(rasterize);
+  return pictures(`${sha256} ${page}`, async () => {
+    const pixels = await signedPdfReader.runExclusive(rasterize, 1, priority);
     if (!pixels) throw new Error('The PDF was not opened.');
     return toPicture(pixels);
-  }
-  return pictures(`${sha256} ${page}`, () =>
-    smallLane.runExclusive(draw, 1, -page)
-  );
+  });
 }

@@ -42,7 +42,10 @@ export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
 /** A JPEG that is ready to embed. Its sides are as it is shown, in pixels. */
 export interface EmbeddedPhoto {
   id: string;
-  bytes: Uint8Array<ArrayBuffer>;
+  /** The open file that holds it, at `offset`. Threads share open files. */
+  fd: number;
+  offset: number;
+  length: number;
   width: number;
   height: number;
   isReduced: boolean;

@@ -1,18 +1,12 @@
 // Gets a stored photo ready for a PDF. The stored file is only ever read.
-import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 
 import { fileDamaged } from '../../photos/files';
-import { release, unshared } from './bytes';
-import type { EmbeddedPhoto } from './marks';
 
 /** The largest is 440 pixels to the inch on the page, and the smallest 100. */
 const REDUCED_SIDES = [2000, 1400, 1000, 700, 450];
 /** Baseline, extended and progressive. PDF readers know no other coding. */
 const PLAIN_FRAMES = [0xc0, 0xc1, 0xc2];
-
-// Decoding can take much memory, and one of the four threads that files need.
-const decoder = new Semaphore(1);
 
 /** Whether its segments lead, with no padding, to a frame of 8-bit samples. */
 function isPlainJpeg(bytes: Buffer) {
@@ -42,22 +36,17 @@ async function reduce(original: Buffer, mostBytes: number) {
   return bytes;
 }
 
-/** The JPEG itself if it is within `mostBytes`, and otherwise a reduced copy. Takes `original` over. */
+/** The JPEG itself if it is within `mostBytes`, and otherwise a reduced copy. */
 export async function toEmbedded(
   id: string,
   original: Buffer,
   mostBytes: number
-): Promise<EmbeddedPhoto> {
+) {
   const isReduced = original.length > mostBytes || !isPlainJpeg(original);
   try {
-    const bytes = isReduced
-      ? await decoder.runExclusive(() => reduce(original, mostBytes))
-      : original;
+    const bytes = isReduced ? await reduce(original, mostBytes) : original;
     const { width, height } = (await open(bytes).metadata()).autoOrient;
-    if (isReduced) release(original);
-    // Only memory that nothing else shares can be handed to a thread.
-    const own = isReduced ? new Uint8Array(bytes) : unshared(bytes);
-    return { id, bytes: own, width, height, isReduced };
+    return { bytes, width, height, isReduced };
   } catch (error) {
     throw fileDamaged(
       { kind: 'photo', id },

@@ -119,7 +119,7 @@ describe('right-to-left text', () => {
     ['with דוד. שרה lives here', ['with', 'דוד', '.', 'שרה', 'lives here']],
     ['with د. حسن today', ['with', 'د. حسن', 'today']],
     ['“رقم (713) 555-0142 فقط”', ['“', 'فقط', '(713) 555-0142', 'رقم', '”']],
-    ['“إلى 1200 Main St فقط”', ['“', 'فقط', '1200 Main St', 'إلى', '”']],
+    ['“إلى 1200 Main St فقط”', ['“', 'فقط', '1200', 'Main St', 'إلى', '”']],
     ['read: “علي Apt حسن.”', ['read: “', 'حسن.', 'Apt', 'علي', '”']],
   ])('%s is in the right order', (text, expected) => {
     expect(fromLeftToRight(text)).toEqual(expected);

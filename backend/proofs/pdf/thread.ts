@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { createRequire } from 'node:module';
 import { Piscina } from 'piscina';
 
@@ -6,11 +6,18 @@ import type * as worker from './worker';
 
 type Tasks = typeof worker;
 
+interface TaskOptions {
+  /** A higher one goes first. */
+  priority?: number;
+  /** These are moved to the thread, and are empty afterwards. */
+  transferList?: ArrayBuffer[];
+}
+
 /** Starts on first use, ends when idle, and never keeps the process alive. */
 export class RenderThread {
   private readonly idleMs: number;
   /** Tasks wait here, because Piscina would leave its queue waiting after a crash. */
-  private readonly queue = new Mutex();
+  private readonly queue = new Semaphore(1);
   private pool?: Piscina;
   private running?: AbortController;
 
@@ -28,23 +35,27 @@ export class RenderThread {
       idleTimeout: this.idleMs,
       // A thread that sleeps in Atomics.wait frees no memory.
       atomics: 'disabled',
-      resourceLimits: { maxYoungGenerationSizeMb: 8 },
+      // V8 lets a heap grow to four times what it holds, unless its limit is low.
+      resourceLimits: {
+        maxYoungGenerationSizeMb: 8,
+        maxOldGenerationSizeMb: 512,
+      },
     });
     // A thread that fails to start has no task yet, and so rejects none.
     return pool.on('error', (error: Error) => this.running?.abort(error));
   }
 
-  /** The buffers in `handedOver` are moved to the thread, and are empty afterwards. */
   run<Name extends keyof Tasks>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
-    handedOver: ArrayBuffer[] = []
+    { priority = 0, transferList = [] }: TaskOptions = {}
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    return this.queue.runExclusive(() => {
+    const task = () => {
       this.pool ??= this.start();
       this.running = new AbortController();
       const { signal } = this.running;
-      return this.pool.run(input, { name, transferList: handedOver, signal });
-    });
+      return this.pool.run(input, { name, transferList, signal });
+    };
+    return this.queue.runExclusive(task, 1, priority);
   }
 }

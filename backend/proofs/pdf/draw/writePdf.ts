@@ -1,11 +1,12 @@
 // Hands pages that are already laid out to pdfmake.
+import { readSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import pdfmake from 'pdfmake';
 import type { CanvasElement, Content } from 'pdfmake/interfaces';
 
 import type { Strokes } from '@psf/core';
 
-import { asBuffer, release } from '../bytes';
+import { release } from '../bytes';
 import { photoMarks } from '../layout/exhibits';
 import { draftNotice, watermark } from '../layout/margins';
 import { type EmbeddedPhoto, type Mark, PAGE, type Page } from '../marks';
@@ -67,11 +68,18 @@ function contentOf(mark: Mark, strokes: Strokes): Content[] {
   }
 }
 
-/** A photo is emptied once it is drawn. One that is shown twice is given twice. */
 function findPhoto({ photos }: PdfInput, id: string) {
-  const photo = photos.find((it) => it.id === id && it.bytes.length > 0);
+  const photo = photos.find((it) => it.id === id);
   if (!photo) throw new Error(`Photo ${id} was not given.`);
   return photo;
+}
+
+function readPhoto({ id, fd, offset, length }: EmbeddedPhoto) {
+  const bytes = Buffer.alloc(length);
+  if (readSync(fd, bytes, 0, length, offset) < length) {
+    throw new Error(`The disk gave back only part of photo ${id}.`);
+  }
+  return bytes;
 }
 
 const completed = (page: Page, input: PdfInput) => [
@@ -97,8 +105,8 @@ async function drawOver(
       if (mark.kind === 'outline') drawOutline(mark);
       if (mark.kind !== 'picture') continue;
       const { x, y, width, height, photoId } = mark;
-      const { bytes } = findPhoto(input, photoId);
-      pdf.image(asBuffer(bytes), x, y, { width, height });
+      const bytes = readPhoto(findPhoto(input, photoId));
+      pdf.image(bytes, x, y, { width, height });
       release(bytes);
       // Lets the stream pass this photo on before it takes the next.
       await setImmediate();
@@ -130,7 +138,7 @@ export async function writePdf(input: PdfInput) {
     { bufferPages: true }
   );
   const stream = await pdf.getStream();
-  const photoBytes = input.photos.reduce((sum, it) => sum + it.bytes.length, 0);
+  const photoBytes = input.photos.reduce((sum, it) => sum + it.length, 0);
   const [bytes] = await Promise.all([
     collect(stream, photoBytes),
     drawOver(stream, pages, input).then(() => stream.end()),
