@@ -4,6 +4,9 @@ import type { Attempt, ProofDraft, ProofKey, SignedProof } from '@psf/core';
 
 import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
 
+/** The name of the form's field to begin in. */
+type Focus = { focus?: string };
+
 export type Routes = {
   SignIn: undefined;
   SyncProgress: undefined;
@@ -28,8 +31,8 @@ export type Routes = {
   Unsent: undefined;
   Settings: undefined;
   ChangePassword: undefined;
-  Profile: { userId: string };
-  JobEditor: { jobId?: string };
+  Profile: { userId: string } & Focus;
+  JobEditor: { jobId?: string } & Focus;
   Incoming: undefined;
   Unmatched: undefined;
   UnmatchedAttempt: { unmatchedId: string };
@@ -40,7 +43,7 @@ export type Routes = {
   StarterRules: undefined;
   Clients: undefined;
   Users: undefined;
-  Company: undefined;
+  Company: Focus | undefined;
   Wordings: undefined;
   /** A state's code, `federal` or `general`. */
   Wording: { jurisdiction: string };

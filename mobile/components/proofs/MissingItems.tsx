@@ -53,12 +53,13 @@ export function MissingItems({ proof, draft, isSigner }: MissingItemsProps) {
   const openers = (
     item: MissingItem
   ): Record<MissingPlace, (() => void) | undefined> => ({
-    job: () => navigation.navigate('JobEditor', { jobId }),
-    company: () => navigation.navigate('Company'),
+    job: () => navigation.navigate('JobEditor', { jobId, focus: item.field }),
+    company: () => navigation.navigate('Company', { focus: item.field }),
     wording: () =>
       navigation.navigate('Wording', { jurisdiction: draft.wording }),
     user: () => navigation.navigate('Users'),
-    profile: () => navigation.navigate('Profile', { userId }),
+    profile: () =>
+      navigation.navigate('Profile', { userId, focus: item.field }),
     mailing: () => navigation.navigate('Mailings', { jobId }),
     attempt: () => correct(item),
     office: undefined,

@@ -7,6 +7,7 @@ import {
 
 import { Input, type InputProps } from './Input';
 import { PasswordInput } from './PasswordInput';
+import { useIsStartingField } from './useIsStartingField';
 
 interface FormInputProps<Values extends FieldValues> extends InputProps {
   control: Control<Values>;
@@ -25,6 +26,7 @@ export function FormInput<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const isStartingField = useIsStartingField(name);
   const Component = isPassword ? PasswordInput : Input;
   return (
     <Component
@@ -34,6 +36,7 @@ export function FormInput<Values extends FieldValues>({
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}
+      autoFocus={isStartingField || props.autoFocus}
     />
   );
 }
