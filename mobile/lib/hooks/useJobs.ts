@@ -58,3 +58,6 @@ export const useRecentAttemptIds = (): readonly string[] =>
 /** False while the jobs are from a backend older than 1.5.0, which has none. */
 export const useHasProofs = () =>
   useCaseloadValue((caseload) => !!caseload?.jobs.awaitedProofs);
+
+export const useOwnChanges = () =>
+  useCaseloadValue((caseload) => caseload?.ownChanges);

@@ -22,6 +22,7 @@ import { randomId } from '@/lib/services/ids/randomId';
 import type { SavingForm } from './office/useEditor';
 import { useApi } from './useApi';
 import { useJobChanged } from './useJobChanged';
+import { useOwnJobChange } from './useOwnJobChange';
 import { useSession } from './useSession';
 
 /** A form for one new mailing. However often Save is pressed, it is recorded once. */
@@ -32,6 +33,7 @@ export function useMailingForm(
 ): SavingForm<MailingValues> {
   const api = useApi();
   const jobChanged = useJobChanged();
+  const keepOwnChange = useOwnJobChange(job.id);
   const [id, setId] = useState(randomId);
   const [failure, setFailure] = useState<unknown>(null);
   const address = likelyAddress(job, service);
@@ -77,6 +79,7 @@ export function useMailingForm(
     mutationFn: async (values: MailingValues) => {
       const input = mailingInputSchema.cast({ ...toMailingInput(values), id });
       const mailing = await api.recordMailing(job.id, input);
+      keepOwnChange();
       await jobChanged(job.id);
       return mailing;
     },

@@ -27,6 +27,10 @@ const rules = [
 ];
 const VOID = { kind: 'void', reason: 'A slip' };
 const MOVE = { kind: 'move', jobId: otherJob.id, reason: 'Wrong job' };
+const MAILING = {
+  ...{ date: '2027-01-05', class: 'firstClass' },
+  ...{ city: 'Houston', address: '901 Bagby St' },
+};
 let phone, office;
 
 beforeEach(async () => {
@@ -190,10 +194,7 @@ describe('an unsent service that needs a mailing', () => {
     expect(standing().mailingDueDate).toBe('2027-01-07');
 
     phone.clock.wallOffset = Date.parse('2027-01-05T12:00Z');
-    await phone.session.api.recordMailing(job.id, {
-      ...{ date: '2027-01-05', class: 'firstClass' },
-      ...{ city: 'Houston', address: '901 Bagby St' },
-    });
+    await phone.session.api.recordMailing(job.id, MAILING);
     await refresh();
     expect(standing().mailingDueDate).toBeNull();
   });
@@ -210,7 +211,9 @@ describe('an unsent service that needs a mailing', () => {
 describe("a job's sent attempts", () => {
   function shownIds() {
     const { attempts } = phone.outbox.snapshot();
-    const shown = withoutOutdated(phone.userStore.jobs.find(job.id), attempts);
+    const { jobs, caseload } = phone.userStore;
+    const { ownChanges } = caseload.get();
+    const shown = withoutOutdated(jobs.find(job.id), attempts, ownChanges);
     return shown.map(({ id }) => id);
   }
 
@@ -228,5 +231,28 @@ describe("a job's sent attempts", () => {
     await office.amendAttempt(service.id, amendment);
     await refresh();
     expect(shownIds()).toEqual([visit.id]);
+  });
+
+  it.each([
+    ['stay through', false],
+    ['are not brought back by', true],
+  ])('%s a change of this phone’s own', async (_, isCorrectedFirst) => {
+    const service = await save({ outcome: 'posted' });
+    const { version } = phone.userStore.jobs.find(job.id);
+    const changes = { notes: 'On the gate' };
+    if (isCorrectedFirst) {
+      await office.amendAttempt(service.id, {
+        ...VOID,
+        kind: 'correct',
+        changes,
+      });
+    }
+    phone.clock.wallOffset = Date.parse('2027-01-05T12:00Z');
+    await phone.session.api.recordMailing(job.id, MAILING);
+    phone.userStore.keepOwnChange({ jobId: job.id, version: version + 1 });
+    for (const step of [refresh, sync]) {
+      await step();
+      expect(shownIds()).toEqual(isCorrectedFirst ? [] : [service.id]);
+    }
   });
 });

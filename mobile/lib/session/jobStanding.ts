@@ -24,6 +24,7 @@ import {
 
 import { sentVersionOf } from '@/lib/outbox/records';
 import type { LocalAttempt } from '@/lib/outbox/types';
+import type { OwnChange } from '@/lib/sync/downloads';
 import { lastOtherChange } from '@/lib/sync/storedHistory';
 
 import type { PhoneJob } from './jobList';
@@ -58,8 +59,15 @@ export const attemptCountOf = (job: Job, added: readonly LocalAttempt[]) =>
  * Leaves out each sent attempt that may have been voided, moved or corrected
  * since, because the phone has only what it sent.
  */
-export function withoutOutdated(job: Job, attempts: readonly LocalAttempt[]) {
-  const changedAt = lastOtherChange(job, attempts.map(sentVersionOf));
+export function withoutOutdated(
+  job: Job,
+  attempts: readonly LocalAttempt[],
+  ownChanges: readonly OwnChange[] = []
+) {
+  const changedAt = lastOtherChange(job, [
+    ...attempts.map(sentVersionOf),
+    ...ownChanges.flatMap((it) => (it.jobId === job.id ? it.version : [])),
+  ]);
   return attempts.filter((attempt) => {
     const { content, receipt } = attempt;
     if (attempt.syncState !== 'synced' || attempt.isForReview) return true;

@@ -8,7 +8,11 @@ import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 import { STORED } from '@/lib/storage/persistedQuery';
 import { createQueryClient } from '@/lib/storage/queryClient';
-import { type Downloads, createDownloads } from '@/lib/sync/downloads';
+import {
+  type Downloads,
+  type OwnChange,
+  createDownloads,
+} from '@/lib/sync/downloads';
 
 import { AwaitedProofs } from './awaitedProofs';
 import { JobList } from './jobList';
@@ -95,6 +99,14 @@ export class UserStore {
     return this.settings
       .patch({ offlineMode: true })
       .catch(this.device.crashLog.reportError);
+  }
+
+  /** Notes that a job's version is no amendment. */
+  keepOwnChange(change: OwnChange) {
+    const stored = this.caseload.get();
+    if (!stored) return;
+    const ownChanges = [...(stored.ownChanges ?? []), change];
+    this.caseload.patch({ ownChanges }).catch(this.device.crashLog.reportError);
   }
 
   showAmended(attempt: Attempt) {

@@ -19,6 +19,11 @@ import { StoredFormat } from '@/lib/storage/storedFormat';
 
 import type { StoredHistory } from './storedHistory';
 
+export interface OwnChange {
+  jobId: string;
+  version: number;
+}
+
 /** One stored value, so that a sync's jobs and rules take effect together. */
 export interface Caseload {
   jobs: AssignedJobs;
@@ -27,6 +32,8 @@ export interface Caseload {
   rulesEtagAtSync?: string;
   /** By job, what the replies to amendments have said since it was downloaded. */
   amendedJobs?: Record<string, JobProgress>;
+  /** The jobs' versions that a signing or a mailing on this phone accounts for. */
+  ownChanges?: OwnChange[];
 }
 
 /**

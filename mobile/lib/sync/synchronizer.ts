@@ -206,15 +206,18 @@ export class Synchronizer {
         (await this.api.downloadRules(stored?.rules.etag ?? null)) ??
         stored?.rules
     );
-    const amendedJobs = caseload.get()?.amendedJobs;
+    const jobIds = new Set(jobs.items.map(({ id }) => id));
+    const { amendedJobs, ownChanges } = caseload.get() ?? {};
+    const kept = ownChanges?.filter(({ jobId }) => jobIds.has(jobId));
     await caseload.set({
       jobs,
       rules,
       rulesEtagAtSync: jobs.rulesEtag,
+      ...(kept && { ownChanges: kept }),
       // These jobs may be older than an amendment that was made meanwhile.
       ...(amendedJobs !== stored?.amendedJobs && { amendedJobs }),
     });
-    return new Set(jobs.items.map(({ id }) => id));
+    return jobIds;
   }
 
   private async fetchHistory() {
