@@ -95,6 +95,6 @@ test('the timeline is fetched only on demand, and follows a void that reopens th
   await leaveAndReturn(page);
   await expect(visibleText(page, 'Open')).toBeVisible();
   await expect(
-    page.getByText(/already been served|Already served/)
+    page.getByText(/already been served|would be flagged/)
   ).toHaveCount(0);
 });

@@ -78,7 +78,7 @@ test('a double tap on Save leaves the saved attempt in view', async ({
   await expect(button(page, 'New Attempt')).toBeVisible();
   await tap();
   await restartGuardClock();
-  await expect(visibleText(page, /Another attempt is flagged/)).toBeVisible();
+  await expect(visibleText(page, /would be flagged/)).toBeVisible();
 
   await button(page, 'New Attempt').click();
   await expect(button(page, 'Save')).toBeVisible();

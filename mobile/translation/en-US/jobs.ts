@@ -133,7 +133,7 @@ export default {
     draftStarted: 'Started {{time}}',
     departedDetail: 'It leaves your list once your work on it has been sent.',
     closedDetail: 'A new attempt still reaches the office, with a flag.',
-    done: 'Already served. Another attempt is flagged.',
+    done: 'Served. Another attempt would be flagged.',
     noServiceToday: 'Today is a no-service day',
     noServiceTodayAt_one: 'Today is a no-service day at 1 address',
     noServiceTodayAt_other: 'Today is a no-service day at {{count}} addresses',
