@@ -90,14 +90,12 @@ test('an offline service becomes a signed proof, and after a correction an amend
 
   await button(page, 'Back').click();
   await expect(button(page, 'Sign proof')).toHaveCount(0);
-  await button(page, 'Attempt History').click();
   await row(page, 'Served personally').click();
   await button(page, 'Correct').click();
   await field(page, 'Notes').fill('She took them at the gate');
   await field(page, 'Reason for the correction').fill('Left out');
   await button(page, 'Save correction').click();
   await expect(visibleText(page, 'As first recorded')).toBeVisible();
-  await button(page, 'Back').click();
   await button(page, 'Back').click();
 
   await button(page, 'Sign proof').click();
@@ -185,6 +183,23 @@ test('a proof is signed once, and only as it was read', async ({
   expect(await readPdf(await office.download(versions[0].pdfUrl))).toMatch(
     /Bayou Savings Bank/i
   );
+  await page.goForward();
+  await expectAccessible(page);
+  await expect(signaturePad(page)).toHaveCount(0);
+
+  await button(page, 'More').click();
+  await row(page, 'Amend this proof').click();
+  await button(page, 'Sign amended proof').click();
+  await drawWithFinger(page);
+  const proofs = `/jobs/${job.id}/proofs`;
+  const { draft } = await office.get(`${proofs}/${server.id}/service`);
+  await office.post(`${proofs}/on-paper`, {
+    ...{ kind: 'service', userId: server.id },
+    contentHash: draft.contentHash,
+  });
+  await button(page, 'Confirm and sign').click();
+  await expect(visibleText(page, 'It had already been signed')).toBeVisible();
+  await expect(visibleText(page, 'Signed on paper')).toBeVisible();
 });
 
 test('the office completes a proof, records it on paper and downloads the evidence', async ({
@@ -207,6 +222,8 @@ test('the office completes a proof, records it on paper and downloads the eviden
   await button(desk, /^Proofs/).click();
   await row(desk, 'For Sam Ortega to sign').click();
   await row(desk, 'Add the court').click();
+  await expect(field(desk, 'Court')).toBeFocused();
+  await expect(field(desk, 'Court')).toBeInViewport();
   await fill(desk, { Court: 'County Civil Court at Law No. 2' });
   await button(desk, 'Save').click();
   await expect(visibleText(desk, 'Ready to sign')).toBeVisible();

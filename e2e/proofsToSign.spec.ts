@@ -96,5 +96,6 @@ test('a server is told of each proof that awaits them, wherever its job is', asy
   await button(page, /^Timeline/).click();
   await expect(visibleText(page, /Signed in ink by Sam Ortega/)).toBeVisible();
   await button(page, /^Proof signed on paper/).click();
-  await expect(visibleText(page, 'The signed proof is outdated')).toBeVisible();
+  await button(page, /^The signed proof is outdated/).click();
+  await expect(visibleText(page, 'Earlier version')).toBeVisible();
 });

@@ -57,6 +57,7 @@ function LoadedProof({
 
   const reader = useRef<FlatList<string>>(null);
   const shownName = draft?.contentHash ?? last?.id;
+  const [loadedName, setLoadedName] = useState<string>();
   useEffect(() => {
     reader.current?.scrollToOffset({ offset: 0, animated: false });
   }, [shownName, change.hasChanged]);
@@ -65,6 +66,7 @@ function LoadedProof({
     <>
       <DraftFooter
         {...{ proof, draft, isSigner, unsentCount }}
+        isReadable={loadedName === shownName}
         onReadAgain={change.hasChanged ? change.acknowledge : undefined}
       />
       {isAmending && (
@@ -108,6 +110,9 @@ function LoadedProof({
         <ProofReader
           ref={reader}
           shown={shown}
+          // They must not push what is to be signed out of sight.
+          after={draft && last && <EarlierVersions proof={proof} />}
+          onReadable={() => setLoadedName(shownName)}
           onRetry={reload}
         >
           <UncheckedBanner
@@ -129,7 +134,7 @@ function LoadedProof({
             notices={notices.others}
             onCorrected={reload}
           />
-          <EarlierVersions proof={proof} />
+          {!draft && <EarlierVersions proof={proof} />}
         </ProofReader>
       )}
     </Screen>

@@ -66,10 +66,8 @@ export default function SignProofScreen({
     defaultValues: place,
     resolver: placeResolver,
   });
-  const { mutate, isPending, isSuccess, error, forgetProof } = useDrawnSigning(
-    params.proof,
-    contentHash
-  );
+  const signing = useDrawnSigning(params.proof, contentHash);
+  const { mutate, isPending, isSuccess, error, wasShown } = signing;
   const [county, state] = useWatch({
     control: form.control,
     name: ['county', 'state'],
@@ -83,14 +81,19 @@ export default function SignProofScreen({
     [navigation]
   );
 
-  const finish = useEffectEvent(() => {
-    haptics.saved();
-    showConfirmation(t('proofs.signed.done'));
+  const leave = useEffectEvent(() => {
+    if (signing.data) {
+      const { wasSignedBefore } = signing.data;
+      haptics.saved();
+      showConfirmation(
+        t(`proofs.signed.${wasSignedBefore ? 'before' : 'done'}`)
+      );
+    }
     navigation.goBack();
   });
   useEffect(() => {
-    if (isSuccess) finish();
-  }, [isSuccess]);
+    if (isSuccess || !wasShown) leave();
+  }, [isSuccess, wasShown]);
 
   const showPlace = () => scroll.current?.scrollToEnd();
 
@@ -111,7 +114,7 @@ export default function SignProofScreen({
   }
 
   function readAgain() {
-    forgetProof();
+    signing.forgetProof();
     navigation.goBack();
   }
 

@@ -29,6 +29,9 @@ const press = async (name) => {
   await act(settle);
 };
 
+const settleFirstPage = (event) =>
+  fireEvent(screen.getByLabelText('Page 1 of 1'), event, { nativeEvent: {} });
+
 const JOB = aJob({ hasAttempts: true });
 const PLACE = { county: 'Harris County', state: 'TX' };
 const TITLE = 'Return of Service';
@@ -38,7 +41,11 @@ const READY = {
   ...{ missing: [], changes: [], notices: [], versions: [] },
   draft: {
     contentHash: 'read',
-    document: { title: TITLE, closing: 'I declare that this is true.' },
+    document: {
+      ...{ title: TITLE, caption: {}, opening: '', signer: [], exhibits: [] },
+      paragraphs: [{ text: 'I served the papers.' }],
+      closing: 'I declare that this is true.',
+    },
     missing: [],
     flagged: [{ attemptId: 'a1', when: 'Monday', flags: ['tooFar'] }],
     place: PLACE,
@@ -80,6 +87,8 @@ async function openProof(prepare?) {
 it('signs with a finger, shares the PDF, and keeps none of it past Lock', async () => {
   const phone = await openProof();
   expect(await screen.findByText('Far from the address')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
+  settleFirstPage('load');
   await press('Sign');
   fireEvent(screen.getByLabelText('Signature pad'), 'layout', {
     nativeEvent: { layout: { width: 400 } },
@@ -120,6 +129,14 @@ it('signs with a finger, shares the PDF, and keeps none of it past Lock', async 
   expect(shareAsync.mock.lastCall[0]).toMatch(/\/return\.pdf$/);
   await act(async () => phone.auth.lock());
   expect(new Directory(Paths.cache, 'shared').exists).toBe(false);
+});
+
+it('gives the words to sign when their page does not load', async () => {
+  await openProof();
+  await screen.findByLabelText('Page 1 of 1');
+  settleFirstPage('error');
+  expect(await screen.findByText('1. I served the papers.')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Sign' })).toBeEnabled();
 });
 
 it('offers no signing while an attempt on the job is still on the phone', async () => {

@@ -16,6 +16,8 @@ interface DraftFooterProps {
   draft: ProofDraft;
   isSigner: boolean;
   unsentCount: number;
+  /** Its first page or its text has arrived. */
+  isReadable: boolean;
   /** Given while a change to the draft has yet to be acknowledged. */
   onReadAgain?: () => void;
 }
@@ -26,6 +28,7 @@ export function DraftFooter({
   draft,
   isSigner,
   unsentCount,
+  isReadable,
   onReadAgain,
 }: DraftFooterProps) {
   const { t } = useTranslation();
@@ -68,6 +71,7 @@ export function DraftFooter({
       key="sign"
       label={t(`proofs.action.${versions.length > 0 ? 'signAmended' : 'sign'}`)}
       icon="arrow"
+      loading={!isReadable}
       onPress={() =>
         navigation.navigate('SignProof', {
           proof: { jobId, userId, kind },

@@ -19,6 +19,7 @@ interface PagePictureProps {
   total: number;
   onEnlarge?: () => void;
   onRetry?: () => void;
+  onSettled?: (state: 'shown' | 'failed') => void;
 }
 
 /** One page, as wide as its parent. One that failed loads again with the network. */
@@ -28,6 +29,7 @@ export function PagePicture({
   total,
   onEnlarge,
   onRetry,
+  onSettled,
 }: PagePictureProps) {
   const { t } = useTranslation();
   const api = useApi();
@@ -41,13 +43,20 @@ export function PagePicture({
     if (!isOffline && state === 'failed') setState('loading');
   }
 
+  function settle(settled: 'shown' | 'failed') {
+    setState(settled);
+    onSettled?.(settled);
+  }
+
   const picture = (
     <Picture
       source={source}
       alt={t('proofs.pages.number', { number, total })}
       contentFit="contain"
-      onLoad={() => setState('shown')}
-      onError={() => setState('failed')}
+      // Sign waits for the first page, however far down the notices push it.
+      loading="eager"
+      onLoad={() => settle('shown')}
+      onError={() => settle('failed')}
     />
   );
   return (

@@ -21,6 +21,8 @@ export function ProofCard({ proof, isOptional }: ProofCardProps) {
   const navigation = useNavigation();
   const { jobId, userId, kind } = proof;
   const isSigner = useSession().user?.id === userId;
+  // The tag is of the signed one, and not of the amended one that waits.
+  const { title } = proof.versions.at(-1) ?? proof;
   return (
     <Card onPress={() => navigation.navigate('Proof', { jobId, userId, kind })}>
       <View className="flex-row items-center gap-3">
@@ -29,7 +31,7 @@ export function ProofCard({ proof, isOptional }: ProofCardProps) {
             state={shownStateOfProof(proof)}
             isQuiet={isOptional}
           />
-          <Text variant={isOptional ? 'value' : 'heading'}>{proof.title}</Text>
+          <Text variant={isOptional ? 'value' : 'heading'}>{title}</Text>
           {proofLines(proof, isSigner).map((line) => (
             <Text
               key={line}

@@ -1,4 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 
 import { FlatList, View } from 'react-native';
 
@@ -19,6 +25,10 @@ interface ProofReaderProps {
   shown: ProofDraft | SignedProof;
   /** Stands above the pages, 20 points apart. */
   children: ReactNode;
+  /** Stands under the last page. */
+  after?: ReactNode;
+  /** Called once the first page, or the text, is there to be read. */
+  onReadable?: () => void;
   /** A draft's page also fails to load when the draft has changed. */
   onRetry?: () => void;
 }
@@ -28,6 +38,8 @@ export function ProofReader({
   ref,
   shown,
   children,
+  after,
+  onReadable,
   onRetry,
 }: ProofReaderProps) {
   const { t } = useTranslation();
@@ -38,6 +50,19 @@ export function ProofReader({
   const isText = wantsText || !hasPages;
   // The viewer closes if the proof changes under it.
   const enlargedIndex = pageUrls.indexOf(enlargedUrl);
+
+  const reportReadable = useEffectEvent(() => onReadable?.());
+  useEffect(() => {
+    if (isText) reportReadable();
+  }, [isText, shown]);
+
+  function settleFirstPage(state: 'shown' | 'failed') {
+    if (state === 'shown') return onReadable?.();
+    if ('id' in shown) return;
+    // A draft's words have already arrived, and a weak signal need not stop it.
+    setWantsText(true);
+    onRetry?.();
+  }
 
   return (
     <>
@@ -79,6 +104,9 @@ export function ProofReader({
             )}
           </View>
         }
+        ListFooterComponent={
+          after ? <View className="pt-3">{after}</View> : null
+        }
         renderItem={({ item, index }) => (
           <View className="pb-3">
             <PagePicture
@@ -87,6 +115,7 @@ export function ProofReader({
               total={pageUrls.length}
               onEnlarge={() => setEnlargedUrl(item)}
               onRetry={onRetry}
+              onSettled={index === 0 ? settleFirstPage : undefined}
             />
           </View>
         )}

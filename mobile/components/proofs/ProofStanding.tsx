@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { useTranslation } from 'react-i18next';
 
 import type { Proof, SignedProof } from '@psf/core';
@@ -93,6 +95,7 @@ export function ProofStanding({
   amendedTitle,
 }: ProofStandingProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const state = shownStateOfProof(proof);
   const last = proof.versions.at(-1);
   const whose = t('proofs.whose', { name: proof.userName });
@@ -119,10 +122,13 @@ export function ProofStanding({
       {last && state === 'signed' && !isAmended && (
         <SignedPanel signed={last} />
       )}
-      {state === 'outdated' && (
+      {last && state === 'outdated' && (
         <Banner
           title={t('proofs.outdated.title')}
           detail={withChanges(t('proofs.outdated.next'))}
+          onPress={() =>
+            navigation.navigate('EarlierProof', { version: last, state })
+          }
         />
       )}
       {state === 'withdrawn' && (

@@ -56,6 +56,7 @@ export default {
     drawn: 'Signed by {{name}} on {{time}}, in {{county}}, {{state}}',
     onPaper: 'Signed on paper by {{name}}. Recorded by {{recorder}}, {{time}}',
     done: 'Proof signed',
+    before: 'It had already been signed',
   },
   missing: {
     title: 'Needed before signing',

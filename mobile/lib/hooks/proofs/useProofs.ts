@@ -9,6 +9,7 @@ import type { ProofKey } from '@psf/core';
 import { ApiError } from '@/lib/api/apiError';
 import { useApi } from '@/lib/hooks/useApi';
 import { useUnsentCount } from '@/lib/hooks/useOutbox';
+import { useRequestJobRefresh } from '@/lib/hooks/useSyncProgress';
 
 const keyOfJob = (jobId: string) => ['proofs', jobId];
 export const keyOfProof = ({ jobId, userId, kind }: ProofKey) => [
@@ -40,6 +41,12 @@ function useFreshQuery<Value>(
     if (unsentCount < lastCount.current) void refetch();
     lastCount.current = unsentCount;
   }, [unsentCount, refetch]);
+
+  // So that the job's screens, underneath, agree with what was read.
+  const requestJobRefresh = useRequestJobRefresh();
+  useEffect(() => {
+    if (data) requestJobRefresh();
+  }, [data, requestJobRefresh]);
 
   const isRefused = error instanceof ApiError && error.kind === 'refused';
   return {

@@ -11,6 +11,7 @@ import type {
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useJobChanged } from '@/lib/hooks/useJobChanged';
+import { useOwnJobChange } from '@/lib/hooks/useOwnJobChange';
 import { signAndConfirm, withSigning } from '@/lib/proofs/signing';
 import { randomId } from '@/lib/services/ids/randomId';
 
@@ -21,6 +22,7 @@ function useSigningOnce(key: ProofKey, shownHash: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const jobChanged = useJobChanged();
+  const keepOwnChange = useOwnJobChange(key.jobId);
   const [read] = useState(() => ({
     id: randomId(),
     kind: key.kind,
@@ -37,6 +39,10 @@ function useSigningOnce(key: ProofKey, shownHash: string) {
           queryKey,
           (proof) => proof && withSigning(proof, signed)
         );
+        // The backend answers with an earlier signing of the same words.
+        const wasSignedBefore = signed.id !== read.id;
+        if (!wasSignedBefore) keepOwnChange();
+        return { wasSignedBefore };
       })
       .finally(() => {
         void queryClient.invalidateQueries({ queryKey });
@@ -54,11 +60,18 @@ export function useDrawnSigning(key: ProofKey, contentHash: string) {
     // The signature goes from memory with its screen.
     gcTime: 0,
   });
+  const queryKey = keyOfProof(key);
+  const [wasShown] = useState(
+    () =>
+      queryClient.getQueryData<ProofDetail>(queryKey)?.draft?.contentHash ===
+      contentHash
+  );
   return {
     ...signing,
+    /** False if a browser's Forward has brought back the pad of another draft. */
+    wasShown,
     /** Takes what was read off its screen, which then reads it afresh. */
-    forgetProof: () =>
-      void queryClient.resetQueries({ queryKey: keyOfProof(key) }),
+    forgetProof: () => void queryClient.resetQueries({ queryKey }),
   };
 }
 
