@@ -1,6 +1,6 @@
 import type { Amendment } from './amendment';
 import type { Attempt } from './attempt';
-import type { Papers } from './papers';
+import { type Papers, recordedPapersOf } from './papers';
 
 /** What amendments have done to an attempt, besides changing its fields. */
 export interface AmendmentMarks {
@@ -9,13 +9,15 @@ export interface AmendmentMarks {
   /** A coordinator has seen its flags, and it has gained none since. */
   isReviewed: boolean;
   lastMove: Extract<Amendment, { kind: 'move' }> | null;
-  /** Only from a correction. Read it through `papersOfAttempt`. */
+  /** Read it through `papersOfAttempt`. */
   papers?: Papers;
 }
 
 export type AmendedAttempt = Attempt & AmendmentMarks;
 
-type Amendable = Partial<Pick<Attempt, 'amendments' | 'flags'>>;
+type Amendable = Partial<Pick<Attempt, 'amendments' | 'flags' | 'jobId'>>;
+
+type PapersByJob = Map<string | undefined, Papers | undefined>;
 
 const withFlags = (attempt: Amendable & AmendmentMarks, added: string[]) => {
   const flags = [...new Set([...(attempt.flags ?? []), ...added])];
@@ -25,7 +27,8 @@ const withFlags = (attempt: Amendable & AmendmentMarks, added: string[]) => {
 
 function applyOne<Record extends Amendable & AmendmentMarks>(
   attempt: Record,
-  amendment: Amendment
+  amendment: Amendment,
+  papersLeftOn: PapersByJob
 ): Record {
   switch (amendment.kind) {
     case 'correct':
@@ -36,6 +39,7 @@ function applyOne<Record extends Amendable & AmendmentMarks>(
         isCorrected: true,
       };
     case 'move':
+      papersLeftOn.set(attempt.jobId, recordedPapersOf(attempt));
       return {
         ...attempt,
         jobId: amendment.jobId,
@@ -43,8 +47,8 @@ function applyOne<Record extends Amendable & AmendmentMarks>(
         distanceM: amendment.distanceM,
         ...withFlags(attempt, amendment.flags),
         lastMove: amendment,
-        // Any that a correction gave it were another job's.
-        papers: undefined,
+        // Papers stay with their job, and come back only on a move back.
+        papers: papersLeftOn.get(amendment.jobId),
       };
     case 'void':
     case 'reinstate':
@@ -58,13 +62,18 @@ function applyOne<Record extends Amendable & AmendmentMarks>(
 }
 
 /** The attempt as it now stands. The original is left as it is. */
-export const applyAmendments = <Original extends Amendable>(
+export function applyAmendments<Original extends Amendable>(
   original: Original
-) =>
-  (original.amendments ?? []).reduce<Original & AmendmentMarks>(applyOne, {
-    ...original,
-    isVoid: false,
-    isCorrected: false,
-    isReviewed: false,
-    lastMove: null,
-  });
+) {
+  const papersLeftOn: PapersByJob = new Map();
+  return (original.amendments ?? []).reduce<Original & AmendmentMarks>(
+    (attempt, amendment) => applyOne(attempt, amendment, papersLeftOn),
+    {
+      ...original,
+      isVoid: false,
+      isCorrected: false,
+      isReviewed: false,
+      lastMove: null,
+    }
+  );
+}
