@@ -72,12 +72,15 @@ class Driver extends SqliteDriver {
   }
 }
 
+const ROW_LOCKS = ['ForUpdate', 'ForNoKeyUpdate', 'SkipLocked'];
+
 class Compiler extends SqliteQueryCompiler {
-  // Drops `for update`: a transaction here already locks every row.
+  // Drops the locks: a transaction here already holds every row.
   protected override visitSelectModifier(
     node: Parameters<SqliteQueryCompiler['visitSelectModifier']>[0]
   ) {
-    if (node.modifier !== 'ForUpdate') super.visitSelectModifier(node);
+    if (!ROW_LOCKS.includes(node.modifier ?? ''))
+      super.visitSelectModifier(node);
   }
 }
 

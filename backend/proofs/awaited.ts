@@ -1,5 +1,8 @@
 // Keeps the list of awaited proofs in step. `saveJob` only marks a job as due
 // for this check, so that an upload never waits for it.
+import { Mutex } from 'async-mutex';
+import { setImmediate } from 'node:timers/promises';
+
 import { type Db, inTransaction } from '../db';
 import { hasValues } from '../http/edits';
 import { loadJobRecords } from './jobRecords';
@@ -35,10 +38,22 @@ async function checkSomeJobs(trx: Db) {
   return jobs.length;
 }
 
-/** Call it before reading the list. It writes nothing if no job has changed. */
-export async function refreshAwaitedProofs(db: Db) {
-  let hasMore = await hasJobsToCheck(db);
-  while (hasMore) {
-    hasMore = (await inTransaction(db, checkSomeJobs)) === JOBS_AT_ONCE;
+/** Callers wait here, where they hold no connection, and then find the work done. */
+const checker = new Mutex();
+
+async function checkAllJobs(db: Db) {
+  while (await hasJobsToCheck(db)) {
+    if ((await inTransaction(db, checkSomeJobs)) < JOBS_AT_ONCE) return;
+    // SQLite never yields by itself, and uploads would wait for the last batch.
+    await setImmediate();
   }
+}
+
+/**
+ * Call it before reading the list, outside any transaction. It writes nothing if
+ * no job has changed.
+ */
+export async function refreshAwaitedProofs(db: Db) {
+  if (await hasJobsToCheck(db))
+    await checker.runExclusive(() => checkAllJobs(db));
 }

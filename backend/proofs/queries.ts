@@ -73,12 +73,14 @@ export const hasJobsToCheck = async (db: Db) =>
     await selectJobsToCheck(db).select('seq').limit(1).executeTakeFirst()
   );
 
+/** A job that is being changed is left for next time, so that no sync waits for it. */
 export async function lockJobsToCheck(trx: Db, limit: number) {
   const rows = await selectJobsToCheck(trx)
     .selectAll()
     .orderBy('seq')
     .limit(limit)
     .forUpdate()
+    .skipLocked()
     .execute();
   return rows.map(toStoredJob);
 }

@@ -56,9 +56,12 @@ export async function lockAccount(trx: Db, id: string) {
   return row && toAccount(row);
 }
 
-/** Locks in order of id, so that two transactions cannot deadlock. */
+/**
+ * Locks in order of id, so that two transactions cannot deadlock. A stronger lock
+ * would hold up every insert that names a user, such as an upload's.
+ */
 export async function lockAllAccounts(trx: Db) {
-  const rows = await selectUsers(trx).orderBy('id').forUpdate().execute();
+  const rows = await selectUsers(trx).orderBy('id').forNoKeyUpdate().execute();
   return rows.map(toAccount);
 }
 
