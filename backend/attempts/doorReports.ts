@@ -17,7 +17,7 @@ import {
 } from '@psf/core';
 
 import type { Db } from '../db';
-import { canonicalCounty, findPin, timeZoneAt } from '../geocoding';
+import { findCounty, findPin, timeZoneAt } from '../geocoding';
 import { HttpError } from '../http/errors';
 import { canonicalDoorAddress } from '../jobs/addressInput';
 import type { JobFields, StoredJob } from '../jobs/rows';
@@ -62,10 +62,7 @@ async function toOtherAddress(
   return {
     id: (isIdFree && addressId) || randomUUID(),
     ...address,
-    county:
-      county &&
-      ((await nullIfInvalid(() => canonicalCounty(address.state, county))) ??
-        ''),
+    county: findCounty(address.state, county) ?? '',
     addressKind: typed.addressKind ?? 'other',
     isRuledOut: false,
     ...pin,

@@ -6,6 +6,7 @@ import {
   addressOfAttempt,
   findAddress,
   isService,
+  pointOf,
   rulesOfAttempt,
   toStandingAttempt,
   toZone,
@@ -14,7 +15,7 @@ import {
 } from '@psf/core';
 
 import type { Db } from '../db';
-import { zoneOffsetsAround } from '../geocoding';
+import { timeZoneAt, zoneOffsetsAround } from '../geocoding';
 import { canonicalDoorAddress } from '../jobs/addressInput';
 import type { StoredJob } from '../jobs/rows';
 import { listRules } from '../rules/queries';
@@ -44,6 +45,16 @@ export const knownAddressOf = (attempt: Attempt, job: StoredJob): Address =>
   addressOfAttempt(attempt) ??
   job;
 
+/** Of a door that the job no longer has. The job may now be in another zone. */
+function formerZoneOf(attempt: Attempt, job: StoredJob) {
+  const recorded = addressOfAttempt(attempt);
+  if (recorded?.timeZone && zoneGroupOf(recorded.timeZone)) {
+    return recorded.timeZone;
+  }
+  const point = pointOf(recorded ?? {}) ?? pointOf(attempt);
+  return point ? timeZoneAt(point) : job.timeZone;
+}
+
 /**
  * The offsets that the attempt recorded, unless its time is before their span,
  * or they are a phone's guess for an address that was typed at the door.
@@ -51,16 +62,14 @@ export const knownAddressOf = (attempt: Attempt, job: StoredJob): Address =>
 export function doorOffsetsOf(attempt: Attempt, job: StoredJob) {
   const { attemptedAt } = attempt;
   const recorded = addressOfAttempt(asKnownTo(job, attempt));
-  if (!recorded) return zoneOffsetsAround(job.timeZone ?? 'UTC', attemptedAt);
-  const { zoneOffsets = [], timeZone = '' } = recorded;
+  const zoneOffsets = recorded?.zoneOffsets ?? [];
   const isSpanned = zoneOffsets.some(
     (it) => it.from <= Date.parse(attemptedAt)
   );
-  if (isSpanned && !wasAddedAtTheDoor(recorded)) return zoneOffsets;
-  const onJob = findAddress(job, recorded);
+  if (recorded && isSpanned && !wasAddedAtTheDoor(recorded)) return zoneOffsets;
+  const onJob = findAddress(job, recorded ?? knownAddressOf(attempt, job));
   if (isSpanned && !onJob) return zoneOffsets;
-  const zone =
-    onJob?.timeZone ?? (zoneGroupOf(timeZone) ? timeZone : job.timeZone);
+  const zone = onJob ? onJob.timeZone : formerZoneOf(attempt, job);
   return zoneOffsetsAround(zone ?? 'UTC', attemptedAt);
 }
 

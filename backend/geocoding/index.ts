@@ -1,4 +1,4 @@
-export { canonicalCounty, countiesOf } from './regions/counties';
+export { canonicalCounty, countiesOf, findCounty } from './regions/counties';
 export { canonicalState, findStateCode } from './regions/states';
 export { findPin, requirePin } from './service';
 export { isSameLine } from './streets/streetAddress';

@@ -1,26 +1,48 @@
 // How the facts of today differ from those that a signed proof swears to.
 import { matchesStored } from '../http/edits';
-import type { ProofFacts } from './facts';
+import type { AttemptFacts, ProofFacts } from './facts';
+import { attemptRow, serviceParagraphs } from './words/attempts';
+import { minuteOf } from './words/times';
 
-function compareLists<Item extends { id: string }>(
-  signed: Item[],
-  now: Item[]
-) {
-  const findIn = (items: Item[], wanted: Item) =>
-    items.find(({ id }) => id === wanted.id);
-  return {
-    hasAdded: now.some((item) => !findIn(signed, item)),
-    hasRemoved: signed.some((item) => !findIn(now, item)),
-    hasCorrected: signed.some(
-      (item) => !matchesStored(findIn(now, item) ?? item, item)
-    ),
-  };
-}
+type Items = { id: string }[];
 
-/** Each change in the words of the screen, and of the amended proof. */
+const hasOthers = (items: Items, known: Items) =>
+  items.some(({ id }) => known.every((it) => it.id !== id));
+
+/** A job that moves to another zone has still received its papers at that moment. */
+const receiptOf = ({ papers: { received, ...papers } }: ProofFacts) => ({
+  ...papers,
+  minute: received && minuteOf(received),
+});
+
+const wordsOf = (attempt: AttemptFacts, facts: ProofFacts) =>
+  JSON.stringify([
+    attempt.isProved
+      ? serviceParagraphs(attempt, facts)
+      : attemptRow(attempt, 0, facts),
+    attempt.photoIds,
+  ]);
+
+/**
+ * Each change in the words of the screen, and of the amended proof. Both sets of
+ * facts are put in today's words, so one that is not printed changes nothing.
+ */
 export function listChanges(signed: ProofFacts, now: ProofFacts) {
-  const attempts = compareLists(signed.attempts, now.attempts);
-  const mailings = compareLists(signed.mailings, now.mailings);
+  const kept = signed.attempts.flatMap((old) => {
+    const attempt = now.attempts.find(({ id }) => id === old.id);
+    return attempt ? { old, attempt } : [];
+  });
+  const hasCorrected = kept.some(({ old, attempt }) => {
+    const inOldPlace = { ...attempt, isProved: old.isProved };
+    return (
+      !matchesStored(inOldPlace, old) &&
+      wordsOf(inOldPlace, now) !== wordsOf(old, signed)
+    );
+  });
+  const provesAnother = kept.some(
+    ({ old, attempt }) =>
+      old.isProved !== attempt.isProved && old.outcome === attempt.outcome
+  );
   const changes: [boolean, string, string][] = [
     [
       !matchesStored(now.caption, signed.caption),
@@ -28,19 +50,40 @@ export function listChanges(signed: ProofFacts, now: ProofFacts) {
       'corrects the caption',
     ],
     [
-      !matchesStored(now.papers, signed.papers),
+      !matchesStored(receiptOf(now), receiptOf(signed)),
       'The recipient, the documents or the time they were received changed.',
       'corrects what is said of the papers',
     ],
     [
-      attempts.hasCorrected,
+      hasCorrected,
       'An attempt was corrected.',
       'corrects the account of an attempt',
     ],
-    [attempts.hasAdded, 'An attempt was added.', 'adds an attempt'],
-    [attempts.hasRemoved, 'An attempt was taken out.', 'withdraws an attempt'],
-    [mailings.hasAdded, 'A mailing was recorded.', 'adds a mailing'],
-    [mailings.hasRemoved, 'A mailing was taken out.', 'withdraws a mailing'],
+    [
+      provesAnother,
+      'Another service now stands.',
+      'changes which service is proved',
+    ],
+    [
+      hasOthers(now.attempts, signed.attempts),
+      'An attempt was added.',
+      'adds an attempt',
+    ],
+    [
+      hasOthers(signed.attempts, now.attempts),
+      'An attempt was taken out.',
+      'withdraws an attempt',
+    ],
+    [
+      hasOthers(now.mailings, signed.mailings),
+      'A mailing was recorded.',
+      'adds a mailing',
+    ],
+    [
+      hasOthers(signed.mailings, now.mailings),
+      'A mailing was taken out.',
+      'withdraws a mailing',
+    ],
   ];
   return changes.flatMap(([applies, shown, printed]) =>
     applies ? { shown, printed } : []

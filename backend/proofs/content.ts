@@ -1,5 +1,6 @@
 // All that the next proof would print: the record's facts, and the settings of the day.
 import {
+  type ClosingField,
   type Company,
   type License,
   type ProofExhibit,
@@ -138,6 +139,9 @@ export async function loadContent(
 export const currentLicenses = ({ licenses, today }: ProofContent) =>
   licenses.filter(({ expires }) => expires === null || expires >= today);
 
+export const closingHas = ({ closing }: Wording, field: ClosingField) =>
+  closing.includes(`{${field}}`);
+
 /** These were true when a proof was signed, so a change does not outdate it. */
 export function settingsHashOf({
   signer,
@@ -149,7 +153,9 @@ export function settingsHashOf({
   const { closing, hasNotaryBlock } = wording;
   return sha256Of(
     JSON.stringify([
-      signer,
+      signer.name,
+      closingHas(wording, 'address') && signer.address,
+      closingHas(wording, 'dateOfBirth') && signer.dateOfBirth,
       licenses,
       name,
       address,

@@ -1,5 +1,5 @@
 // What the record gives one server to swear to. A signed proof keeps its facts,
-// and is outdated once they differ, so a field here may be added but not changed.
+// and is compared with them, so a field here may be added but not changed.
 import {
   type Address,
   type AmendedAttempt,
@@ -10,17 +10,25 @@ import {
   type RecipientKind,
   type ZoneOffsets,
   addressOfAttempt,
-  answersOf,
   earliestFirst,
   isService,
   papersOfAttempt,
+  sameWords,
   toZone,
+  wasAddedAtTheDoor,
   zoneNameOf,
 } from '@psf/core';
 
 import { doorOffsetsOf, knownAddressOf } from '../attempts/standing';
-import { zoneOffsetsAround } from '../geocoding';
+import { findCounty, zoneOffsetsAround } from '../geocoding';
 import { type StoredJob, jurisdictionOf } from '../jobs/rows';
+import { type MailingFacts, swornMailings } from './swornMailings';
+import {
+  printedAnswers,
+  printedLine,
+  printedLines,
+  printedText,
+} from './typedText';
 
 /** A job with all that has happened on it. */
 export interface JobRecord {
@@ -49,6 +57,7 @@ export interface AttemptFacts extends Pick<
   time: DoorTime;
   address: Address & { county: string };
   papers: Papers;
+  recipientKind: RecipientKind;
   fix: {
     lat: number;
     lon: number;
@@ -66,16 +75,43 @@ export interface ProofFacts {
     StoredJob,
     'court' | 'plaintiff' | 'defendant' | 'caseNumber' | 'jurisdiction'
   >;
-  papers: Papers & { recipientKind: RecipientKind; received: DoorTime | null };
+  papers: Papers & { received: DoorTime | null };
   /** Earliest first, and never none. */
   attempts: AttemptFacts[];
-  mailings: Omit<Mailing, 'jobId' | 'recording' | 'voiding'>[];
+  mailings: MailingFacts[];
 }
 
 export const doorTime = (stamp: string, offsets: ZoneOffsets): DoorTime => ({
   stamp: toZone(stamp, offsets),
   zone: zoneNameOf(stamp, offsets),
 });
+
+export const printedPapers = (papers: Papers): Papers => ({
+  recipientName: printedLine(papers.recipientName),
+  documents: printedLines(papers.documents),
+});
+
+/** The office can put the kind right, but its word on another recipient is no guide. */
+function recipientKindOf(attempt: AmendedAttempt, job: StoredJob) {
+  const { recipientName } = papersOfAttempt(attempt, job);
+  const isAsShown =
+    recipientName === attempt.basis?.recipientName &&
+    !sameWords(recipientName, job.recipientName);
+  return (isAsShown && attempt.basis?.recipientKind) || job.recipientKind;
+}
+
+function swornAddressOf(attempt: AmendedAttempt, job: StoredJob) {
+  const { addressLine, city, state, postcode } = knownAddressOf(attempt, job);
+  const recorded = addressOfAttempt(attempt);
+  const county = recorded?.county ?? '';
+  const isTyped = county && recorded && wasAddedAtTheDoor(recorded);
+  return {
+    ...{ state, postcode },
+    addressLine: printedLine(addressLine),
+    city: printedLine(city),
+    county: isTyped ? (findCounty(state, county) ?? '') : county,
+  };
+}
 
 function factsOfAttempt(
   attempt: AmendedAttempt,
@@ -84,30 +120,35 @@ function factsOfAttempt(
 ): AttemptFacts {
   const { id, outcome, nonServiceReason, lat, lon, accuracyM, fixAt } = attempt;
   const offsets = doorOffsetsOf(attempt, job);
-  const { addressLine, city, state, postcode } = knownAddressOf(attempt, job);
-  const county = addressOfAttempt(attempt)?.county ?? '';
   const lostIds = attempt.missingPhotos?.map((photo) => photo.id) ?? [];
   const fixTime = fixAt ? doorTime(fixAt, offsets) : null;
   const hasFix = lat !== null && lon !== null && accuracyM !== null;
   return {
     ...{ id, outcome, nonServiceReason, isProved },
     time: doorTime(attempt.attemptedAt, offsets),
-    address: { addressLine, city, state, postcode, county },
-    papers: papersOfAttempt(attempt, job),
+    address: swornAddressOf(attempt, job),
+    papers: printedPapers(papersOfAttempt(attempt, job)),
+    recipientKind: recipientKindOf(attempt, job),
     fix: hasFix ? { lat, lon, accuracyM, time: fixTime } : null,
-    // Sorted, since a correction that is undone can leave them in another order.
-    answers: answersOf(attempt)
-      .filter(({ value }) => value.trim() !== '')
-      .sort((a, b) => (a.field < b.field ? -1 : 1)),
-    exceptions: attempt.exceptions ?? [],
+    answers: printedAnswers(attempt),
+    exceptions: (attempt.exceptions ?? []).map(({ kind, statement }) => ({
+      kind,
+      statement: printedText(statement),
+    })),
     flags: PRINTED_FLAGS.filter((flag) => attempt.flags.includes(flag)),
     photoIds: attempt.photoIds.filter((photoId) => !lostIds.includes(photoId)),
     lostPhotoCount: lostIds.length,
   };
 }
 
-export const isSetAside = (job: StoredJob, { id }: { id: string }) =>
-  job.standingAttempts.some((it) => it.id === id && it.isSetAside);
+/** The services that one reopening set aside share a number. Null for one that stands. */
+function reopeningOf(job: StoredJob, { id }: { id: string }) {
+  const kept = job.standingAttempts.find((it) => it.id === id);
+  return kept?.isSetAside ? (kept.setAsideIn ?? 0) : null;
+}
+
+export const isSetAside = (job: StoredJob, service: { id: string }) =>
+  reopeningOf(job, service) !== null;
 
 /** A service that was set aside is proved only until the same server serves again. */
 function provedServices(job: StoredJob, own: AmendedAttempt[]) {
@@ -116,12 +157,14 @@ function provedServices(job: StoredJob, own: AmendedAttempt[]) {
   return closing.length > 0 ? closing : services;
 }
 
-/** A mailing that follows a service belongs to the proof of that service. */
-function mailingsBeforeService({ job, mailings }: JobRecord) {
-  const days = job.standingAttempts
-    .filter(isService)
-    .map(({ attemptedAt }) => attemptedAt.slice(0, 10));
-  return mailings.filter(({ date }) => days.every((day) => date < day));
+/** The services that a proof is not of: all, or those made after its own was set aside. */
+function otherServices({ job, attempts }: JobRecord, proved?: AmendedAttempt) {
+  const services = attempts.filter(isService);
+  if (!proved) return services;
+  const reopening = reopeningOf(job, proved);
+  return services.filter(
+    (it) => earliestFirst(proved, it) < 0 && reopeningOf(job, it) !== reopening
+  );
 }
 
 /** Null if the server has no attempt of that kind on the job. */
@@ -138,15 +181,17 @@ export function factsOf(record: JobRecord, { userId, kind }: ProofKey) {
   const last = lastService ?? sworn.at(-1);
   if (!last) return null;
 
-  const { court, plaintiff, defendant, caseNumber, receivedAt } = job;
-  const jurisdiction = jurisdictionOf(job);
-  const mailings =
-    kind === 'service' ? record.mailings : mailingsBeforeService(record);
+  const { receivedAt } = job;
   const facts: ProofFacts = {
-    caption: { court, plaintiff, defendant, caseNumber, jurisdiction },
+    caption: {
+      court: printedLine(job.court),
+      plaintiff: printedLine(job.plaintiff),
+      defendant: printedLine(job.defendant),
+      caseNumber: printedLine(job.caseNumber),
+      jurisdiction: jurisdictionOf(job),
+    },
     papers: {
-      ...papersOfAttempt(last, job),
-      recipientKind: job.recipientKind,
+      ...printedPapers(papersOfAttempt(last, job)),
       received: receivedAt
         ? doorTime(
             receivedAt,
@@ -155,15 +200,7 @@ export function factsOf(record: JobRecord, { userId, kind }: ProofKey) {
         : null,
     },
     attempts: sworn.map((it) => factsOfAttempt(it, job, services.includes(it))),
-    mailings: mailings.map((mailing) => ({
-      id: mailing.id,
-      date: mailing.date,
-      sender: mailing.sender,
-      city: mailing.city,
-      address: mailing.address,
-      class: mailing.class,
-      trackingNumber: mailing.trackingNumber,
-    })),
+    mailings: swornMailings(record, userId, otherServices(record, lastService)),
   };
   return facts;
 }

@@ -1,14 +1,18 @@
 // What keeps a proof from being signed, each with where it is filled in.
-import type { MissingItem, ProofSource } from '@psf/core';
+import {
+  CLOCK_TOLERANCE_MS,
+  type MissingItem,
+  type ProofSource,
+} from '@psf/core';
 
-import { type ProofContent, currentLicenses } from './content';
+import { type ProofContent, closingHas, currentLicenses } from './content';
 import { type AttemptFacts, type ProofFacts, answerTo } from './facts';
 import { findJurisdiction } from './jurisdictions';
 import { ANSWER_WORDS } from './words/answerWords';
 import { descriptionSentences, wasHandedOver } from './words/answers';
 import { hasOneParty } from './words/document';
 import { licenseTitle } from './words/signer';
-import { dayText } from './words/times';
+import { dayText, minuteOf, timeText } from './words/times';
 
 const ADULT_AGE = 18;
 
@@ -22,12 +26,10 @@ const failing = (
   );
 
 function missingFromJob({ caption, papers, attempts }: ProofFacts) {
-  const receivedAt = Date.parse(papers.received?.stamp ?? '');
-  // A proof prints whole minutes, so only an earlier minute contradicts it.
-  const minuteOf = (moment: number) => Math.floor(moment / 60_000);
-  const isReceivedLate = attempts.some(
-    ({ time }) => minuteOf(Date.parse(time.stamp)) < minuteOf(receivedAt)
-  );
+  const { received } = papers;
+  const isReceivedLate =
+    received !== null &&
+    attempts.some(({ time }) => minuteOf(time) < minuteOf(received));
   return failing('job', [
     [!caption.court, 'court', 'Add the court'],
     [!caption.plaintiff, 'plaintiff', 'Add the plaintiff'],
@@ -38,7 +40,7 @@ function missingFromJob({ caption, papers, attempts }: ProofFacts) {
     ],
     [!caption.caseNumber, 'caseNumber', 'Add the case number'],
     [papers.documents.length === 0, 'documents', 'Add the documents'],
-    [!papers.received, 'receivedAt', 'Add when the papers were received'],
+    [!received, 'receivedAt', 'Add when the papers were received'],
     [
       isReceivedLate,
       'receivedAt',
@@ -88,7 +90,6 @@ function missingLicenses(content: ProofContent) {
 function missingFromProfile(content: ProofContent) {
   const { signer, wording, facts } = content;
   const { dateOfBirth, address } = signer;
-  const prints = (field: string) => wording.closing.includes(`{${field}}`);
   const adultOn = dateOfBirth?.replace(
     /^\d+/,
     (year) => `${Number(year) + ADULT_AGE}`
@@ -99,7 +100,7 @@ function missingFromProfile(content: ProofContent) {
   return [
     ...failing('profile', [
       [
-        prints('dateOfBirth') && !dateOfBirth,
+        closingHas(wording, 'dateOfBirth') && !dateOfBirth,
         'dateOfBirth',
         'Add your date of birth',
       ],
@@ -108,7 +109,11 @@ function missingFromProfile(content: ProofContent) {
         'dateOfBirth',
         `Check your date of birth: it makes you under ${ADULT_AGE}`,
       ],
-      [prints('address') && !address, 'address', 'Add your address'],
+      [
+        closingHas(wording, 'address') && !address,
+        'address',
+        'Add your address',
+      ],
     ]),
     ...missingLicenses(content),
   ];
@@ -119,12 +124,11 @@ function missingAnswers(service: AttemptFacts, facts: ProofFacts) {
   const fields = neededAnswers
     .filter(
       ({ outcomes, appliesTo }) =>
-        outcomes.includes(service.outcome) &&
-        (appliesTo?.(service, facts) ?? true)
+        outcomes.includes(service.outcome) && (appliesTo?.(service) ?? true)
     )
     .flatMap((needed) => needed.fields);
   const wentToRecipient =
-    service.outcome === 'personal' && facts.papers.recipientKind === 'person';
+    service.outcome === 'personal' && service.recipientKind === 'person';
   const isTakerUnknown =
     wasHandedOver(service) &&
     !wentToRecipient &&
@@ -144,6 +148,16 @@ function missingAnswers(service: AttemptFacts, facts: ProofFacts) {
   ]).map((item) => ({ ...item, attemptId: service.id }));
 }
 
+/** A phone whose clock was ahead would have its server swear to what is yet to happen. */
+const missingTime = ({ id, time }: AttemptFacts) =>
+  failing('attempt', [
+    [
+      Date.parse(time.stamp) > Date.now() + CLOCK_TOLERANCE_MS,
+      'attemptedAt',
+      `Correct the time of the attempt of ${timeText(time)}: it is in the future`,
+    ],
+  ]).map((item) => ({ ...item, attemptId: id }));
+
 export function listMissing(content: ProofContent): MissingItem[] {
   const { facts, company } = content;
   return [
@@ -153,6 +167,7 @@ export function listMissing(content: ProofContent): MissingItem[] {
       [!company.address, 'address', 'Add the company’s address'],
     ]),
     ...missingFromProfile(content),
+    ...facts.attempts.flatMap(missingTime),
     ...facts.attempts
       .filter(({ isProved }) => isProved)
       .flatMap((service) => missingAnswers(service, facts)),

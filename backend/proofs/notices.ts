@@ -1,9 +1,24 @@
 // What a signer should know before signing. None of it stops them.
-import { type FlaggedAttempt, type ProofNotice, findAddress } from '@psf/core';
+import {
+  type AmendedAttempt,
+  type FlaggedAttempt,
+  type ProofNotice,
+  findAddress,
+  recordedPapersOf,
+  zoneNameOf,
+} from '@psf/core';
 
+import { zoneOffsetsAround } from '../geocoding';
 import { hasValues } from '../http/edits';
+import { listChanges } from './changes';
 import { type ProofContent, settingsHashOf } from './content';
-import { type JobRecord, type ProofFacts, isSetAside } from './facts';
+import {
+  type AttemptFacts,
+  type JobRecord,
+  type ProofFacts,
+  isSetAside,
+  printedPapers,
+} from './facts';
 import { findJurisdiction } from './jurisdictions';
 import { dayText, timeText, weekdayTimeText } from './words/times';
 
@@ -26,7 +41,42 @@ export const listFlagged = (
       flags,
     }));
 
-function attemptNotices(record: JobRecord, facts: ProofFacts) {
+/** How the job's address now differs from the one that the proof gives, if that matters. */
+function addressDoubt(
+  { job }: JobRecord,
+  sworn: AttemptFacts,
+  isLast: boolean
+) {
+  const { address, time, isProved } = sworn;
+  const onJob = findAddress(job, address);
+  if (!onJob)
+    return (isProved || isLast) && 'at an address that the job no longer has';
+  const offsets = zoneOffsetsAround(onJob.timeZone ?? 'UTC', time.stamp);
+  if (zoneNameOf(time.stamp, offsets) !== time.zone) {
+    return 'in another time zone than the job now gives its address';
+  }
+  const counties = [address.county, onJob.county];
+  return (
+    isProved &&
+    counties.every(Boolean) &&
+    address.county !== onJob.county &&
+    'in another county than the job now gives its address'
+  );
+}
+
+/** What the proof takes from the job as it now is, since the attempt has no record of it. */
+function listAssumed(attempt: AmendedAttempt) {
+  const papers = recordedPapersOf(attempt);
+  return [
+    ...(attempt.basis ? [] : ['address']),
+    ...(papers ? [] : ['recipient']),
+    ...(papers?.documents.length ? [] : ['documents']),
+  ];
+}
+
+function attemptNotices(record: JobRecord, { facts, earlier }: ProofContent) {
+  const signed = earlier.at(-1);
+  const isSigned = signed && listChanges(signed.facts, facts).length === 0;
   const { expectsPhotos } = findJurisdiction(facts.caption.jurisdiction);
   return withRecords(record, facts).flatMap(({ sworn, attempt }) => {
     const named = `attempt of ${timeText(sworn.time)}`;
@@ -37,6 +87,9 @@ function attemptNotices(record: JobRecord, facts: ProofFacts) {
     const isExcused = sworn.exceptions.some(
       ({ kind }) => kind === 'unsafePhoto'
     );
+    const isLast = sworn === facts.attempts.at(-1);
+    const doubt = addressDoubt(record, sworn, isLast);
+    const assumed = sworn.isProved || isLast ? listAssumed(attempt) : [];
     return Object.entries({
       amendedByOffice:
         editors.length > 0 &&
@@ -47,9 +100,12 @@ function attemptNotices(record: JobRecord, facts: ProofFacts) {
         !isExcused &&
         `The ${named} has no photo, and no statement of why. This court may ask for one.`,
       addressChanged:
-        (sworn.isProved || sworn === facts.attempts.at(-1)) &&
-        !findAddress(record.job, sworn.address) &&
-        `The ${named} was recorded at an address that the job no longer has. If that address was a slip, correct the attempt.`,
+        doubt &&
+        `The ${named} was recorded ${doubt}. If that was a slip, correct the attempt’s address.`,
+      takenFromJob:
+        !isSigned &&
+        assumed.length > 0 &&
+        `For the ${named}, the proof gives the ${new Intl.ListFormat('en-US').format(assumed)} from the job, and not from your phone. Check that the office has changed nothing since.`,
       setAside:
         sworn.isProved &&
         isSetAside(record.job, sworn) &&
@@ -61,7 +117,7 @@ function attemptNotices(record: JobRecord, facts: ProofFacts) {
 }
 
 function papersNotices({ job }: JobRecord, facts: ProofFacts): ProofNotice[] {
-  const papers = { recipientName: job.recipientName, documents: job.documents };
+  const papers = printedPapers(job);
   if (papers.documents.length === 0 || hasValues(facts.papers, papers))
     return [];
   const shown = {
@@ -104,6 +160,6 @@ export function listNotices(
   return [
     ...general,
     ...papersNotices(record, facts),
-    ...attemptNotices(record, facts),
+    ...attemptNotices(record, content),
   ];
 }

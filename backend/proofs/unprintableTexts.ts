@@ -1,7 +1,7 @@
 // Finds where a character that stops a proof was typed.
 import { type MissingItem, type ProofDocument, addressText } from '@psf/core';
 
-import { type ProofContent, currentLicenses } from './content';
+import { type ProofContent, closingHas, currentLicenses } from './content';
 import type { AttemptFacts } from './facts';
 import { describeUnprintable } from './unprintable';
 import { timeText } from './words/times';
@@ -80,7 +80,7 @@ function typedTextsOf(content: ProofContent) {
     ...textsOf('profile', {
       address: [
         'your address',
-        wording.closing.includes('{address}') ? signer.address : '',
+        closingHas(wording, 'address') ? signer.address : '',
       ],
       licenses: [
         'your license',

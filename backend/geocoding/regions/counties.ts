@@ -41,22 +41,32 @@ const sortedNames = (counties: County[]) =>
 export const countiesOf = (stateCode: string): string[] =>
   sortedNames(countiesIn(stateCode));
 
-/** A county's full name, such as `Harris County`, however it is typed. */
-export function canonicalCounty(stateCode: string, text: string): string {
+/** The words of a typed county without its state, and the counties that they fit. */
+function matchCounty(stateCode: string, text: string) {
   const counties = countiesIn(stateCode);
-  if (counties.some(({ name }) => name === text)) return text;
-
-  const state = stateName(stateCode);
+  if (counties.some(({ name }) => name === text)) {
+    return { withoutState: text, names: [text] };
+  }
   const words = canonicalWords(text);
-  const withoutState = words.replace(
-    new RegExp(` (${canonicalWords(stateCode)}|${canonicalWords(state)})$`),
-    ''
-  );
+  const state = [stateCode, stateName(stateCode)].map(canonicalWords).join('|');
+  const withoutState = words.replace(new RegExp(` (${state})$`), '');
   const names = sortedNames(
     candidatesFor(words, counties) ??
       candidatesFor(withoutState, counties) ??
       []
   );
+  return { withoutState, names };
+}
+
+/** As `canonicalCounty`, but undefined unless the text fits exactly one. */
+export function findCounty(stateCode: string, text: string) {
+  const { names } = matchCounty(stateCode, text);
+  return names.length === 1 ? names[0] : undefined;
+}
+
+/** A county's full name, such as `Harris County`, however it is typed. */
+export function canonicalCounty(stateCode: string, text: string): string {
+  const { withoutState, names } = matchCounty(stateCode, text);
   const [only, another] = names;
   if (only && !another) return only;
 
@@ -64,10 +74,13 @@ export function canonicalCounty(stateCode: string, text: string): string {
     ? `Choose ${listChoices(names)}.`
     : (suggest(
         withoutSpaces(withoutState.replace(KIND_LAST, '$1')),
-        counties.map(({ name, shortName }) => ({ name, key: keyOf(shortName) }))
+        countiesIn(stateCode).map(({ name, shortName }) => ({
+          name,
+          key: keyOf(shortName),
+        }))
       ) ?? 'Choose one from the list.');
   const problem = only ? 'fits more than one county' : 'is not a county';
   throw invalid({
-    county: `"${text.trim()}" ${problem} in ${state}. ${advice}`,
+    county: `"${text.trim()}" ${problem} in ${stateName(stateCode)}. ${advice}`,
   });
 }

@@ -14,7 +14,7 @@ export const california: Jurisdiction = {
     {
       fields: ['capacity'],
       outcomes: ['personal'],
-      appliesTo: (_, { papers }) => papers.recipientKind === 'business',
+      appliesTo: ({ recipientKind }) => recipientKind === 'business',
     },
   ],
   expectsPhotos: true,

@@ -17,14 +17,14 @@ export const florida: Jurisdiction = {
     {
       fields: ['usualAbode', 'livesHere', 'toldContents', 'age'],
       outcomes: ['substitute'],
-      appliesTo: (_, { papers }) => papers.recipientKind === 'person',
+      appliesTo: ({ recipientKind }) => recipientKind === 'person',
     },
     {
       fields: ['capacity'],
       outcomes: ['personal', 'substitute'],
       // Either one gives the representative's position.
-      appliesTo: ({ answers }, { papers }) =>
-        papers.recipientKind === 'business' &&
+      appliesTo: ({ answers, recipientKind }) =>
+        recipientKind === 'business' &&
         !answers.some(({ field }) => field === 'personTitle'),
     },
   ],

@@ -1,13 +1,13 @@
 import type { CatalogueField, Outcome, ProofKind } from '@psf/core';
 
-import type { AttemptFacts, ProofFacts } from '../facts';
+import type { AttemptFacts } from '../facts';
 
 /** Answers that a service must have. A No is an answer too. */
 export interface NeededAnswers {
   fields: CatalogueField[];
   outcomes: Outcome[];
   /** Narrows it further. */
-  appliesTo?(service: AttemptFacts, facts: ProofFacts): boolean;
+  appliesTo?(service: AttemptFacts): boolean;
 }
 
 /** All that differs between courts. The layout and the sentences are shared. */

@@ -37,7 +37,7 @@ export const wasHandedOver = ({ outcome }: AttemptFacts) =>
 /** An older phone takes a newer field as typed text, so any value can turn up. */
 function wordsOfChoice(field: CatalogueField, value: string) {
   const words = ANSWER_WORDS[field];
-  const typed = value.trim().toLowerCase();
+  const typed = value.toLowerCase();
   return Object.entries('says' in words ? words.says : {}).find(
     ([choice]) => choice.toLowerCase() === typed
   )?.[1];
@@ -45,8 +45,7 @@ function wordsOfChoice(field: CatalogueField, value: string) {
 
 /** Takes only our own words, so that nothing in a user's text is replaced. */
 function aboutPerson(words: string, attempt: AttemptFacts) {
-  const name =
-    wasHandedOver(attempt) && answerTo(attempt, 'personServed')?.trim();
+  const name = wasHandedOver(attempt) && answerTo(attempt, 'personServed');
   const unnamed = wasHandedOver(attempt) ? 'that person' : 'the person I saw';
   const opening = unnamed.charAt(0).toUpperCase() + unnamed.slice(1);
   return words.replace(
@@ -93,7 +92,7 @@ export function descriptionSentences(attempt: AttemptFacts) {
   const traits = CATALOGUE_FIELDS.flatMap((field) => {
     const value = TRAITS[field] && answerTo(attempt, field);
     if (!value) return [];
-    return `${TRAITS[field]}, ${wordsOfChoice(field, value) ?? value.trim()}`;
+    return `${TRAITS[field]}, ${wordsOfChoice(field, value) ?? value}`;
   });
   const typed = answerTo(attempt, 'description');
   const lead = `I describe ${person} as follows:`;

@@ -1,9 +1,12 @@
 import {
   type AttemptRow,
   type NonServiceReason,
+  type Papers,
   type ProofParagraph,
   addressText,
+  fold,
   isRecipientName,
+  isService,
 } from '@psf/core';
 
 import { type AttemptFacts, type ProofFacts, answerTo } from '../facts';
@@ -47,6 +50,8 @@ function positionSentences({ fix, time, flags, isProved }: AttemptFacts) {
   const position = `${positionText(fix.lat, fix.lon)}, accurate to ${counted(Math.ceil(fix.accuracyM), 'meter')}`;
   // In a table the whole sentence would drown the result.
   if (!isProved) return [`GPS${when ? ` on ${when}` : ''}: ${position}.`];
+  // An old record does not say when its fix was taken.
+  if (!fix.time) return [`My phone recorded my GPS position as ${position}.`];
   return [
     `${when ? `On ${when}` : 'At that time'}, my phone recorded my GPS position as ${position}.`,
   ];
@@ -70,9 +75,9 @@ const evidenceSentences = (attempt: AttemptFacts) => [
 ];
 
 /** It names the recipient as served only where the record does. */
-function mannerOf(attempt: AttemptFacts, { papers }: ProofFacts) {
+function mannerOf(attempt: AttemptFacts) {
   const { recipientName } = attempt.papers;
-  const named = answerTo(attempt, 'personServed')?.trim();
+  const named = answerTo(attempt, 'personServed');
   const taker = named ?? 'a person whose name I did not note';
   if (attempt.outcome === 'posted') {
     return `I served ${recipientName} by posting a copy of the papers at that address`;
@@ -80,24 +85,23 @@ function mannerOf(attempt: AttemptFacts, { papers }: ProofFacts) {
   if (attempt.outcome === 'substitute') {
     return `I made substituted service on ${recipientName} by leaving a copy of the papers with ${taker}`;
   }
-  return papers.recipientKind === 'business'
+  return attempt.recipientKind === 'business'
     ? `I served ${recipientName} by personally delivering a copy of the papers to ${taker}`
     : `I personally delivered a copy of the papers to ${named ?? recipientName}`;
 }
 
 /** The office can change a job between one visit and the next. */
 function otherPapersSentences(
-  { papers: then, outcome }: AttemptFacts,
+  { papers: then }: AttemptFacts,
   { papers }: ProofFacts
 ) {
-  const isSameList =
-    JSON.stringify(then.documents) === JSON.stringify(papers.documents);
+  const keyOf = ({ documents }: Papers) => documents.map(fold).sort().join();
   return [
     ...(then.recipientName === papers.recipientName ||
     isRecipientName(then.recipientName, papers.recipientName)
       ? []
       : [`The papers were then to be served on ${then.recipientName}`]),
-    ...(isSameList || outcome === 'nonservice'
+    ...(keyOf(then) === keyOf(papers)
       ? []
       : [`The papers then were: ${then.documents.join('; ')}`]),
   ].map(sentence);
@@ -109,7 +113,7 @@ export function serviceParagraphs(
 ): ProofParagraph[] {
   const { time, address } = service;
   const county = address.county ? `, in ${address.county}` : '';
-  const delivery = `On ${weekdayTimeText(time)}, at ${addressText(address)}${county}, ${mannerOf(service, facts)}`;
+  const delivery = `On ${weekdayTimeText(time)}, at ${addressText(address)}${county}, ${mannerOf(service)}`;
   return [
     [
       sentence(delivery),
@@ -134,9 +138,9 @@ export const attemptRow = (
   address: addressText(attempt.address),
   result: [
     [
-      attempt.nonServiceReason
-        ? REASONS[attempt.nonServiceReason]
-        : sentence(mannerOf(attempt, facts)),
+      isService(attempt)
+        ? sentence(mannerOf(attempt))
+        : REASONS[attempt.nonServiceReason ?? 'other'],
     ],
     [
       ...answerSentences(attempt),

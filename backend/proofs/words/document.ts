@@ -89,13 +89,12 @@ function tableParagraphs({ facts, kind }: ProofContent): ProofParagraph[] {
 }
 
 /** The signer swears only to what they did themselves. */
-function mailingParagraphs({ facts, signer }: ProofContent): ProofParagraph[] {
+function mailingParagraphs({ facts }: ProofContent): ProofParagraph[] {
   return facts.mailings.map((mailing) => {
     const day = dayText(mailing.date);
-    const lead =
-      mailing.sender === signer.name
-        ? `On ${day}, I`
-        : `The company’s records show that on ${day}, ${mailing.sender}`;
+    const lead = mailing.isOwn
+      ? `On ${day}, I`
+      : `The company’s records show that on ${day}, ${mailing.sender}`;
     const sent = `${lead} mailed a copy of the papers${MAIL_CLASSES[mailing.class]} from ${mailing.city} to ${mailing.address}`;
     const tracking = mailing.trackingNumber
       ? [`Its tracking number is ${mailing.trackingNumber}`]

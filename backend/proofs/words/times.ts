@@ -15,3 +15,7 @@ export const timeText = ({ stamp, zone }: DoorTime) =>
 /** "Tuesday, January 5, 2027, at 6:42 PM CST" */
 export const weekdayTimeText = (time: DoorTime) =>
   `${formatDay(time.stamp, 'EEEE')}, ${timeText(time)}`;
+
+/** A proof prints whole minutes, so two moments within one do not differ. */
+export const minuteOf = ({ stamp }: DoorTime) =>
+  Math.floor(Date.parse(stamp) / 60_000);
