@@ -54,6 +54,20 @@ it('gives a fix no time that the record lacks', async () => {
   );
 });
 
+it('gives the offset in place of a zone’s name that is none', async () => {
+  const job = await addCase();
+  const zoneOffsets = [{ from: 0, minutes: -360, name: '🕘' }];
+  await upload(job, { ...SERVED, basis: { ...basisOf(job, []), zoneOffsets } });
+  expect(await wordsOf(job)).toContain('at 9:30 PM UTC-06:00');
+});
+
+it('tells apart the two times that the clocks read 1:30', async () => {
+  const job = await addCase();
+  await upload(job, { attemptedAt: '2025-11-02T07:30:00Z' });
+  await upload(job, { attemptedAt: '2025-11-02T06:30:00Z' });
+  expect(await wordsOf(job, 'diligence')).toMatch(/1:30 AM CDT.*1:30 AM CST/);
+});
+
 it('is not signed before the time of its attempt', async () => {
   const attemptedAt = new Date(Date.now() + 86_400_000).toISOString();
   const { job, service } = await addServed({}, { attemptedAt });

@@ -17,6 +17,7 @@ import {
   toZone,
   wasAddedAtTheDoor,
   zoneNameOf,
+  zoneOf,
 } from '@psf/core';
 
 import { doorOffsetsOf, knownAddressOf } from '../attempts/standing';
@@ -81,10 +82,12 @@ export interface ProofFacts {
   mailings: MailingFacts[];
 }
 
-export const doorTime = (stamp: string, offsets: ZoneOffsets): DoorTime => ({
-  stamp: toZone(stamp, offsets),
-  zone: zoneNameOf(stamp, offsets),
-});
+/** A snapshot brings its own names for zones, and a program can send any text as one. */
+export function doorTime(moment: string, offsets: ZoneOffsets): DoorTime {
+  const stamp = toZone(moment, offsets);
+  const name = zoneNameOf(stamp, offsets);
+  return { stamp, zone: /^[\w+:-]{2,9}$/.test(name) ? name : zoneOf(stamp) };
+}
 
 export const printedPapers = (papers: Papers): Papers => ({
   recipientName: printedLine(papers.recipientName),
