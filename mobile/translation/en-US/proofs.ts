@@ -36,7 +36,7 @@ export default {
   unchecked: 'This may not be up to date',
   outdated: {
     title: 'The signed proof is outdated',
-    next: 'This amended one replaces it. Both are kept.',
+    next: 'The amended proof is below. Both are kept.',
   },
   withdrawn: {
     title: 'This proof is withdrawn',
