@@ -89,18 +89,30 @@ test('requests for the same PDF share one render', async () => {
   expect(draft.bytes.equals(one.bytes)).toBe(false);
 });
 
-test("a small proof does not wait for a large one's photos", async () => {
-  const large = await proofOf(44);
+test('large proofs take turns, and a small one waits for none', async () => {
+  const large = await Promise.all([proofOf(44), proofOf(44), proofOf(44)]);
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  const read = vi.fn((key: string) => held.then(() => large.media.read(key)));
-  const rendering = makePdf({ ...large.media, read }, large.document, SIGNED);
-  await expect.poll(() => read, { timeout: 60_000 }).toHaveBeenCalled();
+  const started = new Set();
+  const rendering = large.map(({ media, document }) => {
+    const read = async (key: string) => {
+      started.add(document);
+      await held;
+      return media.read(key);
+    };
+    return makePdf({ ...media, read }, document, SIGNED);
+  });
+  await expect.poll(() => started.size, { timeout: 60_000 }).toBe(1);
 
-  const { media, document } = await proofOf(2);
-  expect((await makePdf(media, document, SIGNED)).pageCount).toBe(2);
+  const small = await proofOf(2);
+  expect((await makePdf(small.media, small.document, SIGNED)).pageCount).toBe(
+    2
+  );
+  expect(started.size).toBe(1);
   release();
-  expect((await rendering).pageCount).toBe(23);
+  expect((await Promise.all(rendering)).map((it) => it.pageCount)).toEqual([
+    23, 23, 23,
+  ]);
 });
 
 test('proofs that are made at once each have their own photos, and leave no file', async () => {

@@ -1,5 +1,5 @@
 // A proof's photos wait in a temporary file, so that memory holds one at a time.
-import { Semaphore } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -14,6 +14,10 @@ import { toEmbedded } from './photos';
 /** For all the photos of one proof. Each has an equal share. */
 const PHOTO_BUDGET_BYTES = 60 * 2 ** 20;
 const READS_AT_ONCE = 3;
+const MANY_PHOTOS = 20;
+
+/** Made together, their PDFs would all be in memory together. */
+const largeProofs = new Mutex();
 
 // Decoding can take much memory, and one of the four threads that files need.
 const inMemory = new Semaphore(1);
@@ -55,6 +59,8 @@ export async function withPhotos<Result>(
     }
   }
 
+  const endTurn =
+    unread.length > MANY_PHOTOS ? await largeProofs.acquire() : undefined;
   try {
     // An open file needs no name, and without one it cannot outlive a crash.
     await rm(path);
@@ -63,6 +69,7 @@ export async function withPhotos<Result>(
     }
     return await render(photos);
   } finally {
+    endTurn?.();
     await file.close();
   }
 }

@@ -38,7 +38,7 @@ export class RenderThread {
       // V8 lets a heap grow to four times what it holds, unless its limit is low.
       resourceLimits: {
         maxYoungGenerationSizeMb: 8,
-        maxOldGenerationSizeMb: 512,
+        maxOldGenerationSizeMb: 256,
       },
     });
     // A thread that fails to start has no task yet, and so rejects none.
