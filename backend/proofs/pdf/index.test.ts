@@ -1,7 +1,10 @@
 import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { sha256Of } from '../../sha256';
 import { makeJpeg } from '../../testing/office';
@@ -112,6 +115,22 @@ test('large proofs take turns, and a small one waits for none', async () => {
   ]);
 });
 
+test('proofs that are made at once each have their own photos, and leave no file', async () => {
+  const temporaryFolder = await mkdtemp(join(tmpdir(), 'psf-staging-'));
+  onTestFinished(() => rm(temporaryFolder, { recursive: true }));
+  const proofs = await Promise.all([proofOf(7), proofOf(8)]);
+  await Promise.all(
+    proofs.map(async ({ media, document, files }) => {
+      const store = { ...media, temporaryFolder };
+      const { bytes } = await makePdf(store, document, SIGNED);
+      const places = [...files.values()].map((jpeg) => bytes.indexOf(jpeg));
+      expect(places).not.toContain(-1);
+      expect(places).toEqual(places.toSorted((a, b) => a - b));
+    })
+  );
+  expect(await readdir(temporaryFolder)).toEqual([]);
+});
+
 describe('a thread', () => {
   async function startThread(idleMs: number) {
     const thread = new RenderThread({ idleMs });
@@ -125,6 +144,18 @@ describe('a thread', () => {
     const { thread, worker } = await startThread(50);
     await expect.poll(() => worker.threadId, { timeout: 60_000 }).toBe(-1);
     expect(await thread.run('layOut', documentOf())).toHaveLength(1);
+  });
+
+  test('takes the most urgent of the tasks that wait', async () => {
+    const { thread } = await startThread(60_000);
+    const finished: number[] = [];
+    await Promise.all(
+      [-9, -36, -1].map(async (priority) => {
+        await thread.run('layOut', documentOf(), { priority });
+        finished.push(priority);
+      })
+    );
+    expect(finished).toEqual([-9, -1, -36]);
   });
 
   test('that crashes fails its own task, and not the one that waits', async () => {
