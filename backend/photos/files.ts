@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import type { PhotosTable } from '../db/tables';
 import { HttpError } from '../http/errors';
 import { type MediaFile, type MediaStore, keyOf } from '../media';
-import { Spool } from '../media/spool';
+import type { Spool } from '../media/spool';
 
 const READS_AT_ONCE = 8;
 /** Confirming an attempt goes ahead of showing a photo. */
@@ -67,19 +67,8 @@ export const fileDamaged = (
 export async function copyIntactFile(
   media: MediaStore,
   file: MediaFile,
-  copy: Spool
+  copy: Pick<Spool, 'append'>
 ) {
   const damage = await findFileDamage(media, file, copy);
   if (damage) throw fileDamaged(file, damage.state, damage);
-}
-
-/** Through a spool, so that a large file is in memory only once. */
-export async function readIntactFile(media: MediaStore, file: MediaFile) {
-  const spool = new Spool(media.temporaryFolder);
-  try {
-    await copyIntactFile(media, file, spool);
-    return await spool.toBuffer();
-  } finally {
-    await spool.close();
-  }
 }

@@ -1,8 +1,7 @@
 // A signed proof's PDF in the media store.
 import { randomUUID } from 'node:crypto';
 
-import { type MediaStore, proofKey } from '../media';
-import { readIntactFile } from '../photos/files';
+import { proofKey } from '../media';
 import type { Stores } from '../stores';
 import { forgetSigning, insertSigning } from '../unusedPhotos/signingQueries';
 import { SIGNING_TIMEOUT_MS } from '../unusedPhotos/unfinishedSignings';
@@ -12,10 +11,6 @@ interface ProofFile {
   id: string;
   sha256: string;
 }
-
-/** It is checked whole before any of it is used. */
-export const readProofFile = (media: MediaStore, { id, sha256 }: ProofFile) =>
-  readIntactFile(media, { kind: 'proof', id, sha256 });
 
 /**
  * With no row nothing is settled: a commit that seemed to fail may yet land, and

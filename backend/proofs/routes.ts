@@ -13,6 +13,8 @@ import { SIGNED_IN } from '../http/access';
 import { singlePage } from '../http/paging';
 import { asDownload, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
+import type { Spool } from '../media/spool';
+import { replyEnded, withSpool } from '../photos/transfers';
 import type { Stores } from '../stores';
 import { PAGE_PICTURE_TYPE } from './pdf';
 import {
@@ -43,10 +45,19 @@ const readKey = (params: unknown) => readInput(proofKeySchema, params);
 const readPage = (params: unknown) =>
   Number(readInput(pageSchema, params).page);
 
+/** From a spool, so that a slow reader holds no PDF in memory. */
 const sendPdf = (
+  { media }: Stores,
   reply: FastifyReply,
-  pdf: { bytes: Buffer; fileName: string }
-) => asDownload(reply, 'application/pdf', pdf.fileName).send(pdf.bytes);
+  fill: (file: Spool) => Promise<string>
+) =>
+  withSpool(media, reply, async (file) => {
+    const fileName = await fill(file);
+    asDownload(reply, 'application/pdf', fileName)
+      .header('content-length', file.size)
+      .send(file.toStream());
+    await replyEnded(reply);
+  });
 
 export async function proofRoutes(app: FastifyInstance, stores: Stores) {
   const { db } = stores;
@@ -85,9 +96,8 @@ export async function proofRoutes(app: FastifyInstance, stores: Stores) {
       `${ONE_PROOF}/${copy}`,
       SIGNED_IN,
       async ({ caller, params }, reply) =>
-        sendPdf(
-          reply,
-          await printUnsigned(stores, caller, readKey(params), copy)
+        sendPdf(stores, reply, (file) =>
+          printUnsigned(stores, caller, readKey(params), copy, file)
         )
     );
   }
@@ -114,9 +124,8 @@ export async function proofRoutes(app: FastifyInstance, stores: Stores) {
   );
 
   app.get('/proofs/:id/pdf', SIGNED_IN, async (request, reply) =>
-    sendPdf(
-      reply,
-      await readSignedPdf(stores, request.caller, readIdParam(request))
+    sendPdf(stores, reply, (file) =>
+      readSignedPdf(stores, request.caller, readIdParam(request), file)
     )
   );
 

@@ -5,9 +5,10 @@ import { requireSelfOrCoordinator } from '../http/access';
 import { notFound } from '../http/errors';
 import { findStoredJob } from '../jobs/queries';
 import { requireReaderOf } from '../jobs/service';
+import type { Spool } from '../media/spool';
+import { copyIntactFile } from '../photos/files';
 import type { Stores } from '../stores';
 import { loadDraft, loadProof, proofChanged, refuseIfAny } from './drafts';
-import { readProofFile } from './files';
 import { loadJobRecord } from './jobRecords';
 import { countPages, drawDraftPage, drawSignedPage, makePdf } from './pdf';
 import { findProof } from './queries';
@@ -51,11 +52,13 @@ async function loadPrintableDraft(db: Db, caller: User, key: ProofKey) {
   return draft;
 }
 
+/** Fills `file`, and gives its name. */
 export async function printUnsigned(
   { db, media }: Stores,
   caller: User,
   key: ProofKey,
-  copy: 'draft' | 'unsigned'
+  copy: 'draft' | 'unsigned',
+  file: Spool
 ) {
   const draft = await loadPrintableDraft(db, caller, key);
   if (copy === 'unsigned') refuseIfAny(draft.missing);
@@ -64,7 +67,8 @@ export async function printUnsigned(
     strokes: null,
     createdAt: new Date(),
   });
-  return { bytes, fileName: `${copy}-${draftFileName(draft)}` };
+  await file.append(bytes);
+  return `${copy}-${draftFileName(draft)}`;
 }
 
 /** The hash keeps a reader from seeing pages of two versions as one. */
@@ -97,13 +101,16 @@ export async function readSignedProof(
   return { ...toSignedProof(proof), document };
 }
 
+/** Fills `file`, and gives its name. */
 export async function readSignedPdf(
   { db, media }: Stores,
   caller: User,
-  id: string
+  id: string,
+  file: Spool
 ) {
-  const { proof } = await loadSigned(db, caller, id);
-  return { bytes: await readProofFile(media, proof), fileName: proof.fileName };
+  const { sha256, fileName } = (await loadSigned(db, caller, id)).proof;
+  await copyIntactFile(media, { kind: 'proof', id, sha256 }, file);
+  return fileName;
 }
 
 export async function pictureOfSignedPage(
@@ -114,5 +121,5 @@ export async function pictureOfSignedPage(
 ) {
   const { proof } = await loadSigned(db, caller, id);
   if (page > proof.pageCount) throw notFound('page');
-  return drawSignedPage(proof.sha256, () => readProofFile(media, proof), page);
+  return drawSignedPage(media, proof, page);
 }

@@ -1,12 +1,21 @@
 // Bytes on their way between threads.
+import { readSync } from 'node:fs';
 import { MessageChannel, type MessagePort } from 'node:worker_threads';
 
-/** Node keeps small buffers together, and only one that is alone can be moved. */
-export const unshared = (bytes: Uint8Array) =>
-  bytes.buffer instanceof ArrayBuffer &&
-  bytes.length === bytes.buffer.byteLength
-    ? new Uint8Array(bytes.buffer)
-    : new Uint8Array(bytes);
+/** A part of an open file. Threads share their open files. */
+export interface StagedBytes {
+  fd: number;
+  offset: number;
+  length: number;
+}
+
+export function readStaged({ fd, offset, length }: StagedBytes) {
+  const bytes = Buffer.alloc(length);
+  if (readSync(fd, bytes, 0, length, offset) < length) {
+    throw new Error('The disk gave back only part of a file.');
+  }
+  return bytes;
+}
 
 let nowhere: MessagePort | undefined;
 

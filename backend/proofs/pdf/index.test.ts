@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Worker } from 'node:worker_threads';
 import sharp from 'sharp';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
+import { proofKey } from '../../media';
 import { sha256Of } from '../../sha256';
 import { makeJpeg } from '../../testing/office';
 import {
@@ -52,29 +54,38 @@ test('a changed draft is drawn anew', async () => {
   expect((await draw({ closing: 'A' })).equals(await draw({}))).toBe(false);
 });
 
+function storePdf(files: Map<string, Buffer>, bytes: Buffer) {
+  const proof = { id: randomUUID(), sha256: sha256Of(bytes) };
+  files.set(proofKey(proof), bytes);
+  return proof;
+}
+
 test('the pages of a signed proof read its PDF once, and show its signature', async () => {
-  const { media, document } = await proofOf(4);
-  const { bytes } = await makePdf(media, document, SIGNED);
-  const read = vi.fn(async () => Buffer.from(bytes));
-  const draw = (page: number) => drawSignedPage(sha256Of(bytes), read, page);
+  const { media, document, files, reads } = await proofOf(4);
+  const store = async (options) =>
+    storePdf(files, (await makePdf(media, document, options)).bytes);
+  const proof = await store(SIGNED);
+  const draw = (page: number) => drawSignedPage(media, proof, page);
   const pictures = [...(await Promise.all([1, 2].map(draw))), await draw(3)];
-  expect(read).toHaveBeenCalledOnce();
+  expect(reads.filter((key) => key === proofKey(proof))).toHaveLength(1);
   expect(new Set(pictures.map((it) => sha256Of(it))).size).toBe(3);
 
-  const unsigned = await makePdf(media, document, { ...SIGNED, strokes: null });
-  const blank = await drawSignedPage('unsigned', async () => unsigned.bytes, 1);
+  const unsigned = await store({ ...SIGNED, strokes: null });
+  const blank = await drawSignedPage(media, unsigned, 1);
   expect(blank.equals(pictures[0])).toBe(false);
 });
 
 test('a PDF that cannot be read fails alone, and is read again', async () => {
-  const lost = () => Promise.reject(new Error('The store is down'));
-  await expect(drawSignedPage('a', lost, 1)).rejects.toThrow('store is down');
-  await expect(
-    drawSignedPage('a', async () => Buffer.from('no PDF'), 1)
-  ).rejects.toThrow();
-  expect((await drawSignedPage('a', () => pdfOf(), 1)).length).toBeGreaterThan(
-    0
-  );
+  const { media, files } = exhibitsOf([]);
+  const noPdf = storePdf(files, Buffer.from('no PDF'));
+  await expect(drawSignedPage(media, noPdf, 1)).rejects.toThrow();
+
+  const bytes = await pdfOf();
+  const proof = storePdf(files, bytes);
+  files.delete(proofKey(proof));
+  await expect(drawSignedPage(media, proof, 1)).rejects.toThrow('is missing');
+  files.set(proofKey(proof), bytes);
+  expect((await drawSignedPage(media, proof, 1)).length).toBeGreaterThan(0);
 });
 
 test('requests for the same PDF share one render', async () => {

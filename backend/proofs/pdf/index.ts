@@ -4,13 +4,13 @@ import sharp from 'sharp';
 
 import type { ProofDocument } from '@psf/core';
 
-import type { MediaStore } from '../../media';
+import type { MediaFile, MediaStore } from '../../media';
 import { sha256Of } from '../../sha256';
-import { asBuffer, release, unshared } from './bytes';
+import { type StagedBytes, asBuffer, release } from './bytes';
 import type { PdfInput, PdfOptions } from './draw/writePdf';
 import { PAGE, PIXELS_PER_POINT, type Page } from './marks';
 import { cachedWork, sharedWork } from './memo';
-import { withPhotos } from './staging';
+import { withPhotos, withStoredFile } from './staging';
 import { RenderThread } from './thread';
 
 export { findUnprintable } from './text/families';
@@ -116,24 +116,18 @@ export async function drawDraftPage(
   );
 }
 
-/** The thread keeps the PDF open. The buffer that `readPdf` gives is moved there. */
+/** The thread keeps the PDF open, for its next pages. */
 export function drawSignedPage(
-  sha256: string,
-  readPdf: () => Promise<Buffer>,
+  media: MediaStore,
+  { id, sha256 }: Omit<MediaFile, 'kind'>,
   page: number
 ) {
   const priority = -page;
-  async function rasterize() {
-    const input = { sha256, page };
-    const kept = await usualThread.run('drawKeptPage', input, { priority });
-    if (kept) return kept;
-    const pdf = unshared(await readPdf());
-    return usualThread.run(
-      'drawKeptPage',
-      { ...input, pdf },
-      { priority, transferList: [pdf.buffer] }
-    );
-  }
+  const draw = (pdf?: StagedBytes) =>
+    usualThread.run('drawKeptPage', { sha256, page, pdf }, { priority });
+  const rasterize = async () =>
+    (await draw()) ??
+    withStoredFile(media, { kind: 'proof', id, sha256 }, draw);
   return pictures(`${sha256} ${page}`, async () => {
     const pixels = await signedPdfReader.runExclusive(rasterize, 1, priority);
     if (!pixels) throw new Error('The PDF was not opened.');

@@ -1,6 +1,8 @@
 // What a page bears. Lengths are in points, from the page's top left corner.
 import type { ProofExhibit } from '@psf/core';
 
+import type { StagedBytes } from './bytes';
+
 export const PAGE = { width: 612, height: 792 };
 
 /** Of a page's picture: 162 to the inch, at which the smallest print can be read. */
@@ -40,12 +42,8 @@ export type Page = Mark[];
 export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
 
 /** A JPEG that is ready to embed. Its sides are as it is shown, in pixels. */
-export interface EmbeddedPhoto {
+export interface EmbeddedPhoto extends StagedBytes {
   id: string;
-  /** The open file that holds it, at `offset`. Threads share open files. */
-  fd: number;
-  offset: number;
-  length: number;
   width: number;
   height: number;
   isReduced: boolean;

@@ -1,17 +1,10 @@
 import { Semaphore } from 'async-mutex';
 import { createRequire } from 'node:module';
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
 
 import type * as worker from './worker';
 
 type Tasks = typeof worker;
-
-interface TaskOptions {
-  /** A higher one goes first. */
-  priority?: number;
-  /** These are moved to the thread, and are empty afterwards. */
-  transferList?: ArrayBuffer[];
-}
 
 /** Starts on first use, ends when idle, and never keeps the process alive. */
 export class RenderThread {
@@ -25,7 +18,9 @@ export class RenderThread {
     this.idleMs = idleMs;
   }
 
-  private start() {
+  private async start() {
+    // Most commands start no thread.
+    const { Piscina } = await import('piscina');
     const pool = new Piscina({
       filename: createRequire(import.meta.url).resolve('#proof-worker'),
       // The bundle needs none of the loaders that the main thread may have.
@@ -45,16 +40,17 @@ export class RenderThread {
     return pool.on('error', (error: Error) => this.running?.abort(error));
   }
 
+  /** Of the tasks that wait, the highest priority goes first. */
   run<Name extends keyof Tasks>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
-    { priority = 0, transferList = [] }: TaskOptions = {}
+    { priority = 0 } = {}
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    const task = () => {
-      this.pool ??= this.start();
+    const task = async () => {
+      this.pool ??= await this.start();
       this.running = new AbortController();
       const { signal } = this.running;
-      return this.pool.run(input, { name, transferList, signal });
+      return this.pool.run(input, { name, signal });
     };
     return this.queue.runExclusive(task, 1, priority);
   }

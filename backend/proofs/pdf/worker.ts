@@ -1,7 +1,6 @@
 // All that would hold up the main thread. The build bundles this file by itself.
 import { move } from 'piscina';
 
-import { release } from './bytes';
 import { rasterize, rasterizeKept } from './draw/rasterize';
 import { type PdfInput, writePdf } from './draw/writePdf';
 
@@ -18,6 +17,5 @@ export const drawFirstPage = async (input: PdfInput) =>
 
 export async function drawKeptPage(input: Parameters<typeof rasterizeKept>[0]) {
   const pixels = await rasterizeKept(input);
-  if (input.pdf) release(input.pdf);
   return pixels && handBack(pixels);
 }

@@ -2,6 +2,7 @@
 import { type PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
 import { LRUCache } from 'lru-cache';
 
+import { type StagedBytes, readStaged, release } from '../bytes';
 import { PIXELS_PER_POINT } from '../marks';
 import { KEPT_MS } from '../memo';
 
@@ -49,13 +50,15 @@ export async function rasterizeKept({
 }: {
   sha256: string;
   page: number;
-  pdf?: Uint8Array;
+  pdf?: StagedBytes;
 }) {
   if (pdf) {
     // One that is over the limit is kept too, but alone, and takes the others' room.
     if (pdf.length >= MOST_BYTES_KEPT) kept.clear();
     const size = Math.min(pdf.length, MOST_BYTES_KEPT);
-    kept.set(sha256, await open(pdf), { size });
+    const bytes = readStaged(pdf);
+    kept.set(sha256, await open(bytes), { size });
+    release(bytes);
   }
   const document = kept.get(sha256);
   return document ? pixelsOf(document, page) : null;

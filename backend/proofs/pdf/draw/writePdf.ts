@@ -1,12 +1,11 @@
 // Hands pages that are already laid out to pdfmake.
-import { readSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import pdfmake from 'pdfmake';
 import type { CanvasElement, Content } from 'pdfmake/interfaces';
 
 import type { Strokes } from '@psf/core';
 
-import { release } from '../bytes';
+import { readStaged, release } from '../bytes';
 import { photoMarks } from '../layout/exhibits';
 import { draftNotice, watermark } from '../layout/margins';
 import { type EmbeddedPhoto, type Mark, PAGE, type Page } from '../marks';
@@ -74,14 +73,6 @@ function findPhoto({ photos }: PdfInput, id: string) {
   return photo;
 }
 
-function readPhoto({ id, fd, offset, length }: EmbeddedPhoto) {
-  const bytes = Buffer.alloc(length);
-  if (readSync(fd, bytes, 0, length, offset) < length) {
-    throw new Error(`The disk gave back only part of photo ${id}.`);
-  }
-  return bytes;
-}
-
 const completed = (page: Page, input: PdfInput) => [
   ...page.flatMap((mark) =>
     mark.kind === 'exhibit'
@@ -105,7 +96,7 @@ async function drawOver(
       if (mark.kind === 'outline') drawOutline(mark);
       if (mark.kind !== 'picture') continue;
       const { x, y, width, height, photoId } = mark;
-      const bytes = readPhoto(findPhoto(input, photoId));
+      const bytes = readStaged(findPhoto(input, photoId));
       pdf.image(bytes, x, y, { width, height });
       release(bytes);
       // Lets the stream pass this photo on before it takes the next.
