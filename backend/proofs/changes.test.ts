@@ -73,6 +73,15 @@ it('keeps the papers of the door through a move there and back', async () => {
   expect(await wordsOf(job)).not.toContain('Discovery');
 });
 
+it('does not call it a correction when an attempt takes new documents from the job', async () => {
+  const { job } = await addServed({}, { basis: null });
+  await sign(job);
+  await edit(job, { documents: ['Writ'] });
+  expect(await changesOf(job)).toEqual([
+    'The recipient, the documents or the time they were received changed.',
+  ]);
+});
+
 it('keeps the zone of an old record when the job moves to another', async () => {
   const { job, service } = await addServed();
   const { timeZone, zoneOffsets, ...basis } = service.basis;

@@ -47,6 +47,11 @@ it('takes invisible text for none, and lets no name break its line or turn it ro
   expect(await wordsOf(job)).toContain('the papers with Lee 5. Park.');
 });
 
+it('adds no full stop to a note that ends in its own language’s', async () => {
+  const { job } = await addServed({}, { notes: '他说「不在。」' });
+  expect(await wordsOf(job)).toContain('"My notes read: “他说「不在。」”"');
+});
+
 it('gives a fix no time that the record lacks', async () => {
   const { job } = await addServed({}, { flags: ['timeEdited'] });
   expect(await wordsOf(job)).toContain(

@@ -3,7 +3,7 @@ export const BLANK = '______________';
 
 /** Ends a sentence whose last words may bring their own stop, as "Inc." does. */
 export const sentence = (text: string) =>
-  /[.!?]”?$/.test(text) ? text : `${text}.`;
+  /[.!?。！？؟۔][”」』]*$/.test(text) ? text : `${text}.`;
 
 /** A user's own words. */
 export const quoted = (text: string) => `“${text.trim()}”`;
