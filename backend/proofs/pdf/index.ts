@@ -24,8 +24,8 @@ const MANY_MARKS = 3000;
 const MOST_MARKS_KEPT = 50_000;
 const MOST_PICTURE_BYTES_KEPT = 8 * 2 ** 20;
 
-const usualThread = new RenderThread({ idleMs: 5 * 60_000 });
-/** Keeps a very long text from holding up other proofs. */
+const usualThread = new RenderThread({ idleMs: 5 * 60_000, heapMb: 256 });
+/** Keeps a very long text from holding up other proofs. It may need a large heap. */
 const spareThread = new RenderThread({ idleMs: 1000 });
 
 const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);

@@ -4,18 +4,24 @@ import type { Piscina } from 'piscina';
 
 import type * as worker from './worker';
 
+interface ThreadOptions {
+  idleMs: number;
+  /** V8 lets a heap grow to four times what it holds, unless its limit is low. */
+  heapMb?: number;
+}
+
 type Tasks = typeof worker;
 
 /** Starts on first use, ends when idle, and never keeps the process alive. */
 export class RenderThread {
-  private readonly idleMs: number;
+  private readonly options: ThreadOptions;
   /** Tasks wait here, because Piscina would leave its queue waiting after a crash. */
   private readonly queue = new Semaphore(1);
   private pool?: Piscina;
   private running?: AbortController;
 
-  constructor({ idleMs }: { idleMs: number }) {
-    this.idleMs = idleMs;
+  constructor(options: ThreadOptions) {
+    this.options = options;
   }
 
   private async start() {
@@ -27,13 +33,12 @@ export class RenderThread {
       execArgv: [],
       minThreads: 0,
       maxThreads: 1,
-      idleTimeout: this.idleMs,
+      idleTimeout: this.options.idleMs,
       // A thread that sleeps in Atomics.wait frees no memory.
       atomics: 'disabled',
-      // V8 lets a heap grow to four times what it holds, unless its limit is low.
       resourceLimits: {
         maxYoungGenerationSizeMb: 8,
-        maxOldGenerationSizeMb: 256,
+        maxOldGenerationSizeMb: this.options.heapMb,
       },
     });
     // A thread that fails to start has no task yet, and so rejects none.
