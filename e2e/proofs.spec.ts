@@ -235,8 +235,11 @@ test('the office completes a proof, records it on paper and downloads the eviden
   await button(desk, 'Read it again').click();
   await button(desk, 'More').click();
   const unsigned = await download(desk, /^Print an unsigned copy/);
-  expect(await readPdf(unsigned.bytes)).toContain('Amended Petition');
+  const printed = await readPdf(unsigned.bytes);
+  expect(printed).toContain('Amended Petition');
   await row(desk, 'Mark as signed on paper').click();
+  const [reference] = printed.match(/Ref\. \w{6}/);
+  await expect(desk.getByText(`says “${reference}”`)).toBeVisible();
   await button(desk, 'Mark as signed').click();
   await expect(visibleText(desk, 'Signed on paper')).toBeVisible();
 

@@ -1,5 +1,5 @@
 // The proof that would be signed next.
-import type { ProofKey, User } from '@psf/core';
+import { type ProofKey, type User, copyReferenceOf } from '@psf/core';
 
 import type { Db } from '../db';
 import { requireSelfOrCoordinator } from '../http/access';
@@ -50,6 +50,11 @@ export async function loadProof(
   if (!exists(standing)) throw ifNone();
   return { record, standing, draft: await loadDraft(db, record, standing) };
 }
+
+export const copyForInk = ({ document, contentHash }: Draft) => ({
+  ...document,
+  signer: [...document.signer, copyReferenceOf(contentHash)],
+});
 
 export const proofChanged = () =>
   new HttpError(

@@ -8,7 +8,13 @@ import { requireReaderOf } from '../jobs/service';
 import type { Spool } from '../media/spool';
 import { copyIntactFile } from '../photos/files';
 import type { Stores } from '../stores';
-import { loadDraft, loadProof, proofChanged, refuseIfAny } from './drafts';
+import {
+  copyForInk,
+  loadDraft,
+  loadProof,
+  proofChanged,
+  refuseIfAny,
+} from './drafts';
 import { loadJobRecord } from './jobRecords';
 import { countPages, drawDraftPage, drawSignedPage, makePdf } from './pdf';
 import { findProof } from './queries';
@@ -62,7 +68,8 @@ export async function printUnsigned(
 ) {
   const draft = await loadPrintableDraft(db, caller, key);
   if (copy === 'unsigned') refuseIfAny(draft.missing);
-  const { bytes } = await makePdf(media, draft.document, {
+  const document = copy === 'draft' ? draft.document : copyForInk(draft);
+  const { bytes } = await makePdf(media, document, {
     isDraft: copy === 'draft',
     strokes: null,
     createdAt: new Date(),

@@ -20,7 +20,13 @@ import { lockJob } from '../jobs/service';
 import { sha256Of } from '../sha256';
 import type { Stores } from '../stores';
 import { settingsHashOf } from './content';
-import { type Draft, loadProof, proofChanged, refuseIfAny } from './drafts';
+import {
+  type Draft,
+  copyForInk,
+  loadProof,
+  proofChanged,
+  refuseIfAny,
+} from './drafts';
 import { doorTime } from './facts';
 import { withProofFile } from './files';
 import { makePdf } from './pdf';
@@ -68,10 +74,9 @@ async function makeProof({ media }: Stores, signing: Signing, draft: Draft) {
   const { id, key, contentHash, drawn, caller, at } = signing;
   const { content } = draft;
   const time = doorTime(at.toISOString(), zoneOffsetsOf(content.timeZone));
-  const document = writeDocument(
-    content,
-    drawn && { time, place: drawn.place }
-  );
+  const document = drawn
+    ? writeDocument(content, { time, place: drawn.place })
+    : copyForInk(draft);
   const { bytes, pageCount } = await makePdf(media, document, {
     isDraft: false,
     strokes: drawn?.strokes ?? null,

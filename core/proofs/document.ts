@@ -51,3 +51,7 @@ export interface ProofDocument {
   notary: string[] | null;
   exhibits: ProofExhibit[];
 }
+
+/** Printed on a copy for ink, so that it can be told from one of other words. */
+export const copyReferenceOf = (contentHash: string) =>
+  `Ref. ${contentHash.slice(0, 6).toUpperCase()}`;

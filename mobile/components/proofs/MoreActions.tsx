@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { Proof, ProofDraft } from '@psf/core';
+import { type Proof, type ProofDraft, copyReferenceOf } from '@psf/core';
 
 import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { Button } from '@/components/ui/Button';
@@ -27,12 +27,17 @@ function PaperDialog({
   onClose,
 }: DraftProps & { onClose: () => void }) {
   const { t } = useTranslation();
+  // What is confirmed must not change under the open dialog.
+  const [contentHash] = useState(draft.contentHash);
   return (
     <ConfirmDialog
       title={t('proofs.paper.title')}
-      message={t('proofs.paper.detail', { name: proof.userName })}
+      message={t('proofs.paper.detail', {
+        name: proof.userName,
+        reference: copyReferenceOf(contentHash),
+      })}
       label={t('proofs.paper.confirm')}
-      onConfirm={usePaperSigning(proof, draft.contentHash)}
+      onConfirm={usePaperSigning(proof, contentHash)}
       doneMessage={t('proofs.paper.done')}
       onClose={onClose}
     />

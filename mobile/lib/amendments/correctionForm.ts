@@ -28,7 +28,7 @@ import {
 } from './correctionValues';
 
 /** What a proof can point to besides an answer. */
-const PARTS = ['address', 'papers', 'exceptions'];
+const PARTS = ['attemptedAt', 'address', 'papers', 'exceptions'];
 
 /** The answer that the form was opened for, as the record spells its question. */
 function wantedAnswerOf({ attempt, wantedField }: CorrectionSubject) {

@@ -129,7 +129,7 @@ export default {
   paper: {
     title: 'Mark as signed on paper?',
     detail:
-      'Do this only if {{name}} has signed a copy that reads the same as this one. The office keeps the unsigned copy, and stops waiting for a signature. This cannot be undone.',
+      'Do this only if {{name}} has signed a copy that says “{{reference}}” under the signature. One with another reference has other words. The office keeps the unsigned copy, and stops waiting for a signature. This cannot be undone.',
     confirm: 'Mark as signed',
     done: 'Marked as signed on paper',
   },
