@@ -1,13 +1,8 @@
 import { type Db, insertIfNew } from '../db';
-import { EDITS_PREFIX } from '../db/proofTables';
 
 /** Every setting that the office has made, by its name. There are under 60. */
 export async function readSettings(db: Db) {
-  const rows = await db
-    .selectFrom('settings')
-    .selectAll()
-    .where('name', 'not like', `${EDITS_PREFIX}%`)
-    .execute();
+  const rows = await db.selectFrom('settings').selectAll().execute();
   return new Map(
     rows.map(({ name, record }): [string, object] => [name, JSON.parse(record)])
   );

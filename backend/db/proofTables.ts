@@ -23,13 +23,10 @@ export interface AwaitedProofsTable extends ProofKey {
   since: number;
 }
 
-/** Begins the name of each row of `settings` that says who edited a record. */
-export const EDITS_PREFIX = 'edits:';
-
 export interface ProofTables {
   proofs: ProofsTable;
   awaitedProofs: AwaitedProofsTable;
-  /** The company's details, its changes to each wording, and who edited what, as JSON. */
+  /** The company's details, and its changes to each wording, as JSON. */
   settings: { name: string; record: string };
   /** Apart from `users`, so that no reply can carry one by mistake. */
   profiles: { userId: string; record: string };

@@ -185,6 +185,16 @@ export interface UnfinishedSigningsTable {
   startedAt: number;
 }
 
+/** Who last changed each field. Apart from the records, which phones download. */
+interface FieldEditsTable {
+  kind: string;
+  recordId: string;
+  field: string;
+  userId: string;
+  userName: string;
+  at: string;
+}
+
 export interface Tables extends AddressTables, ProofTables {
   users: UsersTable;
   sessions: SessionsTable;
@@ -200,5 +210,6 @@ export interface Tables extends AddressTables, ProofTables {
   photos: PhotosTable;
   looseFiles: LooseFilesTable;
   unfinishedSignings: UnfinishedSigningsTable;
+  fieldEdits: FieldEditsTable;
   restores: { restoredAt: number };
 }

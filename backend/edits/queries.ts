@@ -1,34 +1,43 @@
-// Each edited record has a row in `settings`, so that no reply which a phone
-// downloads carries an editor's name.
 import type { EditedKind, FieldEdit } from '@psf/core';
 
 import type { Db } from '../db';
-import { EDITS_PREFIX } from '../db/proofTables';
 
 export interface EditedRecord {
   kind: EditedKind;
   id: string;
 }
 
-const nameOf = ({ kind, id }: EditedRecord) => `${EDITS_PREFIX}${kind}:${id}`;
-
-export async function listEdits(db: Db, edited: EditedRecord) {
-  const row = await db
-    .selectFrom('settings')
-    .select('record')
-    .where('name', '=', nameOf(edited))
-    .executeTakeFirst();
-  return row ? (JSON.parse(row.record) as FieldEdit[]) : [];
-}
-
-export function saveEdits(trx: Db, edited: EditedRecord, edits: FieldEdit[]) {
-  const record = JSON.stringify(edits);
-  return trx
-    .insertInto('settings')
-    .values({ name: nameOf(edited), record })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet({ record }))
+export const listEdits = (
+  db: Db,
+  { kind, id }: EditedRecord
+): Promise<FieldEdit[]> =>
+  db
+    .selectFrom('fieldEdits')
+    .select(['field', 'userId', 'userName', 'at'])
+    .where('kind', '=', kind)
+    .where('recordId', '=', id)
+    .orderBy('at')
     .execute();
-}
 
-export const deleteEdits = (trx: Db, edited: EditedRecord) =>
-  trx.deleteFrom('settings').where('name', '=', nameOf(edited)).execute();
+export const insertEdits = (
+  trx: Db,
+  { kind, id }: EditedRecord,
+  edits: FieldEdit[]
+) =>
+  trx
+    .insertInto('fieldEdits')
+    .values(edits.map((edit) => ({ kind, recordId: id, ...edit })))
+    .execute();
+
+/** Of these fields, or else of the whole record. */
+export function deleteEdits(
+  trx: Db,
+  { kind, id }: EditedRecord,
+  fields?: string[]
+) {
+  const all = trx
+    .deleteFrom('fieldEdits')
+    .where('kind', '=', kind)
+    .where('recordId', '=', id);
+  return (fields ? all.where('field', 'in', fields) : all).execute();
+}

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { User } from '@psf/core';
 
 import type { Db } from '../db';
-import { type EditedRecord, listEdits, saveEdits } from './queries';
+import { type EditedRecord, deleteEdits, insertEdits } from './queries';
 
 export { deleteEdits, listEdits } from './queries';
 
@@ -23,12 +23,16 @@ export async function recordEdit<Item extends object>(
       field !== 'updatedAt' && !isDeepStrictEqual(from[field], to[field])
   );
   if (changed.length === 0) return;
-  const earlier = (await listEdits(trx, edited)).filter(
-    ({ field }) => !changed.some((name) => name === field)
+  await deleteEdits(trx, edited, changed);
+  if (!editor) return;
+  const by = {
+    userId: editor.id,
+    userName: editor.name,
+    at: new Date().toISOString(),
+  };
+  await insertEdits(
+    trx,
+    edited,
+    changed.map((field) => ({ field, ...by }))
   );
-  const at = new Date().toISOString();
-  const latest = changed.flatMap((field) =>
-    editor ? { field, userId: editor.id, userName: editor.name, at } : []
-  );
-  await saveEdits(trx, edited, [...earlier, ...latest]);
 }
