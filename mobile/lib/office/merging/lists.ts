@@ -21,7 +21,14 @@ interface ListOptions<Item> {
   keyOf?: (item: Item) => string;
   /** An item holds more than its key, so two people can edit one differently. */
   hasDetails?: boolean;
+  /** Items are typed, not ticked, so one in another's place is its rewording. */
+  isTyped?: boolean;
 }
+
+const mapVersions = <From, To>(
+  { opened, mine, theirs }: Versions<From>,
+  read: (values: From) => To
+) => ({ opened: read(opened), mine: read(mine), theirs: read(theirs) });
 
 /** A repeated item counts each time, as two subpoenas do. */
 function byKey<Item>(items: Item[], keyOf: (item: Item) => string) {
@@ -34,6 +41,32 @@ function byKey<Item>(items: Item[], keyOf: (item: Item) => string) {
   return keyed;
 }
 
+/** Gives an item that both people reworded its old key, so that one wording is chosen. */
+function pairRewordings<Item>(lists: Versions<Map<string, Item>>) {
+  const all = Object.values(lists);
+  const holders = (key: string) => all.filter((it) => it.has(key)).length;
+  // What only one version has, by its place after an item that all have.
+  const { opened, mine, theirs } = mapVersions(lists, (items) => {
+    const byPlace = new Map<string, string>();
+    let place = '';
+    for (const key of items.keys()) {
+      if (holders(key) === all.length) place = `${key}\0`;
+      if (holders(key) === 1) byPlace.set((place += '+'), key);
+    }
+    return byPlace;
+  });
+  const oldKeys = new Map<string | undefined, string>();
+  for (const [place, key] of opened) {
+    if (!mine.has(place) || !theirs.has(place)) continue;
+    oldKeys.set(mine.get(place), key).set(theirs.get(place), key);
+  }
+  return mapVersions(
+    lists,
+    (items) =>
+      new Map([...items].map(([key, item]) => [oldKeys.get(key) ?? key, item]))
+  );
+}
+
 export function mergeList<Item>(
   name: string,
   lists: Versions<Item[]>,
@@ -41,13 +74,15 @@ export function mergeList<Item>(
   options: ListOptions<Item>
 ): Merged<Item[]> {
   const { label, text, sources = [name], keyOf = tidyKey } = options;
-  const opened = byKey(lists.opened, keyOf);
-  const mine = byKey(lists.mine, keyOf);
-  const theirs = byKey(lists.theirs, keyOf);
+  const keyed = mapVersions(lists, (items) => byKey(items, keyOf));
+  const { opened, mine, theirs } = options.isTyped
+    ? pairRewordings(keyed)
+    : keyed;
+  const contentOf = options.hasDetails ? tidyKey : keyOf;
   const isAlike = (a?: Item, b?: Item) =>
-    options.hasDetails
-      ? tidyKey(a) === tidyKey(b)
-      : (a === undefined) === (b === undefined);
+    a === undefined || b === undefined
+      ? a === b
+      : contentOf(a) === contentOf(b);
   const textOf = (item?: Item) =>
     item === undefined ? t('merging.removed') : text(item);
 
@@ -87,11 +122,6 @@ export function mergeList<Item>(
   };
 }
 
-const mapVersions = <From, To>(
-  { opened, mine, theirs }: Versions<From>,
-  read: (values: From) => To
-) => ({ opened: read(opened), mine: read(mine), theirs: read(theirs) });
-
 export const listPart = <Values, Item>(
   field: FieldOf<Values>,
   options: ListOptions<Item>
@@ -118,6 +148,7 @@ export const linesPart = <Values>(
     const { values, changes } = mergeList(field, lists, choices, {
       ...options,
       text: String,
+      isTyped: true,
     });
     // What was typed stays as it is, unless there is something to put in it.
     const text = isEqual(values, lists.mine) ? texts.mine : values.join('\n');

@@ -59,10 +59,26 @@ it.each([
   ['A\nB\n- C', 'A\nB\nB', 'A\nB\nC\nB', 'Added: B'],
   ['A\nB\nC\n', 'A\nB\nC', 'A\nB\nC\n', undefined],
   ['A\nB', 'B\nA', 'B\nA', undefined],
+  ['B\nMine', 'B\nTheirs', 'B\nMine\nTheirs', 'Added: Theirs'],
 ])('my lines %j and theirs %j give %j', (mine, theirs, papers, news) => {
   const { values, changes } = merged({ papers: mine }, { papers: theirs });
   expect(values.papers).toBe(papers);
   expect(changes.map((it) => it.theirs)).toEqual(news ? [news] : []);
+});
+
+it.each([
+  ['mine', 'Amended A\nB\nMine\nTheirs'],
+  ['theirs', 'Original A\nB\nMine\nTheirs'],
+])('a line that both reworded is kept once, as %s', (side, papers) => {
+  const mine = { papers: 'Amended A\nB\nMine' };
+  const theirs = { papers: 'Original A\nB\nTheirs' };
+  const { changes } = merged(mine, theirs);
+  expect(changes).toMatchObject([
+    { was: 'A', mine: 'Amended A', theirs: 'Original A' },
+    { theirs: 'Added: Theirs' },
+  ]);
+  const choices = { [changes[0].key]: side };
+  expect(merged(mine, theirs, { choices }).values.papers).toBe(papers);
 });
 
 describe('after a lost reply', () => {
@@ -128,6 +144,22 @@ describe('a rule', () => {
     });
     expect(values.readyWindows).toEqual(['morning', 'evening']);
     expect(changes.some(isConflicting)).toBe(false);
+  });
+
+  it('asks which hours to keep, if both changed the same ones', () => {
+    const from = (time) => ({
+      ...rule,
+      ...ruleValuesOf({
+        diligence: { windows: [{ days: [2], from: time, to: '15:00' }] },
+      }),
+    });
+    const { values, changes } = ruleMerge(String)({
+      opened: from('10:00'),
+      mine: from('11:00'),
+      theirs: from('13:00'),
+    });
+    expect(values.ownWindows).toEqual(from('11:00').ownWindows);
+    expect(changes.map(isConflicting)).toEqual([true]);
   });
 
   it('never puts my county in their state', () => {

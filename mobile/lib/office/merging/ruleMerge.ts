@@ -72,6 +72,7 @@ export function ruleMerge(nameOf: (id: string) => string) {
     listPart('ownWindows', {
       label: labels.ownWindows,
       text: (window: VisitWindow) => windowsText({ ownWindows: [window] }),
+      isTyped: true,
       sources: DILIGENCE,
     }),
   ]);
