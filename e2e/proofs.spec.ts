@@ -215,12 +215,20 @@ test('the office completes a proof, records it on paper and downloads the eviden
   await expect(row(page, 'Add the court')).toHaveCount(0);
 
   const desk = await newDevice({ viewport: { width: 1440, height: 900 } });
-  await changeJob(office, job, { documents: ['Citation', 'Amended Petition'] });
+  await changeJob(office, job, {
+    documents: ['Citation', 'Amended Petition'],
+    receivedAt: null,
+  });
   await goTo(desk, office);
   await choice(desk, 'All').click();
   await openJob(desk, job);
   await button(desk, /^Proofs/).click();
   await row(desk, 'For Sam Ortega to sign').click();
+  await row(desk, 'Add when the papers were received').click();
+  await expect(field(desk, 'Papers received')).toBeFocused();
+  await expect(field(desk, 'Papers received')).toBeInViewport();
+  await fill(desk, { 'Papers received': '2020-01-02T09:00' });
+  await button(desk, 'Save').click();
   await row(desk, 'Add the court').click();
   await expect(field(desk, 'Court')).toBeFocused();
   await expect(field(desk, 'Court')).toBeInViewport();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/ui/DateField';
 import { IconOnlyButton } from '@/components/ui/IconOnlyButton';
+import type { FocusRef } from '@/components/ui/PickerField';
+import { useIsStartingField } from '@/components/ui/useIsStartingField';
 import type { JobValues } from '@/lib/office/jobForm';
 import { INCOMPLETE_TIME } from '@/lib/office/receivedTime';
 
@@ -20,13 +22,21 @@ export function ReceivedField({ control }: { control: Control<JobValues> }) {
   // A browser drops a half-typed time only with its box.
   const [timesCleared, setTimesCleared] = useState(0);
   const isIncomplete = value === INCOMPLETE_TIME;
+  const box = useRef<Parameters<FocusRef>[0]>(null);
+  const isStartingField = useIsStartingField('receivedAt');
+  useEffect(() => {
+    if (isStartingField) box.current?.focus();
+  }, [isStartingField]);
 
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1">
         <DateField
           key={timesCleared}
-          ref={ref}
+          ref={(element) => {
+            ref(element);
+            box.current = element;
+          }}
           mode="datetime"
           label={t('jobs.label.receivedAt')}
           hint={t('jobEditor.received.hint')}
