@@ -49,7 +49,7 @@ export function UserDialog({
       target.opened
         ? mutations.change(target.opened, toUserChange(values, target.opened))
         : mutations.add(toNewUser(values), target),
-    sharing: user && {
+    sharing: {
       kind: 'user',
       reload: mutations.reload,
       merge: userMerge(),

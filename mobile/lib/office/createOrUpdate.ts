@@ -1,4 +1,4 @@
-import { fieldErrorsOf, hasErrorCode } from './saveErrors';
+import { AlreadyCreatedError, fieldErrorsOf, hasErrorCode } from './saveErrors';
 
 interface Calls<Input, Saved> {
   create: (input: Input & { id: string }) => Promise<Saved>;
@@ -11,10 +11,7 @@ export interface SaveTarget<Saved> {
   newId: string;
 }
 
-/**
- * Updates the opened record unless someone else has, or creates a new one. If an
- * earlier try created it but its reply was lost, that record is updated.
- */
+/** Updates the opened record unless someone else has, or creates a new one. */
 export function createOrUpdate<
   Input,
   Saved extends { id: string; updatedAt?: string },
@@ -26,10 +23,11 @@ export function createOrUpdate<
   if (opened) {
     return update(opened.id, { ...input, updatedAt: opened.updatedAt });
   }
-  return create({ ...input, id: newId }).catch((error: unknown) => {
+  return create({ ...input, id: newId }).catch((error: Error) => {
     const isAlreadyCreated =
       hasErrorCode('conflict', error) && fieldErrorsOf(error).length === 0;
-    if (!isAlreadyCreated) throw error;
-    return update(newId, input);
+    throw isAlreadyCreated
+      ? new AlreadyCreatedError(newId, error.message)
+      : error;
   });
 }

@@ -32,3 +32,14 @@ export class FieldSaveError extends Error {
 
 /** A save went through, but the form was changed while it did. */
 export class EditedWhileSavingError extends Error {}
+
+/** A new record is already stored, with other values, as after a lost reply. */
+export class AlreadyCreatedError extends Error {
+  readonly id: string;
+
+  constructor(id: string, message: string) {
+    super(message);
+    this.name = 'AlreadyCreatedError';
+    this.id = id;
+  }
+}

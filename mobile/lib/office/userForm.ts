@@ -38,6 +38,8 @@ export function toUserChange(values: UserValues, user: User): UserChange {
   return {
     ...changedFields(opened, typed),
     from: changedFields(typed, opened),
+    // Only a new user's form has one, and it may be saved more than once.
+    ...(values.password !== '' && { password: values.password }),
   };
 }
 
@@ -52,6 +54,14 @@ export function userMerge() {
       label: labels.role,
       text: ({ role }) => t(`office.users.role.${role}`),
     }),
+    // The stored password cannot be read, so there is nothing to compare.
+    {
+      fields: ['password'],
+      merge: ({ mine }) => ({
+        values: { password: mine.password },
+        changes: [],
+      }),
+    },
   ]);
 }
 

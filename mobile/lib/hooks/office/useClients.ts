@@ -45,7 +45,7 @@ export function useSaveClient() {
 export function useReloadClient() {
   const api = useApi();
   const list = useListCache<Client>(officeKeys.clients);
-  return async ({ id }: Client) => {
+  return async (id: string) => {
     const client = (await api.listClients()).find((it) => it.id === id);
     if (!client) throw new Error(t('office.clients.gone'));
     list.upsert(client);

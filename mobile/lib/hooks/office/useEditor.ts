@@ -136,12 +136,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   const finish = (saved: RecordByFormKind[Kind], sent: Values) => {
     const typed = form.getValues();
     if (isEqual(sent, typed)) return onSaved(saved);
-    // Later saves update the saved record. A new user is created again instead,
-    // under the same id, because only that request carries the password.
-    if (sharing || opened) {
-      const versions = { opened: sent, mine: typed, theirs: valuesOf(saved) };
-      shared.rebase(saved, sharing?.merge(versions).values ?? typed);
-    }
+    const versions = { opened: sent, mine: typed, theirs: valuesOf(saved) };
+    shared.rebase(saved, sharing?.merge(versions).values ?? typed);
     setFailure(new EditedWhileSavingError());
   };
 

@@ -5,9 +5,8 @@ import type { Job, JobInput, StatusChange } from '@psf/core';
 import { useApi } from '@/lib/hooks/useApi';
 import { useJobChanged } from '@/lib/hooks/useJobChanged';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
-import type { SaveTarget } from '@/lib/office/createOrUpdate';
+import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 import { ignoreNotFound, isConflict } from '@/lib/office/saveErrors';
-import { saveJob } from '@/lib/office/saveJob';
 
 import { officeKeys } from './officeKeys';
 import type { JobPages } from './useOfficeJobs';
@@ -41,25 +40,28 @@ export function useJobMutations() {
   const api = useApi();
   const updateCache = useUpdateJobCache();
   const jobChanged = useJobChanged();
-  const reload = async ({ id }: Job) => {
+  const reload = async (id: string) => {
     const job = await api.readJob(id);
     updateCache(id, job);
     return job;
   };
   const catchUp = (job: Job) => async (error: unknown) => {
     // The refusal is the news, so it is reported even if the job cannot be read.
-    if (isConflict(error)) await reload(job).catch(() => undefined);
+    if (isConflict(error)) await reload(job.id).catch(() => undefined);
     // It may be only the reply that was lost.
     else void jobChanged(job.id);
     throw error;
   };
   return {
     save: async (input: JobInput, target: SaveTarget<Job>) => {
-      const job = await saveJob(api, input, target).catch((error: unknown) => {
-        if (!isConflict(error))
-          void jobChanged(target.opened?.id ?? target.newId);
-        throw error;
-      });
+      const calls = { create: api.createJob, update: api.updateJob };
+      const job = await createOrUpdate(calls, input, target).catch(
+        (error: unknown) => {
+          if (!isConflict(error))
+            void jobChanged(target.opened?.id ?? target.newId);
+          throw error;
+        }
+      );
       updateCache(job.id, job);
       return job;
     },

@@ -61,9 +61,9 @@ export function useRuleMutations() {
       void refreshDownloads();
       return rule;
     },
-    reload: async (opened: Rule) => {
+    reload: async (id: string) => {
       const rules = await api.downloadRules(null);
-      const rule = rules?.items.find(({ id }) => id === opened.id);
+      const rule = rules?.items.find((it) => it.id === id);
       if (!rule) throw new Error(t('rules.gone'));
       list.upsert(rule);
       return rule;

@@ -41,7 +41,7 @@ export function useProfileEditor(user: UserWithProfile, onSaved: () => void) {
       }),
     sharing: {
       kind: 'profile',
-      reload: ({ id }) => api.readUser(id),
+      reload: api.readUser,
       merge: profileMerge(),
     },
     onSaved,

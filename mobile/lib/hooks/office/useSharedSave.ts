@@ -12,7 +12,7 @@ import { isEqual } from '@/lib/office/forms';
 import { jobEditsIn } from '@/lib/office/merging/jobMerge';
 import type { Choices, Merge, Versions } from '@/lib/office/merging/merge';
 import { type Review, withEditors } from '@/lib/office/merging/review';
-import { hasErrorCode } from '@/lib/office/saveErrors';
+import { AlreadyCreatedError, hasErrorCode } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
 
@@ -22,7 +22,7 @@ const MAX_REPEATS = 2;
 /** How to edit a record that others may change while its form is open. */
 export interface Sharing<Values, Saved> {
   kind: EditedKind | 'job';
-  reload: (opened: Saved) => Promise<Saved>;
+  reload: (id: string) => Promise<Saved>;
   merge: Merge<Values>;
 }
 
@@ -90,16 +90,16 @@ export function useSharedSave<
 
   async function catchUp(
     values: Values,
-    over: Saved,
+    start: { id: string; values: Values },
     { kind, reload, merge }: Sharing<Values, Saved>,
     lost: Values[]
   ) {
-    const newer = await reload(over).catch((error: unknown) => {
+    const newer = await reload(start.id).catch((error: unknown) => {
       // Being offline now says nothing of the save whose reply was lost.
       const isInDoubt = lost.length > 0 && error instanceof NotDeliveredError;
       throw isInDoubt ? new ApiError('unavailable') : error;
     });
-    const stored = { opened: valuesOf(over), theirs: valuesOf(newer) };
+    const stored = { opened: start.values, theirs: valuesOf(newer) };
     const withTheirs = (mine: Values) =>
       merge({ ...stored, mine }, { unconfirmed: lost });
     const typed = form.getValues();
@@ -125,17 +125,22 @@ export function useSharedSave<
       saved: await send(values, over),
       sent: values,
     });
-    if (!over || !sharing) return sendNow();
-    const catchUpAndSave = async () => {
-      const next = await catchUp(values, over, sharing, lost);
+    if (!sharing) return sendNow();
+    const catchUpAndSave = async (id: string, start: Values) => {
+      const next = await catchUp(values, { id, values: start }, sharing, lost);
       return next && saveOver(next.values, next.newer, [], repeats + 1);
     };
     // A field that was changed back looks unchanged until the record is read.
-    if (lost.length > 0) return catchUpAndSave();
+    if (over && lost.length > 0) return catchUpAndSave(over.id, valuesOf(over));
     return sendNow().catch((error: unknown) => {
-      if (isUnconfirmed(error)) setUnconfirmed([values]);
-      if (!hasErrorCode('stale', error) || repeats >= MAX_REPEATS) throw error;
-      return catchUpAndSave();
+      if (isUnconfirmed(error)) setUnconfirmed([...lost, values]);
+      // A colleague may have edited it since, so it is merged like any other.
+      if (error instanceof AlreadyCreatedError) {
+        return catchUpAndSave(error.id, lost[0] ?? valuesOf());
+      }
+      const isStale = over && hasErrorCode('stale', error);
+      if (!isStale || repeats >= MAX_REPEATS) throw error;
+      return catchUpAndSave(over.id, valuesOf(over));
     });
   }
 

@@ -8,8 +8,7 @@ import type { Job, JobInput, TrayStatus, UnmatchedDetail } from '@psf/core';
 
 import { useApi } from '@/lib/hooks/useApi';
 import { useRefreshDownloads } from '@/lib/hooks/useSyncProgress';
-import type { SaveTarget } from '@/lib/office/createOrUpdate';
-import { saveJob } from '@/lib/office/saveJob';
+import { type SaveTarget, createOrUpdate } from '@/lib/office/createOrUpdate';
 
 import { officeKeys } from './officeKeys';
 import { CURSOR_PAGING, rowsOf } from './paging';
@@ -88,7 +87,8 @@ export function useUnmatchedDecisions({ id, lostJob }: UnmatchedDetail) {
     makeJob: async (input: JobInput, { opened, newId }: SaveTarget<Job>) => {
       const create = (job: JobInput) => api.makeJobForUnmatched(id, job);
       const target = { opened, newId: lostJob.id ?? newId };
-      const job = await decide(saveJob(api, input, target, create));
+      const calls = { create, update: api.updateJob };
+      const job = await decide(createOrUpdate(calls, input, target));
       void refreshDownloads();
       return job;
     },

@@ -35,7 +35,7 @@ export function useUserMutations() {
         user,
         target
       ).then(updateCache),
-    reload: async ({ id }: User) => {
+    reload: async (id: string) => {
       const user = (await api.listUsers()).find((it) => it.id === id);
       if (!user) throw new Error(t('office.users.gone'));
       return updateCache(user);

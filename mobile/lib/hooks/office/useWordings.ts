@@ -45,7 +45,7 @@ export function useWordingEditor(wording: Wording, onSaved: () => void) {
         .then(updateCache, list.refetchAndThrow),
     sharing: {
       kind: 'wording',
-      reload: async ({ id }) => {
+      reload: async (id) => {
         const all = await api.listWordings();
         const stored = all.find(({ jurisdiction }) => jurisdiction === id);
         if (!stored) throw new Error(t('wordings.gone'));

@@ -2,15 +2,7 @@
 // address or a hazard to it. A save erases neither.
 import { t } from 'i18next';
 
-import {
-  type FieldEdit,
-  type Job,
-  type JobEvent,
-  type JobInput,
-  normalizedWords,
-  sameAddress,
-  withHazard,
-} from '@psf/core';
+import { type FieldEdit, type JobEvent, normalizedWords } from '@psf/core';
 
 import { dayText, jurisdictionText } from '@/lib/jobs/jobText';
 import { localTime } from '@/lib/utils/timeText';
@@ -83,19 +75,3 @@ export const jobEditsIn = (events: JobEvent[]): FieldEdit[] =>
       at,
     }));
   });
-
-/** For a form that never saw its job, because the reply to its creation was lost. */
-export function withDoorReports(input: JobInput, stored: Job): JobInput {
-  if (!stored.hasAttempts) return input;
-  const mine = input.otherAddresses ?? [];
-  const added = stored.otherAddresses.filter(
-    (address) =>
-      !sameAddress(input, address) &&
-      !mine.some((it) => it.id === address.id || sameAddress(it, address))
-  );
-  return {
-    ...input,
-    hazard: filledLines(stored.hazard).reduce(withHazard, input.hazard ?? ''),
-    otherAddresses: [...mine, ...added],
-  };
-}
