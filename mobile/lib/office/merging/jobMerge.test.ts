@@ -4,14 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { aJob } from '@/testing/fixtures';
 
-import { jobValuesOf, toJobInput } from '../jobForm';
-import {
-  aDoorAddress,
-  aJobWith,
-  anAddress,
-  typedAddress,
-  withAddress,
-} from '../testing/jobValues';
+import { anAddress, typedAddress, withAddress } from '../testing/jobValues';
 import { MAIN, elm, job, merged, myList, promoted } from '../testing/mergedJob';
 
 it('keeps my fields and takes their others', () => {
