@@ -242,6 +242,7 @@ test('the office completes a proof, records it on paper and downloads the eviden
   await expect(desk.getByText(`says “${reference}”`)).toBeVisible();
   await button(desk, 'Mark as signed').click();
   await expect(visibleText(desk, 'Signed on paper')).toBeVisible();
+  await expect(desk.getByText(/Recorded by .*M C[SD]T/).last()).toBeVisible();
 
   await button(desk, 'Back').click();
   await expect(row(desk, 'Signed on paper by Sam Ortega')).toBeVisible();

@@ -46,11 +46,11 @@ const pagesUnder = (path: string, pageCount: number, query = '') =>
 
 export function toSignedProof(proof: StoredProof): SignedProof {
   const { id, jobId, userId, userName, kind, title, fileName } = proof;
-  const { contentHash, signedAt, place, onPaper, sha256 } = proof;
+  const { contentHash, signedAt, zoneName, place, onPaper, sha256 } = proof;
   const path = `/api/proofs/${id}`;
   return {
     ...{ id, jobId, userId, userName, kind, title, fileName },
-    ...{ contentHash, signedAt, place, onPaper, sha256 },
+    ...{ contentHash, signedAt, zoneName, place, onPaper, sha256 },
     pdfUrl: `${path}/pdf`,
     pageUrls: pagesUnder(path, proof.pageCount),
   };

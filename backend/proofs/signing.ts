@@ -88,6 +88,7 @@ async function makeProof({ media }: Stores, signing: Signing, draft: Draft) {
     title: document.title,
     fileName: draftFileName(draft),
     signedAt: time.stamp,
+    zoneName: time.zone,
     place: drawn?.place ?? null,
     onPaper: drawn ? null : decisionBy(caller, at),
     sha256: sha256Of(bytes),

@@ -83,6 +83,8 @@ export const signedProofSchema = proofKeySchema.shape({
   contentHash: sha256Hex().required(),
   /** As the clocks read at the door. On paper, when that was recorded. */
   signedAt: instant().required(),
+  /** Such as `CST`. */
+  zoneName: string().required(),
   place: placeSchema.nullable().defined(),
   /** Who recorded that it was signed in ink. The PDF is then the unsigned copy. */
   onPaper: decisionSchema.nullable().defined(),

@@ -56,6 +56,7 @@ const READY = {
 const SIGNED = {
   ...{ id: 'p1', title: TITLE, userName: SERVER.name, place: PLACE },
   signedAt: '2025-03-03T10:00:00-06:00',
+  zoneName: 'CST',
   pdfUrl: '/api/proofs/p1/pdf',
   fileName: 'return.pdf',
   pageUrls: ['/api/proofs/p1/pages/1'],

@@ -4,10 +4,9 @@ import {
   type Proof,
   type ProofState,
   type SignedProof,
+  formatWallClock,
   stateName,
 } from '@psf/core';
-
-import { recordedTime } from '@/lib/utils/timeText';
 
 export type ShownProofState = ProofState | 'withdrawn';
 
@@ -22,7 +21,7 @@ export const caseHeadingOf = (proof: Proof) =>
 /** Who signed it, when and where. */
 export function signingText(signed: SignedProof) {
   const { userName: name, place, onPaper } = signed;
-  const time = recordedTime(signed.signedAt);
+  const time = `${formatWallClock(signed.signedAt, t('common.patterns.datetime'))} ${signed.zoneName}`;
   if (onPaper || !place) {
     return t('proofs.signed.onPaper', {
       name,
