@@ -39,8 +39,8 @@ import ProofScreen from './proofs/ProofScreen';
 import SignProofScreen from './proofs/SignProofScreen';
 import type { Routes, ScreenProps } from './routes';
 import ChangePasswordScreen from './settings/ChangePasswordScreen';
-import ProfileScreen from './settings/ProfileScreen';
 import SettingsScreen from './settings/SettingsScreen';
+import SignerProfileScreen from './settings/SignerProfileScreen';
 import { stackOptions } from './stackOptions';
 import SyncProgressScreen from './sync/SyncProgressScreen';
 import UnsentScreen from './sync/UnsentScreen';
@@ -66,7 +66,7 @@ const SERVER_SCREENS: Screens = {
   Unsent: UnsentScreen,
   Settings: SettingsScreen,
   ChangePassword: ChangePasswordScreen,
-  Profile: ProfileScreen,
+  Profile: SignerProfileScreen,
 };
 
 /** Only these exist in each state, and the first is where it opens. */

@@ -5,7 +5,7 @@ import { EditorLoader } from '@/components/office/EditorLoader';
 import { ProfileForm } from '@/components/proofSettings/ProfileForm';
 import { useProfile } from '@/lib/hooks/office/useProfile';
 
-export default function ProfileScreen({
+export default function SignerProfileScreen({
   route,
   navigation,
 }: ScreenProps<'Profile'>) {
