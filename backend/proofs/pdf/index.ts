@@ -1,13 +1,16 @@
 // A proof as a PDF, and its pages as pictures. The work is done in threads.
+import { Mutex } from 'async-mutex';
+import sharp from 'sharp';
+
 import type { ProofDocument } from '@psf/core';
 
 import type { MediaStore } from '../../media';
 import { sha256Of } from '../../sha256';
+import { asBuffer, unshared } from './bytes';
 import type { PdfInput, PdfOptions } from './draw/writePdf';
-import { PHOTO_BUDGET_BYTES, largeLane, smallLane, withPhotos } from './lanes';
-import type { Page } from './marks';
+import { largeLane, smallLane, withPhotos } from './lanes';
+import { PAGE, PIXELS_PER_POINT, type Page } from './marks';
 import { cachedWork, sharedWork } from './memo';
-import { asBuffer, runInWorker } from './pool';
 
 export { findUnprintable } from './text/families';
 export type { PdfOptions };
@@ -17,45 +20,50 @@ export const PAGE_PICTURE_TYPE = 'image/webp';
 /** Of a document as JSON. */
 const SMALL_TEXT_LENGTH = 50_000;
 const MOST_MARKS_KEPT = 50_000;
-const MEGABYTE = 2 ** 20;
+const MOST_PICTURE_BYTES_KEPT = 8 * 2 ** 20;
 
-const sizeOf = ({ length }: Uint8Array) => length;
 const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);
-const pictures = cachedWork<Buffer>(8 * MEGABYTE, sizeOf);
-const signedPdfs = cachedWork<Uint8Array>(
-  PHOTO_BUDGET_BYTES + 8 * MEGABYTE,
-  sizeOf
-);
+const pictures = cachedWork<Buffer>(MOST_PICTURE_BYTES_KEPT, (it) => it.length);
 const pdfs = sharedWork<Buffer>();
+/** Pages that are asked for together read their PDF once. */
+const signedPdfReader = new Mutex();
 
 async function layoutOf(document: ProofDocument) {
   const json = JSON.stringify(document);
   const key = sha256Of(json);
-  const layOut = () => runInWorker('layOut', document);
-  const pages = await layouts(key, () =>
-    json.length > SMALL_TEXT_LENGTH ? largeLane.runExclusive(layOut) : layOut()
-  );
+  const { thread } = json.length > SMALL_TEXT_LENGTH ? largeLane : smallLane;
+  const pages = await layouts(key, () => thread.run('layOut', document));
   return { key, pages };
 }
 
-async function render(
-  task: 'writePdf' | 'drawFirstPage',
+function toPicture(pixels: Uint8Array) {
+  const width = PAGE.width * PIXELS_PER_POINT;
+  const height = PAGE.height * PIXELS_PER_POINT;
+  return sharp(pixels, { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .webp({ quality: 75, effort: 1 })
+    .toBuffer();
+}
+
+function render(
+  task: 'makePdf' | 'drawFirstPage',
   media: MediaStore,
   { title, caption, signer, exhibits }: ProofDocument,
   input: PdfOptions & Pick<PdfInput, 'pages'>,
   priority = 0
 ) {
   const about = { title, author: signer[0] ?? '', subject: caption.caseNumber };
-  const bytes = await withPhotos(
+  return withPhotos(
     { media, pages: input.pages, exhibitCount: exhibits.length, priority },
-    (photos) =>
-      runInWorker(
+    async (thread, photos) => {
+      const bytes = await thread.run(
         task,
         { ...input, ...about, photos },
         photos.map((photo) => photo.bytes.buffer)
-      )
+      );
+      return task === 'makePdf' ? asBuffer(bytes) : toPicture(bytes);
+    }
   );
-  return asBuffer(bytes);
 }
 
 /** The same document and options always give the same bytes. */
@@ -69,7 +77,7 @@ export async function makePdf(
   const createdAt = new Date(new Date(options.createdAt).setMilliseconds(0));
   const settings = { ...options, createdAt };
   const bytes = await pdfs(key + JSON.stringify(settings), () =>
-    render('writePdf', media, document, { ...settings, pages })
+    render('makePdf', media, document, { ...settings, pages })
   );
   return { bytes, pageCount: pages.length };
 }
@@ -101,23 +109,25 @@ export async function drawDraftPage(
   );
 }
 
-/** In memory that threads share, the PDF is not copied for each of its pages. */
-function toShared(bytes: Buffer) {
-  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
-  shared.set(bytes);
-  return shared;
-}
-
+/** The thread keeps the PDF open. The buffer that `readPdf` gives is moved there. */
 export function drawSignedPage(
   sha256: string,
   readPdf: () => Promise<Buffer>,
   page: number
 ) {
+  const { thread, turns } = smallLane;
+  async function rasterize() {
+    const kept = await thread.run('drawKeptPage', { sha256, page });
+    if (kept) return kept;
+    const pdf = unshared(await readPdf());
+    return thread.run('drawKeptPage', { sha256, page, pdf }, [pdf.buffer]);
+  }
   async function draw() {
-    const pdf = await signedPdfs(sha256, async () => toShared(await readPdf()));
-    return asBuffer(await runInWorker('drawPage', { pdf, page }));
+    const pixels = await signedPdfReader.runExclusive(rasterize);
+    if (!pixels) throw new Error('The PDF was not opened.');
+    return toPicture(pixels);
   }
   return pictures(`${sha256} ${page}`, () =>
-    smallLane.runExclusive(draw, 1, -page)
+    turns.runExclusive(draw, 1, -page)
   );
 }
