@@ -9,6 +9,7 @@ import { authRoutes } from './auth/routes';
 import { clientRoutes } from './clients/routes';
 import { companyRoutes } from './company/routes';
 import type { Config } from './config';
+import { deskRoutes } from './desk/routes';
 import { evidenceRoutes } from './evidence/routes';
 import { geocodingRoutes } from './geocoding/routes';
 import { aliasHealthUrl, healthRoutes } from './health/routes';
@@ -42,6 +43,7 @@ const RESOURCES = [
   geocodingRoutes,
   jobRoutes,
   jobListRoutes,
+  deskRoutes,
   attemptRoutes,
   amendmentRoutes,
   mailingRoutes,

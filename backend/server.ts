@@ -2,10 +2,12 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import { fillStandingAttempts } from './attempts/fillStanding';
+import { fillReviewMarks } from './attempts/review';
 import type { Config } from './config';
 import { explainDatabaseFault } from './db/faults';
 import { listen } from './http/listening';
 import { fillTimeZones } from './jobs/fillTimeZones';
+import { fillListTable } from './jobs/list/table';
 import { fillSearchTable } from './jobs/searchTable';
 import { explainMediaFault, isOutage } from './media/faults';
 import { type Stores, openStores } from './stores';
@@ -28,6 +30,8 @@ async function finishUpgrade(config: Config, { db }: Stores) {
     await fillSearchTable(db);
     await fillTimeZones(db);
     await fillStandingAttempts(db);
+    await fillListTable(db);
+    await fillReviewMarks(db);
   } catch (error) {
     throw explainDatabaseFault(config, error);
   }

@@ -92,7 +92,7 @@ async function append(
   };
   const amendments = [...(original.amendments ?? []), amendment];
   const amended = { ...original, amendments };
-  await saveAmendments(trx, original.id, jobs.to.id, amendments);
+  await saveAmendments(trx, amended, jobs.to);
 
   const why = {
     cause: { kind: 'amended' as const, attemptId: original.id, amendment },

@@ -1,12 +1,18 @@
-import type { Amendment, Attempt, IncomingAttempt, Page } from '@psf/core';
+import {
+  type Attempt,
+  type IncomingAttempt,
+  type Page,
+  awaitsReview,
+} from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import { PAGE_SIZE, toPage } from '../http/paging';
 import { onListOf } from '../jobs/queries';
+import type { StoredJob } from '../jobs/rows';
 
 const RECENT_ATTEMPTS = 20;
 
-function toAttempt(row: { record: string; amendments: string }) {
+export function toAttempt(row: { record: string; amendments: string }) {
   const attempt: Attempt = JSON.parse(row.record);
   // Releases up to 1.1.0 stored no exceptions.
   attempt.exceptions ??= [];
@@ -35,20 +41,23 @@ export async function lockAttempt(trx: Db, id: string) {
   return row && toAttempt(row);
 }
 
-export const saveAmendments = (
-  trx: Db,
-  id: string,
-  jobId: string,
-  amendments: Amendment[]
-) =>
+const reviewJobSeqOf = (attempt: Attempt, job: StoredJob) =>
+  awaitsReview(attempt) ? job.seq : null;
+
+/** `job` is the one that the attempt is on after them. */
+export const saveAmendments = (trx: Db, attempt: Attempt, job: StoredJob) =>
   trx
     .updateTable('attempts')
-    .set({ jobId, amendments: JSON.stringify(amendments) })
-    .where('id', '=', id)
+    .set({
+      jobId: job.id,
+      amendments: JSON.stringify(attempt.amendments),
+      reviewJobSeq: reviewJobSeqOf(attempt, job),
+    })
+    .where('id', '=', attempt.id)
     .execute();
 
 /** Returns false if the id is taken. */
-export const insertAttempt = (db: Db, attempt: Attempt) =>
+export const insertAttempt = (db: Db, attempt: Attempt, job: StoredJob) =>
   insertIfNew(db, 'attempts', {
     id: attempt.id,
     jobId: attempt.jobId,
@@ -56,6 +65,7 @@ export const insertAttempt = (db: Db, attempt: Attempt) =>
     attemptedAt: Date.parse(attempt.attemptedAt),
     digest: '',
     record: JSON.stringify(attempt),
+    reviewJobSeq: reviewJobSeqOf(attempt, job),
   });
 
 const selectIdsFrom = (db: Db, userId: string) =>
@@ -136,6 +146,13 @@ export async function listAttemptsOfJobs(db: Db, jobIds: string[]) {
   return rows.map(toAttempt);
 }
 
+export async function listAttemptsByIds(db: Db, ids: string[]) {
+  // PostgreSQL refuses an empty list.
+  if (ids.length === 0) return [];
+  const rows = await selectAttempts(db).where('id', 'in', ids).execute();
+  return rows.map(toAttempt);
+}
+
 /** Those on the job, and those of `formerIds`, which may have been moved away. */
 export async function listAttemptsEverOn(
   db: Db,
@@ -164,12 +181,13 @@ export async function listAssignedAttempts(db: Db, userId: string) {
 /** The office's feed, newest received first. */
 export async function listIncomingAttempts(
   db: Db,
-  cursor?: string
+  { cursor, queue }: { cursor?: string; queue?: 'flagged' }
 ): Promise<Page<IncomingAttempt>> {
   const rows = await selectAttempts(db)
     .innerJoin('jobs', 'jobs.id', 'jobId')
     .select(['attempts.seq', 'caseNumber', 'recipientName'])
     .$if(Boolean(cursor), (qb) => qb.where('attempts.seq', '<', Number(cursor)))
+    .$if(Boolean(queue), (qb) => qb.where('reviewJobSeq', 'is not', null))
     .orderBy('attempts.seq', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();

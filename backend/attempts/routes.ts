@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { object } from 'yup';
+import { object, string } from 'yup';
 
 import {
   LIMITS,
@@ -15,6 +15,7 @@ import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import {
+  countAttemptsToReview,
   listAssignedAttempts,
   listIncomingAttempts,
   listJobAttempts,
@@ -23,7 +24,10 @@ import {
   storeUploadedAttempt,
 } from './service';
 
-const feedQuerySchema = object({ cursor: cursorSchema(/^\d{1,9}$/) });
+const feedQuerySchema = object({
+  cursor: cursorSchema(/^\d{1,9}$/),
+  queue: string().oneOf(['flagged'] as const),
+});
 
 /** An attempt of the largest size must fit beside its photos and its refusal. */
 export const ATTEMPT_ENVELOPE = {
@@ -61,8 +65,11 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
     if (asksForOwnList(request)) {
       return singlePage(await listAssignedAttempts(db, request.caller.id));
     }
-    const { cursor } = readInput(feedQuerySchema, request.query);
-    return listIncomingAttempts(db, cursor);
+    const query = readInput(feedQuerySchema, request.query);
+    const page = await listIncomingAttempts(db, query);
+    return query.queue
+      ? { ...page, total: await countAttemptsToReview(db) }
+      : page;
   });
 
   app.get('/jobs/:id/attempts', SIGNED_IN, async (request) =>

@@ -32,6 +32,7 @@ export {
   listMissingAttemptIds,
   listRecentAttemptIds,
 } from './queries';
+export { countAttemptsToReview } from './review';
 
 /** A filed attempt needs no assignment, and its photos were checked on arrival. */
 export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
@@ -49,7 +50,7 @@ export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   const isClosed = await isClosedTo(trx, job, input);
   const attempt = buildRecord(upload, { job, isClosed });
   if (!filing) await requireUploadedPhotos(trx, attempt);
-  if (!(await insertAttempt(trx, attempt))) throw idTaken('attempt');
+  if (!(await insertAttempt(trx, attempt, job))) throw idTaken('attempt');
 
   const by = filing ?? decisionBy(user, upload.receivedAt);
   const saved = await addToJob(trx, job, attempt, by);

@@ -9,9 +9,9 @@ export async function findSession(db: Db, tokenHash: string) {
     .selectAll()
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
-  return (
-    row && { user: toUser(row), usedAt: row.usedAt, replaces: row.replaces }
-  );
+  if (!row) return undefined;
+  const { usedAt, replaces, lastCallAt } = row;
+  return { user: toUser(row), usedAt, replaces, lastCallAt: lastCallAt ?? 0 };
 }
 
 export const insertSession = (db: Db, session: SessionsTable) =>
@@ -42,3 +42,13 @@ export const deleteIdleSessions = (db: Db, userId: string, since: number) =>
     .where('userId', '=', userId)
     .where('usedAt', '<', since)
     .execute();
+
+export const saveLastCall = (db: Db, userId: string) =>
+  db
+    .updateTable('users')
+    .set({ lastCallAt: Date.now() })
+    .where('id', '=', userId)
+    .execute();
+
+export const listLastCalls = (db: Db) =>
+  db.selectFrom('users').select(['id', 'lastCallAt']).execute();

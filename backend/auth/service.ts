@@ -27,6 +27,7 @@ import {
   findSession,
   insertSession,
   renewSession,
+  saveLastCall,
 } from './queries';
 import type { LimitGuess } from './rateLimit';
 
@@ -34,6 +35,8 @@ export { deleteSessions as revokeTokens } from './queries';
 
 const HOUR_MS = 60 * 60 * 1000;
 const IDLE_LIMIT_MS = 30 * 24 * HOUR_MS;
+/** A user's calls are noted this often at most, since each note is a write. */
+const LAST_CALL_STEP_MS = 5 * 60 * 1000;
 
 const wrongCredentials = () =>
   new HttpError('wrongCredentials', 'Wrong email or password.');
@@ -90,6 +93,7 @@ async function startSession(
     usedAt,
     replaces,
   });
+  await saveLastCall(trx, user.id);
   return { token, user };
 }
 
@@ -145,9 +149,13 @@ export async function authenticate(db: Db, token: string): Promise<User> {
   if (!isLive(session)) throw sessionEnded();
 
   try {
-    const { replaces, usedAt } = session;
+    const { replaces, usedAt, lastCallAt, user } = session;
     if (replaces) await endReplacedSession(db, tokenHash, replaces);
     if (Date.now() - usedAt > HOUR_MS) await renewSession(db, tokenHash);
+    // A time in the future was noted by a clock that has since been put right.
+    if (Math.abs(Date.now() - lastCallAt) > LAST_CALL_STEP_MS) {
+      await saveLastCall(db, user.id);
+    }
   } catch {
     // Reads should still work on a full disk. The next request tries again.
   }

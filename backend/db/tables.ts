@@ -10,6 +10,7 @@ import type {
 } from '@psf/core';
 
 import type { AddressTables } from './addressTables';
+import type { JobListTable } from './listTable';
 import type { ProofTables } from './proofTables';
 
 // Columns are text, integer or double precision, which both databases return
@@ -24,6 +25,8 @@ export interface UsersTable {
   role: Role;
   active: Bit;
   passwordHash: string;
+  /** Apart from the sessions, so that it outlasts them. */
+  lastCallAt?: number | null;
 }
 
 export interface SessionsTable {
@@ -117,6 +120,11 @@ export interface AttemptsTable {
   record: string;
   /** A JSON list of `Amendment`, which only grows. */
   amendments: Generated<string>;
+  /**
+   * The `seq` of its job while it awaits review, and else null. It is 0 in an
+   * attempt of 1.5.0 or earlier that may await one, until the backend next starts.
+   */
+  reviewJobSeq: number | null;
 }
 
 /** A job's events, or its mailings, each as JSON. */
@@ -192,6 +200,7 @@ export interface Tables extends AddressTables, ProofTables {
   rules: RulesTable;
   jobs: JobsTable;
   jobSearch: JobSearchTable;
+  jobList: JobListTable;
   jobEvents: JobRecordsTable;
   mailings: JobRecordsTable;
   assignments: AssignmentsTable;

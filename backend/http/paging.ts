@@ -4,8 +4,10 @@ import type { Page } from '@psf/core';
 
 export const PAGE_SIZE = 50;
 
+export const NOT_A_CURSOR = 'Must be the nextCursor of an earlier page';
+
 export const cursorSchema = (pattern: RegExp) =>
-  string().matches(pattern, 'Must be the nextCursor of an earlier page');
+  string().matches(pattern, NOT_A_CURSOR);
 
 export const singlePage = <Item>(items: Item[]): Page<Item> => ({
   items,

@@ -1,3 +1,5 @@
+import type { FastifyBaseLogger } from 'fastify';
+
 import type { Job, JobListExtras, Page, User } from '@psf/core';
 
 import { listRecentAttemptIds } from '../attempts/queries';
@@ -6,8 +8,13 @@ import { etagOfJson } from '../http/etag';
 import { singlePage } from '../http/paging';
 import { listAssignedRows } from '../jobs/queries';
 import { toJobs } from '../jobs/rows';
+import { refreshAwaitedProofs } from '../proofs/awaited';
 import { listAwaitedProofs } from '../proofs/queries';
 import { readRulesPage } from '../rules/service';
+
+/** A list must be given even when nothing can be written, as on a full disk. */
+export const refreshProofs = (db: Db, log: FastifyBaseLogger) =>
+  refreshAwaitedProofs(db).catch((error) => log.error(error));
 
 /** Everything that a phone polls for, so that one 304 says nothing is new. */
 export async function readOwnList(

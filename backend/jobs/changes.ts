@@ -36,34 +36,57 @@ function addressChanges(before: JobFields, after: JobFields): JobChange[] {
   ];
 }
 
-async function shownValues(db: Db, job: JobFields) {
-  const client = await findClient(db, job.clientId);
-  const clientName = client?.name ?? '';
+function readingOnce<Value>(read: (id: string) => Promise<Value>) {
+  const values = new Map<string, Value>();
+  return async (id: string) => {
+    if (!values.has(id)) values.set(id, await read(id));
+    return values.get(id);
+  };
+}
+
+/** Reads each name once, however many jobs ask for it. */
+export function namesIn(db: Db) {
+  const clientOf = readingOnce((id) => findClient(db, id));
+  const userOf = readingOnce((id) => findUser(db, id));
+  return {
+    ofClient: async (id: string) => (await clientOf(id))?.name ?? '',
+    async ofAssignee(id?: string | null): Promise<Assignee> {
+      const user = id && (await userOf(id));
+      return user ? { id: user.id, name: user.name } : null;
+    },
+  };
+}
+
+export type Names = ReturnType<typeof namesIn>;
+
+async function shownValues(names: Names, job: JobFields) {
+  const clientName = await names.ofClient(job.clientId);
   return { ...job, clientName, jurisdiction: jurisdictionOf(job) };
 }
 
-async function assigneeOf(db: Db, job?: JobFields): Promise<Assignee> {
-  const user = job?.assignedUserId && (await findUser(db, job.assignedUserId));
-  return user ? { id: user.id, name: user.name } : null;
-}
-
 export async function describeAssignment(
-  db: Db,
+  names: Names,
   before: JobFields | undefined,
   after: JobFields
 ): Promise<StoredEventContent[]> {
   if ((before?.assignedUserId ?? null) === after.assignedUserId) return [];
-  const from = await assigneeOf(db, before);
-  return [{ kind: 'assigned', from, to: await assigneeOf(db, after) }];
+  const from = await names.ofAssignee(before?.assignedUserId);
+  return [
+    {
+      kind: 'assigned',
+      from,
+      to: await names.ofAssignee(after.assignedUserId),
+    },
+  ];
 }
 
 export async function describeEdit(
-  db: Db,
+  names: Names,
   before: JobFields,
   after: JobFields
 ): Promise<StoredEventContent[]> {
-  const from = await shownValues(db, before);
-  const to = await shownValues(db, after);
+  const from = await shownValues(names, before);
+  const to = await shownValues(names, after);
   const changes = [
     ...EDITED_FIELDS.map((field) => ({
       field,
@@ -74,7 +97,7 @@ export async function describeEdit(
   ].filter(differs);
   return [
     ...(changes.length > 0 ? [{ kind: 'edited' as const, changes }] : []),
-    ...(await describeAssignment(db, before, after)),
+    ...(await describeAssignment(names, before, after)),
   ];
 }
 

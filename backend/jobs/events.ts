@@ -19,15 +19,16 @@ export const decisionBy = (
 
 export async function insertEvents(
   trx: Db,
-  jobId: string,
   by: Decision,
-  contents: StoredEventContent[]
+  ofJobs: { jobId: string; contents: StoredEventContent[] }[]
 ) {
-  if (contents.length === 0) return;
-  const rows = contents.map((content) => {
-    const event: StoredEvent = { id: randomUUID(), ...by, ...content };
-    return { id: event.id, jobId, record: JSON.stringify(event) };
-  });
+  const rows = ofJobs.flatMap(({ jobId, contents }) =>
+    contents.map((content) => {
+      const event: StoredEvent = { id: randomUUID(), ...by, ...content };
+      return { id: event.id, jobId, record: JSON.stringify(event) };
+    })
+  );
+  if (rows.length === 0) return;
   await trx.insertInto('jobEvents').values(rows).execute();
 }
 

@@ -1,8 +1,15 @@
-import { type ExpressionBuilder, type Insertable, sql } from 'kysely';
+import {
+  type ExpressionBuilder,
+  type Insertable,
+  type QueryCreator,
+  sql,
+} from 'kysely';
 
 import { type Job, jobSchema } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
+import type { JobListTable } from '../db/listTable';
+import { hasSeqIn, isPostgres } from '../db/portable';
 import {
   DERIVED_FIELDS,
   type DerivedField,
@@ -64,6 +71,9 @@ export async function findStoredJob(db: Db, id: string) {
   return row && toStoredJob(row);
 }
 
+export const listStoredJobs = async (db: Db, seqs: number[]) =>
+  (await selectStored(db).where(hasSeqIn(db, seqs)).execute()).map(toStoredJob);
+
 /** The fixed order keeps two transactions from waiting on each other. */
 const lockInOrder = async (jobs: ReturnType<typeof selectStored>) =>
   (await jobs.orderBy('seq').forUpdate().execute()).map(toStoredJob);
@@ -111,17 +121,30 @@ export const insertJob = (trx: Db, id: string, fields: JobFields) =>
     }) as Insertable<JobsTable>
   );
 
-/** Call it through `saveJob`, which keeps the rest of the job in step. */
-export const updateJobRow = (
+/**
+ * Call it through `saveJob`, which keeps the rest of the job in step. `listed`
+ * are changes to its row in the office's list.
+ */
+export async function updateJobRow(
   trx: Db,
   job: StoredJob,
-  changes: Partial<StoredJob>
-) =>
-  trx
+  changes: Partial<StoredJob>,
+  listed?: Partial<JobListTable>
+) {
+  const inList =
+    listed && trx.updateTable('jobList').set(listed).where('seq', '=', job.seq);
+  // PostgreSQL takes both at once, which spares each upload a round trip.
+  const isJoined = inList && isPostgres(trx);
+  const writer = isJoined
+    ? (trx.with('listed', () => inList) as QueryCreator<Tables>)
+    : trx;
+  await writer
     .updateTable('jobs')
     .set(toColumns(changes, job))
     .where('seq', '=', job.seq)
     .execute();
+  if (!isJoined) await inList?.execute();
+}
 
 export const lockClientJobs = (trx: Db, clientId: string) =>
   trx
@@ -164,12 +187,17 @@ export const saveMissingZone = (db: Db, seqs: number[], timeZone: string) =>
     .where('timeZone', '=', '')
     .execute();
 
-export async function recordAssignment(
+export async function recordAssignments(
   trx: Db,
   userId: string | null,
-  jobId: string
+  jobIds: string[]
 ) {
-  if (userId) await insertIfNew(trx, 'assignments', { userId, jobId });
+  if (!userId) return;
+  await trx
+    .insertInto('assignments')
+    .values(jobIds.map((jobId) => ({ userId, jobId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** With no job given, says whether the user ever had any. */

@@ -1,10 +1,15 @@
 import type { FastifyInstance } from 'fastify';
 
-import { jobInputSchema, statusChangeSchema } from '@psf/core';
+import {
+  bulkChangeSchema,
+  jobInputSchema,
+  statusChangeSchema,
+} from '@psf/core';
 
 import { OK, sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
+import { changeJobs } from './bulk';
 import { createJob, deleteJob, readJob, updateJob } from './service';
 import { changeJobStatus } from './status';
 
@@ -14,6 +19,10 @@ export async function jobRoutes(app: FastifyInstance, { db }: Stores) {
       reply,
       await createJob(db, caller, readInput(jobInputSchema, body))
     )
+  );
+
+  app.post('/jobs/bulk', async ({ caller, body }) =>
+    changeJobs(db, caller, readInput(bulkChangeSchema, body))
   );
 
   app.get('/jobs/:id', async (request) => readJob(db, readIdParam(request)));

@@ -1,5 +1,5 @@
 // The one way in which a stored job changes, so that its status, visits, search
-// texts and timeline always follow.
+// texts, place in the office's list and timeline always follow.
 import {
   type Decision,
   type JobFacts,
@@ -11,12 +11,12 @@ import {
 
 import type { Db } from '../db';
 import { nextUpdatedAt } from '../http/edits';
-import { describeEdit, describeStatus } from './changes';
+import { describeEdit, describeStatus, namesIn } from './changes';
+import { type SavedJob, listedProgressOf, refreshCopies } from './copies';
 import { type StoredEventContent, insertEvents } from './events';
 import { followAddresses } from './followAddresses';
 import { listedUntil, updateJobRow } from './queries';
 import type { JobFields, StoredJob } from './rows';
-import { refreshSearchRows, saveSearchStatus } from './searchTable';
 
 export interface JobUpdate {
   fields?: Partial<JobFields>;
@@ -48,21 +48,17 @@ export function progressFor(user: Reader, job: StoredJob): JobProgress {
   return { ...brief, visits, mailingDueDate, hasAttempts, isServiceSetAside };
 }
 
-/** `trx` must hold the job's lock. Returns the job as it then is. */
-export async function saveJob(
-  trx: Db,
+function applyUpdate(
   job: StoredJob,
-  by: Decision,
-  { fields, facts, cause, reason, isDeletion }: JobUpdate
-): Promise<StoredJob> {
+  { fields, facts, isDeletion }: JobUpdate
+): StoredJob {
   const saved = { ...job, ...fields, ...facts, version: job.version + 1 };
   if (fields) {
     for (const list of ['standingAttempts', 'formerAttempts'] as const) {
       saved[list] = followAddresses(job, saved, saved[list]);
     }
   }
-  const progress = progressOf(saved);
-  Object.assign(saved, progress);
+  Object.assign(saved, progressOf(saved));
   if (isDeletion) saved.status = 'deleted';
   const isNewStatus = saved.status !== job.status;
   if (isNewStatus || saved.mailingDueDate !== job.mailingDueDate) {
@@ -73,14 +69,42 @@ export async function saveJob(
   }
   // A visit by itself does not make an open edit stale.
   if (fields || isNewStatus) saved.updatedAt = nextUpdatedAt(job.updatedAt);
-  await updateJobRow(trx, job, saved);
+  return saved;
+}
 
-  if (fields) await refreshSearchRows(trx, 'jobs.id', job.id);
-  else if (isNewStatus) await saveSearchStatus(trx, saved);
-  await insertEvents(trx, job.id, by, [
-    ...(cause ? [cause] : []),
-    ...(fields ? await describeEdit(trx, job, saved) : []),
-    ...describeStatus(visibleStatus(job), progress.status, reason),
-  ]);
+/** `trx` must hold the jobs' locks. Returns the jobs as they then are. */
+export async function saveJobs(
+  trx: Db,
+  by: Decision,
+  updates: [StoredJob, JobUpdate][]
+) {
+  const names = namesIn(trx);
+  const changes: SavedJob[] = [];
+  const events = [];
+  for (const [job, update] of updates) {
+    const { fields, cause, reason } = update;
+    const saved = applyUpdate(job, update);
+    const change = { job, saved, isEdit: Boolean(fields) };
+    await updateJobRow(trx, job, saved, listedProgressOf(change));
+    changes.push(change);
+    const contents = [
+      ...(cause ? [cause] : []),
+      ...(fields ? await describeEdit(names, job, saved) : []),
+      ...describeStatus(visibleStatus(job), visibleStatus(saved), reason),
+    ];
+    events.push({ jobId: job.id, contents });
+  }
+  await refreshCopies(trx, changes);
+  await insertEvents(trx, by, events);
+  return changes.map(({ saved }) => saved);
+}
+
+export async function saveJob(
+  trx: Db,
+  job: StoredJob,
+  by: Decision,
+  update: JobUpdate
+) {
+  const [saved = job] = await saveJobs(trx, by, [[job, update]]);
   return saved;
 }

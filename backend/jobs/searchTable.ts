@@ -3,6 +3,8 @@ import { searchTextsOf } from '@psf/core';
 
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
+import { hasSeqIn } from '../db/portable';
+import { refreshListRows } from './list/table';
 import type { StoredJob } from './rows';
 import { prefilterTextsOf } from './searchPrefilter';
 
@@ -47,7 +49,10 @@ export async function fillSearchTable(db: Db) {
   await insertSearchRows(db, missing);
 }
 
-/** Rewrites the rows of a job, or of a client's jobs, which `trx` has locked. */
+/**
+ * Rewrites the rows of a job, or of a client's jobs, which `trx` has locked. The
+ * office's list sorts by the same texts, so its rows follow.
+ */
 export async function refreshSearchRows(
   trx: Db,
   column: 'jobs.id' | 'jobs.clientId',
@@ -55,8 +60,23 @@ export async function refreshSearchRows(
 ) {
   const jobs = trx.selectFrom('jobs').select('seq').where(column, '=', id);
   await trx.deleteFrom('jobSearch').where('seq', 'in', jobs).execute();
-  await insertSearchRows(trx, await jobs.execute());
+  const seqs = await jobs.execute();
+  await insertSearchRows(trx, seqs);
+  await refreshListRows(trx, seqs);
 }
 
-export const saveSearchStatus = (trx: Db, { seq, status }: StoredJob) =>
-  trx.updateTable('jobSearch').set({ status }).where('seq', '=', seq).execute();
+/** Copies one of the two columns that are not text to search. */
+export async function saveSearchColumn(
+  trx: Db,
+  column: 'status' | 'dueDate',
+  jobs: StoredJob[]
+) {
+  for (const value of new Set(jobs.map((job) => job[column]))) {
+    const seqs = jobs.filter((it) => it[column] === value).map((it) => it.seq);
+    await trx
+      .updateTable('jobSearch')
+      .set({ [column]: value })
+      .where(hasSeqIn(trx, seqs))
+      .execute();
+  }
+}

@@ -19,7 +19,7 @@ import {
   notFound,
 } from '../http/errors';
 import { findUser } from '../users/queries';
-import { describeAssignment } from './changes';
+import { describeAssignment, namesIn } from './changes';
 import { decisionBy, insertEvents } from './events';
 import { jobFields } from './input';
 import {
@@ -27,13 +27,13 @@ import {
   findStoredJob,
   insertJob,
   lockStoredJobs,
-  recordAssignment,
+  recordAssignments,
 } from './queries';
 import type { JobFields, StoredJob } from './rows';
 import { mayReadJob, saveJob } from './saveJob';
 import { refreshSearchRows } from './searchTable';
 
-export { listJobs } from './search';
+export { listJobs } from './list';
 
 export async function readJob(db: Db, id: string) {
   const job = await findJob(db, id);
@@ -41,10 +41,15 @@ export async function readJob(db: Db, id: string) {
   return job;
 }
 
+export type LiveJob = StoredJob & Pick<Job, 'status'>;
+
+export const isLive = (job?: StoredJob): job is LiveJob =>
+  job !== undefined && job.status !== 'deleted';
+
 export async function lockJob(trx: Db, id: string) {
   const [job] = await lockStoredJobs(trx, [id]);
-  if (!job || job.status === 'deleted') throw notFound('job');
-  return { ...job, status: job.status };
+  if (!isLive(job)) throw notFound('job');
+  return job;
 }
 
 /** A job's history is for its present assignee and for coordinators. */
@@ -56,7 +61,7 @@ export function requireReaderOf(job: StoredJob, caller: User) {
 
 export async function requireJobReader(db: Db, caller: User, jobId: string) {
   const job = await findStoredJob(db, jobId);
-  if (!job || job.status === 'deleted') throw notFound('job');
+  if (!isLive(job)) throw notFound('job');
   requireReaderOf(job, caller);
 }
 
@@ -69,16 +74,20 @@ export const noSuchJob = () => jobRefusal('notFound', 'No such job.');
 export const neverAssigned = () =>
   jobRefusal('forbidden', 'This job was never assigned to you.');
 
-/** A job may stay with a deactivated server, but not be given to one. */
-async function requireReferences(db: Db, fields: JobFields, old?: JobFields) {
-  await requireClient(db, fields.clientId);
-  const userId = fields.assignedUserId;
-  if (userId === null || userId === old?.assignedUserId) return;
+export async function requireAssignable(db: Db, userId: string) {
   const user = await findUser(db, userId);
   if (!user) throw invalid({ assignedUserId: 'No such user' });
   if (!user.active) {
     throw invalid({ assignedUserId: 'This user is deactivated' });
   }
+}
+
+/** A job may stay with a deactivated server, but not be given to one. */
+async function requireReferences(db: Db, fields: JobFields, old?: JobFields) {
+  await requireClient(db, fields.clientId);
+  const userId = fields.assignedUserId;
+  if (userId === null || userId === old?.assignedUserId) return;
+  await requireAssignable(db, userId);
 }
 
 /** What the caller chose of an address. An import may since have improved a pin. */
@@ -99,7 +108,7 @@ function isRetry(stored: StoredJob | undefined, asked: JobFields) {
     ...chosenParts(job),
     otherAddresses: job.otherAddresses.map(chosenParts),
   });
-  if (!stored || stored.status === 'deleted') return false;
+  if (!isLive(stored)) return false;
   return hasValues(chosen(stored), chosen(asked));
 }
 
@@ -111,11 +120,15 @@ export const createJob = (db: Db, caller: User, input: JobInput, at?: Date) =>
     await requireReferences(trx, fields);
     const isNew = await insertJob(trx, id, fields);
     if (isNew) {
-      await recordAssignment(trx, fields.assignedUserId, id);
+      await recordAssignments(trx, fields.assignedUserId, [id]);
       await refreshSearchRows(trx, 'jobs.id', id);
-      await insertEvents(trx, id, decisionBy(caller, at), [
-        { kind: 'created' },
-        ...(await describeAssignment(trx, undefined, fields)),
+      const assigned = await describeAssignment(
+        namesIn(trx),
+        undefined,
+        fields
+      );
+      await insertEvents(trx, decisionBy(caller, at), [
+        { jobId: id, contents: [{ kind: 'created' }, ...assigned] },
       ]);
     } else if (!isRetry(await findStoredJob(trx, id), fields)) {
       throw idTaken('job');
@@ -136,7 +149,7 @@ export const updateJob = (
     const fields = await jobFields(trx, input, job);
     if (!hasValues<JobFields>(job, fields)) {
       await requireReferences(trx, fields, job);
-      await recordAssignment(trx, fields.assignedUserId, id);
+      await recordAssignments(trx, fields.assignedUserId, [id]);
       await saveJob(trx, job, decisionBy(caller, at), { fields });
     }
     return readJob(trx, id);

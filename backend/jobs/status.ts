@@ -14,7 +14,7 @@ import { HttpError, invalid } from '../http/errors';
 import { decisionBy, listStoredEvents } from './events';
 import type { StoredJob } from './rows';
 import { saveJob } from './saveJob';
-import { lockJob, readJob } from './service';
+import { type LiveJob, lockJob, readJob } from './service';
 
 const STATUS_WORDS: Record<JobStatus, string> = {
   open: 'reopened',
@@ -23,13 +23,19 @@ const STATUS_WORDS: Record<JobStatus, string> = {
   cancelled: 'cancelled',
 };
 
-async function statusHasChanged(db: Db, jobId: string, status: JobStatus) {
-  const last = (await listStoredEvents(db, jobId)).findLast(
+/** `from` is the status that the caller saw, if they said. */
+export async function requireSeenStatus(
+  db: Db,
+  { id, status }: LiveJob,
+  from?: JobStatus
+) {
+  if (!from || from === status) return;
+  const last = (await listStoredEvents(db, id)).findLast(
     ({ kind }) => kind === 'closed' || kind === 'reopened'
   );
   const who = last ? ` (${last.userName})` : '';
   const message = `This job has been ${STATUS_WORDS[status]} since you opened it${who}.`;
-  return new HttpError('stale', message, { from: message });
+  throw new HttpError('stale', message, { from: message });
 }
 
 const changeServices = (
@@ -57,7 +63,10 @@ function bringServicesBack(job: StoredJob) {
   });
 }
 
-function factsFor(job: StoredJob, wanted: JobStatus): Partial<JobFacts> {
+export function factsForStatus(
+  job: StoredJob,
+  wanted: JobStatus
+): Partial<JobFacts> {
   if (wanted === 'served') {
     if (job.isServiceSetAside) return bringServicesBack(job);
     throw invalid({ status: 'Only a service makes a job served' });
@@ -79,7 +88,10 @@ function factsFor(job: StoredJob, wanted: JobStatus): Partial<JobFacts> {
 }
 
 /** A repeat after a lost reply finds its own result, which is no news. */
-const isDone = ({ status, from }: StatusChange, present: JobStatus) =>
+export const isStatusDone = (
+  { status, from }: StatusChange,
+  present: JobStatus
+) =>
   present === status ||
   (present === 'served' && status === 'open' && from === 'cancelled');
 
@@ -93,12 +105,10 @@ export const changeJobStatus = (
   inTransaction(db, async (trx) => {
     const { status, from, reason } = change;
     const job = await lockJob(trx, id);
-    if (isDone(change, job.status)) return readJob(trx, id);
-    if (from && from !== job.status) {
-      throw await statusHasChanged(trx, id, job.status);
-    }
+    if (isStatusDone(change, job.status)) return readJob(trx, id);
+    await requireSeenStatus(trx, job, from);
     await saveJob(trx, job, decisionBy(caller, at), {
-      facts: factsFor(job, status),
+      facts: factsForStatus(job, status),
       reason: reason?.trim(),
     });
     return readJob(trx, id);

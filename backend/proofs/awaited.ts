@@ -2,6 +2,7 @@
 // for this check, so that an upload never waits for it.
 import { type Db, inTransaction } from '../db';
 import { hasValues } from '../http/edits';
+import { saveAwaitsProof } from '../jobs/list/table';
 import { loadJobRecords } from './jobRecords';
 import {
   deleteAwaited,
@@ -31,6 +32,7 @@ async function checkSomeJobs(trx: Db) {
       return [{ ...row, since }];
     });
   await insertAwaited(trx, rows);
+  await saveAwaitsProof(trx, jobs);
   await markJobsChecked(trx, jobIds);
   return jobs.length;
 }

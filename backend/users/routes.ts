@@ -3,21 +3,12 @@ import type { FastifyInstance } from 'fastify';
 import { newUserSchema, userChangeSchema } from '@psf/core';
 
 import { SIGNED_IN, requireSelfOrCoordinator } from '../http/access';
-import { singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
-import {
-  addUser,
-  changeUser,
-  listUsers,
-  onlyProfileOf,
-  readUser,
-} from './service';
+import { addUser, changeUser, onlyProfileOf, readUser } from './service';
 
 export async function userRoutes(app: FastifyInstance, { db }: Stores) {
-  app.get('/users', async () => singlePage(await listUsers(db)));
-
   app.post('/users', async ({ body }, reply) =>
     sendCreated(reply, await addUser(db, readInput(newUserSchema, body)))
   );

@@ -24,6 +24,7 @@ import {
   lockAllAccounts,
   saveAccount,
 } from './queries';
+import { renameInJobList } from './serverOrder';
 
 export { listUsers };
 
@@ -64,7 +65,7 @@ export async function readUser(db: Db, id: string): Promise<UserWithProfile> {
   return { ...user, profile: await readProfile(db, id) };
 }
 
-export async function changeUser(
+async function saveUser(
   db: Db,
   id: string,
   { profile, ...change }: UserChange
@@ -101,6 +102,12 @@ export async function changeUser(
     await changeProfile(trx, id, profile);
     return readUser(trx, id);
   });
+}
+
+export async function changeUser(db: Db, id: string, change: UserChange) {
+  const user = await saveUser(db, id, change);
+  if (change.name !== undefined) await renameInJobList(db, id);
+  return user;
 }
 
 /** A server may send their own account back as it is, beside their profile. */

@@ -20,5 +20,9 @@ export const LIMITS = {
   /** A server's list holds the newest so many. */
   awaitedProofs: 200,
   idsPerRequest: 1000,
+  jobsPerBulkChange: 1000,
+  jobsPerExport: 25_000,
+  /** A search's total stops here. */
+  countedMatches: 1000,
   passwordMinLength: 10,
 } as const;

@@ -68,3 +68,9 @@ export const applyAmendments = <Original extends Amendable>(
     isReviewed: false,
     lastMove: null,
   });
+
+/** Whether it stands, and has flags that no coordinator has reviewed. */
+export function awaitsReview(original: Amendable) {
+  const { flags = [], isVoid, isReviewed } = applyAmendments(original);
+  return flags.length > 0 && !isVoid && !isReviewed;
+}

@@ -52,5 +52,6 @@ export default async function buildBackend(output) {
       logLevel: 'warning',
     });
   await bundle('backend/proofs/pdf/worker.ts', imports['#proof-worker']);
+  await bundle('backend/export/workbookWorker.ts', imports['#workbook-worker']);
   await bundle('backend/cli/main.ts', output);
 }

@@ -12,6 +12,7 @@ import { replacedSessions } from './0009-replaced-sessions';
 import { addressesAndAmendments } from './0010-addresses-and-amendments';
 import { proofs } from './0011-proofs';
 import { unfinishedSignings } from './0012-unfinished-signings';
+import { desk } from './0013-desk';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -30,6 +31,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0010-addresses-and-amendments': addressesAndAmendments,
   '0011-proofs': proofs,
   '0012-unfinished-signings': unfinishedSignings,
+  '0013-desk': desk,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -1,0 +1,48 @@
+// Chooses how a page is read. A few jobs are best gathered and then sorted. Many
+// are best read in order from an index, since that can stop at the page's end.
+// Left to itself, each database sometimes reads every job instead.
+import type { JobFilter } from '@psf/core';
+
+import { type ListIndex, indexOfFilter } from './filters';
+import type { Order, SortColumn } from './order';
+
+/** This many are gathered in about 20 ms. */
+export const MANY_JOBS = 30_000;
+
+const SORT_INDEXES: Partial<Record<SortColumn, ListIndex>> = {
+  seq: null,
+  status: 'jobListByStatus',
+  dueDate: 'jobListByDueDate',
+  caseOrder: 'jobListByCase',
+  recipientOrder: 'jobListByRecipient',
+  clientOrder: 'jobListByClient',
+  serverOrder: 'jobListByServer',
+};
+
+interface Plan {
+  index: ListIndex;
+  isGathered: boolean;
+}
+
+/** `count` is of the jobs that pass every filter but the search. */
+export function planOf(
+  filter: JobFilter,
+  { column }: Order,
+  count: number
+): Plan {
+  const index = indexOfFilter(filter);
+  if (index === 'jobListByStatus' && column === 'dueDate') {
+    return { index: 'jobListByStatusAndDueDate', isGathered: false };
+  }
+  const sortIndex = SORT_INDEXES[column];
+  if (column === 'seq' || sortIndex === undefined || sortIndex === index) {
+    return { index, isGathered: false };
+  }
+  // All of one client's jobs are a tie by client, and likewise a server's.
+  const isTie =
+    (column === 'clientOrder' && filter.clientId) ||
+    (column === 'serverOrder' && filter.assignedUserId);
+  return count > MANY_JOBS && !isTie
+    ? { index: sortIndex, isGathered: false }
+    : { index, isGathered: true };
+}
