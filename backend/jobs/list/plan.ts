@@ -4,10 +4,8 @@
 import type { JobFilter } from '@psf/core';
 
 import { type ListIndex, indexOfFilter } from './filters';
+import { MANY_JOBS } from './manyJobs';
 import type { Order, SortColumn } from './order';
-
-/** This many are gathered in about 20 ms. */
-export const MANY_JOBS = 30_000;
 
 const SORT_INDEXES: Partial<Record<SortColumn, ListIndex>> = {
   seq: null,

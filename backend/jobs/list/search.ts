@@ -7,7 +7,7 @@ import type { Db } from '../../db';
 import type { JobSearchTable, Tables } from '../../db/tables';
 import { choosePrefilters } from '../searchPrefilter';
 import { hasOnlyStatus, isOfOpenJobs, selectFiltered } from './filters';
-import { MANY_JOBS } from './plan';
+import { MANY_JOBS } from './manyJobs';
 
 const hasAnyOf = (
   eb: ExpressionBuilder<Tables, 'jobSearch'>,
