@@ -46,32 +46,44 @@ it('leaves out closed and deleted jobs', async () => {
   const [cancelled, deleted] = [await addJob(late), await addJob(late)];
   await changeStatus(cancelled, 'cancelled');
   await office.delete(`/jobs/${deleted.id}`);
-  expect([await queuesOf(cancelled), await queuesOf(deleted)]).toEqual([[], []]);
+  expect([await queuesOf(cancelled), await queuesOf(deleted)]).toEqual([
+    [],
+    [],
+  ]);
 });
 
 it.each([
   ['2021-01-15', '2021-01-16T05:00:00Z', '2021-01-16T10:00:00Z'],
   // The clocks go forward in New York on this day, and never in Honolulu.
   ['2021-03-14', '2021-03-15T04:00:00Z', '2021-03-15T10:00:00Z'],
-])('has a job of %s overdue from midnight at its door', async (dueDate, ...ends) => {
-  const clientId = await desk.addClient();
-  const jobs = [
-    await addJob({ dueDate, clientId, timeZone: 'America/New_York' }),
-    await addJob({ dueDate, clientId, timeZone: 'Pacific/Honolulu' }),
-  ];
-  for (const [index, end] of ends.entries()) {
-    for (const isPast of [0, 1]) {
-      vi.useFakeTimers({ toFake: ['Date'], now: Date.parse(end) - 1 + isPast });
-      expect(await found({ queue: 'overdue', clientId })).toEqual(
-        idsOf(jobs.slice(0, index + isPast))
-      );
+])(
+  'has a job of %s overdue from midnight at its door',
+  async (dueDate, ...ends) => {
+    const clientId = await desk.addClient();
+    const jobs = [
+      await addJob({ dueDate, clientId, timeZone: 'America/New_York' }),
+      await addJob({ dueDate, clientId, timeZone: 'Pacific/Honolulu' }),
+    ];
+    for (const [index, end] of ends.entries()) {
+      for (const isPast of [0, 1]) {
+        vi.useFakeTimers({
+          toFake: ['Date'],
+          now: Date.parse(end) - 1 + isPast,
+        });
+        expect(await found({ queue: 'overdue', clientId })).toEqual(
+          idsOf(jobs.slice(0, index + isPast))
+        );
+      }
     }
   }
-});
+);
 
 it('keeps a job flagged until each of its flagged attempts is dealt with', async () => {
   const job = await addJob();
-  const [first, second] = [await upload(job, FLAGGED), await upload(job, FLAGGED)];
+  const [first, second] = [
+    await upload(job, FLAGGED),
+    await upload(job, FLAGGED),
+  ];
   await upload(job);
   expect(await countQueues()).toMatchObject({ flagged: 1, flaggedAttempts: 2 });
   expect(await found({ queue: 'flagged' }, '/attempts')).toEqual(
@@ -86,7 +98,10 @@ it('keeps a job flagged until each of its flagged attempts is dealt with', async
 
   const other = await addJob();
   await amend(second, 'move', { jobId: other.id });
-  expect([await queuesOf(job), await queuesOf(other)]).toEqual([[], ['flagged']]);
+  expect([await queuesOf(job), await queuesOf(other)]).toEqual([
+    [],
+    ['flagged'],
+  ]);
   await amend(second, 'review');
   expect(await countQueues()).toMatchObject({ flagged: 0, flaggedAttempts: 0 });
 });
@@ -133,7 +148,9 @@ it('awaits a proof until it is signed, and again if it goes out of date', async 
   await changeAll([job], { isRush: true });
   expect(await queuesOf(job)).toEqual(['proof']);
   await desk.sign(job);
-  expect((await desk.pageOf({ queue: 'proof' }, '/jobs/ids')).ids).not.toContain(job.id);
+  expect(
+    (await desk.pageOf({ queue: 'proof' }, '/jobs/ids')).ids
+  ).not.toContain(job.id);
   await edit(job, { plaintiff: 'Another Plaintiff' });
   expect(await queuesOf(job)).toEqual(['proof']);
   // Nothing is then left to sign.
@@ -143,7 +160,10 @@ it('awaits a proof until it is signed, and again if it goes out of date', async 
 
 it('counts an unmatched attempt until it is filed, and then its flags', async () => {
   const job = await addJob();
-  const { id } = await addToTray(office, server, { ...lostAttempt(), ...FLAGGED });
+  const { id } = await addToTray(office, server, {
+    ...lostAttempt(),
+    ...FLAGGED,
+  });
   expect((await countQueues()).unmatched).toBe(1);
   await office.post(`/unmatched-attempts/${id}/file`, { jobId: job.id });
   expect((await countQueues()).unmatched).toBe(0);

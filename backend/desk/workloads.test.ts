@@ -43,20 +43,26 @@ it('knows no call from a user who never signed in', async () => {
 it.each([
   ['signing out', (user) => user.post('/auth/logout')],
   ['deactivation', ({ id }) => office.put(`/users/${id}`, { active: false })],
-  ['a new password', ({ id }) => office.put(`/users/${id}`, { password: PASSWORD })],
-])('notes a call every five minutes, and keeps it after %s', async (_name, end) => {
-  const start = Date.now();
-  const moveTo = (minutes) =>
-    vi.useFakeTimers({ toFake: ['Date'], now: start + minutes * MINUTE_MS });
-  moveTo(0);
-  const user = await addSignedInUser();
-  async function noteOfCallAt(minutes) {
-    moveTo(minutes);
-    await user.get('/jobs?assigned=me');
-    return (Date.parse((await rowOf(user)).lastCallAt) - start) / MINUTE_MS;
+  [
+    'a new password',
+    ({ id }) => office.put(`/users/${id}`, { password: PASSWORD }),
+  ],
+])(
+  'notes a call every five minutes, and keeps it after %s',
+  async (_name, end) => {
+    const start = Date.now();
+    const moveTo = (minutes) =>
+      vi.useFakeTimers({ toFake: ['Date'], now: start + minutes * MINUTE_MS });
+    moveTo(0);
+    const user = await addSignedInUser();
+    async function noteOfCallAt(minutes) {
+      moveTo(minutes);
+      await user.get('/jobs?assigned=me');
+      return (Date.parse((await rowOf(user)).lastCallAt) - start) / MINUTE_MS;
+    }
+    expect(await noteOfCallAt(4)).toBe(0);
+    expect(await noteOfCallAt(6)).toBe(6);
+    await end(user);
+    expect(await noteOfCallAt(20)).toBe(6);
   }
-  expect(await noteOfCallAt(4)).toBe(0);
-  expect(await noteOfCallAt(6)).toBe(6);
-  await end(user);
-  expect(await noteOfCallAt(20)).toBe(6);
-});
+);

@@ -23,20 +23,26 @@ async function readCsv(filter) {
 
 /** Each row by its headings, with text as strings and all else as numbers. */
 async function readWorkbook(filter) {
-  const files = unzipSync((await download(filter)).body);
+  const { status, body } = await download(filter);
+  expect(status, body.message).toBe(200);
+  const files = unzipSync(body);
   const [sheet, shared] = ['worksheets/sheet1', 'sharedStrings'].map((name) =>
     strFromU8(files[`xl/${name}.xml`])
   );
   expect(sheet).not.toContain('<f>');
   const texts = [...shared.matchAll(/<t\b[^>]*>(.*?)<\/t>/gs)].map(([, text]) =>
-    text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&amp;', '&')
+    text
+      .replaceAll('&lt;', '<')
+      .replaceAll('&gt;', '>')
+      .replaceAll('&amp;', '&')
   );
   const cell = /<c r="([A-Z]+)\d+"([^>]*)><v>(.*?)<\/v>/g;
-  const [headings, ...rows] = [...sheet.matchAll(/<row .*?<\/row>/g)].map(([row]) =>
-    [...row.matchAll(cell)].map(([, column, more, value]) => [
-      column,
-      more.includes('t="s"') ? texts[value] : Number(value),
-    ])
+  const [headings, ...rows] = [...sheet.matchAll(/<row .*?<\/row>/g)].map(
+    ([row]) =>
+      [...row.matchAll(cell)].map(([, column, more, value]) => [
+        column,
+        more.includes('t="s"') ? texts[value] : Number(value),
+      ])
   );
   const headingOf = Object.fromEntries(headings);
   return rows.map((row) =>
@@ -103,7 +109,13 @@ it('gives the last result as amended, by when it happened', async () => {
   const job = await addJob({ clientId });
   async function standing() {
     const [row] = await readCsv({ clientId });
-    const names = ['Status', 'Attempts', 'Last result', 'Last attempt', 'Served on'];
+    const names = [
+      'Status',
+      'Attempts',
+      'Last result',
+      'Last attempt',
+      'Served on',
+    ];
     return names.map((name) => row[name]).join('|');
   }
   const on = (day) => ({ attemptedAt: `2025-03-0${day}T09:00:00-06:00` });
@@ -146,7 +158,9 @@ it('writes only the headings when nothing matches', async () => {
 it('holds as many jobs as its limit, in order, and refuses more', async () => {
   const clientId = await addClient();
   const cases = Array.from({ length: 120 }, (_, n) => `Many ${n + 1}`);
-  await addJobs(cases.toReversed().map((caseNumber) => ({ clientId, caseNumber })));
+  await addJobs(
+    cases.toReversed().map((caseNumber) => ({ clientId, caseNumber }))
+  );
   const files = await Promise.all([
     readCsv({ clientId, sort: 'caseNumber' }),
     readWorkbook({ q: 'many', sort: 'caseNumber' }),

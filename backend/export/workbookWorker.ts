@@ -42,7 +42,11 @@ const writeSheet = () =>
     columns: columns.map(({ width }) => ({ width })),
     orientation: 'landscape',
     stickyRowsCount: 1,
-    autoFilter: true,
+    // The library fails to work out this range by itself.
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: sheet.length, column: columns.length },
+    },
   }).toBuffer();
 
 parentPort?.on('message', async (rows: TableRow[] | null) => {

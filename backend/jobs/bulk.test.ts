@@ -19,7 +19,11 @@ const storyOf = async (job) =>
 it('changes each job as its own edit would, once', async () => {
   const successor = await addSignedInUser();
   const [alone, ...jobs] = await addJobs([{}, {}, {}]);
-  const fields = { assignedUserId: successor.id, dueDate: '2031-05-06', isRush: true };
+  const fields = {
+    assignedUserId: successor.id,
+    dueDate: '2031-05-06',
+    isRush: true,
+  };
   await edit(alone, fields);
   await changeStatus(alone, 'nonserved', { reason: ' Recalled ' });
 
@@ -27,7 +31,10 @@ it('changes each job as its own edit would, once', async () => {
   const reply = await changeAll([...jobs, jobs[0]], change);
   expect(reply.body).toEqual({ changed: 2, unchanged: 0 });
   const after = await readAll(jobs);
-  expect((await changeAll(jobs, change)).body).toEqual({ changed: 0, unchanged: 2 });
+  expect((await changeAll(jobs, change)).body).toEqual({
+    changed: 0,
+    unchanged: 2,
+  });
   expect(await readAll(jobs)).toEqual(after);
 
   const { id, version, updatedAt, ...same } = await readJob(alone);
@@ -39,14 +46,22 @@ it('changes each job as its own edit would, once', async () => {
 });
 
 it('moves jobs between phones, and still takes the former server’s attempts', async () => {
-  const [former, successor] = [await addSignedInUser(), await addSignedInUser()];
+  const [former, successor] = [
+    await addSignedInUser(),
+    await addSignedInUser(),
+  ];
   const jobs = await addJobs([{ assignedUserId: former.id }]);
   await changeAll(jobs, { assignedUserId: successor.id });
   expect(await list('/jobs?assigned=me', former)).toEqual([]);
-  expect(idsOf(await list('/jobs?assigned=me', successor))).toEqual(idsOf(jobs));
+  expect(idsOf(await list('/jobs?assigned=me', successor))).toEqual(
+    idsOf(jobs)
+  );
   await changeAll(jobs, { assignedUserId: null });
   for (const user of [former, successor]) await upload(jobs[0], {}, user);
-  expect(await readJob(jobs[0])).toMatchObject({ assignedUserId: null, attemptCount: 2 });
+  expect(await readJob(jobs[0])).toMatchObject({
+    assignedUserId: null,
+    attemptCount: 2,
+  });
 });
 
 it('gives no job to a deactivated user, who may keep those they have', async () => {
@@ -54,7 +69,10 @@ it('gives no job to a deactivated user, who may keep those they have', async () 
   const jobs = await addJobs([{ assignedUserId: id }, {}]);
   await office.put(`/users/${id}`, { active: false });
   for (const assignedUserId of [id, randomUUID()]) {
-    expect(faultsOf(await changeAll(jobs, { assignedUserId }))).toEqual([422, 'change.assignedUserId']);
+    expect(faultsOf(await changeAll(jobs, { assignedUserId }))).toEqual([
+      422,
+      'change.assignedUserId',
+    ]);
   }
   const kept = await changeAll([jobs[0]], { assignedUserId: id, isRush: true });
   expect(kept.body.changed).toBe(1);
@@ -79,7 +97,8 @@ it('changes nothing if any job refuses, and names each that does', async () => {
       message:
         'Nothing was changed, because 3 jobs cannot take this change: CV-2 (Bo); Cy; number 4 of those chosen.',
       fields: {
-        'ids[1]': 'This job has been served. Change its status on its own page.',
+        'ids[1]':
+          'This job has been served. Change its status on its own page.',
         'ids[2]': 'No such job.',
         'ids[3]': 'No such job.',
       },
@@ -107,7 +126,10 @@ it('overrules a service only for a caller who says what they saw', async () => {
   const job = await addJob();
   await upload(job, SERVED);
   await changeAll([job], { status: 'cancelled', from: 'served' });
-  expect(faultsOf(await changeAll([job], { status: 'open' }))).toEqual([409, 'ids[0]']);
+  expect(faultsOf(await changeAll([job], { status: 'open' }))).toEqual([
+    409,
+    'ids[0]',
+  ]);
   for (const changed of [1, 0]) {
     const reply = await changeAll([job], { status: 'open', from: 'cancelled' });
     expect(reply.body.changed).toBe(changed);
@@ -117,7 +139,9 @@ it('overrules a service only for a caller who says what they saw', async () => {
 
 it('makes no job served that has no service', async () => {
   const { body } = await changeAll([await addJob()], { status: 'served' });
-  expect(body.fields).toEqual({ 'ids[0]': 'Only a service makes a job served' });
+  expect(body.fields).toEqual({
+    'ids[0]': 'Only a service makes a job served',
+  });
 });
 
 it.each([
@@ -141,10 +165,12 @@ it('runs beside uploads, renamings and another bulk change', async () => {
     office.put(`/users/${server.id}`, { name: 'Sam Renamed' }),
     changeAll(jobs.toReversed(), { dueDate: '2031-01-01' }),
     office.put(`/clients/${clientId}`, { name: randomUUID() }),
-    ...jobs.toReversed().flatMap((job) => [
-      server.post('/attempts', attemptOn(job, SERVED)),
-      office.get('/queues'),
-    ]),
+    ...jobs
+      .toReversed()
+      .flatMap((job) => [
+        server.post('/attempts', attemptOn(job, SERVED)),
+        office.get('/queues'),
+      ]),
   ]);
   expect(replies.filter(({ status }) => status >= 300)).toEqual([]);
   const filter = { clientId, assignedUserId: successor.id, status: 'served' };
@@ -160,7 +186,11 @@ it('never closes a job whose service arrives first in a race', async () => {
       upload(job, SERVED),
       changeAll([job], { status: 'cancelled' }),
     ]);
-    expect([closing.status, service.flags, ...(await statusesOf([job]))]).toEqual(
+    expect([
+      closing.status,
+      service.flags,
+      ...(await statusesOf([job])),
+    ]).toEqual(
       closing.status === 200
         ? [200, ['jobClosed'], 'cancelled']
         : [409, [], 'served']
