@@ -33,8 +33,12 @@ export function orderOf(filter: JobFilter): Order {
   const { sort = isOfOpenJobs(filter) ? 'dueDate' : 'newest' } = filter;
   const name = sort.replace('-', '') as JobSortName;
   const isAscending = (name === sort) !== (name === 'newest');
+  // All of one client's jobs are a tie by client, and likewise a server's.
+  const isTie =
+    (name === 'client' && filter.clientId) ||
+    (name === 'server' && filter.assignedUserId);
   return {
-    column: SORT_COLUMNS[name],
+    column: isTie ? 'seq' : SORT_COLUMNS[name],
     direction: isAscending ? 'asc' : 'desc',
   };
 }

@@ -36,11 +36,7 @@ export function planOf(
   if (column === 'seq' || sortIndex === undefined || sortIndex === index) {
     return { index, isGathered: false };
   }
-  // All of one client's jobs are a tie by client, and likewise a server's.
-  const isTie =
-    (column === 'clientOrder' && filter.clientId) ||
-    (column === 'serverOrder' && filter.assignedUserId);
-  return count > MANY_JOBS && !isTie
+  return count > MANY_JOBS
     ? { index: sortIndex, isGathered: false }
     : { index, isGathered: true };
 }
