@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import {
   type Attempt,
   type IncomingAttempt,
@@ -8,7 +10,7 @@ import {
 import { type Db, insertIfNew } from '../db';
 import { PAGE_SIZE, toPage } from '../http/paging';
 import { onListOf } from '../jobs/queries';
-import type { StoredJob } from '../jobs/rows';
+import { type StoredJob, toStoredJob } from '../jobs/rows';
 
 const RECENT_ATTEMPTS = 20;
 
@@ -118,6 +120,25 @@ export const lockSentForReview = (trx: Db, userId: string, attemptId: string) =>
     .orderBy('seq')
     .forUpdate()
     .execute();
+
+/** Locks and gives nothing if the attempt was ever sent for review. */
+export async function lockJobIfNotSentForReview(
+  trx: Db,
+  userId: string,
+  { id, jobId }: Pick<Attempt, 'id' | 'jobId'>
+) {
+  const row = await trx
+    .selectFrom('jobs')
+    .selectAll()
+    .where('id', '=', jobId)
+    .where(
+      sql<boolean>`not exists (select 1 from "unmatchedAttempts"
+        where "attemptId" = ${id} and "userId" = ${userId})`
+    )
+    .forUpdate()
+    .executeTakeFirst();
+  return row && toStoredJob(row);
+}
 
 /** The stored attempts that a user once sent for review under this id. */
 export async function listReviewedAttempts(

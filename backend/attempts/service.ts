@@ -22,7 +22,12 @@ import { rejoinPhotos } from '../photos/attachments';
 import type { Stores } from '../stores';
 import { addToJob, isClosedTo } from './jobEffects';
 import { requireIntactFiles, requireUploadedPhotos } from './photoChecks';
-import { findAttempt, insertAttempt, listAttemptsOfJob } from './queries';
+import {
+  findAttempt,
+  insertAttempt,
+  listAttemptsOfJob,
+  lockJobIfNotSentForReview,
+} from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
 import { receiptIfFiled, requireNotVoided } from './reviewed';
 
@@ -34,11 +39,21 @@ export {
 } from './queries';
 export { countAttemptsToReview } from './review';
 
+/** What was sent for review is locked before its job. Few were, so one query usually does. */
+async function lockJobOf(trx: Db, upload: AttemptUpload) {
+  const { user, input, filing } = upload;
+  if (!filing) {
+    const job = await lockJobIfNotSentForReview(trx, user.id, input);
+    if (job) return job;
+    await requireNotVoided(trx, upload);
+  }
+  return (await lockStoredJobs(trx, [input.jobId]))[0];
+}
+
 /** A filed attempt needs no assignment, and its photos were checked on arrival. */
 export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
   const { user, input, filing } = upload;
-  if (!filing) await requireNotVoided(trx, upload);
-  const [job] = await lockStoredJobs(trx, [input.jobId]);
+  const job = await lockJobOf(trx, upload);
   if (!job) throw noSuchJob();
   if (
     !filing &&

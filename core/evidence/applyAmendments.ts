@@ -71,6 +71,7 @@ export const applyAmendments = <Original extends Amendable>(
 
 /** Whether it stands, and has flags that no coordinator has reviewed. */
 export function awaitsReview(original: Amendable) {
+  if (!original.flags?.length && !original.amendments?.length) return false;
   const { flags = [], isVoid, isReviewed } = applyAmendments(original);
   return flags.length > 0 && !isVoid && !isReviewed;
 }
