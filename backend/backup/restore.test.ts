@@ -42,6 +42,11 @@ it('restores every row and every byte, with its sessions ended', async () => {
     expect(await everyRow(db)).toEqual({
       ...rows,
       sessions: expect.anything(),
+      // Signing in to the restored backend is a call.
+      users: rows.users.map((user) => ({
+        ...user,
+        lastCallAt: expect.any(Number),
+      })),
       restores: [{ restoredAt: expect.any(Number) }],
     });
     const tokens = sessions.map(({ tokenHash }) => tokenHash);
