@@ -3,7 +3,12 @@
 // Left to itself, each database sometimes reads every job instead.
 import type { JobFilter } from '@psf/core';
 
-import { type ListIndex, indexOfFilter } from './filters';
+import {
+  type ListIndex,
+  hasOnlyStatus,
+  indexOfFilter,
+  isOfOpenJobs,
+} from './filters';
 import { MANY_JOBS } from './manyJobs';
 import type { Order, SortColumn } from './order';
 
@@ -29,6 +34,10 @@ export function planOf(
   count: number
 ): Plan {
   const index = indexOfFilter(filter);
+  // PostgreSQL would look for these among the closed jobs, which come first by date.
+  if (count <= MANY_JOBS && isOfOpenJobs(filter) && !hasOnlyStatus(filter)) {
+    return { index, isGathered: true };
+  }
   if (index === 'jobListByStatus' && column === 'dueDate') {
     return { index: 'jobListByStatusAndDueDate', isGathered: false };
   }
