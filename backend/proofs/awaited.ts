@@ -5,6 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { type Db, inTransaction } from '../db';
 import { hasValues } from '../http/edits';
+import { saveAwaitsProof } from '../jobs/list/table';
 import { loadJobRecords } from './jobRecords';
 import {
   deleteAwaited,
@@ -34,6 +35,7 @@ async function checkSomeJobs(trx: Db) {
       return [{ ...row, since }];
     });
   await insertAwaited(trx, rows);
+  await saveAwaitsProof(trx, jobs);
   await markJobsChecked(trx, jobIds);
   return jobs.length;
 }

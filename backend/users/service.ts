@@ -25,6 +25,7 @@ import {
   lockAllAccounts,
   saveAccount,
 } from './queries';
+import { renameInJobList } from './serverOrder';
 
 export { listUsers };
 
@@ -65,7 +66,7 @@ export async function readUser(db: Db, id: string): Promise<UserWithProfile> {
   return { ...user, profile: await readProfile(db, id) };
 }
 
-export async function changeUser(
+async function saveUser(
   db: Db,
   id: string,
   { profile, from, ...change }: UserChange,
@@ -108,6 +109,17 @@ export async function changeUser(
     await changeProfile(trx, id, profile, editor);
     return readUser(trx, id);
   });
+}
+
+export async function changeUser(
+  db: Db,
+  id: string,
+  change: UserChange,
+  editor?: Editor
+) {
+  const user = await saveUser(db, id, change, editor);
+  if (change.name !== undefined) await renameInJobList(db, id);
+  return user;
 }
 
 /** A server may send their own account back as it is, beside their profile. */
