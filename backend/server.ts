@@ -12,6 +12,7 @@ import { fillSearchTable } from './jobs/searchTable';
 import { explainMediaFault, isOutage } from './media/faults';
 import { type Stores, openStores } from './stores';
 import { deleteUnusedPhotosDaily } from './unusedPhotos/schedule';
+import { finishRenames } from './users/serverOrder';
 
 export interface RunningBackend extends Stores {
   /** The origin, such as `http://127.0.0.1:4000`. */
@@ -32,6 +33,7 @@ async function finishUpgrade(config: Config, { db }: Stores) {
     await fillStandingAttempts(db);
     await fillListTable(db);
     await fillReviewMarks(db);
+    await finishRenames(db);
   } catch (error) {
     throw explainDatabaseFault(config, error);
   }

@@ -51,7 +51,7 @@ async function checkSomeAttempts(trx: Db, afterSeq: number) {
   return rows.at(-1)?.seq;
 }
 
-/** Finds those of 1.5.0 and earlier. If stopped, it resumes next time. */
+/** Finds those of 1.4.0 and earlier. If stopped, it resumes next time. */
 export async function fillReviewMarks(db: Db) {
   let lastSeq: number | undefined = 0;
   while (lastSeq !== undefined) {

@@ -43,12 +43,20 @@ export const deleteIdleSessions = (db: Db, userId: string, since: number) =>
     .where('usedAt', '<', since)
     .execute();
 
-export const saveLastCall = (db: Db, userId: string) =>
-  db
+/** Passes over a user who is being changed, so that no call waits for this note. */
+export function saveLastCall(db: Db, userId: string) {
+  const unlocked = db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return db
     .updateTable('users')
     .set({ lastCallAt: Date.now() })
-    .where('id', '=', userId)
+    .where('id', 'in', unlocked)
     .execute();
+}
 
 export const listLastCalls = (db: Db) =>
   db.selectFrom('users').select(['id', 'lastCallAt']).execute();

@@ -122,7 +122,7 @@ export interface AttemptsTable {
   amendments: Generated<string>;
   /**
    * The `seq` of its job while it awaits review, and else null. It is 0 in an
-   * attempt of 1.5.0 or earlier that may await one, until the backend next starts.
+   * attempt of 1.4.0 or earlier that may await one, until the backend next starts.
    */
   reviewJobSeq: number | null;
 }

@@ -3,8 +3,8 @@ import type { TableRow, TableWriter } from './table';
 /** Without it, Excel reads the file in the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Where a list is split at semicolons, a cell can start after one too. */
-const FORMULA_START = /(^|;)(?=[\s"]*[=+\-@＝＋－＠])/g;
+/** A program that splits at semicolons or tabs misses the quotes, so a cell can start inside them. */
+const FORMULA_START = /(^|[;\t\r\n]+)(?=[\s"]*[=+\-@＝＋－＠])/g;
 
 function toField(value: string | number) {
   if (typeof value === 'number' || value === '') return value;

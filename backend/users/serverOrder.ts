@@ -4,7 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import { type Db, inTransaction } from '../db';
 import { groupKeyOf } from '../db/listTable';
 import { hasSeqIn } from '../db/portable';
-import { findUser } from './queries';
+import { holdJobs } from '../jobs/queries';
+import { findUser, listUsers, lockAccount } from './queries';
 
 const JOBS_AT_ONCE = 500;
 
@@ -19,20 +20,24 @@ async function renameInSomeJobs(trx: Db, userId: string) {
     .where('serverOrder', '!=', serverOrder)
     .limit(JOBS_AT_ONCE)
     .execute();
-  const isPicked = hasSeqIn(
-    trx,
-    rows.map(({ seq }) => seq)
-  );
+  if (rows.length === 0) return 0;
+  const seqs = rows.map(({ seq }) => seq);
   // An edit that has read the old name ends before this lock is given.
-  const jobs = trx.selectFrom('jobs').select('seq').where(isPicked);
-  await jobs.orderBy('seq').forUpdate().execute();
+  await holdJobs(trx, seqs);
   await trx
     .updateTable('jobList')
     .set({ serverOrder })
-    .where(isPicked)
+    .where(hasSeqIn(trx, seqs))
     .where('assignedUserId', '=', userId)
     .execute();
   return rows.length;
+}
+
+/** Ends only when it finds nothing to do, since the name may change again meanwhile. */
+async function renameInAllJobs(db: Db, userId: string) {
+  while (await inTransaction(db, (trx) => renameInSomeJobs(trx, userId))) {
+    await setImmediate();
+  }
 }
 
 /**
@@ -40,8 +45,12 @@ async function renameInSomeJobs(trx: Db, userId: string) {
  * user, so locking jobs while the users are locked would deadlock.
  */
 export async function renameInJobList(db: Db, userId: string) {
-  const renameSome = (trx: Db) => renameInSomeJobs(trx, userId);
-  while ((await inTransaction(db, renameSome)) === JOBS_AT_ONCE) {
-    await setImmediate();
-  }
+  // By their foreign key, this waits for jobs that are just being given to the user.
+  await inTransaction(db, (trx) => lockAccount(trx, userId));
+  await renameInAllJobs(db, userId);
+}
+
+/** Finishes any rename that was cut short. */
+export async function finishRenames(db: Db) {
+  for (const { id } of await listUsers(db)) await renameInAllJobs(db, id);
 }

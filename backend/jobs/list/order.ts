@@ -52,7 +52,7 @@ export interface Place {
 }
 
 const CURSOR = /^(\d{1,9})_(\w+)\.((?:[\da-f]{2})*)(_exact)?$/;
-/** As releases up to 1.5.0 wrote it. A list may be open during an upgrade. */
+/** As releases up to 1.4.0 wrote it. A list may be open during an upgrade. */
 const DUE_DATE_CURSOR = /^(\d{1,9})_(\d{4}-\d\d-\d\d)(_exact)?$/;
 
 export function cursorOf({ column }: Order, { seq, value, isExact }: Place) {

@@ -3,11 +3,12 @@ import { sql } from 'kysely';
 
 import { readInZone } from '@psf/core';
 
-import type { Db } from '../../db';
+import { type Db, inTransaction } from '../../db';
 import { inChunks } from '../../db/chunks';
 import { type JobListTable, groupKeyOf, sortKeyOf } from '../../db/listTable';
 import { hasSeqIn } from '../../db/portable';
 import { zoneOffsetsAround } from '../../geocoding';
+import { holdJobs } from '../queries';
 
 const JOBS_PER_INSERT = 500;
 const MINUTE_MS = 60_000;
@@ -80,12 +81,17 @@ export async function fillListTable(db: Db) {
     .leftJoin('jobList', 'jobList.seq', 'jobs.seq')
     .select('jobs.seq')
     .where('jobList.seq', 'is', null)
+    .where('jobs.status', '!=', 'deleted')
     .orderBy('jobs.seq')
     .execute();
-  await insertListRows(
-    db,
-    missing.map(({ seq }) => seq)
-  );
+  const seqs = missing.map(({ seq }) => seq);
+  for (const chunk of inChunks(seqs, JOBS_PER_INSERT)) {
+    await inTransaction(db, async (trx) => {
+      // Another process may be at work already, and delete one of them.
+      await holdJobs(trx, chunk);
+      await insertListRows(trx, chunk);
+    });
+  }
 }
 
 /** Rewrites the rows of jobs that `trx` has locked. */
