@@ -81,16 +81,6 @@ const lockInOrder = async (jobs: ReturnType<typeof selectStored>) =>
 export const lockStoredJobs = (trx: Db, ids: string[]) =>
   lockInOrder(selectStored(trx).where('id', 'in', ids));
 
-/** For work that needs nothing of the jobs but that they stay as they are. */
-export const holdJobs = (trx: Db, seqs: number[]) =>
-  trx
-    .selectFrom('jobs')
-    .select('seq')
-    .where(hasSeqIn(trx, seqs))
-    .orderBy('seq')
-    .forUpdate()
-    .execute();
-
 export const lockJobsWithoutStanding = (
   trx: Db,
   afterSeq: number,

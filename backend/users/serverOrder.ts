@@ -2,9 +2,9 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { type Db, inTransaction } from '../db';
+import { holdJobs } from '../db/holdJobs';
 import { groupKeyOf } from '../db/listTable';
 import { hasSeqIn } from '../db/portable';
-import { holdJobs } from '../jobs/queries';
 import { findUser, listUsers, lockAccount } from './queries';
 
 const JOBS_AT_ONCE = 500;

@@ -5,10 +5,10 @@ import { readInZone } from '@psf/core';
 
 import { type Db, inTransaction } from '../../db';
 import { inChunks } from '../../db/chunks';
+import { holdJobs } from '../../db/holdJobs';
 import { type JobListTable, groupKeyOf, sortKeyOf } from '../../db/listTable';
 import { hasSeqIn } from '../../db/portable';
 import { zoneOffsetsAround } from '../../geocoding';
-import { holdJobs } from '../queries';
 
 const JOBS_PER_INSERT = 500;
 const MINUTE_MS = 60_000;
