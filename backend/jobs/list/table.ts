@@ -19,8 +19,6 @@ const awaitsProof = sql<0 | 1>`case when exists (
 ) then 1 else 0 end`;
 
 function endOfDay(day: string, timeZone: string) {
-  // A mistyped year needs no zone, and must not keep the list from being built.
-  if (!day.startsWith('2')) return Date.parse(`${day}T23:59Z`) + MINUTE_MS;
   const offsets = zoneOffsetsAround(timeZone || 'UTC', day);
   return Date.parse(readInZone(`${day}T23:59`, offsets)) + MINUTE_MS;
 }
