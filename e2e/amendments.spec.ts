@@ -115,6 +115,7 @@ test("a correction outlasts a colleague's amendments and a lost reply", async ({
   await button(page, 'Reinstate').click();
   await field(page, 'Reason for reinstating').fill('It did happen');
   await button(page, 'Reinstate attempt').click();
+  await expect(button(page, 'Save correction')).toBeVisible();
 
   await loseReply(page, 'POST /attempts/*/amendments');
   await button(page, 'Save correction').click();
