@@ -1,9 +1,11 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { DOOR } from '../../testing/office';
 import { startProofOffice } from '../../testing/proofOffice';
+import { signProof } from '../signing';
 
 const {
+  backend,
   office,
   addServer,
   addServed,
@@ -15,7 +17,6 @@ const {
   changeStatus,
   addCase,
 } = await startProofOffice();
-afterEach(() => void vi.useRealTimers());
 
 const server = await addServer({
   licenses: [
@@ -106,18 +107,23 @@ const SUBSTITUTE = {
 };
 
 /** Already March 4 in London, and so a test of whose day is printed. */
-const SIGNED_AT = Date.parse('2025-03-04T02:15:00Z');
+const SIGNED_AT = new Date('2025-03-04T02:15:00Z');
 
 async function signedText(
   job,
   place = { county: job.county, state: job.state },
   kind = 'service'
 ) {
-  vi.useFakeTimers({ toFake: ['Date'], now: SIGNED_AT });
   const signing = { ...(await signingOf(job, kind, server)), place };
-  const { status, body } = await server.post(`/jobs/${job.id}/proofs`, signing);
-  expect(status, body.message).toBe(201);
-  return textOf(body);
+  // Through the service, since a bucket refuses a request from a faked clock.
+  const { record } = await signProof(
+    backend,
+    server,
+    job.id,
+    signing,
+    SIGNED_AT
+  );
+  return textOf(record);
 }
 
 const FEDERAL_FORMULA =
