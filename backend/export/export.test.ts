@@ -4,11 +4,14 @@ import { expect, it, vi } from 'vitest';
 
 import { startDeskOffice } from '../desk/testing/deskOffice';
 import { SERVED } from '../testing/office';
+import { readReportedJobs } from './records';
 import { exportJobs } from './service';
 
 vi.mock('../../core/common/limits', async (original) => ({
   LIMITS: { ...(await original()).LIMITS, jobsPerExport: 120 },
 }));
+
+vi.mock('./records', { spy: true });
 
 const desk = await startDeskOffice();
 const { backend, office, addJob, addJobs, addClient, upload, amend } = desk;
@@ -191,4 +194,16 @@ it('lets other work run meanwhile, and stops when its caller has left', async ()
     exportJobs(backend.db, { clientId }, 'xlsx', leaveSoon)
   ).rejects.toThrow('The caller has left.');
   expect(await readWorkbook({ clientId })).toHaveLength(101);
+});
+
+it('leaves out a job that becomes another client’s while the file is made', async () => {
+  const [clientId, otherId] = [await addClient(), await addClient()];
+  await addJob({ clientId, caseNumber: 'STAYS' });
+  const moved = await addJob({ clientId, caseNumber: 'MOVES' });
+  vi.mocked(readReportedJobs).mockImplementationOnce(async (...args) => {
+    await office.put(`/jobs/${moved.id}`, { ...moved, clientId: otherId });
+    return readReportedJobs(...args);
+  });
+  const rows = await readCsv({ clientId });
+  expect(rows.map((row) => row['Case number'])).toEqual(['STAYS']);
 });

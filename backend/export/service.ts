@@ -65,7 +65,11 @@ export async function exportJobs(
       // SQLite never waits, so only this lets other requests in.
       await setImmediate();
       if (hasCallerLeft()) throw new HttpError('busy', 'The caller has left.');
-      yield (await readReportedJobs(db, chunk, names)).map(rowOf);
+      const jobs = await readReportedJobs(db, chunk, names);
+      // A job may since have become another client's, whose business this one must not see.
+      yield jobs
+        .filter((job) => job.clientId === (filter.clientId ?? job.clientId))
+        .map(rowOf);
     }
   }
   const { type, write } = FORMATS[format];
