@@ -1,6 +1,7 @@
 export * from './common/limits';
 export * from './common/outcomes';
 export * from './common/primitives';
+export * from './common/readDay';
 export * from './common/reply';
 export * from './common/text';
 export * from './common/time';
@@ -31,6 +32,8 @@ export * from './geography/coordinates';
 export * from './geography/distance';
 export * from './geography/states';
 export * from './geography/timeZones';
+export * from './imports/jobImport';
+export * from './imports/sheet';
 export * from './jobListExtras';
 export * from './jobs/address';
 export * from './jobs/addresses';

@@ -22,6 +22,11 @@ export const LIMITS = {
   idsPerRequest: 1000,
   jobsPerBulkChange: 1000,
   jobsPerExport: 25_000,
+  jobsPerImport: 10_000,
+  /** Leaves room for titles, headings and totals. */
+  sheetRows: 10_200,
+  sheetColumns: 200,
+  sheetBytes: 20 * 1024 * 1024,
   /** A search's total stops here. */
   countedMatches: 1000,
   passwordMinLength: 10,

@@ -1,6 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Attempt, ProofDraft, ProofKey, SignedProof } from '@psf/core';
+import type {
+  Attempt,
+  JobFilter,
+  ProofDraft,
+  ProofKey,
+  SignedProof,
+} from '@psf/core';
 
 import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
 
@@ -10,7 +16,8 @@ type Focus = { focus?: string };
 export type Routes = {
   SignIn: undefined;
   SyncProgress: undefined;
-  JobList: undefined;
+  /** Only a coordinator's list has filters here. A search is never one of them. */
+  JobList: Omit<JobFilter, 'q'> | undefined;
   AwaitedProofs: undefined;
   JobDetail: { jobId: string };
   /** With `attemptId`, edits an attempt that has not been sent. */
@@ -33,7 +40,7 @@ export type Routes = {
   ChangePassword: undefined;
   Profile: { userId: string } & Focus;
   JobEditor: { jobId?: string } & Focus;
-  Incoming: undefined;
+  Incoming: { queue?: 'flagged' } | undefined;
   Unmatched: undefined;
   UnmatchedAttempt: { unmatchedId: string };
   FileAttempt: { unmatchedId: string };

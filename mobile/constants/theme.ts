@@ -81,6 +81,8 @@ export const TYPE_SCALE = {
 
 export const RADII = { sm: 8, md: 12, lg: 16, xl: 20, sheet: 24, full: 999 };
 
+/** From this width a coordinator gets the sidebar and tables. */
+export const DESK_WIDTH = 1024;
 export const GUTTER = 24;
 
 /** Keeps a desktop browser's lines readable. */

@@ -1,4 +1,6 @@
+import { createDeskApi } from './deskApi';
 import { createFieldApi } from './fieldApi';
+import { createImportApi } from './importApi';
 import { createOfficeApi } from './officeApi';
 import { type Caller, createRequests } from './requests';
 import type { Transport } from './transport';
@@ -6,5 +8,10 @@ import type { Api } from './types';
 
 export function createApi(transport: Transport, caller: Caller): Api {
   const requests = createRequests(transport, caller);
-  return { ...createFieldApi(requests, caller), ...createOfficeApi(requests) };
+  return {
+    ...createFieldApi(requests, caller),
+    ...createOfficeApi(requests),
+    ...createDeskApi(requests),
+    ...createImportApi(requests),
+  };
 }

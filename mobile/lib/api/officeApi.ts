@@ -12,10 +12,11 @@ import {
   unmatchedCountSchema,
   unmatchedDetailSchema,
   userSchema,
+  userWithWorkloadSchema,
   wordingSchema,
 } from '@psf/core';
 
-import { page, record } from './replies';
+import { countedPage, page, record } from './replies';
 import { type Requests, at } from './requests';
 import type { OfficeApi } from './types';
 
@@ -33,8 +34,6 @@ const withoutProfile = ({ id, email, name, role, active }: User): User => ({
 export function createOfficeApi(requests: Requests): OfficeApi {
   const { call, getList, post, put, remove, listAll } = requests;
   return {
-    searchJobs: (search) =>
-      getList('/jobs', page(jobSchema), { query: { ...search } }),
     readJob: (id) => call('GET', at('jobs', id), record(jobSchema)),
     createJob: (job) => post('/jobs', jobSchema, job),
     updateJob: (id, job) => put(at('jobs', id), jobSchema, job),
@@ -43,9 +42,9 @@ export function createOfficeApi(requests: Requests): OfficeApi {
       post(`${at('jobs', id)}/status`, jobSchema, change),
     findPin: (address) => post('/pins', pinSchema, address),
     findTimeZone: (pin) => post('/time-zones', pinZoneSchema, pin),
-    listIncoming: (cursor) =>
-      getList('/attempts', page(incomingAttemptSchema), {
-        query: { cursor },
+    listIncoming: (cursor, queue) =>
+      getList('/attempts', countedPage(incomingAttemptSchema), {
+        query: { cursor, queue },
       }),
     countUnmatched: () =>
       call('GET', '/unmatched-attempts/count', record(unmatchedCountSchema)),
@@ -72,7 +71,7 @@ export function createOfficeApi(requests: Requests): OfficeApi {
     listClients: () => listAll('/clients', clientSchema),
     addClient: (client) => post('/clients', clientSchema, client),
     renameClient: (id, client) => put(at('clients', id), clientSchema, client),
-    listUsers: () => listAll('/users', userSchema),
+    listUsers: () => listAll('/users', userWithWorkloadSchema),
     addUser: (user) => post('/users', userSchema, user),
     changeUser: (id, change) =>
       put(at('users', id), userSchema, change).then(withoutProfile),

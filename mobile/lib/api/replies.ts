@@ -1,6 +1,7 @@
 import { ObjectSchema, type Schema, boolean, object, string } from 'yup';
 
 import {
+  type JobTotal,
   type Page,
   attemptReceiptSchema,
   jobListExtrasSchema,
@@ -95,6 +96,16 @@ export const page =
       return { items, nextCursor: nextCursor ?? null };
     }
     throw failureOf(reply);
+  };
+
+/** A page that says how many items its whole list has. */
+export const countedPage =
+  <Item>(schema: Schema<Item>): Reader<Page<Item> & JobTotal> =>
+  (reply) => {
+    const { items, nextCursor } = page(schema)(reply);
+    const { total = items.length, isTotalExact = true } =
+      reply.body as Partial<JobTotal>;
+    return { items, nextCursor, total, isTotalExact };
   };
 
 export const listWithEtag =

@@ -16,7 +16,7 @@ import type {
   JobEvent,
   JobInput,
   JobListExtras,
-  JobStatus,
+  JobTotal,
   Mailing,
   MailingInput,
   NewUser,
@@ -47,12 +47,16 @@ import type {
   User,
   UserChange,
   UserWithProfile,
+  UserWithWorkload,
   Wording,
   WordingChange,
 } from '@psf/core';
 
 import type { FetchFile, FetchedFile } from '@/lib/services/sharing/types';
 import type { UploadPart } from '@/lib/services/types';
+
+import type { DeskApi } from './deskApi';
+import type { ImportApi } from './importApi';
 
 export interface ListWithEtag<Item> {
   items: Item[];
@@ -70,12 +74,6 @@ export interface Confirmation {
   receivedAt: number;
   /** Null from the review tray, and when this release cannot read it. */
   receipt: AttemptReceipt | null;
-}
-
-export interface JobSearch {
-  status?: JobStatus;
-  q?: string;
-  cursor?: string;
 }
 
 /** An image that needs the bearer token, in the shape that expo-image takes. */
@@ -141,7 +139,6 @@ export interface FieldApi {
 
 /** The calls that only a coordinator may make. */
 export interface OfficeApi {
-  searchJobs(search: JobSearch): Promise<Page<Job>>;
   readJob(id: string): Promise<Job>;
   createJob(job: JobInput): Promise<Job>;
   updateJob(id: string, job: JobInput): Promise<Job>;
@@ -149,7 +146,10 @@ export interface OfficeApi {
   setJobStatus(id: string, change: StatusChange): Promise<Job>;
   findPin(address: Address): Promise<Pin>;
   findTimeZone(pin: Point): Promise<{ timeZone: string }>;
-  listIncoming(cursor?: string): Promise<Page<IncomingAttempt>>;
+  listIncoming(
+    cursor?: string,
+    queue?: 'flagged'
+  ): Promise<Page<IncomingAttempt> & JobTotal>;
   countUnmatched(): Promise<{ total: number }>;
   listUnmatched(
     status: TrayStatus,
@@ -170,7 +170,7 @@ export interface OfficeApi {
   listClients(): Promise<Client[]>;
   addClient(client: ClientInput): Promise<Client>;
   renameClient(id: string, change: ClientChange): Promise<Client>;
-  listUsers(): Promise<User[]>;
+  listUsers(): Promise<UserWithWorkload[]>;
   addUser(user: NewUser): Promise<User>;
   changeUser(id: string, change: UserChange): Promise<User>;
   readCompany(): Promise<Company>;
@@ -180,4 +180,4 @@ export interface OfficeApi {
   changeWording(jurisdiction: string, change: WordingChange): Promise<Wording>;
 }
 
-export type Api = FieldApi & OfficeApi;
+export type Api = FieldApi & OfficeApi & DeskApi & ImportApi;

@@ -10,6 +10,8 @@ export const officeKeys = {
     ...officeKeys.searches,
     { status, q },
   ],
+  /** Among the jobs' keys, so that whatever renews those renews the counts. */
+  queues: ['office', 'jobs', 'queues'],
   incoming: ['office', 'incoming'],
   unmatched: ['office', 'unmatched'],
   unmatchedCount: ['office', 'unmatched', 'count'],
