@@ -40,6 +40,7 @@ export type Routes = {
   ChangePassword: undefined;
   Profile: { userId: string } & Focus;
   JobEditor: { jobId?: string } & Focus;
+  ImportJobs: undefined;
   Incoming: { queue?: 'flagged' } | undefined;
   Unmatched: undefined;
   UnmatchedAttempt: { unmatchedId: string };

@@ -1,4 +1,5 @@
 import MoveAttemptScreen from '@/app/history/MoveAttemptScreen';
+import ImportJobsScreen from '@/app/imports/ImportJobsScreen';
 import RuleEditorScreen from '@/app/rules/RuleEditorScreen';
 import RuleListScreen from '@/app/rules/RuleListScreen';
 import StarterRulesScreen from '@/app/rules/StarterRulesScreen';
@@ -18,6 +19,7 @@ import WordingListScreen from './WordingListScreen';
 /** The navigator shows these to coordinators only. */
 export const officeScreens = {
   JobEditor: JobEditorScreen,
+  ImportJobs: ImportJobsScreen,
   Incoming: IncomingScreen,
   MoveAttempt: MoveAttemptScreen,
   Unmatched: UnmatchedListScreen,

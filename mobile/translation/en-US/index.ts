@@ -7,6 +7,7 @@ import company from './company';
 import diligence from './diligence';
 import fields from './fields';
 import history from './history';
+import imports from './imports';
 import jobEditor from './jobEditor';
 import jobStatus from './jobStatus';
 import jobs from './jobs';
@@ -32,6 +33,7 @@ export default {
   diligence,
   fields,
   history,
+  imports,
   jobStatus,
   jobEditor,
   jobs,

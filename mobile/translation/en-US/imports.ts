@@ -1,0 +1,3 @@
+export default {
+  title: 'Import jobs',
+} as const;
