@@ -19,6 +19,7 @@ import proofs from './proofs';
 import rules from './rules';
 import settings from './settings';
 import sync from './sync';
+import table from './table';
 import timeline from './timeline';
 import unmatched from './unmatched';
 import wordings from './wordings';
@@ -45,6 +46,7 @@ export default {
   rules,
   settings,
   sync,
+  table,
   timeline,
   unmatched,
   wordings,

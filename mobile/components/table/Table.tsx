@@ -1,0 +1,154 @@
+import {
+  type ReactNode,
+  type Ref,
+  useId,
+  useImperativeHandle,
+  useState,
+} from 'react';
+
+import { FlatList, View } from 'react-native';
+
+import { clsx } from 'clsx';
+
+import { TableHeader } from './TableHeader';
+import { TableRow } from './TableRow';
+import { pointerProps } from './pointerProps';
+import type { Column, Selection, Sort, TableHandle } from './types';
+import { useRowCursor } from './useRowCursor';
+import { useRowScrolling } from './useRowScrolling';
+
+export type { Column, Selection, Sort, TableHandle };
+
+const STICKY_HEADER = [0];
+const idOf = ({ id }: { id: string }) => id;
+
+interface TableProps<Row> {
+  ref?: Ref<TableHandle>;
+  label: string;
+  /** Keep the same array between renders, or every row is drawn again. */
+  columns: readonly Column<Row>[];
+  rows: readonly Row[];
+  /** How many there are, loaded or not; -1 if that is unknown. */
+  total?: number;
+  /** For rows that hold more than a line. */
+  rowHeight?: number;
+  sort?: Sort;
+  onSort?: (sort: Sort) => void;
+  selection?: Selection<Row>;
+  onOpen?: (row: Row) => void;
+  /** Makes each row a link that a browser can open in another tab. */
+  hrefOf?: (row: Row) => string;
+  isFaded?: (row: Row) => boolean;
+  isBusy?: boolean;
+  /** Stands under the header when there is no row. */
+  empty?: ReactNode;
+  onEndReached?: () => void;
+  onTopRow?: (index: number) => void;
+  onHover?: (isOver: boolean) => void;
+}
+
+/** Fills its parent and scrolls by itself, so its `Screen` needs `isList`. */
+export function Table<Row extends { id: string }>({
+  ref,
+  label,
+  columns,
+  rows,
+  total = rows.length,
+  selection,
+  onOpen,
+  ...props
+}: TableProps<Row>) {
+  const tableId = useId();
+  const [headerHeight] = useState(pointerProps.rowHeight);
+  const rowHeight = props.rowHeight ?? headerHeight;
+  const { list, onLayout, onScroll, ...scrolling } = useRowScrolling({
+    rows,
+    rowHeight,
+    headerHeight,
+    onTopRow: props.onTopRow,
+  });
+  const cursor = useRowCursor({ rows, selection, onOpen, scrolling });
+  useImperativeHandle(ref, () => ({
+    scrollToRow: scrolling.scrollToRow,
+    focus: () => pointerProps.focus(list.current?.getScrollableNode()),
+  }));
+
+  const selectedCount = selection?.ids.size ?? 0;
+  const isEmpty = rows.length === 0;
+  return (
+    <View className="flex-1">
+      <FlatList
+        ref={list}
+        role="grid"
+        aria-label={label}
+        aria-busy={props.isBusy}
+        {...pointerProps.grid({
+          activeRowId: cursor.activeId && tableId + cursor.activeId,
+          rowCount: total < 0 ? -1 : total + 1,
+          isMultiselectable: selection !== undefined,
+          onKey: cursor.onKey,
+          onPointerDown: cursor.onPointerDown,
+          onHover: props.onHover,
+        })}
+        className={clsx(
+          'web:-outline-offset-2 web:[overflow-anchor:none]',
+          cursor.activeId !== undefined && 'web:!outline-none'
+        )}
+        style={isEmpty && { flexGrow: 0 }}
+        data={rows}
+        keyExtractor={idOf}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeight,
+          offset: headerHeight + index * rowHeight,
+        })}
+        initialNumToRender={24}
+        maxToRenderPerBatch={24}
+        updateCellsBatchingPeriod={16}
+        windowSize={2}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={STICKY_HEADER}
+        ListHeaderComponent={
+          <TableHeader
+            columns={columns}
+            height={headerHeight}
+            sort={props.sort}
+            onSort={props.onSort}
+            selectAll={
+              selection && {
+                checked:
+                  selectedCount > 0 && (selectedCount === total || 'mixed'),
+                onPress: () =>
+                  selectedCount > 0
+                    ? selection.onChange(new Set())
+                    : cursor.selectAll(),
+              }
+            }
+          />
+        }
+        renderItem={({ item: row, index }) => (
+          <TableRow
+            elementId={tableId + row.id}
+            row={row}
+            index={index}
+            columns={columns}
+            height={rowHeight}
+            href={props.hrefOf?.(row)}
+            isActive={row.id === cursor.activeId}
+            isFaded={props.isFaded?.(row) ?? false}
+            canOpen={onOpen !== undefined}
+            isSelected={selection?.ids.has(row.id)}
+            checkboxLabel={selection?.labelOf(row)}
+            onPress={cursor.onPress}
+          />
+        )}
+        onLayout={onLayout}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        onEndReached={props.onEndReached}
+        onEndReachedThreshold={1}
+      />
+      {isEmpty && props.empty}
+    </View>
+  );
+}

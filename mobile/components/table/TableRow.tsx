@@ -1,0 +1,115 @@
+import { memo } from 'react';
+
+import { type Role, View } from 'react-native';
+
+import { clsx } from 'clsx';
+
+import { Pressable } from '@/components/ui/Pressable';
+
+import { CellText } from './CellText';
+import { Checkbox } from './Checkbox';
+import { columnStyle } from './columnStyle';
+import { pointerProps } from './pointerProps';
+import type { Column } from './types';
+
+// React Native's list of roles lacks it.
+const GRID_CELL = 'gridcell' as Role;
+
+const FOCUS_RING =
+  'web:-outline-offset-2 web:outline-accent web:[:focus-visible_&]:outline web:[:focus-visible_&]:outline-2';
+
+interface CellsProps<Row> {
+  row: Row;
+  columns: readonly Column<Row>[];
+  href: string | undefined;
+}
+
+function PlainCells<Row>({ row, columns, href }: CellsProps<Row>) {
+  return columns.map((column) => {
+    const content = column.cell(row);
+    const isText = typeof content === 'string' || typeof content === 'number';
+    const isEmpty = !content && content !== 0;
+    return (
+      <View
+        key={column.key}
+        role={GRID_CELL}
+        style={columnStyle(column)}
+      >
+        {!isEmpty && (
+          <View
+            {...(column.hasControls
+              ? pointerProps.controls
+              : pointerProps.link(href))}
+            className={clsx(
+              'flex-1 flex-row items-center gap-1.5 overflow-hidden px-2',
+              column.isRightAligned && 'justify-end'
+            )}
+          >
+            {isText ? <CellText>{content}</CellText> : content}
+          </View>
+        )}
+      </View>
+    );
+  });
+}
+
+const Cells = memo(PlainCells) as typeof PlainCells;
+
+interface TableRowProps<Row> extends CellsProps<Row> {
+  elementId: string;
+  index: number;
+  height: number;
+  isActive: boolean;
+  isFaded: boolean;
+  canOpen: boolean;
+  /** Both are undefined in a table without selection. */
+  isSelected: boolean | undefined;
+  checkboxLabel: string | undefined;
+  onPress: (index: number, part: 'row' | 'checkbox') => void;
+}
+
+function PlainRow<Row>({
+  elementId,
+  index,
+  height,
+  isActive,
+  isFaded,
+  canOpen,
+  isSelected,
+  checkboxLabel,
+  onPress,
+  ...cells
+}: TableRowProps<Row>) {
+  return (
+    <Pressable
+      id={elementId}
+      role="row"
+      aria-selected={isSelected}
+      {...{ 'aria-rowindex': index + 2 }}
+      tabIndex={-1}
+      onPress={() => onPress(index, 'row')}
+      {...pointerProps.row}
+      className={clsx(
+        'flex-row border-b border-line',
+        isSelected ? 'bg-chosen' : 'web:hover:bg-soft',
+        canOpen ? 'active:bg-soft' : 'web:cursor-default',
+        isActive && FOCUS_RING,
+        isFaded && 'opacity-50'
+      )}
+      style={{ height }}
+    >
+      {checkboxLabel !== undefined && (
+        <View role={GRID_CELL}>
+          <Checkbox
+            label={checkboxLabel}
+            checked={isSelected === true}
+            onPress={() => onPress(index, 'checkbox')}
+          />
+        </View>
+      )}
+      <Cells {...cells} />
+    </Pressable>
+  );
+}
+
+export const TableRow = memo(PlainRow) as typeof PlainRow;

@@ -1,0 +1,13 @@
+import { PixelRatio } from 'react-native';
+
+import type { PointerProps } from './types';
+
+/** A tablet's table is worked by touch. */
+export const pointerProps: PointerProps = {
+  rowHeight: () => 48 * Math.max(1, PixelRatio.getFontScale()),
+  grid: () => ({}),
+  row: {},
+  link: () => ({}),
+  controls: {},
+  focus: () => {},
+};

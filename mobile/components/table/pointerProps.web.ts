@@ -1,0 +1,65 @@
+import type {
+  KeyboardEvent,
+  MouseEvent,
+  PointerEvent,
+  SyntheticEvent,
+} from 'react';
+
+import type { PointerProps } from './types';
+
+const ROW_HEIGHT_REM = 2.25;
+
+const stop = (event: SyntheticEvent) => event.stopPropagation();
+
+function focus(grid: unknown) {
+  if (grid instanceof HTMLElement) grid.focus({ preventScroll: true });
+}
+
+/** The browser opens a new tab by itself. A plain click is the row's. */
+function handleLinkClick(event: MouseEvent) {
+  if (event.ctrlKey || event.metaKey) event.stopPropagation();
+  else event.preventDefault();
+}
+
+export const pointerProps: PointerProps = {
+  rowHeight: () =>
+    Math.round(
+      ROW_HEIGHT_REM *
+        parseFloat(getComputedStyle(document.documentElement).fontSize)
+    ),
+
+  // The grid keeps the focus, since a row is gone once it scrolls out of view.
+  grid: (input) => ({
+    tabIndex: 0,
+    'aria-activedescendant': input.activeRowId,
+    'aria-rowcount': input.rowCount,
+    'aria-multiselectable': input.isMultiselectable,
+    onKeyDown(event: KeyboardEvent) {
+      const { key, shiftKey: isShift, currentTarget, target } = event;
+      const isForButton = target !== currentTarget && !key.startsWith('Arrow');
+      if (event.altKey || isForButton) return;
+      const isCommand = event.ctrlKey || event.metaKey;
+      if (!input.onKey({ key, isShift, isCommand })) return;
+      event.preventDefault();
+      focus(currentTarget);
+    },
+    onPointerDown: (event: PointerEvent) => input.onPointerDown(event.shiftKey),
+    onPointerEnter: () => input.onHover?.(true),
+    onPointerLeave: () => input.onHover?.(false),
+  }),
+
+  row: {
+    onMouseDown(event: MouseEvent) {
+      event.preventDefault();
+      focus(event.currentTarget.closest('[role=grid]'));
+    },
+  },
+
+  link: (href) =>
+    href === undefined ? {} : { href, tabIndex: -1, onClick: handleLinkClick },
+
+  // Also the events of a dialog that a cell opens pass through that cell.
+  controls: { onClick: stop, onMouseDown: stop, onKeyDown: stop },
+
+  focus,
+};

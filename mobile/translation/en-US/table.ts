@@ -1,0 +1,1 @@
+export default { selectAll: 'Select all' } as const;
