@@ -1,15 +1,32 @@
-import { type Address, type Pin, normalizedKey } from '@psf/core';
+import {
+  type Address,
+  MILITARY_MESSAGE,
+  type Pin,
+  isMilitaryAddress,
+  normalizedKey,
+  stateName,
+  withoutInvisibles,
+} from '@psf/core';
 
 import type { Db } from '../db';
 import { invalid } from '../http/errors';
 import { findImportedPin } from './matching';
 import { canonicalState } from './regions/states';
-import { findZipCentre, isFarFromTown } from './regions/zipCentres';
+import { findZipCentre, isFarFromTown, zipOf } from './regions/zipCentres';
+
+/** The table of ZIP code centres has none of these. */
+const TERRITORY_ZIPS: Record<string, RegExp> = {
+  AS: /^96799/,
+  GU: /^969[1-3]/,
+  MP: /^9695/,
+  PR: /^00[679]/,
+  VI: /^008/,
+};
 
 /** The most exact pin known for an address, or null if there is none. */
 export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   const state = canonicalState(address.state);
-  const postcode = address.postcode.trim().slice(0, 5);
+  const postcode = zipOf(address);
   const zip = findZipCentre(postcode);
   const centre = zip?.state === state ? { lat: zip.lat, lon: zip.lon } : null;
   const area = {
@@ -18,7 +35,11 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
     city: normalizedKey(address.city),
     centre,
   };
-  const imported = await findImportedPin(db, area, address.addressLine);
+  const imported = await findImportedPin(
+    db,
+    area,
+    withoutInvisibles(address.addressLine)
+  );
   if (imported || !zip || !centre) return imported;
   if (isFarFromTown(zip, address.city)) {
     throw invalid({
@@ -28,11 +49,16 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
   return { ...centre, pinSource: 'zip' };
 }
 
+function whyNoPin(address: Address) {
+  if (isMilitaryAddress(address)) return MILITARY_MESSAGE;
+  const state = canonicalState(address.state);
+  return TERRITORY_ZIPS[state]?.test(zipOf(address))
+    ? `${stateName(state)} is a territory, where a ZIP code gives no pin. Give coordinates, or import an address file that has this address.`
+    : 'No location is known for this ZIP code in this state. Check both, or give coordinates.';
+}
+
 export async function requirePin(db: Db, address: Address): Promise<Pin> {
   const pin = await findPin(db, address);
   if (pin) return pin;
-  throw invalid({
-    postcode:
-      'No location is known for this ZIP code in this state. Check both, or give coordinates.',
-  });
+  throw invalid({ postcode: whyNoPin(address) });
 }

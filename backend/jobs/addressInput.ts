@@ -14,6 +14,7 @@ import {
   findAddress,
   postcodeOrEmpty,
   sameAddress,
+  withoutInvisibles,
 } from '@psf/core';
 
 import type { Db } from '../db';
@@ -37,8 +38,8 @@ interface Edit {
 
 /** In the one spelling that phones compare. */
 export const canonicalAddress = (typed: Address): Address => ({
-  addressLine: collapseSpaces(typed.addressLine),
-  city: collapseSpaces(typed.city),
+  addressLine: collapseSpaces(withoutInvisibles(typed.addressLine)),
+  city: collapseSpaces(withoutInvisibles(typed.city)),
   state: canonicalState(typed.state),
   postcode: typed.postcode.replace(/\D/g, '').replace(/^\d{5}(?=\d)/, '$&-'),
 });
@@ -105,8 +106,8 @@ function chooseTimeZone(
 
 /** Only what the server did not know at the door may stay empty. */
 function requireKnown(input: AddressInput, stored?: AddressFields) {
-  for (const name of ['postcode', 'county'] as const) {
-    if (input[name].trim() === '' && stored?.[name] !== '') {
+  for (const name of ['addressLine', 'city', 'postcode', 'county'] as const) {
+    if (withoutInvisibles(input[name]).trim() === '' && stored?.[name] !== '') {
       throw invalid({ [name]: 'Required' });
     }
   }
@@ -130,7 +131,7 @@ export async function resolveAddress(
   const stored = editedAddress(input, edit);
   requireKnown(input, stored);
   const address = canonicalAddress(input);
-  const typedCounty = input.county.trim();
+  const typedCounty = withoutInvisibles(input.county).trim();
   const county = typedCounty && canonicalCounty(address.state, typedCounty);
   const pin = await choosePin(db, input, address, { ...edit, stored });
   // A program that knows nothing of ruling out must not rule out a new address.

@@ -1,3 +1,5 @@
+import { normalizedKey } from '../common/text';
+
 /** States, the capital and the territories, by postal code. */
 export const STATE_NAMES: Readonly<Record<string, string>> = {
   AL: 'Alabama',
@@ -59,3 +61,53 @@ export const STATE_NAMES: Readonly<Record<string, string>> = {
 };
 
 export const stateName = (code: string) => STATE_NAMES[code] ?? code;
+
+/** Census names, and the abbreviations of legal citations and newspapers. */
+const OTHER_SPELLINGS = {
+  AL: 'ala',
+  AZ: 'ariz',
+  AR: 'ark',
+  CA: 'cal calif',
+  CO: 'colo',
+  CT: 'conn',
+  DE: 'del',
+  DC: 'washingtondc',
+  FL: 'fla',
+  IL: 'ill',
+  IN: 'ind',
+  KS: 'kan',
+  MA: 'mass',
+  MI: 'mich',
+  MN: 'minn',
+  MS: 'miss',
+  MT: 'mont',
+  NE: 'neb',
+  NV: 'nev',
+  MP: 'commonwealthofthenorthernmarianaislands',
+  OK: 'okla',
+  OR: 'ore',
+  PA: 'penn',
+  TN: 'tenn',
+  TX: 'tex',
+  VI: 'virginislands unitedstatesvirginislands usvi',
+  WA: 'wash',
+  WV: 'wva',
+  WI: 'wis',
+  WY: 'wyo',
+};
+
+let codes: Map<string, string> | undefined;
+
+const readSpellings = () =>
+  new Map<string, string>([
+    ...Object.entries(STATE_NAMES).flatMap(([code, name]) =>
+      [code, name].map((spelling) => [normalizedKey(spelling), code] as const)
+    ),
+    ...Object.entries(OTHER_SPELLINGS).flatMap(([code, spellings]) =>
+      spellings.split(' ').map((spelling) => [spelling, code] as const)
+    ),
+  ]);
+
+/** The code for a state's code, name or abbreviation, however it is typed. */
+export const findStateCode = (text: string) =>
+  (codes ??= readSpellings()).get(normalizedKey(text));

@@ -1,5 +1,6 @@
 import { type InferType, boolean, object, string } from 'yup';
 
+import { withoutInvisibles } from '../common/invisibles';
 import {
   filledText,
   id,
@@ -22,11 +23,14 @@ export const PIN_SOURCES = [
 ] as const;
 export type PinSource = (typeof PIN_SOURCES)[number];
 
+const POSTCODE = /^\d{5}([\s\u2010-\u2015-]*\d{4})?$/;
+
 export const postcodeOrEmpty = () =>
-  text().matches(/^\s*\d{5}([\s-]*\d{4})?\s*$/, {
-    message: 'Use five digits, or ZIP+4',
-    excludeEmptyString: true,
-  });
+  text().test(
+    'postcode',
+    'Use five digits, or ZIP+4',
+    (value) => !value || POSTCODE.test(withoutInvisibles(value).trim())
+  );
 
 export const streetAddressSchema = object({
   addressLine: filledText(),

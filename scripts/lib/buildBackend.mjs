@@ -11,12 +11,12 @@ const ZIP_CREDIT =
 
 /** The package lacks the first, and takes the others for fleet post offices. */
 const ZIP_CORRECTIONS = [
-  ['84048', 'UT', 'Lehi', 40.4086, -111.9308],
-  ['96860', 'HI', 'Jbphh', 21.316, -157.8677],
-  ['96863', 'HI', 'Mcbh Kaneohe Bay', 21.316, -157.8677],
+  ['84048', 'UT', 'Lehi', 40.4086, -111.9308, '049'],
+  ['96860', 'HI', 'Jbphh', 21.316, -157.8677, '003'],
+  ['96863', 'HI', 'Mcbh Kaneohe Bay', 21.316, -157.8677, '003'],
 ];
 
-/** Importing the package would add 100 MB to the backend. This takes 1.5 MB. */
+/** Importing the package would add 100 MB to the backend. This takes 1.6 MB. */
 function zipTable() {
   const rows = findByRadius(0, 0, Infinity)
     .filter(({ zipCode }) => !ZIP_CORRECTIONS.some(([zip]) => zip === zipCode))
@@ -26,6 +26,7 @@ function zipTable() {
       zip.placeName,
       zip.latitude,
       zip.longitude,
+      zip.countyCode,
     ])
     .concat(ZIP_CORRECTIONS);
   return [ZIP_CREDIT, ...rows.map((row) => row.join('\t')), ''].join('\n');

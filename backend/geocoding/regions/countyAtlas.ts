@@ -4,6 +4,8 @@ import { createRequire } from 'node:module';
 import { findStateCode } from './states';
 
 export interface County {
+  /** Five digits, of which the first two are the state's. */
+  fips: string;
   /** As people read it: `Harris County`, `Orleans Parish`, `Baltimore city`. */
   name: string;
   /** Without the kind: `Harris`. */
@@ -63,18 +65,29 @@ const KINDS: [RegExp, string][] = [
 function toCounty({ id, properties }: Area): County {
   const kind = KINDS.find(([codes]) => codes.test(id))?.[1] ?? 'County';
   return {
+    fips: id,
     name: `${properties.name} ${kind}`.trim(),
     shortName: properties.name,
     formerNames: FORMER_NAMES[id] ?? [],
   };
 }
 
-function readAtlas() {
-  // Read, not imported: the module cache would keep every boundary in memory.
+/** Read, not imported: the module cache would keep all of it in memory. */
+export function readAtlasFile(): unknown {
   const path = createRequire(import.meta.url).resolve(
     'us-atlas/counties-10m.json'
   );
-  const { objects } = JSON.parse(readFileSync(path, 'utf8')) as Atlas;
+  return JSON.parse(readFileSync(path, 'utf8'));
+}
+
+/** The code under which the atlas draws a county. */
+export const outlineIdOf = ({ fips }: County) =>
+  VALDEZ_CORDOVA_SUCCESSORS.some(({ id }) => id === fips)
+    ? VALDEZ_CORDOVA
+    : fips;
+
+function readAtlas() {
+  const { objects } = readAtlasFile() as Atlas;
   const areas = objects.counties.geometries
     .filter(({ id }) => id !== VALDEZ_CORDOVA)
     .concat(VALDEZ_CORDOVA_SUCCESSORS);

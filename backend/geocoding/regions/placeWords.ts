@@ -1,4 +1,4 @@
-import { normalizedWords } from '@psf/core';
+import { normalizedWords, withoutInvisibles } from '@psf/core';
 
 const SHORT_WORDS = new Map([
   ['saint', 'st'],
@@ -13,6 +13,6 @@ const SHORT_WORDS = new Map([
 
 /** The words of a town's or county's name, each in one spelling. */
 export const placeWords = (text: string) =>
-  normalizedWords(text.replaceAll('&', ' and ')).map(
+  normalizedWords(withoutInvisibles(text).replaceAll('&', ' and ')).map(
     (word) => SHORT_WORDS.get(word) ?? word
   );

@@ -2,17 +2,29 @@ import { LRUCache } from 'lru-cache';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { type Point, distanceBetween } from '@psf/core';
+import {
+  type Address,
+  type Point,
+  distanceBetween,
+  withoutInvisibles,
+} from '@psf/core';
 
 import { placeWords } from './placeWords';
 
 export interface ZipCentre extends Point {
   state: string;
   town: string;
+  /** The last three digits of the FIPS code of the county that has most of it. */
+  countyCode: string;
 }
 
 /** This is wider than almost any ZIP code. */
 const ANOTHER_TOWN_M = 80_000;
+
+/** People often name the next town, or the city whose suburb theirs is. */
+const NEIGHBOUR_TOWN_M = 15_000;
+
+export const METRES_PER_DEGREE = 111_195;
 
 /** A smaller town may have a namesake, as Brentwood has in Los Angeles. */
 const MIN_ZIP_CODES_OF_A_CITY = 3;
@@ -28,21 +40,31 @@ const zipTable = () =>
 function rowAt(rows: Buffer, at: number): ZipCentre {
   const [start, end] = [rows.lastIndexOf('\n', at) + 1, rows.indexOf('\n', at)];
   const cells = rows.toString('utf8', start, end).split('\t');
-  const [, state = '', town = '', lat, lon] = cells;
-  return { state, town, lat: Number(lat), lon: Number(lon) };
+  const [, state = '', town = '', lat, lon, countyCode = ''] = cells;
+  return { state, town, countyCode, lat: Number(lat), lon: Number(lon) };
 }
 
+/** The first five digits of an address's ZIP code. */
+export const zipOf = ({ postcode }: Address) =>
+  withoutInvisibles(postcode).trim().slice(0, 5);
+
+const centresByZip = new LRUCache({
+  max: 4000,
+  memoMethod: (zip: string) => {
+    const table = zipTable();
+    const start = table.indexOf(`\n${zip}\t`);
+    return { centre: start < 0 ? null : rowAt(table, start + 1) };
+  },
+});
+
 /** The centre of a five-digit ZIP code. Military ones have no state. */
-export function findZipCentre(zip: string): ZipCentre | null {
-  const table = zipTable();
-  const start = table.indexOf(`\n${zip}\t`);
-  return start < 0 ? null : rowAt(table, start + 1);
-}
+export const findZipCentre = (zip: string) => centresByZip.memo(zip).centre;
 
 const townKey = (town: string) => placeWords(town).join('');
 
-function readTowns(state: string) {
+function readState(state: string) {
   const table = zipTable();
+  const centres: ZipCentre[] = [];
   const towns = new Map<string, Point[]>();
   const mark = `\t${state}\t`;
   for (
@@ -50,15 +72,35 @@ function readTowns(state: string) {
     at >= 0;
     at = table.indexOf(mark, at + 1)
   ) {
-    const { town, lat, lon } = rowAt(table, at);
-    const key = townKey(town);
-    towns.set(key, [...(towns.get(key) ?? []), { lat, lon }]);
+    const centre = rowAt(table, at);
+    const key = townKey(centre.town);
+    centres.push(centre);
+    towns.set(key, [...(towns.get(key) ?? []), centre]);
   }
-  return towns;
+  return { centres, towns };
 }
 
-/** The centres of each town's ZIP codes. A company works in a few states. */
-const townsByState = new LRUCache({ max: 8, memoMethod: readTowns });
+/** Each state is read when first needed: most companies work in a few. */
+const states = new LRUCache({ max: 64, memoMethod: readState });
+
+/** The state's ZIP codes within so many metres of one, nearest first. */
+export function zipsAround(zip: ZipCentre, metres: number) {
+  const degrees = metres / METRES_PER_DEGREE;
+  return states
+    .memo(zip.state)
+    .centres.filter(({ lat }) => Math.abs(lat - zip.lat) <= degrees)
+    .map((centre) => ({ centre, distance: distanceBetween(centre, zip) }))
+    .filter(({ distance }) => distance <= metres)
+    .sort((one, other) => one.distance - other.distance);
+}
+
+/** The towns that an address in a ZIP code may name, its own first. */
+export function townsOfZip(postcode: string): string[] {
+  const zip = findZipCentre(postcode);
+  if (!zip?.state) return [];
+  const around = zipsAround(zip, NEIGHBOUR_TOWN_M);
+  return [...new Set([zip.town, ...around.map(({ centre }) => centre.town)])];
+}
 
 /**
  * Whether the state has a city of this name, and only far from the ZIP code.
@@ -67,7 +109,7 @@ const townsByState = new LRUCache({ max: 8, memoMethod: readTowns });
 export function isFarFromTown(zip: ZipCentre, town: string) {
   const key = townKey(town);
   if (key === townKey(zip.town)) return false;
-  const centres = townsByState.memo(zip.state).get(key) ?? [];
+  const centres = states.memo(zip.state).towns.get(key) ?? [];
   return (
     centres.length >= MIN_ZIP_CODES_OF_A_CITY &&
     centres.every((centre) => distanceBetween(centre, zip) > ANOTHER_TOWN_M)

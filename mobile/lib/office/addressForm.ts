@@ -10,11 +10,11 @@ import {
   addressesOf,
   normalizedKey,
   parseCoordinates,
+  splitAddress,
 } from '@psf/core';
 
 import { type PinValues, addressOf, pinToSave } from './jobPin';
 import { type ZoneValues, zoneToSave } from './jobZone';
-import { parseAddress } from './parseAddress';
 
 /** The id of the address that the form opened as the main one, wherever it now is. */
 export const OPENED_MAIN = '';
@@ -70,7 +70,7 @@ export function splitFullAddress(
   values: AddressValues,
   stored?: JobAddress
 ): Partial<Address & { county: string }> {
-  const whole = parseAddress(values.addressLine);
+  const whole = splitAddress(values.addressLine);
   const isStored = values.addressLine === stored?.addressLine;
   if (!whole || whole === 'unclear' || isStored) return {};
   // A county left over from another city would bring the wrong rules.
@@ -113,7 +113,7 @@ export function addressErrors(values: AddressValues, stored?: JobAddress) {
   const { addressLine, coordinates } = values;
   const errors: Partial<Record<keyof AddressValues, string>> = {};
   const isStreetNew = addressLine !== stored?.addressLine;
-  if (isStreetNew && parseAddress(addressLine) === 'unclear') {
+  if (isStreetNew && splitAddress(addressLine) === 'unclear') {
     errors.addressLine = t('office.job.unclearAddress');
   }
   for (const part of missingParts(values)) {

@@ -126,7 +126,7 @@ describe('validation', () => {
   it.each([0, 2])('puts each error on the field of address %i', async (at) => {
     const stored = aJobWith(anAddress('2 Elm St'), anAddress('3 Oak St'));
     const values = withAddress(stored, at, {
-      addressLine: '1 Elm St Waco TX 76701',
+      addressLine: '12 Oak St, Rear, TX 77002',
       postcode: '7700',
       county: '',
       coordinates: '-95.36, 29.75',

@@ -2,11 +2,10 @@ import {
   type Address,
   type Pin,
   distanceBetween,
+  oneLine,
   parseCoordinates,
   sameAddress,
 } from '@psf/core';
-
-import { oneLine } from './parseAddress';
 
 /** The values of an address that decide where its pin goes. */
 export interface PinValues extends Address {

@@ -1,0 +1,133 @@
+import { oneLine } from '../common/invisibles';
+import { normalizedKey } from '../common/text';
+import { MILITARY_STATES, isMilitaryState } from '../geography/military';
+import { findStateCode } from '../geography/states';
+import type { Address } from './address';
+import {
+  endsStreet,
+  isInDoubt,
+  isLikeCity,
+  mayBeginTown,
+  townKeyOf,
+} from './splitAddressWords';
+
+/** The towns in and around a five-digit ZIP code, its own first. */
+export type TownLookup = (zip: string) => readonly string[];
+
+const COUNTRY = /,? (u\.?s\.?(a\.?)?|united states( of america)?)$/i;
+const ZIP = /(?:,| -)? (\d{5})([ \u2010-\u2015-]?\d{4})?[.-]?$/;
+// A petition names it between the city and the state.
+const COUNTY = /^\D+ (county|parish)$/i;
+const MAX_STATE_WORDS = 3;
+const MAX_CITY_WORDS = 5;
+
+const keysOf = (words: string[]) =>
+  words.map((word) => (word.startsWith('#') ? '#' : '') + normalizedKey(word));
+
+const withoutComma = (text: string) => text.replace(/,$/, '');
+
+const stateCodeOf = (text: string) =>
+  isMilitaryState(text)
+    ? Object.entries(MILITARY_STATES).find((names) =>
+        names.some((name) => normalizedKey(name) === normalizedKey(text))
+      )?.[0]
+    : findStateCode(text);
+
+/** The state that ends a text, and what comes before it. */
+function takeState(text: string) {
+  const words = text.split(' ');
+  for (let count = MAX_STATE_WORDS; count > 0; count--) {
+    const named = words.slice(-count).join(' ');
+    // `Washington DC` is a city and a state.
+    const isOneName =
+      /^[a-z][a-z. ]*$/i.test(named) && !/^wash.* /i.test(named);
+    const state = isOneName && words.length > count && stateCodeOf(named);
+    if (state) return { state, rest: words.slice(0, -count).join(' ') };
+  }
+  return null;
+}
+
+/** How many of the last words are a known town: 0 if none, null if it is in doubt. */
+function knownTownLength(keys: string[], towns: readonly string[]) {
+  const endings = keys
+    .slice(-MAX_CITY_WORDS)
+    .map((_, at, last) => townKeyOf(last.slice(-at - 1)));
+  const lengths = towns.map(
+    (town) => endings.indexOf(townKeyOf(keysOf(town.split(' ')))) + 1
+  );
+  const [own = 0] = lengths;
+  const longest = Math.max(0, ...lengths);
+  const before = keys.length - longest - 1;
+  if (longest === 0 || before < 0) return longest;
+  // `Main St W Chester` in the ZIP code of Chester, or `Oak St North Miami`.
+  if ((own > 0 && own < longest) || mayBeginTown(keys[before] ?? '')) {
+    return null;
+  }
+  return own > 0 || endsStreet(keys, before) ? longest : 0;
+}
+
+/** How many of the last words are the city, going by what comes before them. */
+function lengthAfterStreet(keys: string[]) {
+  for (let length = 1; length < MAX_CITY_WORDS; length++) {
+    const start = keys.length - length;
+    if (!endsStreet(keys, start - 1)) continue;
+    return !isInDoubt(keys, start) && isLikeCity(keys.slice(start))
+      ? length
+      : null;
+  }
+  return null;
+}
+
+/** The street line and the city, if it is certain where the city begins. */
+function takeCity(text: string, towns: readonly string[]) {
+  const parts = text.split(', ');
+  if (parts.length > 1 && COUNTY.test(parts.at(-1) ?? '')) parts.pop();
+  const words = parts.join(', ').split(' ');
+  const keys = keysOf(words);
+  const lastPart = keys.slice(-(parts.at(-1) ?? '').split(' ').length);
+
+  const isSetOff =
+    parts.length > 1 &&
+    lastPart.length <= MAX_CITY_WORDS &&
+    (isLikeCity(lastPart) ||
+      knownTownLength(lastPart, towns) === lastPart.length);
+  const known = isSetOff ? lastPart.length : knownTownLength(keys, towns);
+  const length = known === 0 ? lengthAfterStreet(keys) : known;
+  if (!length || length > lastPart.length || length >= words.length) {
+    return null;
+  }
+  return {
+    addressLine: withoutComma(words.slice(0, -length).join(' ')),
+    city: words.slice(-length).join(' '),
+  };
+}
+
+/**
+ * The parts of a whole address, as an envelope, a map app or a spreadsheet gives
+ * it. Null for a street alone, and `unclear` unless it is certain which words are
+ * the city. With `townsOf`, that is certain more often.
+ */
+export function splitAddress(
+  typed: string,
+  townsOf?: TownLookup
+): Address | 'unclear' | null {
+  const whole = oneLine(typed)
+    .split(',')
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .join(', ')
+    .replace(COUNTRY, '');
+  const zip = ZIP.exec(whole);
+  const named = takeState(whole.slice(0, zip?.index));
+  if (!named) return null;
+
+  const { state, rest } = named;
+  const [, zip5 = '', plus4 = ''] = zip ?? [];
+  const place = takeCity(withoutComma(rest), (zip && townsOf?.(zip5)) || []);
+  // With no ZIP code, "12 Oak Ct" is a street and not in Connecticut.
+  if (!zip && !rest.endsWith(',')) return null;
+  // Nor is "12 Oak St, Apt 4, Fl" in Florida.
+  if (!place) return zip || /^\D+$/.test(rest.slice(-3)) ? 'unclear' : null;
+  const postcode = zip5 + plus4.replace(/^\D?/, plus4 && '-');
+  return { ...place, state, postcode };
+}
