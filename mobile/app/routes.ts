@@ -39,7 +39,7 @@ export type Routes = {
   Settings: undefined;
   ChangePassword: undefined;
   Profile: { userId: string } & Focus;
-  JobEditor: { jobId?: string } & Focus;
+  JobEditor: { jobId?: string; copyOf?: string } & Focus;
   ImportJobs: undefined;
   Incoming: { queue?: 'flagged' } | undefined;
   Unmatched: undefined;
