@@ -8,6 +8,8 @@ export interface County {
   fips: string;
   /** As people read it: `Harris County`, `Orleans Parish`, `Baltimore city`. */
   name: string;
+  /** The state's two-letter code. */
+  state: string;
   /** Without the kind: `Harris`. */
   shortName: string;
   /** Names that it, or a county it was formed from, once had. */
@@ -62,10 +64,11 @@ const KINDS: [RegExp, string][] = [
   [/^78/, 'Island'],
 ];
 
-function toCounty({ id, properties }: Area): County {
+function toCounty({ id, properties }: Area, state: string): County {
   const kind = KINDS.find(([codes]) => codes.test(id))?.[1] ?? 'County';
   return {
     fips: id,
+    state,
     name: `${properties.name} ${kind}`.trim(),
     shortName: properties.name,
     formerNames: FORMER_NAMES[id] ?? [],
@@ -91,11 +94,15 @@ function readAtlas() {
   const areas = objects.counties.geometries
     .filter(({ id }) => id !== VALDEZ_CORDOVA)
     .concat(VALDEZ_CORDOVA_SUCCESSORS);
-  return objects.states.geometries.map((state) => ({
-    fips: state.id,
-    code: findStateCode(state.properties.name),
-    counties: areas.filter(({ id }) => id.startsWith(state.id)).map(toCounty),
-  }));
+  return objects.states.geometries.map((state) => {
+    const code = findStateCode(state.properties.name) ?? '';
+    const own = areas.filter(({ id }) => id.startsWith(state.id));
+    return {
+      fips: state.id,
+      code,
+      counties: own.map((it) => toCounty(it, code)),
+    };
+  });
 }
 
 let states: ReturnType<typeof readAtlas> | undefined;
@@ -106,3 +113,8 @@ export const countiesIn = (stateCode: string) =>
 
 export const stateOfFips = (countyFips: string) =>
   atlas().find(({ fips }) => countyFips.startsWith(fips))?.code;
+
+export const allCounties = () => atlas().flatMap(({ counties }) => counties);
+
+export const countyOfFips = (code: string) =>
+  allCounties().find(({ fips }) => fips === code);

@@ -3,7 +3,12 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import type { Point } from '@psf/core';
 
-import { type County, outlineIdOf, readAtlasFile } from './countyAtlas';
+import {
+  type County,
+  allCounties,
+  outlineIdOf,
+  readAtlasFile,
+} from './countyAtlas';
 import { METRES_PER_DEGREE } from './zipCentres';
 
 interface Outline {
@@ -80,3 +85,7 @@ export function distanceToCounty(point: Point, county: County, reach: number) {
   if (isInside) return 0;
   return nearest <= reach ? nearest : Infinity;
 }
+
+/** The county whose outline holds a point. Near a border it may be the neighbour. */
+export const countyAt = (point: Point) =>
+  allCounties().find((county) => distanceToCounty(point, county, 0) === 0);

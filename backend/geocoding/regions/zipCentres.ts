@@ -62,19 +62,27 @@ export const findZipCentre = (zip: string) => centresByZip.memo(zip).centre;
 
 const townKey = (town: string) => placeWords(town).join('');
 
-function readState(state: string) {
+/** The rows that hold these characters. */
+function rowsWith(mark: string) {
   const table = zipTable();
-  const centres: ZipCentre[] = [];
-  const towns = new Map<string, Point[]>();
-  const mark = `\t${state}\t`;
+  const rows: ZipCentre[] = [];
   for (
     let at = table.indexOf(mark);
-    at >= 0;
+    at >= 0 && at < table.length - 1;
     at = table.indexOf(mark, at + 1)
   ) {
-    const centre = rowAt(table, at);
+    rows.push(rowAt(table, at + 1));
+  }
+  return rows;
+}
+
+export const listZipCentres = () => rowsWith('\n');
+
+function readState(state: string) {
+  const centres = rowsWith(`\t${state}\t`);
+  const towns = new Map<string, Point[]>();
+  for (const centre of centres) {
     const key = townKey(centre.town);
-    centres.push(centre);
     towns.set(key, [...(towns.get(key) ?? []), centre]);
   }
   return { centres, towns };
