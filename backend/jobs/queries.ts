@@ -7,7 +7,7 @@ import {
 
 import { type Job, jobSchema } from '@psf/core';
 
-import { type Db, insertIfNew } from '../db';
+import type { Db } from '../db';
 import type { JobListTable } from '../db/listTable';
 import { hasSeqIn, isPostgres } from '../db/portable';
 import {
@@ -103,23 +103,34 @@ export async function listAssignedRows(db: Db, userId: string) {
   return rows.map((row) => Object.assign(row, { seq: undefined }));
 }
 
-/** Returns false if the id is taken. */
-export const insertJob = (trx: Db, id: string, fields: JobFields) =>
-  insertIfNew(
-    trx,
-    'jobs',
-    // The table has a default for each column that this leaves out.
-    toColumns({
-      ...fields,
-      id,
-      status: 'open',
-      listedUntil: Number.MAX_SAFE_INTEGER,
-      attemptCount: 0,
-      standingAttempts: [],
-      version: 1,
-      updatedAt: new Date().toISOString(),
-    }) as Insertable<JobsTable>
-  );
+export interface NewJob {
+  id: string;
+  fields: JobFields;
+}
+
+/** Call it through `addJobs`. It passes over a job whose id is taken. */
+export const insertJobs = (trx: Db, jobs: NewJob[]) =>
+  trx
+    .insertInto('jobs')
+    .values(
+      jobs.map(
+        ({ id, fields }) =>
+          // The table has a default for each column that this leaves out.
+          toColumns({
+            ...fields,
+            id,
+            status: 'open',
+            listedUntil: Number.MAX_SAFE_INTEGER,
+            attemptCount: 0,
+            standingAttempts: [],
+            version: 1,
+            updatedAt: new Date().toISOString(),
+          }) as Insertable<JobsTable>
+      )
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', 'seq'])
+    .execute();
 
 /**
  * Call it through `saveJob`, which keeps the rest of the job in step. `listed`

@@ -49,6 +49,12 @@ export async function fillSearchTable(db: Db) {
   await insertSearchRows(db, missing);
 }
 
+/** Writes the rows of jobs that have none, here and in the office's list. */
+export async function insertCopiedRows(trx: Db, jobs: { seq: number }[]) {
+  await insertSearchRows(trx, jobs);
+  await refreshListRows(trx, jobs);
+}
+
 /**
  * Rewrites the rows of a job, or of a client's jobs, which `trx` has locked. The
  * office's list sorts by the same texts, so its rows follow.
@@ -60,9 +66,7 @@ export async function refreshSearchRows(
 ) {
   const jobs = trx.selectFrom('jobs').select('seq').where(column, '=', id);
   await trx.deleteFrom('jobSearch').where('seq', 'in', jobs).execute();
-  const seqs = await jobs.execute();
-  await insertSearchRows(trx, seqs);
-  await refreshListRows(trx, seqs);
+  await insertCopiedRows(trx, await jobs.execute());
 }
 
 /** Copies one of the two columns that are not text to search. */

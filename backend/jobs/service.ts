@@ -19,19 +19,17 @@ import {
   notFound,
 } from '../http/errors';
 import { findUser } from '../users/queries';
-import { describeAssignment, namesIn } from './changes';
-import { decisionBy, insertEvents } from './events';
+import { addJobs } from './addJobs';
+import { decisionBy } from './events';
 import { jobFields } from './input';
 import {
   findJob,
   findStoredJob,
-  insertJob,
   lockStoredJobs,
   recordAssignments,
 } from './queries';
 import type { JobFields, StoredJob } from './rows';
 import { mayReadJob, saveJob } from './saveJob';
-import { refreshSearchRows } from './searchTable';
 
 export { listJobs } from './list';
 
@@ -118,19 +116,9 @@ export const createJob = (db: Db, caller: User, input: JobInput, at?: Date) =>
     const { id = randomUUID() } = input;
     const fields = await jobFields(trx, input);
     await requireReferences(trx, fields);
-    const isNew = await insertJob(trx, id, fields);
-    if (isNew) {
-      await recordAssignments(trx, fields.assignedUserId, [id]);
-      await refreshSearchRows(trx, 'jobs.id', id);
-      const assigned = await describeAssignment(
-        namesIn(trx),
-        undefined,
-        fields
-      );
-      await insertEvents(trx, decisionBy(caller, at), [
-        { jobId: id, contents: [{ kind: 'created' }, ...assigned] },
-      ]);
-    } else if (!isRetry(await findStoredJob(trx, id), fields)) {
+    const by = decisionBy(caller, at);
+    const isNew = (await addJobs(trx, by, [{ id, fields }])) === 1;
+    if (!isNew && !isRetry(await findStoredJob(trx, id), fields)) {
       throw idTaken('job');
     }
     return { record: await readJob(trx, id), isNew };
