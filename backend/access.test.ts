@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
 import { buildApp } from './app';
+import { importAccessRoutes } from './imports/testing/accessRoutes';
 import { proofAccessRoutes } from './proofs/testing/accessRoutes';
 import { startTestBackend } from './testing';
 import { UNAUTHORIZED, addCallers } from './testing/callers';
@@ -98,6 +99,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['PUT /clients/:id', OFFICE, () => ({ id: client.id, body: client })],
   ['GET /edits/:kind/:id', OFFICE, () => ({ kind: 'user', id: server.id })],
   ['GET /edits/:kind/:id', READERS, () => ({ kind: 'profile', id: server.id })],
+  ...importAccessRoutes(client, OFFICE),
   ['GET /rules', SIGNED_IN],
   ['POST /rules', OFFICE, () => ({ body: ruleInput() })],
   [

@@ -21,6 +21,7 @@ import { setUpJsonApi } from './http/jsonApi';
 import { readTlsFiles } from './http/listening';
 import { logRequest, loggerOptions } from './http/logging';
 import { webBuild } from './http/webBuild';
+import { importRoutes } from './imports/routes';
 import { jobListRoutes } from './jobList/routes';
 import { jobRoutes } from './jobs/routes';
 import { mailingRoutes } from './mailings/routes';
@@ -45,6 +46,7 @@ const RESOURCES = [
   jobRoutes,
   jobListRoutes,
   deskRoutes,
+  importRoutes,
   attemptRoutes,
   amendmentRoutes,
   mailingRoutes,

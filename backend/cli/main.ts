@@ -4,6 +4,7 @@ import { FILE_REMEDIES, explain, fits } from '../remedies';
 import { addAddressesCommand } from './addressesCommand';
 import { addBackupCommands } from './backupCommand';
 import { addDemoCommand } from './demoCommand';
+import { addJobsCommand } from './jobsCommand';
 import { addServeCommand } from './serveCommand';
 import { addUserCommand } from './userCommand';
 
@@ -14,6 +15,7 @@ const program = new Command('psf').description(
 addServeCommand(program);
 addDemoCommand(program);
 addUserCommand(program);
+addJobsCommand(program);
 addAddressesCommand(program);
 addBackupCommands(program);
 

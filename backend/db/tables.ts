@@ -10,6 +10,7 @@ import type {
 } from '@psf/core';
 
 import type { AddressTables } from './addressTables';
+import type { ImportTables } from './importTables';
 import type { JobListTable } from './listTable';
 import type { ProofTables } from './proofTables';
 
@@ -203,7 +204,7 @@ interface FieldEditsTable {
   at: string;
 }
 
-export interface Tables extends AddressTables, ProofTables {
+export interface Tables extends AddressTables, ImportTables, ProofTables {
   users: UsersTable;
   sessions: SessionsTable;
   clients: ClientsTable;

@@ -14,6 +14,7 @@ import { proofs } from './0011-proofs';
 import { unfinishedSignings } from './0012-unfinished-signings';
 import { desk } from './0013-desk';
 import { fieldEdits } from './0014-field-edits';
+import { imports } from './0015-imports';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -34,6 +35,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012-unfinished-signings': unfinishedSignings,
   '0013-desk': desk,
   '0014-field-edits': fieldEdits,
+  '0015-imports': imports,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

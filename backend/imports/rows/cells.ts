@@ -1,0 +1,102 @@
+// One row's text by field, and the remarks that are made about it.
+import {
+  type ImportField,
+  type RowRemark,
+  type SheetRow,
+  columnLetters,
+  withoutInvisibles,
+} from '@psf/core';
+
+/** Stands for a formula that the workbook saved without its result. */
+export const UNCALCULATED = '#UNCALCULATED';
+
+const ERROR_CELL = /^#(N\/A|[A-Z/0]+[!?]|#{3,})$/;
+const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+/** What people and databases write for nothing. `Na` is also a name. */
+const NOTHING = /^([-–—?]+|[nN]\/[aA]|NULL|null)$/;
+
+/** Also unwraps `="02134"`, by which a program makes Excel keep zeros. */
+export const cleanCell = (text: string) =>
+  withoutInvisibles(text.replace(/\r\n?|\v/g, '\n'))
+    .replace(/[^\P{Cc}\n]|\p{Cs}/gu, ' ')
+    .normalize()
+    .trim()
+    .replace(/^="(.*)"$/, '$1');
+
+function faultOfCell(text: string) {
+  if (text === UNCALCULATED) {
+    return 'This formula has no saved result. Open the workbook, and save it again.';
+  }
+  if (ERROR_CELL.test(text)) return `The spreadsheet shows ${text} here.`;
+  if (SHORTENED_NUMBER.test(text)) {
+    return `The spreadsheet shortened this number to ${text}, so digits are lost.`;
+  }
+}
+
+export type FieldColumns = Map<ImportField, number[]>;
+
+export class RowCells {
+  readonly faults: RowRemark[] = [];
+  readonly notices: RowRemark[] = [];
+  readonly row: SheetRow;
+  /** The sheet's own, without fixes. */
+  readonly cells: string[];
+  private readonly columns: FieldColumns;
+  private readonly fixes: Map<ImportField, string>;
+
+  constructor(
+    row: SheetRow,
+    columns: FieldColumns,
+    fixes = new Map<ImportField, string>()
+  ) {
+    this.row = row;
+    this.cells = row.cells.map(cleanCell);
+    this.columns = columns;
+    this.fixes = fixes;
+    for (const [field, indexes] of columns) {
+      if (fixes.has(field)) continue;
+      const fault = indexes.map((at) => faultOfCell(this.cells[at] ?? ''));
+      const message = fault.find(Boolean);
+      if (message) this.fault(field, message);
+    }
+  }
+
+  isFixed = (field: ImportField) => this.fixes.has(field);
+
+  hasColumn = (field: ImportField) => this.columns.has(field);
+
+  /** A field's cells, or its fix, with a line break between them. */
+  lines(field: ImportField) {
+    const fix = this.fixes.get(field);
+    if (fix !== undefined) return cleanCell(fix);
+    return (this.columns.get(field) ?? [])
+      .map((at) => this.cells[at] ?? '')
+      .filter((cell) => cell && !NOTHING.test(cell))
+      .join('\n');
+  }
+
+  text = (field: ImportField) => this.lines(field).replace(/\s+/g, ' ');
+
+  /** The date that a workbook holds behind the field's cell. */
+  day(field: ImportField) {
+    const [at, another] = this.columns.get(field) ?? [];
+    const isOneCell = at !== undefined && another === undefined;
+    return isOneCell && !this.isFixed(field) ? this.row.days?.[at] : undefined;
+  }
+
+  /** A field keeps only its first fault, since the rest follow from it. */
+  fault(field: ImportField, message: string, choices?: string[]) {
+    if (this.faults.some((it) => it.field === field)) return;
+    this.faults.push(this.remark(field, message, choices));
+  }
+
+  notice(field: ImportField, message: string, choices?: string[]) {
+    this.notices.push(this.remark(field, message, choices));
+  }
+
+  private remark(field: ImportField, message: string, choices?: string[]) {
+    const [at] = this.columns.get(field) ?? [];
+    const cell = at === undefined ? null : columnLetters(at) + this.row.number;
+    return { field, cell, text: this.lines(field), message, choices };
+  }
+}
