@@ -44,6 +44,7 @@ interface TableProps<Row> {
   empty?: ReactNode;
   onEndReached?: () => void;
   onTopRow?: (index: number) => void;
+  /** Hears each move of the pointer over the rows, and its leaving them. */
   onHover?: (isOver: boolean) => void;
 }
 
@@ -70,7 +71,10 @@ export function Table<Row extends { id: string }>({
   const cursor = useRowCursor({ rows, selection, onOpen, scrolling });
   useImperativeHandle(ref, () => ({
     scrollToRow: scrolling.scrollToRow,
-    focus: () => pointerProps.focus(list.current?.getScrollableNode()),
+    focus() {
+      pointerProps.focus(list.current?.getScrollableNode());
+      cursor.begin();
+    },
   }));
 
   const selectedCount = selection?.ids.size ?? 0;

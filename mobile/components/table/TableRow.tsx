@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { type ReactNode, memo } from 'react';
 
 import { type Role, View } from 'react-native';
 
@@ -24,7 +24,7 @@ interface CellsProps<Row> {
   href: string | undefined;
 }
 
-function PlainCells<Row>({ row, columns, href }: CellsProps<Row>) {
+function PlainCells<Row>({ row, columns, href }: CellsProps<Row>): ReactNode {
   return columns.map((column) => {
     const content = column.cell(row);
     const isText = typeof content === 'string' || typeof content === 'number';

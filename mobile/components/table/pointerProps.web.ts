@@ -44,7 +44,11 @@ export const pointerProps: PointerProps = {
       focus(currentTarget);
     },
     onPointerDown: (event: PointerEvent) => input.onPointerDown(event.shiftKey),
-    onPointerEnter: () => input.onHover?.(true),
+    // Not on entering, which also happens when a dialog closes over a still pointer.
+    onPointerMove: ({ target }: PointerEvent) =>
+      input.onHover?.(
+        target instanceof Element && !target.closest('[role=columnheader]')
+      ),
     onPointerLeave: () => input.onHover?.(false),
   }),
 

@@ -95,6 +95,9 @@ export function useRowCursor<Row extends { id: string }>({
 
   return {
     activeId: activeIndex < 0 ? undefined : activeId,
+    begin() {
+      if (activeIndex < 0) moveTo(scrolling.topRow(), false);
+    },
     selectAll,
     onKey,
     onPress,

@@ -1,4 +1,10 @@
-import type { Address, JobStatus, Point, TrayStatus } from '@psf/core';
+import type {
+  Address,
+  JobFilter,
+  JobStatus,
+  Point,
+  TrayStatus,
+} from '@psf/core';
 
 /** Every query of the coordinator's screens. None is stored on the device. */
 export const officeKeys = {
@@ -9,6 +15,13 @@ export const officeKeys = {
   search: (status: JobStatus | undefined, q: string) => [
     ...officeKeys.searches,
     { status, q },
+  ],
+  jobList: (filter: JobFilter) => [...officeKeys.searches, 'list', filter],
+  jobListPage: (filter: JobFilter, cursor: string | undefined) => [
+    'office',
+    'jobListPage',
+    filter,
+    cursor,
   ],
   /** Among the jobs' keys, so that whatever renews those renews the counts. */
   queues: ['office', 'jobs', 'queues'],
