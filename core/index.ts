@@ -1,5 +1,6 @@
 export * from './common/invisibles';
 export * from './common/limits';
+export * from './common/officePaths';
 export * from './common/outcomes';
 export * from './common/primitives';
 export * from './common/readDay';

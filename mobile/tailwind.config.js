@@ -11,6 +11,8 @@ const rem = (points) => `${points / 16}rem`;
 module.exports = {
   content: ['./{app,components}/**/*.tsx'],
   presets: [require('nativewind/preset')],
+  // A finger would leave the hover state behind.
+  future: { hoverOnlyWhenSupported: true },
   // Each weight of Inter is a family of its own.
   corePlugins: { fontWeight: false },
   theme: {
@@ -32,12 +34,16 @@ module.exports = {
       name,
       `${size}px`,
     ]),
-    extend: { maxWidth: { column: `${theme.COLUMN_WIDTH}px` } },
+    extend: {
+      maxWidth: { column: `${theme.COLUMN_WIDTH}px` },
+      width: { sidebar: `${theme.SIDEBAR_WIDTH}px` },
+    },
   },
   plugins: [
     plugin(({ addBase }) =>
       addBase({
         ':root': variablesOf(theme.PALETTES.light),
+        ':focus-visible': { outline: `2px solid ${theme.CSS_PALETTE.accent}` },
         '@media (prefers-color-scheme: dark)': {
           ':root': variablesOf(theme.PALETTES.dark),
         },

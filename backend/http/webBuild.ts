@@ -3,6 +3,8 @@ import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { relative } from 'node:path';
 
+import { OFFICE_SECTIONS } from '@psf/core';
+
 import { notFound } from './errors';
 
 const SELF = ["'self'"];
@@ -30,7 +32,7 @@ const CONTENT_POLICY = {
 const HASHED = /^(_expo[\\/]static|assets)[\\/]/;
 
 /** The paths of the app's own links. */
-const APP_LINK = /^\/jobs([/?]|$)/;
+const APP_LINK = new RegExp(`^/(${OFFICE_SECTIONS.join('|')})([/?]|$)`);
 /** A browser would show a 404 that has no body, were it found not modified. */
 const ALWAYS_WHOLE = { etag: false, lastModified: false, acceptRanges: false };
 

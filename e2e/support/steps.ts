@@ -3,7 +3,7 @@ import { type Page, expect } from '@playwright/test';
 
 import type { Credentials } from '@psf/core';
 
-import { button } from './locators';
+import { button, place } from './locators';
 
 /** Fills in Sign-in and presses its button, opening the app first if needed. */
 export async function submitSignIn(page: Page, account: Credentials) {
@@ -16,7 +16,8 @@ export async function submitSignIn(page: Page, account: Credentials) {
 /** Signs in, and waits through the login sync for the Job List. */
 export async function signIn(page: Page, account: Credentials) {
   await submitSignIn(page, account);
-  await expect(button(page, 'Settings')).toBeVisible();
+  const settings = button(page, 'Settings').or(place(page, 'Settings'));
+  await expect(settings.first()).toBeVisible();
 }
 
 /** Waits until the page could be reloaded with no network. */

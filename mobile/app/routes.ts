@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type {
@@ -6,6 +8,7 @@ import type {
   ProofDraft,
   ProofKey,
   SignedProof,
+  TrayStatus,
 } from '@psf/core';
 
 import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
@@ -42,7 +45,7 @@ export type Routes = {
   JobEditor: { jobId?: string; copyOf?: string } & Focus;
   ImportJobs: undefined;
   Incoming: { queue?: 'flagged' } | undefined;
-  Unmatched: undefined;
+  Unmatched: { status?: TrayStatus } | undefined;
   UnmatchedAttempt: { unmatchedId: string };
   FileAttempt: { unmatchedId: string };
   MakeJob: { unmatchedId: string };
@@ -55,12 +58,17 @@ export type Routes = {
   Wordings: undefined;
   /** A state's code, `federal` or `general`. */
   Wording: { jurisdiction: string };
+  NotFound: { link: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
 >;
+
+export type Screens = {
+  [Name in keyof Routes]?: ComponentType<ScreenProps<Name>>;
+};
 
 // Types `useNavigation` for components, which may not import this folder.
 declare global {

@@ -14,6 +14,7 @@ const light = {
   ...shared,
   page: '#FFFFFF',
   soft: '#F3F7F5',
+  hover: '#E6EEEA',
   chosen: '#EFFAD1',
   strong: '#00201C',
   ink: '#064E3B',
@@ -37,6 +38,7 @@ const dark: Palette = {
   ...shared,
   page: '#151718',
   soft: '#1A2A24',
+  hover: '#243830',
   chosen: '#1A2A24',
   strong: '#ECEDEE',
   ink: '#ECEDEE',
@@ -83,6 +85,7 @@ export const RADII = { sm: 8, md: 12, lg: 16, xl: 20, sheet: 24, full: 999 };
 
 /** From this width a coordinator gets the sidebar and tables. */
 export const DESK_WIDTH = 1024;
+export const SIDEBAR_WIDTH = 240;
 export const GUTTER = 24;
 
 /** Keeps a desktop browser's lines readable. */

@@ -12,11 +12,12 @@ import ClientListScreen from './ClientListScreen';
 import CompanyScreen from './CompanyScreen';
 import IncomingScreen from './IncomingScreen';
 import JobEditorScreen from './JobEditorScreen';
+import NotFoundScreen from './NotFoundScreen';
 import UserListScreen from './UserListScreen';
 import WordingEditorScreen from './WordingEditorScreen';
 import WordingListScreen from './WordingListScreen';
 
-/** The navigator shows these to coordinators only. */
+/** Loaded only for a coordinator. Each replaces a server's screen of the same name. */
 export const officeScreens = {
   JobEditor: JobEditorScreen,
   ImportJobs: ImportJobsScreen,
@@ -34,4 +35,5 @@ export const officeScreens = {
   Company: CompanyScreen,
   Wordings: WordingListScreen,
   Wording: WordingEditorScreen,
+  NotFound: NotFoundScreen,
 };

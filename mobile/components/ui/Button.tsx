@@ -1,35 +1,38 @@
 import { ActivityIndicator } from 'react-native';
 
-import { type VariantProps, cva } from 'class-variance-authority';
+import { cva } from 'class-variance-authority';
 
 import { usePalette } from '@/hooks/usePalette';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsAtDesk } from './desk';
 
 const classesFor = cva(
-  'max-w-full flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70',
+  'max-w-full flex-row items-center justify-center gap-2 rounded-full active:opacity-70',
   {
     variants: {
       variant: {
-        primary: 'bg-lime',
-        secondary: 'bg-soft',
-        outline: 'border border-edge',
-        ghost: '',
-        danger: 'bg-danger',
+        primary: 'bg-lime web:hover:brightness-95',
+        secondary: 'bg-soft web:hover:bg-hover',
+        outline: 'border border-edge web:hover:bg-hover',
+        ghost: 'web:hover:bg-hover',
+        danger: 'bg-danger web:hover:brightness-90',
         // Stays legible, where half opacity would vanish in sunlight.
         disabled: 'border border-dashed border-edge',
       },
-      size: {
-        large: 'min-h-14 px-6',
-        small: 'min-h-12 min-w-12 px-4',
-        snug: 'min-h-12 min-w-12 px-2.5',
-      },
     },
-    defaultVariants: { size: 'large' },
   }
 );
+
+/** Each size for a thumb, and for the desk's pointer. */
+const SIZES = {
+  large: ['min-h-14 px-6 py-2', 'min-h-10 px-5 py-1'],
+  small: ['min-h-12 min-w-12 px-4 py-2', 'min-h-9 min-w-9 px-4 py-1'],
+  snug: ['min-h-12 min-w-12 px-2.5 py-2', 'min-h-9 min-w-9 px-3 py-1'],
+  compact: ['min-h-12 min-w-12 px-3 py-2', 'min-h-8 min-w-8 px-3 py-1'],
+} as const;
 
 const TONES = {
   primary: 'onLime',
@@ -46,7 +49,8 @@ export interface ButtonProps {
   /** What a screen reader says, where the label is unclear by itself. */
   spokenLabel?: string;
   variant?: Exclude<keyof typeof TONES, 'disabled'>;
-  size?: VariantProps<typeof classesFor>['size'];
+  /** `compact` is for toolbars. */
+  size?: keyof typeof SIZES;
   /** An arrow follows the label; any other icon leads it. */
   icon?: IconName;
   loading?: boolean;
@@ -59,13 +63,17 @@ export function Button({
   onPress,
   spokenLabel,
   variant = 'primary',
-  size,
+  size = 'large',
   icon,
   loading = false,
   disabled = false,
   className,
 }: ButtonProps) {
   const palette = usePalette();
+  const isAtDesk = useIsAtDesk();
+  const [plain, bold] = isAtDesk
+    ? (['label', 'tag'] as const)
+    : (['value', 'strong'] as const);
   const look = disabled ? 'disabled' : variant;
   const tone = TONES[look];
   return (
@@ -75,7 +83,10 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={onPress}
-      className={classesFor({ variant: look, size, className })}
+      className={classesFor({
+        variant: look,
+        className: [SIZES[size][isAtDesk ? 1 : 0], className],
+      })}
     >
       {loading && (
         <ActivityIndicator
@@ -87,11 +98,11 @@ export function Button({
         <Icon
           name={icon}
           color={tone}
-          size={20}
+          size={isAtDesk ? 16 : 20}
         />
       )}
       <Text
-        variant={variant === 'primary' ? 'strong' : 'value'}
+        variant={variant === 'primary' ? bold : plain}
         tone={tone}
         className="shrink text-center"
       >
@@ -101,6 +112,7 @@ export function Button({
         <Icon
           name={icon}
           color={tone}
+          size={isAtDesk ? 18 : undefined}
         />
       )}
     </Pressable>

@@ -7,6 +7,7 @@ import { clsx } from 'clsx';
 import { type ChoiceProps, asChoice } from './ChoiceRow';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsAtDesk } from './desk';
 
 interface ChipProps extends ChoiceProps {
   /** Shares one whole line with the rest of its group. */
@@ -15,14 +16,19 @@ interface ChipProps extends ChoiceProps {
 
 export function Chip({ isStretched = false, ...choice }: ChipProps) {
   const { label, isChosen, hasError } = choice;
+  const isAtDesk = useIsAtDesk();
   return (
     <Pressable
       {...asChoice(choice)}
       className={clsx(
-        'min-h-12 min-w-12 max-w-full items-center justify-center rounded-sheet py-1 active:opacity-70',
+        'max-w-full items-center justify-center rounded-sheet py-1 active:opacity-70',
+        isAtDesk ? 'min-h-8 min-w-10' : 'min-h-12 min-w-12',
         isChosen
           ? 'border-2 border-accent bg-chosen'
-          : ['border', hasError ? 'border-danger' : 'border-edge'],
+          : [
+              'border web:hover:bg-hover',
+              hasError ? 'border-danger' : 'border-edge',
+            ],
         // A thicker border takes its room from the padding.
         isStretched
           ? ['grow', isChosen ? 'px-[5px]' : 'px-1.5']
@@ -30,7 +36,7 @@ export function Chip({ isStretched = false, ...choice }: ChipProps) {
       )}
     >
       <Text
-        variant="value"
+        variant={isAtDesk ? 'label' : 'value'}
         tone={isChosen ? 'strong' : 'muted'}
       >
         {label}

@@ -2,6 +2,13 @@ import { clsx } from 'clsx';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
+import { useIsAtDesk } from './desk';
+
+const SHAPES = {
+  round: { frame: 'size-12', iconSize: 22 },
+  capsule: { frame: 'h-15 w-12', iconSize: 30 },
+  desk: { frame: 'size-8', iconSize: 18 },
+};
 
 interface IconOnlyButtonProps {
   label: string;
@@ -16,19 +23,21 @@ export function IconOnlyButton({
   onPress,
   shape = 'round',
 }: IconOnlyButtonProps) {
+  const isAtDesk = useIsAtDesk();
+  const { frame, iconSize } = SHAPES[isAtDesk ? 'desk' : shape];
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
       className={clsx(
-        'w-12 items-center justify-center rounded-full bg-soft active:opacity-70',
-        shape === 'capsule' ? 'h-15' : 'h-12'
+        'items-center justify-center rounded-full bg-soft active:opacity-70 web:hover:bg-hover',
+        frame
       )}
     >
       <Icon
         name={icon}
-        size={shape === 'capsule' ? 30 : 22}
+        size={iconSize}
       />
     </Pressable>
   );

@@ -7,6 +7,7 @@ import { clsx } from 'clsx';
 import { usePalette } from '@/hooks/usePalette';
 
 import { Field, type FieldProps, underline } from './Field';
+import { useIsAtDesk } from './desk';
 
 export interface InputProps extends TextInputProps, FieldProps {
   ref?: Ref<TextInput>;
@@ -23,6 +24,8 @@ export function Input({
   ...props
 }: InputProps) {
   const palette = usePalette();
+  const isAtDesk = useIsAtDesk();
+  const lineHeight = isAtDesk ? 'min-h-9' : 'min-h-12';
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
@@ -48,8 +51,9 @@ export function Input({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 px-0 py-2 font-regular text-large text-strong web:outline-none web:placeholder:text-edge web:placeholder-shown:text-edge',
-            props.multiline ? 'min-h-22 web:[field-sizing:content]' : 'min-h-12'
+            'min-w-0 flex-1 px-0 font-regular text-strong web:outline-none web:placeholder:text-edge web:placeholder-shown:text-edge',
+            isAtDesk ? 'py-1.5 text-body' : 'py-2 text-large',
+            props.multiline ? 'min-h-22 web:[field-sizing:content]' : lineHeight
           )}
           {...props}
         />

@@ -2,15 +2,13 @@ import { type ReactNode, type Ref, useState } from 'react';
 
 import { type ScrollView, View } from 'react-native';
 
-import { useNavigation } from '@react-navigation/native';
-
-import { useTranslation } from 'react-i18next';
+import { clsx } from 'clsx';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, GUTTER } from '@/constants/theme';
 
-import { IconOnlyButton } from './IconOnlyButton';
-import { Text } from './Text';
+import { type HeaderProps, ScreenHeader } from './ScreenHeader';
+import { useIsAtDesk } from './desk';
 import { AboveKeyboard, FormScroll } from './keyboard';
 
 /** The `contentContainerStyle` of whatever scrolls inside a screen. */
@@ -24,55 +22,18 @@ export const SCROLL_CONTENT = {
   paddingBottom: GUTTER,
 } as const;
 
+/** The same, for a screen that `isWide`. */
+export const WIDE_CONTENT = { ...SCROLL_CONTENT, maxWidth: '100%' } as const;
+
+/** Buttons share a line at their own width, and all else takes a whole line. */
+const BUTTONS_AT_RIGHT =
+  'web:flex-row web:flex-wrap web:justify-end web:[&>:not(button)]:basis-full web:[&>button]:min-w-32';
+
 /**
  * The class for a scroll view that holds inputs. It makes the content a block,
  * because a browser lays a whole flex item out again at each keystroke.
  */
 export const SCROLLER = 'web:block web:*:mx-auto web:*:min-h-full';
-
-interface HeaderProps {
-  title?: string;
-  subtitle?: string;
-  /** Sits at the right of the header. */
-  action?: ReactNode;
-}
-
-function Header({ title, subtitle, action }: HeaderProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <View className="w-full max-w-column flex-row items-center gap-4 self-center px-6 py-2">
-      <IconOnlyButton
-        label={t('common.back')}
-        icon="back"
-        shape="capsule"
-        onPress={navigation.goBack}
-      />
-      <View className="flex-1">
-        {title !== undefined && (
-          <Text
-            role="heading"
-            variant="header"
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        )}
-        {subtitle !== undefined && (
-          <Text
-            variant="caption"
-            tone="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {action}
-    </View>
-  );
-}
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -82,6 +43,8 @@ interface ScreenProps extends HeaderProps {
   isRoot?: boolean;
   /** The child is a list, which scrolls by itself with `SCROLL_CONTENT`. */
   isList?: boolean;
+  /** At the desk, takes the whole width instead of a column. */
+  isWide?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
@@ -91,10 +54,13 @@ export function Screen({
   footer,
   isRoot = false,
   isList = false,
+  isWide = false,
   scrollRef,
   ...header
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isAtDesk = useIsAtDesk();
+  const fillsWidth = isAtDesk && isWide;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View
@@ -102,7 +68,7 @@ export function Screen({
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      {!isRoot && <Header {...header} />}
+      {!isRoot && <ScreenHeader {...header} />}
       {isList ? (
         children
       ) : (
@@ -110,7 +76,11 @@ export function Screen({
           ref={scrollRef}
           className={SCROLLER}
           footerHeight={footer ? footerHeight : 0}
-          contentContainerStyle={[SCROLL_CONTENT, { gap: 20 }]}
+          contentContainerStyle={[
+            fillsWidth ? WIDE_CONTENT : SCROLL_CONTENT,
+            { gap: 20 },
+            isAtDesk && { paddingTop: GUTTER },
+          ]}
         >
           {children}
         </FormScroll>
@@ -123,7 +93,13 @@ export function Screen({
               setFooterHeight(event.nativeEvent.layout.height)
             }
           >
-            <View className="w-full max-w-column gap-2 self-center px-6 py-3">
+            <View
+              className={clsx(
+                'w-full gap-2 self-center px-6 py-3',
+                !fillsWidth && 'max-w-column',
+                isAtDesk && BUTTONS_AT_RIGHT
+              )}
+            >
               {footer}
             </View>
           </View>

@@ -1,15 +1,17 @@
 import type { Ref } from 'react';
 
-import { TextInput, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
 import { usePalette } from '@/hooks/usePalette';
 
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
+import { useIsAtDesk } from './desk';
 
-interface SearchBoxProps {
+interface SearchBoxProps extends Pick<TextInputProps, 'onKeyPress'> {
   ref?: Ref<TextInput>;
   label: string;
   placeholder?: string;
@@ -26,12 +28,20 @@ export function SearchBox({
   ...input
 }: SearchBoxProps) {
   const { t } = useTranslation();
+  const isAtDesk = useIsAtDesk();
   return (
-    <View className="flex-row items-center gap-2 rounded-md border border-edge pl-3 web:focus-within:border-accent">
+    <View
+      className={clsx(
+        'flex-row items-center gap-2 border border-edge pl-3 web:focus-within:border-accent',
+        isAtDesk
+          ? 'rounded-sm web:focus-within:outline web:focus-within:outline-1 web:focus-within:outline-accent'
+          : 'rounded-md'
+      )}
+    >
       <Icon
         name="search"
         color="muted"
-        size={20}
+        size={isAtDesk ? 16 : 20}
       />
       <TextInput
         {...input}
@@ -46,18 +56,24 @@ export function SearchBox({
         enterKeyHint="search"
         maxLength={200}
         maxFontSizeMultiplier={2}
-        className="min-h-12 min-w-0 flex-1 font-regular text-body text-strong web:outline-none web:placeholder:text-edge web:placeholder-shown:text-edge"
+        className={clsx(
+          'min-w-0 flex-1 font-regular text-strong web:outline-none web:placeholder:text-edge web:placeholder-shown:text-edge',
+          isAtDesk ? 'min-h-7.5 text-caption' : 'min-h-12 text-body'
+        )}
       />
       {value !== '' && (
         <Pressable
           role="button"
           aria-label={t('common.clearSearch')}
           onPress={() => onChangeText('')}
-          className="size-12 items-center justify-center active:opacity-70"
+          className={clsx(
+            'items-center justify-center active:opacity-70',
+            isAtDesk ? 'h-7.5 w-8' : 'size-12'
+          )}
         >
           <Icon
             name="close"
-            size={18}
+            size={isAtDesk ? 14 : 18}
           />
         </Pressable>
       )}

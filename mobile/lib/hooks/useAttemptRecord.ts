@@ -12,7 +12,7 @@ import { useAmendedAttempts, useReceipts } from './useReceipts';
 export type RecordSource =
   { attempt: Attempt } | { attemptId: string } | { remoteId: string };
 
-function idOf(source: RecordSource) {
+export function idOfRecord(source: RecordSource) {
   if ('attempt' in source) return source.attempt.id;
   return 'attemptId' in source ? source.attemptId : source.remoteId;
 }
@@ -23,7 +23,7 @@ function idOf(source: RecordSource) {
  */
 export function useAttemptRecord(source: RecordSource) {
   const readAttempt = useReadAttempt();
-  const id = idOf(source);
+  const id = idOfRecord(source);
   const isOnPhone = 'attemptId' in source;
   const local = useOutboxValue(({ attempts }) =>
     isOnPhone ? attempts.find((it) => it.id === id) : undefined

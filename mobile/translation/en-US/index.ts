@@ -13,6 +13,7 @@ import jobStatus from './jobStatus';
 import jobs from './jobs';
 import mailings from './mailings';
 import merging from './merging';
+import navigation from './navigation';
 import office from './office';
 import profile from './profile';
 import proofs from './proofs';
@@ -40,6 +41,7 @@ export default {
   jobs,
   mailings,
   merging,
+  navigation,
   office,
   profile,
   proofs,

@@ -8,6 +8,7 @@ import type {
 
 /** Every query of the coordinator's screens. None is stored on the device. */
 export const officeKeys = {
+  all: ['office'],
   jobs: ['office', 'jobs'],
   job: (id: string | undefined) => [...officeKeys.jobs, 'one', id],
   ownJob: (id: string) => [...officeKeys.job(id), 'own'],
