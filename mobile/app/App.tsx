@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { View } from 'react-native';
 
@@ -19,14 +19,10 @@ import { Notice } from '@/components/ui/Notice';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
 import { RuntimeProvider } from '@/contexts/RuntimeContext';
-import { type Runtime, getRuntime } from '@/lib/runtime';
 import { crashLog } from '@/lib/services/crashLog/crashLog';
-import { scheduleListsOnTimer } from '@/lib/services/startup/listScheduling';
-import { installOfflineShell } from '@/lib/services/startup/offlineShell';
-import { claimInstance } from '@/lib/services/startup/singleInstance';
-import { thisDevice } from '@/lib/thisDevice';
 
 import { RootNavigator } from './RootNavigator';
+import { useLaunch } from './useLaunch';
 
 const INTER = {
   Inter_400Regular,
@@ -36,30 +32,6 @@ const INTER = {
 };
 
 void SplashScreen.preventAutoHideAsync();
-
-let launching: Promise<Runtime> | undefined;
-
-async function launch(onOtherTab: () => void) {
-  installOfflineShell();
-  scheduleListsOnTimer();
-  await claimInstance(onOtherTab);
-  const runtime = getRuntime(thisDevice);
-  await runtime.started;
-  return runtime;
-}
-
-function useLaunch() {
-  const [state, setState] = useState<Runtime | 'otherTab' | 'failed'>();
-  useEffect(() => {
-    // Android can mount the app again in a process that is still running.
-    launching ??= launch(() => setState('otherTab'));
-    launching.then(setState, (error) => {
-      crashLog.reportError(error);
-      setState('failed');
-    });
-  }, []);
-  return state;
-}
 
 function Centered({ children }: { children: ReactNode }) {
   return (

@@ -1,4 +1,5 @@
 import type { Transport } from './api/transport';
+import type { Tabs } from './services/tabs/types';
 import type {
   AppActivity,
   Clock,
@@ -19,7 +20,12 @@ export interface Device {
   appActivity: AppActivity;
   crashLog: CrashLog;
   transport: Transport;
+  /** Only in a browser, where several tabs can run the app on one storage. */
+  tabs?: Tabs;
   randomId(): string;
   /** A slow hash, for checking a password while offline. */
   hashPassword(password: string, salt: string): Promise<string>;
 }
+
+/** Whether this copy of the app is the one that may write the outbox and downloads. */
+export const ownsStorage = ({ tabs }: Device) => tabs?.isOwner() ?? true;

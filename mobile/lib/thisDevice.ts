@@ -10,6 +10,7 @@ import { randomId } from './services/ids/randomId';
 import { keyValue } from './services/keyValue/keyValue';
 import { connectivity } from './services/network/connectivity';
 import { secretStore } from './services/secrets/secretStore';
+import { tabs } from './services/tabs/tabs';
 
 /** The services of the phone or browser that the app is running on. */
 export const thisDevice: Device = {
@@ -21,6 +22,7 @@ export const thisDevice: Device = {
   appActivity,
   crashLog,
   transport: createHttpTransport(apiUrl),
+  tabs,
   randomId,
   hashPassword,
 };

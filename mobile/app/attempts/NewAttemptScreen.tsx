@@ -7,8 +7,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useInitialDraft } from '@/lib/hooks/useInitialDraft';
+import { useOwnsOutbox } from '@/lib/hooks/useOwnsOutbox';
 
-export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
+function AttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
   const { t } = useTranslation();
   const { initial, formKey, jobClientName, resume, reopen, discard } =
     useInitialDraft(route.params);
@@ -48,4 +49,18 @@ export default function NewAttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
         />
       );
   }
+}
+
+/** No form opens in a tab that could not store it. */
+export default function NewAttemptScreen(props: ScreenProps<'NewAttempt'>) {
+  const { t } = useTranslation();
+  if (useOwnsOutbox()) return <AttemptScreen {...props} />;
+  return (
+    <Screen>
+      <Notice
+        message={t('tabs.attempt')}
+        detail={t('tabs.attemptDetail')}
+      />
+    </Screen>
+  );
 }

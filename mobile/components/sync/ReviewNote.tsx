@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import { useOwnsOutbox } from '@/lib/hooks/useOwnsOutbox';
 
 import { FailureBanner } from './Failure';
 
@@ -14,6 +15,7 @@ import { FailureBanner } from './Failure';
 export function ReviewNote({ attemptId }: { attemptId: string }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
+  const ownsOutbox = useOwnsOutbox();
   const dismissal = useMutation({
     mutationFn: () => outbox.dismiss(attemptId),
   });
@@ -26,14 +28,16 @@ export function ReviewNote({ attemptId }: { attemptId: string }) {
         {t('sync.review.received')}
       </Text>
       <FailureBanner error={dismissal.error} />
-      <View className="flex-row">
-        <Button
-          label={t('sync.review.dismiss')}
-          variant="secondary"
-          size="small"
-          onPress={() => dismissal.mutate()}
-        />
-      </View>
+      {ownsOutbox && (
+        <View className="flex-row">
+          <Button
+            label={t('sync.review.dismiss')}
+            variant="secondary"
+            size="small"
+            onPress={() => dismissal.mutate()}
+          />
+        </View>
+      )}
     </View>
   );
 }

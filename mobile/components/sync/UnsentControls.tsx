@@ -12,9 +12,11 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import { useOwnsOutbox } from '@/lib/hooks/useOwnsOutbox';
 import type { LocalAttempt } from '@/lib/outbox/types';
 import { localTime } from '@/lib/utils/timeText';
 
+import { OtherTabNote } from './OtherTabNote';
 import { type Question, UnsentQuestion } from './UnsentQuestion';
 
 /** Why an attempt has not reached the office, and what happens next. */
@@ -42,6 +44,7 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const outbox = useOutbox();
+  const ownsOutbox = useOwnsOutbox();
   const isOffline = useIsOffline();
   const [question, setQuestion] = useState<Question>();
 
@@ -77,7 +80,8 @@ export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
           detail={t('sync.edit.detail')}
         />
       )}
-      {(canRetry || !isLocked) && (
+      {!ownsOutbox && <OtherTabNote subject="unsent" />}
+      {ownsOutbox && (canRetry || !isLocked) && (
         <View className="flex-row flex-wrap gap-2">
           {canRetry && (
             <Button

@@ -1,22 +1,20 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-
 import type { Credentials, SignInResult, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
 import type { Device } from '@/lib/device';
-import { Session } from '@/lib/session/session';
 import type { UserStore } from '@/lib/session/userStore';
 
-import { createAuthParts } from './authParts';
+import { type AuthParts, createAuthParts } from './authParts';
 import { signInErrorOf } from './authState';
 import type { AuthView } from './authView';
 import { LostAccounts } from './lostAccounts';
 import type { OfflineCredentials } from './offlineCredentials';
-import type { OutboxOwners } from './outboxOwners';
+import { OutboxOwnership } from './outboxOwnership';
 import { PasswordChanger } from './passwordChanger';
 import { SessionCloser } from './sessionCloser';
+import { SessionFollower } from './sessionFollower';
+import { SessionOpener } from './sessionOpener';
 import { type SignInMethod, byCachedSession, byPassword } from './signInMethod';
-import type { TokenRevoker } from './tokenRevoker';
 
 /** Signs users in and out, and decides when to offer the skip dialog. */
 export class AuthController {
@@ -24,29 +22,31 @@ export class AuthController {
   readonly session: AuthView['session'];
   readonly passwordChanger: PasswordChanger;
   readonly lostAccounts: LostAccounts;
+  readonly ownership: OutboxOwnership;
+  private readonly parts: AuthParts;
   private readonly device: Device;
   private readonly credentials: OfflineCredentials;
-  private readonly userStoreOf: (userId: string) => UserStore;
-  private readonly owners: OutboxOwners;
-  private readonly revoker: TokenRevoker;
   private readonly view: AuthView;
   private readonly closer: SessionCloser;
+  private readonly follower: SessionFollower;
+  private readonly opener: SessionOpener;
   /** Held only while the skip dialog is open, since it may hold a password. */
   private methodToRetry: SignInMethod | null = null;
 
   constructor(device: Device, userStoreOf: (userId: string) => UserStore) {
     const parts = createAuthParts(device, userStoreOf);
+    this.parts = parts;
     this.device = device;
     this.credentials = parts.credentials;
-    this.userStoreOf = userStoreOf;
-    this.owners = parts.owners;
-    this.revoker = parts.revoker;
     this.view = parts.view;
     this.state = parts.view.state;
     this.session = parts.view.session;
     this.closer = new SessionCloser(parts);
+    this.follower = new SessionFollower(parts, this.closer);
+    this.opener = new SessionOpener(parts, this.closer, this.follower);
+    this.ownership = new OutboxOwnership(parts);
     this.passwordChanger = new PasswordChanger(parts);
-    this.lostAccounts = new LostAccounts(parts);
+    this.lostAccounts = new LostAccounts(parts, this.ownership.isOwner);
     this.state.subscribe(() => {
       if (!this.state.get().skipDialog) this.methodToRetry = null;
     });
@@ -63,21 +63,34 @@ export class AuthController {
 
   /** Resolves when the stored session has been read. */
   async start() {
+    const { userStoreOf, owners, revoker } = this.parts;
     await this.credentials.load();
     this.view.showSignIn();
     // Read while the user signs in, so that their jobs are ready.
     const user = this.credentials.lastUser;
-    const loading = user && this.userStoreOf(user.id).tryLoad();
+    const loading = user && userStoreOf(user.id).tryLoad();
     void loading?.then(() => this.view.refreshSignIn());
-    void this.owners.load().then(() => this.view.refreshSignIn());
-    void this.revoker.start();
+    void owners.load().then(() => this.view.refreshSignIn());
+    void revoker.start();
 
     const catchUp = () => {
-      void this.revoker.send();
+      void revoker.send();
       void this.passwordChanger.settle();
     };
     this.device.connectivity.onChange(catchUp);
     this.device.appActivity.onChange(catchUp);
+
+    const { ownership, follower } = this;
+    follower.start({
+      onReplaced: () => void ownership.tidyUp(),
+      onSignIn: () => !ownership.mustWait.get() && void this.continueSession(),
+    });
+    // Other tabs may be at work on the session, and only the owner uploads.
+    ownership.isOwner.subscribe(() => {
+      const { continueAs } = this.state.get();
+      if (continueAs?.role === 'coordinator') void this.continueSession();
+    });
+    ownership.start();
   }
 
   /** To be called when the app comes to the front, and when it leaves. */
@@ -98,13 +111,15 @@ export class AuthController {
   continueSession = async () => {
     const cached = this.credentials.recentSession;
     if (!cached) return this.view.refreshSignIn();
-    await this.authenticate(() => byCachedSession(this.device, cached));
+    await this.authenticate(() =>
+      byCachedSession(this.device, this.credentials, cached)
+    );
   };
 
   retrySignIn = async () => {
     const { methodToRetry, activeSession } = this;
     if (!this.state.get().skipDialog) return;
-    if (activeSession) await this.syncAtLogin(activeSession);
+    if (activeSession) await this.opener.syncAtLogin(activeSession);
     else if (methodToRetry) await this.authenticate(() => methodToRetry);
     if (this.state.get().skipDialog) this.state.patch({ hasRetried: true });
   };
@@ -117,16 +132,10 @@ export class AuthController {
   skipSync = async () => {
     const { cachedSession } = this.credentials;
     if (this.state.get().skipDialog?.blocker !== null || !cachedSession) return;
-    let session = this.activeSession;
-    if (!session) {
-      this.view.showSignIn({ isSigningIn: true });
-      session = await this.openSession(cachedSession);
-      if (!session) return;
-      void session.uploader.resume();
-    }
-    const marking = session.userStore.markUnsynced();
-    this.view.showSession(session, 'ready');
-    await Promise.all([marking, this.credentials.markUsed()]);
+    await this.opener.skipSync(
+      cachedSession,
+      !!this.methodToRetry?.isByPassword
+    );
   };
 
   /** Opens the Job List while a slow login sync goes on behind it. */
@@ -140,15 +149,7 @@ export class AuthController {
 
   signOut = () => this.closer.signOut();
 
-  /** Follows a change to the signed-in user's own name, email or role. */
-  updateOwnProfile = (user: User | undefined) => {
-    const session = this.activeSession;
-    if (!user || session?.user.id !== user.id) return;
-    if (replaceEqualDeep(session.user, user) === session.user) return;
-    session.user = user;
-    this.state.patch({ user: session.user });
-    void this.credentials.updateUser(session.user);
-  };
+  updateOwnProfile = (user: User) => this.opener.updateOwnProfile(user);
 
   private async authenticate(chooseMethod: () => SignInMethod) {
     if (this.activeSession || this.state.get().isSigningIn) return;
@@ -160,27 +161,9 @@ export class AuthController {
     if (result instanceof Error) {
       return this.handleSignInFailure(result, method);
     }
-    await this.handleSignIn(result, method);
-  }
-
-  /** Puts a session that the backend has confirmed in the cached one's place. */
-  private async handleSignIn(result: SignInResult, method: SignInMethod) {
-    const { lastUser, cachedSession: cached } = this.credentials;
-    const leaver = lastUser?.id === result.user.id ? null : lastUser;
-    const isNewToken = cached?.token !== result.token;
-    if (leaver) await this.owners.keepName(leaver);
-    const session = await this.openSession(result);
-    if (!session && isNewToken) await this.revoker.add(result.token);
-    void this.revoker.send();
-    if (!session) return;
-
-    if (leaver) void this.userStoreOf(leaver.id).clearDownloads();
-    const remembering = this.credentials.remember(result, method.verifier);
-    const syncing = this.syncAtLogin(session, remembering);
-    if (cached && isNewToken) {
-      void this.revoker.addReplaced(cached.token, syncing);
-    }
-    await syncing;
+    await (method.isByPassword
+      ? this.opener.replaceSession(result, method.verifier)
+      : this.opener.continueSession(result));
   }
 
   /** Shows why the sign-in failed, or offers to skip the sync. */
@@ -194,38 +177,5 @@ export class AuthController {
     const blocker = await this.credentials.skipBlocker(email, verifier);
     this.view.showSignIn({ skipDialog: { blocker } });
     this.methodToRetry = method;
-  }
-
-  private async openSession(signedIn: SignInResult) {
-    const userStore = this.userStoreOf(signedIn.user.id);
-    if (!(await userStore.tryLoad())) {
-      this.view.showSignIn({
-        signInError: { cause: 'storage', message: null },
-      });
-      return null;
-    }
-    const session = new Session(this.device, userStore, signedIn, (error) => {
-      void this.closer.handleUnauthorized(error, session.user.email);
-    });
-    this.device.crashLog.identify(signedIn.user.id);
-    const { user } = session.synchronizer;
-    user.subscribe(() => this.updateOwnProfile(user.get()));
-    this.session.set(session);
-    return session;
-  }
-
-  /** Resolves to whether the sync went through. */
-  private async syncAtLogin(session: Session, remembering?: Promise<void>) {
-    const syncing = session.synchronizer.run();
-    this.view.showSession(session, 'loginSync');
-    const [failure] = await Promise.all([syncing, remembering]);
-    if (session.hasEnded) return false;
-    if (failure === 'unavailable' && this.state.get().phase === 'loginSync') {
-      this.state.patch({ skipDialog: { blocker: null } });
-      return false;
-    }
-    if (failure) void session.userStore.markUnsynced();
-    this.view.showSession(session, 'ready');
-    return !failure;
   }
 }

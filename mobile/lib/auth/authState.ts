@@ -19,7 +19,7 @@ export interface WaitingUser {
 }
 
 type SessionEnding =
-  | { reason: 'expired' | 'newPassword' }
+  | { reason: 'expired' | 'newPassword' | 'otherTab' }
   | { reason: 'deactivated'; waitingCount: number };
 
 interface SignInError {
@@ -39,7 +39,7 @@ export interface AuthState {
   cachedUserId: string | null;
   /** Empty unless signed out. */
   waiting: WaitingUser[];
-  /** Why the backend ended the last session, or refused a deactivated user. */
+  /** Why the last session ended unasked, or that a deactivated user was refused. */
   ending: SessionEnding | null;
   /** Sign in, Continue or Skip is under way. */
   isSigningIn: boolean;

@@ -1,3 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import type { User } from '@psf/core';
+
 import type { Session } from '@/lib/session/session';
 import { Observable } from '@/lib/storage/observable';
 
@@ -34,6 +38,16 @@ export class AuthView {
   showSession({ user, hasEnded }: Session, phase: AuthState['phase']) {
     if (hasEnded) return;
     this.state.set({ ...SIGNED_OUT, phase, user, lastEmail: user.email });
+  }
+
+  /** Follows a change to the signed-in user. False if this is no such change. */
+  showUser(user: User) {
+    const session = this.activeSession;
+    if (session?.user.id !== user.id) return false;
+    if (replaceEqualDeep(session.user, user) === session.user) return false;
+    session.user = user;
+    this.state.patch({ user });
+    return true;
   }
 
   private signInState() {

@@ -1,7 +1,7 @@
 import { ApiError } from '@/lib/api/apiError';
 import { moveOutbox, requeueAllSent } from '@/lib/outbox/moveOutbox';
 import type { Session } from '@/lib/session/session';
-import { Observable } from '@/lib/storage/observable';
+import { Observable, type Watchable } from '@/lib/storage/observable';
 
 import type { AuthParts } from './authParts';
 import type { FormerUser } from './outboxOwners';
@@ -24,13 +24,16 @@ export class LostAccounts {
   readonly offers = new Observable<LostAccount[]>([]);
   private readonly parts: AuthParts;
 
-  constructor(parts: AuthParts) {
+  /** Moving records is for the tab that owns the outbox. */
+  constructor(parts: AuthParts, isOwner: Watchable<boolean>) {
     this.parts = parts;
-    parts.view.session.subscribe(() => {
+    const restart = () => {
       const session = parts.view.activeSession;
       this.offers.set([]);
-      if (session) void this.start(session);
-    });
+      if (session && isOwner.get()) void this.start(session);
+    };
+    parts.view.session.subscribe(restart);
+    isOwner.subscribe(restart);
   }
 
   /** Rejects if something could not be moved. That stays on offer. */

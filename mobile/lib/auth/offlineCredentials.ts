@@ -4,6 +4,8 @@ import type { Device } from '@/lib/device';
 
 import type { RevokeReason, SkipBlocker } from './authState';
 import {
+  type SessionEdit,
+  type SessionListener,
   type SessionSecrets,
   SessionStorage,
   type StoredSession,
@@ -14,9 +16,16 @@ const CONTINUE_WITHIN_MS = 12 * 60 * 60_000;
 
 export type CachedSession = SessionSecrets & { user: User };
 
+const isOpen = ({ usedAt, revokedFor }: StoredSession) =>
+  usedAt !== null && revokedFor === null;
+
+const hasToken = (token: string | undefined) => (stored: StoredSession) =>
+  stored.secrets?.token === token;
+
 /**
  * Decides who may use the cached session. Its writes never reject: a failed
- * one loses no work, and must not lock anyone out.
+ * one loses no work, and must not lock anyone out. Each says what it applies to,
+ * because a browser's other tabs may have changed the session first.
  */
 export class OfflineCredentials {
   private readonly device: Device;
@@ -26,12 +35,26 @@ export class OfflineCredentials {
 
   constructor(device: Device) {
     this.device = device;
-    this.storage = new SessionStorage(device.keyValue, device.secrets);
+    this.storage = new SessionStorage(device);
   }
 
   load() {
     return this.storage.load().catch(this.device.crashLog.reportError);
   }
+
+  onChangeElsewhere(listener: SessionListener) {
+    this.storage.onChangeElsewhere = listener;
+  }
+
+  /** Keeps other tabs from acting on a 401 until `work` has stored the new token. */
+  whileReplacingToken<Value>(work: () => Promise<Value>) {
+    return this.device.tabs?.exclusively('token', work) ?? work();
+  }
+
+  /** Resolves once any token that another tab is replacing has been read. */
+  awaitOtherTabs = async () => {
+    await this.device.tabs?.exclusively('token', async () => this.load());
+  };
 
   get lastUser() {
     return this.storage.current?.user ?? null;
@@ -40,6 +63,21 @@ export class OfflineCredentials {
   get cachedSession(): CachedSession | null {
     const { user, secrets } = this.storage.current ?? {};
     return user && secrets ? { user, ...secrets } : null;
+  }
+
+  /** Why the last user's session is not open. Null if it is, or is being stored. */
+  get closedFor() {
+    const { current } = this.storage;
+    return !current || isOpen(current)
+      ? null
+      : (current.revokedFor ?? 'locked');
+  }
+
+  /** Whether this user has left in one of the ways that erase their downloads. */
+  hasLeft(userId: string) {
+    const { lastUser, closedFor } = this;
+    if (lastUser && lastUser.id !== userId) return true;
+    return closedFor === 'signedOut' || closedFor === 'deactivated';
   }
 
   /** The cached session, but only while Continue is allowed. */
@@ -76,22 +114,33 @@ export class OfflineCredentials {
    * new verifier is stored when its slow hash is ready.
    */
   async remember({ user, token }: SignInResult, hashing: Promise<Verifier>) {
-    const { current } = this.storage;
-    const own = current?.user.id === user.id ? current.secrets : null;
+    const usedAt = this.device.clock.now();
     this.generation += 1;
     const { generation } = this;
+    const storing = this.edit((stored) => {
+      const own = stored?.user.id === user.id ? stored.secrets : null;
+      const secrets = own && { ...own, token };
+      return { user, secrets, usedAt, revokedFor: null };
+    });
     const [verifier] = await Promise.all([
       hashing,
-      this.save({
-        user,
-        secrets: own && own.token !== token ? { ...own, token } : own,
-        usedAt: this.device.clock.now(),
-        revokedFor: null,
-      }),
+      this.whileReplacingToken(() => storing),
     ]);
     // Signing out, or a 401, while the hash was made must not be undone.
     if (generation !== this.generation) return;
-    await this.update({ secrets: { token, verifier, nextVerifier: null } });
+    await this.update(
+      { secrets: { token, verifier, nextVerifier: null } },
+      (it) => !it.revokedFor && (!it.secrets || it.secrets.token === token)
+    );
+  }
+
+  /** The backend has confirmed the cached token, so the password has not changed. */
+  async resume({ user, token }: SignInResult) {
+    if (this.cachedSession?.token !== token) return;
+    await Promise.all([
+      this.changeSecrets({ nextVerifier: null }),
+      this.update({ user, usedAt: this.device.clock.now() }, isOpen),
+    ]);
   }
 
   /**
@@ -109,16 +158,20 @@ export class OfflineCredentials {
   }
 
   async changeSecrets(change: Partial<SessionSecrets>) {
-    const secrets = this.storage.current?.secrets;
-    if (secrets) await this.update({ secrets: { ...secrets, ...change } });
+    const token = this.cachedSession?.token;
+    await this.edit((stored) =>
+      stored?.secrets && stored.secrets.token === token
+        ? { ...stored, secrets: { ...stored.secrets, ...change } }
+        : stored
+    );
   }
 
   updateUser(user: User) {
-    return this.update({ user });
+    return this.update({ user }, (stored) => stored.user.id === user.id);
   }
 
   markUsed() {
-    return this.update({ usedAt: this.device.clock.now() });
+    return this.update({ usedAt: this.device.clock.now() }, isOpen);
   }
 
   /** Ends Continue, so that the password is asked for. */
@@ -126,17 +179,35 @@ export class OfflineCredentials {
     return this.update({ usedAt: null });
   }
 
+  /** For when the password has been checked against the cached session. */
+  unlock(token: string) {
+    return this.update({ usedAt: this.device.clock.now() }, hasToken(token));
+  }
+
   revoke(revokedFor: RevokeReason) {
+    const isRefusedToken = hasToken(this.cachedSession?.token);
     this.generation += 1;
-    return this.update({ secrets: null, revokedFor });
+    return this.update(
+      { secrets: null, revokedFor },
+      // A 401 says nothing of a newer token, nor of why an earlier one was erased.
+      (it) => revokedFor !== 'expired' || (isRefusedToken(it) && !it.revokedFor)
+    );
   }
 
-  private async update(change: Partial<StoredSession>) {
-    const { current } = this.storage;
-    if (current) await this.save({ ...current, ...change });
+  /** Changes the last user's session, and never that of someone who came since. */
+  private update(
+    change: Partial<StoredSession>,
+    appliesTo: (stored: StoredSession) => boolean = () => true
+  ) {
+    const userId = this.lastUser?.id;
+    return this.edit((stored) =>
+      stored && stored.user.id === userId && appliesTo(stored)
+        ? { ...stored, ...change }
+        : stored
+    );
   }
 
-  private save(session: StoredSession) {
-    return this.storage.save(session).catch(this.device.crashLog.reportError);
+  private edit(edit: SessionEdit) {
+    return this.storage.edit(edit).catch(this.device.crashLog.reportError);
   }
 }

@@ -2,7 +2,7 @@ import { boolean, object, string } from 'yup';
 
 import type { User } from '@psf/core';
 
-import type { Device } from '@/lib/device';
+import { type Device, ownsStorage } from '@/lib/device';
 import type { UserStore } from '@/lib/session/userStore';
 import { formerUserKey, outboxOwnersIn } from '@/lib/storage/storageNames';
 import { StoredFormat } from '@/lib/storage/storedFormat';
@@ -58,11 +58,17 @@ export class OutboxOwners {
       .catch(this.device.crashLog.reportError);
   }
 
+  /** Everyone who may have records here, the last user first. */
+  ids(lastUser: User | null) {
+    const lastId = lastUser ? [lastUser.id] : [];
+    const formerIds = this.formerUsers.values.keys();
+    return [...new Set([...lastId, ...formerIds, ...this.idsAtLaunch])];
+  }
+
   /** Everyone with unsent attempts, the last user first. */
   waiting(lastUser: User | null): WaitingUser[] {
     const names = this.formerUsers.values;
-    const lastId = lastUser ? [lastUser.id] : [];
-    return [...new Set([...lastId, ...names.keys(), ...this.idsAtLaunch])]
+    return this.ids(lastUser)
       .map((id) => ({
         id,
         email: (id === lastUser?.id ? lastUser : names.get(id))?.email ?? null,
@@ -77,6 +83,7 @@ export class OutboxOwners {
     const ids = outboxOwnersIn(await keyValue.keys(), await files.list());
     this.idsAtLaunch = ids;
     for (const id of ids) await this.userStoreOf(id).tryLoad();
+    if (!ownsStorage(this.device)) return;
     for (const id of this.formerUsers.values.keys()) {
       if (!ids.has(id)) await this.formerUsers.remove(id);
     }

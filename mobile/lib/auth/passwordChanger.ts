@@ -54,7 +54,11 @@ export class PasswordChanger {
       throw earlier ? new ApiError('unavailable') : new NotDeliveredError();
     });
     if (earlier?.isConfirmed && earlier.password === change.newPassword) return;
-    await this.mutex.runExclusive(() => this.send(session, change));
+    await this.mutex.runExclusive(() =>
+      this.parts.credentials.whileReplacingToken(() =>
+        this.send(session, change)
+      )
+    );
   }
 
   /** Asks again about a change whose outcome is not known. It never rejects. */
@@ -91,7 +95,9 @@ export class PasswordChanger {
     return this.mutex.runExclusive(async () => {
       const { sent } = this;
       if (!sent) return;
-      await this.findOut(sent);
+      await this.parts.credentials.whileReplacingToken(() =>
+        this.findOut(sent)
+      );
       this.stopWaiting(sent);
     });
   }

@@ -1,4 +1,5 @@
 import type { ApiError } from '@/lib/api/apiError';
+import type { Session } from '@/lib/session/session';
 
 import type { AuthParts } from './authParts';
 import type { AuthState } from './authState';
@@ -48,6 +49,21 @@ export class SessionCloser {
     await Promise.all([
       this.endSession(revoking, { reason, waitingCount }),
       userStore?.clearDownloads(),
+    ]);
+  }
+
+  /** Another tab has ended the session, and has stored why. */
+  async followOtherTab({ user, userStore }: Session) {
+    const { credentials } = this.parts;
+    const isLastUser = credentials.lastUser?.id === user.id;
+    const reason = isLastUser ? credentials.closedFor : null;
+    const ending: AuthState['ending'] =
+      reason === 'deactivated'
+        ? { reason, waitingCount: userStore.unsentCount() }
+        : { reason: reason === 'expired' ? reason : 'otherTab' };
+    await Promise.all([
+      this.endSession(null, ending),
+      credentials.hasLeft(user.id) && userStore.clearDownloads(),
     ]);
   }
 

@@ -1,5 +1,6 @@
 import { type Credentials, type SignInResult, canonicalEmail } from '@psf/core';
 
+import type { ApiError } from '@/lib/api/apiError';
 import { hashToken } from '@/lib/api/hashToken';
 import type { Device } from '@/lib/device';
 import { apiForToken } from '@/lib/session/session';
@@ -10,6 +11,8 @@ import type { Verifier } from './sessionStorage';
 /** One way to sign in, which Retry can repeat. */
 export interface SignInMethod {
   email: string;
+  /** False for Continue, which asks for no password and brings no new token. */
+  isByPassword: boolean;
   askBackend(): Promise<SignInResult>;
   verifier: Promise<Verifier>;
 }
@@ -24,6 +27,7 @@ export function byPassword(
   const replaces = cached ? hashToken(cached.token) : undefined;
   return {
     email,
+    isByPassword: true,
     askBackend: () =>
       apiForToken(device, null).signIn({ email, password, replaces }),
     verifier: credentials.verifierOf(email, password),
@@ -31,14 +35,26 @@ export function byPassword(
 }
 
 /** The Continue button, which uses the cached token. */
-export const byCachedSession = (
+export function byCachedSession(
   device: Device,
+  credentials: OfflineCredentials,
   { user, token, verifier }: CachedSession
-): SignInMethod => ({
-  email: user.email,
-  askBackend: async () => ({
-    token,
-    user: await apiForToken(device, token).whoAmI(),
-  }),
-  verifier: Promise.resolve(verifier),
-});
+): SignInMethod {
+  async function confirm(token: string): Promise<SignInResult> {
+    try {
+      return { token, user: await apiForToken(device, token).whoAmI() };
+    } catch (error) {
+      if ((error as ApiError).kind !== 'unauthorized') throw error;
+      await credentials.awaitOtherTabs();
+      const newer = credentials.cachedSession;
+      if (newer?.user.id !== user.id || newer.token === token) throw error;
+      return confirm(newer.token);
+    }
+  }
+  return {
+    email: user.email,
+    isByPassword: false,
+    askBackend: () => confirm(token),
+    verifier: Promise.resolve(verifier),
+  };
+}

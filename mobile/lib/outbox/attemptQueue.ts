@@ -75,7 +75,7 @@ export class AttemptQueue {
   /** The record as the event would leave it. Null if that is not allowed. */
   preview(id: string, event: UploadEvent): UnsentRecord | null {
     const record = this.storage.records.get(id);
-    if (!isUnsent(record)) return null;
+    if (!isUnsent(record) || this.storage.isReadOnly) return null;
     const upload = nextState(record.upload, event);
     return upload && { ...record, upload };
   }
@@ -143,6 +143,7 @@ export class AttemptQueue {
     return this.change(async () => {
       const record = this.storage.records.get(receipt.id);
       if (record?.stage !== 'saved' || !isSynced(record)) return;
+      if (this.storage.isReadOnly) return;
       const { outcome, attemptedAt } = applyAmendments(receipt);
       await this.storage.put({
         ...record,

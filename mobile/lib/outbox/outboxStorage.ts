@@ -1,6 +1,7 @@
-import type { Device } from '@/lib/device';
+import { type Device, ownsStorage } from '@/lib/device';
 import { type StorageNames, idsIn, namesFor } from '@/lib/storage/storageNames';
 
+import { ownerOnly } from './ownerOnly';
 import { decodeRecord, encodeRecord } from './recordFormat';
 import {
   type OutboxRecord,
@@ -21,6 +22,8 @@ export class OutboxStorage {
   readonly unreadableIds = new Set<string>();
   readonly names: StorageNames;
   readonly sent: SentAttempts;
+  /** Another tab owns the outbox, and `records` is only a view of it. */
+  isReadOnly: boolean;
   private readonly device: Device;
   /** Attempts whose recovery copy may not match their record. */
   private readonly uncheckedCopies = new Set<string>();
@@ -28,28 +31,57 @@ export class OutboxStorage {
   private readonly newPhotoIds = new Set<string>();
 
   constructor(device: Device, userId: string) {
-    this.device = device;
+    this.isReadOnly = !ownsStorage(device);
+    this.device = ownerOnly(device, () => this.isReadOnly);
     this.names = namesFor(userId);
-    this.sent = new SentAttempts(device, this.names);
+    this.sent = new SentAttempts(this.device, this.names);
   }
 
-  async load() {
-    const { keyValue, files, crashLog } = this.device;
-    const keys = await keyValue.keys();
-    const ids = idsIn(keys, this.names.record);
-    const texts = await keyValue.getMany(ids.map(this.names.record));
-    const copyIds = idsIn(await files.list(), this.names.copyFile);
+  /** Reads what the owner has stored, and mends nothing. */
+  async view() {
+    if (this.isReadOnly)
+      await this.readRecords(await this.device.keyValue.keys());
+  }
 
-    await this.sent.load(keys);
+  /** Opens the outbox as its owner. A view may be out of date, so none of it is kept. */
+  async open() {
+    const wasReadOnly = this.isReadOnly;
+    if (wasReadOnly) this.records.clear();
+    this.isReadOnly = false;
+    try {
+      await this.load();
+    } catch (error) {
+      this.isReadOnly = wasReadOnly;
+      throw error;
+    }
+  }
+
+  /** Resolves to the text of each record, by id. */
+  private async readRecords(keys: readonly string[]) {
+    const ids = idsIn(keys, this.names.record);
+    const read = await this.device.keyValue.getMany(ids.map(this.names.record));
+    const texts = new Map(ids.map((id, at) => [id, read[at] ?? null]));
+    this.records.clear();
     this.unreadableIds.clear();
-    for (const [position, id] of ids.entries()) {
-      const record = decodeRecord(texts[position] ?? null);
+    for (const [id, text] of texts) {
+      // The owner has erased it since the keys were read.
+      if (text === null && this.isReadOnly) continue;
+      const record = decodeRecord(text);
       if (record?.id === id) this.records.set(id, record);
       else this.unreadableIds.add(id);
     }
+    return texts;
+  }
+
+  private async load() {
+    const { keyValue, files, crashLog } = this.device;
+    const keys = await keyValue.keys();
+    const copyIds = idsIn(await files.list(), this.names.copyFile);
+    await this.sent.load(keys);
+    const texts = await this.readRecords(keys);
     for (const id of copyIds) {
       if (this.records.has(id)) this.uncheckedCopies.add(id);
-      else await this.restoreFromCopy(id, texts[ids.indexOf(id)] ?? null);
+      else await this.restoreFromCopy(id, texts.get(id) ?? null);
     }
     if (this.unreadableIds.size > 0) {
       crashLog.reportError(new Error('An outbox record is unreadable'));

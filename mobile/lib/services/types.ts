@@ -72,12 +72,6 @@ export interface CrashLog {
 }
 
 /**
- * Resolves once this is the only running copy of the app, since two would
- * overwrite each other's records. Calls `onWaiting` if another must end first.
- */
-export type ClaimInstance = (onWaiting: () => void) => Promise<void>;
-
-/**
  * Has the system run `work` now and then while the app is not in front. Call it
  * as the bundle loads, because the system can start the app with no screen.
  */

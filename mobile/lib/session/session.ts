@@ -27,6 +27,8 @@ export class Session {
   hasEnded = false;
   /** Set while a change of password may have ended the token. It is tried on a 401. */
   recoverToken: (() => Promise<void>) | null = null;
+  /** In a browser, awaited on a 401: another tab may have replaced the token. */
+  awaitOtherTabs: (() => Promise<void>) | null = null;
   private readonly device: Device;
   private readonly onUnauthorized: (error: ApiError) => void;
 
@@ -112,6 +114,7 @@ export class Session {
     const error: unknown = result.reason;
     if (error instanceof ApiError && error.kind === 'unauthorized') {
       await this.recoverToken?.();
+      await this.awaitOtherTabs?.();
       // A call that crossed a change of password carried the old token.
       if (token !== this.token) return this.guardCall(call);
       this.throwIfEnded();

@@ -1,7 +1,9 @@
+import { Mutex } from 'async-mutex';
+
 import type { Attempt } from '@psf/core';
 
 import { withNewestCopies } from '@/lib/api/attemptCopies';
-import type { Device } from '@/lib/device';
+import { type Device, ownsStorage } from '@/lib/device';
 import { AttemptQueue } from '@/lib/outbox/attemptQueue';
 import { createOutbox } from '@/lib/outbox/outbox';
 import type { Outbox } from '@/lib/outbox/types';
@@ -33,12 +35,22 @@ export class UserStore {
   readonly outbox: Outbox;
   /** The amended attempts that this session has heard of, for open screens. Never stored. */
   readonly amended = new Observable<readonly Attempt[]>([]);
+  /** True in a browser's tab until it has opened the storage as its owner. */
+  readonly isReadOnly: Observable<boolean>;
   private readonly device: Device;
+  private readonly loadMutex = new Mutex();
+  private isLoadedAsOwner = false;
   private loading: Promise<boolean> | null = null;
 
   constructor(device: Device, userId: string, requestUpload: () => void) {
     const { keyValue, files } = device;
-    const downloads = createDownloads(this.queryClient, keyValue, userId);
+    this.isReadOnly = new Observable(!ownsStorage(device));
+    const downloads = createDownloads(
+      this.queryClient,
+      keyValue,
+      userId,
+      this.isReadOnly
+    );
     this.device = device;
     this.settings = downloads.settings;
     this.caseload = downloads.caseload;
@@ -55,33 +67,53 @@ export class UserStore {
     });
   }
 
-  /** False when the outbox could not be read. It may then be tried again. */
+  /**
+   * False when the outbox could not be read. It may then be tried again. A tab that
+   * has become the owner since it last loaded reads everything afresh.
+   */
   tryLoad() {
-    this.loading ??= this.load().then(
-      () => true,
-      (error) => {
-        this.device.crashLog.reportError(error);
-        this.loading = null;
-        return false;
-      }
-    );
-    return this.loading;
+    const isOwner = ownsStorage(this.device);
+    if (isOwner !== this.isLoadedAsOwner) this.loading = null;
+    this.isLoadedAsOwner = isOwner;
+    const loading: Promise<boolean> = (this.loading ??= this.loadMutex
+      .runExclusive(() => this.load(isOwner))
+      .then(
+        () => true,
+        (error) => {
+          this.device.crashLog.reportError(error);
+          if (this.loading === loading) this.loading = null;
+          return false;
+        }
+      ));
+    return loading;
   }
 
-  private async load() {
+  /** Shows what the owner's tab has done to the outbox. It never rejects. */
+  async rereadOutbox() {
+    const { queue, device } = this;
+    await this.tryLoad();
+    await queue
+      .change(() => queue.storage.view())
+      .catch(device.crashLog.reportError);
+  }
+
+  private async load(isOwner: boolean) {
     const { queue, settings, caseload, history, lastContact } = this;
+    const { storage } = queue;
     const { reportError } = this.device.crashLog;
-    await queue.change(() => queue.storage.load());
+    await queue.change(() => (isOwner ? storage.open() : storage.view()));
     // These can be downloaded again, so a damaged one stops nobody.
     await Promise.all(
       [settings, caseload, lastContact].map((query) =>
         query.restore().catch(reportError)
       )
     );
+    if (!isOwner) return;
     if (settings.get().downloadAttemptHistory) {
       await history.restore().catch(reportError);
     }
-    queue.change(() => queue.storage.cleanUp()).catch(reportError);
+    this.isReadOnly.set(false);
+    queue.change(() => storage.cleanUp()).catch(reportError);
   }
 
   unsentCount() {
@@ -124,6 +156,7 @@ export class UserStore {
 
   /** Drops what is no longer needed of sent attempts. */
   async pruneSent(syncedIds: readonly string[], jobIds: ReadonlySet<string>) {
+    if (this.isReadOnly.get()) return;
     await this.queue.prune(syncedIds, jobIds);
     await this.queue.storage.sent.eraseExpired(this.lastContact.get());
   }

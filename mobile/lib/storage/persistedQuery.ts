@@ -25,6 +25,8 @@ interface PersistedQueryOptions<Value> {
   format: StoredFormat<Value>;
   empty: Value;
   keepUnchanged?: KeepUnchanged<Value>;
+  /** While this is true, changes are kept in memory only. */
+  isReadOnly?: () => boolean;
 }
 
 /**
@@ -39,6 +41,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
   private readonly format: StoredFormat<Value>;
   private readonly hash: string;
   private readonly empty: Value;
+  private readonly isReadOnly: (() => boolean) | undefined;
   private written: Value;
 
   constructor(
@@ -53,6 +56,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     this.format = format;
     this.hash = hashKey([STORED, key]);
     this.empty = empty;
+    this.isReadOnly = options.isReadOnly;
     this.written = empty;
     queryClient.setQueryDefaults([STORED, key], {
       gcTime: Infinity,
@@ -78,6 +82,7 @@ export class PersistedQuery<Value> implements Watchable<Value> {
     const stored = await persister.restoreClient();
     const data = stored?.clientState.queries[0]?.state.data;
     const value = format.upgrade(Number(stored?.buster), data);
+    this.written = this.empty;
     if (value === null) return;
     this.queryClient.setQueryData<Value>([STORED, key], () => value);
     this.written = this.get();
@@ -95,16 +100,17 @@ export class PersistedQuery<Value> implements Watchable<Value> {
 
   clear() {
     this.queryClient.removeQueries({ queryKey: [STORED, this.key] });
-    return this.mutex.runExclusive(() => {
+    return this.mutex.runExclusive(async () => {
+      if (this.isReadOnly?.()) return;
       this.written = this.empty;
-      return this.storage.removeItem(this.key);
+      await this.storage.removeItem(this.key);
     });
   }
 
   private async write() {
     const { queryClient, storage, key } = this;
     const value = this.get();
-    if (value === this.written) return;
+    if (value === this.written || this.isReadOnly?.()) return;
     let failure: Error | undefined;
     await persistQueryClientSave({
       queryClient,

@@ -41,3 +41,10 @@ export const outboxOwnersIn = (
     ),
     ...files.flatMap((name) => /^([^_]+)_/.exec(name)?.[1] ?? []),
   ]);
+
+/** The ids of the users whose jobs or history are among these keys. */
+export const downloadOwnersIn = (keys: readonly string[]) => [
+  ...new Set(
+    keys.flatMap((key) => /^downloads\/([^/]+)\//.exec(key)?.[1] ?? [])
+  ),
+];

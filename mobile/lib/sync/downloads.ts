@@ -10,6 +10,7 @@ import {
   addAddressesAndVisits,
   addJobVersion,
 } from '@/lib/storage/jobMigrations';
+import type { Watchable } from '@/lib/storage/observable';
 import {
   type KeepUnchanged,
   PersistedQuery,
@@ -110,7 +111,8 @@ const lastContactFormat = new StoredFormat<number | null>({ migrations: [] });
 export function createDownloads(
   queryClient: QueryClient,
   store: KeyValueStore,
-  userId: string
+  userId: string,
+  isReadOnly: Watchable<boolean>
 ) {
   const names = namesFor(userId);
   const persisted = <Value>(
@@ -124,8 +126,11 @@ export function createDownloads(
       format,
       empty,
       keepUnchanged,
+      isReadOnly: isReadOnly.get,
     });
   return {
+    /** Another tab owns the storage, so this one's changes stay in memory. */
+    isReadOnly,
     settings: persisted(names.settings, settingsFormat, DEFAULT_SETTINGS),
     caseload: persisted(
       names.caseload,

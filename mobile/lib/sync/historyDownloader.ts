@@ -24,6 +24,12 @@ export class HistoryDownloader {
     this.crashLog = crashLog;
   }
 
+  /** A tab that could not store it fetches a job's history on demand instead. */
+  isWanted() {
+    const { settings, isReadOnly } = this.downloads;
+    return settings.get().downloadAttemptHistory && !isReadOnly.get();
+  }
+
   download() {
     return this.mutex.runExclusive(() => this.fetchAndStore());
   }

@@ -138,7 +138,7 @@ export class Synchronizer {
 
   private async runSteps() {
     const { settings, caseload } = this.downloads;
-    const hasHistory = settings.get().downloadAttemptHistory;
+    const hasHistory = this.history.isWanted();
     const names: StepName[] = ['uploads', 'jobs', 'rules'];
     if (hasHistory) names.push('history');
     this.progress.begin(names);

@@ -17,6 +17,8 @@ export default {
   newPassword: 'Your password has probably changed',
   newPasswordDetail:
     'Sign in with the new one. Your unsent attempts and drafts are kept.',
+  otherTab: 'Your session was closed in another tab',
+  otherTabDetail: 'Sign in to go on. Your unsent attempts and drafts are kept.',
   deactivated: 'This account has been deactivated',
   deactivatedDetail_zero: 'Ask the office to reactivate it.',
   deactivatedDetail_one:

@@ -21,6 +21,7 @@ import rules from './rules';
 import settings from './settings';
 import sync from './sync';
 import table from './table';
+import tabs from './tabs';
 import timeline from './timeline';
 import unmatched from './unmatched';
 import wordings from './wordings';
@@ -49,6 +50,7 @@ export default {
   settings,
   sync,
   table,
+  tabs,
   timeline,
   unmatched,
   wordings,

@@ -1,0 +1,4 @@
+import type { Tabs } from './types';
+
+/** A phone runs one copy of an app. */
+export const tabs: Tabs | undefined = undefined;
