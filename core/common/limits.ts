@@ -27,6 +27,7 @@ export const LIMITS = {
   sheetRows: 10_200,
   sheetColumns: 200,
   sheetBytes: 20 * 1024 * 1024,
+  addressFileBytes: 2 ** 30,
   /** A search's total stops here. */
   countedMatches: 1000,
   passwordMinLength: 10,

@@ -52,6 +52,7 @@ export type Routes = {
   Rules: undefined;
   RuleEditor: { ruleId?: string };
   StarterRules: undefined;
+  AddressFiles: undefined;
   Clients: undefined;
   Users: undefined;
   Company: Focus | undefined;

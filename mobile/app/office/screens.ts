@@ -1,3 +1,4 @@
+import AddressFilesScreen from '@/app/addressFiles/AddressFilesScreen';
 import MoveAttemptScreen from '@/app/history/MoveAttemptScreen';
 import ImportJobsScreen from '@/app/imports/ImportJobsScreen';
 import RuleEditorScreen from '@/app/rules/RuleEditorScreen';
@@ -30,6 +31,7 @@ export const officeScreens = {
   Rules: RuleListScreen,
   RuleEditor: RuleEditorScreen,
   StarterRules: StarterRulesScreen,
+  AddressFiles: AddressFilesScreen,
   Clients: ClientListScreen,
   Users: UserListScreen,
   Company: CompanyScreen,

@@ -1,3 +1,4 @@
+import { createAddressFileApi } from './addressFileApi';
 import { createDeskApi } from './deskApi';
 import { createFieldApi } from './fieldApi';
 import { createImportApi } from './importApi';
@@ -11,6 +12,7 @@ export function createApi(transport: Transport, caller: Caller): Api {
   return {
     ...createFieldApi(requests, caller),
     ...createOfficeApi(requests),
+    ...createAddressFileApi(requests),
     ...createDeskApi(requests),
     ...createImportApi(requests),
   };

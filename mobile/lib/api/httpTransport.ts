@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig } from 'axios';
 
 import { systemClock } from '@/lib/services/clock/systemClock';
 import type { Clock, UploadPart } from '@/lib/services/types';
@@ -41,22 +41,35 @@ export function createHttpTransport(
   const http = axios.create({ baseURL: baseUrl, validateStatus: null });
 
   /** On Android and the web, axios's own timeout covers the whole request. */
-  async function requestUntilIdle(config: AxiosRequestConfig, idleMs: number) {
+  async function requestUntilIdle(
+    config: AxiosRequestConfig,
+    { timeoutMs, onSent, signal }: ApiRequest
+  ) {
     const controller = new AbortController();
-    const startTimer = () => clock.after(idleMs, () => controller.abort());
+    const abort = () => controller.abort();
+    signal?.addEventListener('abort', abort);
+    const startTimer = () => clock.after(timeoutMs, abort);
     let cancelTimer = startTimer();
     function restartTimer() {
       cancelTimer();
       cancelTimer = startTimer();
     }
+    let hasEnded = false;
+    function onUploadProgress({ progress = 0 }: AxiosProgressEvent) {
+      // axios throttles these, and can deliver the last one late.
+      if (hasEnded) return;
+      restartTimer();
+      onSent?.(progress);
+    }
     try {
       return await http.request<unknown>({
         ...config,
         signal: controller.signal,
-        onUploadProgress: config.data ? restartTimer : undefined,
+        onUploadProgress: config.data ? onUploadProgress : undefined,
         onDownloadProgress: restartTimer,
       });
     } finally {
+      hasEnded = true;
       cancelTimer();
     }
   }
@@ -67,7 +80,7 @@ export function createHttpTransport(
       const { timeoutMs, isIdleTimeout } = request;
       const config = configOf(request);
       const reply = isIdleTimeout
-        ? await requestUntilIdle(config, timeoutMs)
+        ? await requestUntilIdle(config, request)
         : await http.request<unknown>({ ...config, timeout: timeoutMs });
       const { etag, date } = reply.headers;
       return {

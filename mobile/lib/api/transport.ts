@@ -12,6 +12,10 @@ export interface ApiRequest {
   timeoutMs: number;
   /** The timeout starts again whenever some of the request or reply moves. */
   isIdleTimeout?: boolean;
+  /** With an idle timeout: hears what share of the request has left. */
+  onSent?(fraction: number): void;
+  /** With an idle timeout: gives the request up. */
+  signal?: AbortSignal;
 }
 
 /** Whatever answered, which need not be the backend. */

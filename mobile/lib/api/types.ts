@@ -55,6 +55,7 @@ import type {
 import type { FetchFile, FetchedFile } from '@/lib/services/sharing/types';
 import type { UploadPart } from '@/lib/services/types';
 
+import type { AddressFileApi } from './addressFileApi';
 import type { DeskApi } from './deskApi';
 import type { ImportApi } from './importApi';
 
@@ -180,4 +181,4 @@ export interface OfficeApi {
   changeWording(jurisdiction: string, change: WordingChange): Promise<Wording>;
 }
 
-export type Api = FieldApi & OfficeApi & DeskApi & ImportApi;
+export type Api = FieldApi & OfficeApi & DeskApi & ImportApi & AddressFileApi;

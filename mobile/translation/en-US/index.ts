@@ -1,3 +1,4 @@
+import addressFiles from './addressFiles';
 import amendments from './amendments';
 import attempts from './attempts';
 import auth from './auth';
@@ -27,6 +28,7 @@ import unmatched from './unmatched';
 import wordings from './wordings';
 
 export default {
+  addressFiles,
   amendments,
   attempts,
   auth,

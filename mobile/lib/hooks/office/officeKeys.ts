@@ -48,5 +48,9 @@ export const officeKeys = {
   wordings: ['office', 'wordings'],
   counties: (state: string) => ['office', 'counties', state],
   pin: (address: Address) => ['office', 'pin', address],
+  addressFiles: ['office', 'addressFiles'],
+  addressFileSending: ['office', 'addressFileSending'],
+  countyFiles: (state?: string) => [...officeKeys.jobs, 'countyFiles', state],
+  pinRenewal: (sourceIds: string) => ['office', 'pinRenewal', sourceIds],
   pinZone: (pin: Point | undefined) => ['office', 'pinZone', pin],
 };
