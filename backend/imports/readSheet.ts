@@ -16,7 +16,7 @@ import { keysOf } from './duplicates';
 import { mapInTurns } from './mapInTurns';
 import { listLayouts } from './queries';
 import { type FieldColumns, RowCells } from './rows/cells';
-import { doubtAboutDates, possibleDays } from './rows/dueDate';
+import { possibleDays, signsOfOrder } from './rows/dueDate';
 import { NAME_PARTS, readJob } from './rows/job';
 import { whySkipped } from './rows/skipped';
 import { tooManyRows } from './sheets/faults';
@@ -60,12 +60,12 @@ function missingFields(columns: Columns, { dueDate }: PreviewRequest) {
 }
 
 /** By the sheet's own cells, so that mending one date does not settle the others. */
-function doubtOf(rows: RowCells[], columns: Columns) {
+function orderSignsOf(rows: RowCells[], columns: Columns) {
   const at = columns.indexOf('dueDate');
   const written = rows
     .filter(({ row }) => !row.days?.[at])
     .map(({ row, cells }) => ({ number: row.number, text: cells[at] ?? '' }));
-  return doubtAboutDates(written);
+  return signsOfOrder(written);
 }
 
 export async function readSheet(db: Db, request: PreviewRequest) {
@@ -79,7 +79,7 @@ export async function readSheet(db: Db, request: PreviewRequest) {
   );
   const dates = {
     order: request.dateOrder,
-    doubt: doubtOf(below, layout.columns),
+    ...orderSignsOf(below, layout.columns),
     fallback: request.dueDate,
   };
   const users = usersByName(await listUsers(db));

@@ -27,20 +27,27 @@ function readingsOf(written: string) {
   };
 }
 
-/** Why the sheet's dates may have their day first, if they give any cause. */
-export function doubtAboutDates(written: { number: number; text: string }[]) {
+/**
+ * `doubt` is why the sheet's dates may have their day first. With no sign either
+ * way the month is first, and `assumedAt` is the first row where that matters.
+ */
+export function signsOfOrder(written: { number: number; text: string }[]) {
   const read = written.map((it) => ({ ...it, ...readingsOf(it.text) }));
   const dayFirst = read.find((it) => it.dayFirst && !it.monthFirst);
-  if (dayFirst) return `row ${dayFirst.number} has the day first`;
-  const isMonthFirst = read.some((it) => it.monthFirst && !it.dayFirst);
-  if (!isMonthFirst && read.some(({ hasDots }) => hasDots)) {
-    return 'dates with dots often have the day first';
+  if (dayFirst) return { doubt: `row ${dayFirst.number} has the day first` };
+  if (read.some((it) => it.monthFirst && !it.dayFirst)) return {};
+  if (read.some(({ hasDots }) => hasDots)) {
+    return { doubt: 'dates with dots often have the day first' };
   }
+  return {
+    assumedAt: read.find((it) => it.monthFirst !== it.dayFirst)?.number,
+  };
 }
 
 export interface DateReading {
   order?: DateOrder;
   doubt?: string;
+  assumedAt?: number;
   /** For a row that gives none. */
   fallback?: string | null;
 }
@@ -63,6 +70,8 @@ export function readDueDate(cells: RowCells, reading: DateReading) {
   const [day, other] = possibleDays(cells, reading);
   if (!text) {
     cells.fault('dueDate', 'The due date is missing.');
+  } else if (/^[45]\d{4}$/.test(text)) {
+    cells.fault('dueDate', `${text} is a number. Format the column as dates.`);
   } else if (!day?.startsWith('20')) {
     cells.fault(
       'dueDate',
@@ -76,6 +85,13 @@ export function readDueDate(cells: RowCells, reading: DateReading) {
       choices
     );
   } else {
+    const isAssumed = !reading.order && !cells.isFixed('dueDate');
+    if (isAssumed && reading.assumedAt === cells.row.number) {
+      cells.notice(
+        'dueDate',
+        `Dates are read with the month first, so "${text}" is ${dayInWords(day)}.`
+      );
+    }
     return day;
   }
   return '';

@@ -1,9 +1,16 @@
-import type { ImportField, PreviewRow } from '@psf/core';
+import { type ImportField, type PreviewRow, fold } from '@psf/core';
 
 import type { RowCells } from './cells';
 
-const TOTAL = /^((grand|sub)[ -]?)?totals?\b|^(sum|count)\b|\btotal:?$/i;
-const COUNT = /^\d+ (rows?|records?|jobs?|accounts?|cases?|files?|items?)\b/i;
+const THINGS = '(row|record|job|account|case|file|item|placement)s?';
+/** For a folded cell, such as `total 3` or `25 records`, but not `total wine`. */
+const TOTAL = new RegExp(
+  `^(((grand|sub) ?)?totals?|sum|count|\\d+ ${THINGS})( (\\d+|${THINGS}|total|count|due|balance|amount|for .*))*$`
+);
+const LONGEST_TOTAL = 80;
+
+const isTotal = (cell: string) =>
+  TOTAL.test(fold(cell.slice(0, LONGEST_TOTAL)));
 
 /** A row with any of these is meant as a job, however little else it has. */
 const OF_A_JOB: ImportField[] = [
@@ -27,10 +34,9 @@ export function whySkipped(
   if (filled.length > 1 && row.cells.filter(repeats).length === filled.length) {
     return 'headings';
   }
-  // "Total Wine" is a recipient, but a row of totals has no other words.
-  const worded = filled.filter((cell) => /\p{L}{2}/u.test(cell));
-  const isTotal = (cell: string) => TOTAL.test(cell) || COUNT.test(cell);
-  if (worded.length > 0 && worded.every(isTotal)) return 'total';
+  const street = row.text('address');
+  const hasStreet = /\p{L}/u.test(street) && !isTotal(street);
+  if (!hasStreet && filled.some(isTotal)) return 'total';
   if (row.row.isHidden) return 'hidden';
   const isReadable = OF_A_JOB.some(row.hasColumn);
   if (isReadable && !OF_A_JOB.some(row.text)) return 'noJob';
