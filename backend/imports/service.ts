@@ -42,9 +42,10 @@ export async function previewImport(
   const { sheet, sorted } = await readAndSortOut(db, request);
   const only = request.only && new Set(request.only);
   const asked = sorted.filter(
-    ({ cells, duplicateOf }) =>
+    ({ cells, duplicateOf, notice }) =>
       !only ||
       only.has(cells.row.number) ||
+      notice ||
       (duplicateOf && 'row' in duplicateOf)
   );
   const checked = await checkRows(db, asked);

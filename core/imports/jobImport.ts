@@ -89,7 +89,7 @@ const choicesSchema = object({
 
 export const previewRequestSchema = choicesSchema.shape({
   clientId: id(),
-  /** Answers for just these rows, and for every row that repeats another. */
+  /** Answers for just these rows, and for every row that repeats or resembles another. */
   only: rowNumbers(),
 });
 export type PreviewRequest = InferType<typeof previewRequestSchema>;

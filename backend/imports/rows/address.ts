@@ -33,7 +33,8 @@ function split(text: string) {
   const restored = text.replace(SHORT_ZIP_AT_END, restoreZip);
   const parts = splitAddress(restored, townsOfZip);
   if (!parts || parts === 'unclear') return null;
-  const zip = restored === text ? parts : findZipCentre(parts.postcode.slice(0, 5));
+  const zip =
+    restored === text ? parts : findZipCentre(parts.postcode.slice(0, 5));
   return zip?.state === parts.state ? parts : null;
 }
 
