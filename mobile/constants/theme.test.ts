@@ -22,6 +22,7 @@ const TEXT = [
     ['strong', 'ink', 'muted', 'accent', 'danger', 'warning', 'success'],
     ['page', 'soft', 'chosen']
   ),
+  ...pairs(['strong', 'ink', 'accent'], ['hover']),
   ...pairs(['onSolid'], ['open', 'served', 'alert', 'neutral', 'night']),
   ['onLime', 'lime'],
   ['onDanger', 'danger'],

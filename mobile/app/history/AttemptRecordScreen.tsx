@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -101,10 +101,17 @@ export default function AttemptRecordScreen({
   const attempt = recorded && applyAmendments<AttemptView>(recorded);
   const listed: AttemptView | undefined =
     'attempt' in params ? params.attempt : undefined;
-  // Only Incoming adds the job's case number. Other records open from their job.
-  const isFromIncoming = listed?.caseNumber !== undefined;
-  const leadsToJob =
-    useIsCoordinator() && (isFromIncoming || Boolean(attempt?.lastMove));
+  // A record that was opened from a job's page has its Back button for that.
+  const isAboveItsJob = useNavigationState(({ routes }) =>
+    routes.some(
+      ({ name, params: it }) =>
+        name === 'JobDetail' &&
+        it &&
+        'jobId' in it &&
+        it.jobId === attempt?.jobId
+    )
+  );
+  const leadsToJob = useIsCoordinator() && !isAboveItsJob;
 
   return (
     <Screen

@@ -1,6 +1,7 @@
 import type { StringSchema } from 'yup';
 
-import { type RecordSource, idOfRecord } from '@/lib/hooks/useAttemptRecord';
+import type { Attempt } from '@psf/core';
+
 import type { Shown } from '@/lib/office/places';
 
 import { PATH_PARAMS, URLS, type Url } from './urls';
@@ -25,7 +26,7 @@ const queryOf = ({ query = {} }: Url, params: Params) =>
 function linkParams({ name, params = {} }: Shown): Params {
   // A list hands over its own copy of an attempt, and a link names it by id.
   return name === 'AttemptRecord' && 'attempt' in params
-    ? { remoteId: idOfRecord(params as RecordSource) }
+    ? { remoteId: (params.attempt as Attempt).id }
     : { ...params };
 }
 

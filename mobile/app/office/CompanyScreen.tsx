@@ -5,10 +5,12 @@ import { COMPANY_ID } from '@psf/core';
 import type { ScreenProps } from '@/app/routes';
 import { EditorLoader } from '@/components/office/EditorLoader';
 import { CompanyForm } from '@/components/proofSettings/CompanyForm';
+import { useIsPlace } from '@/components/ui/desk';
 import { useCompany } from '@/lib/hooks/office/useCompany';
 
 export default function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
   const { t } = useTranslation();
+  const isPlace = useIsPlace();
   const query = useCompany();
   return (
     <EditorLoader
@@ -22,7 +24,10 @@ export default function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
       {(company) => (
         <CompanyForm
           company={company}
-          onDone={() => navigation.goBack()}
+          // A page of the sidebar stays, and shows what was saved.
+          onDone={() =>
+            isPlace ? navigation.replace('Company') : navigation.goBack()
+          }
         />
       )}
     </EditorLoader>

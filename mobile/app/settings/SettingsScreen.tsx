@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
 import { FailureBanner } from '@/components/sync/Failure';
+import { OtherTabNote } from '@/components/sync/OtherTabNote';
 import { SignOutDialog } from '@/components/sync/SignOutDialog';
 import { UnsentBanner } from '@/components/sync/SyncBanners';
 import { Button } from '@/components/ui/Button';
@@ -16,9 +17,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { useIsAtDesk } from '@/components/ui/desk';
 import { showConfirmation } from '@/components/ui/toast';
 import { useLastSyncText } from '@/lib/hooks/useLastSyncText';
 import { useOutbox } from '@/lib/hooks/useOutbox';
+import { useOwnsOutbox } from '@/lib/hooks/useOwnsOutbox';
 import { useSession } from '@/lib/hooks/useSession';
 import {
   useHasStoredHistory,
@@ -37,6 +40,8 @@ export default function SettingsScreen({
   const hasHistory = useHasStoredHistory();
   const isHistoryTooLarge = useIsHistoryTooLarge();
   const outbox = useOutbox();
+  const isAtDesk = useIsAtDesk();
+  const ownsOutbox = useOwnsOutbox();
   const lastSync = useLastSyncText();
   const [toggleError, setToggleError] = useState<unknown>();
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -75,28 +80,32 @@ export default function SettingsScreen({
         {failure && <ErrorLine>{t(`sync.failure.${failure}`)}</ErrorLine>}
       </Card>
       <UnsentBanner />
-      <Card variant="soft">
-        <Toggle
-          label={t('settings.history')}
-          hint={t('settings.historyHint')}
-          isOn={downloadAttemptHistory}
-          onChange={handleToggle}
-        />
-        {downloadAttemptHistory && !hasHistory && (
-          <Text
-            role="status"
-            variant="label"
-            tone="warning"
-          >
-            {t(
-              isHistoryTooLarge
-                ? 'settings.historyTooLarge'
-                : 'settings.historyAwaited'
-            )}
-          </Text>
-        )}
-        <FailureBanner error={toggleError} />
-      </Card>
+      {ownsOutbox ? (
+        <Card variant="soft">
+          <Toggle
+            label={t('settings.history')}
+            hint={t('settings.historyHint')}
+            isOn={downloadAttemptHistory}
+            onChange={handleToggle}
+          />
+          {downloadAttemptHistory && !hasHistory && (
+            <Text
+              role="status"
+              variant="label"
+              tone="warning"
+            >
+              {t(
+                isHistoryTooLarge
+                  ? 'settings.historyTooLarge'
+                  : 'settings.historyAwaited'
+              )}
+            </Text>
+          )}
+          <FailureBanner error={toggleError} />
+        </Card>
+      ) : (
+        <OtherTabNote subject="history" />
+      )}
       <View>
         {user && (
           <>
@@ -118,10 +127,11 @@ export default function SettingsScreen({
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </View>
-      <View className="mt-auto gap-3">
+      <View className={isAtDesk ? 'flex-row flex-wrap gap-3' : 'mt-auto gap-3'}>
         <Text
           variant="caption"
           tone="muted"
+          className="w-full"
         >
           {t('settings.lockHint')}
         </Text>

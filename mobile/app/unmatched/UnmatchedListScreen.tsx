@@ -1,82 +1,133 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useLinkBuilder } from '@react-navigation/native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
-import { TRAY_STATUSES, type TrayStatus, addressText } from '@psf/core';
+import {
+  TRAY_STATUSES,
+  type TrayStatus,
+  type UnmatchedAttempt,
+  addressText,
+} from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
+import { ListScreen } from '@/components/office/ListScreen';
 import { NextPageButton } from '@/components/office/NextPageButton';
-import { OfficeList } from '@/components/office/OfficeList';
+import type { Column } from '@/components/table/Table';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { attemptHeading, attemptTimeText } from '@/lib/history/attemptView';
 import { useUnmatchedList } from '@/lib/hooks/office/useUnmatched';
 import { causeText, unmatchedTitle } from '@/lib/office/unmatched';
 
+const columnsOf = (status: TrayStatus): Column<UnmatchedAttempt>[] => [
+  {
+    key: 'result',
+    title: t('navigation.column.result'),
+    share: 2,
+    cell: unmatchedTitle,
+  },
+  {
+    key: 'job',
+    title: t('jobs.detail.title'),
+    share: 3,
+    cell: ({ attempt }) => attemptHeading(attempt),
+  },
+  {
+    key: 'address',
+    title: t('navigation.column.address'),
+    share: 3,
+    cell: ({ attempt }) => addressText(attempt.basis),
+  },
+  {
+    key: 'server',
+    title: t('navigation.column.server'),
+    share: 2,
+    cell: ({ userName }) => userName,
+  },
+  {
+    key: 'time',
+    title: t('navigation.column.time'),
+    share: 3,
+    cell: ({ attempt }) => attemptTimeText(attempt),
+  },
+  {
+    key: 'why',
+    title: t(`navigation.column.why.${status}`),
+    share: 2,
+    cell: (unmatched) => unmatched.voiding?.reason ?? causeText(unmatched).name,
+  },
+];
+
 export default function UnmatchedListScreen({
+  route,
   navigation,
 }: ScreenProps<'Unmatched'>) {
-  const { t } = useTranslation();
-  const [status, setStatus] = useState<TrayStatus>('waiting');
+  const { buildHref } = useLinkBuilder();
+  const status = route.params?.status ?? 'waiting';
+  const columns = useMemo(() => columnsOf(status), [status]);
   const { query, rows } = useUnmatchedList(status, useIsFocused());
+  const open = ({ id }: UnmatchedAttempt) =>
+    navigation.navigate('UnmatchedAttempt', { unmatchedId: id });
+
   return (
-    <Screen
-      isList
+    <ListScreen
       title={t('unmatched.title')}
-    >
-      <OfficeList
-        query={query}
-        rows={rows}
-        header={
-          <ChipGroup label={t('unmatched.listLabel')}>
-            {TRAY_STATUSES.map((name) => (
-              <Chip
-                key={name}
-                label={t(`unmatched.list.${name}.name`)}
-                isChosen={name === status}
-                onPress={() => setStatus(name)}
-              />
-            ))}
-          </ChipGroup>
-        }
-        renderRow={(unmatched) => (
-          <ListRow
-            title={unmatchedTitle(unmatched)}
-            lines={[
-              attemptHeading(unmatched.attempt),
-              addressText(unmatched.attempt.basis),
-              t('office.incoming.by', { name: unmatched.userName }),
-              attemptTimeText(unmatched.attempt),
-              unmatched.voiding
-                ? t('unmatched.voided', { reason: unmatched.voiding.reason })
-                : '',
-            ].filter(Boolean)}
-            onPress={() =>
-              navigation.navigate('UnmatchedAttempt', {
-                unmatchedId: unmatched.id,
-              })
-            }
-          >
-            <Tag
-              label={causeText(unmatched).name}
-              variant="warning"
+      table={{
+        columns,
+        onOpen: open,
+        hrefOf: ({ id }) =>
+          buildHref('UnmatchedAttempt', { unmatchedId: id }) ?? '',
+        onEndReached: () => {
+          if (query.hasNextPage && !query.isFetching)
+            void query.fetchNextPage();
+        },
+      }}
+      query={query}
+      rows={rows}
+      header={
+        <ChipGroup label={t('unmatched.listLabel')}>
+          {TRAY_STATUSES.map((name) => (
+            <Chip
+              key={name}
+              label={t(`unmatched.list.${name}.name`)}
+              isChosen={name === status}
+              onPress={() => navigation.setParams({ status: name })}
             />
-          </ListRow>
-        )}
-        offlineMessage={t('unmatched.offline')}
-        emptyMessage={t(`unmatched.list.${status}.empty`)}
-        emptyDetail={t(`unmatched.list.${status}.emptyDetail`)}
-        footer={
-          <NextPageButton
-            label={t('office.incoming.older')}
-            query={query}
+          ))}
+        </ChipGroup>
+      }
+      renderRow={(unmatched) => (
+        <ListRow
+          title={unmatchedTitle(unmatched)}
+          lines={[
+            attemptHeading(unmatched.attempt),
+            addressText(unmatched.attempt.basis),
+            t('office.incoming.by', { name: unmatched.userName }),
+            attemptTimeText(unmatched.attempt),
+            unmatched.voiding
+              ? t('unmatched.voided', { reason: unmatched.voiding.reason })
+              : '',
+          ].filter(Boolean)}
+          onPress={() => open(unmatched)}
+        >
+          <Tag
+            label={causeText(unmatched).name}
+            variant="warning"
           />
-        }
-      />
-    </Screen>
+        </ListRow>
+      )}
+      offlineMessage={t('unmatched.offline')}
+      emptyMessage={t(`unmatched.list.${status}.empty`)}
+      emptyDetail={t(`unmatched.list.${status}.emptyDetail`)}
+      footer={
+        <NextPageButton
+          label={t('office.incoming.older')}
+          query={query}
+        />
+      }
+    />
   );
 }

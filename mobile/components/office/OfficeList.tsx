@@ -4,8 +4,6 @@ import { FlatList, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { foldedKey, keyMatcher } from '@psf/core';
-
 import { failureText } from '@/components/sync/Failure';
 import { Banner } from '@/components/ui/Banner';
 import { ListCell } from '@/components/ui/ListCell';
@@ -13,16 +11,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SCROLL_CONTENT } from '@/components/ui/Screen';
-import { SearchBox } from '@/components/ui/SearchBox';
 
 import {
   QueryPlaceholder,
   type QueryPlaceholderProps,
 } from './QueryPlaceholder';
+import { useRowSearch } from './useRowSearch';
 
-const MAX_ROWS_WITHOUT_SEARCH = 8;
-
-interface OfficeListProps<Row> extends QueryPlaceholderProps {
+export interface OfficeListProps<Row> extends QueryPlaceholderProps {
   rows: Row[];
   renderRow: (row: Row) => ReactElement;
   /** The text to search in. With it, a long list gets a search box. */
@@ -30,6 +26,21 @@ interface OfficeListProps<Row> extends QueryPlaceholderProps {
   addAction?: { label: string; onPress: () => void };
   header?: ReactElement;
   footer?: ReactElement | null;
+}
+
+export function OutdatedBanner({
+  query,
+}: Pick<QueryPlaceholderProps, 'query'>) {
+  const { t } = useTranslation();
+  if (!query.error) return null;
+  return (
+    <Banner
+      title={t('office.outdated')}
+      detail={failureText(query.error)}
+      actionLabel={t('common.retry')}
+      onPress={() => query.refetch()}
+    />
+  );
 }
 
 /** A list from the backend. If a refresh fails, its rows stay under a warning. */
@@ -44,13 +55,8 @@ export function OfficeList<Row extends { id: string }>({
 }: OfficeListProps<Row>) {
   const { t } = useTranslation();
   const { query } = state;
-  const [search, setSearch] = useState('');
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const matches = keyMatcher(search);
-  const found =
-    textOf && search
-      ? rows.filter((row) => matches(foldedKey(textOf(row))))
-      : rows;
+  const { found, searchBox } = useRowSearch(rows, textOf);
 
   const handleRefresh = async () => {
     setIsRefreshing(true);
@@ -75,22 +81,8 @@ export function OfficeList<Row extends { id: string }>({
       ListHeaderComponent={
         <View className="gap-2">
           {header}
-          {query.error && rows.length > 0 && (
-            <Banner
-              title={t('office.outdated')}
-              detail={failureText(query.error)}
-              actionLabel={t('common.retry')}
-              onPress={() => query.refetch()}
-            />
-          )}
-          {textOf &&
-            (rows.length > MAX_ROWS_WITHOUT_SEARCH || search !== '') && (
-              <SearchBox
-                label={t('common.search')}
-                value={search}
-                onChangeText={setSearch}
-              />
-            )}
+          {rows.length > 0 && <OutdatedBanner query={query} />}
+          {searchBox}
           {addAction && (
             <ListRow
               icon="plus"

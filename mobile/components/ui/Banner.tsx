@@ -70,7 +70,7 @@ export function Banner({
     <Pressable
       role="button"
       onPress={onPress}
-      className={clsx(strip, 'active:opacity-70')}
+      className={clsx(strip, 'active:opacity-70 web:hover:brightness-95')}
     >
       {content}
       {actionLabel === undefined ? (

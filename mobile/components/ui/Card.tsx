@@ -23,7 +23,11 @@ export function Card({ children, variant = 'bordered', onPress }: CardProps) {
     <Pressable
       role="button"
       onPress={onPress}
-      className={clsx(frame, 'active:opacity-70')}
+      className={clsx(
+        frame,
+        'active:opacity-70',
+        variant === 'soft' ? 'web:hover:bg-hover' : 'web:hover:bg-soft'
+      )}
     >
       {children}
     </Pressable>

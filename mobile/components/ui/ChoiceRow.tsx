@@ -5,6 +5,7 @@ import { clsx } from 'clsx';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsAtDesk } from './desk';
 import { pressOnSpace } from './spaceKey';
 
 export interface ChoiceProps {
@@ -38,8 +39,9 @@ interface ChoiceRowProps extends ChoiceProps {
 
 export function ChoiceRow({ isCompact, detail, ...choice }: ChoiceRowProps) {
   const { label, isChosen, role, hasError } = choice;
+  const isAtDesk = useIsAtDesk();
   const [plain, chosen] =
-    isCompact || detail
+    isCompact || detail || isAtDesk
       ? (['value', 'strong'] as const)
       : (['large', 'heading'] as const);
   return (
@@ -47,7 +49,9 @@ export function ChoiceRow({ isCompact, detail, ...choice }: ChoiceRowProps) {
       {...asChoice(choice)}
       aria-label={detail ? `${label}: ${detail}` : label}
       className={clsx(
-        'min-h-14 flex-row items-center rounded-md border-[1.5px] active:opacity-70',
+        'flex-row items-center rounded-md border-[1.5px] active:opacity-70',
+        isAtDesk ? 'min-h-10' : 'min-h-14',
+        !isChosen && 'web:hover:bg-soft',
         isCompact
           ? 'max-w-full grow basis-[9rem] gap-2 px-3 py-1'
           : 'gap-3 px-4 py-2',

@@ -2,10 +2,13 @@ import { useState } from 'react';
 
 import { View } from 'react-native';
 
+import { clsx } from 'clsx';
+
 import { readDay } from '@/translation/readDay';
 
 import { Field, underline } from './Field';
 import { type DateFieldProps, withCentury } from './dateValue';
+import { useIsAtDesk } from './desk';
 
 // Without a limit, the year takes six digits.
 const LATEST = { date: '9999-12-31', datetime: '9999-12-31T23:59' };
@@ -18,6 +21,7 @@ export function DateField({
   onLeave,
   ...field
 }: DateFieldProps) {
+  const isAtDesk = useIsAtDesk();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...field}>
@@ -40,7 +44,10 @@ export function DateField({
             const day = readDay(clipboardData.getData('text'));
             if (day && mode === 'date') onChange(day);
           }}
-          className="min-h-12 min-w-0 flex-1 border-0 bg-transparent p-0 font-regular text-large text-strong outline-none"
+          className={clsx(
+            'min-w-0 flex-1 border-0 bg-transparent p-0 font-regular text-strong outline-none',
+            isAtDesk ? 'min-h-9 text-body' : 'min-h-12 text-large'
+          )}
         />
       </View>
     </Field>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useIsAtDesk } from './desk';
 import { KeyboardAvoidingView } from './keyboard';
 
 interface DialogProps {
@@ -27,6 +28,7 @@ export function Dialog({
   actions,
   onDismiss,
 }: DialogProps) {
+  const isAtDesk = useIsAtDesk();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay
@@ -56,13 +58,13 @@ export function Dialog({
             </Text>
             {message !== undefined && <Text tone="muted">{message}</Text>}
             {children}
-            <View className="mt-3 flex-row flex-wrap gap-3">
+            <View className="mt-3 flex-row flex-wrap justify-end gap-3">
               {actions.map((action, index) => (
                 <Button
                   // The next question's button is another control, even if it reads the same.
                   key={`${title} ${action.label}`}
                   size="small"
-                  className="min-w-24 grow"
+                  className={isAtDesk ? 'min-w-24' : 'min-w-24 grow'}
                   variant={index === actions.length - 1 ? 'primary' : 'outline'}
                   {...action}
                 />

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 
 import { View } from 'react-native';
 
+import { clsx } from 'clsx';
+
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsAtDesk } from './desk';
 
 interface ListRowProps {
   title: string;
@@ -19,8 +22,6 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-const ROW = 'min-h-16 flex-row items-center gap-3 border-b border-line py-3';
-
 export function ListRow({
   title,
   isStruckOut,
@@ -30,11 +31,25 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  const isAtDesk = useIsAtDesk();
+  const row = clsx(
+    'flex-row items-center gap-3 border-b border-line',
+    // The hover's fill reaches a little past the text.
+    isAtDesk ? '-mx-2 min-h-11 px-2 py-2' : 'min-h-16 py-3'
+  );
   const content = (
     <>
       {icon && (
-        <View className="size-12 items-center justify-center rounded-full bg-soft">
-          <Icon name={icon} />
+        <View
+          className={clsx(
+            'items-center justify-center rounded-full bg-soft',
+            isAtDesk ? 'size-8' : 'size-12'
+          )}
+        >
+          <Icon
+            name={icon}
+            size={isAtDesk ? 18 : undefined}
+          />
         </View>
       )}
       <View className="flex-1 gap-1">
@@ -61,12 +76,12 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View className={ROW}>{content}</View>;
+  if (!onPress) return <View className={row}>{content}</View>;
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className={`${ROW} active:opacity-70`}
+      className={clsx(row, 'active:opacity-70 web:hover:bg-soft')}
     >
       {content}
       <Icon

@@ -11,9 +11,14 @@ import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { useIsAtDesk } from './desk';
 
-interface SearchBoxProps extends Pick<TextInputProps, 'onKeyPress'> {
+interface SearchBoxProps extends Pick<
+  TextInputProps,
+  'onKeyPress' | 'blurOnSubmit'
+> {
   ref?: Ref<TextInput>;
   label: string;
+  /** The id of the row that Enter would choose. */
+  'aria-activedescendant'?: string;
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;

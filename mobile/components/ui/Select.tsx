@@ -1,51 +1,36 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { type TextInput, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
+import { Dropdown } from './Dropdown';
 import { ListRow } from './ListRow';
 import { Notice } from './Notice';
 import { PickerField, type PickerFieldProps } from './PickerField';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
+import {
+  type ChoicesProps,
+  type OpenChoicesProps,
+  type Option,
+  searchChoices,
+} from './choices';
+import { useIsAtDesk } from './desk';
+import type { Anchor } from './dropdownPlace';
 import { focusForTyping } from './webFocus';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
-const MAX_VISIBLE_OPTIONS = 60;
 
-export interface Option {
-  value: string;
-  label: string;
-}
+export type { Option };
 
-interface ChoicesProps {
-  options: readonly Option[];
-  value: string;
-  onChange: (value: string) => void;
-  /** The options that a search finds, best first. Enter takes the first. */
-  find?: (options: readonly Option[], query: string) => readonly Option[];
-  /** Says why there is nothing, or not everything, to choose from. */
-  notice?: ReactNode;
-  /** A first row that makes a new option, given what was searched for. */
-  addAction?: { label: string; onPress: (query: string) => void };
-}
-
-function Choices({
-  title,
-  options,
-  value,
-  onChange,
-  find,
-  notice,
-  addAction,
-  onClose,
-}: ChoicesProps & { title: string; onClose: () => void }) {
+function ChoiceSheet(props: OpenChoicesProps) {
+  const { title, options, value, find, notice, addAction, onChange, onClose } =
+    props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
-  const found = isSearching && find ? find(options, query) : options;
+  const { isSearching, shown, hiddenCount } = searchChoices(props, query);
   const isLong = !!find && options.length > MAX_OPTIONS_WITHOUT_SEARCH;
 
   const search = useRef<TextInput>(null);
@@ -70,7 +55,7 @@ function Choices({
             label={t('common.search')}
             value={query}
             onChangeText={setQuery}
-            onSubmitEditing={() => isSearching && found[0] && choose(found[0])}
+            onSubmitEditing={() => isSearching && shown[0] && choose(shown[0])}
           />
         )
       }
@@ -90,7 +75,7 @@ function Choices({
         aria-label={title}
         className="gap-2"
       >
-        {found.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
+        {shown.map((option) => (
           <ChoiceRow
             key={option.value}
             label={option.label}
@@ -100,15 +85,11 @@ function Choices({
         ))}
       </View>
       {notice}
-      {isSearching && found.length === 0 && (
+      {isSearching && shown.length === 0 && (
         <Notice message={t('common.nothingFound')} />
       )}
-      {found.length > MAX_VISIBLE_OPTIONS && (
-        <Notice
-          message={t('common.searchForMore', {
-            count: found.length - MAX_VISIBLE_OPTIONS,
-          })}
-        />
+      {hiddenCount > 0 && (
+        <Notice message={t('common.searchForMore', { count: hiddenCount })} />
       )}
     </Sheet>
   );
@@ -120,22 +101,45 @@ interface SelectProps extends ChoicesProps {
 }
 
 export function Select({ field, ...choices }: SelectProps) {
-  const [isOpen, setIsOpen] = useState(false);
+  const isAtDesk = useIsAtDesk();
+  const frame = useRef<View>(null);
+  const [opened, setOpened] = useState<{ anchor?: Anchor }>();
   const chosen = choices.options.find(({ value }) => value === choices.value);
+  const open = {
+    ...choices,
+    title: field.label,
+    onClose: () => setOpened(undefined),
+  };
+  const picker = (
+    <PickerField
+      {...field}
+      shown={chosen?.label ?? field.shown}
+      onPress={() =>
+        setOpened({ anchor: frame.current?.getBoundingClientRect() })
+      }
+    />
+  );
   return (
     <>
-      <PickerField
-        {...field}
-        shown={chosen?.label ?? field.shown}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Choices
-          {...choices}
-          title={field.label}
-          onClose={() => setIsOpen(false)}
-        />
+      {isAtDesk ? (
+        <View
+          ref={frame}
+          collapsable={false}
+        >
+          {picker}
+        </View>
+      ) : (
+        picker
       )}
+      {opened &&
+        (opened.anchor && isAtDesk ? (
+          <Dropdown
+            {...open}
+            anchor={opened.anchor}
+          />
+        ) : (
+          <ChoiceSheet {...open} />
+        ))}
     </>
   );
 }

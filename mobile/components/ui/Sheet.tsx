@@ -79,7 +79,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          className="absolute inset-0 bg-scrim"
+          className="absolute inset-0 bg-scrim web:outline-none"
         />
         {width > COLUMN_WIDTH ? (
           <View

@@ -13,7 +13,7 @@ export function Tile({ label, icon, onPress }: TileProps) {
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-24 grow basis-[5.25rem] items-center gap-2 rounded-lg border border-edge px-1 py-3 active:opacity-70"
+      className="min-h-24 grow basis-[5.25rem] items-center gap-2 rounded-lg border border-edge px-1 py-3 active:opacity-70 web:hover:bg-soft"
     >
       <Icon
         name={icon}

@@ -1,6 +1,7 @@
 import type { MouseEvent } from 'react';
 
 import {
+  DOUBLE_CLICK_RADIUS,
   DOUBLE_TAP_MS,
   DOUBLE_TAP_RADIUS,
   type Spot,
@@ -26,7 +27,10 @@ function coverSpot({ pageX, pageY }: Spot) {
   // Unlike a timer, an animation starts counting when the change is painted.
   const countdown = cover.animate(null, DOUBLE_TAP_MS);
   countdown.onfinish = () => cover.remove();
-  const restart = () => (countdown.currentTime = 0);
+  // A mouse that clicks on steadily is working down a list, and must get through.
+  const restart = ({ pointerType }: PointerEvent) => {
+    if (pointerType !== 'mouse') countdown.currentTime = 0;
+  };
   cover.onpointerdown = restart;
   cover.onpointerup = restart;
   // The focus stays where it is.
@@ -55,6 +59,11 @@ function coverWhenGone(control: Element, spot: Spot) {
     cover?.remove();
   }
 
+  function stopIfAimed(at: PointerEvent) {
+    const isMouse = at.pointerType === 'mouse';
+    if (isMouse && !isNear(at, spot, DOUBLE_CLICK_RADIUS)) stop();
+  }
+
   function check() {
     const isInPlace =
       control.isConnected &&
@@ -74,6 +83,7 @@ function coverWhenGone(control: Element, spot: Spot) {
   });
   addEventListener('scroll', check, options);
   addEventListener('pointerdown', (at) => isNear(at, spot) || stop(), options);
+  addEventListener('pointermove', stopIfAimed, options);
   for (const type of ['keydown', 'input', 'wheel', 'pointercancel']) {
     addEventListener(type, stop, options);
   }

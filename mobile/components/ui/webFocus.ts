@@ -8,3 +8,6 @@ export const useFocusReturn = () => {};
 
 /** A phone cannot focus a button, so a form focuses its next invalid input. */
 export const canFocusButtons: boolean = false;
+
+/** Only a keyboard's arrows move past the edge of a list. */
+export const bringIntoView: (id: string | undefined) => void = () => {};

@@ -16,3 +16,7 @@ export function useFocusReturn() {
 }
 
 export const canFocusButtons = true;
+
+export function bringIntoView(id: string | undefined) {
+  if (id) document.getElementById(id)?.scrollIntoView({ block: 'nearest' });
+}

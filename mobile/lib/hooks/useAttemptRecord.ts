@@ -12,7 +12,7 @@ import { useAmendedAttempts, useReceipts } from './useReceipts';
 export type RecordSource =
   { attempt: Attempt } | { attemptId: string } | { remoteId: string };
 
-export function idOfRecord(source: RecordSource) {
+function idOf(source: RecordSource) {
   if ('attempt' in source) return source.attempt.id;
   return 'attemptId' in source ? source.attemptId : source.remoteId;
 }
@@ -23,7 +23,7 @@ export function idOfRecord(source: RecordSource) {
  */
 export function useAttemptRecord(source: RecordSource) {
   const readAttempt = useReadAttempt();
-  const id = idOfRecord(source);
+  const id = idOf(source);
   const isOnPhone = 'attemptId' in source;
   const local = useOutboxValue(({ attempts }) =>
     isOnPhone ? attempts.find((it) => it.id === id) : undefined

@@ -1,0 +1,171 @@
+import type { Page } from '@playwright/test';
+
+import {
+  button,
+  choice,
+  expect,
+  expectAccessible,
+  link,
+  place,
+  sidebar,
+  signIn,
+  submitSignIn,
+  test,
+  visibleText,
+} from '../support';
+import { dialog, input, openPicker } from '../support/officeSteps';
+
+test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+
+const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+async function signOut(page: Page) {
+  await place(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(dialog(page), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
+
+test('the sidebar counts the queues, and Back and Forward retrace its places', async ({
+  page,
+  context,
+  office,
+  server,
+}) => {
+  await office.addJob(server, { dueDate: '2020-01-06' });
+  await office.addJob(server, { recipientName: 'Ana Ruiz' });
+  await signIn(page, office.coordinator);
+  await expect(page).toHaveURL('/jobs');
+  await expect(link(page, 'Not yet attempted: 2')).toBeVisible();
+
+  await link(page, 'Overdue: 1').click();
+  await expect(page).toHaveURL('/jobs?queue=overdue');
+  await expect(place(page, 'Overdue')).toHaveAttribute('aria-current', 'page');
+  await expect(page).toHaveTitle('Overdue · Process Server Field');
+  await place(page, 'Clients').click();
+  await expect(heading(page, 'Clients')).toBeVisible();
+  await expect(button(page, 'Back')).toBeHidden();
+  await expectAccessible(page);
+  await place(page, 'Rules').click();
+  await expect(heading(page, 'Rules')).toBeVisible();
+  await expect(page.locator('main')).toHaveCount(1);
+
+  await page.goBack();
+  await expect(heading(page, 'Clients')).toBeVisible();
+  await page.goBack();
+  await expect(place(page, 'Overdue')).toHaveAttribute('aria-current', 'page');
+  await page.goForward();
+  await expect(heading(page, 'Clients')).toBeVisible();
+
+  const opening = context.waitForEvent('page');
+  await place(page, 'Wording').click({ modifiers: ['ControlOrMeta'] });
+  await expect(heading(await opening, 'Wording')).toBeVisible();
+  await expect(page).toHaveURL('/clients');
+});
+
+test('a form asks before the sidebar or Back drops its text, and outlasts a resize', async ({
+  page,
+  office,
+}) => {
+  await signIn(page, office.coordinator);
+  await place(page, 'Company').click();
+  const phone = input(page, 'Phone');
+  await phone.fill('713 555 0100');
+
+  await place(page, 'Rules').click();
+  await button(page, 'Keep editing').click();
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/company');
+
+  await page.setViewportSize({ width: 800, height: 700 });
+  await expect(sidebar(page)).toBeHidden();
+  await page.setViewportSize({ width: 1024, height: 500 });
+  await expect(phone).toHaveValue('713 555 0100');
+
+  await place(page, 'Wording').click();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/wording');
+  await page.goBack();
+  await expect(phone).toHaveValue('');
+});
+
+test('a link survives a sign-in and a reload, and has a way back', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  const url = `/jobs/${job.id}/timeline`;
+  expect((await page.goto(url))?.status()).toBe(200);
+  await submitSignIn(page, office.coordinator);
+  await expect(heading(page, 'Timeline')).toBeVisible();
+
+  // The sync never ends, and the page does not wait for it.
+  await page.context().route('**/api/rules*', () => {});
+  await page.reload();
+  await expect(heading(page, 'Timeline')).toBeVisible();
+  await expect(page).toHaveURL(url);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(`/jobs/${job.id}`);
+  await expect(page).toHaveTitle('Job · Process Server Field');
+
+  await page.goto('/jobs?queue=late&status=open&q=Avery');
+  await expect(page).toHaveURL('/jobs?status=open');
+  await page.goto('/jobs/12');
+  await button(page, 'Go to Jobs').click();
+  await expect(page).toHaveURL('/jobs');
+
+  await page.goto('/');
+  await expect(button(page, /^Continue as/)).toBeVisible();
+});
+
+test('neither a link nor the history takes the next user to an office page', async ({
+  page,
+  office,
+  server,
+}) => {
+  const colleague = await office.addColleague();
+  await signIn(page, office.coordinator);
+  await place(page, 'Clients').click();
+  await place(page, 'Rules').click();
+  await signOut(page);
+  await expect(page).toHaveURL('/');
+
+  await signIn(page, colleague.coordinator);
+  await page.goBack();
+  await expect(page).toHaveURL('/jobs');
+  await signOut(page);
+
+  await page.goto('/users');
+  await signIn(page, server);
+  await expect(page).toHaveURL('/');
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+  await expect(sidebar(page)).toBeHidden();
+});
+
+test('a select is a dropdown that works from the keyboard', async ({
+  page,
+  office,
+}) => {
+  await page.goto('/rules/new');
+  await submitSignIn(page, office.coordinator);
+  const state = button(page, /^State: /);
+  const search = dialog(page).getByRole('searchbox');
+
+  await openPicker(page, 'State');
+  await expect(search).toBeFocused();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(state).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await search.fill('new');
+  await expect(choice(page, 'Texas')).toBeHidden();
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(visibleText(state, 'New Jersey')).toBeVisible();
+  await expect(state).toBeFocused();
+});
