@@ -43,7 +43,9 @@ function goToBackOfLine() {
 /** The next owner is the tab that was last used, and never a frozen one. */
 function waitInLine() {
   goToBackOfLine();
-  addEventListener('focus', () => isOwner || channel.postMessage('inUse'));
+  const goFirst = () => isOwner || channel.postMessage('inUse');
+  if (document.hasFocus()) goFirst();
+  addEventListener('focus', goFirst);
   channel.addEventListener('message', ({ data }) => {
     if (data === 'inUse' && !placeInLine?.signal.aborted) goToBackOfLine();
   });
@@ -72,8 +74,6 @@ export const tabs: Tabs | undefined = {
     if (isOwner) return;
     if (await canOwnerShare()) {
       waitInLine();
-      // It was opened just now, so it goes ahead of those that wait already.
-      channel.postMessage('inUse');
     } else {
       onWaiting();
       isOwner = await hold(OWNER_LOCK, {});
