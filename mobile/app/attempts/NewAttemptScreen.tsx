@@ -56,7 +56,7 @@ export default function NewAttemptScreen(props: ScreenProps<'NewAttempt'>) {
   const { t } = useTranslation();
   if (useOwnsOutbox()) return <AttemptScreen {...props} />;
   return (
-    <Screen>
+    <Screen title={t('jobs.detail.newAttempt')}>
       <Notice
         message={t('tabs.attempt')}
         detail={t('tabs.attemptDetail')}

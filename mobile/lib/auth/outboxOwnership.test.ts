@@ -50,6 +50,18 @@ it('lets another tab see the unsent attempts, and neither change nor send them',
   expect(other.crashLog.errors).toEqual([]);
 });
 
+it('has the owner send what has failed, when another tab syncs', async () => {
+  const { browser, job, owner, other } = await twoTabs();
+  await owner.show(false);
+  browser.backend.isUnreachable = true;
+  const { id } = await owner.saveAttempt(job);
+  await browser.clock.advance(30 * 60_000);
+  browser.backend.isUnreachable = false;
+  await other.session.synchronizer.run();
+  await settle();
+  expect(receivedIds(browser)).toEqual([id]);
+});
+
 it('counts them in a hidden tab when it is next looked at', async () => {
   const { browser, job, owner, other } = await twoTabs();
   await other.show(false);

@@ -32,9 +32,12 @@ export class OutboxOwnership {
     const { device, view } = this.parts;
     const { tabs, appActivity } = device;
     if (!tabs) return;
+    tabs.onNews((news) => {
+      if (news === 'outbox') this.reread();
+      if (news === 'sync') void view.activeSession?.uploader.restart();
+    });
     if (this.isOwner.get()) return void this.eraseLeftDownloads();
     tabs.onTakeOver(() => void this.takeOver());
-    tabs.onNews((news) => news === 'outbox' && this.reread());
     appActivity.onChange(() => this.reread());
     view.session.subscribe(() => {
       // The owner can close between a sign-in's loading and its session.

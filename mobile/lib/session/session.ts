@@ -66,7 +66,10 @@ export class Session {
       () => void this.uploader.run()
     );
     this.synchronizer = new Synchronizer(device, this.api, userStore, {
-      sendAll: (onProgress) => this.uploader.sendAll(onProgress),
+      sendAll: (onProgress) => {
+        if (userStore.isReadOnly.get()) device.tabs?.tell('sync');
+        return this.uploader.sendAll(onProgress);
+      },
       beginRestoreCheck: restoreCheck.begin,
       syncedIds: () => queue.syncedIds(),
       receipts: () => queue.receipts(),

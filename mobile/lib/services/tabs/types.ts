@@ -3,8 +3,9 @@
  * - `session`: the stored session has changed.
  * - `signIn`: someone has signed in, or has continued their session.
  * - `outbox`: a record of the outbox has changed.
+ * - `sync`: a tab that cannot upload has begun a sync.
  */
-export type TabNews = 'session' | 'signIn' | 'outbox';
+export type TabNews = 'session' | 'signIn' | 'outbox' | 'sync';
 
 /**
  * - `session`: held while the stored session is read or written.
