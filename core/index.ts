@@ -48,6 +48,7 @@ export * from './jobs/client';
 export * from './jobs/diligence';
 export * from './jobs/hazard';
 export * from './jobs/job';
+export * from './jobs/exportName';
 export * from './jobs/jobFilter';
 export * from './jobs/mailing';
 export * from './jobs/progress';

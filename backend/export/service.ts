@@ -5,14 +5,13 @@ import {
   type ExportFormat,
   type JobFilter,
   LIMITS,
-  fold,
-  stampWithOffset,
+  exportNameOf,
 } from '@psf/core';
 
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
 import { HttpError } from '../http/errors';
-import { type Names, namesIn } from '../jobs/changes';
+import { namesIn } from '../jobs/changes';
 import { selectJobsBy } from '../jobs/list';
 import { COLUMNS, rowOf } from './columns';
 import { writeCsv } from './csv';
@@ -21,7 +20,6 @@ import { writeWorkbook } from './workbook';
 
 /** About as much work as a few uploads. */
 const JOBS_AT_ONCE = 50;
-const MAX_NAME_LENGTH = 40;
 
 const FORMATS = {
   csv: { type: 'text/csv; charset=utf-8', write: writeCsv },
@@ -39,12 +37,6 @@ const tooManyJobs = () =>
     'tooLarge',
     `An export holds at most ${LIMITS.jobsPerExport.toLocaleString('en-US')} jobs, and more match. Narrow the list by client, server or status.`
   );
-
-async function fileNameOf(names: Names, { clientId }: JobFilter) {
-  const client = clientId ? fold(await names.ofClient(clientId)) : '';
-  const words = client.slice(0, MAX_NAME_LENGTH).match(/[a-z\d]+/g) ?? [];
-  return ['jobs', ...words, stampWithOffset(Date.now()).slice(0, 10)].join('-');
-}
 
 export async function exportJobs(
   db: Db,
@@ -73,9 +65,10 @@ export async function exportJobs(
     }
   }
   const { type, write } = FORMATS[format];
+  const client = filter.clientId ? await names.ofClient(filter.clientId) : '';
   return {
     type,
-    name: `${await fileNameOf(names, filter)}.${format}`,
+    name: exportNameOf(client, format),
     bytes: await writing.runExclusive(() => write(COLUMNS, readBatches())),
   };
 }

@@ -1,4 +1,5 @@
 import AddressFilesScreen from '@/app/addressFiles/AddressFilesScreen';
+import OfficeJobListScreen from '@/app/desk/OfficeJobListScreen';
 import MoveAttemptScreen from '@/app/history/MoveAttemptScreen';
 import ImportJobsScreen from '@/app/imports/ImportJobsScreen';
 import RuleEditorScreen from '@/app/rules/RuleEditorScreen';
@@ -20,6 +21,7 @@ import WordingListScreen from './WordingListScreen';
 
 /** Loaded only for a coordinator. Each replaces a server's screen of the same name. */
 export const officeScreens = {
+  JobList: OfficeJobListScreen,
   JobEditor: JobEditorScreen,
   ImportJobs: ImportJobsScreen,
   Incoming: IncomingScreen,

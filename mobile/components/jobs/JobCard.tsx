@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { type ReactNode, memo } from 'react';
 
 import { View } from 'react-native';
 
@@ -55,7 +55,13 @@ function HazardLine({ hazard }: { hazard: string }) {
   );
 }
 
-export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
+interface JobCardContentProps {
+  job: PhoneJob;
+  /** More lines, above the tags. */
+  children?: ReactNode;
+}
+
+export function JobCardContent({ job, children }: JobCardContentProps) {
   const { t } = useTranslation();
   const today = useToday(job.zoneOffsets);
   const unsentCount = useUnsentCount(job.id);
@@ -68,7 +74,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
   const diligence = job.status === 'open' && standing.diligence[0];
   const mailing = mailingDueDate && mailingDueOf(mailingDueDate, today);
   return (
-    <Card onPress={() => onOpen(job.id)}>
+    <>
       <View className="gap-1">
         <Text
           variant="heading"
@@ -112,6 +118,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
             {diligenceText(diligence)}
           </Text>
         )}
+        {children}
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <StatusTag status={job.status} />
@@ -155,6 +162,14 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
           {t('jobs.attempts', { count: attemptCount })}
         </Text>
       </View>
+    </>
+  );
+}
+
+export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
+  return (
+    <Card onPress={() => onOpen(job.id)}>
+      <JobCardContent job={job} />
     </Card>
   );
 });

@@ -37,7 +37,7 @@ interface TableProps<Row> {
   selection?: Selection<Row>;
   onOpen?: (row: Row) => void;
   /** Makes each row a link that a browser can open in another tab. */
-  hrefOf?: (row: Row) => string;
+  hrefOf?: (row: Row) => string | undefined;
   isFaded?: (row: Row) => boolean;
   isBusy?: boolean;
   /** Stands under the header when there is no row. */

@@ -8,8 +8,6 @@ import {
   queueCountsSchema,
 } from '@psf/core';
 
-import type { FetchFile } from '@/lib/services/sharing/types';
-
 import { countedPage, record } from './replies';
 import type { Requests } from './requests';
 
@@ -20,13 +18,12 @@ const queryText = (values: Record<string, string | undefined>) =>
     )
   ).toString();
 
-/** The calls that list, count, change and export the whole office's jobs. */
-export const createDeskApi = ({
-  call,
-  getList,
-  post,
-  downloadFile,
-}: Requests) => ({
+/** For `downloadFile`. */
+export const exportPathOf = (filter: JobFilter, format: ExportFormat) =>
+  `/api/jobs/export?${queryText({ ...filter, format })}`;
+
+/** The calls that list, count and change the whole office's jobs. */
+export const createDeskApi = ({ call, getList, post }: Requests) => ({
   searchJobs: (search: JobFilter & { cursor?: string }) =>
     getList('/jobs', countedPage(jobSchema), { query: search }),
   /** The first of a list's jobs, as many as one bulk change takes. */
@@ -35,11 +32,6 @@ export const createDeskApi = ({
   countQueues: () => call('GET', '/queues', record(queueCountsSchema)),
   changeJobs: (change: BulkChange) =>
     post('/jobs/bulk', bulkResultSchema, change),
-  exportJobs: (
-    search: JobFilter & { format: ExportFormat },
-    name: string,
-    fetchFile: FetchFile
-  ) => downloadFile(`/api/jobs/export?${queryText(search)}`, name, fetchFile),
 });
 
 export type DeskApi = ReturnType<typeof createDeskApi>;

@@ -18,10 +18,9 @@ export function assigneeLabel({ name, active, role }: User) {
   return role === 'server' ? name : t('office.users.coordinatorName', { name });
 }
 
-/** Who can take a job. The current assignee is listed even if deactivated. */
-export function assigneeOptions(users: User[], assigneeId?: string | null) {
-  const offered = users.filter(({ id, active }) => active || id === assigneeId);
-  return offered.sort(serversFirst).map((user) => {
+/** Everyone, as the options of a picker. Namesakes are told apart by email. */
+export function userOptions(offered: readonly User[]) {
+  return [...offered].sort(serversFirst).map((user) => {
     const label = assigneeLabel(user);
     const hasNamesake = offered.some(
       ({ id, name }) => name === user.name && id !== user.id
@@ -32,3 +31,7 @@ export function assigneeOptions(users: User[], assigneeId?: string | null) {
     };
   });
 }
+
+/** Who can take a job. The current assignee is listed even if deactivated. */
+export const assigneeOptions = (users: User[], assigneeId?: string | null) =>
+  userOptions(users.filter(({ id, active }) => active || id === assigneeId));

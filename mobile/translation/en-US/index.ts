@@ -5,6 +5,7 @@ import auth from './auth';
 import awaitedProofs from './awaitedProofs';
 import common from './common';
 import company from './company';
+import desk from './desk';
 import diligence from './diligence';
 import fields from './fields';
 import history from './history';
@@ -35,6 +36,7 @@ export default {
   awaitedProofs,
   common,
   company,
+  desk,
   diligence,
   fields,
   history,

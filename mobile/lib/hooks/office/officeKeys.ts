@@ -1,10 +1,4 @@
-import type {
-  Address,
-  JobFilter,
-  JobStatus,
-  Point,
-  TrayStatus,
-} from '@psf/core';
+import type { Address, JobFilter, Point, TrayStatus } from '@psf/core';
 
 /** Every query of the coordinator's screens. None is stored on the device. */
 export const officeKeys = {
@@ -13,10 +7,7 @@ export const officeKeys = {
   job: (id: string | undefined) => [...officeKeys.jobs, 'one', id],
   ownJob: (id: string) => [...officeKeys.job(id), 'own'],
   searches: ['office', 'jobs', 'search'],
-  search: (status: JobStatus | undefined, q: string) => [
-    ...officeKeys.searches,
-    { status, q },
-  ],
+  search: (q: string) => [...officeKeys.searches, { q }],
   jobList: (filter: JobFilter) => [...officeKeys.searches, 'list', filter],
   jobListPage: (filter: JobFilter, cursor: string | undefined) => [
     'office',

@@ -1,5 +1,3 @@
-import type { InfiniteData } from '@tanstack/react-query';
-
 import type { Page } from '@psf/core';
 
 export const CURSOR_PAGING = {
@@ -9,7 +7,7 @@ export const CURSOR_PAGING = {
 
 /** Joins the pages. A row that moved to another page between fetches is listed once. */
 export function rowsOf<Row extends { id: string }>(
-  data: InfiniteData<Page<Row>> | undefined
+  data: { pages: Page<Row>[] } | undefined
 ): Row[] {
   const rows = data?.pages.flatMap(({ items }) => items) ?? [];
   return [...new Map(rows.map((row) => [row.id, row])).values()];

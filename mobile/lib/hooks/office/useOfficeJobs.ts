@@ -1,12 +1,11 @@
 import {
-  type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 
-import type { Job, JobStatus, Page } from '@psf/core';
+import type { Job, Page } from '@psf/core';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useApi } from '@/lib/hooks/useApi';
@@ -16,30 +15,23 @@ import { officeKeys } from './officeKeys';
 import { CURSOR_PAGING, rowsOf } from './paging';
 import { REFRESH_MS } from './useIncoming';
 
-export type JobPages = InfiniteData<Page<Job>>;
-
-interface OfficeJobsFilter {
-  status?: JobStatus;
-  q: string;
+/** What every query under `officeKeys.searches` holds. */
+export interface JobPages {
+  pages: Page<Job>[];
 }
 
-/** All of the company's jobs, a page at a time. */
-export function useOfficeJobs({ status, q }: OfficeJobsFilter, enabled = true) {
+/** A search of all of the company's jobs, a page at a time, for choosing one. */
+export function useOfficeJobs({ q }: { q: string }) {
   const api = useApi();
   const words = useDebouncedValue(q.trim());
   const query = useInfiniteQuery({
-    queryKey: officeKeys.search(status, words),
+    queryKey: officeKeys.search(words),
     queryFn: ({ pageParam: cursor }) =>
-      api.searchJobs({ status, q: words || undefined, cursor }),
+      api.searchJobs({ q: words || undefined, cursor }),
     placeholderData: keepPreviousData,
-    enabled,
     ...CURSOR_PAGING,
   });
-  // A job whose status has just changed leaves the filter before the refetch.
-  const jobs = rowsOf(query.data).filter(
-    (job) => status === undefined || job.status === status
-  );
-  return { ...query, jobs };
+  return { ...query, jobs: rowsOf(query.data) };
 }
 
 /** Null is kept like any answer, so a later failure cannot bring a deleted job back. */

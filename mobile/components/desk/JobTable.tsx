@@ -1,0 +1,100 @@
+import { type RefObject, useCallback, useEffect, useMemo, useRef } from 'react';
+
+import { useWindowDimensions } from 'react-native';
+
+import {
+  useFocusEffect,
+  useLinkBuilder,
+  useNavigation,
+} from '@react-navigation/native';
+
+import { useTranslation } from 'react-i18next';
+
+import type { JobSort } from '@psf/core';
+
+import { Table, type TableHandle } from '@/components/table/Table';
+import { listTitle, sortNameOf } from '@/lib/desk/listText';
+import { nameOf } from '@/lib/desk/selection';
+
+import { EmptyList } from './ListNotices';
+import { jobColumns } from './jobColumns';
+import type { ListProps } from './types';
+import { useServerNames } from './useServerNames';
+
+/** In a narrower window the eight columns do not fit on one line. */
+const ONE_LINE_WIDTH = 1280;
+const TALL_ROW_HEIGHT = 48;
+
+interface JobTableProps extends ListProps {
+  table: RefObject<TableHandle | null>;
+}
+
+export function JobTable({ list, table }: JobTableProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { buildHref } = useLinkBuilder();
+  const { filter, jobs, latest, total, selection, isOwnOnly } = list;
+  const isTall = useWindowDimensions().width < ONE_LINE_WIDTH;
+  const isMailing = filter.queue === 'mailing';
+  const serverNames = useServerNames(jobs);
+  const columns = useMemo(
+    () => jobColumns({ isTall, isMailing, serverNames }),
+    [isTall, isMailing, serverNames]
+  );
+  const listedIds = useMemo(
+    () => new Set(latest.map(({ id }) => id)),
+    [latest]
+  );
+
+  useEffect(() => {
+    const row = list.takeStartRow();
+    if (row !== undefined) table.current?.scrollToRow(row);
+  });
+  // The keyboard goes on from the row that it opened.
+  const hasOpened = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasOpened.current) table.current?.focus();
+      hasOpened.current = false;
+    }, [table])
+  );
+
+  const sort = isOwnOnly ? undefined : filter.sort;
+  return (
+    <Table
+      ref={table}
+      label={listTitle(filter.queue)}
+      columns={columns}
+      rows={jobs}
+      rowHeight={isTall ? TALL_ROW_HEIGHT : undefined}
+      total={total && (total.isTotalExact ? total.total : -1)}
+      sort={
+        sort && { key: sortNameOf(sort), isDescending: sort.startsWith('-') }
+      }
+      onSort={({ key, isDescending }) =>
+        list.setFilter({ sort: `${isDescending ? '-' : ''}${key}` as JobSort })
+      }
+      selection={
+        isOwnOnly
+          ? undefined
+          : {
+              ids: selection.ids,
+              onChange: selection.onChange,
+              onSelectAll: selection.selectAll,
+              labelOf: (job) => t('desk.selection.job', { name: nameOf(job) }),
+            }
+      }
+      onOpen={({ id }) => {
+        hasOpened.current = true;
+        navigation.navigate('JobDetail', { jobId: id });
+      }}
+      hrefOf={({ id }) => buildHref('JobDetail', { jobId: id })}
+      isFaded={({ id }) => !listedIds.has(id)}
+      isBusy={list.isLoading}
+      empty={<EmptyList list={list} />}
+      onEndReached={list.loadMore}
+      onTopRow={list.onTopRow}
+      onHover={list.hold}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { ListKeys } from './types';
+
+// A phone has no such keys.
+export const useListKeys: (keys: ListKeys) => void = () => {};
+export const arrowKeyProps: object = {};

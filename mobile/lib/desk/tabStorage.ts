@@ -1,0 +1,5 @@
+/** A phone's app has no reload to outlast. */
+export const tabStorage: Pick<Storage, 'getItem' | 'setItem'> = {
+  getItem: () => null,
+  setItem: () => {},
+};

@@ -1,0 +1,2 @@
+/** Outlasts a reload, and ends with the tab. */
+export const tabStorage = sessionStorage;

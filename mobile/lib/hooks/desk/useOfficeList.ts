@@ -1,0 +1,124 @@
+import { useCallback, useMemo, useRef } from 'react';
+
+import {
+  useFocusEffect,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
+
+import type { Job } from '@psf/core';
+
+import {
+  type ListParams,
+  NO_FILTERS,
+  keyOfList,
+  ownJobsIn,
+} from '@/lib/desk/listFilter';
+import { keepPlace, readPlace } from '@/lib/desk/listPlaces';
+import { useJobs } from '@/lib/hooks/useJobs';
+import { useSession } from '@/lib/hooks/useSession';
+import { withNewerCopies } from '@/lib/jobs/listing';
+
+import { useHeldRows, useHold } from './useHeldRows';
+import { useJobExport } from './useJobExport';
+import { useJobPages } from './useJobPages';
+import { useJobSelection } from './useJobSelection';
+import { useListFilter } from './useListFilter';
+
+const NO_JOBS: readonly Job[] = [];
+
+interface ListRoute {
+  key: string;
+  params?: ListParams;
+}
+
+export type OfficeList = ReturnType<typeof useOfficeList>;
+
+/** All that the coordinator's job list knows and does, at the desk or on a phone. */
+export function useOfficeList(route: ListRoute) {
+  const navigation = useNavigation();
+  const userId = useSession().user?.id ?? '';
+  const visit = useMemo(
+    () => ({ userId, routeKey: route.key }),
+    [userId, route.key]
+  );
+  const { filter, typed, onType } = useListFilter(route.key, route.params);
+  const key = keyOfList(filter);
+  const startRow = useMemo(() => readPlace(visit, filter), [visit, filter]);
+  const pages = useJobPages(filter, startRow, useIsFocused());
+  const { query, list, jobs: loaded = NO_JOBS } = pages;
+
+  // A query without data forgets its error whenever it tries again.
+  const isOwnOnly = !list && query.errorUpdateCount > 0;
+  const ownJobs = useJobs();
+  const latest = useMemo(
+    () =>
+      isOwnOnly
+        ? ownJobsIn(ownJobs, filter)
+        : // A job whose status has just changed leaves the list before the refetch.
+          withNewerCopies(loaded, ownJobs).filter(
+            ({ status }) => !list || status === (filter.status ?? status)
+          ),
+    [isOwnOnly, ownJobs, filter, loaded, list]
+  );
+  const { isHeld, hold } = useHold();
+  const shownKey = [key, !list, query.isFetchedAfterMount].join();
+  const jobs = useHeldRows(latest, isHeld, shownKey);
+  const selection = useJobSelection(filter, latest, list, query.dataUpdatedAt);
+  const exporting = useJobExport(filter, list?.total);
+
+  const { refetch } = query;
+  const refresh = useCallback(async () => {
+    await refetch({ cancelRefetch: false });
+    hold(false);
+  }, [refetch, hold]);
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  const isAtStart = list !== undefined && !pages.isLoadingMore;
+  const placed = useRef<string>(undefined);
+
+  function setFilter(change: ListParams) {
+    keepPlace(visit, { ...filter, ...change }, 0);
+    navigation.setParams(change);
+  }
+
+  return {
+    filter,
+    setFilter,
+    typed,
+    onType,
+    clearFilters() {
+      onType('');
+      setFilter(NO_FILTERS);
+    },
+    jobs,
+    /** Differs from `jobs` while the pointer holds them in place. */
+    latest,
+    hold,
+    total: list,
+    isLoading: !list && !isOwnOnly,
+    isLoadingMore: pages.isLoadingMore,
+    /** The backend has not answered, so these are the jobs on this device. */
+    isOwnOnly,
+    error: pages.error,
+    retry: pages.retry,
+    refresh,
+    loadMore: pages.loadMore,
+    selection,
+    exporting,
+    /** The row to scroll to. It is given once for each list, when it has loaded. */
+    takeStartRow() {
+      if (placed.current === key) return undefined;
+      placed.current = undefined;
+      if (!isAtStart) return undefined;
+      placed.current = key;
+      keepPlace(visit, filter, startRow);
+      return startRow;
+    },
+    onTopRow(row: number) {
+      hold(false);
+      pages.onTopRow(row);
+      if (placed.current === key) keepPlace(visit, filter, row);
+    },
+  };
+}
