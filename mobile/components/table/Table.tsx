@@ -13,7 +13,7 @@ import { clsx } from 'clsx';
 import { TableHeader } from './TableHeader';
 import { TableRow } from './TableRow';
 import { pointerProps } from './pointerProps';
-import type { Column, Selection, Sort, TableHandle } from './types';
+import type { Column, CurrentRow, Selection, Sort, TableHandle } from './types';
 import { useRowCursor } from './useRowCursor';
 import { useRowScrolling } from './useRowScrolling';
 
@@ -35,6 +35,8 @@ interface TableProps<Row> {
   sort?: Sort;
   onSort?: (sort: Sort) => void;
   selection?: Selection<Row>;
+  current?: CurrentRow;
+  /** With `current`, only Enter opens a row. */
   onOpen?: (row: Row) => void;
   /** Makes each row a link that a browser can open in another tab. */
   hrefOf?: (row: Row) => string | undefined;
@@ -56,6 +58,7 @@ export function Table<Row extends { id: string }>({
   rows,
   total = rows.length,
   selection,
+  current,
   onOpen,
   ...props
 }: TableProps<Row>) {
@@ -68,7 +71,7 @@ export function Table<Row extends { id: string }>({
     headerHeight,
     onTopRow: props.onTopRow,
   });
-  const cursor = useRowCursor({ rows, selection, onOpen, scrolling });
+  const cursor = useRowCursor({ rows, selection, current, onOpen, scrolling });
   useImperativeHandle(ref, () => ({
     scrollToRow: scrolling.scrollToRow,
     focus() {
@@ -140,8 +143,10 @@ export function Table<Row extends { id: string }>({
             href={props.hrefOf?.(row)}
             isActive={row.id === cursor.activeId}
             isFaded={props.isFaded?.(row) ?? false}
-            canOpen={onOpen !== undefined}
-            isSelected={selection?.ids.has(row.id)}
+            canOpen={Boolean(onOpen ?? current)}
+            isSelected={
+              selection?.ids.has(row.id) ?? (current && row.id === current.id)
+            }
             checkboxLabel={selection?.labelOf(row)}
             onPress={cursor.onPress}
           />

@@ -62,8 +62,8 @@ interface TableRowProps<Row> extends CellsProps<Row> {
   isActive: boolean;
   isFaded: boolean;
   canOpen: boolean;
-  /** Both are undefined in a table without selection. */
   isSelected: boolean | undefined;
+  /** Undefined in a table without selection. */
   checkboxLabel: string | undefined;
   onPress: (index: number, part: 'row' | 'checkbox') => void;
 }

@@ -21,6 +21,20 @@ function handleLinkClick(event: MouseEvent) {
   else event.preventDefault();
 }
 
+/** Gives a text that is cut short, or an icon, its words as a tooltip. */
+function addTooltip({ target }: MouseEvent) {
+  if (!(target instanceof HTMLElement)) return;
+  const isCut =
+    target.childElementCount === 0 &&
+    (target.scrollWidth > target.clientWidth ||
+      target.scrollHeight > target.clientHeight);
+  const words = isCut
+    ? target.textContent
+    : target.closest('[role=img]')?.ariaLabel;
+  if (words) target.title = words;
+  else target.removeAttribute('title');
+}
+
 export const pointerProps: PointerProps = {
   rowHeight: () =>
     Math.round(
@@ -53,6 +67,7 @@ export const pointerProps: PointerProps = {
   }),
 
   row: {
+    onMouseOver: addTooltip,
     onMouseDown(event: MouseEvent) {
       event.preventDefault();
       focus(event.currentTarget.closest('[role=grid]'));

@@ -28,6 +28,12 @@ export interface Selection<Row> {
   onSelectAll?: () => void;
 }
 
+/** The row that a pane beside the table shows. A click or an arrow changes it. */
+export interface CurrentRow {
+  id: string | undefined;
+  onChange: (id: string) => void;
+}
+
 export interface TableHandle {
   scrollToRow: (index: number) => void;
   focus: () => void;

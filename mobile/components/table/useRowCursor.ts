@@ -1,11 +1,19 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { indexAfterKey, toggled, withRange } from './rowKeys';
-import type { Selection, TableKey } from './types';
+import type { CurrentRow, Selection, TableKey } from './types';
 
 interface Cursor<Row> {
   rows: readonly Row[];
   selection?: Selection<Row>;
+  current?: CurrentRow;
   onOpen?: (row: Row) => void;
   scrolling: {
     reveal: (index: number) => void;
@@ -18,18 +26,26 @@ interface Cursor<Row> {
 export function useRowCursor<Row extends { id: string }>({
   rows,
   selection,
+  current,
   onOpen,
   scrolling,
 }: Cursor<Row>) {
-  const [activeId, setActiveId] = useState<string>();
+  const [ownId, setOwnId] = useState<string>();
+  const activeId = current ? current.id : ownId;
   const anchorId = useRef<string>(undefined);
   const isShiftClick = useRef(false);
   const indexOf = (id?: string) => rows.findIndex((row) => row.id === id);
   const activeIndex = indexOf(activeId);
 
+  const revealActive = useEffectEvent(() => {
+    if (activeIndex >= 0) scrolling.reveal(activeIndex);
+  });
+  useEffect(() => revealActive(), [current?.id]);
+
   function moveTo(index: number, isExtending: boolean) {
     const id = rows[index]?.id;
-    setActiveId(id);
+    if (id === undefined) return;
+    (current?.onChange ?? setOwnId)(id);
     const anchor = indexOf(anchorId.current);
     if (!isExtending || anchor < 0) anchorId.current = id;
     if (!isExtending) return;
@@ -48,6 +64,12 @@ export function useRowCursor<Row extends { id: string }>({
     if (isExtending) return;
     if (part === 'row') onOpen?.(row);
     else selection?.onChange(toggled(selection.ids, row.id));
+  }
+
+  function click(index: number, part: 'row' | 'checkbox') {
+    if (current && part === 'row') moveTo(index, false);
+    else press(index, part, isShiftClick.current);
+    isShiftClick.current = false;
   }
 
   const selectAll =
@@ -84,13 +106,12 @@ export function useRowCursor<Row extends { id: string }>({
   }
 
   // One function for good, so that a change of selection redraws only its rows.
-  const latestPress = useRef(press);
+  const latestClick = useRef(click);
   useLayoutEffect(() => {
-    latestPress.current = press;
+    latestClick.current = click;
   });
   const onPress = useCallback((index: number, part: 'row' | 'checkbox') => {
-    latestPress.current(index, part, isShiftClick.current);
-    isShiftClick.current = false;
+    latestClick.current(index, part);
   }, []);
 
   return {

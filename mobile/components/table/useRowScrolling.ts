@@ -54,6 +54,7 @@ export function useRowScrolling<Row extends { id: string }>({
       Math.max(1, Math.floor((view.current.height - headerHeight) / rowHeight)),
     reveal(index: number) {
       const { offset, height } = view.current;
+      if (height === 0) return;
       const top = index * rowHeight;
       const least = top + rowHeight + headerHeight - height;
       if (offset > top) scrollTo(top);
