@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 
+import { addressFileAccessRoutes } from './addressFiles/testing/accessRoutes';
 import { buildApp } from './app';
 import { importAccessRoutes } from './imports/testing/accessRoutes';
 import { proofAccessRoutes } from './proofs/testing/accessRoutes';
@@ -100,6 +101,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['GET /edits/:kind/:id', OFFICE, () => ({ kind: 'user', id: server.id })],
   ['GET /edits/:kind/:id', READERS, () => ({ kind: 'profile', id: server.id })],
   ...importAccessRoutes(client, OFFICE),
+  ...addressFileAccessRoutes(backend.db, people, OFFICE),
   ['GET /rules', SIGNED_IN],
   ['POST /rules', OFFICE, () => ({ body: ruleInput() })],
   [

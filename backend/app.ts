@@ -2,6 +2,7 @@ import fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { LIMITS } from '@psf/core';
 
+import { addressFileRoutes } from './addressFiles/routes';
 import { amendmentRoutes } from './amendments/routes';
 import { attemptRoutes } from './attempts/routes';
 import { guardRoutes } from './auth/guard';
@@ -47,6 +48,7 @@ const RESOURCES = [
   jobListRoutes,
   deskRoutes,
   importRoutes,
+  addressFileRoutes,
   attemptRoutes,
   amendmentRoutes,
   mailingRoutes,
@@ -59,11 +61,15 @@ const RESOURCES = [
   evidenceRoutes,
 ];
 
-async function api(app: FastifyInstance, { db, media }: Stores) {
+async function api(
+  app: FastifyInstance,
+  { db, media, location }: Stores & { location: Config }
+) {
   await setUpJsonApi(app);
   guardRoutes(app, db);
 
-  for (const routes of RESOURCES) await app.register(routes, { db, media });
+  for (const routes of RESOURCES)
+    await app.register(routes, { db, media, location });
   app.all('/*', ANYONE, () => {
     throw notFound('route');
   });
@@ -83,7 +89,7 @@ export function buildApp(config: Config, stores: Stores) {
   });
   app.setErrorHandler(sendError);
   app.addHook('onResponse', logRequest);
-  app.register(api, { ...stores, prefix: '/api' });
+  app.register(api, { ...stores, location: config, prefix: '/api' });
   app.register(webBuild, { root: config.webDir });
   return app;
 }

@@ -11,6 +11,7 @@ import {
   type Pin,
   addressOfAttempt,
   findAddress,
+  goodFixOf,
   pointOf,
   wasAddedAtTheDoor,
   withHazard,
@@ -18,32 +19,16 @@ import {
 
 import type { Db } from '../db';
 import { findCounty, findPin, timeZoneAt } from '../geocoding';
-import { HttpError } from '../http/errors';
+import { nullIfInvalid } from '../http/errors';
 import { canonicalDoorAddress } from '../jobs/addressInput';
 import type { JobFields, StoredJob } from '../jobs/rows';
-
-/** A fix that is any worse could be another house's. */
-const PIN_ACCURACY_M = 100;
-const DOUBTED_FIXES = ['staleFix', 'mockLocation', 'noDoorAccess'];
-
-async function nullIfInvalid<Value>(find: () => Value | Promise<Value>) {
-  try {
-    return await find();
-  } catch (error) {
-    if (error instanceof HttpError) return null;
-    throw error;
-  }
-}
 
 /** An imported door, else a good fix, else the ZIP code's centre, else any fix. */
 async function choosePin(db: Db, address: Address, attempt: Attempt) {
   const geocoded = await nullIfInvalid(() => findPin(db, address));
   const position = pointOf(attempt);
   const visited: Pin | null = position && { ...position, pinSource: 'visit' };
-  const isGoodFix =
-    (attempt.accuracyM ?? Infinity) <= PIN_ACCURACY_M &&
-    !attempt.flags.some((flag) => DOUBTED_FIXES.includes(flag));
-  if (geocoded?.pinSource === 'zip' && isGoodFix) return visited;
+  if (geocoded?.pinSource === 'zip' && goodFixOf(attempt)) return visited;
   return geocoded ?? visited;
 }
 

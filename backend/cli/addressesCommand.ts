@@ -1,5 +1,8 @@
 import type { Command } from 'commander';
 
+import { takeRenewalSteps } from '@psf/core';
+
+import { previewRenewal, renewPins } from '../addressFiles/renewal';
 import type { Db } from '../db';
 import {
   deleteRetiredSources,
@@ -8,21 +11,42 @@ import {
   listSources,
   retireSource,
 } from '../geocoding/import/service';
+import { commandAuthor } from './commandAuthor';
 import { withDatabase } from './withDatabase';
 
 const grouped = (count: number) => count.toLocaleString('en-US');
 
-async function importFiles(db: Db, paths: string[]) {
-  const files = await importAddresses(db, paths, (path, count) =>
+async function renew(db: Db, isDryRun = false) {
+  const by = commandAuthor('psf addresses');
+  const { checked, improved } = await takeRenewalSteps((cursor) =>
+    isDryRun ? previewRenewal(db, cursor) : renewPins(db, by, cursor)
+  );
+  const share = `${grouped(improved)} of the ${grouped(checked)} ZIP-center pins of open jobs`;
+  return {
+    improved,
+    text: isDryRun ? `${share} would improve.` : `Renewed ${share}.`,
+  };
+}
+
+async function importFiles(db: Db, paths: string[], renewsPins = false) {
+  const files = await importAddresses(db, paths, (path, { count }) =>
     console.error(`${path}: ${grouped(count)} read`)
   );
   for (const { name, kind, count, replaced, skips } of files) {
-    const replacing = replaced ? ', in place of its earlier import' : '';
+    const earlier = replaced.map((old) =>
+      old === name ? 'its earlier import' : old
+    );
+    const replacing = earlier[0]
+      ? `, in place of ${earlier.join(' and ')}`
+      : '';
     console.log(
       `Imported ${name}: ${grouped(count)} address ${kind}${replacing}.`
     );
     for (const skip of describeSkips(skips)) console.log(`  Left out ${skip}.`);
   }
+  const { improved, text } = await renew(db, !renewsPins);
+  if (renewsPins) console.log(text);
+  else if (improved > 0) console.log(`${text} Run psf addresses renew-pins.`);
 }
 
 async function list(db: Db) {
@@ -34,7 +58,7 @@ async function list(db: Db) {
 }
 
 async function remove(db: Db, name: string) {
-  if (!(await retireSource(db, name))) {
+  if (!(await retireSource(db, { name }))) {
     throw new Error(`No import is named ${name}. See psf addresses list.`);
   }
   await deleteRetiredSources(db);
@@ -47,11 +71,23 @@ export function addAddressesCommand(program: Command) {
     .description('manage the address data that pins come from');
   addresses
     .command('import')
-    .description('import Census TIGER ADDRFEAT zips or OpenAddresses CSV files')
+    .description(
+      'import Census TIGER ADDRFEAT zips, or OpenAddresses GeoJSON or CSV files'
+    )
     .argument('<files...>')
-    .action((paths: string[]) =>
-      withDatabase((db) => importFiles(db, paths), { mayCreate: true })
+    .option('--renew-pins', 'then do as renew-pins does')
+    .action((paths: string[], options: { renewPins?: boolean }) =>
+      withDatabase((db) => importFiles(db, paths, options.renewPins), {
+        mayCreate: true,
+      })
     );
+  addresses
+    .command('renew-pins')
+    .description("look up again the open jobs' pins that are only a ZIP center")
+    .option('--dry-run', 'count them, and change nothing')
+    .action(async ({ dryRun }: { dryRun?: boolean }) => {
+      console.log((await withDatabase((db) => renew(db, dryRun))).text);
+    });
   addresses
     .command('list')
     .description('list what is imported')

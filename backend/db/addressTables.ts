@@ -1,8 +1,15 @@
+import type { AddressUpload } from '@psf/core';
+
 /** One import of one address file. Its rows count only while it is `live`. */
 export interface AddressSourceRow {
   id: string;
-  /** A later import under the same name replaces this one. */
+  /** No two that are live have the same. */
   name: string;
+  fileName: string;
+  /** Where its points lie. Empty for ranges, and in a source of 1.5.0 or earlier. */
+  area: string;
+  kind: 'points' | 'ranges';
+  count: number;
   status: 'loading' | 'live' | 'retired';
   /** Renewed while loading, which tells a running import from a dead one. */
   touchedAt: string;
@@ -35,8 +42,19 @@ export interface AddressRangeRow extends StreetRow {
   path: string;
 }
 
+export interface AddressUploadRow extends Omit<AddressUpload, 'result'> {
+  sourceId: string;
+  /** Renewed while it is read, which tells a running worker from a dead one. */
+  touchedAt: number;
+  /** Unique, so that one file is read at a time. */
+  isReading: 1 | null;
+  /** The `ImportedFile`, as JSON. */
+  result: string | null;
+}
+
 export interface AddressTables {
   addressSources: AddressSourceRow;
+  addressUploads: AddressUploadRow;
   addressPoints: AddressPointRow;
   addressRanges: AddressRangeRow;
 }

@@ -76,6 +76,15 @@ export async function renameFields<Value>(
   }
 }
 
+export async function nullIfInvalid<Value>(find: () => Value | Promise<Value>) {
+  try {
+    return await find();
+  } catch (error) {
+    if (error instanceof HttpError) return null;
+    throw error;
+  }
+}
+
 export const notFound = (what: string) =>
   new HttpError('notFound', `No such ${what}.`);
 

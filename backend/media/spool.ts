@@ -9,6 +9,14 @@ const MEMORY_FOR_ALL = 16 * 2 ** 20;
 
 let bytesInMemory = 0;
 
+/** An open file needs no name, and without one it cannot outlive a crash. */
+export async function openUnnamedFile(folder: string) {
+  const path = join(folder, randomUUID());
+  const file = await open(path, 'wx+', 0o600);
+  await rm(path);
+  return file;
+}
+
 /**
  * Holds a photo while it crosses the network, which can take minutes. It starts
  * in memory, and goes on in a temporary file once its share is used up.
@@ -35,12 +43,7 @@ export class Spool {
       bytesInMemory += chunk.length;
       return;
     }
-    if (!this.tail) {
-      const path = join(this.folder, randomUUID());
-      this.tail = await open(path, 'wx+', 0o600);
-      // An open file needs no name, and without one it cannot outlive a crash.
-      await rm(path);
-    }
+    this.tail ??= await openUnnamedFile(this.folder);
     await this.tail.appendFile(chunk);
   }
 

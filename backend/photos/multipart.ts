@@ -8,7 +8,7 @@ import { readInput } from '../http/validation';
 import type { Spool } from '../media/spool';
 
 /** Room for the text parts and their boundaries. */
-const FORM_OVERHEAD_BYTES = 64 * 1024;
+export const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 export const FORM_LIMITS = {
   fileSize: LIMITS.photoBytes,
@@ -36,8 +36,9 @@ const cutShort = () =>
   new HttpError('malformed', 'The multipart body is cut short or damaged.');
 
 /** Each part, with a file's bytes after it. Any error here is the sender's. */
-async function* piecesOf(
-  request: FastifyRequest
+export async function* piecesOf(
+  request: FastifyRequest,
+  whenTooLarge: () => HttpError
 ): AsyncGenerator<Multipart | Buffer> {
   // The parser would wait for ever for a sender who has already gone.
   if (request.raw.destroyed) throw cutShort();
@@ -47,7 +48,7 @@ async function* piecesOf(
       if (part.type === 'file') yield* part.file;
     }
   } catch (error) {
-    if ((error as Partial<HttpError>).statusCode === 413) throw tooLarge();
+    if ((error as Partial<HttpError>).statusCode === 413) throw whenTooLarge();
     throw cutShort();
   }
 }
@@ -56,7 +57,7 @@ async function readParts(request: FastifyRequest, file: Spool) {
   const fields: Record<string, unknown> = {};
   let hasFile = false;
   try {
-    for await (const piece of piecesOf(request)) {
+    for await (const piece of piecesOf(request, tooLarge)) {
       if (Buffer.isBuffer(piece)) await file.append(piece);
       else if (piece.type === 'file') hasFile = true;
       else fields[piece.fieldname] = piece.value;

@@ -55,5 +55,6 @@ export default async function buildBackend(output) {
   await bundle('backend/proofs/pdf/worker.ts', imports['#proof-worker']);
   await bundle('backend/export/workbookWorker.ts', imports['#workbook-worker']);
   await bundle('backend/imports/sheets/worker.ts', imports['#sheet-worker']);
+  await bundle('backend/addressFiles/worker.ts', imports['#address-worker']);
   await bundle('backend/cli/main.ts', output);
 }

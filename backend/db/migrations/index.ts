@@ -15,6 +15,7 @@ import { unfinishedSignings } from './0012-unfinished-signings';
 import { desk } from './0013-desk';
 import { fieldEdits } from './0014-field-edits';
 import { imports } from './0015-imports';
+import { addressFiles } from './0016-address-files';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -36,6 +37,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0013-desk': desk,
   '0014-field-edits': fieldEdits,
   '0015-imports': imports,
+  '0016-address-files': addressFiles,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -10,11 +10,25 @@ export interface Skip {
   where: string;
 }
 
-/** Yields a file's rows, then returns its source name, which a later import replaces. */
+/** Yields a file's rows, then returns the FIPS code of its county, if it tells it. */
 export type AddressFile = AsyncGenerator<
   PointEntry | RangeEntry | Skip,
-  string
+  string | void
 >;
+
+/** Read by its descriptor, since an upload has no path. */
+export interface OpenFile {
+  /** Without any folder. */
+  name: string;
+  fd: number;
+  size: number;
+}
+
+/** Hears what share of a file has been read. */
+export type OnRead = (fraction: number) => void;
+
+/** A fault of the file itself. Its message names no path, so anyone may see it. */
+export class BadFileError extends Error {}
 
 /** Five digits, even from ZIP+4 or once a spreadsheet has dropped the zeros. */
 export function readPostcode(text: string) {

@@ -101,7 +101,7 @@ describe('importing', () => {
 
   it('removes one import, and what a killed import left', async () => {
     await importFiles({ 'a.csv': csv(MAIN), 'a.zip': tigerZip([ELM]) });
-    expect(await retireSource(getDb(), 'TX/a.csv')).toBe(true);
+    expect(await retireSource(getDb(), { name: 'TX/a.csv' })).toBe(true);
     expect(await listSources(getDb())).toMatchObject([{ name: 'TIGER/48201' }]);
     await getDb()
       .updateTable('addressSources')

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
 
 import type { Db } from '../../db';
+import type { AddressSourceRow } from '../../db/addressTables';
 import { inChunks } from '../../db/chunks';
 import { isPostgres } from '../../db/portable';
+import { writeThenPause } from '../../db/writeThenPause';
 import type { PointEntry, RangeEntry } from './addressFile';
 
 // Addresses are written and deleted in many short transactions, while their
@@ -12,27 +13,30 @@ import type { PointEntry, RangeEntry } from './addressFile';
 const ROWS_PER_WRITE = 2000;
 const ABANDONED_AFTER_MS = 10 * 60 * 1000;
 
-/** SQLite allows one writer at a time, so the pauses let a running backend write. */
-async function writeThenPause<Result>(write: () => Promise<Result>) {
-  const start = performance.now();
-  const result = await write();
-  await pause((performance.now() - start) / 2);
-  return result;
-}
+/** A source is described once its file has been read. */
+const UNREAD = {
+  name: '',
+  fileName: '',
+  area: '',
+  kind: 'points',
+  count: 0,
+} as const;
 
-/** Fails if another import took this one for abandoned, and deleted it. */
-async function updateLoadingSource(
+/** Fails if one was stopped, or if another import took it for abandoned. */
+export async function updateLoadingSources(
   db: Db,
-  id: string,
-  change: { name?: string; status?: 'live' } = {}
+  ids: string[],
+  change: Partial<AddressSourceRow> = {}
 ) {
   const { numUpdatedRows } = await db
     .updateTable('addressSources')
     .set({ ...change, touchedAt: new Date().toISOString() })
-    .where('id', '=', id)
+    .where('id', 'in', ids)
     .where('status', '=', 'loading')
     .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw new Error('the import stood still for too long.');
+  if (numUpdatedRows < ids.length) {
+    throw new Error('the import was stopped, or stood still for too long.');
+  }
 }
 
 export async function insertLoadingSource(db: Db) {
@@ -41,7 +45,7 @@ export async function insertLoadingSource(db: Db) {
   const touchedAt = new Date().toISOString();
   await db
     .insertInto('addressSources')
-    .values({ id, name: '', status: 'loading', touchedAt })
+    .values({ id, status: 'loading', touchedAt, ...UNREAD })
     .execute();
   return id;
 }
@@ -66,22 +70,16 @@ export async function insertEntries(
   }
 }
 
-/** Shows that these are still being loaded. */
-export async function touchSources(db: Db, ids: string[]) {
-  await db
-    .updateTable('addressSources')
-    .set({ touchedAt: new Date().toISOString() })
-    .where('id', 'in', ids)
-    .execute();
-}
-
 const retireSources = (db: Db) =>
   db.updateTable('addressSources').set({ status: 'retired' });
 
 /** Takes a source out of use, and tells whether there was one. */
-export async function retireSource(db: Db, name: string) {
+export async function retireSource(
+  db: Db,
+  which: { id: string } | { name: string }
+) {
   const { numUpdatedRows } = await retireSources(db)
-    .where('name', '=', name)
+    .where((eb) => eb.and(which))
     .where('status', '=', 'live')
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
@@ -94,24 +92,11 @@ export async function retireLoadingSources(db: Db, ids: string[]) {
     .execute();
 }
 
-/** Puts them all in use at once, and returns the names that were replaced. */
-export const activateSources = (
-  db: Db,
-  loaded: { id: string; name: string }[]
-) =>
-  db.transaction().execute(async (trx) => {
-    const replaced: string[] = [];
-    for (const { id, name } of loaded) {
-      if (await retireSource(trx, name)) replaced.push(name);
-      await updateLoadingSource(trx, id, { name, status: 'live' });
-    }
-    return replaced;
-  });
-
 export const listSources = (db: Db) =>
   db
     .selectFrom('addressSources')
-    .select(['name', 'touchedAt as importedAt'])
+    .select(['id', 'name', 'fileName', 'area', 'kind', 'count'])
+    .select('touchedAt as importedAt')
     .where('status', '=', 'live')
     .orderBy('name')
     .execute();
@@ -135,8 +120,8 @@ async function deleteSource(db: Db, id: string) {
   await db.deleteFrom('addressSources').where('id', '=', id).execute();
 }
 
-/** Deletes the sources that were replaced, refused, or left by a killed import. */
-export async function deleteRetiredSources(db: Db) {
+/** Gives those that were replaced, refused, or left by a killed import. */
+export async function listRetiredIds(db: Db) {
   const cutOff = new Date(Date.now() - ABANDONED_AFTER_MS).toISOString();
   await retireSources(db)
     .where('status', '=', 'loading')
@@ -147,5 +132,16 @@ export async function deleteRetiredSources(db: Db) {
     .select('id')
     .where('status', '=', 'retired')
     .execute();
-  for (const { id } of retired) await deleteSource(db, id);
+  return retired.map(({ id }) => id);
+}
+
+export async function deleteRetiredSources(db: Db) {
+  for (const id of await listRetiredIds(db)) await deleteSource(db, id);
+}
+
+/** Also deletes what an import wrote after another process had deleted its source. */
+export async function discardUnusedSources(db: Db, ids: string[]) {
+  await retireLoadingSources(db, ids);
+  const live = new Set((await listSources(db)).map(({ id }) => id));
+  for (const id of ids) if (!live.has(id)) await deleteSource(db, id);
 }

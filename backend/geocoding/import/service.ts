@@ -1,126 +1,148 @@
-import { stat } from 'node:fs/promises';
+import { type FileHandle, open, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+
+import type { AddressSource, ImportedFile } from '@psf/core';
 
 import type { Db } from '../../db';
-import type { AddressFile, PointEntry, RangeEntry } from './addressFile';
-import { readOpenAddresses } from './openAddresses';
+import type { OpenFile } from './addressFile';
+import { type Progress, loadFile } from './load';
+import { countyOfRanges, freeName, withArea } from './naming';
 import {
-  activateSources,
   deleteRetiredSources,
+  discardUnusedSources,
   insertEntries,
   insertLoadingSource,
-  retireLoadingSources,
-  touchSources,
+  listSources as listSourceRows,
+  retireSource,
+  updateLoadingSources,
 } from './queries';
-import { readTiger } from './tiger';
+import { replaces } from './replacement';
 
-export { listSources, retireSource, deleteRetiredSources } from './queries';
+export { describeSkips } from './load';
+export {
+  deleteRetiredSources,
+  insertLoadingSource,
+  listRetiredIds,
+  retireLoadingSources,
+  retireSource,
+} from './queries';
 
-/** Larger sorted batches are written faster. A range takes more memory than a point. */
-const ROWS_IN_MEMORY = { points: 50_000, ranges: 20_000 };
-
-export interface ImportedFile {
-  path: string;
-  name: string;
-  kind: 'points' | 'ranges';
-  count: number;
-  skips: { reason: string; count: number; first: string }[];
-  replaced: boolean;
+export interface FileToImport extends OpenFile {
+  /** From `insertLoadingSource`. */
+  sourceId: string;
+  /** What messages call it. */
+  label: string;
 }
 
-type OnProgress = (path: string, count: number) => void;
-
-export const describeSkips = (skips: ImportedFile['skips']) =>
-  skips.map(
-    ({ reason, count, first }) =>
-      `${count.toLocaleString('en-US')} with ${reason} (first at ${first})`
-  );
-
-async function loadFile(
-  file: AddressFile,
-  rowsInMemory: number,
-  store: (entries: (PointEntry | RangeEntry)[], count: number) => Promise<void>
-) {
-  const skips: ImportedFile['skips'] = [];
-  const buffered: (PointEntry | RangeEntry)[] = [];
-  let count = 0;
-  let next = await file.next();
-  for (; !next.done; next = await file.next()) {
-    const entry = next.value;
-    if ('skipped' in entry) {
-      const known = skips.find(({ reason }) => reason === entry.skipped);
-      if (known) known.count += 1;
-      else skips.push({ reason: entry.skipped, count: 1, first: entry.where });
-      continue;
-    }
-    count += 1;
-    if (buffered.push(entry) === rowsInMemory)
-      await store(buffered.splice(0), count);
-  }
-  if (count === 0) {
-    const found = describeSkips(skips).join('; ') || 'it has no rows';
-    throw new Error(`it holds no usable address: ${found}.`);
-  }
-  await store(buffered, count);
-  return { name: next.value, count, skips };
+interface Listeners {
+  onProgress?(label: string, soFar: Progress): void;
+  /** Runs in the transaction that puts the files in use. */
+  onImported?(trx: Db, files: ImportedFile[]): Promise<void>;
 }
 
-async function loadFiles(
-  db: Db,
-  paths: string[],
-  ids: string[],
-  onProgress: OnProgress
-) {
-  const loaded: (Omit<ImportedFile, 'replaced'> & { id: string })[] = [];
-  for (const path of paths) {
-    const id = await insertLoadingSource(db);
-    ids.push(id);
-    const kind = /\.zip$/i.test(path) ? 'ranges' : 'points';
-    const file = kind === 'ranges' ? readTiger(path) : readOpenAddresses(path);
+interface LoadedFile extends Omit<ImportedFile, 'replaced'> {
+  label: string;
+  earlier: AddressSource[];
+}
+
+export const listSources = async (db: Db): Promise<AddressSource[]> =>
+  (await listSourceRows(db)).map(withArea);
+
+async function loadFiles(db: Db, files: FileToImport[], listeners: Listeners) {
+  const ids = files.map(({ sourceId }) => sourceId);
+  const loaded: LoadedFile[] = [];
+  for (const file of files) {
+    const { sourceId: id, label } = file;
     try {
-      const read = await loadFile(
-        file,
-        ROWS_IN_MEMORY[kind],
-        async (entries, count) => {
-          await insertEntries(db, id, entries);
-          await touchSources(db, ids);
-          onProgress(path, count);
-        }
-      );
-      const sameName = loaded.find(({ name }) => name === read.name);
-      if (sameName)
-        throw new Error(`it would replace ${sameName.path}. Give only one.`);
-      loaded.push({ id, path, kind, ...read });
+      const read = await loadFile(file, async (entries, soFar) => {
+        await insertEntries(db, id, entries);
+        await updateLoadingSources(db, ids);
+        listeners.onProgress?.(label, soFar);
+      });
+      const twin = loaded.find(({ name }) => name === read.name);
+      if (twin && countyOfRanges(twin.name)) {
+        throw new Error(`it would replace ${twin.label}. Give only one.`);
+      }
+      const earlier = [];
+      for (const old of await listSourceRows(db)) {
+        if (await replaces(db, { id, ...read }, old)) earlier.push(old);
+      }
+      loaded.push({ id, label, earlier, ...read });
     } catch (cause) {
-      await file.return('');
       const { message } = cause as Error;
-      throw new Error(`${path}: ${message}\nNothing was imported.`, { cause });
+      throw new Error(`${label}: ${message}\nNothing was imported.`, { cause });
     }
   }
   return loaded;
 }
 
-/** Imports every file or none, each in place of its earlier import. */
+async function activate(trx: Db, file: LoadedFile): Promise<ImportedFile> {
+  const { id, fileName, area, kind, count, skips } = file;
+  const replaced = [];
+  for (const old of file.earlier) {
+    if (await retireSource(trx, { id: old.id })) replaced.push(old.name);
+  }
+  const taken = (await listSourceRows(trx)).map((it) => it.name);
+  const name = freeName(file.name, taken);
+  const source = { name, fileName, area, kind, count };
+  await updateLoadingSources(trx, [id], { ...source, status: 'live' });
+  return withArea({ id, ...source, skips, replaced });
+}
+
+/**
+ * Imports every file or none, each in place of its earlier import. The `cause`
+ * of its error is a `BadFileError` if a file is at fault.
+ */
+export async function importFiles(
+  db: Db,
+  files: FileToImport[],
+  listeners: Listeners = {}
+) {
+  try {
+    const loaded = await loadFiles(db, files, listeners);
+    return await db.transaction().execute(async (trx) => {
+      const imported = [];
+      for (const file of loaded) imported.push(await activate(trx, file));
+      await listeners.onImported?.(trx, imported);
+      return imported;
+    });
+  } finally {
+    await discardUnusedSources(
+      db,
+      files.map(({ sourceId }) => sourceId)
+    );
+    await deleteRetiredSources(db);
+  }
+}
+
+/** The same for files on disk. */
 export async function importAddresses(
   db: Db,
   paths: string[],
-  onProgress: OnProgress = () => undefined
-): Promise<ImportedFile[]> {
+  onProgress?: Listeners['onProgress']
+) {
   // The paths are checked first, so that a typo in the last one fails at once.
   for (const path of paths) {
     if (!(await stat(path).catch(() => null))?.isFile()) {
       throw new Error(`${path} is not a file. Nothing was imported.`);
     }
   }
-  const ids: string[] = [];
+  const handles: FileHandle[] = [];
   try {
-    const loaded = await loadFiles(db, paths, ids, onProgress);
-    const replaced = await activateSources(db, loaded);
-    return loaded.map(({ id: _id, ...file }) => ({
-      ...file,
-      replaced: replaced.includes(file.name),
-    }));
+    const files: FileToImport[] = [];
+    for (const path of paths) {
+      const handle = await open(path);
+      handles.push(handle);
+      files.push({
+        name: basename(path),
+        label: path,
+        fd: handle.fd,
+        size: (await handle.stat()).size,
+        sourceId: await insertLoadingSource(db),
+      });
+    }
+    return await importFiles(db, files, { onProgress });
   } finally {
-    await retireLoadingSources(db, ids);
-    await deleteRetiredSources(db);
+    await Promise.all(handles.map((handle) => handle.close()));
   }
 }

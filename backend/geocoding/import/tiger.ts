@@ -1,13 +1,18 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { basename, extname, join } from 'node:path';
+import type { Readable } from 'node:stream';
 
 import { isInUnitedStates } from '@psf/core';
 
 import { stateOfFips } from '../regions/countyAtlas';
 import { readHouse, readStreet, streetKey } from '../streets/streetAddress';
-import { type AddressFile, type RangeEntry, readPostcode } from './addressFile';
-import { unzipParts } from './unzip';
+import {
+  type AddressFile,
+  BadFileError,
+  type OnRead,
+  type OpenFile,
+  type RangeEntry,
+  readPostcode,
+} from './addressFile';
+import { openZip } from './unzip';
 
 type Fields = Record<string, unknown>;
 
@@ -58,22 +63,32 @@ function toRange(
   };
 }
 
-async function* readRanges(folder: string, state: string) {
+function damaged(cause: NodeJS.ErrnoException): never {
+  if (cause.syscall) throw cause;
+  throw new BadFileError('its .shp or .dbf is damaged. Download it again.');
+}
+
+async function* readRanges(shp: Readable, dbf: Readable, state: string) {
   // Loaded here, since a serving backend has no use for its encoding tables.
   const { openDbf, openShp } = await import('shapefile');
-  const shapes = await openShp(join(folder, 'part.shp'));
-  const table = await openDbf(join(folder, 'part.dbf'), { encoding: 'utf-8' });
   try {
+    const shapes = await openShp(shp).catch(damaged);
+    const table = await openDbf(dbf, { encoding: 'utf-8' }).catch(damaged);
     for (let record = 1; ; record++) {
-      const [shape, row] = [await shapes.read(), await table.read()];
+      const [shape, row] = await Promise.all([
+        shapes.read(),
+        table.read(),
+      ]).catch(damaged);
       if (shape.done !== row.done) {
-        throw new Error(`its .shp and .dbf part company at record ${record}.`);
+        throw new BadFileError(
+          `its .shp and .dbf part company at record ${record}.`
+        );
       }
       if (row.done) return;
       const fields: Fields = row.value ?? {};
       const missing = REQUIRED_COLUMNS.find((name) => !(name in fields));
       if (missing) {
-        throw new Error(
+        throw new BadFileError(
           `it has no ${missing} column. Give the Census ADDRFEAT file, named like tl_2024_48201_addrfeat.zip.`
         );
       }
@@ -88,32 +103,26 @@ async function* readRanges(folder: string, state: string) {
       }
     }
   } finally {
-    await Promise.all([shapes.cancel(), table.cancel()]);
+    shp.destroy();
+    dbf.destroy();
   }
 }
 
 /** Reads house-number ranges from a Census TIGER/Line ADDRFEAT zip. */
-export async function* readTiger(path: string): AddressFile {
-  const folder = await mkdtemp(join(tmpdir(), 'psf-tiger-'));
-  try {
-    const names = await unzipParts(path, /\.(shp|dbf)$/, folder).catch(
-      (cause: NodeJS.ErrnoException) => {
-        if (cause.syscall) throw cause;
-        throw new Error(
-          `it is not a whole zip file (${cause.message}). Download it again.`
-        );
-      }
+export async function* readTiger(file: OpenFile, onRead: OnRead): AddressFile {
+  const parts = await openZip(file, /\.(shp|dbf)$/);
+  const [shp, dbf] = ['.shp', '.dbf'].map((ending) =>
+    parts.find(({ name }) => name.endsWith(ending))
+  );
+  if (!shp || !dbf || parts.length > 2) {
+    throw new BadFileError(
+      'it does not hold one .shp and one .dbf, as a TIGER ADDRFEAT zip does. If it holds GeoJSON or CSV files, unzip it and import those.'
     );
-    if (names.map(extname).sort().join() !== '.dbf,.shp') {
-      throw new Error(
-        'it does not hold one .shp and one .dbf, as a TIGER ADDRFEAT zip does. If it holds CSV files, unzip it and import those.'
-      );
-    }
-    // Named for its county, so that next year's file replaces this year's.
-    const county = /_(\d{5})_addrfeat/.exec(`${names} ${path}`)?.[1];
-    yield* readRanges(folder, (county && stateOfFips(county)) ?? '');
-    return county ? `TIGER/${county}` : basename(path);
-  } finally {
-    await rm(folder, { recursive: true, force: true });
   }
+  await shp.verify();
+  await dbf.verify();
+  const county = /_(\d{5})_addrfeat/.exec(`${shp.name} ${file.name}`)?.[1];
+  const state = (county && stateOfFips(county)) ?? '';
+  yield* readRanges(shp.open(), dbf.open(onRead), state);
+  return county;
 }

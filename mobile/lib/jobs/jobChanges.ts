@@ -55,6 +55,8 @@ export interface JobChange {
     | (typeof TEXT_FIELDS)[number];
   before: string;
   after: string;
+  /** A ZIP center gave way to a real pin. */
+  isBetterPin?: boolean;
 }
 
 type JobDetails = Omit<Basis, 'rules'>;
@@ -97,7 +99,9 @@ function pinChange(old: JobDetails, job: JobDetails): JobChange[] {
   });
   const after =
     metres < SAME_PIN_M ? pinText(job) : `${pinText(job)}\n${moved}`;
-  return [{ detail: 'pin', before: pinText(old), after }];
+  const isBetterPin = old.pinSource === 'zip' && !isSameKind;
+  const change = { detail: 'pin' as const, before: pinText(old), after };
+  return [isBetterPin ? { ...change, isBetterPin } : change];
 }
 
 const kindText = ({ recipientKind }: JobDetails) =>
@@ -143,7 +147,12 @@ export function findDraftChanges(draft: DraftAddress, job: Job): JobChange[] {
   return [{ detail: 'removed', before: addressText(basis), after }, ...changes];
 }
 
+/** Good news, which the office can send for hundreds of jobs at once. */
+export const isOnlyBetterPin = (changes: readonly JobChange[]) =>
+  changes.length > 0 && changes.every(({ isBetterPin }) => isBetterPin);
+
 export function changesTitle(changes: readonly JobChange[]) {
+  if (isOnlyBetterPin(changes)) return t('addressFiles.betterPin');
   const has = (wanted: JobChange['detail']) =>
     changes.some(({ detail }) => detail === wanted);
   if (has('removed')) return t('attempts.address.removedNews');

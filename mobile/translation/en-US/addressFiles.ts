@@ -84,6 +84,7 @@ export default {
       'They put a pin on the building, but not every county has them. Sign in with a free account, search for the county or city, and download its “addresses” layer. Each download is named source.geojson.gz; upload it as it is.',
     linkFailed: 'The link could not be opened.',
   },
+  betterPin: 'The pin is now more exact',
   adopt: {
     action: 'Use this position as the pin',
     moves: {
