@@ -6,7 +6,7 @@ import { countyAt } from '../regions/countyOutlines';
 import type { PointEntry } from './addressFile';
 import { townNameOf } from './towns';
 
-const SAMPLE_SIZE = 400;
+const SAMPLE_SIZE = 100;
 /** Outlines are rough, and a county's file spills a little into the next. */
 const NEARLY_ALL = 0.9;
 

@@ -65,6 +65,7 @@ export default function AddressFilesScreen() {
 
   return (
     <Screen
+      isWide
       title={t('addressFiles.title')}
       action={isDesk && uploadButton}
       footer={!isDesk && uploadButton}

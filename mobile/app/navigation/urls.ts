@@ -106,6 +106,7 @@ export const URLS: Url[] = [
   { name: 'Company', path: '/company' },
   { name: 'Wordings', path: '/wording' },
   { name: 'Wording', path: '/wording/:jurisdiction', parent: 'Wordings' },
+  { name: 'AddressFiles', path: '/address-files' },
   { name: 'Settings', path: '/settings' },
   { name: 'ChangePassword', path: '/settings/password', parent: 'Settings' },
 ];

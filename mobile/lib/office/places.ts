@@ -51,6 +51,7 @@ export const SETUP_PLACES: Place[] = [
   { id: 'rules', target: { name: 'Rules' } },
   { id: 'company', target: { name: 'Company' } },
   { id: 'wording', target: { name: 'Wordings' } },
+  { id: 'addressFiles', target: { name: 'AddressFiles' } },
 ];
 
 export const SETTINGS_PLACE: Place = {
