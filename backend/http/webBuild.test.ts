@@ -33,6 +33,7 @@ const get = (path, encoding = 'identity', headers = {}) =>
 it.each([
   ['', 'br', 'the page', 'no-cache'],
   ['jobs/new?from=a.b', 'identity', 'the page', 'no-cache'],
+  ['incoming?queue=flagged', 'identity', 'the page', 'no-cache'],
   ['sw.js', 'br', 'the worker', 'no-cache'],
   [SCRIPT, 'identity', 'the script', 'public, max-age=31536000, immutable'],
   [

@@ -7,13 +7,16 @@ import {
   expectAccessible,
   link,
   place,
+  restoreOfflineState,
   sidebar,
   signIn,
   submitSignIn,
   test,
   visibleText,
+  waitForOfflineShell,
 } from '../support';
-import { dialog, input, openPicker } from '../support/officeSteps';
+import { dialog, fill, input, openPicker } from '../support/officeSteps';
+import { stopGuardClock } from '../support/thumb';
 
 test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
 
@@ -89,6 +92,13 @@ test('a form asks before the sidebar or Back drops its text, and outlasts a resi
   await expect(page).toHaveURL('/wording');
   await page.goBack();
   await expect(phone).toHaveValue('');
+
+  await fill(page, { 'Company name': 'Bayou Process', Phone: '713 555 0101' });
+  await button(page, 'Save').click();
+  await expect(visibleText(page, /saved/i)).toBeVisible();
+  await expect(page).toHaveURL('/company');
+  await place(page, 'Rules').click();
+  await expect(heading(page, 'Rules')).toBeVisible();
 });
 
 test('a link survives a sign-in and a reload, and has a way back', async ({
@@ -110,6 +120,13 @@ test('a link survives a sign-in and a reload, and has a way back', async ({
   await button(page, 'Back').click();
   await expect(page).toHaveURL(`/jobs/${job.id}`);
   await expect(page).toHaveTitle('Job · Process Server Field');
+
+  await place(page, 'Not yet attempted').click();
+  await visibleText(page, 'Jordan Avery').click();
+  await expect(page).toHaveURL(`/jobs/${job.id}`);
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/jobs?queue=unattempted');
 
   await page.goto('/jobs?queue=late&status=open&q=Avery');
   await expect(page).toHaveURL('/jobs?status=open');
@@ -144,6 +161,52 @@ test('neither a link nor the history takes the next user to an office page', asy
   await page.goBack();
   await expect(page).toHaveURL('/');
   await expect(sidebar(page)).toBeHidden();
+});
+
+test('the office’s code opens offline, and a server’s page never reads it', async ({
+  page,
+  context,
+  office,
+  server,
+  newDevice,
+}) => {
+  const readsOfficeCode = (tab: Page) =>
+    tab.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .some(({ name }) => name.includes('OfficeNavigator'))
+    );
+  const phone = await newDevice();
+  await signIn(phone, server);
+  expect(await readsOfficeCode(phone)).toBe(false);
+
+  await signIn(page, office.coordinator);
+  expect(await readsOfficeCode(page)).toBe(true);
+  await waitForOfflineShell(page);
+  await context.setOffline(true);
+  await page.goto('/settings');
+  await restoreOfflineState(page);
+  await button(page, /^Skip/).click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+});
+
+test('a second click presses nothing new, unless the mouse has moved', async ({
+  page,
+  office,
+}) => {
+  for (let count = 0; count < 20; count++)
+    await office.addClient(`Firm ${count}`);
+  await signIn(page, office.coordinator);
+  await place(page, 'Clients').click();
+  await expect(visibleText(page, 'Firm 0')).toBeVisible();
+  await button(page, 'New client').click();
+  const { x, y } = await button(page, 'Cancel').boundingBox();
+  await stopGuardClock(page);
+
+  await page.mouse.dblclick(x + 30, y + 15);
+  await expect(dialog(page)).toBeHidden();
+  await page.mouse.click(x + 38, y + 15);
+  await expect(input(page, 'Client name')).toHaveValue(/^Firm/);
 });
 
 test('a select is a dropdown that works from the keyboard', async ({

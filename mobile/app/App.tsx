@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import { View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Notice } from '@/components/ui/Notice';
+import { FullPageNotice } from '@/components/ui/FullPageNotice';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost, dismissConfirmation } from '@/components/ui/toast';
 import { RuntimeProvider } from '@/contexts/RuntimeContext';
@@ -33,17 +33,6 @@ const INTER = {
 
 void SplashScreen.preventAutoHideAsync();
 
-function Centered({ children }: { children: ReactNode }) {
-  return (
-    <View
-      role="main"
-      className="flex-1 justify-center bg-page px-6"
-    >
-      {children}
-    </View>
-  );
-}
-
 export default function App() {
   const { t } = useTranslation();
   const launched = useLaunch();
@@ -57,12 +46,10 @@ export default function App() {
   if (!isReady) return <View className="flex-1 bg-page" />;
   if (typeof launched === 'string') {
     return (
-      <Centered>
-        <Notice
-          message={t(`common.launch.${launched}.title`)}
-          detail={t(`common.launch.${launched}.detail`)}
-        />
-      </Centered>
+      <FullPageNotice
+        message={t(`common.launch.${launched}.title`)}
+        detail={t(`common.launch.${launched}.detail`)}
+      />
     );
   }
   return (
@@ -77,16 +64,14 @@ export default function App() {
             <ErrorBoundary
               onError={(error) => crashLog.reportError(error)}
               fallbackRender={({ resetErrorBoundary }) => (
-                <Centered>
-                  <Notice
-                    message={t('common.crash.title')}
-                    detail={t('common.crash.detail')}
-                    action={{
-                      label: t('common.retry'),
-                      onPress: resetErrorBoundary,
-                    }}
-                  />
-                </Centered>
+                <FullPageNotice
+                  message={t('common.crash.title')}
+                  detail={t('common.crash.detail')}
+                  action={{
+                    label: t('common.retry'),
+                    onPress: resetErrorBoundary,
+                  }}
+                />
               )}
             >
               <RootNavigator />

@@ -66,6 +66,7 @@ function Navigator() {
   return (
     <office.OfficeNavigator
       key={user.id}
+      userId={user.id}
       {...opened}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { View } from 'react-native';
 
@@ -25,6 +25,7 @@ interface DeskFrameProps {
 /** The sidebar beside the screens. They stay mounted as it comes and goes. */
 export function DeskFrame({ state, navigation, children }: DeskFrameProps) {
   const isDesk = useIsDesk();
+  const page = useRef<View>(null);
   const [first] = state.routes;
   const placeKey = isDesk && first && placeOf(first) ? first.key : undefined;
   // A job's page belongs to the list that it was opened from.
@@ -45,9 +46,16 @@ export function DeskFrame({ state, navigation, children }: DeskFrameProps) {
             <Sidebar
               current={current}
               onOpen={open}
+              onSkip={() => page.current?.focus()}
             />
           )}
-          <View className="flex-1">{children}</View>
+          <View
+            ref={page}
+            tabIndex={-1}
+            className="flex-1 web:outline-none"
+          >
+            {children}
+          </View>
         </View>
       </PlaceContext>
     </DeskContext>

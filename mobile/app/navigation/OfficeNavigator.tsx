@@ -5,29 +5,45 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { officeScreens } from '@/app/office/screens';
 import type { Routes, Screens } from '@/app/routes';
 import type { Shown } from '@/lib/office/places';
+import { keptTrail } from '@/lib/services/linking/keptTrail';
 
 import { DeskFrame } from './DeskFrame';
 import { ScreenStack } from './ScreenStack';
 import { fieldScreens } from './fieldScreens';
-import { linkOfScreens, screensOfLink } from './links';
-import { officeRouter } from './officeRouter';
+import {
+  linkOfScreens,
+  linksOfTrail,
+  screensAtLaunch,
+  screensOfLink,
+} from './links';
+import { officeRouter, trailOf } from './officeRouter';
 import { tabTitle } from './tabTitle';
 import type { OpenedLink } from './useOpenedLink';
 
 const SCREENS: Screens = { ...fieldScreens, ...officeScreens };
 
-const stateOfLink = (link: string | null) => ({ routes: screensOfLink(link) });
+interface OfficeNavigatorProps extends OpenedLink {
+  userId: string;
+}
 
 /** A coordinator's screens. In a browser each has a URL. */
-export function OfficeNavigator({ link, isSharedHistory }: OpenedLink) {
-  const [initialState] = useState(() => stateOfLink(link));
+export function OfficeNavigator({
+  userId,
+  link,
+  isSharedHistory,
+}: OfficeNavigatorProps) {
+  const [initialState] = useState(() => ({
+    routes: screensAtLaunch(link, keptTrail.read(userId)),
+  }));
   const linking = useMemo(
     (): LinkingOptions<Routes> => ({
       prefixes: [],
-      getPathFromState: ({ history, routes }) =>
-        linkOfScreens((history ?? routes) as Shown[]),
+      getPathFromState: (state) =>
+        linkOfScreens(trailOf<readonly Shown[]>(state)),
       // Asked only about entries of the history that are older than this sign-in.
-      getStateFromPath: (path) => stateOfLink(isSharedHistory ? null : path),
+      getStateFromPath: (path) => ({
+        routes: screensOfLink(isSharedHistory ? null : path),
+      }),
     }),
     [isSharedHistory]
   );
@@ -36,6 +52,9 @@ export function OfficeNavigator({ link, isSharedHistory }: OpenedLink) {
       screens={SCREENS}
       animation="slide_from_right"
       initialState={initialState}
+      onStateChange={(state) =>
+        state && keptTrail.write(userId, linksOfTrail(trailOf(state)))
+      }
       linking={linking}
       documentTitle={{ formatter: (_options, route) => tabTitle(route) }}
       router={officeRouter}

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { linkOfScreens, screensOfLink } from './links';
+import { linkOfScreens, screensAtLaunch, screensOfLink } from './links';
 import { URLS } from './urls';
 
 const ID = '7b0c2f0e-5d55-4c0a-9f0b-0a3c1f6d2e11';
@@ -64,4 +64,13 @@ describe('writing a URL', () => {
       expect(linkOfScreens([page, { name, params: {} }])).toBe(`/jobs/${ID}`);
     }
   );
+});
+
+it('goes back the way that was come only if that way led to this page', () => {
+  const kept = ['/jobs?queue=overdue', `/jobs/${ID}`];
+  expect(screensAtLaunch(`/jobs/${ID}`, kept)).toEqual([
+    { name: 'JobList', params: { queue: 'overdue' } },
+    { name: 'JobDetail', params: { jobId: ID } },
+  ]);
+  expect(screensAtLaunch('/users', kept)).toEqual(screensOfLink('/users'));
 });

@@ -9,6 +9,7 @@ import { PATH_PARAMS, URLS, type Url } from './urls';
 type Params = Record<string, unknown>;
 
 const HOME = { name: 'JobList', path: '/jobs' };
+const MAX_KEPT_LINKS = 10;
 
 const fits = (schema: StringSchema | undefined, value: unknown) =>
   typeof value === 'string' && schema?.isValidSync(value, { strict: true });
@@ -86,4 +87,18 @@ export function screensOfLink(link: string | null): Shown[] {
     return [...parentsOf(url, ids), { name: url.name, params }];
   }
   return [{ name: HOME.name }, { name: 'NotFound', params: { link } }];
+}
+
+/** The URLs of the last few screens, to be kept over a reload. */
+export const linksOfTrail = (screens: readonly Shown[]) =>
+  screens.slice(-MAX_KEPT_LINKS).flatMap((shown) => linkOf(shown) ?? []);
+
+/** After a reload, Back leads the way that was come, with each list's filters. */
+export function screensAtLaunch(link: string | null, kept: string[]) {
+  const [first, ...rest] = kept;
+  if (!first || kept.at(-1) !== link) return screensOfLink(link);
+  return [
+    ...screensOfLink(first),
+    ...rest.flatMap((it) => screensOfLink(it).slice(-1)),
+  ];
 }

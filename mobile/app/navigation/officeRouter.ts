@@ -18,8 +18,8 @@ export const openPlace = ({ name, params }: Shown) => ({
 });
 
 /** Every screen that Back leads through, mounted or not, and the present one. */
-export const trailOf = (state: State) =>
-  (state.history as State['routes'] | undefined) ?? state.routes;
+export const trailOf = <Routes>(state: { routes: Routes; history?: unknown }) =>
+  (state.history as Routes | undefined) ?? state.routes;
 
 function mountFrom(whole: State, first: number): State {
   const routes = whole.routes.slice(Math.min(first, whole.routes.length - 1));

@@ -58,12 +58,14 @@ function DeskList<Row extends { id: string }>({
         </View>
       )}
       {table ? (
-        <Table
-          {...table}
-          label={title}
-          rows={found}
-          empty={empty}
-        />
+        <View className="flex-1 px-4">
+          <Table
+            {...table}
+            label={title}
+            rows={found}
+            empty={empty}
+          />
+        </View>
       ) : (
         <ScrollView>
           {found.map((row) => (

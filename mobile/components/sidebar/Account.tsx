@@ -15,22 +15,15 @@ export function Account({ onSynced }: { onSynced: () => void }) {
   const { isRunning, failure, syncNow } = useSyncStatus();
   const lastSync = useLastSyncText();
   return (
-    <View className="gap-1 pl-2.5 pt-1">
-      <Text
-        variant="tag"
-        tone="strong"
-        numberOfLines={1}
-      >
-        {user?.name}
-      </Text>
+    <View className="pl-2.5">
       <View className="flex-row items-center gap-2">
         <Text
-          role="status"
-          variant="caption"
-          tone={failure ? 'danger' : 'muted'}
+          variant="tag"
+          tone="strong"
+          numberOfLines={1}
           className="flex-1"
         >
-          {failure ? t('navigation.syncFailed') : lastSync}
+          {user?.name}
         </Text>
         <Button
           label={t('sync.sync')}
@@ -40,6 +33,15 @@ export function Account({ onSynced }: { onSynced: () => void }) {
           onPress={() => void syncNow().then(onSynced)}
         />
       </View>
+      <Text
+        role="status"
+        variant="caption"
+        tone={failure ? 'danger' : 'muted'}
+      >
+        {failure
+          ? t('navigation.syncFailed')
+          : t('navigation.lastSync', { time: lastSync })}
+      </Text>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { officeKeys } from '@/lib/hooks/office/officeKeys';
@@ -43,9 +44,11 @@ function Group({ title, children }: { title: string; children: ReactNode }) {
 interface SidebarProps {
   current: Place | undefined;
   onOpen: (place: Place) => void;
+  /** Moves the keyboard's focus past the sidebar. */
+  onSkip: () => void;
 }
 
-export function Sidebar({ current, onOpen }: SidebarProps) {
+export function Sidebar({ current, onOpen, onSkip }: SidebarProps) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const queryClient = useQueryClient();
@@ -88,6 +91,12 @@ export function Sidebar({ current, onOpen }: SidebarProps) {
           {t('common.appName')}
         </Text>
       </View>
+      <Button
+        label={t('navigation.skip')}
+        size="compact"
+        className="absolute -top-20 left-2 right-2 web:focus:top-3"
+        onPress={onSkip}
+      />
       <ScrollView contentContainerClassName="px-2 pb-2">
         {WORK_PLACES.map(linkTo)}
         <Group title={t('navigation.group.queues')}>

@@ -1,3 +1,5 @@
+import { useEffect, useId } from 'react';
+
 import { useLinkBuilder } from '@react-navigation/native';
 
 import { clsx } from 'clsx';
@@ -5,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { bringIntoView } from '@/components/ui/webFocus';
 import type { Place } from '@/lib/office/places';
 
 interface SidebarLinkProps {
@@ -24,9 +27,12 @@ export function SidebarLink({
   const { buildHref } = useLinkBuilder();
   const name = t(`navigation.place.${place.id}`);
   const total = count?.toLocaleString('en-US');
+  const id = useId();
+  useEffect(() => bringIntoView(isCurrent ? id : undefined), [isCurrent, id]);
   const isLate = place.id === 'overdue';
   return (
     <Pressable
+      id={id}
       href={buildHref(place.target.name, place.target.params)}
       aria-label={
         total ? t('navigation.counted', { place: name, total }) : name

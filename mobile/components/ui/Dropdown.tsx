@@ -1,4 +1,4 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 
 import {
   ScrollView,
@@ -61,6 +61,13 @@ export function Dropdown(props: OpenChoicesProps & { anchor: Anchor }) {
   const search = useRef<TextInput>(null);
   useEffect(() => focusForTyping(search.current), []);
   useEffect(() => bringIntoView(activeId), [activeId]);
+
+  // Another width moves the field from under its list.
+  const [openedWidth] = useState(window.width);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (window.width !== openedWidth) close();
+  }, [window.width, openedWidth]);
 
   const pressRow = (index: number) => {
     const option = shown[index];

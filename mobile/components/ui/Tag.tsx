@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { clsx } from 'clsx';
 
 import { Text } from './Text';
+import { useIsAtDesk } from './desk';
 
 /** Tinted and solid fills, each with the ink that reads on it. */
 export const FILLS = {
@@ -27,11 +28,14 @@ interface TagProps {
 
 export function Tag({ label, variant = 'plain', isRibbon = false }: TagProps) {
   const { fill, tone } = FILLS[variant];
+  const isAtDesk = useIsAtDesk();
   return (
     <View
       className={clsx(
         'max-w-full self-start',
-        isRibbon ? 'rounded-b-sm px-4 py-1.5' : 'rounded-sm px-2 py-1',
+        isRibbon
+          ? 'rounded-b-sm px-4 py-1.5'
+          : ['rounded-sm px-2', isAtDesk ? 'py-0.5' : 'py-1'],
         fill
       )}
     >

@@ -45,6 +45,8 @@ export default {
   jobsOf: 'See jobs of {{name}}',
   counted: '{{place}}: {{total}}',
   countsOutdated: 'These counts may be out of date.',
+  lastSync: 'Last sync: {{time}}',
+  skip: 'Skip to the page',
   syncFailed: 'The last sync failed',
   tabTitle: '{{screen}} · {{app}}',
   notFound: {
