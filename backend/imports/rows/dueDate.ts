@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { type DateOrder, readDay } from '@psf/core';
 
 import type { RowCells } from './cells';
@@ -15,17 +17,18 @@ const inWords = new Intl.DateTimeFormat('en-US', {
 const dayInWords = (day: string) => inWords.format(new Date(day));
 
 /** A date in numbers can be read two ways. Any other is the same both ways. */
-function readingsOf(written: string) {
-  const text = written
-    .slice(0, LONGEST_DATE)
-    .replace(TIME, '')
-    .replace(RUN_TOGETHER, '$1-$2-$3');
+function readBothWays(written: string) {
+  const text = written.replace(TIME, '').replace(RUN_TOGETHER, '$1-$2-$3');
   return {
     monthFirst: readDay(text),
     dayFirst: readDay(text.replace(IN_NUMBERS, '$3$2$1$4')),
     hasDots: IN_NUMBERS.exec(text)?.[2] === '.',
   };
 }
+
+// A sheet's rows share a few dates.
+const known = new LRUCache({ max: 1000, memoMethod: readBothWays });
+const readingsOf = (text: string) => known.memo(text.slice(0, LONGEST_DATE));
 
 /**
  * `doubt` is why the sheet's dates may have their day first. With no sign either
