@@ -13,6 +13,7 @@ import { postgresDialect } from '../postgres';
 import { sqliteDialect } from '../sqlite';
 
 const DATABASE_FILE = 'psf.sqlite';
+const KEYED_BY_JOB = ['jobSearch', 'jobList'];
 
 export async function writeReleasedStorage(released, config) {
   const { schema, rows, backupManifest } = released;
@@ -30,7 +31,7 @@ export async function writeReleasedStorage(released, config) {
     for (const { seq, ...row } of tableRows) {
       await db
         .insertInto(table)
-        .values(table === 'jobSearch' ? { seq, ...row } : row)
+        .values(KEYED_BY_JOB.includes(table) ? { seq, ...row } : row)
         .execute();
     }
   }
