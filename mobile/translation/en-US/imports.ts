@@ -1,3 +1,147 @@
+import type { DateOrder, ImportField } from '@psf/core';
+
+import importRows from './importRows';
+
 export default {
   title: 'Import jobs',
+  source: {
+    drop: 'Drop a client’s spreadsheet here',
+    choose: 'Choose a client’s spreadsheet',
+    kinds:
+      '.xlsx, .xls or CSV, with up to {{rows, number}} jobs and {{size}} MB',
+    chooseFile: 'Choose a file',
+    paste: 'Or paste rows from a sheet',
+    pasteHint: 'With their headings',
+    readPasted: 'Read these rows',
+    nothingPasted: 'Copy the rows in the spreadsheet, and paste them here',
+    pasted: 'Pasted rows',
+    theFile: 'The file',
+    reading: 'Reading {{name}}',
+    failed: '{{name}} could not be read',
+    tooLarge:
+      'It is larger than {{size}} MB. Split it, or save only the sheet of jobs.',
+    noRows: 'It holds no rows.',
+    needs:
+      'Each row needs a recipient and an address. Nothing is stored until you confirm.',
+    replace: 'Start again',
+    replaceTitle: 'Start again with other rows?',
+    replaceDetail: 'The changes you made to these columns and rows are lost.',
+  },
+  shared: {
+    fallback: 'If a row has none',
+  },
+  sheet: {
+    numbered: 'Sheet {{number}} of {{total}}',
+    headings: 'Headings',
+    noHeadings: 'None',
+  },
+  columns: {
+    title: 'Columns',
+    used: '{{used}} of {{total}} used',
+    remembered: 'Remembered for this client',
+    hide: 'Hide columns',
+    show: 'Show columns',
+    named: 'Column {{letters}}, {{heading}}',
+    unnamed: 'Column {{letters}}',
+    spoken: '{{column}}: {{field}}',
+    unused: 'Not used',
+    empty: 'Empty',
+    alsoIn: '{{name}} ({{letters}})',
+    joined: 'Several columns of one kind are joined, in the sheet’s order.',
+    group: { recipient: 'Recipient', address: 'Address', job: 'Case and job' },
+  },
+  field: {
+    caseNumber: 'Case number',
+    recipientName: 'Recipient',
+    firstName: 'First name',
+    middleName: 'Middle name',
+    lastName: 'Last name',
+    nameSuffix: 'Name suffix',
+    address: 'Address',
+    unit: 'Unit',
+    city: 'City',
+    state: 'State',
+    postcode: 'ZIP code',
+    county: 'County',
+    coordinates: 'Coordinates',
+    documents: 'Documents',
+    dueDate: 'Due date',
+    court: 'Court',
+    plaintiff: 'Plaintiff',
+    defendant: 'Defendant',
+    clientReference: 'Client’s reference',
+    server: 'Server',
+    isRush: 'Rush',
+    instructions: 'Instructions',
+    hazard: 'Hazard',
+  } satisfies Record<ImportField, string>,
+  missing: {
+    recipientName: {
+      title: 'Which column holds the recipient?',
+      detail: 'Mark it as Recipient, or mark a First name and a Last name.',
+    },
+    address: {
+      title: 'Which columns hold the address?',
+      detail:
+        'Mark the street or the whole address as Address, and any City, State and ZIP code.',
+    },
+    dueDate: {
+      title: 'When are these jobs due?',
+      detail: 'Give a due date below, or mark the column that holds one.',
+    },
+  },
+  dateOrder: {
+    question: 'Which comes first in this sheet’s dates?',
+    order: {
+      monthFirst: 'Month first: 3/4 is March 4',
+      dayFirst: 'Day first: 3/4 is April 3',
+    } satisfies Record<DateOrder, string>,
+  },
+  ...importRows,
+  obstacle: {
+    question: 'Answer the question about this sheet first.',
+    faults: 'Mend the rows with faults, or leave them out, first.',
+    noRows: 'No row is left to import.',
+  },
+  send: {
+    button_zero: 'Import jobs',
+    button_one: 'Import 1 job',
+    button_other: 'Import {{count, number}} jobs',
+    sending_one: 'Importing 1 job',
+    sending_other: 'Importing {{count, number}} jobs',
+    failed: 'Nothing was imported',
+    stale:
+      'The office’s jobs changed meanwhile, so the rows were checked again. Look at the counts, then import.',
+    unconfirmedDetail:
+      'The office did not confirm the import. Trying again is safe: no job is made twice.',
+    tryAgain: 'Try again',
+    leave: 'Look at the jobs',
+  },
+  leave: {
+    title: 'Leave without importing?',
+    detail: 'Nothing from this sheet has been stored.',
+    unsureTitle: 'Leave this import?',
+    unsureDetail:
+      'It may have been stored. If its jobs are not in the list, import the file again.',
+  },
+  done: {
+    title_one: '1 job imported',
+    title_other: '{{count, number}} jobs imported',
+    assigned: 'Assigned',
+    unassigned: 'Unassigned',
+    zipPins: 'Pinned only at a ZIP center',
+    duplicates: 'Duplicates, not imported',
+    leftOut: 'Left out',
+    skipped: 'Skipped',
+    jobs_one: '1 job',
+    jobs_other: '{{count, number}} jobs',
+    rows_one: 'Row {{list}}',
+    rows_other: 'Rows {{list}}',
+    rowList_zero: '{{rows}}',
+    rowList_one: '{{rows}} and 1 more',
+    rowList_other: '{{rows}} and {{count, number}} more',
+    seeJobs: 'See the jobs',
+    resume: 'Back to the sheet',
+    another: 'Import another file',
+  },
 } as const;

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+
+import { t } from 'i18next';
+import { useForm } from 'react-hook-form';
+
+import type { ImportPreview } from '@psf/core';
+
+import { useRenewJobs } from '@/lib/hooks/office/useChangeJobs';
+import { useApi } from '@/lib/hooks/useApi';
+import { useObservable } from '@/lib/hooks/useObservable';
+import { importResolver, newImportValues } from '@/lib/imports/importForm';
+import { createImportSender } from '@/lib/imports/importSender';
+import { requestOf } from '@/lib/imports/previewer';
+import {
+  type RowFilter,
+  type RowGroups,
+  countUnassigned,
+  hasQuestions,
+} from '@/lib/imports/rows';
+import { showFieldErrors } from '@/lib/office/forms';
+import type { JobValues } from '@/lib/office/jobForm';
+import { receivedToSave } from '@/lib/office/receivedTime';
+import { randomId } from '@/lib/services/ids/randomId';
+
+import { usePreview } from './usePreview';
+import { useSheetChoices } from './useSheetChoices';
+import type { Source } from './useSheetSource';
+
+/** Why these rows cannot be imported yet, if they cannot. */
+function obstacleTo(preview: ImportPreview, { fault, ready }: RowGroups) {
+  if (hasQuestions(preview)) return t('imports.obstacle.question');
+  if (fault.length > 0) return t('imports.obstacle.faults');
+  return ready.length === 0 ? t('imports.obstacle.noRows') : undefined;
+}
+
+function useImportSender() {
+  const api = useApi();
+  const renewJobs = useRenewJobs();
+  const [sender] = useState(() =>
+    createImportSender(
+      (body) => api.importJobs(body).finally(renewJobs),
+      randomId
+    )
+  );
+  return { sender, sending: useObservable(sender.state) };
+}
+
+/** One source's way from its rows to jobs. */
+export function useSheetImport(source: Source, kept?: JobValues) {
+  const [defaultValues] = useState(() => kept ?? newImportValues());
+  const form = useForm({ defaultValues, resolver: importResolver });
+  const choices = useSheetChoices(source);
+  const preview = usePreview(choices, form.control);
+  const { answer, groups } = preview;
+  const { sender, sending } = useImportSender();
+  const [filter, setFilter] = useState<RowFilter>('all');
+  const [openRow, setOpenRow] = useState<number | null>(null);
+  const [wasHeldBack, setWasHeldBack] = useState(false);
+  const obstacle = answer ? obstacleTo(answer.preview, groups) : undefined;
+
+  /** As in the editor, a forgotten server is not taken for Unassigned. */
+  const asksForServer = () =>
+    form.getValues('assignedUserId') === '' &&
+    countUnassigned(groups.ready) > 0 &&
+    showFieldErrors(form, [['assignedUserId', t('jobEditor.noServer')]]);
+
+  function showWhyRefused() {
+    if (sender.state.get().phase === 'editing') preview.renew();
+  }
+
+  async function send({ clientId, receivedAt }: JobValues) {
+    if (asksForServer() || !answer || !preview.isCurrent) return;
+    setWasHeldBack(obstacle !== undefined);
+    if (groups.fault.length > 0) setFilter('fault');
+    if (obstacle) return;
+    await sender.send({
+      ...requestOf(answer.question),
+      clientId,
+      headingRow: answer.preview.headingRow,
+      columns: answer.preview.columns,
+      receivedAt: receivedToSave(receivedAt),
+      jobCount: groups.ready.length,
+    });
+    showWhyRefused();
+  }
+
+  return {
+    ...choices,
+    ...preview,
+    source,
+    form,
+    filter,
+    setFilter,
+    openRow,
+    setOpenRow,
+    openFirstFault() {
+      setFilter('fault');
+      setOpenRow(groups.fault[0]?.number ?? null);
+    },
+    sending,
+    obstacle: wasHeldBack ? obstacle : undefined,
+    submit: () => void form.handleSubmit(send, asksForServer)(),
+    retry: () => void sender.retry().then(showWhyRefused),
+    /** Goes back to the sheet, for its other rows or another of its sheets. */
+    resume() {
+      choices.forgetTaken();
+      preview.renew();
+      sender.startNext();
+      setFilter('all');
+    },
+  };
+}
+
+export type SheetImport = ReturnType<typeof useSheetImport>;
