@@ -3,37 +3,20 @@ import { type Pin, type Point, distanceBetween } from '@psf/core';
 
 import type { Db } from '../db';
 import {
+  type FoundPoint,
+  type FoundRange,
   type SearchArea,
-  listPoints,
-  listRanges,
-  listStreets,
+  hasAnyStreet,
+  listMatches,
 } from './queries';
-import { interpolate } from './streets/interpolation';
-import {
-  type House,
-  type Street,
-  houseKey,
-  readHouse,
-  readStreet,
-  splitAddressLine,
-  streetKey,
-} from './streets/streetAddress';
-import { STREET_TYPES } from './streets/streetWords';
+import { NUMBERS_PAST_END, findOnRanges } from './rangeMatching';
+import { houseKey } from './streets/houseNumbers';
+import { type Reading, readingsOf } from './streets/readings';
 
 /** Matches further than this from their middle are not one property. */
 const SAME_PROPERTY_M = 150;
 /** A point with no ZIP code must be this near, since towns can share a name. */
 const SAME_TOWN_M = 30_000;
-
-/** `Gasmer` means Gasmer Drive only where there is no Gasmer Court as well. */
-async function resolveStreetKey(db: Db, area: SearchArea, street: Street) {
-  if (street.type) return streetKey(street);
-  const keys = [undefined, ...STREET_TYPES].map((type) =>
-    streetKey({ ...street, type })
-  );
-  const [only, another] = await listStreets(db, area, keys);
-  return another ? undefined : only?.street;
-}
 
 /** The middle of the places, unless there are none or they disagree. */
 function centreOfCluster(places: Point[]): Point | null {
@@ -48,49 +31,73 @@ function centreOfCluster(places: Point[]): Point | null {
   return places.length > 0 && agree ? middle : null;
 }
 
-async function findPoints(
-  db: Db,
-  area: SearchArea,
-  street: string,
-  house: House
+function findPoints(
+  points: FoundPoint[],
+  { houses, streets }: Reading,
+  { centre }: SearchArea
 ) {
-  const exact = houseKey(house);
-  // 4301-B is more often a suite of 4301 than a house with its own point.
-  const unlettered = houseKey({ ...house, suffix: '' });
-  const rows = await listPoints(db, area, street, [exact, unlettered]);
-  const near = rows.filter(
-    (row) =>
-      row.postcode ||
-      (area.centre && distanceBetween(row, area.centre) <= SAME_TOWN_M)
+  const near = points.filter(
+    (point) =>
+      streets.includes(point.street) &&
+      (point.postcode ||
+        (centre && distanceBetween(point, centre) <= SAME_TOWN_M))
   );
-  const own = near.filter((row) => row.house === exact);
-  return own.length > 0 ? own : near;
+  if (near.length === 0) return [];
+  const house = houses
+    .map(houseKey)
+    .find((key) => near.some((point) => point.house === key));
+  const own = near.filter((point) => point.house === house);
+  const street = streets.find((key) => own.some((it) => it.street === key));
+  return own.filter((point) => point.street === street);
 }
 
-async function findOnRanges(
-  db: Db,
-  area: SearchArea,
-  street: string,
-  house: House
-) {
-  const ranges = await listRanges(db, area, street, house);
-  return ranges.flatMap((range) => interpolate(range, house.number) ?? []);
+function pinOf(
+  reading: Reading,
+  rows: { points: FoundPoint[]; ranges: FoundRange[] },
+  area: SearchArea
+): Pin | null {
+  const point = centreOfCluster(findPoints(rows.points, reading, area));
+  if (point) return { ...point, pinSource: 'point' };
+  const ranges = rows.ranges.filter(({ street }) =>
+    reading.streets.includes(street)
+  );
+  const along =
+    ranges.length > 0 &&
+    centreOfCluster(findOnRanges(ranges, reading.houses, area));
+  return along ? { ...along, pinSource: 'range' } : null;
 }
 
+function listMatchesOf(db: Db, area: SearchArea, readings: Reading[]) {
+  const houses = [...new Set(readings.map((it) => it.houses))].flat();
+  const numbers = houses.map(({ number }) => number);
+  return listMatches(db, area, {
+    streets: readings.flatMap(({ streets }) => streets),
+    houses: houses.map(houseKey),
+    lowest: Math.min(...numbers) - NUMBERS_PAST_END,
+    highest: Math.max(...numbers) + NUMBERS_PAST_END,
+  });
+}
+
+/** Takes one query, and a second if the line had to be guessed at. */
 export async function findImportedPin(
   db: Db,
   area: SearchArea,
   line: string
 ): Promise<Pin | null> {
-  const parts = splitAddressLine(line);
-  const house = parts && readHouse(parts.house);
-  const typedStreet = parts && readStreet(parts.street);
-  const street = typedStreet && (await resolveStreetKey(db, area, typedStreet));
-  if (!house || !street) return null;
+  const readings = readingsOf(line, area.states[0] ?? '', area.postcode);
+  if (readings.length === 0) return null;
+  const rows = await listMatchesOf(db, area, readings);
+  const [best, next] = readings.flatMap((reading) => {
+    const pin = pinOf(reading, rows, area);
+    return pin ? [{ ...reading, pin }] : [];
+  });
+  if (!best || best.guesses === next?.guesses) return null;
 
-  const points = await findPoints(db, area, street, house);
-  const point = centreOfCluster(points);
-  if (point) return { ...point, pinSource: 'point' };
-  const along = centreOfCluster(await findOnRanges(db, area, street, house));
-  return along && { ...along, pinSource: 'range' };
+  // `Gasmer` means Gasmer Drive only where there is no Gasmer Court as well.
+  const rivals = readings
+    .filter(({ guesses }) => guesses <= best.guesses)
+    .flatMap(({ streets }) => streets)
+    .filter((street) => !best.streets.includes(street));
+  const isInDoubt = rivals.length > 0 && (await hasAnyStreet(db, area, rivals));
+  return isInDoubt ? null : best.pin;
 }

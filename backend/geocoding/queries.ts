@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
+
 import type { Point } from '@psf/core';
 
 import type { Db } from '../db';
-import type { House } from './streets/streetAddress';
+import type { AddressPointRow, AddressRangeRow } from '../db/addressTables';
+import { isPostgres } from '../db/portable';
 
 export interface SearchArea {
   /** The state, and also '' (no state) if the ZIP code is known to lie in it. */
@@ -12,64 +15,71 @@ export interface SearchArea {
   centre: Point | null;
 }
 
-const selectLiveSources = (db: Db) =>
-  db.selectFrom('addressSources').select('id').where('status', '=', 'live');
+export type FoundPoint = Omit<AddressPointRow, 'sourceId' | 'state' | 'city'>;
+export type FoundRange = Omit<AddressRangeRow, 'sourceId' | 'state'>;
 
-const selectPoints = (db: Db, { states, postcode, city, centre }: SearchArea) =>
-  db
-    .selectFrom('addressPoints')
-    .where('sourceId', 'in', selectLiveSources(db))
-    .where('state', 'in', states)
-    .where((eb) =>
-      eb.or([
-        eb('postcode', '=', postcode),
-        ...(centre ? [eb.and({ postcode: '', city })] : []),
-      ])
-    );
+interface Wanted {
+  streets: string[];
+  houses: string[];
+  /** A range must hold a number between these. */
+  lowest: number;
+  highest: number;
+}
 
-const selectRanges = (db: Db, { states, postcode }: SearchArea) =>
-  db
-    .selectFrom('addressRanges')
-    .where('sourceId', 'in', selectLiveSources(db))
-    .where('state', 'in', states)
-    .where('postcode', '=', postcode);
+// These are written as SQL with each list as one value, since a spreadsheet
+// asks 10,000 times: one text is prepared once, and takes no time to build.
 
-/** Those of the street keys that the area has. */
-export const listStreets = (db: Db, area: SearchArea, keys: string[]) =>
-  selectPoints(db, area)
-    .select('street')
-    .where('street', 'in', keys)
-    .union(selectRanges(db, area).select('street').where('street', 'in', keys))
-    .execute();
+const inList = (db: Db, values: string[]) =>
+  isPostgres(db)
+    ? sql`= any(${values})`
+    : sql`in (select value from json_each(${JSON.stringify(values)}))`;
 
-export const listPoints = (
-  db: Db,
-  area: SearchArea,
-  street: string,
-  houses: string[]
-) =>
-  selectPoints(db, area)
-    .select(['house', 'postcode', 'lat', 'lon'])
-    .where('street', '=', street)
-    .where('house', 'in', houses)
-    .execute();
+const isOnStreets = (db: Db, { states }: SearchArea, streets: string[]) => sql`
+  "sourceId" in (select id from "addressSources" where status = 'live')
+  and street ${inList(db, streets)}
+  and state in (${sql.join(states)})`;
 
-/** The ranges that include a house. Their numbers may rise or fall. */
-export const listRanges = (
-  db: Db,
-  area: SearchArea,
-  street: string,
-  { prefix, number }: House
-) =>
-  selectRanges(db, area)
-    .selectAll()
-    .where('street', '=', street)
-    .where('housePrefix', '=', prefix)
-    .where('parity', 'in', ['both', number % 2 ? 'odd' : 'even'])
-    .where((eb) =>
-      eb.or([
-        eb('firstHouse', '<=', number).and('lastHouse', '>=', number),
-        eb('lastHouse', '<=', number).and('firstHouse', '>=', number),
-      ])
-    )
-    .execute();
+const isPointInArea = ({ postcode, city, centre }: SearchArea) =>
+  centre
+    ? sql`(postcode = ${postcode} or (postcode = '' and city = ${city}))`
+    : sql`postcode = ${postcode}`;
+
+/** The wanted points in the area, and ranges in it and the ZIP codes around it. */
+export async function listMatches(db: Db, area: SearchArea, wanted: Wanted) {
+  const { houses, lowest, highest } = wanted;
+  const onStreets = isOnStreets(db, area, wanted.streets);
+  const region = area.postcode.slice(0, 3);
+  const { rows } = await sql<
+    (FoundPoint & { path: null }) | (FoundRange & { house: null })
+  >`
+    select street, postcode, house, lat, lon, null as "housePrefix",
+      null as "firstHouse", null as "lastHouse", null as parity, null as side,
+      null as path
+    from "addressPoints"
+    where ${onStreets} and house ${inList(db, houses)} and ${isPointInArea(area)}
+    union all
+    select street, postcode, null, null, null, "housePrefix",
+      "firstHouse", "lastHouse", parity, side, path
+    from "addressRanges"
+    where ${onStreets} and postcode between ${`${region}00`} and ${`${region}99`}
+      and ("firstHouse" <= ${highest} or "lastHouse" <= ${highest})
+      and ("firstHouse" >= ${lowest} or "lastHouse" >= ${lowest})
+  `.execute(db);
+  return {
+    points: rows.filter((row) => row.path === null),
+    ranges: rows.filter((row) => row.house === null),
+  };
+}
+
+export async function hasAnyStreet(db: Db, area: SearchArea, keys: string[]) {
+  const onStreets = isOnStreets(db, area, keys);
+  const { rows } = await sql`
+    select street from "addressRanges"
+    where ${onStreets} and postcode = ${area.postcode}
+    union all
+    select street from "addressPoints"
+    where ${onStreets} and ${isPointInArea(area)}
+    limit 1
+  `.execute(db);
+  return rows.length > 0;
+}

@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '../common/invisibles';
 import { normalizedWords } from '../common/text';
 import type { Address } from './address';
 
@@ -8,11 +9,16 @@ const keyOf = (text: string) => normalizedWords(text).join() || text.trim();
 export const sameWords = (a: string, b: string) =>
   a === b || keyOf(a) === keyOf(b);
 
+/** Older releases kept the invisible marks of a pasted address. */
+const samePart = (a: string, b: string) =>
+  a === b || sameWords(withoutInvisibles(a), withoutInvisibles(b));
+
+const zipOf = ({ postcode }: Address) =>
+  withoutInvisibles(postcode).slice(0, 5);
+
 /** A ZIP code that one of them lacks makes no difference. */
 export const sameAddress = (a: Address, b: Address) =>
-  sameWords(a.addressLine, b.addressLine) &&
-  sameWords(a.city, b.city) &&
-  sameWords(a.state, b.state) &&
-  (!a.postcode ||
-    !b.postcode ||
-    sameWords(a.postcode.slice(0, 5), b.postcode.slice(0, 5)));
+  samePart(a.addressLine, b.addressLine) &&
+  samePart(a.city, b.city) &&
+  samePart(a.state, b.state) &&
+  (!a.postcode || !b.postcode || sameWords(zipOf(a), zipOf(b)));

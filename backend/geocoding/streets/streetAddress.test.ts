@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   houseKey,
+  isSameLine,
   readHouse,
   readStreet,
   splitAddressLine,
@@ -83,6 +84,27 @@ describe('an address line', () => {
   ])('%j names no one door', (line) => {
     expect(splitAddressLine(line)).toBeUndefined();
   });
+});
+
+describe('an edited line', () => {
+  it.each([
+    ['100 North Main Street Apt 4', '100 N. Main St, Apt 4'],
+    ['100 Ma\u200bin St', '100 Main St'],
+  ])('%j is the same door as %j', (one, other) => {
+    expect(isSameLine(one, other)).toBe(true);
+  });
+
+  it.each([
+    ['100 Main St Upper', '100 Main St Lower'],
+    ['100 Main St 4A', '100 Main St 4B'],
+    ['100-102 Main St', '100 Main St'],
+    ['0230 SW Gaines St', '230 SW Gaines St'],
+  ])(
+    '%j is another door than %j, though they may share a pin',
+    (one, other) => {
+      expect(isSameLine(one, other)).toBe(false);
+    }
+  );
 });
 
 // A change here needs a migration of the streets that are already imported.

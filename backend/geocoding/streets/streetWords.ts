@@ -11,6 +11,10 @@ export const STREET_TYPES = (
   'plz rd row run sq st ter tpke trce trl walk way xing'
 ).split(' ');
 
+/** The types that seldom end the name of a building or an estate. */
+export const ROAD_TYPES =
+  'ave blvd dr expy fwy hwy ln pike pkwy rd rte st tpke way'.split(' ');
+
 /** These are named for directions, never letters: `E Fwy` is East Freeway. */
 export const THROUGH_ROADS = 'byp expy fwy hwy loop pkwy tpke'.split(' ');
 
@@ -73,6 +77,8 @@ export const SHORT_SPELLINGS = new Map<string, string>([
   ['rt', 'rte'],
 ]);
 
+export const shortWord = (word: string) => SHORT_SPELLINGS.get(word) ?? word;
+
 export const DIRECTIONS = new Map(
   Object.entries({
     n: 'north',
@@ -88,6 +94,16 @@ export const DIRECTIONS = new Map(
     [long, short],
   ])
 );
+
+/** Whether the words are more than a direction, a type or a letter by itself. */
+export const namesStreet = (words: string[]) =>
+  words.length > 1 ||
+  words.some(
+    (word) =>
+      word.length > 1 &&
+      !DIRECTIONS.has(word) &&
+      !STREET_TYPES.includes(shortWord(word))
+  );
 
 /** Numbered roads, as written once their words are short. */
 export const ROAD_SPELLINGS: [RegExp, string][] = [
