@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { type TextInput, View } from 'react-native';
+import { type TextInput, View, useWindowDimensions } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
@@ -13,6 +13,7 @@ import {
   ClientFilter,
   ListSearch,
   ServerFilter,
+  StatusFilter,
 } from '@/components/desk/ListFilters';
 import { ActionNotices, ListFailure } from '@/components/desk/ListNotices';
 import { SelectionBar } from '@/components/desk/SelectionBar';
@@ -27,10 +28,15 @@ import { Text } from '@/components/ui/Text';
 import { isNarrowed, isOpenQueue } from '@/lib/desk/listFilter';
 import { listTitle, totalText } from '@/lib/desk/listText';
 
+/** In a narrower window, neither the columns nor the filters fit on one line. */
+const ROOMY_WIDTH = 1280;
+
 export function JobTablePage({ list, onAsk }: PageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filter, total, selection, exporting } = list;
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const Statuses = isNarrow ? StatusFilter : StatusSwitch;
   const table = useRef<TableHandle>(null);
   const search = useRef<TextInput>(null);
   const isSelecting = selection.jobs.length > 0 || selection.isLoading;
@@ -85,7 +91,7 @@ export function JobTablePage({ list, onAsk }: PageProps) {
             list={list}
           />
         </View>
-        {!isOpenQueue(filter.queue) && <StatusSwitch list={list} />}
+        {!isOpenQueue(filter.queue) && <Statuses list={list} />}
         <ClientFilter list={list} />
         <ServerFilter list={list} />
         {isNarrowed({ ...filter, status: undefined, q: undefined }) && (
@@ -101,6 +107,7 @@ export function JobTablePage({ list, onAsk }: PageProps) {
         <JobTable
           list={list}
           table={table}
+          isTall={isNarrow}
         />
       </View>
       {list.jobs !== list.latest && (

@@ -44,6 +44,7 @@ export function BulkButtons({ isDisabled, onAsk }: BulkButtonsProps) {
           ...assigneeOptions(users.data ?? []),
           { value: NO_SERVER, label: t('jobs.unassigned') },
         ]}
+        isSearchable
         notice={<MissingOptions source={users} />}
         onChoose={askToAssign}
       >

@@ -1,7 +1,5 @@
 import { type RefObject, useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { useWindowDimensions } from 'react-native';
-
 import {
   useFocusEffect,
   useLinkBuilder,
@@ -21,20 +19,19 @@ import { jobColumns } from './jobColumns';
 import type { ListProps } from './types';
 import { useServerNames } from './useServerNames';
 
-/** In a narrower window the eight columns do not fit on one line. */
-const ONE_LINE_WIDTH = 1280;
 const TALL_ROW_HEIGHT = 48;
 
 interface JobTableProps extends ListProps {
   table: RefObject<TableHandle | null>;
+  /** Gives each row two lines, for want of width. */
+  isTall: boolean;
 }
 
-export function JobTable({ list, table }: JobTableProps) {
+export function JobTable({ list, table, isTall }: JobTableProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { buildHref } = useLinkBuilder();
   const { filter, jobs, latest, total, selection, isOwnOnly } = list;
-  const isTall = useWindowDimensions().width < ONE_LINE_WIDTH;
   const isMailing = filter.queue === 'mailing';
   const serverNames = useServerNames(jobs);
   const columns = useMemo(

@@ -6,13 +6,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
 
-import { JOB_STATUSES } from '@psf/core';
+import { JOB_STATUSES, type JobSort } from '@psf/core';
 
 import {
   QueryPlaceholder,
   placeholderName,
 } from '@/components/office/QueryPlaceholder';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { type Option, Select } from '@/components/ui/Select';
 import {
   NO_SERVER,
   chosenServerOf,
@@ -21,9 +22,9 @@ import {
 import { PHONE_SORTS, sortText } from '@/lib/desk/listText';
 import { useClients } from '@/lib/hooks/office/useClients';
 import { useUsers } from '@/lib/hooks/office/useUsers';
+import { findOptions } from '@/lib/office/choiceSearch';
 import { byName, userOptions } from '@/lib/office/people';
 
-import { FilterMenu } from './FilterMenu';
 import type { ListProps } from './types';
 
 /** Says why a menu lacks its options, while it does. */
@@ -53,22 +54,60 @@ export function ListSearch({
   );
 }
 
+interface FilterProps<Value extends string> {
+  label: string;
+  /** Without the choice that turns the filter off. */
+  options: readonly (Option & { value: Value })[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+  offLabel?: string;
+  /** Stands in for a value that is not among the options. */
+  shown?: string;
+  source?: UseQueryResult;
+}
+
+function Filter<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  offLabel,
+  shown,
+  source,
+}: FilterProps<Value>) {
+  const { t } = useTranslation();
+  const unknown = source?.data
+    ? t('desk.filter.unknown')
+    : placeholderName(source);
+  return (
+    <Select
+      field={{ label, size: 'compact', shown: shown ?? unknown }}
+      options={[
+        { value: '', label: offLabel ?? t('jobs.filter.all') },
+        ...options,
+      ]}
+      value={value ?? ''}
+      find={findOptions}
+      notice={source && <MissingOptions source={source} />}
+      onChange={(chosen) =>
+        onChange(options.find((option) => option.value === chosen)?.value)
+      }
+    />
+  );
+}
+
 export function ClientFilter({ list: { filter, setFilter } }: ListProps) {
   const { t } = useTranslation();
   const clients = useClients();
   return (
-    <FilterMenu
-      title={t('jobs.label.clientId')}
-      options={[
-        { value: '', label: t('desk.filter.allClients') },
-        ...[...(clients.data ?? [])]
-          .sort(byName)
-          .map(({ id, name }) => ({ value: id, label: name })),
-      ]}
-      value={filter.clientId ?? ''}
-      shown={clients.data ? t('desk.filter.unknown') : placeholderName(clients)}
-      notice={<MissingOptions source={clients} />}
-      onChoose={(id) => setFilter({ clientId: id || undefined })}
+    <Filter
+      label={t('jobs.label.clientId')}
+      source={clients}
+      options={[...(clients.data ?? [])]
+        .sort(byName)
+        .map(({ id, name }) => ({ value: id, label: name }))}
+      value={filter.clientId}
+      onChange={(clientId) => setFilter({ clientId })}
     />
   );
 }
@@ -77,36 +116,31 @@ export function ServerFilter({ list: { filter, setFilter } }: ListProps) {
   const { t } = useTranslation();
   const users = useUsers();
   return (
-    <FilterMenu
-      title={t('desk.column.server')}
+    <Filter
+      label={t('desk.column.server')}
+      source={users}
       options={[
-        { value: '', label: t('desk.filter.allServers') },
         { value: NO_SERVER, label: t('jobs.unassigned') },
         ...userOptions(users.data ?? []),
       ]}
       value={chosenServerOf(filter)}
-      shown={users.data ? t('desk.filter.unknown') : placeholderName(users)}
-      notice={<MissingOptions source={users} />}
-      onChoose={(choice) => setFilter(paramsForServer(filter, choice))}
+      onChange={(choice) => setFilter(paramsForServer(filter, choice))}
     />
   );
 }
 
-/** A phone's chips have no room for Cancelled. */
+/** For where there is no room to show every status at once. */
 export function StatusFilter({ list: { filter, setFilter } }: ListProps) {
   const { t } = useTranslation();
   return (
-    <FilterMenu
-      title={t('jobs.filterLabel')}
-      options={[
-        { value: '' as const, label: t('jobs.filter.all') },
-        ...JOB_STATUSES.map((value) => ({
-          value,
-          label: t(`jobs.status.${value}`),
-        })),
-      ]}
-      value={filter.status ?? ''}
-      onChoose={(status) => setFilter({ status: status || undefined })}
+    <Filter
+      label={t('jobs.filterLabel')}
+      options={JOB_STATUSES.map((value) => ({
+        value,
+        label: t(`jobs.status.${value}`),
+      }))}
+      value={filter.status}
+      onChange={(status) => setFilter({ status })}
     />
   );
 }
@@ -114,15 +148,13 @@ export function StatusFilter({ list: { filter, setFilter } }: ListProps) {
 export function SortFilter({ list: { filter, setFilter } }: ListProps) {
   const { t } = useTranslation();
   return (
-    <FilterMenu
-      title={t('desk.sort.title')}
-      options={[
-        { value: '' as const, label: t('desk.sort.usual') },
-        ...PHONE_SORTS.map((value) => ({ value, label: sortText(value) })),
-      ]}
-      value={filter.sort ?? ''}
+    <Filter<JobSort>
+      label={t('desk.sort.title')}
+      offLabel={t('desk.sort.usual')}
+      options={PHONE_SORTS.map((value) => ({ value, label: sortText(value) }))}
+      value={filter.sort}
       shown={filter.sort && sortText(filter.sort)}
-      onChoose={(sort) => setFilter({ sort: sort || undefined })}
+      onChange={(sort) => setFilter({ sort })}
     />
   );
 }

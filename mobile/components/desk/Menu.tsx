@@ -1,178 +1,118 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { type LayoutRectangle, type TextInput, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 
-import { asChoice } from '@/components/ui/ChoiceRow';
-import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
+import { Dropdown } from '@/components/ui/Dropdown';
+import { Overlay } from '@/components/ui/Overlay';
 import { Pressable } from '@/components/ui/Pressable';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsAtDesk } from '@/components/ui/desk';
-import { focusForTyping } from '@/components/ui/webFocus';
+import { type Anchor, placeBeside } from '@/components/ui/dropdownPlace';
 import { findOptions } from '@/lib/office/choiceSearch';
 
-import { Popover } from './Popover';
-import { arrowKeyProps } from './keys';
-
-const MAX_WITHOUT_SEARCH = 12;
-const MAX_SHOWN = 40;
-
-export interface MenuProps<Value extends string> {
+interface MenuProps<Value extends string> {
   title: string;
   options: readonly { value: Value; label: string }[];
-  /** Makes the options a choice of one. Without it they are commands. */
-  value?: Value;
   onChoose: (value: Value) => void;
+  /** For a list of names, which can be typed into at the desk. */
+  isSearchable?: boolean;
   /** Says why options are missing. */
   notice?: ReactNode;
 }
 
-interface MenuRowProps {
-  label: string;
-  isChosen: boolean | undefined;
-  onPress: () => void;
-}
-
-function MenuRow({ label, isChosen, onPress }: MenuRowProps) {
-  const isAtDesk = useIsAtDesk();
-  return (
-    <Pressable
-      {...(isChosen === undefined
-        ? { role: 'button', onPress }
-        : asChoice({ label, isChosen, onPress }))}
-      className={clsx(
-        'flex-row items-center gap-2 rounded-sm px-3 py-1 active:opacity-70 web:-outline-offset-2',
-        isAtDesk ? 'min-h-8' : 'min-h-12',
-        isChosen ? 'bg-chosen' : 'web:hover:bg-soft'
-      )}
-    >
-      <Text
-        variant={isAtDesk ? 'label' : 'value'}
-        tone="strong"
-        className="flex-1"
-      >
-        {label}
-      </Text>
-      {isChosen && (
-        <Icon
-          name="tick"
-          color="accent"
-          size={18}
-        />
-      )}
-    </Pressable>
-  );
-}
-
-/** Beside its button at the desk, and a sheet on a phone. */
 function OpenMenu<Value extends string>({
   title,
   options,
-  value,
   onChoose,
+  isSearchable,
   notice,
   anchor,
   onClose,
-}: MenuProps<Value> & { anchor?: LayoutRectangle; onClose: () => void }) {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
-  const found = isSearching
-    ? (findOptions(options, query) as typeof options)
-    : options;
-  const isLong = options.length > MAX_WITHOUT_SEARCH;
-  const search = useRef<TextInput>(null);
-  useEffect(() => {
-    if (isLong) focusForTyping(search.current);
-  }, [isLong]);
-
-  const choose = (chosen: Value) => {
-    onClose();
-    onChoose(chosen);
-  };
-  const frame = {
-    title,
-    onClose,
-    pinned: isLong && (
-      <View {...arrowKeyProps}>
-        <SearchBox
-          ref={search}
-          label={t('common.search')}
-          value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={() =>
-            isSearching && found[0] && choose(found[0].value)
-          }
-        />
-      </View>
-    ),
-    children: (
-      <>
-        <View
-          role={value === undefined ? 'group' : 'radiogroup'}
-          aria-label={title}
-          {...arrowKeyProps}
-        >
-          {found.slice(0, MAX_SHOWN).map((option) => (
-            <MenuRow
-              key={option.value}
-              label={option.label}
-              isChosen={value === undefined ? value : option.value === value}
-              onPress={() => choose(option.value)}
-            />
-          ))}
-        </View>
+}: MenuProps<Value> & { anchor?: Anchor; onClose: () => void }) {
+  const window = useWindowDimensions();
+  if (anchor && isSearchable) {
+    return (
+      <Dropdown
+        {...{ title, options, notice, anchor, onClose }}
+        value=""
+        find={findOptions}
+        onChange={(value) => onChoose(value as Value)}
+      />
+    );
+  }
+  const rows = options.map(({ value, label }) => (
+    <Pressable
+      key={value}
+      role="button"
+      onPress={() => {
+        onClose();
+        onChoose(value);
+      }}
+      className={clsx(
+        'justify-center rounded-sm py-1 active:opacity-70 web:-outline-offset-2',
+        anchor ? 'min-h-8 px-2 web:hover:bg-soft' : 'min-h-12'
+      )}
+    >
+      <Text
+        variant={anchor ? 'caption' : 'large'}
+        tone="strong"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  ));
+  if (!anchor) {
+    return (
+      <Sheet {...{ title, onClose }}>
+        <View>{rows}</View>
         {notice}
-        {found.length === 0 && <Notice message={t('common.nothingFound')} />}
-        {found.length > MAX_SHOWN && (
-          <Notice
-            message={t('common.searchForMore', {
-              count: found.length - MAX_SHOWN,
-            })}
-          />
-        )}
-      </>
-    ),
-  };
-  return anchor ? (
-    <Popover
-      anchor={anchor}
-      {...frame}
-    />
-  ) : (
-    <Sheet
-      isTall={isLong}
-      {...frame}
-    />
+      </Sheet>
+    );
+  }
+  return (
+    <Overlay {...{ title, onClose }}>
+      {/* First, so that the focus starts in it. */}
+      <View
+        className="absolute z-10 rounded-md border border-edge bg-page p-1.5"
+        style={placeBeside(anchor, window)}
+      >
+        {rows}
+      </View>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        className="absolute inset-0 web:cursor-default web:outline-none"
+      />
+    </Overlay>
   );
 }
 
-/** Its child draws the button, given the function that opens the menu. */
+/**
+ * Commands beside their button at the desk, and in a sheet on a phone. The child
+ * draws the button, given the function that opens them.
+ */
 export function Menu<Value extends string>({
   children,
   ...menu
 }: MenuProps<Value> & { children: (open: () => void) => ReactNode }) {
   const isAtDesk = useIsAtDesk();
-  const [button, setButton] = useState<View | null>(null);
-  const [opened, setOpened] = useState<{ anchor?: LayoutRectangle }>();
-  function open() {
-    if (!isAtDesk) return setOpened({});
-    button?.measureInWindow((x, y, width, height) =>
-      setOpened({ anchor: { x, y, width, height } })
-    );
-  }
+  const [frame, setFrame] = useState<View | null>(null);
+  const [opened, setOpened] = useState<{ anchor?: Anchor }>();
   return (
-    <View
-      ref={setButton}
-      collapsable={false}
-      className="max-w-full"
-    >
-      {children(open)}
+    <>
+      <View
+        ref={setFrame}
+        collapsable={false}
+        className="max-w-full"
+      >
+        {children(() =>
+          setOpened(isAtDesk ? { anchor: frame?.getBoundingClientRect() } : {})
+        )}
+      </View>
       {opened && (
         <OpenMenu
           {...menu}
@@ -180,6 +120,6 @@ export function Menu<Value extends string>({
           onClose={() => setOpened(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }

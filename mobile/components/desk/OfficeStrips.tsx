@@ -46,9 +46,8 @@ function Strip({ label, className, children }: StripProps) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-6"
+      className="-mx-6 web:[scrollbar-width:thin]"
     >
       <View
         role="group"

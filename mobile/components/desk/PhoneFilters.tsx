@@ -52,19 +52,21 @@ export function PhoneFilters({
           {shown.server && <ServerFilter list={list} />}
           {shown.status && <StatusFilter list={list} />}
           {shown.sort && <SortFilter list={list} />}
-          {isOpen && !list.isOwnOnly && (
-            <Button
-              label={t('desk.selection.start')}
-              icon="tick"
-              variant="secondary"
-              size="snug"
-              onPress={() => {
-                setIsOpen(false);
-                onSelect();
-              }}
-            />
-          )}
-          {isOpen && <ExportMenu list={list} />}
+        </View>
+      )}
+      {isOpen && !list.isOwnOnly && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('desk.selection.start')}
+            icon="tick"
+            variant="secondary"
+            size="small"
+            onPress={() => {
+              setIsOpen(false);
+              onSelect();
+            }}
+          />
+          <ExportMenu list={list} />
         </View>
       )}
       {hasStatus && (

@@ -89,7 +89,9 @@ export function DueCell({
   const months = differenceInCalendarMonths(parseISO(day), parseISO(today));
   const date = shortDayText(day, Math.abs(months) <= NEAR_MONTHS ? day : today);
   const tone = DUE_TONES[urgency];
-  if (urgency === 'on') return <CellText>{date}</CellText>;
+  if (urgency === 'on') {
+    return <CellText numberOfLines={isTall ? 2 : 1}>{date}</CellText>;
+  }
   return (
     <View className={isTall ? 'flex-1' : 'flex-1 flex-row gap-1.5'}>
       <CellText

@@ -27,7 +27,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: 'caseNumber',
       title: t('jobs.label.caseNumber'),
-      width: isTall ? 128 : 144,
+      width: isTall ? 124 : 144,
       isSortable: true,
       cell: ({ caseNumber }) => (
         <CellText tone={caseNumber ? 'strong' : 'muted'}>
@@ -38,7 +38,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: 'recipient',
       title: t('jobs.label.recipientName'),
-      share: isTall ? 1.9 : 1.6,
+      share: isTall ? 2 : 1.6,
       isSortable: true,
       cell: (job) => <RecipientCell {...{ job, isTall }} />,
     },
@@ -54,11 +54,12 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: 'server',
       title: t('desk.column.server'),
+      width: isTall ? 96 : undefined,
       isSortable: true,
       cell: ({ assignedUserId: id }) => (
         <CellText
           tone={id ? 'strong' : 'warning'}
-          numberOfLines={isTall && id ? 2 : 1}
+          numberOfLines={isTall ? 2 : 1}
         >
           {id ? serverNames.get(id) : t('jobs.unassigned')}
         </CellText>
@@ -67,7 +68,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: isMailing ? 'mailing' : 'dueDate',
       title: t(isMailing ? 'navigation.place.mailing' : 'desk.column.due'),
-      width: isTall ? 96 : 132,
+      width: isTall && !isMailing ? 76 : 132,
       // Its queue is in that order unless another is chosen.
       isSortable: !isMailing,
       cell: (job) => <DueCell {...{ job, isTall, isMailing }} />,

@@ -1,5 +1,4 @@
 import type { ListKeys } from './types';
 
-// A phone has no such keys.
+/** A phone has no such keys. */
 export const useListKeys: (keys: ListKeys) => void = () => {};
-export const arrowKeyProps: object = {};

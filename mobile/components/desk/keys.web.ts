@@ -1,17 +1,8 @@
-import {
-  type KeyboardEvent as ReactKeyboardEvent,
-  useEffect,
-  useEffectEvent,
-} from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useIsFocused } from '@react-navigation/native';
 
 import type { ListKeys } from './types';
-
-const STEPS = new Map([
-  ['ArrowDown', 1],
-  ['ArrowUp', -1],
-]);
 
 export function useListKeys({ onSearch, onRows, onEscape }: ListKeys) {
   const handleKey = useEffectEvent((event: KeyboardEvent) => {
@@ -36,17 +27,3 @@ export function useListKeys({ onSearch, onRows, onEscape }: ListKeys) {
     return () => removeEventListener('keydown', listener, true);
   }, [isFocused]);
 }
-
-/** The arrows move through a menu's search box and options. */
-export const arrowKeyProps = {
-  onKeyDownCapture(event: ReactKeyboardEvent) {
-    const step = STEPS.get(event.key);
-    const menu = event.currentTarget.closest('[aria-modal=true]');
-    if (!step || !menu) return;
-    event.preventDefault();
-    const stops = [
-      ...menu.querySelectorAll<HTMLElement>('input, [role$=group] > *'),
-    ];
-    stops[stops.findIndex((stop) => stop === event.target) + step]?.focus();
-  },
-};

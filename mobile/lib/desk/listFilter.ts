@@ -52,19 +52,19 @@ export const keyOfList = (filter: JobFilter) =>
   [filter.sort, keyOfJobs(filter)].join();
 
 export const chosenServerOf = ({ queue, assignedUserId }: JobFilter) =>
-  assignedUserId ?? (queue === 'unassigned' ? NO_SERVER : '');
+  assignedUserId ?? (queue === 'unassigned' ? NO_SERVER : undefined);
 
 /** Unassigned jobs are a queue, which the server filter enters and leaves. */
 export function paramsForServer(
   { queue }: JobFilter,
-  choice: string
+  choice: string | undefined
 ): ListParams {
   if (choice === NO_SERVER) {
     return { queue: NO_SERVER, assignedUserId: undefined, status: undefined };
   }
   return {
     queue: queue === 'unassigned' ? undefined : queue,
-    assignedUserId: choice || undefined,
+    assignedUserId: choice,
   };
 }
 

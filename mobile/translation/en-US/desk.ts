@@ -2,7 +2,7 @@ export default {
   count_one: '1 job',
   count_other: '{{total}} jobs',
   inexact: '{{total}}+',
-  ownOnly: 'Only your own jobs are shown',
+  ownOnly: 'Only your own jobs are shown.',
   changed: 'This list has changed. Move the pointer off it to update it.',
   jobName: '{{caseNumber}} ({{recipientName}})',
   column: {
@@ -14,16 +14,13 @@ export default {
   due: { today: 'Today', overdue: 'Overdue' },
   filter: {
     title: 'Filter, sort and more',
-    chosen: '{{name}}: {{value}}',
-    allClients: 'All clients',
-    allServers: 'All servers',
     unknown: 'Not found',
     clear: 'Clear filters',
     places: 'Office',
   },
   sort: {
     title: 'Sort',
-    usual: 'Usual order',
+    usual: 'Usual',
     dueDate: 'Soonest due',
     '-dueDate': 'Latest due',
     newest: 'Newest',

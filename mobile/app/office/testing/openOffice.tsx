@@ -65,7 +65,7 @@ export async function open(name, params) {
         initialState={{ routes: [{ name: 'JobList' }, { name, params }] }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries({ JobList: Blank, ...officeScreens }).map(
+          {Object.entries({ ...officeScreens, JobList: Blank }).map(
             ([route, component]) => (
               <Stack.Screen
                 key={route}
