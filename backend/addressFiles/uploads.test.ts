@@ -9,13 +9,8 @@ import { LIMITS } from '@psf/core';
 import { readConfig } from '../config';
 import { openDatabase } from '../db';
 import { startOnReleased } from '../db/testing/releasedStorage';
-import {
-  ELM,
-  MAIN,
-  csv,
-  district,
-  gzipped,
-} from '../geocoding/testing/addressFiles';
+import { ELM, MAIN, csv } from '../geocoding/testing/addressFiles';
+import { district, gzipped } from '../geocoding/testing/features';
 import { tigerZip } from '../geocoding/testing/tigerZip';
 import { COORDINATOR } from '../testing';
 import { startJobOffice } from '../testing/jobOffice';

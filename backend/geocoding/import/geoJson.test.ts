@@ -1,15 +1,8 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 
-import {
-  MAIN,
-  MAIN_PIN,
-  csv,
-  district,
-  feature,
-  gzipped,
-  setUpGeocoding,
-} from '../testing/addressFiles';
+import { MAIN, MAIN_PIN, csv, setUpGeocoding } from '../testing/addressFiles';
+import { district, feature, gzipped } from '../testing/features';
 import { listSources } from './service';
 
 const { getDb, importFiles, pinFor, sourceFor } = setUpGeocoding();

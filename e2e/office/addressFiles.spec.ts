@@ -1,0 +1,69 @@
+import { gzipSync } from 'node:zlib';
+
+import {
+  HARRIS_ADDRESS,
+  button,
+  expect,
+  link,
+  place,
+  signIn,
+  test,
+  visibleText,
+} from '../support';
+import { dialog, fill, input, save } from '../support/officeSteps';
+
+test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+
+const { lat, lon } = HARRIS_ADDRESS;
+const DOWNLOAD = gzipSync(
+  JSON.stringify({
+    type: 'Feature',
+    properties: { number: '1001', street: 'PRESTON ST', postcode: '77002' },
+    geometry: { type: 'Point', coordinates: [lon, lat] },
+  })
+);
+const ZIP_CENTER = { lat: null, lon: null };
+
+async function upload(page, buffer: Buffer) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Upload a file').click();
+  const file = { name: 'source.geojson.gz', mimeType: 'application/gzip' };
+  await (await choosing).setFiles({ ...file, buffer });
+}
+
+test('an uploaded file renews a pin, which an open editor then keeps', async ({
+  page,
+  office,
+  server,
+  newDevice,
+}) => {
+  const job = await office.addJob(server, ZIP_CENTER);
+  await office.addJob(server, { ...ZIP_CENTER, addressLine: '7 Elm St' });
+  const editor = await newDevice();
+  await signIn(editor, office.coordinator);
+  await editor.goto(`/jobs/${job.id}/edit`);
+  await expect(input(editor, 'Recipient')).toHaveValue(job.recipientName);
+
+  await signIn(page, office.coordinator);
+  await place(page, 'Address files').click();
+  await expect(link(page, 'tl_2025_48201_addrfeat.zip')).toBeVisible();
+  await upload(page, DOWNLOAD.subarray(0, -9));
+  await expect(visibleText(page, /^It is not a whole gzip file/)).toBeVisible();
+
+  await upload(page, DOWNLOAD);
+  await expect(visibleText(page, '1 pin would improve')).toBeVisible();
+  await button(page, 'Renew 1 pin').click();
+  await expect(visibleText(page, '1 pin renewed')).toBeVisible();
+  await expect(visibleText(page, '1 pin is still a ZIP center')).toBeVisible();
+
+  await button(page, /^Remove Harris County, TX/).click();
+  await button(dialog(page), 'Remove').click();
+  await expect(visibleText(page, 'No address files yet')).toBeVisible();
+
+  await fill(editor, { Recipient: 'Jordan B. Avery' });
+  await save(editor);
+  expect(await office.get(`/jobs/${job.id}`)).toMatchObject({
+    ...{ lat, lon, pinSource: 'point' },
+    recipientName: 'Jordan B. Avery',
+  });
+});
