@@ -5,11 +5,16 @@ import { type Column, toPoint } from './points';
 
 export const isGeoJson = (head: Buffer) => /^\s*\{/.test(head.toString());
 
+/** A carriage return at the end of a chunk may be half of a line's end. */
+const LINE_END = /\r?\n|\r(?!$)/;
+
 async function* linesOf(chunks: AsyncIterable<Buffer>) {
   const decoder = new TextDecoder();
   let rest = '';
   for await (const chunk of chunks) {
-    const lines = (rest + decoder.decode(chunk, { stream: true })).split('\n');
+    const lines = (rest + decoder.decode(chunk, { stream: true })).split(
+      LINE_END
+    );
     rest = lines.pop() ?? '';
     yield { lines, isLast: false };
   }

@@ -100,7 +100,7 @@ export default function AddressFilesScreen() {
             />
             <UploadStatus
               sending={sending}
-              upload={upload}
+              files={files.data}
             />
             {sourceIds !== '' && !isBusy && (
               <PinRenewal

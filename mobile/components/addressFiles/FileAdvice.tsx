@@ -38,7 +38,7 @@ function CountyRow({ file, sources }: Imported & { file: CountyFile }) {
   const { t } = useTranslation();
   const { county, state, fips, zipPins, tigerUrl } = file;
   return (
-    <View className="border-t border-line pt-3">
+    <View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text
           variant="value"
@@ -125,11 +125,15 @@ export function FileAdvice({ sources }: Imported) {
           <Caption>{t('addressFiles.advice.tigerDetail')}</Caption>
         </View>
         {neediest.map((file) => (
-          <CountyRow
+          <View
             key={file.fips}
-            file={file}
-            sources={sources}
-          />
+            className="border-t border-line pt-3"
+          >
+            <CountyRow
+              file={file}
+              sources={sources}
+            />
+          </View>
         ))}
         <View className="gap-3 border-t border-line pt-3">
           <Caption>

@@ -18,6 +18,7 @@ export function OutsideLink({ label, url }: { label: string; url: string }) {
     <>
       <Pressable
         role="link"
+        href={url}
         className={`${height} max-w-full justify-center self-start active:opacity-70`}
         onPress={() =>
           void Linking.openURL(url).catch(() => setHasFailed(true))

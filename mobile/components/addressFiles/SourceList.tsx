@@ -15,10 +15,13 @@ import { useAddressFileChanges } from '@/lib/hooks/office/useAddressFiles';
 import { foundText, sourceTitle } from '@/lib/office/pinSourceText';
 import { localTime } from '@/lib/utils/timeText';
 
-const detailsOf = (source: AddressSource) =>
-  [foundText(source), source.fileName, localTime(source.importedAt, 'datetime')]
-    .filter(Boolean)
-    .join(' · ');
+const linesOf = (source: AddressSource) => [
+  [foundText(source), source.fileName].filter(Boolean).join(' · '),
+  localTime(source.importedAt, 'datetime'),
+];
+
+const byTitle = (one: AddressSource, other: AddressSource) =>
+  sourceTitle(one).localeCompare(sourceTitle(other));
 
 export function SourceList({ sources }: { sources: AddressSource[] }) {
   const { t } = useTranslation();
@@ -26,12 +29,12 @@ export function SourceList({ sources }: { sources: AddressSource[] }) {
   const [removing, setRemoving] = useState<AddressSource | null>(null);
   return (
     <Section title={t('addressFiles.sources.title')}>
-      <View className="border-t border-line">
-        {sources.map((source) => (
+      <View>
+        {[...sources].sort(byTitle).map((source) => (
           <ListRow
             key={source.id}
             title={sourceTitle(source)}
-            lines={[detailsOf(source)]}
+            lines={linesOf(source)}
             trailing={
               <Button
                 label={t('addressFiles.sources.remove')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import type { AddressUpload } from '@psf/core';
+import type { AddressFiles, AddressUpload } from '@psf/core';
 
 import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { failureText } from '@/components/sync/Failure';
@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { useAddressFileChanges } from '@/lib/hooks/office/useAddressFiles';
 import type { Sending } from '@/lib/hooks/office/useAddressUpload';
 import {
-  counted,
+  grouped,
   outcomeText,
   sizeText,
   uploaderText,
@@ -56,7 +56,7 @@ function Reading({ upload }: { upload: AddressUpload }) {
   const [isAsking, setIsAsking] = useState(false);
   const { id, fileName: name, fraction, count } = upload;
   const soFar = t('addressFiles.reading.detail', {
-    total: counted(count).total,
+    total: grouped(count),
   });
   return (
     <ProgressCard
@@ -99,19 +99,22 @@ function Outcome({ upload }: { upload: AddressUpload }) {
 
 interface UploadStatusProps {
   sending: Sending | null;
-  upload: AddressUpload | null;
+  files: AddressFiles;
 }
 
 /** This device's upload, and the backend's reading of the latest one. */
-export function UploadStatus({ sending, upload }: UploadStatusProps) {
-  // The backend has it, though its reply may have been lost.
+export function UploadStatus({ sending, files }: UploadStatusProps) {
+  const { upload, sources } = files;
+  // The backend can have it before its reply is here.
   const unsent = sending?.id === upload?.id ? null : sending;
   const isReading = upload?.status === 'reading';
+  const isRemoved =
+    !!upload?.result && sources.every(({ id }) => id !== upload.result?.id);
   return (
     <>
       {unsent && <SendingStatus sending={unsent} />}
       {upload && isReading && <Reading upload={upload} />}
-      {upload && !isReading && (!unsent || !!unsent.error) && (
+      {upload && !isReading && !isRemoved && !unsent && (
         <Outcome upload={upload} />
       )}
     </>

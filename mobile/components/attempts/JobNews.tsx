@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useJobClosure } from '@/lib/hooks/useJobClosure';
 import { useJob } from '@/lib/hooks/useJobs';
 import { useLocalAttempts } from '@/lib/hooks/useOutbox';
-import { changesTitle } from '@/lib/jobs/jobChanges';
+import { changesTitle, isOnlyBetterPin } from '@/lib/jobs/jobChanges';
 import { newHazardText } from '@/lib/jobs/newHazard';
 
 import { useAttemptState } from './AttemptContext';
@@ -55,9 +55,12 @@ export function JobNews({ onCompare }: JobNewsProps) {
       )
     );
   }
+  const isGoodNews = isOnlyBetterPin(changes);
+  const urgency = isEdit ? 'warning' : 'danger';
   return (
     <Banner
-      variant={isEdit ? 'warning' : 'danger'}
+      variant={isGoodNews ? 'plain' : urgency}
+      icon={isGoodNews ? 'tick' : 'warning'}
       title={changesTitle(changes)}
       detail={isEdit ? t('jobs.editKeepsDetails') : undefined}
       actionLabel={t('attempts.resume.compare')}

@@ -6,7 +6,11 @@ import { type Job, addressText } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
-import { changesTitle, findJobChanges } from '@/lib/jobs/jobChanges';
+import {
+  changesTitle,
+  findJobChanges,
+  isOnlyBetterPin,
+} from '@/lib/jobs/jobChanges';
 import { atFormerMain, droppedAddresses } from '@/lib/jobs/jobPlaces';
 
 import { type ScrollRef, useScrollToNews } from './useScrollToNews';
@@ -40,9 +44,11 @@ export function JobChangesBanner({ job, scroll }: JobChangesBannerProps) {
       value: before.replaceAll('\n', ', ') || t('attempts.resume.changes.none'),
     })
   );
+  const isGoodNews = isOnlyBetterPin(changes) && dropped.length === 0;
   return (
     <Banner
-      variant="danger"
+      variant={isGoodNews ? 'plain' : 'danger'}
+      icon={isGoodNews ? 'tick' : 'warning'}
       title={changesTitle(changes)}
       detail={[
         ...lines,

@@ -8,6 +8,7 @@ import { aDraft, aJob, aRule } from '@/testing/fixtures';
 import '@/translation';
 
 import {
+  changesTitle,
   findDraftChanges,
   findJobChanges,
   hasDeclined,
@@ -33,6 +34,13 @@ it('words a corrected address and pin, old beside new', () => {
       after: '29.761200, -95.369400\nMoved 111 m',
     },
   ]);
+});
+
+it('tells of a renewed pin as good news, unless more has changed', () => {
+  const atZipCenter = { ...basisOf(job, []), lat: 29.75, pinSource: 'zip' };
+  const titleOf = (now) => changesTitle(findJobChanges(atZipCenter, now));
+  expect(titleOf(job)).toBe('The pin is now more exact');
+  expect(titleOf({ ...job, caseNumber: '' })).not.toMatch(/pin/);
 });
 
 it.each([

@@ -4,7 +4,7 @@ import type { AddressSource, AddressUpload } from '@psf/core';
 
 import { localTime } from '@/lib/utils/timeText';
 
-const grouped = (count: number) => count.toLocaleString('en-US');
+export const grouped = (count: number) => count.toLocaleString('en-US');
 
 /** The values of a plural sentence that shows its count with commas. */
 export const counted = (count: number) => ({ count, total: grouped(count) });

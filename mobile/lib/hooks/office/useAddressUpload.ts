@@ -31,6 +31,7 @@ export function useAddressUpload() {
     queryFn: skipToken,
     gcTime: Infinity,
   });
+  const shown = () => queryClient.getQueryData<Sending | null>(queryKey);
   const show = (state: Sending | null) =>
     queryClient.setQueryData(queryKey, state);
 
@@ -59,7 +60,7 @@ export function useAddressUpload() {
   }
 
   async function send(file: PickedFile) {
-    const earlier = queryClient.getQueryData<Sending | null>(queryKey);
+    const earlier = shown();
     if (earlier && !earlier.error) return file.release();
     const controller = new AbortController();
     const { name, size } = file;
@@ -70,10 +71,12 @@ export function useAddressUpload() {
       show(null);
     } catch (error) {
       show(controller.signal.aborted ? null : { ...started, error });
-    } finally {
-      file.release();
-      void queryClient.invalidateQueries({ queryKey: filesKey });
     }
+    file.release();
+    await queryClient.invalidateQueries({ queryKey: filesKey });
+    // It may be only the reply that was lost.
+    const { upload } = queryClient.getQueryData<AddressFiles>(filesKey) ?? {};
+    if (upload?.id === started.id && shown()?.id === started.id) show(null);
   }
 
   return { sending: sending ?? null, send };
