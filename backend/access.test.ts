@@ -113,6 +113,12 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
   ['DELETE /rules/:id', OFFICE, newRule],
   ['GET /counties?state=TX', SIGNED_IN],
   ['POST /pins', OFFICE, () => ({ body: jobInput() })],
+  [
+    'POST /county-suggestions',
+    OFFICE,
+    () => ({ body: jobInput({ pinSource: 'manual' }) }),
+  ],
+  ['POST /towns', OFFICE, () => ({ body: jobInput() })],
   ['POST /time-zones', OFFICE, () => ({ body: jobInput() })],
   ['GET /jobs', OFFICE],
   ['GET /jobs?assigned=me', SIGNED_IN],

@@ -60,6 +60,8 @@ const VALID_BODIES = {
   }),
   'POST /rules/starters': () => ({ state: 'NY' }),
   'POST /pins': () => jobInput(),
+  'POST /county-suggestions': () => jobInput({ pinSource: 'manual' }),
+  'POST /towns': () => jobInput(),
   'POST /time-zones': () => jobInput(),
   'POST /rules': () =>
     ruleInput({ county: 'Harris', noServiceDays: [0], minRecipientAge: 16 }),

@@ -50,7 +50,8 @@ export async function findPin(db: Db, address: Address): Promise<Pin | null> {
 }
 
 function whyNoPin(address: Address) {
-  if (isMilitaryAddress(address)) return MILITARY_MESSAGE;
+  const isMilitaryZip = findZipCentre(zipOf(address))?.state === '';
+  if (isMilitaryZip || isMilitaryAddress(address)) return MILITARY_MESSAGE;
   const state = canonicalState(address.state);
   return TERRITORY_ZIPS[state]?.test(zipOf(address))
     ? `${stateName(state)} is a territory, where a ZIP code gives no pin. Give coordinates, or import an address file that has this address.`

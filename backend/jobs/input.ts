@@ -5,6 +5,7 @@ import {
   addressInputSchema,
   jobInputSchema,
   normalizedKey,
+  withoutInvisibles,
 } from '@psf/core';
 
 import type { Db } from '../db';
@@ -38,10 +39,15 @@ const PLAIN_FIELDS = Object.keys(jobInputSchema.fields).filter(
 
 const MULTILINE_FIELDS = ['instructions', 'hazard'];
 
-function tidied(name: string, value: unknown): unknown {
-  if (Array.isArray(value)) return value.map((item) => tidied(name, item));
-  if (typeof value !== 'string') return value;
-  return MULTILINE_FIELDS.includes(name) ? value.trim() : collapseSpaces(value);
+function tidied(name: string, value: unknown, stored: unknown): unknown {
+  if (Array.isArray(value)) {
+    return value.map((item) => tidied(name, item, stored)).filter(Boolean);
+  }
+  // Tidying what an earlier version stored would count as an edit.
+  if (typeof value !== 'string' || [stored].flat().includes(value))
+    return value;
+  const text = withoutInvisibles(value);
+  return MULTILINE_FIELDS.includes(name) ? text.trim() : collapseSpaces(text);
 }
 
 /** A field that was left out keeps its stored value. */
@@ -49,7 +55,7 @@ function plainFields(input: JobInput, stored?: JobFields) {
   const empty: Partial<JobFields> = EMPTY_FIELDS;
   const entries = PLAIN_FIELDS.map((name) => {
     const value = input[name] === undefined ? stored?.[name] : input[name];
-    return [name, tidied(name, value ?? empty[name])];
+    return [name, tidied(name, value ?? empty[name], stored?.[name])];
   });
   return Object.fromEntries(entries) as JobFields;
 }
@@ -81,6 +87,7 @@ export async function jobFields(
   stored?: JobFields
 ): Promise<JobFields> {
   const fields = plainFields(input, stored);
+  if (!fields.recipientName) throw invalid({ recipientName: 'Required' });
   const received = Date.parse(input.receivedAt ?? '');
   if (received > Date.now() + CLOCK_TOLERANCE_MS) {
     throw invalid({ receivedAt: 'Is in the future' });

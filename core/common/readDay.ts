@@ -1,5 +1,7 @@
 import { isValid, parseISO } from 'date-fns';
 
+import { withoutInvisibles } from './invisibles';
+
 const MONTHS =
   'january february march april may june july august september october november december'.split(
     ' '
@@ -13,7 +15,11 @@ const SPELLINGS = [
 
 /** Reads a day in US English: `3/4/27` (month first), `March 4th, 2027`, `4-Mar-27`. */
 export function readDay(written: string): string | null {
-  const words = (written.toLowerCase().match(/[a-z]+|\d+/g) ?? [])
+  const words = (
+    withoutInvisibles(written)
+      .toLowerCase()
+      .match(/[a-z]+|\d+/g) ?? []
+  )
     .filter((word) => !/^(st|nd|rd|th|of)$/.test(word))
     .join(' ')
     .replace(/^(sun|mon|tue|wed|thu|fri|sat)[a-z]* /, '');

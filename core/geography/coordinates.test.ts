@@ -26,7 +26,12 @@ describe('parseCoordinates', () => {
     'N 29° 45.624 W 095° 22.188',
     'geo:29.7604,-95.3698,15;u=35',
     'geo:0,0?q=29.7604,-95.3698(Front%20door)',
-    'https://www.google.com/maps/@29.7604,-95.3698,17z',
+    '29.76\u206004,\u00a0-95.3698\ufeff',
+    'https://www.google.com/maps/dir/Home/29.7604,-95.3698/@29.9,-95.5,12z',
+    'https://www.bing.com/maps?cp=29.9~-95.5&sp=point.29.7604_-95.3698_Door',
+    'https://bing.com/maps?rtp=pos.29.9_-95.5~pos.29.7604_-95.3698_Door&lvl=9',
+    'https://www.openstreetmap.org/?mlat=29.7604&mlon=-95.3698#map=9/29.9/-95.5',
+    'https://waze.com/ul?ll=29.7604,-95.3698&navigate=yes',
     'https://maps.google.com/?q=29.7604,-95.3698',
     'google.com/maps/search/29.7604,+-95.3698?entry=tts',
     'https://www.google.com/maps/search/?api=1&query=29.7604%2C-95.3698',
@@ -54,8 +59,6 @@ describe('parseCoordinates', () => {
     ['29.7604 N, -95.3698 E', 'unreadable'],
     [`29°75'00"N 95°22'11"W`, 'unreadable'],
     ['geo:0,0?q=901+Bagby+St', 'unreadable'],
-    ['https://www.google.com/maps/dir/A/B/@29.7,-95.3,12z', 'unreadable'],
-    ['https://maps.apple.com/?q=100%&sll=29.7,-95.3', 'unreadable'],
     ['29.7604, 95.3698', 'outOfRange'],
     ['297604, -953698', 'outOfRange'],
     ['0, 0', 'outOfRange'],
@@ -65,6 +68,23 @@ describe('parseCoordinates', () => {
     ['https://maps.apple/p/Ab12Cd', 'shortLink'],
   ])('refuses %j as %s', (text, reason) => {
     expect(parseCoordinates(text)).toEqual({ ok: false, reason });
+  });
+
+  it.each([
+    'https://www.google.com/maps/@29.7604,-95.3698,17z',
+    'https://www.google.com/maps/place/901+Bagby+St/@29.9,-95.5,11z',
+    'https://www.google.com/maps/search/bagby/@29.9,-95.5,11z',
+    'https://www.google.com/maps/dir/29.7,-95.3/B/@29.7,-95.3,12z',
+    'https://www.google.com/maps/@?api=1&map_action=map&center=29.9%2C-95.5',
+    'https://www.google.com/maps/embed?pb=!1m18!1d3463!2d-95.5!3d29.9!2m3',
+    'https://maps.google.com/?q=901+Bagby+St&ll=29.9,-95.5',
+    'https://maps.apple.com/?ll=29.9,-95.5&z=11',
+    'https://maps.apple.com/?q=100%&sll=29.7,-95.3',
+    'https://maps.apple.com/frame?center=29.9%2C-95.5&span=0.3%2C0.4',
+    'https://www.bing.com/maps?q=901+Bagby+St&cp=29.9%7E-95.5&lvl=11',
+    'https://www.openstreetmap.org/way/42#map=11/29.9/-95.5',
+  ])('refuses %j, which holds only the middle of the window', (link) => {
+    expect(parseCoordinates(link)).toEqual({ ok: false, reason: 'mapCenter' });
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '../common/invisibles';
 import type { Point } from './distance';
 
 export type CoordinatesProblem =
@@ -7,7 +8,9 @@ export type CoordinatesProblem =
   /** Longitude came first. */
   | 'swapped'
   /** Only the map's own site can expand it. */
-  | 'shortLink';
+  | 'shortLink'
+  /** The link says what the window showed, which may be far from the place. */
+  | 'mapCenter';
 
 export type ParsedCoordinates =
   { ok: true; point: Point } | { ok: false; reason: CoordinatesProblem };
@@ -32,7 +35,7 @@ export const isInUnitedStates = ({ lat, lon }: Point) =>
 const MAX_LENGTH = 4000;
 const LINK = /(?:https?:\/\/|geo:|maps:|\b[a-z]+\.[a-z.]{2,}\/)\S*/i;
 const SHORT_LINK =
-  /\b(?:goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p)\//i;
+  /\b(?:goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p|osm\.org\/go|binged\.it)\//i;
 const LABEL = /\b(?:lat(?:itude)?|l(?:ng|on|ong|ongitude))\b/g;
 const TOKEN = /[+-]?\d+(?:\.\d+)?|[nsew]/g;
 const PUNCTUATION = /^[\s,;:=/|()[\]{}<>°º˚'"′″‘’“”]*$/;
@@ -79,7 +82,6 @@ function readPair(typed: string): Point | null {
   const labelled = typed
     .toLowerCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/\b(north|south|east|west)\b/g, (word) => word.charAt(0));
   let text = labelled.replace(LABEL, ' ');
   if (!text.includes('.') && text.match(/\d,\d/g)?.length === 2) {
@@ -104,31 +106,40 @@ function unescapeLink(link: string) {
   }
 }
 
-/** Where links keep coordinates: the place itself first, the map's centre last. */
+/** Where the links of Google, Apple, Bing, OpenStreetMap and Waze keep a place. */
 const LINK_PLACES = [
   /.*!3d([-\d.]+)!4d([-\d.]+)/,
-  /[?&](?:coordinate|q|query|destination|daddr)=(?:loc:)?([^&(#]+)/,
+  /[?&](?:coordinate|q|query|where1|destination|daddr)=(?:loc:)?([^&(#]+)/,
   /\/maps\/(?:place|search)\/([^/?]+)/,
+  /\/maps\/dir\/(?:[^/]*\/)+?([^/@]+)\/?(?:$|[@?])/,
   /^geo:([-\d.]+), ?([-\d.]+)/i,
-  /[?&]ll=([^&#]+)/,
-  // The centre of a route or of a list of results is no place at all.
-  /\/maps\/(?:place\/[^/]*\/)?@([-\d.]+),([-\d.]+)/,
+  /[?&](?:sp=point\.|ppois=|rtp=[^&]*~pos\.)([-\d.]+)_([-\d.]+)[^&~]*(?:&|$)/,
+  /^(?=.*[?&]mlat=([-\d.]+))(?=.*[?&]mlon=([-\d.]+))/,
+  // Apple's `ll` is a pin only if it has a name. Google's never is.
+  /^(?:maps:|[^?]*maps\.apple\.)(?=.*[?&](?:q|address|auid)=).*[?&]ll=([^&#]+)/,
+  /^[^?]*waze\.com\/.*[?&](?:ll=|to=ll\.)([^&#]+)/,
 ];
 
-function readLink(link: string) {
-  const text = unescapeLink(link);
+const LINK_CENTER =
+  /(?:\/@|!3d|#map=[\d.]+\/|[?&](?:s?ll|center|viewpoint|cp|lat)=)-?\d/;
+
+function readPlace(link: string) {
   return LINK_PLACES.map((place) =>
-    readPair(place.exec(text)?.slice(1).join(', ') ?? '')
+    readPair(place.exec(link)?.slice(1).join(', ') ?? '')
   ).find((point) => point && (point.lat !== 0 || point.lon !== 0));
 }
 
 /** Reads a position as map apps give it: decimal, in minutes, or as a link. */
-export function parseCoordinates(text: string): ParsedCoordinates {
-  if (text.length > MAX_LENGTH) return { ok: false, reason: 'unreadable' };
+export function parseCoordinates(typed: string): ParsedCoordinates {
+  if (typed.length > MAX_LENGTH) return { ok: false, reason: 'unreadable' };
+  const text = withoutInvisibles(typed);
   if (SHORT_LINK.test(text)) return { ok: false, reason: 'shortLink' };
-  const link = LINK.exec(text)?.[0];
-  const point = link ? readLink(link) : readPair(text);
-  if (!point) return { ok: false, reason: 'unreadable' };
+  const link = unescapeLink(LINK.exec(text)?.[0] ?? '');
+  const point = link ? readPlace(link) : readPair(text);
+  if (!point) {
+    const reason = LINK_CENTER.test(link) ? 'mapCenter' : 'unreadable';
+    return { ok: false, reason };
+  }
   if (isInUnitedStates(point)) return { ok: true, point };
   const swapped = isInUnitedStates({ lat: point.lon, lon: point.lat });
   return { ok: false, reason: swapped ? 'swapped' : 'outOfRange' };

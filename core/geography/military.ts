@@ -13,11 +13,6 @@ export const MILITARY_MESSAGE =
 export const isMilitaryState = (text: string) =>
   /^(a[aep]|armedforces.*)$/.test(normalizedKey(text));
 
-export const isMilitaryAddress = (address: {
-  city: string;
-  state: string;
-  postcode: string;
-}) =>
+export const isMilitaryAddress = (address: { city: string; state: string }) =>
   isMilitaryState(address.state) ||
-  /^[adf]po(a[aep])?$/.test(normalizedKey(address.city)) ||
-  /^(09[0-8]|340|96[2-6])\d\d/.test(normalizedKey(address.postcode));
+  /^[adf]po(a[aep])?$/.test(normalizedKey(address.city));

@@ -1,4 +1,4 @@
-import { type InferType, boolean, object, string } from 'yup';
+import { type InferType, array, boolean, object, string } from 'yup';
 
 import { withoutInvisibles } from '../common/invisibles';
 import {
@@ -57,6 +57,11 @@ export type Pin = InferType<typeof pinSchema>;
 
 /** The IANA time zone at a pin, such as `America/Chicago`. */
 export const pinZoneSchema = object({ timeZone: filledText() });
+
+/** The towns in and around a ZIP code, its own first. */
+export const townsSchema = object({
+  towns: array(string().required()).required(),
+});
 
 /** With `lat` and `lon` the pin is manual; without, the backend geocodes. */
 export const addressInputSchema = streetAddressSchema.shape({

@@ -15,7 +15,9 @@ import {
 export type TownLookup = (zip: string) => readonly string[];
 
 const COUNTRY = /,? (u\.?s\.?(a\.?)?|united states( of america)?)$/i;
-const ZIP = /(?:,| -)? (\d{5})([ \u2010-\u2015-]?\d{4})?[.-]?$/;
+const ZIP = /(?:,| -)? (\d{5}|[1-9]\d{3})([ \u2010-\u2015-]?\d{4})?[.-]?$/;
+/** Their ZIP codes begin with a zero, which a spreadsheet drops. */
+const ZERO_STATES = ['CT', 'MA', 'ME', 'NH', 'NJ', 'RI', 'VT'];
 // A petition names it between the city and the state.
 const COUNTY = /^\D+ (county|parish)$/i;
 const MAX_STATE_WORDS = 3;
@@ -36,7 +38,7 @@ const stateCodeOf = (text: string) =>
 /** The state that ends a text, and what comes before it. */
 function takeState(text: string) {
   const words = text.split(' ');
-  for (let count = MAX_STATE_WORDS; count > 0; count--) {
+  for (let count = MAX_STATE_WORDS; count > 0; count -= 1) {
     const named = words.slice(-count).join(' ');
     // `Washington DC` is a city and a state.
     const isOneName =
@@ -45,6 +47,12 @@ function takeState(text: string) {
     if (state) return { state, rest: words.slice(0, -count).join(' ') };
   }
   return null;
+}
+
+/** A form may add the state to a city that already had it. New York is both. */
+function withoutRepeatedState(text: string, state: string) {
+  const again = state === 'NY' ? null : takeState(text);
+  return again?.state === state ? withoutComma(again.rest) : text;
 }
 
 /** How many of the last words are a known town: 0 if none, null if it is in doubt. */
@@ -68,7 +76,7 @@ function knownTownLength(keys: string[], towns: readonly string[]) {
 
 /** How many of the last words are the city, going by what comes before them. */
 function lengthAfterStreet(keys: string[]) {
-  for (let length = 1; length < MAX_CITY_WORDS; length++) {
+  for (let length = 1; length < MAX_CITY_WORDS; length += 1) {
     const start = keys.length - length;
     if (!endsStreet(keys, start - 1)) continue;
     return !isInDoubt(keys, start) && isLikeCity(keys.slice(start))
@@ -121,13 +129,16 @@ export function splitAddress(
   const named = takeState(whole.slice(0, zip?.index));
   if (!named) return null;
 
-  const { state, rest } = named;
-  const [, zip5 = '', plus4 = ''] = zip ?? [];
-  const place = takeCity(withoutComma(rest), (zip && townsOf?.(zip5)) || []);
+  const { state } = named;
   // With no ZIP code, "12 Oak Ct" is a street and not in Connecticut.
-  if (!zip && !rest.endsWith(',')) return null;
-  // Nor is "12 Oak St, Apt 4, Fl" in Florida.
-  if (!place) return zip || /^\D+$/.test(rest.slice(-3)) ? 'unclear' : null;
-  const postcode = zip5 + plus4.replace(/^\D?/, plus4 && '-');
+  if (!zip && !named.rest.endsWith(',')) return null;
+  const [, digits = '', plus4 = ''] = zip ?? [];
+  if (digits.length === 4 && !ZERO_STATES.includes(state)) return null;
+
+  const zip5 = digits && digits.padStart(5, '0');
+  const rest = withoutRepeatedState(withoutComma(named.rest), state);
+  const place = takeCity(rest, (zip && townsOf?.(zip5)) || []);
+  if (!place) return digits.length === 5 ? 'unclear' : null;
+  const postcode = plus4 ? `${zip5}-${plus4.slice(-4)}` : zip5;
   return { ...place, state, postcode };
 }

@@ -5,7 +5,7 @@ const setOf = (words: string) => new Set(words.split(' '));
 
 /** Followed by a number or a letter. */
 const UNITS = setOf(
-  '# apt apartment unit ste suite bldg building fl flr floor rm room lot spc ' +
+  '# apt apartment unit ste suite bldg blg building fl flr floor rm room lot spc ' +
     'space trlr trailer dept ph pmb box pob lockbox no number'
 );
 /** Followed by a number. */
@@ -22,7 +22,7 @@ const PLAIN_WORDS = setOf(
     'home work residence business the in at of'
 );
 const STREET_TYPES = setOf(
-  'st street ave av avenue blvd boulevard rd road dr drive ln lane ct court ' +
+  'st street ave av avenue blvd boulevard rd road dr drive ln lane ct crt court ' +
     'cir circle pl place ter terrace trl trail way pkwy parkway hwy highway ' +
     'fwy freeway expy expressway tpke turnpike'
 );
@@ -46,7 +46,7 @@ const PREMISES = setOf(
     'condominium condominiums townhomes townhouses lofts towers residences ' +
     'hotel motel hospital clinic complex dorm dormitory jail prison facility ' +
     'courthouse trailer rv mhp room dept department attn attention inc llc ' +
-    'corp company'
+    'corp company division'
 );
 /** Buildings end in these more often than towns do. */
 const BUILDING_ENDINGS = setOf(
@@ -54,6 +54,9 @@ const BUILDING_ENDINGS = setOf(
     'inn lodge mall campus square home homes living community office offices ' +
     'annex wing pavilion school university college church club resort arms ' +
     'terminal marina campground'
+);
+const INNER_ENDINGS = setOf(
+  'tower plaza center centre manor estates hall inn mall square street avenue ave blvd rd road'
 );
 const TOWNS_WITH_THE = setOf('bronx colony dalles plains villages woodlands');
 
@@ -73,12 +76,17 @@ export function isLikeCity(words: string[]) {
     isWingOrUnit ||
     words.some((w) => hasDigit(w) || PREMISES.has(w) || PARTS.has(w)) ||
     first.startsWith('#') ||
+    QUADRANTS.has(first) ||
+    // Of single letters, only those of N Miami and O Fallon begin a town.
+    /^[^nsewo]$/.test(first) ||
     (UNITS.has(first) && second.length <= 2) ||
     (first === 'the' && !TOWNS_WITH_THE.has(second)) ||
     /^(co|care of) |\b(home|business|office|industrial) park$/.test(
       words.join(' ')
     ) ||
     BUILDING_ENDINGS.has(last) ||
+    // A building or a street, and then the town.
+    words.slice(1, -1).some((word) => INNER_ENDINGS.has(word)) ||
     (words.length > 1 && STREET_TYPES.has(last)) ||
     /^(county|parish)$/.test(last)
   );

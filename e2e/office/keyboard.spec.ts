@@ -68,6 +68,7 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await enter(page, '1. Citation\n2. Petition', 'Tab');
   await paste(page, '1001 Preston St\nSuite 4\nHouston, Texas 77002\n');
   await expect(input(page, 'City')).toHaveValue('Houston');
+  await expect(button(page, 'County: Harris County')).toBeVisible();
   await press(page, 'Tab', 'Tab', 'Tab', 'Tab', 'Enter');
   await expect(search(page)).toBeFocused();
   await expectAccessible(page);

@@ -25,11 +25,12 @@ function candidatesFor(words: string, counties: County[]) {
   const matchers: ((county: County) => boolean)[] = [
     ({ name }) => keyOf(name) === key,
     ({ shortName }) => keyOf(shortName) === key,
+    ({ otherNames }) => otherNames.some((name) => keyOf(name) === key),
     // `Orleans County` can only be the parish. But a city is often outside
     // the county of its name, as Houston is, so that word is never dropped.
-    ({ shortName, formerNames }) =>
+    ({ shortName, otherNames }) =>
       !words.endsWith(' city') &&
-      [shortName, ...formerNames].some((name) => keyOf(name) === bareKey),
+      [shortName, ...otherNames].some((name) => keyOf(name) === bareKey),
   ];
   return matchers.map((fits) => counties.filter(fits)).find((c) => c.length);
 }

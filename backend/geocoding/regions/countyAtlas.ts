@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { findStateCode } from './states';
+import { findStateCode, otherCountyNames } from '@psf/core';
 
 export interface County {
   /** Five digits, of which the first two are the state's. */
@@ -12,8 +12,8 @@ export interface County {
   state: string;
   /** Without the kind: `Harris`. */
   shortName: string;
-  /** Names that it, or a county it was formed from, once had. */
-  formerNames: string[];
+  /** Such as `Brooklyn`, or a name that it once had. */
+  otherNames: string[];
 }
 
 interface Area {
@@ -33,23 +33,6 @@ const VALDEZ_CORDOVA_SUCCESSORS: Area[] = [
   { id: '02066', properties: { name: 'Copper River' } },
 ];
 
-const FORMER_NAMES: Record<string, string[]> = {
-  '02063': ['Valdez-Cordova'],
-  '02066': ['Valdez-Cordova'],
-  '02105': ['Skagway-Hoonah-Angoon'],
-  '02158': ['Wade Hampton'],
-  '02195': ['Wrangell-Petersburg'],
-  '02198': ['Prince of Wales-Outer Ketchikan'],
-  '02230': ['Skagway-Hoonah-Angoon'],
-  '02275': ['Wrangell-Petersburg'],
-  '11001': ['Washington', 'DC'],
-  '12086': ['Dade'],
-  '36047': ['Brooklyn'],
-  '36061': ['Manhattan'],
-  '36085': ['Staten Island'],
-  '46102': ['Shannon'],
-};
-
 /** The atlas has short names only. The first pattern that fits a code wins. */
 const KINDS: [RegExp, string][] = [
   [/^(11001|32510|66010)$/, ''],
@@ -66,12 +49,13 @@ const KINDS: [RegExp, string][] = [
 
 function toCounty({ id, properties }: Area, state: string): County {
   const kind = KINDS.find(([codes]) => codes.test(id))?.[1] ?? 'County';
+  const name = `${properties.name} ${kind}`.trim();
   return {
     fips: id,
     state,
-    name: `${properties.name} ${kind}`.trim(),
+    name,
     shortName: properties.name,
-    formerNames: FORMER_NAMES[id] ?? [],
+    otherNames: otherCountyNames(state, name),
   };
 }
 

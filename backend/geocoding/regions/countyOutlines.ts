@@ -52,6 +52,13 @@ function readOutlines() {
 
 let outlines: Map<string, Outline> | undefined;
 
+const findOutline = (county: County) =>
+  (outlines ??= readOutlines()).get(outlineIdOf(county));
+
+/** A few small cities in Virginia are drawn as a triangle, or less. */
+export const isCollapsed = (county: County) =>
+  findOutline(county)?.rings.every((ring) => ring.length <= 8) ?? true;
+
 /** From the origin to the nearest point between two others. */
 function distanceToEdge(x1: number, y1: number, x2: number, y2: number) {
   const [dx, dy] = [x2 - x1, y2 - y1];
@@ -62,12 +69,12 @@ function distanceToEdge(x1: number, y1: number, x2: number, y2: number) {
 
 /** Metres from a point to a county, and 0 inside it. Infinity if beyond `reach`. */
 export function distanceToCounty(point: Point, county: County, reach: number) {
-  const outline = (outlines ??= readOutlines()).get(outlineIdOf(county));
+  const outline = findOutline(county);
+  if (!outline) return Infinity;
   // Over these distances the ground is as good as flat.
   const eastward = METRES_PER_DEGREE * Math.cos((point.lat * Math.PI) / 180);
   const x = (lon = 0) => (lon - point.lon) * eastward;
   const y = (lat = 0) => (lat - point.lat) * METRES_PER_DEGREE;
-  if (!outline) return Infinity;
   const { rings, south, north, west, east } = outline;
   if (Math.max(x(west), -x(east), y(south), -y(north)) > reach) return Infinity;
 

@@ -14,7 +14,7 @@ import { placeWords } from './placeWords';
 export interface ZipCentre extends Point {
   state: string;
   town: string;
-  /** The last three digits of the FIPS code of the county that has most of it. */
+  /** The last three digits of the FIPS code of its county, says GeoNames. */
   countyCode: string;
 }
 
@@ -45,7 +45,7 @@ function rowAt(rows: Buffer, at: number): ZipCentre {
 }
 
 /** The first five digits of an address's ZIP code. */
-export const zipOf = ({ postcode }: Address) =>
+export const zipOf = ({ postcode }: Pick<Address, 'postcode'>) =>
   withoutInvisibles(postcode).trim().slice(0, 5);
 
 const centresByZip = new LRUCache({

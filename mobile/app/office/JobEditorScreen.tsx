@@ -1,23 +1,63 @@
+import { useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
+
+import { type Job, stampWithOffset } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { EditorLoader } from '@/components/office/EditorLoader';
-import { JobForm } from '@/components/office/JobForm';
+import { type JobExits, JobForm } from '@/components/office/JobForm';
+import { QueryPlaceholder } from '@/components/office/QueryPlaceholder';
+import { Screen } from '@/components/ui/Screen';
 import { useOfficeJob } from '@/lib/hooks/office/useOfficeJobs';
+import { copyOfJob, nextJobAfter } from '@/lib/office/jobStart';
 
-export default function JobEditorScreen({
-  route,
-  navigation,
-}: ScreenProps<'JobEditor'>) {
+/** New jobs, one after another. The first may start as a copy. */
+function NewJobs({ original, exits }: { original?: Job; exits: JobExits }) {
+  const [previous, setPrevious] = useState<Job>();
+  const [copy] = useState(
+    () =>
+      original && copyOfJob(original, stampWithOffset(Date.now()).slice(0, 10))
+  );
+  return (
+    // Each job has a form of its own, and so an id of its own.
+    <JobForm
+      key={previous?.id}
+      start={previous ? nextJobAfter(previous) : copy}
+      copyOf={previous ? undefined : original}
+      exits={{ ...exits, another: setPrevious }}
+    />
+  );
+}
+
+function CopiedJob({ jobId, exits }: { jobId: string; exits: JobExits }) {
   const { t } = useTranslation();
-  const { jobId = '' } = route.params;
-  const query = useOfficeJob(jobId, jobId !== '');
-  const exits = {
-    saved: () => navigation.goBack(),
-    deleted: () => navigation.popTo('JobList'),
-  };
+  const query = useOfficeJob(jobId, true);
+  // The form outlasts any later change to the job, even its deletion.
+  const [original, setOriginal] = useState<Job>();
+  if (!original && query.data && !query.isFetching) setOriginal(query.data);
 
-  if (!jobId) return <JobForm exits={exits} />;
+  if (original)
+    return (
+      <NewJobs
+        original={original}
+        exits={exits}
+      />
+    );
+  return (
+    <Screen title={t('jobEditor.copy.title')}>
+      <QueryPlaceholder
+        query={query}
+        offlineMessage={t('jobEditor.copy.offline')}
+        emptyMessage={query.isFetching ? undefined : t('office.job.gone')}
+      />
+    </Screen>
+  );
+}
+
+function StoredJob({ jobId, exits }: { jobId: string; exits: JobExits }) {
+  const { t } = useTranslation();
+  const query = useOfficeJob(jobId, true);
   return (
     <EditorLoader
       kind="job"
@@ -36,4 +76,32 @@ export default function JobEditorScreen({
       )}
     </EditorLoader>
   );
+}
+
+export default function JobEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'JobEditor'>) {
+  const { jobId, copyOf } = route.params;
+  const exits = {
+    saved: () => navigation.goBack(),
+    deleted: () => navigation.popTo('JobList', undefined, { merge: true }),
+  };
+  if (jobId)
+    return (
+      <StoredJob
+        key={jobId}
+        jobId={jobId}
+        exits={exits}
+      />
+    );
+  if (copyOf)
+    return (
+      <CopiedJob
+        key={copyOf}
+        jobId={copyOf}
+        exits={exits}
+      />
+    );
+  return <NewJobs exits={exits} />;
 }

@@ -21,6 +21,7 @@ import { isSameBuilding } from '@/lib/attempts/addressProposal';
 import { countyChoices } from '@/lib/attempts/doorAddress';
 import { useJob, useRules } from '@/lib/hooks/useJobs';
 import { findOptions } from '@/lib/office/choiceSearch';
+import { countyOptions } from '@/lib/office/countyOptions';
 import { addressKindText } from '@/lib/utils/addressText';
 
 import {
@@ -150,7 +151,7 @@ function CountyField() {
         field={{ label, hint: t('attempts.optional'), shown: value }}
         options={[
           { value: '', label: t('attempts.address.notSure') },
-          ...counties.map((county) => ({ value: county, label: county })),
+          ...countyOptions(state, counties),
         ]}
         find={findOptions}
         value={value}

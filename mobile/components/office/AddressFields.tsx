@@ -1,12 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ADDRESS_KINDS } from '@psf/core';
+import { ADDRESS_KINDS, MILITARY_STATES } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
 import type { FormAddress } from '@/lib/hooks/office/useAddress';
+import { useCountySuggestion } from '@/lib/hooks/office/useCountySuggestion';
+import { useTowns } from '@/lib/hooks/office/useTowns';
 import { addressKindText } from '@/lib/utils/addressText';
 
+import { CountyNote } from './CountyNote';
 import { FormChips } from './FormChips';
 import { FieldRow } from './FormSection';
 import { FormToggle } from './FormToggle';
@@ -14,6 +17,14 @@ import { PinFields } from './PinFields';
 import { CountyPicker, StatePicker } from './PlacePickers';
 import { TimeZonePicker } from './TimeZonePicker';
 import { PROPER_NAME } from './inputPresets';
+
+/** More than one character came at once, perhaps in place of a longer text. */
+function isPaste(before: string, after: string) {
+  const changedAt = after
+    .split('')
+    .findIndex((letter, at) => letter !== before[at]);
+  return changedAt >= 0 && !before.endsWith(after.slice(changedAt + 1));
+}
 
 interface AddressFieldsProps {
   address: FormAddress;
@@ -29,16 +40,26 @@ export function AddressFields({
   onStreetEntered,
 }: AddressFieldsProps) {
   const { t } = useTranslation();
-  const { form, name, stored } = address;
-  const { control, setValue } = form;
+  const { form, name, values, stored } = address;
+  const { control, getValues, setValue } = form;
+  const towns = useTowns();
+  const suggestion = useCountySuggestion(address);
+  const isCountyFilled =
+    values.county !== '' && values.county === values.filledCounty;
   const { field: street } = useController({
     control,
     name: `${name}.addressLine`,
   });
+  const spreadStreet = () => {
+    onStreetEntered();
+    void towns
+      .loadFor(getValues(`${name}.addressLine`))
+      .then((wasUnclear) => wasUnclear && onStreetEntered());
+  };
   const handleStreet = (text: string) => {
-    const isPasted = text.length > street.value.length + 1;
+    const isPasted = isPaste(street.value, text);
     street.onChange(text);
-    if (isPasted) onStreetEntered();
+    if (isPasted) spreadStreet();
   };
   const unknownHint = (part: 'postcode' | 'county') =>
     stored?.[part] === '' ? t('jobEditor.address.unknownAtTheDoor') : undefined;
@@ -55,7 +76,7 @@ export function AddressFields({
         multiline
         style={{ minHeight: 48 }}
         onChangeText={handleStreet}
-        onBlur={onStreetEntered}
+        onBlur={spreadStreet}
       />
       <FieldRow>
         <FormInput
@@ -67,6 +88,7 @@ export function AddressFields({
         <StatePicker
           control={control}
           name={`${name}.state`}
+          knownName={MILITARY_STATES[values.state]}
           onChanged={() =>
             setValue(`${name}.county`, '', { shouldDirty: true })
           }
@@ -85,9 +107,19 @@ export function AddressFields({
           control={control}
           name={`${name}.county`}
           stateName={`${name}.state`}
-          hint={unknownHint('county')}
+          first={suggestion?.possible}
+          hint={
+            isCountyFilled
+              ? t('jobEditor.county.filled')
+              : unknownHint('county')
+          }
+          onPicked={() => setValue(`${name}.filledCounty`, '')}
         />
       </FieldRow>
+      <CountyNote
+        address={address}
+        suggestion={suggestion}
+      />
       <PinFields address={address} />
       <FieldRow>
         <TimeZonePicker address={address} />

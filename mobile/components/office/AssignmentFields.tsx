@@ -35,7 +35,10 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
             assignee === UNASSIGNED ? t('jobEditor.unassignedHint') : undefined
           }
           options={[
-            ...assigneeOptions(users.data ?? [], job?.assignedUserId),
+            ...assigneeOptions(
+              users.data ?? [],
+              job?.assignedUserId ?? assignee
+            ),
             { value: UNASSIGNED, label: t('jobs.unassigned') },
           ]}
           source={users}

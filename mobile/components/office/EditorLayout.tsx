@@ -4,7 +4,10 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useState,
 } from 'react';
+
+import { View } from 'react-native';
 
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { useIsAtDesk } from '@/components/ui/desk';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import type { SavingForm } from '@/lib/hooks/office/useEditor';
 import { invalidFieldLabels } from '@/lib/office/forms';
@@ -39,7 +43,8 @@ interface FooterProps<Values extends FieldValues> {
 function Footer<Values extends FieldValues>({
   editor,
   labels,
-}: FooterProps<Values>) {
+  children,
+}: FooterProps<Values> & { children: ReactNode }) {
   const { t } = useTranslation();
   const state = useFormState({ control: editor.form.control });
   const goneMessage = use(GoneContext);
@@ -55,12 +60,41 @@ function Footer<Values extends FieldValues>({
         <SaveFailure failure={editor.failure} />
       )}
       <FieldsToCheck labels={invalidFieldLabels(state, labels)} />
-      <Button
-        label={t('common.save')}
-        loading={editor.isSaving}
-        onPress={editor.submit}
-      />
+      {children}
     </>
+  );
+}
+
+interface SaveButtonsProps {
+  isSaving: boolean;
+  /** Which was pressed last. Undefined for a form that has only Save. */
+  isAddingAnother: boolean | undefined;
+  onSave: (isAddingAnother: boolean) => void;
+}
+
+function SaveButtons({ isSaving, isAddingAnother, onSave }: SaveButtonsProps) {
+  const { t } = useTranslation();
+  const isAtDesk = useIsAtDesk();
+  const save = (className?: string) => (
+    <Button
+      label={t('common.save')}
+      loading={isSaving && !isAddingAnother}
+      className={className}
+      onPress={() => onSave(false)}
+    />
+  );
+  if (isAddingAnother === undefined) return save();
+  return (
+    <View className="flex-row justify-end gap-2">
+      <Button
+        label={t('jobEditor.saveAndAddAnother')}
+        variant="secondary"
+        loading={isSaving && isAddingAnother}
+        className="shrink"
+        onPress={() => onSave(true)}
+      />
+      {save(isAtDesk ? 'min-w-32' : 'grow')}
+    </View>
   );
 }
 
@@ -71,6 +105,9 @@ interface EditorLayoutProps<
   subtitle?: string;
   /** Set once the record is saved or deleted, to leave without the discard dialog. */
   exit: (() => void) | undefined;
+  /** Offers "Save and add another", after which it is called in place of `exit`. */
+  onAddAnother?: () => void;
+  isWide?: boolean;
   children: ReactNode;
 }
 
@@ -79,14 +116,19 @@ export function EditorLayout<Values extends FieldValues>({
   title,
   subtitle,
   exit,
+  onAddAnother,
+  isWide,
   children,
   ...footer
 }: EditorLayoutProps<Values>) {
-  const { review } = footer.editor;
+  const { review, isSaving, submit } = footer.editor;
+  const [isAddingAnother, setIsAddingAnother] = useState(false);
   const isFinished = exit !== undefined;
   const isGuarded = footer.editor.isDirty && !isFinished;
   const discardDialog = useLeaveGuard(isGuarded);
-  const leave = useEffectEvent(() => exit?.());
+  const leave = useEffectEvent(() =>
+    (isAddingAnother ? onAddAnother : exit)?.()
+  );
   useEffect(() => {
     if (isFinished) leave();
   }, [isFinished]);
@@ -95,7 +137,20 @@ export function EditorLayout<Values extends FieldValues>({
     <Screen
       title={title}
       subtitle={subtitle}
-      footer={<Footer {...footer} />}
+      isWide={isWide}
+      footer={
+        <Footer {...footer}>
+          <SaveButtons
+            isSaving={isSaving}
+            isAddingAnother={onAddAnother && isAddingAnother}
+            onSave={(isAnother) => {
+              if (isSaving || isFinished) return;
+              setIsAddingAnother(isAnother);
+              submit();
+            }}
+          />
+        </Footer>
+      }
     >
       <OfflineWarning />
       {footer.editor.isResumed && <ResumedNote />}

@@ -2,7 +2,10 @@ import { Children, type ReactNode } from 'react';
 
 import { View } from 'react-native';
 
+import { clsx } from 'clsx';
+
 import { Section } from '@/components/ui/Section';
+import { useIsAtDesk } from '@/components/ui/desk';
 
 interface FormSectionProps {
   title: string;
@@ -25,8 +28,30 @@ export function FieldRow({ children }: { children: ReactNode }) {
   return (
     <View className="flex-row flex-wrap gap-x-6 gap-y-5">
       {Children.map(children, (field) => (
-        <View className="max-w-full grow basis-[17rem]">{field}</View>
+        <View className="max-w-full grow basis-60">{field}</View>
       ))}
+    </View>
+  );
+}
+
+/** Two parts of a form: side by side at the desk, where Tab goes down each in turn. */
+export function FormColumns({
+  children: [first, second],
+}: {
+  children: [ReactNode, ReactNode];
+}) {
+  const isAtDesk = useIsAtDesk();
+  return (
+    <View className={isAtDesk ? 'max-w-[90rem] flex-row gap-8' : 'gap-5'}>
+      <View className={clsx('gap-5', isAtDesk && 'flex-1')}>{first}</View>
+      <View
+        className={clsx(
+          'gap-5',
+          isAtDesk && 'flex-1 border-l border-line pl-8'
+        )}
+      >
+        {second}
+      </View>
     </View>
   );
 }

@@ -45,6 +45,8 @@ interface FormSelectProps<
   /** A dialog that makes a new option, which is then chosen. */
   addAction?: { label: string; Dialog: (props: AddDialogProps) => ReactNode };
   onChanged?: () => void;
+  /** Called for any choice, even of the value that it had. */
+  onPicked?: () => void;
 }
 
 /** A picker bound to one field of a form. */
@@ -60,6 +62,7 @@ export function FormSelect<Values extends FieldValues>({
   prerequisite,
   addAction,
   onChanged,
+  onPicked,
 }: FormSelectProps<Values>) {
   const { t } = useTranslation();
   const {
@@ -106,6 +109,7 @@ export function FormSelect<Values extends FieldValues>({
         }
         addAction={addAction && { label: addAction.label, onPress: setNewName }}
         onChange={(chosen) => {
+          onPicked?.();
           if (chosen === value) return;
           onChange(chosen);
           onChanged?.();

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { Job, JobInput } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
-import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
+import { useAddressHelp } from '@/lib/hooks/office/useAddressHelp';
 import { useClients } from '@/lib/hooks/office/useClients';
 import { useEditor } from '@/lib/hooks/office/useEditor';
 import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
-import { usePinCheck } from '@/lib/hooks/office/usePin';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import type { SaveTarget } from '@/lib/office/createOrUpdate';
 import {
@@ -20,10 +19,10 @@ import {
   jobResolver,
   jobValuesOf,
   prefilledJobValues,
-  splitFullAddresses,
   toJobInput,
 } from '@/lib/office/jobForm';
-import { jobFieldLabels, jobName } from '@/lib/office/jobLabels';
+import { jobFieldLabels } from '@/lib/office/jobLabels';
+import type { JobStart } from '@/lib/office/jobStart';
 import { jobMerge } from '@/lib/office/merging/jobMerge';
 import { nameIn } from '@/lib/office/merging/nameIn';
 import { randomId } from '@/lib/services/ids/randomId';
@@ -32,9 +31,9 @@ import { AddressSection } from './AddressSection';
 import { AssignmentFields } from './AssignmentFields';
 import { CaseFields } from './CaseFields';
 import { ClientPicker } from './ClientPicker';
-import { DeleteButton } from './DeleteButton';
+import { DeleteJobButton } from './DeleteJobButton';
 import { EditorLayout } from './EditorLayout';
-import { FieldRow, FormSection } from './FormSection';
+import { FieldRow, FormColumns, FormSection } from './FormSection';
 import { RecipientFields } from './RecipientFields';
 import { RulesPreview } from './RulesPreview';
 import { VERBATIM } from './inputPresets';
@@ -49,19 +48,30 @@ interface JobSource {
   savedMessage: (job: Job) => string;
 }
 
+export interface JobExits {
+  saved: () => void;
+  deleted: () => void;
+  /** Offers "Save and add another", and is given the job that it saved. */
+  another?: (saved: Job) => void;
+}
+
 interface JobFormProps {
   /** The job to edit. Without one it creates a job. */
   job?: Job;
   source?: JobSource;
-  exits: Record<'saved' | 'deleted', () => void>;
+  /** What a new job's form holds at first. */
+  start?: JobStart;
+  /** The job that `start` is a copy of. */
+  copyOf?: Job;
+  exits: JobExits;
 }
 
-export function JobForm({ job, source, exits }: JobFormProps) {
+export function JobForm({ job, source, start, copyOf, exits }: JobFormProps) {
   const { t } = useTranslation();
   const mutations = useJobMutations();
-  const checkPin = usePinCheck();
+  const addressHelp = useAddressHelp(start);
   const nameOf = nameIn(useClients().data, useUsers().data);
-  const [result, setResult] = useState<keyof typeof exits>();
+  const [result, setResult] = useState<Job | 'deleted'>();
   // A job that is made from something else was received at some earlier time.
   const [known] = useState(
     () => source?.fields ?? { receivedAt: new Date().toISOString() }
@@ -70,13 +80,15 @@ export function JobForm({ job, source, exits }: JobFormProps) {
     kind: 'job',
     record: job,
     sourceId: source?.id,
+    isFresh: start !== undefined,
     valuesOf: (saved) =>
-      saved ? jobValuesOf(saved) : prefilledJobValues(known),
-    normalize: splitFullAddresses,
+      saved ? jobValuesOf(saved) : { ...prefilledJobValues(known), ...start },
+    normalize: addressHelp.normalize,
+    prepare: addressHelp.prepare,
     resolver: jobResolver,
     fieldFor: jobFieldForPath,
     save: async (values, target) => {
-      await checkPin(values, target.opened);
+      await addressHelp.check(values, target.opened);
       const { save } = source ?? mutations;
       return save(toJobInput(values, target.opened), target);
     },
@@ -94,7 +106,7 @@ export function JobForm({ job, source, exits }: JobFormProps) {
               : 'jobEditor.savedUnassigned'
           )
       );
-      setResult('saved');
+      setResult(saved);
     },
   });
   const { control } = editor.form;
@@ -104,84 +116,86 @@ export function JobForm({ job, source, exits }: JobFormProps) {
     compute: (addresses) => addresses.length,
   });
 
+  const { another } = exits;
+  const newTitle = copyOf ? 'jobEditor.copy.title' : 'office.job.add';
+
   return (
     <EditorLayout
-      title={source?.title ?? t(job ? 'office.job.edit' : 'office.job.add')}
+      isWide
+      title={source?.title ?? t(job ? 'office.job.edit' : newTitle)}
+      subtitle={
+        copyOf && t('jobEditor.copy.subtitle', { name: copyOf.recipientName })
+      }
       editor={editor}
       labels={jobFieldLabels(addressCount)}
-      exit={result && exits[result]}
+      exit={result && (result === 'deleted' ? exits.deleted : exits.saved)}
+      onAddAnother={
+        another &&
+        (() => (typeof result === 'object' ? another(result) : exits.deleted()))
+      }
     >
       {source?.renderNotes(editor.form)}
-      <FieldRow>
-        <FormInput
-          control={control}
-          name="caseNumber"
-          label={t('jobs.label.caseNumber')}
-          hint={t('jobEditor.notFiledYet')}
-          autoFocus={!job && !source}
-          {...VERBATIM}
-          autoCapitalize="characters"
-        />
-        <ClientPicker
-          control={control}
-          name="clientId"
-          knownName={opened?.clientName}
-        />
-      </FieldRow>
-      <RecipientFields
-        form={editor.form}
-        isNew={!opened}
-      />
-      <FormInput
-        control={control}
-        name="documents"
-        label={t('jobs.label.documents')}
-        hint={t('office.form.oneEachLine')}
-        multiline
-      />
-
-      <AddressSection
-        editor={editor}
-        job={opened}
-      />
-
-      <FormSection title={t('office.job.section.assignment')}>
-        <AssignmentFields
-          control={control}
-          job={opened}
-        />
-      </FormSection>
-
-      <FormSection title={t('jobEditor.caseDetails')}>
-        <CaseFields control={control} />
-      </FormSection>
-
-      <FormSection title={t('office.job.section.rules')}>
-        <RulesPreview control={control} />
-      </FormSection>
-
-      {opened &&
-        (!opened.hasAttempts ? (
-          <DeleteButton
-            label={t('office.job.delete')}
-            title={t('office.job.deleteTitle', { job: jobName(opened) })}
-            message={t(
-              opened.assignedUserId
-                ? 'office.job.deleteDetail'
-                : 'office.job.deleteUnassigned'
-            )}
-            onConfirm={() => mutations.remove(opened)}
-            doneMessage={t('office.job.deleted')}
-            onDone={() => setResult('deleted')}
+      <FormColumns>
+        <>
+          <FieldRow>
+            <FormInput
+              control={control}
+              name="caseNumber"
+              label={t('jobs.label.caseNumber')}
+              hint={t('jobEditor.notFiledYet')}
+              autoFocus={!job && !source && !copyOf}
+              {...VERBATIM}
+              autoCapitalize="characters"
+            />
+            <ClientPicker
+              control={control}
+              name="clientId"
+              knownName={opened?.clientName}
+            />
+          </FieldRow>
+          <RecipientFields
+            form={editor.form}
+            isNew={!opened}
+            autoFocus={!!copyOf}
           />
-        ) : (
-          <Text
-            variant="caption"
-            tone="muted"
-          >
-            {t('office.job.undeletable')}
-          </Text>
-        ))}
+          <FormInput
+            control={control}
+            name="documents"
+            label={t('jobs.label.documents')}
+            hint={t('office.form.oneEachLine')}
+            multiline
+            style={{ minHeight: 48 }}
+          />
+
+          <AddressSection
+            editor={editor}
+            job={opened}
+          />
+        </>
+        <>
+          <FormSection title={t('office.job.section.assignment')}>
+            <AssignmentFields
+              control={control}
+              job={opened}
+            />
+          </FormSection>
+
+          <FormSection title={t('jobEditor.caseDetails')}>
+            <CaseFields control={control} />
+          </FormSection>
+
+          <FormSection title={t('office.job.section.rules')}>
+            <RulesPreview control={control} />
+          </FormSection>
+
+          {opened && (
+            <DeleteJobButton
+              job={opened}
+              onDeleted={() => setResult('deleted')}
+            />
+          )}
+        </>
+      </FormColumns>
     </EditorLayout>
   );
 }

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MILITARY_MESSAGE, isMilitaryAddress } from '@psf/core';
+
 import { failureText } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -43,9 +45,11 @@ export function PinFields({ address }: { address: FormAddress }) {
     if (!hasWarning) clearErrors(`${name}.acceptedPin`);
   }, [hasWarning, clearErrors, name]);
 
-  const failure =
-    preview.error &&
-    (fieldErrorsOf(preview.error)[0]?.[1] ?? failureText(preview.error));
+  // The state of a military address cannot be picked, so it may never be complete.
+  const failure = isMilitaryAddress(values)
+    ? MILITARY_MESSAGE
+    : preview.error &&
+      (fieldErrorsOf(preview.error)[0]?.[1] ?? failureText(preview.error));
   const waiting = t(isComplete ? 'office.pin.finding' : 'office.pin.pending');
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { STATE_NAMES } from '@psf/core';
 
 import { useCounties } from '@/lib/hooks/office/useCounties';
+import { countyOptions } from '@/lib/office/countyOptions';
 
 import { type ControlledSelectProps, FormSelect } from './FormSelect';
 
@@ -30,9 +31,13 @@ export function StatePicker<Values extends FieldValues>(
 
 export function CountyPicker<Values extends FieldValues>({
   stateName,
+  first,
   ...select
 }: ControlledSelectProps<Values> & {
   stateName: ControlledSelectProps<Values>['name'];
+  /** The counties to list before the rest. */
+  first?: readonly string[];
+  onPicked?: () => void;
 }) {
   const { t } = useTranslation();
   const { control, name } = select;
@@ -43,7 +48,7 @@ export function CountyPicker<Values extends FieldValues>({
     <FormSelect
       {...select}
       label={t('jobs.label.county')}
-      options={(counties.data ?? []).map((value) => ({ value, label: value }))}
+      options={countyOptions(state, counties.data ?? [], first)}
       source={state === '' ? undefined : counties}
       knownName={county}
       prerequisite={state === '' ? t('office.form.stateFirst') : undefined}

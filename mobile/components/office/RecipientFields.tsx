@@ -13,9 +13,14 @@ import { PROPER_NAME } from './inputPresets';
 interface RecipientFieldsProps {
   form: UseFormReturn<JobValues>;
   isNew: boolean;
+  autoFocus: boolean;
 }
 
-export function RecipientFields({ form, isNew }: RecipientFieldsProps) {
+export function RecipientFields({
+  form,
+  isNew,
+  autoFocus,
+}: RecipientFieldsProps) {
   const { t } = useTranslation();
   const { control, getFieldState, setValue } = form;
 
@@ -34,6 +39,7 @@ export function RecipientFields({ form, isNew }: RecipientFieldsProps) {
         control={control}
         name="recipientName"
         label={t('jobs.label.recipientName')}
+        autoFocus={autoFocus}
         {...PROPER_NAME}
       />
       <FormChips

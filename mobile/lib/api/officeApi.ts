@@ -2,12 +2,14 @@ import {
   type User,
   clientSchema,
   companySchema,
+  countySuggestionSchema,
   incomingAttemptSchema,
   jobSchema,
   photoSchema,
   pinSchema,
   pinZoneSchema,
   ruleSchema,
+  townsSchema,
   unmatchedAttemptSchema,
   unmatchedCountSchema,
   unmatchedDetailSchema,
@@ -41,6 +43,10 @@ export function createOfficeApi(requests: Requests): OfficeApi {
     setJobStatus: (id, change) =>
       post(`${at('jobs', id)}/status`, jobSchema, change),
     findPin: (address) => post('/pins', pinSchema, address),
+    suggestCounty: (place) =>
+      post('/county-suggestions', countySuggestionSchema, place),
+    listTowns: async (postcode) =>
+      (await post('/towns', townsSchema, { postcode })).towns,
     findTimeZone: (pin) => post('/time-zones', pinZoneSchema, pin),
     listIncoming: (cursor, queue) =>
       getList('/attempts', countedPage(incomingAttemptSchema), {

@@ -9,6 +9,7 @@ import type {
   ClientInput,
   Company,
   CompanyChange,
+  CountySuggestion,
   EditedKind,
   FieldEdit,
   IncomingAttempt,
@@ -146,6 +147,10 @@ export interface OfficeApi {
   deleteJob(id: string): Promise<void>;
   setJobStatus(id: string, change: StatusChange): Promise<Job>;
   findPin(address: Address): Promise<Pin>;
+  suggestCounty(
+    place: Pick<Address, 'state' | 'postcode'> & Pin
+  ): Promise<CountySuggestion>;
+  listTowns(postcode: string): Promise<string[]>;
   findTimeZone(pin: Point): Promise<{ timeZone: string }>;
   listIncoming(
     cursor?: string,

@@ -46,6 +46,17 @@ describe('somewhere else', () => {
     });
   });
 
+  it('is saved without the invisible characters of a paste', async () => {
+    const form = await elsewhereAt(5000);
+    const pasted = { city: 'Hous\u00adton', postcode: '\u200b77008' };
+    await form.typeAddress({ ...ELM, ...pasted });
+    await form.controller.save();
+    expect(form.saved.basis).toMatchObject({
+      city: 'Houston',
+      postcode: '77008',
+    });
+  });
+
   it('takes the phone’s time far from the job, across a change of the clocks too', async () => {
     const form = await elsewhereAt(500_000);
     expect(form.state.draft.attemptedAt).toBe('2027-03-15T09:00:00.000-06:00');

@@ -12,6 +12,7 @@ import {
   rulesAt,
   stampInZone,
   stampWithOffset,
+  withoutInvisibles,
   zoneOf,
 } from '@psf/core';
 
@@ -36,10 +37,10 @@ export const toDoorAddress = (
   lat: null,
   lon: null,
   pinSource: null,
-  addressLine: typed.addressLine.trim(),
-  city: typed.city.trim(),
+  addressLine: withoutInvisibles(typed.addressLine).trim(),
+  city: withoutInvisibles(typed.city).trim(),
   state: typed.state,
-  postcode: typed.postcode.trim(),
+  postcode: withoutInvisibles(typed.postcode).trim(),
   county: typed.county,
   addressId,
   addressKind: typed.addressKind ?? undefined,

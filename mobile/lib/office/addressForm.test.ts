@@ -50,7 +50,7 @@ describe('a whole address in the street’s field', () => {
 
 describe('the pin', () => {
   it('is taken from a pasted link', () => {
-    const coordinates = 'https://www.google.com/maps/@29.75,-95.36,17z';
+    const coordinates = 'https://www.google.com/maps?q=29.75,-95.36';
     expect(pinSent(geocoded, { coordinates })).toEqual([29.75, -95.36]);
   });
 

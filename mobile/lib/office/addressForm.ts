@@ -7,21 +7,25 @@ import {
   type AddressKind,
   type Job,
   type JobAddress,
+  MILITARY_MESSAGE,
+  type TownLookup,
   addressesOf,
+  isMilitaryAddress,
   normalizedKey,
+  oneLine,
   parseCoordinates,
   splitAddress,
 } from '@psf/core';
 
-import { type PinValues, addressOf, pinToSave } from './jobPin';
+import type { CountyValues } from './jobCounty';
+import { addressOf, isSamePlace, pinToSave } from './jobPin';
 import { type ZoneValues, zoneToSave } from './jobZone';
 
 /** The id of the address that the form opened as the main one, wherever it now is. */
 export const OPENED_MAIN = '';
 
-export interface AddressValues extends PinValues, ZoneValues {
+export interface AddressValues extends CountyValues, ZoneValues {
   addressId: string;
-  county: string;
   addressKind: AddressKind;
   isRuledOut: boolean;
   /** The key of the pin warning that the coordinator has accepted, if any. */
@@ -39,6 +43,8 @@ export const prefilledAddressValues = (
   state: fields.state ?? '',
   postcode: fields.postcode ?? '',
   county: fields.county ?? '',
+  filledCounty: '',
+  acceptedCounty: '',
   // As at the backend.
   addressKind:
     fields.addressKind ?? (addressId === OPENED_MAIN ? 'home' : 'other'),
@@ -68,9 +74,10 @@ export const storedAddressOf = (
 /** Moves the parts of a whole address out of the street's field, into theirs. */
 export function splitFullAddress(
   values: AddressValues,
-  stored?: JobAddress
+  stored?: JobAddress,
+  townsOf?: TownLookup
 ): Partial<Address & { county: string }> {
-  const whole = splitAddress(values.addressLine);
+  const whole = splitAddress(values.addressLine, townsOf);
   const isStored = values.addressLine === stored?.addressLine;
   if (!whole || whole === 'unclear' || isStored) return {};
   // A county left over from another city would bring the wrong rules.
@@ -106,7 +113,7 @@ export function toAddressInput(
 /** The parts that a server may not know at the door, and that are still blank. */
 export const missingParts = (
   values: Pick<AddressValues, 'postcode' | 'county'>
-) => (['postcode', 'county'] as const).filter((part) => !values[part].trim());
+) => (['postcode', 'county'] as const).filter((part) => !oneLine(values[part]));
 
 /** Errors that the schema cannot see, or would word badly. */
 export function addressErrors(values: AddressValues, stored?: JobAddress) {
@@ -116,11 +123,14 @@ export function addressErrors(values: AddressValues, stored?: JobAddress) {
   if (isStreetNew && splitAddress(addressLine) === 'unclear') {
     errors.addressLine = t('office.job.unclearAddress');
   }
+  if (isMilitaryAddress(values) && !(stored && isSamePlace(values, stored))) {
+    errors.city = MILITARY_MESSAGE;
+  }
   for (const part of missingParts(values)) {
     if (stored?.[part] !== '') errors[part] = t('office.form.required');
   }
   const typed = parseCoordinates(coordinates);
-  if (!typed.ok && coordinates.trim() !== '') {
+  if (!typed.ok && oneLine(coordinates) !== '') {
     errors.coordinates = t(`office.pin.fault.${typed.reason}`);
   }
   return errors;

@@ -135,7 +135,7 @@ describe('validation', () => {
     expect(await errorsOf(values, stored)).toEqual({
       documents: 'Use at most 500 characters',
       [`addresses.${at}.addressLine`]:
-        'Put a comma before the city, or give only the street here',
+        'The city is missing or unclear. Put a comma before the city, or give only the street here',
       [`addresses.${at}.postcode`]: 'Use five digits, or ZIP+4',
       [`addresses.${at}.county`]: 'Required',
       [`addresses.${at}.coordinates`]:

@@ -6,9 +6,11 @@ import {
   type JobInput,
   LIMITS,
   type RecipientKind,
+  type TownLookup,
   addressInputSchema,
   addressesOf,
   jobInputSchema,
+  withoutInvisibles,
 } from '@psf/core';
 
 import {
@@ -110,8 +112,14 @@ const byAddressField = (
     )
   );
 
-export const splitFullAddresses = (values: JobValues, job?: Job) =>
-  byAddressField(values, job, splitFullAddress);
+export const splitFullAddresses = (
+  values: JobValues,
+  job?: Job,
+  townsOf?: TownLookup
+) =>
+  byAddressField(values, job, (address, stored) =>
+    splitFullAddress(address, stored, townsOf)
+  );
 
 export function toJobInput(values: JobValues, job?: Job): JobInput {
   const { assignedUserId, addresses } = values;
@@ -119,7 +127,11 @@ export function toJobInput(values: JobValues, job?: Job): JobInput {
   const inputOf = (address: AddressValues) =>
     toAddressInput(address, storedAddressOf(address, job));
   return {
-    ...mapTextFields((field) => values[field].trim()),
+    ...mapTextFields((field) =>
+      values[field] === job?.[field]
+        ? values[field]
+        : withoutInvisibles(values[field]).trim()
+    ),
     ...inputOf(main),
     otherAddresses: others.map((address) => ({
       // The backend gives the former main address an id.

@@ -17,9 +17,9 @@ export interface PinValues extends Address {
 
 export const addressOf = (values: Address): Address => ({
   addressLine: oneLine(values.addressLine),
-  city: values.city.trim(),
+  city: oneLine(values.city),
   state: values.state,
-  postcode: values.postcode.trim(),
+  postcode: oneLine(values.postcode),
 });
 
 /** An address as the backend has it, with its pin. */

@@ -1,3 +1,5 @@
+import { withoutInvisibles } from '@psf/core';
+
 const DIGITS = /^(\d+|[1-9]\d{0,2}([, ]\d{3})+)(\.\d{1,2})?$/;
 
 /** What each word that may follow a number multiplies it by. */
@@ -15,7 +17,7 @@ export const YEARS: Units = [[/^(\+|y|yrs?|years?( old)?)$/, 1]];
  * could be read two ways (`1,5`, `1.000`) or has another unit is NaN.
  */
 export function parseNumber(typed: string, units: Units): number | null {
-  const text = typed.normalize('NFKC').toLowerCase().trim();
+  const text = withoutInvisibles(typed).normalize('NFKC').toLowerCase().trim();
   if (text === '') return null;
   const amount = /^[\d,. ]*/.exec(text)?.[0] ?? '';
   const unit = text.slice(amount.length).replace(/\.$/, '');
@@ -43,9 +45,11 @@ export function parseLines(
     return '';
   };
   return typed
-    .split(/[\r\n\u2028\u2029]/)
+    .split(/[\r\n\v\f\u0085\u2028\u2029]/)
     .map((line) =>
-      stored.includes(line) ? line : line.replace(LIST_MARK, dropMark).trim()
+      stored.includes(line)
+        ? line
+        : withoutInvisibles(line).replace(LIST_MARK, dropMark).trim()
     )
     .filter((line) => line !== '');
 }

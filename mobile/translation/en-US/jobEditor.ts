@@ -6,6 +6,23 @@ export default {
   unassignedHint: 'No server will see it',
   savedUnassigned: 'Job saved, unassigned',
   hazardHint: 'Optional warnings, one on each line',
+  saveAndAddAnother: 'Save and add another',
+  copy: {
+    title: 'Another recipient',
+    subtitle: 'On the same case as {{name}}',
+    offline: 'Copying a job needs a connection',
+  },
+  county: {
+    filled: 'From the address',
+    nearBorder: 'Near a county line. It could also be in: {{others}}.',
+    lessLikely: 'Going by the pin, {{likely}} is more likely.',
+    blank: 'This address seems to be in {{likely}}.',
+    misfit: 'This address seems to be in {{likely}}, not {{county}}',
+    decidesRules: 'The county decides which rules apply.',
+    use: 'Use {{likely}}',
+    keep: 'Keep {{county}}',
+    fault: 'Change the county, or keep it below',
+  },
   jurisdiction: {
     fromAddress: 'From the address',
     namedFromAddress: '{{state}}, from the address',

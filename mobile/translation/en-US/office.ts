@@ -55,7 +55,8 @@ export default {
       rules: 'Rules for this job',
     },
     wholeAddress: 'Or paste the whole address',
-    unclearAddress: 'Put a comma before the city, or give only the street here',
+    unclearAddress:
+      'The city is missing or unclear. Put a comma before the city, or give only the street here',
     notADay: 'Give a real date, with its month, day and year',
     rulesPending: 'Choose a state, a county and a client to see them.',
   },
@@ -114,6 +115,8 @@ export default {
       swapped: 'Put the latitude first, then the longitude',
       shortLink:
         'A short link holds no coordinates. Open it, then copy the numbers or the full link.',
+      mapCenter:
+        'This link holds only the middle of the map, not the place. Right-click or long-press the door on the map, and copy the coordinates shown.',
     } satisfies Record<CoordinatesProblem, string>,
   },
   incoming: {

@@ -43,5 +43,7 @@ export const officeKeys = {
   addressFileSending: ['office', 'addressFileSending'],
   countyFiles: (state?: string) => [...officeKeys.jobs, 'countyFiles', state],
   pinRenewal: (sourceIds: string) => ['office', 'pinRenewal', sourceIds],
+  countyAt: (place: object | undefined) => ['office', 'countyAt', place],
+  towns: (zip: string) => ['office', 'towns', zip],
   pinZone: (pin: Point | undefined) => ['office', 'pinZone', pin],
 };

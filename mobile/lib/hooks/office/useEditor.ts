@@ -46,9 +46,17 @@ export interface EditorOptions<Values extends FieldValues, Kind, Saved> {
   record: Saved | undefined;
   /** Tells a new record that is filled in from something from a blank one. */
   sourceId?: string;
+  /** A new record that must not open as an unsaved one of the last session. */
+  isFresh?: boolean;
   valuesOf: (record?: Saved) => Values;
   /** Corrections to typed values, by field, such as splitting a pasted address. */
   normalize?: (values: Values, opened?: Saved) => FieldValues;
+  /** Fills in what needs the backend, before the form is checked. Never rejects. */
+  prepare?: (
+    form: UseFormReturn<Values>,
+    opened: Saved | undefined,
+    normalize: () => void
+  ) => Promise<void>;
   /** Its context is the record that the form is over. */
   resolver: Resolver<Values>;
   /** The field that shows the backend's error for a path. */
@@ -64,15 +72,18 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   kind,
   record,
   sourceId,
+  isFresh = false,
   valuesOf,
   normalize,
+  prepare,
   resolver,
   fieldFor = fieldForPath,
   save,
   sharing,
   onSaved,
 }: EditorOptions<Values, Kind, RecordByFormKind[Kind]>) {
-  const resumed = useUnsavedForm(kind, sourceId ?? record?.id);
+  const unsaved = useUnsavedForm(kind, sourceId ?? record?.id);
+  const resumed = isFresh ? undefined : unsaved;
   const [opened, setOpened] = useState(resumed?.record ?? record);
   const [newId] = useState(() => resumed?.newId ?? randomId());
   const [failure, setFailure] = useState<unknown>(null);
@@ -157,6 +168,14 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     gcTime: 0,
   });
 
+  const preparing = useMutation({
+    mutationFn: async (next: () => Promise<unknown>) => {
+      await prepare?.(form, opened, normalizeValues);
+      await next();
+    },
+    gcTime: 0,
+  });
+
   // The form is checked before `isPending` is set, and a second click fits in between.
   const isSubmitting = useRef(false);
   const submit = () => {
@@ -165,7 +184,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     const end = () => void (isSubmitting.current = false);
     setFailure(null);
     normalizeValues();
-    void form.handleSubmit(
+    const checkAndSave = form.handleSubmit(
       (values) =>
         mutate(values, {
           onSuccess: (result) => result && finish(result.saved, result.sent),
@@ -173,7 +192,9 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
           onSettled: end,
         }),
       end
-    )();
+    );
+    if (prepare) preparing.mutate(checkAndSave);
+    else void checkAndSave();
   };
 
   // This waits for a render, so that the form is over the newer record.
@@ -188,7 +209,7 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
     isDirty,
     isResumed: resumed !== undefined,
     normalizeValues,
-    isSaving: isPending,
+    isSaving: preparing.isPending || isPending,
     failure,
     review,
     submit,

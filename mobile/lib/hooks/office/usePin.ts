@@ -26,7 +26,7 @@ import { FieldSaveError, fieldErrorsOf } from '@/lib/office/saveErrors';
 
 import { officeKeys } from './officeKeys';
 
-const pinQuery = (api: Api, address: Address) => ({
+export const pinQuery = (api: Api, address: Address) => ({
   queryKey: officeKeys.pin(address),
   queryFn: () => api.findPin(address),
 });

@@ -1,6 +1,8 @@
 // Joins what a user typed in a form with what others have saved since it opened.
 import { t } from 'i18next';
 
+import { withoutInvisibles } from '@psf/core';
+
 import { isEqual } from '../forms';
 
 export interface Versions<Values> {
@@ -57,11 +59,11 @@ export type Merge<Values> = (
   options?: MergeOptions<Values>
 ) => Merged<Values>;
 
-/** Equal for values that differ only in the spacing that the backend tidies. */
+/** Equal for values that differ only in what the backend tidies. */
 export const tidyKey = (value: unknown) =>
   JSON.stringify(value, (_, inner: unknown) =>
     typeof inner === 'string'
-      ? inner
+      ? withoutInvisibles(inner)
           .trim()
           .replace(/\s+/g, (gap) => (/[\r\n]/.test(gap) ? '\n' : ' '))
           .replace(/,?\n/g, ', ')
