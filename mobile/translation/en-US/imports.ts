@@ -119,7 +119,7 @@ export default {
   },
   leave: {
     title: 'Leave without importing?',
-    detail: 'Nothing from this sheet has been stored.',
+    detail: 'No row that is waiting here becomes a job.',
     unsureTitle: 'Leave this import?',
     unsureDetail:
       'It may have been stored. If its jobs are not in the list, import the file again.',

@@ -64,7 +64,8 @@ export function useSheetImport(source: Source, kept?: JobValues) {
     countUnassigned(groups.ready) > 0 &&
     showFieldErrors(form, [['assignedUserId', t('jobEditor.noServer')]]);
 
-  function showWhyRefused() {
+  /** A refusal means that the backend no longer sees the rows as they are shown. */
+  function renewIfRefused() {
     if (sender.state.get().phase === 'editing') preview.renew();
   }
 
@@ -81,7 +82,7 @@ export function useSheetImport(source: Source, kept?: JobValues) {
       receivedAt: receivedToSave(receivedAt),
       jobCount: groups.ready.length,
     });
-    showWhyRefused();
+    renewIfRefused();
   }
 
   return {
@@ -100,7 +101,7 @@ export function useSheetImport(source: Source, kept?: JobValues) {
     sending,
     obstacle: wasHeldBack ? obstacle : undefined,
     submit: () => void form.handleSubmit(send, asksForServer)(),
-    retry: () => void sender.retry().then(showWhyRefused),
+    retry: () => void sender.retry().then(renewIfRefused),
     /** Goes back to the sheet, for its other rows or another of its sheets. */
     resume() {
       choices.forgetTaken();
