@@ -55,9 +55,10 @@ const SHORT_NAMES: Record<string, string> = {
   'Pacific/Pago_Pago': 'SST',
 };
 const JULY = 6;
+const MAX_YEARS_BACK = 10;
 
-function scanOffsets(timeZone: string, year: number) {
-  const start = new Date(Date.UTC(year - 1, JULY));
+function scanOffsets(timeZone: string, firstYear: number, year: number) {
+  const start = new Date(Date.UTC(firstYear - 1, JULY));
   const end = new Date(Date.UTC(year + 1, JULY));
   return [
     { date: start, offset: tzOffset(timeZone, start) },
@@ -72,21 +73,32 @@ function scanOffsets(timeZone: string, year: number) {
 
 const scans = new LRUCache<string, NonNullable<ZoneOffsets>>({ max: 500 });
 
-function offsetsInYear(timeZone: string, year: number) {
-  const key = `${year} ${timeZone}`;
+function offsetsInYear(timeZone: string, year: number, firstYear = year) {
+  const key = `${firstYear} ${year} ${timeZone}`;
   const known = scans.get(key);
   if (known) return known;
-  const offsets = scanOffsets(timeZone, year);
+  const offsets = scanOffsets(timeZone, firstYear, year);
   scans.set(key, offsets);
   return offsets;
 }
 
 /**
- * A zone's offsets from the middle of last year to the middle of next. They
- * change only at New Year, so a list's ETag holds from day to day.
+ * A zone's offsets from the middle of last year to the middle of next, and back
+ * to `since` if that is earlier. They change only at New Year, so a list's ETag
+ * holds from day to day.
  */
-export const zoneOffsetsOf = (timeZone: string) =>
-  offsetsInYear(timeZone, new Date().getUTCFullYear());
+export function zoneOffsetsOf(timeZone: string, since?: string | null) {
+  const year = new Date().getUTCFullYear();
+  if (!since || Date.parse(since) >= Date.UTC(year - 1, JULY)) {
+    return offsetsInYear(timeZone, year);
+  }
+  const firstYear = new Date(since).getUTCFullYear();
+  return offsetsInYear(
+    timeZone,
+    year,
+    Math.max(firstYear, year - MAX_YEARS_BACK)
+  );
+}
 
 /** The same span about the year of a stamp, however old it is. */
 export const zoneOffsetsAround = (timeZone: string, stamp: string) =>

@@ -66,7 +66,10 @@ function toJob(row: ListedRow, rules: Rule[]): Job {
     isDiligent: null,
   } as const);
   for (const address of [job, ...job.otherAddresses]) {
-    address.zoneOffsets = zoneOffsetsOf(address.timeZone ?? 'UTC');
+    address.zoneOffsets = zoneOffsetsOf(
+      address.timeZone ?? 'UTC',
+      job.receivedAt
+    );
   }
   job.isDiligent = isDiligent(diligenceOfJob(job, rules, job.visits));
   return job;

@@ -152,6 +152,23 @@ describe("a zone's offsets", () => {
     expect(items.slice(-2)).toEqual(jobs);
   });
 
+  it('reach back to when old papers were received', async () => {
+    const receivedAt = '2021-01-15T20:00:00.000Z';
+    setDate(new Date('2024-03-01'));
+    const { id, zoneOffsets } = await addJob({ receivedAt });
+    expect(toZone(receivedAt, zoneOffsets)).toContain('T14:00');
+    expect(zoneNameOf(receivedAt, zoneOffsets)).toBe('CST');
+    expect(zoneNameOf('2022-01-15T20:00Z', zoneOffsets)).toBe('CST');
+    expect(zoneNameOf('2022-07-15T20:00Z', zoneOffsets)).toBe('CDT');
+    await office.delete(`/jobs/${id}`);
+  });
+
+  it('reach back ten years at most, whatever year was typed', () => {
+    setDate(new Date('2027-01-09'));
+    const [first] = zoneOffsetsOf('America/Chicago', '0202-01-15T20:00Z');
+    expect(first.from).toBe(Date.parse('2016-07-01'));
+  });
+
   it("leave a list's ETag alone until New Year", async () => {
     await addJob();
     const etagOn = async (day) => {

@@ -14,7 +14,7 @@ import { useSession } from '@/lib/hooks/useSession';
 import { dayText } from '@/lib/jobs/jobText';
 import { mailingLines, mailingTitle } from '@/lib/mailings/mailingText';
 import type { ServiceToMail } from '@/lib/mailings/serviceToMail';
-import { recordedTime } from '@/lib/utils/timeText';
+import { timeOnJob } from '@/lib/utils/timeText';
 
 import { TooEarlyBanner } from './TooEarlyBanner';
 import { VoidMailingDialog } from './VoidMailingDialog';
@@ -39,7 +39,7 @@ export function MailingCard({
   const mayVoid = user?.role === 'coordinator' || user?.id === recording.userId;
   const whoAndWhen = ({ userName, at }: Decision) => ({
     name: userName,
-    time: recordedTime(at, 'datetime', job.zoneOffsets),
+    time: timeOnJob(at, job.zoneOffsets),
   });
   return (
     <Card>

@@ -147,6 +147,18 @@ it('lists only the facts of the case that are filled in', () => {
   expect(valuesOf({ court: '55th District' })).toContain('Texas');
 });
 
+it('names no zone for a time from before its offsets', () => {
+  const zoneOffsets = [
+    { from: Date.parse('2026-07-01'), minutes: -300, name: 'CDT' },
+  ];
+  const received = (receivedAt) =>
+    caseLinesOf(aJob({ receivedAt, zoneOffsets })).at(-1).value;
+  expect(received('2026-07-15T19:00:00Z')).toMatch(/at 2:00 PM CDT$/);
+  expect(received('2025-01-15T14:00:00-06:00')).toMatch(
+    /at 2:00 PM( \(UTC-06:00\))?$/
+  );
+});
+
 it.each([
   ['2027-01-11', 'Mailing due Jan 12', 'warning'],
   ['2027-01-12', 'Mailing due today', 'warning'],

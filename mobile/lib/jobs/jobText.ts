@@ -14,7 +14,7 @@ import {
   zoneOf,
 } from '@psf/core';
 
-import { recordedTime } from '@/lib/utils/timeText';
+import { timeOnJob } from '@/lib/utils/timeText';
 
 export const caseNumberText = (caseNumber: string | undefined) =>
   caseNumber || t('jobs.noCaseNumber');
@@ -90,8 +90,7 @@ export function caseLinesOf(job: Job) {
     defendant: job.defendant,
     clientId: job.clientName,
     clientReference: job.clientReference,
-    receivedAt:
-      receivedAt && recordedTime(receivedAt, 'datetime', job.zoneOffsets),
+    receivedAt: receivedAt && timeOnJob(receivedAt, job.zoneOffsets),
   };
   return (Object.keys(values) as (keyof typeof values)[]).flatMap((field) => {
     const value = values[field];

@@ -15,7 +15,7 @@ import type { ValueChange } from '@/lib/history/amendmentText';
 import { coordinatesText, dayText, jurisdictionText } from '@/lib/jobs/jobText';
 import { zoneLabel } from '@/lib/office/jobZone';
 import { addressKindText } from '@/lib/utils/addressText';
-import { recordedTime } from '@/lib/utils/timeText';
+import { timeOnJob } from '@/lib/utils/timeText';
 
 const yesOrNo = (value: boolean) => t(`fields.choice.${value ? 'yes' : 'no'}`);
 
@@ -24,7 +24,7 @@ function valueText(field: EditedField, value: unknown, zone: ZoneOffsets) {
   const text = [value ?? []].flat().join('\n');
   if (text === '') return null;
   if (field === 'dueDate') return dayText(text);
-  if (field === 'receivedAt') return recordedTime(text, 'datetime', zone);
+  if (field === 'receivedAt') return timeOnJob(text, zone);
   if (field === 'jurisdiction') return jurisdictionText(text);
   if (field === 'recipientKind' && (text === 'person' || text === 'business')) {
     return t(`jobs.recipientKind.${text}`);

@@ -16,7 +16,7 @@ import {
   amendmentTitle,
 } from '@/lib/history/amendmentText';
 import { mailingLines, mailingTitle } from '@/lib/mailings/mailingText';
-import { recordedTime } from '@/lib/utils/timeText';
+import { recordedTime, timeOnJob } from '@/lib/utils/timeText';
 
 import { jobValueChanges } from './jobChangeText';
 
@@ -174,7 +174,7 @@ export function timelineEntries(
       ...wordsOf(event, zone, reader, correctedIds),
       id: event.id,
       byline: t('timeline.byline', {
-        time: recordedTime(event.at, 'datetime', zone),
+        time: timeOnJob(event.at, zone),
         name: event.userName,
       }),
     }))

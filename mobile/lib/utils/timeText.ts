@@ -30,6 +30,15 @@ export function recordedTime(
   return name === readersOffset ? time : `${time} (${name})`;
 }
 
+/**
+ * A time in a job's life. Its zone's offsets begin at some date, and before that
+ * they would give a winter's time as a summer's. It then keeps its own offset.
+ */
+export function timeOnJob(stamp: string, zone: ZoneOffsets) {
+  const isCovered = zone?.some(({ from }) => from <= Date.parse(stamp));
+  return recordedTime(stamp, 'datetime', isCovered ? zone : undefined);
+}
+
 /** A moment on the reader's own clock. */
 export const localTime = (moment: string | number, pattern: Pattern) =>
   format(moment, t(`common.patterns.${pattern}`));
