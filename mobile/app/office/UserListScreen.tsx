@@ -1,51 +1,60 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+
+import { useIsFocused } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { User } from '@psf/core';
+import type { UserWithWorkload } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
-import { OfficeList } from '@/components/office/OfficeList';
-import { UserActions } from '@/components/office/UserActions';
+import { ListScreen } from '@/components/office/ListScreen';
 import { UserDialog } from '@/components/office/UserDialog';
-import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
-import { Tag } from '@/components/ui/Tag';
 import { showConfirmation } from '@/components/ui/toast';
+import { HandOverDialog } from '@/components/users/HandOverDialog';
+import { StrandedJobs } from '@/components/users/StrandedJobs';
+import { UserActions } from '@/components/users/UserActions';
+import { UserRow } from '@/components/users/UserRow';
+import { userColumns } from '@/components/users/userColumns';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import { serversFirst } from '@/lib/office/people';
 
 export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
   const { t } = useTranslation();
-  const users = useUsers();
+  const query = useUsers(useIsFocused());
+  const users = [...(query.data ?? [])].sort(serversFirst);
   const ownId = useSession().user?.id;
   const [isAdding, setIsAdding] = useState(false);
-  const [chosen, setChosen] = useState<User | null>(null);
+  const [chosen, setChosen] = useState<UserWithWorkload | null>(null);
+  const [stranded, setStranded] = useState<UserWithWorkload | null>(null);
+  const now = query.dataUpdatedAt;
+  const columns = useMemo(() => userColumns(now), [now]);
+  const departed = users.filter(
+    ({ active, openJobs }) => !active && openJobs > 0
+  );
+
   return (
-    <Screen
-      isList
-      title={t('office.users.title')}
-    >
-      <OfficeList
-        query={users}
-        rows={[...(users.data ?? [])].sort(serversFirst)}
+    <>
+      <ListScreen
+        title={t('office.users.title')}
+        query={query}
+        rows={users}
         textOf={({ name, email }) => `${name} ${email}`}
+        header={
+          departed.length > 0 ? (
+            <StrandedJobs
+              users={departed}
+              onMove={setStranded}
+            />
+          ) : undefined
+        }
+        table={{ columns, onOpen: setChosen }}
         renderRow={(user) => (
-          <ListRow
-            title={user.name}
-            lines={[user.email]}
-            onPress={() => setChosen(user)}
-          >
-            <Tag label={t(`office.users.role.${user.role}`)} />
-            {user.id === ownId && <Tag label={t('office.users.you')} />}
-            {!user.active && (
-              <Tag
-                label={t('office.users.deactivatedTag')}
-                variant="warning"
-              />
-            )}
-          </ListRow>
+          <UserRow
+            user={user}
+            now={now}
+            onOpen={setChosen}
+          />
         )}
         addAction={{
           label: t('office.users.add'),
@@ -60,6 +69,13 @@ export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
             setIsAdding(false);
           }}
           onClose={() => setIsAdding(false)}
+        />
+      )}
+      {stranded && (
+        <HandOverDialog
+          user={stranded}
+          deactivates={false}
+          onClose={() => setStranded(null)}
         />
       )}
       {chosen && (
@@ -77,6 +93,6 @@ export default function UserListScreen({ navigation }: ScreenProps<'Users'>) {
           onClose={() => setChosen(null)}
         />
       )}
-    </Screen>
+    </>
   );
 }

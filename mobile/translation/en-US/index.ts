@@ -10,7 +10,9 @@ import diligence from './diligence';
 import fields from './fields';
 import history from './history';
 import imports from './imports';
+import incoming from './incoming';
 import jobEditor from './jobEditor';
+import jobPage from './jobPage';
 import jobStatus from './jobStatus';
 import jobs from './jobs';
 import mailings from './mailings';
@@ -27,6 +29,7 @@ import tabs from './tabs';
 import timeline from './timeline';
 import unmatched from './unmatched';
 import wordings from './wordings';
+import workloads from './workloads';
 
 export default {
   addressFiles,
@@ -41,6 +44,8 @@ export default {
   fields,
   history,
   imports,
+  incoming,
+  jobPage,
   jobStatus,
   jobEditor,
   jobs,
@@ -58,4 +63,5 @@ export default {
   timeline,
   unmatched,
   wordings,
+  workloads,
 };

@@ -172,7 +172,7 @@ export default {
       action: 'Deactivate',
       title: 'Deactivate {{name}}?',
       detail:
-        'They are signed out at once. Attempts still waiting on their phone cannot be sent until you reactivate them, so ask them to sync first. Their jobs stay assigned to them.',
+        'They are signed out at once. Attempts still waiting on their phone cannot be sent until you reactivate them, so ask them to sync first.',
       done: 'User deactivated',
     },
     reactivate: {

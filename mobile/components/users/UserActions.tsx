@@ -4,19 +4,22 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import type { User } from '@psf/core';
+import type { UserWithWorkload } from '@psf/core';
 
+import { PasswordDialog } from '@/components/office/PasswordDialog';
+import { UserDialog } from '@/components/office/UserDialog';
 import { ConfirmDialog } from '@/components/sync/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showConfirmation } from '@/components/ui/toast';
 import { useUserMutations } from '@/lib/hooks/office/useUsers';
 
-import { PasswordDialog } from './PasswordDialog';
-import { UserDialog } from './UserDialog';
+import { HandOverDialog } from './HandOverDialog';
+
+type Step = 'edit' | 'password' | 'deactivate' | 'reactivate' | 'move';
 
 interface UserActionsProps {
-  user: User;
+  user: UserWithWorkload;
   /** Coordinators cannot lock themselves out here: another one must do it. */
   isSelf: boolean;
   onProfile: () => void;
@@ -34,7 +37,7 @@ export function UserActions({
 }: UserActionsProps) {
   const { t } = useTranslation();
   const mutations = useUserMutations();
-  const [step, setStep] = useState<'edit' | 'password' | 'access' | null>(null);
+  const [step, setStep] = useState<Step>();
   const access = user.active ? 'deactivate' : 'reactivate';
   const finish = (message: string) => {
     showConfirmation(message);
@@ -58,15 +61,23 @@ export function UserActions({
           onClose={onClose}
         />
       );
-    case 'access':
+    case 'deactivate':
+    case 'move':
+      return (
+        <HandOverDialog
+          user={user}
+          deactivates={step === 'deactivate'}
+          onClose={onClose}
+        />
+      );
+    case 'reactivate':
       return (
         <ConfirmDialog
-          title={t(`office.users.${access}.title`, { name: user.name })}
-          message={t(`office.users.${access}.detail`)}
-          label={t(`office.users.${access}.action`)}
-          isDestructive={user.active}
-          onConfirm={() => mutations.change(user, { active: !user.active })}
-          doneMessage={t(`office.users.${access}.done`)}
+          title={t('office.users.reactivate.title', { name: user.name })}
+          message={t('office.users.reactivate.detail')}
+          label={t('office.users.reactivate.action')}
+          onConfirm={() => mutations.change(user, { active: true })}
+          doneMessage={t('office.users.reactivate.done')}
           onClose={onClose}
         />
       );
@@ -86,6 +97,13 @@ export function UserActions({
               lines={[t('profile.contents')]}
               onPress={onProfile}
             />
+            {user.openJobs > 0 && (
+              <ListRow
+                title={t('workloads.move.action')}
+                lines={[t('workloads.open', { count: user.openJobs })]}
+                onPress={() => setStep('move')}
+              />
+            )}
             {isSelf ? (
               <ListRow
                 title={t('office.users.ownPassword')}
@@ -99,7 +117,7 @@ export function UserActions({
                 />
                 <ListRow
                   title={t(`office.users.${access}.action`)}
-                  onPress={() => setStep('access')}
+                  onPress={() => setStep(access)}
                 />
               </>
             )}

@@ -1,0 +1,38 @@
+export default {
+  column: { open: 'Open jobs', overdue: 'Overdue', lastCall: 'Last call' },
+  open_one: '1 open job',
+  open_other: '{{count}} open jobs',
+  overdue: '{{total}} overdue',
+  ofUser: '{{jobs}}: {{name}}',
+  stranded_one: '{{name}} is deactivated, and still has 1 open job',
+  stranded_other: '{{name}} is deactivated, and still has {{count}} open jobs',
+  call: {
+    label: 'Last call: {{when}}',
+    none: 'None on record',
+    recent: 'Just now',
+    ago: '{{time}} ago',
+    silent: 'Silent for {{time}}',
+    never: 'Never heard from',
+  },
+  assignee: {
+    search: 'Find a server',
+    withJobs: '{{name}} · {{total}} open',
+    choose: 'Choose one',
+  },
+  move: {
+    action: 'Move open jobs',
+    title: 'Move the open jobs of {{name}}?',
+    detail:
+      'The next server learns of them when their phone connects. Closed jobs, attempts and proofs stay as they are.',
+    label_one: 'Their open job goes to',
+    label_other: 'Their {{count}} open jobs go to',
+    keep: 'Leave with {{name}}',
+    confirm: 'Move jobs',
+    unfinished: '{{name}} is deactivated, but the move did not finish',
+    unfinishedDetail: 'Try again now, or later from Users.',
+    done_zero: 'No open job is left to move',
+    done_one: '1 job moved',
+    done_other: '{{count}} jobs moved',
+    doneBoth: '{{deactivated}}. {{moved}}',
+  },
+} as const;
