@@ -1,24 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
-import { AttemptRow } from '@/components/history/AttemptRow';
-import { NextPageButton } from '@/components/office/NextPageButton';
-import { OfficeList } from '@/components/office/OfficeList';
+import { IncomingDesk } from '@/components/incoming/IncomingDesk';
+import { IncomingList } from '@/components/incoming/IncomingList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { UnmatchedBanner } from '@/components/unmatched/UnmatchedBanner';
-import { useIncoming } from '@/lib/hooks/office/useIncoming';
+import { useIsDesk } from '@/lib/hooks/useIsDesk';
 
 export default function IncomingScreen({
+  route,
   navigation,
 }: ScreenProps<'Incoming'>) {
   const { t } = useTranslation();
-  const { query, attempts } = useIncoming(useIsFocused());
+  const queue = route.params?.queue === 'flagged' ? 'flagged' : undefined;
+  const Attempts = useIsDesk() ? IncomingDesk : IncomingList;
   return (
     <Screen
       isList
+      isWide
       title={t('office.incoming.title')}
       subtitle={t('office.incoming.subtitle')}
       action={
@@ -31,26 +30,10 @@ export default function IncomingScreen({
         />
       }
     >
-      <OfficeList
-        query={query}
-        rows={attempts}
-        header={<UnmatchedBanner />}
-        renderRow={(attempt) => (
-          <AttemptRow
-            showsJob
-            original={attempt}
-            onPress={() => navigation.navigate('AttemptRecord', { attempt })}
-          />
-        )}
-        offlineMessage={t('office.incoming.offline')}
-        emptyMessage={t('office.incoming.empty')}
-        emptyDetail={t('office.incoming.emptyDetail')}
-        footer={
-          <NextPageButton
-            label={t('office.incoming.older')}
-            query={query}
-          />
-        }
+      <Attempts
+        key={queue}
+        queue={queue}
+        onFilter={(chosen) => navigation.setParams({ queue: chosen })}
       />
     </Screen>
   );

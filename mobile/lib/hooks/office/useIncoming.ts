@@ -10,12 +10,12 @@ import { CURSOR_PAGING, rowsOf } from './paging';
 export const REFRESH_MS = 10_000;
 
 /** Every server's attempts, the last to arrive first, polled while `isPolling`. */
-export function useIncoming(isPolling: boolean) {
+export function useIncoming(isPolling: boolean, queue?: 'flagged') {
   const api = useApi();
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
-    queryKey: officeKeys.incoming,
-    queryFn: ({ pageParam }) => api.listIncoming(pageParam),
+    queryKey: [...officeKeys.incoming, queue ?? 'all'],
+    queryFn: ({ pageParam }) => api.listIncoming(pageParam, queue),
     refetchInterval: isPolling && REFRESH_MS,
     // A refresh reads every loaded page, so each visit starts from one.
     gcTime: 0,
@@ -23,13 +23,14 @@ export function useIncoming(isPolling: boolean) {
   });
   const attempts = rowsOf(query.data);
 
-  // A new attempt or amendment changes its job's status and count.
+  // A new attempt or amendment changes its job, and the queues' counts.
   const newestId = attempts[0]?.id;
   const amendmentCount = attempts.flatMap((it) => it.amendments ?? []).length;
+  const total = query.data?.pages[0]?.total;
   useEffect(() => {
-    if (newestId)
+    if (total !== undefined)
       void queryClient.invalidateQueries({ queryKey: officeKeys.jobs });
-  }, [newestId, amendmentCount, queryClient]);
+  }, [newestId, amendmentCount, total, queryClient]);
 
   return { query, attempts };
 }

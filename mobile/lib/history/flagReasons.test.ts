@@ -1,0 +1,85 @@
+import { expect, it } from 'vitest';
+
+import { applyAmendments } from '@psf/core';
+
+import { anAmendment, anAttempt } from '@/lib/amendments/testing/attempts';
+import { aJob, aRule } from '@/testing/fixtures';
+
+import '@/translation';
+
+import { flagReasons } from './flagReasons';
+
+const job = aJob();
+const FAR = { lat: job.lat + 0.004, lon: job.lon, distanceM: 445 };
+const SERVED = { outcome: 'personal', nonServiceReason: null };
+const RULE = 'office rule for Harris County';
+
+const reasonOf = (flag, change, rule = {}, officeRules = []) =>
+  flagReasons(
+    applyAmendments(
+      anAttempt(job, { flags: [flag], ...change }, [aRule(rule)])
+    ),
+    job,
+    officeRules
+  )[0].reason;
+
+it.each([
+  [
+    'tooFar',
+    FAR,
+    { maxDistanceM: 150 },
+    `445 m from the address. The ${RULE} sets a limit of 150 m.`,
+  ],
+  [
+    'lowAccuracy',
+    { accuracyM: 140.2 },
+    { maxAccuracyM: 50 },
+    `The fix is ±141 m. The ${RULE} sets a limit of 50 m.`,
+  ],
+  [
+    'noServiceDay',
+    SERVED,
+    { noServiceDays: [1] },
+    `Monday is a no-service day. This is the ${RULE}.`,
+  ],
+  [
+    'nameDiffers',
+    { ...SERVED, personServed: 'Bo Chen' },
+    {},
+    'The person served is given as Bo Chen. The papers are for Maria Alvarez.',
+  ],
+  [
+    'diligenceShort',
+    { ...SERVED, outcome: 'posted' },
+    { diligence: { visits: 2 } },
+    expect.stringMatching(/^0 of 2 visits\./),
+  ],
+  [
+    'staleFix',
+    { fixAt: '2027-01-04T17:00:27Z' },
+    {},
+    'The fix is 2 hours from the attempt’s time. It was taken Jan 4, 11:00 AM CST.',
+  ],
+  [
+    'noDoorAccess',
+    { ...FAR, exceptions: [{ kind: 'noDoorAccess', statement: 'Gate' }] },
+    {},
+    '445 m from the address. Statement: Gate',
+  ],
+  ['laterFlag', {}, {}, ''],
+])('explains %s', (flag, change, rule, reason) => {
+  expect(reasonOf(flag, change, rule)).toEqual(reason);
+});
+
+it('gives the limit that the phone had, though the office has changed it', () => {
+  const now = [aRule({ maxDistanceM: 20 })];
+  expect(reasonOf('tooFar', FAR, { maxDistanceM: 150 }, now)).toMatch(/150 m/);
+});
+
+it('says that a flag is from before the correction that answered it', () => {
+  const changes = { personServed: 'Maria Alvarez' };
+  const amendments = [anAmendment('correct', { changes })];
+  expect(
+    reasonOf('nameDiffers', { ...SERVED, personServed: 'Bo Chen', amendments })
+  ).toBe('It was raised before the attempt was amended.');
+});
