@@ -1,10 +1,12 @@
+import type { ComponentType } from 'react';
+
 import { View } from 'react-native';
 
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
-import { applyAmendments } from '@psf/core';
+import { type Attempt, applyAmendments } from '@psf/core';
 
 import type { ScreenProps } from '@/app/routes';
 import { AmendActions } from '@/components/amendments/AmendActions';
@@ -32,7 +34,12 @@ import { shownStateOf } from '@/lib/history/shownState';
 import { useAttemptRecord } from '@/lib/hooks/useAttemptRecord';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 
-interface RecordProps extends ReturnType<typeof useAttemptRecord> {
+interface OfficeParts {
+  /** Stands under the attempt's position. */
+  PinOffer?: ComponentType<{ original: Attempt }>;
+}
+
+interface RecordProps extends ReturnType<typeof useAttemptRecord>, OfficeParts {
   /** As amended. */
   attempt: AttemptView;
 }
@@ -43,6 +50,7 @@ function AttemptRecord({
   local,
   status,
   reload,
+  PinOffer,
 }: RecordProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -72,6 +80,7 @@ function AttemptRecord({
         />
       </View>
       <Metrics items={place} />
+      {PinOffer && original && <PinOffer original={original} />}
       <AttemptLines lines={exceptions} />
       <AttemptLines lines={answers} />
       {original && <Amendments original={original} />}
@@ -93,7 +102,8 @@ function AttemptRecord({
 export default function AttemptRecordScreen({
   route: { params },
   navigation,
-}: ScreenProps<'AttemptRecord'>) {
+  PinOffer,
+}: ScreenProps<'AttemptRecord'> & OfficeParts) {
   const { t } = useTranslation();
   const record = useAttemptRecord(params);
   const { original, local, status, reload } = record;
@@ -134,6 +144,7 @@ export default function AttemptRecordScreen({
       {attempt ? (
         <AttemptRecord
           attempt={attempt}
+          PinOffer={PinOffer}
           {...record}
         />
       ) : (

@@ -1,8 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import type { ScrollView } from 'react-native';
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
 
@@ -10,67 +18,52 @@ import type { ScreenProps } from '@/app/routes';
 import { AddressList } from '@/components/jobs/AddressList';
 import { DiligencePanel } from '@/components/jobs/DiligencePanel';
 import { JobActions } from '@/components/jobs/JobActions';
-import { JobChangesBanner } from '@/components/jobs/JobChangesBanner';
+import { JobFacts, JobInstructions } from '@/components/jobs/JobFacts';
 import { JobLinks } from '@/components/jobs/JobLinks';
+import { JobNotices } from '@/components/jobs/JobNotices';
 import { JobRules } from '@/components/jobs/JobRules';
 import { JobSummary } from '@/components/jobs/JobSummary';
 import { JobTiles } from '@/components/jobs/JobTiles';
-import { JobWarnings } from '@/components/jobs/JobWarnings';
 import { LocalAttempts } from '@/components/jobs/LocalAttempts';
 import { MailingDue } from '@/components/jobs/MailingDue';
 import { MissingJob } from '@/components/jobs/MissingJob';
 import { PinMap } from '@/components/jobs/PinMap';
 import { ProofWarnings } from '@/components/jobs/ProofWarnings';
 import { SignProofButton } from '@/components/jobs/SignProofButton';
-import { useScrollToNews } from '@/components/jobs/useScrollToNews';
-import { JobOfficeActions } from '@/components/office/JobOfficeActions';
-import { HazardBanner } from '@/components/sync/HazardBanner';
-import { RulesWaitingBanner } from '@/components/sync/SyncBanners';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
-import { useOfficeRules } from '@/lib/hooks/office/useOfficeRules';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
-import { useJobStanding } from '@/lib/hooks/useJobStanding';
-import { useRules } from '@/lib/hooks/useJobs';
+import { useJobView } from '@/lib/hooks/useJobView';
 import { useProofToSign } from '@/lib/hooks/useProofToSign';
 import { useRequestJobRefresh } from '@/lib/hooks/useSyncProgress';
-import { placesOf } from '@/lib/jobs/jobPlaces';
-import {
-  caseLinesOf,
-  caseNumberText,
-  coordinatesText,
-  documentsText,
-} from '@/lib/jobs/jobText';
+import { caseNumberText, coordinatesText } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/session/jobList';
 
-interface JobDetailProps {
+export interface JobDetailProps {
   job: PhoneJob;
-  /** A coordinator's view of a job that is not on this device. */
-  isRemote: boolean;
+  /** A coordinator's request for a job that is not on this device. */
+  remote: UseQueryResult | null;
   wasOnPhone: boolean;
 }
 
-function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
+/** `children` are a coordinator's part of it. */
+export function JobDetail({
+  job,
+  remote,
+  wasOnPhone,
+  children,
+}: JobDetailProps & { children?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCoordinator = useIsCoordinator();
-  const syncedRules = useRules();
-  const officeRules = useOfficeRules(isRemote).data;
-  // A job on this device keeps the rules of the last sync.
-  const rules = (isRemote && officeRules) || syncedRules;
-  const standing = useJobStanding(job, rules);
+  const isRemote = remote !== null;
+  const view = useJobView(job, isRemote);
+  const { rules, standing, places } = view;
   const { proof, waitsForService } = useProofToSign(job);
-  const places = placesOf(job, standing.doorAddresses);
   const hasOneAddress = places.length === 1;
   const scroll = useRef<ScrollView>(null);
-  const [knownHazard] = useState(standing.hazard);
-  useScrollToNews(
-    standing.hazard === knownHazard ? null : standing.hazard,
-    scroll
-  );
 
   return (
     <Screen
@@ -103,21 +96,11 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
         job={job}
         places={places}
       />
-      <HazardBanner hazard={standing.hazard} />
-      {isRemote && wasOnPhone && <Banner title={t('jobs.closure.departed')} />}
-      <JobWarnings
-        job={job}
-        places={places}
-        rules={rules}
+      <JobNotices
+        view={view}
+        wasOnPhone={wasOnPhone}
         scroll={scroll}
       />
-      {!isRemote && (
-        <JobChangesBanner
-          job={job}
-          scroll={scroll}
-        />
-      )}
-      {!isRemote && <RulesWaitingBanner />}
       <ProofWarnings jobId={job.id} />
       {standing.mailingDueDate && (
         <MailingDue
@@ -129,12 +112,7 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
         job={job}
         scroll={scroll}
       />
-      {job.instructions !== '' && (
-        <LabeledValue
-          label={t('jobs.label.instructions')}
-          value={job.instructions}
-        />
-      )}
+      <JobInstructions job={job} />
       <JobTiles
         job={job}
         places={places}
@@ -142,6 +120,7 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
       <DiligencePanel
         job={job}
         standing={standing}
+        listsVisits={hasOneAddress}
         places={places}
       />
       {!hasOneAddress && (
@@ -151,17 +130,8 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
           visits={standing.visits}
         />
       )}
-      {isCoordinator && <JobOfficeActions job={job} />}
-      <LabeledValue
-        label={t('jobs.detail.documents')}
-        value={documentsText(job.documents)}
-      />
-      {caseLinesOf(job).map((line) => (
-        <LabeledValue
-          key={line.label}
-          {...line}
-        />
-      ))}
+      {children}
+      <JobFacts job={job} />
       {hasOneAddress && (
         <>
           <LabeledValue
@@ -181,23 +151,29 @@ function JobDetail({ job, isRemote, wasOnPhone }: JobDetailProps) {
   );
 }
 
-export default function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
+interface JobDetailScreenProps extends ScreenProps<'JobDetail'> {
+  /** Draws the job instead of the phone's layout. */
+  Layout?: ComponentType<JobDetailProps>;
+}
+
+export default function JobDetailScreen({
+  route,
+  Layout = JobDetail,
+}: JobDetailScreenProps) {
   const { jobId } = route.params;
   const { job, remote } = useJobDetail(jobId, useIsFocused());
   const [wasOnPhone] = useState(remote === null);
   const requestJobRefresh = useRequestJobRefresh();
   useEffect(() => requestJobRefresh(), [requestJobRefresh]);
 
-  if (job) {
-    return (
-      <JobDetail
-        job={job}
-        isRemote={remote !== null}
-        wasOnPhone={wasOnPhone}
-      />
-    );
-  }
-  return (
+  return job ? (
+    <Layout
+      key={jobId}
+      job={job}
+      remote={remote}
+      wasOnPhone={wasOnPhone}
+    />
+  ) : (
     <MissingJob
       jobId={jobId}
       remote={remote}

@@ -1,48 +1,20 @@
-import { useMemo } from 'react';
-
 import { FlatList, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
-import { FetchNotice } from '@/components/history/FetchNotice';
+import { TimelineNotices } from '@/components/timeline/TimelineNotices';
 import { TimelineRow } from '@/components/timeline/TimelineRow';
-import { Banner } from '@/components/ui/Banner';
 import { SCROLL_CONTENT, Screen } from '@/components/ui/Screen';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
-import { useTimeline } from '@/lib/hooks/useJobRecords';
-import { useActiveSession } from '@/lib/hooks/useObservable';
-import { useUnsentCount } from '@/lib/hooks/useOutbox';
-import {
-  type TimelineEntry,
-  isOlderThanTimeline,
-  timelineEntries,
-} from '@/lib/timeline/timelineEntries';
+import { useTimelineEntries } from '@/lib/hooks/useTimelineEntries';
 
-export default function TimelineScreen({
-  route,
-  navigation,
-}: ScreenProps<'Timeline'>) {
+export default function TimelineScreen({ route }: ScreenProps<'Timeline'>) {
   const { t } = useTranslation();
   const { jobId } = route.params;
   const { job } = useJobDetail(jobId);
-  const { items: events, status, reload } = useTimeline(jobId);
-  const unsentCount = useUnsentCount(jobId);
-  const { user } = useActiveSession();
-  const zone = job?.zoneOffsets;
-  const entries = useMemo(
-    () => timelineEntries(events ?? [], zone, user),
-    [events, zone, user]
-  );
-
-  function openerOf({ attemptId: remoteId, proof }: TimelineEntry) {
-    if (remoteId) {
-      return () => navigation.navigate('AttemptRecord', { remoteId });
-    }
-    if (!proof) return undefined;
-    const { userId, kind } = proof;
-    return () => navigation.navigate('Proof', { jobId, userId, kind });
-  }
+  const timeline = useTimelineEntries(jobId, job?.zoneOffsets);
+  const { entries } = timeline;
 
   return (
     <Screen
@@ -56,32 +28,14 @@ export default function TimelineScreen({
         contentContainerStyle={SCROLL_CONTENT}
         ListHeaderComponent={
           <View className="gap-3 pb-4">
-            {events && isOlderThanTimeline(events) && (
-              <Banner
-                variant="plain"
-                title={t('timeline.older')}
-                detail={t('timeline.olderDetail')}
-              />
-            )}
-            {unsentCount > 0 && (
-              <Banner
-                variant="plain"
-                title={t('timeline.unsent', { count: unsentCount })}
-              />
-            )}
-            <FetchNotice
-              subject={t('timeline.list', { returnObjects: true })}
-              status={status}
-              isEmpty={entries.length === 0}
-              onRetry={reload}
-            />
+            <TimelineNotices timeline={timeline} />
           </View>
         }
         renderItem={({ item, index }) => (
           <TimelineRow
+            jobId={jobId}
             entry={item}
             isLast={index === entries.length - 1}
-            onOpen={openerOf(item)}
           />
         )}
       />

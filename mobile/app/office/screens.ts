@@ -14,7 +14,9 @@ import ClientListScreen from './ClientListScreen';
 import CompanyScreen from './CompanyScreen';
 import IncomingScreen from './IncomingScreen';
 import JobEditorScreen from './JobEditorScreen';
+import JobPageScreen from './JobPageScreen';
 import NotFoundScreen from './NotFoundScreen';
+import OfficeRecordScreen from './OfficeRecordScreen';
 import UserListScreen from './UserListScreen';
 import WordingEditorScreen from './WordingEditorScreen';
 import WordingListScreen from './WordingListScreen';
@@ -22,9 +24,11 @@ import WordingListScreen from './WordingListScreen';
 /** Loaded only for a coordinator. Each replaces a server's screen of the same name. */
 export const officeScreens = {
   JobList: OfficeJobListScreen,
+  JobDetail: JobPageScreen,
   JobEditor: JobEditorScreen,
   ImportJobs: ImportJobsScreen,
   Incoming: IncomingScreen,
+  AttemptRecord: OfficeRecordScreen,
   MoveAttempt: MoveAttemptScreen,
   Unmatched: UnmatchedListScreen,
   UnmatchedAttempt: UnmatchedAttemptScreen,

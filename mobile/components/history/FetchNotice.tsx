@@ -1,3 +1,5 @@
+import type { ComponentProps, ComponentType } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
@@ -6,11 +8,13 @@ import type { FetchStatus } from '@/lib/hooks/useOnDemandQuery';
 
 type Words = Record<'needsConnection' | 'empty' | 'emptyDetail', string>;
 
-interface FetchNoticeProps {
+export interface FetchNoticeProps {
   subject: 'attempts' | 'photos' | Words;
   status: FetchStatus;
   isEmpty: boolean;
   onRetry: () => void;
+  /** Draws it, for a list that has only a part of its screen. */
+  Shape?: ComponentType<ComponentProps<typeof Notice>>;
 }
 
 /** Says why a list that is fetched on demand is missing or empty. */
@@ -19,6 +23,7 @@ export function FetchNotice({
   status,
   isEmpty,
   onRetry,
+  Shape = Notice,
 }: FetchNoticeProps) {
   const { t } = useTranslation();
   if (status === 'loading') return <Spinner />;
@@ -41,5 +46,5 @@ export function FetchNotice({
       detail: t('history.refusedDetail'),
     },
   }[status];
-  return <Notice {...notice} />;
+  return <Shape {...notice} />;
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
@@ -22,10 +24,11 @@ import { useDirections } from './useDirections';
 interface AddressCardProps {
   place: JobPlace;
   places: JobPlace[];
-  visits: JobVisit[];
+  /** What has happened there. */
+  children: ReactNode;
 }
 
-function AddressCard({ place, places, visits }: AddressCardProps) {
+export function AddressCard({ place, places, children }: AddressCardProps) {
   const { t } = useTranslation();
   const { address, origin, isRuledOut } = place;
   const directions = useDirections();
@@ -73,10 +76,7 @@ function AddressCard({ place, places, visits }: AddressCardProps) {
           places={places}
         />
       </View>
-      <VisitTimes
-        visits={visits}
-        zone={address.zoneOffsets}
-      />
+      {children}
       {/* A map is heavy, so only the first address to try has one. */}
       {pin && place === places[0] && <PinMap pin={pin} />}
       <Button
@@ -111,8 +111,12 @@ export function AddressList({ jobId, places, visits }: AddressListProps) {
           key={place.key}
           place={place}
           places={places}
-          visits={visitsAt(place, visits, local)}
-        />
+        >
+          <VisitTimes
+            visits={visitsAt(place, visits, local)}
+            zone={place.address.zoneOffsets}
+          />
+        </AddressCard>
       ))}
     </Section>
   );

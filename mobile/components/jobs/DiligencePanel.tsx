@@ -61,10 +61,17 @@ interface DiligencePanelProps {
   job: PhoneJob;
   standing: JobStanding;
   places: JobPlace[];
+  /** False where each address lists its own visits. */
+  listsVisits: boolean;
 }
 
 /** Where a job stands with each rule that asks for earlier visits. */
-export function DiligencePanel({ job, standing, places }: DiligencePanelProps) {
+export function DiligencePanel({
+  job,
+  standing,
+  places,
+  listsVisits,
+}: DiligencePanelProps) {
   const { t } = useTranslation();
   const { diligence, visits } = standing;
   const local = useLocalAttempts(job.id);
@@ -84,8 +91,7 @@ export function DiligencePanel({ job, standing, places }: DiligencePanelProps) {
             clientName={job.clientName}
           />
         ))}
-        {/* With several addresses, each lists its own. */}
-        {places.length === 1 && (
+        {listsVisits && (
           <VisitTimes
             visits={listed}
             zone={job.zoneOffsets}

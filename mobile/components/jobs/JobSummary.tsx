@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '@psf/core';
 
+import type { LabeledValueProps } from '@/components/ui/LabeledValue';
 import { Metrics } from '@/components/ui/Metrics';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +16,38 @@ import { DUE_TONES, dayText, urgencyOf } from '@/lib/jobs/jobText';
 import { StatusTag } from './StatusTag';
 import { ZoneNote } from './ZoneNote';
 
+export function JobTags({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {job.isRush && (
+        <Tag
+          label={t('jobs.label.isRush')}
+          variant="danger"
+        />
+      )}
+      {job.recipientKind === 'business' && (
+        <Tag label={t('jobs.recipientKind.business')} />
+      )}
+    </>
+  );
+}
+
+/** Its due date and its number of attempts. */
+export function useJobFigures(job: Job): LabeledValueProps[] {
+  const { t } = useTranslation();
+  const urgency = urgencyOf(job, useToday(job.zoneOffsets));
+  const attemptCount = useAttemptCount(job);
+  return [
+    {
+      label: t(`jobs.detail.due.${urgency}`),
+      value: dayText(job.dueDate),
+      tone: DUE_TONES[urgency],
+    },
+    { label: t('jobs.detail.attemptCount'), value: `${attemptCount}` },
+  ];
+}
+
 interface JobSummaryProps {
   job: Job;
   places: JobPlace[];
@@ -22,9 +55,7 @@ interface JobSummaryProps {
 
 /** The card at the head of Job Detail, with its status as a ribbon. */
 export function JobSummary({ job, places }: JobSummaryProps) {
-  const { t } = useTranslation();
-  const urgency = urgencyOf(job, useToday(job.zoneOffsets));
-  const attemptCount = useAttemptCount(job);
+  const figures = useJobFigures(job);
   const headline = headlineOf(places);
   const caption = [headline.address.county, headline.more].filter(Boolean);
   return (
@@ -37,15 +68,7 @@ export function JobSummary({ job, places }: JobSummaryProps) {
           />
         </View>
         <View className="mt-2 flex-row flex-wrap gap-1.5">
-          {job.isRush && (
-            <Tag
-              label={t('jobs.label.isRush')}
-              variant="danger"
-            />
-          )}
-          {job.recipientKind === 'business' && (
-            <Tag label={t('jobs.recipientKind.business')} />
-          )}
+          <JobTags job={job} />
         </View>
       </View>
       <View className="gap-1">
@@ -76,16 +99,7 @@ export function JobSummary({ job, places }: JobSummaryProps) {
           />
         )}
       </View>
-      <Metrics
-        items={[
-          {
-            label: t(`jobs.detail.due.${urgency}`),
-            value: dayText(job.dueDate),
-            tone: DUE_TONES[urgency],
-          },
-          { label: t('jobs.detail.attemptCount'), value: `${attemptCount}` },
-        ]}
-      />
+      <Metrics items={figures} />
     </View>
   );
 }

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { View } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '@psf/core';
@@ -14,35 +16,52 @@ import { statusActionsOf } from '@/lib/jobs/statusActions';
 import { assigneeLabel } from '@/lib/office/people';
 
 import { placeholderName } from './QueryPlaceholder';
+import { ReassignDialog } from './ReassignDialog';
 import { StatusDialog, type StatusQuestion } from './StatusDialog';
 
-/** What only a coordinator sees of a job, and can do to it. */
-export function JobOfficeActions({ job }: { job: Job }) {
+export function Assignee({ job }: { job: Job }) {
   const { t } = useTranslation();
   const users = useUsers();
-  const [question, setQuestion] = useState<StatusQuestion | null>(null);
   const assignee = users.data?.find(({ id }) => id === job.assignedUserId);
   const missingName = job.assignedUserId
     ? placeholderName(users)
     : t('jobs.unassigned');
-
   return (
-    <Section title={t('jobStatus.section')}>
-      <LabeledValue
-        label={t('jobStatus.assignedTo')}
-        value={assignee ? assigneeLabel(assignee) : missingName}
+    <LabeledValue
+      label={t('jobStatus.assignedTo')}
+      value={assignee ? assigneeLabel(assignee) : missingName}
+    />
+  );
+}
+
+/** The buttons that change a job's server and its status, with their dialogs. */
+export function JobChangeButtons({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const [isAssigning, setIsAssigning] = useState(false);
+  const [question, setQuestion] = useState<StatusQuestion | null>(null);
+  return (
+    <>
+      <Button
+        label={t(`jobPage.assign.${job.assignedUserId ? 'again' : 'action'}`)}
+        variant="outline"
+        size="small"
+        onPress={() => setIsAssigning(true)}
       />
-      <View className="flex-row flex-wrap gap-3">
-        {statusActionsOf(job).map((action) => (
-          <Button
-            key={action}
-            label={t(`jobStatus.${action}.action`)}
-            variant="outline"
-            size="small"
-            onPress={() => setQuestion({ action, from: job.status })}
-          />
-        ))}
-      </View>
+      {statusActionsOf(job).map((action) => (
+        <Button
+          key={action}
+          label={t(`jobStatus.${action}.action`)}
+          variant="outline"
+          size="small"
+          onPress={() => setQuestion({ action, from: job.status })}
+        />
+      ))}
+      {isAssigning && (
+        <ReassignDialog
+          job={job}
+          onClose={() => setIsAssigning(false)}
+        />
+      )}
       {question && (
         <StatusDialog
           job={job}
@@ -50,6 +69,34 @@ export function JobOfficeActions({ job }: { job: Job }) {
           onClose={() => setQuestion(null)}
         />
       )}
+    </>
+  );
+}
+
+export function AddRecipientButton({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('jobPage.addRecipient')}
+      icon="plus"
+      variant="secondary"
+      size="small"
+      onPress={() => navigation.navigate('JobEditor', { copyOf: job.id })}
+    />
+  );
+}
+
+/** What only a coordinator sees of a job on a phone, and can do to it. */
+export function JobOfficeActions({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('jobStatus.section')}>
+      <Assignee job={job} />
+      <View className="flex-row flex-wrap gap-3">
+        <JobChangeButtons job={job} />
+        <AddRecipientButton job={job} />
+      </View>
     </Section>
   );
 }

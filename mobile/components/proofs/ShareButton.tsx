@@ -20,13 +20,13 @@ export function FileFailure({ error }: { error: Error | null }) {
   );
 }
 
-interface ShareButtonProps extends Pick<ButtonProps, 'variant'> {
+interface ShareButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   file: RemoteFile;
   labels?: Record<Sharing['method'], string>;
 }
 
 /** Share on a phone, and Download in a browser. */
-export function ShareButton({ file, labels, variant }: ShareButtonProps) {
+export function ShareButton({ file, labels, ...look }: ShareButtonProps) {
   const { t } = useTranslation();
   const { method, share, pendingPath, error } = useSharing();
   return (
@@ -34,7 +34,7 @@ export function ShareButton({ file, labels, variant }: ShareButtonProps) {
       <FileFailure error={error} />
       <Button
         label={labels?.[method] ?? t(`proofs.action.pdf.${method}`)}
-        variant={variant}
+        {...look}
         loading={pendingPath !== null}
         onPress={() => share(file)}
       />

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { clsx } from 'clsx';
 
 import { ValueChanges } from '@/components/history/ValueChanges';
@@ -10,13 +12,25 @@ import { Text } from '@/components/ui/Text';
 import type { TimelineEntry } from '@/lib/timeline/timelineEntries';
 
 interface TimelineRowProps {
+  jobId: string;
   entry: TimelineEntry;
   isLast: boolean;
-  /** Left out for an entry that opens nothing. */
-  onOpen?: () => void;
 }
 
-export function TimelineRow({ entry, isLast, onOpen }: TimelineRowProps) {
+/** Undefined for an entry that opens nothing. */
+function useOpener(
+  jobId: string,
+  { attemptId: remoteId, proof }: TimelineEntry
+) {
+  const navigation = useNavigation();
+  if (remoteId) return () => navigation.navigate('AttemptRecord', { remoteId });
+  if (!proof) return undefined;
+  const { userId, kind } = proof;
+  return () => navigation.navigate('Proof', { jobId, userId, kind });
+}
+
+export function TimelineRow({ jobId, entry, isLast }: TimelineRowProps) {
+  const onOpen = useOpener(jobId, entry);
   const { lines = [], changes = [], marks = [], attemptId } = entry;
   const content = (
     <View className="flex-1 gap-1">

@@ -12,10 +12,14 @@ export function useJobChanged() {
   const { queryClient } = userStore;
   return useCallback(
     async (jobId: string) => {
-      void queryClient.invalidateQueries({ queryKey: officeKeys.searches });
+      void queryClient.invalidateQueries({ queryKey: officeKeys.jobs });
       await Promise.all([
         synchronizer.refreshJobs(),
-        queryClient.invalidateQueries({ queryKey: officeKeys.job(jobId) }),
+        // Only the job's own request is waited for.
+        queryClient.invalidateQueries(
+          { queryKey: officeKeys.job(jobId) },
+          { cancelRefetch: false }
+        ),
       ]);
     },
     [synchronizer, queryClient]

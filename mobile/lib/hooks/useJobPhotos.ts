@@ -12,20 +12,25 @@ export interface JobPhoto extends Photo {
   full: ImageRequest;
 }
 
-/** Fetched on each opening, and never stored. */
-function usePhotos(list: 'listJobPhotos' | 'listUnmatchedPhotos', id: string) {
+/** Adds the requests for each photo's two images. */
+export function usePhotoRequests(photos: Photo[] | undefined) {
   const api = useApi();
-  const { data, status, reload } = useOnDemandQuery(id, () => api[list](id));
-  const photos = useMemo(
+  return useMemo(
     () =>
-      (data ?? []).map((photo): JobPhoto => ({
+      (photos ?? []).map((photo): JobPhoto => ({
         ...photo,
         thumbnail: api.imageRequest(photo.thumbnailUrl),
         full: api.imageRequest(photo.fullUrl),
       })),
-    [api, data]
+    [api, photos]
   );
-  return { photos, status, reload };
+}
+
+/** Fetched on each opening, and never stored. */
+function usePhotos(list: 'listJobPhotos' | 'listUnmatchedPhotos', id: string) {
+  const api = useApi();
+  const { data, status, reload } = useOnDemandQuery(id, () => api[list](id));
+  return { photos: usePhotoRequests(data), status, reload };
 }
 
 export const useJobPhotos = (jobId: string) =>

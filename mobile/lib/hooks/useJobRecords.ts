@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { useApi } from './useApi';
 import { useJobDetail } from './useJobDetail';
+import { usePhotoRequests } from './useJobPhotos';
 import { type FetchStatus, useOnDemandQuery } from './useOnDemandQuery';
 
 /**
@@ -41,4 +42,17 @@ export function useTimeline(jobId: string) {
 export function useMailings(jobId: string) {
   const api = useApi();
   return useFreshList(jobId, () => api.listMailings(jobId));
+}
+
+export function useFreshAttempts(jobId: string) {
+  const api = useApi();
+  return useFreshList(jobId, () => api.listJobAttempts(jobId));
+}
+
+export function useFreshPhotos(jobId: string) {
+  const api = useApi();
+  const { items, ...state } = useFreshList(jobId, () =>
+    api.listJobPhotos(jobId)
+  );
+  return { photos: usePhotoRequests(items), ...state };
 }
