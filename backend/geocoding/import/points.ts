@@ -40,10 +40,10 @@ function readDegrees(cells: CellReader, column: Column, line: number) {
   );
 }
 
-/** A spreadsheet writes `12,345`, or `12.345` where it has decimal commas. */
+/** A spreadsheet writes `12,345`, or `12.345` or `12 345` where it has decimal commas. */
 function withoutThousandsSeparator(cells: CellReader) {
   const grouped = cells('lat').includes(',')
-    ? /^(\d{1,3})\.(\d{3})$/
+    ? /^(\d{1,3})[.\s](\d{3})$/
     : /^(\d{1,3}),(\d{3})(?:\.0+)?$/;
   return cells('number').replace(grouped, '$1$2');
 }
