@@ -73,9 +73,8 @@ export class UserStore {
    */
   tryLoad() {
     const isOwner = ownsStorage(this.device);
-    if (isOwner !== this.isLoadedAsOwner) this.loading = null;
-    this.isLoadedAsOwner = isOwner;
-    const loading: Promise<boolean> = (this.loading ??= this.loadMutex
+    if (this.loading && isOwner === this.isLoadedAsOwner) return this.loading;
+    const loading: Promise<boolean> = this.loadMutex
       .runExclusive(() => this.load(isOwner))
       .then(
         () => true,
@@ -84,7 +83,9 @@ export class UserStore {
           if (this.loading === loading) this.loading = null;
           return false;
         }
-      ));
+      );
+    this.loading = loading;
+    this.isLoadedAsOwner = isOwner;
     return loading;
   }
 
