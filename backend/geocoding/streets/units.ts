@@ -47,6 +47,8 @@ const SUFFIXES = new Set(
   [...SHORT_SPELLINGS.values()].filter((word) => /^\D/.test(word))
 );
 
+const MOST_WORDS_OF_A_STREET = 9;
+
 const isDirection = (word = '') =>
   DIRECTIONS.has(word) || word === 'no' || word === 'so';
 
@@ -90,7 +92,9 @@ function canEndAt(words: string[], at: number) {
 /** Where else the street may end, if the last of the words are not part of it. */
 export function shorterStreets(street: string): string[] {
   const words = street.split(' ');
-  const end = words.findIndex((_word, at) => at > 0 && canEndAt(words, at));
+  const end = words
+    .slice(0, MOST_WORDS_OF_A_STREET + 1)
+    .findIndex((_word, at) => at > 0 && canEndAt(words, at));
   if (end < 0) return [];
   // `Main St North Tower` may be on Main St, or on Main St N.
   const mayStartName =
