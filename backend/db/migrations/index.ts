@@ -16,6 +16,7 @@ import { desk } from './0013-desk';
 import { fieldEdits } from './0014-field-edits';
 import { imports } from './0015-imports';
 import { addressFiles } from './0016-address-files';
+import { listByAttempts } from './0017-list-by-attempts';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -38,6 +39,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0014-field-edits': fieldEdits,
   '0015-imports': imports,
   '0016-address-files': addressFiles,
+  '0017-list-by-attempts': listByAttempts,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -10,7 +10,7 @@ import { COUNT, isPostgres } from '../../db/portable';
 /** Null stands for the table itself, which is in the order of `seq`. */
 export type ListIndex =
   | `jobListBy${'Status' | 'StatusAndDueDate' | 'DueDate' | 'ClientId' | 'Assignee'}`
-  | `jobListBy${'Case' | 'Recipient' | 'Client' | 'Server'}`
+  | `jobListBy${'Case' | 'Recipient' | 'Client' | 'Server' | 'Attempts'}`
   | `jobListAwaiting${'Mailing' | 'Proof'}`
   | null;
 

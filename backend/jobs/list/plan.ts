@@ -20,6 +20,8 @@ const SORT_INDEXES: Partial<Record<SortColumn, ListIndex>> = {
   recipientOrder: 'jobListByRecipient',
   clientOrder: 'jobListByClient',
   serverOrder: 'jobListByServer',
+  // Only SQLite has it, and only SQLite is told an index.
+  attemptCount: 'jobListByAttempts',
 };
 
 interface Plan {

@@ -19,6 +19,7 @@ import { jobColumns } from './jobColumns';
 import type { ListProps } from './types';
 import { useServerNames } from './useServerNames';
 
+const ANY_ID = '00000000-0000-4000-8000-000000000000';
 const TALL_ROW_HEIGHT = 48;
 
 interface JobTableProps extends ListProps {
@@ -31,6 +32,11 @@ export function JobTable({ list, table, isTall }: JobTableProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { buildHref } = useLinkBuilder();
+  // Built once, since each build checks the whole URL.
+  const anyHref = useMemo(
+    () => buildHref('JobDetail', { jobId: ANY_ID }),
+    [buildHref]
+  );
   const { filter, jobs, latest, total, selection, isOwnOnly } = list;
   const isMailing = filter.queue === 'mailing';
   const serverNames = useServerNames(jobs);
@@ -62,6 +68,7 @@ export function JobTable({ list, table, isTall }: JobTableProps) {
       ref={table}
       label={listTitle(filter.queue)}
       columns={columns}
+      reusesRows
       rows={jobs}
       rowHeight={isTall ? TALL_ROW_HEIGHT : undefined}
       total={total && (total.isTotalExact ? total.total : -1)}
@@ -85,7 +92,7 @@ export function JobTable({ list, table, isTall }: JobTableProps) {
         hasOpened.current = true;
         navigation.navigate('JobDetail', { jobId: id });
       }}
-      hrefOf={({ id }) => buildHref('JobDetail', { jobId: id })}
+      hrefOf={({ id }) => anyHref?.replace(ANY_ID, id)}
       isFaded={({ id }) => !listedIds.has(id)}
       isBusy={list.isLoading}
       empty={<EmptyList list={list} />}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@psf/core';
@@ -32,25 +34,31 @@ export function ActionNotices({ list: { selection, exporting } }: ListProps) {
   return (
     <>
       {notice && (
-        <Banner
-          variant={notice.kind === 'left' ? 'plain' : 'danger'}
-          title={
-            notice.kind === 'failed'
-              ? failureText(notice.error)
-              : notice.kind === 'left'
-                ? t('desk.selection.left', { count: notice.count })
-                : t('desk.selection.tooMany', { limit })
-          }
-        />
+        <View role="status">
+          <Banner
+            variant={notice.kind === 'left' ? 'plain' : 'danger'}
+            title={
+              notice.kind === 'failed'
+                ? failureText(notice.error)
+                : notice.kind === 'left'
+                  ? t('desk.selection.left', { count: notice.count })
+                  : t('desk.selection.tooMany', { limit })
+            }
+            actionLabel={t('desk.selection.dismiss')}
+            onPress={selection.dismissNotice}
+          />
+        </View>
       )}
       {exporting.error && (
-        <Banner
-          variant="danger"
-          title={t('desk.export.failed')}
-          detail={failureText(exporting.error)}
-          actionLabel={t('desk.selection.dismiss')}
-          onPress={exporting.dismiss}
-        />
+        <View role="alert">
+          <Banner
+            variant="danger"
+            title={t('desk.export.failed')}
+            detail={failureText(exporting.error)}
+            actionLabel={t('desk.selection.dismiss')}
+            onPress={exporting.dismiss}
+          />
+        </View>
       )}
     </>
   );

@@ -21,6 +21,7 @@ export type { Column, Selection, Sort, TableHandle };
 
 const STICKY_HEADER = [0];
 const idOf = ({ id }: { id: string }) => id;
+const placeOf = (_: unknown, index: number) => String(index);
 
 interface TableProps<Row> {
   ref?: Ref<TableHandle>;
@@ -42,6 +43,8 @@ interface TableProps<Row> {
   hrefOf?: (row: Row) => string | undefined;
   isFaded?: (row: Row) => boolean;
   isBusy?: boolean;
+  /** Draws a new list into the rows of the old, which is faster. No cell may hold state. */
+  reusesRows?: boolean;
   /** Stands under the header when there is no row. */
   empty?: ReactNode;
   onEndReached?: () => void;
@@ -103,7 +106,7 @@ export function Table<Row extends { id: string }>({
         )}
         style={isEmpty && { flexGrow: 0 }}
         data={rows}
-        keyExtractor={idOf}
+        keyExtractor={props.reusesRows ? placeOf : idOf}
         getItemLayout={(_, index) => ({
           index,
           length: rowHeight,

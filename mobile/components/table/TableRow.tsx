@@ -1,6 +1,6 @@
 import { type ReactNode, memo } from 'react';
 
-import { type Role, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
@@ -11,9 +11,6 @@ import { Checkbox } from './Checkbox';
 import { columnStyle } from './columnStyle';
 import { pointerProps } from './pointerProps';
 import type { Column } from './types';
-
-// React Native's list of roles lacks it.
-const GRID_CELL = 'gridcell' as Role;
 
 const FOCUS_RING =
   'web:-outline-offset-2 web:outline-accent web:[:focus-visible_&]:outline web:[:focus-visible_&]:outline-2';
@@ -32,7 +29,7 @@ function PlainCells<Row>({ row, columns, href }: CellsProps<Row>): ReactNode {
     return (
       <View
         key={column.key}
-        role={GRID_CELL}
+        {...pointerProps.cell}
         style={columnStyle(column)}
       >
         {!isEmpty && (
@@ -99,7 +96,7 @@ function PlainRow<Row>({
       style={{ height }}
     >
       {checkboxLabel !== undefined && (
-        <View role={GRID_CELL}>
+        <View {...pointerProps.cell}>
           <Checkbox
             label={checkboxLabel}
             checked={isSelected === true}

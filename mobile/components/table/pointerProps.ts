@@ -7,6 +7,7 @@ export const pointerProps: PointerProps = {
   rowHeight: () => 48 * Math.max(1, PixelRatio.getFontScale()),
   grid: () => ({}),
   row: {},
+  cell: { role: 'cell' },
   link: () => ({}),
   controls: {},
   focus: () => {},

@@ -74,6 +74,8 @@ export const pointerProps: PointerProps = {
     },
   },
 
+  cell: { role: 'gridcell' },
+
   link: (href) =>
     href === undefined ? {} : { href, tabIndex: -1, onClick: handleLinkClick },
 

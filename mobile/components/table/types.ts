@@ -62,6 +62,7 @@ export interface PointerProps {
   rowHeight: () => number;
   grid: (input: GridInput) => object;
   row: object;
+  cell: object;
   link: (href: string | undefined) => object;
   controls: object;
   focus: (scroller: unknown) => void;

@@ -62,18 +62,24 @@ export async function open(name, params) {
     <RuntimeProvider runtime={phone.runtime}>
       <NavigationContainer
         ref={navigation}
-        initialState={{ routes: [{ name: 'JobList' }, { name, params }] }}
+        initialState={{
+          routes: [
+            ...(name === 'JobList' ? [] : [{ name: 'JobList' }]),
+            { name, params },
+          ],
+        }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries({ ...officeScreens, JobList: Blank }).map(
-            ([route, component]) => (
-              <Stack.Screen
-                key={route}
-                name={route}
-                component={component}
-              />
-            )
-          )}
+          {Object.entries({
+            ...officeScreens,
+            ...(name !== 'JobList' && { JobList: Blank }),
+          }).map(([route, component]) => (
+            <Stack.Screen
+              key={route}
+              name={route}
+              component={component}
+            />
+          ))}
         </Stack.Navigator>
       </NavigationContainer>
     </RuntimeProvider>

@@ -118,6 +118,7 @@ export function useJobSelection(
           .map(asSelected),
       ]),
     selectAll: () => void selectAll(),
+    dismissNotice: () => update(() => ({ notice: undefined })),
     clear: () => select(NONE),
   };
 }

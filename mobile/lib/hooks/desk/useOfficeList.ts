@@ -15,6 +15,7 @@ import {
   ownJobsIn,
 } from '@/lib/desk/listFilter';
 import { keepPlace, readPlace } from '@/lib/desk/listPlaces';
+import { useIsDesk } from '@/lib/hooks/useIsDesk';
 import { useJobs } from '@/lib/hooks/useJobs';
 import { useSession } from '@/lib/hooks/useSession';
 import { withNewerCopies } from '@/lib/jobs/listing';
@@ -75,6 +76,8 @@ export function useOfficeList(route: ListRoute) {
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
   const isAtStart = list !== undefined && !pages.isLoadingMore;
+  // A resized window brings another list, which must find the place too.
+  const viewKey = [key, useIsDesk()].join();
   const placed = useRef<string>(undefined);
 
   function setFilter(change: ListParams) {
@@ -108,17 +111,18 @@ export function useOfficeList(route: ListRoute) {
     exporting,
     /** The row to scroll to. It is given once for each list, when it has loaded. */
     takeStartRow() {
-      if (placed.current === key) return undefined;
+      if (placed.current === viewKey) return undefined;
       placed.current = undefined;
       if (!isAtStart) return undefined;
-      placed.current = key;
-      keepPlace(visit, filter, startRow);
-      return startRow;
+      placed.current = viewKey;
+      const row = readPlace(visit, filter);
+      keepPlace(visit, filter, row);
+      return row;
     },
     onTopRow(row: number) {
       hold(false);
       pages.onTopRow(row);
-      if (placed.current === key) keepPlace(visit, filter, row);
+      if (placed.current === viewKey) keepPlace(visit, filter, row);
     },
   };
 }
