@@ -50,5 +50,3 @@ export const createAddressFileApi = ({
   adoptPin: (jobId: string, adoption: PinAdoption) =>
     post(`${at('jobs', jobId)}/pin`, jobSchema, adoption),
 });
-
-export type AddressFileApi = ReturnType<typeof createAddressFileApi>;

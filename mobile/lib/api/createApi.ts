@@ -5,9 +5,10 @@ import { createImportApi } from './importApi';
 import { createOfficeApi } from './officeApi';
 import { type Caller, createRequests } from './requests';
 import type { Transport } from './transport';
-import type { Api } from './types';
 
-export function createApi(transport: Transport, caller: Caller): Api {
+export type Api = ReturnType<typeof createApi>;
+
+export function createApi(transport: Transport, caller: Caller) {
   const requests = createRequests(transport, caller);
   return {
     ...createFieldApi(requests, caller),

@@ -33,5 +33,3 @@ export const createDeskApi = ({ call, getList, post }: Requests) => ({
   changeJobs: (change: BulkChange) =>
     post('/jobs/bulk', bulkResultSchema, change),
 });
-
-export type DeskApi = ReturnType<typeof createDeskApi>;

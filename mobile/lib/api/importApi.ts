@@ -32,5 +32,3 @@ export const createImportApi = ({ call }: Requests) => ({
       body,
     }),
 });
-
-export type ImportApi = ReturnType<typeof createImportApi>;

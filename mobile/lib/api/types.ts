@@ -56,10 +56,6 @@ import type {
 import type { FetchFile, FetchedFile } from '@/lib/services/sharing/types';
 import type { UploadPart } from '@/lib/services/types';
 
-import type { AddressFileApi } from './addressFileApi';
-import type { DeskApi } from './deskApi';
-import type { ImportApi } from './importApi';
-
 export interface ListWithEtag<Item> {
   items: Item[];
   etag: string | null;
@@ -185,5 +181,3 @@ export interface OfficeApi {
   listWordings(): Promise<Wording[]>;
   changeWording(jurisdiction: string, change: WordingChange): Promise<Wording>;
 }
-
-export type Api = FieldApi & OfficeApi & DeskApi & ImportApi & AddressFileApi;

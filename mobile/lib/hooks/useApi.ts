@@ -1,4 +1,4 @@
-import type { Api } from '@/lib/api/types';
+import type { Api } from '@/lib/api/createApi';
 
 import { useActiveSession } from './useObservable';
 

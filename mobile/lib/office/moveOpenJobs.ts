@@ -1,11 +1,11 @@
-import type { DeskApi } from '@/lib/api/deskApi';
+import type { Api } from '@/lib/api/createApi';
 
 /**
  * Gives all of a user's open jobs to another, or to nobody, in as many bulk
  * changes as it takes. After a failure, the same call moves what is left.
  */
 export async function moveOpenJobs(
-  { listJobIds, changeJobs }: Pick<DeskApi, 'listJobIds' | 'changeJobs'>,
+  { listJobIds, changeJobs }: Pick<Api, 'listJobIds' | 'changeJobs'>,
   fromId: string,
   toId: string | null
 ) {

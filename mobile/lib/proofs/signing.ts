@@ -8,7 +8,7 @@ import {
 } from '@psf/core';
 
 import { isUnconfirmed } from '@/lib/api/apiError';
-import type { Api } from '@/lib/api/types';
+import type { Api } from '@/lib/api/createApi';
 import { resolverFor } from '@/lib/office/forms';
 import { fieldErrorsOf, hasErrorCode } from '@/lib/office/saveErrors';
 

@@ -1,8 +1,7 @@
 import type { AmendmentInput, User } from '@psf/core';
 
 import { ApiError } from '@/lib/api/apiError';
-import { createApi } from '@/lib/api/createApi';
-import type { Api } from '@/lib/api/types';
+import { type Api, createApi } from '@/lib/api/createApi';
 import type { Device } from '@/lib/device';
 import { RestoreCheck } from '@/lib/outbox/restoreCheck';
 import { Uploader } from '@/lib/outbox/uploader';

@@ -12,7 +12,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { type Job, streetAddressSchema } from '@psf/core';
 
-import type { Api } from '@/lib/api/types';
+import type { Api } from '@/lib/api/createApi';
 import { useApi } from '@/lib/hooks/useApi';
 import { type AddressValues, storedAddressOf } from '@/lib/office/addressForm';
 import { isEqual } from '@/lib/office/forms';

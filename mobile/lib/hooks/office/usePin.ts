@@ -11,7 +11,7 @@ import {
 } from '@psf/core';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import type { Api } from '@/lib/api/types';
+import type { Api } from '@/lib/api/createApi';
 import { useApi } from '@/lib/hooks/useApi';
 import { type AddressValues, storedAddressOf } from '@/lib/office/addressForm';
 import { type JobValues, addressFieldFor } from '@/lib/office/jobForm';
