@@ -1,5 +1,11 @@
 // Tells which rows are jobs already, or repeat an earlier row.
-import { type PreviewJob, type PreviewRow, fold, foldedKey } from '@psf/core';
+import {
+  type ImportField,
+  type PreviewJob,
+  type PreviewRow,
+  fold,
+  foldedKey,
+} from '@psf/core';
 
 import type { Db } from '../db';
 import { sha256Of } from '../sha256';
@@ -9,6 +15,7 @@ import {
   listJobsOfRecipients,
 } from './queries';
 import type { RowCells } from './rows/cells';
+import { NAME_PARTS } from './rows/job';
 
 export interface ReadRow {
   cells: RowCells;
@@ -24,6 +31,13 @@ type Papers = Pick<
   | 'postcode'
   | 'documents'
 >;
+
+/** Not every column, since others hold balances that change, and private numbers. */
+const NAMING_FIELDS: ImportField[] = [
+  ...(['caseNumber', 'clientReference', 'recipientName', 'defendant'] as const),
+  ...NAME_PARTS,
+  ...(['address', 'unit', 'city', 'postcode', 'documents', 'dueDate'] as const),
+];
 
 const hashOf = (parts: string[]) => sha256Of(parts.join('\t')).slice(0, 32);
 
@@ -43,7 +57,7 @@ const jobKeyOf = (clientId: string, job: Papers) =>
  * mended, and the second knows the job in another sheet, however it was edited.
  */
 export const keysOf = (clientId: string, { cells, job }: ReadRow) => ({
-  rowKey: hashOf([clientId, ...cells.cells.filter(Boolean)]),
+  rowKey: hashOf([clientId, ...NAMING_FIELDS.flatMap(cells.asSent)]),
   jobKey: jobKeyOf(clientId, job),
 });
 export type RowKeys = ReturnType<typeof keysOf>;

@@ -12,7 +12,6 @@ import { findZipCentre, townsOfZip } from '../../geocoding/regions/zipCentres';
 import { joinLines } from '../../http/validation';
 import type { RowCells } from './cells';
 
-const SHORT_ZIP_AT_END = /(?<= )\d{3,4}(-\d{4})?$/;
 const BARE_UNIT = /^([a-z]{0,2}[ -]?\d[\w-]*|[a-z])$/i;
 const STATE_AND_ZIP = /\b[A-Z]{2},? \d{5}(-\d{4})?[,;] \d+ \p{L}/u;
 const PO_BOX = /^(p\.? ?o\.? ?box|post office box)\b/i;
@@ -28,14 +27,9 @@ function restoreZip(written: string) {
     : digits.padStart(5, '0');
 }
 
-/** A short last number is a ZIP code that lost its zeros only if it then fits the state. */
 function split(text: string) {
-  const restored = text.replace(SHORT_ZIP_AT_END, restoreZip);
-  const parts = splitAddress(restored, townsOfZip);
-  if (!parts || parts === 'unclear') return null;
-  const zip =
-    restored === text ? parts : findZipCentre(parts.postcode.slice(0, 5));
-  return zip?.state === parts.state ? parts : null;
+  const parts = splitAddress(text, townsOfZip);
+  return parts === 'unclear' ? null : parts;
 }
 
 /** A whole address wins over a column that says the same, but never over a fix. */

@@ -65,14 +65,16 @@ export class RowCells {
 
   hasColumn = (field: ImportField) => this.columns.has(field);
 
+  /** A field's filled cells, whatever fix it has. */
+  asSent = (field: ImportField) =>
+    (this.columns.get(field) ?? [])
+      .map((at) => this.cells[at] ?? '')
+      .filter((cell) => cell && !NOTHING.test(cell));
+
   /** A field's cells, or its fix, with a line break between them. */
   lines(field: ImportField) {
     const fix = this.fixes.get(field);
-    if (fix !== undefined) return cleanCell(fix);
-    return (this.columns.get(field) ?? [])
-      .map((at) => this.cells[at] ?? '')
-      .filter((cell) => cell && !NOTHING.test(cell))
-      .join('\n');
+    return fix === undefined ? this.asSent(field).join('\n') : cleanCell(fix);
   }
 
   text = (field: ImportField) => this.lines(field).replace(/\s+/g, ' ');

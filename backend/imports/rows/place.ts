@@ -51,6 +51,8 @@ async function orFaults<Value>(cells: RowCells, check: () => Value) {
 
 const COORDINATES_FAULTS: Partial<Record<CoordinatesProblem, string>> = {
   outOfRange: 'This is outside the United States. Check the minus sign.',
+  mapCenter:
+    'This link holds only the middle of the map. Give the place itself.',
   swapped: 'Give the latitude first.',
 };
 
