@@ -57,10 +57,11 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await goTo(page, office, 'New job');
   await expect(input(page, 'Case number')).toBeFocused();
   await enter(page, 'CV-7', 'Tab', 'Enter');
+  await expect(search(page)).toBeFocused();
   await expect(button(page, 'New client')).toBeVisible();
-  await press(page, 'Tab', 'Tab', 'Enter');
-  await expect(input(page, 'Client name')).toBeFocused();
   await enter(page, 'Lone Star Law', 'Enter');
+  await expect(input(page, 'Client name')).toBeFocused();
+  await press(page, 'Enter');
   await expect(button(page, 'Client: Lone Star Law')).toBeFocused();
 
   await press(page, 'Tab');
@@ -81,7 +82,8 @@ test('at a desk, a job is entered with the keyboard alone', async ({
   await tabTo(page, button(page, 'Assigned server: Choose'));
   await press(page, 'Enter');
   await expect(visibleText(page, 'Sam Ortega')).toBeVisible();
-  await press(page, 'Tab', 'Tab', 'Tab', 'Space');
+  await expect(search(page)).toBeFocused();
+  await enter(page, 'sam', 'Enter');
   await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
   await press(page, 'Tab');
   await enter(page, '3/4/99');

@@ -91,7 +91,7 @@ test('a job from an email takes 7 clicks, and the next one 2', async ({
     assignedUserId: server.id,
     court: 'Boston Municipal Court',
   };
-  expect(await allJobs(office)).toMatchObject([
+  expect((await allJobs(office)).reverse()).toMatchObject([
     {
       ...kept,
       caseNumber: '2027-CV-0311',

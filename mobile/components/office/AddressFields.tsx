@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ADDRESS_KINDS, MILITARY_STATES } from '@psf/core';
 
 import { FormInput } from '@/components/ui/FormInput';
+import { useIsAtDesk } from '@/components/ui/desk';
 import type { FormAddress } from '@/lib/hooks/office/useAddress';
 import { useCountySuggestion } from '@/lib/hooks/office/useCountySuggestion';
 import { useTowns } from '@/lib/hooks/office/useTowns';
@@ -42,6 +43,7 @@ export function AddressFields({
   const { t } = useTranslation();
   const { form, name, values, stored } = address;
   const { control, getValues, setValue } = form;
+  const isAtDesk = useIsAtDesk();
   const towns = useTowns();
   const suggestion = useCountySuggestion(address);
   const isCountyFilled =
@@ -74,7 +76,7 @@ export function AddressFields({
         {...PROPER_NAME}
         // A one-line box would drop the break between a pasted street and city.
         multiline
-        style={{ minHeight: 48 }}
+        style={{ minHeight: isAtDesk ? 36 : 48 }}
         onChangeText={handleStreet}
         onBlur={spreadStreet}
       />

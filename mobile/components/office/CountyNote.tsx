@@ -38,7 +38,7 @@ export function CountyNote({ address, suggestion }: CountyNoteProps) {
   const isKept = values.acceptedCounty === key;
 
   return (
-    <View className="gap-2">
+    <View className="-mt-3 gap-2">
       {kind === 'misfit' ? (
         <Banner
           title={t('jobEditor.county.misfit', words)}

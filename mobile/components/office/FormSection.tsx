@@ -2,8 +2,6 @@ import { Children, type ReactNode } from 'react';
 
 import { View } from 'react-native';
 
-import { clsx } from 'clsx';
-
 import { Section } from '@/components/ui/Section';
 import { useIsAtDesk } from '@/components/ui/desk';
 
@@ -43,12 +41,11 @@ export function FormColumns({
   const isAtDesk = useIsAtDesk();
   return (
     <View className={isAtDesk ? 'max-w-[90rem] flex-row gap-8' : 'gap-5'}>
-      <View className={clsx('gap-5', isAtDesk && 'flex-1')}>{first}</View>
+      <View className={isAtDesk ? 'flex-1 gap-4' : 'gap-5'}>{first}</View>
       <View
-        className={clsx(
-          'gap-5',
-          isAtDesk && 'flex-1 border-l border-line pl-8'
-        )}
+        className={
+          isAtDesk ? '-mt-3 flex-1 gap-4 border-l border-line pl-8' : 'gap-5'
+        }
       >
         {second}
       </View>
