@@ -29,7 +29,7 @@ test('a server who quit is deactivated, and a failed move of their jobs is finis
   await signIn(page, office.coordinator);
   await place(page, 'Users').click();
   const sam = tableRow(page, server.email);
-  await expect(sam).toContainText('Never heard from');
+  await expect(sam).toContainText('No call on record');
   await expect(link(page, '2 open jobs: Sam Ortega')).toBeVisible();
   await expectAccessible(page);
 

@@ -27,7 +27,7 @@ it.each([
     true,
   ],
   [{ lastCallAt: null }, 'None on record', false],
-  [{ lastCallAt: null, openJobs: 1 }, 'Never heard from', true],
+  [{ lastCallAt: null, openJobs: 1 }, 'No call on record', true],
 ])('words the last call of %j', (change, text, isSilent) => {
   const user = { ...SERVER, active: true, openJobs: 0, ...change };
   expect(lastCallOf(user, NOW)).toEqual({ text, isSilent });

@@ -12,7 +12,7 @@ export default {
     recent: 'Just now',
     ago: '{{time}} ago',
     silent: 'Silent for {{time}}',
-    never: 'Never heard from',
+    never: 'No call on record',
   },
   assignee: {
     search: 'Find a server',
