@@ -34,6 +34,7 @@ import { EvidenceButton } from '@/components/proofs/EvidenceButton';
 import { UncheckedBanner } from '@/components/proofs/ProofBanners';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useProofs } from '@/lib/hooks/proofs/useProofs';
@@ -152,6 +153,10 @@ function JobPage({ job, remote, wasOnPhone }: JobDetailProps) {
             size="small"
           />
           <Section title={t('jobPage.details')}>
+            <LabeledValue
+              label={t('jobs.label.caseNumber')}
+              value={caseNumberText(job.caseNumber)}
+            />
             <JobInstructions job={job} />
             <JobFacts job={job} />
           </Section>

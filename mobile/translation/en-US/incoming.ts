@@ -23,8 +23,10 @@ export default {
     name: 'The person served is given as {{given}}. The papers are for {{name}}.',
     staleFix:
       'The fix is {{gap}} from the attempt’s time. It was taken {{time}}.',
-    timeEdited: 'The server gave {{time}}. The form was opened {{opened}}.',
-    clockSkew: 'The phone gave {{time}}. It reached the office {{received}}.',
+    timeEdited:
+      'Its time is given as {{time}}. The form was opened {{opened}}.',
+    clockSkew:
+      'Its time is given as {{time}}. It reached the office {{received}}.',
     mockLocation: 'The phone reported that an app had supplied its position.',
     photoElsewhere: 'Enlarge each photo to see when and where it was taken.',
     photoMissing: 'A photo was lost or refused before it was sent.',
