@@ -10,7 +10,14 @@ import {
   test,
   visibleText,
 } from '../support';
-import { dialog, fill, input, save } from '../support/officeSteps';
+import {
+  addAttempt,
+  dialog,
+  fill,
+  input,
+  save,
+  tick,
+} from '../support/officeSteps';
 
 test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
 
@@ -66,4 +73,27 @@ test('an uploaded file renews a pin, which an open editor then keeps', async ({
     ...{ lat, lon, pinSource: 'point' },
     recipientName: 'Jordan B. Avery',
   });
+});
+
+test('one click adopts a visit’s position, and the editor undoes it', async ({
+  page,
+  office,
+}) => {
+  const job = await office.addJob(office.coordinator, ZIP_CENTER);
+  await addAttempt(office, job, { lat, lon });
+  const stored = () => office.get(`/jobs/${job.id}`);
+  await signIn(page, office.coordinator);
+  await page.goto(`/jobs/${job.id}`);
+  await expect(
+    visibleText(page, /^Moves it .* from the ZIP center$/)
+  ).toBeVisible();
+  await button(page, 'Use this position as the pin').click();
+  await expect(button(page, 'Use this position as the pin')).toBeHidden();
+  expect(await stored()).toMatchObject({ lat, lon, pinSource: 'manual' });
+
+  await page.goto(`/jobs/${job.id}/edit`);
+  await fill(page, { 'Exact coordinates': '' });
+  await tick(page, 'Use the ZIP center');
+  await save(page);
+  expect(await stored()).toMatchObject({ lat: job.lat, pinSource: 'zip' });
 });
