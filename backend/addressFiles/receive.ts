@@ -62,11 +62,11 @@ async function readForm(request: FastifyRequest, handle: FileHandle) {
   return { ...readInput(formSchema, { name }), size };
 }
 
-/** Lends the request's file to `use`. */
+/** Lends the request's file to `take`. */
 export async function withUploadedFile<Result>(
   request: FastifyRequest,
   folder: string,
-  use: (file: OpenFile) => Promise<Result>
+  take: (file: OpenFile) => Promise<Result>
 ) {
   if (!request.isMultipart()) {
     throw new HttpError(
@@ -77,7 +77,7 @@ export async function withUploadedFile<Result>(
   await requireRoom(request, folder);
   const handle = await openUnnamedFile(folder);
   try {
-    return await use({ ...(await readForm(request, handle)), fd: handle.fd });
+    return await take({ ...(await readForm(request, handle)), fd: handle.fd });
   } finally {
     await handle.close();
   }

@@ -53,9 +53,9 @@ export async function addressFileRoutes(
 
   app.put('/address-uploads/:id', async (request, reply) => {
     const id = readIdParam(request);
-    const upload = await storeUpload(importer, request.caller, id, (use) =>
+    const upload = await storeUpload(importer, request.caller, id, (take) =>
       asTransfer(reply, () =>
-        withUploadedFile(request, media.temporaryFolder, use)
+        withUploadedFile(request, media.temporaryFolder, take)
       )
     );
     return sendCreated(reply, upload);

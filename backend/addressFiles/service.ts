@@ -150,7 +150,7 @@ export async function storeUpload(
   importer: Importer,
   caller: User,
   id: string,
-  receive: (use: (file: OpenFile) => Promise<boolean>) => Promise<boolean>
+  receive: (take: (file: OpenFile) => Promise<boolean>) => Promise<boolean>
 ): Promise<Created<AddressUpload>> {
   const { db } = importer;
   const reading = await findLiveReading(importer);

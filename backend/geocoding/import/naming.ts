@@ -17,7 +17,9 @@ export class Sample<Item> {
   private step = 1;
 
   add(item: Item) {
-    if (this.seen++ % this.step !== 0) return;
+    const isDue = this.seen % this.step === 0;
+    this.seen += 1;
+    if (!isDue) return;
     if (this.items.push(item) < 2 * SAMPLE_SIZE) return;
     this.items = this.items.filter((_, index) => index % 2 === 0);
     this.step *= 2;
