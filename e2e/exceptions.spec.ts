@@ -4,16 +4,18 @@ import {
   expect,
   expectAccessible,
   field,
+  link,
   metresAway,
   openJob,
   openNewAttempt,
+  place,
   receivedAttempt,
   signIn,
   takePhotos,
   test,
   visibleText,
 } from './support';
-import { goTo, row, save, tick } from './support/officeSteps';
+import { row, save, tick } from './support/officeSteps';
 
 const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
@@ -73,11 +75,12 @@ for (const { kind, label, place, question, ...exception } of EXCEPTIONS) {
 
     const desk = await newDevice(DESK);
     const allowed = `Exceptions allowed: ${label}`;
-    await goTo(desk, office, 'Rules');
-    await row(desk, 'Harris County').click();
+    await signIn(desk, office.coordinator);
+    await place(desk, 'Rules').click();
+    await link(desk, /^Harris County/).click();
     await tick(desk, label);
     await save(desk);
-    await expect(row(desk, 'Harris County')).toContainText(allowed);
+    await expect(link(desk, /^Harris County/)).toContainText(allowed);
 
     await button(page, 'Sync').click();
     await openJob(page, job);

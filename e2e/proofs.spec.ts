@@ -20,7 +20,7 @@ import {
   visibleText,
   waitForOfflineShell,
 } from './support';
-import { choose, dialog, fill, goTo, row } from './support/officeSteps';
+import { choose, dialog, fill, row } from './support/officeSteps';
 import {
   addProvableJob,
   changeJob,
@@ -219,10 +219,8 @@ test('the office completes a proof, records it on paper and downloads the eviden
     documents: ['Citation', 'Amended Petition'],
     receivedAt: null,
   });
-  await goTo(desk, office);
-  await choice(desk, 'All').click();
-  await openJob(desk, job);
-  await button(desk, /^Proofs/).click();
+  await desk.goto(`/jobs/${job.id}/proofs`);
+  await signIn(desk, office.coordinator);
   await row(desk, 'For Sam Ortega to sign').click();
   await row(desk, 'Add when the papers were received').click();
   await expect(field(desk, 'Papers received')).toBeFocused();
