@@ -8,7 +8,6 @@ import {
   metresAway,
   openJob,
   openNewAttempt,
-  place,
   receivedAttempt,
   signIn,
   takePhotos,
@@ -76,7 +75,7 @@ for (const { kind, label, place, question, ...exception } of EXCEPTIONS) {
     const desk = await newDevice(DESK);
     const allowed = `Exceptions allowed: ${label}`;
     await signIn(desk, office.coordinator);
-    await place(desk, 'Rules').click();
+    await link(desk, 'Rules').click();
     await link(desk, /^Harris County/).click();
     await tick(desk, label);
     await save(desk);
@@ -112,15 +111,15 @@ for (const { kind, label, place, question, ...exception } of EXCEPTIONS) {
     await field(page, question).fill(statement);
     await save(page);
 
-    async function expectShown(device) {
-      const attemptRow = row(device, `${label}: ${statement}`);
-      await expect(attemptRow).toContainText(place);
-      await attemptRow.click();
-      await expect(visibleText(device, statement)).toBeVisible();
-      await expect(visibleText(device, place)).toBeVisible();
+    async function expectRecord(device) {
+      await expect(visibleText(device, statement).last()).toBeVisible();
+      await expect(visibleText(device, place).last()).toBeVisible();
     }
     await button(page, 'Attempt History').click();
-    await expectShown(page);
+    const attemptRow = row(page, `${label}: ${statement}`);
+    await expect(attemptRow).toContainText(place);
+    await attemptRow.click();
+    await expectRecord(page);
 
     await context.setOffline(false);
     expect(await receivedAttempt(office, job)).toMatchObject({
@@ -128,9 +127,12 @@ for (const { kind, label, place, question, ...exception } of EXCEPTIONS) {
       exceptions: [{ kind, statement }],
       flags: [kind],
     });
-    await button(desk, 'Back').click();
-    await button(desk, 'Incoming').click();
-    await expectShown(desk);
+    await link(desk, 'Incoming').click();
+    await expect(
+      desk.getByRole('region', { name: 'Chosen attempt' })
+    ).toContainText(statement);
+    await button(desk, 'Open record').click();
+    await expectRecord(desk);
   });
 }
 

@@ -41,6 +41,10 @@ test('the sidebar counts the queues, and Back and Forward retrace its places', a
   await signIn(page, office.coordinator);
   await expect(page).toHaveURL('/jobs');
   await expect(link(page, 'Not yet attempted: 2')).toBeVisible();
+  await page.reload();
+  await expect(sidebar(page)).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Skip to the page')).toBeInViewport();
 
   await link(page, 'Overdue: 1').click();
   await expect(page).toHaveURL('/jobs?queue=overdue');

@@ -78,10 +78,9 @@ test('a new company gets to a served job through the screens alone', async ({
   await expect(visibleText(phone, 'Ready to save')).toBeVisible();
   await save(phone);
 
-  await visibleText(desktop, /Rae Kim/)
-    .first()
-    .click({ timeout: 60_000 });
-  await expect(visibleText(desktop, 'A beagle')).toBeVisible();
+  await expect(visibleText(desktop, 'A beagle')).toBeVisible({
+    timeout: 60_000,
+  });
   await desktop.goto('/jobs?status=served');
   await expect(tableRow(desktop, 'María Núñez')).toContainText('Served');
 });

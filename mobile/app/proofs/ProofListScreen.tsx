@@ -3,23 +3,22 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
+import { EvidenceButton } from '@/components/proofs/EvidenceButton';
 import {
   UncheckedBanner,
   UnsentBanner,
 } from '@/components/proofs/ProofBanners';
 import { ProofCard } from '@/components/proofs/ProofCard';
-import { ShareButton } from '@/components/proofs/ShareButton';
 import { FailureNotice } from '@/components/sync/Failure';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { at } from '@/lib/api/requests';
 import { useProofs } from '@/lib/hooks/proofs/useProofs';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
-import { evidenceFileName, groupProofs } from '@/lib/proofs/proofText';
+import { groupProofs } from '@/lib/proofs/proofText';
 
 interface EvidenceProps {
   jobId: string;
@@ -37,13 +36,9 @@ function Evidence({ jobId, caseNumber }: EvidenceProps) {
       >
         {t('proofs.list.evidenceDetail')}
       </Text>
-      <ShareButton
-        variant="outline"
-        labels={t('proofs.list.evidence', { returnObjects: true })}
-        file={{
-          path: `/api${at('jobs', jobId)}/evidence`,
-          name: evidenceFileName(caseNumber),
-        }}
+      <EvidenceButton
+        jobId={jobId}
+        caseNumber={caseNumber}
       />
     </>
   );

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import { View } from 'react-native';
+
 import { useIsFocused, useLinkBuilder } from '@react-navigation/native';
 
 import { t } from 'i18next';
@@ -14,6 +16,7 @@ import {
 import type { ScreenProps } from '@/app/routes';
 import { ListScreen } from '@/components/office/ListScreen';
 import { NextPageButton } from '@/components/office/NextPageButton';
+import { CellText } from '@/components/table/CellText';
 import type { Column } from '@/components/table/Table';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,42 +25,37 @@ import { attemptHeading, attemptTimeText } from '@/lib/history/attemptView';
 import { useUnmatchedList } from '@/lib/hooks/office/useUnmatched';
 import { causeText, unmatchedTitle } from '@/lib/office/unmatched';
 
+const twoLines = (first: string, second: string) => (
+  <View className="flex-1">
+    <CellText>{first}</CellText>
+    <CellText tone="muted">{second}</CellText>
+  </View>
+);
+
 const columnsOf = (status: TrayStatus): Column<UnmatchedAttempt>[] => [
-  {
-    key: 'result',
-    title: t('navigation.column.result'),
-    share: 2,
-    cell: unmatchedTitle,
-  },
   {
     key: 'job',
     title: t('jobs.detail.title'),
     share: 3,
-    cell: ({ attempt }) => attemptHeading(attempt),
+    cell: ({ attempt }) =>
+      twoLines(attemptHeading(attempt), addressText(attempt.basis)),
   },
   {
-    key: 'address',
-    title: t('navigation.column.address'),
+    key: 'result',
+    title: t('navigation.column.result'),
     share: 3,
-    cell: ({ attempt }) => addressText(attempt.basis),
-  },
-  {
-    key: 'server',
-    title: t('navigation.column.server'),
-    share: 2,
-    cell: ({ userName }) => userName,
-  },
-  {
-    key: 'time',
-    title: t('navigation.column.time'),
-    share: 3,
-    cell: ({ attempt }) => attemptTimeText(attempt),
+    cell: (unmatched) =>
+      twoLines(unmatchedTitle(unmatched), attemptTimeText(unmatched.attempt)),
   },
   {
     key: 'why',
     title: t(`navigation.column.why.${status}`),
     share: 2,
-    cell: (unmatched) => unmatched.voiding?.reason ?? causeText(unmatched).name,
+    cell: (unmatched) =>
+      twoLines(
+        unmatched.voiding?.reason ?? causeText(unmatched).name,
+        t('office.incoming.by', { name: unmatched.userName })
+      ),
   },
 ];
 
@@ -77,6 +75,7 @@ export default function UnmatchedListScreen({
       title={t('unmatched.title')}
       table={{
         columns,
+        rowHeight: 56,
         onOpen: open,
         hrefOf: ({ id }) =>
           buildHref('UnmatchedAttempt', { unmatchedId: id }) ?? '',

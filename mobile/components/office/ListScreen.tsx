@@ -22,7 +22,7 @@ interface ListScreenProps<
   /** Without it, the desk draws each row with `renderRow` too. */
   table?: Pick<
     ComponentProps<typeof Table<Row>>,
-    'columns' | 'onOpen' | 'hrefOf' | 'onEndReached'
+    'columns' | 'rowHeight' | 'onOpen' | 'hrefOf' | 'onEndReached'
   >;
 }
 

@@ -17,6 +17,14 @@ export function useFocusReturn() {
 
 export const canFocusButtons = true;
 
+/** Leaves one that is in view alone: a scroll to it moves where Tab starts from. */
 export function bringIntoView(id: string | undefined) {
-  if (id) document.getElementById(id)?.scrollIntoView({ block: 'nearest' });
+  const element = id && document.getElementById(id);
+  if (!element) return;
+  const observer = new IntersectionObserver(([seen]) => {
+    observer.disconnect();
+    if (seen?.intersectionRatio !== 1)
+      element.scrollIntoView({ block: 'nearest' });
+  });
+  observer.observe(element);
 }

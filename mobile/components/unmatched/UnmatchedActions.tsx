@@ -10,6 +10,7 @@ import type { UnmatchedDetail } from '@psf/core';
 
 import { FailureBanner } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
+import { useIsAtDesk } from '@/components/ui/desk';
 import { showConfirmation } from '@/components/ui/toast';
 import { useUnmatchedDecisions } from '@/lib/hooks/office/useUnmatched';
 
@@ -45,6 +46,7 @@ interface UnmatchedActionsProps {
 export function UnmatchedActions({ unmatched, onVoid }: UnmatchedActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAtDesk = useIsAtDesk();
   const { id: unmatchedId, jobId, status, problems } = unmatched;
 
   if (status === 'void') return <UndoVoid unmatched={unmatched} />;
@@ -59,7 +61,13 @@ export function UnmatchedActions({ unmatched, onVoid }: UnmatchedActionsProps) {
   const isValid = Object.keys(problems).length === 0;
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <View
+        className={
+          isAtDesk
+            ? 'flex-row gap-2 web:!basis-auto'
+            : 'flex-row flex-wrap gap-2'
+        }
+      >
         <Button
           label={t('unmatched.void.action')}
           variant="outline"

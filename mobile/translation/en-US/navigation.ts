@@ -32,13 +32,10 @@ export default {
     unsent: 'Unsent attempts',
   },
   column: {
-    address: 'Address',
     basis: 'Based on',
     jurisdiction: 'Jurisdiction',
     name: 'Name',
     result: 'Result',
-    server: 'Server',
-    time: 'Attempted',
     why: { waiting: 'Why it waits', void: 'Why it is void' },
   },
   seeJobs: 'See jobs',
