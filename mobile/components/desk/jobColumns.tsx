@@ -27,7 +27,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: 'caseNumber',
       title: t('jobs.label.caseNumber'),
-      width: isTall ? 124 : 144,
+      width: isTall ? 128 : 144,
       isSortable: true,
       cell: ({ caseNumber }) => (
         <CellText tone={caseNumber ? 'strong' : 'muted'}>
@@ -38,7 +38,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: 'recipient',
       title: t('jobs.label.recipientName'),
-      share: isTall ? 2 : 1.6,
+      share: isTall ? 1.75 : 1.6,
       isSortable: true,
       cell: (job) => <RecipientCell {...{ job, isTall }} />,
     },

@@ -10,16 +10,17 @@ import {
 } from '@psf/core';
 
 import { exportPathOf } from '@/lib/api/deskApi';
+import type { JobPages } from '@/lib/desk/jobPages';
 import { keyOfJobs } from '@/lib/desk/listFilter';
-import { useClients } from '@/lib/hooks/office/useClients';
 import { useSharing } from '@/lib/hooks/proofs/useSharing';
 
 export type JobExport = ReturnType<typeof useJobExport>;
 
 /** Hands the list over as a file. A failure is shown until the list is another. */
-export function useJobExport(filter: JobFilter, total: number | undefined) {
+export function useJobExport(filter: JobFilter, list: JobPages | undefined) {
   const { share, pendingPath, error } = useSharing();
-  const client = useClients().data?.find(({ id }) => id === filter.clientId);
+  const total = list?.total;
+  const clientName = filter.clientId && list?.pages[0]?.items[0]?.clientName;
   const [asked, setAsked] = useState<{ key: string; refusal?: Error }>();
   const key = keyOfJobs(filter);
   const limit = LIMITS.jobsPerExport;
@@ -35,7 +36,7 @@ export function useJobExport(filter: JobFilter, total: number | undefined) {
       setAsked({ key });
       share({
         path: exportPathOf(filter, format),
-        name: exportNameOf(client?.name ?? '', format),
+        name: exportNameOf(clientName ?? '', format),
       });
     },
   };

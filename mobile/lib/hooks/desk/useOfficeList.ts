@@ -66,7 +66,7 @@ export function useOfficeList(route: ListRoute) {
   const shownKey = [key, !list, query.isFetchedAfterMount].join();
   const jobs = useHeldRows(latest, isHeld, shownKey);
   const selection = useJobSelection(filter, latest, list, query.dataUpdatedAt);
-  const exporting = useJobExport(filter, list?.total);
+  const exporting = useJobExport(filter, list);
 
   const { refetch } = query;
   const refresh = useCallback(async () => {
