@@ -34,6 +34,7 @@ test('a job’s zone follows its pin, unless the office chooses one', async ({
   await editJob(page);
   await expectZone(page, 'Central, from the pin');
   await fill(page, EL_PASO);
+  await button(page, 'Use El Paso County').click();
   await expectZone(page, 'Mountain, from the pin');
   await choose(page, 'Time zone', 'Central');
   await expectToSave(page, office, 'America/Chicago', 'manual');
@@ -53,6 +54,7 @@ test('a chosen zone stays while the address does', async ({
   await button(page, /^Edit/).click();
   await expectZone(page, 'Eastern');
   await fill(page, EL_PASO);
+  await button(page, 'Use El Paso County').click();
   await expectZone(page, 'Mountain, from the pin');
   await expect(visibleText(page, 'Reset for the new address')).toBeVisible();
   await expectToSave(page, office, 'America/Denver', 'pin');
