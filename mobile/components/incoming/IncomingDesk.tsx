@@ -17,7 +17,7 @@ import { type FilterProps, IncomingFilter } from './IncomingFilter';
 import { ReviewPane, type ReviewPaneHandle } from './ReviewPane';
 import { emptyWordsOf } from './emptyWords';
 import { incomingColumns } from './incomingColumns';
-import { hasKeys, onReviewKey } from './reviewKey';
+import { hasKeys, useReviewKey } from './useReviewKey';
 
 const TWO_LINES = 52;
 
@@ -37,6 +37,7 @@ export function IncomingDesk(filter: FilterProps) {
 
   const table = useRef<TableHandle>(null);
   const pane = useRef<ReviewPaneHandle>(null);
+  const keys = useReviewKey(() => pane.current?.reviewByKey());
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isFocused) table.current?.focus();
@@ -55,7 +56,7 @@ export function IncomingDesk(filter: FilterProps) {
   return (
     <View
       className="flex-1 flex-row gap-4 px-6 pb-4 pt-3"
-      {...onReviewKey(() => pane.current?.reviewByKey())}
+      {...keys}
     >
       <View className="flex-[3] gap-1">
         <IncomingFilter

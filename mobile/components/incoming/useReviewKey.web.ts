@@ -1,7 +1,7 @@
 import type { KeyboardEvent } from 'react';
 
 /** Props that make R review, while the focus is inside their view. */
-export const onReviewKey = (review: () => void) => ({
+export const useReviewKey = (review: () => void) => ({
   onKeyDown(event: KeyboardEvent) {
     const { key, repeat, ctrlKey, metaKey, altKey, currentTarget, target } =
       event;

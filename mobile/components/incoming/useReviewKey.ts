@@ -1,4 +1,4 @@
 /** A tablet is worked by touch. */
-export const onReviewKey: (review: () => void) => object = () => ({});
+export const useReviewKey: (review: () => void) => object = () => ({});
 
 export const hasKeys: boolean = false;
