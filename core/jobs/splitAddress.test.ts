@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { splitAddress } from './splitAddress';
+import { isUnknownTown, splitAddress } from './splitAddress';
 
 const partsOf = (typed, towns?) => {
   const address = splitAddress(typed, towns && (() => towns));
@@ -119,6 +119,21 @@ it.each([
   ['12 Oak St, Rear, TX 77002', ['Houston'], 'unclear'],
 ])('reads %j by the towns %j', (typed, towns, parts) => {
   expect(partsOf(typed, towns)).toBe(parts);
+});
+
+it.each([
+  ['Willow Creek', ['Houston', 'Bellaire'], true],
+  ['Houston Gardens', ['Houston'], true],
+  ['Manhattan', ['Houston'], true],
+  ['BELLAIRE', ['Houston', 'Bellaire'], false],
+  ['St. Louis', ['Saint Louis'], false],
+  ['McKinney', ['Mckinney'], false],
+  ['Edison Twp.', ['Edison'], false],
+  ['Manhattan', ['New York'], false],
+  ['New York City', ['Brooklyn', 'New York'], false],
+  ['San Juan', [], false],
+])('doubts %j among the towns %j: %s', (city, towns, isDoubted) => {
+  expect(isUnknownTown(city, towns)).toBe(isDoubted);
 });
 
 it.each([' ', ', ', ' ,', '\n', '\u200d', '1 ', 'a', 'apt ', 'x county '])(

@@ -55,14 +55,32 @@ function withoutRepeatedState(text: string, state: string) {
   return again?.state === state ? withoutComma(again.rest) : text;
 }
 
+const keyOfTown = (town: string) => townKeyOf(keysOf(town.split(' ')));
+
+const KIND_OF_TOWN =
+  /^(city|town|village) of | (city|township|twp\.?|boro(ugh)?)$/i;
+const PARTS_OF_NEW_YORK = /^(manhattan|queens|(the )?bronx|n\.?y\.?c?\.?)$/i;
+
+/**
+ * Whether a city that was split off is none of its ZIP code's towns, and so may
+ * be a building: nothing else tells `Willow Creek` from a town. The post office
+ * leaves out many real ones, so this is a reason to ask, not to refuse.
+ */
+export function isUnknownTown(city: string, towns: readonly string[]) {
+  const names = [
+    city,
+    city.replace(KIND_OF_TOWN, ''),
+    city.replace(PARTS_OF_NEW_YORK, 'New York'),
+  ].map(keyOfTown);
+  return towns.length > 0 && !towns.some((it) => names.includes(keyOfTown(it)));
+}
+
 /** How many of the last words are a known town: 0 if none, null if it is in doubt. */
 function knownTownLength(keys: string[], towns: readonly string[]) {
   const endings = keys
     .slice(-MAX_CITY_WORDS)
     .map((_, at, last) => townKeyOf(last.slice(-at - 1)));
-  const lengths = towns.map(
-    (town) => endings.indexOf(townKeyOf(keysOf(town.split(' ')))) + 1
-  );
+  const lengths = towns.map((town) => endings.indexOf(keyOfTown(town)) + 1);
   const [own = 0] = lengths;
   const longest = Math.max(0, ...lengths);
   const before = keys.length - longest - 1;
