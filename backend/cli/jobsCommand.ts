@@ -14,7 +14,7 @@ import {
 
 import { listClients } from '../clients/service';
 import type { Db } from '../db';
-import { scoreHeadings } from '../imports/headings';
+import { scoreHeadings } from '../imports/headingRow';
 import { importJobs, previewImport, readSheets } from '../imports/service';
 import { fileTooLarge } from '../imports/sheets/faults';
 import { findAccountByEmail } from '../users/queries';

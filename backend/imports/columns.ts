@@ -2,8 +2,9 @@
 import type { ImportField, PreviewRequest } from '@psf/core';
 
 import { invalid } from '../http/errors';
-import { fieldOfHeading, findHeadingRow, headingKey } from './headings';
-import { cleanCell } from './rows/cells';
+import { goesWithStreet, isAddressPart, linesOfStreet } from './addressColumns';
+import { findHeadingRow, readHeadings } from './headingRow';
+import { fieldOfHeading, headingKey } from './headings';
 
 export type Columns = (ImportField | null)[];
 
@@ -12,9 +13,6 @@ export interface Layout {
   headings: string[];
   columns: Columns;
 }
-
-const ADDRESS_PARTS = ['unit', 'city', 'state', 'postcode', 'county'];
-const SECOND_LINE = /(address|street)( line)? 2$/;
 
 /** Equal headings are told apart by their order. */
 function keysOf(headings: string[]) {
@@ -47,18 +45,33 @@ function guessColumns(headings: string[], settled: Partial<Columns>): Columns {
       return guess ? { ...guess, at } : [];
     })
     .sort((a, b) => a.rank - b.rank);
-  const street = guesses.find(({ field }) => field === 'address')?.at ?? -1;
-  // A city that stands before the street is more likely another address's.
-  const isAway = ({ field, at }: (typeof guesses)[number]) =>
-    Number(ADDRESS_PARTS.includes(field) && at < street);
-  guesses.sort((a, b) => a.rank - b.rank || isAway(a) - isAway(b));
-  for (const { field, at } of guesses) {
+  const street = columns.includes('address')
+    ? undefined
+    : guesses.find(({ field }) => field === 'address')?.at;
+  for (const at of street === undefined
+    ? []
+    : linesOfStreet(headings, street)) {
+    if (settled[at] === undefined) columns[at] = 'address';
+  }
+  const isOwn = goesWithStreet(headings, street ?? columns.indexOf('address'));
+  const parts = guesses.filter(({ field }) => isAddressPart(field));
+  for (const { field, at } of [
+    ...parts.filter((it) => isOwn[it.at]),
+    ...parts.filter((it) => isOwn[it.at] === undefined),
+    ...guesses.filter((it) => !parts.includes(it)),
+  ]) {
     if (!columns.includes(field)) columns[at] = field;
   }
-  const next = headings[street + 1] ?? '';
-  const isFree = settled[street + 1] === undefined;
-  if (street >= 0 && isFree && SECOND_LINE.test(headingKey(next))) {
-    columns[street + 1] = 'address';
+  // `Name` beside `Last name` is only the first name.
+  const name = columns.indexOf('recipientName');
+  const lacksFirst =
+    columns.includes('lastName') && !columns.includes('firstName');
+  if (
+    lacksFirst &&
+    !settled[name] &&
+    headingKey(headings[name] ?? '') === 'name'
+  ) {
+    columns[name] = 'firstName';
   }
   return columns;
 }
@@ -68,16 +81,10 @@ export function chooseLayout(request: PreviewRequest, earlier: Layout[]) {
   const { rows } = request;
   const known = earlier.flatMap(({ headings }) => headings.map(headingKey));
   const { headingRow = findHeadingRow(rows, new Set(known)) } = request;
-  const headingCells = rows.find((row) => row.number === headingRow)?.cells;
-  if (headingRow !== null && !headingCells) {
+  if (headingRow !== null && !rows.some((row) => row.number === headingRow)) {
     throw invalid({ headingRow: 'The sheet has nothing in this row' });
   }
-  const width = rows
-    .filter(({ number }) => number >= (headingRow ?? 0))
-    .reduce((most, { cells }) => Math.max(most, cells.length), 0);
-  const headings = Array.from({ length: width }, (_, at) =>
-    cleanCell(headingCells?.[at] ?? '').replace(/\s+/g, ' ')
-  );
+  const headings = readHeadings(rows, headingRow);
   const chosen = request.columns;
   const remembered = chosen ? [] : rememberedFields(headings, earlier);
   return {

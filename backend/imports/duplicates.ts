@@ -27,6 +27,7 @@ type Papers = Pick<
   | 'recipientName'
   | 'caseNumber'
   | 'clientReference'
+  | 'plaintiff'
   | 'addressLine'
   | 'postcode'
   | 'documents'
@@ -36,17 +37,28 @@ type Papers = Pick<
 const NAMING_FIELDS: ImportField[] = [
   ...(['caseNumber', 'clientReference', 'recipientName', 'defendant'] as const),
   ...NAME_PARTS,
+  'plaintiff',
   ...(['address', 'unit', 'city', 'postcode', 'documents', 'dueDate'] as const),
 ];
 
 const hashOf = (parts: string[]) => sha256Of(parts.join('\t')).slice(0, 32);
+
+/** `TBD` and `Pending` are no case's number. */
+const caseOf = ({ caseNumber }: Papers) =>
+  /\d/.test(caseNumber) ? foldedKey(caseNumber) : '';
+
+const matterOf = (job: Papers) =>
+  caseOf(job) ||
+  (job.clientReference
+    ? `file ${foldedKey(job.clientReference)}`
+    : `for ${foldedKey(job.plaintiff)}`);
 
 /** The same papers for the same person at the same door. */
 const jobKeyOf = (clientId: string, job: Papers) =>
   hashOf([
     clientId,
     foldedKey(job.recipientName),
-    foldedKey(job.caseNumber) || `/${foldedKey(job.clientReference)}`,
+    matterOf(job),
     fold(job.addressLine),
     job.postcode.slice(0, 5),
     ...job.documents.map(foldedKey).sort(),
@@ -64,17 +76,14 @@ export type RowKeys = ReturnType<typeof keysOf>;
 
 /** A landlord sends the same notice, which has no case number, month after month. */
 const isNextRound = ({ cells, job }: ReadRow, known: KnownJob) =>
-  !job.caseNumber &&
+  !caseOf(job) &&
   known.status !== 'open' &&
   cells.text('dueDate') !== '' &&
   job.dueDate > known.dueDate;
 
 /** One person's matter, by either of its numbers. */
 const mattersOf = (job: Papers) =>
-  [
-    `case ${foldedKey(job.caseNumber)}`,
-    `file ${foldedKey(job.clientReference)}`,
-  ]
+  [`case ${caseOf(job)}`, `file ${foldedKey(job.clientReference)}`]
     .filter((matter) => !matter.endsWith(' '))
     .map((matter) => `${foldedKey(job.recipientName)} ${matter}`);
 
@@ -90,6 +99,11 @@ async function readKnownJobs(
   // Oldest first, so that each key is left with its newest job.
   const keyed = [
     ...jobs.map((job) => ({ ...job, key: jobKeyOf(clientId, job) })),
+    // A row that lists no documents, as in the office's own export, asks for no others.
+    ...jobs.map((job) => ({
+      ...job,
+      key: jobKeyOf(clientId, { ...job, documents: [] }),
+    })),
     ...imported,
   ].sort((a, b) => a.seq - b.seq);
   return {

@@ -1,9 +1,11 @@
-// What clients call each field, and which row of a sheet holds those names.
-import { type ImportField, type SheetRow, fold } from '@psf/core';
+// What clients call each field.
+import { type ImportField, fold } from '@psf/core';
 
-const ROWS_SEARCHED = 50;
 const LONGEST_HEADING = 80;
-const MIN_KNOWN_HEADINGS = 2;
+
+/** Follows the heading of a column that its workbook hides. */
+export const HIDDEN = ' (hidden)';
+const RANK_OF_HIDDEN = 100;
 
 const SHORT_WORDS: Record<string, string> = {
   no: 'number',
@@ -34,28 +36,43 @@ export const headingKey = (heading: string) =>
     .filter(Boolean)
     .join(' ');
 
+/** `Address 1` is an address like any other, and so is one that is hidden. */
+export const plainKey = (heading: string) =>
+  headingKey(heading).replace(/ (1\b|hidden$)/g, '');
+
+export const isHidden = (heading: string) => heading.endsWith(HIDDEN);
+
 const SERVEE =
   'recipient|servee|(person|party|name|entity) (to|to be|being) served?';
-const PARTY = 'debtor|tenant|witness|resident|borrower|consumer|subject|party';
-const WHO = `((${SERVEE}|${PARTY}|defendant|respondent) )?`;
-const AT_SERVICE = '(service|serve|serve at|physical|property|premises) ';
+const PARTY = 'debtor|tenant|witness|borrower|consumer';
+/** Beside a column of names, these hold a role or an account's code. */
+const VAGUE_PARTY = 'resident|subject|party';
+export const PERSON = `(${SERVEE}|${PARTY}|${VAGUE_PARTY}|defendant|respondent)`;
+const WHO = `(${PERSON} )?`;
+const UNIT = '(unit|apt|apartment|suite|ste)';
+const CASE = '(court )?(case|cause|docket|index|civil action|suit)';
 
 /** The service address is preferred to any other, and a mailing address comes last. */
 const addressPart = (names: string) => [
-  `${AT_SERVICE}(${names})`,
-  `${WHO}(home |residence )?(${names})`,
-  `mailing (${names})`,
+  `${WHO}(service|serve|serve at) (${names})`,
+  `${PERSON} (home |residence |physical )?(${names})`,
+  `(physical|property|premises) (${names})`,
+  `(home |residence )?(${names})`,
+  `${WHO}mailing (${names})`,
 ];
 
 /** Each field's headings, as patterns for a whole `headingKey`, the surest first. */
 const HEADINGS: Record<ImportField, string[]> = {
   caseNumber: [
-    '(court )?(case|cause|docket|index|civil action|suit)( number| id)?|court (file )?number',
+    `${CASE} number|court (file )?number`,
+    '(court )?(case|docket|civil action)',
+    `${CASE}( id)?`,
   ],
   recipientName: [
-    `(${SERVEE})( full)?( name)?|serve( to| on| upon)?|who to serve`,
-    `(${PARTY})s?( full)?( name)?`,
+    `(${SERVEE})( full)?( name)?|serve (to|on|upon)|who to serve`,
+    `(${PARTY})s?( full)?( name)?|(${VAGUE_PARTY})s?( full)? name`,
     '(full )?name',
+    `(${VAGUE_PARTY})s?|serve`,
   ],
   firstName: [`${WHO}(first( name)?|given name|f ?name|firstname)`],
   middleName: [`${WHO}(middle( name| initial)?|m ?i)`],
@@ -63,11 +80,9 @@ const HEADINGS: Record<ImportField, string[]> = {
   nameSuffix: [`${WHO}(name )?suffix`],
   address: [
     'address (for|of) service|serve at',
-    ...addressPart('(full |street )?address( line)?( 1)?|street( 1)?'),
+    ...addressPart('(full |street )?address( line)?|street( name)?'),
   ],
-  unit: addressPart(
-    '(unit|apt|apartment|suite|apt unit|apt suite|unit apt)( number)?'
-  ),
+  unit: addressPart(`${UNIT}( (or )?${UNIT})*( number)?`),
   city: addressPart('city|town|city (state|st)( zip( code)?)?|csz'),
   state: addressPart('state|st'),
   postcode: addressPart('zip( code| 4| 5)?|postal( code)?|post ?code'),
@@ -77,7 +92,11 @@ const HEADINGS: Record<ImportField, string[]> = {
     '(documents?|docs?|papers?|pleadings?)( to (be )?served?| types?| title)?|type of (documents?|papers?|process)|notice( type)?',
   ],
   dueDate: [
-    '(service )?(due( date| by| on)?|date due|deadline)|(must )?served? by( date)?|last day to serve',
+    '(must )?served? by( date)?|last day to serve|service (due( date| by)?|deadline)',
+    'deadline',
+    // These may be the rent's, and the last may be an amount.
+    'due (date|by|on)|date due',
+    'due',
   ],
   court: ['court( name)?|name of court', 'venue'],
   plaintiff: [
@@ -108,39 +127,18 @@ const PATTERNS = Object.entries(HEADINGS).flatMap(([field, patterns]) =>
 
 /** The field that a heading names. The lower its `rank`, the surer. */
 export function fieldOfHeading(heading: string) {
-  const key = headingKey(heading);
-  return PATTERNS.find(({ pattern }) => pattern.test(key));
+  const key = plainKey(heading);
+  const found = PATTERNS.find(({ pattern }) => pattern.test(key));
+  if (!found) return;
+  const rank = found.rank + (isHidden(heading) ? RANK_OF_HIDDEN : 0);
+  return { field: found.field, rank };
 }
 
-/** Finds the row with the most known headings. `alsoKnown` are a client's own keys. */
-function bestRow(rows: SheetRow[], alsoKnown = new Set<string>()) {
-  const isKnown = (cell: string) =>
-    cell !== '' && (fieldOfHeading(cell) || alsoKnown.has(headingKey(cell)));
-  const [best] = rows
-    .slice(0, ROWS_SEARCHED)
-    .map(({ number, cells }) => ({
-      number,
-      score: new Set(cells.filter(isKnown)).size,
-    }))
-    .sort((a, b) => b.score - a.score);
-  return best && best.score >= MIN_KNOWN_HEADINGS ? best : null;
-}
+const NAME = '( (full|first|last))?( name)?';
+const FURTHER_PERSON = new RegExp(
+  `^((co ?|(second|2nd|additional|other|joint) )${PERSON}s?|(${PERSON}( name)?|name) (number )?[2-9])${NAME}$`
+);
 
-/** How many known headings the sheet has. 0 means that it shows no sign of jobs. */
-export const scoreHeadings = (rows: SheetRow[]) => bestRow(rows)?.score ?? 0;
-
-/** Unknown headings stand right above the first row with a house number or ZIP code. */
-function rowAboveData(rows: SheetRow[]) {
-  const filled = (row?: SheetRow) => row?.cells.filter(Boolean).length ?? 0;
-  const first = rows.findIndex(
-    (row) =>
-      filled(row) > 1 && /(^|\t)\d+ \p{L}|\d{5}/u.test(row.cells.join('\t'))
-  );
-  const above = rows[first - 1];
-  return filled(above) > 1 ? above : undefined;
-}
-
-/** The number of the row of headings, or null if the sheet starts with its jobs. */
-export const findHeadingRow = (rows: SheetRow[], alsoKnown?: Set<string>) =>
-  (bestRow(rows, alsoKnown) ?? rowAboveData(rows.slice(0, ROWS_SEARCHED)))
-    ?.number ?? null;
+/** Such as `Co-debtor` or `Defendant 2`. */
+export const isFurtherPerson = (heading: string) =>
+  FURTHER_PERSON.test(plainKey(heading));

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const ITEMS_PER_TURN = 50;
+const TURN_MS = 10;
 
 /** Maps in order, and lets other requests in between, so that no upload waits. */
 export async function mapInTurns<Item, Result>(
@@ -8,10 +8,12 @@ export async function mapInTurns<Item, Result>(
   map: (item: Item) => Result | Promise<Result>
 ) {
   const results: Result[] = [];
+  let turnEnds = performance.now() + TURN_MS;
   for (const item of items) {
-    if (results.push(await map(item)) % ITEMS_PER_TURN === 0) {
-      await setImmediate();
-    }
+    results.push(await map(item));
+    if (performance.now() < turnEnds) continue;
+    await setImmediate();
+    turnEnds = performance.now() + TURN_MS;
   }
   return results;
 }

@@ -45,7 +45,7 @@ export async function listJobsOfRecipients(
       .innerJoin('jobs', 'jobs.seq', 'jobList.seq')
       .select(['id', 'jobs.seq', 'jobList.status', 'jobs.dueDate'])
       .select(['recipientName', 'caseNumber', 'clientReference'])
-      .select(['addressLine', 'postcode', 'documents'])
+      .select(['plaintiff', 'addressLine', 'postcode', 'documents'])
       .where('recipientOrder', 'in', keys)
       .where('jobList.clientId', '=', clientId)
       .execute()

@@ -13,6 +13,7 @@ import type { Db } from '../db';
 import { listUsers } from '../users/queries';
 import { type Columns, chooseLayout } from './columns';
 import { keysOf } from './duplicates';
+import { isFurtherPerson } from './headings';
 import { mapInTurns } from './mapInTurns';
 import { listLayouts } from './queries';
 import { type FieldColumns, RowCells } from './rows/cells';
@@ -83,7 +84,10 @@ export async function readSheet(db: Db, request: PreviewRequest) {
     fallback: request.dueDate,
   };
   const users = usersByName(await listUsers(db));
-  const settings = { ...request, dates, users };
+  const furtherPeople = layout.headings.flatMap((heading, at) =>
+    !layout.columns[at] && isFurtherPerson(heading) ? at : []
+  );
+  const settings = { ...request, dates, users, furtherPeople };
   const rows = await mapInTurns(below, (cells) => {
     const row = { cells, job: readJob(cells, settings) };
     const skippedAs = whySkipped(cells, layout.headings);

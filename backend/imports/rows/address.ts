@@ -15,12 +15,18 @@ import type { RowCells } from './cells';
 const BARE_UNIT = /^([a-z]{0,2}[ -]?\d[\w-]*|[a-z])$/i;
 const STATE_AND_ZIP = /\b[A-Z]{2},? \d{5}(-\d{4})?[,;] \d+ \p{L}/u;
 const PO_BOX = /^(p\.? ?o\.? ?box|post office box)\b/i;
+const SECOND_STREET = /([,;&/]| or| and) \d+ \p{L}+ \p{L}/u;
+const HOUSE_NUMBER = /\d|^one /i;
+const LAST_UNIT =
+  /(?:#|\b(?:apt|apartment|unit|suite|ste)\b\.?) ?#?([\w-]{1,10})$/i;
 
 /** A spreadsheet takes a ZIP code for a number: it drops zeros, and adds marks. */
 function restoreZip(written: string) {
   const digits = written
     .replace(/^'|[.,]0{1,2}$/g, '')
-    .replace(/[\s,.–-]/g, '');
+    .replace(/[\s,.–-]/g, '')
+    // Excel's ZIP+4 format shows 77002 as 00007-7002.
+    .replace(/^0000(?=\d{5}$)/, '');
   if (!/^(\d{3,5}|\d{7,9})$/.test(digits)) return written;
   return digits.length > 5
     ? digits.padStart(9, '0').replace(/\d{4}$/, '-$&')
@@ -55,7 +61,8 @@ function fromWhole(cells: RowCells, whole: Address, columns: Address) {
 
 function readParts(cells: RowCells): Address {
   const columns = {
-    addressLine: joinLines(cells.lines('address')),
+    // The house number may have a column of its own.
+    addressLine: joinLines(cells.lines('address').replace(/^(\d\S*)\n/, '$1 ')),
     city: cells.text('city'),
     state: cells.text('state'),
     postcode: restoreZip(cells.text('postcode')),
@@ -67,8 +74,12 @@ function readParts(cells: RowCells): Address {
   // The city may stand with the street, or the state with the city.
   const joined = split(addressText(columns));
   if (joined) return joined;
-  const zip = findZipCentre(cells.text('postcode').slice(0, 5));
-  return { ...columns, state: columns.state || (zip?.state ?? '') };
+  const zip = findZipCentre(columns.postcode.slice(0, 5));
+  // A short ZIP code may have lost another digit than its zero.
+  const isSure =
+    /^\d{5}/.test(cells.text('postcode')) ||
+    sameWords(zip?.town ?? '', columns.city);
+  return { ...columns, state: columns.state || (isSure && zip?.state) || '' };
 }
 
 function requireParts(cells: RowCells, address: Address) {
@@ -89,16 +100,31 @@ function requireParts(cells: RowCells, address: Address) {
   if (!postcode) cells.fault('postcode', 'The ZIP code is missing.');
 }
 
+function doubtAbout(line: string) {
+  if (PO_BOX.test(line)) return 'A post office box has no door to serve at.';
+  if (!HOUSE_NUMBER.test(line)) return 'This has no house number.';
+  if (/^\d/.test(line) && SECOND_STREET.test(line)) {
+    return 'This may be two addresses.';
+  }
+}
+
+/** A sheet may give the unit both in the street line and in a column. */
+function withUnit(line: string, written: string) {
+  const unit = written.replace(BARE_UNIT, 'Unit $&');
+  const [inLine, inColumn] = [line, unit].map((it) => LAST_UNIT.exec(it)?.[1]);
+  if (inLine && inColumn && sameWords(inLine, inColumn)) return line;
+  return [line, unit].filter(Boolean).join(' ');
+}
+
 export function readAddress(cells: RowCells): Address {
   const address = readParts(cells);
   requireParts(cells, address);
-  if (PO_BOX.test(address.addressLine)) {
-    cells.notice('address', 'A post office box has no door to serve at.');
-  }
-  const unit = cells.text('unit').replace(BARE_UNIT, 'Unit $&');
+  const hasFault = cells.faults.some(({ field }) => field === 'address');
+  const doubt = !hasFault && doubtAbout(address.addressLine);
+  if (doubt) cells.notice('address', doubt);
   return {
     ...address,
-    addressLine: [address.addressLine, unit].filter(Boolean).join(' '),
+    addressLine: withUnit(address.addressLine, cells.numberText('unit')),
     state: findStateCode(address.state) ?? address.state,
   };
 }

@@ -1,6 +1,7 @@
 // One row's text by field, and the remarks that are made about it.
 import {
   type ImportField,
+  LIMITS,
   type RowRemark,
   type SheetRow,
   columnLetters,
@@ -13,12 +14,19 @@ export const UNCALCULATED = '#UNCALCULATED';
 const ERROR_CELL = /^#(N\/A|[A-Z/0]+[!?]|#{3,})$/;
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 /** What people and databases write for nothing. `Na` is also a name. */
-const NOTHING = /^([-–—?]+|[nN]\/[aA]|NULL|null)$/;
+const NOTHING = /^([-–—?]+|[nN]\/[aA]|NULL|null|[nN]one|NONE)$/;
+const DITTO = /^(["“”〃]|''|ditto|same( as \w+)?)$/i;
+
+/** What is cut off here was too long for any field, and still is. */
+const LONGEST_CELL = 2 * LIMITS.notesLength;
+/** Putting accents in order takes the square of their number. */
+const PILED_ACCENTS = /(\p{M}{30})\p{M}+/gu;
 
 /** Also unwraps `="02134"`, by which a program makes Excel keep zeros. */
 export const cleanCell = (text: string) =>
-  withoutInvisibles(text.replace(/\r\n?|\v/g, '\n'))
+  withoutInvisibles(text.slice(0, LONGEST_CELL).replace(/\r\n?|\v/g, '\n'))
     .replace(/[^\P{Cc}\n]|\p{Cs}/gu, ' ')
+    .replace(PILED_ACCENTS, '$1')
     .normalize()
     .trim()
     .replace(/^="(.*)"$/, '$1');
@@ -28,6 +36,7 @@ function faultOfCell(text: string) {
     return 'This formula has no saved result. Open the workbook, and save it again.';
   }
   if (ERROR_CELL.test(text)) return `The spreadsheet shows ${text} here.`;
+  if (DITTO.test(text)) return 'This refers to another cell. Write it out.';
   if (SHORTENED_NUMBER.test(text)) {
     return `The spreadsheet shortened this number to ${text}, so digits are lost.`;
   }
@@ -65,11 +74,14 @@ export class RowCells {
 
   hasColumn = (field: ImportField) => this.columns.has(field);
 
-  /** A field's filled cells, whatever fix it has. */
-  asSent = (field: ImportField) =>
-    (this.columns.get(field) ?? [])
+  /** The filled cells of these columns. */
+  filledAt = (columns: number[]) =>
+    columns
       .map((at) => this.cells[at] ?? '')
       .filter((cell) => cell && !NOTHING.test(cell));
+
+  /** A field's filled cells, whatever fix it has. */
+  asSent = (field: ImportField) => this.filledAt(this.columns.get(field) ?? []);
 
   /** A field's cells, or its fix, with a line break between them. */
   lines(field: ImportField) {
@@ -78,6 +90,15 @@ export class RowCells {
   }
 
   text = (field: ImportField) => this.lines(field).replace(/\s+/g, ' ');
+
+  /** Excel turns a number such as `2027-01` or `1-2` into a date, and its digits are gone. */
+  numberText(field: ImportField) {
+    const text = this.text(field);
+    if (this.day(field)) {
+      this.fault(field, 'The spreadsheet made a date of this number.', [text]);
+    }
+    return text;
+  }
 
   /** The date that a workbook holds behind the field's cell. */
   day(field: ImportField) {

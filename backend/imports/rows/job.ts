@@ -1,5 +1,6 @@
 // Reads the job that a row describes, without asking the database.
 import {
+  LIMITS,
   type PreviewJob,
   type PreviewRequest,
   type User,
@@ -14,6 +15,9 @@ const BUSINESS =
   /\b(inc|incorporated|corp|corporation|company|p?l l c|p?llc|llp|l ?p|ltd)$/;
 const RUSH = /^(y|yes|x|true|1|rush|urgent|high|same day|asap)$/;
 const NO_RUSH = /^(|n|no|false|0|routine|standard|normal|regular|medium|low)$/;
+const NO_HAZARD = /^(n|no|false|0)$/i;
+/** `And all other occupants` names nobody. */
+const TWO_NAMES = /[\n;]| (and|&) (?!all |any |other |occupants)/i;
 const BULLET = /^([-*•]|\d\d?[.)])\s+/;
 
 export interface RowSettings extends Pick<
@@ -23,6 +27,8 @@ export interface RowSettings extends Pick<
   dates: DateReading;
   /** The active ones, under their folded names and emails. */
   users: Map<string, User[]>;
+  /** The unused columns that name a further person, such as a co-debtor. */
+  furtherPeople: number[];
 }
 
 export const NAME_PARTS = [
@@ -33,15 +39,42 @@ export const NAME_PARTS = [
 ] as const;
 
 /** A sheet that names no recipient lists the defendants to serve. */
-function readRecipient(cells: RowCells) {
+function readName(cells: RowCells) {
   const hasOwnColumn =
     cells.hasColumn('recipientName') || NAME_PARTS.some(cells.hasColumn);
-  const name =
-    cells.text('recipientName') ||
+  return (
+    cells.lines('recipientName') ||
     NAME_PARTS.map(cells.text).filter(Boolean).join(' ') ||
-    (hasOwnColumn ? '' : cells.text('defendant'));
-  if (!name) cells.fault('recipientName', 'The recipient is missing.');
-  return name;
+    (hasOwnColumn ? '' : cells.lines('defendant'))
+  );
+}
+
+function readRecipient(cells: RowCells, { furtherPeople }: RowSettings) {
+  const written = readName(cells);
+  const name = written.replace(/\s+/g, ' ');
+  const isBusiness = BUSINESS.test(fold(name));
+  const further = cells.filledAt(furtherPeople).join(' ');
+  if (!name) {
+    cells.fault('recipientName', 'The recipient is missing.');
+  } else if (further) {
+    cells.notice(
+      'recipientName',
+      `The row also names ${further.slice(0, LIMITS.textLength)}, who gets no job from it.`
+    );
+  } else if (
+    TWO_NAMES.test(written) &&
+    !isBusiness &&
+    !cells.isFixed('recipientName')
+  ) {
+    cells.notice(
+      'recipientName',
+      'This may be two people. Each needs a job of their own.'
+    );
+  }
+  return {
+    recipientName: name,
+    recipientKind: isBusiness ? 'business' : 'person',
+  } as const;
 }
 
 function readServer(cells: RowCells, { users, assignedUserId }: RowSettings) {
@@ -73,26 +106,22 @@ function readDocuments(cells: RowCells, { documents = [] }: RowSettings) {
     .lines('documents')
     .split(/[\n;|]/)
     .map((name) => name.trim().replace(/\s+/g, ' ').replace(BULLET, ''))
-    .filter(Boolean);
+    .filter(Boolean)
+    // One too many is enough for a fault.
+    .slice(0, LIMITS.documentsPerJob + 1);
   return listed.length > 0 ? listed : documents;
 }
 
-/** Excel turns a number such as `2027-01` into a date, and its digits are gone. */
-function readNumber(cells: RowCells, field: 'caseNumber' | 'clientReference') {
-  const text = cells.text(field);
-  if (cells.day(field)) {
-    cells.fault(field, 'The spreadsheet made a date of this number.', [text]);
-  }
-  return text;
+function readHazard(cells: RowCells) {
+  const hazard = cells.lines('hazard');
+  return NO_HAZARD.test(hazard) ? '' : hazard;
 }
 
 /** What cannot be read is left empty, with a fault among `cells.faults`. */
 export function readJob(cells: RowCells, settings: RowSettings): PreviewJob {
-  const recipientName = readRecipient(cells);
   return {
-    caseNumber: readNumber(cells, 'caseNumber'),
-    recipientName,
-    recipientKind: BUSINESS.test(fold(recipientName)) ? 'business' : 'person',
+    caseNumber: cells.numberText('caseNumber'),
+    ...readRecipient(cells, settings),
     ...readAddress(cells),
     county: cells.text('county'),
     pinSource: null,
@@ -101,10 +130,10 @@ export function readJob(cells: RowCells, settings: RowSettings): PreviewJob {
     court: cells.text('court'),
     plaintiff: cells.text('plaintiff'),
     defendant: cells.text('defendant'),
-    clientReference: readNumber(cells, 'clientReference'),
+    clientReference: cells.numberText('clientReference'),
     assignedUserId: readServer(cells, settings),
     isRush: readRush(cells),
     instructions: cells.lines('instructions'),
-    hazard: cells.lines('hazard'),
+    hazard: readHazard(cells),
   };
 }

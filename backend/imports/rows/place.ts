@@ -17,6 +17,8 @@ import { canonicalAddress } from '../../jobs/addressInput';
 import type { RowCells } from './cells';
 
 const ADDRESS_FIELDS = ['address', 'city', 'state', 'postcode', 'coordinates'];
+/** Looking for the nearest spelling of a longer text would take seconds. */
+const LONGEST_COUNTY = 60;
 
 /** The rest are chosen, or were checked as they were read. */
 const typedFieldsSchema = jobInputSchema.pick([
@@ -72,7 +74,10 @@ function givenPin(cells: RowCells): Pin | undefined {
 function chooseCounty(cells: RowCells, job: PreviewJob, pin: Pin) {
   const { likely, possible } = suggestCounty(job, pin);
   if (job.county) {
-    const county = canonicalCounty(job.state, job.county);
+    const county = canonicalCounty(
+      job.state,
+      job.county.slice(0, LONGEST_COUNTY)
+    );
     if (likely && !possible.includes(county) && !cells.isFixed('county')) {
       cells.fault(
         'county',

@@ -30,13 +30,14 @@ export function whySkipped(
 ): PreviewRow['skippedAs'] {
   const filled = row.cells.filter(Boolean);
   const repeats = (cell: string, at: number) =>
-    cell !== '' && cell.replace(/\s+/g, ' ') === headings[at];
+    cell !== '' && headings[at]?.includes(cell.replace(/\s+/g, ' '));
   if (filled.length > 1 && row.cells.filter(repeats).length === filled.length) {
     return 'headings';
   }
-  const street = row.text('address');
-  const hasStreet = /\p{L}/u.test(street) && !isTotal(street);
-  if (!hasStreet && filled.some(isTotal)) return 'total';
+  const isNamed = OF_A_JOB.map(row.text).some(
+    (text) => /\p{L}/u.test(text) && !isTotal(text)
+  );
+  if (!isNamed && filled.some(isTotal)) return 'total';
   if (row.row.isHidden) return 'hidden';
   const isReadable = OF_A_JOB.some(row.hasColumn);
   if (isReadable && !OF_A_JOB.some(row.text)) return 'noJob';

@@ -3,7 +3,7 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 
 import type { SheetRow } from '@psf/core';
 
-import { findHeadingRow, scoreHeadings } from '../headings';
+import { findHeadingRow, scoreHeadings } from '../headingRow';
 import { unreadable } from './faults';
 import { addRow } from './rows';
 
@@ -59,24 +59,46 @@ function chooseSeparator(text: string) {
 function requireNoneWider({ rows, widths }: ReturnType<typeof readRows>) {
   const headingRow = findHeadingRow(rows) ?? Infinity;
   const width = widths.get(headingRow) ?? Infinity;
-  const wide = rows.find(
-    ({ number, cells }) => number > headingRow && cells.length > width
-  );
+  const below = rows.filter(({ number }) => number > headingRow);
+  // The cell too many may be an empty one, unless a program ends every row so.
+  const isEven = below.some(({ number }) => widths.get(number) === width);
+  const widthOf = ({ number, cells }: SheetRow) =>
+    (isEven && widths.get(number)) || cells.length;
+  const wide = below.find((row) => widthOf(row) > width);
   if (!wide) return;
   throw unreadable(
-    `Row ${wide.number} has ${wide.cells.length} cells, but the headings have ${width}. Give each column a heading, and put quotation marks around a cell that holds the separator.`
+    `Row ${wide.number} has ${widthOf(wide)} cells, but the headings have ${width}. Give each column a heading, and put quotation marks around a cell that holds the separator.`
   );
+}
+
+const neverClosed = (row: number) =>
+  unreadable(
+    `Row ${row} has a quotation mark that is never closed. Delete it, or import the workbook itself.`
+  );
+
+/** A stray quotation mark runs on to the next one, and takes the rows between into its cell. */
+function requireNoneSwallowed(rows: SheetRow[], text: string) {
+  function holdsRows(cell: string, width: number) {
+    if (!/[\r\n]/.test(cell)) return false;
+    // The parser keeps the opening mark of a cell that was not closed properly.
+    const isImproper =
+      cell.startsWith('"') && !text.includes(`"${cell.replaceAll('"', '""')}"`);
+    return isImproper || cell.split('\t').length >= Math.max(width, 2);
+  }
+  const found = rows.find(({ cells }) =>
+    cells.some((cell) => holdsRows(cell, cells.length))
+  );
+  if (found) throw neverClosed(found.number);
 }
 
 export function readDelimited(text: string) {
   try {
     const read = readRows(text, { delimiter: chooseSeparator(text) });
+    requireNoneSwallowed(read.rows, text);
     requireNoneWider(read);
     return read.rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw unreadable(
-      `Row ${Number(error.records) + 1} has a quotation mark that is never closed.`
-    );
+    throw neverClosed(Number(error.records) + 1);
   }
 }

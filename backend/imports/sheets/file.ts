@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 
 import { LIMITS, type Sheet } from '@psf/core';
 
-import { scoreHeadings } from '../headings';
+import { scoreHeadings } from '../headingRow';
 import { readDelimited } from './delimited';
 import { fileTooLarge, unreadable } from './faults';
 import { requireSmallZip } from './unzippedSize';

@@ -2,6 +2,8 @@ import type { CellObject, Range, WorkSheet } from '@e965/xlsx';
 
 import type { Sheet, SheetRow } from '@psf/core';
 
+import { findHeadingRow } from '../headingRow';
+import { HIDDEN } from '../headings';
 import { UNCALCULATED } from '../rows/cells';
 import { unreadable } from './faults';
 import { addRow } from './rows';
@@ -41,6 +43,16 @@ function fillMergedRows(data: (Cells | undefined)[], merges: Range[] = []) {
   }
 }
 
+/** So that last year's hidden addresses are not taken for the ones that are shown. */
+function markHiddenColumns(rows: SheetRow[], sheet: WorkSheet) {
+  const headingRow = findHeadingRow(rows);
+  const row = rows.find(({ number }) => number === headingRow);
+  if (!row) return;
+  row.cells = row.cells.map((cell, at) =>
+    cell && sheet['!cols']?.[at]?.hidden ? cell + HIDDEN : cell
+  );
+}
+
 function readRows(
   library: Library,
   {
@@ -65,6 +77,7 @@ function readRows(
     };
     addRow(rows, row, name);
   });
+  markHiddenColumns(rows, sheet);
   return rows;
 }
 
@@ -76,7 +89,7 @@ function open({ read }: Library, content: Buffer | string) {
       // Leaves a web page's `02134` as it is.
       raw: true,
       cellHTML: false,
-      // Also gives number formats, and which rows are hidden.
+      // Also gives number formats, and which rows and columns are hidden.
       cellStyles: true,
     });
   } catch (error) {
