@@ -130,7 +130,10 @@ export class OfflineCredentials {
     if (generation !== this.generation) return;
     await this.update(
       { secrets: { token, verifier, nextVerifier: null } },
-      (it) => !it.revokedFor && (!it.secrets || it.secrets.token === token)
+      (it) =>
+        it.user.id === user.id &&
+        !it.revokedFor &&
+        (!it.secrets || it.secrets.token === token)
     );
   }
 

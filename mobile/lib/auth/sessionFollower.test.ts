@@ -98,6 +98,29 @@ describe('signing in', () => {
     expect(browser.storedKeys(`downloads/${COORDINATOR.id}`)).toEqual([]);
     expect(liveTokens(browser)).toEqual([first.session.token]);
   });
+
+  it('as two users at once never gives one the other’s token', async () => {
+    const browser = startBrowser();
+    const tabs = [await browser.open(), await browser.open()];
+    const finishHashes = [];
+    for (const [at, user] of [SERVER, COORDINATOR].entries()) {
+      tabs[at].runtime.device.hashPassword = () =>
+        new Promise((resolve) => finishHashes.push(() => resolve('hash')));
+      void tabs[at].signIn(user);
+      await settle();
+    }
+    const { token } = tabs[1].session;
+    for (const finish of finishHashes) {
+      finish();
+      await settle();
+    }
+
+    expect((await browser.open()).auth.storedSignIn).toMatchObject({
+      user: COORDINATOR,
+      token,
+    });
+    expect(tokensOf({ tabs })).toEqual([token]);
+  });
 });
 
 describe.each([
