@@ -124,11 +124,26 @@ test('a tab waits for one that runs a release from before tabs were shared', asy
         navigator.locks.request('psf-instance', () => new Promise(held))
       )
   );
-  const second = await context.newPage();
-  await second.goto('/jobs');
-  await expect(
-    visibleText(second, 'The app is open in another tab')
-  ).toBeVisible();
+  const tabs = [await context.newPage(), await context.newPage()];
+  for (const tab of tabs) {
+    await tab.goto('/jobs');
+    await expect(
+      visibleText(tab, 'The app is open in another tab')
+    ).toBeVisible();
+  }
   await page.close();
-  await expect(button(second, 'Sign in')).toBeVisible();
+  await expectSignedOut(...tabs);
+});
+
+test('a page that the browser revives from its Back cache starts afresh', async ({
+  page,
+  office,
+}) => {
+  await signIn(page, office.coordinator);
+  const loading = page.waitForEvent('load');
+  await page.evaluate(() =>
+    dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true }))
+  );
+  await loading;
+  await expect(sidebar(page)).toBeVisible();
 });

@@ -83,7 +83,7 @@ export class AuthController {
     const { ownership, follower } = this;
     follower.start({
       onReplaced: () => void ownership.tidyUp(),
-      onSignIn: () => !ownership.mustWait.get() && void this.continueSession(),
+      onSignIn: () => void this.joinOtherTab(),
     });
     // Other tabs may be at work on the session, and only the owner uploads.
     ownership.isOwner.subscribe(() => {
@@ -150,6 +150,14 @@ export class AuthController {
   signOut = () => this.closer.signOut();
 
   updateOwnProfile = (user: User) => this.opener.updateOwnProfile(user);
+
+  /** It skips the sync unasked, or a hidden owner would wait at the dialog and send nothing. */
+  private async joinOtherTab() {
+    const isWaiting = this.ownership.mustWait.get();
+    if (isWaiting || !this.state.get().continueAs) return;
+    await this.continueSession();
+    if (!this.activeSession) await this.skipSync();
+  }
 
   private async authenticate(chooseMethod: () => SignInMethod) {
     if (this.activeSession || this.state.get().isSigningIn) return;

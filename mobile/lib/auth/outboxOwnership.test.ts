@@ -125,6 +125,21 @@ it('goes on uploading when the tab that takes over was still at Sign-in', async 
   expect(receivedIds(browser)).toEqual([id]);
 });
 
+it('sends on a reconnect, when Skip was pressed in another tab than the owner', async () => {
+  const job = ownJob();
+  const browser = startBrowser({ jobs: [job] });
+  const [first] = await browser.openSignedIn(1);
+  await browser.setOffline();
+  const { id } = await first.saveAttempt(job);
+  await first.close();
+  const [, other] = [await browser.open(), await browser.open()];
+  await other.continueSession();
+  await other.auth.skipSync();
+  await settle();
+  await browser.setOffline(false);
+  expect(receivedIds(browser)).toEqual([id]);
+});
+
 it('sends nothing after a sign-out that the next owner had missed', async () => {
   const { browser, job, owner, other } = await twoTabs();
   browser.backend.isUnreachable = true;

@@ -65,19 +65,33 @@ async function canOwnerShare() {
   );
 }
 
+/** Resolves when this tab has the lock, or another has it that can share. */
+function outwaitEarlierRelease() {
+  return new Promise<void>((resolve) => {
+    goToBackOfLine();
+    takeOverListeners.push(() => {
+      channel.postMessage('inUse');
+      resolve();
+    });
+    // Only a tab that is past this wait says anything.
+    channel.addEventListener('message', () => resolve(), { once: true });
+  });
+}
+
 export const tabs: Tabs | undefined = {
   async join(onWaiting) {
+    // A page that Back revives may have lost its locks, and missed a sign-out.
+    addEventListener('pageshow', (it) => it.persisted && location.reload());
     [, isOwner] = await Promise.all([
       hold(SHARING_LOCK, { mode: 'shared' }),
       hold(OWNER_LOCK, { ifAvailable: true }),
     ]);
     if (isOwner) return;
-    if (await canOwnerShare()) {
-      waitInLine();
-    } else {
+    if (!(await canOwnerShare())) {
       onWaiting();
-      isOwner = await hold(OWNER_LOCK, {});
+      await outwaitEarlierRelease();
     }
+    waitInLine();
   },
 
   isOwner: () => isOwner,
