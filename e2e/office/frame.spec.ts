@@ -105,6 +105,34 @@ test('a form asks before the sidebar or Back drops its text, and outlasts a resi
   await expect(heading(page, 'Rules')).toBeVisible();
 });
 
+test('a dialog outlasts a resize, and Jobs opens from a page that has no URL', async ({
+  page,
+  office,
+}) => {
+  const job = await office.addJob(office.coordinator);
+  await page.goto(`/jobs/${job.id}`);
+  await signIn(page, office.coordinator);
+  await button(page, 'New Attempt').click();
+  await place(page, 'Clients').click();
+  await expect(page).toHaveURL('/clients');
+  await page.goBack();
+  await expect(heading(page, 'New Attempt')).toBeVisible();
+  await place(page, 'Jobs').click();
+  await expect(page).toHaveURL('/jobs');
+
+  await visibleText(page, 'Jordan Avery').click();
+  await button(page, 'Cancel job').click();
+  await dialog(page).getByRole('textbox').fill('The client withdrew it');
+  await page.setViewportSize({ width: 800, height: 700 });
+  await button(dialog(page), 'Go back').click();
+  await button(page, 'Keep editing').click();
+  await expect(dialog(page).getByRole('textbox')).toHaveValue(
+    'The client withdrew it'
+  );
+  await button(dialog(page), 'Cancel job').click();
+  await expect(sidebar(page)).toBeHidden();
+});
+
 test('a link survives a sign-in and a reload, and has a way back', async ({
   page,
   office,

@@ -34,6 +34,7 @@ export function DeskFrame({ state, navigation, children }: DeskFrameProps) {
   const open = ({ target }: Place) => {
     const isOpen =
       state.routes.length === 1 &&
+      first?.name === target.name &&
       linkOfScreens(state.routes) === linkOfScreens([target]);
     if (!isOpen) navigation.dispatch(openPlace(target));
   };

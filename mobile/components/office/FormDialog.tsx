@@ -11,6 +11,7 @@ import { DiscardDialog } from '@/components/ui/useLeaveGuard';
 import { useFocusReturn } from '@/components/ui/webFocus';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import type { SaveState } from '@/lib/hooks/office/useEditor';
+import { useKeepLayout } from '@/lib/hooks/useIsDesk';
 
 import { LeaveGuardContext } from './EditorLayout';
 import { OfflineWarning, ResumedNote, SaveFailure } from './FormBanners';
@@ -43,6 +44,7 @@ export function FormDialog({
   const cancel = () => (editor.isDirty ? setIsConfirming(true) : onClose());
   const isScreenGuarded = use(LeaveGuardContext);
   useFocusReturn();
+  useKeepLayout();
   useUnloadWarning(editor.isDirty);
   // A browser's Back button would take the screen from under the dialog.
   usePreventRemove(editor.isDirty && !isScreenGuarded, cancel);

@@ -1,20 +1,37 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { Dimensions } from 'react-native';
 
 import { DESK_WIDTH } from '@/constants/theme';
+import { Observable } from '@/lib/storage/observable';
 
 import { useIsCoordinator } from './useIsCoordinator';
 
-function onResize(listener: () => void) {
-  const subscription = Dimensions.addEventListener('change', listener);
-  return () => subscription.remove();
+/** Whether there was room, once for each component that keeps the layout. */
+const kept = new Observable<boolean[]>([]);
+
+function onChange(listener: () => void) {
+  const resizing = Dimensions.addEventListener('change', listener);
+  const unsubscribe = kept.subscribe(listener);
+  return () => {
+    resizing.remove();
+    unsubscribe();
+  };
 }
 
-const isWide = () => Dimensions.get('window').width >= DESK_WIDTH;
+const isWide = () =>
+  kept.get()[0] ?? Dimensions.get('window').width >= DESK_WIDTH;
 
 /** True for a coordinator whose window has room for the sidebar and a table. */
 export function useIsDesk() {
-  const hasRoom = useSyncExternalStore(onResize, isWide);
+  const hasRoom = useSyncExternalStore(onChange, isWide);
   return useIsCoordinator() && hasRoom;
+}
+
+/** Puts off a change of layout, which would unmount a dialog and its typed text. */
+export function useKeepLayout() {
+  useEffect(() => {
+    kept.set([...kept.get(), isWide()]);
+    return () => kept.set(kept.get().slice(1));
+  }, []);
 }
