@@ -14,8 +14,11 @@ interface NoticeProps {
 }
 
 /** The first field's fault says more than a refusal's own message. */
-const causeOf = (error: unknown) =>
-  fieldErrorsOf(error)[0]?.[1] ?? failureText(error);
+function causeOf(error: unknown) {
+  const [place, fault] = fieldErrorsOf(error)[0] ?? [];
+  if (!place) return failureText(error);
+  return /^(Cell|Row) /.test(place) ? `${place}: ${fault}` : fault;
+}
 
 export function PreviewFailure({ work }: NoticeProps) {
   const { t } = useTranslation();

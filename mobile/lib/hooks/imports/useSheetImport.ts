@@ -94,6 +94,13 @@ export function useSheetImport(source: Source, kept?: JobValues) {
     setFilter,
     openRow,
     setOpenRow,
+    /** The filter, and why an import failed, were about the sheet that is left. */
+    chooseSheet(index: number) {
+      choices.chooseSheet(index);
+      sender.startNext();
+      setFilter('all');
+      setWasHeldBack(false);
+    },
     openFirstFault() {
       setFilter('fault');
       setOpenRow(groups.fault[0]?.number ?? null);
