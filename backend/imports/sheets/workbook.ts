@@ -1,3 +1,4 @@
+import type * as Xlsx from '@e965/xlsx';
 import type { CellObject, Range, WorkSheet } from '@e965/xlsx';
 
 import type { Sheet, SheetRow } from '@psf/core';
@@ -8,7 +9,7 @@ import { UNCALCULATED } from '../rows/cells';
 import { unreadable } from './faults';
 import { addRow } from './rows';
 
-type Library = typeof import('@e965/xlsx');
+type Library = typeof Xlsx;
 type Cells = (CellObject | undefined)[];
 
 const SECONDS_A_DAY = 86_400;
