@@ -1,5 +1,4 @@
 import type * as Xlsx from '@e965/xlsx';
-import type { CellObject, Range, WorkSheet } from '@e965/xlsx';
 
 import type { Sheet, SheetRow } from '@psf/core';
 
@@ -10,6 +9,7 @@ import { unreadable } from './faults';
 import { addRow } from './rows';
 
 type Library = typeof Xlsx;
+type CellObject = Xlsx.CellObject;
 type Cells = (CellObject | undefined)[];
 
 const SECONDS_A_DAY = 86_400;
@@ -35,7 +35,10 @@ function dayOf({ SSF }: Library, { t, v, z }: CellObject, date1904: boolean) {
 }
 
 /** A cell that spans several rows, such as one case's number, belongs to each. */
-function fillMergedRows(data: (Cells | undefined)[], merges: Range[] = []) {
+function fillMergedRows(
+  data: (Cells | undefined)[],
+  merges: Xlsx.Range[] = []
+) {
   for (const { s: first, e: last } of merges) {
     for (const cells of data.slice(first.r + 1, last.r + 1)) {
       const isFilled = cells?.some((cell) => cell && cell.t !== 'z');
@@ -45,7 +48,7 @@ function fillMergedRows(data: (Cells | undefined)[], merges: Range[] = []) {
 }
 
 /** So that last year's hidden addresses are not taken for the ones that are shown. */
-function markHiddenColumns(rows: SheetRow[], sheet: WorkSheet) {
+function markHiddenColumns(rows: SheetRow[], sheet: Xlsx.WorkSheet) {
   const headingRow = findHeadingRow(rows);
   const row = rows.find(({ number }) => number === headingRow);
   if (!row) return;
@@ -60,7 +63,7 @@ function readRows(
     name,
     sheet,
     date1904,
-  }: { name: string; sheet: WorkSheet; date1904: boolean }
+  }: { name: string; sheet: Xlsx.WorkSheet; date1904: boolean }
 ) {
   const data: (Cells | undefined)[] = sheet['!data'] ?? [];
   fillMergedRows(data, sheet['!merges']);

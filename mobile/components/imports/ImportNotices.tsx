@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,9 +15,11 @@ interface NoticeProps {
 }
 
 /** The first field's fault says more than a refusal's own message. */
-function causeOf(error: unknown) {
+function causeOf(error: unknown, t: TFunction) {
   const [place, fault] = fieldErrorsOf(error)[0] ?? [];
   if (!place) return failureText(error);
+  if (place === 'assignedUserId')
+    return `${t('imports.field.server')}: ${fault}`;
   return /^(Cell|Row) /.test(place) ? `${place}: ${fault}` : fault;
 }
 
@@ -27,7 +30,7 @@ export function PreviewFailure({ work }: NoticeProps) {
     <Banner
       variant="danger"
       title={t('imports.preview.failed')}
-      detail={causeOf(work.failure)}
+      detail={causeOf(work.failure, t)}
       actionLabel={t('common.retry')}
       onPress={work.renew}
     />
@@ -50,7 +53,7 @@ export function ImportNotices({ work }: NoticeProps) {
           detail={
             hasErrorCode('stale', failure)
               ? t('imports.send.stale')
-              : causeOf(failure)
+              : causeOf(failure, t)
           }
         />
       ) : null}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { type Control, Controller } from 'react-hook-form';
+import { type Control, Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ClientPicker } from '@/components/office/ClientPicker';
@@ -21,6 +21,7 @@ export function SharedFields({ control }: { control: Control<JobValues> }) {
   const { t } = useTranslation();
   const isAtDesk = useIsAtDesk();
   const users = useUsers();
+  const serverId = useWatch({ control, name: 'assignedUserId' });
   const fallback = t('imports.shared.fallback');
   return (
     <View className="flex-row flex-wrap gap-x-5 gap-y-4">
@@ -37,7 +38,7 @@ export function SharedFields({ control }: { control: Control<JobValues> }) {
           label={t('imports.field.server')}
           hint={fallback}
           options={[
-            ...assigneeOptions(users.data ?? []),
+            ...assigneeOptions(users.data ?? [], serverId),
             { value: UNASSIGNED, label: t('jobs.unassigned') },
           ]}
           source={users}
