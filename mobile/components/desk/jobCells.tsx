@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { differenceInCalendarMonths, parseISO } from 'date-fns';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { type Job, type JobStatus, addressText } from '@psf/core';
 
@@ -39,7 +39,6 @@ interface CellProps {
 }
 
 export function RecipientCell({ job, isTall }: CellProps) {
-  const { t } = useTranslation();
   const name = (
     <>
       <CellText variant="label">{job.recipientName}</CellText>
@@ -81,7 +80,6 @@ export function DueCell({
   isTall,
   isMailing = false,
 }: CellProps & { isMailing?: boolean }) {
-  const { t } = useTranslation();
   const today = useToday(job.zoneOffsets);
   const day = isMailing ? job.mailingDueDate : job.dueDate;
   if (!day) return null;
@@ -92,8 +90,8 @@ export function DueCell({
   if (urgency === 'on') {
     return <CellText numberOfLines={isTall ? 2 : 1}>{date}</CellText>;
   }
-  return (
-    <View className={isTall ? 'flex-1' : 'flex-1 flex-row gap-1.5'}>
+  const words = (
+    <>
       <CellText
         variant="tag"
         tone={tone}
@@ -102,12 +100,12 @@ export function DueCell({
         {t(`desk.due.${urgency}`)}
       </CellText>
       {urgency === 'overdue' && <CellText tone={tone}>{date}</CellText>}
-    </View>
+    </>
   );
+  return isTall ? <View className="flex-1">{words}</View> : words;
 }
 
 export function StatusCell({ status }: { status: JobStatus }) {
-  const { t } = useTranslation();
   return (
     <>
       <View className={STATUS_MARKS[status]} />

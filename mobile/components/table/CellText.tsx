@@ -1,9 +1,9 @@
-import type { ComponentProps } from 'react';
-
 import { Text } from '@/components/ui/Text';
 
+import type { CellTextProps } from './types';
+
 /** One line of a cell, cut short with an ellipsis. */
-export function CellText(props: ComponentProps<typeof Text>) {
+export function CellText(props: CellTextProps) {
   return (
     <Text
       variant="caption"

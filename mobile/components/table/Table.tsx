@@ -150,7 +150,7 @@ export function Table<Row extends { id: string }>({
             isSelected={
               selection?.ids.has(row.id) ?? (current && row.id === current.id)
             }
-            checkboxLabel={selection?.labelOf(row)}
+            labelOf={selection?.labelOf}
             onPress={cursor.onPress}
           />
         )}

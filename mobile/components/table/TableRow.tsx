@@ -6,9 +6,9 @@ import { clsx } from 'clsx';
 
 import { Pressable } from '@/components/ui/Pressable';
 
+import { Cell } from './Cell';
 import { CellText } from './CellText';
 import { Checkbox } from './Checkbox';
-import { columnStyle } from './columnStyle';
 import { pointerProps } from './pointerProps';
 import type { Column } from './types';
 
@@ -25,27 +25,18 @@ function PlainCells<Row>({ row, columns, href }: CellsProps<Row>): ReactNode {
   return columns.map((column) => {
     const content = column.cell(row);
     const isText = typeof content === 'string' || typeof content === 'number';
-    const isEmpty = !content && content !== 0;
     return (
-      <View
+      <Cell
         key={column.key}
-        {...pointerProps.cell}
-        style={columnStyle(column)}
+        column={column}
+        href={href}
       >
-        {!isEmpty && (
-          <View
-            {...(column.hasControls
-              ? pointerProps.controls
-              : pointerProps.link(href))}
-            className={clsx(
-              'flex-1 flex-row items-center gap-1.5 overflow-hidden px-2',
-              column.isRightAligned && 'justify-end'
-            )}
-          >
-            {isText ? <CellText>{content}</CellText> : content}
-          </View>
+        {isText && content !== '' ? (
+          <CellText>{content}</CellText>
+        ) : (
+          content || null
         )}
-      </View>
+      </Cell>
     );
   });
 }
@@ -61,7 +52,7 @@ interface TableRowProps<Row> extends CellsProps<Row> {
   canOpen: boolean;
   isSelected: boolean | undefined;
   /** Undefined in a table without selection. */
-  checkboxLabel: string | undefined;
+  labelOf: ((row: Row) => string) | undefined;
   onPress: (index: number, part: 'row' | 'checkbox') => void;
 }
 
@@ -73,7 +64,7 @@ function PlainRow<Row>({
   isFaded,
   canOpen,
   isSelected,
-  checkboxLabel,
+  labelOf,
   onPress,
   ...cells
 }: TableRowProps<Row>) {
@@ -95,10 +86,10 @@ function PlainRow<Row>({
       )}
       style={{ height }}
     >
-      {checkboxLabel !== undefined && (
+      {labelOf && (
         <View {...pointerProps.cell}>
           <Checkbox
-            label={checkboxLabel}
+            label={labelOf(cells.row)}
             checked={isSelected === true}
             onPress={() => onPress(index, 'checkbox')}
           />

@@ -8,7 +8,5 @@ export const pointerProps: PointerProps = {
   grid: () => ({}),
   row: {},
   cell: { role: 'cell' },
-  link: () => ({}),
-  controls: {},
   focus: () => {},
 };

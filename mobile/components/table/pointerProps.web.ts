@@ -1,24 +1,11 @@
-import type {
-  KeyboardEvent,
-  MouseEvent,
-  PointerEvent,
-  SyntheticEvent,
-} from 'react';
+import type { KeyboardEvent, MouseEvent, PointerEvent } from 'react';
 
 import type { PointerProps } from './types';
 
 const ROW_HEIGHT_REM = 2.25;
 
-const stop = (event: SyntheticEvent) => event.stopPropagation();
-
 function focus(grid: unknown) {
   if (grid instanceof HTMLElement) grid.focus({ preventScroll: true });
-}
-
-/** The browser opens a new tab by itself. A plain click is the row's. */
-function handleLinkClick(event: MouseEvent) {
-  if (event.ctrlKey || event.metaKey) event.stopPropagation();
-  else event.preventDefault();
 }
 
 /** Gives a text that is cut short, or an icon, its words as a tooltip. */
@@ -75,12 +62,6 @@ export const pointerProps: PointerProps = {
   },
 
   cell: { role: 'gridcell' },
-
-  link: (href) =>
-    href === undefined ? {} : { href, tabIndex: -1, onClick: handleLinkClick },
-
-  // Also the events of a dialog that a cell opens pass through that cell.
-  controls: { onClick: stop, onMouseDown: stop, onKeyDown: stop },
 
   focus,
 };

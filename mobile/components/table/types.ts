@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { TextVariants } from '@/components/ui/Text';
+
 export interface Column<Row> {
   key: string;
   title: string;
@@ -14,6 +16,20 @@ export interface Column<Row> {
   cell: (row: Row) => ReactNode;
 }
 
+export interface CellProps {
+  column: Omit<Column<unknown>, 'cell'>;
+  /** Makes the cell a link in a browser. */
+  href?: string;
+  /** Null if it is empty. */
+  children: ReactNode;
+}
+
+export interface CellTextProps extends TextVariants {
+  numberOfLines?: 1 | 2;
+  className?: string;
+  children: ReactNode;
+}
+
 export interface Sort {
   key: string;
   isDescending: boolean;
@@ -22,7 +38,7 @@ export interface Sort {
 export interface Selection<Row> {
   ids: ReadonlySet<string>;
   onChange: (ids: ReadonlySet<string>) => void;
-  /** Names a row's checkbox. */
+  /** Names a row's checkbox. Keep the same function between renders. */
   labelOf: (row: Row) => string;
   /** For a list that is longer than its loaded rows. */
   onSelectAll?: () => void;
@@ -63,7 +79,5 @@ export interface PointerProps {
   grid: (input: GridInput) => object;
   row: object;
   cell: object;
-  link: (href: string | undefined) => object;
-  controls: object;
   focus: (scroller: unknown) => void;
 }

@@ -25,6 +25,8 @@ export function useRowScrolling<Row extends { id: string }>({
   const view = useRef({ offset: 0, height: 0, rows });
 
   const scrollTo = useCallback((offset: number) => {
+    // Even a scroll that goes nowhere makes a browser lay the rows out.
+    if (offset === view.current.offset) return;
     view.current.offset = offset;
     list.current?.scrollToOffset({ offset, animated: false });
   }, []);
@@ -58,7 +60,7 @@ export function useRowScrolling<Row extends { id: string }>({
       const top = index * rowHeight;
       const least = top + rowHeight + headerHeight - height;
       if (offset > top) scrollTo(top);
-      else if (offset < least) scrollTo(least);
+      else if (offset < least) scrollTo(Math.min(top, least));
     },
     onLayout({ nativeEvent }: LayoutChangeEvent) {
       view.current.height = nativeEvent.layout.height;

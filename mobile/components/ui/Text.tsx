@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { type VariantProps, cva } from 'class-variance-authority';
 
-const classesFor = cva('', {
+export const textClasses = cva('', {
   variants: {
     variant: {
       display: 'font-semibold text-display',
@@ -34,8 +34,8 @@ const classesFor = cva('', {
   defaultVariants: { variant: 'body', tone: 'ink' },
 });
 
-type Variants = VariantProps<typeof classesFor>;
-export type Tone = NonNullable<Variants['tone']>;
+export type TextVariants = VariantProps<typeof textClasses>;
+export type Tone = NonNullable<TextVariants['tone']>;
 
 /** `className` is for layout only: size and color come from the variants. */
 export function Text({
@@ -44,10 +44,10 @@ export function Text({
   isStruckOut,
   className,
   ...props
-}: TextProps & Variants) {
+}: TextProps & TextVariants) {
   return (
     <NativeText
-      className={classesFor({ variant, tone, isStruckOut, className })}
+      className={textClasses({ variant, tone, isStruckOut, className })}
       maxFontSizeMultiplier={2}
       {...props}
     />
