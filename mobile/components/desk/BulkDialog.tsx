@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 
 import { useMutation } from '@tanstack/react-query';
 
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDialog } from '@/components/office/FormDialog';
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { DateField } from '@/components/ui/DateField';
+import { FormDate } from '@/components/ui/FormDate';
 import { FormInput } from '@/components/ui/FormInput';
 import { showConfirmation } from '@/components/ui/toast';
 import { isUnconfirmed } from '@/lib/api/apiError';
@@ -120,19 +120,10 @@ export function BulkDialog({
       onClose={onClose}
     >
       {kind === 'dueDate' && (
-        <Controller
+        <FormDate
           control={control}
           name="dueDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              ref={field.ref}
-              mode="date"
-              label={t('jobs.label.dueDate')}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={t('jobs.label.dueDate')}
         />
       )}
       {isStatusAction(kind) && sharedStatusOf(selected) === 'served' && (

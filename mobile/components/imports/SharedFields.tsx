@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { type Control, Controller, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ClientPicker } from '@/components/office/ClientPicker';
 import { FormSelect } from '@/components/office/FormSelect';
 import { ReceivedField } from '@/components/office/ReceivedField';
 import { UserDialog } from '@/components/office/UserDialog';
-import { DateField } from '@/components/ui/DateField';
+import { FormDate } from '@/components/ui/FormDate';
 import { FormInput } from '@/components/ui/FormInput';
 import { useIsAtDesk } from '@/components/ui/desk';
 import { useUsers } from '@/lib/hooks/office/useUsers';
@@ -46,20 +46,11 @@ export function SharedFields({ control }: { control: Control<JobValues> }) {
         />
       </View>
       <View className={FIELD}>
-        <Controller
+        <FormDate
           control={control}
           name="dueDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              ref={field.ref}
-              mode="date"
-              label={t('jobs.label.dueDate')}
-              hint={fallback}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={t('jobs.label.dueDate')}
+          hint={fallback}
         />
       </View>
       <View className="max-w-full grow basis-[13rem]">

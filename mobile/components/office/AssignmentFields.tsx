@@ -1,9 +1,9 @@
-import { type Control, Controller, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Job } from '@psf/core';
 
-import { DateField } from '@/components/ui/DateField';
+import { FormDate } from '@/components/ui/FormDate';
 import { FormInput } from '@/components/ui/FormInput';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import { type JobValues, UNASSIGNED } from '@/lib/office/jobForm';
@@ -44,19 +44,10 @@ export function AssignmentFields({ control, job }: AssignmentFieldsProps) {
           source={users}
           addAction={{ label: t('office.users.add'), Dialog: UserDialog }}
         />
-        <Controller
+        <FormDate
           control={control}
           name="dueDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              ref={field.ref}
-              mode="date"
-              label={t('jobs.label.dueDate')}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={t('jobs.label.dueDate')}
         />
       </FieldRow>
       <FormToggle
