@@ -14,7 +14,13 @@ import {
   test,
   visibleText,
 } from '../support';
-import { DESK, addJobs, clickAtMost, expectTotal } from '../support/desk';
+import {
+  DESK,
+  addJobs,
+  clickAtMost,
+  expectTotal,
+  tableRow,
+} from '../support/desk';
 import { addAttempt, allJobs, dialog, fill } from '../support/officeSteps';
 
 const checkbox = (page: Page, name: string | RegExp) =>
@@ -120,6 +126,30 @@ test.describe('at the desk', () => {
     ]);
   });
 
+  test('neither a tick nor an export takes other jobs than it seems to', async ({
+    page,
+    office,
+    server,
+  }) => {
+    const [, second] = await addJobs(office, server, 3);
+    await office.post(`/jobs/${second!.id}/status`, { status: 'cancelled' });
+    await signIn(page, office.coordinator);
+    await checkbox(page, /Person 001/).click();
+    await button(page, 'Export').click();
+    await expect(
+      page.getByText('All 3 jobs in this list, not only those selected')
+    ).toBeVisible();
+    await page.keyboard.press('Escape');
+
+    // The next list never comes, so the rows are still those of this one.
+    await page.route(/status=open/, () => {});
+    await choice(page, 'Open').click();
+    await expect(tableRow(page, 'Person 002')).toHaveCSS('opacity', '0.5');
+    await checkbox(page, /Person 002/).click();
+    await expect(checkbox(page, /Person 002/)).not.toBeChecked();
+    await expect(page.getByRole('toolbar')).toBeHidden();
+  });
+
   test('past their limits, selecting and exporting refuse at once', async ({
     page,
     office,
@@ -139,6 +169,15 @@ test.describe('at the desk', () => {
     await expect(
       page.getByText(/at most 25,000 jobs, and 25,001/)
     ).toBeVisible();
+
+    // Another sort puts the job beyond all that is read. It has not left the list.
+    await checkbox(page, /Jordan Avery/).click();
+    const start = { total: 25_001, isTotalExact: true, nextCursor: null };
+    await page.route(/\/api\/jobs(\/ids)?\?sort=/, (route) =>
+      route.fulfill({ json: { ...start, items: [], ids: [] } })
+    );
+    await button(page, 'Recipient').click();
+    await expect(page.getByText(/^1 job is no longer in view/)).toBeVisible();
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 });
@@ -151,7 +190,9 @@ test('on a phone, the overdue queue is emptied with one new due date', async ({
   await addJobs(office, server, 2, { dueDate: '2020-02-03' });
   await office.addJob(server);
   await signIn(page, office.coordinator);
+  await expect(visibleText(page, 'Jordan Avery')).toBeVisible();
   await checkbox(page, 'Overdue: 2').click();
+  await expect(visibleText(page, 'Jordan Avery')).toBeHidden();
   await button(page, 'Filter, sort and more').click();
   await button(page, 'Select').click();
   await checkbox(page, /Person 001/).click();
@@ -169,4 +210,15 @@ test('on a phone, the overdue queue is emptied with one new due date', async ({
     '2099-03-31',
     '2099-03-31',
   ]);
+});
+
+test('a link to a queue shows on a phone which queue it is', async ({
+  page,
+  office,
+}) => {
+  await signIn(page, office.coordinator);
+  await page.goto('/jobs?queue=proof');
+  await expect(checkbox(page, 'Proof to sign: 0')).toBeInViewport({
+    ratio: 0.9,
+  });
 });

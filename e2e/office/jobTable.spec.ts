@@ -146,6 +146,27 @@ test('a long list keeps its place, and follows a colleague’s changes', async (
   expect(cursors).not.toContain(null);
 });
 
+test('a queue’s count follows its list without waiting to be polled', async ({
+  page,
+  office,
+  server,
+}) => {
+  const [first] = await addJobs(office, server, 3);
+  await page.addInitScript(`{
+    const start = setInterval;
+    setInterval = (run, ms) => (ms === 10000 ? 0 : start(run, ms));
+  }`);
+  await signIn(page, office.coordinator);
+  const queue = place(page, 'Not yet attempted');
+  await queue.click();
+  await expect(page).toHaveURL(/unattempted/);
+  await expectTotal(page, 3);
+  await office.post(`/jobs/${first!.id}/status`, { status: 'cancelled' });
+  await button(page, 'Recipient').click();
+  await expectTotal(page, 2);
+  await expect(queue).toContainText(/\D2$/);
+});
+
 test('offline, a coordinator still finds their own jobs', async ({
   page,
   context,

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 const DELAY_MS = 250;
 
-/** Follows a text, but only once typing has paused. */
-export function useDebouncedValue(text: string) {
-  const [debounced, setDebounced] = useState(text);
+/** Follows a value, but only once it has stood still for a moment. */
+export function useDebouncedValue<Value>(value: Value) {
+  const [debounced, setDebounced] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebounced(text), DELAY_MS);
+    const timer = setTimeout(() => setDebounced(value), DELAY_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [value]);
   return debounced;
 }

@@ -83,12 +83,14 @@ export function JobCardsPage({ list, onAsk }: PageProps) {
         {...place}
         data={jobs}
         renderItem={({ item: job }) => (
-          <OfficeJobCard
-            job={job}
-            serverName={serverNames.get(job.assignedUserId ?? '')}
-            isSelected={isSelecting ? selection.ids.has(job.id) : undefined}
-            onPress={handlePress}
-          />
+          <View className={list.isSlow ? 'opacity-50' : undefined}>
+            <OfficeJobCard
+              job={job}
+              serverName={serverNames.get(job.assignedUserId ?? '')}
+              isSelected={isSelecting ? selection.ids.has(job.id) : undefined}
+              onPress={handlePress}
+            />
+          </View>
         )}
         refreshControl={<PullToRefresh {...pull} />}
         ListHeaderComponent={

@@ -6,9 +6,9 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
-import type { JobSort } from '@psf/core';
+import type { Job, JobSort } from '@psf/core';
 
 import { Table, type TableHandle } from '@/components/table/Table';
 import { listTitle, sortNameOf } from '@/lib/desk/listText';
@@ -22,6 +22,8 @@ import { useServerNames } from './useServerNames';
 const ANY_ID = '00000000-0000-4000-8000-000000000000';
 const TALL_ROW_HEIGHT = 48;
 
+const labelOf = (job: Job) => t('desk.selection.job', { name: nameOf(job) });
+
 interface JobTableProps extends ListProps {
   table: RefObject<TableHandle | null>;
   /** Gives each row two lines, for want of width. */
@@ -29,7 +31,6 @@ interface JobTableProps extends ListProps {
 }
 
 export function JobTable({ list, table, isTall }: JobTableProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { buildHref } = useLinkBuilder();
   // Built once, since each build checks the whole URL.
@@ -85,7 +86,7 @@ export function JobTable({ list, table, isTall }: JobTableProps) {
               ids: selection.ids,
               onChange: selection.onChange,
               onSelectAll: selection.selectAll,
-              labelOf: (job) => t('desk.selection.job', { name: nameOf(job) }),
+              labelOf,
             }
       }
       onOpen={({ id }) => {
@@ -93,7 +94,7 @@ export function JobTable({ list, table, isTall }: JobTableProps) {
         navigation.navigate('JobDetail', { jobId: id });
       }}
       hrefOf={({ id }) => anyHref?.replace(ANY_ID, id)}
-      isFaded={({ id }) => !listedIds.has(id)}
+      isFaded={({ id }) => list.isSlow || !listedIds.has(id)}
       isBusy={list.isLoading}
       empty={<EmptyList list={list} />}
       onEndReached={list.loadMore}

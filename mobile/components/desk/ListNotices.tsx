@@ -36,12 +36,12 @@ export function ActionNotices({ list: { selection, exporting } }: ListProps) {
       {notice && (
         <View role="status">
           <Banner
-            variant={notice.kind === 'left' ? 'plain' : 'danger'}
+            variant={'count' in notice ? 'plain' : 'danger'}
             title={
               notice.kind === 'failed'
                 ? failureText(notice.error)
-                : notice.kind === 'left'
-                  ? t('desk.selection.left', { count: notice.count })
+                : 'count' in notice
+                  ? t(`desk.selection.${notice.kind}`, { count: notice.count })
                   : t('desk.selection.tooMany', { limit })
             }
             actionLabel={t('desk.selection.dismiss')}

@@ -19,7 +19,7 @@ interface MenuProps<Value extends string> {
   onChoose: (value: Value) => void;
   /** For a list of names, which can be typed into at the desk. */
   isSearchable?: boolean;
-  /** Says why options are missing. */
+  /** Says what the commands act on, or why some are missing. */
   notice?: ReactNode;
 }
 
@@ -80,6 +80,7 @@ function OpenMenu<Value extends string>({
         style={placeBeside(anchor, window)}
       >
         {rows}
+        {notice}
       </View>
       <Pressable
         aria-hidden

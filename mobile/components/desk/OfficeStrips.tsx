@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, useRef } from 'react';
 
 import { ScrollView, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { asChoice } from '@/components/ui/ChoiceRow';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { GUTTER } from '@/constants/theme';
 import { NO_FILTERS } from '@/lib/desk/listFilter';
 import { useQueueCounts } from '@/lib/hooks/office/useQueueCounts';
 import {
@@ -36,15 +37,17 @@ function useOpenPlace() {
 }
 
 interface StripProps {
+  ref?: Ref<ScrollView>;
   label: string;
   className: string;
   children: ReactNode;
 }
 
 /** One line that runs past the screen's edge, and scrolls sideways. */
-function Strip({ label, className, children }: StripProps) {
+function Strip({ ref, label, className, children }: StripProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       className="-mx-6 web:[scrollbar-width:thin]"
@@ -86,6 +89,7 @@ export function QueueStrip({ list: { filter, setFilter } }: ListProps) {
   const { t } = useTranslation();
   const open = useOpenPlace();
   const counts = useQueueCounts().data;
+  const strip = useRef<ScrollView>(null);
 
   function pressOf(place: Place, label: string) {
     const queue = JOB_QUEUES.find((name) => name === place.count);
@@ -105,6 +109,7 @@ export function QueueStrip({ list: { filter, setFilter } }: ListProps) {
 
   return (
     <Strip
+      ref={strip}
       label={t('navigation.group.queues')}
       className="gap-2 px-6"
     >
@@ -113,13 +118,20 @@ export function QueueStrip({ list: { filter, setFilter } }: ListProps) {
         const count = place.count && counts?.[place.count];
         const total = count?.toLocaleString('en-US') ?? '–';
         const isLate = place.id === 'overdue';
+        const isChosen =
+          filter.queue !== undefined && place.count === filter.queue;
         return (
           <Pressable
             key={place.id}
             {...pressOf(place, t('navigation.counted', { place: name, total }))}
+            // After a link or a reload, nothing else says which queue this is.
+            onLayout={({ nativeEvent: { layout } }) => {
+              const x = layout.x - GUTTER;
+              if (isChosen) strip.current?.scrollTo({ x, animated: false });
+            }}
             className={clsx(
               'min-h-12 justify-center rounded-md border px-3 active:opacity-70',
-              filter.queue !== undefined && place.count === filter.queue
+              isChosen
                 ? 'border-accent bg-chosen'
                 : 'border-transparent bg-soft'
             )}

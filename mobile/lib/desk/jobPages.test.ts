@@ -61,6 +61,16 @@ it('refreshes a list 50 pages deep with two reads, and keeps the rest', async ()
   ]);
 });
 
+it.each([0, 3])(
+  'shows the %i jobs that a bulk change leaves, from far down the list',
+  async (count) => {
+    const backend = backendOf(range(600));
+    const list = await loadAll(backend);
+    backend.ids = backend.ids.slice(0, count);
+    expect(idsOf(await refresh(backend, list, 520))).toEqual(backend.ids);
+  }
+);
+
 it('ignores a page that was asked for before a refresh rearranged the list', async () => {
   const backend = backendOf(range(200));
   const list = await readPage(backend.read, undefined);

@@ -51,10 +51,15 @@ export async function readInView(
   read: ReadPage,
   list: JobPages | undefined,
   topRow: number
-) {
+): Promise<JobPages> {
   if (!list) return readPage(read, undefined);
   const index = pageIndexOf(list, topRow);
   const first = await readPage(read, list.pages[index]?.cursor);
+  if (index > 0 && first.pages[0]?.items.length === 0) {
+    // All from here on have left, as after a bulk change. So may the rows before.
+    const before = list.pages.slice(0, index).flatMap(({ items }) => items);
+    return readInView(read, list, Math.min(before.length, first.total) - 1);
+  }
   const next = nextCursorOf(first);
   if (!next || pageIndexOf(list, topRow + ROWS_IN_VIEW) === index) return first;
   return withPages(first, await readPage(read, next));

@@ -79,11 +79,17 @@ export default {
     left_one: '1 job has left this list, and is no longer selected.',
     left_other:
       '{{count, number}} jobs have left this list, and are no longer selected.',
+    unseen_one: '1 job is no longer in view, and is no longer selected.',
+    unseen_other:
+      '{{count, number}} jobs are no longer in view, and are no longer selected.',
   },
   export: {
     action: 'Export',
     xlsx: 'Excel workbook',
     csv: 'CSV',
+    scope_one: 'The 1 job in this list',
+    scope_other: 'All {{total}} jobs in this list',
+    pastSelection: 'All {{total}} jobs in this list, not only those selected',
     failed: 'Not exported',
     tooMany:
       'An export holds at most {{limit, number}} jobs, and {{total, number}} match. Narrow the list by status, client or server.',

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 
+import { useQueryClient } from '@tanstack/react-query';
+
 import { t } from 'i18next';
 
 import {
+  type Client,
   type ExportFormat,
   type JobFilter,
   LIMITS,
@@ -10,17 +13,16 @@ import {
 } from '@psf/core';
 
 import { exportPathOf } from '@/lib/api/deskApi';
-import type { JobPages } from '@/lib/desk/jobPages';
 import { keyOfJobs } from '@/lib/desk/listFilter';
+import { officeKeys } from '@/lib/hooks/office/officeKeys';
 import { useSharing } from '@/lib/hooks/proofs/useSharing';
 
 export type JobExport = ReturnType<typeof useJobExport>;
 
 /** Hands the list over as a file. A failure is shown until the list is another. */
-export function useJobExport(filter: JobFilter, list: JobPages | undefined) {
+export function useJobExport(filter: JobFilter, total: number | undefined) {
   const { share, pendingPath, error } = useSharing();
-  const total = list?.total;
-  const clientName = filter.clientId && list?.pages[0]?.items[0]?.clientName;
+  const queryClient = useQueryClient();
   const [asked, setAsked] = useState<{ key: string; refusal?: Error }>();
   const key = keyOfJobs(filter);
   const limit = LIMITS.jobsPerExport;
@@ -34,9 +36,13 @@ export function useJobExport(filter: JobFilter, list: JobPages | undefined) {
         return setAsked({ key, refusal });
       }
       setAsked({ key });
+      // The filter that shows the client's name has read them.
+      const client = queryClient
+        .getQueryData<Client[]>(officeKeys.clients)
+        ?.find(({ id }) => id === filter.clientId);
       share({
         path: exportPathOf(filter, format),
-        name: exportNameOf(clientName ?? '', format),
+        name: exportNameOf(client?.name ?? '', format),
       });
     },
   };

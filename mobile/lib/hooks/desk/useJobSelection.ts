@@ -9,7 +9,7 @@ import { useApi } from '@/lib/hooks/useApi';
 
 export type SelectionNotice =
   | { kind: 'tooMany' }
-  | { kind: 'left'; count: number }
+  | { kind: 'left' | 'unseen'; count: number }
   | { kind: 'failed'; error: unknown };
 
 interface State {
@@ -45,6 +45,9 @@ export function useJobSelection(
 
   // A late answer must not undo what was clicked meanwhile.
   const turn = useRef(0);
+  useEffect(() => {
+    turn.current += 1;
+  }, [key]);
   function select(next: readonly SelectedJob[]) {
     turn.current += 1;
     if (next.length > LIMITS.jobsPerBulkChange) update(() => TOO_MANY);
@@ -78,6 +81,7 @@ export function useJobSelection(
       if (all) select(all);
       else update(() => TOO_MANY);
     } catch (error) {
+      if (turn.current !== asked) return;
       update(() => ({ isLoading: false, notice: { kind: 'failed', error } }));
     }
   }
@@ -97,10 +101,12 @@ export function useJobSelection(
       ...(isPastLimit(all) ? idsIn(list.pages) : []),
     ]);
     const left = new Set(unsure.filter((id) => !listed.has(id)));
+    // Of a longer list only the start is known, so they may still be in it.
+    const kind = isPastLimit(all) ? 'unseen' : 'left';
     update((now) => {
       const kept = now.jobs.filter(({ id }) => !left.has(id));
       const count = now.jobs.length - kept.length;
-      return count > 0 ? { jobs: kept, notice: { kind: 'left', count } } : {};
+      return count > 0 ? { jobs: kept, notice: { kind, count } } : {};
     });
   });
   useEffect(() => void dropLeavers(), [refreshedAt]);

@@ -8,11 +8,13 @@ import {
 
 import type { Job } from '@psf/core';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import {
   type ListParams,
   NO_FILTERS,
   keyOfList,
   ownJobsIn,
+  statusOfList,
 } from '@/lib/desk/listFilter';
 import { keepPlace, readPlace } from '@/lib/desk/listPlaces';
 import { useIsDesk } from '@/lib/hooks/useIsDesk';
@@ -20,6 +22,7 @@ import { useJobs } from '@/lib/hooks/useJobs';
 import { useSession } from '@/lib/hooks/useSession';
 import { withNewerCopies } from '@/lib/jobs/listing';
 
+import { useCountInStep } from './useCountInStep';
 import { useHeldRows, useHold } from './useHeldRows';
 import { useJobExport } from './useJobExport';
 import { useJobPages } from './useJobPages';
@@ -58,15 +61,20 @@ export function useOfficeList(route: ListRoute) {
         ? ownJobsIn(ownJobs, filter)
         : // A job whose status has just changed leaves the list before the refetch.
           withNewerCopies(loaded, ownJobs).filter(
-            ({ status }) => !list || status === (filter.status ?? status)
+            ({ status }) => !list || status === (statusOfList(filter) ?? status)
           ),
     [isOwnOnly, ownJobs, filter, loaded, list]
   );
   const { isHeld, hold } = useHold();
   const shownKey = [key, !list, query.isFetchedAfterMount].join();
   const jobs = useHeldRows(latest, isHeld, shownKey);
-  const selection = useJobSelection(filter, latest, list, query.dataUpdatedAt);
-  const exporting = useJobExport(filter, list);
+  // Until this list has come, the rows are those of the filter before.
+  const listed = list ? latest : NO_JOBS;
+  const selection = useJobSelection(filter, listed, list, query.dataUpdatedAt);
+  const exporting = useJobExport(filter, list?.total);
+  useCountInStep(filter, list?.total);
+  const isLoading = !list && !isOwnOnly;
+  const isSlow = useDebouncedValue(isLoading) && isLoading;
 
   const { refetch } = query;
   const refresh = useCallback(async () => {
@@ -99,7 +107,9 @@ export function useOfficeList(route: ListRoute) {
     latest,
     hold,
     total: list,
-    isLoading: !list && !isOwnOnly,
+    isLoading,
+    /** The rows of the filter before have stood long enough to be taken for this one's. */
+    isSlow,
     isLoadingMore: pages.isLoadingMore,
     /** The backend has not answered, so these are the jobs on this device. */
     isOwnOnly,

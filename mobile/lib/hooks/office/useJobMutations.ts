@@ -31,7 +31,9 @@ function useUpdateJobCache() {
           })),
         }
     );
-    void queryClient.invalidateQueries({ queryKey: officeKeys.searches });
+    for (const queryKey of [officeKeys.searches, officeKeys.queues]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
     void refreshDownloads();
   };
 }
