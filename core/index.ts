@@ -56,6 +56,7 @@ export * from './jobs/sameAddress';
 export * from './jobs/sameName';
 export * from './jobs/search';
 export * from './jobs/splitAddress';
+export { isSaint } from './jobs/splitAddressWords';
 export * from './proofs/document';
 export * from './proofs/proof';
 export * from './proofs/settings';

@@ -85,9 +85,10 @@ export async function findImportedPin(
   line: string
 ): Promise<Pin | null> {
   const readings = readingsOf(line, area.states[0] ?? '', area.postcode);
-  if (readings.length === 0) return null;
-  const rows = await listMatchesOf(db, area, readings);
-  const [best, next] = readings.flatMap((reading) => {
+  const doors = readings.filter(({ houses }) => houses.length > 0);
+  if (doors.length === 0) return null;
+  const rows = await listMatchesOf(db, area, doors);
+  const [best, next] = doors.flatMap((reading) => {
     const pin = pinOf(reading, rows, area);
     return pin ? [{ ...reading, pin }] : [];
   });

@@ -60,6 +60,8 @@ const INNER_ENDINGS = setOf(
 );
 const TOWNS_WITH_THE = setOf('bronx colony dalles plains villages woodlands');
 
+export const isSaint = (word: string) => SAINTS.has(word);
+
 const hasDigit = (word: string) => /\d/.test(word);
 const isLetter = (word: string) => /^[a-z]$/.test(word);
 const isUnitWord = (word: string) =>
@@ -109,7 +111,7 @@ export function isInDoubt(words: string[], at: number) {
   return (
     isUnitWord(word) ||
     STREET_TAILS.has(word) ||
-    (words[at - 1] === 'st' && SAINTS.has(word))
+    (words[at - 1] === 'st' && isSaint(word))
   );
 }
 

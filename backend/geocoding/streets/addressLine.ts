@@ -21,9 +21,12 @@ const BUILDING = String.raw`(?:\S+ .+? (?:center|centre|ctr|plaza|plz|towers?|bu
 const ONLY_BUILDING = new RegExp(`^${BUILDING}$`);
 const AFTER_BUILDING = new RegExp(`^${BUILDING} (\\d.*)`);
 const ENDS_IN_FLOOR = new RegExp(`(?:^| )${FLOOR}$`);
+/** The numbered parts of an airport, a marina, a camp or a mall. */
+const PART_OF_SITE =
+  /(?:^| )(?:hangar|gate|terminal|pier|dock|slip|cabin|site|stall|booth|store)$/;
 /** A number after these is a road's, a distance, or another house than the one meant. */
 const NOT_BEFORE_HOUSE =
-  /(?:^| )(?:hwy|highway|rte?|route|rd|road|us|sr|cr|fm|interstate|old|mile|mi|km|exit|from|near|behind|opposite|to|and|&)$|^(?:[nsew]{1,2}|north|south|east|west)$/;
+  /(?:^| )(?:hwy|highway|rte?|route|rd|road|us|sr|cr|fm|interstate|old|mile|mi|km|exit|block|from|near|behind|beside|past|opposite|formerly|not|to|and|&)$|^(?:[nsew]{1,2}|north|south|east|west)$/;
 
 /** The address that a text starts with. */
 function readLeading(text: string): AddressLine | undefined {
@@ -81,6 +84,7 @@ function readAfterWords(part: string) {
     const [before, text] = [part.slice(0, index), part.slice(index + 1)];
     const isOtherNumber =
       NOT_BEFORE_HOUSE.test(before) ||
+      PART_OF_SITE.test(before) ||
       (ENDS_IN_UNIT_WORD.test(before) && !ENDS_IN_FLOOR.test(before)) ||
       // `Studio 54 100 Main St`, or an initial before the house.
       /^\S+ \d+ \S+ \S|^[a-z] /.test(text);

@@ -10,6 +10,9 @@ const BLOCK_NUMBERING: [RegExp, RegExp][] = [
   [/^96[78]/, /^(\d\d)(\d{3,4})$/],
 ];
 
+export const blockNumberingIn = (postcode: string) =>
+  BLOCK_NUMBERING.find(([zip]) => zip.test(postcode))?.[1];
+
 /** In Portland, 0110 and 110 are two houses. Elsewhere the zero is padding. */
 const ZERO_COUNTS = /^972/;
 
@@ -53,8 +56,8 @@ function partsOfHyphenated(first: number, second: number) {
     const ends = second < 10 ? [first] : [first, last];
     return [...spellSpan(first, last), ...ends.map((end) => numbered(end))];
   }
-  // In `4-100` the unit may be the one that comes first.
-  return second < Math.max(100, first) ? [numbered(first)] : [];
+  // In `4-59` the unit may be the one that comes first.
+  return second < first + WIDEST_STORED_SPAN ? [numbered(first)] : [];
 }
 
 /** `75-09` and `7509`. */
@@ -78,7 +81,7 @@ function otherNumbers(house: House, postcode: string): House[] {
     : [numbered(number, prefix ? '' : '0')];
   if (prefix === '0') return padded;
 
-  const blocks = BLOCK_NUMBERING.find(([zip]) => zip.test(postcode))?.[1];
+  const blocks = blockNumberingIn(postcode);
   if (blocks) {
     return [...blockSpellings(house, blocks), ...(prefix ? [] : padded)];
   }

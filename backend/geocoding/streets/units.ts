@@ -1,4 +1,6 @@
 // What people put after a street: a unit, a floor, a building or a person.
+import { isSaint } from '@psf/core';
+
 import { expectsRoadNumber } from './numberedRoads';
 import {
   DIRECTIONS,
@@ -19,15 +21,21 @@ const TRAILING_UNIT = new RegExp(
 /** `Main St 4B`. Never after Road or Highway, where a number may name the road. */
 const BARE_UNIT =
   /(\w\w (?:st|street|ave|avenue|dr|drive|blvd|boulevard|ln|lane|ct|court)) [a-z]?\d+[a-z]?$/;
+/** The number is part of these names, in Los Angeles and in the country. */
+const NUMBERED_STREET =
+  /^(?:(?:north|south|east|west) ave(?:nue)?|(?:county|private|township) \w+) \d+$/;
 const ROAD_NUMBER_SIGN =
   /\b(hwy|highway|rte|route|(?:county|co|state) (?:rd|road)) (?:# ?|no )/;
 
 /** Cuts off what can only be a unit. */
-export const withoutUnit = (street: string) =>
-  street
+export function withoutUnit(text: string) {
+  const street = text
     .replace(ROAD_NUMBER_SIGN, '$1 ')
-    .replace(TRAILING_UNIT, '')
-    .replace(BARE_UNIT, '$1');
+    .replace(TRAILING_UNIT, '');
+  return NUMBERED_STREET.test(street)
+    ? street
+    : street.replace(BARE_UNIT, '$1');
+}
 
 const OTHER_UNIT_WORD =
   'apts|flat|bld|flr|lvl|level|ofc|office|condo|lobby|lbby|ph|penthouse|mailbox|lockbox|lbx|pob|msc|mailstop|rr|hc';
@@ -59,6 +67,7 @@ function continuesStreet(type: string, rest: string[]) {
   return (
     STREET_GOES_ON.test(first) ||
     isType(first) ||
+    (type === 'st' && isSaint(first)) ||
     rest.some((word) => ROAD_TYPES.includes(word)) ||
     // `Mill Rd Estates`, or `Deer Run Hill Ct`.
     (SUFFIXES.has(first) && others.every(isDirection)) ||

@@ -8,6 +8,7 @@ export const PLACES = {
   oahu: { city: 'Kaneohe', state: 'HI', postcode: '96744' },
   portland: { city: 'Portland', state: 'OR', postcode: '97239' },
   ohio: { city: 'Athens', state: 'OH', postcode: '45701' },
+  colorado: { city: 'Fort Collins', state: 'CO', postcode: '80524' },
 };
 
 /**
