@@ -70,6 +70,14 @@ it.each([
   expect((await readJob(job)).pinSource).toBe('zip');
 });
 
+it('waits for the review of a visit that may have been written up later', async () => {
+  const job = await addJob(ZIP_CENTRE);
+  const visit = await upload(job, { flags: ['timeEdited'] });
+  expect((await adopt(job, visit)).body.code).toBe('conflict');
+  await amend(visit, 'review');
+  expect((await adopt(job, visit)).body).toMatchObject(DOOR);
+});
+
 it("refuses a void visit, and another job's", async () => {
   const [job, other] = [await addJob(ZIP_CENTRE), await addJob(ZIP_CENTRE)];
   const visit = await upload(job);

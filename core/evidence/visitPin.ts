@@ -54,15 +54,17 @@ export function visitedAddressOf(job: VisitedJob, attempt: Attempt) {
 const toSixPlaces = (degrees: number) => Number(degrees.toFixed(6));
 
 /**
- * The pin that an attempt vouches for. One that was too far from an exact pin
- * vouches for nothing until a coordinator has reviewed it.
+ * The pin that an attempt vouches for. One that was too far from an exact pin, or
+ * whose time was changed, as when it is written up at home, vouches for nothing
+ * until a coordinator has reviewed it.
  */
 export function pinOfVisit(attempt: AmendedAttempt): Point | null {
   const fix = goodFixOf(attempt);
   const isInDoubt =
     attempt.isVoid ||
     attempt.nonServiceReason === 'wrongAddress' ||
-    (attempt.flags.includes('tooFar') && !attempt.isReviewed);
+    (!attempt.isReviewed &&
+      attempt.flags.some((flag) => flag === 'tooFar' || flag === 'timeEdited'));
   if (!fix || isInDoubt) return null;
   return { lat: toSixPlaces(fix.lat), lon: toSixPlaces(fix.lon) };
 }
