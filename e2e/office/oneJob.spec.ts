@@ -138,6 +138,38 @@ test('the county follows the address until it is chosen, and is then questioned'
   expect(await allJobs(office)).toMatchObject([{ county: 'Kings County' }]);
 });
 
+test('a last part that is no town near the ZIP code is questioned', async ({
+  page,
+  office,
+  server: _,
+}) => {
+  await office.addClient('Abbott');
+  await goTo(page, office, 'New job');
+  await choose(page, 'Client', 'Abbott');
+  await choose(page, 'Assigned server', 'Unassigned');
+  const enter = async (address: string) => {
+    await fill(page, {
+      Recipient: 'Ana Ruiz',
+      'Street address': address,
+      'Due date': '2099-03-31',
+    });
+    await tick(page, 'Use the ZIP center');
+    await failToSave(page, 'Change the city, or answer below');
+  };
+
+  await enter('12 Oak St, Willow Creek, TX 77002');
+  await button(page, 'It is a building in Houston').click();
+  await button(page, ANOTHER).click();
+  await expect(input(page, 'Recipient')).toHaveValue('');
+  await enter('9 Elm St, The Woodlands, TX 77380');
+  await button(page, 'It is the city').click();
+  await save(page);
+  expect((await allJobs(office)).reverse()).toMatchObject([
+    { addressLine: '12 Oak St, Willow Creek', city: 'Houston' },
+    { addressLine: '9 Elm St', city: 'The Woodlands' },
+  ]);
+});
+
 test('another recipient starts from a copy, and each is saved once', async ({
   page,
   office,

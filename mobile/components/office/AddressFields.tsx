@@ -10,6 +10,7 @@ import { useCountySuggestion } from '@/lib/hooks/office/useCountySuggestion';
 import { useTowns } from '@/lib/hooks/office/useTowns';
 import { addressKindText } from '@/lib/utils/addressText';
 
+import { CityNote } from './CityNote';
 import { CountyNote } from './CountyNote';
 import { FormChips } from './FormChips';
 import { FieldRow } from './FormSection';
@@ -96,6 +97,7 @@ export function AddressFields({
           }
         />
       </FieldRow>
+      <CityNote address={address} />
       <FieldRow>
         <FormInput
           control={control}

@@ -30,6 +30,8 @@ export interface AddressValues extends CountyValues, ZoneValues {
   isRuledOut: boolean;
   /** The key of the pin warning that the coordinator has accepted, if any. */
   acceptedPin: string;
+  /** The city that the form took from a whole address, until it is confirmed. */
+  splitCity: string;
 }
 
 /** The form for an address of which some fields are known. */
@@ -51,6 +53,7 @@ export const prefilledAddressValues = (
   isRuledOut: fields.isRuledOut ?? false,
   coordinates: fields.lat == null ? '' : `${fields.lat}, ${fields.lon}`,
   acceptedPin: '',
+  splitCity: '',
   isPinRenewed: false,
   timeZone: fields.timeZone ?? '',
   isZonePicked: false,
@@ -76,7 +79,7 @@ export function splitFullAddress(
   values: AddressValues,
   stored?: JobAddress,
   townsOf?: TownLookup
-): Partial<Address & { county: string }> {
+): Partial<Address & Record<'county' | 'splitCity', string>> {
   const whole = splitAddress(values.addressLine, townsOf);
   const isStored = values.addressLine === stored?.addressLine;
   if (!whole || whole === 'unclear' || isStored) return {};
@@ -89,7 +92,14 @@ export function splitFullAddress(
     ...whole,
     postcode: whole.postcode || (kept?.postcode ?? ''),
     county: kept?.county ?? '',
+    splitCity: whole.city === stored?.city ? '' : whole.city,
   };
+}
+
+/** The ZIP code whose towns must vouch for the city, which may be a building's name. */
+export function zipToVouchFor({ city, splitCity, postcode }: AddressValues) {
+  const zip = /^\d{5}/.exec(oneLine(postcode))?.[0];
+  return city !== '' && city === splitCity ? zip : undefined;
 }
 
 export function toAddressInput(

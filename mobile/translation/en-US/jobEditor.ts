@@ -12,6 +12,13 @@ export default {
     subtitle: 'On the same case as {{name}}',
     offline: 'Copying a job needs a connection',
   },
+  city: {
+    unknown: 'Is {{city}} the city?',
+    unknownDetail: 'No town of that name is known near {{postcode}}.',
+    isBuilding: 'It is a building in {{town}}',
+    isCity: 'It is the city',
+    fault: 'Change the city, or answer below',
+  },
   county: {
     filled: 'From the address',
     nearBorder: 'Near a county line. It could also be in: {{others}}.',

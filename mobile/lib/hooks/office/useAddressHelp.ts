@@ -45,6 +45,7 @@ export function useAddressHelp(start: JobStart = {}) {
     },
 
     async check(values: JobValues, job?: Job) {
+      await towns.check(values.addresses);
       // A county is judged by its pin, so the pin is settled first.
       await checkPins(values, job);
       await counties.check(values, job);
