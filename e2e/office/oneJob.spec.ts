@@ -194,6 +194,7 @@ test('another recipient starts from a copy, and each is saved once', async ({
   await button(page, ANOTHER).click();
   await expect(visibleText(page, 'This may have gone through')).toBeVisible();
   await button(page, ANOTHER).click();
+  await expect(visibleText(page, 'Job saved for Casey Avery')).toBeVisible();
   await expect(input(page, 'Recipient')).toHaveValue('');
 
   await fillJob(page);

@@ -76,6 +76,11 @@ export function JobForm({ job, source, start, copyOf, exits }: JobFormProps) {
   const [known] = useState(
     () => source?.fields ?? { receivedAt: new Date().toISOString() }
   );
+  const savedMessage = ({ assignedUserId, recipientName: name }: Job) => {
+    if (!assignedUserId) return t('jobEditor.savedUnassigned');
+    // A copy goes back to the page of the job that it was made from.
+    return copyOf ? t('jobEditor.copy.saved', { name }) : t('office.job.saved');
+  };
   const { opened, ...editor } = useEditor({
     kind: 'job',
     record: job,
@@ -98,14 +103,7 @@ export function JobForm({ job, source, start, copyOf, exits }: JobFormProps) {
       merge: jobMerge(randomId, nameOf),
     },
     onSaved: (saved) => {
-      showConfirmation(
-        source?.savedMessage(saved) ??
-          t(
-            saved.assignedUserId
-              ? 'office.job.saved'
-              : 'jobEditor.savedUnassigned'
-          )
-      );
+      showConfirmation(source?.savedMessage(saved) ?? savedMessage(saved));
       setResult(saved);
     },
   });

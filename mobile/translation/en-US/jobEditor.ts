@@ -10,6 +10,7 @@ export default {
   copy: {
     title: 'Another recipient',
     subtitle: 'On the same case as {{name}}',
+    saved: 'Job saved for {{name}}',
     offline: 'Copying a job needs a connection',
   },
   city: {
