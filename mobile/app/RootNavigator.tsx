@@ -14,6 +14,7 @@ import { useSession } from '@/lib/hooks/useSession';
 
 import { FieldNavigator } from './navigation/FieldNavigator';
 import { reloadApp } from './navigation/loadOffice';
+import { useNavigatorRole } from './navigation/useNavigatorRole';
 import { useOffice } from './navigation/useOffice';
 import { useOpenedLink } from './navigation/useOpenedLink';
 import { useResume } from './navigation/useResume';
@@ -34,17 +35,18 @@ function Navigator() {
   const { t } = useTranslation();
   const { phase, user, continueAs } = useSession();
   const opened = useOpenedLink();
-  const isCoordinator = user?.role === 'coordinator';
-  const office = useOffice(isCoordinator || continueAs?.role === 'coordinator');
+  const { role, onScreen } = useNavigatorRole(phase === 'ready' ? user : null);
+  const office = useOffice((user ?? continueAs)?.role === 'coordinator');
   const isResuming = useResume(opened.link !== null);
 
   if (isResuming) return <Waiting />;
-  if (phase !== 'ready' || !isCoordinator) {
+  if (!user || role !== 'coordinator') {
     return (
       <FieldNavigator
         key={user?.id}
         phase={phase}
         link={opened.link}
+        onScreen={onScreen}
       />
     );
   }
@@ -67,6 +69,7 @@ function Navigator() {
     <office.OfficeNavigator
       key={user.id}
       userId={user.id}
+      onScreen={onScreen}
       {...opened}
     />
   );

@@ -20,10 +20,11 @@ interface FieldNavigatorProps {
   phase: AuthState['phase'];
   /** An office URL, which stays in the address bar while its user signs in. */
   link: string | null;
+  onScreen: (name?: string) => void;
 }
 
 /** Sign-in, the login sync, and a server's screens. No URL opens one of them. */
-export function FieldNavigator({ phase, link }: FieldNavigatorProps) {
+export function FieldNavigator({ phase, link, onScreen }: FieldNavigatorProps) {
   const { t } = useTranslation();
   const screens = SCREENS[phase];
   // Gives a browser's Back button the stack, and keeps case data out of its
@@ -45,6 +46,7 @@ export function FieldNavigator({ phase, link }: FieldNavigatorProps) {
       screens={screens}
       animation={phase === 'ready' ? 'slide_from_right' : 'fade'}
       linking={linking}
+      onStateChange={(state) => onScreen(state?.routes.at(-1)?.name)}
       documentTitle={{ formatter: () => t('common.appName') }}
     />
   );

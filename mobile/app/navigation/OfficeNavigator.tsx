@@ -24,6 +24,7 @@ const SCREENS: Screens = { ...fieldScreens, ...officeScreens };
 
 interface OfficeNavigatorProps extends OpenedLink {
   userId: string;
+  onScreen: (name?: string) => void;
 }
 
 /** A coordinator's screens. In a browser each has a URL. */
@@ -31,6 +32,7 @@ export function OfficeNavigator({
   userId,
   link,
   isSharedHistory,
+  onScreen,
 }: OfficeNavigatorProps) {
   const [initialState] = useState(() => ({
     routes: screensAtLaunch(link, keptTrail.read(userId)),
@@ -52,9 +54,10 @@ export function OfficeNavigator({
       screens={SCREENS}
       animation="slide_from_right"
       initialState={initialState}
-      onStateChange={(state) =>
-        state && keptTrail.write(userId, linksOfTrail(trailOf(state)))
-      }
+      onStateChange={(state) => {
+        if (state) keptTrail.write(userId, linksOfTrail(trailOf(state)));
+        onScreen(state?.routes.at(-1)?.name);
+      }}
       linking={linking}
       documentTitle={{ formatter: (_options, route) => tabTitle(route) }}
       router={officeRouter}
