@@ -44,7 +44,7 @@ export const deleteIdleSessions = (db: Db, userId: string, since: number) =>
     .execute();
 
 /** Passes over a user who is being changed, so that no call waits for this note. */
-export function saveLastCall(db: Db, userId: string) {
+export function saveLastCall(db: Db, userId: string, at = Date.now()) {
   const unlocked = db
     .selectFrom('users')
     .select('id')
@@ -53,7 +53,7 @@ export function saveLastCall(db: Db, userId: string) {
     .skipLocked();
   return db
     .updateTable('users')
-    .set({ lastCallAt: Date.now() })
+    .set({ lastCallAt: at })
     .where('id', 'in', unlocked)
     .execute();
 }

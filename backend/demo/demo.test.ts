@@ -28,6 +28,7 @@ describe.each([
   let storage;
   let backend;
   let people;
+  let usersAtStart;
 
   beforeAll(async () => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date(now) });
@@ -35,11 +36,11 @@ describe.each([
     const config = demoConfig(storage.env);
     const signIns = await prepareDemo(config);
     backend = await startBackend(config);
-    people = await Promise.all(
-      signIns.map(({ email, password }) =>
-        signInAt(backend.url, email, password)
-      )
-    );
+    const signIn = ({ email, password }) =>
+      signInAt(backend.url, email, password);
+    const office = await signIn(signIns[0]);
+    usersAtStart = await itemsOf(office, '/users');
+    people = [office, ...(await Promise.all(signIns.slice(1).map(signIn)))];
   });
 
   afterAll(async () => {
@@ -69,6 +70,20 @@ describe.each([
     const photos = await itemsOf(server, `/jobs/${served.id}/photos`);
     expect(photos).toHaveLength(3);
     expect((await server.get(photos[0].thumbnailUrl)).status).toBe(200);
+  });
+
+  it('has heard from its servers today, but for the new hire', () => {
+    const daysSilent = usersAtStart
+      .filter(({ role }) => role === 'server')
+      .map(({ name, lastCallAt }) => [
+        name,
+        Math.floor((Date.now() - Date.parse(lastCallAt)) / 86_400_000),
+      ]);
+    expect(Object.fromEntries(daysSilent)).toEqual({
+      'Marcus Delgado': 0,
+      'Priya Lindqvist': 0,
+      'Theo Nakamura': 4,
+    });
   });
 
   it('shows each thing that a job can have', async () => {
