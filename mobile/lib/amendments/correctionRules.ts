@@ -26,9 +26,12 @@ export function basisFor(version: AmendedAttempt, subject: CorrectionSubject) {
   return { recipientName, recipientKind, rules };
 }
 
-function warningsOf(version: AmendedAttempt, subject: CorrectionSubject) {
-  const { job } = subject;
-  const basis = basisFor(version, subject);
+/** The rules of `basis` that a stored attempt breaks. */
+export function warningsUnder(
+  basis: ReturnType<typeof basisFor>,
+  version: AmendedAttempt,
+  job: CorrectionSubject['job']
+) {
   const plan = planForm(basis, version.outcome);
   const address = addressOfAttempt(version);
   const isMeasured = address && !version.flags.includes('noDoorAccess');
@@ -51,6 +54,9 @@ function warningsOf(version: AmendedAttempt, subject: CorrectionSubject) {
       (basis.recipientName || flag !== 'nameDiffers')
   );
 }
+
+const warningsOf = (version: AmendedAttempt, subject: CorrectionSubject) =>
+  warningsUnder(basisFor(version, subject), version, subject.job);
 
 /** The rules that the attempt would break, and that it does not break now. */
 export function earnedWarnings(

@@ -83,3 +83,37 @@ it('says that a flag is from before the correction that answered it', () => {
     reasonOf('nameDiffers', { ...SERVED, personServed: 'Bo Chen', amendments })
   ).toBe('It was raised before the attempt was amended.');
 });
+
+it('names the client whose rule the phone had', () => {
+  const rule = aRule({ maxDistanceM: 150, clientId: job.clientId });
+  const attempt = anAttempt(job, { ...FAR, flags: ['tooFar'] }, [rule]);
+  const passedOn = { ...job, clientId: 'other', clientName: 'Other LLP' };
+  const [{ reason }] = flagReasons(applyAmendments(attempt), passedOn);
+  expect(reason).toContain(job.clientName);
+});
+
+it.each([
+  [[], 'It reached the office Jan 4, 10:00 AM CST.'],
+  [
+    [anAmendment('correct', { changes: SERVED, flags: ['jobClosed'] })],
+    'It was corrected to a service Apr 1, 10:00 AM CDT, after the job closed.',
+  ],
+])('says when the attempt met a closed job', (amendments, reason) => {
+  expect(reasonOf('jobClosed', { amendments })).toBe(reason);
+});
+
+it('says so when the visits that were short no longer are', () => {
+  const visits = [
+    { attemptedAt: '2027-01-02T09:00:00-06:00', addressId: null },
+  ];
+  const attempt = anAttempt(
+    job,
+    { ...SERVED, outcome: 'posted', flags: ['diligenceShort'] },
+    [aRule({ diligence: { visits: 1 } })]
+  );
+  const [{ reason }] = flagReasons(applyAmendments(attempt), {
+    ...job,
+    visits,
+  });
+  expect(reason).toBe('The visits that the job has now do not fall short.');
+});

@@ -10,22 +10,17 @@ import {
   type Rule,
   type RuleSnapshot,
   type RuleWarning,
-  addressOfAttempt,
   addressText,
-  answersOf,
-  findAccountWarnings,
-  findDistanceWarnings,
+  findAddress,
   isKnownFlag,
-  isVisitOf,
   mergeRules,
   offsetsOfRecord,
   papersOfAttempt,
-  planForm,
   recordedRulesOf,
   rulesOfAttempt,
-  toZone,
 } from '@psf/core';
 
+import { warningsUnder } from '@/lib/amendments/correctionRules';
 import { warningText } from '@/lib/attempts/warningWording';
 import {
   accuracyText,
@@ -38,29 +33,7 @@ import { recordedTime } from '@/lib/utils/timeText';
 import { measurementsOf } from './attemptSections';
 
 type Sentence = string | false | null | undefined;
-
-/** Without the job, its earlier visits are unknown and so are not counted. */
-function warningsUnder(
-  rules: readonly RuleSnapshot[],
-  attempt: AmendedAttempt,
-  job?: Job
-) {
-  const recipientKind = attempt.basis?.recipientKind ?? job?.recipientKind;
-  const { recipientName } = papersOfAttempt(attempt, job ?? NO_PAPERS);
-  const plan = planForm({ rules, recipientKind }, attempt.outcome);
-  const address = addressOfAttempt(attempt);
-  const account = {
-    outcome: attempt.outcome,
-    attemptedAt: toZone(attempt.attemptedAt, offsetsOfRecord(attempt)),
-    answers: answersOf(attempt),
-    jobVisits: job?.visits.filter((it) => !isVisitOf(it, attempt)),
-    basis: { recipientName, recipientKind },
-  };
-  return [
-    ...(address ? findDistanceWarnings(attempt, address, plan) : []),
-    ...findAccountWarnings(account, job ? plan : { ...plan, diligence: [] }),
-  ];
-}
+type TimeOf = (stamp: string) => string;
 
 function warningSentence(warning: RuleWarning, clientName?: string) {
   if (warning.flag === 'nameDiffers') {
@@ -87,6 +60,20 @@ function accuracySentences(attempt: AmendedAttempt): Sentence[] {
   ];
 }
 
+/** An amendment can raise it long after the attempt arrived on an open job. */
+function closedSentence(attempt: AmendedAttempt, timeOf: TimeOf) {
+  const cause = attempt.amendments?.findLast(
+    (it) => 'flags' in it && it.flags.includes('jobClosed')
+  );
+  if (!cause) {
+    return t('incoming.reason.jobClosed', {
+      received: timeOf(attempt.receivedAt),
+    });
+  }
+  const how = cause.kind === 'move' ? 'movedToClosed' : 'correctedOnClosed';
+  return t(`incoming.reason.${how}`, { time: timeOf(cause.at) });
+}
+
 /** For a flag that no rule's warning explains. */
 function factSentences(
   flag: Flag,
@@ -94,7 +81,7 @@ function factSentences(
   job?: Job
 ): Sentence[] {
   const { attemptedAt, fixAt, basis } = attempt;
-  const timeOf = (stamp: string) =>
+  const timeOf: TimeOf = (stamp) =>
     recordedTime(stamp, 'shortDatetime', offsetsOfRecord(attempt));
   const times = {
     time: timeOf(attemptedAt),
@@ -114,10 +101,14 @@ function factSentences(
             gap: formatDistanceStrict(fixAt, attemptedAt),
             time: timeOf(fixAt),
           }),
+        earlier,
       ];
+    case 'jobClosed':
+      return [closedSentence(attempt, timeOf)];
+    case 'diligenceShort':
+      return [earlier || (job && t('incoming.reason.diligentNow'))];
     case 'timeEdited':
     case 'clockSkew':
-    case 'jobClosed':
     case 'mockLocation':
     case 'photoElsewhere':
     case 'photoMissing':
@@ -132,7 +123,7 @@ function factSentences(
         job &&
           t('incoming.reason.jobNow', {
             name: job.recipientName,
-            address: addressText(job),
+            address: addressText((basis && findAddress(job, basis)) ?? job),
           }),
       ];
     case 'tooFar':
@@ -157,19 +148,24 @@ export function flagReasons(
   job?: Job,
   officeRules: readonly Rule[] = []
 ) {
-  const recorded = warningsUnder(recordedRulesOf(attempt), attempt, job);
-  const present = job
-    ? warningsUnder(rulesOfAttempt(attempt, job, officeRules), attempt, job)
-    : [];
-  const clientName = job?.clientName ?? attempt.basis?.clientName;
+  const recipientKind = attempt.basis?.recipientKind ?? job?.recipientKind;
+  const { recipientName } = papersOfAttempt(attempt, job ?? NO_PAPERS);
+  const under = (rules: RuleSnapshot[]) =>
+    warningsUnder({ recipientName, recipientKind, rules }, attempt, job);
+  const recorded = under(recordedRulesOf(attempt));
+  const present = job ? under(rulesOfAttempt(attempt, job, officeRules)) : [];
 
   function sentencesOf(flag: Flag) {
-    const warnings = [recorded, present]
-      .map((all) => all.filter((it) => it.flag === flag))
-      .find(({ length }) => length > 0);
+    const worded = (warnings: RuleWarning[], clientName?: string) =>
+      warnings
+        .filter((it) => it.flag === flag)
+        .map((it) => warningSentence(it, clientName));
+    // The job may have passed to another client since.
     return (
-      warnings?.map((it) => warningSentence(it, clientName)) ??
-      factSentences(flag, attempt, job)
+      [
+        worded(recorded, attempt.basis?.clientName ?? job?.clientName),
+        worded(present, job?.clientName),
+      ].find(({ length }) => length > 0) ?? factSentences(flag, attempt, job)
     );
   }
 
