@@ -4,16 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
 import { EvidenceButton } from '@/components/proofs/EvidenceButton';
-import {
-  UncheckedBanner,
-  UnsentBanner,
-} from '@/components/proofs/ProofBanners';
 import { ProofCard } from '@/components/proofs/ProofCard';
-import { FailureNotice } from '@/components/sync/Failure';
-import { Notice } from '@/components/ui/Notice';
+import { ProofListNotices } from '@/components/proofs/ProofListNotices';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useProofs } from '@/lib/hooks/proofs/useProofs';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
@@ -47,7 +41,8 @@ function Evidence({ jobId, caseNumber }: EvidenceProps) {
 export default function ProofListScreen({ route }: ScreenProps<'Proofs'>) {
   const { t } = useTranslation();
   const { jobId } = route.params;
-  const { data: proofs, error, unsentCount, reload } = useProofs(jobId);
+  const query = useProofs(jobId);
+  const proofs = query.data;
   const heading = useJobDetail(jobId).job ?? proofs?.[0];
   const isCoordinator = useIsCoordinator();
   const { needed, optional } = groupProofs(proofs ?? []);
@@ -66,27 +61,10 @@ export default function ProofListScreen({ route }: ScreenProps<'Proofs'>) {
         )
       }
     >
-      <UnsentBanner count={unsentCount} />
-      {!proofs && !error && <Spinner />}
-      {!proofs && error && (
-        <FailureNotice
-          error={error}
-          offlineMessage={t('proofs.list.needsConnection')}
-          onRetry={reload}
-        />
-      )}
-      {proofs && (
-        <UncheckedBanner
-          error={error}
-          onRetry={reload}
-        />
-      )}
-      {proofs?.length === 0 && (
-        <Notice
-          message={t('proofs.list.empty')}
-          detail={t('proofs.list.emptyDetail')}
-        />
-      )}
+      <ProofListNotices
+        proofs={query}
+        emptyDetail={t('proofs.list.emptyDetail')}
+      />
       {needed.length > 0 && (
         <View className="gap-3">
           {needed.map((proof) => (

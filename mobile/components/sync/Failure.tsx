@@ -1,3 +1,5 @@
+import type { ComponentProps, ComponentType } from 'react';
+
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -50,6 +52,8 @@ interface FailureNoticeProps {
   /** Shown when the backend cannot be reached. */
   offlineMessage?: string;
   onRetry: () => void;
+  /** Draws it, for content that has only a part of its screen. */
+  Shape?: ComponentType<ComponentProps<typeof Notice>>;
 }
 
 /** Stands in for content that did not load. */
@@ -57,10 +61,11 @@ export function FailureNotice({
   error,
   offlineMessage,
   onRetry,
+  Shape = Notice,
 }: FailureNoticeProps) {
   const { t } = useTranslation();
   return (
-    <Notice
+    <Shape
       message={
         isUnreachable(error)
           ? (offlineMessage ?? t('common.failure.needsConnection'))
