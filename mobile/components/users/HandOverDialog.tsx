@@ -43,18 +43,21 @@ export function HandOverDialog({
   const { openJobs } = useUsers().data?.find((it) => it.id === id) ?? user;
   const [choice, setChoice] = useState<string>();
   const [isMissed, setIsMissed] = useState(false);
-  const [isDeactivated, setIsDeactivated] = useState(false);
-  const mustDeactivate = deactivates && !isDeactivated;
+  const [isUnfinished, setIsUnfinished] = useState(false);
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      if (mustDeactivate) {
+      if (deactivates && !isUnfinished) {
         await mutations.change(user, { active: false });
-        setIsDeactivated(true);
       }
       const deactivated = t('office.users.deactivate.done');
       if (!choice || choice === KEEP) return deactivated;
-      const count = await moveOpenJobs(calls, id, assigneeIdOf(choice));
+      const count = await moveOpenJobs(calls, id, assigneeIdOf(choice)).catch(
+        (failure: unknown) => {
+          setIsUnfinished(deactivates);
+          throw failure;
+        }
+      );
       const moved = t('workloads.move.done', { count });
       return deactivates
         ? t('workloads.move.doneBoth', { deactivated, moved })
@@ -67,7 +70,6 @@ export function HandOverDialog({
     },
   });
 
-  const isUnfinished = isDeactivated && error !== null;
   const isMoveOnly = !deactivates || isUnfinished;
   const asksWho = openJobs > 0 || choice !== undefined || !deactivates;
   const words = isMoveOnly ? 'workloads.move' : 'office.users.deactivate';
