@@ -11,7 +11,7 @@ import {
   test,
   visibleText,
 } from '../support';
-import { DESK, tableRows } from '../support/desk';
+import { DESK, table, tableRows } from '../support/desk';
 import { addAttempt } from '../support/officeSteps';
 
 /** Attempts 445 m from the door, the first of the names being the newest. */
@@ -95,6 +95,27 @@ test('flagged attempts are reviewed at the desk, and none unseen', async ({
     });
   }).toPass();
   expect(await awaiting(office)).toEqual([]);
+});
+
+test('a narrow desk opens on the chosen attempt, with no word cut short', async ({
+  office,
+  newDevice,
+}) => {
+  await addFarAttempts(office, [...'ABCDEFGH']);
+  const viewport = { width: 1024, height: 600 };
+  const page = await newDevice({ ...DESK, viewport });
+  await signIn(page, office.coordinator);
+  await place(page, 'Flagged').click();
+  await button(page, 'Mark reviewed').hover();
+  const first = tableRows(page).first();
+  await expect(first).toHaveAttribute('aria-selected', 'true');
+  expect(await table(page).evaluate((it) => it.scrollTop)).toBe(0);
+  const cutWords = await first.evaluate((row) =>
+    [...row.querySelectorAll('*')]
+      .filter((it) => it.scrollWidth > it.clientWidth)
+      .map((it) => it.textContent)
+  );
+  expect(cutWords).toEqual([]);
 });
 
 test('on a phone, a review whose reply was lost is made once', async ({

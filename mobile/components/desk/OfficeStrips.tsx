@@ -2,7 +2,11 @@ import { type ReactNode, type Ref, useRef } from 'react';
 
 import { ScrollView, View } from 'react-native';
 
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
@@ -88,7 +92,7 @@ export function PlaceStrip() {
 export function QueueStrip({ list: { filter, setFilter } }: ListProps) {
   const { t } = useTranslation();
   const open = useOpenPlace();
-  const counts = useQueueCounts().data;
+  const counts = useQueueCounts(useIsFocused()).data;
   const strip = useRef<ScrollView>(null);
 
   function pressOf(place: Place, label: string) {

@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { PixelRatio, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
@@ -16,17 +16,23 @@ import { useIncomingRows } from '@/lib/hooks/office/useIncomingRows';
 import { type FilterProps, IncomingFilter } from './IncomingFilter';
 import { ReviewPane, type ReviewPaneHandle } from './ReviewPane';
 import { emptyWordsOf } from './emptyWords';
-import { incomingColumns } from './incomingColumns';
+import { narrowLayout, wideLayout } from './incomingColumns';
 import { hasKeys, useReviewKey } from './useReviewKey';
 
-const TWO_LINES = 52;
+/** The least width of a window with room for three columns beside the pane. */
+const WIDE = 1360;
 
 /** Incoming at the desk: a table, and the chosen attempt beside it. */
 export function IncomingDesk(filter: FilterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { queue } = filter;
-  const [columns] = useState(incomingColumns);
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= WIDE;
+  const { columns, rowHeight } = useMemo(
+    () => (isWide ? wideLayout() : narrowLayout()),
+    [isWide]
+  );
   const [isHeld, setIsHeld] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const list = useIncomingRows(queue, { isHeld, keptId: chosenId });
@@ -55,7 +61,7 @@ export function IncomingDesk(filter: FilterProps) {
 
   return (
     <View
-      className="flex-1 flex-row gap-4 px-6 pb-4 pt-3"
+      className="flex-1 flex-row gap-4 px-6 pb-4 pt-3 web:!outline-none"
       {...keys}
     >
       <View className="flex-[3] gap-1">
@@ -69,14 +75,15 @@ export function IncomingDesk(filter: FilterProps) {
           columns={columns}
           rows={rows}
           total={query.hasNextPage ? -1 : rows.length}
-          rowHeight={TWO_LINES * Math.max(1, PixelRatio.getFontScale())}
+          rowHeight={rowHeight * Math.max(1, fontScale)}
           current={{ id: chosenId, onChange: setChosenId }}
           onOpen={(attempt) =>
             navigation.navigate('AttemptRecord', { attempt })
           }
           onHover={setIsHeld}
           onEndReached={() => {
-            if (query.hasNextPage && !query.isFetching)
+            // The end is told once, so it must not be lost to a refresh.
+            if (query.hasNextPage && !query.isFetchingNextPage)
               void query.fetchNextPage();
           }}
           empty={

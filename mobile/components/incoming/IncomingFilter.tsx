@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useIsFocused } from '@react-navigation/native';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -19,7 +21,7 @@ export function IncomingFilter({
   list,
 }: FilterProps & { list: IncomingRows }) {
   const { t } = useTranslation();
-  const counted = useQueueCounts().data?.flaggedAttempts;
+  const counted = useQueueCounts(useIsFocused()).data?.flaggedAttempts;
   const total = (queue && list.query.data?.pages[0]?.total) ?? counted;
   const count = list.arrivalCount;
   return (

@@ -1,4 +1,4 @@
-import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
+import { type Ref, useEffect, useImperativeHandle, useState } from 'react';
 
 import { ScrollView, View } from 'react-native';
 
@@ -29,19 +29,24 @@ export function ReviewPane({
   onReviewed,
 }: ReviewPaneProps) {
   const review = useReview(row, hasLeftList, onReviewed);
-  const shownAt = useRef(0);
+  // A second press of key or button is not meant for what has just appeared.
+  const [settledKey, setSettledKey] = useState<string>();
+  const isSettled = settledKey === review.key;
   useEffect(() => {
-    shownAt.current = performance.now();
+    const timer = setTimeout(() => setSettledKey(review.key), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
   }, [review.key]);
   useImperativeHandle(ref, () => ({
-    // As with a click, a second press is not meant for what has just appeared.
     reviewByKey() {
-      if (performance.now() - shownAt.current > DOUBLE_TAP_MS) review.send();
+      if (isSettled) review.send();
     },
   }));
   return (
     <>
-      <View className="border-b border-line p-3">
+      <View
+        className="border-b border-line p-3"
+        style={!isSettled && { pointerEvents: 'none' }}
+      >
         <ReviewActions
           row={row}
           review={review}

@@ -2,6 +2,8 @@ import type { KeyboardEvent } from 'react';
 
 /** Props that make R review, while the focus is inside their view. */
 export const useReviewKey = (review: () => void) => ({
+  // A click on a blank part leaves the focus inside.
+  tabIndex: -1 as const,
   onKeyDown(event: KeyboardEvent) {
     const { key, repeat, ctrlKey, metaKey, altKey, currentTarget, target } =
       event;

@@ -16,8 +16,10 @@ export function useIncoming(isPolling: boolean, queue?: 'flagged') {
   const query = useInfiniteQuery({
     queryKey: [...officeKeys.incoming, queue ?? 'all'],
     queryFn: ({ pageParam }) => api.listIncoming(pageParam, queue),
-    refetchInterval: isPolling && REFRESH_MS,
-    // A refresh reads every loaded page, so each visit starts from one.
+    // A refresh reads every loaded page, so a long list gets fewer of them, and
+    // each visit starts from one page.
+    refetchInterval: ({ state }) =>
+      isPolling && REFRESH_MS * (state.data?.pages.length ?? 1),
     gcTime: 0,
     ...CURSOR_PAGING,
   });
