@@ -51,9 +51,11 @@ test('a server who quit is deactivated, and a failed move of their jobs is finis
 
   await button(page, /deactivated, and still has 2 open jobs/).click();
   await choice(page, 'Lee 2 · 0 open').click();
-  await button(dialog(page), 'Move jobs').click();
+  await button(dialog(page), 'Move jobs').dblclick();
+  await expect(page.getByText('2 jobs moved')).toBeVisible();
   await expect(link(page, '2 open jobs: Lee 2')).toBeVisible();
   await expect(button(page, /still has/)).toBeHidden();
+  await expect(page.getByText('No open job is left')).toHaveCount(0);
   expect((await allJobs(office)).map((it) => it.assignedUserId)).toEqual([
     server.id,
     other.id,

@@ -48,6 +48,7 @@ export function useNextSteps(
   function proofStep({
     userId,
     kind,
+    title,
     userName: name,
     missing,
   }: Proof): NextStep {
@@ -58,7 +59,7 @@ export function useNextSteps(
     return {
       key: `${userId} ${kind}`,
       title: t(`jobPage.step.${lack ? 'incomplete' : whose}`, {
-        title: t(`awaitedProofs.kind.${kind}`),
+        title,
         name,
       }),
       detail: lack

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useMutation } from '@tanstack/react-query';
 
@@ -44,6 +44,8 @@ export function HandOverDialog({
   const [choice, setChoice] = useState<string>();
   const [isMissed, setIsMissed] = useState(false);
   const [isUnfinished, setIsUnfinished] = useState(false);
+  // A second click can come before `isPending` does, and would count no jobs.
+  const isBusy = useRef(false);
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
@@ -68,11 +70,23 @@ export function HandOverDialog({
       showConfirmation(message);
       onClose();
     },
+    onError() {
+      isBusy.current = false;
+    },
   });
 
   const isMoveOnly = !deactivates || isUnfinished;
   const asksWho = openJobs > 0 || choice !== undefined || !deactivates;
   const words = isMoveOnly ? 'workloads.move' : 'office.users.deactivate';
+
+  function confirm() {
+    if (asksWho && !choice) setIsMissed(true);
+    else if (!isBusy.current) {
+      isBusy.current = true;
+      mutate();
+    }
+  }
+
   return (
     <Dialog
       title={t(`${words}.title`, { name })}
@@ -92,7 +106,7 @@ export function HandOverDialog({
           ),
           variant: isMoveOnly ? 'primary' : 'danger',
           loading: isPending,
-          onPress: () => (asksWho && !choice ? setIsMissed(true) : mutate()),
+          onPress: confirm,
         },
       ]}
     >
