@@ -66,6 +66,7 @@ it.each([
     {},
     '445 m from the address. Statement: Gate',
   ],
+  ['lowAccuracy', { accuracyM: 180, basis: null }, {}, 'The fix is ±180 m.'],
   ['laterFlag', {}, {}, ''],
 ])('explains %s', (flag, change, rule, reason) => {
   expect(reasonOf(flag, change, rule)).toEqual(reason);

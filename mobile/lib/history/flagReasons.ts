@@ -52,9 +52,11 @@ function accuracySentences(attempt: AmendedAttempt): Sentence[] {
     t('incoming.reason.accuracy', {
       accuracy: accuracyText(accuracyM, limit.value),
     }),
-    accuracyM > limit.value &&
+    // Without a basis, the limit that the phone had is not known.
+    basis &&
+      accuracyM > limit.value &&
       t('attempts.warning.tooFarRule', {
-        source: requirementSource(limit, basis?.clientName),
+        source: requirementSource(limit, basis.clientName),
         limit: exactLengthText(limit.value),
       }),
   ];
