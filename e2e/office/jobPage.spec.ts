@@ -36,7 +36,7 @@ test('a job’s page leads through its mailing and its proof, and the queues emp
       page.getByRole('heading', { name, exact: true })
     ).toBeInViewport();
   }
-  await expect(button(page, /^Proof of service: /)).toBeVisible();
+  await expect(button(page, /^Return of Service: /)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Record mailing').click();
