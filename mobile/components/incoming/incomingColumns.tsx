@@ -42,7 +42,7 @@ function cellsOf(row: IncomingAttempt) {
       offsetsOfRecord(attempt)
     ),
     mark: markOf(attempt),
-    flags: (numberOfLines: number) =>
+    flags: (numberOfLines: 1 | 2) =>
       flags !== '' && (
         <CellText
           variant={isOpen ? 'tag' : 'caption'}

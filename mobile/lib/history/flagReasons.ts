@@ -20,7 +20,6 @@ import {
   rulesOfAttempt,
 } from '@psf/core';
 
-import { warningsUnder } from '@/lib/amendments/correctionRules';
 import { warningText } from '@/lib/attempts/warningWording';
 import {
   accuracyText,
@@ -31,6 +30,7 @@ import {
 import { recordedTime } from '@/lib/utils/timeText';
 
 import { measurementsOf } from './attemptSections';
+import { warningsUnder } from './storedWarnings';
 
 type Sentence = string | false | null | undefined;
 type TimeOf = (stamp: string) => string;
