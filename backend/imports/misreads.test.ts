@@ -211,3 +211,20 @@ describe('a duplicate', () => {
     ]);
   });
 });
+
+it('says when the city of a whole address may be a building', async () => {
+  const table = tableOf(
+    'Name|Address|City',
+    'Ana|12 Oak St, Willow Creek, TX 77002|',
+    'Ben|12 Oak St, Willow Creek, Houston, TX 77002|',
+    'Cy|9 Elm St, The Woodlands, TX 77380|The Woodlands'
+  );
+  const { rows } = await preview(table, { dueDate: DUE });
+  expect(
+    rows.map(({ notices }) => notices.filter((it) => it.field === 'address'))
+  ).toMatchObject([
+    [{ message: expect.stringMatching(/add Houston/) }],
+    [],
+    [],
+  ]);
+});

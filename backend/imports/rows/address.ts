@@ -4,6 +4,7 @@ import {
   LIMITS,
   addressText,
   findStateCode,
+  isUnknownTown,
   sameWords,
   splitAddress,
 } from '@psf/core';
@@ -116,12 +117,25 @@ function withUnit(line: string, written: string) {
   return [line, unit].filter(Boolean).join(' ');
 }
 
+/** A city that was split off the address may be a building's name. */
+function doubtCity(cells: RowCells, { city, postcode }: Address) {
+  if (!city || cells.text('city')) return;
+  const zip = postcode.slice(0, 5);
+  const towns = townsOfZip(zip);
+  if (!isUnknownTown(city, towns)) return;
+  cells.notice(
+    'address',
+    `${city} is taken as the city, but no town of that name is known near ${zip}. If it is a building, add ${towns[0]} after it.`
+  );
+}
+
 export function readAddress(cells: RowCells): Address {
   const address = readParts(cells);
   requireParts(cells, address);
   const hasFault = cells.faults.some(({ field }) => field === 'address');
   const doubt = !hasFault && doubtAbout(address.addressLine);
   if (doubt) cells.notice('address', doubt);
+  else if (!hasFault) doubtCity(cells, address);
   return {
     ...address,
     addressLine: withUnit(address.addressLine, cells.numberText('unit')),
