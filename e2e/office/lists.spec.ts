@@ -140,8 +140,10 @@ test('incoming attempts arrive by themselves, and are paged', async ({
   await expect(visibleText(page, 'This list may be out of date')).toBeHidden();
 
   await expect(row(page, 'Vacant')).toBeHidden();
-  await button(page, 'Show older').click();
+  // Rows that are drawn late can move the button from under a click.
+  const older = button(page, 'Show older');
   await expect(async () => {
+    if (await older.isVisible()) await older.click({ timeout: 2000 });
     await rows.last().scrollIntoViewIfNeeded();
     await expect(rows.last()).toContainText('Vacant', { timeout: 500 });
   }).toPass();
