@@ -2,12 +2,16 @@
 import type { PreviewRequest, PreviewRow } from '@psf/core';
 
 import type { Db } from '../db';
+import { inChunks } from '../db/chunks';
 import { type Repetition, findRepetitions } from './duplicates';
 import { mapInTurns } from './mapInTurns';
 import type { readSheet } from './readSheet';
 import { placeJob } from './rows/place';
 
 type ReadRow = Awaited<ReturnType<typeof readSheet>>['rows'][number];
+
+/** PostgreSQL looks these up side by side, and has connections left for uploads. */
+const ROWS_AT_ONCE = 4;
 
 /** The first day that has not ended anywhere in the United States. */
 const earliestToday = () =>
@@ -62,7 +66,10 @@ async function checkRow(db: Db, row: SortedRow, today: string) {
 export type CheckedRow = Awaited<ReturnType<typeof checkRow>>;
 
 /** Pins each row that is to become a job, and finds the rest of its faults. */
-export function checkRows(db: Db, rows: SortedRow[]) {
+export async function checkRows(db: Db, rows: SortedRow[]) {
   const today = earliestToday();
-  return mapInTurns(rows, (row) => checkRow(db, row, today));
+  const checked = await mapInTurns(inChunks(rows, ROWS_AT_ONCE), (some) =>
+    Promise.all(some.map((row) => checkRow(db, row, today)))
+  );
+  return checked.flat();
 }
