@@ -1,5 +1,6 @@
 // Installs the root package as a company would, away from the checkout.
 import { execSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import {
   existsSync,
   mkdtempSync,
@@ -20,8 +21,10 @@ import {
   test,
 } from 'vitest';
 
+import { workbookOf } from '../../backend/imports/testing/workbooks';
 import {
   attemptOn,
+  bodyOrThrow,
   makeJpeg,
   photoFor,
   signInAt,
@@ -170,6 +173,43 @@ describe.each(Object.keys(INSTALLS))('installed from %s', (source) => {
     expect(text).toContain(photo.sha256);
     const page = await server.get(`/proofs/${proof.id}/pages/2`);
     expect(page.headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  test('psf serve reads an address file and a workbook, which have workers', async () => {
+    const backend = await installedBackend();
+    const office = new Office(backend);
+    await office.open();
+    const { email, password } = office.coordinator;
+    const caller = await signInAt(backend.url, email, password);
+    function send(method, route, content) {
+      const form = new FormData();
+      form.append('file', new Blob([content]), 'upload.csv');
+      return bodyOrThrow(caller.send(method, route, form));
+    }
+    const door =
+      'LON,LAT,ADDRESS,POSTCODE\n-95.3698,29.7604,901 Bagby St,77002';
+    await send('PUT', `/address-uploads/${randomUUID()}`, door);
+    await expect
+      .poll(async () => (await caller.get('/address-files')).body.upload, {
+        timeout: 60_000,
+      })
+      .toMatchObject({ status: 'done' });
+
+    const Jobs = [
+      ['Name', 'Address'],
+      ['Ana Ruiz', '901 Bagby St, Houston, TX 77002'],
+    ];
+    const { sheets } = await send(
+      'POST',
+      '/imports/sheets',
+      workbookOf({ Jobs })
+    );
+    const request = { rows: sheets[0].rows, dueDate: '2099-01-05' };
+    expect(
+      (await caller.post('/imports/preview', request)).body.rows
+    ).toMatchObject([
+      { state: 'ready', job: { pinSource: 'point', county: 'Harris County' } },
+    ]);
   });
 
   test('psf demo serves the sample company', async () => {
