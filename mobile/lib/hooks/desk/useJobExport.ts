@@ -17,8 +17,6 @@ import { keyOfJobs } from '@/lib/desk/listFilter';
 import { officeKeys } from '@/lib/hooks/office/officeKeys';
 import { useSharing } from '@/lib/hooks/proofs/useSharing';
 
-export type JobExport = ReturnType<typeof useJobExport>;
-
 /** Hands the list over as a file. A failure is shown until the list is another. */
 export function useJobExport(filter: JobFilter, total: number | undefined) {
   const { share, pendingPath, error } = useSharing();

@@ -25,8 +25,6 @@ const TOO_MANY = { notice: { kind: 'tooMany' }, isLoading: false } as const;
 const isPastLimit = (list: Omit<JobPages, 'pages'>) =>
   list.total > LIMITS.jobsPerBulkChange || !list.isTotalExact;
 
-export type JobSelection = ReturnType<typeof useJobSelection>;
-
 /** Holds only jobs of the list: another filter empties it, and a job that leaves is dropped. */
 export function useJobSelection(
   filter: JobFilter,
