@@ -61,6 +61,7 @@ const INNER_ENDINGS = setOf(
 const TOWNS_WITH_THE = setOf('bronx colony dalles plains villages woodlands');
 
 export const isSaint = (word: string) => SAINTS.has(word);
+export const isRouteWord = (word: string) => ROUTES.has(word);
 
 const hasDigit = (word: string) => /\d/.test(word);
 const isLetter = (word: string) => /^[a-z]$/.test(word);

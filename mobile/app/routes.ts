@@ -23,8 +23,11 @@ export type Routes = {
   JobList: Omit<JobFilter, 'q'> | undefined;
   AwaitedProofs: undefined;
   JobDetail: { jobId: string };
-  /** With `attemptId`, edits an attempt that has not been sent. */
-  NewAttempt: { jobId: string; attemptId?: string };
+  /**
+   * With `attemptId`, edits an attempt that has not been sent. `addressId` is
+   * the address to start on, and null for the job's main one.
+   */
+  NewAttempt: { jobId: string; attemptId?: string; addressId?: string | null };
   AttemptHistory: { jobId: string };
   AttemptRecord: RecordSource;
   /** `field` is an answer, `papers`, `address` or `exceptions`, to bring into view. */

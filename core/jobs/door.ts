@@ -1,0 +1,109 @@
+// Whether two jobs share a building, or a door in it. Clients spell one address
+// in many ways, but a doubtful pair counts as two: a wrong match would offer to
+// record a visit to a door that nobody knocked on.
+import { withoutInvisibles } from '../common/invisibles';
+import { fold } from '../common/text';
+import type { Address } from './address';
+import { isRouteWord, townKeyOf } from './splitAddressWords';
+
+const spellings = (short: Record<string, string>) =>
+  new Map(
+    Object.entries(short).flatMap(([word, others]) =>
+      [word, ...others.split(' ')].map((it) => [it, word] as const)
+    )
+  );
+
+const STREET_WORDS = spellings({
+  ave: 'av avenue',
+  blvd: 'boulevard',
+  cir: 'circle',
+  ct: 'crt court',
+  dr: 'drive',
+  expy: 'expressway',
+  fwy: 'freeway',
+  hwy: 'highway',
+  ln: 'lane',
+  pkwy: 'parkway',
+  pl: 'place',
+  plz: 'plaza',
+  rd: 'road',
+  rte: 'rt route',
+  sq: 'square',
+  st: 'street saint',
+  ter: 'terrace',
+  tpke: 'turnpike',
+  trl: 'trail',
+  n: 'north',
+  s: 'south',
+  e: 'east',
+  w: 'west',
+  ne: 'northeast',
+  nw: 'northwest',
+  se: 'southeast',
+  sw: 'southwest',
+});
+
+const UNIT_WORDS = spellings({
+  unit: 'apt apartment ste suite',
+  bldg: 'building',
+  fl: 'flr floor',
+  rm: 'room',
+  lot: 'spc space trlr trailer',
+});
+
+const wordsOf = (text: string) =>
+  fold(
+    withoutInvisibles(text)
+      .replace(/\b([ns])\.([ew])\b/gi, '$1$2')
+      .replace(/['’]/g, '')
+      .replaceAll('#', ' unit ')
+  ).split(' ');
+
+/** A unit's word comes after the house and a name, and before a number or letter. */
+function startsUnit(word: string, at: number, words: string[]) {
+  const next = words[at + 1] ?? '';
+  return (
+    at >= 2 &&
+    UNIT_WORDS.has(word) &&
+    !isRouteWord(words[at - 1] ?? '') &&
+    (/\d|^[a-z]$/.test(next) || UNIT_WORDS.has(next))
+  );
+}
+
+function keysOf({ addressLine, city, state, postcode }: Address) {
+  const words = wordsOf(addressLine);
+  const found = words.findIndex(startsUnit);
+  const end = found < 0 ? words.length : found;
+  const street = words
+    .slice(0, end)
+    .map((word) => STREET_WORDS.get(word) ?? word);
+  const unit = words
+    .slice(end)
+    .map((word) => UNIT_WORDS.get(word) ?? word)
+    .join(' ')
+    .replace(/\bunit( unit)+\b/g, 'unit')
+    // 4-B is 4B, but 1-12 is not 11-2.
+    .replace(/(\D) | (\D)/g, '$1$2');
+  const building = [
+    street.join(' ') || addressLine,
+    townKeyOf(wordsOf(city)),
+    fold(state),
+    withoutInvisibles(postcode).trim().slice(0, 5),
+  ].join('|');
+  return { building, unit };
+}
+
+/** Equal for two spellings of one street address, whatever their units. */
+export const buildingKey = (address: Address) => keysOf(address).building;
+
+/** Equal when the unit is the same too. No unit is a door of its own. */
+export function doorKey(address: Address) {
+  const { building, unit } = keysOf(address);
+  return `${building}|${unit}`;
+}
+
+/** As `doorKey`, but an address that a server typed may lack its ZIP code. */
+export const sameDoor = (a: Address, b: Address) =>
+  a.postcode && b.postcode
+    ? doorKey(a) === doorKey(b)
+    : doorKey({ ...a, postcode: '' }) === doorKey({ ...b, postcode: '' });
