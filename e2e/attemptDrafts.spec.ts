@@ -2,14 +2,15 @@ import {
   button,
   choice,
   expect,
+  expectCameraClosed,
   expectFix,
+  expectStored,
   field,
   metresAway,
   openJob,
   openNewAttempt,
   receivedAttempt,
   signIn,
-  storedValues,
   takePhotos,
   test,
   visitChoices,
@@ -25,10 +26,9 @@ test('a kill after two photos and half a note loses nothing', async ({
   await choice(page, 'Posted').click();
   await takePhotos(page, 2);
   await expect(button(page, 'Photo 2')).toBeVisible();
+  await expectCameraClosed(page);
   await field(page, 'Notes').pressSequentially('Taped to the fro');
-  await expect
-    .poll(async () => Object.values(await storedValues(page)).join())
-    .toContain('Taped to the fro');
+  await expectStored(page, 'Taped to the fro');
   const killedAt = Date.now();
   await page.close();
 

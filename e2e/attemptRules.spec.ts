@@ -4,6 +4,7 @@ import {
   button,
   choice,
   expect,
+  expectCameraClosed,
   expectFix,
   field,
   leaveAndReturn,
@@ -14,6 +15,7 @@ import {
   takePhotos,
   test,
 } from './support';
+import { countTaps } from './support/proofs';
 
 test('acceptance check 3: rule-driven photo minimum', async ({
   page,
@@ -42,6 +44,7 @@ test('acceptance check 3: rule-driven photo minimum', async ({
   expect(await office.attemptsOf(job)).toEqual([]);
 
   await takePhotos(page);
+  await expectCameraClosed(page);
   await field(page, 'Description').fill('Tall, gray beard');
   await button(page, 'Save').click();
   expect(await receivedAttempt(office, job)).toMatchObject({
@@ -93,11 +96,7 @@ for (const [width, height] of [
   }) => {
     await page.setViewportSize({ width, height });
     const job = await openNewJob({ page, office, server });
-    await page.evaluate(() => {
-      window.taps = 0;
-      addEventListener('pointerdown', () => (window.taps += 1), true);
-    });
-
+    const taps = await countTaps(page);
     for (const target of [
       button(page, 'New Attempt'),
       choice(page, 'Non-service'),
@@ -114,7 +113,7 @@ for (const [width, height] of [
       nonServiceReason: 'noAnswer',
       flags: [],
     });
-    expect(await page.evaluate(() => window.taps)).toBe(6);
+    expect(await taps()).toBe(6);
     const [photo] = await office.photosOf(job);
     expect(photo.lat).toBeCloseTo(job.lat, 5);
     expect((await office.download(photo.fullUrl)).length).toBeLessThan(620_000);

@@ -11,7 +11,7 @@ import {
   test,
   visibleText,
 } from './support';
-import { createThumb, stopGuardClock } from './support/thumb';
+import { createThumb, slowGuardClock, stopGuardClock } from './support/thumb';
 
 for (const gapMs of [50, 150, 300]) {
   test(`a second tap after ${gapMs} ms presses nothing else`, async ({
@@ -83,7 +83,9 @@ test('tapping on through a slow photo does not save', async ({
 
   const { aim, tap } = await createThumb(page, 150);
   const spot = await aim(button(page, 'Shutter'), 0.5, 0.7);
-  await tap(...Array(15).fill(spot));
+  // The guard then lasts 1.6 s, and the taps after the photo more than twice that.
+  await slowGuardClock(page, 0.25);
+  await tap(...Array(25).fill(spot));
   await expect(visibleText(page, 'Ready to save')).toBeVisible();
   expect(await office.attemptsOf(job)).toEqual([]);
 });

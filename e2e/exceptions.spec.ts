@@ -14,9 +14,8 @@ import {
   test,
   visibleText,
 } from './support';
+import { DESK } from './support/desk';
 import { row, save, tick } from './support/officeSteps';
-
-const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 
 const EXCEPTIONS = [
   {

@@ -3,6 +3,7 @@ import {
   choice,
   expect,
   expectAccessible,
+  expectCameraClosed,
   expectFix,
   field,
   leaveAndReturn,
@@ -33,9 +34,9 @@ test('an open form hears of a new address, role and cancellation, and loses noth
   await expectFix(page);
   await takePhotos(page);
   await expect(button(page, 'Photo 1')).toBeVisible();
+  await expectCameraClosed(page);
   await field(page, 'Notes').fill('Taped to the door');
 
-  // The clicks below end the new role's toast, which axe could catch fading.
   await setRole('server');
   const addressLine = '1010 Preston St';
   await changeJob(office, job, { addressLine, lat: metresAway(60).latitude });

@@ -72,6 +72,7 @@ test('the timeline is fetched only on demand, and follows a void that reopens th
   });
   const job = await openNewJob({ page, office, server });
   await recordAttempt(page);
+  await expect(visibleText(page, 'Synced')).toBeVisible();
   await expect(visibleText(page, 'Served')).toBeVisible();
   expect(asked).toEqual([]);
 

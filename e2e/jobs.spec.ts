@@ -8,6 +8,7 @@ import {
   openJob,
   openNewAttempt,
   openNewJob,
+  press,
   recordAttempt,
   signIn,
   test,
@@ -189,7 +190,7 @@ test('a server changes their own password', async ({ page, server }) => {
   await current.fill(server.password);
   await current.press('Enter');
   await expect(page.getByLabel('New password')).toBeFocused();
-  await page.keyboard.press('Enter');
+  await press(page, 'Enter');
   await button(page, 'Lock').click();
   await signIn(page, { ...server, password });
 });

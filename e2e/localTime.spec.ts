@@ -6,6 +6,7 @@ import {
   button,
   choice,
   expect,
+  expectCameraClosed,
   expectFix,
   field,
   jobCard,
@@ -27,6 +28,7 @@ const SATURDAY_NIGHT = nextSaturday(
 );
 const AFTER_MIDNIGHT = addMinutes(SATURDAY_NIGHT, 9);
 const SUNDAY = format(AFTER_MIDNIGHT, 'yyyy-MM-dd');
+const CENTRAL = /M C[SD]T$/;
 const NO_SUNDAY_SERVICE = { noServiceDays: [0], minPhotos: 1 };
 
 const onSunday = (time) =>
@@ -46,6 +48,7 @@ const expectTimes = (scope, count, pattern) =>
     .toEqual(Array(count).fill(expect.stringMatching(pattern)));
 
 async function saveDespiteSunday(page) {
+  await expectCameraClosed(page);
   await expect(page.getByText('Sunday is a no-service day')).toBeVisible();
   await field(page, 'Notes').fill('The court allowed it');
   await button(page, 'Save').click();
@@ -156,13 +159,13 @@ test.describe('on a phone in another zone than the door', () => {
     await context.setGeolocation(AT_THE_DOOR);
     await button(page, 'Shutter').click();
     await button(page, 'Photo 2').click();
-    await expectTimes(dialog(page), 1, /M CST$/);
+    await expectTimes(dialog(page), 1, CENTRAL);
     await button(dialog(page), 'Close').click();
     await button(page, 'Save').click();
 
-    await row(page, 'M CST').click();
+    await row(page, /M C[SD]T/).click();
     // The attempt, its two photos, its start and its fix.
-    await expectTimes(page, 5, /M CST$/);
+    await expectTimes(page, 5, CENTRAL);
     const unsent = await timesShown(page);
     expect(unsent[1]).not.toBe(unsent[2]);
 
@@ -170,12 +173,12 @@ test.describe('on a phone in another zone than the door', () => {
     const timeZone = 'Pacific/Honolulu';
     await office.call('PUT', `/jobs/${job.id}`, { ...job, timeZone });
     await context.setOffline(false);
-    await expectTimes(page, 6, /M CST$/);
+    await expectTimes(page, 6, CENTRAL);
     expect((await timesShown(page)).slice(0, 5)).toEqual(unsent);
 
     await button(page, 'Back').click();
     await button(page, 'Photo History').click();
-    await expectTimes(page, 2, /M CST$/);
+    await expectTimes(page, 2, CENTRAL);
     await button(page, 'Back').click();
     await button(page, 'Attempt History').click();
     await expect(row(page, '2 photos')).toContainText(unsent[0]);

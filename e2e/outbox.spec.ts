@@ -10,7 +10,7 @@ import {
   recordAttempt,
   restoreOfflineState,
   signIn,
-  storedValues,
+  storedPhotos,
   test,
   visibleText,
   waitForOfflineShell,
@@ -26,11 +26,6 @@ test.beforeEach(async ({ page, office, server }) => {
   await recordAttempt(page);
   await expect(visibleText(page, 'Pending')).toBeVisible();
 });
-
-const storedPhotos = async (page) =>
-  Object.values(await storedValues(page)).filter(
-    (value) => typeof value !== 'string'
-  );
 
 test('acceptance check 4, offline save', async ({
   page,

@@ -3,13 +3,17 @@ import {
   choice,
   expect,
   expectAccessible,
+  expectCameraClosed,
   expectFix,
+  expectStored,
   field,
   metresAway,
   openJob,
   openNewAttempt,
+  press,
   receivedAttempt,
   signIn,
+  storedPhotos,
   storedValues,
   takePhotos,
   test,
@@ -28,12 +32,8 @@ test.beforeEach(async ({ page, office, server }) => {
   await writeNote(page, 'Taped to the door');
 });
 
-const expectStored = (page, text) =>
-  expect
-    .poll(async () => Object.values(await storedValues(page)).join())
-    .toContain(text);
-
 async function writeNote(page, text) {
+  await expectCameraClosed(page);
   await field(page, 'Notes').fill(text);
   await expectStored(page, text);
 }
@@ -56,8 +56,7 @@ test('Discard asks first, and says what is lost', async ({ page }) => {
   await button(page, 'Discard').click();
   await button(page, 'Discard draft').click();
   await expect(field(page, 'Notes')).toHaveValue('');
-  const values = Object.values(await storedValues(page));
-  expect(values.filter((value) => typeof value !== 'string')).toEqual([]);
+  await expect.poll(() => storedPhotos(page)).toEqual([]);
 });
 
 test.describe('a draft whose job the office has changed', () => {
@@ -98,7 +97,9 @@ test.describe('a draft whose job the office has changed', () => {
         /Old1001 Preston St.*New1010 Preston St.*Moved 60 m/s
       );
       await expectAccessible(asked);
+      const unanswered = await storedValues(asked);
       await button(asked, answer).click();
+      await expect.poll(() => storedValues(asked)).not.toEqual(unanswered);
       await expect(field(asked, 'Notes')).toHaveValue('Taped to the door');
 
       const again = await resume(asked, server);
@@ -200,7 +201,7 @@ test.describe('a pending attempt', () => {
 
   for (const [way, close] of Object.entries({
     Cancel: (page) => button(page, 'Cancel').click(),
-    Escape: (page) => page.keyboard.press('Escape'),
+    Escape: (page) => press(page, 'Escape'),
     'a kill': killAndSignIn,
   })) {
     test(`is sent once ${way} ends that question`, async ({

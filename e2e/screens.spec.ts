@@ -91,9 +91,10 @@ test('the filters share one line on a small phone', async ({
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await signIn(page, server);
-  const first = await choice(page, 'Open').boundingBox();
-  const last = await choice(page, 'All').boundingBox();
-  expect(last.y).toBe(first.y);
+  const topOf = async (name) => (await choice(page, name).boundingBox()).y;
+  await expect
+    .poll(async () => (await topOf('All')) - (await topOf('Open')))
+    .toBe(0);
 });
 
 test('icons follow a change of theme', async ({ page, server }) => {

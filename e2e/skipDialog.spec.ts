@@ -5,6 +5,7 @@ import {
   field,
   jobCard,
   openJob,
+  press,
   restoreOfflineState,
   signIn,
   submitSignIn,
@@ -65,7 +66,7 @@ for (const [name, fail] of Object.entries(FAILURES)) {
     await submitSignIn(page, server);
 
     await expect(dialog(page)).toBeVisible();
-    await page.keyboard.press('Escape');
+    await press(page, 'Escape');
     await button(page, 'Skip').click();
     await expect(banner(page)).toContainText(/Last sync: \w+ \d+/);
     await expect(jobCard(page, job)).toBeVisible();

@@ -10,6 +10,8 @@ import {
   test,
   visibleText,
 } from '../support';
+import { DESK } from '../support/desk';
+import { chooseFile } from '../support/importSteps';
 import {
   addAttempt,
   dialog,
@@ -19,7 +21,7 @@ import {
   tick,
 } from '../support/officeSteps';
 
-test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+test.use(DESK);
 
 const { lat, lon } = HARRIS_ADDRESS;
 const DOWNLOAD = gzipSync(
@@ -31,12 +33,12 @@ const DOWNLOAD = gzipSync(
 );
 const ZIP_CENTER = { lat: null, lon: null };
 
-async function upload(page, buffer: Buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Upload a file').click();
-  const file = { name: 'source.geojson.gz', mimeType: 'application/gzip' };
-  await (await choosing).setFiles({ ...file, buffer });
-}
+const upload = (page, buffer: Buffer) =>
+  chooseFile(
+    page,
+    { name: 'source.geojson.gz', mimeType: 'application/gzip', buffer },
+    'Upload a file'
+  );
 
 test('an uploaded file renews a pin, which an open editor then keeps', async ({
   page,

@@ -10,6 +10,7 @@ import {
   expectAccessible,
   loseReply,
   place,
+  press,
   signIn,
   test,
   visibleText,
@@ -139,7 +140,7 @@ test.describe('at the desk', () => {
     await expect(
       page.getByText('All 3 jobs in this list, not only those selected')
     ).toBeVisible();
-    await page.keyboard.press('Escape');
+    await press(page, 'Escape');
 
     // The next list never comes, so the rows are still those of this one.
     await page.route(/status=open/, () => {});

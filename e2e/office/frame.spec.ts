@@ -7,6 +7,7 @@ import {
   expectAccessible,
   link,
   place,
+  press,
   restoreOfflineState,
   sidebar,
   signIn,
@@ -15,10 +16,11 @@ import {
   visibleText,
   waitForOfflineShell,
 } from '../support';
+import { DESK } from '../support/desk';
 import { dialog, fill, input, openPicker } from '../support/officeSteps';
 import { stopGuardClock } from '../support/thumb';
 
-test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+test.use(DESK);
 
 const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
@@ -43,7 +45,7 @@ test('the sidebar counts the queues, and Back and Forward retrace its places', a
   await expect(link(page, 'Not yet attempted: 2')).toBeVisible();
   await page.reload();
   await expect(sidebar(page)).toBeVisible();
-  await page.keyboard.press('Tab');
+  await press(page, 'Tab');
   await expect(button(page, 'Skip to the page')).toBeInViewport();
 
   await link(page, 'Overdue: 1').click();
@@ -253,14 +255,14 @@ test('a select is a dropdown that works from the keyboard', async ({
   await openPicker(page, 'State');
   await expect(search).toBeFocused();
   await expectAccessible(page);
-  await page.keyboard.press('Escape');
+  await press(page, 'Escape');
   await expect(state).toBeFocused();
 
-  await page.keyboard.press('Enter');
+  await press(page, 'Enter');
   await search.fill('new');
   await expect(choice(page, 'Texas')).toBeHidden();
-  await page.keyboard.press('ArrowDown');
-  await page.keyboard.press('Enter');
+  await press(page, 'ArrowDown');
+  await press(page, 'Enter');
   await expect(visibleText(state, 'New Jersey')).toBeVisible();
   await expect(state).toBeFocused();
 });

@@ -12,6 +12,7 @@ import {
   test,
   visibleText,
 } from '../support';
+import { DESK } from '../support/desk';
 import {
   HEADINGS,
   asPasted,
@@ -38,7 +39,7 @@ const seeCounts = (page: Page, ...counts: string[]) =>
   Promise.all(counts.map((it) => expect(choice(page, it)).toBeVisible()));
 
 test.describe('at the desk', () => {
-  test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+  test.use(DESK);
 
   test('500 rows of a workbook become assigned jobs in at most 8 clicks, and only once', async ({
     page,
@@ -166,6 +167,8 @@ test.describe('at the desk', () => {
       },
       asPasted([HEADINGS, ...jobRows(3)])
     );
+    // The page listens for a drop from a moment after it is drawn.
+    await button(page, 'Choose a file').hover();
     await button(page, 'Choose a file').dispatchEvent('drop', { dataTransfer });
     await choose(page, 'Server', 'Unassigned');
     await expect(button(page, 'Import 3 jobs')).toBeEnabled();

@@ -7,6 +7,7 @@ import {
   test,
   visibleText,
 } from '../support';
+import { DESK } from '../support/desk';
 import {
   HEADINGS,
   chooseFile,
@@ -16,7 +17,7 @@ import {
 } from '../support/importSteps';
 import { allJobs, choose } from '../support/officeSteps';
 
-test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+test.use(DESK);
 
 test('the sheets of a workbook are imported one after the other', async ({
   page,

@@ -1,10 +1,12 @@
 import {
   button,
   choice,
+  enter,
   expect,
   expectAccessible,
   leaveAndReturn,
   place,
+  press,
   signIn,
   test,
   visibleText,
@@ -22,10 +24,6 @@ test.use(DESK);
 
 const header = (page, name: string) =>
   page.getByRole('columnheader', { name, exact: true });
-
-async function press(page, ...keys: string[]) {
-  for (const key of keys) await page.keyboard.press(key);
-}
 
 test('the table sorts, filters and searches, and works from the keyboard', async ({
   page,
@@ -64,7 +62,7 @@ test('the table sorts, filters and searches, and works from the keyboard', async
 
   await page.mouse.move(0, 0);
   await press(page, '/');
-  await page.keyboard.type('person');
+  await enter(page, 'person');
   await expectTotal(page, 24);
   await press(page, 'ArrowDown', 'Space', 'Shift+ArrowDown', 'Shift+ArrowDown');
   await expect(visibleText(page, '3 selected')).toBeVisible();

@@ -1,7 +1,10 @@
 import {
   button,
+  enter,
   expect,
   expectAccessible,
+  paste,
+  press,
   test,
   visibleText,
 } from '../support';
@@ -19,20 +22,6 @@ import {
 } from '../support/officeSteps';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-
-async function press(page, ...keys: string[]) {
-  for (const key of keys) await page.keyboard.press(key);
-}
-
-async function paste(page, words: string) {
-  await page.evaluate((copied) => navigator.clipboard.writeText(copied), words);
-  await press(page, 'ControlOrMeta+v');
-}
-
-async function enter(page, words: string, ...keys: string[]) {
-  await page.keyboard.type(words);
-  await press(page, ...keys);
-}
 
 /** Tabs past the fields that can stay as they are. */
 const tabTo = (page, control) =>

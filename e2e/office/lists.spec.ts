@@ -3,6 +3,7 @@ import {
   choice,
   expect,
   expectAccessible,
+  press,
   signIn,
   submitSignIn,
   test,
@@ -43,7 +44,7 @@ test('clients are added and renamed', async ({
   await expectAccessible(page);
 
   await fill(page, { 'Client name': 'Abbott & Sons' });
-  await page.keyboard.press('Escape');
+  await press(page, 'Escape');
   await button(page, 'Keep editing').click();
   await context.setOffline(true);
   await expect(visibleText(page, 'Saving needs a connection')).toBeVisible();

@@ -78,9 +78,7 @@ test('a new company gets to a served job through the screens alone', async ({
   await expect(visibleText(phone, 'Ready to save')).toBeVisible();
   await save(phone);
 
-  await expect(visibleText(desktop, 'A beagle')).toBeVisible({
-    timeout: 60_000,
-  });
+  await expect(visibleText(desktop, 'A beagle')).toBeVisible();
   await desktop.goto('/jobs?status=served');
   await expect(tableRow(desktop, 'María Núñez')).toContainText('Served');
 });

@@ -3,9 +3,12 @@ import {
   expect,
   expectAccessible,
   loseReply,
+  paste,
+  press,
   test,
   visibleText,
 } from '../support';
+import { DESK } from '../support/desk';
 import {
   allJobs,
   choose,
@@ -17,24 +20,11 @@ import {
   save,
   tick,
 } from '../support/officeSteps';
+import { countTaps } from '../support/proofs';
 
-test.use({
-  permissions: ['clipboard-read', 'clipboard-write'],
-  viewport: { width: 1440, height: 900 },
-  hasTouch: false,
-  isMobile: false,
-});
+test.use({ ...DESK, permissions: ['clipboard-read', 'clipboard-write'] });
 
 const ANOTHER = 'Save and add another';
-
-async function paste(page, words: string) {
-  await page.evaluate((copied) => navigator.clipboard.writeText(copied), words);
-  await page.keyboard.press('ControlOrMeta+v');
-}
-
-async function tab(page, times = 1) {
-  for (let done = 0; done < times; done += 1) await page.keyboard.press('Tab');
-}
 
 test('a job from an email takes 7 clicks, and the next one 2', async ({
   page,
@@ -44,22 +34,18 @@ test('a job from an email takes 7 clicks, and the next one 2', async ({
   const client = await office.addClient('Lone Star Law');
   await goTo(page, office);
   await expect(button(page, 'New job')).toBeVisible();
-  await page.evaluate(() => {
-    window.clicks = 0;
-    addEventListener('pointerdown', () => (window.clicks += 1), true);
-  });
-  const clicks = () => page.evaluate(() => window.clicks);
+  const clicks = await countTaps(page);
 
   await button(page, 'New job').click();
   await expect(input(page, 'Case number')).toBeFocused();
   await paste(page, '2027-CV-0311\u200b');
   await choose(page, 'Client', 'Lone Star Law');
   await expect(button(page, 'Client: Lone Star Law')).toBeFocused();
-  await tab(page);
+  await press(page, 'Tab');
   await paste(page, 'María Núñez');
-  await tab(page, 3);
+  await press(page, 'Tab', 'Tab', 'Tab');
   await paste(page, '• Citation\n• Original Petition');
-  await tab(page);
+  await press(page, 'Tab');
   await paste(page, '24 Cambridge St\nAllston, MA 021\u200b34');
   await expect(button(page, 'County: Suffolk County')).toBeVisible();
   await expect(
@@ -68,7 +54,7 @@ test('a job from an email takes 7 clicks, and the next one 2', async ({
   await tick(page, 'Use the ZIP center');
   await choose(page, 'Assigned server', 'Sam Ortega');
   await expect(button(page, 'Assigned server: Sam Ortega')).toBeFocused();
-  await tab(page);
+  await press(page, 'Tab');
   await paste(page, 'March 31, 2099');
   await input(page, 'Court').fill('Boston Municipal Court');
   await expectAccessible(page);

@@ -1,8 +1,10 @@
 import {
   button,
   choice,
+  enter,
   expect,
   expectAccessible,
+  expectStored,
   loseReply,
   signIn,
   storedValues,
@@ -118,9 +120,7 @@ test('a coordinator opens anyone’s profile, and stores none', async ({
   await row(page, 'Edit details').click();
   await fill(page, { Name: 'Dana Renamed' });
   await save(page);
-  await expect
-    .poll(async () => JSON.stringify(await storedValues(page)))
-    .toContain('Dana Renamed');
+  await expectStored(page, 'Dana Renamed');
   await expectNoProfileStored(page);
 });
 
@@ -166,7 +166,7 @@ test('a state gets its own wording, and then the standard back', async ({
   await closing.fill('<b>{{nmae}}</b> $t(common.save)\nin .');
   await closing.press('ArrowLeft');
   await button(page, 'Insert {state}').click();
-  await page.keyboard.type(' only');
+  await enter(page, ' only');
   await expect(
     visibleText(page, '<b>{{nmae}}</b> $t(common.save) in Alaska only.')
   ).toBeVisible();

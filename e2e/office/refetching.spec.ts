@@ -1,5 +1,6 @@
 import {
   button,
+  enter,
   expect,
   leaveAndReturn,
   signIn,
@@ -70,7 +71,7 @@ for (const [name, trigger] of Object.entries(TRIGGERS)) {
     await office.call('PUT', `/jobs/${job.id}`, { ...job, ...theirs });
 
     await refetch(page, `/jobs/${job.id}`);
-    await page.keyboard.type(' Avery');
+    await enter(page, ' Avery');
     await expect(input(page, 'Recipient')).toHaveValue('Jordan B. Avery');
     await takeTheirChanges(page, /^Yours/);
     await save(page);
@@ -90,7 +91,7 @@ for (const [name, trigger] of Object.entries(TRIGGERS)) {
     await office.call('DELETE', `/rules/${rule.id}`);
 
     await refetch(page, '/rules');
-    await page.keyboard.type(' a dog?');
+    await enter(page, ' a dog?');
     await expect(input(page, 'Your own questions')).toHaveValue(
       'Was there a dog?'
     );

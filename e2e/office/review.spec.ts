@@ -6,6 +6,7 @@ import {
   leaveAndReturn,
   loseReply,
   place,
+  press,
   signIn,
   submitSignIn,
   test,
@@ -72,7 +73,7 @@ test('flagged attempts are reviewed at the desk, and none unseen', async ({
   await expect(pane).toContainText('By Kim Lee');
   await expect(review).toBeHidden();
 
-  await page.keyboard.press('ArrowUp');
+  await press(page, 'ArrowUp');
   await expect(pane).toContainText('Cy · ');
   await amend(colleague, Cy, {
     kind: 'correct',
@@ -89,7 +90,7 @@ test('flagged attempts are reviewed at the desk, and none unseen', async ({
 
   // R does nothing for a moment after an attempt appears.
   await expect(async () => {
-    await page.keyboard.press('r');
+    await press(page, 'r');
     await expect(visibleText(page, 'Nothing to review')).toBeVisible({
       timeout: 500,
     });

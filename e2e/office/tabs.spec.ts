@@ -3,6 +3,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import {
   button,
   expect,
+  leaveAndReturn,
   place,
   recordAttempt,
   sidebar,
@@ -11,9 +12,10 @@ import {
   test,
   visibleText,
 } from '../support';
+import { DESK } from '../support/desk';
 import { fill, input, save } from '../support/officeSteps';
 
-test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+test.use(DESK);
 
 async function openTab(context: BrowserContext, url: string) {
   const tab = await context.newPage();
@@ -54,7 +56,7 @@ test('three tabs work on one session, and leave it together', async ({
   await button(page, /^(Save|Change password)$/).click();
   await expect(visibleText(page, 'Password changed')).toBeVisible();
   await save(editor);
-  await jobTab.evaluate(() => dispatchEvent(new Event('focus')));
+  await leaveAndReturn(jobTab);
   await expect(visibleText(jobTab, 'Jordan Avery-Cole').first()).toBeVisible();
 
   await editor.goto('/jobs/new');

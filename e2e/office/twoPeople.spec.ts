@@ -6,6 +6,7 @@ import {
   expectAccessible,
   leaveAndReturn,
   loseReply,
+  press,
   signIn,
   test,
   visibleText,
@@ -135,8 +136,8 @@ for (const [kind, screen, label] of [
     await kim.call('PUT', `/${kind}s/${id}`, { name: 'Hers' });
     await input(page, label).press('Enter');
     await expect(visibleText(page, BY_KIM)).toBeVisible();
-    await page.keyboard.press('Enter');
-    await page.keyboard.press('Enter');
+    await press(page, 'Enter');
+    await press(page, 'Enter');
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
     expect(await storedName()).toBe('Hers');
     await choice(page, 'Yours: Mine').click();

@@ -3,6 +3,7 @@ import {
   choice,
   expect,
   expectAccessible,
+  interceptNext,
   link,
   place,
   signIn,
@@ -43,7 +44,7 @@ test('a server who quit is deactivated, and a failed move of their jobs is finis
   await button(dialog(page), 'Deactivate').click();
   await expect(dialog(page)).toContainText('Choose one');
   await choice(page, 'Lee 2 · 0 open').click();
-  await page.route('**/api/jobs/bulk', (route) => route.abort(), { times: 1 });
+  await interceptNext(page, 'POST /jobs/bulk', (route) => route.abort());
   await button(dialog(page), 'Deactivate').click();
   await expect(dialog(page)).toContainText('the move did not finish');
   await expectAccessible(page);

@@ -29,6 +29,10 @@ export async function takePhotos(page: Page, count = 1) {
   }
 }
 
+/** Until then the camera holds the focus, and what is typed goes nowhere. */
+export const expectCameraClosed = (page: Page) =>
+  expect(button(page, 'Shutter')).toBeHidden();
+
 export const expectFix = (page: Page) =>
   expect(page.getByText('GPS fix held')).toBeVisible();
 

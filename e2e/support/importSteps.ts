@@ -44,9 +44,10 @@ export function sheetFile(name: string, sheets: Record<string, Cells[]>) {
 
 export async function chooseFile(
   page: Page,
-  file: ReturnType<typeof sheetFile>
+  file: ReturnType<typeof sheetFile>,
+  buttonName = 'Choose a file'
 ) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
+  await button(page, buttonName).click();
   await (await chooser).setFiles(file);
 }

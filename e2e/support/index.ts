@@ -5,10 +5,12 @@ import {
   test as base,
   expect,
 } from '@playwright/test';
+import { cp } from 'node:fs/promises';
 
 import { Backend } from './backend';
 import { type Account, Office } from './office';
 import { PageErrors } from './pageErrors';
+import { holdOfflineShell } from './steps';
 
 interface Fixtures {
   /** Running, with one coordinator and nothing else. */
@@ -21,7 +23,23 @@ interface Fixtures {
   newDevice(options?: BrowserContextOptions): Promise<Page>;
 }
 
-export const test = base.extend<Fixtures>({
+interface WorkerFixtures {
+  /** A new company's data folder, which each test copies. */
+  firstData: string;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  firstData: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => {
+      const backend = await Backend.create();
+      await new Office(backend).create();
+      await use(backend.dataDir);
+      await backend.dispose();
+    },
+    { scope: 'worker' },
+  ],
+
   // eslint-disable-next-line no-empty-pattern
   backend: async ({}, use, info) => {
     const backend = await Backend.create();
@@ -33,9 +51,10 @@ export const test = base.extend<Fixtures>({
   },
 
   office: [
-    async ({ backend }, use) => {
+    async ({ backend, firstData }, use) => {
+      await cp(firstData, backend.dataDir, { recursive: true });
       const office = new Office(backend);
-      await office.open();
+      await office.start();
       await use(office);
     },
     { auto: true },
@@ -55,6 +74,7 @@ export const test = base.extend<Fixtures>({
 
   context: async ({ context, pageErrors }, use) => {
     pageErrors.watch(context);
+    await holdOfflineShell(context);
     await use(context);
   },
 
@@ -64,6 +84,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       pageErrors.watch(context);
+      await holdOfflineShell(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
@@ -73,6 +94,7 @@ export const test = base.extend<Fixtures>({
 export { expect };
 export type { Account, Office };
 export * from './attemptSteps';
+export * from './keyboard';
 export * from './locators';
 export * from './places';
 export * from './requests';

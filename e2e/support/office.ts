@@ -21,15 +21,24 @@ export class Office {
 
   constructor(private readonly backend: Backend) {}
 
-  /** Adds the first coordinator, starts the backend and signs in. */
-  async open() {
+  /** Makes the database, with its first coordinator. */
+  async create() {
     const profile = ['--email', EMAIL, '--name', 'Dana Whitfield'];
     await this.backend.command(
       ['user', 'add', ...profile, '--role', 'coordinator', '--password-stdin'],
       PASSWORD
     );
+  }
+
+  /** Starts the backend on a database that `create` made, and signs in. */
+  async start() {
     await this.backend.start();
     await this.signIn();
+  }
+
+  async open() {
+    await this.create();
+    await this.start();
   }
 
   /** Resolves to the function that restores this backup, with `psf` itself. */
@@ -40,8 +49,7 @@ export class Office {
     return async () => {
       await backend.stop();
       await backend.command(['restore', folder, '--replace']);
-      await backend.start();
-      await this.signIn();
+      await this.start();
     };
   }
 

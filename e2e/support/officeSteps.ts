@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Job } from '@psf/core';
 
+import { settle } from './keyboard';
 import { button, choice, visibleText } from './locators';
 import type { Office } from './office';
 import { signIn } from './steps';
@@ -13,14 +14,18 @@ export const input = (scope: Scope, label: string) =>
   scope.getByLabel(label, { exact: true }).and(scope.locator('input,textarea'));
 
 /** A list's row or card, by some of its words. */
-export const row = (page: Page, words: string) =>
+export const row = (page: Page, words: string | RegExp) =>
   page.getByRole('button').filter({ hasText: words });
 
 export const dialog = (page: Page) => page.getByRole('dialog');
 
 export async function fill(scope: Scope, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) {
-    await input(scope, label).fill(value);
+    const box = input(scope, label);
+    // A form that has just opened or refused to save may yet move the focus.
+    await box.waitFor();
+    await settle(box.page());
+    await box.fill(value);
   }
 }
 
@@ -39,6 +44,7 @@ export async function choose(
   await openPicker(page, label);
   if (search) await dialog(page).getByRole('searchbox').fill(search);
   await choice(page, option).click();
+  await expect(choice(dialog(page), option)).toBeHidden();
 }
 
 export async function chooseHarris(page: Page) {
@@ -76,6 +82,7 @@ export async function save(page: Page) {
 export async function failToSave(page: Page, words: string | RegExp) {
   await button(page, 'Save').last().click();
   await expect(visibleText(page, words)).toBeVisible();
+  await settle(page);
 }
 
 /** Tries to save, and takes what someone else changed meanwhile into the form. */

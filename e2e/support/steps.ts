@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { type Page, expect } from '@playwright/test';
+import { type BrowserContext, type Page, expect } from '@playwright/test';
 
 import type { Credentials } from '@psf/core';
 
@@ -20,9 +20,29 @@ export async function signIn(page: Page, account: Credentials) {
   await expect(settings.first()).toBeVisible();
 }
 
+const SHELL_RELEASE = 'install-offline-shell';
+
+/**
+ * Holds the app's installing of its service worker until `waitForOfflineShell`.
+ * It would otherwise take over at a different step in each run, at some cost.
+ */
+export const holdOfflineShell = (context: BrowserContext) =>
+  context.addInitScript((release) => {
+    const { serviceWorker } = navigator;
+    if (!serviceWorker) return;
+    const register = serviceWorker.register.bind(serviceWorker);
+    serviceWorker.register = (...args) =>
+      new Promise((go) => addEventListener(release, go)).then(() =>
+        register(...args)
+      );
+  }, SHELL_RELEASE);
+
 /** Waits until the page could be reloaded with no network. */
 export async function waitForOfflineShell(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.waitForFunction((release) => {
+    dispatchEvent(new Event(release));
+    return navigator.serviceWorker.controller;
+  }, SHELL_RELEASE);
 }
 
 /**
@@ -57,14 +77,18 @@ export const leaveAndReturn = (page: Page) =>
     }
   });
 
-/** Checks the screen against WCAG 2.2 AA. */
-export async function expectAccessible(page: Page) {
+async function findViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // The other mode opens a second tab, which only foreign frames need.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
-  expect(
-    violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)
-    )
-  ).toEqual([]);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)
+  );
 }
+
+/** Checks the screen against WCAG 2.2 AA, again if it caught something fading in. */
+export const expectAccessible = (page: Page) =>
+  expect.poll(() => findViolations(page)).toEqual([]);

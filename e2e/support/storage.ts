@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { type Page, expect } from '@playwright/test';
 
 /** Each value in the origin's databases, as text or as bytes, by its place. */
 export async function storedValues(page: Page) {
@@ -20,6 +20,16 @@ export async function storedValues(page: Page) {
   });
   return Object.fromEntries(entries) as Record<string, string | Uint8Array>;
 }
+
+export const expectStored = (page: Page, text: string) =>
+  expect
+    .poll(async () => Object.values(await storedValues(page)).join())
+    .toContain(text);
+
+export const storedPhotos = async (page: Page) =>
+  Object.values(await storedValues(page)).filter(
+    (value) => typeof value !== 'string'
+  );
 
 /** The paths that the service worker's caches can answer. */
 export const cachedPaths = (page: Page) =>

@@ -37,22 +37,40 @@ export async function createThumb(page: Page, gapMs: number) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 
+  /** How long each spot that is now covered stays so. */
+  const guardTimes = () =>
+    page.evaluate(() =>
+      document
+        .getAnimations()
+        .filter(({ effect }) => effect.getKeyframes().length === 0)
+        .map(({ effect }) => effect.getTiming().duration)
+    );
+
   /** Taps twice, a little apart, and fails if that reaches a second control. */
   async function doubleTap(target: Locator, across?: number, down?: number) {
     const { x, y } = await aim(target, across, down);
     await reached.evaluate((controls) => controls.clear());
+    // A busy machine stretches the gap, so the guard's time is read, not raced.
+    const restartGuardClock = await stopGuardClock(page);
     await tap({ x, y }, { x: x + 6, y: y + 6 });
     expect(await reached.evaluate((controls) => controls.size)).toBe(1);
+    for (const ms of await guardTimes()) {
+      expect(ms).toBeGreaterThan(gapMs + FINGER_DOWN_MS);
+    }
+    await restartGuardClock();
   }
 
   return { aim, tap, doubleTap };
 }
 
-/** Keeps a guarded spot guarded, until the returned function is called. */
-export async function stopGuardClock(page: Page) {
+/** Slows the double-tap guard to this rate, until the returned function is called. */
+export async function slowGuardClock(page: Page, rate: number) {
   const devTools = await page.context().newCDPSession(page);
   const playAt = (playbackRate) =>
     devTools.send('Animation.setPlaybackRate', { playbackRate });
-  await playAt(0);
+  await playAt(rate);
   return () => playAt(1);
 }
+
+/** Keeps a guarded spot guarded, until the returned function is called. */
+export const stopGuardClock = (page: Page) => slowGuardClock(page, 0);
