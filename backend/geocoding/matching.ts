@@ -10,13 +10,12 @@ import {
   listMatches,
 } from './queries';
 import { NUMBERS_PAST_END, findOnRanges } from './rangeMatching';
+import { MAX_TOWN_M, isClearlyIn } from './regions/nearbyTowns';
 import { houseKey } from './streets/houseNumbers';
 import { type Reading, readingsOf } from './streets/readings';
 
 /** Matches further than this from their middle are not one property. */
 const SAME_PROPERTY_M = 150;
-/** A point with no ZIP code must be this near, since towns can share a name. */
-const SAME_TOWN_M = 30_000;
 
 /** The middle of the places, unless there are none or they disagree. */
 function centreOfCluster(places: Point[]): Point | null {
@@ -31,16 +30,33 @@ function centreOfCluster(places: Point[]): Point | null {
   return places.length > 0 && agree ? middle : null;
 }
 
+/** A point with no ZIP code must also be near, since towns can share a name. */
+const isInArea = (point: FoundPoint, { city, centre }: SearchArea) =>
+  point.postcode !== '' ||
+  (point.city === city &&
+    centre !== null &&
+    distanceBetween(point, centre) <= MAX_TOWN_M);
+
+/**
+ * A point that came with no ZIP code or city is stored once for each town that
+ * it may be in. It could be the same number and street in the next of them.
+ */
+function mayBeNextTown(point: FoundPoint, all: FoundPoint[], area: SearchArea) {
+  if (point.postcode || !area.centre) return false;
+  const isBetweenTowns = all.some(
+    ({ postcode, city, lat, lon }) =>
+      !postcode && city !== point.city && lat === point.lat && lon === point.lon
+  );
+  return isBetweenTowns && !isClearlyIn(point, area.city, area.centre);
+}
+
 function findPoints(
   points: FoundPoint[],
   { houses, streets }: Reading,
-  { centre }: SearchArea
+  area: SearchArea
 ) {
   const near = points.filter(
-    (point) =>
-      streets.includes(point.street) &&
-      (point.postcode ||
-        (centre && distanceBetween(point, centre) <= SAME_TOWN_M))
+    (point) => streets.includes(point.street) && isInArea(point, area)
   );
   if (near.length === 0) return [];
   const house = houses
@@ -48,7 +64,8 @@ function findPoints(
     .find((key) => near.some((point) => point.house === key));
   const own = near.filter((point) => point.house === house);
   const street = streets.find((key) => own.some((it) => it.street === key));
-  return own.filter((point) => point.street === street);
+  const found = own.filter((point) => point.street === street);
+  return found.every((it) => mayBeNextTown(it, points, area)) ? [] : found;
 }
 
 function pinOf(

@@ -15,7 +15,7 @@ export interface SearchArea {
   centre: Point | null;
 }
 
-export type FoundPoint = Omit<AddressPointRow, 'sourceId' | 'state' | 'city'>;
+export type FoundPoint = Omit<AddressPointRow, 'sourceId' | 'state'>;
 export type FoundRange = Omit<AddressRangeRow, 'sourceId' | 'state'>;
 
 interface Wanted {
@@ -39,12 +39,10 @@ const isOnStreets = (db: Db, { states }: SearchArea, streets: string[]) => sql`
   and street ${inList(db, streets)}
   and state in (${sql.join(states)})`;
 
-const isPointInArea = ({ postcode, city, centre }: SearchArea) =>
-  centre
-    ? sql`(postcode = ${postcode} or (postcode = '' and city = ${city}))`
-    : sql`postcode = ${postcode}`;
-
-/** The wanted points in the area, and ranges in it and the ZIP codes around it. */
+/**
+ * The wanted points that have the area's ZIP code or none, and the wanted ranges
+ * in that code and those around it.
+ */
 export async function listMatches(db: Db, area: SearchArea, wanted: Wanted) {
   const { houses, lowest, highest } = wanted;
   const onStreets = isOnStreets(db, area, wanted.streets);
@@ -52,13 +50,14 @@ export async function listMatches(db: Db, area: SearchArea, wanted: Wanted) {
   const { rows } = await sql<
     (FoundPoint & { path: null }) | (FoundRange & { house: null })
   >`
-    select street, postcode, house, lat, lon, null as "housePrefix",
+    select street, postcode, house, city, lat, lon, null as "housePrefix",
       null as "firstHouse", null as "lastHouse", null as parity, null as side,
       null as path
     from "addressPoints"
-    where ${onStreets} and house ${inList(db, houses)} and ${isPointInArea(area)}
+    where ${onStreets} and house ${inList(db, houses)}
+      and postcode in (${area.postcode}, '')
     union all
-    select street, postcode, null, null, null, "housePrefix",
+    select street, postcode, null, null, null, null, "housePrefix",
       "firstHouse", "lastHouse", parity, side, path
     from "addressRanges"
     where ${onStreets} and postcode between ${`${region}00`} and ${`${region}99`}
@@ -73,12 +72,16 @@ export async function listMatches(db: Db, area: SearchArea, wanted: Wanted) {
 
 export async function hasAnyStreet(db: Db, area: SearchArea, keys: string[]) {
   const onStreets = isOnStreets(db, area, keys);
+  const { postcode, city, centre } = area;
+  const inArea = centre
+    ? sql`(postcode = ${postcode} or (postcode = '' and city = ${city}))`
+    : sql`postcode = ${postcode}`;
   const { rows } = await sql`
     select street from "addressRanges"
-    where ${onStreets} and postcode = ${area.postcode}
+    where ${onStreets} and postcode = ${postcode}
     union all
     select street from "addressPoints"
-    where ${onStreets} and ${isPointInArea(area)}
+    where ${onStreets} and ${inArea}
     limit 1
   `.execute(db);
   return rows.length > 0;

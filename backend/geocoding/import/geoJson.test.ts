@@ -44,6 +44,28 @@ describe("OpenAddresses' GeoJSON", () => {
     expect(await sourceFor('7 Oak St')).toBe('zip');
   });
 
+  it('takes no such door for a missing one in the next town', async () => {
+    const bare = { postcode: '', city: null };
+    await importFiles({
+      [DOWNLOAD]: gzipped([
+        feature(100, 'MAPLE ST', [-95.461, 29.703], bare),
+        feature(200, 'MAPLE ST', [-95.473, 29.707], bare),
+        feature(300, 'MAPLE ST', [-95.473, 29.707], {
+          ...bare,
+          city: 'BELLAIRE',
+        }),
+      ]),
+    });
+    const bellaire = { city: 'Bellaire', postcode: '77401' };
+    const houston = { city: 'Houston', postcode: '77081' };
+    const sourcesOf = (line: string) =>
+      Promise.all([bellaire, houston, {}].map((it) => sourceFor(line, it)));
+    // In the middle of Bellaire, on its edge, and there with its city given.
+    expect(await sourcesOf('100 Maple St')).toEqual(['point', 'zip', 'zip']);
+    expect(await sourcesOf('200 Maple St')).toEqual(['zip', 'zip', 'zip']);
+    expect(await sourcesOf('300 Maple St')).toEqual(['point', 'zip', 'zip']);
+  });
+
   it('counts the features that name no door', async () => {
     const lines = [feature(1, 'A ST', null), MAIN_LINE, '{}'];
     const [{ skips }] = await importFiles({ [DOWNLOAD]: gzipped(lines) });

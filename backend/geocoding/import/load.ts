@@ -13,8 +13,8 @@ import { bytesOf, headOf, isZip, withShortLines } from './bytes';
 import { readCsv } from './csv';
 import { isGeoJson, readGeoJson } from './geoJson';
 import { Sample, nameOfPoints, nameOfRanges } from './naming';
+import { inItsTowns } from './points';
 import { readTiger } from './tiger';
-import { inItsTowns } from './towns';
 
 /** Larger sorted batches are written faster. A range takes more memory than a point. */
 const ROWS_IN_MEMORY = { points: 50_000, ranges: 20_000 };

@@ -3,8 +3,8 @@ import { tigerNameOf } from '@psf/core';
 
 import { countyOfFips } from '../regions/countyAtlas';
 import { countyAt } from '../regions/countyOutlines';
+import { townNameOf } from '../regions/nearbyTowns';
 import type { PointEntry } from './addressFile';
-import { townNameOf } from './towns';
 
 const SAMPLE_SIZE = 100;
 /** Outlines are rough, and a county's file spills a little into the next. */

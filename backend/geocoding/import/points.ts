@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { isInUnitedStates, normalizedKey } from '@psf/core';
 
+import { townsNear } from '../regions/nearbyTowns';
 import { findStateCode } from '../regions/states';
 import {
   houseKey,
@@ -17,7 +18,6 @@ import {
   type Skip,
   readPostcode,
 } from './addressFile';
-import { townsNear } from './towns';
 
 export type Column =
   | 'lon'
@@ -92,3 +92,9 @@ export function toPoint(cells: CellReader, line: number): PointEntry | Skip {
     ? { skipped: point, where: `line ${line}` }
     : point;
 }
+
+/** The rows that a point is stored as. */
+export const inItsTowns = (point: PointEntry) =>
+  point.postcode || point.city
+    ? [point]
+    : townsNear(point).map((city) => ({ ...point, city }));

@@ -102,13 +102,17 @@ export function zipsAround(zip: ZipCentre, metres: number) {
     .sort((one, other) => one.distance - other.distance);
 }
 
-/** The towns that an address in a ZIP code may name, its own first. */
-export function townsOfZip(postcode: string): string[] {
+function findTowns(postcode: string): string[] {
   const zip = findZipCentre(postcode);
   if (!zip?.state) return [];
   const around = zipsAround(zip, NEIGHBOUR_TOWN_M);
   return [...new Set([zip.town, ...around.map(({ centre }) => centre.town)])];
 }
+
+const townsByZip = new LRUCache({ max: 4000, memoMethod: findTowns });
+
+/** The towns that an address in a ZIP code may name, its own first. */
+export const townsOfZip = (postcode: string) => townsByZip.memo(postcode);
 
 /**
  * Whether the state has a city of this name, and only far from the ZIP code.
