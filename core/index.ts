@@ -35,6 +35,7 @@ export * from './geography/addressFiles';
 export * from './geography/coordinates';
 export * from './geography/counties';
 export * from './geography/distance';
+export * from './geography/pinDoubt';
 export * from './geography/military';
 export * from './geography/states';
 export * from './geography/timeZones';

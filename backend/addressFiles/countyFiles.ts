@@ -8,7 +8,7 @@ import {
   allCounties,
   countiesIn,
 } from '../geocoding/regions/countyAtlas';
-import { jobsWithZipPins } from './zipPins';
+import { jobsWithZipPins } from './openJobs';
 
 const NEEDIEST_COUNTIES = 5;
 const TIGER_YEAR = 2025;

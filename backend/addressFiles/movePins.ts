@@ -3,21 +3,15 @@ import { type JobAddress, type Pin, mainAddressOf } from '@psf/core';
 import type { Db } from '../db';
 import { timeZoneAt } from '../geocoding';
 import type { JobFields, StoredJob } from '../jobs/rows';
-
-const findSignedProof = (db: Db, jobId: string) =>
-  db
-    .selectFrom('proofs')
-    .select('id')
-    .where('jobId', '=', jobId)
-    .limit(1)
-    .executeTakeFirst();
+import { withSignedProof } from './queries';
 
 /** A signed proof tells times in the job's zone, so a new zone would outdate it. */
 async function zoneAt(db: Db, job: StoredJob, address: JobAddress, pin: Pin) {
   if (address.timeZoneSource === 'manual') return address.timeZone;
   const zone = timeZoneAt(pin);
   const isHeld =
-    zone !== address.timeZone && (await findSignedProof(db, job.id));
+    zone !== address.timeZone &&
+    (await withSignedProof(db, [job.id])).has(job.id);
   return isHeld ? address.timeZone : zone;
 }
 

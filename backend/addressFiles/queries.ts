@@ -64,3 +64,13 @@ export async function updateReading(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
+
+/** Those of these jobs, of which there must be one, that have a signed proof. */
+export async function withSignedProof(db: Db, jobIds: string[]) {
+  const rows = await db
+    .selectFrom('proofs')
+    .select('jobId')
+    .where('jobId', 'in', jobIds)
+    .execute();
+  return new Set(rows.map(({ jobId }) => jobId));
+}

@@ -22,6 +22,12 @@ const renew = () =>
   takeRenewalSteps((cursor) =>
     bodyOrThrow(office.post('/pins/renewal', { cursor }))
   );
+const doubtsOf = async (job?) =>
+  (
+    await bodyOrThrow(
+      office.get(`/pins/doubts${job ? `?jobId=${job.id}` : ''}`)
+    )
+  ).items;
 
 it("renews only open jobs' ZIP centres, main or not, and says how many", async () => {
   const both = await addJob(at('1 Oak St', { otherAddresses: [WORKPLACE] }));
@@ -81,6 +87,28 @@ it("follows the pin's zone, unless it was chosen or is in a signed proof", async
     'America/Chicago',
   ]);
   expect((await more.proofOf(proved, 'diligence')).state).toBe('signed');
+  const zoneDoubts = (await doubtsOf()).filter((it) => it.field === 'timeZone');
+  expect(zoneDoubts).toMatchObject([
+    { jobId: proved.id, stored: 'America/Chicago', likely: 'America/Denver' },
+  ]);
+});
+
+it('keeps the county of a door that lies in another, and says so until it is changed', async () => {
+  const katy = { city: 'Katy', postcode: '77450', county: 'Harris' };
+  const job = await addJob(at('8 Fir St', katy));
+  expect(await doubtsOf(job)).toEqual([]);
+  await importFile(office, 'd.csv', csv('-95.78,29.69,8,FIR ST,,,,TX,77450'));
+  await renew();
+
+  expect((await readJob(job)).county).toBe('Harris County');
+  const doubt = {
+    ...{ jobId: job.id, addressLine: '8 Fir St', field: 'county' },
+    ...{ stored: 'Harris County', likely: 'Fort Bend County' },
+  };
+  expect(await doubtsOf(job)).toMatchObject([doubt]);
+  expect(await doubtsOf()).toContainEqual(expect.objectContaining(doubt));
+  await more.edit(job, { county: 'Fort Bend' });
+  expect(await doubtsOf(job)).toEqual([]);
 });
 
 it('goes through many pins in steps', async () => {

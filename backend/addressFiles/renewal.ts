@@ -14,7 +14,7 @@ import { lockStoredJobs } from '../jobs/queries';
 import type { StoredJob } from '../jobs/rows';
 import { type JobUpdate, saveJobs } from '../jobs/saveJob';
 import { movePins } from './movePins';
-import { isZipPin, jobsWithZipPins } from './zipPins';
+import { isZipPin, jobsWithZipPins } from './openJobs';
 
 const PINS_PER_STEP = 200;
 const JOBS_PER_WRITE = 20;

@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { object, string } from 'yup';
 
-import { filledText, pinAdoptionSchema, text } from '@psf/core';
+import { filledText, id, pinAdoptionSchema, text } from '@psf/core';
 
 import type { Location } from '../db/faults';
 import { singlePage } from '../http/paging';
@@ -12,6 +12,7 @@ import { asTransfer } from '../photos/transfers';
 import type { Stores } from '../stores';
 import { adoptPin } from './adoption';
 import { listCountyFiles } from './countyFiles';
+import { listPinDoubts } from './pinDoubts';
 import { FORM_LIMITS, withUploadedFile } from './receive';
 import { previewRenewal, renewPins } from './renewal';
 import {
@@ -25,6 +26,7 @@ import { Workers } from './workers';
 
 const sourceParamsSchema = object({ id: filledText() });
 const countyQuerySchema = object({ state: text() });
+const doubtQuerySchema = object({ jobId: id() });
 const cursorSchema = object({
   cursor: string().matches(/^\d{1,9}$/, 'Must be a nextCursor of this call'),
 });
@@ -72,6 +74,12 @@ export async function addressFileRoutes(
 
   app.post('/pins/renewal', async ({ body = {}, caller }) =>
     renewPins(db, caller, readInput(cursorSchema, body).cursor)
+  );
+
+  app.get('/pins/doubts', async ({ query }) =>
+    singlePage(
+      await listPinDoubts(db, readInput(doubtQuerySchema, query).jobId)
+    )
   );
 
   app.post('/jobs/:id/pin', async (request) => {

@@ -1,7 +1,8 @@
 import type { Command } from 'commander';
 
-import { takeRenewalSteps } from '@psf/core';
+import { type RenewalCounts, takeRenewalSteps } from '@psf/core';
 
+import { listPinDoubts } from '../addressFiles/pinDoubts';
 import { previewRenewal, renewPins } from '../addressFiles/renewal';
 import type { Db } from '../db';
 import {
@@ -16,16 +17,26 @@ import { withDatabase } from './withDatabase';
 
 const grouped = (count: number) => count.toLocaleString('en-US');
 
-async function renew(db: Db, isDryRun = false) {
+const shareText = ({ checked, improved }: RenewalCounts) =>
+  `${grouped(improved)} of the ${grouped(checked)} ZIP-center pins of open jobs`;
+
+const countRenewable = (db: Db) =>
+  takeRenewalSteps((cursor) => previewRenewal(db, cursor));
+
+async function dryRun(db: Db) {
+  console.log(`${shareText(await countRenewable(db))} would improve.`);
+}
+
+async function renew(db: Db) {
   const by = commandAuthor('psf addresses');
-  const { checked, improved } = await takeRenewalSteps((cursor) =>
-    isDryRun ? previewRenewal(db, cursor) : renewPins(db, by, cursor)
-  );
-  const share = `${grouped(improved)} of the ${grouped(checked)} ZIP-center pins of open jobs`;
-  return {
-    improved,
-    text: isDryRun ? `${share} would improve.` : `Renewed ${share}.`,
-  };
+  const counts = await takeRenewalSteps((cursor) => renewPins(db, by, cursor));
+  console.log(`Renewed ${shareText(counts)}.`);
+  for (const doubt of await listPinDoubts(db)) {
+    const { recipientName, addressLine, likely, stored } = doubt;
+    console.log(
+      `  Check ${recipientName}: ${addressLine} seems to be in ${likely}, not ${stored}.`
+    );
+  }
 }
 
 async function importFiles(db: Db, paths: string[], renewsPins = false) {
@@ -44,9 +55,13 @@ async function importFiles(db: Db, paths: string[], renewsPins = false) {
     );
     for (const skip of describeSkips(skips)) console.log(`  Left out ${skip}.`);
   }
-  const { improved, text } = await renew(db, !renewsPins);
-  if (renewsPins) console.log(text);
-  else if (improved > 0) console.log(`${text} Run psf addresses renew-pins.`);
+  if (renewsPins) return renew(db);
+  const counts = await countRenewable(db);
+  if (counts.improved > 0) {
+    console.log(
+      `${shareText(counts)} would improve. Run psf addresses renew-pins.`
+    );
+  }
 }
 
 async function list(db: Db) {
@@ -85,9 +100,9 @@ export function addAddressesCommand(program: Command) {
     .command('renew-pins')
     .description("look up again the open jobs' pins that are only a ZIP center")
     .option('--dry-run', 'count them, and change nothing')
-    .action(async ({ dryRun }: { dryRun?: boolean }) => {
-      console.log((await withDatabase((db) => renew(db, dryRun))).text);
-    });
+    .action((options: { dryRun?: boolean }) =>
+      withDatabase(options.dryRun ? dryRun : renew)
+    );
   addresses
     .command('list')
     .description('list what is imported')

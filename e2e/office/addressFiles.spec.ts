@@ -32,6 +32,8 @@ const DOWNLOAD = gzipSync(
   })
 );
 const ZIP_CENTER = { lat: null, lon: null };
+const IN_HARRIS =
+  '1001 Preston St seems to be in Harris County, not Waller County';
 
 const upload = (page, buffer: Buffer) =>
   chooseFile(
@@ -46,7 +48,7 @@ test('an uploaded file renews a pin, which an open editor then keeps', async ({
   server,
   newDevice,
 }) => {
-  const job = await office.addJob(server, ZIP_CENTER);
+  const job = await office.addJob(server, { ...ZIP_CENTER, county: 'Waller' });
   await office.addJob(server, { ...ZIP_CENTER, addressLine: '7 Elm St' });
   const editor = await newDevice();
   await signIn(editor, office.coordinator);
@@ -64,6 +66,7 @@ test('an uploaded file renews a pin, which an open editor then keeps', async ({
   await button(page, 'Renew 1 pin').click();
   await expect(visibleText(page, '1 pin renewed')).toBeVisible();
   await expect(visibleText(page, '1 pin is still a ZIP center')).toBeVisible();
+  await expect(visibleText(page, IN_HARRIS)).toBeVisible();
 
   await button(page, /^Remove Harris County, TX/).click();
   await button(dialog(page), 'Remove').click();
@@ -81,7 +84,10 @@ test('one click adopts a visit’s position, and the editor undoes it', async ({
   page,
   office,
 }) => {
-  const job = await office.addJob(office.coordinator, ZIP_CENTER);
+  const job = await office.addJob(office.coordinator, {
+    ...ZIP_CENTER,
+    county: 'Waller',
+  });
   await addAttempt(office, job, { lat, lon });
   const stored = () => office.get(`/jobs/${job.id}`);
   await signIn(page, office.coordinator);
@@ -93,7 +99,8 @@ test('one click adopts a visit’s position, and the editor undoes it', async ({
   await expect(button(page, 'Use this position as the pin')).toBeHidden();
   expect(await stored()).toMatchObject({ lat, lon, pinSource: 'manual' });
 
-  await page.goto(`/jobs/${job.id}/edit`);
+  await visibleText(page, IN_HARRIS).click();
+  await button(page, 'Use Harris County').click();
   await fill(page, { 'Exact coordinates': '' });
   await tick(page, 'Use the ZIP center');
   await save(page);

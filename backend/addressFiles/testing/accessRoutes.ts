@@ -36,6 +36,7 @@ export function addressFileAccessRoutes(db, people, allowed: string[]) {
     ['PUT /address-uploads/:id', allowed, newUpload],
     ['DELETE /address-uploads/:id', allowed, endedUpload],
     ['DELETE /address-files/:id', allowed, newSource],
+    ['GET /pins/doubts', allowed],
     ['GET /pins/renewal', allowed],
     ['POST /pins/renewal', allowed, () => ({ body: {} })],
     ['POST /jobs/:id/pin', allowed, newVisit],

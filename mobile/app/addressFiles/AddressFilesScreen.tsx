@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@psf/core';
 
 import { FileAdvice } from '@/components/addressFiles/FileAdvice';
+import { PinDoubtList } from '@/components/addressFiles/PinDoubtList';
 import { PinRenewal } from '@/components/addressFiles/PinRenewal';
 import { SourceList } from '@/components/addressFiles/SourceList';
 import { UploadStatus } from '@/components/addressFiles/UploadStatus';
@@ -108,6 +109,7 @@ export default function AddressFilesScreen() {
                 sourceIds={sourceIds}
               />
             )}
+            <PinDoubtList />
             <SourceList sources={sources} />
           </View>
           <View className={isDesk ? 'w-2/5 max-w-[440px]' : undefined}>

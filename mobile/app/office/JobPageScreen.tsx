@@ -30,6 +30,7 @@ import {
   AddRecipientButton,
   JobOfficeActions,
 } from '@/components/office/JobOfficeActions';
+import { PinDoubts } from '@/components/office/PinDoubts';
 import { EvidenceButton } from '@/components/proofs/EvidenceButton';
 import { UncheckedBanner } from '@/components/proofs/ProofBanners';
 import { Banner } from '@/components/ui/Banner';
@@ -108,6 +109,7 @@ function JobPage({ job, remote, wasOnPhone }: JobDetailProps) {
           wasOnPhone={wasOnPhone}
           scroll={scroll}
         />
+        <PinDoubts job={job} />
         {steps.map(({ key, ...step }) => (
           <Banner
             key={key}
@@ -174,6 +176,7 @@ function JobPage({ job, remote, wasOnPhone }: JobDetailProps) {
 function JobOnPhone(props: JobDetailProps) {
   return (
     <JobDetail {...props}>
+      <PinDoubts job={props.job} />
       <JobOfficeActions job={props.job} />
     </JobDetail>
   );

@@ -80,6 +80,7 @@ function AttemptLine({ job, original, showsAddress }: AttemptLineProps) {
         />
       </Pressable>
       <AdoptPinButton
+        isOnJobPage
         job={job}
         attempt={original}
       />

@@ -20,19 +20,27 @@ import { lengthText } from '@/lib/attempts/wording';
 import { useAdoptPin } from '@/lib/hooks/office/useAdoptPin';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 
+import { PinDoubts } from './PinDoubts';
+
 interface AdoptPinButtonProps {
   job: Job;
   attempt: Attempt;
+  /** The page itself warns of a pin that has moved into another county. */
+  isOnJobPage?: boolean;
 }
 
 type Offer = NonNullable<ReturnType<typeof betterPinFrom>>;
 
 /** Draws nothing unless the attempt's position would be a better pin. */
-export function AdoptPinButton({ job, attempt }: AdoptPinButtonProps) {
+export function AdoptPinButton({
+  job,
+  attempt,
+  isOnJobPage,
+}: AdoptPinButtonProps) {
   const { t } = useTranslation();
   const isCoordinator = useIsCoordinator();
   const adoptPin = useAdoptPin(job.id);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: ({ address: { lat, lon } }: Offer) =>
       adoptPin({ attemptId: attempt.id, from: { lat, lon } }),
     onSuccess: (_result, { movesM }) =>
@@ -48,7 +56,9 @@ export function AdoptPinButton({ job, attempt }: AdoptPinButtonProps) {
     />
   );
   // If the offer went after a lost reply, the pin was moved.
-  if (!offer) return isUnconfirmed(error) ? null : failure;
+  const wasMoved = isSuccess || isUnconfirmed(error);
+  if (!offer && wasMoved) return !isOnJobPage && <PinDoubts job={job} />;
+  if (!offer) return failure;
 
   return (
     <View className="gap-2">

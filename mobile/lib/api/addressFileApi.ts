@@ -4,6 +4,7 @@ import {
   addressUploadSchema,
   countyFileSchema,
   jobSchema,
+  pinDoubtSchema,
   renewalStepSchema,
 } from '@psf/core';
 
@@ -47,6 +48,9 @@ export const createAddressFileApi = ({
     }),
   renewPins: (cursor?: string) =>
     post('/pins/renewal', renewalStepSchema, { cursor }),
+  /** One job's, or else those of every open job. */
+  listPinDoubts: (jobId?: string) =>
+    listAll('/pins/doubts', pinDoubtSchema, { jobId }),
   adoptPin: (jobId: string, adoption: PinAdoption) =>
     post(`${at('jobs', jobId)}/pin`, jobSchema, adoption),
 });

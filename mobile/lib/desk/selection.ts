@@ -12,7 +12,10 @@ export interface SelectedJob {
   name?: string;
 }
 
-export const nameOf = ({ caseNumber, recipientName }: Job) =>
+export const nameOf = ({
+  caseNumber,
+  recipientName,
+}: Pick<Job, 'caseNumber' | 'recipientName'>) =>
   caseNumber ? t('desk.jobName', { caseNumber, recipientName }) : recipientName;
 
 export const asSelected = (job: Job): SelectedJob => ({

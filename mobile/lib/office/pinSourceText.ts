@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 
-import type { AddressSource, AddressUpload } from '@psf/core';
+import type { AddressSource, AddressUpload, PinDoubt } from '@psf/core';
 
+import { zoneLabel } from '@/lib/utils/addressText';
 import { localTime } from '@/lib/utils/timeText';
 
 export const grouped = (count: number) => count.toLocaleString('en-US');
@@ -56,4 +57,13 @@ export function outcomeText(upload: AddressUpload) {
       ),
     ],
   };
+}
+
+export function pinDoubtText({ addressLine, field, likely, stored }: PinDoubt) {
+  const nameOf = field === 'timeZone' ? zoneLabel : String;
+  return t('addressFiles.doubts.line', {
+    addressLine,
+    likely: nameOf(likely),
+    stored: nameOf(stored),
+  });
 }

@@ -55,6 +55,18 @@ export default {
     failed: 'Not all pins were renewed',
     checkFailed: 'The pins could not be checked',
   },
+  doubts: {
+    title_one: '1 address to check',
+    title_other: '{{total}} addresses to check',
+    detail:
+      'These pins lie outside the county or time zone that their job names. Both decide how the rules apply, and neither was changed.',
+    more: 'And {{total}} more, which are listed as you settle these.',
+    line: '{{addressLine}} seems to be in {{likely}}, not {{stored}}',
+    county: 'The county decides which rules apply.',
+    timeZone:
+      'Saving the job changes its zone. A signed proof may then need signing again.',
+    action: 'Check',
+  },
   sources: {
     title: 'Imported',
     empty: 'No address files yet',

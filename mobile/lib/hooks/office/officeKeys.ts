@@ -42,6 +42,12 @@ export const officeKeys = {
   addressFiles: ['office', 'addressFiles'],
   addressFileSending: ['office', 'addressFileSending'],
   countyFiles: (state?: string) => [...officeKeys.jobs, 'countyFiles', state],
+  pinDoubts: (jobId?: string, version?: number) => [
+    ...officeKeys.jobs,
+    'pinDoubts',
+    jobId,
+    version,
+  ],
   pinRenewal: (sourceIds: string) => ['office', 'pinRenewal', sourceIds],
   countyAt: (place: object | undefined) => ['office', 'countyAt', place],
   towns: (zip: string) => ['office', 'towns', zip],

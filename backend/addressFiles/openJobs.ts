@@ -1,4 +1,4 @@
-// Finds the open jobs that have an address with only a ZIP centre.
+// Goes through the open jobs, and finds those with only a ZIP centre for a pin.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Address, Job, Pin } from '@psf/core';
@@ -40,12 +40,18 @@ async function readZipPins(db: Db, seqs: number[]) {
   });
 }
 
-/** In order of creation, with a turn for other requests between reads. */
-export async function* jobsWithZipPins(db: Db, afterSeq = 0) {
+/** In order of creation, with a turn for other requests between batches. */
+export async function* openJobSeqs(db: Db, afterSeq = 0) {
   let seqs = await listOpenSeqs(db, afterSeq);
   while (seqs.length > 0) {
-    yield* await readZipPins(db, seqs);
+    yield seqs;
     await nextTurn();
     seqs = await listOpenSeqs(db, Math.max(...seqs));
+  }
+}
+
+export async function* jobsWithZipPins(db: Db, afterSeq = 0) {
+  for await (const seqs of openJobSeqs(db, afterSeq)) {
+    yield* await readZipPins(db, seqs);
   }
 }
