@@ -5,10 +5,8 @@ import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
 import { type Repetition, findRepetitions } from './duplicates';
 import { mapInTurns } from './mapInTurns';
-import type { readSheet } from './readSheet';
+import type { KeyedRow } from './readSheet';
 import { placeJob } from './rows/place';
-
-type ReadRow = Awaited<ReturnType<typeof readSheet>>['rows'][number];
 
 /** PostgreSQL looks these up side by side, and has connections left for uploads. */
 const ROWS_AT_ONCE = 4;
@@ -21,12 +19,12 @@ const earliestToday = () =>
 export async function sortOutRows(
   db: Db,
   request: PreviewRequest,
-  rows: ReadRow[]
+  rows: KeyedRow[]
 ) {
   const leftOut = new Set(request.leftOut);
   const takenAnyway = new Set(request.takenAnyway);
   function setAsideAs(
-    { cells, skippedAs }: ReadRow,
+    { cells, skippedAs }: KeyedRow,
     found?: Repetition
   ): PreviewRow['state'] | null {
     if (leftOut.has(cells.row.number)) return 'leftOut';

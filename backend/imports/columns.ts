@@ -15,7 +15,7 @@ export interface Layout {
 }
 
 /** Equal headings are told apart by their order. */
-function keysOf(headings: string[]) {
+function numberedKeysOf(headings: string[]) {
   const keys = headings.map(headingKey);
   return keys.map(
     (key, at) => `${key}/${keys.slice(0, at).filter((it) => it === key).length}`
@@ -24,10 +24,10 @@ function keysOf(headings: string[]) {
 
 /** From the earlier import whose headings are most like these, and at least half alike. */
 function rememberedFields(headings: string[], earlier: Layout[]) {
-  const keys = keysOf(headings);
+  const keys = numberedKeysOf(headings);
   const [best] = earlier
     .map((layout) => {
-      const known = keysOf(layout.headings);
+      const known = numberedKeysOf(layout.headings);
       const fields = keys.map((key) => layout.columns[known.indexOf(key)]);
       const shared = fields.filter((field) => field !== undefined).length;
       return { fields, share: shared / Math.max(keys.length, known.length) };

@@ -9,6 +9,7 @@ import {
 
 import type { Db } from '../db';
 import { sha256Of } from '../sha256';
+import { givenNameFirst, ordersOf, sortedWords } from './nameOrder';
 import {
   type KnownJob,
   listImportedJobs,
@@ -64,13 +65,22 @@ const jobKeyOf = (clientId: string, job: Papers) =>
     ...job.documents.map(foldedKey).sort(),
   ]);
 
+/** One for the name as it is written and, if that differs, one with its given name first. */
+function jobKeysOf(clientId: string, job: Papers) {
+  const names = new Set([job.recipientName, givenNameFirst(job.recipientName)]);
+  const keys = [...names].map((recipientName) =>
+    jobKeyOf(clientId, { ...job, recipientName })
+  );
+  return [...new Set(keys)];
+}
+
 /**
- * Both are stored with the job. The first knows the row again however it was
- * mended, and the second knows the job in another sheet, however it was edited.
+ * These are stored with the job. The first knows the row again however it was
+ * mended, and the rest know the job in another sheet, however it was edited.
  */
 export const keysOf = (clientId: string, { cells, job }: ReadRow) => ({
   rowKey: hashOf([clientId, ...NAMING_FIELDS.flatMap(cells.asSent)]),
-  jobKey: jobKeyOf(clientId, job),
+  jobKeys: jobKeysOf(clientId, job),
 });
 export type RowKeys = ReturnType<typeof keysOf>;
 
@@ -81,31 +91,31 @@ const isNextRound = ({ cells, job }: ReadRow, known: KnownJob) =>
   cells.text('dueDate') !== '' &&
   job.dueDate > known.dueDate;
 
-/** One person's matter, by either of its numbers. */
-const mattersOf = (job: Papers) =>
-  [`case ${caseOf(job)}`, `file ${foldedKey(job.clientReference)}`]
+/** One person's matter, by either of its numbers, and by their name in any order. */
+function mattersOf(job: Papers) {
+  const names = [foldedKey(job.recipientName), sortedWords(job.recipientName)];
+  return [`case ${caseOf(job)}`, `file ${foldedKey(job.clientReference)}`]
     .filter((matter) => !matter.endsWith(' '))
-    .map((matter) => `${foldedKey(job.recipientName)} ${matter}`);
+    .flatMap((matter) => names.map((name) => `${name} ${matter}`));
+}
 
 async function readKnownJobs(
   db: Db,
   clientId: string,
   rows: (ReadRow & RowKeys)[]
 ) {
-  const names = rows.map(({ job }) => job.recipientName);
+  const names = rows.flatMap(({ job }) => ordersOf(job.recipientName));
   const jobs = await listJobsOfRecipients(db, clientId, names);
-  const keys = rows.flatMap(({ rowKey, jobKey }) => [rowKey, jobKey]);
+  const keys = rows.flatMap(({ rowKey, jobKeys }) => [rowKey, ...jobKeys]);
   const imported = await listImportedJobs(db, keys);
-  // Oldest first, so that each key is left with its newest job.
-  const keyed = [
-    ...jobs.map((job) => ({ ...job, key: jobKeyOf(clientId, job) })),
+  const present = jobs.flatMap((job) =>
     // A row that lists no documents, as in the office's own export, asks for no others.
-    ...jobs.map((job) => ({
-      ...job,
-      key: jobKeyOf(clientId, { ...job, documents: [] }),
-    })),
-    ...imported,
-  ].sort((a, b) => a.seq - b.seq);
+    [job, { ...job, documents: [] }]
+      .flatMap((papers) => jobKeysOf(clientId, papers))
+      .map((key) => ({ ...job, key }))
+  );
+  // Oldest first, so that each key is left with its newest job.
+  const keyed = [...present, ...imported].sort((a, b) => a.seq - b.seq);
   return {
     byKey: new Map<string, KnownJob>(keyed.map((job) => [job.key, job])),
     byMatter: new Map(
@@ -113,6 +123,9 @@ async function readKnownJobs(
     ),
   };
 }
+
+const firstFound = <Value>(values: Map<string, Value>, keys: string[]) =>
+  keys.map((key) => values.get(key)).find(Boolean);
 
 export interface Repetition {
   duplicateOf?: PreviewRow['duplicateOf'];
@@ -129,21 +142,21 @@ export async function findRepetitions(
   const known = await readKnownJobs(db, clientId, clientId ? rows : []);
   const firstRows = new Map<string, number>();
   return rows.map((row) => {
-    const { cells, job, rowKey, jobKey } = row;
-    const alike = known.byKey.get(jobKey);
+    const { cells, job, rowKey, jobKeys } = row;
+    const alike = firstFound(known.byKey, jobKeys);
     const stored =
       known.byKey.get(rowKey) ?? (alike && !isNextRound(row, alike) && alike);
     if (stored) {
       return { duplicateOf: { jobId: stored.id, status: stored.status } };
     }
     if (!job.recipientName || !job.addressLine) return {};
-    const first = firstRows.get(jobKey);
+    const first = firstFound(firstRows, jobKeys);
     if (first) return { duplicateOf: { row: first } };
 
     const matters = mattersOf(job);
-    const otherJob = matters.map((it) => known.byMatter.get(it)).find(Boolean);
-    const otherRow = matters.map((it) => firstRows.get(it)).find(Boolean);
-    for (const key of [jobKey, ...matters]) {
+    const otherJob = firstFound(known.byMatter, matters);
+    const otherRow = firstFound(firstRows, matters);
+    for (const key of [...jobKeys, ...matters]) {
       if (!firstRows.has(key)) firstRows.set(key, cells.row.number);
     }
     if (otherJob) {

@@ -11,7 +11,7 @@ const LAYOUTS_REMEMBERED = 20;
 
 export type KnownJob = Pick<Job, 'id' | 'status' | 'dueDate'>;
 
-async function inTurns<Row>(
+async function readInChunks<Row>(
   values: string[],
   read: (some: string[]) => Promise<Row[]>
 ) {
@@ -39,7 +39,7 @@ export async function listJobsOfRecipients(
   clientId: string,
   names: string[]
 ) {
-  const rows = await inTurns(names.map(sortKeyOf), (keys) =>
+  const rows = await readInChunks(names.map(sortKeyOf), (keys) =>
     db
       .selectFrom('jobList')
       .innerJoin('jobs', 'jobs.seq', 'jobList.seq')
@@ -58,7 +58,7 @@ export async function listJobsOfRecipients(
 
 /** A deleted job may be imported again. */
 export const listImportedJobs = (db: Db, keys: string[]) =>
-  inTurns(keys, (some) =>
+  readInChunks(keys, (some) =>
     db
       .selectFrom('importedRows')
       .innerJoin('jobs', 'jobs.id', 'jobId')
@@ -68,6 +68,18 @@ export const listImportedJobs = (db: Db, keys: string[]) =>
       .$narrowType<Pick<Job, 'status'>>()
       .execute()
   );
+
+/** It changes whenever the client gains a job. */
+export async function newestJobSeq(db: Db, clientId: string) {
+  const newest = await db
+    .selectFrom('jobList')
+    .select('seq')
+    .where('clientId', '=', clientId)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return newest?.seq;
+}
 
 /** One import for a client at a time. A stronger lock would hold up uploads. */
 export const lockClientImports = (trx: Db, clientId: string) =>

@@ -105,3 +105,4 @@ export async function readSheet(db: Db, request: PreviewRequest) {
     rows,
   };
 }
+export type KeyedRow = Awaited<ReturnType<typeof readSheet>>['rows'][number];

@@ -19,7 +19,12 @@ import { jobFields } from '../jobs/input';
 import { requireAssignable } from '../jobs/service';
 import { type CheckedRow, checkRows, sortOutRows } from './checkRows';
 import { mapInTurns } from './mapInTurns';
-import { findImport, insertImport, lockClientImports } from './queries';
+import {
+  findImport,
+  insertImport,
+  lockClientImports,
+  newestJobSeq,
+} from './queries';
 import { readSheet } from './readSheet';
 
 export { readSheets } from './sheets';
@@ -70,12 +75,12 @@ const previewIsStale = () =>
 /** The row's pin is handed over as coordinates, which spares a second lookup. */
 async function newJobOf(db: Db, input: JobImport, row: CheckedRow) {
   const { clientId, receivedAt } = input;
-  const { job, pin, rowKey, jobKey } = row;
+  const { job, pin, rowKey, jobKeys } = row;
   const fields = await jobFields(db, { ...job, ...pin, clientId, receivedAt });
   return {
     id: randomUUID(),
     fields: { ...fields, ...pin },
-    keys: [rowKey, jobKey],
+    keys: [rowKey, ...jobKeys],
   };
 }
 
@@ -89,6 +94,7 @@ export async function importJobs(
   input: JobImport
 ): Promise<Created<ImportResult>> {
   const { id, clientId } = input;
+  const comparedUpTo = await newestJobSeq(db, clientId);
   const { sheet, sorted } = await readAndSortOut(db, input);
   // Asked after the rows are compared, since a repeat finds the first try's jobs.
   const earlier = await findImport(db, id);
@@ -112,8 +118,10 @@ export async function importJobs(
     await lockClientImports(trx, clientId);
     const meanwhile = await findImport(trx, id);
     if (meanwhile) return { record: meanwhile, isNew: false };
-    if (readyCount(await sortOutRows(trx, input, sheet.rows)) !== created) {
-      throw previewIsStale();
+    // On SQLite every upload waits meanwhile, so the rows are compared again only if they must be.
+    if ((await newestJobSeq(trx, clientId)) !== comparedUpTo) {
+      const resorted = await sortOutRows(trx, input, sheet.rows);
+      if (readyCount(resorted) !== created) throw previewIsStale();
     }
     for (const userId of new Set(jobs.map((it) => it.fields.assignedUserId))) {
       if (userId) await requireAssignable(trx, userId);

@@ -44,6 +44,9 @@ function faultOfCell(text: string) {
 
 export type FieldColumns = Map<ImportField, number[]>;
 
+type Fixes = ReadonlyMap<ImportField, string>;
+const NO_FIXES: Fixes = new Map();
+
 export class RowCells {
   readonly faults: RowRemark[] = [];
   readonly notices: RowRemark[] = [];
@@ -51,13 +54,9 @@ export class RowCells {
   /** The sheet's own, without fixes. */
   readonly cells: string[];
   private readonly columns: FieldColumns;
-  private readonly fixes: Map<ImportField, string>;
+  private readonly fixes: Fixes;
 
-  constructor(
-    row: SheetRow,
-    columns: FieldColumns,
-    fixes = new Map<ImportField, string>()
-  ) {
+  constructor(row: SheetRow, columns: FieldColumns, fixes = NO_FIXES) {
     this.row = row;
     this.cells = row.cells.map(cleanCell);
     this.columns = columns;
