@@ -7,6 +7,7 @@ import {
   signIn,
   test,
 } from '../support';
+import { HEADINGS, asPasted, jobRow } from '../support/importSteps';
 import {
   allJobs,
   choose,
@@ -37,10 +38,10 @@ async function openAsKim(page, office) {
   return kim;
 }
 
-async function saveAfterSessionEnds(page, office, user) {
+async function saveAfterSessionEnds(page, office, user, label = 'Save') {
   const unblockRefresh = await blockRefresh(page);
   await office.call('PUT', `/users/${user.id}`, { password: user.password });
-  await button(page, 'Save').last().click();
+  await button(page, label).last().click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await unblockRefresh();
 }
@@ -163,4 +164,32 @@ test('a resumed edit notices what changed meanwhile, and can be discarded', asyn
   await button(page, 'Discard').click();
   await expect(row(page, 'Jordan Avery')).toBeVisible();
   await expect(row(page, 'Unsaved')).toHaveCount(0);
+});
+
+test('an import’s mends outlast the end of a session', async ({
+  page,
+  office,
+}) => {
+  await office.addClient('Abbott');
+  const kim = await openAsKim(page, office);
+  await button(page, 'Import').click();
+  const rows = [HEADINGS, jobRow(2, { 3: 'Dallas' }), jobRow(3, { 2: '' })];
+  await fill(page, { 'Or paste rows from a sheet': asPasted(rows) });
+  await button(page, 'Read these rows').click();
+  await choose(page, 'Client', 'Abbott');
+  await choose(page, 'Server', 'Unassigned');
+  await button(page, 'Use Harris County: row 2').click();
+  await expect(button(page, 'Import 1 job')).toBeEnabled();
+  await refuseReload(page);
+  await saveAfterSessionEnds(page, office, kim, 'Leave out: row 3');
+  await refuseReload(page);
+
+  await signIn(page, kim);
+  await row(page, 'Unfinished import').click();
+  await button(page, 'Import 1 job').click();
+  await button(page, 'See the jobs').click();
+  await expect(row(page, 'Unfinished import')).toHaveCount(0);
+  expect(await allJobs(office)).toMatchObject([
+    { county: 'Harris County', clientName: 'Abbott' },
+  ]);
 });

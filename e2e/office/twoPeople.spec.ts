@@ -175,7 +175,7 @@ test('an address and its pin are one value to choose', async ({
   ]);
 });
 
-test('after a lost reply, the last thing typed is stored', async ({
+test('after a lost reply, the last thing typed is stored, but a colleague’s undoing is asked about', async ({
   page,
   office,
   server,
@@ -191,7 +191,19 @@ test('after a lost reply, the last thing typed is stored', async ({
     Documents: documents.join('\n'),
   });
   await save(page);
-  expect(await allJobs(office)).toMatchObject([{ recipientName, documents }]);
+  const [job] = await allJobs(office);
+  expect(job).toMatchObject({ recipientName, documents });
+
+  const kim = await office.addColleague();
+  await button(page, 'Edit job').click();
+  await fill(page, { Recipient: 'Undone' });
+  await loseReply(page, 'PUT /jobs/*');
+  await failToSave(page, LOST);
+  await kim.call('PUT', `/jobs/${job.id}`, { ...job, updatedAt: undefined });
+  await failToSave(page, BY_KIM);
+  await choice(page, `Kim Lee’s: ${recipientName}`).click();
+  await saveAs(page, 'Save as chosen');
+  expect(await allJobs(office)).toMatchObject([{ recipientName }]);
 });
 
 test('a coordinator’s own job opens as it is now, without waiting for a sync', async ({

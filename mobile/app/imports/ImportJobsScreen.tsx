@@ -2,11 +2,15 @@ import { useState } from 'react';
 
 import { SheetImportPage } from '@/components/imports/SheetImportPage';
 import { SourcePicker } from '@/components/imports/SourcePicker';
+import { unfinishedIn } from '@/lib/hooks/imports/useSheetImport';
 import { useSheetSource } from '@/lib/hooks/imports/useSheetSource';
+import { useUnsavedForm } from '@/lib/hooks/office/useUnsavedForms';
 import type { JobValues } from '@/lib/office/jobForm';
 
 export default function ImportJobsScreen() {
-  const source = useSheetSource();
+  const unsaved = useUnsavedForm('import');
+  const earlierSource = unfinishedIn(unsaved)?.source;
+  const source = useSheetSource(earlierSource);
   const [kept, setKept] = useState<JobValues>();
   const { reading } = source;
   if (reading.phase !== 'read') return <SourcePicker source={source} />;
@@ -14,6 +18,7 @@ export default function ImportJobsScreen() {
     <SheetImportPage
       source={reading.source}
       kept={kept}
+      resumed={reading.source === earlierSource ? unsaved : undefined}
       onReplace={(values, file) => {
         setKept(values);
         if (file) source.readFile(file);

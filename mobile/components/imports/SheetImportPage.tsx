@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { LeaveGuardContext } from '@/components/office/EditorLayout';
 import { DiscardDialog, useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useDrops } from '@/lib/hooks/imports/useDrops';
-import { useSheetImport } from '@/lib/hooks/imports/useSheetImport';
-import type { Source } from '@/lib/hooks/imports/useSheetSource';
+import {
+  type ImportStart,
+  useSheetImport,
+} from '@/lib/hooks/imports/useSheetImport';
 import { useIsDesk } from '@/lib/hooks/useIsDesk';
 import type { JobValues } from '@/lib/office/jobForm';
 import type { PickedFile } from '@/lib/services/filePicker/types';
@@ -18,23 +20,16 @@ import { RowDialog } from './RowDialog';
 import { SendDialog } from './SendDialog';
 import { DeskLayout, PhoneLayout } from './SheetLayouts';
 
-interface SheetImportPageProps {
-  source: Source;
-  /** What was chosen for the file that this one replaces. */
-  kept: JobValues | undefined;
+interface SheetImportPageProps extends ImportStart {
   onReplace: (kept: JobValues | undefined, file?: PickedFile) => void;
 }
 
 /** From a sheet that has been read to its jobs. */
-export function SheetImportPage({
-  source,
-  kept,
-  onReplace,
-}: SheetImportPageProps) {
+export function SheetImportPage({ onReplace, ...start }: SheetImportPageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const Layout = useIsDesk() ? DeskLayout : PhoneLayout;
-  const work = useSheetImport(source, kept);
+  const work = useSheetImport(start);
   const { sending } = work;
   const isDone = sending.phase === 'done';
   const isUnsettled = !isDone && sending.phase !== 'editing';

@@ -34,6 +34,7 @@ export function UnsavedForms() {
       navigation.navigate('JobEditor', { jobId: id });
     else if (form.kind === 'rule')
       navigation.navigate('RuleEditor', { ruleId: id });
+    else if (form.kind === 'import') navigation.navigate('ImportJobs');
     else if (form.kind === 'company') navigation.navigate('Company');
     else if (form.kind === 'wording' && id)
       navigation.navigate('Wording', { jurisdiction: id });

@@ -17,9 +17,14 @@ const isRefusal = (error: unknown) =>
 
 export function createImportSender(
   importJobs: (body: JobImport) => Promise<ImportResult>,
-  newId: () => string
+  newId: () => string,
+  unconfirmed?: JobImport
 ) {
-  const state = new Observable<Sending>({ phase: 'editing' });
+  const state = new Observable<Sending>(
+    unconfirmed
+      ? { phase: 'unconfirmed', body: unconfirmed }
+      : { phase: 'editing' }
+  );
 
   async function deliver(body: JobImport, isOpen: (error: unknown) => boolean) {
     state.set({ phase: 'sending', body });

@@ -26,9 +26,18 @@ export interface RecordByFormKind {
   company: Company & { id: 'company' };
   /** Its id is its jurisdiction. */
   wording: Wording & { id: string };
+  /** Its values are a spreadsheet, and what was done to it. */
+  import: never;
 }
 
 export type FormKind = keyof RecordByFormKind;
+
+/** A save whose reply was lost. */
+export interface UnconfirmedSave<Values> {
+  values: Values;
+  /** By this device's clock. */
+  sentAt: number;
+}
 
 /** A form that held unsaved text when its user's session ended. */
 export interface UnsavedForm<Kind extends FormKind = FormKind> {
@@ -40,8 +49,7 @@ export interface UnsavedForm<Kind extends FormKind = FormKind> {
   /** The unmatched attempt that a new job was filled in from. */
   sourceId?: string;
   values: FieldValues;
-  /** What it sent in saves whose reply was lost. */
-  unconfirmed?: FieldValues[];
+  unconfirmed?: UnconfirmedSave<FieldValues>[];
 }
 
 // They are kept for each user, and only in memory because some hold a password.

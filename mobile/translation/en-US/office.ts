@@ -27,6 +27,7 @@ export default {
     profile: 'Unsaved profile',
     company: 'Unsaved company details',
     wording: 'Unsaved wording',
+    import: 'Unfinished import',
     detail: 'It was open when you were signed out.',
     resume: 'Resume',
     saved: 'Saved',

@@ -14,12 +14,18 @@ interface SheetWork {
   history: Edit[];
 }
 
+/** Which sheet is chosen, and what was done to each. */
+export interface SheetProgress {
+  index: number;
+  works: Record<number, SheetWork>;
+}
+
 const UNTOUCHED: SheetWork = { layout: {}, history: [] };
 
 /** The chosen sheet, and what was done to it. Each sheet keeps its own. */
-export function useSheetChoices({ sheets }: Source) {
-  const [index, setIndex] = useState(0);
-  const [works, setWorks] = useState<Record<number, SheetWork>>({});
+export function useSheetChoices({ sheets }: Source, resumed?: SheetProgress) {
+  const [index, setIndex] = useState(resumed?.index ?? 0);
+  const [works, setWorks] = useState(resumed?.works ?? {});
   const { layout, history } = works[index] ?? UNTOUCHED;
   const edits = useMemo(() => editsOf(history), [history]);
 
@@ -45,6 +51,7 @@ export function useSheetChoices({ sheets }: Source) {
 
   return {
     index,
+    works,
     sheet,
     sheetRows,
     layout,

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 
-import type { ImportPreview } from '@psf/core';
+import type { ImportPreview, JobImport } from '@psf/core';
 
 import { useRenewJobs } from '@/lib/hooks/office/useChangeJobs';
+import { useRetainUnsavedForm } from '@/lib/hooks/office/useUnsavedForms';
 import { useApi } from '@/lib/hooks/useApi';
 import { useObservable } from '@/lib/hooks/useObservable';
 import { importResolver, newImportValues } from '@/lib/imports/importForm';
@@ -20,11 +21,30 @@ import {
 import { showFieldErrors } from '@/lib/office/forms';
 import type { JobValues } from '@/lib/office/jobForm';
 import { receivedToSave } from '@/lib/office/receivedTime';
+import type { UnsavedForm } from '@/lib/office/unsavedForms';
 import { randomId } from '@/lib/services/ids/randomId';
 
 import { usePreview } from './usePreview';
-import { useSheetChoices } from './useSheetChoices';
+import { type SheetProgress, useSheetChoices } from './useSheetChoices';
 import type { Source } from './useSheetSource';
+
+/** An import that was open when the session ended. It holds names, so it stays in memory. */
+export interface UnfinishedImport extends SheetProgress {
+  source: Source;
+  shared: JobValues;
+  /** It was sent, and no reply came. */
+  unconfirmed: JobImport | undefined;
+}
+
+export const unfinishedIn = (form?: UnsavedForm) =>
+  form?.values as UnfinishedImport | undefined;
+
+export interface ImportStart {
+  source: Source;
+  /** What was chosen for the file that this one replaces. */
+  kept?: JobValues;
+  resumed?: UnsavedForm;
+}
 
 /** Why these rows cannot be imported yet, if they cannot. */
 function obstacleTo(preview: ImportPreview, { fault, ready }: RowGroups) {
@@ -33,30 +53,46 @@ function obstacleTo(preview: ImportPreview, { fault, ready }: RowGroups) {
   return ready.length === 0 ? t('imports.obstacle.noRows') : undefined;
 }
 
-function useImportSender() {
+function useImportSender(unconfirmed?: JobImport) {
   const api = useApi();
   const renewJobs = useRenewJobs();
   const [sender] = useState(() =>
     createImportSender(
       (body) => api.importJobs(body).finally(renewJobs),
-      randomId
+      randomId,
+      unconfirmed
     )
   );
   return { sender, sending: useObservable(sender.state) };
 }
 
 /** One source's way from its rows to jobs. */
-export function useSheetImport(source: Source, kept?: JobValues) {
-  const [defaultValues] = useState(() => kept ?? newImportValues());
+export function useSheetImport({ source, kept, resumed }: ImportStart) {
+  const earlier = unfinishedIn(resumed);
+  const [defaultValues] = useState(
+    () => earlier?.shared ?? kept ?? newImportValues()
+  );
   const form = useForm({ defaultValues, resolver: importResolver });
-  const choices = useSheetChoices(source);
+  const choices = useSheetChoices(source, earlier);
   const preview = usePreview(choices, form.control);
   const { answer, groups } = preview;
-  const { sender, sending } = useImportSender();
+  const { sender, sending } = useImportSender(earlier?.unconfirmed);
   const [filter, setFilter] = useState<RowFilter>('all');
   const [openRow, setOpenRow] = useState<number | null>(null);
   const [wasHeldBack, setWasHeldBack] = useState(false);
   const obstacle = answer ? obstacleTo(answer.preview, groups) : undefined;
+
+  useRetainUnsavedForm(resumed, () => {
+    if (sending.phase === 'done') return null;
+    const values: UnfinishedImport = {
+      source,
+      index: choices.index,
+      works: choices.works,
+      shared: form.getValues(),
+      unconfirmed: sending.phase === 'editing' ? undefined : sending.body,
+    };
+    return { kind: 'import', record: undefined, newId: randomId(), values };
+  });
 
   /** As in the editor, a forgotten server is not taken for Unassigned. */
   const asksForServer = () =>

@@ -38,9 +38,11 @@ export type Reading =
   | { phase: 'read'; source: Source };
 
 /** Has the backend read a file or pasted rows. It stores neither. */
-export function useSheetSource() {
+export function useSheetSource(resumed?: Source) {
   const api = useApi();
-  const [reading, setReading] = useState<Reading>({ phase: 'empty' });
+  const [reading, setReading] = useState<Reading>(
+    resumed ? { phase: 'read', source: resumed } : { phase: 'empty' }
+  );
   const lastTurn = useRef(0);
 
   type Content = Parameters<typeof api.readSheets>[0];

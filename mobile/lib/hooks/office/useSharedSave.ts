@@ -8,11 +8,17 @@ import type { EditedKind, FieldEdit } from '@psf/core';
 
 import { ApiError, NotDeliveredError, isUnconfirmed } from '@/lib/api/apiError';
 import { useApi } from '@/lib/hooks/useApi';
+import { useSession } from '@/lib/hooks/useSession';
 import { isEqual } from '@/lib/office/forms';
 import { jobEditsIn } from '@/lib/office/merging/jobMerge';
 import type { Choices, Merge, Versions } from '@/lib/office/merging/merge';
-import { type Review, withEditors } from '@/lib/office/merging/review';
+import {
+  type Review,
+  editedByOthersSince,
+  withEditors,
+} from '@/lib/office/merging/review';
 import { AlreadyCreatedError, hasErrorCode } from '@/lib/office/saveErrors';
+import type { UnconfirmedSave, UnsavedForm } from '@/lib/office/unsavedForms';
 
 import { officeKeys } from './officeKeys';
 
@@ -29,7 +35,7 @@ export interface Sharing<Values, Saved> {
 interface SharedSaveOptions<Values extends FieldValues, Saved> {
   form: UseFormReturn<Values>;
   sharing: Sharing<Values, Saved> | undefined;
-  resumed: { unconfirmed?: FieldValues[] } | undefined;
+  resumed: Pick<UnsavedForm, 'unconfirmed'> | undefined;
   valuesOf: (record?: Saved) => Values;
   send: (values: Values, opened: Saved | undefined) => Promise<Saved>;
   opened: Saved | undefined;
@@ -62,8 +68,9 @@ export function useSharedSave<
 }: SharedSaveOptions<Values, Saved>) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const ownId = useSession().user?.id;
   const [unconfirmed, setUnconfirmed] = useState(
-    (resumed?.unconfirmed ?? []) as Values[]
+    (resumed?.unconfirmed ?? []) as UnconfirmedSave<Values>[]
   );
   const [meeting, setMeeting] = useState<Meeting<Values, Saved>>();
 
@@ -75,33 +82,36 @@ export function useSharedSave<
     form.reset(values, { keepDefaultValues: true });
   };
 
-  /** The changes are worth showing even if nobody can be named. */
-  async function readEdits(kind: EditedKind | 'job', id: string) {
-    const reading =
-      kind === 'job'
-        ? api.listJobEvents(id).then(jobEditsIn)
-        : api.listEdits(kind, id);
-    // They may have chosen a client or a server whom they had just added.
-    for (const queryKey of [officeKeys.clients, officeKeys.users]) {
-      void queryClient.invalidateQueries({ queryKey });
-    }
-    return reading.catch(() => []);
-  }
+  const readEdits = (kind: EditedKind | 'job', id: string) =>
+    kind === 'job'
+      ? api.listJobEvents(id).then(jobEditsIn)
+      : api.listEdits(kind, id);
+
+  const afterLost = (lost: UnconfirmedSave<Values>[], edits: FieldEdit[]) => ({
+    unconfirmed: lost.map(({ values }) => values),
+    editedSince: editedByOthersSince(edits, ownId, lost[0]?.sentAt),
+  });
 
   async function catchUp(
     values: Values,
     start: { id: string; values: Values },
     { kind, reload, merge }: Sharing<Values, Saved>,
-    lost: Values[]
+    lost: UnconfirmedSave<Values>[]
   ) {
-    const newer = await reload(start.id).catch((error: unknown) => {
+    const isInDoubt = lost.length > 0;
+    const fail = (error: unknown): never => {
       // Being offline now says nothing of the save whose reply was lost.
-      const isInDoubt = lost.length > 0 && error instanceof NotDeliveredError;
-      throw isInDoubt ? new ApiError('unavailable') : error;
-    });
+      const isOffline = error instanceof NotDeliveredError;
+      throw isInDoubt && isOffline ? new ApiError('unavailable') : error;
+    };
+    const newer = await reload(start.id).catch(fail);
+    // Without a lost save they only name people, so the changes are shown anyway.
+    const edits = await readEdits(kind, newer.id).catch(
+      isInDoubt ? fail : () => []
+    );
     const stored = { opened: start.values, theirs: valuesOf(newer) };
     const withTheirs = (mine: Values) =>
-      merge({ ...stored, mine }, { unconfirmed: lost });
+      merge({ ...stored, mine }, afterLost(lost, edits));
     const typed = form.getValues();
     const toSend = withTheirs(values);
     const toShow = isEqual(typed, values) ? toSend : withTheirs(typed);
@@ -109,16 +119,18 @@ export function useSharedSave<
       rebase(newer, toShow.values);
       return { newer, values: toSend.values };
     }
-    const edits = await readEdits(kind, newer.id);
-    const versions = { ...stored, mine: form.getValues() };
-    setMeeting({ newer, versions, edits });
+    // They may have chosen a client or a server whom they had just added.
+    for (const queryKey of [officeKeys.clients, officeKeys.users]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+    setMeeting({ newer, versions: { ...stored, mine: typed }, edits });
     return null;
   }
 
   async function saveOver(
     values: Values,
     over: Saved | undefined,
-    lost: Values[],
+    lost: UnconfirmedSave<Values>[],
     repeats = 0
   ): Promise<Result<Values, Saved>> {
     const sendNow = async () => ({
@@ -132,11 +144,12 @@ export function useSharedSave<
     };
     // A field that was changed back looks unchanged until the record is read.
     if (over && lost.length > 0) return catchUpAndSave(over.id, valuesOf(over));
+    const sentAt = Date.now();
     return sendNow().catch((error: unknown) => {
-      if (isUnconfirmed(error)) setUnconfirmed([...lost, values]);
+      if (isUnconfirmed(error)) setUnconfirmed([...lost, { values, sentAt }]);
       // A colleague may have edited it since, so it is merged like any other.
       if (error instanceof AlreadyCreatedError) {
-        return catchUpAndSave(error.id, lost[0] ?? valuesOf());
+        return catchUpAndSave(error.id, lost[0]?.values ?? valuesOf());
       }
       const isStale = over && hasErrorCode('stale', error);
       if (!isStale || repeats >= MAX_REPEATS) throw error;
@@ -148,10 +161,11 @@ export function useSharedSave<
     { newer, versions, edits }: Meeting<Values, Saved>,
     merge: Merge<Values>
   ): Review {
+    const options = afterLost(unconfirmed, edits);
     const accept = (choices: Choices) =>
-      rebase(newer, merge(versions, { choices, unconfirmed }).values);
+      rebase(newer, merge(versions, { ...options, choices }).values);
     return {
-      changes: withEditors(merge(versions, { unconfirmed }).changes, edits),
+      changes: withEditors(merge(versions, options).changes, edits),
       accept,
       acceptAndSave: (choices) => {
         accept(choices);

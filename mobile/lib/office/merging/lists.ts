@@ -67,7 +67,7 @@ function pairRewordings<Item>(lists: Versions<Map<string, Item>>) {
   );
 }
 
-export function mergeList<Item>(
+function mergeList<Item>(
   name: string,
   lists: Versions<Item[]>,
   choices: Choices,

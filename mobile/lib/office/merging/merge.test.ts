@@ -13,10 +13,10 @@ const opened = { name: 'Bayou', address: '1 Elm St', papers: 'A\nB' };
 const merge = formMerge({ name: 'Name' }, [
   linesPart('papers', { label: 'Papers' }),
 ]);
-const merged = (mine, theirs, { lost = [], choices = {} } = {}) =>
+const merged = (mine, theirs, { lost = [], ...options } = {}) =>
   merge(
     { opened, mine: { ...opened, ...mine }, theirs: { ...opened, ...theirs } },
-    { choices, unconfirmed: lost.map((sent) => ({ ...opened, ...sent })) }
+    { ...options, unconfirmed: lost.map((sent) => ({ ...opened, ...sent })) }
   );
 
 describe('a value', () => {
@@ -116,6 +116,34 @@ describe('after a lost reply', () => {
       });
     }
   );
+
+  it.each([
+    ['address', lost[0].address, '1 Elm St', '1 Elm St', lost[0].address],
+    ['address', '3 Ash St', '1 Elm St', '1 Elm St', '3 Ash St'],
+    ['papers', 'A\nB\nC', 'A\nB', 'Removed: C', 'Added: C'],
+  ])(
+    'the %s that a colleague put back is a conflict (%#)',
+    (field, mine, theirs, theirText, myText) => {
+      const settled = (choices) =>
+        merged(
+          { ...lost[0], [field]: mine },
+          { ...stored, [field]: theirs },
+          { lost, choices, editedSince: [field] }
+        );
+      const { values, changes } = settled({});
+      expect(changes).toMatchObject([{ theirs: theirText, mine: myText }]);
+      expect(values[field]).toBe(mine);
+      expect(settled({ [changes[0].key]: 'theirs' }).values[field]).toBe(
+        theirs
+      );
+    }
+  );
+
+  it('a colleague’s edit of something else questions nothing of mine', () => {
+    const options = { lost, editedSince: ['name'] };
+    const { changes } = merged(lost[0], { name: 'Gulf' }, options);
+    expect(changes.map(({ key }) => key)).toEqual(['name']);
+  });
 });
 
 describe('a rule', () => {

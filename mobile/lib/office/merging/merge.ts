@@ -52,6 +52,8 @@ interface MergeOptions<Values> {
   choices?: Choices;
   /** Saves of this form whose reply was lost. Any of them may have been stored. */
   unconfirmed?: Values[];
+  /** The sources that colleagues have edited since such a save. */
+  editedSince?: string[];
 }
 
 export type Merge<Values> = (
@@ -124,21 +126,70 @@ function wasStored<Values>(part: Part<Values>, versions: Versions<Values>) {
   return rest.changes.length === 0;
 }
 
+/**
+ * A lost save that left no trace may never have arrived, or a colleague may have
+ * put the old value back. If one has edited that value since, the user chooses.
+ */
+function findUndoing<Values>(
+  part: Part<Values>,
+  versions: Versions<Values>,
+  sent: Values,
+  editedSince: string[]
+) {
+  const ifNeverStored = part.merge(versions, {});
+  if (ifNeverStored.changes.some(isConflicting)) return undefined;
+  const overSent = { ...versions, opened: sent };
+  const keys = part.merge(overSent, {}).changes.map(({ key }) => key);
+  const { values } = part.merge(
+    overSent,
+    Object.fromEntries(keys.map((key) => [key, 'theirs']))
+  );
+  const mine = { ...versions.theirs, ...ifNeverStored.values };
+  const theirs = { ...versions.theirs, ...values };
+  const changesFrom = (from: Values, to: Values) =>
+    part.merge({ opened: from, mine: from, theirs: to }, {}).changes;
+  const textOf = (changes: Change[]) =>
+    changes.map((it) => it.theirs).join('\n');
+
+  const undone = changesFrom(mine, theirs);
+  const sources = undone.flatMap((it) => it.sources);
+  if (!undone[0] || !sources.some((it) => editedSince.includes(it))) {
+    return undefined;
+  }
+  const conflict: Change = {
+    key: `${part.fields.join()} undone`,
+    label: undone[0].label,
+    sources,
+    theirs: textOf(undone),
+    mine: textOf(changesFrom(theirs, mine)),
+  };
+  return { conflict, values };
+}
+
 function mergePart<Values>(
   part: Part<Values>,
   { opened, mine, theirs }: Versions<Values>,
-  { choices = {}, unconfirmed = [] }: MergeOptions<Values>
+  { choices = {}, unconfirmed = [], editedSince = [] }: MergeOptions<Values>
 ) {
   const asSaved = (values: Values) => part.asSaved?.(values, opened) ?? values;
+  const lost = unconfirmed.map(asSaved);
   // Starting from the user's own save keeps it from being taken for a colleague's.
-  const start = unconfirmed
-    .map(asSaved)
-    .reduce(
-      (last, sent) =>
-        wasStored(part, { opened: last, mine: sent, theirs }) ? sent : last,
-      opened
-    );
-  return part.merge({ opened: start, mine: asSaved(mine), theirs }, choices);
+  const start = lost.reduce(
+    (last, sent) =>
+      wasStored(part, { opened: last, mine: sent, theirs }) ? sent : last,
+    opened
+  );
+  const versions = { opened: start, mine: asSaved(mine), theirs };
+  const merged = part.merge(versions, choices);
+  const sent = lost.at(-1) ?? start;
+  const undoing =
+    sent !== start && findUndoing(part, versions, sent, editedSince);
+  if (!undoing) return merged;
+  const { conflict, values } = undoing;
+  return {
+    values: choices[conflict.key] === 'theirs' ? values : merged.values,
+    changes: [conflict, ...merged.changes],
+  };
 }
 
 /** A field that is in none of the parts is one plain value. */

@@ -1,4 +1,4 @@
-import type { Decision, FieldEdit } from '@psf/core';
+import { CLOCK_TOLERANCE_MS, type Decision, type FieldEdit } from '@psf/core';
 
 import type { Change, Choices } from './merge';
 
@@ -25,3 +25,14 @@ export const withEditors = (changes: Change[], edits: FieldEdit[]) =>
       .sort((a, b) => a.at.localeCompare(b.at))
       .at(-1),
   }));
+
+/** What others may have edited since a time by this device's clock. */
+export const editedByOthersSince = (
+  edits: FieldEdit[],
+  ownId: string | undefined,
+  time = Infinity
+) =>
+  edits
+    .filter(({ userId }) => userId !== ownId)
+    .filter(({ at }) => Date.parse(at) > time - CLOCK_TOLERANCE_MS)
+    .map(({ field }) => field);
