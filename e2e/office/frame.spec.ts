@@ -38,7 +38,7 @@ test('the sidebar counts the queues, and Back and Forward retrace its places', a
   office,
   server,
 }) => {
-  await office.addJob(server, { dueDate: '2020-01-06' });
+  await office.addJob(server, { dueDate: '2020-12-28' });
   await office.addJob(server, { recipientName: 'Ana Ruiz' });
   await signIn(page, office.coordinator);
   await expect(page).toHaveURL('/jobs');
@@ -51,6 +51,8 @@ test('the sidebar counts the queues, and Back and Forward retrace its places', a
   await link(page, 'Overdue: 1').click();
   await expect(page).toHaveURL('/jobs?queue=overdue');
   await expect(place(page, 'Overdue')).toHaveAttribute('aria-current', 'page');
+  const isCutShort = (cell: Element) => cell.scrollWidth > cell.clientWidth;
+  expect(await visibleText(page, '12/28/20').evaluate(isCutShort)).toBe(false);
   await expect(page).toHaveTitle('Overdue · Process Server Field');
   await place(page, 'Clients').click();
   await expect(heading(page, 'Clients')).toBeVisible();
@@ -105,6 +107,25 @@ test('a form asks before the sidebar or Back drops its text, and outlasts a resi
   await expect(page).toHaveURL('/company');
   await place(page, 'Rules').click();
   await expect(heading(page, 'Rules')).toBeVisible();
+});
+
+test('a form that refuses Back keeps its URL, also after a reload', async ({
+  page,
+  office,
+}) => {
+  await signIn(page, office.coordinator);
+  await place(page, 'Company').click();
+  await expect(page).toHaveURL('/company');
+  await page.reload();
+  await input(page, 'Phone').fill('713 555 0100');
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/company');
+
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(input(page, 'Phone')).toBeHidden();
+  await expect(page).toHaveURL('/jobs');
 });
 
 test('a dialog outlasts a resize, and Jobs opens from a page that has no URL', async ({

@@ -1,11 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  type LinkingOptions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 
 import { officeScreens } from '@/app/office/screens';
 import type { Routes, Screens } from '@/app/routes';
 import type { Shown } from '@/lib/office/places';
 import { keptTrail } from '@/lib/services/linking/keptTrail';
+import { restoreLinkAfterBack } from '@/lib/services/linking/restoreLink';
 
 import { DeskFrame } from './DeskFrame';
 import { ScreenStack } from './ScreenStack';
@@ -49,8 +53,18 @@ export function OfficeNavigator({
     }),
     [isSharedHistory]
   );
+  const container = useNavigationContainerRef<Routes>();
+  useEffect(
+    () =>
+      restoreLinkAfterBack(() => {
+        const state = container.getRootState();
+        return state && linkOfScreens(trailOf<readonly Shown[]>(state));
+      }),
+    [container]
+  );
   return (
     <ScreenStack
+      ref={container}
       screens={SCREENS}
       animation="slide_from_right"
       initialState={initialState}

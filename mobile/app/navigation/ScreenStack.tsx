@@ -21,7 +21,7 @@ type NavigatorProps = ComponentProps<typeof Stack.Navigator>;
 
 interface ScreenStackProps extends Pick<
   ContainerProps,
-  'linking' | 'documentTitle' | 'initialState' | 'onStateChange'
+  'ref' | 'linking' | 'documentTitle' | 'initialState' | 'onStateChange'
 > {
   /** Only these exist, and the first is where the stack opens. */
   screens: Screens;

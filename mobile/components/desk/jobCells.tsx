@@ -1,6 +1,11 @@
 import { View } from 'react-native';
 
-import { differenceInCalendarMonths, parseISO } from 'date-fns';
+import {
+  differenceInCalendarMonths,
+  format,
+  isSameYear,
+  parseISO,
+} from 'date-fns';
 import { t } from 'i18next';
 
 import { type Job, type JobStatus, addressText } from '@psf/core';
@@ -75,6 +80,15 @@ export function RecipientCell({ job, isTall }: CellProps) {
   );
 }
 
+function dueDayText(day: string, today: string, isOverdue: boolean) {
+  const months = differenceInCalendarMonths(parseISO(day), parseISO(today));
+  if (Math.abs(months) <= NEAR_MONTHS) return shortDayText(day, day);
+  // Beside the word Overdue, a year fits only in figures.
+  return isOverdue && !isSameYear(parseISO(day), parseISO(today))
+    ? format(parseISO(day), t('desk.due.longAgoPattern'))
+    : shortDayText(day, today);
+}
+
 export function DueCell({
   job,
   isTall,
@@ -84,8 +98,7 @@ export function DueCell({
   const day = isMailing ? job.mailingDueDate : job.dueDate;
   if (!day) return null;
   const urgency = isMailing ? urgencyOn(day, today) : urgencyOf(job, today);
-  const months = differenceInCalendarMonths(parseISO(day), parseISO(today));
-  const date = shortDayText(day, Math.abs(months) <= NEAR_MONTHS ? day : today);
+  const date = dueDayText(day, today, urgency === 'overdue');
   const tone = DUE_TONES[urgency];
   if (urgency === 'on') {
     return <CellText numberOfLines={isTall ? 2 : 1}>{date}</CellText>;

@@ -68,7 +68,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
     {
       key: isMailing ? 'mailing' : 'dueDate',
       title: t(isMailing ? 'navigation.place.mailing' : 'desk.column.due'),
-      width: isTall && !isMailing ? 76 : 132,
+      width: isTall && !isMailing ? 80 : 144,
       // Its queue is in that order unless another is chosen.
       isSortable: !isMailing,
       cell: (job) => <DueCell {...{ job, isTall, isMailing }} />,

@@ -11,7 +11,7 @@ export default {
     due: 'Due',
     attempts: 'Attempts',
   },
-  due: { today: 'Today', overdue: 'Overdue' },
+  due: { today: 'Today', overdue: 'Overdue', longAgoPattern: 'M/d/yy' },
   filter: {
     title: 'Filter, sort and more',
     unknown: 'Not found',
