@@ -91,6 +91,8 @@ it("follows the pin's zone, unless it was chosen or is in a signed proof", async
   expect(zoneDoubts).toMatchObject([
     { jobId: proved.id, stored: 'America/Chicago', likely: 'America/Denver' },
   ]);
+  expect((await more.edit(proved, {})).body.timeZone).toBe('America/Denver');
+  expect(await doubtsOf(proved)).toEqual([]);
 });
 
 it('keeps the county of a door that lies in another, and says so until it is changed', async () => {

@@ -59,7 +59,7 @@ export default {
     title_one: '1 address to check',
     title_other: '{{total}} addresses to check',
     detail:
-      'These pins lie outside the county or time zone that their job names. Both decide how the rules apply, and neither was changed.',
+      'A pin that is outside its job’s county or time zone can bring the wrong rules. Open each job to check it.',
     more: 'And {{total}} more, which are listed as you settle these.',
     line: '{{addressLine}} seems to be in {{likely}}, not {{stored}}',
     county: 'The county decides which rules apply.',
