@@ -37,7 +37,7 @@ const permissionPlugins: Plugins = [
     'expo-location',
     {
       locationWhenInUsePermission:
-        'Your location is recorded with each service attempt, to show where it was made. It is read only while an attempt is open.',
+        'Your location is recorded with each service attempt, to show where it was made. It is read while an attempt is open, and once when you plan your day, to order the stops. That reading is neither stored nor sent.',
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
       // Never asked for. The library links Core Motion regardless, and the App

@@ -22,6 +22,8 @@ export type Routes = {
   /** Only a coordinator's list has filters here. A search is never one of them. */
   JobList: Omit<JobFilter, 'q'> | undefined;
   AwaitedProofs: undefined;
+  Plan: undefined;
+  AddToPlan: undefined;
   JobDetail: { jobId: string };
   /**
    * With `attemptId`, edits an attempt that has not been sent. `addressId` is

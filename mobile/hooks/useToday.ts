@@ -22,3 +22,10 @@ export const useTodayAtEach = (zones: readonly ZoneOffsets[]) =>
   ).split(',');
 
 export const useToday = (zone: ZoneOffsets) => useTodayAtEach([zone]).join();
+
+/** The start of the present minute, in epoch milliseconds. */
+export const useMinute = () =>
+  useSyncExternalStore(
+    subscribe,
+    () => Math.floor(Date.now() / MINUTE) * MINUTE
+  );

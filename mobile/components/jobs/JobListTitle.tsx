@@ -5,7 +5,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { IconOnlyButton } from '@/components/ui/IconOnlyButton';
 import { Text } from '@/components/ui/Text';
+import { usePlanEntry } from '@/lib/hooks/plan/usePlanEntry';
 import { useSyncStatus } from '@/lib/hooks/useSyncProgress';
 
 interface JobListTitleProps {
@@ -14,13 +16,28 @@ interface JobListTitleProps {
   onSync: () => void;
 }
 
+function PlanButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const entry = usePlanEntry();
+  if (!entry) return null;
+  return (
+    <Button
+      label={t(`plan.entry.${entry}`)}
+      spokenLabel={t(`plan.entry.${entry}Spoken`)}
+      size="snug"
+      onPress={() => navigation.navigate('Plan')}
+    />
+  );
+}
+
 export function JobListTitle({ count, onSync }: JobListTitleProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isRunning } = useSyncStatus();
   return (
-    <View className="w-full max-w-column flex-row flex-wrap items-center gap-2 self-center px-6 pb-1 pt-4">
-      <View className="grow flex-row gap-2">
+    <View className="w-full max-w-column flex-row flex-wrap items-center gap-1.5 self-center px-6 pt-1">
+      <View className="grow flex-row items-baseline gap-2">
         <Text
           role="heading"
           variant="title"
@@ -29,13 +46,14 @@ export function JobListTitle({ count, onSync }: JobListTitleProps) {
         </Text>
         {count !== undefined && (
           <Text
-            variant="title"
+            variant="heading"
             tone="muted"
           >
             {count}
           </Text>
         )}
       </View>
+      <PlanButton />
       <Button
         label={t('sync.sync')}
         variant="secondary"
@@ -43,10 +61,9 @@ export function JobListTitle({ count, onSync }: JobListTitleProps) {
         loading={isRunning}
         onPress={onSync}
       />
-      <Button
+      <IconOnlyButton
         label={t('settings.title')}
-        variant="secondary"
-        size="snug"
+        icon="settings"
         onPress={() => navigation.navigate('Settings')}
       />
     </View>

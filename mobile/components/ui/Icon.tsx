@@ -36,9 +36,16 @@ const box = (
 const ring = (x: number, y: number, size: number) =>
   box(x, y, size, size, size / 2);
 
+/** One tooth of a gear, by its angle. */
+const tooth = (turn: number): ViewStyle => ({
+  ...box(12, 12, 4, 4, 1),
+  transform: [{ rotate: `${turn}deg` }, { translateX: 9 }],
+});
+
 const STROKES = {
   back: [bar(11.5, 9, 10.5, -45), bar(11.5, 15, 10.5, 45)],
   forward: [bar(12.5, 9, 10.5, 45), bar(12.5, 15, 10.5, -45)],
+  up: [bar(9, 11.5, 10.5, -45), bar(15, 11.5, 10.5, 45)],
   down: [bar(9, 12.5, 10.5, 45), bar(15, 12.5, 10.5, -45)],
   arrow: [bar(12, 12, 16), bar(16, 9, 10.5, 45), bar(16, 15, 10.5, -45)],
   directions: [
@@ -58,6 +65,12 @@ const STROKES = {
     bar(12, 21.5, 20),
   ],
   timeline: [6, 12, 18].flatMap((y) => [bar(4, y, 3), bar(15, y, 13)]),
+  more: [5, 12, 19].map((x) => ring(x, 12, 4)),
+  settings: [
+    ring(12, 12, 17),
+    ring(12, 12, 7),
+    ...[0, 45, 90, 135, 180, 225, 270, 315].map(tooth),
+  ],
   filter: [bar(12, 6, 20), bar(12, 12, 13), bar(12, 18, 6)],
   download: [
     bar(12, 9.5, 13, 90),

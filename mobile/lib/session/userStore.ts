@@ -18,6 +18,7 @@ import {
 
 import { AwaitedProofs } from './awaitedProofs';
 import { JobList } from './jobList';
+import { PlanStore } from './planStore';
 
 /** Storing the time of every reply would slow a long upload. */
 const CONTACT_STEP_MS = 60_000;
@@ -32,6 +33,7 @@ export class UserStore {
   readonly queue: AttemptQueue;
   readonly jobs: JobList;
   readonly awaitedProofs: AwaitedProofs;
+  readonly plan: PlanStore;
   readonly outbox: Outbox;
   /** The amended attempts that this session has heard of, for open screens. Never stored. */
   readonly amended = new Observable<readonly Attempt[]>([]);
@@ -59,6 +61,12 @@ export class UserStore {
     this.queue = new AttemptQueue(device, userId);
     this.jobs = new JobList(this.caseload, this.queue);
     this.awaitedProofs = new AwaitedProofs(this.caseload, this.jobs);
+    this.plan = new PlanStore(
+      device,
+      this.queryClient,
+      userId,
+      this.isReadOnly.get
+    );
     this.outbox = createOutbox({
       queue: this.queue,
       files,
@@ -103,9 +111,10 @@ export class UserStore {
     const { storage } = queue;
     const { reportError } = this.device.crashLog;
     await queue.change(() => (isOwner ? storage.open() : storage.view()));
-    // These can be downloaded again, so a damaged one stops nobody.
+    const plan = isOwner ? [this.plan.stored] : [];
+    // These can be downloaded or made again, so a damaged one stops nobody.
     await Promise.all(
-      [settings, caseload, lastContact].map((query) =>
+      [settings, caseload, lastContact, ...plan].map((query) =>
         query.restore().catch(reportError)
       )
     );
@@ -150,6 +159,7 @@ export class UserStore {
   /** Drops what was fetched on demand, when a session ends. */
   clearFetchedQueries() {
     this.amended.set([]);
+    this.plan.start.set(null);
     this.queryClient.removeQueries({
       predicate: ({ queryKey }) => queryKey[0] !== STORED,
     });
@@ -168,6 +178,7 @@ export class UserStore {
     await Promise.all([
       this.caseload.clear(),
       this.history.clear(),
+      this.plan.stored.clear(),
       this.settings.patch({ lastSyncAt: null }),
       this.pruneSent(this.queue.syncedIds(), new Set()),
     ]).catch(this.device.crashLog.reportError);

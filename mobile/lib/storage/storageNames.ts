@@ -9,6 +9,7 @@ export const namesFor = (userId: string) => ({
   lastContact: `lastContact/${userId}`,
   caseload: `downloads/${userId}/caseload`,
   history: `downloads/${userId}/history`,
+  plan: `downloads/${userId}/plan`,
   record: (id: string) => `outbox/${userId}/${id}`,
   sentAttempt: (idAndTime: string) => `${SENT_PREFIX}${userId}/${idAndTime}`,
   sentCheckedUpTo: `sentCheckedUpTo/${userId}`,
@@ -42,7 +43,7 @@ export const outboxOwnersIn = (
     ...files.flatMap((name) => /^([^_]+)_/.exec(name)?.[1] ?? []),
   ]);
 
-/** The ids of the users whose jobs or history are among these keys. */
+/** The ids of the users whose jobs, history or plan are among these keys. */
 export const downloadOwnersIn = (keys: readonly string[]) => [
   ...new Set(
     keys.flatMap((key) => /^downloads\/([^/]+)\//.exec(key)?.[1] ?? [])

@@ -28,7 +28,7 @@ export default {
     denied: {
       title: 'Location permission is needed',
       detail:
-        'Each attempt records where you stood, as proof that you went to the address. It cannot be saved without that. Your location is read only while this form is open.',
+        'Each attempt records where you stood, as proof that you went to the address. It cannot be saved without that. Your location is read only while this form is open, and once when you plan your day.',
       steps: 'In settings, allow Location while using the app.',
     },
     approximate: {

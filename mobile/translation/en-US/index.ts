@@ -19,6 +19,7 @@ import mailings from './mailings';
 import merging from './merging';
 import navigation from './navigation';
 import office from './office';
+import plan from './plan';
 import profile from './profile';
 import proofs from './proofs';
 import rules from './rules';
@@ -53,6 +54,7 @@ export default {
   merging,
   navigation,
   office,
+  plan,
   profile,
   proofs,
   rules,

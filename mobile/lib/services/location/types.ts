@@ -18,3 +18,9 @@ export interface LocationWatcher {
 
 /** Watches until the returned function is called. It may never report. */
 export type WatchLocation = (watcher: LocationWatcher) => () => void;
+
+/** A position, or why there is none. */
+export interface OneReading {
+  position: Pick<Reading, 'lat' | 'lon'> | null;
+  problem?: 'denied' | 'off' | 'noFix';
+}

@@ -1,0 +1,152 @@
+import { t } from 'i18next';
+
+import {
+  type Address,
+  type DiligenceProgress,
+  READY_MADE_WINDOWS,
+  type VisitWindow,
+  type ZoneOffsets,
+  buildingKey,
+} from '@psf/core';
+
+import { lengthText, outcomeText } from '@/lib/attempts/wording';
+import type { LocalAttempt } from '@/lib/outbox/types';
+import {
+  diligenceText,
+  readyMadeNameOf,
+  timeOfDayText,
+  windowText,
+} from '@/lib/utils/diligenceText';
+import { recordedTime } from '@/lib/utils/timeText';
+
+import type { Leg, PlanView, Stop } from './stops';
+import type { Verdict, VisitAdvice } from './visitAdvice';
+import type { Door } from './workload';
+
+/** The street is the shortest start of the line that names the same building. */
+export function streetAndUnit(address: Address) {
+  const { addressLine } = address;
+  const building = buildingKey(address);
+  const end = [...addressLine.matchAll(/[\s,#]+/g)].find(
+    ({ index }) =>
+      buildingKey({ ...address, addressLine: addressLine.slice(0, index) }) ===
+      building
+  )?.index;
+  const street = addressLine.slice(0, end);
+  return {
+    street,
+    unit: addressLine.slice(street.length).replace(/^[\s,]+/, ''),
+  };
+}
+
+export const hasSeveralDoors = ({ waiting, finished }: Stop) =>
+  new Set([...waiting, ...finished].map(({ door }) => door.digest)).size > 1;
+
+/** Where the units differ, each job names its own. */
+export const stopTitle = (stop: Stop) =>
+  hasSeveralDoors(stop)
+    ? streetAndUnit(stop.door.address).street
+    : stop.door.address.addressLine;
+
+export function legText(leg: Leg | null, { door }: Stop) {
+  if (!leg) return t(door.point ? 'plan.leg.unknown' : 'plan.leg.noPin');
+  if (leg.isRough && leg.metres === 0) return t('plan.leg.sameZip');
+  const length = lengthText(leg.metres);
+  const distance = leg.isRough ? t('plan.leg.about', { length }) : length;
+  return t(`plan.leg.${leg.from}`, { distance });
+}
+
+/** "2 of 12 stops done · 31 km to go". */
+export function progressText(view: PlanView, legs: readonly (Leg | null)[]) {
+  const { ahead, skipped, done } = view;
+  const count = ahead.length + skipped.length + done.length;
+  const metres = legs.reduce((sum, leg) => sum + (leg?.metres ?? 0), 0);
+  return [
+    count > 0 && t('plan.progress', { done: done.length, count }),
+    metres > 0 && t('plan.toGo', { length: lengthText(metres) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "Posted · 9:12 AM CST". */
+export const attemptText = (attempt: LocalAttempt, { address }: Door) =>
+  [
+    outcomeText(attempt),
+    recordedTime(attempt.attemptedAt, 'time', address.zoneOffsets),
+  ].join(' · ');
+
+function neededText(window: VisitWindow) {
+  const name = readyMadeNameOf(window);
+  const what = name ? t(`plan.advice.window.${name}`) : windowText(window);
+  return t('plan.advice.needed', { what });
+}
+
+function partOfDay(stamp: string) {
+  const time = stamp.slice(11, 16);
+  const { morning, evening } = READY_MADE_WINDOWS;
+  if (time < morning.to) return 'morning';
+  return time < evening.from ? 'afternoon' : 'evening';
+}
+
+function countsText(after: DiligenceProgress, window: VisitWindow | undefined) {
+  if (!window) {
+    const { counted, required } = after;
+    return t('plan.advice.countsAs', { counted, required });
+  }
+  const why = neededText(window);
+  return readyMadeNameOf(window) === 'morning'
+    ? t('plan.advice.countsUntil', { why, time: timeOfDayText(window.to) })
+    : t('plan.advice.counts', { why });
+}
+
+function wouldNotCountText(
+  verdict: Extract<Verdict, { kind: 'wouldNotCount' }>,
+  triedAt: string | undefined,
+  zone: ZoneOffsets
+) {
+  const { progress, isTooClose, countsFrom } = verdict;
+  const [window, ...otherWindows] = progress.missingWindows.flat();
+  const why =
+    (triedAt && t(`plan.advice.tried.${partOfDay(triedAt)}`)) ||
+    (isTooClose && t('plan.advice.tooClose')) ||
+    (window && otherWindows.length === 0 && neededText(window));
+  return [
+    why ? t('plan.advice.wouldNotBecause', { why }) : t('plan.advice.wouldNot'),
+    countsFrom &&
+      t('plan.advice.countsFrom', {
+        time: recordedTime(countsFrom, 'time', zone),
+      }),
+    !why && !countsFrom && diligenceText(progress),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export interface AdviceText {
+  text: string;
+  tone: 'success' | 'warning' | 'danger';
+}
+
+/** Null when there is nothing to say. `zone` is the door's. */
+export function adviceText(
+  { isNoServiceDay, triedAt, verdict }: VisitAdvice,
+  zone: ZoneOffsets
+): AdviceText | null {
+  if (verdict.kind === 'ruledOut') {
+    return { text: t('plan.advice.ruledOut'), tone: 'danger' };
+  }
+  if (isNoServiceDay) {
+    return { text: t('plan.advice.noServiceDay'), tone: 'danger' };
+  }
+  if (verdict.kind === 'wouldNotCount') {
+    return { text: wouldNotCountText(verdict, triedAt, zone), tone: 'warning' };
+  }
+  const good =
+    verdict.kind === 'counts'
+      ? countsText(verdict.after, verdict.window)
+      : verdict.kind === 'met' && t('plan.advice.met');
+  const tried = triedAt && t(`plan.advice.alreadyTried.${partOfDay(triedAt)}`);
+  const text = [good, tried].filter(Boolean).join(' ');
+  return text ? { text, tone: good ? 'success' : 'warning' } : null;
+}
