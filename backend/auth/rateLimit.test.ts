@@ -154,7 +154,8 @@ describe('whatever one address guesses', () => {
         const { checked } = attack(emails, accountCount);
         expect(Math.max(0, ...checked)).toBeLessThanOrEqual(10);
         expect(checked.reduce((a, b) => a + b, 0)).toBeLessThanOrEqual(100);
-      })
+      }),
+      { seed: 1 }
     );
   });
 
@@ -168,7 +169,8 @@ describe('whatever one address guesses', () => {
       fc.property(attacks, (emails) => {
         const { counts } = attack(emails.filter(Boolean), 50);
         expect(counts.allows(guessAt(0, 50))).toBe(true);
-      })
+      }),
+      { seed: 1 }
     );
   });
 });

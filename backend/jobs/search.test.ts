@@ -205,7 +205,7 @@ describe('with random jobs and queries', () => {
   it('the database gives the same jobs as a phone, in order', async () => {
     const { backend, office, jobInput, found } = await startOffice();
     onTestFinished(backend.close);
-    const seed = Date.now();
+    const seed = 20_270_110;
     const jobs = await inTransaction(backend.db, (trx) =>
       addJobs(trx, office, jobInput, fc.sample(history, { seed, numRuns: 250 }))
     );

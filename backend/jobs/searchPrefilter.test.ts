@@ -17,7 +17,7 @@ it('passes every job that its condition does', () => {
   const unit = fc.constantFrom(...'0 00 1 10 26 12345 cv a - - :'.split(' '));
   const text = fc.string({ unit, minLength: 1, maxLength: 6 });
   const job = fc.record({ caseNumber: text, addressLine: text });
-  const rows = fc.sample(job, 500).map(rowOf);
+  const rows = fc.sample(job, { seed: 1, numRuns: 500 }).map(rowOf);
   fc.assert(
     fc.property(text, (query) => {
       for (const condition of parseQuery(query).conditions) {
@@ -26,7 +26,7 @@ it('passes every job that its condition does', () => {
         expect(rows.filter(isLost)).toEqual([]);
       }
     }),
-    { numRuns: 3000 }
+    { seed: 1, numRuns: 3000 }
   );
 });
 

@@ -106,7 +106,8 @@ describe('parseCoordinates', () => {
     fc.assert(
       fc.property(lats, lons, (lat, lon) => {
         expect(parseCoordinates(`${lat}, ${lon}`).point).toEqual({ lat, lon });
-      })
+      }),
+      { seed: 1 }
     );
   });
 });

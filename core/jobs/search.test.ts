@@ -150,6 +150,7 @@ it('finds any name by itself, and asks for nothing that LIKE would interpret', (
         expect(substring).toMatch(/^[\p{L}\p{N} ]+$/u);
         expect(substring).not.toMatch(/[A-Z]/);
       }
-    })
+    }),
+    { seed: 1 }
   );
 });

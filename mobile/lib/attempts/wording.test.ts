@@ -83,7 +83,7 @@ describe('a length beside its limit', () => {
           expect(readsPast).toBe(metres > limit);
         }
       }),
-      { numRuns: 2000 }
+      { seed: 1, numRuns: 2000 }
     );
   });
 });

@@ -97,7 +97,8 @@ it('never lists a job twice, and is right once it has been scrolled through', ()
         }
         expect(idsOf(list)).toEqual(after);
       }
-    )
+    ),
+    { seed: 1 }
   ));
 
 it('holds shown rows in place with their latest values, but lets more follow', () => {

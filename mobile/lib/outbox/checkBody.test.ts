@@ -110,7 +110,7 @@ it.each([
         expect([reply.status, reply.body.id]).toEqual([status, body.id]);
       }
     }),
-    { numRuns: 5, endOnFailure: true }
+    { seed: 1, numRuns: 5, endOnFailure: true }
   )
 );
 
