@@ -13,6 +13,11 @@ export default defineConfig({
       // These are about PostgreSQL itself, and run in the pass that has one.
       ...(process.env.TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts']),
     ],
+    // Each test file would otherwise load the hundreds of files of each of these.
+    deps: {
+      optimizer: { ssr: { enabled: true, include: ['date-fns', 'kysely'] } },
+    },
+    expect: { poll: { timeout: 60_000 } },
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

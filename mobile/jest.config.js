@@ -44,11 +44,14 @@ const phone = (platform) => {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/testing/nativeModules.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/testing/waiting.js'],
   };
 };
 
 module.exports = {
   projects: [phone('ios'), phone('android')],
+  // More would each compile the same files of React Native at the same time.
+  maxWorkers: 2,
   // A cold first test also waits for Babel to compile React Native.
   testTimeout: 180_000,
 };

@@ -22,7 +22,7 @@ it('reports a screen that throws, and recovers on Retry', async () => {
     throw fault;
   });
   render(<App />);
-  await screen.findByText('Something went wrong', {}, { timeout: 30_000 });
+  await screen.findByText('Something went wrong');
   expect(report).toHaveBeenCalledWith(fault);
 
   RootNavigator.mockImplementation(() => null);

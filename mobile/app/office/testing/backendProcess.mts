@@ -1,6 +1,10 @@
-// Runs the real backend for `realBackend.ts`, until that process disconnects.
+// Answers each message from `realBackend.ts` with a new backend in place of the last.
 import { startTestBackend } from '../../../../backend/testing';
 
-const { apiUrl, coordinator, close } = await startTestBackend();
-process.once('disconnect', close);
-process.send({ apiUrl, coordinator });
+let backend;
+process.on('message', async () => {
+  await backend?.close();
+  backend = await startTestBackend();
+  process.send({ apiUrl: backend.apiUrl, coordinator: backend.coordinator });
+});
+process.once('disconnect', () => backend?.close());

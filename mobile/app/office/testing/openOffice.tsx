@@ -1,4 +1,4 @@
-/* global jest, beforeEach, afterEach, expect */
+/* global jest, beforeEach, expect */
 import { Platform } from 'react-native';
 
 import {
@@ -10,7 +10,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import {
   act,
-  configure,
   fireEvent,
   render,
   screen,
@@ -29,8 +28,6 @@ import { startRealBackend } from './realBackend';
 // Under Jest, the phone's build of axios has no network to send on.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
-configure({ asyncUtilTimeout: 30_000 });
-
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
 /** Each test gets a backend of its own, with one client and one server. */
@@ -44,7 +41,6 @@ beforeEach(async () => {
   const { name, email, role } = SERVER;
   server = await office.addUser({ name, email, role, password: PASSWORD });
 });
-afterEach(() => backend.stop());
 
 export async function open(name, params) {
   const { transport, coordinator } = backend;

@@ -1,3 +1,4 @@
+/* global beforeAll, afterAll */
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -5,18 +6,26 @@ import path from 'node:path';
 import { createApi } from '@/lib/api/createApi';
 import { createHttpTransport } from '@/lib/api/httpTransport';
 
-/**
- * Starts the real backend, and signs its coordinator in as `office`. It gets a
- * process of its own, because Jest resolves modules as a phone would.
- */
-export async function startRealBackend() {
-  const child = fork(path.join(__dirname, 'backendProcess.mts'), {
+// A process of its own, because Jest resolves modules as a phone would.
+let child, ended;
+beforeAll(() => {
+  child = fork(path.join(__dirname, 'backendProcess.mts'), {
     execArgv: ['--import', 'tsx'],
   });
-  const { apiUrl, coordinator } = await new Promise((resolve, reject) => {
-    child.once('message', resolve);
-    child.once('exit', () => reject(new Error('The backend did not start')));
-  });
+  ended = once(child, 'exit');
+});
+afterAll(() => {
+  if (child.connected) child.disconnect();
+  return ended;
+});
+
+/** Starts an empty backend, and signs its coordinator in as `office`. */
+export async function startRealBackend() {
+  child.send('start');
+  const [{ apiUrl, coordinator }] = await Promise.race([
+    once(child, 'message'),
+    ended.then(() => Promise.reject(new Error('The backend did not start'))),
+  ]);
   const transport = createHttpTransport(apiUrl);
   const apiFor = (token) =>
     createApi(transport, { token: () => token, now: Date.now });
@@ -27,9 +36,5 @@ export async function startRealBackend() {
     coordinator,
     signIn,
     office: await signIn(coordinator),
-    async stop() {
-      child.disconnect();
-      await once(child, 'exit');
-    },
   };
 }

@@ -20,6 +20,4 @@ export function mount(phone, hook) {
 }
 
 export const hasStatus = (view, status) =>
-  waitFor(() => expect(view.result.current.status).toBe(status), {
-    timeout: 30_000,
-  });
+  waitFor(() => expect(view.result.current.status).toBe(status));
