@@ -4,13 +4,19 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Job, type JobScope, type Rule, rulesInScope } from '@psf/core';
+import {
+  type Job,
+  type JobScope,
+  OUTCOMES,
+  type Rule,
+  rulesInScope,
+} from '@psf/core';
 
 import { Button } from '@/components/ui/Button';
 import { Metrics } from '@/components/ui/Metrics';
 import { Text } from '@/components/ui/Text';
 import { sourceLine } from '@/lib/jobs/ruleClauses';
-import { summarizeRules } from '@/lib/jobs/summarizeRules';
+import { type RuleGroup, summarizeRules } from '@/lib/jobs/summarizeRules';
 
 interface SummaryProps<Scope = object> {
   rules: readonly Rule[];
@@ -49,33 +55,44 @@ function Sources({ rules }: { rules: readonly Rule[] }) {
   );
 }
 
+/** The figures that all outcomes share get a strip, and the others a line. */
+function Group({ outcomes, title, figures, lines }: RuleGroup) {
+  const { t } = useTranslation();
+  const hasStrip = outcomes.length === OUTCOMES.length && figures.length > 0;
+  const figureLines = figures.map((figure) => t('jobs.rules.figure', figure));
+  return (
+    <View className="gap-1.5">
+      <Text variant="strong">{title}</Text>
+      {hasStrip && <Metrics items={figures} />}
+      {(hasStrip ? lines : [...figureLines, ...lines]).map((line) => (
+        <Text
+          key={line}
+          tone="strong"
+        >
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** Takes only the rules that fit. */
 export function FittingRules({ rules, job }: SummaryProps) {
+  const { groups, sources } = summarizeRules(rules, job);
   return (
     <View className="gap-4">
-      {summarizeRules(rules, job).map((summary) => (
-        <View
-          key={summary.title}
-          className="gap-1.5"
-        >
-          <Text variant="strong">{summary.title}</Text>
-          <Metrics items={summary.figures} />
-          {summary.lines.map((line) => (
-            <Text
-              key={line}
-              tone="strong"
-            >
-              {line}
-            </Text>
-          ))}
-          <Text
-            variant="caption"
-            tone="muted"
-          >
-            {summary.sources}
-          </Text>
-        </View>
+      {groups.map((group) => (
+        <Group
+          key={group.title}
+          {...group}
+        />
       ))}
+      <Text
+        variant="caption"
+        tone="muted"
+      >
+        {sources.join('\n')}
+      </Text>
       <Sources rules={rules} />
     </View>
   );

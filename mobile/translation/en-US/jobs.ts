@@ -149,7 +149,10 @@ export default {
   },
   rules: {
     title: 'Rules',
-    service: 'Service',
+    everyOutcome: 'Every outcome',
+    service: 'Any service',
+    figure: '{{label}}: {{value}}',
+    after: 'Only after {{visits}}',
     photos: 'Photos',
     accuracy: 'GPS accuracy',
     distance: 'Distance',
@@ -163,5 +166,6 @@ export default {
     age: 'A substitute must be {{age}} or older',
     sources: 'Office rules for {{scopes}}',
     defaults: 'Default rules',
+    defaultsFor: 'Default rules for: {{outcomes}}',
   },
 } as const;
