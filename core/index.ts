@@ -25,6 +25,7 @@ export * from './evidence/flags';
 export * from './evidence/jobEvent';
 export * from './evidence/papers';
 export * from './evidence/photo';
+export * from './evidence/photoAttempt';
 export * from './evidence/resending';
 export * from './evidence/standing';
 export * from './evidence/unmatched';

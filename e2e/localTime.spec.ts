@@ -178,7 +178,7 @@ test.describe('on a phone in another zone than the door', () => {
 
     await button(page, 'Back').click();
     await button(page, 'Photo History').click();
-    await expectTimes(page, 2, CENTRAL);
+    await expectTimes(page, 3, CENTRAL);
     await button(page, 'Back').click();
     await button(page, 'Attempt History').click();
     await expect(row(page, '2 photos')).toContainText(unsent[0]);

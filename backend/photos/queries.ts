@@ -1,4 +1,4 @@
-import { type Attempt, applyAmendments, offsetsOfRecord } from '@psf/core';
+import { type Attempt, attemptFactsForPhotos } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
 import type { PhotosTable } from '../db/tables';
@@ -34,21 +34,16 @@ export async function listAttachments(
     .where((eb) => eb.and(attempts))
     .execute();
   return rows.flatMap(({ jobId, record, amendments }) => {
-    const attempt = applyAmendments<Attempt>({
+    const attempt: Attempt = {
       ...JSON.parse(record),
       amendments: JSON.parse(amendments),
-    });
-    const zoneOffsets = offsetsOfRecord(attempt);
+    };
+    const facts = attemptFactsForPhotos(attempt);
     // A photo counts as missing also if it is someone else's.
     const missingIds = attempt.missingPhotos?.map(({ id }) => id) ?? [];
     return attempt.photoIds
       .filter((id) => !missingIds.includes(id))
-      .map((photoId) => ({
-        jobId,
-        photoId,
-        zoneOffsets,
-        isVoid: attempt.isVoid,
-      }));
+      .map((photoId) => ({ jobId, photoId, facts }));
   });
 }
 

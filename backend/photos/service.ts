@@ -1,10 +1,4 @@
-import type {
-  Photo,
-  PhotoInput,
-  PhotoReceipt,
-  User,
-  ZoneOffsets,
-} from '@psf/core';
+import type { Photo, PhotoInput, PhotoReceipt, User } from '@psf/core';
 
 import type { Db } from '../db';
 import { type Created, hasValues } from '../http/edits';
@@ -73,14 +67,9 @@ export async function listJobPhotos(db: Db, caller: User, jobId: string) {
 /** Newest first. */
 export async function describePhotos(
   db: Db,
-  attachments: { photoId: string; zoneOffsets: ZoneOffsets; isVoid: boolean }[]
+  attachments: { photoId: string; facts: Partial<Photo> }[]
 ): Promise<Photo[]> {
-  const ofAttempt = new Map(
-    attachments.map(({ photoId, zoneOffsets, isVoid }) => [
-      photoId,
-      { zoneOffsets, isVoid },
-    ])
-  );
+  const ofAttempt = new Map(attachments.map((it) => [it.photoId, it.facts]));
   const photos = await findPhotos(db, [...ofAttempt.keys()]);
   return photos
     .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt))

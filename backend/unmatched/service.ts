@@ -145,8 +145,7 @@ export async function listUnmatchedPhotos(db: Db, id: string) {
     db,
     heldIds.map((photoId) => ({
       photoId,
-      zoneOffsets,
-      isVoid: row.voiding !== null,
+      facts: { zoneOffsets, isVoid: row.voiding !== null },
     }))
   );
 }

@@ -1,5 +1,6 @@
 import { type InferType, boolean, object, string } from 'yup';
 
+import { NON_SERVICE_REASONS, OUTCOMES } from '../common/outcomes';
 import {
   apiPath,
   id,
@@ -46,5 +47,9 @@ export const photoSchema = photoMetaSchema.shape({
   zoneOffsets: zoneOffsetsSchema,
   /** Its attempt is void. */
   isVoid: boolean(),
+  /** These three are its attempt's, as amended. Only a job's list has them. */
+  attemptedAt: instant(),
+  outcome: string().oneOf(OUTCOMES),
+  nonServiceReason: string().oneOf(NON_SERVICE_REASONS).nullable(),
 });
 export type Photo = InferType<typeof photoSchema>;

@@ -1,22 +1,25 @@
 import { useState } from 'react';
 
+import { View } from 'react-native';
+
 import type { ImageSource } from 'expo-image';
 
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoMeta, ZoneOffsets } from '@psf/core';
 
-import { Metrics } from '@/components/ui/Metrics';
 import { PhotoGrid } from '@/components/ui/PhotoGrid';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
-import { coordinatesText } from '@/lib/jobs/jobText';
+import { type AttemptFacts, groupPhotos } from '@/lib/history/photoGroups';
 import { recordedTime } from '@/lib/utils/timeText';
 
+import { PhotoAttemptHeading } from './PhotoAttemptHeading';
+import { PhotoFacts } from './PhotoFacts';
+
 /** A file on this device, or a pair of images at the backend. */
-type GalleryPhoto = PhotoMeta & {
-  zoneOffsets?: ZoneOffsets;
-  isVoid?: boolean;
-} & (
+type GalleryPhoto = PhotoMeta &
+  AttemptFacts &
+  (
     | { source: ImageSource | null }
     | { thumbnail: ImageSource; full: ImageSource }
   );
@@ -30,7 +33,7 @@ interface PhotoGalleryProps {
   onRemove?: (photo: PhotoMeta, number: number) => void;
 }
 
-/** Thumbnails that open into a full view, with its time and coordinates. */
+/** Thumbnails, under their attempts if they name them, that open into a full view. */
 export function PhotoGallery({
   photos,
   zone,
@@ -39,62 +42,56 @@ export function PhotoGallery({
 }: PhotoGalleryProps) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string>();
-  const openIndex = photos.findIndex(({ id }) => id === openId);
-  const open = photos[openIndex];
-  const captionOf = ({ takenAt, zoneOffsets, isVoid }: GalleryPhoto) => {
-    const time = recordedTime(takenAt, 'shortDatetime', zone ?? zoneOffsets);
-    return isVoid ? `${time}\n${t('history.photos.ofVoidAttempt')}` : time;
-  };
+  const groups = groupPhotos(photos);
+  const inOrder = groups.flatMap((group) => group.photos);
+  const openIndex = inOrder.findIndex(({ id }) => id === openId);
+  const open = inOrder[openIndex];
+
+  function toGridPhoto(photo: GalleryPhoto, hasHeading: boolean) {
+    const { id, takenAt, zoneOffsets, isVoid } = photo;
+    const number = inOrder.indexOf(photo) + 1;
+    const caption = isDated && [
+      recordedTime(takenAt, 'shortDatetime', zone ?? zoneOffsets),
+      isVoid && !hasHeading && t('history.photos.ofVoidAttempt'),
+    ];
+    return {
+      id,
+      label: t('history.photos.numbered', { number }),
+      source: 'source' in photo ? photo.source : photo.thumbnail,
+      caption: caption ? caption.filter(Boolean).join('\n') : undefined,
+      onPress: () => setOpenId(id),
+      removal: onRemove && {
+        label: t('history.photos.remove', { number }),
+        onPress: () => onRemove(photo, number),
+      },
+    };
+  }
+
   return (
     <>
-      <PhotoGrid
-        photos={photos.map((photo, index) => ({
-          id: photo.id,
-          label: t('history.photos.numbered', { number: index + 1 }),
-          source: 'source' in photo ? photo.source : photo.thumbnail,
-          caption: isDated ? captionOf(photo) : undefined,
-          onPress: () => setOpenId(photo.id),
-          removal: onRemove && {
-            label: t('history.photos.remove', { number: index + 1 }),
-            onPress: () => onRemove(photo, index + 1),
-          },
-        }))}
-      />
+      {groups.map(({ attempt, photos: ofGroup }) => (
+        <View
+          key={attempt?.id ?? 'all'}
+          className={attempt && 'gap-3 border-t border-line pt-3'}
+        >
+          {attempt && <PhotoAttemptHeading attempt={attempt} />}
+          <PhotoGrid photos={ofGroup.map((it) => toGridPhoto(it, !!attempt))} />
+        </View>
+      ))}
       {open && (
         <PhotoViewer
-          title={t('history.photos.numbered', { number: openIndex + 1 })}
+          index={openIndex}
+          count={inOrder.length}
           source={'source' in open ? open.source : open.full}
           failureDetail={
             'source' in open ? undefined : t('history.photos.failedDetail')
           }
+          onShow={(index) => setOpenId(inOrder[index]?.id)}
           onClose={() => setOpenId(undefined)}
         >
-          <Metrics
-            items={[
-              {
-                label: t('history.photos.taken'),
-                value: recordedTime(
-                  open.takenAt,
-                  'datetime',
-                  zone ?? open.zoneOffsets
-                ),
-              },
-              {
-                label: t('history.photos.position'),
-                value:
-                  open.lat === null || open.lon === null
-                    ? t('history.photos.noPosition')
-                    : coordinatesText({ lat: open.lat, lon: open.lon }),
-              },
-              ...(open.isVoid
-                ? [
-                    {
-                      label: t('history.photos.attempt'),
-                      value: t('amendments.mark.void'),
-                    },
-                  ]
-                : []),
-            ]}
+          <PhotoFacts
+            photo={open}
+            zone={zone ?? open.zoneOffsets}
           />
         </PhotoViewer>
       )}

@@ -23,8 +23,8 @@ function HeldPhotos({ jobId, attempt }: StoredPhotosProps) {
     attempt?.photoIds.flatMap((photoId) =>
       jobPhotos
         .filter(({ id }) => id === photoId)
-        // The record says so itself, and may be newer than the photos.
-        .map((photo) => ({ ...photo, isVoid: false }))
+        // The record says these itself, and may be newer than the photos.
+        .map((photo) => ({ ...photo, isVoid: false, outcome: undefined }))
     ) ?? jobPhotos;
   if (photos.length > 0) {
     return (

@@ -110,6 +110,23 @@ describe.each(Object.keys(COMPANIES))('the %s backend', (name) => {
     ]);
   });
 
+  it('gives each photo its attempt’s time and outcome, as amended', async () => {
+    const { server, job, body, amend } = await send({ outcome: 'personal' });
+    expect(await server.listJobPhotos(job.id)).toMatchObject([
+      { attemptedAt: body.attemptedAt, outcome: 'personal', isVoid: false },
+    ]);
+    const changes = {
+      outcome: 'nonservice',
+      nonServiceReason: 'vacant',
+      attemptedAt: '2025-02-01T08:15:00.000-06:00',
+    };
+    await amend('correct', { changes });
+    await amend('void');
+    expect(await server.listJobPhotos(job.id)).toMatchObject([
+      { ...changes, attemptId: body.id, isVoid: true },
+    ]);
+  });
+
   it('turns a service into a visit by a correction', async () => {
     const { body, amend } = await send({ outcome: 'personal' });
     const correct = (changes) => amend('correct', { changes });
