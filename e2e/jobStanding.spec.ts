@@ -44,7 +44,7 @@ test('offline, a job says where to go, what to beware of and how many visits cou
   await signIn(page, server);
   await context.setOffline(true);
   await expect(jobCard(page, job)).toContainText(
-    /Hazard: Dog loose.*No case number.*1 of 3 visits/
+    /Hazard: Dog loose.*1 of 3 visits.*No case number/
   );
 
   await openJob(page, job);

@@ -1,7 +1,5 @@
 import { useCallback, useState } from 'react';
 
-import { View } from 'react-native';
-
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/routes';
@@ -10,6 +8,7 @@ import { JobCard } from '@/components/jobs/JobCard';
 import { JobFilters } from '@/components/jobs/JobFilters';
 import { JobListTitle } from '@/components/jobs/JobListTitle';
 import { MailingsDueBanner } from '@/components/jobs/MailingsDueBanner';
+import { BannerStack } from '@/components/ui/BannerStack';
 import { CardList } from '@/components/ui/CardList';
 import { Notice } from '@/components/ui/Notice';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
@@ -58,6 +57,7 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         onSync={sync}
       />
       <CardList
+        isRuled
         data={jobs}
         isSearching={query !== ''}
         renderItem={({ item }) => (
@@ -68,19 +68,21 @@ export default function JobListScreen({ navigation }: ScreenProps<'JobList'>) {
         )}
         refreshControl={<PullToRefresh {...pull} />}
         ListHeaderComponent={
-          <View className="gap-3 pb-4">
-            <DeviceBanners />
-            <MailingsDueBanner
-              onOpen={handleOpen}
-              onShowAll={() => setFilter('served')}
-            />
-            <AwaitedProofsBanner />
+          <>
+            <BannerStack>
+              <DeviceBanners />
+              <MailingsDueBanner
+                onOpen={handleOpen}
+                onShowAll={() => setFilter('served')}
+              />
+              <AwaitedProofsBanner />
+            </BannerStack>
             <JobFilters
               filter={filter}
               onFilter={setFilter}
               onSearch={setQuery}
             />
-          </View>
+          </>
         }
         ListEmptyComponent={hasNoJobs ? noJobs : noMatch}
       />

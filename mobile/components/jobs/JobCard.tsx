@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Tag } from '@/components/ui/Tag';
+import { Pressable } from '@/components/ui/Pressable';
+import { type Fill, Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { useAttemptCount } from '@/lib/hooks/useAttemptCount';
@@ -15,7 +15,7 @@ import { useJobStanding } from '@/lib/hooks/useJobStanding';
 import { useRules } from '@/lib/hooks/useJobs';
 import { useHasDraft, useUnsentCount } from '@/lib/hooks/useOutbox';
 import { REASON_VARIANTS } from '@/lib/jobs/awaitedProofs';
-import { headlineOf, placesOf } from '@/lib/jobs/jobPlaces';
+import { type Headline, headlineOf, placesOf } from '@/lib/jobs/jobPlaces';
 import {
   DUE_TONES,
   caseNumberText,
@@ -24,7 +24,7 @@ import {
   urgencyOf,
 } from '@/lib/jobs/jobText';
 import type { PhoneJob } from '@/lib/session/jobList';
-import { diligenceText } from '@/lib/utils/diligenceText';
+import { shortDiligenceText } from '@/lib/utils/diligenceText';
 
 import { StatusTag } from './StatusTag';
 
@@ -37,11 +37,11 @@ interface JobCardProps {
 function HazardLine({ hazard }: { hazard: string }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row gap-1">
       <Icon
         name="warning"
         color="danger"
-        size={20}
+        size={18}
       />
       <Text
         variant="tag"
@@ -55,12 +55,50 @@ function HazardLine({ hazard }: { hazard: string }) {
   );
 }
 
+/** The street and its unit are never cut. The town gets what room is left. */
+function AddressLine({ street, town, more, isRuledOut }: Headline) {
+  return (
+    <View className="flex-row flex-wrap gap-x-1">
+      <Text
+        variant="label"
+        tone={isRuledOut ? 'danger' : 'ink'}
+        className="shrink"
+      >
+        {`${street},`}
+      </Text>
+      <Text
+        variant="caption"
+        tone={isRuledOut ? 'danger' : 'ink'}
+        numberOfLines={1}
+        className="shrink grow basis-[5rem]"
+      >
+        {town}
+      </Text>
+      {more !== '' && (
+        <Text
+          variant="caption"
+          tone="muted"
+          className="shrink"
+        >
+          {more}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface CardTag {
+  text: string;
+  variant?: Fill;
+}
+
 interface JobCardContentProps {
   job: PhoneJob;
   /** More lines, above the tags. */
   children?: ReactNode;
 }
 
+/** Most jobs take four lines, so that five are in view on a phone. */
 export function JobCardContent({ job, children }: JobCardContentProps) {
   const { t } = useTranslation();
   const today = useToday(job.zoneOffsets);
@@ -72,104 +110,98 @@ export function JobCardContent({ job, children }: JobCardContentProps) {
   const { hazard, mailingDueDate } = standing;
   const headline = headlineOf(placesOf(job, standing.doorAddresses));
   const diligence = job.status === 'open' && standing.diligence[0];
-  const mailing = mailingDueDate && mailingDueOf(mailingDueDate, today);
+  const mailing =
+    mailingDueDate !== null && mailingDueOf(mailingDueDate, today);
+  const tags: (CardTag | false | undefined)[] = [
+    job.isRush && { text: t('jobs.label.isRush'), variant: 'danger' },
+    job.assignedUserId === null && {
+      text: t('jobs.unassigned'),
+      variant: 'warning',
+    },
+    mailing,
+    proof && {
+      text: t(`awaitedProofs.mark.${proof.reason}`),
+      variant: REASON_VARIANTS[proof.reason],
+    },
+    unsentCount > 0 && {
+      text: t('jobs.unsent', { count: unsentCount }),
+      variant: 'warning',
+    },
+    hasDraft && { text: t('jobs.draft') },
+    job.isNoLongerAssigned && { text: t('jobs.departed') },
+  ];
   return (
-    <>
-      <View className="gap-1">
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text
-          variant="heading"
+          variant="strong"
           tone="strong"
+          className="shrink"
         >
           {job.recipientName}
         </Text>
-        <Text tone={headline.isRuledOut ? 'danger' : 'ink'}>
-          {headline.text}
+        <Text
+          variant="tag"
+          tone={DUE_TONES[urgencyOf(job, today)]}
+          className="shrink"
+        >
+          {dueText(job, today)}
         </Text>
-        {headline.more !== '' && (
-          <Text
-            variant="label"
-            tone="muted"
-          >
-            {headline.more}
-          </Text>
-        )}
-        {hazard !== '' && <HazardLine hazard={hazard} />}
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text
-            variant="caption"
-            tone="muted"
-            className="shrink"
-          >
-            {caseNumberText(job.caseNumber)}
-          </Text>
-          <Text
-            variant="tag"
-            tone={DUE_TONES[urgencyOf(job, today)]}
-            className="shrink"
-          >
-            {dueText(job, today)}
-          </Text>
-        </View>
-        {diligence && (
-          <Text
-            variant="label"
-            tone={diligence.isMet ? 'success' : 'ink'}
-          >
-            {diligenceText(diligence)}
-          </Text>
-        )}
-        {children}
       </View>
-      <View className="flex-row flex-wrap items-center gap-1.5">
-        <StatusTag status={job.status} />
-        {job.isRush && (
-          <Tag
-            label={t('jobs.label.isRush')}
-            variant="danger"
-          />
+      <AddressLine {...headline} />
+      {hazard !== '' && <HazardLine hazard={hazard} />}
+      {diligence && (
+        <Text
+          variant={diligence.isMet ? 'label' : 'caption'}
+          tone={diligence.isMet ? 'success' : 'muted'}
+        >
+          {shortDiligenceText(diligence)}
+        </Text>
+      )}
+      {children}
+      <View className="mt-0.5 flex-row flex-wrap gap-x-1.5 gap-y-0.5">
+        <StatusTag
+          isSlim
+          status={job.status}
+        />
+        {tags.map(
+          (tag) =>
+            tag && (
+              <Tag
+                key={tag.text}
+                isSlim
+                label={tag.text}
+                variant={tag.variant}
+              />
+            )
         )}
-        {job.assignedUserId === null && (
-          <Tag
-            label={t('jobs.unassigned')}
-            variant="warning"
-          />
-        )}
-        {mailing && (
-          <Tag
-            label={mailing.text}
-            variant={mailing.variant}
-          />
-        )}
-        {proof && (
-          <Tag
-            label={t(`awaitedProofs.mark.${proof.reason}`)}
-            variant={REASON_VARIANTS[proof.reason]}
-          />
-        )}
-        {unsentCount > 0 && (
-          <Tag
-            label={t('jobs.unsent', { count: unsentCount })}
-            variant="warning"
-          />
-        )}
-        {hasDraft && <Tag label={t('jobs.draft')} />}
-        {job.isNoLongerAssigned && <Tag label={t('jobs.departed')} />}
         <Text
           variant="caption"
           tone="muted"
-          className="ml-auto"
+          className="shrink grow"
+        >
+          {caseNumberText(job.caseNumber)}
+        </Text>
+        <Text
+          variant="caption"
+          tone="muted"
         >
           {t('jobs.attempts', { count: attemptCount })}
         </Text>
       </View>
-    </>
+    </View>
   );
 }
 
+/** A row of a ruled list. */
 export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps) {
   return (
-    <Card onPress={() => onOpen(job.id)}>
+    <Pressable
+      role="button"
+      onPress={() => onOpen(job.id)}
+      className="border-b border-line pb-2 pt-1.5 active:opacity-70 web:hover:bg-soft"
+    >
       <JobCardContent job={job} />
-    </Card>
+    </Pressable>
   );
 });

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { JobStatus } from '@psf/core';
 
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { Tabs } from '@/components/ui/Tabs';
 import { JOB_FILTERS, type JobFilter } from '@/lib/jobs/listing';
 
 interface StatusChipsProps {
-  /** No chip is chosen for a status that has none. */
+  /** None is chosen for a status that has none. */
   filter: JobFilter | JobStatus;
   onFilter: (filter: JobFilter) => void;
 }
@@ -17,17 +17,14 @@ interface StatusChipsProps {
 export function StatusChips({ filter, onFilter }: StatusChipsProps) {
   const { t } = useTranslation();
   return (
-    <ChipGroup label={t('jobs.filterLabel')}>
-      {JOB_FILTERS.map((name) => (
-        <Chip
-          key={name}
-          isStretched
-          label={t(`jobs.filter.${name}`)}
-          isChosen={name === filter}
-          onPress={() => onFilter(name)}
-        />
-      ))}
-    </ChipGroup>
+    <Tabs
+      label={t('jobs.filterLabel')}
+      tabs={JOB_FILTERS.map((name) => ({
+        label: t(`jobs.filter.${name}`),
+        isChosen: name === filter,
+        onPress: () => onFilter(name),
+      }))}
+    />
   );
 }
 

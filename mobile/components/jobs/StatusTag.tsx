@@ -14,15 +14,16 @@ const FILL_BY_STATUS: Record<JobStatus, Fill> = {
 interface StatusTagProps {
   status: JobStatus;
   isRibbon?: boolean;
+  isSlim?: boolean;
 }
 
-export function StatusTag({ status, isRibbon }: StatusTagProps) {
+export function StatusTag({ status, ...shape }: StatusTagProps) {
   const { t } = useTranslation();
   return (
     <Tag
       label={t(`jobs.status.${status}`)}
       variant={FILL_BY_STATUS[status]}
-      isRibbon={isRibbon}
+      {...shape}
     />
   );
 }

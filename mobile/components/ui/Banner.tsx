@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
+import { useIsInBannerStack } from './BannerStack';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { FILLS } from './Tag';
@@ -26,11 +27,27 @@ export function Banner({
   actionLabel,
 }: BannerProps) {
   const { fill, tone } = FILLS[variant];
+  const isSlim = useIsInBannerStack();
   const strip = clsx(
-    'min-h-12 flex-row items-center gap-3 rounded-sm p-3',
+    'min-h-12 flex-row items-center rounded-sm',
+    isSlim ? 'mb-1 gap-2 px-3 py-1' : 'gap-3 p-3',
     fill
   );
-  const content = (
+  const content = isSlim ? (
+    <Text
+      variant="caption"
+      tone={tone}
+      className="flex-1"
+    >
+      <Text
+        variant="tag"
+        tone={tone}
+      >
+        {title}
+      </Text>
+      {detail !== undefined && ` · ${detail}`}
+    </Text>
+  ) : (
     <>
       <Icon
         name={icon}
@@ -81,7 +98,7 @@ export function Banner({
         />
       ) : (
         <Text
-          variant="strong"
+          variant={isSlim ? 'tag' : 'strong'}
           tone={tone}
           className="underline"
         >

@@ -7,15 +7,20 @@ import { SCROLLER, SCROLL_CONTENT } from './Screen';
 
 const idOf = ({ id }: { id: string }) => id;
 
+const RULED_CONTENT = { ...SCROLL_CONTENT, paddingTop: 4 };
+
 const Gap = () => <View className="h-3" />;
 
 interface CardListProps<Item> extends FlatListProps<Item> {
   isSearching?: boolean;
+  /** Its items are rows, which touch and draw their own hairlines. */
+  isRuled?: boolean;
 }
 
 /** A long list of cards, for a `Screen` with `isList`. */
 export function CardList<Item extends { id: string }>({
   isSearching,
+  isRuled,
   ...props
 }: CardListProps<Item>) {
   const [isScrolled, setIsScrolled] = useState(false);
@@ -26,11 +31,11 @@ export function CardList<Item extends { id: string }>({
     <FlatList
       keyExtractor={idOf}
       CellRendererComponent={ListCell}
-      ItemSeparatorComponent={Gap}
+      ItemSeparatorComponent={isRuled ? undefined : Gap}
       className={SCROLLER}
-      contentContainerStyle={SCROLL_CONTENT}
+      contentContainerStyle={isRuled ? RULED_CONTENT : SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={4}
+      initialNumToRender={isRuled ? 5 : 4}
       maxToRenderPerBatch={2}
       windowSize={windowSize}
       onScroll={({ nativeEvent }) =>

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { clsx } from 'clsx';
 
 import { Text } from './Text';
@@ -24,27 +22,26 @@ interface TagProps {
   variant?: Fill;
   /** Hangs from the top edge of a card. */
   isRibbon?: boolean;
+  /** No taller than the line of text that it stands in. */
+  isSlim?: boolean;
 }
 
-export function Tag({ label, variant = 'plain', isRibbon = false }: TagProps) {
+export function Tag({ label, variant = 'plain', isRibbon, isSlim }: TagProps) {
   const { fill, tone } = FILLS[variant];
-  const isAtDesk = useIsAtDesk();
+  const padding = useIsAtDesk() ? 'px-2 py-0.5' : 'px-2 py-1';
   return (
-    <View
+    <Text
+      variant={isRibbon ? 'strong' : 'tag'}
+      tone={tone}
       className={clsx(
-        'max-w-full self-start',
+        'max-w-full self-start overflow-hidden',
         isRibbon
           ? 'rounded-b-sm px-4 py-1.5'
-          : ['rounded-sm px-2', isAtDesk ? 'py-0.5' : 'py-1'],
+          : ['rounded-sm', isSlim ? 'px-1.5' : padding],
         fill
       )}
     >
-      <Text
-        variant={isRibbon ? 'strong' : 'tag'}
-        tone={tone}
-      >
-        {label}
-      </Text>
-    </View>
+      {label}
+    </Text>
   );
 }

@@ -74,21 +74,31 @@ export function headlineOf(places: JobPlace[]) {
   const [first, ...others] = placesToTry(places);
   if (!first) throw new Error('A job has a main address');
   const { address, isRuledOut } = first;
-  const { addressKind = 'home' } = address;
-  const words = { address: addressText(address), count: others.length };
+  const { addressKind = 'home', addressLine, city, state, postcode } = address;
+  const words = { address: addressLine, count: others.length };
 
-  let text = words.address;
-  if (isRuledOut) text = t('jobs.address.ruledOut', words);
+  let street = addressLine;
+  if (isRuledOut) street = t('jobs.address.ruledOut', words);
   else if (addressKind === 'work') {
     const kind = addressKindText(addressKind);
-    text = t('jobs.address.withKind', { ...words, kind });
+    street = t('jobs.address.withKind', { ...words, kind });
   }
   const more =
     others.length === 0
       ? ''
       : t(isRuledOut ? 'jobs.address.allRuledOut' : 'jobs.address.more', words);
-  return { address, isRuledOut, text, more };
+  const town = addressText({ city, state, postcode });
+  return {
+    address,
+    isRuledOut,
+    text: `${street}, ${town}`,
+    street,
+    town,
+    more,
+  };
 }
+
+export type Headline = ReturnType<typeof headlineOf>;
 
 /** The job at what was its main address, which may since have become another. */
 export const atFormerMain = <After extends JobAddresses>(

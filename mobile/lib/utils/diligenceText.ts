@@ -11,6 +11,7 @@ import {
 import { weekdayName } from './timeText';
 
 type WindowName = keyof typeof READY_MADE_WINDOWS;
+type WindowWording = (window: VisitWindow) => string;
 
 /** "a, b and c". Hermes has no `Intl.ListFormat`. */
 export function listText(items: string[], joiner: 'and' | 'or') {
@@ -47,34 +48,48 @@ export function windowText(window: VisitWindow) {
 }
 
 /** The windows that are needed in any case, then the choice among the rest. */
-function missingWindowTexts(options: VisitWindow[][]) {
+function missingWindowTexts(options: VisitWindow[][], textOf: WindowWording) {
   const [first = []] = options;
   const certain = first.filter((it) => options.every((o) => o.includes(it)));
   const choices = [...new Set(options.flat())]
     .filter((it) => !certain.includes(it))
-    .map(windowText);
+    .map(textOf);
   const count = first.length - certain.length;
   const choice =
     count > 1
       ? t('diligence.someOf', { count, windows: choices.join(', ') })
       : listText([...new Set(choices)], 'or');
-  return [...certain.map(windowText), choice].filter(Boolean);
+  return [...certain.map(textOf), choice].filter(Boolean);
+}
+
+/** Without its article: "evening". */
+function shortWindowText(window: VisitWindow) {
+  const name = readyMadeNameOf(window);
+  return name ? t(`diligence.shortWindow.${name}`) : windowText(window);
+}
+
+// Before the first visit, any day will do.
+const missingDaysOf = ({ counted, missingDays }: DiligenceProgress) =>
+  counted > 0 ? missingDays : 0;
+
+function missingParts(progress: DiligenceProgress, textOf: WindowWording) {
+  const { missingAtHome, missingWindows } = progress;
+  const missingDays = missingDaysOf(progress);
+  return [
+    ...missingWindowTexts(missingWindows, textOf),
+    missingAtHome > 0 && t('diligence.atHome', { count: missingAtHome }),
+    missingDays > 0 && t('diligence.days', { count: missingDays }),
+  ].filter((part) => part !== false);
 }
 
 function stillNeeded(progress: DiligenceProgress) {
   const { required, counted, missingAtHome, missingWindows } = progress;
-  // Before the first visit, any day will do.
-  const missingDays = counted > 0 ? progress.missingDays : 0;
-  const parts = [
-    ...missingWindowTexts(missingWindows),
-    missingAtHome > 0 && t('diligence.atHome', { count: missingAtHome }),
-    missingDays > 0 && t('diligence.days', { count: missingDays }),
-  ].filter((part) => part !== false);
+  const parts = missingParts(progress, windowText);
   const count = required - counted;
   if (parts.length === 0) return t('diligence.more', { count });
   const what = listText(parts, 'and');
   const windowCount = missingWindows[0]?.length ?? 0;
-  return count > Math.max(windowCount, missingAtHome, missingDays)
+  return count > Math.max(windowCount, missingAtHome, missingDaysOf(progress))
     ? t('diligence.moreIncluding', { count, what })
     : what;
 }
@@ -87,6 +102,15 @@ export function diligenceText(progress: DiligenceProgress) {
     t('diligence.counted', { counted, count: required }),
     t('diligence.stillNeeded', { what: stillNeeded(progress) }),
   ].join(' ');
+}
+
+/** "2 of 3 visits · needs evening or weekend", for one line of a list. */
+export function shortDiligenceText(progress: DiligenceProgress) {
+  const { isMet, required, counted } = progress;
+  if (isMet) return t('diligence.met');
+  const visits = t('diligence.shortCounted', { counted, count: required });
+  const what = missingParts(progress, shortWindowText).join(', ');
+  return what ? t('diligence.needs', { visits, what }) : visits;
 }
 
 /** Why a visit may not have counted. Empty if the rule sets no gap. */
