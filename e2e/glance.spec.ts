@@ -9,6 +9,7 @@ import {
   expectAccessible,
   jobCard,
   openJob,
+  press,
   signIn,
   test,
   visibleText,
@@ -160,8 +161,7 @@ test('Photo History groups photos by attempt, and steps through them all', async
   await button(viewer, 'Next').click();
   await expect(viewer).toContainText(/Photo 3 of 3.*Vacant.*Void/);
   await expectAccessible(page);
-  await page.keyboard.press('ArrowRight');
-  await page.keyboard.press('ArrowLeft');
+  await press(page, 'ArrowRight', 'ArrowLeft');
   await expect(viewer).toContainText('Photo 2 of 3');
   await swipe(page, 120);
   await expect(viewer).toContainText('Photo 1 of 3');

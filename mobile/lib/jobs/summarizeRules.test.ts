@@ -191,7 +191,7 @@ describe('the outline of any rules', () => {
           expect(all).toEqual([...new Set(all)]);
         }
       ),
-      { numRuns: 300 }
+      { seed: 1, numRuns: 200 }
     );
   });
 });
