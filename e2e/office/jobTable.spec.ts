@@ -43,7 +43,7 @@ test('the table sorts, filters and searches, and works from the keyboard', async
   await expect(visibleText(page, '25 jobs')).toBeVisible();
   await expect(tableRows(page).nth(17)).toBeInViewport({ ratio: 1 });
   await expect(tableRows(page).first()).toContainText(
-    /Zoe LateRush.*Bayou LegalSam OrtegaOverdueFeb 3, 20200Open/
+    /Zoe LateRush.*Bayou LegalSam OrtegaOverdue2\/3\/200Open/
   );
 
   await button(page, 'Recipient').click();
