@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { type UseFormReturn, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,8 @@ export function ClosingInput({ form }: { form: UseFormReturn<WordingValues> }) {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'closing' });
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current);
   const selection = useRef<TextRange>(AT_THE_END);
   // Only set just after an insertion: a caret that is always controlled lags behind typing.
   const [placedCaret, setPlacedCaret] = useState<TextRange>();
@@ -38,13 +40,14 @@ export function ClosingInput({ form }: { form: UseFormReturn<WordingValues> }) {
     selection.current = { start: caret, end: caret };
     setPlacedCaret(selection.current);
     onChange(text);
-    form.setFocus('closing');
+    // The form's own `setFocus` waits for a timer, and a quick typist beats it.
+    input.current?.focus();
   };
 
   return (
     <>
       <Input
-        ref={ref}
+        ref={input}
         label={t('wordings.label.closing')}
         hint={t('wordings.closingHint')}
         error={fieldState.error?.message}
