@@ -27,6 +27,7 @@ export * from './evidence/papers';
 export * from './evidence/photo';
 export * from './evidence/photoAttempt';
 export * from './evidence/resending';
+export * from './evidence/sameVisit';
 export * from './evidence/standing';
 export * from './evidence/unmatched';
 export * from './evidence/visitPin';

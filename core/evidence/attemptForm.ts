@@ -1,5 +1,6 @@
 import { OUTCOMES, type Outcome } from '../common/outcomes';
 import { toZone } from '../common/zones';
+import type { JobAddress } from '../jobs/address';
 import type { Job } from '../jobs/job';
 import {
   CATALOGUE_FIELDS,
@@ -29,9 +30,10 @@ export interface FormPlan extends MergedRules {
 export function startDraft(
   job: Job,
   jobRules: Rule[],
-  { id, createdAt }: Pick<Draft, 'id' | 'createdAt'>
+  { id, createdAt }: Pick<Draft, 'id' | 'createdAt'>,
+  address?: JobAddress
 ): Draft {
-  const basis = basisOf(job, jobRules);
+  const basis = basisOf(job, jobRules, address);
   const openedAt = toZone(createdAt, basis.zoneOffsets);
   return {
     id,

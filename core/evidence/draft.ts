@@ -85,4 +85,19 @@ export interface Draft {
   disallowedExceptions?: AttemptException[];
   /** A warning for whoever goes next. */
   hazard?: string;
+  /** The other jobs at this door that Save records the same visit for. */
+  otherJobIds?: string[];
+  /** Set on such a copy. It stays on the phone, since it names another job. */
+  sameVisit?: {
+    /** The visit's first attempt. */
+    attemptId: string;
+    /** Whose attempt it was copied from. */
+    recipientName: string;
+    suggestion: OutcomeAndAnswers;
+  };
 }
+
+export type OutcomeAndAnswers = Pick<
+  Draft,
+  'outcome' | 'nonServiceReason' | 'answers'
+>;

@@ -102,8 +102,14 @@ export function doorKey(address: Address) {
   return `${building}|${unit}`;
 }
 
+const firstNumberOf = ({ addressLine }: Address) =>
+  /\d+/.exec(addressLine)?.[0];
+
 /** As `doorKey`, but an address that a server typed may lack its ZIP code. */
-export const sameDoor = (a: Address, b: Address) =>
-  a.postcode && b.postcode
+export function sameDoor(a: Address, b: Address) {
+  // This settles nearly every pair of a caseload, and far sooner than the keys.
+  if (firstNumberOf(a) !== firstNumberOf(b)) return false;
+  return a.postcode && b.postcode
     ? doorKey(a) === doorKey(b)
     : doorKey({ ...a, postcode: '' }) === doorKey({ ...b, postcode: '' });
+}

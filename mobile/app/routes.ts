@@ -12,6 +12,7 @@ import type {
 } from '@psf/core';
 
 import type { RecordSource } from '@/lib/hooks/useAttemptRecord';
+import type { AttemptTarget } from '@/lib/hooks/useInitialDraft';
 
 /** The name of the form's field to begin in. */
 type Focus = { focus?: string };
@@ -25,11 +26,7 @@ export type Routes = {
   Plan: undefined;
   AddToPlan: undefined;
   JobDetail: { jobId: string };
-  /**
-   * With `attemptId`, edits an attempt that has not been sent. `addressId` is
-   * the address to start on, and null for the job's main one.
-   */
-  NewAttempt: { jobId: string; attemptId?: string; addressId?: string | null };
+  NewAttempt: AttemptTarget;
   AttemptHistory: { jobId: string };
   AttemptRecord: RecordSource;
   /** `field` is an answer, `papers`, `address` or `exceptions`, to bring into view. */

@@ -9,6 +9,7 @@ import {
 } from '@/testing/simulation/simulatedOffices';
 
 import { jobIdOf } from './api/attemptCopies';
+import * as otherJobs from './attempts/otherJobs';
 import { AttemptQueue } from './outbox/attemptQueue';
 import { AttemptUpload } from './outbox/attemptUpload';
 import { photoIdsOf } from './outbox/records';
@@ -36,7 +37,8 @@ it(`keeps the invariants through ${RUNS} runs`, NO_TIME_LIMIT, () =>
 );
 
 /** Checks that the office's own calls show what the backend confirmed. */
-async function expectOfficeToSee({ api, hashOf }, { held, lostPhotos }) {
+async function expectOfficeToSee({ api, hashOf }, seen) {
+  const { held, lostPhotos, contentOfPhoto } = seen;
   for (const { job, isInTray, ...attempt } of held.values()) {
     if (isInTray) continue;
     const stored = await api.readAttempt(attempt.id);
@@ -44,7 +46,8 @@ async function expectOfficeToSee({ api, hashOf }, { held, lostPhotos }) {
     const photos = await api.listJobPhotos(jobIdOf(stored));
     expect(attempts.filter(({ id }) => id === attempt.id)).toEqual([stored]);
     const missing = attempt.photoIds.filter(
-      (id) => !photos.some(({ sha256 }) => sha256 === hashOf(`camera:${id}`))
+      (id) =>
+        !photos.some(({ sha256 }) => sha256 === hashOf(contentOfPhoto(id)))
     );
     expect(missing.filter((id) => !lostPhotos.has(id))).toEqual([]);
     expect(attempt.flags.includes('photoMissing')).toBe(missing.length > 0);
@@ -101,6 +104,20 @@ describe('with a fault planted in the outbox', () => {
       }
     );
     expect(await violation()).toMatch(/^Invariant 3: a photo was deleted/);
+  });
+
+  it('catches copying a visit again after a kill', async () => {
+    const { createOtherJobTracker } = otherJobs;
+    vi.spyOn(otherJobs, 'createOtherJobTracker').mockImplementation(
+      (store, isOffering) => {
+        const { listFor } = createOtherJobTracker(store, isOffering);
+        const attemptedAt = '2026-01-01T00:00:00.000Z';
+        return { listFor: (draft) => listFor({ ...draft, attemptedAt }) };
+      }
+    );
+    expect(await violation('recordTogether', 'record')).toMatch(
+      /^Invariant 2: a job got one visit twice/
+    );
   });
 
   it('catches trusting an HTML 200', async () => {

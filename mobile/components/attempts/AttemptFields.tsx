@@ -11,10 +11,13 @@ import { GpsPanel } from './GpsPanel';
 import { HazardField } from './HazardField';
 import { JobStanding } from './JobStanding';
 import { MoreDetails } from './MoreDetails';
+import { OtherJobChoices } from './OtherJobChoices';
+import { OtherJobNeeds } from './OtherJobNeeds';
 import { OutcomeChoices } from './OutcomeChoices';
 import { PhotoSection } from './PhotoSection';
 import { PlaceAndTimeNotices } from './PlaceAndTimeNotices';
 import { RuleFields } from './RuleFields';
+import { SameVisitPanel } from './SameVisitPanel';
 import { TimeField } from './TimeField';
 import { useFormScrolling } from './useFormScrolling';
 
@@ -37,13 +40,16 @@ export function AttemptFields({ scroll }: AttemptFieldsProps) {
       className="gap-5"
     >
       <JobStanding />
+      <SameVisitPanel />
       <AddressPanel />
+      <OtherJobChoices />
       <GpsPanel />
       <AddressAdvice />
       <PlaceAndTimeNotices />
       <ExceptionField kind="noGps" />
       <OutcomeChoices />
       {offersCause && <CauseField />}
+      <OtherJobNeeds />
       <PhotoSection />
       <ExceptionField kind="unsafePhoto" />
       <ExceptionField kind="noDoorAccess" />

@@ -73,13 +73,12 @@ export function AttemptForm({
   jobClientName,
   onReopen,
 }: AttemptFormProps) {
-  const { outbox, lastContact } = useUserStore();
+  const store = useUserStore();
   const [context] = useState<AttemptContextValue>(() => ({
     controller: createAttemptController(initial, {
-      outbox,
+      store,
       watchLocation,
       randomId,
-      getLastContact: lastContact.get,
     }),
     scrollTargets: new Map(),
     clientName: initial.draft.basis.clientName ?? jobClientName,
@@ -90,6 +89,7 @@ export function AttemptForm({
     controller.startGps();
     return controller.stopGps;
   }, [controller]);
+  useEffect(() => controller.watchOtherJobs(), [controller]);
 
   return (
     <AttemptContext value={context}>

@@ -1,23 +1,31 @@
 import { useEffect } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
 import { showConfirmation } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { closingText } from '@/lib/attempts/otherJobWording';
+import { nextCopyOf } from '@/lib/attempts/otherJobs';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { haptics } from '@/lib/services/haptics/haptics';
 
-import { useAttemptState } from './AttemptContext';
+import { useAttemptContext, useAttemptState } from './AttemptContext';
 
-/** Leaves once the attempt is saved, and asks before leaving loses anything. */
+/**
+ * Leaves once the attempt is saved, for the next job at this door if one is
+ * waiting. Asks before leaving loses anything.
+ */
 export function LeaveGuard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const outbox = useOutbox();
+  const { controller } = useAttemptContext();
   const id = useAttemptState(({ draft }) => draft.id);
-  const isSaved = useAttemptState(({ saveStatus }) => saveStatus === 'saved');
+  const isDone = useAttemptState(
+    ({ saveStatus }) => saveStatus === 'saved' || saveStatus === 'discarded'
+  );
   const isEdit = useAttemptState((state) => state.isEdit);
   const hasInput = useAttemptState((state) => state.hasInput);
   const hasAutosaveFailed = useAttemptState((state) => state.hasAutosaveFailed);
@@ -25,7 +33,7 @@ export function LeaveGuard() {
   // If this fails the edit stays stored, and the attempt's card says so.
   const discardEdit = () => void outbox.discardEdit(id).catch(() => undefined);
 
-  const wouldLose = !isSaved && (isEdit ? hasInput : hasAutosaveFailed);
+  const wouldLose = !isDone && (isEdit ? hasInput : hasAutosaveFailed);
   const question = useLeaveGuard(
     wouldLose,
     isEdit
@@ -38,18 +46,22 @@ export function LeaveGuard() {
   );
 
   useEffect(() => {
-    if (!isSaved) return;
-    haptics.saved();
-    showConfirmation(t('attempts.saved'));
-    navigation.goBack();
-  }, [isSaved, navigation, t]);
+    if (!isDone) return;
+    const { draft, savedCount } = controller.getState();
+    if (savedCount > 0) haptics.saved();
+    showConfirmation(closingText(savedCount));
+    const next = !isEdit && nextCopyOf(draft, outbox.snapshot());
+    if (!next) return navigation.goBack();
+    const params = { jobId: next.jobId, resumesDraft: true };
+    navigation.dispatch(StackActions.replace('NewAttempt', params));
+  }, [isDone, isEdit, controller, outbox, navigation]);
 
   useEffect(() => {
-    if (isSaved || wouldLose || !hasInput) return undefined;
+    if (isDone || wouldLose || !hasInput) return undefined;
     return navigation.addListener('beforeRemove', () =>
       showConfirmation(t('attempts.draftKept'))
     );
-  }, [isSaved, wouldLose, hasInput, navigation, t]);
+  }, [isDone, wouldLose, hasInput, navigation, t]);
 
   return question;
 }

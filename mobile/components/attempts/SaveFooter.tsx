@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
+import { saveLabel } from '@/lib/attempts/otherJobWording';
 import { missingSummary } from '@/lib/attempts/problemWording';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
@@ -61,8 +62,8 @@ function StorageError() {
 }
 
 export function SaveFooter({ onReopen }: { onReopen: ReopenForm }) {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
+  const label = useAttemptState(saveLabel);
   const isDisabled = useAttemptState(
     ({ missingPermission }) => missingPermission !== null
   );
@@ -85,7 +86,7 @@ export function SaveFooter({ onReopen }: { onReopen: ReopenForm }) {
       <StorageError />
       <MissingSummary />
       <Button
-        label={t('common.save')}
+        label={label}
         disabled={isDisabled}
         loading={isSlow}
         onPress={mustAsk ? () => setAskedBy('save') : controller.save}

@@ -6,49 +6,49 @@ import {
   type AttemptAddress,
   type Basis,
   type Draft,
-  type ExceptionKind,
   type Outcome,
-  chosenVisit,
   isVisitOf,
 } from '@psf/core';
 
-import type { Outbox } from '@/lib/outbox/types';
 import type { WatchLocation } from '@/lib/services/location/types';
+import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
 
 import type { KnownJob } from './addressList';
 import { isTypingAddress } from './addressState';
 import { createAddressTracker } from './addressTracker';
-import { toLocalTime, toTimestamp } from './attemptTime';
 import { type AutosaveState, createDraftAutosave } from './draftAutosave';
 import { type CheckedForm, checkForm, createResolver } from './formCheck';
+import { createFormInputs } from './formInputs';
 import { createPlanner } from './formPlans';
 import {
   type AttemptFormValues,
   answersToAdd,
-  exceptionName,
   toFormValues,
 } from './formValues';
 import { createGpsTracker } from './gpsTracker';
 import type { InitialDraft } from './initialDraft';
 import { createNameTyping } from './nameTyping';
+import {
+  type OtherJob,
+  type VisitStore,
+  createOtherJobTracker,
+  pickedJobs,
+} from './otherJobs';
 import { createPhotoCapture } from './photoCapture';
 import { type SaveState, createSaveFlow } from './saveFlow';
+import { saveVisit } from './saveVisit';
 
 interface AttemptServices {
-  outbox: Pick<
-    Outbox,
-    'keepDraft' | 'keepEdit' | 'keepPhoto' | 'dropPhoto' | 'save'
-  >;
+  store: VisitStore & Pick<UserStore, 'lastContact'>;
   watchLocation: WatchLocation;
   randomId(): string;
-  /** The backend's time when the phone last heard from it, in milliseconds. */
-  getLastContact(): number | null;
 }
 
 /** What the screen shows. It is derived after each change, and never edited. */
 export interface AttemptState extends CheckedForm, AutosaveState, SaveState {
   isCameraDenied: boolean;
+  otherJobs: readonly OtherJob[];
 }
 
 export type AttemptController = ReturnType<typeof createAttemptController>;
@@ -59,9 +59,10 @@ export type AttemptController = ReturnType<typeof createAttemptController>;
  */
 export function createAttemptController(
   initial: InitialDraft,
-  { outbox, watchLocation, randomId, getLastContact }: AttemptServices
+  { store, watchLocation, randomId }: AttemptServices
 ) {
   const { draft: stored } = initial;
+  const { outbox } = store;
   let { declinedBasis, jobVisits } = stored;
   const planUnder = createPlanner();
   const address = createAddressTracker({ initial, randomId, planUnder });
@@ -85,7 +86,7 @@ export function createAttemptController(
     initial,
     watchLocation,
     getLimitM: () => planFor(form.getValues('outcome')).maxAccuracyM.value,
-    getLastContact,
+    getLastContact: store.lastContact.get,
     randomId,
     onPositionsChange() {
       saveFlow.updateChoices();
@@ -104,9 +105,16 @@ export function createAttemptController(
     form,
     gps,
     address,
-    outbox,
     check,
+    discardDraft: () => outbox.discardDraft(stored.id),
+    saveDraft: (draft): Promise<number> =>
+      saveVisit(draft, pickedJobs(state.get()), { outbox, randomId }),
   });
+  // The list rests during Save, whose own copies would empty it.
+  const otherJobs = createOtherJobTracker(
+    store,
+    () => initial.mode !== 'edit' && saveFlow.state.get().saveStatus === 'idle'
+  );
   const nameTyping = createNameTyping(stored);
 
   function check(
@@ -126,12 +134,16 @@ export function createAttemptController(
     });
   }
 
-  const deriveState = (): AttemptState => ({
-    ...check(form.getValues(), nameTyping.state.get()),
-    ...autosave.state.get(),
-    ...saveFlow.state.get(),
-    isCameraDenied: camera.state.get().isDenied,
-  });
+  function deriveState(): AttemptState {
+    const checked = check(form.getValues(), nameTyping.state.get());
+    return {
+      ...checked,
+      ...autosave.state.get(),
+      ...saveFlow.state.get(),
+      isCameraDenied: camera.state.get().isDenied,
+      otherJobs: otherJobs.listFor(checked.draft),
+    };
+  }
   const state = new Observable(deriveState());
 
   let isAddingAnswers = false;
@@ -188,6 +200,8 @@ export function createAttemptController(
       // Confirming it would store an address that the server has not seen.
       if (address.get().basis !== basis) saveFlow.dismissQuestion();
     },
+    /** Returns the function that stops it. */
+    watchOtherJobs: () => otherJobs.watch(updateState),
     addressAt: address.addressAt,
     askWhichAddress: saveFlow.askWhichAddress,
     /** Null is somewhere else. */
@@ -200,20 +214,7 @@ export function createAttemptController(
     },
     leaveName: nameTyping.leaveField,
 
-    /** Takes the time field's text. Until it is whole, the last time stands. */
-    setLocalTime(text: string) {
-      const time = toTimestamp(text, address.get().basis.zoneOffsets);
-      const isPutBack = text === toLocalTime(state.get().recordedAt);
-      if (time) form.setValue('editedTime', isPutBack ? null : time);
-      form.setValue('partialTime', time ? null : text);
-    },
-
-    claimException(kind: ExceptionKind, isClaimed: boolean) {
-      form.setValue(`${exceptionName(kind)}.isClaimed`, isClaimed);
-      // Once the visit is chosen, a later reading cannot take the claim's place.
-      const visit = chosenVisit(state.get().visits);
-      if (visit && kind === 'noGps' && isClaimed) gps.choose(visit.positions);
-    },
+    ...createFormInputs({ form, gps, getState: state.get }),
 
     /** Notes that the server was offered this changed job, and did not take it. */
     keepOldDetails(offered: Basis) {
@@ -238,6 +239,7 @@ export function createAttemptController(
       nameTyping.finish();
       return saveFlow.save(options);
     },
+    discard: saveFlow.discard,
     askWhichVisit: saveFlow.askWhichVisit,
     chooseVisit: saveFlow.chooseVisit,
     dismissQuestion: saveFlow.dismissQuestion,

@@ -131,6 +131,7 @@ export function checkForm(
       : undefined,
     jobVisits: context.jobVisits,
     hazard: values.hazard || undefined,
+    otherJobIds: values.otherJobIds.length > 0 ? values.otherJobIds : undefined,
     declinedBasis: context.declinedBasis,
     outcome: values.outcome,
     nonServiceReason: values.nonServiceReason,

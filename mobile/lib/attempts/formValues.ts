@@ -7,6 +7,7 @@ import {
   type FormPlan,
   OUTCOMES,
   type Outcome,
+  type OutcomeAndAnswers,
   type TypedAddress,
   fieldKey,
   isAnswerTo,
@@ -34,6 +35,7 @@ export interface AttemptFormValues extends Pick<
   exceptions: (AttemptException & { isClaimed: boolean })[];
   typedAddress: TypedAddress;
   hazard: string;
+  otherJobIds: string[];
 }
 
 export type AnswerName = `answers.${number}.value`;
@@ -109,8 +111,19 @@ export function toFormValues(
     }),
     typedAddress: draft.typedAddress ?? BLANK_ADDRESS,
     hazard: draft.hazard ?? '',
+    otherJobIds: draft.otherJobIds ?? [],
   };
 }
+
+/** The blank answers that a suggestion can fill. What was typed stays. */
+export const suggestedAnswers = (
+  { answers }: AttemptFormValues,
+  suggestion: OutcomeAndAnswers
+) =>
+  answers.flatMap(({ field, value: typed, outcome = null }, index) => {
+    const value = storedAnswer(suggestion, field, outcome);
+    return typed === '' && value !== '' ? { index, value } : [];
+  });
 
 // Each item is copied, because react-hook-form changes its own in place.
 export const filledAnswers = ({ answers }: AttemptFormValues) =>

@@ -3,14 +3,12 @@ import type { UseFormReturn } from 'react-hook-form';
 import {
   type Draft,
   type Visit,
-  buildAttempt,
   chosenVisit,
   findVisits,
   isSameTime,
   isService,
 } from '@psf/core';
 
-import type { Outbox } from '@/lib/outbox/types';
 import { Observable } from '@/lib/storage/observable';
 
 import { isAskingAddress } from './addressState';
@@ -22,7 +20,9 @@ import { type InitialDraft, wasSavedWith } from './initialDraft';
 import { type SaveQuestion, nextSaveStep } from './saveSteps';
 
 export interface SaveState {
-  saveStatus: 'idle' | 'saving' | 'saved';
+  saveStatus: 'idle' | 'saving' | 'saved' | 'discarded';
+  /** This attempt, and those of other jobs at the door. */
+  savedCount: number;
   saveError: string | null;
   question: SaveQuestion | null;
   /** From the first blocked Save on, whatever is missing is highlighted. */
@@ -34,7 +34,9 @@ interface SaveFlowOptions {
   form: Pick<UseFormReturn<AttemptFormValues, unknown, Draft>, 'handleSubmit'>;
   gps: GpsTracker;
   address: Pick<AddressTracker, 'addressAt' | 'doRulesDiffer'>;
-  outbox: Pick<Outbox, 'save'>;
+  /** Resolves to the number of attempts that it saved. */
+  saveDraft(draft: Draft): Promise<number>;
+  discardDraft(): Promise<void>;
   check(): CheckedForm;
 }
 
@@ -43,9 +45,10 @@ const positionIds = (visit: Visit | undefined) =>
 
 /** Runs Save: submits the form, asks each question, and stores the attempt. */
 export function createSaveFlow(options: SaveFlowOptions) {
-  const { initial, form, gps, address, outbox, check } = options;
+  const { initial, form, gps, address, saveDraft, check } = options;
   const state = new Observable<SaveState>({
     saveStatus: 'idle',
+    savedCount: 0,
     saveError: null,
     question: null,
     blockedSaves: 0,
@@ -77,8 +80,7 @@ export function createSaveFlow(options: SaveFlowOptions) {
   async function store(draft: Draft) {
     state.patch({ saveStatus: 'saving', question: null, saveError: null });
     try {
-      await outbox.save(draft, buildAttempt(draft));
-      state.patch({ saveStatus: 'saved' });
+      state.patch({ savedCount: await saveDraft(draft), saveStatus: 'saved' });
     } catch (error) {
       const saveError = error instanceof Error ? error.message : `${error}`;
       state.patch({ saveStatus: 'idle', saveError });
@@ -121,6 +123,10 @@ export function createSaveFlow(options: SaveFlowOptions) {
   return {
     state,
     save,
+    async discard() {
+      await options.discardDraft();
+      state.patch({ saveStatus: 'discarded' });
+    },
     askWhichVisit() {
       const visits = visitsToChooseFrom(check());
       state.patch({

@@ -4,6 +4,7 @@ import {
   type Draft,
   type Job,
   type Rule,
+  addressesOf,
   stampWithOffset,
   startDraft,
 } from '@psf/core';
@@ -22,18 +23,40 @@ type InitialState =
   | { mode: 'jobGone' }
   | { mode: 'locked' };
 
-function blankForm(job: Job | undefined, rules: readonly Rule[]): InitialState {
+export interface AttemptTarget {
+  jobId: string;
+  /** Edits this attempt, which has not been sent. */
+  attemptId?: string;
+  /** The address that a blank form starts on. Null is the job's main one. */
+  addressId?: string | null;
+  /** Opens the job's draft without asking first. */
+  resumesDraft?: boolean;
+}
+
+function blankForm(
+  job: Job | undefined,
+  rules: readonly Rule[],
+  addressId: AttemptTarget['addressId']
+): InitialState {
   if (!job) return { mode: 'jobGone' };
-  const start = { id: randomId(), createdAt: stampWithOffset(Date.now()) };
+  const addresses = addressesOf(job);
+  const address = addresses.find(({ id }) => id === addressId);
+  const draft = startDraft(
+    job,
+    rulesForVisit(rules, job, address ?? job),
+    { id: randomId(), createdAt: stampWithOffset(Date.now()) },
+    address
+  );
+  const isChosen = address && addresses.length > 1;
   return {
     mode: 'new',
-    draft: startDraft(job, rulesForVisit(rules, job, job), start),
+    draft: isChosen ? { ...draft, addressSource: 'chosen' } : draft,
   };
 }
 
 /** Decides what New Attempt opens with: a blank form, a draft or an edit. */
-export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
-  const { jobId, attemptId } = target;
+export function useInitialDraft(target: AttemptTarget) {
+  const { jobId, attemptId, addressId, resumesDraft } = target;
   const outbox = useOutbox();
   const job = useJob(jobId);
   const rules = useRules();
@@ -41,7 +64,10 @@ export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
   const [initial, setInitial] = useState<InitialState>(() => {
     if (attemptId !== undefined) return { mode: 'loading' };
     const draft = outbox.snapshot().drafts.find((it) => it.jobId === jobId);
-    return draft ? { mode: 'resumable', draft } : blankForm(job, rules);
+    if (!draft) return blankForm(job, rules, addressId);
+    return resumesDraft
+      ? { mode: 'resumed', draft }
+      : { mode: 'resumable', draft };
   });
 
   useEffect(() => {
@@ -71,12 +97,12 @@ export function useInitialDraft(target: { jobId: string; attemptId?: string }) {
     resume,
     reopen(draft: Draft | null) {
       if (draft) resume(draft);
-      else setInitial(blankForm(job, rules));
+      else setInitial(blankForm(job, rules, addressId));
       setFormKey(formKey + 1);
     },
     async discard(draft: Draft) {
       await outbox.discardDraft(draft.id);
-      setInitial(blankForm(job, rules));
+      setInitial(blankForm(job, rules, addressId));
     },
   };
 }

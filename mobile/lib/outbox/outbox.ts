@@ -135,6 +135,8 @@ export function createOutbox(options: OutboxOptions): Outbox {
       return storage.addPhoto(photoId, temporaryUri);
     },
 
+    copyPhoto: (fromId, toId) => storage.copyPhoto(fromId, toId),
+
     dropPhoto: (photoId) =>
       queue.change(async () => {
         // A stored draft drops it first, so that it never names a missing file.

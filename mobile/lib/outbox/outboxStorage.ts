@@ -147,6 +147,12 @@ export class OutboxStorage {
     );
   }
 
+  copyPhoto(fromId: string, toId: string) {
+    const { photoFile } = this.names;
+    this.newPhotoIds.add(toId);
+    return this.device.files.copy(photoFile(fromId), photoFile(toId));
+  }
+
   /**
    * Erases the photos that no draft or unsent attempt names. It never rejects: a
    * file that stays is removed by a later `cleanUp`.

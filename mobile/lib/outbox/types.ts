@@ -74,6 +74,8 @@ export interface Outbox {
   discardDraft(id: string): Promise<void>;
   /** Takes a new photo's file for a draft or an edit. Resolves to its hash. */
   keepPhoto(photoId: string, temporaryUri: string): Promise<string>;
+  /** Gives another draft a file of its own, which outlives the first one's upload. */
+  copyPhoto(fromId: string, toId: string): Promise<void>;
   /** Erases a photo's file, unless a saved attempt still names it. */
   dropPhoto(photoId: string): Promise<void>;
   photoUri(photoId: string): Promise<string | null>;

@@ -8,6 +8,7 @@ export const pickFrom = (items, pick) => items[pick % items.length];
 /** How often each event is drawn. `Scenario` has a method for each. */
 export const USER_ACTIONS = {
   record: 8,
+  recordTogether: 3,
   edit: 4,
   remove: 3,
   amend: 3,

@@ -24,12 +24,15 @@ export class Invariants {
    * By id: `owner`; `versions`, the last saved body and any whose Save was cut
    * short since; `edits`, the same for an edit that is stored and undecided; and
    * `fate`: unsaved, saved, perhapsDeleted or deleted. Once it has synced,
-   * `receivedAt`, and `isTextGone` if the phone cannot send it again.
+   * `receivedAt`, and `isTextGone` if the phone cannot send it again. One that
+   * was saved with others has `visit`, which names the visit and the job.
    */
   told = new Map();
   /** On a job or in the review tray. */
   held = new Map();
   heldPhotos = new Map();
+  /** The content of each photo that is a copy of another. */
+  photoCopies = new Map();
   tokenOwners = new Map();
   seenSynced = new Set();
   /** Attempts that a restore took from the backend after they had synced. */
@@ -47,6 +50,8 @@ export class Invariants {
   require(number, isTrue, what) {
     if (!isTrue) this.violations.push(`Invariant ${number}: ${what}`);
   }
+
+  contentOfPhoto = (id) => this.photoCopies.get(id) ?? `camera:${id}`;
 
   launched(auth, process) {
     let unsubscribe;
@@ -97,6 +102,9 @@ export class Invariants {
     const isOnce =
       !this.held.has(id) || (this.held.get(id).isInTray && !isInTray);
     this.require(2, isOnce, 'an attempt was stored twice');
+    const isTwin = (it) => it !== id && this.told.get(it).visit === told.visit;
+    const isDoubled = told.visit && [...this.held.keys()].some(isTwin);
+    this.require(2, !isDoubled, 'a job got one visit twice');
     this.held.set(id, isInTray ? { ...body.attempt, isInTray } : reply.body);
     told.receivedAt ??= Date.parse(reply.body.receivedAt);
   }
@@ -205,7 +213,8 @@ export class Invariants {
       const isWhole = (body, contentOf) =>
         versions.some((version) => isSameVisit(version, body)) &&
         body.photoIds.every(
-          (it) => this.lostPhotos.has(it) || contentOf(it) === `camera:${it}`
+          (it) =>
+            this.lostPhotos.has(it) || contentOf(it) === this.contentOfPhoto(it)
         );
       const held = this.held.get(id);
       if (held) {

@@ -2,6 +2,7 @@ import { PASSWORD } from '@/testing/fixtures';
 
 import { anAddressChange, anAmendment } from './choices';
 import { DAY, MINUTE, USER_ACTIONS, pickFrom } from './events';
+import { saveForEveryJob } from './sameVisit';
 import { SimulatedUser } from './simulatedUser';
 import { NETWORK_FAULTS } from './simulatedWorld';
 
@@ -128,6 +129,15 @@ class Scenario extends SimulatedUser {
   async addJob() {
     await this.office.addJob(this.user);
     if (this.session) await this.act(this.session.synchronizer.run);
+  }
+
+  /** Every job has the same address until the office changes it. */
+  async recordTogether(pick, { userStore }) {
+    if (userStore.jobs.view.get().length < 3) await this.addJob();
+    const { session, invariants, world } = this;
+    if (!session) return;
+    if (pick % 3 === 0) world.stepsToKill = 1 + ((pick >> 2) % 30);
+    await this.act(() => saveForEveryJob(pick, session, invariants));
   }
 
   async backUp() {

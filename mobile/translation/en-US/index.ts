@@ -23,6 +23,7 @@ import plan from './plan';
 import profile from './profile';
 import proofs from './proofs';
 import rules from './rules';
+import sameVisit from './sameVisit';
 import settings from './settings';
 import sync from './sync';
 import table from './table';
@@ -58,6 +59,7 @@ export default {
   profile,
   proofs,
   rules,
+  sameVisit,
   settings,
   sync,
   table,

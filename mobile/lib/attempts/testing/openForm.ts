@@ -38,15 +38,15 @@ export function openForm(phone, initial, knownAtFirst) {
   let known = knownAtFirst;
   let watcher;
   const controller = createAttemptController(initial, {
-    outbox: phone.outbox,
+    store: phone.userStore,
     randomId: testId,
-    getLastContact: phone.userStore.lastContact.get,
     watchLocation(started) {
       watcher = started;
       return () => undefined;
     },
   });
   if (known) controller.setJob(known);
+  controller.watchOtherJobs();
   controller.startGps();
   watcher.onAccess('granted');
 

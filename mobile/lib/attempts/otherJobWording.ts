@@ -1,0 +1,100 @@
+import { t } from 'i18next';
+
+import {
+  type Draft,
+  answerTo,
+  findAccountWarnings,
+  isAboutTheDoor,
+  likelyOutcome,
+  planForm,
+} from '@psf/core';
+
+import { recordedTime } from '@/lib/utils/timeText';
+
+import type { AttemptState } from './attemptController';
+import { type OtherJob, pickedJobs } from './otherJobs';
+import { fieldLabel, flagLabel, outcomeText } from './wording';
+
+const MAX_NAMED = 3;
+
+/** "Ana Ruiz · Luis Ruiz", and a count of those past the third. */
+export function namesText(others: readonly OtherJob[]) {
+  const names = [...new Set(others.map(({ job }) => job.recipientName))];
+  const list = names.slice(0, MAX_NAMED).join(' · ');
+  const count = names.length - MAX_NAMED;
+  return count > 0 ? t('sameVisit.andMore', { list, count }) : list;
+}
+
+export function otherJobDetail({ job, address, hasDraft, recentAt }: OtherJob) {
+  const time = recentAt && recordedTime(recentAt, 'time', address.zoneOffsets);
+  return [
+    job.caseNumber || job.clientName,
+    hasDraft && t('sameVisit.hasDraft'),
+    time && t('sameVisit.recent', { time }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function extraNeedsOf(
+  { job, rules, visits: jobVisits }: OtherJob,
+  { draft, plan: own }: AttemptState
+) {
+  const outcome = likelyOutcome(draft, job);
+  const plan = planForm({ rules, recipientKind: job.recipientKind }, outcome);
+  const count = plan.minPhotos.value;
+  const { attemptedAt } = draft;
+  const account = { outcome, attemptedAt, answers: [], basis: job, jobVisits };
+  const needs = [
+    count > Math.max(own.minPhotos.value, draft.photos.length) &&
+      t('sameVisit.photos', { count }),
+    ...plan.fields
+      .filter(({ value }) => own.fields.every((it) => it.value !== value))
+      .map(({ value }) => fieldLabel(value)),
+    ...findAccountWarnings(account, plan).map(({ flag }) => flagLabel(flag)),
+  ];
+  return [...new Set(needs.filter(Boolean))].join(', ');
+}
+
+/** A line for each picked job whose rules will ask what this form does not. */
+export function extraNeedsText(state: AttemptState) {
+  const lines = pickedJobs(state).flatMap((other) => {
+    const needs = extraNeedsOf(other, state);
+    const name = other.job.recipientName;
+    return needs ? t('sameVisit.needsOf', { name, needs }) : [];
+  });
+  const count = lines.length - MAX_NAMED;
+  const rest = count > 0 ? [t('sameVisit.moreNeeds', { count })] : [];
+  return [...lines.slice(0, MAX_NAMED), ...rest].join('\n');
+}
+
+/** False once the outcome is one that each job must confirm for itself. */
+export const isOutcomeShared = (draft: Draft) =>
+  !draft.outcome ||
+  (draft.outcome === 'nonservice' && !draft.nonServiceReason) ||
+  isAboutTheDoor(draft);
+
+export function saveLabel(state: AttemptState) {
+  const count = pickedJobs(state).length;
+  if (count === 0) return t('common.save');
+  return isOutcomeShared(state.draft)
+    ? t('sameVisit.saveAll', { count: count + 1 })
+    : t('sameVisit.saveThenNext');
+}
+
+/** "Substitute: Maria Alvarez". Empty once the form has an outcome. */
+export function suggestionText({ outcome: chosen, sameVisit }: Draft) {
+  const suggestion = sameVisit?.suggestion;
+  if (chosen || !suggestion?.outcome) return '';
+  const outcome = outcomeText({ ...suggestion, outcome: suggestion.outcome });
+  const name = answerTo(suggestion, 'personServed');
+  return name ? t('sameVisit.takenBy', { outcome, name }) : outcome;
+}
+
+/** The toast as a form closes. None is saved when its job is left out. */
+export function closingText(savedCount: number) {
+  if (savedCount === 0) return t('sameVisit.leftOut');
+  return savedCount === 1
+    ? t('attempts.saved')
+    : t('sameVisit.saved', { count: savedCount });
+}

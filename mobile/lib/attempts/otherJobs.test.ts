@@ -1,0 +1,130 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { aDraft, aJob } from '@/testing/fixtures';
+import { settle } from '@/testing/testPhone';
+
+import '@/translation';
+
+import { extraNeedsText, saveLabel } from './otherJobWording';
+import {
+  ANA,
+  JOSE,
+  bodiesOn,
+  chooseReason,
+  jobsWithDrafts,
+  openAtDoor,
+  openDoor,
+} from './testing/openDoor';
+import { JOB, workAt } from './testing/openForm';
+
+beforeEach(() => {
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.UTC(2027, 0, 4, 16) });
+});
+afterEach(() => vi.useRealTimers());
+
+const offered = (form) => form.state.otherJobs.map(({ job }) => job.id);
+
+it('offers the open jobs at this door, and no other', async () => {
+  const { addressLine, city, state, postcode } = JOB;
+  const door = workAt(0, { addressLine, city, state, postcode });
+  const atWork = aJob({ addressLine: '5 Oak St', otherAddresses: [door] });
+  const form = await openDoor({
+    jobs: [
+      JOSE,
+      atWork,
+      aJob({ addressLine: '901 Bagby St Apt 2' }),
+      aJob({ addressLine: '903 Bagby St' }),
+      aJob({ status: 'served' }),
+      aJob({ isRuledOut: true, otherAddresses: [workAt(4000)] }),
+    ],
+  });
+  expect(offered(form).toSorted()).toEqual([JOSE.id, atWork.id].toSorted());
+
+  await chooseReason(form);
+  await form.controller.save();
+  expect(form.state.savedCount).toBe(3);
+  expect(bodiesOn(form.phone, atWork)[0].basis).toMatchObject({
+    addressId: door.id,
+    county: 'Fort Bend County',
+  });
+});
+
+it('offers those of the address that the form is at', async () => {
+  const form = await openDoor();
+  await form.chooseAddress();
+  await form.typeAddress({ addressLine: '7 Elm St', city: 'Houston' });
+  expect(offered(form)).toEqual([]);
+  expect(saveLabel(form.state)).toBe('Save');
+});
+
+it('drops a job that is cancelled while the form is open', async () => {
+  const form = await openDoor();
+  const { phone } = form;
+  expect(saveLabel(form.state)).toBe('Save for 3 jobs');
+  phone.backend.data.putJob({ ...ANA, status: 'cancelled', version: 2 });
+  await phone.setOffline(false);
+  await phone.session.synchronizer.run();
+  await settle();
+  expect(offered(form)).toEqual([JOSE.id]);
+  expect(saveLabel(form.state)).toBe('Save for 2 jobs');
+});
+
+it('leaves alone a job that is served or has a draft on this phone', async () => {
+  const form = await openDoor();
+  const { phone } = form;
+  const own = aDraft(JOSE, { outcome: 'posted' });
+  await phone.outbox.keepDraft(own);
+  await phone.saveAttempt(ANA, { outcome: 'personal' });
+  expect(form.state.otherJobs).toMatchObject([{ job: JOSE, hasDraft: true }]);
+
+  await chooseReason(form);
+  await form.controller.save();
+  expect(form.state.savedCount).toBe(1);
+  expect(phone.outbox.snapshot().drafts).toEqual([own]);
+});
+
+it('asks before it gives a job a second attempt within minutes', async () => {
+  const first = await openDoor();
+  await first.setValue('otherJobIds', []);
+  await chooseReason(first);
+  await first.controller.save();
+
+  vi.setSystemTime(Date.now() + 120_000);
+  const form = openAtDoor(first.phone, JOSE);
+  await form.takePhoto();
+  await chooseReason(form);
+  await form.setValue('otherJobIds', [JOB.id, ANA.id]);
+  await form.controller.save();
+  expect(bodiesOn(form.phone, JOB)).toHaveLength(1);
+  expect(bodiesOn(form.phone, ANA)).toHaveLength(1);
+  expect(jobsWithDrafts(form.phone)).toEqual([JOB.id]);
+});
+
+it('offers nothing in an edit', async () => {
+  const form = await openDoor();
+  await form.setValue('otherJobIds', []);
+  await chooseReason(form);
+  await form.controller.save();
+  expect(offered(await form.edit())).toEqual([]);
+});
+
+it('says at the door what the other jobs will ask for', async () => {
+  const forJose = { clientId: JOSE.clientId };
+  const form = await openDoor({
+    rules: [
+      { ...forJose, minPhotos: 2, requiredFields: ['vehicles'] },
+      { ...forJose, appliesTo: 'substitute', diligence: { visits: 2 } },
+    ],
+  });
+  await chooseReason(form);
+  expect(extraNeedsText(form.state)).toBe(
+    'Jose Alvarez: 2 photos, Vehicles seen'
+  );
+
+  await form.takePhoto();
+  await form.setValue('outcome', 'personal');
+  expect(extraNeedsText(form.state)).toBe(
+    'Jose Alvarez: Vehicles seen, Too few earlier visits'
+  );
+  expect(saveLabel(form.state)).toBe('Save, then the next job');
+});
