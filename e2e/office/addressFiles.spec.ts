@@ -78,6 +78,12 @@ test('an uploaded file renews a pin, which an open editor then keeps', async ({
     ...{ lat, lon, pinSource: 'point' },
     recipientName: 'Jordan B. Avery',
   });
+
+  await visibleText(page, IN_HARRIS).click();
+  await button(page, 'Use Harris County').click();
+  await save(page);
+  await expect(visibleText(page, 'No address files yet')).toBeVisible();
+  await expect(visibleText(page, '1 address to check')).toBeHidden();
 });
 
 test('one click adopts a visit’s position, and the editor undoes it', async ({

@@ -31,7 +31,11 @@ function useUpdateJobCache() {
           })),
         }
     );
-    for (const queryKey of [officeKeys.searches, officeKeys.queues]) {
+    for (const queryKey of [
+      officeKeys.searches,
+      officeKeys.queues,
+      officeKeys.pinDoubts(),
+    ]) {
       void queryClient.invalidateQueries({ queryKey });
     }
     void refreshDownloads();
