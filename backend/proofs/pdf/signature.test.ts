@@ -7,7 +7,7 @@ import {
   upTo,
   wordsUpTo,
 } from '../../testing/proofDocuments';
-import { signatureShapes } from './draw/signature';
+import { placeStrokes } from './draw/signature';
 import { layOut } from './layout';
 
 describe('the signature never stands alone', () => {
@@ -70,21 +70,17 @@ describe('the signature never stands alone', () => {
   });
 });
 
-test('a signature keeps its shape, and a touch is a dot', () => {
+test('a signature keeps its shape', () => {
   const place = { kind: 'signature', x: 100, y: 200, width: 150 } as const;
   const stroke = [
     [0, 0],
     [1, 1],
   ];
-  const [line, dot, ...rest] = signatureShapes(place, [
-    stroke,
-    [],
-    [[0.5, 0.5]],
+  expect(placeStrokes(place, [stroke, [[0.5, 0.5]]])).toEqual([
+    [
+      { x: 100, y: 143 },
+      { x: 250, y: 203 },
+    ],
+    [{ x: 175, y: 173 }],
   ]);
-  expect(line.points).toEqual([
-    { x: 100, y: 143 },
-    { x: 250, y: 203 },
-  ]);
-  expect(dot).toMatchObject({ type: 'ellipse', x: 175, y: 173 });
-  expect(rest).toEqual([]);
 });

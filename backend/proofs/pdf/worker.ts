@@ -13,7 +13,9 @@ export const makePdf = async (input: PdfInput) =>
   handBack(await writePdf(input));
 
 export const drawFirstPage = async (input: PdfInput) =>
-  handBack(await rasterize(await writePdf(input), 1));
+  handBack(
+    await rasterize(await writePdf({ ...input, isForPicture: true }), 1)
+  );
 
 export async function drawKeptPage(input: Parameters<typeof rasterizeKept>[0]) {
   const pixels = await rasterizeKept(input);

@@ -2,13 +2,12 @@ import { finished } from 'node:stream/promises';
 
 import { release } from '../bytes';
 
-const ROOM_FOR_TEXT = 2 ** 19;
 /** A chunk of this size is a photo's, or a font's. */
 const WORTH_RELEASING = 2 ** 16;
 
 /** Joins a PDF as it is written, so that its photos are not all held twice. */
-export async function collect(pdf: NodeJS.ReadableStream, photoBytes: number) {
-  let bytes = new Uint8Array(photoBytes + ROOM_FOR_TEXT);
+export async function collect(pdf: NodeJS.ReadableStream, likelyBytes: number) {
+  let bytes = new Uint8Array(likelyBytes);
   let length = 0;
   pdf.on('data', (chunk: Uint8Array) => {
     if (length + chunk.length > bytes.length) {

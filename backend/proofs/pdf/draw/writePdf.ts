@@ -1,19 +1,18 @@
-// Hands pages that are already laid out to pdfmake.
+// Draws pages that are already laid out. pdfmake opens the document, and the
+// PDFKit under it draws: pdfmake would hold every word of every page in memory.
 import { setImmediate } from 'node:timers/promises';
 import pdfmake from 'pdfmake';
-import type { CanvasElement, Content } from 'pdfmake/interfaces';
 
 import type { Strokes } from '@psf/core';
 
 import { readStaged, release } from '../bytes';
 import { photoMarks } from '../layout/exhibits';
 import { draftNotice, watermark } from '../layout/margins';
-import { type EmbeddedPhoto, type Mark, PAGE, type Page } from '../marks';
-import { openFont } from '../text/shaping';
+import { type EmbeddedPhoto, type MarkOf, PAGE, type Page } from '../marks';
 import { collect } from './collect';
 import { outlineDrawer } from './outlines';
-import { signatureShapes } from './signature';
-import { hiddenTextContent, textContent } from './text';
+import { drawSignature } from './signature';
+import { drawHiddenText, drawText } from './text';
 
 export interface PdfOptions {
   isDraft: boolean;
@@ -27,44 +26,33 @@ export interface PdfInput extends PdfOptions {
   subject: string;
   pages: Page[];
   photos: EmbeddedPhoto[];
+  /** It will only be looked at, and never searched or kept. */
+  isForPicture?: boolean;
 }
 
 const RULE_WIDTH = 0.6;
+/** Room that is never written takes no memory, but outgrowing it copies every photo. */
+const BYTES_FOR_A_PAGE = 2 ** 18;
 
 // Fonts and photos are given as bytes, so there is nothing to fetch or open.
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(() => false);
 
-const shapes = (canvas: CanvasElement[]): Content[] =>
-  canvas.length > 0 ? [{ canvas, absolutePosition: { x: 0, y: 0 } }] : [];
+type Pdf = PDFKit.PDFDocument;
 
-function contentOf(mark: Mark, strokes: Strokes): Content[] {
-  const { x, y } = mark;
-  if ('font' in mark && mark.kind !== 'outline') {
-    pdfmake.addFonts({ [mark.font]: { normal: openFont(mark.font).bytes } });
-  }
-  switch (mark.kind) {
-    case 'text':
-      return [textContent(mark)];
-    case 'hiddenText':
-      return hiddenTextContent(mark);
-    case 'signature':
-      return shapes(signatureShapes(mark, strokes));
-    case 'rule': {
-      const end = { x2: x + mark.width, y2: y + mark.height };
-      return shapes([
-        { type: 'line', x1: x, y1: y, ...end, lineWidth: RULE_WIDTH },
-      ]);
-    }
-    case 'box': {
-      const { width: w, height: h, fill: color, edge: lineColor } = mark;
-      return shapes([
-        { type: 'rect', x, y, w, h, color, lineColor, lineWidth: RULE_WIDTH },
-      ]);
-    }
-    default:
-      return [];
-  }
+function drawRule(pdf: Pdf, { x, y, width, height }: MarkOf<'rule'>) {
+  pdf.lineWidth(RULE_WIDTH);
+  pdf
+    .moveTo(x, y)
+    .lineTo(x + width, y + height)
+    .stroke('black');
+}
+
+function drawBox(pdf: Pdf, { x, y, width, height, fill, edge }: MarkOf<'box'>) {
+  pdf.lineWidth(RULE_WIDTH).rect(x, y, width, height);
+  if (!fill) pdf.stroke(edge ?? 'black');
+  else if (edge) pdf.fillAndStroke(fill, edge);
+  else pdf.fill(fill);
 }
 
 function findPhoto({ photos }: PdfInput, id: string) {
@@ -82,57 +70,56 @@ const completed = (page: Page, input: PdfInput) => [
   ...(input.isDraft ? [...draftNotice(), ...watermark()] : []),
 ];
 
-/** pdfmake would hash each photo, and write out each outline anew. PDFKit does not. */
-async function drawOver(
-  pdf: PDFKit.PDFDocument,
-  pages: Page[],
-  input: PdfInput
-) {
+async function drawPicture(pdf: Pdf, mark: MarkOf<'picture'>, input: PdfInput) {
+  const { x, y, width, height, photoId } = mark;
+  const bytes = readStaged(findPhoto(input, photoId));
+  pdf.image(bytes, x, y, { width, height });
+  release(bytes);
+  // Lets the stream pass this photo on before it takes the next.
+  await setImmediate();
+}
+
+async function drawPages(pdf: Pdf, input: PdfInput) {
   const drawOutline = outlineDrawer(pdf);
-  for (const [index, page] of pages.entries()) {
-    pdf.switchToPage(index);
-    pdf.opacity(1);
-    for (const mark of page) {
+  for (const [index, page] of input.pages.entries()) {
+    if (index > 0) pdf.addPage();
+    for (const mark of completed(page, input)) {
+      if (mark.kind === 'text') drawText(pdf, mark, input.isForPicture);
+      if (mark.kind === 'hiddenText' && !input.isForPicture) {
+        drawHiddenText(pdf, mark);
+      }
       if (mark.kind === 'outline') drawOutline(mark);
-      if (mark.kind !== 'picture') continue;
-      const { x, y, width, height, photoId } = mark;
-      const bytes = readStaged(findPhoto(input, photoId));
-      pdf.image(bytes, x, y, { width, height });
-      release(bytes);
-      // Lets the stream pass this photo on before it takes the next.
-      await setImmediate();
+      if (mark.kind === 'rule') drawRule(pdf, mark);
+      if (mark.kind === 'box') drawBox(pdf, mark);
+      if (mark.kind === 'picture') await drawPicture(pdf, mark, input);
+      if (mark.kind === 'signature')
+        drawSignature(pdf, mark, input.strokes ?? []);
     }
+    await setImmediate();
   }
+  pdf.end();
 }
 
 export async function writePdf(input: PdfInput) {
-  const { title, author, subject, createdAt, isDraft, strokes } = input;
-  const pages = input.pages.map((page) => completed(page, input));
-  const pdf = pdfmake.createPdf(
-    {
-      version: '1.7',
-      language: 'en-US',
-      displayTitle: true,
-      info: {
-        ...{ title: isDraft ? `DRAFT: ${title}` : title, author, subject },
-        creator: 'Process Server Field',
-        creationDate: createdAt,
-        modDate: createdAt,
-      },
-      pageSize: { ...PAGE },
-      pageMargins: 0,
-      content: pages.map((page, index) => ({
-        stack: page.flatMap((mark) => contentOf(mark, strokes ?? [])),
-        pageBreak: index > 0 ? 'before' : undefined,
-      })),
+  const { title, author, subject, createdAt, isDraft } = input;
+  const pdf = pdfmake.createPdf({
+    version: '1.7',
+    language: 'en-US',
+    displayTitle: true,
+    info: {
+      ...{ title: isDraft ? `DRAFT: ${title}` : title, author, subject },
+      creator: 'Process Server Field',
+      creationDate: createdAt,
+      modDate: createdAt,
     },
-    { bufferPages: true }
-  );
+    pageSize: { ...PAGE },
+    content: [],
+  });
   const stream = await pdf.getStream();
   const photoBytes = input.photos.reduce((sum, it) => sum + it.length, 0);
   const [bytes] = await Promise.all([
-    collect(stream, photoBytes),
-    drawOver(stream, pages, input).then(() => stream.end()),
+    collect(stream, photoBytes + input.pages.length * BYTES_FOR_A_PAGE),
+    drawPages(stream, input),
   ]);
   return bytes;
 }
