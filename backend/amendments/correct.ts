@@ -13,12 +13,12 @@ import {
 } from '@psf/core';
 
 import { snapshotAt } from '../attempts/record';
+import { ruleFlagsOf } from '../attempts/ruleFlags';
 import { withoutAttempt } from '../attempts/standing';
 import type { Db } from '../db';
 import { HttpError, invalid } from '../http/errors';
 import type { StoredJob } from '../jobs/rows';
 import { mayReadJob } from '../jobs/saveJob';
-import { ruleFlagsOf } from './ruleFlags';
 
 function requirePossibleTime(
   { receivedAt }: AmendedAttempt,

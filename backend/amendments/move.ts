@@ -13,10 +13,10 @@ import {
 
 import { isClosedTo } from '../attempts/jobEffects';
 import { snapshotAt } from '../attempts/record';
+import { ruleFlagsOf } from '../attempts/ruleFlags';
 import type { Db } from '../db';
 import { invalid } from '../http/errors';
 import type { StoredJob } from '../jobs/rows';
-import { ruleFlagsOf } from './ruleFlags';
 
 const headingOf = ({
   id,

@@ -12,6 +12,7 @@ import {
   applyAmendments,
 } from '@psf/core';
 
+import { seenBy } from '../attempts/amendmentsSeenBy';
 import { addToJob, removeFromJob, updateOnJob } from '../attempts/jobEffects';
 import { findAttempt, lockAttempt, saveAmendments } from '../attempts/queries';
 import { type Db, inTransaction } from '../db';
@@ -38,7 +39,7 @@ export async function readAttempt(db: Db, caller: User, id: string) {
   if (!(await hasAuthorRights(db, caller, attempt))) {
     await requireJobReader(db, caller, attempt.jobId);
   }
-  return original;
+  return seenBy(caller)(original);
 }
 
 /** The job that the attempt is on, and the one that it will be on. */

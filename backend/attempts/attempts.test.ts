@@ -40,7 +40,7 @@ describe('uploading an attempt', () => {
       notes: `"quoted"\n'); drop table jobs; -- 🙂 \\u0000 <b>`,
       details: [{ field: 'a.b["c"]', value: ' yes ' }],
       fixAt: '2025-03-01T21:29:30-06:00',
-      flags: ['timeEdited'],
+      flags: ['timeEdited', 'nameDiffers'],
       basis: basisOf(job, [rule]),
     });
     const { status, body } = await upload(attempt);

@@ -29,6 +29,8 @@ export interface AttemptUpload {
   receivedAt: Date;
   /** Photos that nobody has any more. The attempt is stored without them. */
   missingPhotos?: MissingPhoto[];
+  /** A restore took it, and its phone has sent it again. */
+  isResent?: boolean;
   /** Set when a coordinator files the attempt after review. */
   filing?: Decision;
 }
@@ -97,7 +99,9 @@ export function buildRecord(upload: AttemptUpload, to: Destination): Attempt {
 
 const withoutBackendFlags = (attempt: Attempt) => ({
   ...attempt,
-  flags: attempt.flags.filter((flag) => !(flag in BACKEND_FLAGS)),
+  flags: attempt.flags.filter(
+    (flag) => !(flag in BACKEND_FLAGS) && !attempt.raisedFlags?.includes(flag)
+  ),
 });
 
 /**
@@ -107,8 +111,7 @@ const withoutBackendFlags = (attempt: Attempt) => ({
 export function isReplayOf(upload: AttemptUpload, stored: Attempt) {
   const sent = { ...stored, ...submittedFields(upload) };
   return (
-    // Either side can raise `clockSkew` and `photoMissing`, but one that a
-    // phone sent was stored.
+    // Either side can raise most flags, but one that a phone sent was stored.
     sent.flags.every((flag) => stored.flags.includes(flag)) &&
     matchesStored(withoutBackendFlags(sent), withoutBackendFlags(stored))
   );

@@ -14,6 +14,7 @@ import { cursorSchema, singlePage } from '../http/paging';
 import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
+import { seenBy } from './amendmentsSeenBy';
 import {
   countAttemptsToReview,
   listAssignedAttempts,
@@ -63,7 +64,8 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
 
   app.get('/attempts', SIGNED_IN, async (request) => {
     if (asksForOwnList(request)) {
-      return singlePage(await listAssignedAttempts(db, request.caller.id));
+      const attempts = await listAssignedAttempts(db, request.caller.id);
+      return singlePage(attempts.map(seenBy(request.caller)));
     }
     const query = readInput(feedQuerySchema, request.query);
     const page = await listIncomingAttempts(db, query);
@@ -72,7 +74,9 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
       : page;
   });
 
-  app.get('/jobs/:id/attempts', SIGNED_IN, async (request) =>
-    singlePage(await listJobAttempts(db, request.caller, readIdParam(request)))
-  );
+  app.get('/jobs/:id/attempts', SIGNED_IN, async (request) => {
+    const { caller } = request;
+    const attempts = await listJobAttempts(db, caller, readIdParam(request));
+    return singlePage(attempts.map(seenBy(caller)));
+  });
 }

@@ -30,6 +30,7 @@ import {
 } from './queries';
 import { type AttemptUpload, buildRecord, isReplayOf } from './record';
 import { receiptIfFiled, requireNotVoided } from './reviewed';
+import { withArrivalFlags } from './ruleFlags';
 
 export {
   listAssignedAttempts,
@@ -63,7 +64,8 @@ export async function storeNewAttempt(trx: Db, upload: AttemptUpload) {
     throw neverAssigned();
   }
   const isClosed = await isClosedTo(trx, job, input);
-  const attempt = buildRecord(upload, { job, isClosed });
+  const record = buildRecord(upload, { job, isClosed });
+  const attempt = await withArrivalFlags(trx, record, job, upload);
   if (!filing) await requireUploadedPhotos(trx, attempt);
   if (!(await insertAttempt(trx, attempt, job))) throw idTaken('attempt');
 
@@ -130,7 +132,7 @@ export async function storeResentAttempt(
   requireAuthor(upload);
   const attempt = { ...upload.input, userId: upload.user.id };
   const missingPhotos = await rejoinPhotos(stores, attempt, photos);
-  return storeAttempt(stores.db, { ...upload, missingPhotos });
+  return storeAttempt(stores.db, { ...upload, missingPhotos, isResent: true });
 }
 
 export async function listJobAttempts(db: Db, caller: User, jobId: string) {

@@ -8,6 +8,7 @@ import {
   snapshotOfAddress,
 } from '@psf/core';
 
+import { seenBy } from '../attempts/amendmentsSeenBy';
 import { listAttemptsEverOn } from '../attempts/queries';
 import type { Db } from '../db';
 import { listStoredEvents } from '../jobs/events';
@@ -63,7 +64,10 @@ export async function listJobEvents(db: Db, caller: User, jobId: string) {
   );
   const briefs = new Map<string, AttemptBrief>();
   const arrivals: JobEvent[] = [];
-  for (const attempt of await listAttemptsEverOn(db, jobId, amendedIds)) {
+  const attempts = (await listAttemptsEverOn(db, jobId, amendedIds)).map(
+    seenBy(caller, jobId)
+  );
+  for (const attempt of attempts) {
     const brief = briefOf(attempt, jobId);
     briefs.set(attempt.id, brief);
     if (attempt.jobId === jobId) arrivals.push(arrivalOf(attempt, brief));
@@ -72,7 +76,11 @@ export async function listJobEvents(db: Db, caller: User, jobId: string) {
     if (event.kind !== 'amended') return [event];
     const { attemptId, ...rest } = event;
     const attempt = briefs.get(attemptId);
-    return attempt ? [{ ...rest, attempt }] : [];
+    // The event's own copy may tell of another job.
+    const amendment = attempts
+      .find(({ id }) => id === attemptId)
+      ?.amendments?.find(({ id }) => id === event.amendment.id);
+    return attempt && amendment ? [{ ...rest, attempt, amendment }] : [];
   });
   return mergeByTime(changes, arrivals);
 }

@@ -104,8 +104,8 @@ export type AmendmentContent =
       jobId: string;
       from: JobHeading;
       to: JobHeading;
-      /** Where the attempt was made, and how far its fix is from there. */
-      address: AttemptAddress;
+      /** Where the attempt was made. Left out for one who may not read that job. */
+      address?: AttemptAddress;
       distanceM: number | null;
       flags: string[];
     };

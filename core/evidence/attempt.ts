@@ -175,6 +175,8 @@ export const attemptSchema = commonSchema.shape({
   receivedAt: instant().required(),
   // Left out when there are none.
   missingPhotos: array(missingPhotoSchema.required()),
+  // Those of `flags` that its sender left out, and the backend's check of it raised.
+  raisedFlags: array(string().required()),
   // Only on an attempt that a coordinator filed after review.
   filing: decisionSchema.optional().default(undefined),
   hazard: string().nullable(),

@@ -20,7 +20,12 @@ export const PHONE_FLAGS = [
 ] as const;
 export type PhoneFlag = (typeof PHONE_FLAGS)[number];
 
-const FLAGS = [...PHONE_FLAGS, 'jobClosed', 'jobChanged'] as const;
+const FLAGS = [
+  ...PHONE_FLAGS,
+  'jobClosed',
+  'jobChanged',
+  'sentAfterRestore',
+] as const;
 export type Flag = (typeof FLAGS)[number];
 
 /** False for a flag that a later release added. */

@@ -114,6 +114,7 @@ function factSentences(
     case 'mockLocation':
     case 'photoElsewhere':
     case 'photoMissing':
+    case 'sentAfterRestore':
       return [t(`incoming.reason.${flag}`, times)];
     case 'jobChanged':
       return [

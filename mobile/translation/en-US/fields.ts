@@ -132,6 +132,7 @@ export default {
     clockSkew: 'Phone clock was off',
     jobClosed: 'Arrived after the job closed',
     jobChanged: 'Job changed since',
+    sentAfterRestore: 'Sent again after a restore',
   } satisfies Record<Flag, string>,
   addressKind: { home: 'Home', work: 'Work', other: 'Other' },
   noPin: 'Added at the door: no distance',

@@ -35,6 +35,8 @@ export default {
     correctedOnClosed:
       'It was corrected to a service {{time}}, after the job closed.',
     diligentNow: 'The visits that the job has now do not fall short.',
+    sentAfterRestore:
+      'A restored backup lacked this service, so its phone sent it again as first recorded. If it had been corrected, voided or moved, do that again.',
     jobChanged: 'It was recorded for {{name}}, {{address}}.',
     jobNow: 'The job is now for {{name}}, {{address}}.',
     statement: 'Statement: {{statement}}',
