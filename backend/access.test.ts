@@ -212,7 +212,7 @@ const ROUTES: [string, string[], (() => unknown)?][] = [
     () => newUnmatched({ reason: 'A test' }),
   ],
   ['DELETE /unmatched-attempts/:id/void', OFFICE, newUnmatched],
-  ...(await proofAccessRoutes(people, former)),
+  ...(await proofAccessRoutes(people, former, backend)),
 ];
 
 it('has every route in the table', async () => {

@@ -1,8 +1,9 @@
 // When a signed proof is outdated, and when it is not.
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { SERVED, mailingInput } from '../testing/office';
 import { startProofOffice } from '../testing/proofOffice';
+import { findProof } from './queries';
 
 const proofOffice = await startProofOffice();
 const { office, server, addServer, addServed, addCase, upload } = proofOffice;
@@ -153,4 +154,63 @@ it('says nothing of a change to a part of the profile that it does not print', a
   await sign(job);
   await server.put(`/users/${server.id}`, { profile: { address: '9 New St' } });
   expect((await proofOf(job)).notices).toEqual([]);
+});
+
+describe('a declaration of non-service', () => {
+  const SERVED_SINCE = [
+    'It declares non-service, and the record now has a service.',
+  ];
+
+  async function addDeclared() {
+    const job = await addCase();
+    await upload(job, EARLIER);
+    await changeStatus(job, 'nonserved');
+    const signed = await sign(job, 'diligence');
+    return { job, signed };
+  }
+
+  it('is outdated and awaited while a later service stands', async () => {
+    const { job } = await addDeclared();
+    const service = await upload(job, SERVED);
+    expect(await proofOf(job, 'diligence')).toMatchObject({
+      state: 'outdated',
+      changes: SERVED_SINCE,
+      title: 'Amended Declaration of Diligence',
+    });
+    expect(await wordsOf(job, 'diligence')).toContain(
+      'It no longer declares non-service, since the company’s records now show a service.'
+    );
+    const { awaitedProofs } = (await server.get('/jobs?assigned=me')).body;
+    expect(awaitedProofs).toContainEqual(
+      expect.objectContaining({ jobId: job.id, reason: 'outdated' })
+    );
+
+    await amend(service, 'void');
+    expect(await changesOf(job, 'diligence')).toEqual([]);
+    await amend(service, 'reinstate');
+    await sign(job, 'diligence');
+    expect((await proofOf(job, 'diligence')).state).toBe('signed');
+  });
+
+  it('stays current on a job that is only reopened', async () => {
+    const { job } = await addDeclared();
+    await changeStatus(job, 'open');
+    expect(await changesOf(job, 'diligence')).toEqual([]);
+  });
+
+  it('is known by its title if an earlier release signed it', async () => {
+    const { job, signed } = await addDeclared();
+    const { db } = proofOffice.backend;
+    const { isNonService, isServed, ...facts } = (
+      await findProof(db, signed.id)
+    ).proof.facts;
+    await db
+      .updateTable('proofs')
+      .set({ facts: JSON.stringify(facts) })
+      .where('id', '=', signed.id)
+      .execute();
+    expect(await changesOf(job, 'diligence')).toEqual([]);
+    await upload(job, SERVED);
+    expect(await changesOf(job, 'diligence')).toEqual(SERVED_SINCE);
+  });
 });

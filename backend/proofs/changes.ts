@@ -84,6 +84,11 @@ export function listChanges(signed: ProofFacts, now: ProofFacts) {
       'A mailing was taken out.',
       'withdraws a mailing',
     ],
+    [
+      signed.isNonService && now.isServed === true,
+      'It declares non-service, and the record now has a service.',
+      'no longer declares non-service, since the company’s records now show a service',
+    ],
   ];
   return changes.flatMap(([applies, shown, printed]) =>
     applies ? { shown, printed } : []

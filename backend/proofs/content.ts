@@ -17,6 +17,7 @@ import type { Db } from '../db';
 import { zoneOffsetsOf } from '../geocoding';
 import { findPhotos } from '../photos/queries';
 import { sha256Of } from '../sha256';
+import { findLastRestore } from '../unusedPhotos/queries';
 import { readUser } from '../users/service';
 import {
   type DoorTime,
@@ -45,8 +46,6 @@ export interface PhotoFacts {
 export interface ProofContent {
   kind: ProofKind;
   facts: ProofFacts;
-  /** The office has closed the job without a service. */
-  hasFailed: boolean;
   /** Oldest first. */
   earlier: StoredProof[];
   signer: { name: string; address: string; dateOfBirth: string | null };
@@ -56,10 +55,14 @@ export interface ProofContent {
   wording: Wording;
   /** In the order of the attempts. */
   photos: PhotoFacts[];
+  /** Those that the office has recorded as lost. They are not among `photos`. */
+  lostPhotos: PhotoFacts[];
   doors: Door[];
   /** The last door's, which is also taken for the place of signing. */
   timeZone: string;
   today: string;
+  /** When the office last restored a backup. */
+  restoredAt: number | null;
 }
 
 async function loadPhotos(
@@ -106,7 +109,8 @@ export async function loadContent(
   db: Db,
   record: JobRecord,
   { userId, kind, versions }: ProofStanding,
-  facts: ProofFacts
+  facts: ProofFacts,
+  lostPhotoIds: string[]
 ): Promise<ProofContent> {
   const { job } = record;
   const settings = await readSettings(db);
@@ -119,9 +123,10 @@ export async function loadContent(
   }));
   const doors = addresses.map(({ state, county }) => ({ state, county }));
   const timeZone = addresses.at(-1)?.timeZone ?? 'UTC';
+  const photos = await loadPhotos(db, record, facts);
+  const isLost = ({ file }: PhotoFacts) => lostPhotoIds.includes(file.id);
   return {
     ...{ kind, facts, doors, timeZone },
-    hasFailed: job.status === 'nonserved',
     earlier: versions,
     signer: {
       name,
@@ -131,7 +136,9 @@ export async function loadContent(
     licenses: licensesAt(doors, profile.licenses),
     company: companyIn(settings),
     wording: wordingIn(settings, facts.caption.jurisdiction),
-    photos: await loadPhotos(db, record, facts),
+    photos: photos.filter((photo) => !isLost(photo)),
+    lostPhotos: photos.filter(isLost),
+    restoredAt: (await findLastRestore(db))?.restoredAt ?? null,
     today: stampInZone(Date.now(), zoneOffsetsOf(timeZone)).slice(0, 10),
   };
 }

@@ -11,26 +11,26 @@ import type { JobRecord } from './facts';
 import { loadJobRecord } from './jobRecords';
 import { listMissing } from './missing';
 import { type ProofStanding, exists, standingOfProof } from './standing';
-import { listUnprintable } from './unprintableTexts';
+import { listUnprintable } from './unprintable';
 import { writeDocument } from './words/document';
 
 /** Null if there is nothing to swear to. */
 export async function loadDraft(
   db: Db,
   record: JobRecord,
-  standing: ProofStanding
+  standing: ProofStanding,
+  lostPhotoIds: string[]
 ) {
-  if (!standing.facts) return null;
-  const content = await loadContent(db, record, standing, standing.facts);
+  const { facts } = standing;
+  if (!facts) return null;
+  const content = await loadContent(db, record, standing, facts, lostPhotoIds);
   const document = writeDocument(content);
-  const unprintable = listUnprintable(content, document);
   const { jobId, userId } = standing;
   return {
     content,
     document,
     contentHash: sha256Of(JSON.stringify([jobId, userId, document])),
-    missing: [...listMissing(content), ...unprintable],
-    unprintable,
+    missing: [...listMissing(content), ...listUnprintable(content)],
   };
 }
 export type Draft = NonNullable<Awaited<ReturnType<typeof loadDraft>>>;
@@ -40,6 +40,7 @@ export async function loadProof(
   db: Db,
   caller: User,
   key: ProofKey,
+  lostPhotoIds: string[],
   ifNone = () => notFound('proof')
 ) {
   requireSelfOrCoordinator(caller, key.userId);
@@ -48,7 +49,8 @@ export async function loadProof(
   const { record, signed } = await loadJobRecord(db, job);
   const standing = standingOfProof(record, signed, key);
   if (!exists(standing)) throw ifNone();
-  return { record, standing, draft: await loadDraft(db, record, standing) };
+  const draft = await loadDraft(db, record, standing, lostPhotoIds);
+  return { record, standing, draft };
 }
 
 export const copyForInk = ({ document, contentHash }: Draft) => ({

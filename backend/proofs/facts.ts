@@ -10,6 +10,7 @@ import {
   type RecipientKind,
   type ZoneOffsets,
   addressOfAttempt,
+  closesJob,
   earliestFirst,
   isService,
   papersOfAttempt,
@@ -80,6 +81,10 @@ export interface ProofFacts {
   /** Earliest first, and never none. */
   attempts: AttemptFacts[];
   mailings: MailingFacts[];
+  /** It is a declaration, on a job that the office has closed as not served. */
+  isNonService: boolean;
+  /** A service by any server stands on the job. A proof of 1.6.0 or earlier lacks it. */
+  isServed?: boolean;
 }
 
 /** A snapshot brings its own names for zones, and a program can send any text as one. */
@@ -204,6 +209,8 @@ export function factsOf(record: JobRecord, { userId, kind }: ProofKey) {
     },
     attempts: sworn.map((it) => factsOfAttempt(it, job, services.includes(it))),
     mailings: swornMailings(record, userId, otherServices(record, lastService)),
+    isNonService: kind === 'diligence' && job.status === 'nonserved',
+    isServed: job.standingAttempts.some(closesJob),
   };
   return facts;
 }

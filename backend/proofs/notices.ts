@@ -5,10 +5,11 @@ import {
   type ProofNotice,
   findAddress,
   recordedPapersOf,
+  stampInZone,
   zoneNameOf,
 } from '@psf/core';
 
-import { zoneOffsetsAround } from '../geocoding';
+import { zoneOffsetsAround, zoneOffsetsOf } from '../geocoding';
 import { hasValues } from '../http/edits';
 import { listChanges } from './changes';
 import { type ProofContent, settingsHashOf } from './content';
@@ -20,6 +21,7 @@ import {
   printedPapers,
 } from './facts';
 import { findJurisdiction } from './jurisdictions';
+import { describeUnprintable } from './words/standIns';
 import { dayText, timeText, weekdayTimeText } from './words/times';
 
 /** Each attempt of the proof, beside its whole record. */
@@ -74,9 +76,14 @@ function listAssumed(attempt: AmendedAttempt) {
   ];
 }
 
-function attemptNotices(record: JobRecord, { facts, earlier }: ProofContent) {
+function isSignedAsItStands({ facts, earlier }: ProofContent) {
   const signed = earlier.at(-1);
-  const isSigned = signed && listChanges(signed.facts, facts).length === 0;
+  return signed !== undefined && listChanges(signed.facts, facts).length === 0;
+}
+
+function attemptNotices(record: JobRecord, content: ProofContent) {
+  const { facts, photos } = content;
+  const isSigned = isSignedAsItStands(content);
   const { expectsPhotos } = findJurisdiction(facts.caption.jurisdiction);
   return withRecords(record, facts).flatMap(({ sworn, attempt }) => {
     const named = `attempt of ${timeText(sworn.time)}`;
@@ -89,6 +96,7 @@ function attemptNotices(record: JobRecord, { facts, earlier }: ProofContent) {
     );
     const isLast = sworn === facts.attempts.at(-1);
     const doubt = addressDoubt(record, sworn, isLast);
+    const unprintable = describeUnprintable(JSON.stringify(sworn));
     const assumed = sworn.isProved || isLast ? listAssumed(attempt) : [];
     return Object.entries({
       amendedByOffice:
@@ -96,9 +104,12 @@ function attemptNotices(record: JobRecord, { facts, earlier }: ProofContent) {
         `The ${named} was changed by ${[...new Set(editors)].join(' and ')}. The proof gives it as it now stands.`,
       noPhoto:
         expectsPhotos &&
-        sworn.photoIds.length === 0 &&
+        !photos.some(({ attemptId }) => attemptId === sworn.id) &&
         !isExcused &&
         `The ${named} has no photo, and no statement of why. This court may ask for one.`,
+      standIn:
+        unprintable &&
+        `The ${named} holds ${unprintable}. The proof gives the Unicode number instead, and can be signed as it is.`,
       addressChanged:
         doubt &&
         `The ${named} was recorded ${doubt}. If that was a slip, correct the attempt’s address.`,
@@ -136,6 +147,21 @@ function papersNotices({ job }: JobRecord, facts: ProofFacts): ProofNotice[] {
   ];
 }
 
+/** The day of a restore that may have taken something from this proof's record. */
+function restoreDay(record: JobRecord, content: ProofContent) {
+  const { facts, earlier, restoredAt, timeZone } = content;
+  if (restoredAt === null || isSignedAsItStands(content)) return null;
+  const isBefore = (moment: string) => Date.parse(moment) < restoredAt;
+  const isUnchecked =
+    earlier.every(({ signedAt }) => isBefore(signedAt)) &&
+    withRecords(record, facts).some(({ attempt }) =>
+      isBefore(attempt.createdAt)
+    );
+  return isUnchecked
+    ? dayText(stampInZone(restoredAt, zoneOffsetsOf(timeZone)))
+    : null;
+}
+
 export function listNotices(
   record: JobRecord,
   content: ProofContent
@@ -143,8 +169,12 @@ export function listNotices(
   const { facts, kind, wording, earlier } = content;
   const { mailingDueDate } = record.job;
   const last = earlier.at(-1);
+  const restoredOn = restoreDay(record, content);
   const general = Object.entries({
     jurisdiction: findJurisdiction(facts.caption.jurisdiction).notice,
+    restored:
+      restoredOn &&
+      `The office restored a backup on ${restoredOn}. A correction, void, mailing or signing from before then may have been lost, so check that this proof is still right.`,
     mailingDue:
       kind === 'service' &&
       mailingDueDate &&

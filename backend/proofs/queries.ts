@@ -19,15 +19,20 @@ const selectProofs = (db: Db) =>
     .selectFrom('proofs')
     .select(['id', 'jobId', 'userId', 'kind', 'sha256', 'record', 'facts']);
 
-const toStoredProof = ({
+function toStoredProof({
   record,
   facts,
   ...columns
-}: Omit<Selectable<ProofsTable>, 'seq' | 'document'>): StoredProof => ({
-  ...columns,
-  ...JSON.parse(record),
-  facts: JSON.parse(facts),
-});
+}: Omit<Selectable<ProofsTable>, 'seq' | 'document'>): StoredProof {
+  const signing = JSON.parse(record);
+  // Up to 1.6.0, only the title told.
+  const isNonService = signing.title?.endsWith(' of Non-Service') ?? false;
+  return {
+    ...columns,
+    ...signing,
+    facts: { isNonService, ...JSON.parse(facts) },
+  };
+}
 
 /** Oldest first. */
 export async function listProofsOfJobs(db: Db, jobIds: string[]) {

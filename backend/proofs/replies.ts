@@ -102,7 +102,7 @@ export function toProofDraft(
     place: content.doors.at(-1) ?? { state: record.job.state, county: '' },
     wording: content.wording.jurisdiction,
     fileName: draftFileName(draft),
-    pdfUrl: draft.unprintable.length > 0 ? null : `${path}/draft`,
+    pdfUrl: `${path}/draft`,
     pageUrls: pagesUnder(path, pageCount, `?contentHash=${contentHash}`),
     unsignedUrl: missing.length > 0 ? null : `${path}/unsigned`,
   };

@@ -3,6 +3,7 @@ import { object, string } from 'yup';
 
 import {
   paperSigningInputSchema,
+  photoLossSchema,
   proofKeySchema,
   sha256Hex,
   signingInputSchema,
@@ -16,6 +17,7 @@ import { readIdParam, readInput } from '../http/validation';
 import type { Spool } from '../media/spool';
 import { replyEnded, withSpool } from '../photos/transfers';
 import type { Stores } from '../stores';
+import { recordPhotoLoss } from './lostPhotos';
 import { PAGE_PICTURE_TYPE } from './pdf';
 import {
   listProofs,
@@ -63,7 +65,7 @@ export async function proofRoutes(app: FastifyInstance, stores: Stores) {
   const { db } = stores;
 
   app.get('/jobs/:id/proofs', SIGNED_IN, async (request) =>
-    singlePage(await listProofs(db, request.caller, readIdParam(request)))
+    singlePage(await listProofs(stores, request.caller, readIdParam(request)))
   );
 
   app.post('/jobs/:id/proofs', SIGNED_IN, async (request, reply) => {
@@ -87,8 +89,16 @@ export async function proofRoutes(app: FastifyInstance, stores: Stores) {
     );
   });
 
+  app.post('/jobs/:id/lost-photos', async (request, reply) => {
+    const input = readInput(photoLossSchema, request.body);
+    return sendCreated(
+      reply,
+      await recordPhotoLoss(stores, request.caller, readIdParam(request), input)
+    );
+  });
+
   app.get(ONE_PROOF, SIGNED_IN, async ({ caller, params }) =>
-    readProof(db, caller, readKey(params))
+    readProof(stores, caller, readKey(params))
   );
 
   for (const copy of ['draft', 'unsigned'] as const) {

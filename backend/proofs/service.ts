@@ -16,13 +16,15 @@ import {
   refuseIfAny,
 } from './drafts';
 import { loadJobRecord } from './jobRecords';
+import { findLostPhotoIds, listDamagedPhotos } from './lostPhotos';
 import { countPages, drawDraftPage, drawSignedPage, makePdf } from './pdf';
 import { findProof } from './queries';
 import { draftFileName, toProof, toProofDraft, toSignedProof } from './replies';
 import { listStandings } from './standing';
 
 /** A server gets only their own. */
-export async function listProofs(db: Db, caller: User, jobId: string) {
+export async function listProofs(stores: Stores, caller: User, jobId: string) {
+  const { db } = stores;
   const job = await findStoredJob(db, jobId);
   if (!job || job.status === 'deleted') throw notFound('job');
   const { record, signed } = await loadJobRecord(db, job);
@@ -30,46 +32,54 @@ export async function listProofs(db: Db, caller: User, jobId: string) {
     ({ userId }) => caller.role === 'coordinator' || userId === caller.id
   );
   if (standings.length === 0) requireReaderOf(job, caller);
+  const lostIds = await findLostPhotoIds(stores, jobId);
   return Promise.all(
     standings.map(async (standing) =>
-      toProof(record, standing, await loadDraft(db, record, standing))
+      toProof(record, standing, await loadDraft(db, record, standing, lostIds))
     )
   );
 }
 
+const openProof = async (stores: Stores, caller: User, key: ProofKey) =>
+  loadProof(stores.db, caller, key, await findLostPhotoIds(stores, key.jobId));
+
+/** Only this reads the photos' files, which would slow a list. */
 export async function readProof(
-  db: Db,
+  stores: Stores,
   caller: User,
   key: ProofKey
 ): Promise<ProofDetail> {
-  const { record, standing, draft } = await loadProof(db, caller, key);
-  const canPrint = draft?.unprintable.length === 0;
-  const pageCount = canPrint ? await countPages(draft.document) : 0;
+  const { record, standing, draft } = await openProof(stores, caller, key);
+  if (!draft) return { ...toProof(record, standing, null), draft: null };
+  const [pageCount, damaged] = await Promise.all([
+    countPages(draft.document),
+    listDamagedPhotos(stores.media, draft.content.photos),
+  ]);
+  const checked = { ...draft, missing: [...draft.missing, ...damaged] };
   return {
-    ...toProof(record, standing, draft),
-    draft: draft && toProofDraft(record, key, draft, pageCount),
+    ...toProof(record, standing, checked),
+    draft: toProofDraft(record, key, checked, pageCount),
   };
 }
 
-async function loadPrintableDraft(db: Db, caller: User, key: ProofKey) {
-  const { draft } = await loadProof(db, caller, key);
+async function requireDraft(stores: Stores, caller: User, key: ProofKey) {
+  const { draft } = await openProof(stores, caller, key);
   if (!draft) throw notFound('draft');
-  refuseIfAny(draft.unprintable);
   return draft;
 }
 
 /** Fills `file`, and gives its name. */
 export async function printUnsigned(
-  { db, media }: Stores,
+  stores: Stores,
   caller: User,
   key: ProofKey,
   copy: 'draft' | 'unsigned',
   file: Spool
 ) {
-  const draft = await loadPrintableDraft(db, caller, key);
+  const draft = await requireDraft(stores, caller, key);
   if (copy === 'unsigned') refuseIfAny(draft.missing);
   const document = copy === 'draft' ? draft.document : copyForInk(draft);
-  const { bytes } = await makePdf(media, document, {
+  const { bytes } = await makePdf(stores.media, document, {
     isDraft: copy === 'draft',
     strokes: null,
     createdAt: new Date(),
@@ -80,14 +90,14 @@ export async function printUnsigned(
 
 /** The hash keeps a reader from seeing pages of two versions as one. */
 export async function pictureOfDraftPage(
-  { db, media }: Stores,
+  stores: Stores,
   caller: User,
   key: ProofKey,
   { page, contentHash }: { page: number; contentHash?: string }
 ) {
-  const draft = await loadPrintableDraft(db, caller, key);
+  const draft = await requireDraft(stores, caller, key);
   if (contentHash && contentHash !== draft.contentHash) throw proofChanged();
-  const picture = await drawDraftPage(media, draft.document, page);
+  const picture = await drawDraftPage(stores.media, draft.document, page);
   if (!picture) throw notFound('page');
   return picture;
 }

@@ -29,6 +29,7 @@ import {
 } from './drafts';
 import { doorTime } from './facts';
 import { withProofFile } from './files';
+import { findLostPhotoIds } from './lostPhotos';
 import { makePdf } from './pdf';
 import { type StoredProof, findProof, insertProof } from './queries';
 import { draftFileName, toSignedProof } from './replies';
@@ -42,6 +43,7 @@ interface Signing {
   drawn: { strokes: Strokes; place: SigningPlace } | null;
   caller: User;
   at: Date;
+  lostPhotoIds: string[];
 }
 
 const notTheAuthor = () =>
@@ -53,9 +55,15 @@ const notTheAuthor = () =>
 /** Gives the proof that this request repeats, or else the draft that it signs. */
 async function checkSigning(
   db: Db,
-  { id, key, contentHash, caller }: Signing
+  { id, key, contentHash, caller, lostPhotoIds }: Signing
 ): Promise<{ repeated: StoredProof } | { draft: Draft }> {
-  const { standing, draft } = await loadProof(db, caller, key, notTheAuthor);
+  const { standing, draft } = await loadProof(
+    db,
+    caller,
+    key,
+    lostPhotoIds,
+    notTheAuthor
+  );
   const sameId = (await findProof(db, id))?.proof;
   if (sameId) {
     if (!hasValues(sameId, { ...key, contentHash })) throw idTaken('proof');
@@ -101,8 +109,10 @@ async function makeProof({ media }: Stores, signing: Signing, draft: Draft) {
 /** The PDF is made and stored with no lock held, so the check is made again after. */
 async function sign(
   stores: Stores,
-  signing: Signing
+  request: Omit<Signing, 'lostPhotoIds'>
 ): Promise<Created<SignedProof>> {
+  const lostPhotoIds = await findLostPhotoIds(stores, request.key.jobId);
+  const signing = { ...request, lostPhotoIds };
   const first = await checkSigning(stores.db, signing);
   if ('repeated' in first)
     return { record: toSignedProof(first.repeated), isNew: false };

@@ -18,7 +18,7 @@ import { type Editor, recordEdit } from '../edits/service';
 import { NEVER_UPDATED, applyEdit } from '../http/edits';
 import { invalid } from '../http/errors';
 import { findJurisdiction, hasOwnWording } from './jurisdictions';
-import { describeUnprintable } from './unprintable';
+import { describeUnprintable } from './words/standIns';
 
 export const WORDING_CODES = [
   GENERAL_WORDING,

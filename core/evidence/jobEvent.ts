@@ -72,6 +72,12 @@ export type JobEventContent =
       };
       isOnPaper: boolean;
     }
+  | {
+      kind: 'photoLost';
+      photo: { id: string; sha256: string };
+      attemptId: string;
+      reason: string;
+    }
   | { kind: 'attempted'; attempt: AttemptBrief }
   | { kind: 'amended'; attempt: AttemptBrief; amendment: Amendment };
 

@@ -1,5 +1,6 @@
 import { type InferType, array, boolean, mixed, object, string } from 'yup';
 
+import { LIMITS } from '../common/limits';
 import {
   apiPath,
   filledText,
@@ -35,13 +36,21 @@ export type ProofKey = InferType<typeof proofKeySchema>;
 
 /** Where a thing is filled in. `user` is the account, which has the name. */
 export type ProofSource =
-  'job' | 'attempt' | 'mailing' | 'profile' | 'user' | 'company' | 'wording';
+  | 'job'
+  | 'attempt'
+  | 'mailing'
+  | 'profile'
+  | 'user'
+  | 'company'
+  | 'wording'
+  | 'photo';
 
 const missingItemSchema = object({
   /** What to do: "Add the court". */
   message: string().required(),
   // A later release may know more sources.
   source: string<ProofSource>().required(),
+  /** For a photo, its id. */
   field: string().required(),
   attemptId: id(),
 });
@@ -136,7 +145,7 @@ const proofDraftSchema = object({
   /** The jurisdiction, or `general`, whose closing it has. */
   wording: string().required(),
   fileName: string().required(),
-  /** Null, with no pages, while a character cannot be printed. */
+  /** Up to 1.6.0, null while a character could not be printed. */
   pdfUrl: apiPath().nullable().defined(),
   pageUrls,
   /** Without DRAFT, for ink or a notary. Null while anything is missing. */
@@ -167,6 +176,13 @@ export const paperSigningInputSchema = readProof.shape({
   userId: id(),
 });
 export type PaperSigningInput = InferType<typeof paperSigningInputSchema>;
+
+export const photoLossSchema = object({
+  photoId: id().required(),
+  reason: filledText(LIMITS.statementLength),
+});
+/** The office's word that a photo's file is gone for good. */
+export type PhotoLoss = InferType<typeof photoLossSchema>;
 
 /** `withdrawn` is outdated, with nothing left to sign. */
 export type AwaitedReason = 'unsigned' | 'outdated' | 'withdrawn';

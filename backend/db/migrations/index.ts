@@ -17,6 +17,7 @@ import { fieldEdits } from './0014-field-edits';
 import { imports } from './0015-imports';
 import { addressFiles } from './0016-address-files';
 import { listByAttempts } from './0017-list-by-attempts';
+import { recheckDeclarations } from './0018-recheck-declarations';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -40,6 +41,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0015-imports': imports,
   '0016-address-files': addressFiles,
   '0017-list-by-attempts': listByAttempts,
+  '0018-recheck-declarations': recheckDeclarations,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -13,7 +13,6 @@ import { cachedWork, sharedWork } from './memo';
 import { withPhotos, withStoredFile } from './staging';
 import { RenderThread } from './thread';
 
-export { findUnprintable } from './text/families';
 export type { PdfOptions };
 
 export const PAGE_PICTURE_TYPE = 'image/jpeg';
@@ -26,7 +25,7 @@ const MOST_PICTURE_BYTES_KEPT = 8 * 2 ** 20;
 
 const usualThread = new RenderThread({ idleMs: 5 * 60_000, heapMb: 256 });
 /** Keeps a very long text from holding up other proofs. It may need a large heap. */
-const spareThread = new RenderThread({ idleMs: 1000 });
+const spareThread = new RenderThread({ idleMs: 1000, heapMb: 384 });
 
 const layouts = cachedWork<Page[]>(MOST_MARKS_KEPT, (it) => it.flat().length);
 const pictures = cachedWork<Buffer>(MOST_PICTURE_BYTES_KEPT, (it) => it.length);

@@ -9,8 +9,8 @@ import {
   rowOf,
 } from '../../testing/proofDocuments';
 import { readPdf } from '../../testing/readPdf';
-import { drawDraftPage, findUnprintable } from './index';
-import { listFamilies, toPrinted } from './text/families';
+import { drawDraftPage } from './index';
+import { findUnprintable, listFamilies, toPrinted } from './text/families';
 import { shapeWords } from './text/shaping';
 import { setText } from './text/wrap';
 

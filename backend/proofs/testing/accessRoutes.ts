@@ -1,4 +1,5 @@
-import { SERVED, attemptOn } from '../../testing/office';
+import { photoKey } from '../../media';
+import { SERVED, attemptOn, makeJpeg, photoFor } from '../../testing/office';
 import {
   CASE,
   COMPANY,
@@ -11,7 +12,11 @@ const OFFICE = ['coordinator'];
 const SIGNER = ['former', 'coordinator'];
 
 /** Rows for the table in `access.test.ts`. The signer has since lost the job. */
-export async function proofAccessRoutes({ office, addJob, jobInput }, former) {
+export async function proofAccessRoutes(
+  { office, addJob, jobInput },
+  former,
+  { media }
+) {
   await office.put('/company', COMPANY);
   await office.put(`/users/${former.id}`, { profile: PROFILE });
 
@@ -26,6 +31,16 @@ export async function proofAccessRoutes({ office, addJob, jobInput }, former) {
   }
   const { body: signing, ...key } = await newProof();
   const { body: signed } = await former.post(`/jobs/${key.id}/proofs`, signing);
+
+  async function newLostPhoto() {
+    const job = await addJob({ assignedUserId: former.id });
+    const attempt = attemptOn(job);
+    const photo = photoFor(attempt, await makeJpeg());
+    await former.post('/photos', photo.form);
+    await former.post('/attempts', { ...attempt, photoIds: [photo.id] });
+    await media.delete(photoKey(photo));
+    return { id: job.id, body: { photoId: photo.id, reason: 'A test' } };
+  }
   const ONE_PROOF = 'GET /jobs/:jobId/proofs/:userId/:kind';
 
   return [
@@ -47,6 +62,7 @@ export async function proofAccessRoutes({ office, addJob, jobInput }, former) {
     ['GET /jobs/:id/proofs', ['assignee', ...SIGNER], () => key],
     ['POST /jobs/:id/proofs', ['former'], newProof],
     ['POST /jobs/:id/proofs/on-paper', SIGNER, newProof],
+    ['POST /jobs/:id/lost-photos', OFFICE, newLostPhoto],
     ...['', '/draft', '/unsigned', '/pages/:page'].map((path) => [
       `${ONE_PROOF}${path}`,
       SIGNER,

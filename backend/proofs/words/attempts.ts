@@ -128,6 +128,9 @@ export function serviceParagraphs(
     .map((sentences) => ({ text: sentences.join(' ') }));
 }
 
+export const listedAttempts = (facts: ProofFacts) =>
+  facts.attempts.filter((it) => !it.isProved);
+
 export const attemptRow = (
   attempt: AttemptFacts,
   number: number,

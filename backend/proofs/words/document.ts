@@ -1,18 +1,15 @@
-import type {
-  MailClass,
-  ProofDocument,
-  ProofExhibit,
-  ProofParagraph,
-} from '@psf/core';
+import type { MailClass, ProofDocument, ProofParagraph } from '@psf/core';
 
 import { listChanges } from '../changes';
-import type { PhotoFacts, ProofContent } from '../content';
-import type { AttemptFacts, ProofFacts } from '../facts';
+import type { ProofContent } from '../content';
+import type { ProofFacts } from '../facts';
 import { findJurisdiction } from '../jurisdictions';
-import { attemptRow, serviceParagraphs } from './attempts';
-import { BLANK, counted, positionText, sentence } from './phrases';
+import { attemptRow, listedAttempts, serviceParagraphs } from './attempts';
+import { exhibitParagraphs, exhibitsOf, lostPhotoParagraphs } from './photos';
+import { BLANK, counted, sentence } from './phrases';
 import { type Execution, endingOf, signerSentences } from './signer';
-import { dayText, timeText, weekdayTimeText } from './times';
+import { withStandIns } from './standIns';
+import { dayText, timeText } from './times';
 
 const MAIL_CLASSES: Record<MailClass, string> = {
   firstClass: ' by first-class mail',
@@ -30,9 +27,9 @@ export const hasOneParty = ({ plaintiff }: ProofFacts['caption']) =>
     plaintiff
   );
 
-function titleOf({ facts, kind, hasFailed, earlier }: ProofContent) {
+function titleOf({ facts, kind, earlier }: ProofContent) {
   const { titles } = findJurisdiction(facts.caption.jurisdiction);
-  const title = titles[kind === 'diligence' && hasFailed ? 'nonService' : kind];
+  const title = titles[facts.isNonService ? 'nonService' : kind];
   if (earlier.length === 0) return title;
   return `${ORDINALS[earlier.length - 1] ?? 'Further '}Amended ${title}`;
 }
@@ -64,9 +61,6 @@ function receiptParagraph({ papers }: ProofFacts): ProofParagraph {
     items: papers.documents.length > 0 ? papers.documents : [BLANK],
   };
 }
-
-const listedAttempts = (facts: ProofFacts) =>
-  facts.attempts.filter((it) => !it.isProved);
 
 function tableParagraphs({ facts, kind }: ProofContent): ProofParagraph[] {
   const attempts = listedAttempts(facts).map((attempt, index) =>
@@ -103,50 +97,6 @@ function mailingParagraphs({ facts }: ProofContent): ProofParagraph[] {
   });
 }
 
-function exhibitParagraphs({
-  photos: { length },
-}: ProofContent): ProofParagraph[] {
-  if (length === 0) return [];
-  const lead =
-    length === 1
-      ? 'Exhibit 1 is a photograph that I took. It bears'
-      : `Exhibits 1 ${length === 2 ? 'and' : 'through'} ${length} are photographs that I took. Each bears`;
-  return [
-    {
-      text: `${lead} the date, the time and any GPS position that my phone recorded automatically when it was taken.`,
-    },
-  ];
-}
-
-function exhibitOf(
-  photo: PhotoFacts,
-  number: number,
-  attempt: AttemptFacts,
-  facts: ProofFacts
-): ProofExhibit {
-  const { lat, lon } = photo;
-  const visit = attempt.isProved
-    ? 'the service'
-    : `attempt ${listedAttempts(facts).indexOf(attempt) + 1}`;
-  return {
-    title: `Exhibit ${number}`,
-    description: `From my record of ${visit}, on ${dayText(attempt.time.stamp)}, at ${attempt.address.addressLine}, ${attempt.address.city}`,
-    stamp: [
-      weekdayTimeText(photo.time),
-      lat === null || lon === null
-        ? 'No GPS position was recorded with this photo'
-        : `GPS ${positionText(lat, lon)}`,
-    ],
-    photo: photo.file,
-  };
-}
-
-const exhibitsOf = ({ facts, photos }: ProofContent) =>
-  photos.flatMap((photo, index) => {
-    const attempt = facts.attempts.find(({ id }) => id === photo.attemptId);
-    return attempt ? exhibitOf(photo, index + 1, attempt, facts) : [];
-  });
-
 export function writeDocument(
   content: ProofContent,
   execution: Execution = null
@@ -155,7 +105,7 @@ export function writeDocument(
   const { caption } = facts;
   const { caseNumberLabel, verb } = findJurisdiction(caption.jurisdiction);
   const title = titleOf(content);
-  return {
+  return withStandIns({
     title,
     caption: {
       court: caption.court || BLANK,
@@ -174,8 +124,9 @@ export function writeDocument(
       ...tableParagraphs(content),
       ...mailingParagraphs(content),
       ...exhibitParagraphs(content),
+      ...lostPhotoParagraphs(content),
     ],
     ...endingOf(content, title, execution),
     exhibits: exhibitsOf(content),
-  };
+  });
 }
