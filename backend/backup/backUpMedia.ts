@@ -12,6 +12,7 @@ import {
   readMediaFile,
   tryToLink,
 } from './mediaFiles';
+import { copyUnrecordedProofs } from './unrecordedProofs';
 
 /** More than one, in case the latest is another company's, or is being deleted. */
 const EARLIER_BACKUPS = 5;
@@ -81,6 +82,10 @@ export async function backUpMedia(dataDir: string, folder: string) {
     if (!live?.isIntact) damaged.inDataDir.push(file);
     if (hasRotted) damaged.earlier.push(file);
   });
+  await copyUnrecordedProofs(
+    { from: dataDir, to: folder, copy: folder },
+    store
+  );
   for (const name of await readdir(photoFolderIn(folder))) {
     await flushFolder(mediaPathIn(folder, name));
   }

@@ -20,12 +20,22 @@ export interface NamedFile {
 }
 
 type Row<Column extends string> = Record<Column, string>;
-type JobRow = Row<'caseNumber' | 'recipientName' | 'record'>;
+export type JobRow = Row<'caseNumber' | 'recipientName' | 'record'>;
 
 const TIME = 'MMM d, yyyy, h:mm a';
 
-const jobName = ({ caseNumber, recipientName }: JobRow) =>
+export const jobName = ({
+  caseNumber,
+  recipientName,
+}: Omit<JobRow, 'record'>) =>
   [caseNumber, recipientName].filter(Boolean).join(', ');
+
+export function attemptName(attempt: Attempt) {
+  const offsets = offsetsOfRecord(attempt);
+  const stamp = toZone(attempt.attemptedAt, offsets);
+  const time = `${formatWallClock(stamp, TIME)} ${zoneNameOf(stamp, offsets)}`;
+  return `the attempt of ${time} by ${attempt.userName}`;
+}
 
 function nameOnJob(database: Sqlite.Database, photo: MediaFile) {
   const row = database
@@ -36,12 +46,7 @@ function nameOnJob(database: Sqlite.Database, photo: MediaFile) {
         and instr(record, :id)`
     )
     .get(photo);
-  if (!row) return undefined;
-  const attempt: Attempt = JSON.parse(row.record);
-  const offsets = offsetsOfRecord(attempt);
-  const stamp = toZone(attempt.attemptedAt, offsets);
-  const time = `${formatWallClock(stamp, TIME)} ${zoneNameOf(stamp, offsets)}`;
-  return `${jobName(row)}: the attempt of ${time} by ${attempt.userName}`;
+  return row && `${jobName(row)}: ${attemptName(JSON.parse(row.record))}`;
 }
 
 function nameInTray(database: Sqlite.Database, photo: MediaFile) {

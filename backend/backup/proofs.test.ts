@@ -109,3 +109,18 @@ it('keeps for ever, and lists, a PDF that was signed after the backup', async ()
   const bytes = await readFile(mediaPathIn(live.config.dataDir, key));
   expect(sha256Of(bytes)).toBe(later.sha256);
 });
+
+it('carries such a PDF in later backups, to another disk', async () => {
+  await backUp(live.config, folder);
+  const later = await sign();
+  const key = proofKey(later);
+  await live.stop();
+  await restore(live.config, folder, { replace: true });
+  await backUp(live.config, `${folder}2`);
+
+  expect(await restore(target, `${folder}2`)).toMatchObject({
+    laterProofs: [{ key }],
+  });
+  const bytes = await readFile(mediaPathIn(target.dataDir, key));
+  expect(sha256Of(bytes)).toBe(later.sha256);
+});

@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
 import { existsSync, realpathSync } from 'node:fs';
-import { copyFile, mkdtemp, readFile, rename } from 'node:fs/promises';
+import {
+  copyFile,
+  mkdtemp,
+  readFile,
+  rename,
+  writeFile,
+} from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
 import { photoFolderIn, sqliteFileIn } from '../config';
@@ -20,6 +26,7 @@ import {
   requireLocalStorage,
   sha256OfFile,
 } from './files';
+import { listLostChanges } from './lostChanges';
 import { linkLiveFiles, restoreMedia } from './restoreMedia';
 import { signEveryoneOut } from './sessions';
 import { requireUnused, withStagingFolder } from './staging';
@@ -85,6 +92,9 @@ async function swapIn(staged: string, dataDir: string) {
   return setAsideIn;
 }
 
+export const lostChangesIn = (setAsideIn: string) =>
+  join(setAsideIn, 'lost-changes.txt');
+
 /** Verifies a backup, then puts it in place. Data that it replaces is kept. */
 export async function restore(
   storage: StorageConfig,
@@ -126,11 +136,18 @@ export async function restore(
     const prepared = await prepareDatabase(staged, media);
     // A backend may have started during the copy.
     requireRestorable();
+    const lostChanges = listLostChanges(dataDir, staged);
     const setAsideIn = await swapIn(staged, dataDir);
+    if (setAsideIn && lostChanges?.length) {
+      const path = lostChangesIn(setAsideIn);
+      await writeFile(path, `${lostChanges.join('\n')}\n`);
+      await finishFile(path);
+    }
     return {
       manifest,
       setAsideIn,
       ...counts,
+      lostChanges,
       lostFiles,
       recoveredFiles,
       ...prepared,

@@ -10,6 +10,7 @@ import {
   readMediaFile,
   tryToLink,
 } from './mediaFiles';
+import { copyUnrecordedProofs } from './unrecordedProofs';
 
 /**
  * Hard-links the live files into `folder`, which takes no space. It also hands
@@ -54,5 +55,9 @@ export async function restoreMedia(
     counts[`${file.kind}Count`] += 1;
     if (!copy?.isIntact) recovered.push(file);
   });
+  await copyUnrecordedProofs(
+    { from: backup, to: dataDir, copy: staged },
+    media
+  );
   return { ...counts, lost, recovered };
 }

@@ -4,7 +4,7 @@ import type { User } from '@psf/core';
 
 import { backUp } from '../backup/backup';
 import type { NamedFile } from '../backup/fileNames';
-import { restore } from '../backup/restore';
+import { lostChangesIn, restore } from '../backup/restore';
 import { signEveryoneOut } from '../backup/sessions';
 import { readConfig } from '../config';
 import { openMediaStore } from '../media';
@@ -67,10 +67,23 @@ function reportLosses({ laterPhotoCount, laterProofs }: LaterFiles) {
   );
   if (laterProofs.length === 0) return;
   console.log(
-    `Kept ${counted(laterProofs.length, 'PDF')} from such signings. A court may have them, and later backups will not, so copy them to your case files:`
+    `Kept ${counted(laterProofs.length, 'PDF')} from such signings. They are on no job, and a court may have them, so copy them to your case files:`
   );
   for (const { key, storedAt } of laterProofs) {
     console.log(`  ${new Date(storedAt).toISOString()}\tphotos/${key}`);
+  }
+}
+
+function reportLostChanges(lines: string[] | null, setAsideIn?: string) {
+  if (!lines || !setAsideIn) {
+    console.log(
+      '\nCorrections, voids, moves, mailings and closings made since the backup are lost. Repeat them. Each service that a phone sends again is flagged in Incoming, since it may have been voided.'
+    );
+  } else if (lines.length > 0) {
+    console.log(
+      `\nThe backup lacks ${counted(lines.length, 'change')} that no phone will send again. Repeat each once its attempt is back. They are also listed in ${lostChangesIn(setAsideIn)}:`
+    );
+    for (const line of lines) console.log(`  ${line}`);
   }
 }
 
@@ -113,6 +126,7 @@ async function runRestore(folder: string, options: { replace?: boolean }) {
   if (setAsideIn) console.log(`What was there is now in ${setAsideIn}.`);
   reportAccounts(restored.activeUsers);
   reportLosses(restored);
+  reportLostChanges(restored.lostChanges, setAsideIn);
   warnOfFiles(
     restored.recoveredFiles,
     `These files are missing or altered in the backup. The good copies in ${config.dataDir} were kept:`
@@ -137,6 +151,7 @@ const runAfterRestore = () =>
     reportAccounts(await signEveryoneOut(db));
     const media = await openMediaStore(readConfig());
     reportLosses(await recordRestore({ db, media }).catch(allowUnlistedBucket));
+    reportLostChanges(null);
   });
 
 export function addBackupCommands(program: Command) {
