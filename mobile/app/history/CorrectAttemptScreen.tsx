@@ -10,7 +10,7 @@ import { FieldTargetContext } from '@/components/amendments/FieldTarget';
 import { News } from '@/components/amendments/News';
 import { useCorrectionScrolling } from '@/components/amendments/useCorrectionScrolling';
 import { LeaveGuardContext } from '@/components/office/EditorLayout';
-import { OfflineWarning } from '@/components/office/FormBanners';
+import { OfflineWarning, ResumedNote } from '@/components/office/FormBanners';
 import { FormInput } from '@/components/ui/FormInput';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -54,6 +54,7 @@ export default function CorrectAttemptScreen({
           className="gap-5"
         >
           <OfflineWarning />
+          {state.isResumed && <ResumedNote />}
           <News news={state.sender.news} />
           <Text
             variant="caption"

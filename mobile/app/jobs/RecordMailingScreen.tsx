@@ -13,6 +13,7 @@ import { EditorLayout } from '@/components/office/EditorLayout';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
+import { useUnsavedForm } from '@/lib/hooks/office/useUnsavedForms';
 import { useJobDetail } from '@/lib/hooks/useJobDetail';
 import { useMailingForm } from '@/lib/hooks/useMailingForm';
 import { useServiceToMail } from '@/lib/hooks/useServiceToMail';
@@ -67,7 +68,8 @@ export default function RecordMailingScreen({
   const { jobId } = route.params;
   const { job, remote } = useJobDetail(jobId);
   // The form stays if its job leaves the phone, so that nothing typed is lost.
-  const [lastSeen, setLastSeen] = useState(job);
+  const resumed = useUnsavedForm('mailing', jobId);
+  const [lastSeen, setLastSeen] = useState(job ?? resumed?.record);
   if (job && job !== lastSeen) setLastSeen(job);
   const shown = job ?? lastSeen;
   return shown ? (

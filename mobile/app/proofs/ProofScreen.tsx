@@ -124,7 +124,12 @@ function LoadedProof({
             isSigner={isSigner}
             amendedTitle={isAmending ? draft?.document.title : undefined}
           />
-          {draft && <MissingItems {...{ proof, draft, isSigner }} />}
+          {draft && (
+            <MissingItems
+              {...{ proof, draft, isSigner }}
+              onChanged={reload}
+            />
+          )}
           <ProofNotices
             notices={notices.first}
             onCorrected={reload}

@@ -11,9 +11,10 @@ import type { AmendmentKind, Attempt } from '@psf/core';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { amendmentsOpenTo } from '@/lib/amendments/amendmentRights';
+import { useKeptReason } from '@/lib/hooks/office/useUnsavedForms';
 import { useSession } from '@/lib/hooks/useSession';
 
-import { AmendDialog, type AmendDialogProps } from './AmendDialog';
+import { AmendDialog, DIALOG_KINDS } from './AmendDialog';
 
 interface AmendActionsProps {
   original: Attempt;
@@ -26,7 +27,10 @@ export function AmendActions({ original, onReload }: AmendActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const kinds = amendmentsOpenTo(useSession().user, original);
-  const [dialog, setDialog] = useState<AmendDialogProps['kind']>();
+  const kept = useKeptReason(original.id);
+  const [dialog, setDialog] = useState(
+    DIALOG_KINDS.find((kind) => kind === kept?.question)
+  );
 
   const reload = useEffectEvent(onReload);
   useEffect(

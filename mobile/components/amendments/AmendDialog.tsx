@@ -13,8 +13,10 @@ import { useJobDetail } from '@/lib/hooks/useJobDetail';
 
 import { AmendmentPrompt } from './AmendmentPrompt';
 
-export interface AmendDialogProps {
-  kind: 'void' | 'reinstate' | 'review';
+export const DIALOG_KINDS = ['void', 'reinstate', 'review'] as const;
+
+interface AmendDialogProps {
+  kind: (typeof DIALOG_KINDS)[number];
   original: Attempt;
   /** Is given the newest copy that the dialog knows of. */
   onClose: (latest: Attempt) => void;

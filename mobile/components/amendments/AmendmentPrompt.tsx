@@ -39,6 +39,11 @@ export function AmendmentPrompt({
   const { kind } = request;
   const { seen, news } = sender;
 
+  const screen =
+    kind === 'move'
+      ? { name: 'MoveAttempt', params: { original: seen } }
+      : { name: 'AttemptRecord', params: { remoteId: seen.id } };
+
   const isStillOpen =
     amendmentsOpenTo(user, seen).includes(kind) &&
     request.jobId !== applyAmendments(seen).jobId;
@@ -66,6 +71,7 @@ export function AmendmentPrompt({
         hint: kind === 'review' ? t('attempts.optional') : undefined,
         placeholder: t(`amendments.${kind}.example`),
       }}
+      keptAs={{ id: seen.id, question: kind, screen }}
       resolver={reasonResolver(kind)}
       change={{
         mutate: (reason) => sender.send({ ...request, reason }),

@@ -14,7 +14,7 @@ interface FoldedPartProps {
 
 /** A part of the correction form that is seldom wrong. An error is never folded away. */
 export function FoldedPart({ state, part, label, children }: FoldedPartProps) {
-  const [isOpen, setIsOpen] = useState(state.subject.wantedField === part);
+  const [isOpen, setIsOpen] = useState(false);
   const hasError = state.errors.some((error) => error.part === part);
   if (hasError && !isOpen) setIsOpen(true);
   return (

@@ -6,19 +6,10 @@ import type { CorrectionState } from '@/lib/hooks/useCorrection';
 
 import type { FormPlace } from './FieldTarget';
 
-function wantedPlace({
-  plan,
-  subject,
-}: CorrectionState): FormPlace | undefined {
-  const { wantedField, attempt } = subject;
-  if (plan.fields.wanted) return { part: 'answer', field: plan.fields.wanted };
-  if (wantedField === 'exceptions') {
-    return { part: 'statement', field: attempt.exceptions?.[0]?.kind };
-  }
-  if (wantedField === 'address' || wantedField === 'papers') {
-    return { part: wantedField };
-  }
-}
+const wantedPlace = ({ plan }: CorrectionState): FormPlace | undefined =>
+  plan.fields.wanted
+    ? { part: 'answer', field: plan.fields.wanted }
+    : undefined;
 
 /** Shows the field that the form was opened for, any news, and what blocks Save. */
 export function useCorrectionScrolling(state: CorrectionState) {

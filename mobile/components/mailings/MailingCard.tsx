@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useKeptReason } from '@/lib/hooks/office/useUnsavedForms';
 import { useSession } from '@/lib/hooks/useSession';
 import { dayText } from '@/lib/jobs/jobText';
 import { mailingLines, mailingTitle } from '@/lib/mailings/mailingText';
@@ -34,7 +35,9 @@ export function MailingCard({
 }: MailingCardProps) {
   const { t } = useTranslation();
   const { user } = useSession();
-  const [isVoiding, setIsVoiding] = useState(false);
+  const [isVoiding, setIsVoiding] = useState(
+    Boolean(useKeptReason(mailing.id))
+  );
   const { date, recording, voiding } = mailing;
   const mayVoid = user?.role === 'coordinator' || user?.id === recording.userId;
   const whoAndWhen = ({ userName, at }: Decision) => ({
@@ -102,6 +105,7 @@ export function MailingCard({
       )}
       {isVoiding && (
         <VoidMailingDialog
+          mailing={mailing}
           onVoid={onVoid}
           onClose={() => setIsVoiding(false)}
         />

@@ -2,16 +2,23 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
 
+import type { Mailing } from '@psf/core';
+
 import { ReasonDialog } from '@/components/office/ReasonDialog';
 import { showConfirmation } from '@/components/ui/toast';
 import { voidingResolver } from '@/lib/office/unmatched';
 
 interface VoidMailingDialogProps {
+  mailing: Mailing;
   onVoid: (reason: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function VoidMailingDialog({ onVoid, onClose }: VoidMailingDialogProps) {
+export function VoidMailingDialog({
+  mailing: { id, jobId },
+  onVoid,
+  onClose,
+}: VoidMailingDialogProps) {
   const { t } = useTranslation();
   const change = useMutation({
     mutationFn: onVoid,
@@ -28,6 +35,11 @@ export function VoidMailingDialog({ onVoid, onClose }: VoidMailingDialogProps) {
       saveLabel={t('mailings.void.confirm')}
       isDestructive
       field={{ label: t('mailings.void.reason') }}
+      keptAs={{
+        id,
+        question: 'void',
+        screen: { name: 'Mailings', params: { jobId } },
+      }}
       resolver={voidingResolver}
       change={change}
       onClose={onClose}

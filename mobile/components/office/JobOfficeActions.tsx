@@ -11,6 +11,7 @@ import type { Job } from '@psf/core';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Section } from '@/components/ui/Section';
+import { useKeptReason } from '@/lib/hooks/office/useUnsavedForms';
 import { useUsers } from '@/lib/hooks/office/useUsers';
 import { statusActionsOf } from '@/lib/jobs/statusActions';
 import { assigneeLabel } from '@/lib/office/people';
@@ -38,7 +39,11 @@ export function Assignee({ job }: { job: Job }) {
 export function JobChangeButtons({ job }: { job: Job }) {
   const { t } = useTranslation();
   const [isAssigning, setIsAssigning] = useState(false);
-  const [question, setQuestion] = useState<StatusQuestion | null>(null);
+  const kept = useKeptReason(job.id);
+  const resumed = statusActionsOf(job).find((it) => it === kept?.question);
+  const [question, setQuestion] = useState<StatusQuestion | null>(
+    resumed ? { action: resumed, from: job.status } : null
+  );
   return (
     <>
       <Button

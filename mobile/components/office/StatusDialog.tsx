@@ -75,6 +75,11 @@ export function StatusDialog({
       saveLabel={t(`jobStatus.${action}.confirm`)}
       isDestructive={action === 'cancel'}
       field={{ label: t('jobStatus.reason'), hint: t('jobStatus.reasonHint') }}
+      keptAs={{
+        id: job.id,
+        question: action,
+        screen: { name: 'JobDetail', params: { jobId: job.id } },
+      }}
       resolver={resolver}
       change={change}
       onClose={onClose}

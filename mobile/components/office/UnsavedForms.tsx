@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -8,12 +8,18 @@ import { Banner } from '@/components/ui/Banner';
 import { showConfirmation } from '@/components/ui/toast';
 import { useUnsavedForms } from '@/lib/hooks/office/useUnsavedForms';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
-import { type UnsavedForm, isKind } from '@/lib/office/unsavedForms';
+import {
+  type FormKind,
+  type UnsavedForm,
+  isKind,
+} from '@/lib/office/unsavedForms';
 
 import { ClientDialog } from './ClientDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { UserDialog } from './UserDialog';
 import { VoidDialog } from './VoidDialog';
+
+const FIELD_KINDS: FormKind[] = ['profile', 'correction', 'mailing', 'reason'];
 
 /** Offers to resume each form that was open when the last session ended. */
 export function UnsavedForms() {
@@ -22,7 +28,7 @@ export function UnsavedForms() {
   const isCoordinator = useIsCoordinator();
   // A coordinator who was made a server can no longer open the office's forms.
   const forms = useUnsavedForms().filter(
-    ({ kind }) => isCoordinator || kind === 'profile'
+    ({ kind }) => isCoordinator || FIELD_KINDS.includes(kind)
   );
   const [open, setOpen] = useState<UnsavedForm>();
 
@@ -40,7 +46,15 @@ export function UnsavedForms() {
       navigation.navigate('Wording', { jurisdiction: id });
     else if (form.kind === 'profile' && id)
       navigation.navigate('Profile', { userId: id });
-    else setOpen(form);
+    else if (form.kind === 'mailing' && id)
+      navigation.navigate('RecordMailing', { jobId: id });
+    else if (isKind(form, 'correction') && form.record) {
+      const { original, field } = form.record;
+      navigation.navigate('CorrectAttempt', { original, field });
+    } else if (isKind(form, 'reason') && form.record) {
+      const { name, params } = form.record.screen;
+      navigation.dispatch(CommonActions.navigate(name, params));
+    } else setOpen(form);
   };
   const onClose = () => setOpen(undefined);
   const exits = {

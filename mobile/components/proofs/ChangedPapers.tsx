@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { View } from 'react-native';
 
+import { useRoute } from '@react-navigation/native';
+
 import { useMutation } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
@@ -14,12 +16,15 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
 import { reasonResolver } from '@/lib/amendments/reasonResolver';
+import { useKeptReason } from '@/lib/hooks/office/useUnsavedForms';
 import { useAmendAttempt } from '@/lib/hooks/useAmendAttempt';
 import { randomId } from '@/lib/services/ids/randomId';
 
 type Corrections = NonNullable<ProofNotice['corrections']>;
 
 const resolver = reasonResolver('correct');
+
+const keptIdOf = ([first]: Corrections) => `papers of ${first?.attemptId}`;
 
 function OfficePapers({ corrections }: { corrections: Corrections }) {
   const { t } = useTranslation();
@@ -52,6 +57,7 @@ function PapersDialog({
   onClose,
 }: PapersProps & { onClose: () => void }) {
   const { t } = useTranslation();
+  const screen = useRoute();
   const amend = useAmendAttempt();
   // What is sent is what the dialog opened with, each under one id.
   const [opened] = useState(() =>
@@ -82,6 +88,7 @@ function PapersDialog({
       message={t('proofs.papers.detail')}
       saveLabel={t('proofs.papers.confirm')}
       field={{ label: t('amendments.correct.reason') }}
+      keptAs={{ id: keptIdOf(opened), question: 'correct', screen }}
       resolver={resolver}
       change={change}
       onClose={onClose}
@@ -97,7 +104,8 @@ export function ChangedPapers({
   ...papers
 }: PapersProps & { message: string }) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const kept = useKeptReason(keptIdOf(papers.corrections));
+  const [isAsking, setIsAsking] = useState(kept !== undefined);
   return (
     <Card>
       <Text

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
@@ -13,19 +15,29 @@ import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
+import { useKeptReason } from '@/lib/hooks/office/useUnsavedForms';
 import { useIsCoordinator } from '@/lib/hooks/useIsCoordinator';
 import { useJob } from '@/lib/hooks/useJobs';
 import { useReadAttempt } from '@/lib/hooks/useReadAttempt';
 import { type MissingPlace, placeOfMissing } from '@/lib/proofs/missingPlaces';
 
+import { LostPhotoDialog } from './LostPhotoDialog';
+
 interface MissingItemsProps {
   proof: Proof;
   draft: ProofDraft;
   isSigner: boolean;
+  /** Reads the proof again. */
+  onChanged: () => Promise<void>;
 }
 
 /** What stops a signing, each item leading to where it is filled in. */
-export function MissingItems({ proof, draft, isSigner }: MissingItemsProps) {
+export function MissingItems({
+  proof,
+  draft,
+  isSigner,
+  onChanged,
+}: MissingItemsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { jobId, userId, userName } = proof;
@@ -38,6 +50,8 @@ export function MissingItems({ proof, draft, isSigner }: MissingItemsProps) {
     mutationFn: ({ attemptId = '' }: MissingItem) => readAttempt(attemptId),
     gcTime: 0,
   });
+  const kept = useKeptReason(...draft.missing.map(({ field }) => field));
+  const [lostPhotoId, setLostPhotoId] = useState(kept?.id);
   if (draft.missing.length === 0) return null;
 
   function correct(item: MissingItem) {
@@ -62,6 +76,7 @@ export function MissingItems({ proof, draft, isSigner }: MissingItemsProps) {
       navigation.navigate('Profile', { userId, focus: item.field }),
     mailing: () => navigation.navigate('Mailings', { jobId }),
     attempt: () => correct(item),
+    photo: () => setLostPhotoId(item.field),
     office: undefined,
   });
 
@@ -95,6 +110,14 @@ export function MissingItems({ proof, draft, isSigner }: MissingItemsProps) {
           variant="danger"
           title={t('proofs.missing.notOpened')}
           detail={failureText(reading.error)}
+        />
+      )}
+      {lostPhotoId && (
+        <LostPhotoDialog
+          jobId={jobId}
+          photoId={lostPhotoId}
+          onRecorded={onChanged}
+          onClose={() => setLostPhotoId(undefined)}
         />
       )}
     </Section>

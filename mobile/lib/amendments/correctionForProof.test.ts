@@ -175,12 +175,10 @@ describe('the field that a proof asks for', () => {
     }
   );
 
-  it.each(['papers', 'address', 'exceptions'])(
-    'is no question if it is the %s',
-    (wantedField) => {
-      expect(correct({}, {}, { wantedField }).fields.main).toEqual(['notes']);
-    }
-  );
+  it('is no question if it is the time', () => {
+    const wantedField = 'attemptedAt';
+    expect(correct({}, {}, { wantedField }).fields.main).toEqual(['notes']);
+  });
 
   it('can be cleared if it is a question that the office worded unprintably', () => {
     const question = 'Any dog 🐕?';

@@ -27,15 +27,13 @@ import {
   valueOf,
 } from './correctionValues';
 
-/** What a proof can point to besides an answer. */
-const PARTS = ['attemptedAt', 'address', 'papers', 'exceptions'];
-
 /** The answer that the form was opened for, as the record spells its question. */
 function wantedAnswerOf({ attempt, wantedField }: CorrectionSubject) {
   if (!wantedField) return undefined;
   const recorded = answersOf(attempt).map(({ field }) => field);
   if (recorded.includes(wantedField)) return wantedField;
-  if (PARTS.includes(wantedField)) return undefined;
+  // The one thing besides an answer that a proof can point to.
+  if (wantedField === 'attemptedAt') return undefined;
   const key = fieldKey(wantedField);
   return recorded.find((field) => fieldKey(field) === key) ?? wantedField;
 }

@@ -8,6 +8,7 @@ import {
   fieldEditSchema,
   jobEventSchema,
   mailingSchema,
+  photoLossSchema,
   photoReceiptSchema,
   photoSchema,
   proofDetailSchema,
@@ -130,6 +131,8 @@ export function createFieldApi(
       post(proofsOf(jobId), signedProofSchema, signing),
     recordPaperProof: (jobId, signing) =>
       post(`${proofsOf(jobId)}/on-paper`, signedProofSchema, signing),
+    recordPhotoLoss: (jobId, loss) =>
+      post(`${at('jobs', jobId)}/lost-photos`, photoLossSchema, loss),
     readUser: (id) =>
       call('GET', at('users', id), record(userWithProfileSchema)),
     changeProfile: (id, profile) =>

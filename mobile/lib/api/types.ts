@@ -26,6 +26,7 @@ import type {
   PasswordChange,
   Photo,
   PhotoInput,
+  PhotoLoss,
   PhotoReceipt,
   Pin,
   Point,
@@ -127,6 +128,8 @@ export interface FieldApi {
     jobId: string,
     signing: PaperSigningInput
   ): Promise<SignedProof>;
+  /** For coordinators. */
+  recordPhotoLoss(jobId: string, loss: PhotoLoss): Promise<PhotoLoss>;
   /** A server may read and change only their own. */
   readUser(id: string): Promise<UserWithProfile>;
   changeProfile(id: string, profile: ProfileChange): Promise<UserWithProfile>;

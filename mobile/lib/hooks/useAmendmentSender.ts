@@ -33,11 +33,12 @@ const isRecorded = ({ status }: SendResult) => status === 'recorded';
  */
 export function useAmendmentSender(
   opened: Attempt,
-  onDone: (latest: Attempt) => void
+  onDone: (latest: Attempt) => void,
+  resumedId?: string
 ) {
   const calls = { amend: useAmendAttempt(), read: useReadAttempt() };
   const [seen, setSeen] = useState(opened);
-  const [id, setId] = useState(randomId);
+  const [id, setId] = useState(() => resumedId ?? randomId());
   const [news, setNews] = useState<AmendmentNews>();
   const [done, setDone] = useState<Attempt>();
   const { mutate, isPending, error, reset } = useMutation({
@@ -72,6 +73,7 @@ export function useAmendmentSender(
   };
 
   return {
+    id,
     seen,
     news,
     failure: error,

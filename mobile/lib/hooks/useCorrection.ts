@@ -12,6 +12,7 @@ import {
 import { reasonResolver } from '@/lib/amendments/reasonResolver';
 import type { SendResult } from '@/lib/amendments/sendAmendment';
 
+import { useResumableForm, useUnsavedForm } from './office/useUnsavedForms';
 import { useAmendmentSender } from './useAmendmentSender';
 import { useJobDetail } from './useJobDetail';
 import { useRules } from './useJobs';
@@ -24,7 +25,12 @@ export function useCorrection(
   onDone: () => void,
   wantedField?: string
 ) {
-  const sender = useAmendmentSender(opened, onDone);
+  const resumed = useUnsavedForm('correction', opened.id);
+  const sender = useAmendmentSender(
+    resumed?.record?.original ?? opened,
+    onDone,
+    resumed?.newId
+  );
   const attempt = applyAmendments(sender.seen);
   const { job } = useJobDetail(attempt.jobId);
   const subject = { attempt, job, officeRules: useRules(), wantedField };
@@ -38,6 +44,11 @@ export function useCorrection(
     compute: (all: CorrectionValues) => all,
   });
   const { isDirty, submitCount, errors: formErrors } = form.formState;
+  const hasUnsavedChanges = isDirty && !sender.isDone;
+  const record = { id: opened.id, original: sender.seen, field: wantedField };
+  useResumableForm(form, resumed, () =>
+    hasUnsavedChanges ? { kind: 'correction', record, newId: sender.id } : null
+  );
   const isSubmitted = submitCount > 0;
   const plan = planCorrection(values, subject);
   const errors = checkCorrection(plan, attempt);
@@ -76,7 +87,8 @@ export function useCorrection(
     errors: errors.filter(({ isBlank }) => isSubmitted || !isBlank),
     hasReasonError: formErrors.reason !== undefined,
     submitCount,
-    hasUnsavedChanges: isDirty && !sender.isDone,
+    hasUnsavedChanges,
+    isResumed: resumed !== undefined,
     submit,
   };
 }

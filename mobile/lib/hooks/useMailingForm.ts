@@ -20,6 +20,7 @@ import { fieldErrorsOf, hasErrorCode } from '@/lib/office/saveErrors';
 import { randomId } from '@/lib/services/ids/randomId';
 
 import type { SavingForm } from './office/useEditor';
+import { useResumableForm, useUnsavedForm } from './office/useUnsavedForms';
 import { useApi } from './useApi';
 import { useJobChanged } from './useJobChanged';
 import { useOwnJobChange } from './useOwnJobChange';
@@ -34,7 +35,8 @@ export function useMailingForm(
   const api = useApi();
   const jobChanged = useJobChanged();
   const keepOwnChange = useOwnJobChange(job.id);
-  const [id, setId] = useState(randomId);
+  const resumed = useUnsavedForm('mailing', job.id);
+  const [id, setId] = useState(() => resumed?.newId ?? randomId());
   const [failure, setFailure] = useState<unknown>(null);
   const address = likelyAddress(job, service);
   const form = useForm<MailingValues>({
@@ -49,6 +51,9 @@ export function useMailingForm(
     resolver: mailingResolver,
   });
   const { isDirty } = useFormState({ control: form.control });
+  useResumableForm(form, resumed, () =>
+    isDirty ? { kind: 'mailing', record: job, newId: id } : null
+  );
 
   // The service's address may arrive after the form opens. The user's own stands.
   const proposed = useRef(address);
@@ -91,6 +96,7 @@ export function useMailingForm(
   return {
     form,
     isDirty,
+    isResumed: resumed !== undefined,
     isSaving: isPending,
     failure,
     submit: () => {

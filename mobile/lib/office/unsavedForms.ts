@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 
 import type {
+  Attempt,
   Client,
   Company,
   Job,
@@ -13,6 +14,16 @@ import type {
 
 import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
+
+/** A dialog that asks only why. */
+export interface KeptReason {
+  /** Of the attempt, mailing, photo or job that it is about. */
+  id: string;
+  /** Which dialog it is, such as `void`. */
+  question: string;
+  /** The screen that opens it again. */
+  screen: { name: string; params?: object };
+}
 
 /** What each form edits. */
 export interface RecordByFormKind {
@@ -28,6 +39,10 @@ export interface RecordByFormKind {
   wording: Wording & { id: string };
   /** Its values are a spreadsheet, and what was done to it. */
   import: never;
+  correction: { id: string; original: Attempt; field?: string };
+  /** The job that it is to be recorded on. */
+  mailing: Job;
+  reason: KeptReason;
 }
 
 export type FormKind = keyof RecordByFormKind;

@@ -20,6 +20,7 @@ export function placeOfMissing(
     company: false,
     wording: false,
     user: false,
+    photo: false,
     profile: true,
     attempt: true,
     mailing: isJobOnPhone,

@@ -66,7 +66,7 @@ export function groupProofs(proofs: readonly Proof[]) {
 }
 
 /** These bear only on whether, or how, to sign. */
-const BEFORE_SIGNING = ['notary', 'noPhoto', 'amendedByOffice'];
+const BEFORE_SIGNING = ['notary', 'noPhoto', 'amendedByOffice', 'standIn'];
 
 /** A jurisdiction's own notice stands apart, since it must not be missed. */
 export function groupNotices({ notices }: Proof, isDraftShown: boolean) {

@@ -133,6 +133,12 @@ function wordsOf(
       };
     case 'proofSigned':
       return proofWords(event, reader);
+    case 'photoLost':
+      return {
+        title: t('timeline.photoLost'),
+        lines: reasonLines(event.reason),
+        attemptId: event.attemptId,
+      };
     case 'attempted':
       return attemptWords(event.attempt, correctedIds.has(event.attempt.id));
     case 'amended': {

@@ -70,8 +70,17 @@ export default {
       ownProfile: 'In your profile',
       mailing: 'In the job’s mailings',
       attempt: 'By correcting the attempt',
+      photo: 'Choose this if no backup has it',
       office: 'Only the office can do this. Ask a coordinator.',
     },
+  },
+  lostPhoto: {
+    title: 'Record this photo as lost?',
+    detail:
+      'Do this only if no backup has it. The proof will say that the company no longer holds it. If its file comes back, proofs include it again.',
+    reason: 'What happened to it',
+    confirm: 'Record as lost',
+    done: 'Photo recorded as lost',
   },
   flagged_one: '1 flagged attempt',
   flagged_other: '{{count}} flagged attempts',

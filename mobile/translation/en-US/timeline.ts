@@ -27,6 +27,7 @@ export default {
   mailingVoided: 'Mailing voided',
   proofSigned: 'Proof signed',
   proofSignedOnPaper: 'Proof signed on paper',
+  photoLost: 'Photo recorded as lost',
   signedInInk: 'Signed in ink by {{name}}',
   attempted: 'Attempted {{time}}',
   amendedAttempt: 'First recorded as {{outcome}}, {{time}}',

@@ -24,7 +24,7 @@ import type { FormKind, RecordByFormKind } from '@/lib/office/unsavedForms';
 import { randomId } from '@/lib/services/ids/randomId';
 
 import { type Sharing, useSharedSave } from './useSharedSave';
-import { useRetainUnsavedForm, useUnsavedForm } from './useUnsavedForms';
+import { useResumableForm, useUnsavedForm } from './useUnsavedForms';
 
 /** What the frame around a form needs to know of it. */
 export interface SaveState {
@@ -109,21 +109,8 @@ export function useEditor<Values extends FieldValues, Kind extends FormKind>({
   // A form that was changed back may still differ from what is stored.
   const isDirty = formState.isDirty || unconfirmed.length > 0;
 
-  useEffect(() => {
-    if (!resumed) return;
-    form.reset(resumed.values as Values, { keepDefaultValues: true });
-  }, [form, resumed]);
-  useRetainUnsavedForm(resumed, () =>
-    isDirty
-      ? {
-          kind,
-          record: opened,
-          newId,
-          sourceId,
-          values: form.getValues(),
-          unconfirmed,
-        }
-      : null
+  useResumableForm(form, resumed, () =>
+    isDirty ? { kind, record: opened, newId, sourceId, unconfirmed } : null
   );
 
   const normalizeValues = () => {

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
 import { useAuthController } from '@/contexts/RuntimeContext';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { useActiveSession, useObservable } from '@/lib/hooks/useObservable';
@@ -53,3 +55,25 @@ export function useRetainUnsavedForm(
     };
   }, [session, resumed]);
 }
+
+/** The same, and puts the resumed values back in their form. */
+export function useResumableForm<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  resumed: UnsavedForm | undefined,
+  describe: () => Omit<UnsavedForm, 'values'> | null
+) {
+  useEffect(() => {
+    if (resumed)
+      form.reset(resumed.values as Values, { keepDefaultValues: true });
+  }, [form, resumed]);
+  useRetainUnsavedForm(resumed, () => {
+    const unsaved = describe();
+    return unsaved && { ...unsaved, values: form.getValues() };
+  });
+}
+
+/** The dialog about one of these things that held an unsaved reason, if any did. */
+export const useKeptReason = (...ids: string[]) =>
+  useUnsavedForms()
+    .filter((form) => isKind(form, 'reason'))
+    .find(({ record }) => record && ids.includes(record.id))?.record;
