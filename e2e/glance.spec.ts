@@ -68,7 +68,7 @@ test('five whole jobs are in view on a phone, under a banner', async ({
         'Due Jun 1, 2099',
         '1001 Preston St.*Houston, TX 77002',
         'Hazard: Broken steps',
-        '0 of 3 visits · needs morning, evening',
+        '0 of 3 visits · needs morning \\+ evening',
         'Open.*Rush.*2026-CV-48212.*No attempts',
       ].join('.*')
     )

@@ -33,7 +33,7 @@ it.each([
     { days: 2, atHome: 1 },
     ['15T09:00', '15T19:00'],
     '1 of 2 visits. Still needed: a visit at home and another day.',
-    '1 of 2 visits · needs a visit at home, another day',
+    '1 of 2 visits · needs a visit at home + another day',
   ],
   [
     { windows: [lunchtime] },

@@ -109,7 +109,8 @@ export function shortDiligenceText(progress: DiligenceProgress) {
   const { isMet, required, counted } = progress;
   if (isMet) return t('diligence.met');
   const visits = t('diligence.shortCounted', { counted, count: required });
-  const what = missingParts(progress, shortWindowText).join(', ');
+  // With commas, "morning, evening or weekend" would read as any one of them.
+  const what = missingParts(progress, shortWindowText).join(' + ');
   return what ? t('diligence.needs', { visits, what }) : visits;
 }
 
