@@ -30,6 +30,7 @@ import { MissingJob } from '@/components/jobs/MissingJob';
 import { PinMap } from '@/components/jobs/PinMap';
 import { ProofWarnings } from '@/components/jobs/ProofWarnings';
 import { SignProofButton } from '@/components/jobs/SignProofButton';
+import type { ScrollRef } from '@/components/jobs/useScrollToNews';
 import { Button } from '@/components/ui/Button';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Screen } from '@/components/ui/Screen';
@@ -48,50 +49,26 @@ export interface JobDetailProps {
   wasOnPhone: boolean;
 }
 
-/** `children` are a coordinator's part of it. */
-export function JobDetail({
+interface JobSectionsProps extends Omit<JobDetailProps, 'remote'> {
+  isRemote: boolean;
+  scroll: ScrollRef;
+  children: ReactNode;
+}
+
+/** Apart from the frame, which a saved attempt then does not draw again. */
+function JobSections({
   job,
-  remote,
+  isRemote,
   wasOnPhone,
+  scroll,
   children,
-}: JobDetailProps & { children?: ReactNode }) {
+}: JobSectionsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isCoordinator = useIsCoordinator();
-  const isRemote = remote !== null;
   const view = useJobView(job, isRemote);
   const { rules, standing, places } = view;
-  const { proof, waitsForService } = useProofToSign(job);
   const hasOneAddress = places.length === 1;
-  const scroll = useRef<ScrollView>(null);
-
   return (
-    <Screen
-      title={caseNumberText(job.caseNumber)}
-      scrollRef={scroll}
-      action={
-        isCoordinator && (
-          <Button
-            label={t('common.edit')}
-            spokenLabel={t('jobs.detail.edit')}
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
-          />
-        )
-      }
-      footer={
-        isRemote ? (
-          proof && <SignProofButton proof={proof} />
-        ) : (
-          <JobActions
-            job={job}
-            proof={proof}
-            waitsForService={waitsForService}
-          />
-        )
-      }
-    >
+    <>
       <JobSummary
         job={job}
         places={places}
@@ -147,6 +124,59 @@ export function JobDetail({
         places={places}
         rules={rules}
       />
+    </>
+  );
+}
+
+/** `children` are a coordinator's part of it. */
+export function JobDetail({
+  job,
+  remote,
+  wasOnPhone,
+  children,
+}: JobDetailProps & { children?: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCoordinator = useIsCoordinator();
+  const isRemote = remote !== null;
+  const { proof, waitsForService } = useProofToSign(job);
+  const scroll = useRef<ScrollView>(null);
+
+  return (
+    <Screen
+      title={caseNumberText(job.caseNumber)}
+      scrollRef={scroll}
+      action={
+        isCoordinator && (
+          <Button
+            label={t('common.edit')}
+            spokenLabel={t('jobs.detail.edit')}
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('JobEditor', { jobId: job.id })}
+          />
+        )
+      }
+      footer={
+        isRemote ? (
+          proof && <SignProofButton proof={proof} />
+        ) : (
+          <JobActions
+            job={job}
+            proof={proof}
+            waitsForService={waitsForService}
+          />
+        )
+      }
+    >
+      <JobSections
+        job={job}
+        isRemote={isRemote}
+        wasOnPhone={wasOnPhone}
+        scroll={scroll}
+      >
+        {children}
+      </JobSections>
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
+// A list mounts many of these, so they take `t` without the cost of its hook.
 import { type ReactNode, memo } from 'react';
 
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
@@ -35,7 +36,6 @@ interface JobCardProps {
 
 /** Job Detail has the whole of a long one. */
 function HazardLine({ hazard }: { hazard: string }) {
-  const { t } = useTranslation();
   return (
     <View className="flex-row gap-1">
       <Icon
@@ -100,7 +100,6 @@ interface JobCardContentProps {
 
 /** Most jobs take four lines, so that five are in view on a phone. */
 export function JobCardContent({ job, children }: JobCardContentProps) {
-  const { t } = useTranslation();
   const today = useToday(job.zoneOffsets);
   const unsentCount = useUnsentCount(job.id);
   const attemptCount = useAttemptCount(job);
@@ -178,13 +177,14 @@ export function JobCardContent({ job, children }: JobCardContentProps) {
         <Text
           variant="caption"
           tone="muted"
-          className="shrink grow"
+          className="shrink"
         >
           {caseNumberText(job.caseNumber)}
         </Text>
         <Text
           variant="caption"
           tone="muted"
+          className="ml-auto"
         >
           {t('jobs.attempts', { count: attemptCount })}
         </Text>

@@ -48,6 +48,11 @@ export function useJobFigures(job: Job): LabeledValueProps[] {
   ];
 }
 
+/** By itself, since a saved attempt changes nothing else on the card. */
+function JobFigures({ job }: { job: Job }) {
+  return <Metrics items={useJobFigures(job)} />;
+}
+
 interface JobSummaryProps {
   job: Job;
   places: JobPlace[];
@@ -55,7 +60,6 @@ interface JobSummaryProps {
 
 /** The card at the head of Job Detail, with its status as a ribbon. */
 export function JobSummary({ job, places }: JobSummaryProps) {
-  const figures = useJobFigures(job);
   const headline = headlineOf(places);
   const caption = [headline.address.county, headline.more].filter(Boolean);
   return (
@@ -99,7 +103,7 @@ export function JobSummary({ job, places }: JobSummaryProps) {
           />
         )}
       </View>
-      <Metrics items={figures} />
+      <JobFigures job={job} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import type { JobStatus } from '@psf/core';
 
@@ -18,7 +18,6 @@ interface StatusTagProps {
 }
 
 export function StatusTag({ status, ...shape }: StatusTagProps) {
-  const { t } = useTranslation();
   return (
     <Tag
       label={t(`jobs.status.${status}`)}

@@ -36,7 +36,7 @@ export function CardList<Item extends { id: string }>({
       contentContainerStyle={isRuled ? RULED_CONTENT : SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={isRuled ? 5 : 4}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={isRuled ? 3 : 2}
       windowSize={windowSize}
       onScroll={({ nativeEvent }) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0)

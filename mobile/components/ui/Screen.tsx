@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
 
 import { type ScrollView, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { COLUMN_WIDTH, GUTTER } from '@/constants/theme';
 
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { useIsAtDesk } from './desk';
-import { AboveKeyboard, FormScroll } from './keyboard';
+import { AboveKeyboard, FormScroll, useFooterHeight } from './keyboard';
 
 /** The `contentContainerStyle` of whatever scrolls inside a screen. */
 export const SCROLL_CONTENT = {
@@ -61,7 +61,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAtDesk = useIsAtDesk();
   const fillsWidth = isAtDesk && isWide;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, measureFooter] = useFooterHeight();
   return (
     <View
       role="main"
@@ -89,9 +89,7 @@ export function Screen({
         <AboveKeyboard>
           <View
             className="border-t border-line bg-page"
-            onLayout={(event) =>
-              setFooterHeight(event.nativeEvent.layout.height)
-            }
+            onLayout={measureFooter}
           >
             <View
               className={clsx(

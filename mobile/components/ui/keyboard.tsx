@@ -1,6 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 
 import {
   KeyboardAwareScrollView,
@@ -18,6 +18,12 @@ export interface FormScrollProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   /** The height of the footer that stays above the keyboard. */
   footerHeight: number;
+}
+
+/** The height for `FormScroll`, and the footer's `onLayout` that measures it. */
+export function useFooterHeight(): [number, ViewProps['onLayout']] {
+  const [height, setHeight] = useState(0);
+  return [height, (event) => setHeight(event.nativeEvent.layout.height)];
 }
 
 /** Room for the error line under a field. */
