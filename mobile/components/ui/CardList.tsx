@@ -25,8 +25,9 @@ export function CardList<Item extends { id: string }>({
 }: CardListProps<Item>) {
   const [isScrolled, setIsScrolled] = useState(false);
   // The next keystroke replaces a search's cards, so none is drawn beyond the
-  // screen until the user scrolls.
-  const windowSize = isSearching && !isScrolled ? 1 : 3;
+  // screen until the user scrolls. A screenful of rows is twice as many.
+  const screensAtRest = isSearching ? 1 : isRuled ? 2 : 3;
+  const windowSize = isScrolled ? 3 : screensAtRest;
   return (
     <FlatList
       keyExtractor={idOf}
@@ -35,7 +36,7 @@ export function CardList<Item extends { id: string }>({
       className={SCROLLER}
       contentContainerStyle={isRuled ? RULED_CONTENT : SCROLL_CONTENT}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={isRuled ? 5 : 4}
+      initialNumToRender={4}
       maxToRenderPerBatch={isRuled ? 3 : 2}
       windowSize={windowSize}
       onScroll={({ nativeEvent }) =>
