@@ -7,7 +7,6 @@ import {
   type JobProgress,
   type Rule,
   type StandingAttempt,
-  diligenceOfJob,
   isDiligent,
 } from '@psf/core';
 
@@ -71,7 +70,7 @@ function toJob(row: ListedRow, rules: Rule[]): Job {
       job.receivedAt
     );
   }
-  job.isDiligent = isDiligent(diligenceOfJob(job, rules, job.visits));
+  job.isDiligent = isDiligent(job, rules);
   return job;
 }
 

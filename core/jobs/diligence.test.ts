@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { stampInZone } from '../common/zones';
 import { READY_MADE_WINDOWS } from '../rules/diligenceRule';
 import { CENTRAL } from '../testing/zones';
-import { checkDiligence } from './diligence';
+import { checkDiligence, meetsDiligence } from './diligence';
 
 const { morning, evening, weekend } = READY_MADE_WINDOWS;
 const HOUR = 3_600_000;
@@ -211,16 +211,15 @@ describe('against trying every choice of visits', () => {
     const verdicts = { true: 0, false: 0 };
     fc.assert(
       fc.property(anyRule, anyVisits, (rule, made) => {
-        const progress = checkDiligence(
-          rule,
-          made.map(({ moment, addressKind }) => ({
-            attemptedAt: stampInZone(moment, CENTRAL),
-            addressKind,
-          }))
-        );
+        const stamped = made.map(({ moment, addressKind }) => ({
+          attemptedAt: stampInZone(moment, CENTRAL),
+          addressKind,
+        }));
+        const progress = checkDiligence(rule, stamped);
         const more = fewestMoreVisits(rule, made.map(read));
         expect(progress.required - progress.counted).toBe(more);
         expect(progress.isMet).toBe(more === 0);
+        expect(meetsDiligence(rule, stamped)).toBe(more === 0);
         verdicts[progress.isMet] += 1;
       }),
       { seed: 41520, numRuns: 3000 }

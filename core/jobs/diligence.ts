@@ -41,6 +41,8 @@ const DAY_MS = 24 * HOUR_MS;
 /** Enough for every choice among 12 visits. Stopping can only understate. */
 const MAX_SEARCH_STEPS = 4096;
 
+type Visit = Omit<JobVisit, 'ref'>;
+
 interface DoorTime {
   moment: number;
   day: string;
@@ -58,7 +60,7 @@ function offsetMsOf(stamp: string) {
 }
 
 function toDoorTime(
-  { attemptedAt, addressKind }: Omit<JobVisit, 'ref'>,
+  { attemptedAt, addressKind }: Visit,
   windows: VisitWindow[]
 ): DoorTime {
   const moment = Date.parse(attemptedAt);
@@ -138,14 +140,15 @@ function mostSpaced(values: number[], gap: number) {
 }
 
 /** Searches the choices of visits that keep the gaps, and skips hopeless ones. */
-function leastShortfall(rule: Diligence, visits: DoorTime[]) {
+function leastShortfall(rule: Diligence, made: readonly Visit[]) {
+  const visits = made.map((visit) => toDoorTime(visit, rule.windows ?? []));
   const timeGap = (rule.hoursApart ?? 0) * HOUR_MS;
   const clockGap = (rule.clockHoursApart ?? 0) * HOUR_MS;
 
-  function canFollow(earlier: DoorTime, later: DoorTime) {
-    const apart = Math.abs(later.clock - earlier.clock);
+  function areApart(a: DoorTime, b: DoorTime) {
+    const apart = Math.abs(a.clock - b.clock);
     return (
-      later.moment - earlier.moment >= timeGap &&
+      Math.abs(a.moment - b.moment) >= timeGap &&
       Math.min(apart, DAY_MS - apart) >= clockGap
     );
   }
@@ -153,9 +156,7 @@ function leastShortfall(rule: Diligence, visits: DoorTime[]) {
   // Most jobs have no two visits too near, and need no search.
   const keepsGaps =
     !(timeGap || clockGap) ||
-    visits.every((later, index) =>
-      visits.slice(0, index).every((earlier) => canFollow(earlier, later))
-    );
+    visits.every((a) => visits.every((b) => a === b || areApart(a, b)));
   if (keepsGaps) return shortfallOf(rule, visits, visits.length);
 
   let best = shortfallOf(rule, [], 0);
@@ -174,24 +175,24 @@ function leastShortfall(rule: Diligence, visits: DoorTime[]) {
       steps += 1;
       search(
         [...chosen, next],
-        candidates.slice(index + 1).filter((it) => canFollow(next, it))
+        candidates.slice(index + 1).filter((it) => areApart(next, it))
       );
     }
   }
-  search([], visits);
+  search(
+    [],
+    visits.sort((a, b) => a.moment - b.moment)
+  );
   return best;
 }
 
 /** Days and times are read from each visit's own stamp, and so are the door's. */
 export function checkDiligence(
   rule: Diligence,
-  visits: readonly Omit<JobVisit, 'ref'>[]
+  visits: readonly Visit[]
 ): DiligenceProgress {
   const windows = rule.windows ?? [];
-  const doorTimes = visits
-    .map((visit) => toDoorTime(visit, windows))
-    .sort((a, b) => a.moment - b.moment);
-  const shortfall = leastShortfall(rule, doorTimes);
+  const shortfall = leastShortfall(rule, visits);
   const required = requiredVisits(rule);
   return {
     isMet: shortfall.more === 0,
@@ -205,3 +206,8 @@ export function checkDiligence(
       .filter((missing) => missing.length > 0),
   };
 }
+
+/** Only the `isMet` of `checkDiligence`, for a long list of jobs. */
+export const meetsDiligence = (rule: Diligence, visits: readonly Visit[]) =>
+  visits.length >= requiredVisits(rule) &&
+  leastShortfall(rule, visits).more === 0;

@@ -3,6 +3,7 @@ import {
   type Diligence,
   type DiligenceProgress,
   checkDiligence,
+  meetsDiligence,
 } from '../jobs/diligence';
 import type { Job, JobVisit } from '../jobs/job';
 import { rulesAt } from './merge';
@@ -13,29 +14,38 @@ export interface RuleProgress extends DiligenceProgress {
   diligence: Diligence;
 }
 
-/**
- * Where a job stands with each diligence rule that fits an address still to
- * try, whatever its outcome. The one that needs most further visits is first.
- */
-export function diligenceOfJob(
-  job: JobAddresses & Pick<Job, 'clientId'>,
-  rules: readonly Rule[],
-  visits: readonly JobVisit[]
-): RuleProgress[] {
+type RuledJob = JobAddresses & Pick<Job, 'clientId'>;
+
+/** The diligence rules that fit an address still to try, whatever their outcome. */
+function diligenceRulesOf(job: RuledJob, rules: readonly Rule[]) {
   const addresses = addressesToTry(job);
-  const progress: RuleProgress[] = [];
-  for (const rule of rules) {
-    const { diligence } = rule;
-    if (!diligence) continue;
-    if (addresses.some((it) => rulesAt([rule], job, it).length > 0)) {
-      progress.push({ rule, diligence, ...checkDiligence(diligence, visits) });
-    }
-  }
-  return progress.sort(
-    (a, b) => b.required - b.counted - (a.required - a.counted)
+  return rules.filter(
+    (rule): rule is Rule & { diligence: Diligence } =>
+      Boolean(rule.diligence) &&
+      addresses.some((it) => rulesAt([rule], job, it).length > 0)
   );
 }
 
+/** Where a job stands with each rule. The one that needs most further visits is first. */
+export const diligenceOfJob = (
+  job: RuledJob,
+  rules: readonly Rule[],
+  visits: readonly JobVisit[]
+): RuleProgress[] =>
+  diligenceRulesOf(job, rules)
+    .map((rule) => ({
+      rule,
+      diligence: rule.diligence,
+      ...checkDiligence(rule.diligence, visits),
+    }))
+    .sort((a, b) => b.required - b.counted - (a.required - a.counted));
+
 /** Null if no rule asks for diligence. */
-export const isDiligent = (progress: DiligenceProgress[]) =>
-  progress.length === 0 ? null : progress.every(({ isMet }) => isMet);
+export function isDiligent(
+  job: RuledJob & Pick<Job, 'visits'>,
+  rules: readonly Rule[]
+) {
+  const fitting = diligenceRulesOf(job, rules);
+  if (fitting.length === 0) return null;
+  return fitting.every((rule) => meetsDiligence(rule.diligence, job.visits));
+}
