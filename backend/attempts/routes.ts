@@ -1,12 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
 
-import {
-  LIMITS,
-  attemptIdsSchema,
-  attemptInputSchema,
-  resentAttemptSchema,
-} from '@psf/core';
+import { LIMITS, attemptIdsSchema, resentAttemptSchema } from '@psf/core';
 
 import { asksForOwnList } from '../auth/guard';
 import { SIGNED_IN } from '../http/access';
@@ -15,6 +10,7 @@ import { sendCreated } from '../http/replies';
 import { readIdParam, readInput } from '../http/validation';
 import type { Stores } from '../stores';
 import { seenBy } from './amendmentsSeenBy';
+import { readAttempt } from './input';
 import {
   countAttemptsToReview,
   listAssignedAttempts,
@@ -46,8 +42,7 @@ export async function attemptRoutes(app: FastifyInstance, stores: Stores) {
   const { db } = stores;
 
   app.post('/attempts', SIGNED_IN, async (request, reply) => {
-    const attempt = readInput(attemptInputSchema, request.body);
-    const upload = { ...arrivalOf(request), input: attempt };
+    const upload = { input: readAttempt(request.body), ...arrivalOf(request) };
     return sendCreated(reply, await storeUploadedAttempt(stores, upload));
   });
 
