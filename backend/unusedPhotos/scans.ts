@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
 import { type FileKind, photoKey } from '../media';
+import { findKnownPhotoIds } from '../photos/retention';
 import type { Stores } from '../stores';
 import {
   type AttemptText,
@@ -12,7 +13,6 @@ import {
   type PhotoRow,
   attemptTexts,
   findAttemptsOf,
-  findKnownPhotoIds,
   isNamedBy,
   listPhotosAfter,
   listTextsAfter,
