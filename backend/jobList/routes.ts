@@ -16,8 +16,7 @@ const listQuerySchema = jobFilterSchema.shape({ cursor: string() });
 export async function jobListRoutes(app: FastifyInstance, { db }: Stores) {
   app.get('/jobs', SIGNED_IN, async (request) => {
     if (asksForOwnList(request)) {
-      await refreshProofs(db, request.log);
-      return readOwnList(db, request.caller);
+      return readOwnList(db, request.caller, request.log);
     }
     const filter = readInput(listQuerySchema, request.query);
     if (filter.queue === 'proof') await refreshProofs(db, request.log);

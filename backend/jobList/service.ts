@@ -19,13 +19,14 @@ export const refreshProofs = (db: Db, log: FastifyBaseLogger) =>
 /** Everything that a phone polls for, so that one 304 says nothing is new. */
 export async function readOwnList(
   db: Db,
-  user: User
+  user: User,
+  log: FastifyBaseLogger
 ): Promise<Page<Job> & Required<JobListExtras>> {
   const [rows, rules, recentAttemptIds, awaitedProofs] = await Promise.all([
     listAssignedRows(db, user.id),
     readRulesPage(db),
     listRecentAttemptIds(db, user.id),
-    listAwaitedProofs(db, user.id),
+    refreshProofs(db, log).then(() => listAwaitedProofs(db, user.id)),
   ]);
   const jobs = toJobs(rows, rules.items);
   const rulesEtag = etagOfJson(rules);
