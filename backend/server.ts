@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from './app';
 import { fillStandingAttempts } from './attempts/fillStanding';
 import { fillReviewMarks } from './attempts/review';
+import { finishClientRenames } from './clients/renaming';
 import type { Config } from './config';
 import { explainDatabaseFault } from './db/faults';
 import { listen } from './http/listening';
@@ -34,6 +35,7 @@ async function finishUpgrade(config: Config, { db }: Stores) {
     await fillListTable(db);
     await fillReviewMarks(db);
     await finishRenames(db);
+    await finishClientRenames(db);
   } catch (error) {
     throw explainDatabaseFault(config, error);
   }

@@ -1,8 +1,9 @@
 import { type Attempt, isService, progressOf } from '@psf/core';
 
 import { type Db, inTransaction } from '../db';
-import { lockJobsWithoutStanding, updateJobRow } from '../jobs/queries';
+import { lockJobsWithoutStanding } from '../jobs/queries';
 import type { StoredJob } from '../jobs/rows';
+import { updateJobRow } from '../jobs/updateRow';
 import { listAttemptsOfJobs } from './queries';
 import { summarize } from './standing';
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import type { Expression } from 'kysely';
 
 import {
   type Attempt,
@@ -8,8 +8,9 @@ import {
 } from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
+import { type Slots, prepared } from '../db/prepared';
 import { PAGE_SIZE, toPage } from '../http/paging';
-import { onListOf } from '../jobs/queries';
+import { onListOf, selectStored } from '../jobs/queries';
 import { type StoredJob, toStoredJob } from '../jobs/rows';
 
 const RECENT_ATTEMPTS = 20;
@@ -73,7 +74,7 @@ export const insertAttempt = (db: Db, attempt: Attempt, job: StoredJob) =>
 const selectIdsFrom = (db: Db, userId: string) =>
   db.selectFrom('attempts').select('id').where('userId', '=', userId);
 
-const selectSentForReview = (db: Db, userId: string) =>
+const selectSentForReview = (db: Db, userId: string | Expression<string>) =>
   db.selectFrom('unmatchedAttempts as tray').where('tray.userId', '=', userId);
 
 /**
@@ -121,22 +122,33 @@ export const lockSentForReview = (trx: Db, userId: string, attemptId: string) =>
     .forUpdate()
     .execute();
 
+const lockUnlessSentForReview = prepared(
+  (
+    db,
+    { id, jobId, userId }: Slots<Pick<Attempt, 'id' | 'jobId' | 'userId'>>
+  ) =>
+    selectStored(db)
+      .where('id', '=', jobId)
+      .where(({ not, exists }) =>
+        not(
+          exists(
+            selectSentForReview(db, userId)
+              .select('tray.seq')
+              .where('attemptId', '=', id)
+          )
+        )
+      )
+      .forUpdate()
+);
+
 /** Locks and gives nothing if the attempt was ever sent for review. */
 export async function lockJobIfNotSentForReview(
   trx: Db,
   userId: string,
   { id, jobId }: Pick<Attempt, 'id' | 'jobId'>
 ) {
-  const row = await trx
-    .selectFrom('jobs')
-    .selectAll()
-    .where('id', '=', jobId)
-    .where(
-      sql<boolean>`not exists (select 1 from "unmatchedAttempts"
-        where "attemptId" = ${id} and "userId" = ${userId})`
-    )
-    .forUpdate()
-    .executeTakeFirst();
+  const values = { id, jobId, userId };
+  const [row] = (await lockUnlessSentForReview(trx, values)).rows;
   return row && toStoredJob(row);
 }
 

@@ -1,14 +1,20 @@
 import type { Db } from '../db';
+import { type Slots, prepared } from '../db/prepared';
 import type { SessionsTable } from '../db/tables';
 import { toUser } from '../users/queries';
 
+const selectSession = prepared(
+  (db, { tokenHash }: Slots<{ tokenHash: string }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['id', 'email', 'name', 'role', 'active', 'lastCallAt'])
+      .select(['usedAt', 'replaces'])
+      .where('tokenHash', '=', tokenHash)
+);
+
 export async function findSession(db: Db, tokenHash: string) {
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'userId')
-    .selectAll()
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = (await selectSession(db, { tokenHash })).rows;
   if (!row) return undefined;
   const { usedAt, replaces, lastCallAt } = row;
   return { user: toUser(row), usedAt, replaces, lastCallAt: lastCallAt ?? 0 };

@@ -30,3 +30,32 @@ export const saveClient = (db: Db, { id, ...fields }: Client) =>
     .set({ ...fields, nameKey: nameKeyOf(fields.name) })
     .where('id', '=', id)
     .execute();
+
+export const markAsRenamed = (trx: Db, id: string) =>
+  trx
+    .updateTable('clients')
+    .set({ renamedUpToSeq: 0 })
+    .where('id', '=', id)
+    .execute();
+
+interface Rename {
+  id: string;
+  renamedUpToSeq: number;
+}
+
+export const findUnfinishedRename = (db: Db): Promise<Rename | undefined> =>
+  db
+    .selectFrom('clients')
+    .select(['id', 'renamedUpToSeq'])
+    .where('renamedUpToSeq', 'is not', null)
+    .$narrowType<Rename>()
+    .limit(1)
+    .executeTakeFirst();
+
+/** Null ends it. Nothing changes if a later rename has started it over. */
+export const advanceRename = (trx: Db, from: Rename, toSeq: number | null) =>
+  trx
+    .updateTable('clients')
+    .set({ renamedUpToSeq: toSeq })
+    .where((eb) => eb.and(from))
+    .execute();

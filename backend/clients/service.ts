@@ -7,8 +7,7 @@ import { type Editor, recordEdit } from '../edits/service';
 import { type Created, hasValues, requireUnchanged } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { collapseSpaces } from '../http/validation';
-import { lockClientJobs, raiseClientJobVersions } from '../jobs/queries';
-import { refreshSearchRows } from '../jobs/searchTable';
+import { lockClientJobs } from '../jobs/queries';
 import {
   findClient,
   findClientByName,
@@ -16,6 +15,7 @@ import {
   lockClient,
   saveClient,
 } from './queries';
+import { finishClientRenames, startRename } from './renaming';
 
 export { listClients } from './queries';
 
@@ -42,12 +42,7 @@ export const addClient = (db: Db, input: ClientInput) =>
     return { record: stored, isNew: false };
   });
 
-export const changeClient = (
-  db: Db,
-  id: string,
-  change: ClientChange,
-  editor: Editor
-) =>
+const saveChange = (db: Db, id: string, change: ClientChange, editor: Editor) =>
   inTransaction(db, async (trx): Promise<Client> => {
     // An upload locks its job and then, by the foreign key, the job's client.
     // Locking them in the other order would deadlock on PostgreSQL.
@@ -64,10 +59,18 @@ export const changeClient = (
       from: stored,
       to: client,
     });
-    // Jobs carry their client's name, and are found by it.
-    if (client.name !== stored.name) {
-      await raiseClientJobVersions(trx, id);
-      await refreshSearchRows(trx, 'jobs.clientId', id);
-    }
+    if (client.name !== stored.name) await startRename(trx, client);
     return client;
   });
+
+/** Answers only once all of the client's jobs are found by its new name. */
+export async function changeClient(
+  db: Db,
+  id: string,
+  change: ClientChange,
+  editor: Editor
+) {
+  const client = await saveChange(db, id, change, editor);
+  await finishClientRenames(db);
+  return client;
+}

@@ -1,4 +1,4 @@
-import { type InsertObject, Kysely } from 'kysely';
+import { type Insertable, Kysely } from 'kysely';
 
 import { sqliteFileIn } from '../config';
 import { inheritOwner, makePrivateFolder } from '../ownership';
@@ -6,6 +6,7 @@ import { hasSqliteFile, hasUsers } from './emptiness';
 import { type Location, explainDatabaseFault } from './faults';
 import { migrate } from './migrations';
 import { postgresDialect } from './postgres';
+import { type Slots, prepared } from './prepared';
 import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
 
@@ -56,16 +57,24 @@ export const inTransaction = <Result>(
   work: (trx: Db) => Promise<Result>
 ) => (db.isTransaction ? work(db) : db.transaction().execute(work));
 
+const prepareInsert = (table: keyof Tables) =>
+  prepared((db, row: Slots<object>) =>
+    db
+      .insertInto(table)
+      .values(row)
+      .onConflict((conflict) => conflict.doNothing())
+  );
+
+const inserts: {
+  [Table in keyof Tables]?: ReturnType<typeof prepareInsert>;
+} = {};
+
 /** Inserts a row. Returns false, and changes nothing, if a unique value is taken. */
 export async function insertIfNew<Table extends keyof Tables>(
   db: Db,
   table: Table,
-  row: InsertObject<Tables, Table>
+  row: Insertable<Tables[Table]>
 ) {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto(table)
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return Boolean(numInsertedOrUpdatedRows);
+  const insert = (inserts[table] ??= prepareInsert(table));
+  return Boolean((await insert(db, row)).numAffectedRows);
 }

@@ -1,6 +1,14 @@
-import { CompiledQuery, type Dialect, PostgresDialect } from 'kysely';
+import {
+  CompiledQuery,
+  type Dialect,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import { Socket } from 'node:net';
 import pg from 'pg';
+
+import { statementNameOf } from './prepared';
 
 /** Each side closes a connection that has been silent for this long. */
 const IDLE_TIMEOUT_MS = 120_000;
@@ -22,6 +30,42 @@ const withVerifiedTls = (url: string) =>
     ? url
     : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)/, 'verify-full');
 
+async function runQuery(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[]
+) {
+  // Kysely names no statement, and PostgreSQL keeps the plan only of a named one.
+  const name = statementNameOf(text);
+  const result = await client.query(name ? { name, text } : text, values);
+  // pg's result can outlive minor garbage collections. With a long list left in
+  // it, the heap grew by 80 MB.
+  const rows = result.rows.splice(0);
+  return { command: result.command, rowCount: result.rowCount, rows };
+}
+
+/** The pool as Kysely uses it, with every query going through `runQuery`. */
+function forKysely(pool: pg.Pool): PostgresPool {
+  // Its type also has a `query` for cursors, which nothing here uses.
+  const wrap = (client: pg.PoolClient) =>
+    ({
+      query: (text: string, values: unknown[]) =>
+        runQuery(client, text, values),
+      release: (destroy?: boolean) => client.release(destroy),
+    }) as unknown as PostgresPoolClient;
+  // Kysely sets up each client that it has not seen before.
+  const wrapped = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const wrapper = wrapped.get(client) ?? wrap(client);
+      wrapped.set(client, wrapper);
+      return wrapper;
+    },
+    end: () => pool.end(),
+  };
+}
+
 export function postgresDialect(url: string): Dialect {
   const pool = new pg.Pool({
     connectionString: withVerifiedTls(url),
@@ -37,7 +81,7 @@ export function postgresDialect(url: string): Dialect {
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
   return new PostgresDialect({
-    pool,
+    pool: forKysely(pool),
     onCreateConnection: async (connection) => {
       await connection.executeQuery(CompiledQuery.raw(SESSION_SETTINGS));
     },

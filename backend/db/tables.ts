@@ -44,6 +44,8 @@ export interface ClientsTable {
   name: string;
   /** The name without case or spacing, which is unique. */
   nameKey: string;
+  /** While it is being renamed, the last of its jobs that the new name finds. */
+  renamedUpToSeq?: number | null;
 }
 
 export interface RulesTable {

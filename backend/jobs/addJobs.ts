@@ -4,8 +4,9 @@ import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
 import { describeAssignment, namesIn } from './changes';
 import { insertEvents } from './events';
+import { refreshListRows } from './list/table';
 import { type NewJob, insertJobs, recordAssignments } from './queries';
-import { insertCopiedRows } from './searchTable';
+import { insertSearchRows } from './searchTable';
 
 const JOBS_PER_INSERT = 200;
 
@@ -25,7 +26,8 @@ export async function addJobs(trx: Db, by: Decision, jobs: NewJob[]) {
         own.map(({ id }) => id)
       );
     }
-    await insertCopiedRows(trx, inserted);
+    await insertSearchRows(trx, inserted);
+    await refreshListRows(trx, inserted);
     const events: Parameters<typeof insertEvents>[2] = [];
     for (const { id, fields } of added) {
       const assigned = await describeAssignment(names, undefined, fields);

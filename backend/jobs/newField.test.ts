@@ -1,7 +1,10 @@
 import { afterAll, expect, it, vi } from 'vitest';
 
+import { readConfig } from '../config';
+import { openDatabase } from '../db';
 import { startTestBackend } from '../testing';
 import { setUpOffice } from '../testing/office';
+import { makeStorage } from '../testing/storage';
 
 // Adds an optional field as a later release would: to core's schemas and to the
 // table, with no change to the backend's code.
@@ -15,12 +18,15 @@ vi.mock('@psf/core', async (importOriginal) => {
   };
 });
 
-const backend = await startTestBackend();
-afterAll(backend.close);
-await backend.db.schema
+const { env, remove } = await makeStorage();
+const db = await openDatabase(readConfig(env));
+await db.schema
   .alterTable('jobs')
   .addColumn('gateCode', 'text', (column) => column.notNull().defaultTo(''))
   .execute();
+await db.destroy();
+const backend = await startTestBackend({ env });
+afterAll(() => backend.close().then(remove));
 const { office, server, addJob, jobInput } = await setUpOffice(backend.url);
 
 it('stores a new field, and lists it for both roles', async () => {

@@ -1,15 +1,10 @@
-import {
-  type ExpressionBuilder,
-  type Insertable,
-  type QueryCreator,
-  sql,
-} from 'kysely';
+import { type ExpressionBuilder, type Insertable, sql } from 'kysely';
 
 import { type Job, jobSchema } from '@psf/core';
 
 import type { Db } from '../db';
-import type { JobListTable } from '../db/listTable';
-import { hasSeqIn, isPostgres } from '../db/portable';
+import { hasSeqIn } from '../db/portable';
+import { type Slots, prepared } from '../db/prepared';
 import {
   DERIVED_FIELDS,
   type DerivedField,
@@ -35,6 +30,11 @@ const JOB_COLUMNS = Object.keys(jobSchema.fields)
   .filter(isStored)
   .map((field) => `jobs.${field}` as const);
 
+/** Node 20 is slow to add a field to a wide row, so each comes with its place. */
+const PLACES_FOR_DERIVED = DERIVED_FIELDS.filter(
+  (field) => field !== 'clientName'
+).map((field) => sql`null`.as(field));
+
 const nextVersion = sql<number>`version + 1`;
 
 export function listedUntil({
@@ -55,6 +55,7 @@ export const selectJobs = (db: Db) =>
     .selectFrom('jobs')
     .innerJoin('clients', 'clients.id', 'clientId')
     .select([...JOB_COLUMNS, 'clients.name as clientName'])
+    .select(PLACES_FOR_DERIVED)
     .where('jobs.status', '!=', 'deleted')
     .$narrowType<{ status: Job['status'] }>();
 
@@ -64,7 +65,12 @@ export async function findJob(db: Db, id: string) {
 }
 
 /** Selects a deleted job too, since a phone may still hold an attempt on it. */
-const selectStored = (db: Db) => db.selectFrom('jobs').selectAll();
+export const selectStored = (db: Db) =>
+  db
+    .selectFrom('jobs')
+    .select(JOB_COLUMNS)
+    .select(['seq', 'listedUntil', 'proofCheck', 'decision', 'lastMailedOn'])
+    .select(['standingAttempts', 'formerAttempts']);
 
 export async function findStoredJob(db: Db, id: string) {
   const row = await selectStored(db).where('id', '=', id).executeTakeFirst();
@@ -132,39 +138,22 @@ export const insertJobs = (trx: Db, jobs: NewJob[]) =>
     .returning(['id', 'seq'])
     .execute();
 
-/**
- * Call it through `saveJob`, which keeps the rest of the job in step. `listed`
- * are changes to its row in the office's list.
- */
-export async function updateJobRow(
+/** All of them, or the next `limit`. */
+export function lockClientJobs(
   trx: Db,
-  job: StoredJob,
-  changes: Partial<StoredJob>,
-  listed?: Partial<JobListTable>
+  clientId: string,
+  page?: { afterSeq: number; limit: number }
 ) {
-  const inList =
-    listed && trx.updateTable('jobList').set(listed).where('seq', '=', job.seq);
-  // PostgreSQL takes both at once, which spares each upload a round trip.
-  const isJoined = inList && isPostgres(trx);
-  const writer = isJoined
-    ? (trx.with('listed', () => inList) as QueryCreator<Tables>)
-    : trx;
-  await writer
-    .updateTable('jobs')
-    .set(toColumns(changes, job))
-    .where('seq', '=', job.seq)
-    .execute();
-  if (!isJoined) await inList?.execute();
-}
-
-export const lockClientJobs = (trx: Db, clientId: string) =>
-  trx
+  const all = trx
     .selectFrom('jobs')
     .select('seq')
     .where('clientId', '=', clientId)
     .orderBy('seq')
-    .forUpdate()
-    .execute();
+    .forUpdate();
+  return (
+    page ? all.where('seq', '>', page.afterSeq).limit(page.limit) : all
+  ).execute();
+}
 
 export const raiseClientJobVersions = (trx: Db, clientId: string) =>
   trx
@@ -211,13 +200,15 @@ export async function recordAssignments(
     .execute();
 }
 
+const selectAssignment = prepared(
+  (db, wanted: Slots<{ userId: string; jobId?: string }>) =>
+    db
+      .selectFrom('assignments')
+      .select('jobId')
+      .where((eb) => eb.and(wanted))
+      .limit(sql.lit(1))
+);
+
 /** With no job given, says whether the user ever had any. */
-export async function wasEverAssigned(db: Db, userId: string, jobId?: string) {
-  const assignment = await db
-    .selectFrom('assignments')
-    .select('jobId')
-    .where((eb) => eb.and({ userId, jobId }))
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(assignment);
-}
+export const wasEverAssigned = async (db: Db, userId: string, jobId?: string) =>
+  (await selectAssignment(db, { userId, jobId })).rows.length > 0;

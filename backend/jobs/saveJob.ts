@@ -12,11 +12,12 @@ import {
 import type { Db } from '../db';
 import { nextUpdatedAt } from '../http/edits';
 import { describeEdit, describeStatus, namesIn } from './changes';
-import { type SavedJob, listedProgressOf, refreshCopies } from './copies';
+import { type SavedJob, refreshCopies } from './copies';
 import { type StoredEventContent, insertEvents } from './events';
 import { followAddresses } from './followAddresses';
-import { listedUntil, updateJobRow } from './queries';
+import { listedUntil } from './queries';
 import type { JobFields, StoredJob } from './rows';
+import { updateJobRow } from './updateRow';
 
 export interface JobUpdate {
   fields?: Partial<JobFields>;
@@ -84,9 +85,8 @@ export async function saveJobs(
   for (const [job, update] of updates) {
     const { fields, cause, reason } = update;
     const saved = applyUpdate(job, update);
-    const change = { job, saved, isEdit: Boolean(fields) };
-    await updateJobRow(trx, job, saved, listedProgressOf(change));
-    changes.push(change);
+    await updateJobRow(trx, job, saved);
+    changes.push({ job, saved, isEdit: Boolean(fields) });
     const contents = [
       ...(cause ? [cause] : []),
       ...(fields ? await describeEdit(names, job, saved) : []),

@@ -1,24 +1,29 @@
 // Writes the jobSearch table, which holds nothing that the jobs do not.
-import { searchTextsOf } from '@psf/core';
+import { SEARCHED_FIELDS, searchTextsOf } from '@psf/core';
 
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
 import { hasSeqIn } from '../db/portable';
-import { refreshListRows } from './list/table';
 import type { StoredJob } from './rows';
 import { prefilterTextsOf } from './searchPrefilter';
 
 const JOBS_PER_INSERT = 500;
 
-async function insertSearchRows(db: Db, jobs: { seq: number }[]) {
+/** What a job's own row gives to its search texts. */
+export const SEARCHED_COLUMNS = [
+  ...SEARCHED_FIELDS.filter((field) => field !== 'clientName'),
+  ...(['clientId', 'otherAddresses'] as const),
+];
+
+export async function insertSearchRows(db: Db, jobs: { seq: number }[]) {
   const seqs = jobs.map(({ seq }) => seq);
   for (const chunk of inChunks(seqs, JOBS_PER_INSERT)) {
     const rows = await db
       .selectFrom('jobs')
       .innerJoin('clients', 'clients.id', 'clientId')
-      .selectAll('jobs')
-      .select('clients.name as clientName')
-      .where('seq', 'in', chunk)
+      .select(SEARCHED_COLUMNS)
+      .select(['seq', 'status', 'dueDate', 'clients.name as clientName'])
+      .where(hasSeqIn(db, chunk))
       .orderBy('seq')
       .execute();
     await db
@@ -49,24 +54,12 @@ export async function fillSearchTable(db: Db) {
   await insertSearchRows(db, missing);
 }
 
-/** Writes the rows of jobs that have none, here and in the office's list. */
-export async function insertCopiedRows(trx: Db, jobs: { seq: number }[]) {
+/** Rewrites the rows of jobs that `trx` has locked. */
+export async function refreshSearchRows(trx: Db, jobs: { seq: number }[]) {
+  if (jobs.length === 0) return;
+  const seqs = jobs.map(({ seq }) => seq);
+  await trx.deleteFrom('jobSearch').where(hasSeqIn(trx, seqs)).execute();
   await insertSearchRows(trx, jobs);
-  await refreshListRows(trx, jobs);
-}
-
-/**
- * Rewrites the rows of a job, or of a client's jobs, which `trx` has locked. The
- * office's list sorts by the same texts, so its rows follow.
- */
-export async function refreshSearchRows(
-  trx: Db,
-  column: 'jobs.id' | 'jobs.clientId',
-  id: string
-) {
-  const jobs = trx.selectFrom('jobs').select('seq').where(column, '=', id);
-  await trx.deleteFrom('jobSearch').where('seq', 'in', jobs).execute();
-  await insertCopiedRows(trx, await jobs.execute());
 }
 
 /** Copies one of the two columns that are not text to search. */

@@ -9,7 +9,7 @@ export interface Account {
   passwordHash: string;
 }
 
-export const toUser = (row: UsersTable): User => ({
+export const toUser = (row: Omit<UsersTable, 'passwordHash'>): User => ({
   id: row.id,
   email: row.email,
   name: row.name,

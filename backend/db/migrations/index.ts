@@ -18,6 +18,7 @@ import { imports } from './0015-imports';
 import { addressFiles } from './0016-address-files';
 import { listByAttempts } from './0017-list-by-attempts';
 import { recheckDeclarations } from './0018-recheck-declarations';
+import { renamedClients } from './0019-renamed-clients';
 
 /**
  * Listed here, not read from the folder, so that they are bundled. Databases
@@ -42,6 +43,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0016-address-files': addressFiles,
   '0017-list-by-attempts': listByAttempts,
   '0018-recheck-declarations': recheckDeclarations,
+  '0019-renamed-clients': renamedClients,
 };
 
 /** Applies all or none, and is safe when two processes start together. */

@@ -1,7 +1,7 @@
 // Writes the jobList table, which holds nothing that the other tables do not.
 import { sql } from 'kysely';
 
-import { readInZone } from '@psf/core';
+import { type Client, readInZone } from '@psf/core';
 
 import { type Db, inTransaction } from '../../db';
 import { inChunks } from '../../db/chunks';
@@ -101,6 +101,14 @@ export async function refreshListRows(trx: Db, jobs: { seq: number }[]) {
   await trx.deleteFrom('jobList').where(hasSeqIn(trx, seqs)).execute();
   await insertListRows(trx, seqs);
 }
+
+/** Call it when a client, whose jobs `trx` has locked, has a new name. */
+export const saveClientOrder = (trx: Db, client: Client) =>
+  trx
+    .updateTable('jobList')
+    .set({ clientOrder: groupKeyOf(client) })
+    .where('clientId', '=', client.id)
+    .execute();
 
 /** Call it when the awaited proofs of these locked jobs have been worked out. */
 export function saveAwaitsProof(trx: Db, jobs: { seq: number }[]) {
