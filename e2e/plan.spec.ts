@@ -76,7 +76,7 @@ test('offline, a server plans the day, works it, and follows the office', async 
   await button(page, 'Save').click();
   await expect(visibleText(page, '4 km from your last stop')).toBeInViewport();
 
-  await button(page, 'Move or skip 9 Elm St').click();
+  await button(page, 'Options for 9 Elm St').click();
   await button(page, 'Go here next').click();
   await expectStops(page, ['9 Elm St', /^5 Elm/]);
 
@@ -92,7 +92,7 @@ test('offline, a server plans the day, works it, and follows the office', async 
   await expectStops(page, [/^5 Elm/]);
   await button(page, /^Skip 5 Elm/).click();
   await button(page, /^Put back 5 Elm/).click();
-  await expect(visibleText(page, /^1 of 2 stops done/)).toBeVisible();
+  await expect(visibleText(page, /^1 of 2 done/)).toBeVisible();
 
   const kept = JSON.stringify([
     await storedValues(page),

@@ -69,7 +69,9 @@ export function ChooserHeader(props: ChooserHeaderProps) {
             day: dayText(earlier.day),
           })}
           actionLabel={t('plan.pick.chooseLeftOver')}
-          onPress={() => picking.choose(leftOver.map((it) => it.planned.jobId))}
+          onPress={() =>
+            picking.chooseFirst(leftOver.map((it) => it.planned.jobId))
+          }
         />
       )}
       <SearchBox

@@ -30,11 +30,6 @@ export function JobChoice(props: JobChoiceProps) {
   const { t } = useTranslation();
   const pick = pickOf(workload, job, now);
   const { known, door } = pick;
-  const count = known.doors.length - 1;
-  const place = [
-    addressText(door.address),
-    count > 0 && t('plan.pick.otherAddresses', { count }),
-  ];
   const marks = [
     known.standing.hazard !== '' && t('jobs.label.hazard'),
     isZipCenter(door) && t('plan.pick.zipCenter'),
@@ -58,7 +53,7 @@ export function JobChoice(props: JobChoiceProps) {
         >
           {job.recipientName}
         </Text>
-        <Text variant="caption">{place.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{addressText(door.address)}</Text>
         <JobLines
           {...pick}
           marks={marks.filter((mark) => mark !== false)}

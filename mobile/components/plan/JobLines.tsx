@@ -22,11 +22,13 @@ export function JobLines({ known, door, advice, marks = [] }: JobLinesProps) {
   const today = useToday(job.zoneOffsets);
   const hasDraft = useHasDraft(job.id);
   const worth = adviceText(advice, door.address.zoneOffsets);
+  const count = known.doors.length - 1;
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         {job.isRush && (
           <Tag
+            isSlim
             label={t('jobs.label.isRush')}
             variant="danger"
           />
@@ -40,12 +42,24 @@ export function JobLines({ known, door, advice, marks = [] }: JobLinesProps) {
         </Text>
         {marks.map((mark) => (
           <Tag
+            isSlim
             key={mark}
             label={mark}
             variant="warning"
           />
         ))}
-        {hasDraft && <Tag label={t('jobs.draft')} />}
+        {hasDraft && (
+          <Tag
+            isSlim
+            label={t('jobs.draft')}
+          />
+        )}
+        {count > 0 && (
+          <Tag
+            isSlim
+            label={t('plan.otherAddresses', { count })}
+          />
+        )}
       </View>
       {worth && (
         <Text

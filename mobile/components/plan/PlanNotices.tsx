@@ -5,8 +5,8 @@ import { addressText } from '@psf/core';
 import { Banner } from '@/components/ui/Banner';
 import type { Planner } from '@/lib/hooks/plan/usePlan';
 import { useUserStore } from '@/lib/hooks/useObservable';
-import { acceptNews, hasRush, putRushFirst } from '@/lib/plan/planChanges';
-import type { PlanView } from '@/lib/plan/stops';
+import { acceptNews, putRushFirst } from '@/lib/plan/planChanges';
+import { type PlanView, hasRush } from '@/lib/plan/stops';
 
 interface NoticeProps {
   planner: Planner;
@@ -46,7 +46,7 @@ function NewsBanner({ planner, view }: NoticeProps) {
   );
 }
 
-/** The shortest order knows nothing of rush, so the server is told its cost. */
+/** The shortest order knows nothing of rush, so this says when one waits. */
 function RushBanner({ planner, view }: NoticeProps) {
   const { t } = useTranslation();
   const { ahead, done } = view;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
-import { addressText, withHazard } from '@psf/core';
+import { addressText } from '@psf/core';
 
 import { useDirections } from '@/components/jobs/useDirections';
 import { HazardBanner } from '@/components/sync/HazardBanner';
@@ -12,11 +12,17 @@ import { IconOnlyButton } from '@/components/ui/IconOnlyButton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { hasSeveralDoors, legText, stopTitle } from '@/lib/plan/planText';
-import { type Leg, type StopAhead, isZipCenter } from '@/lib/plan/stops';
+import {
+  type Leg,
+  type StopAhead,
+  hazardOf,
+  isZipCenter,
+} from '@/lib/plan/stops';
 import type { Workload } from '@/lib/plan/workload';
 import { addressKindText } from '@/lib/utils/addressText';
 
 import { AttemptButton, StopJobRow } from './StopJobRow';
+import { StopNumber } from './StopNumber';
 
 interface StopCardProps {
   stop: StopAhead;
@@ -40,19 +46,8 @@ function StopHeading({ stop, number, leg, isNext }: StopCardProps) {
   ];
   return (
     <View className="flex-row gap-3">
-      <View
-        aria-hidden
-        className={clsx(
-          'min-h-8 min-w-8 items-center justify-center self-start rounded-full px-1.5',
-          isNext ? 'bg-lime' : 'bg-soft'
-        )}
-      >
-        <Text
-          variant="strong"
-          tone={isNext ? 'onLime' : 'ink'}
-        >
-          {number}
-        </Text>
+      <View aria-hidden>
+        <StopNumber {...{ number, isNext }} />
       </View>
       <View className="flex-1 gap-0.5">
         <Text
@@ -73,6 +68,7 @@ function StopHeading({ stop, number, leg, isNext }: StopCardProps) {
         <Text variant="tag">{legText(leg, stop)}</Text>
         {isZipCenter(stop.door) && (
           <Tag
+            isSlim
             label={t('plan.stop.zipCenter')}
             variant="warning"
           />
@@ -87,11 +83,7 @@ export function StopCard(props: StopCardProps) {
   const { t } = useTranslation();
   const directions = useDirections();
   const { waiting, finished } = stop;
-  const jobs = [...waiting, ...finished];
   const address = stopTitle(stop);
-  const hazard = jobs
-    .flatMap(({ known }) => known.standing.hazard.split('\n'))
-    .reduce(withHazard, '');
   const small = { size: 'snug', variant: 'secondary' } as const;
   return (
     <View
@@ -101,8 +93,8 @@ export function StopCard(props: StopCardProps) {
       )}
     >
       <StopHeading {...props} />
-      <HazardBanner hazard={hazard} />
-      {jobs.map((job) => (
+      <HazardBanner hazard={hazardOf(stop)} />
+      {[...waiting, ...finished].map((job) => (
         <View
           key={job.planned.jobId}
           className="gap-2 border-t border-line pt-3"

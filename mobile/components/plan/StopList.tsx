@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { IconOnlyButton } from '@/components/ui/IconOnlyButton';
 import { Notice } from '@/components/ui/Notice';
@@ -20,6 +21,7 @@ import { PassedStops } from './PassedStops';
 import { FinishedFooter, NextStopFooter } from './PlanFooter';
 import { PlanMenu } from './PlanMenu';
 import { PlanNotices } from './PlanNotices';
+import { RouteSheet } from './RouteSheet';
 import { StopCard } from './StopCard';
 import { StopSheet } from './StopSheet';
 import { useScrollToTop } from './useScrollToTop';
@@ -34,7 +36,7 @@ export function StopList({ planner, view }: StopListProps) {
   const { t } = useTranslation();
   const { workload, now, start, change } = planner;
   const { ahead, skipped, done, departures, moved } = view;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'route' | null>(null);
   const [openedId, setOpenedId] = useState<string | null>(null);
   const [wantedOrder, setWantedOrder] = useState<Order | null>(null);
   const [next] = ahead;
@@ -44,6 +46,11 @@ export function StopList({ planner, view }: StopListProps) {
   const scrolling = useScrollToTop<StopAhead>(
     [next?.id, departures.length, moved.length].join()
   );
+
+  function handleSkip(stop: StopAhead) {
+    change((plan) => setSkipped(plan, stop, true));
+    showConfirmation(t('plan.stop.isSkipped'));
+  }
 
   function handleEnd() {
     planner.end();
@@ -75,7 +82,7 @@ export function StopList({ planner, view }: StopListProps) {
         <IconOnlyButton
           label={t('plan.menu.title')}
           icon="more"
-          onPress={() => setIsMenuOpen(true)}
+          onPress={() => setSheet('menu')}
         />
       }
       footer={locating ?? actions}
@@ -89,6 +96,16 @@ export function StopList({ planner, view }: StopListProps) {
               <ListHeading
                 title={t('plan.stop.next')}
                 detail={t('plan.straightLines')}
+                action={
+                  ahead.length > 1 && (
+                    <Button
+                      label={t('plan.route.title')}
+                      variant="secondary"
+                      size="compact"
+                      onPress={() => setSheet('route')}
+                    />
+                  )
+                }
               />
             )}
             {index === 1 && <ListHeading title={t('plan.stop.later')} />}
@@ -97,7 +114,7 @@ export function StopList({ planner, view }: StopListProps) {
               number={done.length + index + 1}
               leg={legs[index] ?? null}
               isNext={index === 0}
-              onSkip={() => change((plan) => setSkipped(plan, stop, true))}
+              onSkip={() => handleSkip(stop)}
               onOptions={() => setOpenedId(stop.id)}
             />
           </>
@@ -118,15 +135,23 @@ export function StopList({ planner, view }: StopListProps) {
         <StopSheet
           stop={opened}
           {...{ view, change }}
+          onSkip={() => handleSkip(opened)}
           onClose={() => setOpenedId(null)}
         />
       )}
-      {isMenuOpen && (
+      {sheet === 'route' && !opened && (
+        <RouteSheet
+          {...{ view, legs }}
+          onOpen={setOpenedId}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'menu' && (
         <PlanMenu
           view={view}
           onReorder={setWantedOrder}
           onEnd={handleEnd}
-          onClose={() => setIsMenuOpen(false)}
+          onClose={() => setSheet(null)}
         />
       )}
     </Screen>

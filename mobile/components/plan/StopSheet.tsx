@@ -9,7 +9,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Planner } from '@/lib/hooks/plan/usePlan';
-import { chooseDoor, moveStop, setSkipped } from '@/lib/plan/planChanges';
+import { chooseDoor, moveStop } from '@/lib/plan/planChanges';
 import { stopTitle } from '@/lib/plan/planText';
 import type { PlanView, StopAhead, StopJob } from '@/lib/plan/stops';
 import type { Door } from '@/lib/plan/workload';
@@ -22,12 +22,9 @@ interface DoorChoicesProps {
 
 function DoorChoices({ job, onChoose }: DoorChoicesProps) {
   const { t } = useTranslation();
-  const {
-    doors,
-    job: { recipientName },
-  } = job.known;
+  const { doors } = job.known;
   if (doors.length < 2) return null;
-  const label = t('plan.stop.addressOf', { name: recipientName });
+  const label = t('plan.stop.addressOf', { name: job.known.job.recipientName });
   return (
     <View
       role="radiogroup"
@@ -52,11 +49,13 @@ interface StopSheetProps {
   stop: StopAhead;
   view: PlanView;
   change: Planner['change'];
+  onSkip: () => void;
   onClose: () => void;
 }
 
 /** Earlier and Later leave it open, so that they stay under the thumb. */
-export function StopSheet({ stop, view, change, onClose }: StopSheetProps) {
+export function StopSheet(props: StopSheetProps) {
+  const { stop, view, change, onSkip, onClose } = props;
   const { t } = useTranslation();
   const { ahead, done } = view;
   const at = ahead.indexOf(stop);
@@ -128,10 +127,7 @@ export function StopSheet({ stop, view, change, onClose }: StopSheetProps) {
       <Button
         label={t('plan.stop.skipThis')}
         variant="outline"
-        onPress={() => {
-          change((plan) => setSkipped(plan, stop, true));
-          onClose();
-        }}
+        onPress={onSkip}
       />
     </Sheet>
   );

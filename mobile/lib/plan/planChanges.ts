@@ -3,7 +3,7 @@ import { type Point, distanceIfKnown, orderStops } from '@psf/core';
 
 import type { Plan, PlannedJob } from '@/lib/session/planStore';
 
-import { type Stop, lastVisitOf, viewOf } from './stops';
+import { type Stop, hasRush, lastVisitOf, viewOf } from './stops';
 import { type JobPick, isDue } from './suggestion';
 import type { Door, Workload } from './workload';
 
@@ -52,9 +52,6 @@ function shortPath(groups: readonly Stop[][], start: Point | null) {
   }
   return path;
 }
-
-export const hasRush = ({ waiting }: Stop) =>
-  waiting.some(({ known }) => known.job.isRush);
 
 function byUrgency(stops: readonly Stop[], now: number) {
   const hasDue = ({ waiting }: Stop) =>

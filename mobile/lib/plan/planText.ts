@@ -48,21 +48,30 @@ export const stopTitle = (stop: Stop) =>
     ? streetAndUnit(stop.door.address).street
     : stop.door.address.addressLine;
 
-export function legText(leg: Leg | null, { door }: Stop) {
-  if (!leg) return t(door.point ? 'plan.leg.unknown' : 'plan.leg.noPin');
-  if (leg.isRough && leg.metres === 0) return t('plan.leg.sameZip');
-  const length = lengthText(leg.metres);
-  const distance = leg.isRough ? t('plan.leg.about', { length }) : length;
-  return t(`plan.leg.${leg.from}`, { distance });
+/** Empty where it is not known. To a ZIP center, meters would be a pretense. */
+export function legLength(leg: Leg | null) {
+  if (!leg?.isRough) return leg ? lengthText(leg.metres) : '';
+  const metres = Math.max(1, Math.round(leg.metres / 1000)) * 1000;
+  return leg.metres > 0
+    ? t('plan.leg.about', { length: lengthText(metres) })
+    : '';
 }
 
-/** "2 of 12 stops done · 31 km to go". */
+export function legText(leg: Leg | null, { door }: Stop) {
+  if (!leg) return t(door.point ? 'plan.leg.unknown' : 'plan.leg.noPin');
+  const distance = legLength(leg);
+  return distance
+    ? t(`plan.leg.${leg.from}`, { distance })
+    : t('plan.leg.sameZip');
+}
+
+/** "2 of 12 done · 31 km to go". */
 export function progressText(view: PlanView, legs: readonly (Leg | null)[]) {
   const { ahead, skipped, done } = view;
-  const count = ahead.length + skipped.length + done.length;
+  const total = ahead.length + skipped.length + done.length;
   const metres = legs.reduce((sum, leg) => sum + (leg?.metres ?? 0), 0);
   return [
-    count > 0 && t('plan.progress', { done: done.length, count }),
+    total > 0 && t('plan.progress', { done: done.length, total }),
     metres > 0 && t('plan.toGo', { length: lengthText(metres) }),
   ]
     .filter(Boolean)

@@ -1,6 +1,11 @@
 // A stored plan names only jobs. Its stops, and what is done, are worked out from
 // the jobs and attempts as they are now.
-import { type Point, distanceBetween, stampWithOffset } from '@psf/core';
+import {
+  type Point,
+  distanceBetween,
+  stampWithOffset,
+  withHazard,
+} from '@psf/core';
 
 import type { JobClosure } from '@/lib/jobs/jobClosure';
 import type { LocalAttempt } from '@/lib/outbox/types';
@@ -117,6 +122,15 @@ export function viewOf(plan: Plan, workload: Workload): PlanView {
     ),
   };
 }
+
+export const hasRush = ({ waiting }: Stop) =>
+  waiting.some(({ known }) => known.job.isRush);
+
+/** A dog that one job warns of is there for them all. */
+export const hazardOf = ({ waiting, finished }: Stop) =>
+  [...waiting, ...finished]
+    .flatMap(({ known }) => known.standing.hazard.split('\n'))
+    .reduce(withHazard, '');
 
 export const waitingJobsOf = ({ ahead, skipped }: PlanView) =>
   [...ahead, ...skipped].flatMap(({ waiting }) => waiting);

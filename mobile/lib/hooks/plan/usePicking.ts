@@ -43,16 +43,11 @@ export function usePicking({ workload, view, now }: Planner, query: string) {
         .map((job) => pickOf(workload, job, now)),
     [jobs, chosen, workload, now]
   );
-  const leftOutCount = useMemo(
-    () =>
-      jobs.filter(
-        (job) => !chosen.has(job.id) && (job.isRush || isDue(job, now))
-      ).length,
-    [jobs, chosen, now]
+  const pressing = useMemo(
+    () => jobs.filter((job) => job.isRush || isDue(job, now)),
+    [jobs, now]
   );
 
-  const choose = (ids: Iterable<string>) =>
-    setOwn({ suggested, chosen: new Set(ids) });
   return {
     jobs,
     listed,
@@ -60,13 +55,19 @@ export function usePicking({ workload, view, now }: Planner, query: string) {
     chosen,
     picks,
     /** Rush and due jobs that are not chosen. */
-    leftOutCount,
+    leftOutCount: pressing.filter(({ id }) => !chosen.has(id)).length,
     /** With those that the plan already has. */
     stopCount: new Set([...planned, ...picks].map(({ door }) => door.building))
       .size,
     canChooseAll: jobs.length <= MAX_STOPS,
     isSuggestion: own === null,
-    choose,
+    choose: (ids: string[]) => setOwn({ suggested, chosen: new Set(ids) }),
+    /** Also brings them to the head of the list. */
+    chooseFirst: (ids: string[]) =>
+      setOwn({
+        suggested: [...new Set([...ids, ...suggested])],
+        chosen: new Set(ids),
+      }),
     chooseSuggestion: () => setOwn(null),
     toggle: (id: string) =>
       setOwn((old) => {
