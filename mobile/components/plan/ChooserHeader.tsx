@@ -23,6 +23,7 @@ function QuickChoices({ picking }: { picking: Picking }) {
   const { t } = useTranslation();
   const { jobs, picks, suggested, isSuggestion, choose } = picking;
   const isSuggested = isSuggestion && suggested.length > 0;
+  if (suggested.length === 0 && !picking.canChooseAll) return null;
   return (
     <ChipGroup label={t('plan.pick.choices')}>
       {suggested.length > 0 && (

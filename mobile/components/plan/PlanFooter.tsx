@@ -30,7 +30,6 @@ export function NextStopFooter({ stop }: { stop: StopAhead }) {
         <Button
           label={t('jobs.detail.directions')}
           variant="outline"
-          icon="directions"
           className="grow"
           onPress={() => directions.open(stop.door.address)}
         />

@@ -55,14 +55,16 @@ function RouteRow({ stop, number, isNext, leg, onPress }: RouteRowProps) {
           >
             {stop.waiting.map((it) => it.known.job.recipientName).join(', ')}
           </Text>
-          {marks.map((mark) => (
-            <Tag
-              key={mark}
-              isSlim
-              label={mark}
-              variant="danger"
-            />
-          ))}
+          <View className="flex-row gap-1">
+            {marks.map((mark) => (
+              <Tag
+                key={mark}
+                isSlim
+                label={mark}
+                variant="danger"
+              />
+            ))}
+          </View>
         </View>
       </View>
       <Text variant="label">{legLength(leg)}</Text>
@@ -89,7 +91,7 @@ export function RouteSheet({ view, legs, onOpen, onClose }: RouteSheetProps) {
         variant="caption"
         tone="muted"
       >
-        {`${t('plan.route.hint')} ${t('plan.straightLines')}`}
+        {t('plan.route.hint')}
       </Text>
       <View>
         {view.ahead.map((stop, at) => (

@@ -13,9 +13,9 @@ export default {
   pick: {
     title: 'Plan my day',
     addTitle: 'Add jobs',
-    limit: 'Choose up to {{limit}} stops',
-    overLimit_one: 'A plan holds up to {{limit}} stops. Take out 1.',
-    overLimit_other: 'A plan holds up to {{limit}} stops. Take out {{count}}.',
+    limit: 'A plan holds up to {{limit}} stops',
+    overLimit_one: 'That is 1 stop more than the {{limit}} allowed.',
+    overLimit_other: 'That is {{count}} stops more than the {{limit}} allowed.',
     choices: 'Choose jobs',
     choice: { suggested: 'Suggested', all: 'All', none: 'None' },
     suggested: 'Suggested',
@@ -92,7 +92,7 @@ export default {
   route: { title: 'All stops', hint: 'Choose a stop to move it.' },
   rush: {
     late_one: 'A rush job is at stop {{number}}',
-    late_other: 'Rush jobs wait until stop {{number}}',
+    late_other: 'The last rush job is at stop {{number}}',
     putFirst: 'Put first',
   },
   news: {
