@@ -50,7 +50,12 @@ function withoutThousandsSeparator(cells: CellReader) {
 
 // A county's million rows share a few thousand streets and towns.
 const memoized = (read: (text: string) => string) => {
-  const known = new LRUCache<string, string>({ max: 50_000, memoMethod: read });
+  // With `max`, every slot would be allocated as the backend starts.
+  const known = new LRUCache<string, string>({
+    maxSize: 50_000,
+    sizeCalculation: () => 1,
+    memoMethod: read,
+  });
   return (text: string) => known.memo(text);
 };
 const toStreet = memoized((text) => {

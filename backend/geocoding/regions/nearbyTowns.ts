@@ -55,7 +55,12 @@ function findTowns(cell: string) {
   return [...new Set(towns)].slice(0, MAX_TOWNS).map(normalizedKey);
 }
 
-const townsByCell = new LRUCache({ max: 200_000, memoMethod: findTowns });
+// With `max`, every slot would be allocated as the backend starts.
+const townsByCell = new LRUCache({
+  maxSize: 200_000,
+  sizeCalculation: () => 1,
+  memoMethod: findTowns,
+});
 
 /** As match keys, the likeliest first. */
 export const townsNear = ({ lat, lon }: Point) =>
