@@ -30,7 +30,10 @@ test('an attempt that synced after the backup returns by itself, with its photo'
   await page.reload();
   await signIn(page, server);
 
-  expect(await receivedAttempt(office, job)).toMatchObject(attempt);
+  expect(await receivedAttempt(office, job)).toMatchObject({
+    ...attempt,
+    flags: ['sentAfterRestore'],
+  });
   expect((await office.download(fullUrl)).equals(bytes)).toBe(true);
   expect((await office.get(`/jobs/${job.id}`)).status).toBe('served');
 });
