@@ -65,7 +65,7 @@ export function legText(leg: Leg | null, { door }: Stop) {
     : t('plan.leg.sameZip');
 }
 
-/** "2 of 12 done · 31 km to go". */
+/** "2 of 12 done · 31 km left". */
 export function progressText(view: PlanView, legs: readonly (Leg | null)[]) {
   const { ahead, skipped, done } = view;
   const total = ahead.length + skipped.length + done.length;

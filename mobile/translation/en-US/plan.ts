@@ -51,7 +51,7 @@ export default {
   otherAddresses_one: '1 other address',
   otherAddresses_other: '{{count}} other addresses',
   progress: '{{done}} of {{total}} done',
-  toGo: '{{length}} to go',
+  toGo: '{{length}} left',
   straightLines: 'Distances are straight lines.',
   leg: {
     start: '{{distance}} from where you planned',
