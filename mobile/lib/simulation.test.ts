@@ -55,13 +55,14 @@ async function expectOfficeToSee({ api, hashOf }, seen) {
 }
 
 it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
-  const seen = { stored: 0, resent: 0, inTray: 0, amended: 0 };
+  const seen = { stored: 0, resent: 0, inTray: 0, amended: 0, copied: 0 };
   const onReal = fc.asyncProperty(anyEvents, async (events) => {
     const office = await realOffice();
     try {
       const result = await simulate(office, events);
       await expectOfficeToSee(office, result);
       seen.amended += result.jobs.amendedCount;
+      seen.copied += result.photoCopies.size;
       for (const { id, isInTray } of result.held.values()) {
         const onJob = result.lost.has(id) ? 'resent' : 'stored';
         seen[isInTray ? 'inTray' : onJob] += 1;
@@ -79,18 +80,22 @@ it('keeps them against the real backend', NO_TIME_LIMIT, async () => {
     endOnFailure: true,
   });
   expect(seen.stored + seen.resent).toBeGreaterThan(10);
-  expect(Math.min(seen.resent, seen.inTray, seen.amended)).toBeGreaterThan(0);
+  expect(
+    Math.min(seen.resent, seen.inTray, seen.amended, seen.copied)
+  ).toBeGreaterThan(0);
 });
 
 describe('with a fault planted in the outbox', () => {
   afterEach(() => vi.restoreAllMocks());
 
-  /** Naming the events that matter finds a rare fault in fewer runs. */
-  async function violation(...names) {
-    const runs = names.length > 0 ? eventsAmong(names) : anyEvents;
+  async function violationIn(runs) {
     const limits = { ...settings(3000), endOnFailure: true };
     return (await fc.check(onFake(runs), limits)).errorInstance?.message;
   }
+
+  /** Naming the events that matter finds a rare fault in fewer runs. */
+  const violation = (...names) =>
+    violationIn(names.length > 0 ? eventsAmong(names) : anyEvents);
 
   it('catches deleting files early', async () => {
     const { lock } = AttemptQueue.prototype;
@@ -115,7 +120,15 @@ describe('with a fault planted in the outbox', () => {
         return { listFor: (draft) => listFor({ ...draft, attemptedAt }) };
       }
     );
-    expect(await violation('recordTogether', 'record')).toMatch(
+    // A kill in mid-Save, each draft resumed in turn, and the visit saved again.
+    const cutShort = fc.tuple(fc.nat(239), fc.nat(5)).map(([kill, job]) =>
+      [
+        ['recordTogether', kill * 3],
+        ['record', job],
+        ['recordTogether', 1],
+      ].map(([name, pick]) => ({ name, pick, pause: 2000 }))
+    );
+    expect(await violationIn(cutShort)).toMatch(
       /^Invariant 2: a job got one visit twice/
     );
   });

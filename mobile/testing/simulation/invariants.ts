@@ -1,9 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { idsIn, namesFor } from '@/lib/storage/storageNames';
 
 import { DAY } from './events';
-import { JobInvariants } from './jobInvariants';
+import { JobInvariants, isSameJson } from './jobInvariants';
 import { RetryInvariant } from './retryInvariant';
 import { UPLOADS, attemptIdIn } from './simulatedWorld';
 
@@ -74,7 +72,7 @@ export class Invariants {
 
   offered(form, id = form.id) {
     const { edits } = this.told.get(id);
-    const isLast = !edits || edits.some((it) => isDeepStrictEqual(it, form));
+    const isLast = !edits || edits.some((it) => isSameJson(it, form ?? null));
     this.require(7, isLast, 'a stored edit was lost');
   }
 

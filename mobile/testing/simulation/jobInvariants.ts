@@ -10,7 +10,7 @@ import {
 import { attemptCountOf, jobStandingOf } from '@/lib/session/jobStanding';
 import { historyOf } from '@/lib/sync/storedHistory';
 
-const isSameJson = (a, b) =>
+export const isSameJson = (a, b) =>
   isDeepStrictEqual(
     ...[a, b].map((value) => JSON.parse(JSON.stringify(value)))
   );

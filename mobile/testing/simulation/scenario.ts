@@ -133,8 +133,12 @@ class Scenario extends SimulatedUser {
 
   /** Every job has the same address until the office changes it. */
   async recordTogether(pick, { userStore }) {
-    if (userStore.jobs.view.get().length < 3) await this.addJob();
-    const { session, invariants, world } = this;
+    const { invariants, world } = this;
+    for (let count = userStore.jobs.view.get().length; count < 3; count++) {
+      await this.addJob();
+      await world.clock.advance(1000);
+    }
+    const { session } = this;
     if (!session) return;
     if (pick % 3 === 0) world.stepsToKill = 1 + ((pick >> 2) % 30);
     await this.act(() => saveForEveryJob(pick, session, invariants));
