@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
-import { mergeRules, rulesInScope } from '@psf/core';
+import { doorKey, mergeRules, rulesInScope } from '@psf/core';
 
 import { demoConfig, prepareDemo } from '.';
 import { startBackend } from '../server';
@@ -110,6 +110,10 @@ describe.each([
     expect(await itemsOf(office, '/jobs?q=lindgren')).toMatchObject([
       { assignedUserId: null },
     ]);
+    expect(await itemsOf(office, '/unmatched-attempts')).toMatchObject([
+      { cause: 'noSuchJob', userName: 'Priya Lindqvist' },
+    ]);
+    expect(jobs.length - new Set(jobs.map(doorKey)).size).toBe(2);
   });
 
   it('has proofs in each state and wording', async () => {
