@@ -65,9 +65,7 @@ const prepareInsert = (table: keyof Tables) =>
       .onConflict((conflict) => conflict.doNothing())
   );
 
-const inserts: {
-  [Table in keyof Tables]?: ReturnType<typeof prepareInsert>;
-} = {};
+const inserts = new Map<keyof Tables, ReturnType<typeof prepareInsert>>();
 
 /** Inserts a row. Returns false, and changes nothing, if a unique value is taken. */
 export async function insertIfNew<Table extends keyof Tables>(
@@ -75,6 +73,7 @@ export async function insertIfNew<Table extends keyof Tables>(
   table: Table,
   row: Insertable<Tables[Table]>
 ) {
-  const insert = (inserts[table] ??= prepareInsert(table));
+  const insert = inserts.get(table) ?? prepareInsert(table);
+  inserts.set(table, insert);
   return Boolean((await insert(db, row)).numAffectedRows);
 }
