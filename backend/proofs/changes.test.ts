@@ -1,9 +1,10 @@
 // When a signed proof is outdated, and when it is not.
 import { describe, expect, it } from 'vitest';
 
+import { recheckDeclarations } from '../db/migrations/0018-recheck-declarations';
 import { SERVED, mailingInput } from '../testing/office';
 import { startProofOffice } from '../testing/proofOffice';
-import { findProof } from './queries';
+import { findProof, markJobsChecked } from './queries';
 
 const proofOffice = await startProofOffice();
 const { office, server, addServer, addServed, addCase, upload } = proofOffice;
@@ -161,6 +162,11 @@ describe('a declaration of non-service', () => {
     'It declares non-service, and the record now has a service.',
   ];
 
+  const awaitedOn = async ({ id }) =>
+    (await server.get('/jobs?assigned=me')).body.awaitedProofs
+      .filter(({ jobId }) => jobId === id)
+      .map(({ reason }) => reason);
+
   async function addDeclared() {
     const job = await addCase();
     await upload(job, EARLIER);
@@ -180,10 +186,7 @@ describe('a declaration of non-service', () => {
     expect(await wordsOf(job, 'diligence')).toContain(
       'It no longer declares non-service, since the company’s records now show a service.'
     );
-    const { awaitedProofs } = (await server.get('/jobs?assigned=me')).body;
-    expect(awaitedProofs).toContainEqual(
-      expect.objectContaining({ jobId: job.id, reason: 'outdated' })
-    );
+    expect(await awaitedOn(job)).toContain('outdated');
 
     await amend(service, 'void');
     expect(await changesOf(job, 'diligence')).toEqual([]);
@@ -212,5 +215,10 @@ describe('a declaration of non-service', () => {
     expect(await changesOf(job, 'diligence')).toEqual([]);
     await upload(job, SERVED);
     expect(await changesOf(job, 'diligence')).toEqual(SERVED_SINCE);
+
+    // That release would have checked the job, and found nothing to await.
+    await markJobsChecked(db, [job.id]);
+    await recheckDeclarations.up(db);
+    expect(await awaitedOn(job)).toContain('outdated');
   });
 });

@@ -7,7 +7,7 @@ import {
   upTo,
   wordsUpTo,
 } from '../../testing/proofDocuments';
-import { placeStrokes } from './draw/signature';
+import { drawSignature, placeStrokes } from './draw/signature';
 import { layOut } from './layout';
 
 describe('the signature never stands alone', () => {
@@ -82,5 +82,22 @@ test('a signature keeps its shape', () => {
       { x: 250, y: 203 },
     ],
     [{ x: 175, y: 173 }],
+  ]);
+});
+
+test('a touch is a dot, and an empty stroke is nothing', () => {
+  const calls = [];
+  const pdf = new Proxy(
+    {},
+    {
+      get:
+        (_, name) =>
+        (...args) => (calls.push([name, ...args]), pdf),
+    }
+  );
+  const place = { kind: 'signature', x: 100, y: 200, width: 150 } as const;
+  drawSignature(pdf, place, [[], [[0.5, 0.5]]]);
+  expect(calls.filter(([name]) => /circle|To$/.test(name))).toEqual([
+    ['circle', 175, 203, expect.any(Number)],
   ]);
 });
