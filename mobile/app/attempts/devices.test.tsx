@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   camera,
@@ -132,6 +132,15 @@ describe('the camera', () => {
     camera.isFailing = false;
     await press('Shutter');
     expect(screen.getByText('1 of 1 taken')).toBeOnTheScreen();
+  });
+
+  it('closes once the photo is kept, if Done was pressed meanwhile', async () => {
+    await openScreen({ minPhotos: 2 });
+    await press('Take photo');
+    fireEvent.press(control('Shutter'));
+    await press('Done');
+    expect(screen.queryByLabelText('Shutter')).toBeNull();
+    expect(screen.getByText('1 of 2 taken')).toBeOnTheScreen();
   });
 
   it('removes a photo only after a question', async () => {

@@ -63,6 +63,7 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
   const { top, bottom } = useSafeAreaInsets();
   const palette = usePalette();
   const shutter = useRef<Shutter>(null);
+  const isLastPhoto = useRef(false);
   const [phase, setPhase] = useState<Phase>('starting');
   const [torch, setTorch] = useState<'absent' | 'off' | 'on'>('absent');
   const canTakePhoto = phase === 'ready' || phase === 'photoFailed';
@@ -70,12 +71,13 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
   function handlePhotoAdded() {
     const { draft, plan } = controller.getState();
     const enough = [plan.minPhotos.value, LIMITS.photosPerAttempt];
-    if (enough.includes(draft.photos.length)) onClose();
+    if (isLastPhoto.current || enough.includes(draft.photos.length)) onClose();
     else setPhase('ready');
   }
 
   function handleShutter() {
     if (!shutter.current) return;
+    isLastPhoto.current = false;
     setPhase('busy');
     haptics.shutter();
     controller
@@ -84,7 +86,10 @@ export function CameraModal({ onClose }: { onClose: () => void }) {
   }
 
   // Closing the camera while it is taking a photo would lose that photo.
-  const handleClose = () => phase !== 'busy' && onClose();
+  function handleClose() {
+    if (phase === 'busy') isLastPhoto.current = true;
+    else onClose();
+  }
 
   return (
     <Modal
