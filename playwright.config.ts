@@ -31,6 +31,8 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  // A test, with its browser and its backend, keeps about one core busy.
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   // Longer than the app's own waits: 10 s for a list, and 30 s for a GPS fix.
