@@ -1,42 +1,12 @@
-// Generates the Android and iOS projects as EAS would, and reads them. Prebuild
-// only writes text and pictures, so this needs neither platform's SDK.
-import { execFileSync } from 'node:child_process';
-import {
-  cpSync,
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+// Reads the Android and iOS projects that a release build would compile.
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { EXPO_ENV, fromRoot, toolPath } from '../lib/run.mjs';
+import { fromRoot } from '../lib/run.mjs';
+import { prebuiltProjects } from './prebuiltProjects';
 
-const SOURCES = [
-  'app.config.ts',
-  'assets',
-  'package.json',
-  'plugins',
-  'react-native.config.js',
-];
 const IOS = 'ios/ProcessServerField';
-const RELEASE = {
-  PSF_BUILD: 'production',
-  PSF_API_URL: 'https://field.example.com',
-  PSF_APP_ID: 'com.example.field',
-};
-const GOOGLE = {
-  GOOGLE_SERVICES_JSON: './google-services.json',
-  GOOGLE_SERVICE_INFO_PLIST: './GoogleService-Info.plist',
-  GOOGLE_MAPS_ANDROID_KEY: 'android-key',
-  GOOGLE_MAPS_IOS_KEY: 'ios-key',
-};
-const NO_GOOGLE = Object.fromEntries(
-  Object.keys(GOOGLE).map((name) => [name, ''])
-);
 
 const matches = (text, pattern) =>
   [...text.matchAll(pattern)].map(([, found]) => found);
@@ -45,53 +15,9 @@ describe.each([
   ['without', false],
   ['with', true],
 ])('%s Firebase and Maps', (_, hasGoogle) => {
-  let folder;
-  const read = (file) => readFileSync(path.join(folder, file), 'utf8');
+  const { read, tool, linked } = prebuiltProjects(hasGoogle);
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
   const plist = () => read(`${IOS}/Info.plist`);
-  const tool = (name, args) =>
-    execFileSync(process.execPath, [toolPath(name), ...args], {
-      cwd: folder,
-      encoding: 'utf8',
-      maxBuffer: 50e6,
-      env: {
-        ...process.env,
-        ...EXPO_ENV,
-        ...RELEASE,
-        ...(hasGoogle ? GOOGLE : NO_GOOGLE),
-      },
-    });
-  const linked = (platform) =>
-    ['resolve', 'react-native-config'].map((command) =>
-      JSON.parse(
-        tool('expo-modules-autolinking', [
-          command,
-          '--json',
-          '--platform',
-          platform,
-        ])
-      )
-    );
-
-  beforeAll(() => {
-    // A copy, because prebuild rewrites package.json. It stays inside the
-    // checkout to find node_modules.
-    mkdirSync(fromRoot('.cache'), { recursive: true });
-    folder = mkdtempSync(fromRoot('.cache', 'prebuild-'));
-    for (const name of SOURCES) {
-      cpSync(fromRoot('mobile', name), path.join(folder, name), {
-        recursive: true,
-      });
-    }
-    writeFileSync(path.join(folder, GOOGLE.GOOGLE_SERVICES_JSON), '{}');
-    writeFileSync(
-      path.join(folder, GOOGLE.GOOGLE_SERVICE_INFO_PLIST),
-      '<plist version="1.0"><dict></dict></plist>'
-    );
-    tool('expo', ['prebuild', '--no-install']);
-  });
-
-  afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
   test('the app is told its backend and what it was built with', () => {
     const { extra } = JSON.parse(
@@ -150,6 +76,9 @@ describe.each([
       // Needed by the App Store, and never asked for.
       'Motion',
     ]);
+    expect(plist()).toMatch(
+      /WhenInUseUsageDescription<\/key>\s*<string>[^<]*attempt[^<]*plan your day[^<]*neither stored nor sent/
+    );
     expect(plist()).not.toMatch(/Allow \$\(PRODUCT_NAME\)/);
   });
 
