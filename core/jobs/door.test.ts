@@ -18,6 +18,9 @@ it.each([
   ['901 Bagby St Apt 4B', '901 Bagby St, #4-b'],
   ['901 Bagby St, Apt. #4', '901 Bagby Street Unit 4'],
   ['9 Elm Rd Bldg 2 Ste 14', '9 Elm Road, Building 2, Suite 14'],
+  ['350 Fifth Avenue No. 4', '350 5th Ave Apt No 4'],
+  ['12 East Street', '12 East St'],
+  ['12 East Fifth', '12 E 5th'],
   ['901 Bagby\u200b St', '901 Bagby St'],
 ])('takes %s and %s for one door', (a, b) => {
   expect(doorKey(at(a))).toBe(doorKey(at(b)));
@@ -38,6 +41,8 @@ it.each([
   [at('901 Bagby St'), at('901 Bagby Ave')],
   [at('12 N Main St'), at('12 S Main St')],
   [at('12 Main St'), at('12 1/2 Main St')],
+  [at('12 Main St'), at('12½ Main St')],
+  [at('12 E St'), at('12 East St')],
   [at('100 Hwy #6'), at('100 Hwy #9')],
   [at('8 Old Lot Rd'), at('8 Old Lot Ln')],
   [at('🏠'), at('🏢')],

@@ -41,10 +41,20 @@ const STREET_WORDS = spellings({
   nw: 'northwest',
   se: 'southeast',
   sw: 'southwest',
+  '1st': 'first',
+  '2nd': 'second',
+  '3rd': 'third',
+  '4th': 'fourth',
+  '5th': 'fifth',
+  '6th': 'sixth',
+  '7th': 'seventh',
+  '8th': 'eighth',
+  '9th': 'ninth',
+  '10th': 'tenth',
 });
 
 const UNIT_WORDS = spellings({
-  unit: 'apt apartment ste suite',
+  unit: 'apt apartment ste suite no number',
   bldg: 'building',
   fl: 'flr floor',
   rm: 'room',
@@ -70,13 +80,24 @@ function startsUnit(word: string, at: number, words: string[]) {
   );
 }
 
+const COMPASS_POINT = /^(north|south|east|west)$/;
+
+/** North Main Street is N Main St, but East Street is not E Street. */
+function shortStreet(words: string[]) {
+  const short = words.map((word) => STREET_WORDS.get(word) ?? word);
+  const [house, name = '', type = '', ...rest] = words;
+  const isNamedForPoint =
+    COMPASS_POINT.test(name) &&
+    /^(st|ave|rd|dr|ln)$/.test(STREET_WORDS.get(type) ?? '') &&
+    rest.length === 0;
+  return isNamedForPoint ? [house, name, ...short.slice(2)] : short;
+}
+
 function keysOf({ addressLine, city, state, postcode }: Address) {
   const words = wordsOf(addressLine);
   const found = words.findIndex(startsUnit);
   const end = found < 0 ? words.length : found;
-  const street = words
-    .slice(0, end)
-    .map((word) => STREET_WORDS.get(word) ?? word);
+  const street = shortStreet(words.slice(0, end));
   const unit = words
     .slice(end)
     .map((word) => UNIT_WORDS.get(word) ?? word)
