@@ -28,6 +28,7 @@ export * from './evidence/photo';
 export * from './evidence/photoAttempt';
 export * from './evidence/resending';
 export * from './evidence/sameVisit';
+export { isAboutTheDoor } from './evidence/sameVisitAnswers';
 export * from './evidence/standing';
 export * from './evidence/unmatched';
 export * from './evidence/visitPin';

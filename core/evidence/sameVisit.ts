@@ -1,72 +1,26 @@
 // One knock at a door can be an attempt on several jobs. Each gets a copy of the
 // visit, which takes over only what is as true of its job as of the first.
-import type { NonServiceReason } from '../common/outcomes';
 import { toZone } from '../common/zones';
-import { sameWords } from '../jobs/sameAddress';
 import { isRecipientName } from '../jobs/sameName';
-import {
-  type CatalogueField,
-  type Choice,
-  isCatalogueField,
-} from '../rules/catalogue';
 import type { Detail } from './answers';
 import { findProblems, hasLowAccuracy } from './attemptCheck';
 import { answerTo, planForm, shownFields } from './attemptForm';
-import type { Basis } from './basis';
 import type { Draft, OutcomeAndAnswers } from './draft';
 import { claimedExceptions } from './exceptions';
+import type { PhoneFlag } from './flags';
+import {
+  type Papers,
+  isAboutTheDoor,
+  isSameRecipient,
+  isTrueOf,
+  namesOnly,
+  subjectOf,
+} from './sameVisitAnswers';
+import { chosenVisit, findVisits } from './visits';
 import { findWarnings } from './warnings';
 
-type Recipient = Pick<Basis, 'recipientName' | 'recipientKind'>;
-
-/** What an answer tells of. The `taker` is whoever was handed the papers. */
-type Subject = 'door' | 'taker' | 'recipient' | 'papers';
-
-const SUBJECTS: Record<CatalogueField, Subject> = {
-  nonServiceCause: 'recipient',
-  newAddress: 'recipient',
-  personServed: 'taker',
-  personTitle: 'taker',
-  relationship: 'recipient',
-  capacity: 'recipient',
-  identifiedBy: 'taker',
-  livesHere: 'taker',
-  toldContents: 'papers',
-  description: 'taker',
-  sex: 'taker',
-  race: 'taker',
-  skinColor: 'taker',
-  age: 'taker',
-  height: 'taker',
-  weight: 'taker',
-  hair: 'taker',
-  features: 'taker',
-  usualAbode: 'recipient',
-  postedWhere: 'door',
-  doorColor: 'door',
-  courtOrder: 'papers',
-  spokeWith: 'door',
-  vehicles: 'door',
-  militaryStatus: 'recipient',
-  copyMarked: 'papers',
-  notes: 'door',
-};
-
-const DOOR_REASONS: (NonServiceReason | null)[] = ['noAnswer', 'vacant'];
-const DOOR_CAUSES: Choice[] = [
-  'noSuchAddress',
-  'noAccess',
-  'businessClosed',
-  'notKnown',
-];
-
-/** Null for a coordinator's own question, which could be about anything. */
-function subjectOf({ field, value }: Detail): Subject | null {
-  if (!isCatalogueField(field)) return null;
-  const isDoorCause =
-    field === 'nonServiceCause' && DOOR_CAUSES.some((it) => it === value);
-  return isDoorCause ? 'door' : SUBJECTS[field];
-}
+/** What explains these is the door. Any other warning may be one client's to waive. */
+const DOOR_WARNINGS: PhoneFlag[] = ['tooFar', 'approximatePin'];
 
 const planOf = ({ basis, outcome }: Draft) => planForm(basis, outcome);
 
@@ -77,9 +31,6 @@ const sentAnswers = (draft: Draft): Detail[] =>
 
 const isHandedOver = ({ outcome }: Draft) =>
   outcome === 'personal' || outcome === 'substitute';
-
-const isSameRecipient = (a: Recipient, b: Recipient) =>
-  sameWords(a.recipientName, b.recipientName);
 
 /** Empty when nobody took the papers, or a substitute gave no name. */
 function takerOf(draft: Draft) {
@@ -92,33 +43,26 @@ function takerOf(draft: Draft) {
   );
 }
 
-/** Nobody came to the door, which is so for every job there. */
-export const isAboutTheDoor = (
-  draft: Pick<Draft, 'outcome' | 'nonServiceReason'>
-) =>
-  draft.outcome === 'nonservice' &&
-  DOOR_REASONS.includes(draft.nonServiceReason);
-
-/** The outcome for another recipient, if their papers went the same way. */
-export function likelyOutcome(source: Draft, other: Recipient) {
+/** The outcome for another recipient if their papers went the same way, or null. */
+export function likelyOutcome(source: Draft, other: Papers) {
   const isAlike =
     !isHandedOver(source) ||
     other.recipientKind === 'business' ||
     isSameRecipient(source.basis, other);
   if (isAlike) return source.outcome;
-  return isRecipientName(takerOf(source), other.recipientName)
-    ? 'personal'
-    : 'substitute';
+  const [taker, name] = [takerOf(source), other.recipientName];
+  const isTheirName = isRecipientName(taker, name);
+  // John Smith may be John Smith Jr., or his father.
+  if (isTheirName !== isRecipientName(name, taker)) return null;
+  return isTheirName ? 'personal' : 'substitute';
 }
 
-function suggestionFor(source: Draft, other: Recipient): OutcomeAndAnswers {
+function suggestionFor(source: Draft, other: Papers): OutcomeAndAnswers {
   const outcome = likelyOutcome(source, other);
-  const isTrueOfOther = (answer: Detail) =>
-    subjectOf(answer) === 'recipient'
-      ? isSameRecipient(source.basis, other)
-      : subjectOf(answer) !== 'papers' && answer.field !== 'personServed';
-  const taker = { field: 'personServed', value: takerOf(source) };
-  const answers = [...sentAnswers(source).filter(isTrueOfOther), taker]
+  const shared = sentAnswers(source).filter(
+    (it) => it.field !== 'personServed' && isTrueOf(other, it, source)
+  );
+  const answers = [...shared, { field: 'personServed', value: takerOf(source) }]
     .filter(({ value }) => value !== '')
     .map((it) => (it.field === 'notes' || !outcome ? it : { ...it, outcome }));
   const nonServiceReason =
@@ -130,29 +74,38 @@ function suggestionFor(source: Draft, other: Recipient): OutcomeAndAnswers {
 export const visitIdOf = ({ id, sameVisit }: Draft) =>
   sameVisit?.attemptId ?? id;
 
+/** Leaves out the places that the server has already said it was not at. */
+function settledPositions(draft: Draft) {
+  const limitM = planOf(draft).maxAccuracyM.value;
+  const visit = chosenVisit(findVisits(draft.positions, limitM));
+  return draft.positions.filter(
+    (it) => it.photoId || visit?.positions.includes(it)
+  );
+}
+
 /**
  * The visit as a draft on another job, with photos of its own in the same order.
- * Unless it is about the door, its outcome is only suggested.
+ * Its outcome is only suggested, so that a stray tap on Save cannot store it.
  */
 export function copyVisit(
   source: Draft,
   other: Pick<Draft, 'jobId' | 'basis' | 'jobVisits' | 'addressSource'>,
   newId: () => string
 ): Draft {
-  const { zoneOffsets } = other.basis;
-  const suggestion = suggestionFor(source, other.basis);
+  const { basis } = other;
+  const suggestion = suggestionFor(source, basis);
   const photoIds = new Map(source.photos.map(({ id }) => [id, newId()]));
   return {
     ...other,
-    ...(isAboutTheDoor(source)
-      ? suggestion
-      : { outcome: null, nonServiceReason: null, answers: [] }),
     id: newId(),
-    createdAt: toZone(source.createdAt, zoneOffsets),
-    attemptedAt: toZone(source.attemptedAt, zoneOffsets),
+    outcome: null,
+    nonServiceReason: null,
+    answers: isAboutTheDoor(source) ? suggestion.answers : [],
+    createdAt: toZone(source.createdAt, basis.zoneOffsets),
+    attemptedAt: toZone(source.attemptedAt, basis.zoneOffsets),
     isTimeEdited: source.isTimeEdited,
     fix: source.fix,
-    positions: source.positions.map((position) => ({
+    positions: settledPositions(source).map((position) => ({
       ...position,
       photoId: photoIds.get(position.photoId ?? '') ?? null,
     })),
@@ -160,7 +113,10 @@ export function copyVisit(
       ...photo,
       id: photoIds.get(photo.id) ?? newId(),
     })),
-    exceptions: source.exceptions,
+    exceptions: source.exceptions.map(({ kind, statement }) => ({
+      kind,
+      statement: namesOnly(statement, source.basis, basis) ? '' : statement,
+    })),
     hazard: source.hazard,
     sameVisit: {
       attemptId: visitIdOf(source),
@@ -171,21 +127,34 @@ export function copyVisit(
 }
 
 /**
- * Whether a copy can be saved with its form unseen: it says just what the first
- * attempt says, and its own rules raise nothing that the server has not answered.
+ * A copy with its outcome, if it can be saved with its form unseen: it says just
+ * what the first attempt says, and its rules raise nothing that is unanswered.
  */
-export function needsNoConfirming(copy: Draft, source: Draft) {
-  const [plan, sourcePlan] = [planOf(copy), planOf(source)];
-  const confirmed = findWarnings(source, sourcePlan).map(({ flag }) => flag);
-  const problems = findProblems(copy, plan, {
+export function completeCopy(copy: Draft, source: Draft): Draft | null {
+  const isAllOfTheDoor =
+    isAboutTheDoor(source) &&
+    sentAnswers(source).every(
+      (it) =>
+        subjectOf(it, source) === 'door' && isTrueOf(copy.basis, it, source)
+    );
+  if (!isAllOfTheDoor) return null;
+
+  const { outcome, nonServiceReason } = source;
+  const complete = { ...copy, outcome, nonServiceReason };
+  const [plan, sourcePlan] = [planOf(complete), planOf(source)];
+  const isSameClient = copy.basis.clientName === source.basis.clientName;
+  const confirmed = findWarnings(source, sourcePlan)
+    .map(({ flag }) => flag)
+    .filter((flag) => isSameClient || DOOR_WARNINGS.includes(flag));
+  const warnings = findWarnings(complete, plan);
+  const problems = findProblems(complete, plan, {
     now: Infinity,
     isLowAccuracyAllowed: hasLowAccuracy(source, sourcePlan),
+    warnings,
   });
-  return (
-    isAboutTheDoor(copy) &&
+  const isAnswered =
     problems.length === 0 &&
-    sentAnswers(source).every((answer) => subjectOf(answer) === 'door') &&
-    claimedExceptions(copy, plan).length === source.exceptions.length &&
-    findWarnings(copy, plan).every(({ flag }) => confirmed.includes(flag))
-  );
+    claimedExceptions(complete, plan).length === source.exceptions.length &&
+    warnings.every(({ flag }) => confirmed.includes(flag));
+  return isAnswered ? complete : null;
 }

@@ -117,7 +117,8 @@ describe('with a fault planted in the outbox', () => {
       (store, isOffering) => {
         const { listFor } = createOtherJobTracker(store, isOffering);
         const attemptedAt = '2026-01-01T00:00:00.000Z';
-        return { listFor: (draft) => listFor({ ...draft, attemptedAt }) };
+        const asAnother = { id: 'another visit', attemptedAt };
+        return { listFor: (draft) => listFor({ ...draft, ...asAnother }) };
       }
     );
     // A kill in mid-Save, each draft resumed in turn, and the visit saved again.

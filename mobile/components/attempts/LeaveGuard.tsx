@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { showConfirmation } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { closingText } from '@/lib/attempts/otherJobWording';
-import { nextCopyOf } from '@/lib/attempts/otherJobs';
+import { waitingCopiesOf } from '@/lib/attempts/otherJobs';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { haptics } from '@/lib/services/haptics/haptics';
 
@@ -50,7 +50,7 @@ export function LeaveGuard() {
     const { draft, savedCount } = controller.getState();
     if (savedCount > 0) haptics.saved();
     showConfirmation(closingText(savedCount));
-    const next = !isEdit && nextCopyOf(draft, outbox.snapshot());
+    const next = !isEdit && waitingCopiesOf(draft, outbox.snapshot())[0];
     if (!next) return navigation.goBack();
     const params = { jobId: next.jobId, resumesDraft: true };
     navigation.dispatch(StackActions.replace('NewAttempt', params));

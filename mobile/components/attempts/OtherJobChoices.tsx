@@ -17,6 +17,9 @@ import { type OtherJob, pickedJobs } from '@/lib/attempts/otherJobs';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 
+/** More rows than this would push the form out of sight, so they wait for Choose. */
+const MAX_UNASKED_ROWS = 3;
+
 function WhatSaveDoes() {
   const { t } = useTranslation();
   const what = useAttemptState((state) => {
@@ -64,11 +67,18 @@ function Choices({ others }: { others: readonly OtherJob[] }) {
   }).field;
   const isPicked = ({ job }: OtherJob) => value.includes(job.id);
   // One tap picks these. Each of the rest has something to be read first.
-  const untried = others.filter((it) => !it.hasDraft && !it.recentAt);
+  const untried = others.filter(
+    (it) => !it.hasDraft && !it.recentAt && !it.hasChanged
+  );
+  const noted = others.filter((it) => !untried.includes(it));
   const [isChoosing, setIsChoosing] = useState(false);
   if (!isChoosing && untried.some(isPicked) && !untried.every(isPicked)) {
     setIsChoosing(true);
   }
+
+  const unasked =
+    noted.length > MAX_UNASKED_ROWS ? noted.filter(isPicked) : noted;
+  const canChoose = untried.length > 1 || unasked.length < noted.length;
 
   function toggle(some: readonly OtherJob[]) {
     const ids = some.map(({ job }) => job.id);
@@ -82,11 +92,11 @@ function Choices({ others }: { others: readonly OtherJob[] }) {
       aria-label={t('sameVisit.title')}
       className="gap-2"
     >
-      {untried.length === 0 ? (
-        <Text variant="tag">{t('sameVisit.title')}</Text>
-      ) : (
-        <View className="flex-row items-center gap-1">
-          <View className="flex-1">
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          {untried.length === 0 ? (
+            <Text variant="tag">{t('sameVisit.title')}</Text>
+          ) : (
             <ChoiceRow
               role="checkbox"
               label={t('sameVisit.offer', { count: untried.length })}
@@ -94,28 +104,26 @@ function Choices({ others }: { others: readonly OtherJob[] }) {
               isChosen={untried.every(isPicked)}
               onPress={() => toggle(untried)}
             />
-          </View>
-          {untried.length > 1 && !isChoosing && (
-            <Button
-              label={t('sameVisit.choose')}
-              spokenLabel={t('sameVisit.chooseJobs')}
-              variant="ghost"
-              size="snug"
-              onPress={() => setIsChoosing(true)}
-            />
           )}
         </View>
-      )}
-      {others
-        .filter((other) => isChoosing || !untried.includes(other))
-        .map((other) => (
-          <JobRow
-            key={other.job.id}
-            other={other}
-            isPicked={isPicked(other)}
-            onPress={() => toggle([other])}
+        {canChoose && !isChoosing && (
+          <Button
+            label={t('sameVisit.choose')}
+            spokenLabel={t('sameVisit.chooseJobs')}
+            variant="ghost"
+            size="snug"
+            onPress={() => setIsChoosing(true)}
           />
-        ))}
+        )}
+      </View>
+      {(isChoosing ? others : unasked).map((other) => (
+        <JobRow
+          key={other.job.id}
+          other={other}
+          isPicked={isPicked(other)}
+          onPress={() => toggle([other])}
+        />
+      ))}
       <WhatSaveDoes />
     </View>
   );

@@ -9,15 +9,21 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { suggestionText } from '@/lib/attempts/otherJobWording';
+import { copyDetail, suggestionText } from '@/lib/attempts/otherJobWording';
+import { waitingCopiesOf } from '@/lib/attempts/otherJobs';
+import { useOutboxValue } from '@/lib/hooks/useOutbox';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 
-function Panel({ firstName }: { firstName: string }) {
+function Panel() {
   const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const basis = useAttemptState(({ draft }) => draft.basis);
   const suggestion = useAttemptState(({ draft }) => suggestionText(draft));
+  const detail = useAttemptState(({ draft }) => copyDetail(draft));
+  const count = useOutboxValue(
+    (kept) => waitingCopiesOf(controller.getState().draft, kept).length
+  );
   const [isLeavingOut, setIsLeavingOut] = useState(false);
   const papers = [basis.caseNumber, ...(basis.documents ?? [])].filter(Boolean);
 
@@ -37,8 +43,11 @@ function Panel({ firstName }: { firstName: string }) {
           variant="caption"
           tone="muted"
         >
-          {t('sameVisit.copyDetail', { name: firstName })}
+          {detail}
         </Text>
+        {count > 0 && (
+          <Text variant="tag">{t('sameVisit.waiting', { count })}</Text>
+        )}
       </View>
       {suggestion !== '' && (
         <Field label={t('sameVisit.suggested')}>
@@ -71,8 +80,8 @@ function Panel({ firstName }: { firstName: string }) {
 
 /** Heads a form that is a copy of another job's visit, and names its own papers. */
 export function SameVisitPanel() {
-  const firstName = useAttemptState(({ draft, isEdit }) =>
-    isEdit ? undefined : draft.sameVisit?.recipientName
+  const isCopy = useAttemptState(
+    ({ draft, isEdit }) => !isEdit && !!draft.sameVisit
   );
-  return firstName !== undefined && <Panel firstName={firstName} />;
+  return isCopy && <Panel />;
 }

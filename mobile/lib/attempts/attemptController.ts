@@ -110,10 +110,11 @@ export function createAttemptController(
     saveDraft: (draft): Promise<number> =>
       saveVisit(draft, pickedJobs(state.get()), { outbox, randomId }),
   });
+  const mayOffer = initial.mode !== 'edit' && !stored.sameVisit;
   // The list rests during Save, whose own copies would empty it.
   const otherJobs = createOtherJobTracker(
     store,
-    () => initial.mode !== 'edit' && saveFlow.state.get().saveStatus === 'idle'
+    () => mayOffer && saveFlow.state.get().saveStatus === 'idle'
   );
   const nameTyping = createNameTyping(stored);
 

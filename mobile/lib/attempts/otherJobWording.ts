@@ -2,13 +2,16 @@ import { t } from 'i18next';
 
 import {
   type Draft,
+  type Outcome,
   answerTo,
   findAccountWarnings,
   isAboutTheDoor,
+  isSameTime,
   likelyOutcome,
   planForm,
 } from '@psf/core';
 
+import { keepIfSame } from '@/lib/storage/observable';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import type { AttemptState } from './attemptController';
@@ -25,22 +28,24 @@ export function namesText(others: readonly OtherJob[]) {
   return count > 0 ? t('sameVisit.andMore', { list, count }) : list;
 }
 
-export function otherJobDetail({ job, address, hasDraft, recentAt }: OtherJob) {
+export function otherJobDetail(other: OtherJob) {
+  const { job, address, hasDraft, hasChanged, recentAt } = other;
   const time = recentAt && recordedTime(recentAt, 'time', address.zoneOffsets);
   return [
     job.caseNumber || job.clientName,
     hasDraft && t('sameVisit.hasDraft'),
+    hasChanged && t('sameVisit.hasChanged'),
     time && t('sameVisit.recent', { time }),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-function extraNeedsOf(
+function findExtraNeeds(
   { job, rules, visits: jobVisits }: OtherJob,
+  outcome: Outcome | null,
   { draft, plan: own }: AttemptState
 ) {
-  const outcome = likelyOutcome(draft, job);
   const plan = planForm({ rules, recipientKind: job.recipientKind }, outcome);
   const count = plan.minPhotos.value;
   const { attemptedAt } = draft;
@@ -54,6 +59,21 @@ function extraNeedsOf(
     ...findAccountWarnings(account, plan).map(({ flag }) => flagLabel(flag)),
   ];
   return [...new Set(needs.filter(Boolean))].join(', ');
+}
+
+// The form asks at every keystroke, and an agent's door can have dozens of jobs.
+const lastNeeds = new WeakMap<OtherJob, { inputs: unknown[]; needs: string }>();
+
+function extraNeedsOf(other: OtherJob, state: AttemptState) {
+  const { draft, plan } = state;
+  const outcome = likelyOutcome(draft, other.job);
+  const inputs = [outcome, plan, draft.photos.length, draft.attemptedAt];
+  const last = lastNeeds.get(other);
+  if (last && keepIfSame(last.inputs, inputs) === last.inputs)
+    return last.needs;
+  const needs = findExtraNeeds(other, outcome, state);
+  lastNeeds.set(other, { inputs, needs });
+  return needs;
 }
 
 /** A line for each picked job whose rules will ask what this form does not. */
@@ -80,6 +100,26 @@ export function saveLabel(state: AttemptState) {
   return isOutcomeShared(state.draft)
     ? t('sameVisit.saveAll', { count: count + 1 })
     : t('sameVisit.saveThenNext');
+}
+
+/** Where a copy's evidence is from, and whether its job may have the visit already. */
+export function copyDetail({
+  attemptedAt,
+  basis,
+  jobVisits,
+  sameVisit,
+}: Draft) {
+  const { zoneOffsets } = basis;
+  const recent = jobVisits?.findLast((it) =>
+    isSameTime(it.attemptedAt, attemptedAt)
+  );
+  const origin = t('sameVisit.copyDetail', {
+    name: sameVisit?.recipientName ?? '',
+    time: recordedTime(attemptedAt, 'shortDatetime', zoneOffsets),
+  });
+  if (!recent) return origin;
+  const time = recordedTime(recent.attemptedAt, 'time', zoneOffsets);
+  return `${origin} ${t('sameVisit.copyRecent', { time })}`;
 }
 
 /** "Substitute: Maria Alvarez". Empty once the form has an outcome. */

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { aDraft, aJob } from '@/testing/fixtures';
+import { OTHER_SERVER, aDraft, aJob } from '@/testing/fixtures';
 import { settle } from '@/testing/testPhone';
 
 import '@/translation';
@@ -57,17 +57,42 @@ it('offers those of the address that the form is at', async () => {
   expect(saveLabel(form.state)).toBe('Save');
 });
 
-it('drops a job that is cancelled while the form is open', async () => {
-  const form = await openDoor();
-  const { phone } = form;
-  expect(saveLabel(form.state)).toBe('Save for 3 jobs');
-  phone.backend.data.putJob({ ...ANA, status: 'cancelled', version: 2 });
+async function changeAtTheOffice({ phone }, job, change) {
+  phone.backend.data.putJob({ ...job, ...change, version: 2 });
   await phone.setOffline(false);
   await phone.session.synchronizer.run();
+  await phone.setOffline();
   await settle();
+}
+
+it('stops offering a job that is cancelled before it is picked', async () => {
+  const form = await openDoor();
+  await form.setValue('otherJobIds', [JOSE.id]);
+  await changeAtTheOffice(form, ANA, { status: 'cancelled' });
   expect(offered(form)).toEqual([JOSE.id]);
   expect(saveLabel(form.state)).toBe('Save for 2 jobs');
 });
+
+it.each([
+  { status: 'cancelled' },
+  { assignedUserId: OTHER_SERVER.id },
+  { addressLine: '5 Oak St' },
+  { documents: ['Writ'] },
+])(
+  'leaves a picked job for its own form to settle after %o',
+  async (change) => {
+    const form = await openDoor();
+    await chooseReason(form);
+    await changeAtTheOffice(form, ANA, change);
+    await form.controller.save();
+    const { addressLine, documents } = ANA;
+    expect(form.state.savedCount).toBe(2);
+    expect(form.phone.userStore.jobs.find(ANA.id)).toBeDefined();
+    expect(form.phone.outbox.snapshot().drafts).toMatchObject([
+      { jobId: ANA.id, outcome: null, basis: { addressLine, documents } },
+    ]);
+  }
+);
 
 it('leaves alone a job that is served or has a draft on this phone', async () => {
   const form = await openDoor();

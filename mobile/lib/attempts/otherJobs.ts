@@ -30,6 +30,8 @@ interface JobAtDoor {
   /** Those that fit it at that address. */
   rules: Rule[];
   visits: JobVisit[];
+  /** The office has closed or changed it since it was picked. This is how it was. */
+  hasChanged?: boolean;
 }
 
 export interface OtherJob extends JobAtDoor {
@@ -41,7 +43,7 @@ export interface OtherJob extends JobAtDoor {
 
 function jobsAtDoor({ jobs, caseload }: VisitStore, { jobId, basis }: Draft) {
   const allRules = caseload.get()?.rules.items ?? [];
-  const found = jobs.view.get().flatMap((job): JobAtDoor[] => {
+  return jobs.view.get().flatMap((job): JobAtDoor[] => {
     const isCandidate =
       job.id !== jobId && job.status === 'open' && !job.isNoLongerAssigned;
     // Listing every job's addresses would slow the opening of the form.
@@ -55,7 +57,29 @@ function jobsAtDoor({ jobs, caseload }: VisitStore, { jobId, basis }: Draft) {
     const rules = rulesForVisit(allRules, job, address);
     return [{ job, address, rules, visits }];
   });
-  return found.sort((a, b) =>
+}
+
+const papersOf = ({ job }: JobAtDoor) =>
+  [job.recipientName, job.caseNumber, job.clientId, ...job.documents].join(
+    '\n'
+  );
+
+/**
+ * The papers of a picked job may be handed over already, so news from the office
+ * neither drops it nor alters it. Its own form tells the news.
+ */
+function withPicked(found: JobAtDoor[], before: JobAtDoor[], draft: Draft) {
+  const byId = new Map(found.map((it) => [it.job.id, it]));
+  for (const old of before) {
+    const { id } = old.job;
+    const now = byId.get(id);
+    const isKept =
+      draft.otherJobIds?.includes(id) &&
+      (!now || papersOf(now) !== papersOf(old)) &&
+      sameDoor(old.address, draft.basis);
+    if (isKept) byId.set(id, { ...old, hasChanged: true });
+  }
+  return [...byId.values()].sort((a, b) =>
     a.job.recipientName.localeCompare(b.job.recipientName)
   );
 }
@@ -66,10 +90,11 @@ function toOffer(atDoor: JobAtDoor, draft: Draft, outbox: OutboxSnapshot) {
   const attempts = outbox.attempts.filter(isOwn);
   const ownDraft = outbox.drafts.find(isOwn);
   const times = [...atDoor.visits, ...attempts].map((it) => it.attemptedAt);
+  const forms = [ownDraft, ...attempts.map(({ content }) => content?.form)];
   const isLeftOut =
     attempts.some((it) => it.syncState !== 'synced' && isService(it)) ||
     times.some((at) => Date.parse(at) === Date.parse(draft.attemptedAt)) ||
-    (ownDraft && visitIdOf(ownDraft) === visitIdOf(draft));
+    forms.some((it) => it && visitIdOf(it) === visitIdOf(draft));
   const recentAt = times.findLast((at) => isSameTime(at, draft.attemptedAt));
   return isLeftOut ? [] : { ...atDoor, hasDraft: !!ownDraft, recentAt };
 }
@@ -82,6 +107,7 @@ export function createOtherJobTracker(
   const { jobs, caseload, outbox } = store;
   let lastDraft: Draft | undefined;
   let lastInputs: readonly unknown[] = [];
+  let lastOfferInputs: readonly unknown[] = [];
   let atDoor: JobAtDoor[] = [];
   let offered: OtherJob[] = [];
 
@@ -92,11 +118,26 @@ export function createOtherJobTracker(
     const known = [jobs.view.get(), jobs.added.get(), caseload.get()];
     const inputs = [...known, draft.basis, isUnsure];
     if (keepIfSame(lastInputs, inputs) !== lastInputs) {
-      atDoor = isUnsure ? [] : jobsAtDoor(store, draft);
+      atDoor = isUnsure
+        ? []
+        : withPicked(jobsAtDoor(store, draft), atDoor, draft);
     }
     [lastDraft, lastInputs] = [draft, inputs];
-    const next = atDoor.flatMap((it) => toOffer(it, draft, outbox.snapshot()));
-    offered = replaceEqualDeep(offered, next);
+
+    // A keystroke changes only this form's own draft.
+    const kept = outbox.snapshot();
+    const otherDrafts = kept.drafts.filter(({ id }) => id !== draft.id);
+    const offerInputs = [
+      atDoor,
+      draft.attemptedAt,
+      kept.attempts,
+      ...otherDrafts,
+    ];
+    if (keepIfSame(lastOfferInputs, offerInputs) !== lastOfferInputs) {
+      const next = atDoor.flatMap((it) => toOffer(it, draft, kept));
+      offered = replaceEqualDeep(offered, next);
+    }
+    lastOfferInputs = offerInputs;
     return offered;
   }
 
@@ -121,6 +162,8 @@ export const pickedJobs = (form: {
     ({ job, hasDraft }) => !hasDraft && form.draft.otherJobIds?.includes(job.id)
   );
 
-/** The copy of this visit that is next to be confirmed, if one is waiting. */
-export const nextCopyOf = (draft: Draft, { drafts }: OutboxSnapshot) =>
-  drafts.find((it) => it.id !== draft.id && visitIdOf(it) === visitIdOf(draft));
+/** The other drafts of this visit, which wait to be confirmed in this order. */
+export const waitingCopiesOf = (draft: Draft, { drafts }: OutboxSnapshot) =>
+  drafts.filter(
+    (it) => it.id !== draft.id && visitIdOf(it) === visitIdOf(draft)
+  );

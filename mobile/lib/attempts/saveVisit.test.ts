@@ -86,7 +86,8 @@ describe('a no answer', () => {
     expect(state.savedCount).toBe(2);
     expect(bodiesOn(phone, JOSE)).toEqual([]);
     expect(openAtDoor(phone, JOSE).state.draft).toMatchObject({
-      nonServiceReason: 'noAnswer',
+      outcome: null,
+      sameVisit: { suggestion: { nonServiceReason: 'noAnswer' } },
       attemptedAt: state.draft.attemptedAt,
       photos: [{ sha256: state.draft.photos[0].sha256 }],
     });
@@ -102,17 +103,49 @@ describe('a no answer', () => {
     await form.answer('notes', 'Lights on');
     await form.controller.save();
     const copy = openAtDoor(form.phone, far);
+    copy.controller.takeSuggestion();
     await copy.controller.save({ isConfirmed: true });
     expect([form.saved.flags, copy.saved.flags]).toEqual([[], ['tooFar']]);
   });
 
-  it('asks once about a warning that every job has', async () => {
+  it('asks once for each client about a warning that every job has', async () => {
     const noServiceDays = [0, 1, 2, 3, 4, 5, 6];
     const form = await openDoor({ rules: [{ noServiceDays }] });
     await chooseReason(form);
     await form.answer('notes', 'The client asked');
     await form.controller.save({ isConfirmed: true });
     expect(bodiesOn(form.phone, ANA)[0].flags).toEqual(['noServiceDay']);
+    expect(jobsWithDrafts(form.phone)).toEqual([JOSE.id]);
+  });
+
+  it.each([
+    ['A neighbor says MARIA’s shift ends at six', false],
+    ['Left a card about 2027-cv-0142', false],
+    [`Called ${JOB.clientName} from the porch`, false],
+    ['The Alvarez name is on the mailbox', true],
+  ])('copies "%s" to another client’s job: %s', async (notes, isCopied) => {
+    const form = await openDoor({ jobs: [JOSE] });
+    await chooseReason(form);
+    await form.answer('notes', notes);
+    await form.controller.save();
+    expect(form.state.savedCount).toBe(isCopied ? 2 : 1);
+    if (!isCopied) {
+      const copy = openAtDoor(form.phone, JOSE);
+      copy.controller.takeSuggestion();
+      await copy.controller.save();
+    }
+    expect(bodiesOn(form.phone, JOSE)[0].notes).toBe(isCopied ? notes : '');
+  });
+
+  it('asks anew for a statement that names the first recipient', async () => {
+    const rules = [{ exceptions: ['noDoorAccess'] }];
+    const form = await openDoor({ jobs: [JOSE], rules });
+    await chooseReason(form);
+    await form.claim('noDoorAccess', 'Maria told the guard to admit nobody');
+    await form.controller.save();
+    const copy = openAtDoor(form.phone, JOSE);
+    copy.controller.takeSuggestion();
+    expect(copy.state.problems).toMatchObject([{ part: 'statement' }]);
   });
 
   it('is confirmed, without the answer, when that is about the recipient', async () => {
@@ -192,6 +225,45 @@ describe('any other outcome', () => {
     expect(other.details).toEqual([]);
   });
 
+  it('suggests neither the notes nor an officer’s title', async () => {
+    const company = aJob({ recipientName: 'Acme', recipientKind: 'business' });
+    async function suggestedAfter(capacity) {
+      const form = await openDoor({ jobs: [company] });
+      await form.setValue('outcome', 'personal');
+      await form.answer('capacity', capacity);
+      await form.answer('personTitle', 'President');
+      await form.answer('notes', 'She had expected the divorce papers');
+      await form.controller.save();
+      const copy = openAtDoor(form.phone, company);
+      copy.controller.takeSuggestion();
+      return copy.state.draft.answers.map(({ field }) => field);
+    }
+    expect(await suggestedAfter('officer')).toEqual(['personServed']);
+    expect(await suggestedAfter('registeredAgent')).toEqual([
+      'personServed',
+      'personTitle',
+    ]);
+  });
+
+  it('suggests nothing for a son who has the name of the person served', async () => {
+    const son = aJob({ recipientName: 'John Smith Jr.' });
+    const answers = { personServed: 'John Smith' };
+    expect(await suggestionAfter('substitute', answers, son)).toBeUndefined();
+  });
+
+  it('does not ask each job again where the visit was', async () => {
+    const form = await openDoor({ jobs: [JOSE] });
+    form.controller.refreshFix();
+    form.standAt(900);
+    await form.setValue('outcome', 'posted');
+    await form.controller.save();
+    await form.chooseVisit(0);
+    const copy = openAtDoor(form.phone, JOSE);
+    copy.controller.takeSuggestion();
+    await copy.controller.save();
+    expect(copy.saved).toMatchObject({ lat: JOB.lat, flags: [] });
+  });
+
   it('can leave a job out, which erases only its own photo', async () => {
     const form = await openDoor();
     await form.setValue('outcome', 'posted');
@@ -245,7 +317,10 @@ describe('a Save that is cut short', () => {
       // The copies first, so that the first job's Save could double them.
       for (const job of [ANA, JOSE, JOB]) {
         if (!jobsWithDrafts(phone).includes(job.id)) continue;
-        await openAtDoor(phone, job).controller.save();
+        const resumed = openAtDoor(phone, job);
+        // With another time, it could pass for another visit.
+        if (job === JOB) resumed.controller.setLocalTime('2026-01-05T10:00');
+        await resumed.controller.save();
       }
       const counts = [JOB, JOSE, ANA].map((it) => bodiesOn(phone, it).length);
       expect(counts, `write ${write}`).toEqual([1, 1, 1]);

@@ -2,8 +2,8 @@ import {
   type Draft,
   basisOf,
   buildAttempt,
+  completeCopy,
   copyVisit,
-  needsNoConfirming,
 } from '@psf/core';
 
 import type { Outbox } from '@/lib/outbox/types';
@@ -17,6 +17,12 @@ const jobPartsOf = ({ job, address, rules, visits }: OtherJob) => ({
   addressSource:
     job.otherAddresses.length > 0 ? ('chosen' as const) : undefined,
 });
+
+function copyFor(other: OtherJob, source: Draft, randomId: () => string) {
+  const copy = copyVisit(source, jobPartsOf(other), randomId);
+  const isInDoubt = other.recentAt || other.hasChanged;
+  return (!isInDoubt && completeCopy(copy, source)) || copy;
+}
 
 async function keepCopy(outbox: Outbox, source: Draft, copy: Draft) {
   for (const [at, { id }] of source.photos.entries()) {
@@ -42,9 +48,7 @@ export async function saveVisit(
   others: readonly OtherJob[],
   { outbox, randomId }: { outbox: Outbox; randomId(): string }
 ) {
-  const copies = others.map((other) =>
-    copyVisit(draft, jobPartsOf(other), randomId)
-  );
+  const copies = others.map((other) => copyFor(other, draft, randomId));
   try {
     for (const copy of copies) await keepCopy(outbox, draft, copy);
     await outbox.save(draft, buildAttempt(draft));
@@ -53,9 +57,7 @@ export async function saveVisit(
     throw error;
   }
 
-  const ready = copies.filter(
-    (copy, at) => !others[at]?.recentAt && needsNoConfirming(copy, draft)
-  );
+  const ready = copies.filter(({ outcome }) => outcome !== null);
   // One that cannot be stored stays a draft too, and its own form says why.
   const results = await Promise.allSettled(
     ready.map((copy) => outbox.save(copy, buildAttempt(copy)))

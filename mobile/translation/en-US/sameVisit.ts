@@ -6,6 +6,7 @@ export default {
   chooseJobs: 'Choose among the other jobs at this door',
   andMore: '{{list}} and {{count}} more',
   hasDraft: 'Has an unfinished attempt of its own',
+  hasChanged: 'The office has just changed it, so you will confirm it next',
   recent: 'Already has an attempt at {{time}}',
   shared:
     'Each gets an attempt of its own, with these photos, this place and time, and your notes.',
@@ -22,7 +23,10 @@ export default {
   saved: '{{count}} attempts saved',
   copyTitle: 'The same visit, for {{name}}',
   copyDetail:
-    'The photos, place and time are from the attempt for {{name}}. This one is not saved yet.',
+    'Not saved yet. The photos and place are from the attempt for {{name}}, {{time}}.',
+  copyRecent: 'This job already has an attempt at {{time}}.',
+  waiting_one: '1 more job after this one',
+  waiting_other: '{{count}} more jobs after this one',
   suggested: 'If it went the same way',
   takenBy: '{{outcome}}: {{name}}',
   leaveOut: 'Leave this job out',

@@ -92,8 +92,12 @@ export async function openAgain(params = {}) {
 }
 
 /** Opens New Attempt on an offline phone, under these rules. */
-export async function openScreen(...rules) {
-  const phone = await signedInPhone({ jobs: [JOB], rules: rules.map(aRule) });
+export const openScreen = (...rules) => openScreenAmong([], ...rules);
+
+/** The same for a server who has these other jobs. */
+export async function openScreenAmong(others, ...rules) {
+  const jobs = [JOB, ...others];
+  const phone = await signedInPhone({ jobs, rules: rules.map(aRule) });
   await phone.setOffline();
   render(
     <RuntimeProvider runtime={phone.runtime}>

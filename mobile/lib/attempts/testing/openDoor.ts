@@ -12,6 +12,7 @@ export const JOSE = aJob({
   addressLine: '901 Bagby Street',
   documents: ['Subpoena'],
   clientId: testId(),
+  clientName: 'Gulf Credit',
 });
 export const ANA = aJob({ recipientName: 'Ana Ruiz' });
 
