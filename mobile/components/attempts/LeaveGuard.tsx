@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showConfirmation } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { closingText } from '@/lib/attempts/otherJobWording';
+import { closingText, draftKeptText } from '@/lib/attempts/otherJobWording';
 import { waitingCopiesOf } from '@/lib/attempts/otherJobs';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import { haptics } from '@/lib/services/haptics/haptics';
@@ -58,10 +58,12 @@ export function LeaveGuard() {
 
   useEffect(() => {
     if (isDone || wouldLose || !hasInput) return undefined;
-    return navigation.addListener('beforeRemove', () =>
-      showConfirmation(t('attempts.draftKept'))
-    );
-  }, [isDone, wouldLose, hasInput, navigation, t]);
+    return navigation.addListener('beforeRemove', () => {
+      const { draft } = controller.getState();
+      const waiting = waitingCopiesOf(draft, outbox.snapshot());
+      showConfirmation(draftKeptText(waiting.length));
+    });
+  }, [isDone, wouldLose, hasInput, controller, outbox, navigation]);
 
   return question;
 }

@@ -13,7 +13,7 @@ import {
   namesText,
   otherJobDetail,
 } from '@/lib/attempts/otherJobWording';
-import { type OtherJob, pickedJobs } from '@/lib/attempts/otherJobs';
+import { type OtherJob, isInDoubt, pickedJobs } from '@/lib/attempts/otherJobs';
 
 import { useAttemptContext, useAttemptState } from './AttemptContext';
 
@@ -67,9 +67,7 @@ function Choices({ others }: { others: readonly OtherJob[] }) {
   }).field;
   const isPicked = ({ job }: OtherJob) => value.includes(job.id);
   // One tap picks these. Each of the rest has something to be read first.
-  const untried = others.filter(
-    (it) => !it.hasDraft && !it.recentAt && !it.hasChanged
-  );
+  const untried = others.filter((it) => !it.hasDraft && !isInDoubt(it));
   const noted = others.filter((it) => !untried.includes(it));
   const [isChoosing, setIsChoosing] = useState(false);
   if (!isChoosing && untried.some(isPicked) && !untried.every(isPicked)) {

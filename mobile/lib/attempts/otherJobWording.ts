@@ -15,16 +15,24 @@ import { keepIfSame } from '@/lib/storage/observable';
 import { recordedTime } from '@/lib/utils/timeText';
 
 import type { AttemptState } from './attemptController';
-import { type OtherJob, pickedJobs } from './otherJobs';
+import { type OtherJob, isInDoubt, pickedJobs } from './otherJobs';
 import { fieldLabel, flagLabel, outcomeText } from './wording';
 
 const MAX_NAMED = 3;
+/** About two lines of the offer on a phone. */
+const MAX_NAMES_LENGTH = 48;
 
-/** "Ana Ruiz · Luis Ruiz", and a count of those past the third. */
+/** "Ana Ruiz · Luis Ruiz", and a count of those that do not fit. */
 export function namesText(others: readonly OtherJob[]) {
   const names = [...new Set(others.map(({ job }) => job.recipientName))];
-  const list = names.slice(0, MAX_NAMED).join(' · ');
-  const count = names.length - MAX_NAMED;
+  const named = names
+    .slice(0, MAX_NAMED)
+    .filter(
+      (_, at) =>
+        at === 0 || names.slice(0, at + 1).join('').length <= MAX_NAMES_LENGTH
+    );
+  const list = named.join(' · ');
+  const count = names.length - named.length;
   return count > 0 ? t('sameVisit.andMore', { list, count }) : list;
 }
 
@@ -95,10 +103,13 @@ export const isOutcomeShared = (draft: Draft) =>
   isAboutTheDoor(draft);
 
 export function saveLabel(state: AttemptState) {
-  const count = pickedJobs(state).length;
-  if (count === 0) return t('common.save');
-  return isOutcomeShared(state.draft)
-    ? t('sameVisit.saveAll', { count: count + 1 })
+  const picked = pickedJobs(state);
+  if (picked.length === 0) return t('common.save');
+  const savesAll =
+    isOutcomeShared(state.draft) &&
+    picked.every((it) => !isInDoubt(it) && !extraNeedsOf(it, state));
+  return savesAll
+    ? t('sameVisit.saveAll', { count: picked.length + 1 })
     : t('sameVisit.saveThenNext');
 }
 
@@ -138,3 +149,9 @@ export function closingText(savedCount: number) {
     ? t('attempts.saved')
     : t('sameVisit.saved', { count: savedCount });
 }
+
+/** The toast as a form is left unsaved, with `waiting` other drafts of its visit. */
+export const draftKeptText = (waiting: number) =>
+  waiting === 0
+    ? t('attempts.draftKept')
+    : t('sameVisit.draftsKept', { count: waiting + 1 });

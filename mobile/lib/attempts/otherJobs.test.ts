@@ -5,7 +5,7 @@ import { settle } from '@/testing/testPhone';
 
 import '@/translation';
 
-import { extraNeedsText, saveLabel } from './otherJobWording';
+import { extraNeedsText, namesText, saveLabel } from './otherJobWording';
 import {
   ANA,
   JOSE,
@@ -84,6 +84,7 @@ it.each([
     const form = await openDoor();
     await chooseReason(form);
     await changeAtTheOffice(form, ANA, change);
+    expect(saveLabel(form.state)).toBe('Save, then the next job');
     await form.controller.save();
     const { addressLine, documents } = ANA;
     expect(form.state.savedCount).toBe(2);
@@ -145,6 +146,7 @@ it('says at the door what the other jobs will ask for', async () => {
   expect(extraNeedsText(form.state)).toBe(
     'Jose Alvarez: 2 photos, Vehicles seen'
   );
+  expect(saveLabel(form.state)).toBe('Save, then the next job');
 
   await form.takePhoto();
   await form.setValue('outcome', 'personal');
@@ -152,4 +154,12 @@ it('says at the door what the other jobs will ask for', async () => {
     'Jose Alvarez: Vehicles seen, Too few earlier visits'
   );
   expect(saveLabel(form.state)).toBe('Save, then the next job');
+});
+
+it('names as many jobs as fit in the offer', () => {
+  const textOf = (...names) =>
+    namesText(names.map((recipientName) => ({ job: { recipientName } })));
+  expect(textOf('Al', 'Bo', 'Cy', 'Di')).toBe('Al · Bo · Cy and 1 more');
+  const long = 'Gulf Coast Amalgamated Pipeline Holdings';
+  expect(textOf(long, `${long} II`, 'Al')).toBe(`${long} and 2 more`);
 });

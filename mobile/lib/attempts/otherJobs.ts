@@ -153,6 +153,10 @@ export function createOtherJobTracker(
   return { listFor, watch };
 }
 
+/** Its copy is confirmed on its own form, whatever the outcome. */
+export const isInDoubt = ({ recentAt, hasChanged }: OtherJob) =>
+  !!recentAt || !!hasChanged;
+
 /** Those that Save will record the visit for. */
 export const pickedJobs = (form: {
   draft: Draft;

@@ -8,7 +8,7 @@ import {
 
 import type { Outbox } from '@/lib/outbox/types';
 
-import type { OtherJob } from './otherJobs';
+import { type OtherJob, isInDoubt } from './otherJobs';
 
 const jobPartsOf = ({ job, address, rules, visits }: OtherJob) => ({
   jobId: job.id,
@@ -20,8 +20,7 @@ const jobPartsOf = ({ job, address, rules, visits }: OtherJob) => ({
 
 function copyFor(other: OtherJob, source: Draft, randomId: () => string) {
   const copy = copyVisit(source, jobPartsOf(other), randomId);
-  const isInDoubt = other.recentAt || other.hasChanged;
-  return (!isInDoubt && completeCopy(copy, source)) || copy;
+  return (!isInDoubt(other) && completeCopy(copy, source)) || copy;
 }
 
 async function keepCopy(outbox: Outbox, source: Draft, copy: Draft) {

@@ -34,5 +34,6 @@ export default {
   leaveOutDetail:
     'It gets no attempt for this visit. The other jobs keep theirs.',
   leaveOutAction: 'Leave out',
+  draftsKept: 'Drafts kept for {{count}} jobs',
   leftOut: 'Job left out',
 } as const;
