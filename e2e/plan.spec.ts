@@ -82,7 +82,10 @@ test('offline, a server plans the day, works it, and follows the office', async 
 
   await office.post(`/jobs/${far.id}/status`, { status: 'cancelled' });
   await context.setOffline(false);
-  const news = button(page, /^1 job left your plan Cy Far: cancelled/);
+  const news = button(
+    page,
+    /^1 job left your plan Cy Far, 9 Elm St: cancelled/
+  );
   await expect(news).toBeInViewport();
 
   await page.reload();
@@ -99,7 +102,7 @@ test('offline, a server plans the day, works it, and follows the office', async 
     await page.evaluate(() => [{ ...localStorage }, { ...sessionStorage }]),
     await page.evaluate(() => [location.href, history.state]),
   ]);
-  expect(kept).toContain('addressDigest');
+  expect(kept).toContain('earlierAttemptIds');
   expect(sent.join()).toContain('noAnswer');
   expect(`${kept} ${sent.join()}`).not.toMatch(/29\.741|95\.3607/);
 });

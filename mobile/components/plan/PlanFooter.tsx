@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDirections } from '@/components/jobs/useDirections';
 import { Button } from '@/components/ui/Button';
+import { nextStopText } from '@/lib/plan/planText';
 import type { StopAhead } from '@/lib/plan/stops';
 
 import { FooterNote } from './FooterNote';
@@ -21,10 +22,7 @@ export function NextStopFooter({ stop }: { stop: StopAhead }) {
       {directions.failure}
       <FooterNote
         tone="strong"
-        text={t('plan.stop.nextIs', {
-          name: job.known.job.recipientName,
-          address: job.door.address.addressLine,
-        })}
+        text={nextStopText(stop)}
       />
       <View className="flex-row flex-wrap gap-2">
         <Button

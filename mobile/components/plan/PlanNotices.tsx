@@ -4,7 +4,6 @@ import { addressText } from '@psf/core';
 
 import { Banner } from '@/components/ui/Banner';
 import type { Planner } from '@/lib/hooks/plan/usePlan';
-import { useUserStore } from '@/lib/hooks/useObservable';
 import { acceptNews, putRushFirst } from '@/lib/plan/planChanges';
 import { type PlanView, hasRush } from '@/lib/plan/stops';
 
@@ -16,15 +15,12 @@ interface NoticeProps {
 /** What the office has changed. It stays, also over a restart, until OK. */
 function NewsBanner({ planner, view }: NoticeProps) {
   const { t } = useTranslation();
-  const { seenSinceLaunch } = useUserStore().jobs;
   const { departures, moved } = view;
   const count = departures.length + moved.length;
   if (count === 0) return null;
-  const nameOf = (jobId: string) =>
-    seenSinceLaunch.get(jobId)?.recipientName ?? t('plan.news.aJob');
   const lines = [
-    ...departures.map(({ jobId, reason }) =>
-      t(`plan.news.${reason}`, { name: nameOf(jobId) })
+    ...departures.map(({ label, reason }) =>
+      t(`plan.news.${reason}`, { label })
     ),
     ...moved.map(({ known, door }) =>
       t('plan.news.newAddress', {

@@ -13,6 +13,7 @@ import {
   type StopAhead,
   hasRush,
   hazardOf,
+  isZipCenter,
 } from '@/lib/plan/stops';
 
 import { StopNumber } from './StopNumber';
@@ -66,6 +67,13 @@ function RouteRow({ stop, number, isNext, leg, onPress }: RouteRowProps) {
             ))}
           </View>
         </View>
+        {isZipCenter(stop.door) && (
+          <Tag
+            isSlim
+            label={t('plan.pick.zipCenter')}
+            variant="warning"
+          />
+        )}
       </View>
       <Text variant="label">{legLength(leg)}</Text>
     </Pressable>

@@ -15,6 +15,7 @@ import { hasSeveralDoors, legText, stopTitle } from '@/lib/plan/planText';
 import {
   type Leg,
   type StopAhead,
+  areAtOneDoor,
   hazardOf,
   isZipCenter,
 } from '@/lib/plan/stops';
@@ -84,6 +85,8 @@ export function StopCard(props: StopCardProps) {
   const directions = useDirections();
   const { waiting, finished } = stop;
   const address = stopTitle(stop);
+  // At one door, the form offers the visit to the other jobs.
+  const isOneVisit = areAtOneDoor(waiting);
   const small = { size: 'snug', variant: 'secondary' } as const;
   return (
     <View
@@ -103,7 +106,7 @@ export function StopCard(props: StopCardProps) {
             {...{ job, workload, now }}
             showsUnit={hasSeveralDoors(stop)}
           />
-          {waiting.length > 1 && !job.attempt && (
+          {!isOneVisit && !job.attempt && (
             <AttemptButton
               {...small}
               job={job}
@@ -131,7 +134,7 @@ export function StopCard(props: StopCardProps) {
             onPress={() => directions.open(stop.door.address)}
           />
         )}
-        {!isNext && waiting.length === 1 && (
+        {!isNext && isOneVisit && (
           <AttemptButton
             {...small}
             job={waiting[0]}

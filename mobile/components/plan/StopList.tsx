@@ -42,6 +42,7 @@ export function StopList({ planner, view }: StopListProps) {
   const [next] = ahead;
   const opened = ahead.find(({ id }) => id === openedId);
   if (openedId && !opened) setOpenedId(null);
+  if (sheet === 'route' && !next) setSheet(null);
   const legs = legsOf(view, workload, start);
   const scrolling = useScrollToTop<StopAhead>(
     [next?.id, departures.length, moved.length].join()
@@ -120,7 +121,10 @@ export function StopList({ planner, view }: StopListProps) {
           </>
         )}
         ListHeaderComponent={
-          <View className="gap-2 pb-1">
+          <View
+            aria-live="polite"
+            className="gap-2 pb-1"
+          >
             <PlanNotices {...{ planner, view }} />
           </View>
         }

@@ -1,18 +1,32 @@
 // Each change takes a plan, and gives the plan to store in its place.
-import { type Point, distanceIfKnown, orderStops } from '@psf/core';
+import { startOfDay } from 'date-fns';
+
+import {
+  type Point,
+  distanceIfKnown,
+  orderStops,
+  stampWithOffset,
+} from '@psf/core';
 
 import type { Plan, PlannedJob } from '@/lib/session/planStore';
 
 import { type Stop, hasRush, lastVisitOf, viewOf } from './stops';
 import { type JobPick, isDue } from './suggestion';
-import type { Door, Workload } from './workload';
+import { type Workload, nonVisitCount } from './workload';
 
 /** The most that are waiting or skipped at once. */
 export const MAX_STOPS = 60;
 
-const atDoor = ({ addressId, digest }: Door) => ({
-  addressId,
-  addressDigest: digest,
+export const emptyPlan = (now: number): Plan => ({
+  day: stampWithOffset(now).slice(0, 10),
+  startsAt: startOfDay(now).getTime(),
+  jobs: [],
+});
+
+const atDoor = ({ known, door }: JobPick) => ({
+  addressId: door.addressId,
+  doorKey: door.doorKey,
+  label: `${known.job.recipientName}, ${door.address.addressLine}`,
 });
 
 const changeJobs = (
@@ -109,12 +123,13 @@ export function addJobs(
   workload: Workload,
   picks: readonly JobPick[]
 ) {
-  const added = picks.map(({ known: { job }, door }): PlannedJob => ({
-    jobId: job.id,
-    ...atDoor(door),
+  const added = picks.map(({ known, door }): PlannedJob => ({
+    jobId: known.job.id,
+    ...atDoor({ known, door }),
     earlierAttemptIds: workload.attempts
-      .filter(({ jobId }) => jobId === job.id)
+      .filter(({ jobId }) => jobId === known.job.id)
       .map(({ id }) => id),
+    earlierNonVisits: nonVisitCount(known.job),
     isSkipped: false,
   }));
   const ids = new Set(added.map(({ jobId }) => jobId));
@@ -129,8 +144,8 @@ export function addJobs(
 }
 
 /** The job keeps its place in the order. */
-export const chooseDoor = (plan: Plan, { known, door }: JobPick) =>
-  changeJobs(plan, new Map([[known.job.id, atDoor(door)]]));
+export const chooseDoor = (plan: Plan, pick: JobPick) =>
+  changeJobs(plan, new Map([[pick.known.job.id, atDoor(pick)]]));
 
 export const setSkipped = (plan: Plan, stop: Stop, isSkipped: boolean) =>
   changeJobs(
@@ -157,6 +172,6 @@ export function acceptNews(plan: Plan, workload: Workload) {
   const goneIds = new Set(departures.map(({ jobId }) => jobId));
   return changeJobs(
     { ...plan, jobs: plan.jobs.filter(({ jobId }) => !goneIds.has(jobId)) },
-    new Map(moved.map(({ planned, door }) => [planned.jobId, atDoor(door)]))
+    new Map(moved.map((it) => [it.planned.jobId, atDoor(it)]))
   );
 }

@@ -2,7 +2,6 @@ import { t } from 'i18next';
 
 import {
   type Address,
-  type DiligenceProgress,
   READY_MADE_WINDOWS,
   type VisitWindow,
   type ZoneOffsets,
@@ -19,8 +18,14 @@ import {
 } from '@/lib/utils/diligenceText';
 import { recordedTime } from '@/lib/utils/timeText';
 
-import type { Leg, PlanView, Stop } from './stops';
-import type { Verdict, VisitAdvice } from './visitAdvice';
+import {
+  type Leg,
+  type PlanView,
+  type Stop,
+  type StopAhead,
+  areAtOneDoor,
+} from './stops';
+import type { Advance, Verdict, VisitAdvice } from './visitAdvice';
 import type { Door } from './workload';
 
 /** The street is the shortest start of the line that names the same building. */
@@ -40,13 +45,23 @@ export function streetAndUnit(address: Address) {
 }
 
 export const hasSeveralDoors = ({ waiting, finished }: Stop) =>
-  new Set([...waiting, ...finished].map(({ door }) => door.digest)).size > 1;
+  !areAtOneDoor([...waiting, ...finished]);
 
 /** Where the units differ, each job names its own. */
 export const stopTitle = (stop: Stop) =>
   hasSeveralDoors(stop)
     ? streetAndUnit(stop.door.address).street
     : stop.door.address.addressLine;
+
+/** The door that New Attempt is for. Its address leads, since a long name is cut. */
+export function nextStopText({ waiting }: StopAhead) {
+  const [{ door, known }] = waiting;
+  return t('plan.stop.nextIs', {
+    address: door.address.addressLine,
+    name: known.job.recipientName,
+    count: waiting.filter((it) => it.door.doorKey === door.doorKey).length,
+  });
+}
 
 /** Empty where it is not known. To a ZIP center, meters would be a pretense. */
 export function legLength(leg: Leg | null) {
@@ -98,10 +113,12 @@ function partOfDay(stamp: string) {
   return time < evening.from ? 'afternoon' : 'evening';
 }
 
-function countsText(after: DiligenceProgress, window: VisitWindow | undefined) {
+function countsText({ after, raisesCount, window }: Advance) {
   if (!window) {
     const { counted, required } = after;
-    return t('plan.advice.countsAs', { counted, required });
+    return raisesCount
+      ? t('plan.advice.countsAs', { counted, required })
+      : t('plan.advice.countsAtHome');
   }
   const why = neededText(window);
   return readyMadeNameOf(window) === 'morning'
@@ -109,24 +126,31 @@ function countsText(after: DiligenceProgress, window: VisitWindow | undefined) {
     : t('plan.advice.counts', { why });
 }
 
+const triedText = (triedAt: string | undefined) =>
+  triedAt && t(`plan.advice.alreadyTried.${partOfDay(triedAt)}`);
+
 function wouldNotCountText(
   verdict: Extract<Verdict, { kind: 'wouldNotCount' }>,
   triedAt: string | undefined,
   zone: ZoneOffsets
 ) {
-  const { progress, isTooClose, countsFrom } = verdict;
+  const { progress, cause, countsFrom } = verdict;
   const [window, ...otherWindows] = progress.missingWindows.flat();
+  const isTried = cause === 'triedToday' && triedAt;
   const why =
-    (triedAt && t(`plan.advice.tried.${partOfDay(triedAt)}`)) ||
-    (isTooClose && t('plan.advice.tooClose')) ||
+    (isTried && t(`plan.advice.tried.${partOfDay(triedAt)}`)) ||
+    (cause === 'tooClose' && t('plan.advice.tooClose')) ||
     (window && otherWindows.length === 0 && neededText(window));
+  // "Already tried" alone would promise that any time tomorrow will do.
+  const leavesMoreToSay = !why || (cause && window);
   return [
     why ? t('plan.advice.wouldNotBecause', { why }) : t('plan.advice.wouldNot'),
-    countsFrom &&
-      t('plan.advice.countsFrom', {
-        time: recordedTime(countsFrom, 'time', zone),
-      }),
-    !why && !countsFrom && diligenceText(progress),
+    countsFrom
+      ? t('plan.advice.countsFrom', {
+          time: recordedTime(countsFrom, 'time', zone),
+        })
+      : leavesMoreToSay && diligenceText(progress),
+    !isTried && triedText(triedAt),
   ]
     .filter(Boolean)
     .join(' ');
@@ -153,9 +177,8 @@ export function adviceText(
   }
   const good =
     verdict.kind === 'counts'
-      ? countsText(verdict.after, verdict.window)
+      ? countsText(verdict)
       : verdict.kind === 'met' && t('plan.advice.met');
-  const tried = triedAt && t(`plan.advice.alreadyTried.${partOfDay(triedAt)}`);
-  const text = [good, tried].filter(Boolean).join(' ');
+  const text = [good, triedText(triedAt)].filter(Boolean).join(' ');
   return text ? { text, tone: good ? 'success' : 'warning' } : null;
 }

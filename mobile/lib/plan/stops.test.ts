@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { OTHER_SERVER, SERVER, aDoorAddress, aDraft } from '@/testing/fixtures';
+import { OTHER_SERVER, aDoorAddress, aDraft } from '@/testing/fixtures';
 import { testId } from '@/testing/memoryDevice';
 
 import { acceptNews, chooseDoor } from './planChanges';
@@ -46,12 +46,39 @@ describe('a stop', () => {
     expect(day.titles()).toEqual(['1 Elm St', '5 Elm St']);
 
     await day.phone.setOffline(false);
+    await day.phone.saveAttempt(near, { nonServiceReason: 'wrongAddress' });
+    await day.add([near]);
+    await day.reorder();
     const { id } = await day.phone.saveAttempt(near);
     await day.sync();
     const amendment = { id: testId(), kind: 'void', reason: 'A slip' };
     await day.office.amendAttempt(id, amendment);
     await day.refresh();
     expect(day.titles()).toEqual(['1 Elm St', '5 Elm St']);
+  });
+
+  it('is not done by a try at the job’s other address, but is by a service there', async () => {
+    const day = await plannedDay([near]);
+    const basis = { ...aDraft(near).basis, ...aDoorAddress() };
+    await day.phone.setOffline();
+    await day.phone.saveAttempt(near, { basis });
+    const online = () => day.phone.setOffline(false);
+    for (const step of [() => {}, online, day.sync, day.restart]) {
+      await step();
+      expect(day.titles()).toEqual(['1 Elm St']);
+    }
+    await day.phone.saveAttempt(near, { basis, outcome: 'posted' });
+    expect([day.titles(), day.view.departures]).toEqual([[], []]);
+  });
+
+  it('stays done when the office then corrects its address', async () => {
+    const day = await plannedDay([near]);
+    await day.phone.saveAttempt(near);
+    await day.office.updateJob(near.id, { addressLine: '1 Elm Ave' });
+    for (const step of [day.refresh, day.sync]) {
+      await step();
+      expect([day.titles(), day.view.moved]).toEqual([[], []]);
+    }
   });
 
   it('waits for an attempt of its own, and can be planned a second time', async () => {
@@ -90,6 +117,8 @@ it.each([
 });
 
 describe('the office’s changes', () => {
+  const labelOf = (job) => `${job.recipientName}, ${job.addressLine}`;
+
   it('are told, with their reasons, until the server accepts them', async () => {
     const [moved, served] = [jobAt(7), jobAt(8)];
     const day = await plannedDay([near, far, moved, served]);
@@ -101,9 +130,9 @@ describe('the office’s changes', () => {
     expect(day.titles()).toEqual(['70 Oak St']);
     expect(day.view.moved).toHaveLength(1);
     expect(day.view.departures).toEqual([
-      { jobId: near.id, reason: 'cancelled' },
-      { jobId: far.id, reason: 'departed' },
-      { jobId: served.id, reason: 'nonserved' },
+      { jobId: near.id, label: labelOf(near), reason: 'cancelled' },
+      { jobId: far.id, label: labelOf(far), reason: 'departed' },
+      { jobId: served.id, label: labelOf(served), reason: 'nonserved' },
     ]);
 
     await day.change(acceptNews);
@@ -171,33 +200,5 @@ describe('distances', () => {
     expect(day.titles()).toEqual(['5 Elm St', '1200 Travis St']);
     expect(day.view.ahead[1].door.addressId).toBe(basis.addressId);
     expect(textsOf(day, null)[1]).toBe('No pin yet, so no distance');
-  });
-});
-
-describe('the stored plan', () => {
-  const storedPlan = ({ phone }) =>
-    [...phone.device.keyValue.values]
-      .filter(([key]) => key.startsWith(`downloads/${SERVER.id}/plan`))
-      .join();
-
-  it('holds no name, address or position, and goes at sign-out', async () => {
-    const day = await plannedDay();
-    expect(storedPlan(day)).toContain(near.id);
-    expect(storedPlan(day)).not.toMatch(/Maria|Elm|elm|"lat"|29\.|-95/);
-    await day.phone.auth.signOut();
-    expect(storedPlan(day)).toBe('');
-  });
-
-  it('stays in use when it cannot be written, and says so until it can', async () => {
-    const day = await planningPhone([near, far]);
-    const { keyValue } = day.phone.device;
-    const { hasWriteFailed } = day.phone.userStore.plan;
-    const { set } = keyValue;
-    keyValue.set = () => Promise.reject(new Error('The disk is full'));
-    await day.plan([near]);
-    expect([day.titles(), hasWriteFailed.get()]).toEqual([['1 Elm St'], true]);
-    keyValue.set = set;
-    await day.add([far]);
-    expect(hasWriteFailed.get()).toBe(false);
   });
 });

@@ -2,8 +2,12 @@
 // the jobs and attempts as they are now.
 import {
   type Point,
+  addressesOf,
+  buildingKey,
   distanceBetween,
-  stampWithOffset,
+  doorKey,
+  isService,
+  isVisitOf,
   withHazard,
 } from '@psf/core';
 
@@ -36,6 +40,7 @@ export interface StopAhead extends Stop {
 
 export interface Departure {
   jobId: string;
+  label: string;
   reason: JobClosure;
 }
 
@@ -46,27 +51,49 @@ export interface PlanView {
   done: Stop[];
   /** Jobs that need no visit after all. */
   departures: Departure[];
-  /** Open jobs that are no longer at the address that was planned. */
+  /** Waiting jobs that are no longer at the address that was planned. */
   moved: StopJob[];
 }
 
 const doorOf = ({ doors }: KnownJob, planned: PlannedJob) =>
-  doors.find(({ digest }) => digest === planned.addressDigest) ??
+  doors.find((door) => door.doorKey === planned.doorKey) ??
   doors.find(({ addressId }) => addressId === planned.addressId) ??
   doors[0];
 
-function attemptSince(
-  workload: Workload,
-  job: PhoneJob,
-  { earlierAttemptIds }: PlannedJob,
-  day: string
-) {
-  return workload.attemptsOn(job).findLast(
-    ({ id, attemptedAt }) =>
-      !earlierAttemptIds.includes(id) &&
-      // Yesterday's visit may have been written up today.
-      stampWithOffset(Date.parse(attemptedAt)) >= day
+/** Undefined for a wrong address, once the phone has only the attempt's id. */
+function addressOf(attempt: LocalAttempt, job: PhoneJob) {
+  if (attempt.content) return attempt.content.form.basis;
+  const visit = job.visits.find((it) => isVisitOf(it, attempt));
+  return visit && addressesOf(job).find(({ id }) => id === visit.addressId);
+}
+
+/** No answer at the workplace leaves the home still to try. */
+function finishes(attempt: LocalAttempt, job: Omit<StopJob, 'attempt'>) {
+  const { planned, known, door } = job;
+  if (planned.earlierAttemptIds.includes(attempt.id)) return false;
+  const address = addressOf(attempt, known.job);
+  return (
+    isService(attempt) ||
+    !address ||
+    buildingKey(address) === door.building ||
+    doorKey(address) === planned.doorKey
   );
+}
+
+function stopJobOf(
+  plan: Plan,
+  workload: Workload,
+  planned: PlannedJob,
+  job: PhoneJob
+): StopJob {
+  const known = workload.read(job);
+  const found = { planned, known, door: doorOf(known, planned) };
+  const attempt = workload
+    .attemptsOn(job, planned.earlierNonVisits)
+    // Yesterday's visit may have been written up today.
+    .filter(({ attemptedAt }) => Date.parse(attemptedAt) >= plan.startsAt)
+    .findLast((it) => finishes(it, found));
+  return { ...found, attempt };
 }
 
 export const isZipCenter = ({ address }: Door) => address.pinSource === 'zip';
@@ -99,14 +126,12 @@ export function viewOf(plan: Plan, workload: Workload): PlanView {
   const departures: Departure[] = [];
   const jobs: StopJob[] = [];
   for (const planned of plan.jobs) {
-    const { jobId } = planned;
+    const { jobId, label } = planned;
     const job = workload.find(jobId);
-    const attempt = job && attemptSince(workload, job, planned, plan.day);
+    const stopJob = job && stopJobOf(plan, workload, planned, job);
     const reason = job && workload.closureOf(job);
-    if (job && (attempt || !reason)) {
-      const known = workload.read(job);
-      jobs.push({ planned, known, door: doorOf(known, planned), attempt });
-    } else departures.push({ jobId, reason: reason ?? 'departed' });
+    if (stopJob && (stopJob.attempt || !reason)) jobs.push(stopJob);
+    else departures.push({ jobId, label, reason: reason ?? 'departed' });
   }
 
   const stops = groupByBuilding(jobs);
@@ -117,11 +142,14 @@ export function viewOf(plan: Plan, workload: Workload): PlanView {
     done: stops.filter((stop) => !isUnfinished(stop)),
     departures,
     moved: jobs.filter(
-      ({ planned, known, door }) =>
-        door.digest !== planned.addressDigest && !workload.closureOf(known.job)
+      ({ planned, door, attempt }) =>
+        !attempt && door.doorKey !== planned.doorKey
     ),
   };
 }
+
+export const areAtOneDoor = (jobs: readonly StopJob[]) =>
+  new Set(jobs.map(({ door }) => door.doorKey)).size === 1;
 
 export const hasRush = ({ waiting }: Stop) =>
   waiting.some(({ known }) => known.job.isRush);

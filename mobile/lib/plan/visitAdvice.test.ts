@@ -86,6 +86,36 @@ describe('the advice on a visit', () => {
       'counts: an evening visit is still needed. Already tried this morning.',
     ],
     [
+      '17:30',
+      { ...withEvening, hoursApart: 6 },
+      ['04T15:00'],
+      'would not count: already tried this afternoon. It would from 9:00 PM CST.',
+    ],
+    [
+      '14:00',
+      { atHome: 1, windows: [morning, evening] },
+      [],
+      'counts: a visit at home is still needed.',
+    ],
+    [
+      '10:00',
+      { windows: [weekend] },
+      ['04T08:30'],
+      'would not count: a weekend visit is still needed. Already tried this morning.',
+    ],
+    [
+      '10:00',
+      { visits: 2, windows: [weekend] },
+      ['04T08:30'],
+      'would not count: already tried this morning. 1 of 2 visits. Still needed: a weekend.',
+    ],
+    [
+      '14:00',
+      { hoursApart: 24, windows: [morning, evening] },
+      ['01T09:00', '01T18:00'],
+      'would not count: an evening visit is still needed. It would from 5:00 PM CST.',
+    ],
+    [
       '14:00',
       { windows: [morning, weekend] },
       [],

@@ -1,6 +1,7 @@
 // Whether a visit would count toward diligence, found by adding it to the job's
 // visits and asking core again.
 import {
+  type Diligence,
   type DiligenceProgress,
   type JobVisit,
   type RuleProgress,
@@ -18,19 +19,22 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
+export interface Advance {
+  after: DiligenceProgress;
+  /** False where it only fills a window, or is at home, and the count stays. */
+  raisesCount: boolean;
+  /** A window that is still needed, and that the visit is in. */
+  window: VisitWindow | undefined;
+}
+
 export type Verdict =
   | { kind: 'noRule' | 'met' | 'ruledOut' }
-  | {
-      kind: 'counts';
-      after: DiligenceProgress;
-      /** A window that is still needed, and that the visit is in. */
-      window: VisitWindow | undefined;
-    }
+  | ({ kind: 'counts' } & Advance)
   | {
       kind: 'wouldNotCount';
       progress: RuleProgress;
-      /** Only its nearness to another visit keeps it from counting. */
-      isTooClose: boolean;
+      /** Null where no earlier visit is in the way, but it is the wrong time or place. */
+      cause: 'triedToday' | 'tooClose' | null;
       /** The first time today at which it would count. */
       countsFrom: string | undefined;
     };
@@ -44,39 +48,63 @@ export interface VisitAdvice {
 
 type Visit = Omit<JobVisit, 'ref'>;
 
-const missingWindowCount = ({ missingWindows }: DiligenceProgress) =>
-  missingWindows[0]?.length ?? 0;
+type Progress = Omit<RuleProgress, 'rule'>;
 
-/** An evening helps even while the number of days keeps the count where it is. */
-const isAdvance = (before: DiligenceProgress, after: DiligenceProgress) =>
-  after.counted > before.counted ||
-  missingWindowCount(after) < missingWindowCount(before) ||
-  after.missingAtHome < before.missingAtHome;
+const progressUnder = (diligence: Diligence, visits: Visit[]): Progress => ({
+  diligence,
+  ...checkDiligence(diligence, visits),
+});
 
-/** The first of these rules that one more visit would bring nearer. */
-function findAdvance(unmet: RuleProgress[], visits: Visit[], visit: Visit) {
-  for (const before of unmet) {
-    const after = checkDiligence(before.diligence, [...visits, visit]);
-    if (isAdvance(before, after)) return { before, after };
+const keepsGaps = (
+  { hoursApart, clockHoursApart }: Diligence,
+  visits: Visit[],
+  visit: Visit
+) =>
+  visits.every(
+    (old) => checkDiligence({ hoursApart, clockHoursApart }, [old, visit]).isMet
+  );
+
+/** How one more visit would bring the first of these rules nearer, if it would. */
+function findAdvance(unmet: Progress[], visits: Visit[], visit: Visit) {
+  for (const { diligence, counted, missingWindows, missingAtHome } of unmet) {
+    const after = checkDiligence(diligence, [...visits, visit]);
+    const window = missingWindows
+      .flat()
+      .find((it) => checkDiligence({ windows: [it] }, [visit]).isMet);
+    const raisesCount = after.counted > counted;
+    // An evening helps even while the number of days keeps the count where it is,
+    // but not if it only takes the place of a visit that is too near it.
+    const isNeeded =
+      window || (missingAtHome > 0 && visit.addressKind === 'home');
+    if (raisesCount || (isNeeded && keepsGaps(diligence, visits, visit))) {
+      return { after, raisesCount, window };
+    }
   }
   return undefined;
 }
 
-function isHeldBackByGaps(
-  progress: RuleProgress,
+const dayOf = ({ attemptedAt }: Visit) => attemptedAt.slice(0, 10);
+
+function causeOf(
+  { diligence, required }: Progress,
   visits: Visit[],
   visit: Visit
 ) {
-  const { diligence, required } = progress;
-  const loose = {
+  const countsAfter = (earlier: Visit[], rule: Diligence) =>
+    findAdvance([progressUnder(rule, earlier)], earlier, visit);
+  const otherDays = visits.filter((it) => dayOf(it) !== dayOf(visit));
+  if (otherDays.length < visits.length && countsAfter(otherDays, diligence)) {
+    return 'triedToday';
+  }
+  if (keepsGaps(diligence, visits, visit)) return null;
+  const noGaps = {
     ...diligence,
     ...{ visits: required, hoursApart: null, clockHoursApart: null },
   };
-  const before = checkDiligence(loose, visits);
   // With no gaps the earlier visits may be enough, and then only gaps are amiss.
-  return (
-    before.isMet || isAdvance(before, checkDiligence(loose, [...visits, visit]))
-  );
+  return checkDiligence(noGaps, visits).isMet || countsAfter(visits, noGaps)
+    ? 'tooClose'
+    : null;
 }
 
 /** The moments at which a window opens or a gap ends. */
@@ -110,14 +138,9 @@ function verdictOn({ standing }: KnownJob, door: Door, now: number): Verdict {
   });
   const visit = visitAt(now);
   const advance = findAdvance(unmet, visits, visit);
-  if (advance) {
-    const window = advance.before.missingWindows
-      .flat()
-      .find((it) => checkDiligence({ windows: [it] }, [visit]).isMet);
-    return { kind: 'counts', after: advance.after, window };
-  }
+  if (advance) return { kind: 'counts', ...advance };
 
-  const today = visit.attemptedAt.slice(0, 10);
+  const today = dayOf(visit);
   const todayAt = (time: string) =>
     Date.parse(readInZone(`${today}T${time}`, zoneOffsets));
   const countsFrom = unmet
@@ -128,8 +151,8 @@ function verdictOn({ standing }: KnownJob, door: Door, now: number): Verdict {
     .map(visitAt)
     .filter(({ attemptedAt }) => attemptedAt.startsWith(today))
     .find((later) => findAdvance(unmet, visits, later))?.attemptedAt;
-  const isTooClose = isHeldBackByGaps(progress, visits, visit);
-  return { kind: 'wouldNotCount', progress, isTooClose, countsFrom };
+  const cause = causeOf(progress, visits, visit);
+  return { kind: 'wouldNotCount', progress, cause, countsFrom };
 }
 
 /** What a visit to one of a job's doors would be worth at this moment. */

@@ -1,12 +1,9 @@
 // What planning needs to know of each job on the phone. A plan is worked out
 // again at every Save, so the costly parts are kept for as long as they hold.
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
 import {
-  type Address,
   type Point,
   type Rule,
+  applyAmendments,
   buildingKey,
   doorKey,
   isVisitOf,
@@ -27,7 +24,7 @@ import { type JobStanding, jobStandingOf } from '@/lib/session/jobStanding';
 export interface Door extends JobPlace {
   addressId: string | null;
   building: string;
-  digest: string;
+  doorKey: string;
   /** Null for an address that was typed at the door with no fix. */
   point: Point | null;
 }
@@ -54,9 +51,6 @@ const knownJobs = new WeakMap<
   KnownJob & { rules: readonly Rule[]; added: readonly LocalAttempt[] }
 >();
 
-const digestOf = (address: Address) =>
-  bytesToHex(sha256(utf8ToBytes(doorKey(address)))).slice(0, 8);
-
 function doorsOf(job: PhoneJob, { doorAddresses }: JobStanding) {
   const doors = placesToTry(placesOf(job, doorAddresses)).map((place): Door => {
     const { address } = place;
@@ -65,7 +59,7 @@ function doorsOf(job: PhoneJob, { doorAddresses }: JobStanding) {
       ...place,
       addressId: snapshotOfAddress(address).addressId ?? null,
       building: buildingKey(address),
-      digest: digestOf(address),
+      doorKey: doorKey(address),
       point: pointOf(seenAt ?? address),
     };
   });
@@ -73,15 +67,24 @@ function doorsOf(job: PhoneJob, { doorAddresses }: JobStanding) {
   return doors as KnownJob['doors'];
 }
 
-/**
- * False for a sent attempt that has been voided or moved. The phone may have only
- * its id by now, but the job lists its visits and counts its other attempts.
- */
-const stillStands = (attempt: LocalAttempt, job: PhoneJob) =>
-  attempt.isForReview ||
-  (attempt.content !== null && attempt.receipt === null) ||
-  job.visits.some((visit) => isVisitOf(visit, attempt)) ||
-  job.attemptCount > job.visits.length;
+/** Services and wrong addresses, which a job counts but does not list. */
+export const nonVisitCount = (job: PhoneJob) =>
+  job.attemptCount - job.visits.length;
+
+/** False for a sent attempt that was voided or moved. The phone may have only its id. */
+function stillStands(
+  attempt: LocalAttempt,
+  job: PhoneJob,
+  earlierNonVisits: number
+) {
+  const { content, receipt, isForReview } = attempt;
+  if (isForReview || (content && !receipt)) return true;
+  if (receipt && applyAmendments(receipt).isVoid) return false;
+  return (
+    job.visits.some((visit) => isVisitOf(visit, attempt)) ||
+    nonVisitCount(job) > earlierNonVisits
+  );
+}
 
 /** The phone's jobs, rules and attempts at one moment. */
 export class Workload {
@@ -120,9 +123,10 @@ export class Workload {
   }
 
   /** This phone's own, oldest first. */
-  attemptsOn(job: PhoneJob) {
+  attemptsOn(job: PhoneJob, earlierNonVisits = 0) {
     return this.attempts.filter(
-      (attempt) => attempt.jobId === job.id && stillStands(attempt, job)
+      (attempt) =>
+        attempt.jobId === job.id && stillStands(attempt, job, earlierNonVisits)
     );
   }
 

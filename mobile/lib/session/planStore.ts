@@ -11,20 +11,32 @@ export interface PlannedJob {
   jobId: string;
   /** Null for the main address. */
   addressId: string | null;
-  /** A digest of the address's words, since an edit can give its id to another place. */
-  addressDigest: string;
+  /** The address's words, since an edit can give its id to another place. */
+  doorKey: string;
+  /** Name and street, for the news that the job has left this phone. */
+  label: string;
   /** The attempts that this phone already had. Any other finishes the job. */
   earlierAttemptIds: string[];
+  /** As `nonVisitCount` was, so that an old wrong address hides no void. */
+  earlierNonVisits: number;
   isSkipped: boolean;
 }
 
-/** It holds no copy of a job, so that it follows every edit, and no position. */
+/** It holds no position, and only names its jobs, so that it follows every edit. */
 export interface Plan {
   /** The phone's calendar day. */
   day: string;
+  /** The moment at which that day began, which no change of time zone moves. */
+  startsAt: number;
   /** In driving order. */
   jobs: PlannedJob[];
 }
+
+/** Until 4 the next morning, so that midnight does not end an evening's route. */
+const PLAN_LIFE_MS = 28 * 3_600_000;
+
+export const isUnderWay = ({ startsAt }: Plan, now: number) =>
+  startsAt <= now && now < startsAt + PLAN_LIFE_MS;
 
 export interface PlanStart extends OneReading {
   /** The phone's attempts at the time. With any other, the server has moved on. */

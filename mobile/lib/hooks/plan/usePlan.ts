@@ -1,12 +1,17 @@
 import { useMemo } from 'react';
 
-import { useMinute, useToday } from '@/hooks/useToday';
-import { type Order, addJobs, reorder } from '@/lib/plan/planChanges';
+import { useMinute } from '@/hooks/useToday';
+import {
+  type Order,
+  addJobs,
+  emptyPlan,
+  reorder,
+} from '@/lib/plan/planChanges';
 import { viewOf } from '@/lib/plan/stops';
 import type { JobPick } from '@/lib/plan/suggestion';
 import { Workload } from '@/lib/plan/workload';
 import type { OneReading } from '@/lib/services/location/types';
-import type { Plan } from '@/lib/session/planStore';
+import { type Plan, isUnderWay } from '@/lib/session/planStore';
 
 import { useJobs, useRules } from '../useJobs';
 import { useObservable, useUserStore } from '../useObservable';
@@ -28,18 +33,17 @@ export function usePlan() {
   const store = useUserStore().plan;
   const stored = useObservable(store.stored);
   const workload = useWorkload();
-  const today = useToday(undefined);
   const now = useMinute();
   const view = useMemo(
     () => stored && viewOf(stored, workload),
     [stored, workload]
   );
-  const isForToday = stored?.day === today;
+  const isForToday = stored !== null && isUnderWay(stored, now);
 
   /** Starts from the stored plan, which a tap a moment ago may have changed. */
   function change(update: (plan: Plan, workload: Workload) => Plan) {
     const plan = store.stored.get();
-    const todays = plan?.day === today ? plan : { day: today, jobs: [] };
+    const todays = plan && isUnderWay(plan, now) ? plan : emptyPlan(now);
     void store.set(update(todays, workload));
   }
 

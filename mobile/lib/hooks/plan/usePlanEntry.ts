@@ -1,4 +1,5 @@
-import { useToday } from '@/hooks/useToday';
+import { useMinute } from '@/hooks/useToday';
+import { isUnderWay } from '@/lib/session/planStore';
 
 import { useJobs } from '../useJobs';
 import { useObservable, useUserStore } from '../useObservable';
@@ -6,8 +7,8 @@ import { useObservable, useUserStore } from '../useObservable';
 /** What the Job List offers. It runs at launch, so it imports nothing of `lib/plan`. */
 export function usePlanEntry() {
   const plan = useObservable(useUserStore().plan.stored);
-  const today = useToday(undefined);
+  const now = useMinute();
   const hasOpenJobs = useJobs().some(({ status }) => status === 'open');
-  if (plan?.day === today) return 'resume';
+  if (plan && isUnderWay(plan, now)) return 'resume';
   return hasOpenJobs ? 'start' : null;
 }

@@ -4,7 +4,7 @@ import { settle, signedInPhone } from '@/testing/testPhone';
 
 import '@/translation';
 
-import { addJobs, reorder } from '../planChanges';
+import { addJobs, emptyPlan, reorder } from '../planChanges';
 import { stopTitle } from '../planText';
 import { viewOf } from '../stops';
 import { pickOf } from '../suggestion';
@@ -33,8 +33,6 @@ export const workloadOf = (jobs, rules = []) =>
 export async function planningPhone(jobs) {
   const phone = await signedInPhone({ jobs });
   const now = monday('08:00');
-  // No later than the fixtures' attempts, in any time zone.
-  const day = '2027-01-03';
   const planner = {
     phone,
     office: fakeCoordinator(phone.backend.data),
@@ -53,7 +51,7 @@ export async function planningPhone(jobs) {
     titles: (part = 'ahead') => planner.view[part].map(stopTitle),
     change(update) {
       const { plan } = phone.userStore;
-      const old = plan.stored.get() ?? { day, jobs: [] };
+      const old = plan.stored.get() ?? emptyPlan(now);
       return plan.set(update(old, planner.workload));
     },
     add: (added) =>
