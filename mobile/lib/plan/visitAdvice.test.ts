@@ -36,7 +36,7 @@ function adviceAt(time, job, ...rules) {
 describe('the advice on a visit', () => {
   const withEvening = { visits: 2, windows: [evening] };
   it.each([
-    ['10:00', { visits: 3 }, ['01T09:00'], 'counts as 2 of 3.'],
+    ['10:00', { visits: 3 }, ['01T09:00'], 'counts as visit 2 of 3.'],
     [
       '17:00',
       withEvening,

@@ -138,7 +138,7 @@ export default {
     counts: 'A visit now counts: {{why}}.',
     countsUntil: 'A visit now counts: {{why}}, before {{time}}.',
     countsAtHome: 'A visit now counts: a visit at home is still needed.',
-    countsAs: 'A visit now counts as {{counted}} of {{required}}.',
+    countsAs: 'A visit now counts as visit {{counted}} of {{required}}.',
     wouldNot: 'A visit now would not count.',
     wouldNotBecause: 'A visit now would not count: {{why}}.',
     countsFrom: 'It would from {{time}}.',
