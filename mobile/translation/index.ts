@@ -13,6 +13,11 @@ void i18next.use(initReactI18next).init({
   lng: 'en-US',
   resources: { 'en-US': { translation: enUS } },
   initAsync: false,
+  // There is one language and one namespace, and saying so halves each look-up.
+  load: 'currentOnly',
+  fallbackLng: false,
+  nsSeparator: false,
+  keySeparator: '.',
   // React already renders every value as text.
   interpolation: { escapeValue: false },
 });

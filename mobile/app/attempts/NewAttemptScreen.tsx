@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import type { ScreenProps } from '@/app/routes';
 import { AttemptForm } from '@/components/attempts/AttemptForm';
@@ -10,7 +10,6 @@ import { useInitialDraft } from '@/lib/hooks/useInitialDraft';
 import { useOwnsOutbox } from '@/lib/hooks/useOwnsOutbox';
 
 function AttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
-  const { t } = useTranslation();
   const { initial, formKey, jobClientName, resume, reopen, discard } =
     useInitialDraft(route.params);
 
@@ -53,7 +52,6 @@ function AttemptScreen({ route }: ScreenProps<'NewAttempt'>) {
 
 /** No form opens in a tab that could not store it. */
 export default function NewAttemptScreen(props: ScreenProps<'NewAttempt'>) {
-  const { t } = useTranslation();
   if (useOwnsOutbox()) return <AttemptScreen {...props} />;
   return (
     <Screen title={t('jobs.detail.newAttempt')}>

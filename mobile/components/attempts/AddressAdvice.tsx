@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { wasAddedAtTheDoor } from '@psf/core';
 
@@ -12,7 +12,6 @@ import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 /** The way out when the fix is far off because the attempt is at another place. */
 export function WrongAddressButton() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const mayBeAnother = useAttemptState(
     ({ address }) => address.hasSeveral && !address.isFarFromAll
@@ -36,7 +35,6 @@ export function WrongAddressButton() {
 
 /** Speaks up when the fix is not at the attempt's address. */
 export function AddressAdvice() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const atFix = useAttemptState(({ address }) => address.atFix?.addressLine);
   const question = useAttemptState(({ address }) => {

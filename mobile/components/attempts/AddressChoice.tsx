@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { type ChoiceProps, asChoice } from '@/components/ui/ChoiceRow';
 import { Icon } from '@/components/ui/Icon';
@@ -21,7 +21,6 @@ export function AddressChoice({
   status = 'toTry',
   ...choice
 }: AddressChoiceProps) {
-  const { t } = useTranslation();
   const tag = status !== 'toTry' && t(`attempts.address.status.${status}`);
   return (
     <Pressable

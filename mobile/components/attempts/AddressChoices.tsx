@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { addressText, sameAddress } from '@psf/core';
 
@@ -12,7 +12,6 @@ import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 /** The answers to "Which address?". */
 export function AddressChoices() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const { listed, basis, source } = useAttemptState((state) => state.address);
   const fix = useAttemptState(({ draft }) => draft.fix);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { wasAddedAtTheDoor } from '@psf/core';
 
@@ -27,7 +27,6 @@ const useIsAtTop = () =>
 
 /** The street has the whole width, so that a fix seldom moves the form under the thumb. */
 function AddressCard() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const title = useAttemptState(addressTitle);
   const detail = useAttemptState(addressDetail);
@@ -76,7 +75,6 @@ function AddressCard() {
 
 /** Which address the attempt is at, and the way to change it. */
 export function AddressPanel() {
-  const { t } = useTranslation();
   const isAtTop = useIsAtTop();
   const isTyping = useAttemptState(({ address }) =>
     isTypingAddress(address.source)
@@ -98,7 +96,6 @@ export function AddressPanel() {
 
 /** At the foot of the form, where it costs a job with one address nothing. */
 export function OnlyAddressField() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const title = useAttemptState(addressTitle);
   if (useIsAtTop()) return null;

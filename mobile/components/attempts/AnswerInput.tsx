@@ -1,7 +1,6 @@
 import type { TextInputProps } from 'react-native';
 
-import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import {
   type CatalogueField,
@@ -21,9 +20,7 @@ import { choiceLabel, fieldLabel } from '@/lib/attempts/wording';
 // Autocorrect would turn an unusual name into a common word.
 const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
 
-const textInputProps = (
-  t: TFunction
-): Partial<Record<CatalogueField, TextInputProps>> => ({
+const textInputProps = (): Partial<Record<CatalogueField, TextInputProps>> => ({
   personServed: {
     ...NAME,
     placeholder: t('attempts.placeholder.personServed'),
@@ -40,13 +37,13 @@ const textInputProps = (
   notes: { multiline: true, placeholder: t('attempts.placeholder.notes') },
 });
 
-function inputPropsOf(field: string, t: TFunction): TextInputProps | undefined {
+function inputPropsOf(field: string): TextInputProps | undefined {
   const spec = specOf(field);
   if (spec.kind === 'number') {
     // The number pad has no minus sign.
     return { inputMode: spec.range.min < 0 ? 'text' : 'numeric' };
   }
-  return isCatalogueField(field) ? textInputProps(t)[field] : undefined;
+  return isCatalogueField(field) ? textInputProps()[field] : undefined;
 }
 
 interface AnswerInputProps {
@@ -65,7 +62,6 @@ interface AnswerInputProps {
 export function AnswerInput(props: AnswerInputProps) {
   const { field, value, onChange, onBlur, hint, error } = props;
   const { recipientName, recipientKind } = props;
-  const { t } = useTranslation();
   const label = fieldLabel(field);
   const choices = choicesFor(field, { recipientKind });
   const isForBusiness = field === NAME_FIELD && recipientKind === 'business';
@@ -100,7 +96,7 @@ export function AnswerInput(props: AnswerInputProps) {
           onChangeText={onChange}
           autoComplete="off"
           onBlur={onBlur}
-          {...inputPropsOf(field, t)}
+          {...inputPropsOf(field)}
           {...(isForBusiness && {
             placeholder: t('attempts.placeholder.takenForBusiness'),
           })}

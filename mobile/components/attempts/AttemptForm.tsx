@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ScrollView } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Screen } from '@/components/ui/Screen';
 import { formSubtitle } from '@/lib/attempts/addressWording';
@@ -26,7 +26,6 @@ import { SaveFooter } from './SaveFooter';
 import { SaveQuestions } from './SaveQuestions';
 
 function FormScreen({ onReopen }: Pick<AttemptFormProps, 'onReopen'>) {
-  const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
   const subtitle = useAttemptState(({ draft }) => formSubtitle(draft));
   const isEdit = useAttemptState((state) => state.isEdit);

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { choicesOf } from '@psf/core';
 
@@ -11,7 +11,6 @@ export const CAUSE = 'nonServiceCause';
 
 /** The optional cause beneath a reason. One row keeps the camera close by. */
 export function CauseField() {
-  const { t } = useTranslation();
   const { value, onChange } = useAnswer(CAUSE);
   // Where the cause is optional, leaving it blank already says "not known".
   // It can still come from another address, whose rules required an answer.

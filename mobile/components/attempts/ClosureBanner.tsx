@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { JobClosure } from '@/lib/jobs/jobClosure';
 
 /** Warns that an unfinished attempt's job is closed, or is someone else's. */
 export function ClosureBanner({ closure }: { closure: JobClosure }) {
-  const { t } = useTranslation();
   return (
     <Banner
       variant="danger"

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ExceptionKind } from '@psf/core';
 
@@ -15,7 +15,6 @@ import {
 import { ScrollTarget } from './ScrollTarget';
 
 function Claim({ kind }: { kind: ExceptionKind }) {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const name = `${exceptionName(kind)}.statement` as const;
   const { control } = controller.form;

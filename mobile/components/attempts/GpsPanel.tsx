@@ -1,7 +1,7 @@
 import { View, useWindowDimensions } from 'react-native';
 
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { distanceIfKnown, hasLowAccuracy } from '@psf/core';
 
@@ -61,7 +61,6 @@ function StatusIcon({ status }: { status: GpsStatus }) {
 }
 
 function FixMeasurements() {
-  const { t } = useTranslation();
   const fix = useAttemptState(({ draft }) => draft.fix);
   const pinSource = useAttemptState(({ draft }) =>
     draft.addressSource === 'unsure' ? undefined : draft.basis.pinSource
@@ -112,7 +111,6 @@ function FixMeasurements() {
 }
 
 function Advice({ status }: { status: GpsStatus }) {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const isAccepted = useAttemptState(({ gps }) => gps.isLowAccuracyAccepted);
   const isMocked = useAttemptState(({ draft }) => draft.fix?.isMocked);
@@ -159,7 +157,6 @@ function Advice({ status }: { status: GpsStatus }) {
 
 /** The fix that Save would record, against the limits that the rules set. */
 export function GpsPanel() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const status = useAttemptState(gpsStatusOf);
   const fix = useAttemptState(({ draft }) => draft.fix);

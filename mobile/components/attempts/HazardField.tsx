@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
@@ -11,7 +11,6 @@ import { ScrollTarget } from './ScrollTarget';
 
 /** A warning for whoever goes next. One that will be sent is never out of sight. */
 export function HazardField() {
-  const { t } = useTranslation();
   const { control } = useAttemptContext().controller.form;
   const { value, onChange } = useController({ control, name: 'hazard' }).field;
   const error = useFieldError('hazard');

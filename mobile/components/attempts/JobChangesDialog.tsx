@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { type Draft, type Job, answerTo } from '@psf/core';
 
@@ -14,7 +14,6 @@ import {
 } from '@/lib/jobs/jobChanges';
 
 function Side({ side, value }: { side: 'old' | 'new'; value: string }) {
-  const { t } = useTranslation();
   return (
     <View
       accessible
@@ -41,7 +40,6 @@ interface JobChangesDialogProps {
 /** Shows what the office changed, old beside new, and asks which to record. */
 export function JobChangesDialog(props: JobChangesDialogProps) {
   const { draft, job, onChoose, onDismiss } = props;
-  const { t } = useTranslation();
   const changes = findDraftChanges(draft, job);
   const oldDraft = withOldDetails(draft, job);
   const newDraft = withNewDetails(draft, job, useRules());

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { findAddress } from '@psf/core';
 
@@ -25,7 +25,6 @@ interface JobNewsProps {
  * and a keyboard would fill a small phone.
  */
 export function JobNews({ onCompare }: JobNewsProps) {
-  const { t } = useTranslation();
   const jobId = useAttemptState(({ draft }) => draft.jobId);
   const job = useJob(jobId);
   const closure = useJobClosure(jobId, job);

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -17,7 +17,6 @@ interface LocationHelpProps {
 
 /** Shown in place of the form while the phone cannot give a precise position. */
 export function LocationHelp({ access, onContinue }: LocationHelpProps) {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const hasInput = useAttemptState((state) => state.hasInput);
   return (

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { FoldButton } from '@/components/ui/FoldButton';
 
@@ -13,7 +13,6 @@ export function MoreDetailsButton({
   filledCount,
   onPress,
 }: MoreDetailsButtonProps) {
-  const { t } = useTranslation();
   return (
     <FoldButton
       label={t('attempts.moreDetails')}

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { NON_SERVICE_REASONS, OUTCOMES } from '@psf/core';
 
@@ -29,7 +29,6 @@ function MailingNotice() {
 }
 
 export function OutcomeChoices() {
-  const { t } = useTranslation();
   const { control } = useAttemptContext().controller.form;
   const outcome = useController({ control, name: 'outcome' }).field;
   const reason = useController({ control, name: 'nonServiceReason' }).field;

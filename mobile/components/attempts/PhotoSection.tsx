@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { LIMITS } from '@psf/core';
 
@@ -31,7 +31,6 @@ import { ScrollTarget } from './ScrollTarget';
 import { Thumbnails } from './Thumbnails';
 
 function CameraHelp() {
-  const { t } = useTranslation();
   return (
     <>
       <Banner
@@ -55,7 +54,6 @@ function CameraHelp() {
 }
 
 export function PhotoSection() {
-  const { t } = useTranslation();
   const { controller, clientName } = useAttemptContext();
   const minPhotos = useAttemptState(({ plan }) => plan.minPhotos);
   const countText = useAttemptState(photoCountText);

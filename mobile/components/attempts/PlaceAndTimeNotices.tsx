@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { stampWithOffset, zoneOf } from '@psf/core';
 
@@ -9,7 +9,6 @@ import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 /** Says so when the attempt's time or place is not what the phone suggests. */
 export function PlaceAndTimeNotices() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const attemptedAt = useAttemptState(({ draft }) => draft.attemptedAt);
   const zone = useAttemptState(({ draft }) => draft.basis.zoneOffsets);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { type Draft, answerTo } from '@psf/core';
 
@@ -33,7 +33,6 @@ export function ResumePrompt({
   onResume,
   onDiscard,
 }: ResumePromptProps) {
-  const { t } = useTranslation();
   const job = useJob(draft.jobId);
   const closure = useJobClosure(draft.jobId, job);
   const [question, setQuestion] = useState<'jobChanges' | 'discard'>();

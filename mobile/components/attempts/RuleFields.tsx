@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { hasOtherReason } from '@psf/core';
 
@@ -10,7 +10,6 @@ import { useAttemptContext, useAttemptState } from './AttemptContext';
 import { WarningsAboveNotes } from './WarningBanners';
 
 function NotesField() {
-  const { t } = useTranslation();
   const { clientName } = useAttemptContext();
   const hint = useAttemptState(({ draft, plan, warnings }) => {
     if (warnings.length > 0) return explanationHint(warnings);

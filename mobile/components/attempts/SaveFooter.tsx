@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -43,7 +43,6 @@ function MissingSummary() {
 }
 
 function StorageError() {
-  const { t } = useTranslation();
   const reason = useAttemptState((state) => state.saveError);
   const hasAutosaveFailed = useAttemptState((state) => state.hasAutosaveFailed);
   if (reason === null && !hasAutosaveFailed) return null;

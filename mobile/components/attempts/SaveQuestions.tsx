@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { Dialog } from '@/components/ui/Dialog';
 import type { SaveQuestion } from '@/lib/attempts/saveSteps';
@@ -17,7 +17,6 @@ import { WarningBanners } from './WarningBanners';
  * because iOS drops a modal that opens while another is closing.
  */
 export function SaveQuestions() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const question = useAttemptState((state) => state.question);
   const limitM = useAttemptState(({ plan }) => plan.maxAccuracyM.value);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { chosenVisit, photosOutside } from '@psf/core';
 
@@ -13,7 +13,6 @@ import { useAttemptContext, useAttemptState } from './AttemptContext';
 
 /** The photos taken so far, to view or remove. */
 export function Thumbnails() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const photos = useLocalPhotos(useAttemptState(({ draft }) => draft.photos));
   const zone = useAttemptState(({ draft }) => draft.basis.zoneOffsets);

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { zoneNameOf } from '@psf/core';
 
@@ -15,7 +15,6 @@ import {
 import { ScrollTarget } from './ScrollTarget';
 
 export function TimeField() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const { control } = controller.form;
   const partialTime = useWatch({ control, name: 'partialTime' });

@@ -1,7 +1,7 @@
 import { type TextInputProps, View } from 'react-native';
 
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   ADDRESS_KINDS,
@@ -37,7 +37,6 @@ const STATES = Object.entries(STATE_NAMES).map(([value, label]) => ({
 }));
 
 function useTypedField<Part extends keyof TypedAddress>(part: Part) {
-  const { t } = useTranslation();
   const { control } = useAttemptContext().controller.form;
   const name = `typedAddress.${part}` as const;
   const { value, onChange } = useController({ control, name }).field;
@@ -71,7 +70,6 @@ function TextPart({ part, ...input }: TextPartProps) {
 
 /** The known addresses that the street so far could be another spelling of. */
 function Suggestions() {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const { listed, basis, source } = useAttemptState((state) => state.address);
   if (source !== 'typed') return null;
@@ -134,7 +132,6 @@ function KindField() {
 }
 
 function CountyField() {
-  const { t } = useTranslation();
   const { value, onChange, label } = useTypedField('county');
   const job = useJob(useAttemptState(({ draft }) => draft.jobId));
   const state = useAttemptState(({ draft }) => draft.basis.state);
@@ -171,7 +168,6 @@ function CountyField() {
 
 /** An address that the phone already has brings its own kind and county. */
 function KindAndCounty() {
-  const { t } = useTranslation();
   const recognized = useAttemptState(({ address: { source, basis } }) =>
     source === 'recognized' ? addressText(basis) : null
   );
@@ -194,7 +190,6 @@ function KindAndCounty() {
 
 /** The fields of "Somewhere else". */
 export function TypedAddressFields() {
-  const { t } = useTranslation();
   return (
     <>
       <TextPart part="addressLine" />

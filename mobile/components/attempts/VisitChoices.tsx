@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import type { Visit } from '@psf/core';
 
@@ -42,7 +42,6 @@ interface VisitChoiceProps {
 }
 
 function VisitChoice({ visit, isRecommended }: VisitChoiceProps) {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const address = useAttemptState(() => controller.addressAt(visit));
   const hasSeveral = useAttemptState((state) => state.address.hasSeveral);
@@ -76,7 +75,6 @@ function VisitChoice({ visit, isRecommended }: VisitChoiceProps) {
 
 /** The answers to "Where and when did this attempt happen?", in time order. */
 export function VisitChoices({ visits }: { visits: Visit[] }) {
-  const { t } = useTranslation();
   const { controller } = useAttemptContext();
   const basis = useAttemptState(({ draft }) => draft.basis);
   const hasPhotos = useAttemptState(({ draft }) => draft.photos.length > 0);

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import type { RuleWarning } from '@psf/core';
 
@@ -39,7 +39,6 @@ export function WarningsAboveNotes() {
 
 /** Those that the answer to `field` causes or, with no field, the outcome. */
 export function WarningsBeside({ field }: { field?: string }) {
-  const { t } = useTranslation();
   const { clientName } = useAttemptContext();
   return useWarnings().map((warning, index) => {
     if (!isBeside(warning, field)) return null;

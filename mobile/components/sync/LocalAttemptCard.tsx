@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { type ZoneOffsets, sameAddress } from '@psf/core';
 
@@ -33,7 +33,6 @@ export function LocalAttemptCard({
   showsJob,
   jobZone,
 }: LocalAttemptCardProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, jobId, content, syncState } = attempt;
   const job = useJob(jobId) ?? attempt.job;

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
 import { type Fill, Tag } from '@/components/ui/Tag';
 import type { ShownState } from '@/lib/history/shownState';
@@ -12,7 +12,6 @@ const FILL_BY_STATE: Record<ShownState, Fill> = {
 };
 
 export function SyncStateTag({ state }: { state: ShownState }) {
-  const { t } = useTranslation();
   return (
     <Tag
       label={t(`sync.state.${state}`)}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { t } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -41,7 +40,6 @@ interface UnsentControlsProps {
 
 /** What holds an unsent attempt up, and all that can be done about it. */
 export function UnsentControls({ attempt, onDeleted }: UnsentControlsProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const outbox = useOutbox();
   const ownsOutbox = useOwnsOutbox();
