@@ -67,7 +67,7 @@ const iosBuildProperties = {
 const config: ExpoConfig = {
   name: 'Process Server Field',
   slug: 'process-server-field',
-  version: '1.6.0',
+  version: '1.7.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
