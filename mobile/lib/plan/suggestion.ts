@@ -1,6 +1,11 @@
 import { addDays, format, parseISO } from 'date-fns';
 
-import { addressesToTry, buildingKey, stampInZone } from '@psf/core';
+import {
+  addressesToTry,
+  buildingKey,
+  distanceBetween,
+  stampInZone,
+} from '@psf/core';
 
 import type { PhoneJob } from '@/lib/session/jobList';
 
@@ -11,6 +16,10 @@ import type { Door, KnownJob, Workload } from './workload';
 export const SUGGESTED_STOPS = 20;
 /** Only so many of the most pressing jobs are weighed, so that 2,000 open at once. */
 const WEIGHED_JOBS = 150;
+/** About an hour's drive. */
+const OUT_OF_THE_WAY_M = 60_000;
+/** Jobs of this rank or a later one can wait for another day. */
+const CAN_WAIT = 3;
 
 /** A job, and the one of its addresses to go to. */
 export interface JobPick {
@@ -64,8 +73,29 @@ function rankOf(pick: AdvisedPick, now: number) {
   if (isDue(job, now)) return 1;
   if (isDueTomorrow(job, now)) return 2;
   // An evening or a weekend does not come round again soon.
-  if (verdict.kind === 'counts' && verdict.window) return 3;
-  return triedAt || verdict.kind === 'wouldNotCount' ? null : 4;
+  if (verdict.kind === 'counts' && verdict.window) return CAN_WAIT;
+  return triedAt || verdict.kind === 'wouldNotCount' ? null : CAN_WAIT + 1;
+}
+
+interface RankedPick {
+  pick: AdvisedPick;
+  rank: number;
+}
+
+/** Leaves out a job that can wait and is far from every other, unless all are. */
+function withoutDetours(ranked: RankedPick[]) {
+  const isNearAnother = ({ point, building }: Door) =>
+    ranked.some(
+      ({ pick: { door } }) =>
+        !point ||
+        (door.building !== building &&
+          door.point &&
+          distanceBetween(point, door.point) <= OUT_OF_THE_WAY_M)
+    );
+  const kept = ranked.filter(
+    ({ pick, rank }) => rank < CAN_WAIT || isNearAnother(pick.door)
+  );
+  return kept.length > 0 ? kept : ranked;
 }
 
 const buildingsByJob = new WeakMap<PhoneJob, string[]>();
@@ -91,7 +121,7 @@ export function suggestJobs(workload: Workload, now: number) {
 
   const buildings = new Set<string>();
   const ids = new Set<string>();
-  for (const { pick } of ranked) {
+  for (const { pick } of withoutDetours(ranked)) {
     if (buildings.size < SUGGESTED_STOPS) buildings.add(pick.door.building);
     if (buildings.has(pick.door.building)) ids.add(pick.known.job.id);
   }

@@ -213,6 +213,16 @@ describe('the suggestion', () => {
     expect(suggested(jobs, '10:00', aRule({ noServiceDays: [1] }))).toEqual([]);
   });
 
+  it('makes a long detour only for a job that cannot wait', () => {
+    const [near, next, far] = [1, 2, 200].map((km) =>
+      jobAt(km, { recipientName: `${km} km` })
+    );
+    const rush = { ...far, isRush: true };
+    expect(suggested([near, next, far], '10:00')).toEqual(['1 km', '2 km']);
+    expect(suggested([near, next, rush], '10:00')).toHaveLength(3);
+    expect(suggested([near, far], '10:00')).toHaveLength(2);
+  });
+
   it('is a day’s work out of 2,000 jobs, with every job at its stops', () => {
     const jobs = Array.from({ length: 2000 }, (_, at) => jobAt(at + 1));
     const neighbor = {
