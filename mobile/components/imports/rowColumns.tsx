@@ -88,14 +88,14 @@ export const jobColumns = (
   {
     key: 'case',
     title: t('imports.field.caseNumber'),
-    share: 1.15,
+    share: 1.4,
     cell: (row) => marked(row, ['caseNumber'], row.job.caseNumber),
   },
   recipientColumn(),
   {
     key: 'address',
     title: t('imports.field.address'),
-    share: 2.7,
+    share: 2.45,
     cell: (row) =>
       row.state === 'skipped' ? (
         <CellText tone="muted">{rowAsLine(sheetRows.get(row.number))}</CellText>
