@@ -77,3 +77,28 @@ it('waives the distance for one who could not reach the door', async () => {
   const { flags } = await upload(job, { ...FAR, exceptions, basis: null });
   expect(flags).toEqual(['noDoorAccess']);
 });
+
+it('gives an app of 1.1.0 no flag for which it would refuse its receipt', async () => {
+  const job = await addJobUnder([{}]);
+  const rules = (await list('/rules')).filter(
+    (it) => it.clientId === job.clientId
+  );
+  const { caseNumber, ...oldBasis } = basisOf(job, rules);
+  const flagsWith = async (basis) =>
+    (await upload(job, { ...SERVED, ...FAR, personServed: 'Kim Lee', basis }))
+      .raisedFlags;
+  expect(await flagsWith(oldBasis)).toEqual(['tooFar']);
+  expect(await flagsWith({ ...oldBasis, caseNumber })).toEqual([
+    'tooFar',
+    'nameDiffers',
+  ]);
+});
+
+it('does not hold against a resent service the visits that a restore took', async () => {
+  const job = await addJobUnder([{ diligence: { visits: 2 } }]);
+  const { body } = await server.post('/attempts/resent', {
+    attempt: attemptOn(job, SUBSTITUTE),
+    photos: [],
+  });
+  expect(body.flags).toEqual(['sentAfterRestore']);
+});

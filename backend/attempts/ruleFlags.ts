@@ -55,6 +55,16 @@ export async function ruleFlagsOf(
   return warningFlags(attempt, job, plan, recipientKind);
 }
 
+/** Apps up to 1.1.0 refuse a reply with any of these, and would send the attempt for ever. */
+const UNKNOWN_TO_FIRST_APPS = ['diligenceShort', 'answeredNo', 'nameDiffers'];
+
+/** The flags that this attempt is not given, whatever its rules say. */
+function withheldFlags({ basis }: Attempt, isResent: boolean) {
+  // The visits before it may be on a phone that has yet to send them again.
+  if (isResent) return ['diligenceShort'];
+  return basis && basis.caseNumber === undefined ? UNKNOWN_TO_FIRST_APPS : [];
+}
+
 /**
  * An attempt is judged by the rules in its snapshot, as its form was, and that
  * takes no query. The office's rules judge one that has none for this job.
@@ -80,7 +90,8 @@ export async function withArrivalFlags(
   if (fixAt && !isSameTime(fixAt, attemptedAt)) flags.push('staleFix');
   // It closes its job again, though the restore may have taken its void or its move.
   if (isResent && isService(attempt)) flags.push('sentAfterRestore');
-  const raisedFlags = flags.filter((flag) => !attempt.flags.includes(flag));
+  const notRaised = [...attempt.flags, ...withheldFlags(attempt, isResent)];
+  const raisedFlags = flags.filter((flag) => !notRaised.includes(flag));
   if (raisedFlags.length === 0) return attempt;
   return { ...attempt, flags: [...attempt.flags, ...raisedFlags], raisedFlags };
 }
