@@ -83,6 +83,14 @@ interface FormBasis extends Pick<Basis, 'recipientKind'> {
 /** Someone must take a business's papers for it, whatever the rules say. */
 const BUSINESS_FIELDS = ['personServed', 'capacity'];
 
+/** Nobody lives at a business, so a No there breaks no rule. */
+const HOME_FIELDS = ['livesHere', 'usualAbode'];
+
+const withoutHomeYeses = (rule: RuleSnapshot): RuleSnapshot => ({
+  ...rule,
+  mustBeYes: rule.mustBeYes?.filter((field) => !HOME_FIELDS.includes(field)),
+});
+
 const BUSINESS_CAPACITIES: Choice[] = [
   'registeredAgent',
   'officer',
@@ -113,10 +121,13 @@ export function planForm(
       ? { ...rule, requiredFields: [...rule.requiredFields, 'age'] }
       : { ...rule, minRecipientAge: null };
   });
-  const merged = mergeRules(rules, outcome);
+  const isBusiness = recipientKind === 'business';
+  const merged = mergeRules(
+    isBusiness ? rules.map(withoutHomeYeses) : rules,
+    outcome
+  );
   const isHandedToBusiness =
-    recipientKind === 'business' &&
-    (outcome === 'personal' || outcome === 'substitute');
+    isBusiness && (outcome === 'personal' || outcome === 'substitute');
   const businessFields = (isHandedToBusiness ? BUSINESS_FIELDS : [])
     .filter((field) => merged.fields.every(({ value }) => value !== field))
     .map((value) => ({ value, rule: null }));

@@ -9,9 +9,9 @@ import { STARTER_STATES, startersFor } from './starters';
 const everyRule = STARTER_STATES.flatMap((state) => startersFor(state).rules);
 const values = (requirements) => requirements.map(({ value }) => value);
 
-function planIn(state, outcome) {
+function planIn(state, outcome, recipientKind = 'person') {
   const rules = startersFor(state).rules.map((rule) => texasRule(rule));
-  return planForm({ rules }, outcome);
+  return planForm({ rules, recipientKind }, outcome);
 }
 
 it('has valid rules, each with a source and a lasting id of its own', () => {
@@ -90,4 +90,17 @@ it('owns up to each gap and deadline that is not the law’s', () => {
     }
     if (mailWithinDays === 20) expect(source).toMatch(/Not checked.*20 days/);
   }
+});
+
+it('asks about the home in Florida for a person, and not for a business', () => {
+  expect(values(planIn('FL', 'substitute').mustBeYes)).toEqual([
+    'livesHere',
+    'toldContents',
+    'usualAbode',
+  ]);
+  const { mustBeYes, fields } = planIn('FL', 'substitute', 'business');
+  expect(values(mustBeYes)).toEqual(['toldContents']);
+  expect(values(fields)).toEqual([
+    ...['personServed', 'relationship', 'capacity', 'toldContents', 'age'],
+  ]);
 });
