@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { basisOf } from '@psf/core';
 
 import { startJobOffice, typedAddress } from '../testing/jobOffice';
-import { SERVED, WORKPLACE } from '../testing/office';
+import { DOOR, SERVED, WORKPLACE } from '../testing/office';
 
 const { addJob, addJobUnder, readJob, edit, amend, upload } =
   await startJobOffice();
@@ -29,11 +29,52 @@ describe('a visit', () => {
     { addressLine: '901 Bagby St Apt 2' },
     { addressLine: '901 Main St' },
     { city: 'Sugar Land', postcode: '77479' },
-  ])('is not credited to another door, such as %j', async (changes) => {
+  ])('does not count at another door, such as %j', async (changes) => {
     const job = await addJob();
     await upload(job);
-    const [visit] = await visitsAfter(job, changes);
-    expect(visit).not.toHaveProperty('addressId');
+    expect(await visitsAfter(job, changes)).toEqual([]);
+  });
+
+  it('follows a mended typo', async () => {
+    const job = await addJob({ addressLine: '901 Bgaby St' });
+    await upload(job);
+    expect(
+      await visitsAfter(job, { addressLine: '901 Bagby St' })
+    ).toMatchObject([{ addressId: null }]);
+    expect(await visitsAfter(job, { isRuledOut: true })).toEqual([]);
+  });
+
+  it('counts where its fix shows that the server found the right house', async () => {
+    const job = await addJob({ addressLine: '9001 Bagby St', lat: 29.8 });
+    await upload(job, DOOR);
+    expect(
+      await visitsAfter(job, { addressLine: '901 Bagby St', ...DOOR })
+    ).toHaveLength(1);
+  });
+
+  it('does not spare a substitute at the new house its flag, even if it arrives late', async () => {
+    const job = await addJobUnder([{ diligence: { visits: 2 } }]);
+    const earlier = { attemptedAt: '2025-02-20T09:00:00-06:00' };
+    await upload(job, earlier);
+    const house = { addressLine: '12 Elm St', lat: 29.8 };
+    await edit(job, house);
+    await upload(job, earlier);
+    expect(await readJob(job)).toMatchObject({ visits: [], isDiligent: false });
+    const substitute = { ...SERVED, outcome: 'substitute', lat: 29.8 };
+    const { flags } = await upload(job, { ...substitute, basis: null });
+    expect(flags).toEqual(['diligenceShort']);
+  });
+
+  it('counts again when its address is put back, or it is corrected to the new one', async () => {
+    const job = await addJob();
+    const visit = await upload(job);
+    await edit(job, { addressLine: '12 Elm St' });
+    const { addressLine, city, state, postcode } = job;
+    expect(await visitsAfter(job, { addressLine })).toHaveLength(1);
+    await edit(job, { addressLine: '12 Elm St' });
+    const address = { addressLine: '12 Elm St', city, state, postcode };
+    const { body } = await amend(visit, 'correct', { changes: { address } });
+    expect(body.job.visits).toHaveLength(1);
   });
 
   it('stays with a typed address that is respelled under its pin', async () => {

@@ -23,9 +23,16 @@ export const isRespelled = (old: Address, now: Address) =>
 const keepsFix = (old: JobAddress, now: JobAddress) =>
   old.pinSource === 'visit' && old.lat === now.lat && old.lon === now.lon;
 
+function keptOf({ lat, lon, pinSource, ...address }: JobAddress) {
+  const { addressLine, city, state, postcode, addressKind, isRuledOut } =
+    address;
+  const words = { addressLine, city, state, postcode };
+  return { ...words, addressKind, isRuledOut, pin: { lat, lon, pinSource } };
+}
+
 /**
  * Gives each attempt the job's copy of its address after an edit. One that the
- * edit removes stays as it last was, so it is still ruled out if it was.
+ * edit removes stays as it last was, for `visitsOf` to judge.
  */
 export function followAddresses(
   before: JobAddresses,
@@ -44,9 +51,6 @@ export function followAddresses(
       ? findAddress(before, attempt.address)
       : mainAddressOf(before);
     if (!old) return attempt;
-    const { addressLine, city, state, postcode, addressKind, isRuledOut } =
-      successorOf(old);
-    const words = { addressLine, city, state, postcode };
-    return { ...attempt, address: { ...words, addressKind, isRuledOut } };
+    return { ...attempt, address: keptOf(successorOf(old)) };
   });
 }

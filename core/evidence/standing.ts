@@ -4,12 +4,20 @@ import { mergeRules } from '../rules/merge';
 import type { RuleSnapshot } from '../rules/snapshot';
 import type { Attempt, AttemptInput } from './attempt';
 import { addressOfAttempt } from './attemptAddress';
+import type { AttemptAddress } from './basis';
+import { goodFixOf } from './visitPin';
 
 type Summarized = Pick<
   AttemptInput,
   'id' | 'outcome' | 'nonServiceReason' | 'attemptedAt' | 'basis'
 > &
-  Pick<Attempt, 'address'>;
+  Pick<Attempt, 'address'> &
+  Parameters<typeof goodFixOf>[0];
+
+const pinOf = ({ lat, lon, pinSource }: AttemptAddress) =>
+  lat === null || lon === null || pinSource === null
+    ? undefined
+    : { lat, lon, pinSource };
 
 /**
  * Takes an attempt as amended, or the body of an unsent one. `doorOffsets` stand
@@ -33,7 +41,9 @@ export function toStandingAttempt(
       state: address.state,
       postcode: address.postcode,
       addressKind: address.addressKind,
+      pin: pinOf(address),
     },
+    fix: goodFixOf(attempt),
     mailWithinDays: mergeRules(rules, outcome).mailWithinDays?.value ?? null,
   };
 }

@@ -34,10 +34,13 @@ const MARGIN_M: Record<PinSource, number> = {
 };
 
 /** The attempt's position, if it is real, accurate, and known to be at the door. */
-export function goodFixOf(attempt: Attempt): Point | null {
+export function goodFixOf(
+  attempt: Pick<Attempt, 'lat' | 'lon' | 'accuracyM'> &
+    Partial<Pick<Attempt, 'flags'>>
+): Point | null {
   const isGood =
     (attempt.accuracyM ?? Infinity) <= PIN_ACCURACY_M &&
-    !attempt.flags.some((flag) => DOUBTING_FLAGS.includes(flag));
+    !attempt.flags?.some((flag) => DOUBTING_FLAGS.includes(flag));
   return isGood ? pointOf(attempt) : null;
 }
 

@@ -85,7 +85,7 @@ const COMPASS_POINT = /^(north|south|east|west)$/;
 /** North Main Street is N Main St, but East Street is not E Street. */
 function shortStreet(words: string[]) {
   const short = words.map((word) => STREET_WORDS.get(word) ?? word);
-  const [house, name = '', type = '', ...rest] = words;
+  const [house = '', name = '', type = '', ...rest] = words;
   const isNamedForPoint =
     COMPASS_POINT.test(name) &&
     /^(st|ave|rd|dr|ln)$/.test(STREET_WORDS.get(type) ?? '') &&
@@ -93,7 +93,9 @@ function shortStreet(words: string[]) {
   return isNamedForPoint ? [house, name, ...short.slice(2)] : short;
 }
 
-function keysOf({ addressLine, city, state, postcode }: Address) {
+export const isStreetWord = (word: string) => STREET_WORDS.has(word);
+
+export function keysOf({ addressLine, city, state, postcode }: Address) {
   const words = wordsOf(addressLine);
   const found = words.findIndex(startsUnit);
   const end = found < 0 ? words.length : found;
@@ -111,7 +113,7 @@ function keysOf({ addressLine, city, state, postcode }: Address) {
     fold(state),
     withoutInvisibles(postcode).trim().slice(0, 5),
   ].join('|');
-  return { building, unit };
+  return { building, street, unit };
 }
 
 /** Equal for two spellings of one street address, whatever their units. */

@@ -59,11 +59,14 @@ describe('visits', () => {
     expect(visits).toMatchObject([{ addressId: null, addressKind: 'work' }]);
   });
 
-  it('are not credited to the address that replaced theirs', () => {
+  it('leave out one whose address was replaced, but not one typed at the door', () => {
     const moved = { addressLine: '5 Elm St', addressKind: 'work' };
-    const [visit] = progressWith([attempt()], moved).visits;
-    expect(visit.addressId).toBeUndefined();
-    expect(visit.addressKind).toBe('home');
+    const typed = attempt({ id: 'typed' });
+    const pin = { lat: 29.76, lon: -95.37, pinSource: 'zip' };
+    const replaced = attempt({ address: { ...typed.address, pin } });
+    expect(progressWith([typed, replaced], moved).visits).toMatchObject([
+      { ref: 'typed', addressId: undefined, addressKind: 'home' },
+    ]);
   });
 });
 

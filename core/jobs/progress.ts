@@ -2,11 +2,19 @@
 import { addDays, format, parseISO } from 'date-fns';
 
 import type { Outcome } from '../common/outcomes';
-import type { Address, AddressFields } from './address';
+import type { Point } from '../geography/distance';
+import type { Address, AddressFields, JobAddress, Pin } from './address';
 import { type JobAddresses, findAddress, mainAddressOf } from './addresses';
+import { findMendedAddress } from './formerAddress';
 import type { JobProgress, JobStatus, JobVisit } from './job';
 
-type AddressMarks = Pick<AddressFields, 'addressKind' | 'isRuledOut'>;
+interface AddressMarks extends Pick<
+  AddressFields,
+  'addressKind' | 'isRuledOut'
+> {
+  /** One that was typed at the door, and never joined the job, has none. */
+  pin: Pin;
+}
 
 /** What a job needs of an attempt that is on it and not void, as amended. */
 export interface StandingAttempt {
@@ -17,6 +25,8 @@ export interface StandingAttempt {
   attemptedAt: string;
   /** As the job last had it, or else as recorded. Null if neither is known. */
   address: (Address & Partial<AddressMarks>) | null;
+  /** Where the server stood, if a good GPS fix says so. */
+  fix?: Point | null;
   mailWithinDays: number | null;
   /** A service after which the office reopened the job. */
   isSetAside?: boolean;
@@ -58,20 +68,30 @@ export const visitRefOf = ({ id }: { id: string }) => id.slice(-8);
 export const isVisitOf = (visit: JobVisit, attempt: { id: string }) =>
   visit.ref === visitRefOf(attempt);
 
+/** What a visit counts as. Null if the office has removed or replaced its door. */
+function placeOf(
+  job: JobAddresses,
+  { address, fix }: StandingAttempt
+): Partial<JobAddress> | null {
+  const onJob = address ? findAddress(job, address) : mainAddressOf(job);
+  if (onJob) return onJob;
+  if (!address?.pin || address.isRuledOut) return address;
+  return findMendedAddress(job, { ...address, pin: address.pin }, fix) ?? null;
+}
+
 /** An address that the office has ruled out is a wrong address too. */
 export function visitsOf(job: JobAddresses, attempts: StandingAttempt[]) {
   return attempts
     .filter((attempt) => !isService(attempt) && !attempt.isWrongAddress)
-    .flatMap(({ id, attemptedAt, address }): JobVisit[] => {
-      const onJob = address ? findAddress(job, address) : mainAddressOf(job);
-      const { isRuledOut, addressKind = 'other' } = onJob ?? address ?? {};
-      if (isRuledOut) return [];
+    .flatMap((attempt): JobVisit[] => {
+      const place = placeOf(job, attempt);
+      if (!place || place.isRuledOut) return [];
       return [
         {
-          ref: visitRefOf({ id }),
-          attemptedAt,
-          addressId: onJob?.id,
-          addressKind,
+          ref: visitRefOf(attempt),
+          attemptedAt: attempt.attemptedAt,
+          addressId: place.id,
+          addressKind: place.addressKind ?? 'other',
         },
       ];
     })
