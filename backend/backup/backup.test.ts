@@ -63,6 +63,27 @@ it('names a photo that was already lost, and saves the rest', async () => {
   expect(await restore(target, folder)).toMatchObject({ manifest, lostFiles });
 });
 
+it('fails no more for a photo that the record already gives as lost', async () => {
+  const [recorded, other] = [await upload(), await upload()];
+  const attempt = attemptOn(live.job);
+  const neverJoined = photoFor(attempt, await makeJpeg());
+  await live.server.post('/photos', neverJoined.form);
+  for (const key of [recorded.key, other.key, photoKey(neverJoined)]) {
+    await rm(mediaPathIn(live.config.dataDir, key));
+  }
+  await live.office.post(`/jobs/${live.job.id}/lost-photos`, {
+    photoId: recorded.photo.id,
+    reason: 'The disk failed',
+  });
+  await live.server.post('/attempts/resent', {
+    attempt: { ...attempt, photoIds: [neverJoined.id] },
+    photos: [],
+  });
+  const lostFiles = [{ key: other.key }];
+  expect(await backUp(live.config, folder)).toMatchObject({ lostFiles });
+  expect(await restore(target, folder)).toMatchObject({ lostFiles });
+});
+
 it('names a lost photo in the tray, but not one that was deleted as unused', async () => {
   const attempt = attemptOn(live.job);
   const bytes = await makeJpeg();

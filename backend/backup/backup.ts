@@ -10,7 +10,7 @@ import { listFolder } from '../media/listing';
 import { makePrivateFolder } from '../ownership';
 import { fits } from '../remedies';
 import { backUpMedia } from './backUpMedia';
-import { nameFiles } from './fileNames';
+import { nameFiles, withoutKnownLosses } from './fileNames';
 import {
   type Manifest,
   type StorageConfig,
@@ -83,7 +83,10 @@ export async function backUp(storage: StorageConfig, folder: string) {
     return {
       ...manifest,
       ...counts,
-      lostFiles: nameUsedFiles(folder, damaged.everywhere),
+      lostFiles: nameUsedFiles(
+        folder,
+        withoutKnownLosses(folder, damaged.everywhere)
+      ),
       damagedInDataDir: nameUsedFiles(folder, damaged.inDataDir),
       damagedEarlier: nameUsedFiles(folder, damaged.earlier),
     };

@@ -3,6 +3,7 @@ import type Sqlite from 'better-sqlite3';
 import {
   type Attempt,
   type SignedProof,
+  applyAmendments,
   formatWallClock,
   offsetsOfRecord,
   toZone,
@@ -75,6 +76,39 @@ function nameOfProof(database: Sqlite.Database, file: MediaFile) {
   const { title, userName, signedAt }: SignedProof = JSON.parse(row.record);
   return `${jobName(row)}: the ${title} of ${formatWallClock(signedAt, TIME)} by ${userName}`;
 }
+
+function listRecordedLosses(database: Sqlite.Database) {
+  const ids = database.prepare(
+    `select record ->> '$.photo.id' from jobEvents
+    where instr(record, '"kind":"photoLost"')`
+  );
+  return new Set(ids.pluck().all());
+}
+
+function isMissingFromAttempt(database: Sqlite.Database, photo: MediaFile) {
+  const row = database
+    .prepare<MediaFile, Row<'record' | 'amendments'>>(
+      `select record, amendments from attempts
+      where id = (select attemptId from photos where id = :id)`
+    )
+    .get(photo);
+  if (!row) return false;
+  const { missingPhotos = [] } = applyAmendments<Attempt>({
+    ...JSON.parse(row.record),
+    amendments: JSON.parse(row.amendments),
+  });
+  return missingPhotos.some(({ id }) => id === photo.id);
+}
+
+/** Leaves out the photos that the record already gives as lost, so that only news fails a command. */
+export const withoutKnownLosses = (folder: string, files: MediaFile[]) =>
+  readCopy(folder, (database) => {
+    if (files.length === 0 || !hasTable(database, 'jobEvents')) return files;
+    const recorded = listRecordedLosses(database);
+    return files.filter(
+      (file) => !recorded.has(file.id) && !isMissingFromAttempt(database, file)
+    );
+  });
 
 export const nameFiles = (folder: string, files: MediaFile[]): NamedFile[] =>
   readCopy(folder, (database) =>

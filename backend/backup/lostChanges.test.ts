@@ -1,4 +1,5 @@
 // A restore takes what no phone sends again, and must never do so in silence.
+import Sqlite from 'better-sqlite3';
 import { readFile, writeFile } from 'node:fs/promises';
 import { beforeEach, expect, it } from 'vitest';
 
@@ -98,4 +99,11 @@ it('flags a service that stands again, and warns its signer, even with no databa
     await server.post('/attempts', attemptOn(live.job, { createdAt }));
     expect(await noticesOf(live.job)).not.toContain('restored');
   });
+});
+
+it('restores over a database that opens, but has lost a table', async () => {
+  const database = new Sqlite(sqliteFileIn(live.config.dataDir));
+  database.exec('alter table jobs rename to mangled');
+  database.close();
+  expect((await restoreInPlace()).lostChanges).toBeNull();
 });

@@ -4,9 +4,7 @@ import type Sqlite from 'better-sqlite3';
 import { type Amendment, type Attempt, addressText } from '@psf/core';
 
 import { hasSqliteFile } from '../db/emptiness';
-import { SQLITE_DAMAGED } from '../db/faults';
 import type { StoredEvent } from '../jobs/events';
-import { fits } from '../remedies';
 import { type JobRow, attemptName, jobName } from './fileNames';
 import { hasTable, readCopy } from './mediaFiles';
 
@@ -99,10 +97,8 @@ export function listLostChanges(dataDir: string, staged: string) {
     return readCopy(dataDir, (replaced) =>
       readCopy(staged, (restored) => changesSince(replaced, restored))
     );
-  } catch (error) {
-    // Damage is the usual reason to restore, and can spoil a record's text too.
-    if (fits(SQLITE_DAMAGED, error) || error instanceof SyntaxError)
-      return null;
-    throw error;
+  } catch {
+    // Damage is the usual reason to restore, and no form of it may stop one.
+    return null;
   }
 }

@@ -16,7 +16,7 @@ import { type WatchedStore, openMediaStore } from '../media';
 import { flushFolder } from '../media/disk';
 import { inheritOwner } from '../ownership';
 import { recordRestore } from '../unusedPhotos/service';
-import { nameFiles } from './fileNames';
+import { nameFiles, withoutKnownLosses } from './fileNames';
 import {
   type Manifest,
   type StorageConfig,
@@ -130,7 +130,10 @@ export async function restore(
     );
     const recoveredFiles = nameFiles(staged, recovered);
     // A backup lacks an unused photo that was deleted while it ran.
-    const lostFiles = nameFiles(staged, lost).filter(
+    const lostFiles = nameFiles(
+      staged,
+      withoutKnownLosses(staged, lost)
+    ).filter(
       ({ key, isUsed }) => isUsed || !manifest.damagedPhotos.includes(key)
     );
     const prepared = await prepareDatabase(staged, media);

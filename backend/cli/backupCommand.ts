@@ -112,7 +112,7 @@ async function runBackup(folder: string) {
   );
   failForFiles(
     backup.lostFiles,
-    'These files were missing or altered in the data folder. Look for them in an earlier backup:'
+    'These files were missing or altered in the data folder. Look for them in an earlier backup. If none has a photo, record it as lost on its proof:'
   );
 }
 

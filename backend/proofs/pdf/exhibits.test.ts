@@ -155,7 +155,7 @@ test('a photo over its share of 60 MB is reduced, and says so', async () => {
     `${REDUCED} SHA-256 of the original file: ${exhibits[0].photo.sha256}`
   );
   expect(large.equals(before)).toBe(true);
-  expect(await toEmbedded('id', before, 2 * MEGABYTE)).toMatchObject({
+  expect(await toEmbedded(before, 2 * MEGABYTE)).toMatchObject({
     width: 1333,
     height: 2000,
   });
@@ -163,7 +163,7 @@ test('a photo over its share of 60 MB is reduced, and says so', async () => {
 });
 
 test('a photo that is hard to compress is reduced until it fits', async () => {
-  const { bytes } = await toEmbedded('id', await makeJpeg(1500, 1500), 200_000);
+  const { bytes } = await toEmbedded(await makeJpeg(1500, 1500), 200_000);
   expect(bytes.length).toBeLessThanOrEqual(200_000);
 });
 
@@ -205,3 +205,16 @@ test.each([
     expect(await drawDraftPage(media, document, 2)).not.toBeNull();
   }
 );
+
+test('a whole file that cannot be decoded gets its exhibit, which says so', async () => {
+  const jpeg = await flag().jpeg().toBuffer();
+  // Its header now claims a lossless coding.
+  jpeg[jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 1] = 0xc3;
+  const good = await makeJpeg();
+  const { bytes, exhibits, media, document } = await proofWith([jpeg, good]);
+  expect(await readPdf(bytes)).toContain(
+    `cannot be shown as a picture. ${exhibits[0].stamp.join(' ')} SHA-256 of the original file: ${exhibits[0].photo.sha256}`
+  );
+  expect(bytes.includes(good)).toBe(true);
+  expect(await drawDraftPage(media, document, 2)).not.toBeNull();
+});

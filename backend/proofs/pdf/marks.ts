@@ -42,6 +42,7 @@ export type Page = Mark[];
 export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
 
 /** A JPEG that is ready to embed. Its sides are as it is shown, in pixels. */
+/** One that cannot be decoded has no bytes. */
 export interface EmbeddedPhoto extends StagedBytes {
   id: string;
   width: number;

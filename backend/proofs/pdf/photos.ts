@@ -1,8 +1,6 @@
 // Gets a stored photo ready for a PDF. The stored file is only ever read.
 import sharp from 'sharp';
 
-import { fileDamaged } from '../../photos/files';
-
 /** The largest is 440 pixels to the inch on the page, and the smallest 100. */
 const REDUCED_SIDES = [2000, 1400, 1000, 700, 450];
 /** Baseline, extended and progressive. PDF readers know no other coding. */
@@ -36,22 +34,24 @@ async function reduce(original: Buffer, mostBytes: number) {
   return bytes;
 }
 
+/** An upload's picture is not decoded, so a file can be whole and yet show nothing. */
+const NO_PICTURE = {
+  bytes: Buffer.alloc(0),
+  width: 4,
+  height: 3,
+  isReduced: false,
+};
+
 /** The JPEG itself if it is within `mostBytes`, and otherwise a reduced copy. */
-export async function toEmbedded(
-  id: string,
-  original: Buffer,
-  mostBytes: number
-) {
+export async function toEmbedded(original: Buffer, mostBytes: number) {
   const isReduced = original.length > mostBytes || !isPlainJpeg(original);
   try {
     const bytes = isReduced ? await reduce(original, mostBytes) : original;
     const { width, height } = (await open(bytes).metadata()).autoOrient;
     return { bytes, width, height, isReduced };
   } catch (error) {
-    throw fileDamaged(
-      { kind: 'photo', id },
-      'not a readable picture',
-      error as Error
-    );
+    // A lack of memory passes, and must not keep a good photo out of a proof.
+    if (/memory/i.test(String(error))) throw error;
+    return NO_PICTURE;
   }
 }

@@ -52,7 +52,7 @@ async function stagePhotos(
 
   async function append(id: string, spool: Spool) {
     const original = await spool.toBuffer();
-    const { bytes, ...photo } = await toEmbedded(id, original, mostBytesEach);
+    const { bytes, ...photo } = await toEmbedded(original, mostBytesEach);
     await file.appendFile(bytes);
     photos.push({ id, ...photo, fd: file.fd, offset, length: bytes.length });
     offset += bytes.length;

@@ -18,6 +18,8 @@ const GAP = 8;
 const PADDING = 6;
 /** Two exhibits fill a page. */
 const LINES = 22;
+const NO_PICTURE =
+  'The company holds this file as it was received, but it cannot be shown as a picture.';
 
 const stacked = (lines: Line[], { leading }: TextStyle) =>
   lines.flatMap((line, index) => moved(line, 0, index * leading));
@@ -65,6 +67,20 @@ function fitStamp(lines: string[], photoWidth: number) {
   };
 }
 
+function noPictureMarks(
+  place: Record<'x' | 'y' | 'width' | 'height', number>
+): Mark[] {
+  const lines = setAll([NO_PICTURE], DESCRIPTION, 4 * PADDING);
+  return [
+    { kind: 'box', ...place, fill: 'white', edge: 'black' },
+    ...moved(
+      stacked(lines, DESCRIPTION),
+      0,
+      place.height / 2 - DESCRIPTION.leading
+    ),
+  ];
+}
+
 /** The photo and its stamp share one black frame. The hash stands below it. */
 export function photoMarks(
   { x, y, exhibit }: MarkOf<'exhibit'>,
@@ -89,13 +105,12 @@ export function photoMarks(
   const [width, height] = [photo.width * scale, photo.height * scale];
   const stamp = fitStamp(exhibit.stamp, width);
   const frame = { width: stamp.width, height: height + stampHeight };
+  const place = { x: (frame.width - width) / 2, y: 0, width, height };
   const marks: Mark[] = [
     { kind: 'box', x: 0, y: 0, ...frame, fill: 'black' },
-    {
-      kind: 'picture',
-      photoId: photo.id,
-      ...{ x: (frame.width - width) / 2, y: 0, width, height },
-    },
+    ...(photo.length > 0
+      ? [{ kind: 'picture' as const, photoId: photo.id, ...place }]
+      : noPictureMarks(place)),
     ...moved(stacked(setStamp(stamp.style), STAMP), 0, height + STAMP_PADDING),
     ...moved(stacked(smallPrint, SMALL_PRINT), 0, frame.height + 2),
   ];
