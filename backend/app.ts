@@ -3,6 +3,7 @@ import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { LIMITS } from '@psf/core';
 
 import { addressFileRoutes } from './addressFiles/routes';
+import { attachLatePhoto } from './amendments/latePhotos';
 import { amendmentRoutes } from './amendments/routes';
 import { attemptRoutes } from './attempts/routes';
 import { guardRoutes } from './auth/guard';
@@ -53,7 +54,8 @@ const RESOURCES = [
   amendmentRoutes,
   mailingRoutes,
   timelineRoutes,
-  photoRoutes,
+  (app: FastifyInstance, stores: Stores) =>
+    photoRoutes(app, stores, attachLatePhoto),
   unmatchedRoutes,
   companyRoutes,
   editRoutes,

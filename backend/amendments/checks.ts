@@ -96,6 +96,7 @@ const DONE: Record<Amendment['kind'], string> = {
   correct: 'corrected',
   void: 'voided',
   reinstate: 'reinstated',
+  photoArrived: 'added a photo to',
   move: 'moved',
   review: 'reviewed',
 };

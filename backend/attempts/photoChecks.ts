@@ -1,6 +1,6 @@
 // A phone deletes its photos once their attempt is confirmed. Until then it has
 // a good copy of each, and `photoNotHeld` makes it upload them again.
-import type { Attempt } from '@psf/core';
+import { type Attempt, applyAmendments } from '@psf/core';
 
 import type { Db } from '../db';
 import { HttpError } from '../http/errors';
@@ -18,7 +18,8 @@ function photoNotHeld({ photoIds }: PhotoOwner, id: string, fault: string) {
 }
 
 const isKnownMissing = (photoId: string, attempt?: Attempt) =>
-  attempt?.missingPhotos?.some(({ id }) => id === photoId);
+  attempt &&
+  applyAmendments(attempt).missingPhotos?.some(({ id }) => id === photoId);
 
 export async function requireUploadedPhotos(db: Db, attempt: Attempt) {
   const photos = await findPhotos(db, attempt.photoIds);

@@ -1,6 +1,11 @@
-import { type Attempt, attemptFactsForPhotos } from '@psf/core';
+import {
+  type Attempt,
+  applyAmendments,
+  attemptFactsForPhotos,
+} from '@psf/core';
 
 import { type Db, insertIfNew } from '../db';
+import { type Slots, prepared } from '../db/prepared';
 import type { PhotosTable } from '../db/tables';
 
 const selectPhotos = (db: Db) => db.selectFrom('photos').selectAll();
@@ -18,6 +23,26 @@ export async function findPhotos(db: Db, ids: string[]) {
     .$if(db.isTransaction, (qb) => qb.forUpdate())
     .execute();
 }
+
+type PhotoIds = Pick<PhotosTable, 'id' | 'attemptId'>;
+
+const selectTraces = prepared((db, { id, attemptId }: Slots<PhotoIds>) =>
+  db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', '=', id)
+    .unionAll([
+      db
+        .selectFrom('looseFiles')
+        .select('photoId as id')
+        .where('photoId', '=', id),
+      db.selectFrom('attempts').select('id').where('id', '=', attemptId),
+    ])
+);
+
+/** True of nearly every upload: it has no row or loose file, and its attempt is yet to come. */
+export const isUnheardOf = async (db: Db, { id, attemptId }: PhotoIds) =>
+  (await selectTraces(db, { id, attemptId })).rows.length === 0;
 
 /** Returns false if the id is taken. */
 export const insertPhoto = (db: Db, photo: PhotosTable) =>
@@ -40,9 +65,9 @@ export async function listAttachments(
     };
     const facts = attemptFactsForPhotos(attempt);
     // A photo counts as missing also if it is someone else's.
-    const missingIds = attempt.missingPhotos?.map(({ id }) => id) ?? [];
+    const { missingPhotos = [] } = applyAmendments(attempt);
     return attempt.photoIds
-      .filter((id) => !missingIds.includes(id))
+      .filter((id) => missingPhotos.every((it) => it.id !== id))
       .map((photoId) => ({ jobId, photoId, facts }));
   });
 }

@@ -20,29 +20,12 @@ export const isNotBeingDeleted = (
     )
   );
 
-/** Those of `ids` that have a row or a loose file. */
-export async function findKnownPhotoIds(db: Db, ids: string[]) {
-  const rows = await db
-    .selectFrom('photos')
-    .select('id')
-    .where('id', 'in', ids)
-    .union(
-      db
-        .selectFrom('looseFiles')
-        .select('photoId as id')
-        .where('photoId', 'in', ids)
-    )
-    .execute();
-  return new Set(rows.map(({ id }) => id));
-}
-
 /**
  * Puts off the deletion of these photos. Call it before writing or rejoining
  * their files. If one is being deleted now it throws, and the phone tries again.
  */
 export async function keepPhotos(db: Db, ids: string[]) {
-  // Nearly every photo is new, and then has nothing that could be deleted.
-  if (ids.length === 0 || (await findKnownPhotoIds(db, ids)).size === 0) return;
+  if (ids.length === 0) return;
   // This comes first, because it waits for a deletion that is taking the row.
   await db
     .updateTable('photos')

@@ -8,17 +8,26 @@ import { readIdParam } from '../http/validation';
 import type { Stores } from '../stores';
 import { thumbnailOf } from './jpeg';
 import { FORM_LIMITS, readPhotoForm } from './multipart';
-import { listJobPhotos, loadPhoto, storePhoto } from './service';
+import {
+  type OnLatePhoto,
+  listJobPhotos,
+  loadPhoto,
+  storePhoto,
+} from './service';
 import { replyEnded, withBytesOf, withSpool } from './transfers';
 
-export async function photoRoutes(app: FastifyInstance, stores: Stores) {
+export async function photoRoutes(
+  app: FastifyInstance,
+  stores: Stores,
+  onLatePhoto: OnLatePhoto
+) {
   await app.register(multipart, { limits: FORM_LIMITS });
 
   app.post('/photos', SIGNED_IN, async (request, reply) => {
     const receipt = await withSpool(stores.media, reply, async (file) => {
       const input = await readPhotoForm(request, file);
       return withBytesOf(file, (bytes) =>
-        storePhoto(stores, request.caller, input, bytes)
+        storePhoto(stores, request.caller, input, bytes, onLatePhoto)
       );
     });
     return sendCreated(reply, receipt);

@@ -1,6 +1,7 @@
 import type { Photo, PhotoInput, PhotoReceipt, User } from '@psf/core';
 
 import type { Db } from '../db';
+import type { PhotosTable } from '../db/tables';
 import { type Created, hasValues } from '../http/edits';
 import { idTaken, invalid, notFound } from '../http/errors';
 import { findStoredJob, wasEverAssigned } from '../jobs/queries';
@@ -16,6 +17,7 @@ import {
   findPhotos,
   insertPhoto,
   isInReview,
+  isUnheardOf,
   listAttachments,
 } from './queries';
 import { keepPhotos } from './retention';
@@ -27,6 +29,13 @@ async function requireUploader(db: Db, user: User, jobId?: string) {
   throw neverAssigned();
 }
 
+/** Given a photo whose attempt may have been stored without it. */
+export type OnLatePhoto = (
+  db: Db,
+  user: User,
+  photo: PhotosTable
+) => Promise<void>;
+
 /**
  * Stores the bytes first, so that no row names a missing file. The row is one
  * statement, and no transaction is held open while the bytes are written.
@@ -35,7 +44,8 @@ export async function storePhoto(
   { db, media }: Stores,
   user: User,
   { forReview, ...input }: PhotoInput,
-  bytes: Buffer
+  bytes: Buffer,
+  onLatePhoto?: OnLatePhoto
 ): Promise<Created<PhotoReceipt>> {
   if (!forReview) await requireUploader(db, user, input.jobId);
   await requireWholeJpeg(bytes);
@@ -46,13 +56,15 @@ export async function storePhoto(
 
   const { id, jobId = null } = input;
   const photo = { ...input, jobId, userId: user.id, sha256 };
-  await keepPhotos(db, [id]);
+  const isKnown = !(await isUnheardOf(db, photo));
+  if (isKnown) await keepPhotos(db, [id]);
   await media.put(photoKey(photo), bytes);
   const isNew = await insertPhoto(db, photo);
   if (!isNew) {
     const stored = await findPhoto(db, id);
     if (!stored || !hasValues(stored, photo)) throw idTaken('photo');
   }
+  if (isKnown) await onLatePhoto?.(db, user, photo);
   return { record: { id, remoteId: id, sha256 }, isNew };
 }
 

@@ -131,6 +131,21 @@ export const forgetLooseFile = (db: Db, { photoId, key }: LooseFile) =>
 export const forgetLooseFiles = (db: Db) =>
   db.deleteFrom('looseFiles').where(isNotBeingDeleted).execute();
 
+export async function findKnownPhotoIds(db: Db, ids: string[]) {
+  const rows = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', 'in', ids)
+    .union(
+      db
+        .selectFrom('looseFiles')
+        .select('photoId as id')
+        .where('photoId', 'in', ids)
+    )
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 export const insertRestore = (db: Db) =>
   db.insertInto('restores').values({ restoredAt: Date.now() }).execute();
 

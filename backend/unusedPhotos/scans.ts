@@ -4,7 +4,6 @@ import { setImmediate } from 'node:timers/promises';
 import type { Db } from '../db';
 import { inChunks } from '../db/chunks';
 import { type FileKind, photoKey } from '../media';
-import { findKnownPhotoIds } from '../photos/retention';
 import type { Stores } from '../stores';
 import {
   type AttemptText,
@@ -13,6 +12,7 @@ import {
   type PhotoRow,
   attemptTexts,
   findAttemptsOf,
+  findKnownPhotoIds,
   isNamedBy,
   listPhotosAfter,
   listTextsAfter,

@@ -91,6 +91,8 @@ export interface JobHeading {
 
 export type AmendmentContent =
   | { kind: 'void' | 'reinstate' | 'review' }
+  // The backend adds this one, when it is sent a photo that was missing.
+  | { kind: 'photoArrived'; photoId: string }
   | {
       kind: 'correct';
       /** Only what differs. `replaced` has the same fields, as they were. */

@@ -15,7 +15,9 @@ export interface AmendmentMarks {
 
 export type AmendedAttempt = Attempt & AmendmentMarks;
 
-type Amendable = Partial<Pick<Attempt, 'amendments' | 'flags' | 'jobId'>>;
+type Amendable = Partial<
+  Pick<Attempt, 'amendments' | 'flags' | 'jobId' | 'missingPhotos'>
+>;
 
 type PapersByJob = Map<string | undefined, Papers | undefined>;
 
@@ -55,6 +57,13 @@ function applyOne<Record extends Amendable & AmendmentMarks>(
       return { ...attempt, isVoid: amendment.kind === 'void' };
     case 'review':
       return { ...attempt, isReviewed: true };
+    case 'photoArrived':
+      return {
+        ...attempt,
+        missingPhotos: attempt.missingPhotos?.filter(
+          ({ id }) => id !== amendment.photoId
+        ),
+      };
     default:
       // A later release may add a kind.
       return attempt;

@@ -29,7 +29,7 @@ export interface ValueChange {
 
 /** "Corrected", or "Amended" for a kind that a later release added. */
 export const amendmentTitle = ({ kind }: Pick<Amendment, 'kind'>): string =>
-  AMENDMENT_KINDS.includes(kind)
+  kind === 'photoArrived' || AMENDMENT_KINDS.includes(kind)
     ? t(`amendments.done.${kind}`)
     : t('amendments.unknownKind');
 

@@ -1,4 +1,4 @@
-import type { AmendmentKind } from '@psf/core';
+import type { Amendment } from '@psf/core';
 
 export default {
   title: 'Amendments',
@@ -11,7 +11,8 @@ export default {
     reinstate: 'Reinstated',
     move: 'Moved',
     review: 'Marked reviewed',
-  } satisfies Record<AmendmentKind, string>,
+    photoArrived: 'Missing photo received',
+  } satisfies Record<Amendment['kind'], string>,
   unknownKind: 'Amended',
   mark: {
     void: 'Void',
