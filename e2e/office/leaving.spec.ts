@@ -10,6 +10,7 @@ import { HEADINGS, asPasted, jobRow } from '../support/importSteps';
 import {
   allJobs,
   choose,
+  dialog,
   editJob,
   failToSave,
   fill,
@@ -184,4 +185,65 @@ test('an import’s mends outlast the end of a session', async ({
   expect(await allJobs(office)).toMatchObject([
     { county: 'Harris County', clientName: 'Abbott' },
   ]);
+});
+
+test('an import that was on its way is made once, and no other user is offered it', async ({
+  page,
+  office,
+}) => {
+  await office.addClient('Abbott');
+  const kim = await openAsKim(page, office);
+  await button(page, 'Import').click();
+  const rows = [HEADINGS, jobRow(2)];
+  await fill(page, { 'Or paste rows from a sheet': asPasted(rows) });
+  await button(page, 'Read these rows').click();
+  await choose(page, 'Client', 'Abbott');
+  await choose(page, 'Server', 'Unassigned');
+  await interceptNext(page, 'POST /imports', async (route) => {
+    await route.fetch();
+    await office.call('PUT', `/users/${kim.id}`, { password: kim.password });
+    await route.abort();
+  });
+  await button(page, 'Import 1 job').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await allJobs(office)).toHaveLength(1);
+  await expect(page.getByText(/Pat Example|Unfinished/)).toHaveCount(0);
+
+  await signIn(page, office.coordinator);
+  await expect(row(page, 'Unfinished import')).toHaveCount(0);
+  await button(page, 'Import').click();
+  await expect(button(page, 'Read these rows')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Lock').click();
+
+  await signIn(page, kim);
+  await row(page, 'Unfinished import').click();
+  await button(page, 'Try again').click();
+  await button(page, 'See the jobs').click();
+  expect(await allJobs(office)).toHaveLength(1);
+});
+
+test('a resumed cancellation tells of a change made while signed out', async ({
+  page,
+  office,
+  server,
+}) => {
+  const job = await office.addJob(server);
+  const kim = await openAsKim(page, office);
+  await row(page, 'Jordan Avery').click();
+  await button(page, 'Cancel job').click();
+  await fill(dialog(page), { Reason: 'Settled' });
+  await saveAfterSessionEnds(page, office, kim, 'Cancel job');
+  await office.post(`/jobs/${job.id}/status`, { status: 'nonserved' });
+
+  await signIn(page, kim);
+  await row(page, 'Unsaved reason').click();
+  await expect(input(dialog(page), 'Reason')).toHaveValue('Settled');
+  await button(dialog(page), 'Cancel job').click();
+  await expect(dialog(page)).toContainText('Nothing was changed');
+  await button(dialog(page), 'Close').click();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Jordan Avery')).toBeVisible();
+  await expect(row(page, 'Unsaved')).toHaveCount(0);
 });

@@ -18,7 +18,7 @@ import { assigneeLabel } from '@/lib/office/people';
 
 import { placeholderName } from './QueryPlaceholder';
 import { ReassignDialog } from './ReassignDialog';
-import { StatusDialog, type StatusQuestion } from './StatusDialog';
+import { StatusDialog } from './StatusDialog';
 
 export function Assignee({ job }: { job: Job }) {
   const { t } = useTranslation();
@@ -40,10 +40,7 @@ export function JobChangeButtons({ job }: { job: Job }) {
   const { t } = useTranslation();
   const [isAssigning, setIsAssigning] = useState(false);
   const kept = useKeptReason(job.id);
-  const resumed = statusActionsOf(job).find((it) => it === kept?.question);
-  const [question, setQuestion] = useState<StatusQuestion | null>(
-    resumed ? { action: resumed, from: job.status } : null
-  );
+  const [question, setQuestion] = useState(kept?.statusQuestion ?? null);
   return (
     <>
       <Button

@@ -4,24 +4,21 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useTranslation } from 'react-i18next';
 
-import { type Job, type JobStatus, statusChangeSchema } from '@psf/core';
+import { type Job, statusChangeSchema } from '@psf/core';
 
 import { failureText } from '@/components/sync/Failure';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { showConfirmation } from '@/components/ui/toast';
 import { useJobMutations } from '@/lib/hooks/office/useJobMutations';
-import { STATUS_OF_ACTION, type StatusAction } from '@/lib/jobs/statusActions';
+import {
+  STATUS_OF_ACTION,
+  type StatusQuestion,
+} from '@/lib/jobs/statusActions';
 import { resolverFor } from '@/lib/office/forms';
 import { hasErrorCode } from '@/lib/office/saveErrors';
 
 import { ReasonDialog } from './ReasonDialog';
-
-export interface StatusQuestion {
-  action: StatusAction;
-  /** The status when it was asked, which a refetch under the dialog must not change. */
-  from: JobStatus;
-}
 
 interface StatusDialogProps extends StatusQuestion {
   job: Job;
@@ -78,6 +75,7 @@ export function StatusDialog({
       keptAs={{
         id: job.id,
         question: action,
+        statusQuestion: { action, from },
         screen: { name: 'JobDetail', params: { jobId: job.id } },
       }}
       resolver={resolver}

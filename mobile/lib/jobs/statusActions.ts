@@ -11,6 +11,12 @@ export const STATUS_OF_ACTION = {
 
 export type StatusAction = keyof typeof STATUS_OF_ACTION;
 
+export interface StatusQuestion {
+  action: StatusAction;
+  /** The status when it was asked, which a refetch under the dialog must not change. */
+  from: JobStatus;
+}
+
 export function statusActionsOf({
   status,
   isServiceSetAside,

@@ -12,6 +12,7 @@ import type {
   Wording,
 } from '@psf/core';
 
+import type { StatusQuestion } from '@/lib/jobs/statusActions';
 import type { UserStore } from '@/lib/session/userStore';
 import { Observable } from '@/lib/storage/observable';
 
@@ -21,6 +22,8 @@ export interface KeptReason {
   id: string;
   /** Which dialog it is, such as `void`. */
   question: string;
+  /** A change of a job's status, as it was asked, so that a colleague's is noticed. */
+  statusQuestion?: StatusQuestion;
   /** The screen that opens it again. */
   screen: { name: string; params?: object };
 }
