@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
-import { StatusChips } from '@/components/jobs/JobFilters';
+import { StatusTabs } from '@/components/jobs/JobFilters';
 import { Button } from '@/components/ui/Button';
 import { IconOnlyButton } from '@/components/ui/IconOnlyButton';
 import { isOpenQueue } from '@/lib/desk/listFilter';
@@ -70,7 +70,7 @@ export function PhoneFilters({
         </View>
       )}
       {hasStatus && (
-        <StatusChips
+        <StatusTabs
           filter={filter.status ?? 'all'}
           onFilter={(name) =>
             setFilter({ status: name === 'all' ? undefined : name })

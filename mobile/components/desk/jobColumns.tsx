@@ -20,7 +20,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
   const address: Column<Job> = {
     key: 'address',
     title: t('desk.column.address'),
-    share: 1.7,
+    share: 1.6,
     cell: (job) => <CellText tone="muted">{addressText(job)}</CellText>,
   };
   const columns: Column<Job>[] = [
@@ -55,6 +55,7 @@ export function jobColumns({ isTall, isMailing, serverNames }: Layout) {
       key: 'server',
       title: t('desk.column.server'),
       width: isTall ? 96 : undefined,
+      share: 1.1,
       isSortable: true,
       cell: ({ assignedUserId: id }) => (
         <CellText

@@ -8,13 +8,13 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Tabs } from '@/components/ui/Tabs';
 import { JOB_FILTERS, type JobFilter } from '@/lib/jobs/listing';
 
-interface StatusChipsProps {
+interface StatusTabsProps {
   /** None is chosen for a status that has none. */
   filter: JobFilter | JobStatus;
   onFilter: (filter: JobFilter) => void;
 }
 
-export function StatusChips({ filter, onFilter }: StatusChipsProps) {
+export function StatusTabs({ filter, onFilter }: StatusTabsProps) {
   const { t } = useTranslation();
   return (
     <Tabs
@@ -28,7 +28,7 @@ export function StatusChips({ filter, onFilter }: StatusChipsProps) {
   );
 }
 
-interface JobFiltersProps extends StatusChipsProps {
+interface JobFiltersProps extends StatusTabsProps {
   onSearch: (query: string) => void;
 }
 
@@ -47,7 +47,7 @@ export function JobFilters({ filter, onFilter, onSearch }: JobFiltersProps) {
           startTransition(() => onSearch(text));
         }}
       />
-      <StatusChips {...{ filter, onFilter }} />
+      <StatusTabs {...{ filter, onFilter }} />
     </>
   );
 }

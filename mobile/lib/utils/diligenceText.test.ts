@@ -45,7 +45,7 @@ it.each([
     { visits: 1 },
     ['15T12:00'],
     'Meets the office’s rule',
-    'Meets the office’s rule',
+    'Diligence meets the office’s rule',
   ],
 ])('says what is still needed (%#)', (rule, times, text, shortText) => {
   const visits = times.map((time) => ({

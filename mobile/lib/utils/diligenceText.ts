@@ -107,7 +107,7 @@ export function diligenceText(progress: DiligenceProgress) {
 /** "2 of 3 visits · needs evening or weekend", for one line of a list. */
 export function shortDiligenceText(progress: DiligenceProgress) {
   const { isMet, required, counted } = progress;
-  if (isMet) return t('diligence.met');
+  if (isMet) return t('diligence.shortMet');
   const visits = t('diligence.shortCounted', { counted, count: required });
   // With commas, "morning, evening or weekend" would read as any one of them.
   const what = missingParts(progress, shortWindowText).join(' + ');

@@ -3,6 +3,7 @@ export default {
   counted_one: '{{counted}} of 1 visit.',
   counted_other: '{{counted}} of {{count}} visits.',
   stillNeeded: 'Still needed: {{what}}.',
+  shortMet: 'Diligence meets the office’s rule',
   shortCounted_one: '{{counted}} of 1 visit',
   shortCounted_other: '{{counted}} of {{count}} visits',
   needs: '{{visits}} · needs {{what}}',

@@ -43,7 +43,7 @@ export default {
   faultIn: 'Fault in {{cell}}',
   heading: {
     row: 'Row',
-    state: 'State',
+    state: 'Status',
     pin: 'Pin',
     due: 'Due',
     notes: 'Why',
