@@ -36,7 +36,7 @@ module.exports = {
     ]),
     extend: {
       maxWidth: { column: `${theme.COLUMN_WIDTH}px` },
-      width: { sidebar: `${theme.SIDEBAR_WIDTH}px` },
+      width: { sidebar: rem(theme.SIDEBAR_WIDTH) },
     },
   },
   plugins: [

@@ -25,6 +25,7 @@ import type { TableHandle } from '@/components/table/Table';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { textScale } from '@/hooks/textScale';
 import { isNarrowed, isOpenQueue } from '@/lib/desk/listFilter';
 import { listTitle, totalText } from '@/lib/desk/listText';
 
@@ -35,7 +36,7 @@ export function JobTablePage({ list, onAsk }: PageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filter, total, selection, exporting } = list;
-  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH * textScale();
   const Statuses = isNarrow ? StatusFilter : StatusSwitch;
   const table = useRef<TableHandle>(null);
   const search = useRef<TextInput>(null);

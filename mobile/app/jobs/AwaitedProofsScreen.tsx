@@ -50,16 +50,13 @@ export default function AwaitedProofsScreen() {
               caseNumberText(item.caseNumber),
               t(`awaitedProofs.kind.${item.kind}`),
             ]}
-            trailing={
-              <View>
-                <Tag
-                  label={t(`awaitedProofs.reason.${item.reason}`)}
-                  variant={REASON_VARIANTS[item.reason]}
-                />
-              </View>
-            }
             onPress={() => openProof(item)}
-          />
+          >
+            <Tag
+              label={t(`awaitedProofs.reason.${item.reason}`)}
+              variant={REASON_VARIANTS[item.reason]}
+            />
+          </ListRow>
         )}
       />
     </Screen>

@@ -11,6 +11,7 @@ import { QueryPlaceholder } from '@/components/office/QueryPlaceholder';
 import { Table, type TableHandle } from '@/components/table/Table';
 import { Text } from '@/components/ui/Text';
 import { showConfirmation } from '@/components/ui/toast';
+import { textScale } from '@/hooks/textScale';
 import { useIncomingRows } from '@/lib/hooks/office/useIncomingRows';
 
 import { type FilterProps, IncomingFilter } from './IncomingFilter';
@@ -27,8 +28,8 @@ export function IncomingDesk(filter: FilterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { queue } = filter;
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width >= WIDE;
+  const { width } = useWindowDimensions();
+  const isWide = width >= WIDE * textScale();
   const { columns, rowHeight } = useMemo(
     () => (isWide ? wideLayout() : narrowLayout()),
     [isWide]
@@ -75,7 +76,7 @@ export function IncomingDesk(filter: FilterProps) {
           columns={columns}
           rows={rows}
           total={query.hasNextPage ? -1 : rows.length}
-          rowHeight={rowHeight * Math.max(1, fontScale)}
+          rowHeight={rowHeight}
           current={{ id: chosenId, onChange: setChosenId }}
           onOpen={(attempt) =>
             navigation.navigate('AttemptRecord', { attempt })

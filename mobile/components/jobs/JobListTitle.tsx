@@ -53,19 +53,21 @@ export function JobListTitle({ count, onSync }: JobListTitleProps) {
           </Text>
         )}
       </View>
-      <PlanButton />
-      <Button
-        label={t('sync.sync')}
-        variant="secondary"
-        size="snug"
-        loading={isRunning}
-        onPress={onSync}
-      />
-      <IconOnlyButton
-        label={t('settings.title')}
-        icon="settings"
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <View className="ml-auto shrink flex-row flex-wrap items-center justify-end gap-1.5">
+        <PlanButton />
+        <Button
+          label={t('sync.sync')}
+          variant="secondary"
+          size="snug"
+          loading={isRunning}
+          onPress={onSync}
+        />
+        <IconOnlyButton
+          label={t('settings.title')}
+          icon="settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
     </View>
   );
 }

@@ -94,7 +94,7 @@ export function Sidebar({ current, onOpen, onSkip }: SidebarProps) {
       <Button
         label={t('navigation.skip')}
         size="compact"
-        className="absolute -top-20 left-2 right-2 web:focus:top-3"
+        className="absolute bottom-full left-2 right-2 web:focus:bottom-auto web:focus:top-3"
         onPress={onSkip}
       />
       <ScrollView contentContainerClassName="px-2 pb-2">

@@ -1,14 +1,10 @@
-import {
-  type ReactNode,
-  type Ref,
-  useId,
-  useImperativeHandle,
-  useState,
-} from 'react';
+import { type ReactNode, type Ref, useId, useImperativeHandle } from 'react';
 
 import { FlatList, View } from 'react-native';
 
 import { clsx } from 'clsx';
+
+import { textScale } from '@/hooks/textScale';
 
 import { TableHeader } from './TableHeader';
 import { TableRow } from './TableRow';
@@ -22,6 +18,7 @@ export type { Column, Selection, Sort, TableHandle };
 const STICKY_HEADER = [0];
 const idOf = ({ id }: { id: string }) => id;
 const placeOf = (_: unknown, index: number) => String(index);
+const grown = (height: number) => Math.round(height * textScale());
 
 interface TableProps<Row> {
   ref?: Ref<TableHandle>;
@@ -31,7 +28,7 @@ interface TableProps<Row> {
   rows: readonly Row[];
   /** How many there are, loaded or not; -1 if that is unknown. */
   total?: number;
-  /** For rows that hold more than a line. */
+  /** For rows that hold more than a line, at the usual size of text. */
   rowHeight?: number;
   sort?: Sort;
   onSort?: (sort: Sort) => void;
@@ -66,8 +63,8 @@ export function Table<Row extends { id: string }>({
   ...props
 }: TableProps<Row>) {
   const tableId = useId();
-  const [headerHeight] = useState(pointerProps.rowHeight);
-  const rowHeight = props.rowHeight ?? headerHeight;
+  const headerHeight = grown(pointerProps.rowHeight);
+  const rowHeight = grown(props.rowHeight ?? pointerProps.rowHeight);
   const { list, onLayout, onScroll, ...scrolling } = useRowScrolling({
     rows,
     rowHeight,

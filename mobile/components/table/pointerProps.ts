@@ -1,10 +1,8 @@
-import { PixelRatio } from 'react-native';
-
 import type { PointerProps } from './types';
 
 /** A tablet's table is worked by touch. */
 export const pointerProps: PointerProps = {
-  rowHeight: () => 48 * Math.max(1, PixelRatio.getFontScale()),
+  rowHeight: 48,
   grid: () => ({}),
   row: {},
   cell: { role: 'cell' },

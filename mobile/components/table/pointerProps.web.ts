@@ -2,8 +2,6 @@ import type { KeyboardEvent, MouseEvent, PointerEvent } from 'react';
 
 import type { PointerProps } from './types';
 
-const ROW_HEIGHT_REM = 2.25;
-
 function focus(grid: unknown) {
   if (grid instanceof HTMLElement) grid.focus({ preventScroll: true });
 }
@@ -23,11 +21,7 @@ function addTooltip({ target }: MouseEvent) {
 }
 
 export const pointerProps: PointerProps = {
-  rowHeight: () =>
-    Math.round(
-      ROW_HEIGHT_REM *
-        parseFloat(getComputedStyle(document.documentElement).fontSize)
-    ),
+  rowHeight: 36,
 
   // The grid keeps the focus, since a row is gone once it scrolls out of view.
   grid: (input) => ({

@@ -75,7 +75,7 @@ export interface GridInput {
 
 /** What a keyboard and a mouse add to the table's views, as props to spread. */
 export interface PointerProps {
-  rowHeight: () => number;
+  rowHeight: number;
   grid: (input: GridInput) => object;
   row: object;
   cell: object;

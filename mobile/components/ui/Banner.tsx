@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
+import { textScale } from '@/hooks/textScale';
+
 import { useIsInBannerStack } from './BannerStack';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -83,11 +85,17 @@ export function Banner({
       </View>
     );
   }
+  // Beside large text, the label would leave it a word to a line.
+  const isLabelBelow = actionLabel !== undefined && textScale() > 1.3;
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className={clsx(strip, 'active:opacity-70 web:hover:brightness-95')}
+      className={clsx(
+        strip,
+        'active:opacity-70 web:hover:brightness-95',
+        isLabelBelow && 'flex-wrap'
+      )}
     >
       {content}
       {actionLabel === undefined ? (
@@ -100,7 +108,7 @@ export function Banner({
         <Text
           variant={isSlim ? 'tag' : 'strong'}
           tone={tone}
-          className="underline"
+          className={clsx('underline', isLabelBelow && 'w-full text-right')}
         >
           {actionLabel}
         </Text>

@@ -7,9 +7,14 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 
+import { textScale } from '@/hooks/textScale';
+
 import { IconOnlyButton } from './IconOnlyButton';
 import { Text } from './Text';
 import { useIsAtDesk, useIsPlace } from './desk';
+
+/** An action that would leave the title less than this goes under it. */
+const LEAST_TITLE_WIDTH = 72;
 
 export interface HeaderProps {
   title?: string;
@@ -26,10 +31,10 @@ export function ScreenHeader({ title, subtitle, action }: HeaderProps) {
   return (
     <View
       className={clsx(
-        'w-full flex-row items-center px-6 py-2',
+        'w-full flex-row flex-wrap items-center justify-end px-6 py-2',
         isAtDesk
           ? 'min-h-14 gap-3 border-b border-line'
-          : 'max-w-column gap-4 self-center'
+          : 'max-w-column gap-x-4 gap-y-1 self-center'
       )}
     >
       {!isPlace && (
@@ -42,6 +47,9 @@ export function ScreenHeader({ title, subtitle, action }: HeaderProps) {
       )}
       <View
         className={clsx('flex-1', isAtDesk && 'flex-row items-baseline gap-3')}
+        style={
+          action ? { minWidth: LEAST_TITLE_WIDTH * textScale() } : undefined
+        }
       >
         {title !== undefined && (
           <Text

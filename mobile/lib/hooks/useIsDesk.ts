@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 import { DESK_WIDTH } from '@/constants/theme';
+import { textScale } from '@/hooks/textScale';
 import { Observable } from '@/lib/storage/observable';
 
 import { useIsCoordinator } from './useIsCoordinator';
@@ -19,13 +20,14 @@ function onChange(listener: () => void) {
   };
 }
 
+// Larger text needs a wider window, as it does when the page is zoomed.
 const isWide = () =>
-  kept.get()[0] ?? Dimensions.get('window').width >= DESK_WIDTH;
+  kept.get()[0] ?? Dimensions.get('window').width >= DESK_WIDTH * textScale();
 
 /** True for a coordinator whose window has room for the sidebar and a table. */
 export function useIsDesk() {
-  const hasRoom = useSyncExternalStore(onChange, isWide);
-  return useIsCoordinator() && hasRoom;
+  const isCoordinator = useIsCoordinator();
+  return useSyncExternalStore(onChange, () => isCoordinator && isWide());
 }
 
 /** Puts off a change of layout, which would unmount a dialog and its typed text. */
