@@ -34,7 +34,6 @@ const NO_SUNDAY_SERVICE = { noServiceDays: [0], minPhotos: 1 };
 const onSunday = (time) =>
   `${format(AFTER_MIDNIGHT, 'EEE, MMM d, yyyy')} at ${time}`;
 
-/** Only once the app has loaded: Playwright's Date cannot be subclassed. */
 const setClock = (page, moment) => page.clock.setSystemTime(Number(moment));
 
 /** Every time of day on the screen, with what follows it. */

@@ -8,6 +8,7 @@ import {
 import { cp } from 'node:fs/promises';
 
 import { Backend } from './backend';
+import { keepDateSubclassable } from './clock';
 import { type Account, Office } from './office';
 import { PageErrors } from './pageErrors';
 import { holdOfflineShell } from './steps';
@@ -75,6 +76,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   context: async ({ context, pageErrors }, use) => {
     pageErrors.watch(context);
     await holdOfflineShell(context);
+    await context.addInitScript(keepDateSubclassable);
     await use(context);
   },
 
