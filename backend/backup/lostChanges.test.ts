@@ -68,6 +68,24 @@ it('lists what the replaced database had, and keeps that list', async () => {
   );
 });
 
+it('lists the jobs that were made or changed since the backup', async () => {
+  live = await startLiveOffice();
+  await backUp(live.config, live.folder);
+  const added = await live.addJob({ recipientName: 'Ana Ruiz' });
+  const edit = { hazard: 'Dog', isRuledOut: true, assignedUserId: null };
+  await live.office.put(`/jobs/${added.id}`, { ...added, ...edit });
+  await live.stop();
+
+  const { lostChanges } = await restoreInPlace();
+  const by = live.office.name;
+  expect(lostChanges.map((line) => line.split('Ana Ruiz: ')[1])).toEqual([
+    `${by} created the job`,
+    `${by} assigned the job to Sam Server`,
+    `${by} edited the job: hazard to "Dog"; address to 901 Bagby St, Houston, TX 77002 (Harris County, home, pinned at 29.7604, -95.3698, ruled out)`,
+    `${by} assigned the job to nobody`,
+  ]);
+});
+
 it('flags a service that stands again, and warns its signer, even with no database to read', async () => {
   await writeFile(
     sqliteFileIn(live.config.dataDir),

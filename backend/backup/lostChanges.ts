@@ -1,7 +1,12 @@
 // What the replaced database knew, and no phone will send again.
 import type Sqlite from 'better-sqlite3';
 
-import { type Amendment, type Attempt, addressText } from '@psf/core';
+import {
+  type Amendment,
+  type Attempt,
+  type JobChange,
+  addressText,
+} from '@psf/core';
 
 import { hasSqliteFile } from '../db/emptiness';
 import type { StoredEvent } from '../jobs/events';
@@ -29,6 +34,17 @@ function amendmentText(amendment: Amendment, attempt: string) {
   }
 }
 
+function changeText(change: JobChange) {
+  if (change.field !== 'address' && change.field !== 'otherAddress') {
+    return `${change.field} to ${JSON.stringify(change.to)}`;
+  }
+  const { from, to } = change;
+  if (!to) return `removed ${addressText(from ?? {})}`;
+  const pin = to.pinSource === 'manual' && `pinned at ${to.lat}, ${to.lon}`;
+  const facts = [to.county, to.addressKind, pin, to.isRuledOut && 'ruled out'];
+  return `${change.field} to ${addressText(to)} (${facts.filter(Boolean).join(', ')})`;
+}
+
 function nameAttempt(database: Sqlite.Database, id: string) {
   const row = database
     .prepare<[string], { record: string }>(
@@ -44,6 +60,14 @@ function eventText(
   jobId: string
 ) {
   switch (event.kind) {
+    case 'created':
+      return 'created the job';
+    case 'edited':
+      return `edited the job: ${event.changes.map(changeText).join('; ')}`;
+    case 'assigned':
+      return `assigned the job to ${event.to?.name ?? 'nobody'}`;
+    case 'photoLost':
+      return `recorded a photo of ${nameAttempt(database, event.attemptId)} as lost${because(event.reason)}`;
     case 'amended': {
       const { amendment, attemptId } = event;
       // A move is an event of both its jobs.

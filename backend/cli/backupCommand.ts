@@ -74,16 +74,23 @@ function reportLosses({ laterPhotoCount, laterProofs }: LaterFiles) {
   }
 }
 
+/** One import can make thousands, which would bury the rest of the report. */
+const MAX_PRINTED_CHANGES = 100;
+
 function reportLostChanges(lines: string[] | null, setAsideIn?: string) {
   if (!lines || !setAsideIn) {
     console.log(
-      '\nCorrections, voids, moves, mailings and closings made since the backup are lost. Repeat them. Each service that a phone sends again is flagged in Incoming, since it may have been voided.'
+      '\nNew jobs, edits, corrections, voids, moves, mailings and closings made since the backup are lost. Repeat them. Each service that a phone sends again is flagged in Incoming, since it may have been voided.'
     );
   } else if (lines.length > 0) {
     console.log(
-      `\nThe backup lacks ${counted(lines.length, 'change')} that no phone will send again. Repeat each once its attempt is back. They are also listed in ${lostChangesIn(setAsideIn)}:`
+      `\nThe backup lacks ${counted(lines.length, 'change')} that no phone will send again. Repeat each, after its attempt is back if it has one. They are also listed in ${lostChangesIn(setAsideIn)}:`
     );
-    for (const line of lines) console.log(`  ${line}`);
+    for (const line of lines.slice(0, MAX_PRINTED_CHANGES)) {
+      console.log(`  ${line}`);
+    }
+    const rest = lines.length - MAX_PRINTED_CHANGES;
+    if (rest > 0) console.log(`  …and ${rest} more in that file`);
   }
 }
 
