@@ -9,7 +9,7 @@ import JobListScreen from '@/app/jobs/JobListScreen';
 import MailingsScreen from '@/app/jobs/MailingsScreen';
 import RecordMailingScreen from '@/app/jobs/RecordMailingScreen';
 import TimelineScreen from '@/app/jobs/TimelineScreen';
-import { AddToPlan, Plan } from '@/app/plan/lazyScreens';
+import { AddToPlanScreen, PlanScreen } from '@/app/plan/PlanScreens';
 import EarlierProofScreen from '@/app/proofs/EarlierProofScreen';
 import ProofListScreen from '@/app/proofs/ProofListScreen';
 import ProofScreen from '@/app/proofs/ProofScreen';
@@ -24,8 +24,8 @@ import UnsentScreen from '@/app/sync/UnsentScreen';
 export const fieldScreens: Screens = {
   JobList: JobListScreen,
   AwaitedProofs: AwaitedProofsScreen,
-  Plan,
-  AddToPlan,
+  Plan: PlanScreen,
+  AddToPlan: AddToPlanScreen,
   JobDetail: JobDetailScreen,
   NewAttempt: NewAttemptScreen,
   AttemptHistory: AttemptHistoryScreen,

@@ -8,15 +8,9 @@ import { RuntimeProvider } from '@/contexts/RuntimeContext';
 import { aJob } from '@/testing/fixtures';
 import { settle, signedInPhone } from '@/testing/testPhone';
 
-let mockIsPlanLoaded = false;
-
 jest.mock('expo-location', () =>
   jest.requireActual('@/app/attempts/testing/fakeLocation')
 );
-jest.mock('@/lib/plan/workload', () => {
-  mockIsPlanLoaded = true;
-  return jest.requireActual('@/lib/plan/workload');
-});
 
 // Real ones would outlive the tests, as the query cache's clean-up does.
 jest.useFakeTimers({
@@ -31,7 +25,7 @@ async function press(name) {
   await act(settle);
 }
 
-it('loads the plan only when asked, and never keeps a server waiting for GPS', async () => {
+it('reads the location only for the order, and never keeps a server waiting for GPS', async () => {
   const jobs = [1, 2].map((house) => aJob({ addressLine: `${house} Elm St` }));
   const { runtime, userStore } = await signedInPhone({ jobs });
   gps.permission = { granted: true };
@@ -40,11 +34,8 @@ it('loads the plan only when asked, and never keeps a server waiting for GPS', a
       <RootNavigator />
     </RuntimeProvider>
   );
-  await screen.findByRole('button', { name: 'Plan my day' });
-  expect(mockIsPlanLoaded).toBe(false);
-
   await press('Plan my day');
-  expect([mockIsPlanLoaded, gps.watchers.size]).toEqual([true, 0]);
+  expect(gps.watchers.size).toBe(0);
   await press('Plan 2 stops');
   expect(gps.watchers.size).toBe(1);
   await press('Plan without location');
