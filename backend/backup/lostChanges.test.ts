@@ -86,6 +86,22 @@ it('lists the jobs that were made or changed since the backup', async () => {
   ]);
 });
 
+it('names a server who has left and can sign in again, and one who is gone', async () => {
+  live = await startLiveOffice();
+  await backUp(live.config, live.folder);
+  const { id, email } = live.server;
+  const hired = await live.addSignedInUser();
+  await live.office.put(`/users/${id}`, { active: false });
+  await live.stop();
+
+  expect(new Set((await restoreInPlace()).lostChanges)).toEqual(
+    new Set([
+      `Sam Server (${hired.email}) was added as a server`,
+      `Sam Server (${email}) was deactivated, and can sign in again until you run: psf user deactivate ${email}`,
+    ])
+  );
+});
+
 it('flags a service that stands again, and warns its signer, even with no database to read', async () => {
   await writeFile(
     sqliteFileIn(live.config.dataDir),

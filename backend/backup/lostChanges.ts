@@ -11,6 +11,7 @@ import {
 import { hasSqliteFile } from '../db/emptiness';
 import type { StoredEvent } from '../jobs/events';
 import { type JobRow, attemptName, jobName } from './fileNames';
+import { lostAccountChanges } from './lostAccounts';
 import { hasTable, readCopy } from './mediaFiles';
 
 const because = (reason = '') => (reason ? `. Reason: ${reason}` : '');
@@ -111,10 +112,12 @@ function changesSince(replaced: Sqlite.Database, restored: Sqlite.Database) {
       lines.push(`${event.at}  ${jobName(row)}: ${event.userName} ${text}`);
   }
   // What was typed must not pass for another line, or steer a terminal.
-  return lines.reverse().map((line) => line.replace(/\p{Cc}+/gu, ' '));
+  return [...lostAccountChanges(replaced, restored), ...lines.reverse()].map(
+    (line) => line.replace(/\p{Cc}+/gu, ' ')
+  );
 }
 
-/** Oldest first. Null if the database in `dataDir` is gone, or cannot be read. */
+/** Accounts, then jobs, oldest first. Null if the database in `dataDir` is gone, or cannot be read. */
 export function listLostChanges(dataDir: string, staged: string) {
   if (!hasSqliteFile(dataDir)) return null;
   try {

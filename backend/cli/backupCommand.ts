@@ -92,6 +92,9 @@ function reportLostChanges(lines: string[] | null, setAsideIn?: string) {
     const rest = lines.length - MAX_PRINTED_CHANGES;
     if (rest > 0) console.log(`  …and ${rest} more in that file`);
   }
+  console.log(
+    '\nChanges to rules, clients, profiles, the company and its wording are lost too, and are not listed.'
+  );
 }
 
 async function runBackup(folder: string) {
