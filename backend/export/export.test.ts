@@ -207,3 +207,19 @@ it('leaves out a job that becomes another client’s while the file is made', as
   const rows = await readCsv({ clientId });
   expect(rows.map((row) => row['Case number'])).toEqual(['STAYS']);
 });
+
+it.each([
+  ['personal', 'person', 'Dana Whitfield'],
+  ['personal', 'business', ''],
+  ['substitute', 'person', ''],
+])(
+  'with no name typed, reports a %s service on a %s as made on "%s"',
+  async (outcome, recipientKind, name) => {
+    const clientId = await addClient();
+    const job = await addJob({ clientId, recipientKind });
+    await upload(job, { ...SERVED, outcome, personServed: null });
+    expect(await readCsv({ clientId })).toMatchObject([
+      { Status: 'Served', 'Person served': name },
+    ]);
+  }
+);

@@ -1,5 +1,6 @@
 // Reads what a report says of each job, with its attempts as amended.
 import {
+  type AmendedAttempt,
   type NonServiceReason,
   type Outcome,
   type StandingAttempt,
@@ -8,6 +9,7 @@ import {
   closesJob,
   earliestFirst,
   isService,
+  papersOfAttempt,
   toZone,
   zoneNameOf,
 } from '@psf/core';
@@ -20,6 +22,7 @@ import type { Names } from '../jobs/changes';
 import { readInOrder } from '../jobs/list';
 import { listStoredJobs } from '../jobs/queries';
 import { type LiveJob, isLive } from '../jobs/service';
+import { recipientKindOf } from '../proofs/facts';
 
 export interface ReportedAttempt {
   outcome: Outcome;
@@ -43,6 +46,17 @@ export interface ReportedJob extends LiveJob {
 function pickAttempts({ standingAttempts }: LiveJob) {
   const attempts = standingAttempts.toSorted(earliestFirst);
   return [attempts.at(-1), attempts.find(closesJob)];
+}
+
+/** As a proof has it: a person who is served personally need not be named again. */
+function personServedIn(attempt: AmendedAttempt, job: LiveJob) {
+  const isRecipient =
+    attempt.outcome === 'personal' &&
+    recipientKindOf(attempt, job) === 'person';
+  return (
+    collapseSpaces(attempt.personServed ?? '') ||
+    (isRecipient ? papersOfAttempt(attempt, job).recipientName : '')
+  );
 }
 
 /** Leaves out a job that was deleted since it was listed. */
@@ -69,7 +83,7 @@ export async function readReportedJobs(
       time: stamp.slice(0, 16).replace('T', ' '),
       zone: zoneNameOf(stamp, offsets),
       address: addressText(standing.address ?? job),
-      personServed: collapseSpaces(attempt.personServed ?? ''),
+      personServed: personServedIn(attempt, job),
     };
   }
 

@@ -100,7 +100,7 @@ export const printedPapers = (papers: Papers): Papers => ({
 });
 
 /** The office can put the kind right, but its word on another recipient is no guide. */
-function recipientKindOf(attempt: AmendedAttempt, job: StoredJob) {
+export function recipientKindOf(attempt: AmendedAttempt, job: StoredJob) {
   const { recipientName } = papersOfAttempt(attempt, job);
   const isAsShown =
     recipientName === attempt.basis?.recipientName &&
