@@ -88,6 +88,11 @@ describe('a fault names its cell and its cause', () => {
       'C2',
       /city is missing/,
     ],
+    [
+      { State: 'Texs', ...STREET, City: 'Houston', ZIP: '77002' },
+      'C2',
+      /mean Texas\?$/,
+    ],
     [{ County: 'Haris' }, 'C2', /Harris County/],
     [{ 'Case #': '2.027E+11' }, 'C2', /digits are lost/],
     [{ Court: '#REF!' }, 'C2', /shows #REF!/],
@@ -119,6 +124,12 @@ describe('a county', () => {
       state: 'ready',
       job: { county: 'Dallas County' },
     });
+  });
+
+  it('that cannot be read is offered the county of the address', async () => {
+    expect((await readRow({ County: 'LA' })).faults).toMatchObject([
+      { choices: ['Harris County'] },
+    ]);
   });
 
   it('near a border is kept if given, and pointed out if not', async () => {

@@ -10,7 +10,12 @@ import {
 } from '@psf/core';
 
 import type { Db } from '../../db';
-import { canonicalCounty, requirePin, suggestCounty } from '../../geocoding';
+import {
+  canonicalCounty,
+  findCounty,
+  requirePin,
+  suggestCounty,
+} from '../../geocoding';
 import { HttpError } from '../../http/errors';
 import { readInput } from '../../http/validation';
 import { canonicalAddress } from '../../jobs/addressInput';
@@ -46,7 +51,7 @@ async function orFaults<Value>(cells: RowCells, check: () => Value) {
     for (const [path, fault] of Object.entries(error.fields)) {
       // An empty field has been named already.
       if (fault === 'Required') continue;
-      cells.fault(fieldOf(cells, path), fault.replace(/\.?$/, '.'));
+      cells.fault(fieldOf(cells, path), fault.replace(/(?<![.?])$/, '.'));
     }
   }
 }
@@ -74,10 +79,17 @@ function givenPin(cells: RowCells): Pin | undefined {
 function chooseCounty(cells: RowCells, job: PreviewJob, pin: Pin) {
   const { likely, possible } = suggestCounty(job, pin);
   if (job.county) {
-    const county = canonicalCounty(
-      job.state,
-      job.county.slice(0, LONGEST_COUNTY)
-    );
+    const typed = job.county.slice(0, LONGEST_COUNTY);
+    // The address is a better guide than the nearest spelling.
+    if (likely && !findCounty(job.state, typed)) {
+      cells.fault(
+        'county',
+        `"${typed}" could not be read as a county. The address is in ${likely}.`,
+        possible
+      );
+      return job.county;
+    }
+    const county = canonicalCounty(job.state, typed);
     if (likely && !possible.includes(county) && !cells.isFixed('county')) {
       cells.fault(
         'county',
