@@ -73,6 +73,7 @@ const LISTED_BASIS_FIELDS = basisSchema.pick([
   'city',
   'state',
   'postcode',
+  'zoneOffsets',
 ]);
 
 /** What a list shows. Checking 50 whole snapshots could hold up every upload. */

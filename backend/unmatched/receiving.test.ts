@@ -238,3 +238,11 @@ it('pages the tray, newest first, with a count', async () => {
   expect([first.items.length, first.total]).toEqual([50, before + 52]);
   expect(listed.slice(0, 52)).toEqual(attempts.map(({ id }) => id).reverse());
 });
+
+it('lists an attempt with the zone of its door', async () => {
+  const zoneOffsets = [{ from: 0, minutes: -480, name: 'PST' }];
+  const attempt = lostAttempt({ basis: { ...BASIS, zoneOffsets } });
+  await addToTray(office, server, attempt);
+  const [newest] = (await office.get('/unmatched-attempts')).body.items;
+  expect(newest.attempt.basis.zoneOffsets).toEqual(zoneOffsets);
+});
