@@ -4,7 +4,10 @@ import {
   expect,
   expectAccessible,
   leaveAndReturn,
+  openJob,
   place,
+  receivedAttempt,
+  recordAttempt,
   signIn,
   test,
   visibleText,
@@ -57,6 +60,28 @@ test('a job’s page leads through its mailing and its proof, and the queues emp
   await expect(button(page, 'Open proof')).toBeHidden();
   await expect(place(page, 'Proof to sign')).not.toContainText('1');
   expect((await download(page, 'Download evidence')).name).toMatch(/\.zip$/);
+});
+
+test('a proof that waits for a server who has left says so', async ({
+  page,
+  office,
+  server,
+  newDevice,
+}) => {
+  await signIn(page, office.coordinator);
+  await expect(visibleText(page, 'No jobs yet')).toBeVisible();
+
+  const job = await addProvableJob(office, server);
+  const phone = await newDevice();
+  await signIn(phone, server);
+  await openJob(phone, job);
+  await recordAttempt(phone);
+  await receivedAttempt(office, job);
+  await office.call('PUT', `/users/${server.id}`, { active: false });
+  await page.goto(`/jobs/${job.id}`);
+  await expect(
+    visibleText(page, /^Their account is deactivated/)
+  ).toBeVisible();
 });
 
 test('a job’s page outlives a failed part, and follows colleagues', async ({

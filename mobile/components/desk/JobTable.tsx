@@ -96,7 +96,12 @@ export function JobTable({ list, table, isTall }: JobTableProps) {
       hrefOf={({ id }) => anyHref?.replace(ANY_ID, id)}
       isFaded={({ id }) => list.isSlow || !listedIds.has(id)}
       isBusy={list.isLoading}
-      empty={<EmptyList list={list} />}
+      empty={
+        <EmptyList
+          list={list}
+          isTable
+        />
+      }
       onEndReached={list.loadMore}
       onTopRow={list.onTopRow}
       onHover={list.hold}

@@ -64,7 +64,10 @@ export function ActionNotices({ list: { selection, exporting } }: ListProps) {
   );
 }
 
-export function EmptyList({ list }: ListProps) {
+export function EmptyList({
+  list,
+  isTable,
+}: ListProps & { isTable?: boolean }) {
   const { t } = useTranslation();
   const { filter, setFilter } = list;
   if (list.isLoading) return <Spinner />;
@@ -87,9 +90,11 @@ export function EmptyList({ list }: ListProps) {
     );
   }
   const { queue } = filter;
+  // A table cannot be pulled down, as the phone's message asks.
+  const noJobs = isTable ? 'jobs.emptyTable' : 'jobs.empty';
   return (
     <Notice
-      message={t(queue ? `desk.queue.${queue}.empty` : 'jobs.empty')}
+      message={t(queue ? `desk.queue.${queue}.empty` : noJobs)}
       detail={t(queue ? `desk.queue.${queue}.detail` : 'jobs.emptyOffice')}
     />
   );

@@ -6,6 +6,7 @@ import { type Attempt, type Job, type Proof, awaitsReview } from '@psf/core';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useToday } from '@/hooks/useToday';
+import { useUsers } from '@/lib/hooks/office/useUsers';
 import { useSession } from '@/lib/hooks/useSession';
 import { mailingDueOf } from '@/lib/jobs/jobText';
 import { shownStateOfProof } from '@/lib/proofs/proofText';
@@ -30,6 +31,7 @@ export function useNextSteps(
   const navigation = useNavigation();
   const today = useToday(job.zoneOffsets);
   const ownId = useSession().user?.id;
+  const users = useUsers().data;
   const jobId = job.id;
 
   function mailingStep(dueDate: string): NextStep {
@@ -55,7 +57,10 @@ export function useNextSteps(
     const [lack, ...others] = missing;
     const isOwn = userId === ownId;
     const whose = isOwn ? 'ownToSign' : 'toSign';
-    const howToSign = isOwn ? undefined : t('jobPage.step.toSignDetail');
+    const hasLeft = users?.some(({ id, active }) => id === userId && !active);
+    const howToSign = isOwn
+      ? undefined
+      : t(`jobPage.step.${hasLeft ? 'deactivatedDetail' : 'toSignDetail'}`);
     return {
       key: `${userId} ${kind}`,
       title: t(`jobPage.step.${lack ? 'incomplete' : whose}`, {

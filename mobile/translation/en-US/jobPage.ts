@@ -21,6 +21,8 @@ export default {
     incomplete: '{{title}}: not ready to sign',
     toSign: '{{title}}: for {{name}} to sign',
     ownToSign: '{{title}}: for you to sign',
+    deactivatedDetail:
+      'Their account is deactivated. Reactivate it under Users, or open the proof and choose More to print it for signing in ink.',
     toSignDetail:
       'They sign it in their app. If they signed in ink, open it and choose More, then Mark as signed on paper.',
   },

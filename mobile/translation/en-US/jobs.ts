@@ -1,7 +1,8 @@
 export default {
   title: 'Jobs',
   empty: 'No jobs assigned. Pull to sync.',
-  emptyOffice: 'Choose New job to add the first one.',
+  emptyTable: 'No jobs yet',
+  emptyOffice: 'Choose New job, or import a client’s spreadsheet.',
   noMatch: 'No jobs match',
   showAll: 'Look in all jobs',
   search: 'Search by recipient or case number',
