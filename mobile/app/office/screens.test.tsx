@@ -103,7 +103,7 @@ it('warns of unsent attempts before deactivating a server', async () => {
   await open('Users');
   await press(new RegExp(SERVER.name));
   await press('Deactivate');
-  expect(screen.getByText(/cannot be sent until you reactivate/)).toBeTruthy();
+  expect(screen.getByText(/sync and to sign their proofs/)).toBeTruthy();
   await press('Deactivate');
   await screen.findByText('Deactivated');
   expect(await office.listUsers()).toContainEqual(

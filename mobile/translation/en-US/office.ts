@@ -176,7 +176,7 @@ export default {
       action: 'Deactivate',
       title: 'Deactivate {{name}}?',
       detail:
-        'They are signed out at once. Attempts still waiting on their phone cannot be sent until you reactivate them, so ask them to sync first.',
+        'They are signed out at once. Attempts still waiting on their phone cannot be sent until you reactivate them, so first ask them to sync and to sign their proofs.',
       done: 'User deactivated',
     },
     reactivate: {
