@@ -30,10 +30,20 @@ const onFake = (runs = anyEvents) =>
     await simulate(simulatedOffice(), events);
   });
 
+/** The disk fails during a Save for several jobs, and again as that is undone. */
+const FAILED_UNDOING = [
+  ['failWrites', 425, 0],
+  ['recordTogether', 0, 0],
+  ['failWrites', 610, 0],
+  ['amend', 0, 2000],
+  ['recordTogether', 16, 0],
+  ['record', 0, 0],
+].map(([name, pick, pause]) => ({ name, pick, pause }));
+
 const settings = (numRuns) => ({ numRuns, seed: SEED, unbiased: true });
 
 it(`keeps the invariants through ${RUNS} runs`, NO_TIME_LIMIT, () =>
-  fc.assert(onFake(), settings(RUNS))
+  fc.assert(onFake(), { ...settings(RUNS), examples: [[FAILED_UNDOING]] })
 );
 
 /** Checks that the office's own calls show what the backend confirmed. */

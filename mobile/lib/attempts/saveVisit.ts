@@ -31,7 +31,8 @@ async function keepCopy(outbox: Outbox, source: Draft, copy: Draft) {
 }
 
 async function eraseCopy(outbox: Outbox, copy: Draft) {
-  await outbox.discardDraft(copy.id);
+  const isStored = outbox.snapshot().drafts.some(({ id }) => id === copy.id);
+  if (isStored) return outbox.discardDraft(copy.id);
   for (const { id } of copy.photos) await outbox.dropPhoto(id);
 }
 
