@@ -30,20 +30,39 @@ const onFake = (runs = anyEvents) =>
     await simulate(simulatedOffice(), events);
   });
 
-/** The disk fails during a Save for several jobs, and again as that is undone. */
-const FAILED_UNDOING = [
-  ['failWrites', 425, 0],
-  ['recordTogether', 0, 0],
-  ['failWrites', 610, 0],
-  ['amend', 0, 2000],
-  ['recordTogether', 16, 0],
-  ['record', 0, 0],
-].map(([name, pick, pause]) => ({ name, pick, pause }));
+const runOf = (...events) =>
+  events.map(([name, pick, pause = 0]) => ({ name, pick, pause }));
+
+/** Runs that random ones find only once in thousands. */
+const RARE_RUNS = [
+  // The disk fails during a Save for several jobs, and again as that is undone.
+  runOf(
+    ['failWrites', 425],
+    ['recordTogether', 0],
+    ['failWrites', 610],
+    ['amend', 0, 2000],
+    ['recordTogether', 16],
+    ['record', 0]
+  ),
+  // An early try fails after the clock was set back.
+  runOf(
+    ['record', 0, 20_000],
+    ['toggleBackend', 0],
+    ['record', 0, 420_000],
+    ['record', 0, 420_000],
+    ['setClock', 34],
+    ['edit', 230],
+    ['record', 0, 420_000]
+  ),
+];
 
 const settings = (numRuns) => ({ numRuns, seed: SEED, unbiased: true });
 
 it(`keeps the invariants through ${RUNS} runs`, NO_TIME_LIMIT, () =>
-  fc.assert(onFake(), { ...settings(RUNS), examples: [[FAILED_UNDOING]] })
+  fc.assert(onFake(), {
+    ...settings(RUNS),
+    examples: RARE_RUNS.map((it) => [it]),
+  })
 );
 
 /** Checks that the office's own calls show what the backend confirmed. */
@@ -132,13 +151,15 @@ describe('with a fault planted in the outbox', () => {
       }
     );
     // A kill in mid-Save, each draft resumed in turn, and the visit saved again.
-    const cutShort = fc.tuple(fc.nat(239), fc.nat(5)).map(([kill, job]) =>
-      [
-        ['recordTogether', kill * 3],
-        ['record', job],
-        ['recordTogether', 1],
-      ].map(([name, pick]) => ({ name, pick, pause: 2000 }))
-    );
+    const cutShort = fc
+      .tuple(fc.nat(239), fc.nat(5))
+      .map(([kill, job]) =>
+        runOf(
+          ['recordTogether', kill * 3, 2000],
+          ['record', job, 2000],
+          ['recordTogether', 1, 2000]
+        )
+      );
     expect(await violationIn(cutShort)).toMatch(
       /^Invariant 2: a job got one visit twice/
     );

@@ -17,6 +17,11 @@ interface UploadWork {
   run(): Promise<void>;
 }
 
+interface RetryTimer {
+  retryAt: number;
+  cancel(): void;
+}
+
 /** Sends one session's attempts, oldest first. No method rejects. */
 export class Uploader {
   private readonly device: Device;
@@ -24,8 +29,7 @@ export class Uploader {
   private readonly queue: AttemptQueue;
   private readonly onSent: () => void;
   private readonly mutex = new Mutex();
-  /** The function that cancels each attempt's retry timer. */
-  private readonly retryTimers = new Map<string, () => void>();
+  private readonly retryTimers = new Map<string, RetryTimer>();
   private restartCount = 0;
   /** The last health check got no answer. */
   private isBackendDown = false;
@@ -91,7 +95,7 @@ export class Uploader {
       if (upload.status === 'failed') failedIds.push(id);
       if (upload.retryAt === null) continue;
       if (upload.retryAt <= this.device.clock.now()) overdueIds.push(id);
-      else if (!this.retryTimers.has(id)) this.startRetryTimer(record);
+      else this.startRetryTimer(record);
     }
     await queue.apply({ type: 'retryDue' }, overdueIds);
     await queue.apply({ type: 'restarted' }, failedIds);
@@ -122,7 +126,7 @@ export class Uploader {
   stop() {
     if (this.isStopped) return;
     this.isStopped = true;
-    for (const cancel of this.retryTimers.values()) cancel();
+    for (const { cancel } of this.retryTimers.values()) cancel();
     void this.queue.apply({ type: 'uploadInterrupted' });
   }
 
@@ -221,14 +225,17 @@ export class Uploader {
   }
 
   private startRetryTimer({ id, upload }: UnsentRecord) {
-    if (this.isStopped || upload.retryAt === null) return;
+    const { retryAt } = upload;
+    const running = this.retryTimers.get(id);
+    // After the clock was set back, starting it again would put the retry off.
+    if (this.isStopped || retryAt === null || running?.retryAt === retryAt)
+      return;
+    running?.cancel();
     const { clock } = this.device;
-    const retry = () =>
+    const cancel = clock.after(msUntilRetry(upload, clock.now()), () => {
+      this.retryTimers.delete(id);
       void this.queue.apply({ type: 'retryDue' }, [id]).then(() => this.run());
-    this.retryTimers.get(id)?.();
-    this.retryTimers.set(
-      id,
-      clock.after(msUntilRetry(upload, clock.now()), retry)
-    );
+    });
+    this.retryTimers.set(id, { retryAt, cancel });
   }
 }
